@@ -1,0 +1,14 @@
+// Finds Chromium for the browser tests. Run as a script, it installs Playwright's own if there is none.
+import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { chromium } from '@playwright/test';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const chromiumPath = process.env.CHROMIUM_PATH ?? NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+
+if (process.argv[1] === fileURLToPath(import.meta.url) && !chromiumPath && !existsSync(chromium.executablePath())) {
+  execSync('npx playwright install chromium', { stdio: 'inherit' });
+}
