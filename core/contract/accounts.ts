@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { email, requiredText, type EndpointTable } from './common';
+
+const tokens = z.object({ accessToken: z.string(), refreshToken: z.string(), storeId: z.string().nullable() }).meta({ id: 'Tokens' });
+
+const account = z.object({ id: z.string(), email: z.string(), storeId: z.string().nullable() });
+
+export const accountEndpoints = {
+  'GET /health': {
+    summary: 'Answers once the server is ready',
+    access: 'open',
+    response: z.object({ demo: z.boolean(), mail: z.boolean().describe('False when sign-in codes are printed in the terminal') }),
+  },
+  'POST /auth/email': { summary: 'Send a sign-in code and link', access: 'open', body: z.object({ email }), status: 204 },
+  'POST /auth/verify': {
+    summary: 'Trade a code for tokens',
+    access: 'open',
+    body: z.object({ email, code: requiredText(64).transform(code => code.replace(/[\s-]/g, '')) }),
+    response: tokens,
+  },
+  'POST /auth/refresh': {
+    summary: 'Rotate the tokens',
+    access: 'open',
+    body: z.object({ refreshToken: requiredText(200) }),
+    response: tokens,
+  },
+  'POST /auth/sign-out': { summary: "End this phone's sign-in", access: 'account', status: 204 },
+  'POST /auth/demo': { summary: "Sign in as the sample shop's owner. Only the demo has this route", access: 'open', response: tokens },
+  'GET /account': { summary: 'The signed-in account', access: 'account', response: account },
+} satisfies EndpointTable;
+
+export type SignInTokens = z.output<typeof tokens>;
+export type Account = z.output<typeof account>;

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+
+/** One route of the API. Its key in an endpoint table is the method and the path, such as `POST /orders/:id/accept`. */
+export interface Endpoint {
+  summary: string;
+  /** `account` needs a token; `owner` also needs that account to have a store. */
+  access: 'open' | 'account' | 'owner';
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** 200 unless given. */
+  status?: 201 | 204;
+  response?: z.ZodType;
+}
+
+export type EndpointTable = Record<string, Endpoint>;
+
+// PostgreSQL cannot store NUL, and half a surrogate pair is no character in any encoding.
+const STORABLE = /^[^\0\p{Cs}]*$/u;
+
+export const text = (most: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .max(most, { error: `Use at most ${most} characters.`, abort: true })
+    .regex(STORABLE, 'That holds a character that cannot be stored.');
+
+export const requiredText = (most: number): z.ZodString => text(most).min(1, 'This cannot be empty.');
+
+/** Text that may be left out. A blank is stored as null. */
+export const optionalText = (most: number): z.ZodOptional<z.ZodType<string | null, string | null>> =>
+  text(most)
+    .nullable()
+    .transform(value => value || null)
+    .optional();
+
+export const pageOf = <T extends z.ZodType>(item: T): z.ZodObject<{ items: z.ZodArray<T>; nextCursor: z.ZodNullable<z.ZodString> }> =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export const recordId = requiredText(LIMITS.code);
+export const name = requiredText(LIMITS.name);
+export const amount = z.int().min(0).max(LIMITS.amount);
+export const quantity = z.int().min(1).max(LIMITS.quantity);
+export const email = text(LIMITS.email).toLowerCase().regex(z.regexes.html5Email, 'That is not an e-mail address.');
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+export const point = z.object({ lat: latitude, lng: longitude });
+export const day = z.iso.date();
+export const timestamp = z.iso.datetime();
+export const flag = z.stringbool().optional();
+
+/** A time in a request. Any offset is taken, and becomes UTC. */
+export const instant = z.iso
+  .datetime({ offset: true })
+  .transform(value => new Date(value).toISOString())
+  .refine(value => /^\d{4}-/.test(value), 'That time is out of range.');
+
+export const listQuery = z.object({
+  cursor: text(1000).optional(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(50),
+  q: text(200).optional(),
+});
+
+export const shortLine = z.object({ lineId: z.string(), productId: z.string(), needed: z.int(), available: z.int() });
+
+export const refusalBody = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    lines: z.array(shortLine).optional(),
+    fields: z.record(z.string(), z.string()).optional().describe('For a 422: what is wrong with each field, by its dotted path'),
+  })
+  .meta({ id: 'Refusal' });
+
+export type ListQuery = z.output<typeof listQuery>;
+export type Point = z.output<typeof point>;
+export type ShortLine = z.output<typeof shortLine>;
+export type RefusalBody = z.output<typeof refusalBody>;
+
+export interface Page<T> {
+  items: T[];
+  nextCursor: string | null;
+}

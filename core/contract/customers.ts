@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { email, listQuery, name, optionalText, pageOf, text, timestamp, type EndpointTable } from './common';
+
+/** How a buyer or the seller names a customer on an order or a booking. */
+export const contact = z.object({ name, phone: optionalText(LIMITS.phone) });
+
+const fields = contact.extend({
+  email: z
+    .union([email, text(0)], 'That is not an e-mail address.')
+    .nullable()
+    .transform(value => value || null)
+    .optional(),
+  isBusiness: z.boolean().optional(),
+});
+
+const customerRecord = z
+  .object({
+    id: z.string(),
+    storeId: z.string(),
+    name: z.string(),
+    email: z.string().nullable(),
+    phone: z.string().nullable(),
+    isBusiness: z.boolean(),
+    buyerUserId: z.string().nullable(),
+    totalSpent: z.int().describe('Money and gift value paid, net of refunds'),
+    createdAt: timestamp,
+  })
+  .meta({ id: 'Customer' });
+
+export const customerEndpoints = {
+  'GET /stores/:id/customers': { summary: 'List customers by name', access: 'owner', query: listQuery, response: pageOf(customerRecord) },
+  'POST /stores/:id/customers': { summary: 'Add a customer', access: 'owner', body: fields, status: 201, response: customerRecord },
+  'GET /stores/:id/customers/:customerId': { summary: 'A customer', access: 'owner', response: customerRecord },
+  'PATCH /stores/:id/customers/:customerId': {
+    summary: 'Edit a customer',
+    access: 'owner',
+    body: fields.partial(),
+    response: customerRecord,
+  },
+} satisfies EndpointTable;
+
+export type CustomerContact = z.output<typeof contact>;
+export type ShopCustomer = z.output<typeof customerRecord>;

@@ -1,0 +1,153 @@
+import { z } from 'zod';
+import { amount, shortLine, timestamp } from './common';
+
+const stage = z.enum(['new', 'accepted', 'ready', 'out_for_delivery', 'fulfilled', 'rejected', 'cancelled', 'refunded']);
+export const orderTab = z.enum(['new', 'in_progress', 'done', 'cancelled']);
+export const paymentMethod = z.enum(['card', 'cash', 'gift_card']);
+export const collectMethod = z.enum(['cash', 'card']);
+export const fulfilment = z.enum(['pickup', 'delivery']);
+export const deliveryStage = z.enum(['requested', 'assigned', 'picked_up', 'delivered', 'failed', 'cancelled']);
+
+export const attentionCode = z.enum([
+  'refund_failed',
+  'delivery_failed',
+  'gift_card_void',
+  'stock_short',
+  'gift_card_short',
+  'coupon_invalid',
+  'price_differs',
+  'item_deleted',
+]);
+
+const byTender = z.object({
+  cash: amount,
+  terminal: amount.describe("A card on the shop's own terminal"),
+  gateway: amount.describe('A card charged through the payment gateway'),
+  giftCard: amount,
+});
+
+const line = z.object({
+  id: z.string(),
+  productId: z.string().nullable(),
+  serviceId: z.string().nullable(),
+  name: z.string(),
+  unitPrice: amount,
+  qty: z.int(),
+  refundedQty: z.int(),
+  net: amount.describe("The line's total less its share of the discount"),
+  takenQty: z.int().describe('Units taken from stock'),
+  restockedQty: z.int(),
+  writtenOffQty: z.int(),
+});
+
+const refund = z.object({
+  id: z.string(),
+  at: timestamp,
+  amount,
+  fromDue: amount,
+  toPayment: amount,
+  toGiftCard: amount,
+  to: byTender,
+  status: z.enum(['pending', 'done', 'failed']),
+  lines: z.array(z.object({ lineId: z.string(), qty: z.int(), amount, restocked: z.int(), writtenOff: z.int() })),
+});
+
+const timelineEntry = z.object({
+  type: z.enum([
+    'placed',
+    'sold',
+    'paid',
+    'accepted',
+    'rejected',
+    'ready',
+    'switched_to_pickup',
+    'address_changed',
+    'delivery_requested',
+    'delivery_assigned',
+    'delivery_picked_up',
+    'delivery_failed',
+    'delivery_cancelled',
+    'fulfilled',
+    'cancelled',
+    'cancelled_by_buyer',
+    'items_refunded',
+    'refunded',
+    'refund_done',
+    'refund_failed',
+    'refund_retried',
+    'customer_attached',
+    'note',
+  ]),
+  at: timestamp,
+  status: stage.describe("The order's status afterwards"),
+  amount: amount.optional(),
+  method: collectMethod.optional(),
+  reason: z.string().optional(),
+  text: z.string().optional(),
+  refundId: z.string().optional(),
+});
+
+export const orderRecord = z
+  .object({
+    id: z.string(),
+    storeId: z.string(),
+    number: z.int(),
+    version: z.int(),
+    channel: z.enum(['online', 'pos']),
+    status: stage,
+    unseen: z.boolean().describe('An online card order that has not been paid, and so has not reached the seller'),
+    customerId: z.string().nullable(),
+    customer: z.object({ name: z.string(), email: z.string().nullable(), phone: z.string().nullable() }).nullable(),
+    buyerId: z.string().nullable().describe('The account that placed it'),
+    note: z.string().nullable(),
+    lines: z.array(line),
+    subtotal: amount,
+    discount: amount,
+    giftCardApplied: amount,
+    total: amount,
+    couponId: z.string().nullable(),
+    couponCode: z.string().nullable(),
+    giftCardId: z.string().nullable(),
+    giftCardEnding: z.string().nullable(),
+    due: amount,
+    paid: byTender.describe('What was collected, before any refund'),
+    paymentStatus: z.enum(['unpaid', 'paid', 'refunded']),
+    paymentMethod,
+    paymentRef: z.string().nullable(),
+    fulfilment,
+    deliveryAddress: z.string().nullable(),
+    deliveryLat: z.number().nullable(),
+    deliveryLng: z.number().nullable(),
+    delivery: z.object({ id: z.string(), status: deliveryStage }).nullable().describe('The latest delivery'),
+    readyBy: timestamp.nullable(),
+    rejectReason: z.string().nullable(),
+    offlineId: z.string().nullable(),
+    createdAt: timestamp,
+    fulfilledAt: timestamp.nullable(),
+    refunds: z.array(refund),
+    attention: z.array(z.object({ code: attentionCode, message: z.string(), amount: amount.optional(), detail: z.string().optional() })),
+    timeline: z.array(timelineEntry),
+    shortages: z.array(shortLine).optional().describe('On a new order: the lines that stock cannot cover now'),
+  })
+  .meta({ id: 'Order' });
+
+export const buyerOrderRecord = orderRecord
+  .omit({ unseen: true, buyerId: true, couponId: true, giftCardId: true, paid: true, attention: true, shortages: true })
+  .extend({
+    lines: z.array(line.omit({ takenQty: true, restockedQty: true, writtenOffQty: true })),
+    refunds: z.array(refund.omit({ to: true, lines: true })),
+    timeline: z.array(timelineEntry.pick({ type: true, at: true, status: true, amount: true })),
+    checkoutUrl: z.string().optional().describe('Where the buyer pays, while a card payment is open'),
+  })
+  .meta({ id: 'BuyerOrder' });
+
+export type ShopOrder = z.output<typeof orderRecord>;
+export type BuyerOrder = z.output<typeof buyerOrderRecord>;
+export type OrderStage = z.output<typeof stage>;
+export type OrderTab = z.output<typeof orderTab>;
+export type OrderLine = z.output<typeof line>;
+export type OrderRefund = z.output<typeof refund>;
+export type TimelineEntry = z.output<typeof timelineEntry>;
+export type AttentionCode = z.output<typeof attentionCode>;
+export type CollectMethod = z.output<typeof collectMethod>;
+export type Tender = keyof z.output<typeof byTender>;

@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import {
+  flag,
+  instant,
+  latitude,
+  listQuery,
+  longitude,
+  optionalText,
+  pageOf,
+  quantity,
+  recordId,
+  requiredText,
+  type EndpointTable,
+} from './common';
+import { contact } from './customers';
+import { attentionCode, buyerOrderRecord, collectMethod, fulfilment, orderRecord, orderTab, paymentMethod } from './orderRecord';
+
+const cart = z
+  .object({
+    lines: z
+      .array(z.object({ productId: recordId, qty: quantity }))
+      .min(1)
+      .max(LIMITS.orderLines),
+    fulfilment,
+    paymentMethod,
+    deliveryAddress: optionalText(LIMITS.address),
+    deliveryLat: latitude.nullish(),
+    deliveryLng: longitude.nullish(),
+    couponCode: optionalText(LIMITS.code),
+    giftCardCode: optionalText(LIMITS.code),
+    note: optionalText(LIMITS.note),
+  })
+  .refine(body => body.fulfilment === 'pickup' || body.deliveryAddress, {
+    path: ['deliveryAddress'],
+    error: 'A delivery needs an address.',
+  })
+  .refine(body => (typeof body.deliveryLat === 'number') === (typeof body.deliveryLng === 'number'), {
+    path: ['deliveryLng'],
+    error: 'Give both coordinates or neither.',
+  });
+
+const takenOrder = cart
+  .safeExtend({ customer: contact.optional(), customerId: recordId.nullish() })
+  .refine(body => body.customer ?? body.customerId, { path: ['customer'], error: 'Name the customer.' });
+
+const units = z.object({ lineId: recordId, qty: quantity });
+const reason = optionalText(LIMITS.note);
+
+/** The body that every order action starts from. */
+export const orderAction = z.object({ version: z.int().optional().describe('If it is stale, the answer is 409 `order_changed`') });
+export const onOrder = { access: 'owner', body: orderAction, response: orderRecord } as const;
+
+export const orderEndpoints = {
+  'POST /buyer/orders': {
+    summary: 'Place an order',
+    access: 'account',
+    body: cart.safeExtend({ storeId: recordId, customer: contact }),
+    status: 201,
+    response: buyerOrderRecord,
+  },
+  'GET /buyer/orders/:id': { summary: "The buyer's own order", access: 'account', response: buyerOrderRecord },
+  'POST /buyer/orders/:id/cancel': {
+    summary: 'Cancel an order that is still new',
+    access: 'account',
+    body: orderAction,
+    response: buyerOrderRecord,
+  },
+
+  'POST /stores/:id/orders': {
+    summary: 'Enter an order taken by phone',
+    access: 'owner',
+    body: takenOrder,
+    status: 201,
+    response: orderRecord,
+  },
+  'GET /stores/:id/orders': {
+    summary: 'List orders. New and In progress come oldest first, the rest newest first',
+    access: 'owner',
+    query: listQuery.extend({ tab: orderTab.optional(), customerId: recordId.optional(), attention: flag, unpaid: flag }),
+    response: pageOf(orderRecord).extend({
+      counts: z.record(orderTab, z.int()),
+      filterCounts: z.object({ attention: z.int(), unpaid: z.int() }),
+    }),
+  },
+  'GET /stores/:id/orders/:orderId': { summary: 'An order', access: 'owner', response: orderRecord },
+
+  'POST /orders/:id/accept': {
+    ...onOrder,
+    summary: 'Accept and take the stock. `remove` refunds those units first',
+    body: orderAction.extend({ readyBy: instant.nullish(), remove: z.array(units).max(LIMITS.orderLines).optional() }),
+  },
+  'POST /orders/:id/reject': { ...onOrder, summary: 'Reject a new order', body: orderAction.extend({ reason: requiredText(LIMITS.note) }) },
+  'POST /orders/:id/ready': { ...onOrder, summary: 'Mark ready for pickup' },
+  'POST /orders/:id/pickup': { ...onOrder, summary: 'Switch a delivery order to pickup' },
+  'POST /orders/:id/fulfil': {
+    ...onOrder,
+    summary: 'Mark fulfilled. `collect` records what is due as paid',
+    body: orderAction.extend({ collect: collectMethod.nullish() }),
+  },
+  'POST /orders/:id/payment': { ...onOrder, summary: 'Record what is due as paid', body: orderAction.extend({ method: collectMethod }) },
+  'POST /orders/:id/cancel': { ...onOrder, summary: 'Cancel', body: orderAction.extend({ reason, restock: z.boolean().optional() }) },
+  'POST /orders/:id/refund': {
+    ...onOrder,
+    summary: 'Refund some units, or all that is left',
+    body: orderAction.extend({
+      lines: z
+        .array(units.extend({ restock: z.boolean().optional() }))
+        .min(1)
+        .max(2 * LIMITS.orderLines)
+        .optional(),
+      restock: z.boolean().optional(),
+      reason,
+    }),
+  },
+  'POST /orders/:id/notes': { ...onOrder, summary: 'Add a private note', body: orderAction.extend({ text: requiredText(LIMITS.note) }) },
+  'POST /orders/:id/dismiss': { ...onOrder, summary: 'Dismiss an attention flag', body: orderAction.extend({ code: attentionCode }) },
+} satisfies EndpointTable;
+
+export type OrderCart = z.output<typeof cart>;

@@ -1,0 +1,3 @@
+import type { EndpointTable } from './common';
+
+export const posEndpoints = {} satisfies EndpointTable;

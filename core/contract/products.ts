@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { amount, flag, listQuery, name, optionalText, pageOf, requiredText, text, timestamp, type EndpointTable } from './common';
+
+const count = z.int().min(0).max(LIMITS.stock);
+
+const fields = z.object({
+  name,
+  price: amount,
+  stock: count,
+  description: text(LIMITS.note).optional(),
+  photos: z.array(requiredText(500)).max(LIMITS.photos).optional(),
+  wholesalePrice: amount.nullish(),
+  sku: optionalText(LIMITS.code),
+  barcode: optionalText(LIMITS.code),
+  lowStockAt: count.optional(),
+  shippable: z.boolean().optional(),
+  weightGrams: z.int().min(0).max(LIMITS.weightGrams).nullish(),
+  active: z.boolean().optional(),
+});
+
+const edit = fields
+  .partial()
+  .extend({ expectedStock: z.int().min(0).optional().describe('The count that `stock` replaces') })
+  .refine(body => body.stock === undefined || body.expectedStock !== undefined, {
+    path: ['expectedStock'],
+    error: 'Name the count that the new stock replaces.',
+  });
+
+const productRecord = z
+  .object({
+    id: z.string(),
+    storeId: z.string(),
+    name: z.string(),
+    description: z.string(),
+    photos: z.array(z.string()),
+    price: amount,
+    wholesalePrice: amount.nullable(),
+    sku: z.string().nullable(),
+    barcode: z.string().nullable(),
+    stock: z.int(),
+    lowStockAt: z.int(),
+    shippable: z.boolean(),
+    weightGrams: z.int().nullable(),
+    active: z.boolean(),
+    updatedAt: timestamp,
+  })
+  .meta({ id: 'Product' });
+
+const stockMove = z.object({
+  id: z.string(),
+  at: timestamp,
+  cause: z.enum(['opening', 'count', 'accept', 'sale', 'refund', 'cancel']),
+  change: z.int(),
+  writtenOff: z.int().describe('Units that an order held and that did not come back'),
+  stockAfter: z.int(),
+  orderId: z.string().nullable(),
+  orderNumber: z.int().nullable(),
+});
+
+export const productEndpoints = {
+  'GET /stores/:id/products': {
+    summary: 'List products by name',
+    access: 'owner',
+    query: listQuery.extend({ barcode: text(LIMITS.code).optional(), active: flag, lowStock: flag }),
+    response: pageOf(productRecord),
+  },
+  'POST /stores/:id/products': { summary: 'Add a product', access: 'owner', body: fields, status: 201, response: productRecord },
+  'GET /stores/:id/products/:productId': { summary: 'A product', access: 'owner', response: productRecord },
+  'PATCH /stores/:id/products/:productId': { summary: 'Edit a product', access: 'owner', body: edit, response: productRecord },
+  'DELETE /stores/:id/products/:productId': { summary: 'Hide a product. Its orders keep working', access: 'owner', status: 204 },
+  'GET /stores/:id/products/:productId/stock-history': {
+    summary: "Every change of a product's stock, newest first",
+    access: 'owner',
+    query: listQuery,
+    response: pageOf(stockMove),
+  },
+  'GET /buyer/stores/:id/products': {
+    summary: "What a store sells, at this buyer's prices",
+    access: 'account',
+    query: listQuery,
+    response: pageOf(
+      productRecord.pick({ id: true, storeId: true, name: true, description: true, photos: true, price: true, shippable: true }).extend({
+        inStock: z.boolean(),
+      })
+    ),
+  },
+} satisfies EndpointTable;
+
+export type ShopProduct = z.output<typeof productRecord>;
+export type StockMove = z.output<typeof stockMove>;

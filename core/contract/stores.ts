@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { isKnownCurrency } from '../rules/amounts';
+import { isTimeZone } from '../rules/calendar';
+import { LIMITS } from '../rules/limits';
+import { amount, latitude, longitude, name, requiredText, text, timestamp, type EndpointTable } from './common';
+
+const deliveryRates = z.object({ base: amount, perKm: amount, perKg: amount });
+
+const notifications = z.object({
+  newOrderAlert: z.boolean(),
+  newBookingAlert: z.boolean(),
+  newOrderMail: z.boolean().describe('Mail the owner for each new order'),
+  buyerMail: z.boolean().describe('Mail buyers when their orders change'),
+});
+
+const profile = z.object({
+  name,
+  category: name,
+  currency: text(3).toUpperCase().refine(isKnownCurrency, 'That is not an ISO 4217 currency code.'),
+  audience: z.enum(['consumer', 'business', 'both']),
+  pickupAddress: requiredText(LIMITS.address),
+  timeZone: requiredText(LIMITS.code).refine(isTimeZone, 'That is not an IANA time zone, such as Europe/Lisbon.'),
+});
+
+const settings = z
+  .object({
+    lat: latitude.nullable(),
+    lng: longitude.nullable(),
+    published: z.boolean(),
+    deliveryRates: deliveryRates.partial(),
+    notifications: notifications.partial(),
+  })
+  .partial();
+
+export const storeRecord = profile
+  .extend({
+    id: z.string(),
+    ownerId: z.string(),
+    lat: latitude.nullable(),
+    lng: longitude.nullable(),
+    published: z.boolean(),
+    deliveryRates,
+    notifications,
+    createdAt: timestamp,
+  })
+  .meta({ id: 'Store' });
+
+const summary = z.object({
+  salesToday: z.int(),
+  newOrders: z.int(),
+  pendingBookings: z.int(),
+  lowStock: z.int(),
+  needsAttention: z.int().describe('Flagged orders, and card payments with no sale'),
+  totalOrders: z.int(),
+  totalBookings: z.int(),
+  catalogSize: z.int(),
+});
+
+const storeEvent = z.object({
+  type: z.enum([
+    'order.placed',
+    'order.changed',
+    'booking.placed',
+    'booking.changed',
+    'product.changed',
+    'service.changed',
+    'customer.changed',
+    'coupon.changed',
+    'gift_card.changed',
+    'payment.changed',
+    'store.changed',
+    'feed.reset',
+  ]),
+  orderId: z.string().optional(),
+  version: z.int().optional().describe("The order's version after the event"),
+  number: z.int().optional(),
+  customerName: z.string().optional(),
+  bySeller: z.boolean().optional(),
+  recordId: z.string().optional().describe('The booking, product, service, customer, coupon or gift card'),
+});
+
+export const storeEndpoints = {
+  'POST /stores': {
+    summary: "Open the account's store",
+    access: 'account',
+    body: profile.extend(settings.shape),
+    status: 201,
+    response: storeRecord,
+  },
+  'GET /stores/:id': { summary: 'The store', access: 'owner', response: storeRecord },
+  'PATCH /stores/:id': {
+    summary: 'Edit the store',
+    access: 'owner',
+    body: profile.partial().extend(settings.shape),
+    response: storeRecord,
+  },
+  'GET /stores/:id/summary': { summary: "Today's figures", access: 'owner', response: summary },
+  'GET /stores/:id/events': {
+    summary: 'Wait for events after a cursor. `feed.reset` means that the cursor is unknown, so read everything again',
+    access: 'owner',
+    query: z.object({ after: z.coerce.number().int().min(0).optional(), wait: z.coerce.number().min(0).default(0) }),
+    response: z.object({ events: z.array(storeEvent), cursor: z.string() }),
+  },
+  'GET /buyer/stores/:id': {
+    summary: 'A published store',
+    access: 'account',
+    response: profile.extend({ id: z.string(), lat: latitude.nullable(), lng: longitude.nullable(), takesCardsOnline: z.boolean() }),
+  },
+} satisfies EndpointTable;
+
+export type ShopStore = z.output<typeof storeRecord>;
+export type StoreSummary = z.output<typeof summary>;
+export type StoreEvent = z.output<typeof storeEvent>;

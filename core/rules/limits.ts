@@ -1,0 +1,21 @@
+/** Bounds that the contract enforces and the app's forms check before sending. */
+export const LIMITS = {
+  amount: 10 ** 12,
+  quantity: 100_000,
+  stock: 10 ** 9,
+  weightGrams: 10 ** 9,
+  orderLines: 500,
+  name: 120,
+  code: 64,
+  phone: 40,
+  email: 254,
+  address: 500,
+  note: 2000,
+  photos: 5,
+  photoBytes: 20 * 2 ** 20,
+  jsonBytes: 2 ** 20,
+  pageSize: 200,
+  minDuration: 5,
+  maxDuration: 480,
+  bulkOrders: 200,
+} as const;
