@@ -36,7 +36,7 @@ export type AmountReading = { amount: number; problem?: undefined } | { amount?:
 
 const PLAIN_OR_GROUPED = /^\d*$|^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
 
-function plainDigits(text: string): string {
+export function plainDigits(text: string): string {
   // Arabic and Persian keypads type their own digits, whose code points end in their value.
   return text
     .normalize('NFKC')

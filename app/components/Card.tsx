@@ -1,0 +1,61 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { RADIUS, SPACE, themedStyles } from '../utils/theme';
+import { Copy } from './Copy';
+
+interface Props {
+  children: ReactNode;
+  title?: string;
+  /** For a card of `ListRow`s: no padding, and a line between the children. */
+  rows?: boolean;
+  /** Makes the whole card one button, so it must hold no other. */
+  onPress?: () => void;
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Card({ children, title, rows, onPress, selected, style, testID }: Props): ReactElement {
+  const styles = useStyles();
+  const look = [styles.card, rows ? styles.clipped : styles.padded, selected && styles.selected, style];
+  const content = (
+    <>
+      {title !== undefined && (
+        <Copy role="heading" variant="heading" style={rows && styles.rowsTitle}>
+          {title}
+        </Copy>
+      )}
+      {rows
+        ? Children.toArray(children).map((row, index) => (
+            <Fragment key={isValidElement(row) ? row.key : index}>
+              {index > 0 && <Divider />}
+              {row}
+            </Fragment>
+          ))
+        : children}
+    </>
+  );
+  return onPress ? (
+    <Pressable role="button" onPress={() => onPress()} testID={testID} style={({ pressed }) => [look, pressed && styles.pressed]}>
+      {content}
+    </Pressable>
+  ) : (
+    <View testID={testID} style={look}>
+      {content}
+    </View>
+  );
+}
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = themedStyles(colors => ({
+  card: { backgroundColor: colors.surface, borderRadius: RADIUS.lg, boxShadow: colors.shadow },
+  padded: { padding: SPACE.md, gap: SPACE.sm },
+  clipped: { overflow: 'hidden' },
+  selected: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  pressed: { opacity: 0.7 },
+  rowsTitle: { padding: SPACE.md, paddingBottom: SPACE.xs },
+  divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.divider },
+}));

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
+import { Copy } from './Copy';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Leave it out for a chip that only acts, such as a quick amount. */
+  selected?: boolean;
+  icon?: IconName;
+  role?: 'button' | 'checkbox' | 'radio';
+}
+
+export function Chip({ label, onPress, selected, icon, role = selected === undefined ? 'button' : 'checkbox' }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const ink = selected ? 'onFill' : 'text';
+  return (
+    <Pressable role={role} aria-label={label} aria-checked={selected} onPress={() => onPress()} style={styles.target}>
+      {({ pressed }) => (
+        <View style={[styles.chip, selected && styles.selected, pressed && styles.pressed]}>
+          {icon && <Icon name={icon} size={18} color={ink} />}
+          <Copy variant="small" color={ink} style={styles.label}>
+            {label}
+          </Copy>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+export interface Choice<T> {
+  value: T;
+  label: string;
+}
+
+interface ChoicesProps<T> {
+  /** Names the group for a screen reader. */
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T | null | undefined;
+  onChange: (value: T) => void;
+}
+
+/** A wrapping row of chips of which one is chosen. */
+export function ChipChoices<T>({ label, choices, value, onChange }: ChoicesProps<T>): ReactElement {
+  return (
+    <Stack row wrap gap="none" role="radiogroup" aria-label={label} style={useStyles().group}>
+      {choices.map(choice => (
+        <Chip
+          key={String(choice.value)}
+          role="radio"
+          label={choice.label}
+          selected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  group: { columnGap: SPACE.sm },
+  target: { minHeight: SIZE.target, minWidth: SIZE.target, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  pressed: { opacity: 0.7 },
+  label: { flexShrink: 1, fontWeight: '500' },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { WriteProgress } from '../hooks/useWrite';
+import { SPACE } from '../utils/theme';
+import { Button, type ButtonKind } from './Button';
+import { Copy } from './Copy';
+import { Overlay } from './Overlay';
+import { Stack } from './Stack';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  kind?: ButtonKind;
+  progress?: WriteProgress;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({ visible, title, message, kind = 'danger', onCancel, children, ...rest }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (!visible) return null;
+  return (
+    <Overlay centered label={title} onClose={onCancel}>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <Copy role="heading" variant="title">
+          {title}
+        </Copy>
+        {!!message && <Copy color="muted">{message}</Copy>}
+        {children}
+        <Stack row wrap style={styles.buttons}>
+          <Button kind="secondary" label={rest.cancelLabel ?? t('common.cancel')} onPress={onCancel} style={styles.button} />
+          <Button kind={kind} label={rest.confirmLabel} progress={rest.progress} onPress={rest.onConfirm} style={styles.button} />
+        </Stack>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACE.lg, gap: SPACE.sm },
+  buttons: { marginTop: SPACE.md },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

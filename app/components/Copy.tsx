@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { FONT, usePalette, type Palette, type Tone } from '../utils/theme';
+
+export type Ink = 'text' | 'muted' | 'primary' | 'pay' | 'onFill' | 'onHeader' | 'onInverse' | Tone;
+
+const isTone = (colors: Palette, ink: Ink): ink is Tone => ink in colors.tones;
+export const inkColor = (colors: Palette, ink: Ink): string => (isTone(colors, ink) ? colors.tones[ink].ink : colors[ink]);
+
+interface Props extends TextProps {
+  variant?: keyof typeof FONT;
+  color?: Ink;
+  bold?: boolean;
+  center?: boolean;
+}
+
+/** All text in the app. */
+export function Copy({ variant = 'body', color = 'text', bold, center, style, ...rest }: Props): ReactElement {
+  const ink = { color: inkColor(usePalette(), color) };
+  return <Text maxFontSizeMultiplier={2} {...rest} style={[styles[variant], ink, bold && styles.bold, center && styles.center, style]} />;
+}
+
+const styles = StyleSheet.create({
+  caption: { fontSize: FONT.caption, lineHeight: 16 },
+  small: { fontSize: FONT.small, lineHeight: 20 },
+  body: { fontSize: FONT.body, lineHeight: 22 },
+  heading: { fontSize: FONT.heading, lineHeight: 24, fontWeight: '600' },
+  title: { fontSize: FONT.title, lineHeight: 26, fontWeight: '700' },
+  figure: { fontSize: FONT.figure, lineHeight: 30, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  display: { fontSize: FONT.display, lineHeight: 36, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  bold: { fontWeight: '600' },
+  center: { textAlign: 'center' },
+});

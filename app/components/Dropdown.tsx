@@ -1,0 +1,86 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, Pressable, View } from 'react-native';
+import { FONT, RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
+import { Button } from './Button';
+import type { Choice } from './Chip';
+import { Copy } from './Copy';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+
+interface Props {
+  label: string;
+  choices: readonly Choice<string>[];
+  value: string;
+  onChange: (value: string) => void;
+  invalid?: boolean;
+  disabled?: boolean;
+}
+
+/** The platform's own picker. On iOS that is a tall wheel, so there it opens in a sheet. */
+export function Dropdown({ label, choices, value, onChange, invalid, disabled }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = usePalette();
+  const [open, setOpen] = useState(false);
+  const box = [styles.box, invalid && styles.invalid, disabled && styles.off];
+  const picker = (
+    <Picker
+      aria-label={label}
+      prompt={label}
+      selectedValue={value}
+      onValueChange={chosen => onChange(chosen)}
+      enabled={!disabled}
+      dropdownIconColor={colors.muted}
+      itemStyle={styles.item}
+      style={styles.picker}
+    >
+      {choices.map(choice => (
+        <Picker.Item key={choice.value} {...choice} />
+      ))}
+    </Picker>
+  );
+  if (Platform.OS !== 'ios') return <View style={box}>{picker}</View>;
+
+  const chosen = choices.find(choice => choice.value === value)?.label;
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-valuetext={chosen}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        style={[box, styles.closed]}
+      >
+        <Copy style={styles.chosen}>{chosen}</Copy>
+        <Icon name="unfold-more" size={20} />
+      </Pressable>
+      {open && (
+        <Sheet title={label} onClose={close} footer={<Button label={t('common.done')} onPress={close} />}>
+          {picker}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  box: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.md, backgroundColor: colors.surface, paddingEnd: SPACE.sm },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  off: { opacity: 0.6 },
+  picker: {
+    minHeight: SIZE.control - 2,
+    paddingHorizontal: SPACE.sm,
+    borderWidth: 0,
+    borderRadius: RADIUS.md,
+    fontSize: FONT.body,
+    color: colors.text,
+    backgroundColor: colors.surface,
+  },
+  item: { color: colors.text },
+  closed: { minHeight: SIZE.control, flexDirection: 'row', alignItems: 'center', paddingStart: 12 },
+  chosen: { flex: 1 },
+}));

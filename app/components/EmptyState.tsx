@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, type Tone } from '../utils/theme';
+import { Button } from './Button';
+import { Copy } from './Copy';
+import type { IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void; icon?: IconName };
+}
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.box}>
+      <IconSquare icon={icon} tone={tone} size={64} />
+      <Copy center variant="heading" style={[styles.words, styles.spaced]}>
+        {title}
+      </Copy>
+      {!!message && (
+        <Copy center color="muted" style={styles.words}>
+          {message}
+        </Copy>
+      )}
+      {action && <Button icon="add" {...action} style={styles.spaced} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.lg, paddingVertical: SPACE.xxl },
+  words: { width: '100%', maxWidth: 340 },
+  spaced: { marginTop: SPACE.sm },
+});

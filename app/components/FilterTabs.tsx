@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
+import type { Choice } from './Chip';
+import { Copy } from './Copy';
+
+interface Props<T> {
+  tabs: readonly (Choice<T> & { count?: number })[];
+  value: T;
+  onChange: (value: T) => void;
+}
+
+/** Underlined tabs across the top of a list. They scroll sideways when they do not fit. */
+export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
+        <View role="tablist" style={styles.tabs}>
+          {tabs.map(tab => {
+            const selected = tab.value === value;
+            return (
+              <Pressable
+                key={tab.value}
+                role="tab"
+                aria-selected={selected}
+                aria-label={[tab.label, tab.count].join(' ').trim()}
+                onPress={() => onChange(tab.value)}
+                style={({ pressed }) => [styles.tab, selected && styles.selected, pressed && styles.pressed]}
+              >
+                <Copy bold variant="small" color={selected ? 'primary' : 'muted'}>
+                  {tab.label}
+                </Copy>
+                {tab.count !== undefined && (
+                  <View style={[styles.count, selected && styles.selectedCount]}>
+                    <Copy bold center variant="caption" color={selected ? 'onFill' : 'neutral'}>
+                      {tab.count}
+                    </Copy>
+                  </View>
+                )}
+              </Pressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  content: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    minHeight: SIZE.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: 6,
+  },
+  selected: { boxShadow: `inset 0 -3px 0 ${colors.primary}` },
+  pressed: { backgroundColor: colors.pressed },
+  count: { minWidth: 20, paddingHorizontal: 5, paddingVertical: 2, borderRadius: RADIUS.full, backgroundColor: colors.tones.neutral.tint },
+  selectedCount: { backgroundColor: colors.primary },
+}));

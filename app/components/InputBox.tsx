@@ -1,0 +1,78 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { FONT, RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
+import { Copy } from './Copy';
+import { Icon, type IconName } from './Icon';
+
+export interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  /** Shown after the text, such as "EUR" or "min". */
+  unit?: string;
+  /** An icon button inside the box. */
+  trailing?: ReactNode;
+  invalid?: boolean;
+}
+
+/** A bare text box. Forms use the fields in `form/`, which add a label and an error. */
+export function InputBox({ icon, unit, trailing, invalid, onFocus, onBlur, style, ...input }: InputBoxProps): ReactElement {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} />
+        </View>
+      )}
+      <TextInput
+        placeholderTextColor={usePalette().muted}
+        maxFontSizeMultiplier={2}
+        aria-invalid={invalid}
+        {...input}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && styles.multiline, style]}
+      />
+      {!!unit && (
+        <Copy color="muted" style={styles.unit}>
+          {unit}
+        </Copy>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  icon: { marginStart: 12, marginEnd: -SPACE.xs },
+  // The box draws the focus ring.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.control - 2,
+    paddingHorizontal: 12,
+    fontSize: FONT.body,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingVertical: 12, textAlignVertical: 'top' },
+  unit: { paddingEnd: 12 },
+}));

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { SPACE, themedStyles, type Tone } from '../utils/theme';
+import { Copy } from './Copy';
+import { Icon, type IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** In place of the icon, such as a photo. */
+  leading?: ReactNode;
+  /** A string, such as a price, or an element, such as a pill. */
+  trailing?: ReactNode;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, onPress, testID }: Props): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
+      <View style={styles.words}>
+        <Copy numberOfLines={2} style={styles.title}>
+          {title}
+        </Copy>
+        {!!subtitle && (
+          <Copy variant="small" color="muted">
+            {subtitle}
+          </Copy>
+        )}
+        {children}
+      </View>
+      {typeof trailing === 'string' ? <Copy bold>{trailing}</Copy> : trailing}
+    </>
+  );
+  return onPress ? (
+    <Pressable role="button" onPress={() => onPress()} testID={testID} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
+      {content}
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" size={20} />
+      </View>
+    </Pressable>
+  ) : (
+    <View testID={testID} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 12 },
+  pressed: { backgroundColor: colors.pressed },
+  words: { flex: 1, gap: 2 },
+  title: { fontWeight: '500' },
+  chevron: { marginHorizontal: -SPACE.xs },
+}));

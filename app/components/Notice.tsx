@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, usePalette, type Tone } from '../utils/theme';
+import { Copy } from './Copy';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+
+const ICONS: Record<Tone, IconName> = {
+  info: 'info-outline',
+  neutral: 'info-outline',
+  success: 'check-circle-outline',
+  warning: 'warning-amber',
+  danger: 'error-outline',
+};
+
+interface Props {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** The fix, as compact buttons. */
+  children?: ReactNode;
+}
+
+/** A reason, with its fix in place. */
+export function Notice({ message, title, tone = 'info', icon = ICONS[tone], children }: Props): ReactElement {
+  return (
+    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: usePalette().tones[tone].tint }]}>
+      <Icon name={icon} size={20} color={tone} />
+      <Stack grow gap="xs">
+        {!!title && (
+          <Copy bold variant="small" color={tone}>
+            {title}
+          </Copy>
+        )}
+        <Copy variant="small">{message}</Copy>
+        {!!children && (
+          <Stack row wrap style={styles.fixes}>
+            {children}
+          </Stack>
+        )}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: SPACE.sm, padding: 12, borderRadius: RADIUS.md },
+  fixes: { marginTop: SPACE.xs },
+});

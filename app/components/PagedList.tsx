@@ -1,0 +1,65 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useOnline } from '../hooks/useOnline';
+import type { PagedRead } from '../hooks/usePagedList';
+import { COLUMN, SPACE } from '../utils/theme';
+import { ReadPending } from './AwaitRead';
+import { Banner } from './Banner';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+
+interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemType' | 'keyExtractor' | 'testID'> {
+  list: PagedRead<Item>;
+  /** Rows are recycled, so give a row that holds state a `key`. */
+  renderRow: (item: Item, index: number) => ReactElement;
+  /** What an empty list says. A search with no match has its own words, and keeps the button. */
+  empty: EmptyStateProps;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+}
+
+export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, ...rest }: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const padding = { paddingTop: SPACE.sm, paddingBottom: SPACE.md + useBottomInset() };
+  const [pulled, setPulled] = useState(false);
+  const { data, error, search } = list;
+
+  const noMatches = { icon: 'search-off', title: t('common.noMatches', { search }), message: t('common.noMatchesHint') } as const;
+  const pull = (): void => {
+    setPulled(true);
+    void list.retry().finally(() => setPulled(false));
+  };
+
+  return (
+    <View style={styles.fill}>
+      {data && error && online && (
+        <Banner icon="sync-problem" message={t('common.notRefreshed')} action={{ label: t('common.retry'), onPress: list.retry }} />
+      )}
+      <FlashList
+        data={data}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
+        ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+        ListEmptyComponent={data ? <EmptyState {...empty} {...(search && noMatches)} /> : <ReadPending error={error} retry={list.retry} />}
+        ListFooterComponent={list.hasMore && !error ? <ReadPending retry={() => list.retry().then(list.loadMore)} /> : null}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1.5}
+        refreshing={pulled}
+        onRefresh={pull}
+        // Otherwise a row that arrives at the top would land out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+        {...rest}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { ...COLUMN, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+});

@@ -1,0 +1,57 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { COLUMN, SPACE, themedStyles } from '../utils/theme';
+
+interface Props {
+  children: ReactNode;
+  /** Pinned above the content, edge to edge, such as filter tabs. */
+  top?: ReactNode;
+  /** Pinned below the content and above the keyboard, for the main action. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, as a list does. It then has no padding and the full width. */
+  scroll?: boolean;
+}
+
+export function Screen({ children, top, footer, scroll = true }: Props): ReactElement {
+  const styles = useStyles();
+  const clearOfHomeBar = { paddingBottom: useBottomInset() };
+  const frame = useRef<View>(null);
+  // The keyboard is measured from the top of the window, and this view starts below a header and perhaps a banner.
+  const [offset, setOffset] = useState(0);
+
+  return (
+    <View ref={frame} style={styles.screen} onLayout={() => frame.current?.measureInWindow((_, y) => setOffset(y))}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offset} style={styles.fill}>
+        {top}
+        {scroll ? (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.scrolled, !footer && clearOfHomeBar]}>
+            <View style={styles.content}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={[styles.footer, clearOfHomeBar]}>
+            <View style={styles.actions}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A padded strip for a search field and filters, as wide as the list below it. */
+export function Toolbar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().toolbar}>{children}</View>;
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1 },
+  content: { ...COLUMN, flexGrow: 1, padding: SPACE.md, gap: SPACE.md },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.divider },
+  actions: { ...COLUMN, paddingHorizontal: SPACE.md, paddingVertical: 12, gap: SPACE.sm },
+  toolbar: { ...COLUMN, paddingHorizontal: SPACE.md, paddingTop: 12, gap: SPACE.xs },
+}));

@@ -1,0 +1,51 @@
+import { LIMITS } from '@storefront/core/rules/limits';
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+import { InputBox } from './InputBox';
+
+interface Props {
+  /** Also the placeholder. */
+  label: string;
+  /** Called after a pause in typing, and at once on Enter or Clear. */
+  onSearch: (text: string) => void;
+  /** Called on Enter. Return true to empty the field, as after a scanned code. */
+  onSubmit?: (text: string) => boolean | void;
+  delayMs?: number;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, onSearch, onSubmit, delayMs = 200, autoFocus }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const latest = useRef(onSearch);
+  const search = useMemo(() => debounce((typed: string) => latest.current(typed.trim()), delayMs), [delayMs]);
+  useEffect(() => void (latest.current = onSearch));
+  useEffect(() => search.cancel, [search]);
+
+  const type = (typed: string): void => {
+    setText(typed);
+    search(typed);
+    if (typed === '') search.flush();
+  };
+
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      icon="search"
+      value={text}
+      maxLength={LIMITS.name}
+      onChangeText={type}
+      onSubmitEditing={({ nativeEvent }) => (onSubmit?.((nativeEvent?.text ?? text).trim()) ? type('') : search.flush())}
+      blurOnSubmit={!onSubmit}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoFocus={autoFocus}
+      trailing={text !== '' && <IconButton icon="close" color="muted" label={t('common.clearSearch')} onPress={() => type('')} />}
+    />
+  );
+}

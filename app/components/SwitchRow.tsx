@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
+import { SIZE, usePalette } from '../utils/theme';
+import { Copy } from './Copy';
+import { Stack } from './Stack';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ label, hint, value, onChange, disabled }: Props): ReactElement {
+  const colors = usePalette();
+  return (
+    <Stack row gap="md">
+      <Pressable accessible={false} tabIndex={-1} disabled={disabled} onPress={() => onChange(!value)} style={styles.words}>
+        <Copy>{label}</Copy>
+        {!!hint && (
+          <Copy variant="small" color="muted">
+            {hint}
+          </Copy>
+        )}
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ false: colors.outline, true: colors.primary }}
+        thumbColor={colors.onHeader}
+        {...(Platform.OS === 'web' && { activeThumbColor: colors.onHeader, style: styles.webSwitch })}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, minHeight: SIZE.target, justifyContent: 'center' },
+  webSwitch: { height: 24 },
+});

@@ -1,0 +1,15 @@
+import { amountAsText, minorDigits, readAmount } from '@storefront/core/rules/amounts';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { NumericField, type NumericProps } from './NumericField';
+
+/** Money. The form holds minor units, or null while the field is blank. */
+export function AmountField<T extends FieldValues>({ currency, ...field }: NumericProps<T> & { currency: string }): ReactElement {
+  const { t } = useTranslation();
+  const read = (text: string): number | string => {
+    const { amount, problem } = readAmount(text, currency);
+    return problem ? t(`common.amount.${problem}`, { currency, example: (1250).toFixed(minorDigits(currency)) }) : amount;
+  };
+  return <NumericField inputMode="decimal" unit={currency} {...field} read={read} write={amount => amountAsText(amount, currency)} />;
+}

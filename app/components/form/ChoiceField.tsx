@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Choice } from '../Chip';
+import { Dropdown } from '../Dropdown';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+interface Props<T extends FieldValues> extends FieldProps<T> {
+  choices: readonly Choice<string>[];
+  disabled?: boolean;
+}
+
+/** One of a list. The form holds the choice's value, or '' while there is none. */
+export function ChoiceField<T extends FieldValues>({ control, name, choices, disabled, ...frame }: Props<T>): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name, rules: { required: !frame.optional && t('common.field.unchosen') } });
+  const value: string = field.value ?? '';
+  const offered = value === '' || frame.optional ? [{ value: '', label: t('common.choose') }, ...choices] : choices;
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <Dropdown
+        label={frame.label}
+        choices={offered}
+        value={value}
+        onChange={field.onChange}
+        invalid={fieldState.invalid}
+        disabled={disabled}
+      />
+    </FieldFrame>
+  );
+}

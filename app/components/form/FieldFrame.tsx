@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Copy } from '../Copy';
+import { Stack } from '../Stack';
+
+export interface FieldProps<T extends FieldValues> {
+  control: Control<T>;
+  name: Path<T>;
+  label: string;
+  hint?: string;
+  /** A field must be filled in unless it is marked optional. */
+  optional?: boolean;
+}
+
+interface Props {
+  label: string;
+  hint?: string;
+  optional?: boolean;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A label above a control, and its error or hint below. */
+export function FieldFrame({ label, hint, optional, error, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xs">
+      <Copy bold variant="small">
+        {optional ? t('common.optional', { label }) : label}
+      </Copy>
+      {children}
+      {!!error && (
+        <Copy role="alert" variant="small" color="danger">
+          {error}
+        </Copy>
+      )}
+      {!error && !!hint && (
+        <Copy variant="small" color="muted">
+          {hint}
+        </Copy>
+      )}
+    </Stack>
+  );
+}

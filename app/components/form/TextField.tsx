@@ -1,0 +1,53 @@
+import { LIMITS } from '@storefront/core/rules/limits';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { InputBox, type InputBoxProps } from '../InputBox';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+const KINDS = {
+  text: { most: LIMITS.name, input: {} },
+  note: { most: LIMITS.note, input: { multiline: true } },
+  code: { most: LIMITS.code, input: { autoCapitalize: 'characters', autoCorrect: false } },
+  phone: { most: LIMITS.phone, input: { inputMode: 'tel' } },
+  email: { most: LIMITS.email, input: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } },
+} satisfies Record<string, { most: number; input: InputBoxProps }>;
+
+interface Props<T extends FieldValues> extends FieldProps<T>, Omit<InputBoxProps, 'value' | 'ref'> {
+  /** Sets the keypad and the length limit. */
+  kind?: keyof typeof KINDS;
+  most?: number;
+  /** Returns what is wrong with the trimmed text, if anything. */
+  check?: (text: string) => string | undefined;
+}
+
+export function TextField<T extends FieldValues>(props: Props<T>): ReactElement {
+  const { control, name, label, hint, optional, kind = 'text', most = KINDS[kind].most, check, ...input } = props;
+  const { t } = useTranslation();
+  const validate = (value: string | null | undefined): string | undefined => {
+    const text = value?.trim() ?? '';
+    if (text === '') return optional ? undefined : t('common.field.required');
+    if (text.length > most) return t('common.field.tooLong', { most });
+    if (kind === 'email' && !/^[^\s@]+@[^\s@]+$/.test(text)) return t('common.field.notEmail');
+    return check?.(text);
+  };
+  const { field, fieldState } = useController({ control, name, rules: { validate } });
+
+  return (
+    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message}>
+      <InputBox
+        aria-label={label}
+        {...KINDS[kind].input}
+        {...input}
+        ref={field.ref}
+        value={field.value ?? ''}
+        invalid={fieldState.invalid}
+        onChangeText={text => {
+          field.onChange(text);
+          input.onChangeText?.(text);
+        }}
+        onBlur={field.onBlur}
+      />
+    </FieldFrame>
+  );
+}

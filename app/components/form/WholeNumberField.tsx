@@ -1,0 +1,21 @@
+import { plainDigits } from '@storefront/core/rules/amounts';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { NumericField, type NumericProps } from './NumericField';
+
+type Props<T extends FieldValues> = NumericProps<T> & { least?: number; most: number };
+
+/** The form holds a number, or null while the field is blank. */
+export function WholeNumberField<T extends FieldValues>({ least = 0, most, ...field }: Props<T>): ReactElement {
+  const { t } = useTranslation();
+  const read = (text: string): number | string => {
+    const digits = plainDigits(text).replace(/\s/g, '');
+    if (digits === '') return t('common.field.required');
+    if (!/^-?\d+$/.test(digits)) return t('common.field.notWhole');
+    const value = Number(digits);
+    if (value < least) return t('common.field.tooSmall', { least });
+    return value > most ? t('common.field.tooLarge', { most }) : value;
+  };
+  return <NumericField inputMode="numeric" {...field} read={read} write={String} />;
+}

@@ -1,0 +1,35 @@
+import type { StoreEvent } from '@storefront/core/contract/stores';
+import { useEffect, useState } from 'react';
+import { useServices } from '../contexts/services';
+import { refreshReads, type RoutePart } from '../services/reads';
+import { useStoreEvents } from './useStoreEvents';
+
+/** The reads that each event makes out of date. Orders' own reads are left to `useOrderEvents`. */
+const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
+  'order.placed': ['/summary', '/customers', '/coupons', '/gift-cards'],
+  'order.changed': ['/summary', '/customers', '/coupons', '/gift-cards', '/products', '/deliveries'],
+  'booking.placed': ['/summary', '/bookings', '/customers'],
+  'booking.changed': ['/summary', '/bookings'],
+  'product.changed': ['/summary', '/products'],
+  'service.changed': ['/summary', '/services'],
+  'customer.changed': ['/customers'],
+  'coupon.changed': ['/coupons'],
+  'gift_card.changed': ['/gift-cards'],
+  'payment.changed': ['/summary', '/payments'],
+  'store.changed': ['/'],
+  'feed.reset': ['/'],
+};
+
+/** Follows the store's events and refreshes what they touch. True once a read can no longer miss a change. */
+export function useLiveReads(): boolean {
+  const { push, cache } = useServices();
+  const [listening, setListening] = useState(false);
+
+  useStoreEvents(events => refreshReads(cache, [...new Set(events.flatMap(event => OUTDATED_BY[event.type] ?? []))]));
+  useEffect(() => {
+    void push.register().then(() => setListening(true));
+    return () => push.unregister();
+  }, [push]);
+
+  return listening;
+}

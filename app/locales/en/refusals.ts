@@ -1,0 +1,12 @@
+/** Reasons by the server's refusal code. A code that is not here shows the server's own message. */
+export const refusals = {
+  wrong_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  order_changed: 'This order has just changed. Check it and try again.',
+  short_stock: 'There is not enough stock.',
+  over_refund: 'That is more than is left to refund.',
+  stock_changed: 'The stock count changed while you were editing.',
+  price_changed: 'A price has changed. Check the total and charge again.',
+  quote_expired: 'That quote has expired. Get a new one.',
+  slot_full: 'That time is fully booked.',
+  outside_hours: 'That time is outside the service’s hours.',
+} as const;

@@ -1,0 +1,35 @@
+import { account } from './en/account';
+import { bookings } from './en/bookings';
+import { catalog } from './en/catalog';
+import { common } from './en/common';
+import { coupons } from './en/coupons';
+import { customers } from './en/customers';
+import { delivery } from './en/delivery';
+import { giftCards } from './en/giftCards';
+import { home } from './en/home';
+import { orders } from './en/orders';
+import { pos } from './en/pos';
+import { refusals } from './en/refusals';
+import { services } from './en/services';
+import { settings } from './en/settings';
+import { setup } from './en/setup';
+import { titles } from './en/titles';
+
+export const english = {
+  account,
+  bookings,
+  catalog,
+  common,
+  coupons,
+  customers,
+  delivery,
+  giftCards,
+  home,
+  orders,
+  pos,
+  refusals,
+  services,
+  settings,
+  setup,
+  titles,
+};

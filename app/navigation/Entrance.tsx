@@ -1,0 +1,62 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { IsRestoringProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { AwaitRead } from '../components/AwaitRead';
+import { useServices } from '../contexts/services';
+import { ShopProvider, useShop } from '../contexts/shop';
+import { useLiveReads } from '../hooks/useLiveReads';
+import { useRead } from '../hooks/useRead';
+import { usePalette } from '../utils/theme';
+import { navigationTheme } from './chrome';
+import { LINKS } from './links';
+import { onDemand } from './onDemand';
+import { ShopStack } from './ShopStack';
+
+const SignInScreen = onDemand(() => import('../screens/SignInScreen'));
+const StoreSetupScreen = onDemand(() => import('../screens/StoreSetupScreen'));
+
+function ShopNavigation(): ReactElement {
+  const colors = usePalette();
+  const { name } = useShop();
+  const theme = useMemo(() => navigationTheme(colors), [colors]);
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKS}
+      documentTitle={{ formatter: options => [options?.title, name].filter(Boolean).join(' · ') }}
+    >
+      <StatusBar style="light" />
+      <ShopStack />
+    </NavigationContainer>
+  );
+}
+
+function LoadedShop(): ReactElement {
+  return (
+    <AwaitRead read={useRead('GET /stores/:id')}>
+      {store => (
+        <ShopProvider store={store}>
+          <ShopNavigation />
+        </ShopProvider>
+      )}
+    </AwaitRead>
+  );
+}
+
+function LiveShop(): ReactElement {
+  // Saved data shows at once. Fetching waits for the feed's cursor, or a change between the two would be missed.
+  return (
+    <IsRestoringProvider value={!useLiveReads()}>
+      <LoadedShop />
+    </IsRestoringProvider>
+  );
+}
+
+/** Sign-in, then Store Setup, then the shop. The address that was asked for is opened once the shop is. */
+export function Entrance(): ReactElement {
+  const storeId = useStore(useServices().session.state, ({ tokens }) => tokens?.storeId);
+  if (storeId === undefined) return <SignInScreen />;
+  return storeId === null ? <StoreSetupScreen /> : <LiveShop key={storeId} />;
+}

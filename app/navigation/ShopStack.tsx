@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrderEvents } from '../hooks/useOrderEvents';
+import { usePalette } from '../utils/theme';
+import { headerLook, ScreenChrome } from './chrome';
+import type { StackRoutes } from './routes';
+import { preloadScreens, STACK_SCREENS } from './screens';
+import { ShopTabs } from './ShopTabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Work that goes on whichever screen is open. It has a component of its own so that it never re-renders the screens. */
+function BackgroundWork(): null {
+  useOrderEvents();
+  useEffect(() => void preloadScreens(), []);
+  return null;
+}
+
+export function ShopStack(): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  return (
+    <>
+      <Stack.Navigator screenOptions={{ ...headerLook(colors), headerBackButtonDisplayMode: 'minimal' }}>
+        <Stack.Screen name="Tabs" component={ShopTabs} options={{ headerShown: false, title: t('common.back') }} />
+        <Stack.Group screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}>
+          {(Object.keys(STACK_SCREENS) as (keyof typeof STACK_SCREENS)[]).map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={STACK_SCREENS[name] as ComponentType}
+              options={{ title: t(`titles.${name}`) }}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+      <BackgroundWork />
+    </>
+  );
+}

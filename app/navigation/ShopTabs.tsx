@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { useRead } from '../hooks/useRead';
+import { FONT, usePalette } from '../utils/theme';
+import { headerLook, ScreenChrome } from './chrome';
+import type { TabRoutes } from './routes';
+import { TAB_SCREENS } from './screens';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Catalog: 'inventory-2',
+  Orders: 'receipt-long',
+  Pos: 'point-of-sale',
+  More: 'more-horiz',
+};
+
+export function ShopTabs(): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const newOrders = useRead('GET /stores/:id/summary').data?.newOrders;
+
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}
+      screenOptions={({ route }) => ({
+        ...headerLook(colors),
+        title: t(`titles.${route.name}`),
+        tabBarButtonTestID: `tab-${route.name}`,
+        tabBarIcon: ({ focused }) => <Icon name={ICONS[route.name]} color={focused ? 'primary' : 'muted'} />,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: FONT.caption, lineHeight: 16 },
+        tabBarStyle: { height: 58 + bottom },
+        tabBarBadgeStyle: { color: colors.onFill, fontSize: FONT.caption, fontWeight: '600' },
+        tabBarBadge: route.name === 'Orders' && newOrders ? (newOrders > 99 ? '99+' : newOrders) : undefined,
+      })}
+    >
+      {Object.entries(TAB_SCREENS).map(([name, screen]) => (
+        <Tabs.Screen key={name} name={name as keyof TabRoutes} component={screen as ComponentType} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,53 @@
+import { useIsFocused, type Theme } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Banner } from '../components/Banner';
+import { useOnline } from '../hooks/useOnline';
+import { FONT, PALETTES, type Palette } from '../utils/theme';
+
+const FONTS: Theme['fonts'] = {
+  regular: { fontFamily: 'System', fontWeight: '400' },
+  medium: { fontFamily: 'System', fontWeight: '500' },
+  bold: { fontFamily: 'System', fontWeight: '600' },
+  heavy: { fontFamily: 'System', fontWeight: '700' },
+};
+
+export function navigationTheme(colors: Palette): Theme {
+  const { primary, background, surface, text, divider, danger } = colors;
+  return {
+    dark: colors === PALETTES.dark,
+    fonts: FONTS,
+    colors: { primary, background, card: surface, text, border: divider, notification: danger },
+  };
+}
+
+interface HeaderLook {
+  headerStyle: { backgroundColor: string };
+  headerTintColor: string;
+  headerTitleStyle: { fontSize: number; fontWeight: '600' };
+  headerShadowVisible: boolean;
+}
+
+export const headerLook = (colors: Palette): HeaderLook => ({
+  headerStyle: { backgroundColor: colors.header },
+  headerTintColor: colors.onHeader,
+  headerTitleStyle: { fontSize: FONT.title, fontWeight: '600' },
+  headerShadowVisible: false,
+});
+
+/** What every screen has between its header and its content. */
+export function ScreenChrome({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const focused = useIsFocused();
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.fill}>
+      {focused && !online && <Banner icon="cloud-off" message={t('common.offline')} />}
+      {children}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

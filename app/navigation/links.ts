@@ -1,0 +1,40 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from './routes';
+
+/** Each screen's address: `/app/…` on the web, and `sellerstorefront://app/…` on a phone. */
+export const LINKS: LinkingOptions<StackRoutes> = {
+  prefixes: ['sellerstorefront://'],
+  config: {
+    path: 'app',
+    // A screen opened by its address still has the tabs to go back to.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: 'home',
+          Catalog: { path: 'catalog', parse: { lowStock: value => value === 'true' } },
+          Orders: 'orders',
+          Pos: 'pos',
+          More: 'more',
+        },
+      },
+      OrderDetail: 'orders/:orderId',
+      NewOrder: 'orders/new',
+      PickList: 'orders/pick-list',
+      DeliveryRequest: 'orders/:orderId/delivery',
+      ProductEditor: 'product/:productId?',
+      StockHistory: 'product/:productId/stock',
+      ServiceEditor: 'service/:serviceId?',
+      Bookings: 'bookings',
+      BookingDetail: 'bookings/:bookingId',
+      NewBooking: 'bookings/new',
+      Customers: 'customers',
+      CustomerDetail: 'customers/:customerId',
+      CustomerEditor: 'customer/:customerId?',
+      Coupons: 'coupons',
+      CouponEditor: 'coupon/:couponId?',
+      GiftCards: 'gift-cards',
+      Settings: 'settings',
+    },
+  },
+};

@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { QueryOf } from '@storefront/core/contract/endpoints';
+
+export type TabRoutes = {
+  Home: undefined;
+  Catalog: { segment?: 'products' | 'services'; lowStock?: boolean } | undefined;
+  Orders: { tab?: QueryOf<'GET /stores/:id/orders'>['tab']; filter?: 'attention' | 'unpaid' } | undefined;
+  Pos: { bookingId?: string } | undefined;
+  More: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  OrderDetail: { orderId: string };
+  NewOrder: undefined;
+  PickList: undefined;
+  DeliveryRequest: { orderId: string };
+  ProductEditor: { productId?: string } | undefined;
+  StockHistory: { productId: string };
+  ServiceEditor: { serviceId?: string } | undefined;
+  Bookings: undefined;
+  BookingDetail: { bookingId: string };
+  NewBooking: undefined;
+  Customers: undefined;
+  CustomerDetail: { customerId: string };
+  CustomerEditor: { customerId?: string } | undefined;
+  Coupons: undefined;
+  CouponEditor: { couponId?: string } | undefined;
+  GiftCards: undefined;
+  Settings: undefined;
+};
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<BottomTabScreenProps<TabRoutes, Name>, StackProps<'Tabs'>>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types `useNavigation`
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

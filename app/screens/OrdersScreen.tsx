@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/EmptyState';
+
+export default function OrdersScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <EmptyState icon="storefront" title={t('titles.Orders')} />;
+}

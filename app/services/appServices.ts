@@ -1,0 +1,46 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+import { wipeDeviceStorage } from '../repositories/deviceStorage';
+import { signedApi, type Api } from './api';
+import { noteCallOutcome, watchConnection } from './connection';
+import { longPollPush } from './push/longPollPush';
+import type { PushService } from './push/pushService';
+import { newReadCache, restoreReads } from './reads';
+import { loadServerAddress, type ServerAddress } from './serverAddress';
+import { loadSession, type Session } from './session';
+import { httpTransport } from './transport';
+import { newWriteKeys, type WriteKeys } from './writeKeys';
+
+export interface AppServices {
+  api: Api;
+  cache: QueryClient;
+  push: PushService;
+  server: StoreApi<ServerAddress>;
+  session: Session;
+  writeKeys: WriteKeys;
+}
+
+/** Builds every service, once, from what the device has saved. It needs no connection. */
+export async function startServices(): Promise<AppServices> {
+  const server = await loadServerAddress();
+  watchConnection(server.getState().url);
+  server.subscribe(({ url }) => watchConnection(url));
+
+  const cache = newReadCache();
+  const send = httpTransport(() => server.getState().url, noteCallOutcome);
+  const wipe = (): Promise<void> => {
+    cache.clear();
+    return wipeDeviceStorage();
+  };
+  const [session] = await Promise.all([loadSession(send, wipe), restoreReads(cache)]);
+  const api = signedApi(send, session);
+
+  return {
+    api,
+    cache,
+    push: longPollPush(api),
+    server,
+    session,
+    writeKeys: newWriteKeys(),
+  };
+}
