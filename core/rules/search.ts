@@ -12,12 +12,17 @@ export interface SearchTerm {
   parts: string[];
 }
 
-function wordsOf(text: string): string[][] {
+/** Text without case or accents. */
+export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
-    .replace(/[ßæœøłđðþıς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[ßæœøłđðþıς]/g, letter => PLAIN_LETTERS[letter] ?? letter);
+}
+
+function wordsOf(text: string): string[][] {
+  return foldText(text)
     .split(/\s+/)
     .map(word => word.match(/[\p{L}\p{N}]+/gu) ?? [])
     .filter(parts => parts.length > 0);

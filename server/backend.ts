@@ -1,0 +1,37 @@
+import { EventEmitter } from 'node:events';
+import type { Database } from './db/database';
+import { openDatabase } from './db/open';
+import { smtpMailer, type Mailer } from './gateways/mail';
+import type { Settings } from './settings';
+
+/** What actions depend on. It is built once, and tests replace its parts. */
+export interface Backend {
+  settings: Settings;
+  database: Database;
+  /** The time in UTC, as ISO 8601. */
+  now: () => string;
+  /** With no trailing slash. Known once the server listens. */
+  publicUrl: string;
+  /** Null when no SMTP server is set. */
+  mailer: Mailer | null;
+  /** Shows a line to the operator. */
+  print: (line: string) => void;
+  /** Emits `job`, with its kind, when one joins the outbox. */
+  outbox: EventEmitter;
+  /** Aborted when the server starts to shut down. */
+  stopping: AbortController;
+}
+
+export async function openBackend(settings: Settings, replacements: Partial<Backend> = {}): Promise<Backend> {
+  return {
+    settings,
+    database: replacements.database ?? (await openDatabase(settings)),
+    now: () => new Date().toISOString(),
+    publicUrl: settings.publicUrl ?? '',
+    mailer: settings.smtpUrl ? await smtpMailer(settings.smtpUrl, settings.mailFrom) : null,
+    print: line => void process.stdout.write(`${line}\n`),
+    outbox: new EventEmitter(),
+    stopping: new AbortController(),
+    ...replacements,
+  };
+}

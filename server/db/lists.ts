@@ -1,0 +1,52 @@
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { ListQuery, Page } from '@storefront/core/contract/common';
+import { invalidField } from '@storefront/core/rules/refusal';
+import { foldText, searchTermsOf, searchTextOf } from '@storefront/core/rules/search';
+
+/** The columns that let a table be searched and paged. */
+export interface Listed {
+  sortKey: string;
+  searchText: string;
+}
+
+/** The id makes each key unique, so that a page can end between two equal names. */
+export const listedAs = (id: string, sortBy: string, foundBy: (string | null)[]): Listed => ({
+  sortKey: `${foldText(sortBy)}\x01${id}`,
+  searchText: searchTextOf(foundBy),
+});
+
+/** `matchesSearch` in SQL. Terms hold only letters and digits, so LIKE needs no escaping. */
+export function matching(q: string | undefined): Expression<SqlBool> {
+  const starts = (prefix: string): Expression<SqlBool> => sql`"searchText" like ${`% ${prefix}%`}`;
+  const terms = searchTermsOf(q ?? '').map(({ joined, parts }) =>
+    parts.length === 1 && parts[0] === joined ? starts(joined) : sql`(${starts(joined)} or (${sql.join(parts.map(starts), sql` and `)}))`
+  );
+  return terms.length === 0 ? sql`true` : sql`${sql.join(terms, sql` and `)}`;
+}
+
+function readCursor(cursor: string, column: string): string | number {
+  const [from, value] = Buffer.from(cursor, 'base64url').toString().split(/=(.*)/s);
+  if (from === `${column}:number` && Number.isSafeInteger(Number(value))) return Number(value);
+  if (from === `${column}:string` && value !== undefined && !value.includes('\0') && column.endsWith('Key')) return value;
+  throw invalidField('cursor', 'That cursor did not come from this list.');
+}
+
+/**
+ * One page, in order of a column that is unique in the list: a whole number, or text whose name ends in `Key`.
+ * The cursor is that column's last value, so rows that come or go meanwhile cause no gap or repeat.
+ */
+export async function pageThrough<DB, Table extends keyof DB, Row, Item>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  [column, direction]: [column: keyof Row & string, direction: 'asc' | 'desc'],
+  { cursor, limit }: ListQuery,
+  toItem: (row: Row) => Item
+): Promise<Page<Item>> {
+  const rest = cursor ? query.where(sql.ref(column), direction === 'asc' ? '>' : '<', readCursor(cursor, column)) : query;
+  const rows = (await rest
+    .orderBy(sql.ref(column), direction)
+    .limit(limit + 1)
+    .execute()) as Row[];
+  const last = rows.length > limit ? rows[limit - 1]?.[column] : undefined;
+  const nextCursor = last === undefined ? null : Buffer.from(`${column}:${typeof last}=${last}`).toString('base64url');
+  return { items: rows.slice(0, limit).map(toItem), nextCursor };
+}

@@ -1,0 +1,22 @@
+import { Migrator } from 'kysely';
+import type { Database } from './database';
+import { tableMaker, type SchemaChange } from './schema';
+import { createAccounts } from './migrations/0001-accounts';
+import { createCatalog } from './migrations/0002-catalog';
+import { createOrders } from './migrations/0003-orders';
+
+/** Run in order of name. One that has been released never changes. */
+const MIGRATIONS: Record<string, SchemaChange> = {
+  '0001-accounts': createAccounts,
+  '0002-catalog': createCatalog,
+  '0003-orders': createOrders,
+};
+
+export async function migrate({ db, dialect }: Database): Promise<void> {
+  const migrations = Object.entries(MIGRATIONS).map(([name, change]) => [
+    name,
+    { up: (tx: typeof db) => change(tableMaker(tx, dialect), tx) },
+  ]);
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(migrations) } }).migrateToLatest();
+  if (error) throw error;
+}

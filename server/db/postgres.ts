@@ -1,0 +1,58 @@
+import { EventEmitter } from 'node:events';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Database } from './database';
+import type { Tables } from './tables';
+
+const CHANNEL = 'store_changes';
+const RECONNECT_MS = 1000;
+
+// Amounts stay under 2^53, so 64-bit columns and their sums are exact as numbers.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Relays the other processes' announcements to `changes`, until the returned function is called. */
+function relayChanges(connectionString: string, changes: EventEmitter): () => Promise<void> {
+  let client: pg.Client;
+  let retry: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  function listen(): void {
+    const listener = (client = new pg.Client({ connectionString, keepAlive: true }));
+    const drop = (): void => void listener.end();
+    listener.on('notification', ({ payload }) => changes.emit(payload ?? ''));
+    listener.on('error', drop).once('end', () => {
+      if (!isStopped) retry = setTimeout(listen, RECONNECT_MS);
+    });
+    listener
+      .connect()
+      .then(() => listener.query(`listen ${CHANNEL}`))
+      // Anything announced while no one listened is found by looking again.
+      .then(() => changes.eventNames().forEach(storeId => changes.emit(storeId)), drop);
+  }
+
+  listen();
+  return () => {
+    isStopped = true;
+    clearTimeout(retry);
+    return client.end();
+  };
+}
+
+export function openPostgres(connectionString: string): Database {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 8000 });
+  // A lost connection fails the query that uses it. Unheard, its error event would end the process too.
+  const ignore = (): void => {};
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const changes = new EventEmitter().setMaxListeners(0);
+  const stopRelay = relayChanges(connectionString, changes);
+  return {
+    dialect: 'postgres',
+    db,
+    write: work => db.transaction().execute(work),
+    changes,
+    announce: async (tx, storeId) => void (await sql`select pg_notify(${CHANNEL}, ${storeId})`.execute(tx)),
+    close: async () => void (await Promise.all([stopRelay(), db.destroy()])),
+  };
+}

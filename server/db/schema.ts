@@ -1,0 +1,48 @@
+import { sql, type CreateTableBuilder } from 'kysely';
+import type { Db, Dialect } from './database';
+
+/** `id` is a text primary key. A `?` allows null. `ref:table` points to that table's `id`. Booleans are 0 or 1, and times ISO text. */
+type ColumnKind = 'id' | `${'text' | 'int' | 'real' | `ref:${string}`}${'' | '?'}` | 'bytes';
+
+interface TableOptions {
+  primaryKey?: string[];
+  unique?: string[][];
+  indexes?: string[][];
+  check?: string;
+}
+
+type MakeTable = (name: string, columns: Record<string, ColumnKind>, options?: TableOptions) => Promise<void>;
+export type SchemaChange = (table: MakeTable, db: Db) => Promise<void>;
+
+// The C collation makes PostgreSQL compare text byte by byte, as SQLite does.
+const TYPES = {
+  sqlite: { text: 'text', int: 'integer', real: 'real', bytes: 'blob' },
+  postgres: { text: 'text collate "C"', int: 'bigint', real: 'double precision', bytes: 'bytea' },
+};
+
+/** Creates tables that behave alike on both databases. */
+export function tableMaker(db: Db, dialect: Dialect): MakeTable {
+  return async (name, columns, { primaryKey, unique = [], indexes = [], check } = {}) => {
+    let table: CreateTableBuilder<string, string> = db.schema.createTable(name);
+    for (const [column, kind] of Object.entries(columns)) {
+      const [base, target] = kind.replace('?', '').split(':');
+      const type = TYPES[dialect][base === 'int' || base === 'real' || base === 'bytes' ? base : 'text'];
+      table = table.addColumn(column, sql.raw(type), definition => {
+        const required = kind.endsWith('?') ? definition : definition.notNull();
+        if (target) return required.references(`${target}.id`);
+        return base === 'id' ? required.primaryKey() : required;
+      });
+    }
+    if (primaryKey) table = table.addPrimaryKeyConstraint(`${name}_pk`, primaryKey);
+    if (check) table = table.addCheckConstraint(`${name}_check`, sql.raw(check));
+    if (dialect === 'sqlite') table = table.modifyEnd(sql`strict`);
+    await table.execute();
+    for (const key of [...unique, ...indexes]) {
+      const index = db.schema
+        .createIndex([name, ...key].join('_'))
+        .on(name)
+        .columns(key);
+      await (unique.includes(key) ? index.unique() : index).execute();
+    }
+  };
+}

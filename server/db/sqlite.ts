@@ -1,0 +1,86 @@
+import { EventEmitter } from 'node:events';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import type { Database, Db } from './database';
+import type { Tables } from './tables';
+
+const MOST_STATEMENTS = 1000;
+const MOST_WRITES_PER_COMMIT = 64;
+
+interface Write {
+  work: (db: Db) => Promise<unknown>;
+  resolve: (result: unknown) => void;
+  reject: (error: unknown) => void;
+}
+
+export function openSqlite(file: string): Database {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('fullfsync = ON');
+  sqlite.pragma('foreign_keys = ON');
+
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare(sql: string): Sqlite.Statement {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size >= MOST_STATEMENTS) statements.clear();
+      statements.set(sql, (statement = sqlite.prepare(sql)));
+    }
+    return statement;
+  }
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: { prepare, close: () => void sqlite.close() } }) });
+
+  /** Runs one write in a savepoint, and returns how to answer it once the batch is on disk. */
+  async function attempt(connection: Db, write: Write): Promise<() => void> {
+    prepare('savepoint write').run();
+    try {
+      const result = await write.work(connection);
+      return () => write.resolve(result);
+    } catch (error) {
+      // A full disk makes SQLite undo the whole transaction, and with it the batch's earlier writes.
+      if (!sqlite.inTransaction) throw error;
+      prepare('rollback to write').run();
+      return () => write.reject(error);
+    } finally {
+      if (sqlite.inTransaction) prepare('release write').run();
+    }
+  }
+
+  // Writes that arrive together share one commit, so that they share its wait for the disk.
+  async function commitTogether(connection: Db, batch: Write[]): Promise<(() => void)[]> {
+    prepare('begin immediate').run();
+    try {
+      const answers = [];
+      for (const write of batch) answers.push(await attempt(connection, write));
+      prepare('commit').run();
+      return answers;
+    } finally {
+      if (sqlite.inTransaction) prepare('rollback').run();
+    }
+  }
+
+  const waiting: Write[] = [];
+  function flush(): void {
+    const batch = waiting.splice(0, MOST_WRITES_PER_COMMIT);
+    if (waiting.length > 0) setImmediate(flush);
+    db.connection()
+      .execute(connection => commitTogether(connection, batch))
+      .then(
+        answers => answers.forEach(answer => answer()),
+        (error: unknown) => batch.forEach(write => write.reject(error))
+      );
+  }
+
+  return {
+    dialect: 'sqlite',
+    db,
+    write: <T>(work: (db: Db) => Promise<T>) =>
+      new Promise<T>((resolve, reject) => {
+        if (waiting.push({ work, resolve: resolve as Write['resolve'], reject }) === 1) setImmediate(flush);
+      }),
+    changes: new EventEmitter().setMaxListeners(0),
+    announce: async () => {},
+    close: () => db.destroy(),
+  };
+}

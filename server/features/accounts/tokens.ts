@@ -1,0 +1,68 @@
+import { v7 as newId } from 'uuid';
+import type { Account, SignInTokens } from '@storefront/core/contract/accounts';
+import { Refusal } from '@storefront/core/rules/refusal';
+import type { Backend } from '../../backend';
+import type { Db } from '../../db/database';
+import { hashOf, newSecret } from '../../secrets';
+import { DAY, HOUR, later } from '../../time';
+import type { AccountTables } from './tables';
+
+type Pair = AccountTables['tokens'];
+
+export interface Caller extends Account {
+  signInId: string;
+}
+
+const ACCESS_LIFE = HOUR;
+const REFRESH_LIFE = 180 * DAY;
+
+const signedOut = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in to continue.');
+
+export async function issueTokens(db: Db, owner: Pick<Pair, 'accountId' | 'signInId' | 'replacesId'>, now: string): Promise<SignInTokens> {
+  const accessToken = newSecret();
+  const refreshToken = newSecret();
+  const secrets = { accessHash: hashOf(accessToken), refreshHash: hashOf(refreshToken) };
+  await db
+    .insertInto('tokens')
+    .values({ id: newId(), ...owner, ...secrets, accessExpiresAt: later(now, ACCESS_LIFE), expiresAt: later(now, REFRESH_LIFE) })
+    .execute();
+  const store = await db.selectFrom('stores').select('id').where('ownerId', '=', owner.accountId).executeTakeFirst();
+  return { accessToken, refreshToken, storeId: store?.id ?? null };
+}
+
+/** A refresh token dies only when its successor is first used, so a lost reply signs nobody out. */
+async function retireReplaced(db: Db, { id, replacesId }: Pick<Pair, 'id' | 'replacesId'>): Promise<void> {
+  if (!replacesId) return;
+  await db
+    .updateTable('tokens')
+    .set(eb => ({ refreshHash: null, expiresAt: eb.ref('accessExpiresAt') }))
+    .where('id', '=', replacesId)
+    .execute();
+  await db.updateTable('tokens').set({ replacesId: null }).where('id', '=', id).execute();
+}
+
+export async function rotateTokens(db: Db, refreshToken: string, now: string): Promise<SignInTokens> {
+  const pair = await db.selectFrom('tokens').selectAll().where('refreshHash', '=', hashOf(refreshToken)).executeTakeFirst();
+  if (!pair || pair.expiresAt <= now) throw signedOut();
+  await retireReplaced(db, pair);
+  return issueTokens(db, { accountId: pair.accountId, signInId: pair.signInId, replacesId: pair.id }, now);
+}
+
+export async function identify({ database, now }: Backend, authorization: string | undefined): Promise<Caller> {
+  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  if (!token) throw signedOut();
+  const pair = await database.db
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
+    .leftJoin('stores', 'stores.ownerId', 'tokens.accountId')
+    .select(['tokens.id', 'accountId', 'signInId', 'replacesId', 'accessExpiresAt', 'email', 'stores.id as storeId'])
+    .where('accessHash', '=', hashOf(token))
+    .executeTakeFirst();
+  if (!pair || pair.accessExpiresAt <= now()) throw signedOut();
+  if (pair.replacesId) await database.write(db => retireReplaced(db, pair));
+  return { id: pair.accountId, email: pair.email, storeId: pair.storeId, signInId: pair.signInId };
+}
+
+export async function endSignIn(db: Db, { id, signInId }: Caller): Promise<void> {
+  await db.deleteFrom('tokens').where('accountId', '=', id).where('signInId', '=', signInId).execute();
+}

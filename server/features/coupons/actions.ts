@@ -1,0 +1,58 @@
+import type { ShopCoupon } from '@storefront/core/contract/coupons';
+import type { BodyOf } from '@storefront/core/contract/endpoints';
+import { storeDay } from '@storefront/core/rules/calendar';
+import { cleanCouponCode } from '@storefront/core/rules/codes';
+import { conflict, invalidField } from '@storefront/core/rules/refusal';
+import { listedAs } from '../../db/lists';
+import { loadStore } from '../stores/queries';
+import type { StoreTx } from '../stores/storeWriter';
+import { findCoupon, loadCoupon } from './queries';
+
+async function saveCoupon(tx: StoreTx, coupon: ShopCoupon): Promise<ShopCoupon> {
+  const { id, code, type, value, startsAt, endsAt } = coupon;
+  if (type === 'percent' && (value < 1 || value > 100)) throw invalidField('value', 'A percent is 1 to 100.');
+  if (endsAt !== null && endsAt < startsAt) throw invalidField('endsAt', 'The last day comes before the first.');
+  const sameCode = await findCoupon(tx, code);
+  if (sameCode && sameCode.id !== id) {
+    const message = 'Another coupon has that code.';
+    throw conflict('code_taken', message, { fields: { code: message } });
+  }
+  const row = { ...coupon, active: Number(coupon.active), liveCode: cleanCouponCode(code), ...listedAs(id, code, [code]) };
+  await tx.db
+    .insertInto('coupons')
+    .values(row)
+    .onConflict(clash => clash.column('id').doUpdateSet(row))
+    .execute();
+  tx.emit({ type: 'coupon.changed', recordId: id });
+  return coupon;
+}
+
+export async function addCoupon(tx: StoreTx, body: BodyOf<'POST /stores/:id/coupons'>): Promise<ShopCoupon> {
+  const today = storeDay(tx.now, (await loadStore(tx)).timeZone);
+  const defaults = { minSubtotal: 0, startsAt: today, endsAt: null, maxUses: null, active: true };
+  return saveCoupon(tx, { id: tx.newId(), storeId: tx.storeId, ...defaults, ...body, used: 0 });
+}
+
+export async function editCoupon(tx: StoreTx, id: string, body: BodyOf<'PATCH /stores/:id/coupons/:couponId'>): Promise<ShopCoupon> {
+  const before = await loadCoupon(tx, id);
+  const { maxUses } = body;
+  if (maxUses && maxUses !== before.maxUses && maxUses < before.used) {
+    throw invalidField('maxUses', `It has been used ${before.used} times already. To stop it, switch it off.`);
+  }
+  return saveCoupon(tx, { ...before, ...body });
+}
+
+export async function deleteCoupon(tx: StoreTx, id: string): Promise<void> {
+  await loadCoupon(tx, id);
+  await tx.db.updateTable('coupons').set({ liveCode: null }).where('id', '=', id).execute();
+  tx.emit({ type: 'coupon.changed', recordId: id });
+}
+
+export async function countCouponUse(tx: StoreTx, id: string, change: number): Promise<void> {
+  await tx.db
+    .updateTable('coupons')
+    .set(eb => ({ used: eb('used', '+', change) }))
+    .where('id', '=', id)
+    .execute();
+  tx.emit({ type: 'coupon.changed', recordId: id });
+}

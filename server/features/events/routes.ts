@@ -1,0 +1,63 @@
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { Backend } from '../../backend';
+import type { Api } from '../../http/api';
+import { SECOND } from '../../time';
+import type { StoreScope } from '../stores/storeWriter';
+
+type Feed = ReplyOf<'GET /stores/:id/events'>;
+
+const LONGEST_WAIT_SECONDS = 25;
+const WRITES_PER_ANSWER = 200;
+
+async function presentSeq({ db, storeId }: StoreScope): Promise<number> {
+  return (await db.selectFrom('storeCounters').select('writes').where('storeId', '=', storeId).executeTakeFirstOrThrow()).writes;
+}
+
+async function eventsAfter({ db, storeId }: StoreScope, after: number): Promise<Feed> {
+  const rows = await db
+    .selectFrom('storeEvents')
+    .select(['seq', 'events'])
+    .where('storeId', '=', storeId)
+    .where('seq', '>', after)
+    .orderBy('seq')
+    .limit(WRITES_PER_ANSWER)
+    .execute();
+  return { events: rows.flatMap(row => JSON.parse(row.events)), cursor: String(rows.at(-1)?.seq ?? after) };
+}
+
+async function waitForEvents({ database, stopping }: Backend, scope: StoreScope, after: number, seconds: number): Promise<Feed> {
+  let isOver = stopping.signal.aborted;
+  let wake = (): void => {};
+  const onChange = (): void => wake();
+  const end = (): void => {
+    isOver = true;
+    wake();
+  };
+  const timer = setTimeout(end, seconds * SECOND);
+  stopping.signal.addEventListener('abort', end);
+  database.changes.on(scope.storeId, onChange);
+  try {
+    for (;;) {
+      // Listening starts before the read, so that an event between the two still wakes this.
+      const woken = new Promise<void>(resolve => (wake = resolve));
+      const feed = await eventsAfter(scope, after);
+      if (feed.events.length > 0 || isOver) return feed;
+      await woken;
+    }
+  } finally {
+    clearTimeout(timer);
+    stopping.signal.removeEventListener('abort', end);
+    database.changes.off(scope.storeId, onChange);
+  }
+}
+
+export function eventRoutes({ handle, backend }: Api): void {
+  handle('GET /stores/:id/events', async call => {
+    const { after, wait } = call.query;
+    const present = await presentSeq(call);
+    if (after === undefined) return { events: [], cursor: String(present) };
+    // A cursor from the future was handed out before a backup was restored.
+    if (after > present) return { events: [{ type: 'feed.reset' as const }], cursor: String(present) };
+    return waitForEvents(backend, call, after, Math.min(wait, LONGEST_WAIT_SECONDS));
+  });
+}

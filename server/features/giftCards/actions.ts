@@ -1,0 +1,59 @@
+import { randomInt } from 'node:crypto';
+import type { BodyOf } from '@storefront/core/contract/endpoints';
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { listedAs } from '../../db/lists';
+import { loadCustomer } from '../customers/queries';
+import type { StoreTx } from '../stores/storeWriter';
+import { loadGiftCard } from './queries';
+
+// No 0, O, 1 or I, which people misread.
+const CODE_LETTERS = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+const newCode = (): string => Array.from({ length: 16 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
+
+/** The only code that writes a balance. Each change becomes a ledger row. */
+export async function moveGiftValue(tx: StoreTx, giftCardId: string, change: number, orderId: string | null): Promise<void> {
+  await tx.db
+    .updateTable('giftCards')
+    .set(eb => ({ balance: eb('balance', '+', change) }))
+    .where('id', '=', giftCardId)
+    .execute();
+  await tx.db
+    .insertInto('giftCardMoves')
+    .values({ storeId: tx.storeId, giftCardId, seq: tx.nextSeq(), at: tx.now, change, orderId })
+    .execute();
+  tx.emit({ type: 'gift_card.changed', recordId: giftCardId });
+}
+
+export async function issueGiftCard(
+  tx: StoreTx,
+  { initial, customerId = null }: BodyOf<'POST /stores/:id/gift-cards'>
+): Promise<ShopGiftCard> {
+  if (customerId) await loadCustomer(tx, customerId);
+  const id = tx.newId();
+  const code = newCode();
+  // In groups of four, so that a card is found by its last four too.
+  const listed = listedAs(id, tx.now, [code.replace(/.{4}(?!$)/g, '$&-')]);
+  await tx.db
+    .insertInto('giftCards')
+    .values({ id, storeId: tx.storeId, code, initial, balance: 0, customerId, voided: 0, issuedAt: tx.now, ...listed })
+    .execute();
+  await moveGiftValue(tx, id, initial, null);
+  return loadGiftCard(tx, id);
+}
+
+export async function editGiftCard(
+  tx: StoreTx,
+  id: string,
+  body: BodyOf<'PATCH /stores/:id/gift-cards/:giftCardId'>
+): Promise<ShopGiftCard> {
+  const card = { ...(await loadGiftCard(tx, id)), ...body };
+  if (body.customerId) await loadCustomer(tx, body.customerId);
+  await tx.db
+    .updateTable('giftCards')
+    .set({ customerId: card.customerId, voided: Number(card.status === 'void') })
+    .where('id', '=', id)
+    .execute();
+  tx.emit({ type: 'gift_card.changed', recordId: id });
+  return card;
+}

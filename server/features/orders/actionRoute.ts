@@ -1,0 +1,18 @@
+import type { BodyOf, Route } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { Api, Call, OwnerCall } from '../../http/api';
+import type { StoreTx } from '../stores/storeWriter';
+import { changeOrder } from './changeOrder';
+import { loadOrder } from './queries';
+
+type ActionRoute = Extract<Route, `POST /orders/:id/${string}`>;
+type Step<R extends ActionRoute> = (order: ShopOrder, body: BodyOf<R>, tx: StoreTx, call: Call<R>) => ShopOrder | Promise<ShopOrder>;
+
+/** Serves a `POST /orders/:id/…` route from one step of the rules. */
+export function handleOrderAction<R extends ActionRoute>({ handle }: Api, route: R, step: Step<R>): void {
+  // Every such route has the path parameter, the `version` and the reply that this one has.
+  type Plain = 'POST /orders/:id/ready';
+  const run = (call: OwnerCall<Plain>): Promise<ShopOrder> =>
+    call.write(tx => changeOrder(tx, call.params.id, call.body.version, order => step(order, call.body as BodyOf<R>, tx, call as Call<R>)));
+  handle(route as Plain, run, call => loadOrder(call, call.params.id));
+}

@@ -1,0 +1,57 @@
+import type { Account } from '@storefront/core/contract/accounts';
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { BodyOf } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { OrderCart } from '@storefront/core/contract/orders';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { openOrder } from '@storefront/core/rules/newOrder';
+import { unitPriceFor } from '@storefront/core/rules/pricing';
+import { conflict, missing } from '@storefront/core/rules/refusal';
+import { addCustomer, customerForBuyer } from '../customers/actions';
+import { loadCustomer } from '../customers/queries';
+import { productsById } from '../products/queries';
+import { loadPublishedStore, loadStore } from '../stores/queries';
+import type { StoreTx } from '../stores/storeWriter';
+import { priceCart } from './priceCart';
+import { saveOrder } from './saveOrder';
+
+async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustomer, cart: OrderCart): Promise<ShopOrder> {
+  const products = await productsById(
+    tx,
+    cart.lines.map(line => line.productId)
+  );
+  const lines = cart.lines.map(({ productId, qty }) => {
+    const product = products.get(productId);
+    if (!product?.active || product.deleted) throw missing('product');
+    return { productId, serviceId: null, name: product.name, unitPrice: unitPriceFor(product, store.audience, customer), qty };
+  });
+  const { fulfilment, paymentMethod, deliveryAddress = null, deliveryLat = null, deliveryLng = null, note = null } = cart;
+  const draft = {
+    ...(await priceCart(tx, store, lines, cart)),
+    ...(fulfilment === 'delivery' && { deliveryAddress, deliveryLat, deliveryLng }),
+    storeId: store.id,
+    number: ++tx.counters.lastNumber,
+    customerId: customer.id,
+    customer: { name: customer.name, email: customer.email, phone: customer.phone },
+    lines,
+    fulfilment,
+    paymentMethod,
+    note,
+  };
+  return openOrder(draft, tx);
+}
+
+export async function placeBuyerOrder(tx: StoreTx, buyer: Account, body: BodyOf<'POST /buyer/orders'>): Promise<ShopOrder> {
+  const store = await loadPublishedStore(tx);
+  const customer = await customerForBuyer(tx, buyer, body.customer);
+  const contact = { name: body.customer.name, phone: body.customer.phone ?? null, email: buyer.email };
+  const order = { ...(await orderFromCart(tx, store, { ...customer, ...contact }, body)), buyerId: buyer.id };
+  if (order.paymentMethod === 'card' && order.due > 0)
+    throw conflict('card_unavailable', 'This shop does not take cards online. Pay on pickup or delivery.');
+  return saveOrder(tx, null, order);
+}
+
+export async function enterOrder(tx: StoreTx, body: BodyOf<'POST /stores/:id/orders'>): Promise<ShopOrder> {
+  const customer = body.customer && !body.customerId ? await addCustomer(tx, body.customer) : await loadCustomer(tx, body.customerId ?? '');
+  return saveOrder(tx, null, await orderFromCart(tx, await loadStore(tx), customer, body));
+}

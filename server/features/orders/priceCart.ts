@@ -1,0 +1,48 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { storeDay } from '@storefront/core/rules/calendar';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { COUPON_PROBLEMS, couponProblem, subtotalOf, totalsOf, type PricedUnits, type Totals } from '@storefront/core/rules/pricing';
+import { invalid, invalidField } from '@storefront/core/rules/refusal';
+import { findCoupon } from '../coupons/queries';
+import { findGiftCard } from '../giftCards/queries';
+import type { StoreTx } from '../stores/storeWriter';
+
+interface Payment {
+  paymentMethod: ShopOrder['paymentMethod'];
+  couponCode?: string | null;
+  giftCardCode?: string | null;
+}
+
+export type CartPrice = Totals & Pick<ShopOrder, 'couponId' | 'couponCode' | 'giftCardId' | 'giftCardEnding'>;
+
+export function checkedSubtotal(lines: PricedUnits[]): number {
+  const subtotal = subtotalOf(lines);
+  if (subtotal > LIMITS.amount) throw invalidField('lines', `The subtotal cannot pass ${LIMITS.amount} minor units.`);
+  return subtotal;
+}
+
+/** Prices a connected order or sale, and refuses a coupon or gift card that does not apply. */
+export async function priceCart(tx: StoreTx, store: ShopStore, lines: PricedUnits[], payment: Payment): Promise<CartPrice> {
+  const { couponCode, giftCardCode, paymentMethod } = payment;
+  const subtotal = checkedSubtotal(lines);
+
+  const coupon = couponCode ? await findCoupon(tx, couponCode) : undefined;
+  const problem = couponCode ? couponProblem(coupon, subtotal, storeDay(tx.now, store.timeZone)) : null;
+  if (problem) throw invalid(problem, COUPON_PROBLEMS[problem]);
+
+  const card = giftCardCode ? await findGiftCard(tx, giftCardCode) : undefined;
+  if (giftCardCode && card?.status !== 'active') throw invalid('gift_card_unusable', 'That gift card is unknown, empty or void.');
+
+  const totals = totalsOf(subtotal, coupon, card?.balance);
+  if (paymentMethod === 'gift_card' && totals.total > 0) {
+    throw invalid('gift_card_unusable', 'A gift card does not cover the total. Choose cash or card for the rest.');
+  }
+  return {
+    ...totals,
+    couponId: coupon?.id ?? null,
+    couponCode: coupon?.code ?? null,
+    giftCardId: card?.id ?? null,
+    giftCardEnding: card?.code.slice(-4) ?? null,
+  };
+}

@@ -1,0 +1,75 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { withFlag } from '@storefront/core/rules/orderChange';
+import { tabOf } from '@storefront/core/rules/orderFacts';
+import { searchTextOf } from '@storefront/core/rules/search';
+import { loadGiftCard } from '../giftCards/queries';
+import type { StoreTx } from '../stores/storeWriter';
+import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects';
+import type { OrderTables } from './tables';
+
+type Filing = Pick<OrderTables['orders'], 'tab' | 'flagged' | 'unpaid'>;
+
+const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS];
+
+function filingOf(order: ShopOrder): Filing {
+  const tab = tabOf(order);
+  return { tab, flagged: Number(tab !== null && order.attention.length > 0), unpaid: Number(tab !== null && order.due > 0) };
+}
+
+function tally({ counters }: StoreTx, { tab, flagged, unpaid }: Filing, sign: 1 | -1): void {
+  if (tab) counters[tab] += sign;
+  counters.attention += sign * flagged;
+  counters.unpaid += sign * unpaid;
+}
+
+const searchTextFor = ({ number, customer, lines }: ShopOrder): string =>
+  searchTextOf([String(number), customer?.name, customer?.phone, customer?.email, ...lines.map(line => line.name)]);
+
+async function flagVoidCredit(tx: StoreTx, before: ShopOrder | null, after: ShopOrder): Promise<ShopOrder> {
+  const credit = giftValueReturned(before, after);
+  if (credit <= 0 || !after.giftCardId || (await loadGiftCard(tx, after.giftCardId)).status !== 'void') return after;
+  const amount = credit + (after.attention.find(flag => flag.code === 'gift_card_void')?.amount ?? 0);
+  return withFlag(after, {
+    code: 'gift_card_void',
+    amount,
+    message: 'Value went back to a void gift card. Issue a new card if the buyer should have it.',
+  });
+}
+
+async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder, arrives: boolean): Promise<void> {
+  const { id, storeId, number, status, customerId, buyerId, offlineId } = order;
+  const filing = filingOf(order);
+  if (before) tally(tx, filingOf(before), -1);
+  tally(tx, filing, 1);
+  const columns = { ...filing, status, record: JSON.stringify(order), ...(arrives && { position: ++tx.counters.lastPosition }) };
+  if (before) {
+    const contact = order.customer === before.customer ? {} : { customerId, searchText: searchTextFor(order) };
+    await tx.db
+      .updateTable('orders')
+      .set({ ...columns, ...contact })
+      .where('id', '=', id)
+      .execute();
+  } else {
+    await tx.db
+      .insertInto('orders')
+      .values({ id, storeId, number, customerId, buyerId, offlineId, searchText: searchTextFor(order), ...columns })
+      .execute();
+  }
+}
+
+/**
+ * The only code that writes an order. Stock, gift value, coupon uses, counts and messages
+ * all follow from the difference between `before` and `changed`, so no action can forget one.
+ */
+export async function saveOrder(tx: StoreTx, before: ShopOrder | null, changed: ShopOrder): Promise<ShopOrder> {
+  const order = { ...(await flagVoidCredit(tx, before, changed)), version: (before?.version ?? 0) + 1 };
+  const arrives = !order.unseen && (before?.unseen ?? true);
+  await writeRow(tx, before, order, arrives);
+  for (const effect of EFFECTS) await effect(tx, before, order);
+
+  const about = { orderId: order.id, version: order.version, number: order.number };
+  if (arrives && order.status === 'new')
+    tx.emit({ type: 'order.placed', ...about, customerName: order.customer?.name, bySeller: !order.buyerId });
+  else if (!order.unseen) tx.emit({ type: 'order.changed', ...about });
+  return order;
+}

@@ -1,0 +1,5 @@
+import type { JobHandler, Jobs } from './jobs';
+
+export const JOB_HANDLERS: { [Kind in keyof Jobs]: JobHandler<Kind> } = {
+  mail: async ({ mailer }, _storeId, mail) => mailer?.send(mail),
+};

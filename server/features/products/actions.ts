@@ -1,0 +1,72 @@
+import type { BodyOf } from '@storefront/core/contract/endpoints';
+import type { ShopProduct } from '@storefront/core/contract/products';
+import { barcodeKey } from '@storefront/core/rules/codes';
+import { conflict } from '@storefront/core/rules/refusal';
+import { listedAs } from '../../db/lists';
+import type { StoreTx } from '../stores/storeWriter';
+import { loadProduct } from './queries';
+import { moveStock } from './stockLedger';
+import type { ProductTables } from './tables';
+
+const DEFAULTS = {
+  description: '',
+  photos: [],
+  wholesalePrice: null,
+  sku: null,
+  barcode: null,
+  lowStockAt: 0,
+  shippable: false,
+  weightGrams: null,
+  active: true,
+};
+
+/** Every column but the id and the stock, which only the ledger writes. */
+function columnsOf({
+  id,
+  storeId,
+  stock,
+  ...product
+}: ShopProduct): Omit<ProductTables['products'], 'id' | 'storeId' | 'stock' | 'deleted'> {
+  return {
+    ...product,
+    ...listedAs(id, product.name, [product.name, product.sku, product.barcode]),
+    photos: JSON.stringify(product.photos),
+    shippable: Number(product.shippable),
+    active: Number(product.active),
+    barcodeKey: product.barcode && barcodeKey(product.barcode),
+  };
+}
+
+export async function addProduct(tx: StoreTx, body: BodyOf<'POST /stores/:id/products'>): Promise<ShopProduct> {
+  const ids = { id: tx.newId(), storeId: tx.storeId };
+  const product = { ...ids, ...DEFAULTS, ...body, updatedAt: tx.now };
+  await tx.db
+    .insertInto('products')
+    .values({ ...ids, ...columnsOf(product), stock: 0, deleted: 0 })
+    .execute();
+  await moveStock(tx, [{ productId: product.id, cause: 'opening', change: product.stock, writtenOff: 0, orderId: null }]);
+  return product;
+}
+
+export async function editProduct(
+  tx: StoreTx,
+  id: string,
+  { expectedStock, ...body }: BodyOf<'PATCH /stores/:id/products/:productId'>
+): Promise<ShopProduct> {
+  const before = await loadProduct(tx, id);
+  if (body.stock !== undefined && expectedStock !== before.stock) {
+    throw conflict('stock_changed', `The stock has changed meanwhile. It is now ${before.stock}.`);
+  }
+  const product = { ...before, ...body, updatedAt: tx.now };
+  await tx.db.updateTable('products').set(columnsOf(product)).where('id', '=', id).execute();
+  const change = product.stock - before.stock;
+  if (change === 0) tx.emit({ type: 'product.changed', recordId: id });
+  else await moveStock(tx, [{ productId: id, cause: 'count', change, writtenOff: 0, orderId: null }]);
+  return product;
+}
+
+export async function hideProduct(tx: StoreTx, id: string): Promise<void> {
+  await loadProduct(tx, id);
+  await tx.db.updateTable('products').set({ deleted: 1, updatedAt: tx.now }).where('id', '=', id).execute();
+  tx.emit({ type: 'product.changed', recordId: id });
+}

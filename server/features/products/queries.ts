@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+import type { ListQuery, Page } from '@storefront/core/contract/common';
+import type { QueryOf } from '@storefront/core/contract/endpoints';
+import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
+import { barcodeKey } from '@storefront/core/rules/codes';
+import { found } from '@storefront/core/rules/refusal';
+import type { StockLevels } from '@storefront/core/rules/shortages';
+import { matching, pageThrough } from '../../db/lists';
+import type { StoreScope } from '../stores/storeWriter';
+import type { ProductTables } from './tables';
+
+const IS_LOW = sql<boolean>`(active = 1 and stock <= "lowStockAt")`;
+
+function toProduct({ sortKey, searchText, barcodeKey, deleted, ...row }: ProductTables['products']): ShopProduct {
+  return { ...row, photos: JSON.parse(row.photos), shippable: row.shippable === 1, active: row.active === 1 };
+}
+
+export async function loadProduct({ db, storeId }: StoreScope, id: string): Promise<ShopProduct> {
+  const row = await db
+    .selectFrom('products')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .where('id', '=', id)
+    .where('deleted', '=', 0)
+    .executeTakeFirst();
+  return toProduct(found(row, 'product'));
+}
+
+/** Deleted products are among them, because their orders can still be processed. */
+export async function productsById({ db, storeId }: StoreScope, ids: string[]): Promise<Map<string, ShopProduct & { deleted: boolean }>> {
+  if (ids.length === 0) return new Map();
+  const rows = await db.selectFrom('products').selectAll().where('id', 'in', ids).execute();
+  // Filtered here, since SQLite would walk the store's whole index for a condition on it.
+  return new Map(rows.filter(row => row.storeId === storeId).map(row => [row.id, { ...toProduct(row), deleted: row.deleted === 1 }]));
+}
+
+/** The stock of the products on a store's own order lines. */
+export async function stockFor({ db }: StoreScope, lines: readonly { productId: string | null }[]): Promise<StockLevels> {
+  const ids = [...new Set(lines.flatMap(line => line.productId ?? []))];
+  const rows = ids.length === 0 ? [] : await db.selectFrom('products').select(['id', 'stock']).where('id', 'in', ids).execute();
+  return new Map(rows.map(row => [row.id, row.stock]));
+}
+
+export function listProducts({ db, storeId }: StoreScope, query: QueryOf<'GET /stores/:id/products'>): Promise<Page<ShopProduct>> {
+  let rows = db.selectFrom('products').selectAll().where('storeId', '=', storeId).where('deleted', '=', 0).where(matching(query.q));
+  if (query.barcode !== undefined) rows = rows.where('barcodeKey', '=', barcodeKey(query.barcode));
+  if (query.active !== undefined) rows = rows.where('active', '=', Number(query.active));
+  if (query.lowStock) rows = rows.where(IS_LOW);
+  return pageThrough(rows, ['sortKey', 'asc'], query, toProduct);
+}
+
+export function countProducts({ db, storeId }: StoreScope): Promise<{ all: number; low: number }> {
+  return db
+    .selectFrom('products')
+    .select(eb => [eb.fn.countAll<number>().as('all'), eb.fn.countAll<number>().filterWhere(IS_LOW).as('low')])
+    .where('storeId', '=', storeId)
+    .where('deleted', '=', 0)
+    .executeTakeFirstOrThrow();
+}
+
+export async function listStockMoves(scope: StoreScope, productId: string, query: ListQuery): Promise<Page<StockMove>> {
+  await loadProduct(scope, productId);
+  const rows = scope.db
+    .selectFrom('stockMoves')
+    .leftJoin('orders', 'orders.id', 'stockMoves.orderId')
+    .select(['seq', 'at', 'cause', 'change', 'writtenOff', 'stockAfter', 'orderId', 'orders.number as orderNumber'])
+    .where('productId', '=', productId);
+  return pageThrough(rows, ['seq', 'desc'], query, ({ seq, ...move }) => ({ id: String(seq), ...move }));
+}

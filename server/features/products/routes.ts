@@ -1,0 +1,31 @@
+import { unitPriceFor } from '@storefront/core/rules/pricing';
+import type { Api } from '../../http/api';
+import { findBuyerCustomer } from '../customers/queries';
+import { loadPublishedStore } from '../stores/queries';
+import type { StoreScope } from '../stores/storeWriter';
+import { addProduct, editProduct, hideProduct } from './actions';
+import { listProducts, listStockMoves, loadProduct } from './queries';
+
+export function productRoutes({ handle }: Api): void {
+  const named = (call: StoreScope & { params: { productId: string } }): ReturnType<typeof loadProduct> =>
+    loadProduct(call, call.params.productId);
+
+  handle('GET /stores/:id/products', call => listProducts(call, call.query));
+  handle('POST /stores/:id/products', call => call.write(tx => addProduct(tx, call.body)));
+  handle('GET /stores/:id/products/:productId', named);
+  handle('PATCH /stores/:id/products/:productId', call => call.write(tx => editProduct(tx, call.params.productId, call.body)), named);
+  handle('DELETE /stores/:id/products/:productId', call => call.write(tx => hideProduct(tx, call.params.productId)));
+  handle('GET /stores/:id/products/:productId/stock-history', call => listStockMoves(call, call.params.productId, call.query), named);
+
+  handle('GET /buyer/stores/:id/products', async ({ db, params, query, account }) => {
+    const scope = { db, storeId: params.id };
+    const { audience } = await loadPublishedStore(scope);
+    const customer = await findBuyerCustomer(scope, account);
+    const page = await listProducts(scope, { ...query, active: true });
+    const items = page.items.map(product => {
+      const { id, storeId, name, description, photos, shippable, stock } = product;
+      return { id, storeId, name, description, photos, shippable, price: unitPriceFor(product, audience, customer), inStock: stock > 0 };
+    });
+    return { ...page, items };
+  });
+}

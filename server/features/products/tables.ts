@@ -1,0 +1,9 @@
+import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
+import type { Listed } from '../../db/lists';
+
+export interface ProductTables {
+  products: Omit<ShopProduct, 'photos' | 'shippable' | 'active'> &
+    Listed & { photos: string; shippable: number; active: number; deleted: number; barcodeKey: string | null };
+  /** The stock ledger. */
+  stockMoves: Omit<StockMove, 'id' | 'orderNumber'> & { storeId: string; productId: string; seq: number };
+}

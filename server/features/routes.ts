@@ -1,0 +1,22 @@
+import type { Api } from '../http/api';
+import { accountRoutes } from './accounts/routes';
+import { couponRoutes } from './coupons/routes';
+import { customerRoutes } from './customers/routes';
+import { eventRoutes } from './events/routes';
+import { giftCardRoutes } from './giftCards/routes';
+import { buyerOrderRoutes } from './orders/buyerRoutes';
+import { orderRoutes } from './orders/routes';
+import { productRoutes } from './products/routes';
+import { storeRoutes } from './stores/routes';
+
+export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
+  accountRoutes,
+  buyerOrderRoutes,
+  couponRoutes,
+  customerRoutes,
+  eventRoutes,
+  giftCardRoutes,
+  orderRoutes,
+  productRoutes,
+  storeRoutes,
+];

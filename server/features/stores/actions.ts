@@ -1,0 +1,69 @@
+import { v7 as newId } from 'uuid';
+import type { BodyOf } from '@storefront/core/contract/endpoints';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { conflict } from '@storefront/core/rules/refusal';
+import type { Db } from '../../db/database';
+import { FIRST_COUNTERS } from './counters';
+import { loadStore } from './queries';
+import type { StoreTx } from './storeWriter';
+import type { StoreTables } from './tables';
+
+const DEFAULTS = {
+  lat: null,
+  lng: null,
+  published: false,
+  deliveryRates: { base: 0, perKm: 0, perKg: 0 },
+  notifications: { newOrderAlert: true, newBookingAlert: true, newOrderMail: false, buyerMail: true },
+};
+
+const PRICED_TABLES = ['products', 'coupons', 'giftCards', 'orders'] as const;
+
+const toRow = (store: ShopStore): StoreTables['stores'] => ({
+  ...store,
+  published: Number(store.published),
+  deliveryRates: JSON.stringify(store.deliveryRates),
+  notifications: JSON.stringify(store.notifications),
+});
+
+const edited = (store: ShopStore, body: BodyOf<'PATCH /stores/:id'>): ShopStore => ({
+  ...store,
+  ...body,
+  deliveryRates: { ...store.deliveryRates, ...body.deliveryRates },
+  notifications: { ...store.notifications, ...body.notifications },
+});
+
+export async function openStore(db: Db, ownerId: string, body: BodyOf<'POST /stores'>, now: string): Promise<ShopStore> {
+  const store = edited({ ...body, ...DEFAULTS, id: newId(), ownerId, createdAt: now }, body);
+  const inserted = await db
+    .insertInto('stores')
+    .values(toRow(store))
+    .onConflict(clash => clash.column('ownerId').doNothing())
+    .executeTakeFirst();
+  if (!inserted.numInsertedOrUpdatedRows) throw conflict('store_exists', 'This account already has a store.');
+  await db
+    .insertInto('storeCounters')
+    .values({ storeId: store.id, writes: 0, counters: JSON.stringify(FIRST_COUNTERS) })
+    .execute();
+  return store;
+}
+
+async function hasPrices({ db, storeId }: StoreTx): Promise<boolean> {
+  for (const table of PRICED_TABLES) {
+    if (await db.selectFrom(table).select('id').where('storeId', '=', storeId).limit(1).executeTakeFirst()) return true;
+  }
+  return false;
+}
+
+export async function editStore(tx: StoreTx, body: BodyOf<'PATCH /stores/:id'>): Promise<ShopStore> {
+  const before = await loadStore(tx);
+  // The old coordinates would send a driver to the old address.
+  const hasMoved = body.pickupAddress !== undefined && body.pickupAddress !== before.pickupAddress;
+  const store = edited(hasMoved ? { ...before, lat: null, lng: null } : before, body);
+  if (store.currency !== before.currency && (await hasPrices(tx))) {
+    throw conflict('currency_locked', 'The currency cannot change once something has a price.');
+  }
+  const { id, ownerId, ...row } = toRow(store);
+  await tx.db.updateTable('stores').set(row).where('id', '=', id).execute();
+  tx.emit({ type: 'store.changed' });
+  return store;
+}

@@ -1,0 +1,47 @@
+import type { ShopStore, StoreSummary } from '@storefront/core/contract/stores';
+import { dayBounds } from '@storefront/core/rules/calendar';
+import { found, missing } from '@storefront/core/rules/refusal';
+import { countProducts } from '../products/queries';
+import { readCounters } from './counters';
+import type { StoreScope } from './storeWriter';
+
+export async function loadStore({ db, storeId }: StoreScope): Promise<ShopStore> {
+  const row = found(await db.selectFrom('stores').selectAll().where('id', '=', storeId).executeTakeFirst(), 'store');
+  return {
+    ...row,
+    published: row.published === 1,
+    deliveryRates: JSON.parse(row.deliveryRates),
+    notifications: JSON.parse(row.notifications),
+  };
+}
+
+/** To a buyer, an unpublished store does not exist. */
+export async function loadPublishedStore(scope: StoreScope): Promise<ShopStore> {
+  const store = await loadStore(scope);
+  if (!store.published) throw missing('store');
+  return store;
+}
+
+export async function readSummary(scope: StoreScope, now: string): Promise<StoreSummary> {
+  const { db, storeId } = scope;
+  const [start, end] = dayBounds(now, (await loadStore(scope)).timeZone);
+  const sales = await db
+    .selectFrom('salesByQuarterHour')
+    .select(eb => eb.fn.sum<number | null>('amount').as('amount'))
+    .where('storeId', '=', storeId)
+    .where('startMs', '>=', start)
+    .where('startMs', '<', end)
+    .executeTakeFirstOrThrow();
+  const counters = await readCounters(db, storeId);
+  const products = await countProducts(scope);
+  return {
+    salesToday: sales.amount ?? 0,
+    newOrders: counters.new,
+    pendingBookings: 0,
+    lowStock: products.low,
+    needsAttention: counters.attention,
+    totalOrders: counters.lastPosition,
+    totalBookings: 0,
+    catalogSize: products.all,
+  };
+}

@@ -1,0 +1,103 @@
+import type { FastifyInstance, FastifyRequest, FastifySchema, HTTPMethods } from 'fastify';
+import { z } from 'zod';
+import { refusalBody, type Endpoint } from '@storefront/core/contract/common';
+import { ENDPOINTS, type Route } from '@storefront/core/contract/endpoints';
+import { missing } from '@storefront/core/rules/refusal';
+import type { Backend } from '../backend';
+import type { Db } from '../db/database';
+import { writeStore, type StoreTx } from '../features/stores/storeWriter';
+import type { Api, OwnerCall } from './api';
+import { validationRefusal } from './errors';
+import { earlierAnswer, keyOf, saveAnswer, type Answer } from './idempotency';
+
+type AnyHandler = (call: OwnerCall<Route>) => Promise<unknown>;
+
+function schemaOf(url: string, { summary, access, query, body, status, response }: Endpoint): FastifySchema {
+  return {
+    summary,
+    tags: [url.startsWith('/buyer/') ? 'buyer' : access === 'owner' ? 'seller' : 'account'],
+    security: access === 'open' ? [] : [{ bearer: [] }],
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { [status ?? 200]: response ?? z.null(), default: refusalBody },
+  };
+}
+
+async function answer(
+  backend: Backend,
+  request: FastifyRequest,
+  endpoint: Endpoint,
+  handler: AnyHandler,
+  subject?: AnyHandler
+): Promise<Answer> {
+  const { database } = backend;
+  const account = request.caller;
+  const keyed = account && keyOf(request, account.id);
+  let status: number = endpoint.status ?? 200;
+  let committed: string | undefined;
+
+  async function saved<T>(db: Db, result: T): Promise<T> {
+    committed = JSON.stringify(result) ?? '';
+    if (keyed) await saveAnswer(db, keyed, { status, body: committed }, backend.now());
+    return result;
+  }
+  const writeTo = <T>(storeId: string, work: (tx: StoreTx) => Promise<T>): Promise<T> =>
+    writeStore(backend, storeId, async tx => saved(tx.db, await work(tx)));
+  const call = {
+    db: database.db,
+    request,
+    params: request.params,
+    query: request.query,
+    body: request.body,
+    account,
+    storeId: account?.storeId,
+    writeTo,
+    write: work => writeTo(call.storeId, work),
+    writeAccount: work => database.write(async db => saved(db, await work(db))),
+    answerWith: other => void (status = other),
+  } as OwnerCall<Route>;
+
+  if (Object.values<string>(call.params).some(value => value.includes('\0'))) throw missing('record');
+  if (request.validationError) {
+    await subject?.(call);
+    throw validationRefusal(request.validationError);
+  }
+  const earlier = keyed && (await earlierAnswer(database.db, keyed));
+  if (earlier) return earlier;
+  try {
+    const result = await handler(call);
+    return { status, body: committed ?? JSON.stringify(result) ?? '' };
+  } catch (error) {
+    // A twin with the same key may have won meanwhile, which is then why this one failed.
+    const twin = keyed && (await earlierAnswer(database.db, keyed));
+    if (twin) return twin;
+    throw error;
+  }
+}
+
+export function createApi(app: FastifyInstance, backend: Backend): Api {
+  return {
+    app,
+    backend,
+    handle(route, handler, subject) {
+      const endpoint: Endpoint = ENDPOINTS[route];
+      const [method, url] = route.split(' ') as [HTTPMethods, string];
+      app.route({
+        method,
+        url,
+        config: { access: endpoint.access },
+        schema: schemaOf(url, endpoint),
+        attachValidation: true,
+        preValidation: (request, _reply, done) => {
+          if (request.body === undefined) request.body = {};
+          done();
+        },
+        handler: async (request, reply) => {
+          const { status, body } = await answer(backend, request, endpoint, handler as AnyHandler, subject as AnyHandler | undefined);
+          reply.code(status).header('cache-control', 'no-store');
+          return body === '' ? reply.send() : reply.type('application/json; charset=utf-8').send(body);
+        },
+      });
+    },
+  };
+}
