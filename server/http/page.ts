@@ -1,0 +1,50 @@
+import { hash } from 'node:crypto';
+import type { FastifyReply } from 'fastify';
+import { html, type Markup } from '@storefront/core/rules/markup';
+
+const STYLE = `
+:root { color-scheme: light dark; --ground: #f5f5f5; --card: #fff; --ink: #212121; --soft: #616161; --on: #fff;
+  --primary: #1565c0; --pay: #2e7d32; --danger: #b00020; }
+@media (prefers-color-scheme: dark) { :root { --ground: #121212; --card: #1e1e1e; --ink: #fff; --soft: #b0b0b0; --on: #121212;
+  --primary: #90caf9; --pay: #81c784; --danger: #ef9a9a; } }
+* { box-sizing: border-box; }
+body { margin: 0; background: var(--ground); color: var(--ink); font: 16px/1.4 system-ui, sans-serif; overflow-wrap: anywhere; }
+header { padding: 16px; background: #1565c0; color: #fff; text-align: center; }
+h1 { margin: 0; font-size: 20px; }
+h2, .soft { margin: 0; color: var(--soft); font-size: 14px; }
+main, form, section { display: grid; gap: 8px; }
+main { max-width: 480px; margin: auto; padding: 16px; gap: 16px; }
+section { padding: 16px; border-radius: 8px; background: var(--card); }
+p { margin: 0; }
+a { display: inline-flex; align-items: center; min-height: 44px; color: var(--primary); }
+.amount { font-size: 30px; font-weight: 700; }
+.warning { color: var(--danger); font-weight: 600; }
+input, button { min-height: 48px; padding: 8px 16px; border: 1px solid var(--soft); border-radius: 8px; font: inherit; }
+button { border-color: transparent; background: var(--primary); color: var(--on); font-weight: 600; cursor: pointer; }
+button:active { opacity: 0.7; }
+button.pay { background: var(--pay); }
+button.plain, button.danger { border-color: currentColor; background: none; color: var(--primary); }
+button.danger { color: var(--danger); }
+`;
+
+const POLICY = `default-src 'none'; style-src 'sha256-${hash('sha256', STYLE, 'base64')}'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'`;
+const STYLE_ELEMENT: Markup = { html: `<style>${STYLE}</style>` };
+
+/** Sends a small page with no script, for people who do not have the app. */
+export function sendPage(reply: FastifyReply, title: string, content: Markup): FastifyReply {
+  const page = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <title>${title}</title>
+        ${STYLE_ELEMENT}
+      </head>
+      <body>
+        <header><h1>${title}</h1></header>
+        <main>${content}</main>
+      </body>
+    </html>`;
+  return reply.headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' }).type('text/html; charset=utf-8').send(page.html);
+}
