@@ -1,3 +1,42 @@
-import type { EndpointTable } from './common';
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { listQuery, recordId, refusalBody, type EndpointTable } from './common';
+import { orderRecord } from './orderRecord';
 
-export const batchEndpoints = {} satisfies EndpointTable;
+export const batchEndpoints = {
+  'POST /stores/:id/orders/batch': {
+    summary: 'Accept several orders, or mark them ready, oldest first. One that is held back does not stop the others',
+    access: 'owner',
+    body: z.object({
+      action: z.enum(['accept', 'ready']),
+      orders: z
+        .array(z.object({ id: recordId, version: z.int().optional() }))
+        .min(1)
+        .max(LIMITS.bulkOrders)
+        .optional()
+        .describe('Left out, it means all new orders (or all accepted ones), 200 at a time: repeat with `nextCursor` as `cursor`'),
+      cursor: listQuery.shape.cursor,
+    }),
+    response: z.object({
+      done: z.array(orderRecord),
+      heldBack: z.array(z.object({ order: orderRecord, refusal: refusalBody })),
+      nextCursor: z.string().nullable(),
+    }),
+  },
+  'GET /stores/:id/pick-list': {
+    summary: 'How many of each product the accepted orders need',
+    access: 'owner',
+    response: z.object({
+      orderCount: z.int(),
+      items: z.array(
+        z.object({
+          productId: z.string(),
+          name: z.string(),
+          sku: z.string().nullable(),
+          qty: z.int(),
+          orders: z.array(z.object({ id: z.string(), number: z.int(), qty: z.int() })),
+        })
+      ),
+    }),
+  },
+} satisfies EndpointTable;

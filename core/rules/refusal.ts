@@ -12,6 +12,10 @@ export class Refusal extends Error {
   ) {
     super(message);
   }
+
+  get body(): RefusalBody {
+    return { code: this.code, message: this.message, ...this.details };
+  }
 }
 
 export const missing = (what: string): Refusal => new Refusal(404, 'not_found', `That ${what} was not found.`);

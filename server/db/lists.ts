@@ -24,7 +24,7 @@ export function matching(q: string | undefined): Expression<SqlBool> {
   return terms.length === 0 ? sql`true` : sql`${sql.join(terms, sql` and `)}`;
 }
 
-function readCursor(cursor: string, column: string): string | number {
+export function readCursor(cursor: string, column: string): string | number {
   const [from, value] = Buffer.from(cursor, 'base64url').toString().split(/=(.*)/s);
   if (from === `${column}:number` && Number.isSafeInteger(Number(value))) return Number(value);
   if (from === `${column}:string` && value !== undefined && !value.includes('\0') && column.endsWith('Key')) return value;

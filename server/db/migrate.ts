@@ -4,12 +4,14 @@ import { tableMaker, type SchemaChange } from './schema';
 import { createAccounts } from './migrations/0001-accounts';
 import { createCatalog } from './migrations/0002-catalog';
 import { createOrders } from './migrations/0003-orders';
+import { createOrderSearch } from './migrations/0008-order-search';
 
 /** Run in order of name. One that has been released never changes. */
 const MIGRATIONS: Record<string, SchemaChange> = {
   '0001-accounts': createAccounts,
   '0002-catalog': createCatalog,
   '0003-orders': createOrders,
+  '0008-order-search': createOrderSearch,
 };
 
 export async function migrate({ db, dialect }: Database): Promise<void> {

@@ -9,6 +9,8 @@ interface TableOptions {
   unique?: string[][];
   indexes?: string[][];
   check?: string;
+  /** For tables of small rows that are only read by primary key. */
+  storedByKey?: boolean;
 }
 
 type MakeTable = (name: string, columns: Record<string, ColumnKind>, options?: TableOptions) => Promise<void>;
@@ -22,7 +24,7 @@ const TYPES = {
 
 /** Creates tables that behave alike on both databases. */
 export function tableMaker(db: Db, dialect: Dialect): MakeTable {
-  return async (name, columns, { primaryKey, unique = [], indexes = [], check } = {}) => {
+  return async (name, columns, { primaryKey, unique = [], indexes = [], check, storedByKey } = {}) => {
     let table: CreateTableBuilder<string, string> = db.schema.createTable(name);
     for (const [column, kind] of Object.entries(columns)) {
       const [base, target] = kind.replace('?', '').split(':');
@@ -35,7 +37,7 @@ export function tableMaker(db: Db, dialect: Dialect): MakeTable {
     }
     if (primaryKey) table = table.addPrimaryKeyConstraint(`${name}_pk`, primaryKey);
     if (check) table = table.addCheckConstraint(`${name}_check`, sql.raw(check));
-    if (dialect === 'sqlite') table = table.modifyEnd(sql`strict`);
+    if (dialect === 'sqlite') table = table.modifyEnd(storedByKey ? sql`strict, without rowid` : sql`strict`);
     await table.execute();
     for (const key of [...unique, ...indexes]) {
       const index = db.schema

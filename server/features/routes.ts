@@ -1,5 +1,6 @@
 import type { Api } from '../http/api';
 import { accountRoutes } from './accounts/routes';
+import { batchRoutes } from './batches/routes';
 import { couponRoutes } from './coupons/routes';
 import { customerRoutes } from './customers/routes';
 import { eventRoutes } from './events/routes';
@@ -11,6 +12,7 @@ import { storeRoutes } from './stores/routes';
 
 export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   accountRoutes,
+  batchRoutes,
   buyerOrderRoutes,
   couponRoutes,
   customerRoutes,

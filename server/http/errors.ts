@@ -20,7 +20,7 @@ function refusalFor(error: FastifyError): Refusal {
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, details } = refusalFor(error);
+  const { status, body } = refusalFor(error);
   if (status === 500) request.log.error(error);
-  void reply.code(status).send({ code, message, ...details });
+  void reply.code(status).send(body);
 }

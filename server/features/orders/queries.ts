@@ -1,12 +1,13 @@
-import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
+import type { SelectQueryBuilder } from 'kysely';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
 import { shortLines } from '@storefront/core/rules/shortages';
 import type { Db } from '../../db/database';
-import { matching, pageThrough } from '../../db/lists';
+import type { Tables } from '../../db/tables';
 import { stockFor } from '../products/queries';
-import { readCounters } from '../stores/counters';
 import type { StoreScope } from '../stores/storeWriter';
+
+export type OrderRows = SelectQueryBuilder<Tables, 'orders', Pick<Tables['orders'], 'position' | 'record'>>;
 
 export const toOrder = (row: { record: string }): ShopOrder => JSON.parse(row.record);
 
@@ -28,8 +29,16 @@ export async function loadBuyerOrder(db: Db, buyerId: string, id: string): Promi
   );
 }
 
+export const ordersIn = ({ db, storeId }: StoreScope, status: 'new' | 'accepted'): OrderRows =>
+  db
+    .selectFrom('orders')
+    .select(['position', 'record'])
+    .where('storeId', '=', storeId)
+    .where('tab', '=', status === 'new' ? 'new' : 'in_progress')
+    .where('status', '=', status);
+
 /** Adds to each new order the lines that stock cannot cover now. */
-async function markShortages(scope: StoreScope, orders: ShopOrder[]): Promise<void> {
+export async function markShortages(scope: StoreScope, orders: ShopOrder[]): Promise<void> {
   const waiting = orders.filter(order => order.status === 'new');
   const stock = await stockFor(
     scope,
@@ -42,24 +51,4 @@ export async function withShortages(scope: StoreScope, order: ShopOrder): Promis
   const shown = { ...order };
   await markShortages(scope, [shown]);
   return shown;
-}
-
-export async function listOrders(scope: StoreScope, query: QueryOf<'GET /stores/:id/orders'>): Promise<ReplyOf<'GET /stores/:id/orders'>> {
-  const { db, storeId } = scope;
-  let rows = db
-    .selectFrom('orders')
-    .select(['position', 'record'])
-    .where('storeId', '=', storeId)
-    .where('position', '>', 0)
-    .where(matching(query.q));
-  if (query.tab) rows = rows.where('tab', '=', query.tab);
-  if (query.customerId) rows = rows.where('customerId', '=', query.customerId);
-  if (query.attention) rows = rows.where('flagged', '=', 1);
-  if (query.unpaid) rows = rows.where('unpaid', '=', 1);
-  const isQueue = query.tab === 'new' || query.tab === 'in_progress';
-  const page = await pageThrough(rows, ['position', isQueue ? 'asc' : 'desc'], query, toOrder);
-  await markShortages(scope, page.items);
-  const counters = await readCounters(db, storeId);
-  const counts = { new: counters.new, in_progress: counters.in_progress, done: counters.done, cancelled: counters.cancelled };
-  return { ...page, counts, filterCounts: { attention: counters.attention, unpaid: counters.unpaid } };
 }

@@ -3,7 +3,8 @@ import type { Api } from '../../http/api';
 import { stockFor } from '../products/queries';
 import { handleOrderAction } from './actionRoute';
 import { enterOrder } from './placing';
-import { listOrders, loadOrder, withShortages } from './queries';
+import { listOrders } from './listing';
+import { loadOrder, withShortages } from './queries';
 
 export function orderRoutes(api: Api): void {
   api.handle('GET /stores/:id/orders', call => listOrders(call, call.query));

@@ -6,6 +6,7 @@ import { loadGiftCard } from '../giftCards/queries';
 import type { StoreTx } from '../stores/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects';
 import type { OrderTables } from './tables';
+import { dropWords, indexWords } from './wordIndex';
 
 type Filing = Pick<OrderTables['orders'], 'tab' | 'flagged' | 'unpaid'>;
 
@@ -42,19 +43,22 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   if (before) tally(tx, filingOf(before), -1);
   tally(tx, filing, 1);
   const columns = { ...filing, status, record: JSON.stringify(order), ...(arrives && { position: ++tx.counters.lastPosition }) };
-  if (before) {
-    const contact = order.customer === before.customer ? {} : { customerId, searchText: searchTextFor(order) };
-    await tx.db
-      .updateTable('orders')
-      .set({ ...columns, ...contact })
-      .where('id', '=', id)
-      .execute();
-  } else {
-    await tx.db
-      .insertInto('orders')
-      .values({ id, storeId, number, customerId, buyerId, offlineId, searchText: searchTextFor(order), ...columns })
-      .execute();
-  }
+  const searchText = arrives || order.customer !== before?.customer ? searchTextFor(order) : undefined;
+  const { position } = await (
+    before
+      ? tx.db
+          .updateTable('orders')
+          .set({ ...columns, ...(searchText && { customerId, searchText }) })
+          .where('id', '=', id)
+          .returning('position')
+      : tx.db
+          .insertInto('orders')
+          .values({ id, storeId, number, customerId, buyerId, offlineId, searchText: searchText ?? '', ...columns })
+          .returning('position')
+  ).executeTakeFirstOrThrow();
+  if (!position || !searchText) return;
+  if (!arrives) await dropWords(tx, position);
+  await indexWords(tx, position, searchText);
 }
 
 /**

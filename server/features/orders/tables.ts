@@ -11,6 +11,7 @@ export interface OrderTables {
     searchText: string;
     record: string;
   };
+  orderWords: { storeId: string; block: number; word: string; position: number };
   /** Every time zone's day starts on a quarter hour, so these add up to any store's day. */
   salesByQuarterHour: { storeId: string; startMs: number; amount: number };
 }

@@ -1,0 +1,51 @@
+import type { Page } from '@storefront/core/contract/common';
+import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { acceptOrder, markReady } from '@storefront/core/rules/orderSteps';
+import { missing, Refusal } from '@storefront/core/rules/refusal';
+import { pageThrough } from '../../db/lists';
+import { requireVersion } from '../orders/changeOrder';
+import { ordersIn, toOrder, withShortages } from '../orders/queries';
+import { saveOrder } from '../orders/saveOrder';
+import { stockFor } from '../products/queries';
+import type { StoreTx } from '../stores/storeWriter';
+
+type Batch = BodyOf<'POST /stores/:id/orders/batch'>;
+type Outcome = ReplyOf<'POST /stores/:id/orders/batch'>;
+
+async function oldestFirst(tx: StoreTx, { action, orders, cursor }: Batch): Promise<Page<ShopOrder>> {
+  if (!orders) {
+    const waiting = ordersIn(tx, action === 'accept' ? 'new' : 'accepted');
+    return pageThrough(waiting, ['position', 'asc'], { cursor, limit: LIMITS.bulkOrders }, toOrder);
+  }
+  const ids = [...new Set(orders.map(order => order.id))];
+  const rows = await tx.db.selectFrom('orders').select('record').where('id', 'in', ids).orderBy('position').execute();
+  const items = rows.map(toOrder).filter(order => order.storeId === tx.storeId && !order.unseen);
+  if (items.length < ids.length) throw missing('order');
+  return { items, nextCursor: null };
+}
+
+export async function runBatch(tx: StoreTx, batch: Batch): Promise<Outcome> {
+  const { items, nextCursor } = await oldestFirst(tx, batch);
+  const versions = new Map(batch.orders?.map(({ id, version }) => [id, version]));
+  const outcome: Outcome = { done: [], heldBack: [], nextCursor };
+
+  // The rules refuse before anything is written, so a held-back order leaves nothing to undo.
+  async function decide(order: ShopOrder): Promise<ShopOrder | Refusal> {
+    try {
+      requireVersion(order, versions.get(order.id));
+      return batch.action === 'accept' ? acceptOrder(order, {}, await stockFor(tx, order.lines), tx) : markReady(order, tx);
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  }
+
+  for (const order of items) {
+    const decision = await decide(order);
+    if (decision instanceof Refusal) outcome.heldBack.push({ order: await withShortages(tx, order), refusal: decision.body });
+    else outcome.done.push(await saveOrder(tx, order, decision));
+  }
+  return outcome;
+}

@@ -1,0 +1,8 @@
+import type { Api } from '../../http/api';
+import { runBatch } from './actions';
+import { readPickList } from './pickList';
+
+export function batchRoutes({ handle }: Api): void {
+  handle('POST /stores/:id/orders/batch', call => call.write(tx => runBatch(tx, call.body)));
+  handle('GET /stores/:id/pick-list', readPickList);
+}
