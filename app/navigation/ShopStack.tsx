@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrderEvents } from '../hooks/useOrderEvents';
+import { keepOfflineCopy } from '../services/offlineCopy';
 import { usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
 import type { StackRoutes } from './routes';
@@ -13,7 +14,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Work that goes on whichever screen is open. It has a component of its own so that it never re-renders the screens. */
 function BackgroundWork(): null {
   useOrderEvents();
-  useEffect(() => void preloadScreens(), []);
+  useEffect(() => void preloadScreens().then(keepOfflineCopy), []);
   return null;
 }
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '../components/Banner';
 import { useOnline } from '../hooks/useOnline';
+import { useRead } from '../hooks/useRead';
 import { FONT, PALETTES, type Palette } from '../utils/theme';
 
 const FONTS: Theme['fonts'] = {
@@ -37,6 +38,11 @@ export const headerLook = (colors: Palette): HeaderLook => ({
   headerShadowVisible: false,
 });
 
+function DemoMark(): ReactNode {
+  const { t } = useTranslation();
+  return useRead('GET /health').data?.demo && <Banner icon="science" tone="info" message={t('account.demoMark')} />;
+}
+
 /** What every screen has between its header and its content. */
 export function ScreenChrome({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +50,7 @@ export function ScreenChrome({ children }: { children: ReactNode }): ReactElemen
   const focused = useIsFocused();
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.fill}>
+      {focused && <DemoMark />}
       {focused && !online && <Banner icon="cloud-off" message={t('common.offline')} />}
       {children}
     </SafeAreaView>

@@ -1,9 +1,10 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { APP_LINK_PREFIX } from '../utils/signInLink';
 import type { StackRoutes } from './routes';
 
 /** Each screen's address: `/app/…` on the web, and `sellerstorefront://app/…` on a phone. */
 export const LINKS: LinkingOptions<StackRoutes> = {
-  prefixes: ['sellerstorefront://'],
+  prefixes: [APP_LINK_PREFIX],
   config: {
     path: 'app',
     // A screen opened by its address still has the tabs to go back to.

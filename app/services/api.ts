@@ -3,11 +3,11 @@ import { Refusal } from '@storefront/core/rules/refusal';
 import type { Session } from './session';
 import type { Exchange, Transport } from './transport';
 
-/** The `:id` of `/stores/:id` is always the seller's own store, so callers leave it out. */
+/** The `:id` of `/stores/:id` is the seller's own store unless it is given. */
 type OwnParams<R extends Route> = R extends `${string} /stores/:id${string}` ? Omit<ParamsOf<R>, 'id'> : ParamsOf<R>;
 
 export type Target<R extends Route> = { query?: Partial<QueryOf<R>> } & (keyof OwnParams<R> extends never
-  ? { params?: undefined }
+  ? { params?: { id?: string } }
   : { params: OwnParams<R> });
 
 export type ApiRequest<R extends Route> = Target<R> &

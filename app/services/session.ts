@@ -6,10 +6,10 @@ import type { Transport } from './transport';
 
 const KEY = 'sign-in';
 
-export interface SignInState {
+interface SignInState {
   tokens: SignInTokens | null;
-  /** The server ended the last sign-in, not the seller. */
-  expired: boolean;
+  /** Who ended the last sign-in, if one has ended since the app started. */
+  endedBy?: 'seller' | 'server';
 }
 
 export interface Session {
@@ -28,17 +28,17 @@ async function savedTokens(): Promise<SignInTokens | null> {
 
 export async function loadSession(send: Transport, wipe: () => Promise<void>): Promise<Session> {
   const saved = await savedTokens().catch(() => null);
-  const state = createStore<SignInState>(() => ({ tokens: saved, expired: false }));
+  const state = createStore<SignInState>(() => ({ tokens: saved }));
   let renewal: Promise<void> | undefined;
 
   async function keep(tokens: SignInTokens): Promise<void> {
     await secrets.setItem(KEY, JSON.stringify(tokens));
-    state.setState({ tokens, expired: false });
+    state.setState({ tokens, endedBy: undefined });
   }
 
-  async function end(expired = false): Promise<void> {
+  async function end(endedBy: SignInState['endedBy']): Promise<void> {
     await secrets.removeItem(KEY);
-    state.setState({ tokens: null, expired });
+    state.setState({ tokens: null, endedBy });
     await wipe();
   }
 
@@ -52,14 +52,14 @@ export async function loadSession(send: Transport, wipe: () => Promise<void>): P
       if (isCurrent()) await keep(tokens);
     } catch (error) {
       if (!(error instanceof Refusal && error.status === 401)) throw error;
-      if (isCurrent()) await end(true);
+      if (isCurrent()) await end('server');
     }
   }
 
   return {
     state,
     keep,
-    end: () => end(),
+    end: () => end('seller'),
     async renew(refused) {
       if (state.getState().tokens === refused) await (renewal ??= refresh(refused).finally(() => (renewal = undefined)));
       return state.getState().tokens;

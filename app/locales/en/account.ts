@@ -1,1 +1,31 @@
-export const account = {} as const;
+export const account = {
+  tagline: 'Orders, stock and the till, in one place.',
+  email: 'E-mail address',
+  emailHint: 'We send you a code. New here? This also creates your account.',
+  sendCode: 'Send code',
+  checkMail: 'Check your mail',
+  enterCode: 'Enter your code',
+  codeSent: 'We sent a six-digit code and a link to {{email}}. They work for 10 minutes.',
+  codePrinted: 'This server sends no mail. The code for {{email}} is printed in the terminal where the server runs.',
+  code: 'Six-digit code',
+  notACode: 'The code has six digits.',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way',
+  otherEmail: 'Use another address',
+  signingInAs: 'Sign in as {{email}}',
+  openApp: 'Open in the app',
+  stayInBrowser: 'Continue in this browser',
+  expired: 'Your sign-in has ended. Sign in again to carry on.',
+  openDemo: 'Open the sample shop',
+  demoMark: 'Demo: sample data, and no money moves',
+
+  server: 'Server address',
+  serverHint: 'Whoever set up your store’s server can tell you.',
+  serverIs: 'Server: {{url}}',
+  notAServer: 'Enter an address, such as shop.example.com.',
+
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your orders and sales are safe. Try again to carry on.',
+  tryAgain: 'Try again',
+} as const;

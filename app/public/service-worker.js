@@ -1,0 +1,40 @@
+// Lets the web build open with no signal. The build puts `BUILD`, its name and its files, above this text,
+// so a new build is a new worker, which replaces the old one's copy.
+/* global BUILD, self, caches */
+const PAGE = 'index.html';
+const PATIENCE_MS = 3000;
+
+const saved = request => caches.match(request, { cacheName: BUILD.name, ignoreVary: true });
+
+// The server's page comes first, so that a new build is used on the very next load.
+async function page(request) {
+  const fresh = fetch(request);
+  const tooSlow = new Promise(resolve => setTimeout(resolve, PATIENCE_MS));
+  const response = await Promise.race([fresh, tooSlow]).catch(() => undefined);
+  return response && response.status < 500 ? response : ((await saved(PAGE)) ?? fresh);
+}
+
+self.addEventListener('install', event => {
+  event.waitUntil(
+    caches
+      .open(BUILD.name)
+      .then(cache => cache.addAll(BUILD.files))
+      .then(() => self.skipWaiting())
+  );
+});
+
+self.addEventListener('activate', event => {
+  const dropOlder = names => Promise.all(names.filter(name => name !== BUILD.name).map(name => caches.delete(name)));
+  event.waitUntil(
+    caches
+      .keys()
+      .then(dropOlder)
+      .then(() => self.clients.claim())
+  );
+});
+
+self.addEventListener('fetch', event => {
+  const { request } = event;
+  if (!request.url.startsWith(self.registration.scope)) return;
+  event.respondWith(request.mode === 'navigate' ? page(request) : saved(request).then(response => response ?? fetch(request)));
+});
