@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { build } from 'esbuild';
 import { fingerprint, SOURCES, stamp } from './stamps.mjs';
+import { finishWebExport } from './webFiles.mjs';
 
 const BUILDERS = {
   async server() {
@@ -30,6 +31,7 @@ const BUILDERS = {
       stdio: ['ignore', 2, 2],
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
     });
+    finishWebExport('dist/web');
   },
 };
 

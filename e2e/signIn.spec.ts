@@ -1,0 +1,53 @@
+import { expect, test } from './fixtures';
+
+const ANDROID = 'Mozilla/5.0 (Linux; Android 15; Pixel 9) AppleWebKit/537.36 Chrome/140.0 Mobile Safari/537.36';
+
+async function askForCode(page, site, email, screen = '') {
+  await page.goto(`${site.url}/app/${screen}`);
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+}
+
+test('a code signs in, and the screen that was asked for opens @tablet', async ({ page, site, shop }) => {
+  await askForCode(page, site, ` ${shop.seller.email.toUpperCase()} `, 'more');
+  await expect(page.getByText('printed in the terminal')).toBeVisible();
+  const code = await site.codeFor(shop.seller.email);
+
+  await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByText('That code is wrong or has expired')).toBeVisible();
+  await page.getByLabel('Six-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+});
+
+test('a mistyped address is refused beside the field', async ({ page, site }) => {
+  await askForCode(page, site, 'baker.example.com');
+  await expect(page.getByText('Enter an e-mail address, such as')).toBeVisible();
+  await expect(page.getByLabel('E-mail address')).toHaveValue('baker.example.com');
+});
+
+test('the link in the mail signs in and leaves no code in the address bar', async ({ page, open }) => {
+  await open();
+  await expect(page).toHaveURL(/\/app\/home$/);
+});
+
+test('a link that was used already says so, and a new code can be asked for', async ({ page, site, shop }) => {
+  await page.goto(`${site.url}/app/sign-in#${new URLSearchParams({ email: shop.seller.email, code: '123456' })}`);
+  await expect(page.getByText('That code is wrong or has expired')).toBeVisible();
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await expect(page.getByLabel('Six-digit code')).toHaveValue('');
+  await page.getByLabel('Six-digit code').fill(await site.codeFor(shop.seller.email));
+  await expect(page.getByTestId('tab-Home')).toBeVisible();
+});
+
+test.describe("in a phone's browser", () => {
+  test.use({ userAgent: ANDROID });
+
+  test('the link offers the app before it uses up the code', async ({ page, site, shop }) => {
+    const { email } = shop.seller;
+    await shop.seller.post('/auth/email', { email });
+    await page.goto(`${site.url}/app/sign-in#${new URLSearchParams({ email, code: await site.codeFor(email) })}`);
+    await expect(page.getByRole('button', { name: 'Open in the app' })).toBeVisible();
+    await page.getByRole('button', { name: 'Continue in this browser' }).click();
+    await expect(page.getByTestId('tab-Home')).toBeVisible();
+  });
+});
