@@ -1,3 +1,72 @@
-import type { EndpointTable } from './common';
+import { z } from 'zod';
+import { instant, listQuery, pageOf, recordId, timestamp, type EndpointTable } from './common';
+import { contact } from './customers';
 
-export const bookingEndpoints = {} satisfies EndpointTable;
+// The end of a booking must still have a four-digit year.
+const start = instant.refine(value => value < '9999', 'That time is out of range.');
+
+const bookingView = z.enum(['upcoming', 'pending', 'past']);
+
+const buyerBookingRecord = z
+  .object({
+    id: z.string(),
+    storeId: z.string(),
+    serviceId: z.string(),
+    serviceName: z.string(),
+    customerId: z.string(),
+    start: timestamp,
+    end: timestamp,
+    status: z.enum(['pending', 'confirmed', 'declined', 'completed', 'no_show', 'cancelled']),
+    orderId: z.string().nullable().describe('The sale that paid for it'),
+    expiresAt: timestamp.nullable().describe('When a pending booking lapses, or when a declined one did'),
+    createdAt: timestamp,
+  })
+  .meta({ id: 'BuyerBooking' });
+
+const bookingRecord = buyerBookingRecord
+  .extend({ customerName: z.string(), customerPhone: z.string().nullable(), customerEmail: z.string().nullable() })
+  .meta({ id: 'Booking' });
+
+const onBooking = { access: 'owner', response: bookingRecord } as const;
+
+export const bookingEndpoints = {
+  'POST /buyer/bookings': {
+    summary: 'Ask for a booking. It holds no place until the seller confirms it, and lapses after 24 hours',
+    access: 'account',
+    body: z.object({ storeId: recordId, serviceId: recordId, start, customer: contact }),
+    status: 201,
+    response: buyerBookingRecord,
+  },
+  'GET /buyer/bookings/:id': { summary: "The buyer's own booking", access: 'account', response: buyerBookingRecord },
+  'POST /buyer/bookings/:id/cancel': {
+    summary: 'Cancel a pending or confirmed booking that has not been charged',
+    access: 'account',
+    response: buyerBookingRecord,
+  },
+
+  'GET /stores/:id/bookings': {
+    ...onBooking,
+    summary: "List bookings by start time. `upcoming` begins with the store's today, and `past` comes latest first",
+    query: listQuery.extend({ view: bookingView.optional() }),
+    response: pageOf(bookingRecord),
+  },
+  'POST /stores/:id/bookings': {
+    ...onBooking,
+    summary: 'Book for a customer. The booking is confirmed at once',
+    body: z
+      .object({ serviceId: recordId, start, customer: contact.optional(), customerId: recordId.nullish() })
+      .refine(body => body.customer ?? body.customerId, { path: ['customer'], error: 'Name the customer.' }),
+    status: 201,
+  },
+  'GET /stores/:id/bookings/:bookingId': { ...onBooking, summary: 'A booking' },
+
+  'POST /bookings/:id/confirm': { ...onBooking, summary: 'Confirm a pending booking' },
+  'POST /bookings/:id/decline': { ...onBooking, summary: 'Decline a pending booking' },
+  'POST /bookings/:id/complete': { ...onBooking, summary: 'Mark a confirmed booking completed' },
+  'POST /bookings/:id/no-show': { ...onBooking, summary: 'Mark a confirmed booking as a no-show' },
+  'POST /bookings/:id/reschedule': { ...onBooking, summary: 'Move a booking. It keeps its status and length', body: z.object({ start }) },
+} satisfies EndpointTable;
+
+export type ShopBooking = z.output<typeof bookingRecord>;
+export type BuyerBooking = z.output<typeof buyerBookingRecord>;
+export type BookingView = z.output<typeof bookingView>;

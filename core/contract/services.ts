@@ -1,3 +1,77 @@
-import type { EndpointTable } from './common';
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { amount, day, flag, listQuery, name, pageOf, recordId, text, timestamp, type EndpointTable } from './common';
 
-export const serviceEndpoints = {} satisfies EndpointTable;
+const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time as HH:MM, from 00:00 to 24:00.');
+
+const weeklyHours = z.object({ weekday: z.int().min(0).max(6).describe('0 is Sunday'), start: clockTime, end: clockTime });
+
+const fields = z.object({
+  name,
+  price: amount,
+  durationMin: z.int().min(LIMITS.minDuration).max(LIMITS.maxDuration),
+  capacity: z.int().min(1).max(LIMITS.quantity),
+  slots: z
+    .array(weeklyHours.refine(slot => slot.start < slot.end, { path: ['end'], error: 'A slot must end after it starts.' }))
+    .max(LIMITS.slots)
+    .describe("In the store's time zone. An edit replaces them all"),
+  description: text(LIMITS.note).optional(),
+  bufferMin: z.int().min(0).max(LIMITS.bufferMin).optional(),
+  active: z.boolean().optional(),
+});
+
+const serviceRecord = z
+  .object({
+    id: z.string(),
+    storeId: z.string(),
+    name: z.string(),
+    description: z.string(),
+    price: amount,
+    durationMin: z.int(),
+    bufferMin: z.int(),
+    capacity: z.int(),
+    active: z.boolean(),
+    slots: z.array(weeklyHours.extend({ id: z.string(), serviceId: z.string() })),
+  })
+  .meta({ id: 'Service' });
+
+const freeTimes = z.object({ starts: z.array(timestamp) });
+
+export const serviceEndpoints = {
+  'GET /stores/:id/services': {
+    summary: 'List services by name',
+    access: 'owner',
+    query: listQuery.extend({ active: flag }),
+    response: pageOf(serviceRecord),
+  },
+  'POST /stores/:id/services': { summary: 'Add a service', access: 'owner', body: fields, status: 201, response: serviceRecord },
+  'GET /stores/:id/services/:serviceId': { summary: 'A service', access: 'owner', response: serviceRecord },
+  'PATCH /stores/:id/services/:serviceId': {
+    summary: 'Edit a service. 409 `over_capacity` if its confirmed bookings would no longer fit',
+    access: 'owner',
+    body: fields.partial(),
+    response: serviceRecord,
+  },
+  'DELETE /stores/:id/services/:serviceId': { summary: 'Hide a service. Its bookings keep working', access: 'owner', status: 204 },
+  'GET /stores/:id/services/:serviceId/free-times': {
+    summary: "The start times that are free on one of the store's days",
+    access: 'owner',
+    query: z.object({ day, bookingId: recordId.optional().describe('A booking to move, whose own place counts as free') }),
+    response: freeTimes,
+  },
+  'GET /buyer/stores/:id/services': {
+    summary: 'What can be booked at a store',
+    access: 'account',
+    query: listQuery,
+    response: pageOf(serviceRecord),
+  },
+  'GET /buyer/stores/:id/services/:serviceId/free-times': {
+    summary: "The start times that are free on one of the store's days",
+    access: 'account',
+    query: z.object({ day }),
+    response: freeTimes,
+  },
+} satisfies EndpointTable;
+
+export type ShopService = z.output<typeof serviceRecord>;
+export type WeeklyHours = z.output<typeof weeklyHours>;

@@ -17,5 +17,7 @@ export const LIMITS = {
   pageSize: 200,
   minDuration: 5,
   maxDuration: 480,
+  bufferMin: 1440,
+  slots: 100,
   bulkOrders: 200,
 } as const;

@@ -1,10 +1,20 @@
 import type { AccountTables } from '../features/accounts/tables';
+import type { BookingTables } from '../features/bookings/tables';
 import type { CouponTables } from '../features/coupons/tables';
 import type { CustomerTables } from '../features/customers/tables';
 import type { GiftCardTables } from '../features/giftCards/tables';
 import type { OrderTables } from '../features/orders/tables';
 import type { ProductTables } from '../features/products/tables';
+import type { ServiceTables } from '../features/services/tables';
 import type { StoreTables } from '../features/stores/tables';
 
 /** Each feature describes its own rows. */
-export type Tables = AccountTables & CouponTables & CustomerTables & GiftCardTables & OrderTables & ProductTables & StoreTables;
+export type Tables = AccountTables &
+  BookingTables &
+  CouponTables &
+  CustomerTables &
+  GiftCardTables &
+  OrderTables &
+  ProductTables &
+  ServiceTables &
+  StoreTables;

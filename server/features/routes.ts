@@ -1,6 +1,7 @@
 import type { Api } from '../http/api';
 import { accountRoutes } from './accounts/routes';
 import { batchRoutes } from './batches/routes';
+import { bookingRoutes } from './bookings/routes';
 import { couponRoutes } from './coupons/routes';
 import { customerRoutes } from './customers/routes';
 import { eventRoutes } from './events/routes';
@@ -8,11 +9,13 @@ import { giftCardRoutes } from './giftCards/routes';
 import { buyerOrderRoutes } from './orders/buyerRoutes';
 import { orderRoutes } from './orders/routes';
 import { productRoutes } from './products/routes';
+import { serviceRoutes } from './services/routes';
 import { storeRoutes } from './stores/routes';
 
 export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   accountRoutes,
   batchRoutes,
+  bookingRoutes,
   buyerOrderRoutes,
   couponRoutes,
   customerRoutes,
@@ -20,5 +23,6 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   giftCardRoutes,
   orderRoutes,
   productRoutes,
+  serviceRoutes,
   storeRoutes,
 ];

@@ -2,7 +2,7 @@ import type { Account } from '@storefront/core/contract/accounts';
 import type { CustomerContact, ShopCustomer } from '@storefront/core/contract/customers';
 import { listedAs } from '../../db/lists';
 import type { StoreTx } from '../stores/storeWriter';
-import { findBuyerCustomer } from './queries';
+import { findBuyerCustomer, loadCustomer } from './queries';
 
 type CustomerFields = Partial<Pick<ShopCustomer, 'name' | 'email' | 'phone' | 'isBusiness' | 'buyerUserId'>>;
 
@@ -36,6 +36,11 @@ export async function customerForBuyer(tx: StoreTx, buyer: Account, contact: Cus
   if (!known) return addCustomer(tx, { ...contact, email: buyer.email, buyerUserId: buyer.id });
   const phone = known.phone ?? contact.phone ?? null;
   return known.buyerUserId === buyer.id && phone === known.phone ? known : saveCustomer(tx, { ...known, phone, buyerUserId: buyer.id });
+}
+
+/** The customer that the seller picked, or a new record for one that they typed. */
+export function customerForSeller(tx: StoreTx, named: { customerId?: string | null; customer?: CustomerContact }): Promise<ShopCustomer> {
+  return named.customer && !named.customerId ? addCustomer(tx, named.customer) : loadCustomer(tx, named.customerId ?? '');
 }
 
 export async function addToTotalSpent(tx: StoreTx, customerId: string, amount: number): Promise<void> {

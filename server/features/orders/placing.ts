@@ -7,8 +7,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { openOrder } from '@storefront/core/rules/newOrder';
 import { unitPriceFor } from '@storefront/core/rules/pricing';
 import { conflict, missing } from '@storefront/core/rules/refusal';
-import { addCustomer, customerForBuyer } from '../customers/actions';
-import { loadCustomer } from '../customers/queries';
+import { customerForBuyer, customerForSeller } from '../customers/actions';
 import { productsById } from '../products/queries';
 import { loadPublishedStore, loadStore } from '../stores/queries';
 import type { StoreTx } from '../stores/storeWriter';
@@ -52,6 +51,6 @@ export async function placeBuyerOrder(tx: StoreTx, buyer: Account, body: BodyOf<
 }
 
 export async function enterOrder(tx: StoreTx, body: BodyOf<'POST /stores/:id/orders'>): Promise<ShopOrder> {
-  const customer = body.customer && !body.customerId ? await addCustomer(tx, body.customer) : await loadCustomer(tx, body.customerId ?? '');
+  const customer = await customerForSeller(tx, body);
   return saveOrder(tx, null, await orderFromCart(tx, await loadStore(tx), customer, body));
 }

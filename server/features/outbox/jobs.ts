@@ -3,6 +3,7 @@ import type { Mail } from '../../gateways/mail';
 
 /** Each kind of outbox job, with its payload. */
 export interface Jobs {
+  expireBooking: { bookingId: string };
   mail: Mail;
 }
 

@@ -16,7 +16,7 @@ const DEFAULTS = {
   notifications: { newOrderAlert: true, newBookingAlert: true, newOrderMail: false, buyerMail: true },
 };
 
-const PRICED_TABLES = ['products', 'coupons', 'giftCards', 'orders'] as const;
+const PRICED_TABLES = ['products', 'services', 'coupons', 'giftCards', 'orders'] as const;
 
 const toRow = (store: ShopStore): StoreTables['stores'] => ({
   ...store,

@@ -1,7 +1,9 @@
 import type { ShopStore, StoreSummary } from '@storefront/core/contract/stores';
 import { dayBounds } from '@storefront/core/rules/calendar';
 import { found, missing } from '@storefront/core/rules/refusal';
+import { countBookings } from '../bookings/queries';
 import { countProducts } from '../products/queries';
+import { countServices } from '../services/queries';
 import { readCounters } from './counters';
 import type { StoreScope } from './storeWriter';
 
@@ -34,14 +36,15 @@ export async function readSummary(scope: StoreScope, now: string): Promise<Store
     .executeTakeFirstOrThrow();
   const counters = await readCounters(db, storeId);
   const products = await countProducts(scope);
+  const bookings = await countBookings(scope, now);
   return {
     salesToday: sales.amount ?? 0,
     newOrders: counters.new,
-    pendingBookings: 0,
+    pendingBookings: bookings.pending,
     lowStock: products.low,
     needsAttention: counters.attention,
     totalOrders: counters.lastPosition,
-    totalBookings: 0,
-    catalogSize: products.all,
+    totalBookings: bookings.all,
+    catalogSize: products.all + (await countServices(scope)),
   };
 }

@@ -1,0 +1,67 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { ShopBooking } from '@storefront/core/contract/bookings';
+import type { Page } from '@storefront/core/contract/common';
+import type { QueryOf } from '@storefront/core/contract/endpoints';
+import { bookingStatusAt } from '@storefront/core/rules/bookingSteps';
+import { dayBounds } from '@storefront/core/rules/calendar';
+import { found } from '@storefront/core/rules/refusal';
+import type { Db } from '../../db/database';
+import { matching, pageThrough, type Listed } from '../../db/lists';
+import type { Tables } from '../../db/tables';
+import type { StoreScope } from '../stores/storeWriter';
+
+type NamedRow = ShopBooking & Tables['bookings'] & Pick<Listed, 'searchText'>;
+
+/** A store's bookings with their service and customer, as those stand now. */
+function namedBookings({ db, storeId }: StoreScope): SelectQueryBuilder<Tables & { named: NamedRow }, 'named', NamedRow> {
+  const joined = db
+    .selectFrom('bookings')
+    .innerJoin('services', 'services.id', 'bookings.serviceId')
+    .innerJoin('customers', 'customers.id', 'bookings.customerId')
+    .selectAll('bookings')
+    .select([
+      'services.name as serviceName',
+      'customers.name as customerName',
+      'customers.phone as customerPhone',
+      'customers.email as customerEmail',
+      sql<string>`customers."searchText" || services."searchText"`.as('searchText'),
+    ])
+    .where('bookings.storeId', '=', storeId);
+  return db.selectFrom(joined.as('named')).selectAll();
+}
+
+function toBooking({ startKey, buyerId, searchText, ...row }: NamedRow, now: string): ShopBooking {
+  return { ...row, status: bookingStatusAt(row, now) };
+}
+
+export async function loadBooking(scope: StoreScope, id: string, now: string): Promise<ShopBooking> {
+  return toBooking(found(await namedBookings(scope).where('id', '=', id).executeTakeFirst(), 'booking'), now);
+}
+
+/** The store of a booking that this buyer made. */
+export async function storeOfBuyerBooking(db: Db, buyerId: string, id: string): Promise<string> {
+  const row = await db.selectFrom('bookings').select('storeId').where('id', '=', id).where('buyerId', '=', buyerId).executeTakeFirst();
+  return found(row, 'booking').storeId;
+}
+
+export function listBookings(
+  scope: StoreScope,
+  query: QueryOf<'GET /stores/:id/bookings'>,
+  { now, zone }: { now: string; zone: string }
+): Promise<Page<ShopBooking>> {
+  const today = new Date(dayBounds(now, zone)[0]).toISOString();
+  let rows = namedBookings(scope).where(matching(query.q));
+  if (query.view === 'pending') rows = rows.where('status', '=', 'pending').where('expiresAt', '>', now);
+  else if (query.view) rows = rows.where('startKey', query.view === 'past' ? '<' : '>=', today);
+  return pageThrough(rows, ['startKey', query.view === 'past' ? 'desc' : 'asc'], query, row => toBooking(row, now));
+}
+
+export async function countBookings({ db, storeId }: StoreScope, now: string): Promise<{ all: number; pending: number }> {
+  const counted = db
+    .selectFrom('bookings')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('storeId', '=', storeId);
+  const all = await counted.executeTakeFirstOrThrow();
+  const pending = await counted.where('status', '=', 'pending').where('expiresAt', '>', now).executeTakeFirstOrThrow();
+  return { all: all.count, pending: pending.count };
+}

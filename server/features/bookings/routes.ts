@@ -1,0 +1,37 @@
+import type { BuyerBooking, ShopBooking } from '@storefront/core/contract/bookings';
+import type { Api } from '../../http/api';
+import { loadStore } from '../stores/queries';
+import { bookForCustomer, requestBooking, rescheduleBooking, stepBooking } from './actions';
+import { listBookings, loadBooking, storeOfBuyerBooking } from './queries';
+
+/** The seller's record of a customer is the seller's own. */
+const forBuyer = ({ customerName, customerPhone, customerEmail, ...booking }: ShopBooking): BuyerBooking => booking;
+
+export function bookingRoutes({ handle, backend }: Api): void {
+  handle('GET /stores/:id/bookings', async call =>
+    listBookings(call, call.query, { now: backend.now(), zone: (await loadStore(call)).timeZone })
+  );
+  handle('POST /stores/:id/bookings', call => call.write(tx => bookForCustomer(tx, call.body)));
+  handle('GET /stores/:id/bookings/:bookingId', call => loadBooking(call, call.params.bookingId, backend.now()));
+
+  handle('POST /bookings/:id/confirm', call => call.write(tx => stepBooking(tx, call.params.id, 'confirm')));
+  handle('POST /bookings/:id/decline', call => call.write(tx => stepBooking(tx, call.params.id, 'decline')));
+  handle('POST /bookings/:id/complete', call => call.write(tx => stepBooking(tx, call.params.id, 'complete')));
+  handle('POST /bookings/:id/no-show', call => call.write(tx => stepBooking(tx, call.params.id, 'noShow')));
+  handle(
+    'POST /bookings/:id/reschedule',
+    call => call.write(tx => rescheduleBooking(tx, call.params.id, call.body.start)),
+    call => loadBooking(call, call.params.id, backend.now())
+  );
+
+  handle('POST /buyer/bookings', ({ writeTo, account, body }) =>
+    writeTo(body.storeId, async tx => forBuyer(await requestBooking(tx, account, body)))
+  );
+  handle('GET /buyer/bookings/:id', async ({ db, account, params }) => {
+    const storeId = await storeOfBuyerBooking(db, account.id, params.id);
+    return forBuyer(await loadBooking({ db, storeId }, params.id, backend.now()));
+  });
+  handle('POST /buyer/bookings/:id/cancel', async ({ db, writeTo, account, params }) =>
+    writeTo(await storeOfBuyerBooking(db, account.id, params.id), async tx => forBuyer(await stepBooking(tx, params.id, 'cancelAsBuyer')))
+  );
+}

@@ -1,0 +1,64 @@
+import type { ShopService } from '@storefront/core/contract/services';
+import { firstOverbooking, fitsSlot, freeStarts, hasRoom, type Period } from '@storefront/core/rules/availability';
+import { storeDay } from '@storefront/core/rules/calendar';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { conflict } from '@storefront/core/rules/refusal';
+import { DAY, later, MINUTE } from '../../time';
+import { loadStore } from '../stores/queries';
+import type { StoreScope, StoreTx } from '../stores/storeWriter';
+
+/** The bookings that hold a place and could overlap one that starts within `margin` of an instant. */
+function heldAround({ db }: StoreScope, service: ShopService, instant: string, margin: number, exceptId = ''): Promise<Period[]> {
+  const reach = margin + (LIMITS.maxDuration + service.bufferMin) * MINUTE;
+  return db
+    .selectFrom('bookings')
+    .select(['start', 'end'])
+    .where('serviceId', '=', service.id)
+    .where('start', '>', later(instant, -reach))
+    .where('start', '<', later(instant, reach))
+    .where('status', 'in', ['confirmed', 'completed'])
+    .where('id', '!=', exceptId)
+    .execute();
+}
+
+export async function freeTimes(
+  scope: StoreScope,
+  service: ShopService,
+  day: string,
+  now: string,
+  movingId?: string
+): Promise<{ starts: string[] }> {
+  const { timeZone: zone } = await loadStore(scope);
+  // In any zone, the store's day lies within two days of that date's midnight in UTC.
+  const held = await heldAround(scope, service, day, 2 * DAY, movingId);
+  return { starts: freeStarts(service, held, { day, zone, now }) };
+}
+
+export function requireFuture(tx: StoreTx, { start }: Period): void {
+  if (start < tx.now) throw conflict('outside_hours', 'That time has passed.');
+}
+
+export async function requireSlot(tx: StoreTx, service: ShopService, booking: Period): Promise<void> {
+  const { timeZone } = await loadStore(tx);
+  if (!fitsSlot(service.slots, booking, timeZone)) throw conflict('outside_hours', "That time is outside the service's hours.");
+}
+
+export async function requireSlotAndRoom(tx: StoreTx, service: ShopService, booking: Period & { id?: string }): Promise<void> {
+  await requireSlot(tx, service, booking);
+  const held = await heldAround(tx, service, booking.start, 0, booking.id);
+  if (!hasRoom(service, held, booking)) throw conflict('slot_full', 'That time is fully booked.');
+}
+
+/** Refuses a capacity or buffer that the confirmed bookings do not fit. Completed ones are history, and never block an edit. */
+export async function requireBookingsStillFit(tx: StoreTx, service: ShopService): Promise<void> {
+  const confirmed = await tx.db
+    .selectFrom('bookings')
+    .select(['start', 'end'])
+    .where('serviceId', '=', service.id)
+    .where('status', '=', 'confirmed')
+    .execute();
+  const at = firstOverbooking(service, confirmed);
+  if (at === null) return;
+  const day = storeDay(at, (await loadStore(tx)).timeZone);
+  throw conflict('over_capacity', `The confirmed bookings on ${day} would not fit. Reschedule or complete them first.`);
+}

@@ -1,0 +1,46 @@
+import type { BodyOf } from '@storefront/core/contract/endpoints';
+import type { ShopService, WeeklyHours } from '@storefront/core/contract/services';
+import { listedAs } from '../../db/lists';
+import { requireBookingsStillFit } from '../bookings/schedule';
+import type { StoreTx } from '../stores/storeWriter';
+import { loadService } from './queries';
+
+const DEFAULTS = { description: '', bufferMin: 0, active: true };
+
+const withIds = (tx: StoreTx, serviceId: string, slots: WeeklyHours[]): ShopService['slots'] =>
+  slots.map(slot => ({ id: tx.newId(), serviceId, ...slot }));
+
+async function saveService(tx: StoreTx, service: ShopService): Promise<ShopService> {
+  const { id, storeId, ...fields } = service;
+  const editable = {
+    ...fields,
+    ...listedAs(id, service.name, [service.name]),
+    slots: JSON.stringify(service.slots),
+    active: Number(service.active),
+  };
+  await tx.db
+    .insertInto('services')
+    .values({ id, storeId, ...editable, deleted: 0 })
+    .onConflict(clash => clash.column('id').doUpdateSet(editable))
+    .execute();
+  tx.emit({ type: 'service.changed', recordId: id });
+  return service;
+}
+
+export function addService(tx: StoreTx, body: BodyOf<'POST /stores/:id/services'>): Promise<ShopService> {
+  const id = tx.newId();
+  return saveService(tx, { id, storeId: tx.storeId, ...DEFAULTS, ...body, slots: withIds(tx, id, body.slots) });
+}
+
+export async function editService(tx: StoreTx, id: string, body: BodyOf<'PATCH /stores/:id/services/:serviceId'>): Promise<ShopService> {
+  const before = await loadService(tx, id);
+  const service = { ...before, ...body, slots: body.slots ? withIds(tx, id, body.slots) : before.slots };
+  if (service.capacity < before.capacity || service.bufferMin > before.bufferMin) await requireBookingsStillFit(tx, service);
+  return saveService(tx, service);
+}
+
+export async function hideService(tx: StoreTx, id: string): Promise<void> {
+  await loadService(tx, id);
+  await tx.db.updateTable('services').set({ deleted: 1 }).where('id', '=', id).execute();
+  tx.emit({ type: 'service.changed', recordId: id });
+}
