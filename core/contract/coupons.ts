@@ -15,7 +15,7 @@ const fields = z.object({
   active: z.boolean().optional(),
 });
 
-const couponRecord = z
+export const couponRecord = z
   .object({
     id: z.string(),
     storeId: z.string(),

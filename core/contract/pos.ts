@@ -1,3 +1,77 @@
-import type { EndpointTable } from './common';
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { amount, instant, optionalText, quantity, recordId, type EndpointTable } from './common';
+import { couponRecord } from './coupons';
+import { orderRecord, paymentMethod } from './orderRecord';
+import { onOrder, orderAction } from './orders';
 
-export const posEndpoints = {} satisfies EndpointTable;
+const MOST_QUEUED_SALES = 20_000;
+
+const soldLine = z
+  .object({ productId: recordId.nullish(), serviceId: recordId.nullish(), qty: quantity, unitPrice: amount })
+  .refine(line => !line.productId !== !line.serviceId, { path: ['productId'], error: 'Name a product or a service, not both.' });
+
+const sale = z.object({
+  storeId: recordId,
+  offlineId: recordId,
+  lines: z.array(soldLine).min(1).max(LIMITS.orderLines),
+  paymentMethod,
+  customerId: recordId.nullish(),
+  couponCode: optionalText(LIMITS.code),
+  giftCardCode: optionalText(LIMITS.code),
+  bookingId: recordId.nullish(),
+  paymentRef: recordId.nullish(),
+  offline: z
+    .object({ soldAt: instant, discount: amount, giftCardApplied: amount })
+    .nullish()
+    .describe("Marks a sale that has already happened, with its receipt's amounts"),
+});
+
+const tillItem = z.object({
+  id: z.string(),
+  name: z.string(),
+  price: amount,
+  wholesalePrice: amount.nullable(),
+  stock: z.int().nullable().describe('Null for a service'),
+  lowStockAt: z.int(),
+  barcodeKey: z.string().nullable(),
+  sku: z.string().nullable(),
+  photo: z.string().nullable(),
+  searchText: z.string(),
+});
+
+const tillRecords = z.object({
+  items: z.array(tillItem).describe('Active products and services'),
+  coupons: z.array(couponRecord.omit({ storeId: true })),
+  giftCards: z.array(z.object({ id: z.string(), code: z.string(), balance: amount })).describe('Cards that can be spent'),
+  customers: z.array(z.object({ id: z.string(), name: z.string() })).describe('Business customers'),
+});
+
+export const posEndpoints = {
+  'POST /pos/orders': {
+    summary: 'Record a sale. A known `offlineId` answers 200 with its order, whatever the rest says',
+    access: 'owner',
+    body: sale,
+    status: 201,
+    response: orderRecord,
+  },
+  'POST /orders/:id/customer': {
+    ...onOrder,
+    summary: 'Attach a customer to a sale, without repricing it',
+    body: orderAction.extend({ customerId: recordId }),
+  },
+  'POST /stores/:id/till': {
+    summary: 'Read what a till needs to sell offline: all of it, or what changed after `since`. It changes nothing',
+    access: 'owner',
+    body: z.object({ since: z.int().min(0).optional(), offlineIds: z.array(recordId).max(MOST_QUEUED_SALES).default([]) }),
+    response: tillRecords.extend({
+      cursor: z.int().describe('The next `since`'),
+      changedIds: z.array(z.string()).nullable().describe('The records to drop before adding these. Null means all'),
+      counted: z.array(z.string()).describe('Those of `offlineIds` whose sales these figures include'),
+    }),
+  },
+} satisfies EndpointTable;
+
+export type SaleBody = z.output<typeof sale>;
+export type TillItem = z.output<typeof tillItem>;
+export type TillRecords = z.output<typeof tillRecords>;

@@ -8,6 +8,7 @@ import { eventRoutes } from './events/routes';
 import { giftCardRoutes } from './giftCards/routes';
 import { buyerOrderRoutes } from './orders/buyerRoutes';
 import { orderRoutes } from './orders/routes';
+import { posRoutes } from './pos/routes';
 import { productRoutes } from './products/routes';
 import { serviceRoutes } from './services/routes';
 import { storeRoutes } from './stores/routes';
@@ -22,6 +23,7 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   eventRoutes,
   giftCardRoutes,
   orderRoutes,
+  posRoutes,
   productRoutes,
   serviceRoutes,
   storeRoutes,

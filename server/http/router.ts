@@ -59,7 +59,8 @@ async function answer(
 
   if (Object.values<string>(call.params).some(value => value.includes('\0'))) throw missing('record');
   if (request.validationError) {
-    await subject?.(call);
+    const named = await subject?.(call);
+    if (status !== (endpoint.status ?? 200)) return { status, body: JSON.stringify(named) };
     throw validationRefusal(request.validationError);
   }
   const earlier = keyed && (await earlierAnswer(database.db, keyed));

@@ -9,7 +9,7 @@ type Feed = ReplyOf<'GET /stores/:id/events'>;
 const LONGEST_WAIT_SECONDS = 25;
 const WRITES_PER_ANSWER = 200;
 
-async function presentSeq({ db, storeId }: StoreScope): Promise<number> {
+export async function presentSeq({ db, storeId }: StoreScope): Promise<number> {
   return (await db.selectFrom('storeCounters').select('writes').where('storeId', '=', storeId).executeTakeFirstOrThrow()).writes;
 }
 

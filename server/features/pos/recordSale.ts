@@ -1,0 +1,62 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { SaleBody } from '@storefront/core/contract/pos';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { storeDay } from '@storefront/core/rules/calendar';
+import { conflict } from '@storefront/core/rules/refusal';
+import { catalogFlags, closeSale, couponFlags, type SaleFacts } from '@storefront/core/rules/sale';
+import { findCoupon } from '../coupons/queries';
+import { loadGiftCard } from '../giftCards/queries';
+import { toOrder } from '../orders/queries';
+import { saveOrder } from '../orders/saveOrder';
+import { stockFor } from '../products/queries';
+import { loadStore } from '../stores/queries';
+import type { StoreScope, StoreTx } from '../stores/storeWriter';
+import { checkedCart, listSale, receiptCart, type SaleCart } from './saleCart';
+
+type Settlement = Pick<SaleFacts, 'soldAt' | 'tender'> &
+  Pick<ShopOrder, 'paymentMethod'> &
+  Partial<Pick<ShopOrder, 'paymentRef' | 'attention'>>;
+
+export async function findSale({ db, storeId }: StoreScope, offlineId: string): Promise<ShopOrder | undefined> {
+  const row = await db
+    .selectFrom('orders')
+    .select('record')
+    .where('storeId', '=', storeId)
+    .where('offlineId', '=', offlineId)
+    .executeTakeFirst();
+  return row && toOrder(row);
+}
+
+/** Saves a sale that nothing can refuse any more. What no longer holds is flagged on its order. */
+export async function saveSale(
+  tx: StoreTx,
+  store: ShopStore,
+  { bookingId, ...cart }: SaleCart,
+  settlement: Settlement
+): Promise<ShopOrder> {
+  const { soldAt, tender, attention = [], ...payment } = settlement;
+  const coupon = cart.couponCode ? await findCoupon(tx, cart.couponCode) : undefined;
+  const card = cart.giftCardId ? await loadGiftCard(tx, cart.giftCardId) : undefined;
+  const draft = {
+    ...cart,
+    ...payment,
+    storeId: store.id,
+    number: ++tx.counters.lastNumber,
+    attention: [...attention, ...couponFlags(cart, coupon, storeDay(soldAt, store.timeZone))],
+  };
+  const facts = { soldAt, tender, stock: await stockFor(tx, cart.lines), giftBalance: card?.status === 'active' ? card.balance : 0 };
+  return saveOrder(tx, null, closeSale(draft, facts, tx));
+}
+
+export async function recordSale(tx: StoreTx, body: SaleBody): Promise<ShopOrder> {
+  const { offline, paymentMethod } = body;
+  const store = await loadStore(tx);
+  const sale = await listSale(tx, store, body);
+  if (paymentMethod === 'card') throw conflict('payment_not_paid', 'That card payment has not been paid.');
+
+  const paid = { paymentMethod, tender: paymentMethod === 'cash' ? 'cash' : null } as const;
+  if (!offline) return saveSale(tx, store, await checkedCart(tx, store, sale, body), { ...paid, soldAt: tx.now });
+  // A phone whose clock runs ahead would otherwise book the sale on a day that has not come.
+  const soldAt = offline.soldAt < tx.now ? offline.soldAt : tx.now;
+  return saveSale(tx, store, await receiptCart(tx, sale, body, offline), { ...paid, soldAt, attention: catalogFlags(sale.lines) });
+}

@@ -1,0 +1,87 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { SaleBody } from '@storefront/core/contract/pos';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import type { DraftLine } from '@storefront/core/rules/newOrder';
+import { unitPriceFor } from '@storefront/core/rules/pricing';
+import { conflict, found, invalidField, missing } from '@storefront/core/rules/refusal';
+import type { ListedLine } from '@storefront/core/rules/sale';
+import { shortLines } from '@storefront/core/rules/shortages';
+import { findCoupon } from '../coupons/queries';
+import { loadCustomer } from '../customers/queries';
+import { findGiftCard } from '../giftCards/queries';
+import { checkedSubtotal, priceCart, type CartPrice } from '../orders/priceCart';
+import { productsById, stockFor } from '../products/queries';
+import type { StoreTx } from '../stores/storeWriter';
+
+/** A cart with its amounts settled. A card payment keeps one until its sale is recorded. */
+export interface SaleCart extends CartPrice, Pick<ShopOrder, 'customerId' | 'customer'> {
+  offlineId: string;
+  bookingId: string | null;
+  lines: DraftLine[];
+}
+
+export interface ListedSale extends Pick<SaleCart, 'offlineId' | 'bookingId' | 'customerId' | 'customer'> {
+  lines: ListedLine[];
+}
+
+/** Looks up what a sale names. Deleted and inactive items are found too, with no list price. */
+export async function listSale(tx: StoreTx, store: ShopStore, body: SaleBody): Promise<ListedSale> {
+  const customer = body.customerId ? await loadCustomer(tx, body.customerId) : null;
+  const products = await productsById(
+    tx,
+    body.lines.flatMap(line => line.productId ?? [])
+  );
+  const lines = body.lines.map(({ productId = null, serviceId = null, qty, unitPrice }) => {
+    const item = found(products.get(productId ?? ''), productId ? 'product' : 'service');
+    const listPrice = item.active && !item.deleted ? unitPriceFor(item, store.audience, customer) : null;
+    return { productId, serviceId, name: item.name, qty, unitPrice, listPrice };
+  });
+  return {
+    offlineId: body.offlineId,
+    bookingId: body.bookingId ?? null,
+    customerId: customer?.id ?? null,
+    customer: customer && { name: customer.name, email: customer.email, phone: customer.phone },
+    lines,
+  };
+}
+
+const asSold = (lines: ListedLine[]): DraftLine[] => lines.map(({ listPrice, ...line }) => line);
+
+/** Prices a sale that has not happened yet, and refuses it unless all of it holds. */
+export async function checkedCart(tx: StoreTx, store: ShopStore, sale: ListedSale, body: SaleBody): Promise<SaleCart> {
+  const atListPrices = sale.lines.map(({ listPrice, productId, qty }) => {
+    if (listPrice === null) throw missing(productId ? 'product' : 'service');
+    return { unitPrice: listPrice, qty };
+  });
+  const price = await priceCart(tx, store, atListPrices, body);
+
+  const repriced = sale.lines.find(line => line.unitPrice !== line.listPrice);
+  if (repriced) throw conflict('price_changed', `The price of ${repriced.name} has changed.`);
+  const wanted = sale.lines.map((line, index) => ({ ...line, id: String(index), refundedQty: 0 }));
+  const short = shortLines(wanted, await stockFor(tx, wanted));
+  if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this sale.', { lines: short });
+  return { ...sale, ...price, lines: asSold(sale.lines) };
+}
+
+/** Takes the amounts of an offline sale from its receipt. Only a receipt that does not add up is refused. */
+export async function receiptCart(
+  tx: StoreTx,
+  sale: ListedSale,
+  { couponCode = null, giftCardCode }: SaleBody,
+  { discount, giftCardApplied }: NonNullable<SaleBody['offline']>
+): Promise<SaleCart> {
+  const subtotal = checkedSubtotal(sale.lines);
+  const total = subtotal - discount - giftCardApplied;
+  if (total < 0) throw invalidField('offline', 'The discount and the gift card part come to more than the subtotal.');
+  const coupon = couponCode ? await findCoupon(tx, couponCode) : undefined;
+  const card = giftCardCode ? await findGiftCard(tx, giftCardCode) : undefined;
+  return {
+    ...sale,
+    ...{ subtotal, discount, giftCardApplied, total },
+    lines: asSold(sale.lines),
+    couponId: coupon?.id ?? null,
+    couponCode: coupon?.code ?? couponCode,
+    giftCardId: card?.id ?? null,
+    giftCardEnding: card?.code.slice(-4) ?? null,
+  };
+}

@@ -1,0 +1,78 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
+import type { TillItem, TillRecords } from '@storefront/core/contract/pos';
+import type { StoreEvent } from '@storefront/core/contract/stores';
+import { searchTextOf } from '@storefront/core/rules/search';
+import { presentSeq } from '../events/routes';
+import type { StoreScope } from '../stores/storeWriter';
+
+type TillRoute = 'POST /stores/:id/till';
+
+/** Past either of these, a whole copy costs about as much as the changes. */
+const MOST_WRITES = 5000;
+const MOST_RECORDS = 2000;
+
+/** The records that the feed names after `since`, or null if only a whole copy will do. */
+async function changedSince({ db, storeId }: StoreScope, since: number | undefined, present: number): Promise<string[] | null> {
+  if (since === undefined || since > present || present - since > MOST_WRITES) return null;
+  const rows = await db.selectFrom('storeEvents').select('events').where('storeId', '=', storeId).where('seq', '>', since).execute();
+  const ids = new Set(rows.flatMap((row): StoreEvent[] => JSON.parse(row.events)).flatMap(event => event.recordId ?? []));
+  return ids.size > MOST_RECORDS ? null : [...ids];
+}
+
+async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): Promise<TillItem[]> {
+  const products = await db
+    .selectFrom('products')
+    .select(['id', 'name', 'price', 'wholesalePrice', 'stock', 'lowStockAt', 'barcodeKey', 'sku', 'photos'])
+    .where(wanted)
+    .where('active', '=', 1)
+    .where('deleted', '=', 0)
+    .execute();
+  return products.map(({ photos, ...product }) => ({
+    ...product,
+    photo: (JSON.parse(photos) as string[])[0] ?? null,
+    searchText: searchTextOf([product.name, product.sku]),
+  }));
+}
+
+async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<TillRecords> {
+  if (ids?.length === 0) return { items: [], coupons: [], giftCards: [], customers: [] };
+  const { db, storeId } = scope;
+  // The ids come from this store's own feed. Naming the store too would have SQLite walk its whole index.
+  const wanted = ids ? sql<SqlBool>`id in (${sql.join(ids)})` : sql<SqlBool>`"storeId" = ${storeId}`;
+  const coupons = await db
+    .selectFrom('coupons')
+    .select(['id', 'code', 'type', 'value', 'minSubtotal', 'startsAt', 'endsAt', 'maxUses', 'used', 'active'])
+    .where(wanted)
+    .where('liveCode', 'is not', null)
+    .execute();
+  const cards = db.selectFrom('giftCards').select(['id', 'code', 'balance']).where(wanted);
+  return {
+    items: await sellableItems(scope, wanted),
+    coupons: coupons.map(coupon => ({ ...coupon, active: coupon.active === 1 })),
+    giftCards: await cards.where('voided', '=', 0).where('balance', '>', 0).execute(),
+    customers: await db.selectFrom('customers').select(['id', 'name']).where(wanted).where('isBusiness', '=', 1).execute(),
+  };
+}
+
+async function recordedSales({ db, storeId }: StoreScope, offlineIds: string[]): Promise<string[]> {
+  if (offlineIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('orders')
+    .select('offlineId')
+    .where('storeId', '=', storeId)
+    .where('offlineId', 'in', offlineIds)
+    .execute();
+  return rows.flatMap(row => row.offlineId ?? []);
+}
+
+/** All from one instant, so that the till knows exactly which of its sales it still has to subtract. */
+export function readTillCopy({ db, storeId }: StoreScope, { since, offlineIds }: BodyOf<TillRoute>): Promise<ReplyOf<TillRoute>> {
+  const snapshot = db.transaction().setIsolationLevel('repeatable read');
+  return snapshot.execute(async frozen => {
+    const scope = { db: frozen, storeId };
+    const cursor = await presentSeq(scope);
+    const changedIds = await changedSince(scope, since, cursor);
+    return { ...(await tillRecords(scope, changedIds)), cursor, changedIds, counted: await recordedSales(scope, offlineIds) };
+  });
+}
