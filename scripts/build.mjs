@@ -1,11 +1,22 @@
 // Builds dist/: the server as `cli.js` and the app's web export as `web/`. Name `server` or `web` to build only that.
 import { execFileSync } from 'node:child_process';
-import { readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { fingerprint, SOURCES, stamp } from './stamps.mjs';
 import { finishWebExport } from './webFiles.mjs';
+
+/** The server sends these copies to browsers that accept them. Brotli's top level would slow every build. */
+function precompress(folder) {
+  for (const name of readdirSync(folder, { recursive: true }).filter(name => /\.(js|css|html|wasm|ttf)$/.test(name))) {
+    const file = resolve(folder, name);
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
+}
 
 const BUILDERS = {
   async server() {
@@ -31,7 +42,11 @@ const BUILDERS = {
       stdio: ['ignore', 2, 2],
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
     });
+<<<<<<< HEAD
     finishWebExport('dist/web');
+=======
+    precompress('dist/web');
+>>>>>>> 85aa433 (feat(server): add backup, restore, checked settings and a clean shutdown)
   },
 };
 

@@ -1,36 +1,69 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
-import { Command } from 'commander';
-import { startServer } from './start';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import type { ServeOptions } from './commands/serve';
+import { storageProblem } from './db/problems';
+import { OperatorError } from './operatorError';
 
-const program = new Command('seller-storefront');
+type DataOption = Pick<ServeOptions, 'data'>;
+
+const WEB_DIR = fileURLToPath(new URL('web', import.meta.url));
+
+function readPort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > 65535) throw new InvalidArgumentError('A port is a number from 0 to 65535.');
+  return Number(text);
+}
+
+// An empty variable in a script would otherwise mean every address, or data that is kept nowhere.
+function readFilled(text: string): string {
+  if (text.trim() === '') throw new InvalidArgumentError('It cannot be empty.');
+  return text;
+}
+
+const port = new Option('--port <port>', 'port to listen on').default(4000).argParser(readPort);
+const host = new Option('--host <host>', 'address to listen on').default('127.0.0.1').argParser(readFilled);
+const data = new Option('--data <dir>', 'folder for the database, which holds the photos too').default('data').argParser(readFilled);
+const program = new Command('seller-storefront').description('The server of Seller Storefront. Its settings are in docs/server.md.');
 
 program
   .command('serve')
   .description('serve the API, and the web app under /app')
-  .option('--port <port>', 'port to listen on', '4000')
-  .option('--host <host>', 'address to listen on', '127.0.0.1')
-  .option('--data <dir>', 'folder for the database and photos', 'data')
-  .option('--test-payments', 'use the test gateway, where no money moves', false)
-  .option('--no-rate-limit', 'switch rate limits off')
-  .action(async (options: { port: string; host: string; data: string; testPayments: boolean; rateLimit: boolean }) => {
-    const { env } = process;
-    const server = await startServer({
-      host: options.host,
-      port: Number(options.port),
-      dataDir: options.data,
-      databaseUrl: env.DATABASE_URL,
-      publicUrl: env.PUBLIC_URL,
-      smtpUrl: env.SMTP_URL,
-      mailFrom: env.MAIL_FROM ?? 'storefront@localhost',
-      webDir: fileURLToPath(new URL('web', import.meta.url)),
-      demo: false,
-      testPayments: options.testPayments,
-      rateLimit: options.rateLimit,
-      logRequests: true,
-    });
-    server.backend.print(`Seller Storefront is at ${server.backend.publicUrl}/app/`);
-    process.once('SIGTERM', server.stop).once('SIGINT', server.stop);
-  });
+  .addOption(port)
+  .addOption(host)
+  .addOption(data)
+  .option('--test-payments', 'use the test gateway, where no money moves (loopback only)', false)
+  .option('--no-rate-limit', 'switch rate limits off (loopback only)')
+  .action(async (options: ServeOptions) => (await import('./commands/serve')).serve(options, WEB_DIR));
 
-await program.parseAsync();
+program
+  .command('demo')
+  .description('serve a sample shop from memory, with simulated buyers (loopback only)')
+  .addOption(port)
+  .addOption(host)
+  .action(async (options: ServeOptions) => (await import('./commands/serve')).demo(options, WEB_DIR));
+
+program
+  .command('backup <file>')
+  .description('copy the data to one file, also while the server runs')
+  .addOption(data)
+  .action(async (file: string, options: DataOption) => (await import('./commands/backup')).backup(file, options.data));
+
+program
+  .command('restore <file>')
+  .description('put a backup into a folder that holds no data')
+  .addOption(data)
+  .action(async (file: string, options: DataOption) => (await import('./commands/backup')).restore(file, options.data));
+
+// A log on a full disk, or a closed pipe, must not stop the shop.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof Error)) throw error;
+  if (error instanceof OperatorError) program.error(error.message);
+  const problem = storageProblem(error);
+  if (problem) program.error(`${problem} (${error.message || (error as NodeJS.ErrnoException).code})`);
+  if ('syscall' in error) program.error(error.message);
+  throw error;
+}

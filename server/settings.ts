@@ -7,6 +7,12 @@ export interface Settings extends DataLocation {
   publicUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  /** The operator's own Nominatim, with no trailing slash. */
+  nominatimUrl?: string;
+  /** The absolute path of the operator's payment gateway module. */
+  paymentGateway?: string;
+  /** The proxies whose `X-Forwarded-For` is believed: addresses, ranges or `loopback`. */
+  trustProxy?: string[];
   /** The web build's folder. Left out, only the API is served. */
   webDir?: string;
   demo: boolean;

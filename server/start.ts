@@ -5,8 +5,11 @@ import { openBackend, type Backend } from './backend';
 import { sweepExpired } from './features/accounts/sweep';
 import { startOutbox } from './features/outbox/worker';
 import { buildApp } from './http/app';
+import { OperatorError } from './operatorError';
 import type { Settings } from './settings';
-import { MINUTE } from './time';
+import { MINUTE, SECOND } from './time';
+
+const SHUTDOWN_GRACE = 15 * SECOND;
 
 export interface RunningServer {
   app: FastifyInstance;
@@ -25,14 +28,33 @@ function startBackgroundWork(backend: Backend): () => Promise<unknown> {
   };
 }
 
+async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
+  await app.ready();
+  await app.listen({ host, port }).catch(({ code }: NodeJS.ErrnoException) => {
+    if (code === 'EADDRINUSE') throw new OperatorError(`Port ${port} is in use. Stop what uses it, or choose another with --port.`);
+    throw new OperatorError(`Cannot listen on ${host}, port ${port} (${code}). Check --host and --port.`);
+  });
+  return `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+}
+
+/** A kept-alive connection would hold the server open after its last answer, and a stalled upload for minutes. */
+async function finishRequests(app: FastifyInstance): Promise<void> {
+  const reaper = setInterval(() => app.server.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE);
+  await app.close();
+  clearInterval(reaper);
+  clearTimeout(deadline);
+}
+
 export async function startServer(settings: Settings, replacements?: Partial<Backend>, { background = true } = {}): Promise<RunningServer> {
   const backend = await openBackend(settings, replacements);
   // Every waiting phone listens for the shutdown.
   setMaxListeners(0, backend.stopping.signal);
-  const app = await buildApp(backend);
-  await app.listen({ host: settings.host, port: settings.port });
-  const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
-  const url = `http://${host}:${(app.server.address() as AddressInfo).port}`;
+  const app = buildApp(backend);
+  const url = await listen(app, settings).catch(async (error: unknown) => {
+    await backend.database.close();
+    throw error;
+  });
   backend.publicUrl ||= url;
   const stopBackgroundWork = background ? startBackgroundWork(backend) : undefined;
   return {
@@ -41,7 +63,7 @@ export async function startServer(settings: Settings, replacements?: Partial<Bac
     url,
     async stop() {
       backend.stopping.abort();
-      await Promise.all([app.close(), stopBackgroundWork?.()]);
+      await Promise.all([finishRequests(app), stopBackgroundWork?.()]);
       backend.mailer?.close();
       await backend.database.close();
     },

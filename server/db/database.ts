@@ -12,6 +12,8 @@ export interface Database {
   db: Db;
   /** Runs `work` as one transaction, and resolves once it is on disk. `work` awaits nothing but the database. */
   write<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** Runs `work` on the data as it stood at one instant. Other processes go on writing meanwhile. */
+  snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Emits a store's id, in every server process, when that store has new events. */
   changes: EventEmitter;
   /** Inside a write: has `changes` emit in the other processes once it commits. */

@@ -1,5 +1,6 @@
-import { Migrator } from 'kysely';
-import type { Database } from './database';
+import { sql } from 'kysely';
+import { OperatorError } from '../operatorError';
+import type { Database, Db } from './database';
 import { tableMaker, type SchemaChange } from './schema';
 import { createAccounts } from './migrations/0001-accounts';
 import { createCatalog } from './migrations/0002-catalog';
@@ -16,11 +17,28 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0008-order-search': createOrderSearch,
 };
 
-export async function migrate({ db, dialect }: Database): Promise<void> {
-  const migrations = Object.entries(MIGRATIONS).map(([name, change]) => [
-    name,
-    { up: (tx: typeof db) => change(tableMaker(tx, dialect), tx) },
-  ]);
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(migrations) } }).migrateToLatest();
-  if (error) throw error;
+/** Refuses data that a newer release has written. */
+export function pendingMigrations(applied: string[]): [name: string, change: SchemaChange][] {
+  if (applied.some(name => !(name in MIGRATIONS))) {
+    throw new OperatorError('This data is from a newer release of Seller Storefront, so it was left untouched. Upgrade first.');
+  }
+  return Object.entries(MIGRATIONS)
+    .filter(([name]) => !applied.includes(name))
+    .sort(([a], [b]) => a.localeCompare(b));
+}
+
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  return (await sql<{ name: string }>`select name from migrations`.execute(db)).rows.map(row => row.name);
+}
+
+/** One transaction, under one lock. Kysely's migrator has neither on SQLite. */
+export function migrate({ write, dialect }: Database): Promise<void> {
+  return write(async db => {
+    if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext('seller-storefront migrations'))`.execute(db);
+    await sql`create table if not exists migrations (name text primary key)`.execute(db);
+    for (const [name, change] of pendingMigrations(await appliedMigrations(db))) {
+      await change(tableMaker(db, dialect), db);
+      await sql`insert into migrations (name) values (${name})`.execute(db);
+    }
+  });
 }

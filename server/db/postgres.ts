@@ -6,6 +6,7 @@ import type { Tables } from './tables';
 
 const CHANNEL = 'store_changes';
 const RECONNECT_MS = 1000;
+const CONNECTION = { connectionTimeoutMillis: 8000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 // Amounts stay under 2^53, so 64-bit columns and their sums are exact as numbers.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -18,7 +19,7 @@ function relayChanges(connectionString: string, changes: EventEmitter): () => Pr
   let isStopped = false;
 
   function listen(): void {
-    const listener = (client = new pg.Client({ connectionString, keepAlive: true }));
+    const listener = (client = new pg.Client({ connectionString, ...CONNECTION }));
     const drop = (): void => void listener.end();
     listener.on('notification', ({ payload }) => changes.emit(payload ?? ''));
     listener.on('error', drop).once('end', () => {
@@ -40,7 +41,12 @@ function relayChanges(connectionString: string, changes: EventEmitter): () => Pr
 }
 
 export function openPostgres(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 8000 });
+  const pool = new pg.Pool({
+    connectionString,
+    ...CONNECTION,
+    // A process that hangs or is cut off in mid-transaction would otherwise keep its store locked for the others.
+    idle_in_transaction_session_timeout: 60_000,
+  });
   // A lost connection fails the query that uses it. Unheard, its error event would end the process too.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
@@ -51,6 +57,7 @@ export function openPostgres(connectionString: string): Database {
     dialect: 'postgres',
     db,
     write: work => db.transaction().execute(work),
+    snapshot: work => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     changes,
     announce: async (tx, storeId) => void (await sql`select pg_notify(${CHANNEL}, ${storeId})`.execute(tx)),
     close: async () => void (await Promise.all([stopRelay(), db.destroy()])),

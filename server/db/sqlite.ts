@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { existsSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import type { Database, Db } from './database';
@@ -49,6 +50,8 @@ export function openSqlite(file: string): Database {
 
   // Writes that arrive together share one commit, so that they share its wait for the disk.
   async function commitTogether(connection: Db, batch: Write[]): Promise<(() => void)[]> {
+    // SQLite would go on writing to a deleted file, and all of it would be gone at the next start.
+    if (!sqlite.memory && !existsSync(file)) throw new Sqlite.SqliteError('the database file is gone', 'SQLITE_CANTOPEN');
     prepare('begin immediate').run();
     try {
       const answers = [];
@@ -79,6 +82,7 @@ export function openSqlite(file: string): Database {
       new Promise<T>((resolve, reject) => {
         if (waiting.push({ work, resolve: resolve as Write['resolve'], reject }) === 1) setImmediate(flush);
       }),
+    snapshot: work => db.transaction().execute(work),
     changes: new EventEmitter().setMaxListeners(0),
     announce: async () => {},
     close: () => db.destroy(),

@@ -1,29 +1,19 @@
-import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { missing } from '@storefront/core/rules/refusal';
 import type { Backend } from '../backend';
 import { FEATURE_ROUTES } from '../features/routes';
+import { isLocalOnly } from '../settings';
+import { MINUTE } from '../time';
 import { guardAccess } from './access';
 import { sendError } from './errors';
+import { refuseOutsiders } from './localOnly';
+import { serveOpenApi } from './openApi';
+import { logRequests } from './requestLog';
 import { createApi } from './router';
+import { sendSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
-
-const CONTENT_POLICY = {
-  defaultSrc: ["'self'"],
-  // The barcode reader is WebAssembly, and React Native for Web writes its styles at run time.
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  connectSrc: ["'self'", 'blob:'],
-  workerSrc: ["'self'", 'blob:'],
-  objectSrc: ["'none'"],
-  baseUri: ["'none'"],
-  formAction: ["'self'"],
-  frameAncestors: ["'none'"],
-};
 
 function readJsonBodies(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
@@ -33,8 +23,17 @@ function readJsonBodies(app: FastifyInstance): void {
   );
 }
 
-export async function buildApp(backend: Backend): Promise<FastifyInstance> {
-  const app = Fastify({ bodyLimit: LIMITS.jsonBytes, logger: { level: 'error' }, frameworkErrors: sendError });
+export function buildApp(backend: Backend): FastifyInstance {
+  const { settings } = backend;
+  const app = Fastify({
+    bodyLimit: LIMITS.jsonBytes,
+    // Long enough for the largest photo on a slow line.
+    requestTimeout: 5 * MINUTE,
+    trustProxy: settings.trustProxy,
+    // The database closes last, so a request that slips in during shutdown can still be served.
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
   app.setValidatorCompiler(validatorCompiler);
   // Replies are typed by the contract and checked against it in tests, so they are not parsed again here.
   app.setSerializerCompiler(() => JSON.stringify);
@@ -42,22 +41,15 @@ export async function buildApp(backend: Backend): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => Promise.reject(missing('route')));
   readJsonBodies(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Seller Storefront', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-    transformObject: jsonSchemaTransformObject,
-  });
+  sendSecurityHeaders(app);
+  if (settings.logRequests) logRequests(app, backend);
+  if (isLocalOnly(settings)) refuseOutsiders(app);
   guardAccess(app, backend);
 
-  app.get('/openapi.json', { config: { access: 'open' }, schema: { summary: 'This document', security: [] } }, async () => app.swagger());
+  serveOpenApi(app);
   // Each feature has its own scope, so that a body parser or hook that it adds stays its own.
   for (const addRoutes of FEATURE_ROUTES) app.register(async scope => addRoutes(createApi(scope, backend)));
-  const { webDir } = backend.settings;
+  const { webDir } = settings;
   if (webDir) app.register(scope => serveWebApp(scope, webDir));
   return app;
 }

@@ -1,5 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
 import { invalid, Refusal } from '@storefront/core/rules/refusal';
+import { storageProblem } from '../db/problems';
+import { routeOf } from './requestLog';
 
 const MOST_FIELDS = 20;
 
@@ -16,11 +18,15 @@ function refusalFor(error: FastifyError): Refusal {
   if (error.validation) return validationRefusal(error);
   if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That request is too large.');
   if (error.statusCode && error.statusCode < 500) return new Refusal(400, 'unreadable', `That request could not be read. ${error.message}`);
+  const problem = storageProblem(error);
+  if (problem) return new Refusal(503, 'storage_unavailable', `${problem} Try again in a moment.`);
   return new Refusal(500, 'server_error', 'Something went wrong on the server.');
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, body } = refusalFor(error);
-  if (status === 500) request.log.error(error);
+  const { status, code, message, body } = refusalFor(error);
+  // Only the stack: a database error's other fields quote the row.
+  if (status === 500) process.stderr.write(`${routeOf(request)} failed. ${error.stack}\n`);
+  if (code === 'storage_unavailable') process.stderr.write(`${routeOf(request)} failed. ${message} (${error.code ?? error.message})\n`);
   void reply.code(status).send(body);
 }

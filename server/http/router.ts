@@ -5,10 +5,12 @@ import { ENDPOINTS, type Route } from '@storefront/core/contract/endpoints';
 import { missing } from '@storefront/core/rules/refusal';
 import type { Backend } from '../backend';
 import type { Db } from '../db/database';
+import { withinRates } from '../features/limits/routeRates';
 import { writeStore, type StoreTx } from '../features/stores/storeWriter';
 import type { Api, OwnerCall } from './api';
 import { validationRefusal } from './errors';
 import { earlierAnswer, keyOf, saveAnswer, type Answer } from './idempotency';
+import { sendJson } from './sendJson';
 
 type AnyHandler = (call: OwnerCall<Route>) => Promise<unknown>;
 
@@ -66,7 +68,7 @@ async function answer(
   const earlier = keyed && (await earlierAnswer(database.db, keyed));
   if (earlier) return earlier;
   try {
-    const result = await handler(call);
+    const result = await withinRates(backend, request, () => handler(call));
     return { status, body: committed ?? JSON.stringify(result) ?? '' };
   } catch (error) {
     // A twin with the same key may have won meanwhile, which is then why this one failed.
@@ -96,7 +98,7 @@ export function createApi(app: FastifyInstance, backend: Backend): Api {
         handler: async (request, reply) => {
           const { status, body } = await answer(backend, request, endpoint, handler as AnyHandler, subject as AnyHandler | undefined);
           reply.code(status).header('cache-control', 'no-store');
-          return body === '' ? reply.send() : reply.type('application/json; charset=utf-8').send(body);
+          return body === '' ? reply.send() : sendJson(reply, body);
         },
       });
     },

@@ -1,5 +1,4 @@
 import type { Api } from '../../http/api';
-import { spend } from '../limits/rateLimits';
 import { sendSignInCode, verifyCode } from './signIn';
 import { endSignIn, rotateTokens } from './tokens';
 
@@ -8,11 +7,7 @@ export function accountRoutes({ handle, backend }: Api): void {
     await db.selectFrom('accounts').select('id').limit(1).execute();
     return { demo: backend.settings.demo, mail: backend.mailer !== null };
   });
-  handle('POST /auth/email', async ({ body, request }) => {
-    await spend(backend, 'signInMailFromClient', request.ip);
-    await spend(backend, 'signInMailToAddress', body.email);
-    await sendSignInCode(backend, body.email);
-  });
+  handle('POST /auth/email', ({ body }) => sendSignInCode(backend, body.email));
   handle('POST /auth/verify', ({ body }) => verifyCode(backend, body.email, body.code));
   handle('POST /auth/refresh', ({ body }) => backend.database.write(db => rotateTokens(db, body.refreshToken, backend.now())));
   handle('POST /auth/sign-out', call => call.writeAccount(db => endSignIn(db, call.account)));

@@ -2,31 +2,44 @@ import { sql } from 'kysely';
 import { Refusal } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { hashOf } from '../../secrets';
-import { HOUR, later, MINUTE } from '../../time';
+import { later } from '../../time';
 
-const RATES = {
-  signInMailToAddress: { most: 5, per: 15 * MINUTE },
-  signInMailFromClient: { most: 60, per: HOUR },
-};
+/** One counter: at most `most` uses by `who` in `per` milliseconds. */
+export interface Allowance {
+  who: string;
+  most: number;
+  per: number;
+}
 
-/** Counts one use, and refuses it if there were too many. The counts are in the database, so they hold across processes. */
-export async function spend({ database, settings, now }: Backend, rate: keyof typeof RATES, who: string): Promise<void> {
-  if (!settings.rateLimit) return;
-  const { most, per } = RATES[rate];
+/** Counts one use, or refuses it. The counts are in the database, so they hold across processes. */
+export async function spend({ database, now }: Backend, { who, most, per }: Allowance): Promise<void> {
   const expiresAt = later(now(), per);
-  const isOver = sql`"rateCounts"."expiresAt" <= ${now()}`;
-  const { count } = await database.write(db =>
+  const isOver = sql<boolean>`"rateCounts"."expiresAt" <= ${now()}`;
+  const counted = await database.write(db =>
     db
       .insertInto('rateCounts')
-      .values({ id: hashOf(`${rate} ${who}`), count: 1, expiresAt })
+      .values({ id: hashOf(who), count: 1, expiresAt })
       .onConflict(clash =>
-        clash.column('id').doUpdateSet({
-          count: sql`case when ${isOver} then 1 else "rateCounts"."count" + 1 end`,
-          expiresAt: sql`case when ${isOver} then ${expiresAt} else "rateCounts"."expiresAt" end`,
-        })
+        clash
+          .column('id')
+          .doUpdateSet({
+            count: sql`case when ${isOver} then 1 else "rateCounts"."count" + 1 end`,
+            expiresAt: sql`case when ${isOver} then ${expiresAt} else "rateCounts"."expiresAt" end`,
+          })
+          .where(eb => eb.or([isOver, eb('rateCounts.count', '<', most)]))
       )
       .returning('count')
-      .executeTakeFirstOrThrow()
+      .executeTakeFirst()
   );
-  if (count > most) throw new Refusal(429, 'too_often', 'Too many tries. Wait a few minutes and try again.');
+  if (!counted) throw new Refusal(429, 'too_often', 'Too many tries. Wait a while and try again.');
+}
+
+export async function giveBack({ database }: Backend, { who }: Allowance): Promise<void> {
+  await database.write(db =>
+    db
+      .updateTable('rateCounts')
+      .set(eb => ({ count: eb('count', '-', 1) }))
+      .where('id', '=', hashOf(who))
+      .execute()
+  );
 }
