@@ -2,6 +2,8 @@ import { EventEmitter } from 'node:events';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
 import { smtpMailer, type Mailer } from './gateways/mail';
+import type { PaymentGateway } from './gateways/payment';
+import { openGateway } from './gateways/paymentChoice';
 import type { Settings } from './settings';
 
 /** What actions depend on. It is built once, and tests replace its parts. */
@@ -14,6 +16,7 @@ export interface Backend {
   publicUrl: string;
   /** Null when no SMTP server is set. */
   mailer: Mailer | null;
+  gateway: PaymentGateway;
   /** Shows a line to the operator. */
   print: (line: string) => void;
   /** Emits `job`, with its kind, when one joins the outbox. */
@@ -25,6 +28,7 @@ export interface Backend {
 export async function openBackend(settings: Settings, replacements: Partial<Backend> = {}): Promise<Backend> {
   return {
     settings,
+    gateway: await openGateway(settings),
     database: replacements.database ?? (await openDatabase(settings)),
     now: () => new Date().toISOString(),
     publicUrl: settings.publicUrl ?? '',

@@ -1,7 +1,56 @@
-import type { EndpointTable } from './common';
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { amount, listQuery, name, pageOf, text, timestamp, type EndpointTable } from './common';
 import { onOrder } from './orders';
+
+const paymentRecord = z
+  .object({
+    paymentRef: z.string(),
+    status: z.enum(['pending', 'paid', 'failed']),
+    amount,
+    tender: z.enum(['terminal', 'gateway']).describe("The shop's own terminal, or a payment gateway"),
+    paidAt: timestamp.nullable(),
+    orderId: z.string().nullable(),
+    sale: z.record(z.string(), z.unknown()).nullable().describe('The POS cart that it was opened for'),
+    refundStatus: z.enum(['pending', 'done', 'failed']).nullable().describe('Only for a payment that was refunded with no sale'),
+  })
+  .meta({ id: 'Payment' });
+
+const payout = z
+  .object({
+    needed: z.boolean().describe("False with the shop's own terminal, whose money goes straight to the seller"),
+    account: z.object({ holder: z.string(), masked: z.string() }).nullable(),
+  })
+  .meta({ id: 'Payout' });
+
+const accountNumber = text(LIMITS.code)
+  .transform(typed => typed.replace(/[\s.-]/g, '').toUpperCase())
+  .pipe(z.string().regex(/^[A-Z\d]{6,34}$/, 'Enter the IBAN or account number: 6 to 34 letters and digits.'));
+
+const onPayment = { access: 'owner', response: paymentRecord } as const;
 
 export const paymentEndpoints = {
   'POST /orders/:id/refunds/:refundId/retry': { ...onOrder, summary: 'Send a failed card refund again' },
   'POST /orders/:id/refunds/:refundId/settle': { ...onOrder, summary: 'Mark a failed card refund as returned by hand' },
+
+  'GET /payments/:ref': { ...onPayment, summary: 'A card payment' },
+  'POST /payments/:ref/refund': { ...onPayment, summary: 'Refund a card payment that has no sale, or try a failed refund of it again' },
+  'POST /payments/:ref/settle': { ...onPayment, summary: 'Mark the failed refund of a payment with no sale as returned by hand' },
+  'GET /stores/:id/payments': {
+    summary: 'List paid card payments that have no sale and have not gone back, oldest first',
+    access: 'owner',
+    query: listQuery,
+    response: pageOf(paymentRecord),
+  },
+
+  'GET /stores/:id/payout': { summary: 'The payout account, masked', access: 'owner', response: payout },
+  'PUT /stores/:id/payout': {
+    summary: 'Hand a payout account to the gateway. 409 `payout_not_needed` with the own terminal',
+    access: 'owner',
+    body: z.object({ holder: name, number: accountNumber }),
+    response: payout,
+  },
 } satisfies EndpointTable;
+
+export type CardPayment = z.output<typeof paymentRecord>;
+export type Payout = z.output<typeof payout>;

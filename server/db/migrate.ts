@@ -5,6 +5,7 @@ import { tableMaker, type SchemaChange } from './schema';
 import { createAccounts } from './migrations/0001-accounts';
 import { createCatalog } from './migrations/0002-catalog';
 import { createOrders } from './migrations/0003-orders';
+import { createPayments } from './migrations/0004-payments';
 import { createBookings } from './migrations/0006-bookings';
 import { createOrderSearch } from './migrations/0008-order-search';
 
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0001-accounts': createAccounts,
   '0002-catalog': createCatalog,
   '0003-orders': createOrders,
+  '0004-payments': createPayments,
   '0006-bookings': createBookings,
   '0008-order-search': createOrderSearch,
 };

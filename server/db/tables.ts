@@ -4,6 +4,7 @@ import type { CouponTables } from '../features/coupons/tables';
 import type { CustomerTables } from '../features/customers/tables';
 import type { GiftCardTables } from '../features/giftCards/tables';
 import type { OrderTables } from '../features/orders/tables';
+import type { PaymentTables } from '../features/payments/tables';
 import type { ProductTables } from '../features/products/tables';
 import type { ServiceTables } from '../features/services/tables';
 import type { StoreTables } from '../features/stores/tables';
@@ -15,6 +16,7 @@ export type Tables = AccountTables &
   CustomerTables &
   GiftCardTables &
   OrderTables &
+  PaymentTables &
   ProductTables &
   ServiceTables &
   StoreTables;

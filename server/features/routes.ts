@@ -8,6 +8,8 @@ import { eventRoutes } from './events/routes';
 import { giftCardRoutes } from './giftCards/routes';
 import { buyerOrderRoutes } from './orders/buyerRoutes';
 import { orderRoutes } from './orders/routes';
+import { checkoutRoutes } from './payments/checkoutRoutes';
+import { paymentRoutes } from './payments/routes';
 import { posRoutes } from './pos/routes';
 import { productRoutes } from './products/routes';
 import { serviceRoutes } from './services/routes';
@@ -18,11 +20,13 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   batchRoutes,
   bookingRoutes,
   buyerOrderRoutes,
+  checkoutRoutes,
   couponRoutes,
   customerRoutes,
   eventRoutes,
   giftCardRoutes,
   orderRoutes,
+  paymentRoutes,
   posRoutes,
   productRoutes,
   serviceRoutes,

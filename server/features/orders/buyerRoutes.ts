@@ -1,6 +1,9 @@
 import { buyerOrderRecord, type BuyerOrder, type ShopOrder, type TimelineEntry } from '@storefront/core/contract/orderRecord';
+import { awaitsCard } from '@storefront/core/rules/cardSteps';
 import { cancelAsBuyer } from '@storefront/core/rules/orderSteps';
+import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
+import { checkoutUrlOf } from '../payments/actions';
 import { requireVersion } from './changeOrder';
 import { placeBuyerOrder } from './placing';
 import { loadBuyerOrder } from './queries';
@@ -9,14 +12,17 @@ import { saveOrder } from './saveOrder';
 const SELLER_ONLY: TimelineEntry['type'][] = ['note', 'refund_failed', 'refund_retried'];
 
 /** Parsing drops every field that the buyer's schema does not name. */
-const forBuyer = (order: ShopOrder): BuyerOrder =>
-  buyerOrderRecord.parse({ ...order, timeline: order.timeline.filter(entry => !SELLER_ONLY.includes(entry.type)) });
+function forBuyer(backend: Backend, order: ShopOrder): BuyerOrder {
+  const timeline = order.timeline.filter(entry => !SELLER_ONLY.includes(entry.type));
+  const checkout = awaitsCard(order) && order.paymentRef ? { checkoutUrl: checkoutUrlOf(backend, order.paymentRef) } : {};
+  return buyerOrderRecord.parse({ ...order, timeline, ...checkout });
+}
 
-export function buyerOrderRoutes({ handle }: Api): void {
+export function buyerOrderRoutes({ handle, backend }: Api): void {
   handle('POST /buyer/orders', ({ writeTo, account, body }) =>
-    writeTo(body.storeId, async tx => forBuyer(await placeBuyerOrder(tx, account, body)))
+    writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, body)))
   );
-  handle('GET /buyer/orders/:id', async ({ db, account, params }) => forBuyer(await loadBuyerOrder(db, account.id, params.id)));
+  handle('GET /buyer/orders/:id', async ({ db, account, params }) => forBuyer(backend, await loadBuyerOrder(db, account.id, params.id)));
   handle(
     'POST /buyer/orders/:id/cancel',
     async ({ db, writeTo, account, params, body }) => {
@@ -24,7 +30,7 @@ export function buyerOrderRoutes({ handle }: Api): void {
       return writeTo(storeId, async tx => {
         const order = await loadBuyerOrder(tx.db, account.id, params.id);
         requireVersion(order, body.version);
-        return forBuyer(await saveOrder(tx, order, cancelAsBuyer(order, tx)));
+        return forBuyer(backend, await saveOrder(tx, order, cancelAsBuyer(order, tx)));
       });
     },
     ({ db, account, params }) => loadBuyerOrder(db, account.id, params.id)

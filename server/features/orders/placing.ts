@@ -7,7 +7,10 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { openOrder } from '@storefront/core/rules/newOrder';
 import { unitPriceFor } from '@storefront/core/rules/pricing';
 import { conflict, missing } from '@storefront/core/rules/refusal';
+import { takesCardsOnline } from '../../gateways/payment';
 import { customerForBuyer, customerForSeller } from '../customers/actions';
+import { newPaymentRef, openPayment } from '../payments/actions';
+import { payBy } from '../payments/outcomes';
 import { productsById } from '../products/queries';
 import { loadPublishedStore, loadStore } from '../stores/queries';
 import type { StoreTx } from '../stores/storeWriter';
@@ -40,14 +43,23 @@ async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustom
   return openOrder(draft, tx);
 }
 
+/** Keeps an order from the seller until its card has paid. */
+async function holdForCard(tx: StoreTx, order: ShopOrder): Promise<ShopOrder> {
+  if (!takesCardsOnline(tx.backend.gateway))
+    throw conflict('card_unavailable', 'This shop does not take cards online. Pay on pickup or delivery.');
+  const paymentRef = newPaymentRef();
+  const held = await saveOrder(tx, null, { ...order, unseen: true, paymentRef });
+  await openPayment(tx, { paymentRef, amount: order.due, orderId: order.id });
+  tx.enqueue('cardExpiry', { orderId: order.id }, payBy(order));
+  return held;
+}
+
 export async function placeBuyerOrder(tx: StoreTx, buyer: Account, body: BodyOf<'POST /buyer/orders'>): Promise<ShopOrder> {
   const store = await loadPublishedStore(tx);
   const customer = await customerForBuyer(tx, buyer, body.customer);
   const contact = { name: body.customer.name, phone: body.customer.phone ?? null, email: buyer.email };
   const order = { ...(await orderFromCart(tx, store, { ...customer, ...contact }, body)), buyerId: buyer.id };
-  if (order.paymentMethod === 'card' && order.due > 0)
-    throw conflict('card_unavailable', 'This shop does not take cards online. Pay on pickup or delivery.');
-  return saveOrder(tx, null, order);
+  return order.paymentMethod === 'card' && order.due > 0 ? holdForCard(tx, order) : saveOrder(tx, null, order);
 }
 
 export async function enterOrder(tx: StoreTx, body: BodyOf<'POST /stores/:id/orders'>): Promise<ShopOrder> {

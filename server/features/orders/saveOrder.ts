@@ -3,6 +3,7 @@ import { withFlag } from '@storefront/core/rules/orderChange';
 import { tabOf } from '@storefront/core/rules/orderFacts';
 import { searchTextOf } from '@storefront/core/rules/search';
 import { loadGiftCard } from '../giftCards/queries';
+import { queueCardRefunds } from '../payments/refundQueue';
 import type { StoreTx } from '../stores/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects';
 import type { OrderTables } from './tables';
@@ -10,7 +11,7 @@ import { dropWords, indexWords } from './wordIndex';
 
 type Filing = Pick<OrderTables['orders'], 'tab' | 'flagged' | 'unpaid'>;
 
-const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS];
+const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, queueCardRefunds];
 
 function filingOf(order: ShopOrder): Filing {
   const tab = tabOf(order);

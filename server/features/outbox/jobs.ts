@@ -1,10 +1,21 @@
 import type { Backend } from '../../backend';
 import type { Mail } from '../../gateways/mail';
 
+export interface CardRefundJob {
+  paymentRef: string;
+  /** Left out for a payment that has no sale. */
+  refundId?: string;
+  attempt: number;
+  /** The gateway in use when it was queued. */
+  gateway: string;
+}
+
 /** Each kind of outbox job, with its payload. */
 export interface Jobs {
   expireBooking: { bookingId: string };
   mail: Mail;
+  cardExpiry: { orderId: string };
+  cardRefund: CardRefundJob;
 }
 
 /** Runs outside any transaction, at least once. If it throws, it runs again later. */

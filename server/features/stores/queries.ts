@@ -2,6 +2,7 @@ import type { ShopStore, StoreSummary } from '@storefront/core/contract/stores';
 import { dayBounds } from '@storefront/core/rules/calendar';
 import { found, missing } from '@storefront/core/rules/refusal';
 import { countBookings } from '../bookings/queries';
+import { countUnmatchedPayments } from '../payments/queries';
 import { countProducts } from '../products/queries';
 import { countServices } from '../services/queries';
 import { readCounters } from './counters';
@@ -42,7 +43,7 @@ export async function readSummary(scope: StoreScope, now: string): Promise<Store
     newOrders: counters.new,
     pendingBookings: bookings.pending,
     lowStock: products.low,
-    needsAttention: counters.attention,
+    needsAttention: counters.attention + (await countUnmatchedPayments(scope)),
     totalOrders: counters.lastPosition,
     totalBookings: bookings.all,
     catalogSize: products.all + (await countServices(scope)),

@@ -1,3 +1,4 @@
+import { takesCardsOnline } from '../../gateways/payment';
 import type { Api } from '../../http/api';
 import { editStore, openStore } from './actions';
 import { loadPublishedStore, loadStore, readSummary } from './queries';
@@ -12,6 +13,17 @@ export function storeRoutes({ handle, backend }: Api): void {
       db,
       storeId: params.id,
     });
-    return { id, name, category, currency, audience, pickupAddress, timeZone, lat, lng, takesCardsOnline: false };
+    return {
+      id,
+      name,
+      category,
+      currency,
+      audience,
+      pickupAddress,
+      timeZone,
+      lat,
+      lng,
+      takesCardsOnline: takesCardsOnline(backend.gateway),
+    };
   });
 }

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import type { Backend } from '../../backend';
+import type { StoreTx } from '../stores/storeWriter';
+import type { PaymentRow } from './queries';
+
+type Purpose = { amount: number; paymentRef?: string } & ({ sale: object } | { orderId: string });
+
+export const newPaymentRef = (): string => randomUUID();
+
+export const checkoutUrlOf = ({ publicUrl }: Backend, paymentRef: string): string => `${publicUrl}/checkout/${paymentRef}`;
+
+/** Saves the intent to take an amount. The gateway is not asked until someone opens the link. */
+export async function openPayment(tx: StoreTx, purpose: Purpose): Promise<{ paymentRef: string; checkoutUrl: string }> {
+  const { amount, paymentRef = newPaymentRef() } = purpose;
+  const { name: gateway, tender } = tx.backend.gateway;
+  const paysFor = 'sale' in purpose ? { sale: JSON.stringify(purpose.sale) } : { orderId: purpose.orderId };
+  await tx.db
+    .insertInto('payments')
+    .values({
+      id: paymentRef,
+      storeId: tx.storeId,
+      gateway,
+      tender,
+      amount,
+      status: 'pending',
+      refundAttempt: 0,
+      createdAt: tx.now,
+      ...paysFor,
+    })
+    .execute();
+  return { paymentRef, checkoutUrl: checkoutUrlOf(tx.backend, paymentRef) };
+}
+
+/** For a POS payment, whose every change the seller's phones are told of. */
+export async function changePayment(tx: StoreTx, ref: string, fields: Partial<PaymentRow>): Promise<void> {
+  await tx.db.updateTable('payments').set(fields).where('id', '=', ref).where('storeId', '=', tx.storeId).execute();
+  tx.emit({ type: 'payment.changed' });
+}
+
+/** Ties a paid POS payment to the order that was saved for it. */
+export const claimPayment = (tx: StoreTx, ref: string, orderId: string): Promise<void> =>
+  changePayment(tx, ref, { orderId, unmatchedKey: null });

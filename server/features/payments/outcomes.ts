@@ -1,0 +1,58 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { awaitsCard, payByCard } from '@storefront/core/rules/cardSteps';
+import { cancelOrder } from '@storefront/core/rules/orderSteps';
+import { found } from '@storefront/core/rules/refusal';
+import type { Backend } from '../../backend';
+import { later, MINUTE } from '../../time';
+import { findOrder } from '../orders/queries';
+import { saveOrder } from '../orders/saveOrder';
+import type { JobHandler } from '../outbox/jobs';
+import { writeStore, type StoreTx } from '../stores/storeWriter';
+import type { Checkout, PaymentRow } from './queries';
+
+const TIME_TO_PAY = 30 * MINUTE;
+
+interface Outcome {
+  status: 'paid' | 'failed';
+  chargeId?: string;
+  /** The statuses that this outcome may replace. */
+  replaces: PaymentRow['status'][];
+}
+
+export const payBy = (order: ShopOrder): string => later(order.createdAt, TIME_TO_PAY);
+
+const cancelUnpaid = async (tx: StoreTx, order: ShopOrder, reason: string): Promise<ShopOrder> =>
+  awaitsCard(order) ? saveOrder(tx, order, cancelOrder(order, { reason }, tx)) : order;
+
+const expire = (tx: StoreTx, order: ShopOrder): Promise<ShopOrder> => cancelUnpaid(tx, order, 'The card payment did not arrive in time.');
+
+async function applyToOrder(tx: StoreTx, orderId: string, status: Outcome['status']): Promise<ShopOrder> {
+  const order = found(await findOrder(tx, orderId), 'order');
+  if (status === 'failed') return cancelUnpaid(tx, order, 'The card was declined.');
+  // The expiry job may be late, and the result must not depend on that.
+  const current = tx.now >= payBy(order) ? await expire(tx, order) : order;
+  return saveOrder(tx, current, payByCard(current, tx));
+}
+
+/** Saves what became of a payment, with all that follows for its order. Returns null if an earlier outcome stands. */
+export function recordOutcome(
+  backend: Backend,
+  checkout: Checkout,
+  { status, chargeId, replaces }: Outcome
+): Promise<{ checkout: Checkout; order?: ShopOrder } | null> {
+  const { id, storeId, orderId } = checkout;
+  return writeStore(backend, storeId, async tx => {
+    const paid = status === 'paid' && { chargeId: chargeId ?? null, paidAt: tx.now, unmatchedKey: orderId ? null : `${tx.now} ${id}` };
+    const fields = { status, ...paid };
+    const update = await tx.db.updateTable('payments').set(fields).where('id', '=', id).where('status', 'in', replaces).executeTakeFirst();
+    if (!update.numUpdatedRows) return null;
+    if (!orderId) tx.emit({ type: 'payment.changed' });
+    return { checkout: { ...checkout, ...fields }, order: orderId ? await applyToOrder(tx, orderId, status) : undefined };
+  });
+}
+
+export const expireUnpaidOrder: JobHandler<'cardExpiry'> = async (backend, storeId, { orderId }) => {
+  // Nearly every order was paid long ago, and needs no write.
+  const seen = await findOrder({ db: backend.database.db, storeId }, orderId);
+  if (seen && awaitsCard(seen)) await writeStore(backend, storeId, async tx => expire(tx, found(await findOrder(tx, orderId), 'order')));
+};

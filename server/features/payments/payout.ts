@@ -1,0 +1,38 @@
+import type { BodyOf } from '@storefront/core/contract/endpoints';
+import type { Payout } from '@storefront/core/contract/payments';
+import { conflict, invalidField } from '@storefront/core/rules/refusal';
+import type { Backend } from '../../backend';
+import { loadStore } from '../stores/queries';
+import { writeStore } from '../stores/storeWriter';
+import { answerOf } from './gatewayAnswer';
+
+export async function readPayout({ database, gateway }: Backend, storeId: string): Promise<Payout> {
+  const account = await database.db
+    .selectFrom('payoutAccounts')
+    .select(['holder', 'masked'])
+    .where('storeId', '=', storeId)
+    .where('gateway', '=', gateway.name)
+    .executeTakeFirst();
+  return { needed: gateway.setPayoutAccount !== undefined, account: account ?? null };
+}
+
+/** The number goes to the gateway, and only its last four characters are kept. */
+export async function setPayout(backend: Backend, storeId: string, { holder, number }: BodyOf<'PUT /stores/:id/payout'>): Promise<Payout> {
+  const { database, gateway } = backend;
+  if (!gateway.setPayoutAccount) throw conflict('payout_not_needed', 'Your own card terminal pays you directly, so no payout is needed.');
+  const { currency } = await loadStore({ db: database.db, storeId });
+  const verdict = await answerOf(backend, gateway.setPayoutAccount({ storeId, currency, holder, number }));
+  if (verdict !== 'done') throw invalidField('number', 'The payment service did not accept this account.');
+
+  const account = { holder, masked: `•••• ${number.slice(-4)}` };
+  const row = { ...account, gateway: gateway.name };
+  await writeStore(backend, storeId, async tx => {
+    await tx.db
+      .insertInto('payoutAccounts')
+      .values({ storeId, ...row })
+      .onConflict(clash => clash.column('storeId').doUpdateSet(row))
+      .execute();
+    tx.emit({ type: 'store.changed' });
+  });
+  return { needed: true, account };
+}

@@ -1,0 +1,51 @@
+import type { ListQuery, Page } from '@storefront/core/contract/common';
+import type { CardPayment } from '@storefront/core/contract/payments';
+import { found } from '@storefront/core/rules/refusal';
+import type { Db } from '../../db/database';
+import { pageThrough } from '../../db/lists';
+import type { StoreScope } from '../stores/storeWriter';
+import type { PaymentTables } from './tables';
+
+export type PaymentRow = PaymentTables['payments'];
+export type Payment = Omit<PaymentRow, 'sale'> & Pick<CardPayment, 'sale'>;
+export type Checkout = Omit<PaymentRow, 'sale'> & { storeName: string; currency: string };
+
+const toPayment = (row: PaymentRow): Payment => ({ ...row, sale: row.sale === null ? null : JSON.parse(row.sale) });
+
+export function forSeller({ id, status, amount, tender, paidAt, orderId, sale, refundStatus }: Payment): CardPayment {
+  return { paymentRef: id, status, amount, tender, paidAt, orderId, sale, refundStatus };
+}
+
+export async function findPayment({ db, storeId }: StoreScope, ref: string): Promise<Payment | undefined> {
+  const row = await db.selectFrom('payments').selectAll().where('id', '=', ref).where('storeId', '=', storeId).executeTakeFirst();
+  return row && toPayment(row);
+}
+
+export const loadPayment = async (scope: StoreScope, ref: string): Promise<Payment> => found(await findPayment(scope, ref), 'payment');
+
+/** Looks in every store, because whoever holds a checkout link has no account. */
+export async function findCheckout(db: Db, ref: string): Promise<Checkout | undefined> {
+  if (ref.includes('\0')) return undefined;
+  return db
+    .selectFrom('payments')
+    .innerJoin('stores', 'stores.id', 'payments.storeId')
+    .selectAll('payments')
+    .select(['stores.name as storeName', 'stores.currency'])
+    .where('payments.id', '=', ref)
+    .executeTakeFirst();
+}
+
+export function listUnmatchedPayments({ db, storeId }: StoreScope, query: ListQuery): Promise<Page<CardPayment>> {
+  const rows = db.selectFrom('payments').selectAll().where('storeId', '=', storeId).where('unmatchedKey', '>', '');
+  return pageThrough(rows, ['unmatchedKey', 'asc'], query, row => forSeller(toPayment(row)));
+}
+
+export async function countUnmatchedPayments({ db, storeId }: StoreScope): Promise<number> {
+  const { count } = await db
+    .selectFrom('payments')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('storeId', '=', storeId)
+    .where('unmatchedKey', '>', '')
+    .executeTakeFirstOrThrow();
+  return count;
+}

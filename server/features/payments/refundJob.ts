@@ -1,0 +1,50 @@
+import { failRefund, finishRefund, refundAttempt, refundOf } from '@storefront/core/rules/cardSteps';
+import type { Backend } from '../../backend';
+import { findOrder } from '../orders/queries';
+import { saveOrder } from '../orders/saveOrder';
+import type { CardRefundJob, JobHandler } from '../outbox/jobs';
+import { writeStore, type StoreScope, type StoreTx } from '../stores/storeWriter';
+import { changePayment } from './actions';
+import { findCheckout, type Checkout } from './queries';
+
+interface OwedRefund {
+  payment: Checkout;
+  amount: number;
+  record(tx: StoreTx, isDone: boolean): Promise<unknown>;
+}
+
+/** A job can run twice, so it acts only while the attempt that it was queued for is still pending. */
+async function stillOwed(scope: StoreScope, { paymentRef, refundId, attempt }: CardRefundJob): Promise<OwedRefund | null> {
+  const payment = await findCheckout(scope.db, paymentRef);
+  if (!payment) return null;
+  if (!refundId) {
+    if (payment.refundStatus !== 'pending' || payment.refundAttempt !== attempt) return null;
+    const record: OwedRefund['record'] = (tx, isDone) =>
+      changePayment(tx, paymentRef, isDone ? { refundStatus: 'done', unmatchedKey: null } : { refundStatus: 'failed' });
+    return { payment, amount: payment.amount, record };
+  }
+  const order = payment.orderId && (await findOrder(scope, payment.orderId));
+  if (!order) return null;
+  const refund = refundOf(order, refundId);
+  if (refund.status !== 'pending' || refundAttempt(order, refundId) !== attempt) return null;
+  const record: OwedRefund['record'] = (tx, isDone) => saveOrder(tx, order, (isDone ? finishRefund : failRefund)(order, refundId, tx));
+  return { payment, amount: refund.to.gateway, record };
+}
+
+async function askGateway({ gateway }: Backend, job: CardRefundJob, { payment, amount }: OwedRefund): Promise<boolean> {
+  // Queued under another gateway, it was never sent, so the seller can safely return the money by hand.
+  if (job.gateway !== payment.gateway) return false;
+  // Otherwise it may have been sent with no answer, and only its own gateway can tell.
+  if (gateway.name !== payment.gateway) throw Object.assign(new Error('The gateway has changed.'), { code: 'gateway_changed' });
+  const { paymentRef, refundId = paymentRef, attempt } = job;
+  const { storeId, currency, chargeId } = payment;
+  const idempotencyKey = `refund-${refundId}-${attempt}`;
+  return (await gateway.refund?.({ paymentRef, storeId, amount, currency, chargeId, attempt, idempotencyKey })) === 'done';
+}
+
+export const sendCardRefund: JobHandler<'cardRefund'> = async (backend, storeId, job) => {
+  const owed = await stillOwed({ db: backend.database.db, storeId }, job);
+  if (!owed) return;
+  const isDone = await askGateway(backend, job, owed);
+  await writeStore(backend, storeId, async tx => (await stillOwed(tx, job))?.record(tx, isDone));
+};
