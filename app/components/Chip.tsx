@@ -11,20 +11,37 @@ interface ChipProps {
   /** Leave it out for a chip that only acts, such as a quick amount. */
   selected?: boolean;
   icon?: IconName;
+  /** A number after the label. With `urgent`, it is a red badge. */
+  count?: number;
+  urgent?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
 }
 
-export function Chip({ label, onPress, selected, icon, role = selected === undefined ? 'button' : 'checkbox' }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, onPress, selected, icon, count, urgent, role = selected === undefined ? 'button' : 'checkbox' } = props;
   const styles = useStyles();
   const ink = selected ? 'onFill' : 'text';
   return (
-    <Pressable role={role} aria-label={label} aria-checked={selected} onPress={() => onPress()} style={styles.target}>
+    <Pressable
+      role={role}
+      aria-label={count ? `${label} ${count}` : label}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       {({ pressed }) => (
         <View style={[styles.chip, selected && styles.selected, pressed && styles.pressed]}>
           {icon && <Icon name={icon} size={18} color={ink} />}
           <Copy variant="small" color={ink} style={styles.label}>
             {label}
           </Copy>
+          {!!count && (
+            <View style={[styles.count, urgent && styles.urgent]}>
+              <Copy bold center variant="caption" color={urgent ? 'onFill' : 'neutral'}>
+                {count}
+              </Copy>
+            </View>
+          )}
         </View>
       )}
     </Pressable>
@@ -77,6 +94,8 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  count: { minWidth: 20, paddingHorizontal: 5, paddingVertical: 2, borderRadius: RADIUS.full, backgroundColor: colors.tones.neutral.tint },
+  urgent: { backgroundColor: colors.danger },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1, fontWeight: '500' },
 }));

@@ -6,7 +6,8 @@ import { Copy } from './Copy';
 
 interface Props<T> {
   tabs: readonly (Choice<T> & { count?: number })[];
-  value: T;
+  /** Null while the list shows something that spans the tabs, such as a search. */
+  value: T | null;
   onChange: (value: T) => void;
 }
 

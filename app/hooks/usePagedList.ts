@@ -18,14 +18,20 @@ export interface PagedRead<Item> extends Read<Item[]> {
   loadMore: () => void;
 }
 
+interface ListOptions {
+  enabled?: boolean;
+  /** Events patch this list row by row, so its age is no reason to read every page again. */
+  patchedLive?: boolean;
+}
+
 const unsearched = ([route, params, query]: readonly unknown[]): string => hashKey([route, params, { ...(query as object), q: undefined }]);
 
 export function usePagedList<R extends ListRoute>(
   route: R,
-  ...[request]: OptionalIfEmpty<Target<R> & { enabled?: boolean }>
+  ...[request]: OptionalIfEmpty<Target<R> & ListOptions>
 ): PagedRead<ItemOf<R>> & { firstPage: ReplyOf<R> | undefined } {
   const { api, cache } = useServices();
-  const { enabled, params, query: asked } = (request ?? {}) as LooseRequest & { enabled?: boolean };
+  const { enabled, patchedLive, params, query: asked } = (request ?? {}) as LooseRequest & ListOptions;
   const search = String(asked?.q ?? '').trim();
   const query = { ...asked, q: search || undefined };
   const queryKey = [...readKey(route, { params, query }), 'pages'];
@@ -39,6 +45,7 @@ export function usePagedList<R extends ListRoute>(
     getNextPageParam: page => page.nextCursor,
     // The rows stay while a search is typed, but never stand in for another tab's or filter's.
     placeholderData: (previous, from) => (from && unsearched(from.queryKey) === unsearched(queryKey) ? previous : undefined),
+    ...(patchedLive && { staleTime: Infinity }),
     ...(search && { gcTime: 30_000, meta: { transient: true } }),
   });
 

@@ -1,5 +1,5 @@
 import type { Route } from '@storefront/core/contract/endpoints';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { savedReads } from '../repositories/savedReads';
 import type { LooseRequest } from './api';
@@ -41,13 +41,16 @@ export async function restoreReads(queryClient: QueryClient): Promise<void> {
   await restored.catch(error => log.warn('The saved data could not be read', error));
 }
 
-/** Marks reads as out of date, and fetches those on screen again. */
+/** Marks a read as out of date, and fetches it again if it is on screen. */
+export function refreshRead(cache: QueryClient, query: Query): void {
+  const refresh = (): void => void cache.invalidateQueries({ predicate: other => other === query }, { cancelRefetch: false });
+  // A read under way may have missed the change. Cancelling it instead would starve a slow phone in a busy shop.
+  if (query.state.fetchStatus === 'fetching' && query.promise) query.promise.then(refresh, refresh);
+  else refresh();
+}
+
 export function refreshReads(cache: QueryClient, parts: readonly RoutePart[]): void {
   for (const query of cache.getQueryCache().getAll()) {
-    if (!parts.some(part => String(query.queryKey[0]).includes(part))) continue;
-    const refresh = (): void => void cache.invalidateQueries({ predicate: other => other === query }, { cancelRefetch: false });
-    // A read under way may have missed the change. Cancelling it instead would starve a slow phone in a busy shop.
-    if (query.state.fetchStatus === 'fetching' && query.promise) query.promise.then(refresh, refresh);
-    else refresh();
+    if (parts.some(part => String(query.queryKey[0]).includes(part))) refreshRead(cache, query);
   }
 }

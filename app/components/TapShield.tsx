@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+/** Lets no tap through to its children while it is up, and changes nothing in their look. See `useTapPause`. */
+export function TapShield({ up, style, children }: { up: boolean; style?: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
+  return (
+    <View collapsable={false} style={[style, up && styles.up]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ up: { pointerEvents: 'none' } });

@@ -1,0 +1,54 @@
+import type { OrderRefund, ShopOrder, Tender } from '@storefront/core/contract/orderRecord';
+import { isClosed, remainingQty, remainingValue } from '@storefront/core/rules/orderFacts';
+import { t } from 'i18next';
+import type { StoreFormats } from './formats';
+import type { Tone } from './theme';
+
+const TENDERS: Tender[] = ['cash', 'terminal', 'gateway', 'giftCard'];
+const MOST_NAMED_LINES = 8;
+
+/** "#12 Maya Chen" */
+export const orderName = ({ number, customer }: ShopOrder): string =>
+  t('orders.name', { number, customer: customer?.name ?? t('orders.walkIn') });
+
+/** An open order shows what is left of it. A closed one has nothing left, so it shows what it was. */
+export const shownValue = (order: ShopOrder): number => (isClosed(order) ? order.subtotal - order.discount : remainingValue(order));
+
+export const unitsOf = (qty: number, name: string): string => t('orders.units', { qty, name });
+
+/** "2 × Sourdough loaf, 1 × Honey" */
+export function itemsInBrief(order: ShopOrder): string {
+  const left = order.lines
+    .map(line => ({ name: line.name, qty: isClosed(order) ? line.qty : remainingQty(line) }))
+    .filter(line => line.qty);
+  const named = left.slice(0, MOST_NAMED_LINES).map(line => unitsOf(line.qty, line.name));
+  return [...named, ...(left.length > named.length ? [t('orders.moreLines', { count: left.length - named.length })] : [])].join(', ');
+}
+
+/** The units of a refund that have the given fate, such as going back in stock. */
+export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>, fate: 'qty' | 'restocked' | 'writtenOff'): string {
+  const names = new Map(order.lines.map(line => [line.id, line.name]));
+  return lines.flatMap(line => (line[fate] > 0 ? unitsOf(line[fate], names.get(line.lineId) ?? '') : [])).join(', ');
+}
+
+export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDERS.filter(tender => amounts[tender] > 0);
+
+export function paymentStanding(order: ShopOrder, money: StoreFormats['money']): { label: string; tone: Tone } {
+  if (order.refunds.some(refund => refund.status === 'failed')) return { label: t('orders.payment.refundFailed'), tone: 'danger' };
+  if (order.due > 0) return { label: t('orders.payment.due', { amount: money(order.due) }), tone: 'warning' };
+  if (order.refunds.some(refund => refund.status === 'pending')) return { label: t('orders.payment.refundPending'), tone: 'warning' };
+  return { label: t(`orders.payment.${order.paymentStatus}`), tone: order.paymentStatus === 'paid' ? 'success' : 'neutral' };
+}
+
+/** The time alone for today on the store's clock, else with its date. */
+export const clockTime = (at: string | number, { date, time, dateTime }: StoreFormats, now = Date.now()): string =>
+  Math.abs(new Date(at).getTime() - now) < 2 * 86_400_000 && date(at) === date(now) ? time(at) : dateTime(at);
+
+/** "Already accepted at 7:02 AM": the change that matters most among those that the seller has not seen. */
+export function whatHappened(seen: ShopOrder, present: ShopOrder, formats: StoreFormats): string | undefined {
+  const missed = present.timeline.slice(seen.timeline.length);
+  const move = present.status === seen.status ? undefined : missed.find(entry => entry.status === present.status);
+  if (move) return t(`orders.already.${present.status}`, { time: clockTime(move.at, formats) });
+  const last = missed.findLast(entry => entry.type !== 'note') ?? missed.at(-1);
+  return last && t('orders.changedAt', { change: t(`orders.timeline.${last.type}`), time: clockTime(last.at, formats) });
+}
