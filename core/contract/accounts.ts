@@ -5,6 +5,13 @@ const tokens = z.object({ accessToken: z.string(), refreshToken: z.string(), sto
 
 const account = z.object({ id: z.string(), email: z.string(), storeId: z.string().nullable() });
 
+const deletion = z.object({
+  blocked: z.boolean(),
+  openOrders: z.int(),
+  unfinishedRefunds: z.int().describe('Pending or failed refunds, and card payments that have no sale'),
+  giftValueOwed: z.int().describe('Still on gift cards that are not void. It does not block deletion'),
+});
+
 export const accountEndpoints = {
   'GET /health': {
     summary: 'Answers once the server is ready',
@@ -27,7 +34,14 @@ export const accountEndpoints = {
   'POST /auth/sign-out': { summary: "End this phone's sign-in", access: 'account', status: 204 },
   'POST /auth/demo': { summary: "Sign in as the sample shop's owner. Only the demo has this route", access: 'open', response: tokens },
   'GET /account': { summary: 'The signed-in account', access: 'account', response: account },
+  'GET /account/deletion': { summary: 'What blocks deleting the account, and what is still owed', access: 'account', response: deletion },
+  'DELETE /account': {
+    summary: 'Delete the account and its store for good. 409 `account_in_use` while blocked',
+    access: 'account',
+    status: 204,
+  },
 } satisfies EndpointTable;
 
 export type SignInTokens = z.output<typeof tokens>;
+export type AccountDeletion = z.output<typeof deletion>;
 export type Account = z.output<typeof account>;

@@ -10,6 +10,7 @@ const giftCardRecord = z
     initial: amount,
     balance: amount,
     customerId: z.string().nullable(),
+    customerName: z.string().nullable(),
     status: z.enum(['active', 'depleted', 'void']),
     issuedAt: timestamp,
   })

@@ -9,7 +9,7 @@ const fields = z.object({
   price: amount,
   stock: count,
   description: text(LIMITS.note).optional(),
-  photos: z.array(requiredText(500)).max(LIMITS.photos).optional(),
+  photos: z.array(requiredText(500)).max(LIMITS.photos).optional().describe('Addresses that `POST /uploads` gave this store'),
   wholesalePrice: amount.nullish(),
   sku: optionalText(LIMITS.code),
   barcode: optionalText(LIMITS.code),

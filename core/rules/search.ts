@@ -52,6 +52,8 @@ export function searchTextOf(fields: (string | null | undefined)[]): string {
 export function searchTermsOf(query: string): SearchTerm[] {
   const words = wordsOf(query);
   const term = (joined: string, parts: string[]): SearchTerm => ({ joined: clip(joined), parts: parts.slice(0, MOST_TERMS).map(clip) });
+  // Signs alone, such as "%" or an emoji, start no word. No key holds a dash, so this finds nothing rather than everything.
+  if (words.length === 0 && query.trim() !== '') return [term('-', ['-'])];
   const digits = longNumberIn(query);
   if (digits) return [term(digits.slice(-NATIONAL_DIGITS).replace(/^0+(?=.)/, ''), words.flat())];
   return words.slice(0, MOST_TERMS).map(parts => term(parts.join(''), parts));

@@ -3,6 +3,9 @@ import type { ListQuery, Page } from '@storefront/core/contract/common';
 import { invalidField } from '@storefront/core/rules/refusal';
 import { foldText, searchTermsOf, searchTextOf } from '@storefront/core/rules/search';
 
+// Folding can make a name many times longer, and its key must fit in a cursor.
+const SORTED_LETTERS = 120;
+
 /** The columns that let a table be searched and paged. */
 export interface Listed {
   sortKey: string;
@@ -11,7 +14,7 @@ export interface Listed {
 
 /** The id makes each key unique, so that a page can end between two equal names. */
 export const listedAs = (id: string, sortBy: string, foundBy: (string | null)[]): Listed => ({
-  sortKey: `${foldText(sortBy)}\x01${id}`,
+  sortKey: `${[...foldText(sortBy)].slice(0, SORTED_LETTERS).join('')}\x01${id}`,
   searchText: searchTextOf(foundBy),
 });
 

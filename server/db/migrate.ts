@@ -7,6 +7,7 @@ import { createCatalog } from './migrations/0002-catalog';
 import { createOrders } from './migrations/0003-orders';
 import { createPayments } from './migrations/0004-payments';
 import { createBookings } from './migrations/0006-bookings';
+import { createPhotos } from './migrations/0007-photos';
 import { createOrderSearch } from './migrations/0008-order-search';
 
 /** Run in order of name. One that has been released never changes. */
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0003-orders': createOrders,
   '0004-payments': createPayments,
   '0006-bookings': createBookings,
+  '0007-photos': createPhotos,
   '0008-order-search': createOrderSearch,
 };
 

@@ -39,7 +39,11 @@ export function tableMaker(db: Db, dialect: Dialect): MakeTable {
     if (check) table = table.addCheckConstraint(`${name}_check`, sql.raw(check));
     if (dialect === 'sqlite') table = table.modifyEnd(storedByKey ? sql`strict, without rowid` : sql`strict`);
     await table.execute();
-    for (const key of [...unique, ...indexes]) {
+    // Deleting a store checks each of its rows for references, which without an index reads a whole table each time.
+    const keys = [...unique, ...indexes];
+    const isLed = (column: string): boolean => [primaryKey, ...keys].some(key => key?.[0] === column);
+    for (const [column, kind] of Object.entries(columns)) if (/^ref:(?!stores)/.test(kind) && !isLed(column)) keys.push([column]);
+    for (const key of keys) {
       const index = db.schema
         .createIndex([name, ...key].join('_'))
         .on(name)

@@ -5,6 +5,7 @@ import type { CustomerTables } from '../features/customers/tables';
 import type { GiftCardTables } from '../features/giftCards/tables';
 import type { OrderTables } from '../features/orders/tables';
 import type { PaymentTables } from '../features/payments/tables';
+import type { PhotoTables } from '../features/photos/tables';
 import type { ProductTables } from '../features/products/tables';
 import type { ServiceTables } from '../features/services/tables';
 import type { StoreTables } from '../features/stores/tables';
@@ -17,6 +18,7 @@ export type Tables = AccountTables &
   GiftCardTables &
   OrderTables &
   PaymentTables &
+  PhotoTables &
   ProductTables &
   ServiceTables &
   StoreTables;

@@ -1,4 +1,5 @@
 import type { Api } from '../http/api';
+import { accountDeletionRoutes } from './accountDeletion/routes';
 import { accountRoutes } from './accounts/routes';
 import { batchRoutes } from './batches/routes';
 import { bookingRoutes } from './bookings/routes';
@@ -11,11 +12,13 @@ import { orderRoutes } from './orders/routes';
 import { checkoutRoutes } from './payments/checkoutRoutes';
 import { paymentRoutes } from './payments/routes';
 import { posRoutes } from './pos/routes';
+import { photoRoutes } from './photos/routes';
 import { productRoutes } from './products/routes';
 import { serviceRoutes } from './services/routes';
 import { storeRoutes } from './stores/routes';
 
 export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
+  accountDeletionRoutes,
   accountRoutes,
   batchRoutes,
   bookingRoutes,
@@ -28,6 +31,7 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   orderRoutes,
   paymentRoutes,
   posRoutes,
+  photoRoutes,
   productRoutes,
   serviceRoutes,
   storeRoutes,

@@ -2,7 +2,7 @@ import type { Account } from '@storefront/core/contract/accounts';
 import type { CustomerContact, ShopCustomer } from '@storefront/core/contract/customers';
 import { listedAs } from '../../db/lists';
 import type { StoreTx } from '../stores/storeWriter';
-import { findBuyerCustomer, loadCustomer } from './queries';
+import { findBuyerCustomer, findByContact, loadCustomer } from './queries';
 
 type CustomerFields = Partial<Pick<ShopCustomer, 'name' | 'email' | 'phone' | 'isBusiness' | 'buyerUserId'>>;
 
@@ -38,9 +38,13 @@ export async function customerForBuyer(tx: StoreTx, buyer: Account, contact: Cus
   return known.buyerUserId === buyer.id && phone === known.phone ? known : saveCustomer(tx, { ...known, phone, buyerUserId: buyer.id });
 }
 
-/** The customer that the seller picked, or a new record for one that they typed. */
-export function customerForSeller(tx: StoreTx, named: { customerId?: string | null; customer?: CustomerContact }): Promise<ShopCustomer> {
-  return named.customer && !named.customerId ? addCustomer(tx, named.customer) : loadCustomer(tx, named.customerId ?? '');
+/** The customer that the seller picked, or the one that they typed, who gets a new record only if they have none. */
+export async function customerForSeller(
+  tx: StoreTx,
+  named: { customerId?: string | null; customer?: CustomerContact }
+): Promise<ShopCustomer> {
+  if (named.customerId || !named.customer) return loadCustomer(tx, named.customerId ?? '');
+  return (await findByContact(tx, named.customer)) ?? addCustomer(tx, named.customer);
 }
 
 export async function addToTotalSpent(tx: StoreTx, customerId: string, amount: number): Promise<void> {

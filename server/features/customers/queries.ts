@@ -1,8 +1,9 @@
 import type { Account } from '@storefront/core/contract/accounts';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
-import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { CustomerContact, ShopCustomer } from '@storefront/core/contract/customers';
+import { plainDigits } from '@storefront/core/rules/amounts';
 import { found } from '@storefront/core/rules/refusal';
-import { matching, pageThrough } from '../../db/lists';
+import { listedAs, matching, pageThrough } from '../../db/lists';
 import type { StoreScope } from '../stores/storeWriter';
 import type { CustomerTables } from './tables';
 
@@ -22,6 +23,21 @@ export async function findBuyerCustomer({ db, storeId }: StoreScope, buyer: Acco
   const row =
     (await inStore.where('buyerUserId', '=', buyer.id).executeTakeFirst()) ??
     (await inStore.where('email', '=', buyer.email).orderBy('id').execute()).find(customer => customer.buyerUserId === null);
+  return row && toCustomer(row);
+}
+
+/** The record with this name and phone, however they are spelled. With no phone, only one that has no e-mail to tell it apart. */
+export async function findByContact({ db, storeId }: StoreScope, { name, phone }: CustomerContact): Promise<ShopCustomer | undefined> {
+  const { sortKey } = listedAs('', name, []);
+  const digitsOf = (number?: string | null): string => plainDigits(number ?? '').replace(/\D/g, '');
+  const namesakes = await db
+    .selectFrom('customers')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .where(eb => eb.between('sortKey', sortKey, `${sortKey}~`))
+    .orderBy('sortKey')
+    .execute();
+  const row = namesakes.find(other => digitsOf(other.phone) === digitsOf(phone) && (digitsOf(phone) !== '' || other.email === null));
   return row && toCustomer(row);
 }
 

@@ -1,6 +1,7 @@
 import type { Api } from '../../http/api';
 import type { StoreScope } from '../stores/storeWriter';
-import { addCustomer, saveCustomer } from './actions';
+import { addCustomer } from './actions';
+import { editCustomer } from './editCustomer';
 import { listCustomers, loadCustomer } from './queries';
 
 export function customerRoutes({ handle }: Api): void {
@@ -10,9 +11,5 @@ export function customerRoutes({ handle }: Api): void {
   handle('GET /stores/:id/customers', call => listCustomers(call, call.query));
   handle('POST /stores/:id/customers', call => call.write(tx => addCustomer(tx, call.body)));
   handle('GET /stores/:id/customers/:customerId', named);
-  handle(
-    'PATCH /stores/:id/customers/:customerId',
-    ({ write, params, body }) => write(async tx => saveCustomer(tx, { ...(await loadCustomer(tx, params.customerId)), ...body })),
-    named
-  );
+  handle('PATCH /stores/:id/customers/:customerId', call => call.write(tx => editCustomer(tx, call.params.customerId, call.body)), named);
 }

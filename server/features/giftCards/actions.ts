@@ -55,5 +55,5 @@ export async function editGiftCard(
     .where('id', '=', id)
     .execute();
   tx.emit({ type: 'gift_card.changed', recordId: id });
-  return card;
+  return loadGiftCard(tx, id);
 }

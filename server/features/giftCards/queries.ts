@@ -8,13 +8,19 @@ import { matching, pageThrough } from '../../db/lists';
 import type { Tables } from '../../db/tables';
 import type { StoreScope } from '../stores/storeWriter';
 
-function toGiftCard({ sortKey, searchText, voided, ...row }: Tables['giftCards']): ShopGiftCard {
+type CardRow = Tables['giftCards'] & Pick<ShopGiftCard, 'customerName'>;
+
+function toGiftCard({ sortKey, searchText, voided, ...row }: CardRow): ShopGiftCard {
   if (voided) return { ...row, status: 'void' };
   return { ...row, status: row.balance === 0 ? 'depleted' : 'active' };
 }
 
-const storeCards = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'giftCards', Tables['giftCards']> =>
-  db.selectFrom('giftCards').selectAll().where('storeId', '=', storeId);
+const storeCards = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'giftCards', CardRow> =>
+  db
+    .selectFrom('giftCards')
+    .selectAll()
+    .select(eb => eb.selectFrom('customers').select('name').whereRef('customers.id', '=', 'giftCards.customerId').as('customerName'))
+    .where('storeId', '=', storeId);
 
 export const loadGiftCard = async (scope: StoreScope, id: string): Promise<ShopGiftCard> =>
   toGiftCard(found(await storeCards(scope).where('id', '=', id).executeTakeFirst(), 'gift card'));
@@ -25,7 +31,9 @@ export async function findGiftCard(scope: StoreScope, code: string): Promise<Sho
 }
 
 export function listGiftCards(scope: StoreScope, query: QueryOf<'GET /stores/:id/gift-cards'>): Promise<Page<ShopGiftCard>> {
-  let rows = storeCards(scope).where(matching(query.q));
+  const holders = scope.db.selectFrom('customers').select('id').where('storeId', '=', scope.storeId).where(matching(query.q));
+  let rows = storeCards(scope);
+  if (query.q) rows = rows.where(eb => eb.or([matching(query.q), eb('customerId', 'in', holders)]));
   if (query.code !== undefined) rows = rows.where('code', '=', cleanGiftCardCode(query.code));
   return pageThrough(rows, ['sortKey', 'desc'], query, toGiftCard);
 }

@@ -16,6 +16,7 @@ export interface Jobs {
   mail: Mail;
   cardExpiry: { orderId: string };
   cardRefund: CardRefundJob;
+  unusedPhoto: { path: string };
 }
 
 /** Runs outside any transaction, at least once. If it throws, it runs again later. */

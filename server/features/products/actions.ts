@@ -3,6 +3,7 @@ import type { ShopProduct } from '@storefront/core/contract/products';
 import { barcodeKey } from '@storefront/core/rules/codes';
 import { conflict } from '@storefront/core/rules/refusal';
 import { listedAs } from '../../db/lists';
+import { ownPhotoPaths, releasePhotos } from '../photos/actions';
 import type { StoreTx } from '../stores/storeWriter';
 import { loadProduct } from './queries';
 import { moveStock } from './stockLedger';
@@ -10,7 +11,6 @@ import type { ProductTables } from './tables';
 
 const DEFAULTS = {
   description: '',
-  photos: [],
   wholesalePrice: null,
   sku: null,
   barcode: null,
@@ -39,7 +39,7 @@ function columnsOf({
 
 export async function addProduct(tx: StoreTx, body: BodyOf<'POST /stores/:id/products'>): Promise<ShopProduct> {
   const ids = { id: tx.newId(), storeId: tx.storeId };
-  const product = { ...ids, ...DEFAULTS, ...body, updatedAt: tx.now };
+  const product = { ...ids, ...DEFAULTS, ...body, photos: await ownPhotoPaths(tx, body.photos ?? []), updatedAt: tx.now };
   await tx.db
     .insertInto('products')
     .values({ ...ids, ...columnsOf(product), stock: 0, deleted: 0 })
@@ -54,10 +54,13 @@ export async function editProduct(
   { expectedStock, ...body }: BodyOf<'PATCH /stores/:id/products/:productId'>
 ): Promise<ShopProduct> {
   const before = await loadProduct(tx, id);
+  const photos = body.photos ? await ownPhotoPaths(tx, body.photos) : before.photos;
   if (body.stock !== undefined && expectedStock !== before.stock) {
     throw conflict('stock_changed', `The stock has changed meanwhile. It is now ${before.stock}.`);
   }
-  const product = { ...before, ...body, updatedAt: tx.now };
+  const product = { ...before, ...body, photos, updatedAt: tx.now };
+  const dropped = before.photos.filter(path => !photos.includes(path));
+  releasePhotos(tx, dropped);
   await tx.db.updateTable('products').set(columnsOf(product)).where('id', '=', id).execute();
   const change = product.stock - before.stock;
   if (change === 0) tx.emit({ type: 'product.changed', recordId: id });
@@ -66,7 +69,7 @@ export async function editProduct(
 }
 
 export async function hideProduct(tx: StoreTx, id: string): Promise<void> {
-  await loadProduct(tx, id);
+  releasePhotos(tx, (await loadProduct(tx, id)).photos);
   await tx.db.updateTable('products').set({ deleted: 1, updatedAt: tx.now }).where('id', '=', id).execute();
   tx.emit({ type: 'product.changed', recordId: id });
 }

@@ -1,3 +1,4 @@
+import type { ShopProduct } from '@storefront/core/contract/products';
 import { unitPriceFor } from '@storefront/core/rules/pricing';
 import type { Api } from '../../http/api';
 import { findBuyerCustomer } from '../customers/queries';
@@ -6,14 +7,22 @@ import type { StoreScope } from '../stores/storeWriter';
 import { addProduct, editProduct, hideProduct } from './actions';
 import { listProducts, listStockMoves, loadProduct } from './queries';
 
-export function productRoutes({ handle }: Api): void {
-  const named = (call: StoreScope & { params: { productId: string } }): ReturnType<typeof loadProduct> =>
-    loadProduct(call, call.params.productId);
+export function productRoutes({ handle, backend }: Api): void {
+  const shown = (product: ShopProduct): ShopProduct => ({ ...product, photos: product.photos.map(path => backend.publicUrl + path) });
+  const named = (call: StoreScope & { params: { productId: string } }): Promise<ShopProduct> =>
+    loadProduct(call, call.params.productId).then(shown);
 
-  handle('GET /stores/:id/products', call => listProducts(call, call.query));
-  handle('POST /stores/:id/products', call => call.write(tx => addProduct(tx, call.body)));
+  handle('GET /stores/:id/products', async call => {
+    const page = await listProducts(call, call.query);
+    return { ...page, items: page.items.map(shown) };
+  });
+  handle('POST /stores/:id/products', call => call.write(tx => addProduct(tx, call.body).then(shown)));
   handle('GET /stores/:id/products/:productId', named);
-  handle('PATCH /stores/:id/products/:productId', call => call.write(tx => editProduct(tx, call.params.productId, call.body)), named);
+  handle(
+    'PATCH /stores/:id/products/:productId',
+    call => call.write(tx => editProduct(tx, call.params.productId, call.body).then(shown)),
+    named
+  );
   handle('DELETE /stores/:id/products/:productId', call => call.write(tx => hideProduct(tx, call.params.productId)));
   handle('GET /stores/:id/products/:productId/stock-history', call => listStockMoves(call, call.params.productId, call.query), named);
 
@@ -23,7 +32,7 @@ export function productRoutes({ handle }: Api): void {
     const customer = await findBuyerCustomer(scope, account);
     const page = await listProducts(scope, { ...query, active: true });
     const items = page.items.map(product => {
-      const { id, storeId, name, description, photos, shippable, stock } = product;
+      const { id, storeId, name, description, photos, shippable, stock } = shown(product);
       return { id, storeId, name, description, photos, shippable, price: unitPriceFor(product, audience, customer), inStock: stock > 0 };
     });
     return { ...page, items };

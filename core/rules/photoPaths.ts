@@ -1,0 +1,4 @@
+/** A photo is known by its path alone, so that it survives a change of the server's address. */
+export const photoPath = (id: string): string => `/photos/${id}.jpg`;
+
+export const photoIdIn = (url: string): string | undefined => /\/photos\/([\da-f-]{36})\.jpg$/.exec(url)?.[1];

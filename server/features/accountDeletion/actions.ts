@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import type { Account } from '@storefront/core/contract/accounts';
+import { conflict } from '@storefront/core/rules/refusal';
+import type { Db, Dialect } from '../../db/database';
+import { eraseStore } from '../../db/eraseStore';
+import { deletionOutlook } from './queries';
+
+/** Becomes the only writer of these stores. They are taken in order, so that two deletions cannot wait for each other. */
+async function lockStores(db: Db, storeIds: string[]): Promise<void> {
+  for (const storeId of [...new Set(storeIds)].sort()) {
+    await db
+      .updateTable('storeCounters')
+      .set(eb => ({ writes: eb('writes', '+', 1) }))
+      .where('storeId', '=', storeId)
+      .execute();
+  }
+}
+
+/** A shop keeps its own books, but they no longer point to the account. */
+async function untieBuyer(db: Db, storeId: string, buyerId: string): Promise<void> {
+  await db.updateTable('customers').set({ buyerUserId: null }).where('storeId', '=', storeId).where('buyerUserId', '=', buyerId).execute();
+  await db.updateTable('bookings').set({ buyerId: null }).where('storeId', '=', storeId).where('buyerId', '=', buyerId).execute();
+  await db
+    .updateTable('orders')
+    .set({ buyerId: null, record: sql`replace(record, ${JSON.stringify(buyerId)}, 'null')` })
+    .where('storeId', '=', storeId)
+    .where('buyerId', '=', buyerId)
+    .execute();
+}
+
+export async function deleteAccount(db: Db, dialect: Dialect, { id, email, storeId }: Account): Promise<void> {
+  const boughtFrom = (await db.selectFrom('customers').select('storeId').where('buyerUserId', '=', id).execute()).map(row => row.storeId);
+  await lockStores(db, storeId ? [storeId, ...boughtFrom] : boughtFrom);
+
+  const { blocked, openOrders, unfinishedRefunds } = await deletionOutlook(db, storeId);
+  if (blocked) {
+    throw conflict('account_in_use', `Finish these first. Open orders: ${openOrders}. Unfinished refunds: ${unfinishedRefunds}.`);
+  }
+
+  for (const shop of boughtFrom) await untieBuyer(db, shop, id);
+  if (storeId) await eraseStore(db, dialect, storeId);
+  await db.deleteFrom('idempotencyKeys').where('accountId', '=', id).execute();
+  await db.deleteFrom('tokens').where('accountId', '=', id).execute();
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+  await db.deleteFrom('accounts').where('id', '=', id).execute();
+}

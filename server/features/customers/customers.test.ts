@@ -1,0 +1,58 @@
+import { useTestServer } from '../../testing/server';
+import { openShop } from '../../testing/shop';
+
+const server = useTestServer();
+
+const phoneOrder = (shop, product, customer) => shop.seller.post(`${shop.path}/orders`, shop.orderBody([[product, 1]], { customer }));
+
+test('a customer is found by name, e-mail or phone as people type them', async () => {
+  const { seller, path } = await openShop(server);
+  const zoe = await seller.post(`${path}/customers`, { name: 'Zoë O’Neil', email: ' Zoe@Example.TEST ', phone: '+1 (503) 555-0142' });
+  await seller.post(`${path}/customers`, { name: 'Sam', email: ' ' });
+  expect(zoe).toMatchObject({ email: 'zoe@example.test', isBusiness: false, totalSpent: 0 });
+  for (const q of ['zoe', 'oneil', "O'Neil", 'zoe@example', '503 555 0142', '5550142', '0142']) {
+    expect((await seller.get(`${path}/customers?${new URLSearchParams({ q })}`)).items).toEqual([zoe]);
+  }
+  expect((await seller.send('POST', `${path}/customers`, { name: 'Sam', email: 'sam' })).body.fields).toHaveProperty('email');
+});
+
+test('a buyer takes over the record with their e-mail, and total spent is net of refunds', async () => {
+  const shop = await openShop(server);
+  const known = await shop.seller.post(`${shop.path}/customers`, { name: 'Regular', email: shop.buyer.email });
+  const order = await shop.place([[await shop.addProduct({ price: 1000 }), 3]]);
+  await shop.act(order, 'payment', { method: 'cash' });
+  await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
+  expect((await shop.seller.get(`${shop.path}/customers`)).items).toMatchObject([{ id: known.id, name: 'Regular', totalSpent: 2000 }]);
+});
+
+test('a phone order reuses the record with the same name and phone', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct();
+  const idFor = async customer => (await phoneOrder(shop, loaf, customer)).customerId;
+  const id = await idFor({ name: 'Zoë Park', phone: '503 555 0142' });
+  expect(await idFor({ name: 'zoe park', phone: '(503) 555-0142' })).toBe(id);
+  for (const other of [{ name: 'Zoë Park', phone: '503 555 0199' }, { name: 'Zoë', phone: '503 555 0142' }, { name: 'Zoë Park' }]) {
+    expect(await idFor(other)).not.toBe(id);
+  }
+  expect(await idFor({ name: 'Sam' })).toBe(await idFor({ name: 'Sam' }));
+});
+
+test('a corrected contact reaches open orders and their search, and leaves finished ones alone', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct();
+  const open = await phoneOrder(shop, loaf, { name: 'Zoe Prak', phone: '503 555 0142' });
+  const closed = await shop.act(await phoneOrder(shop, loaf, open.customer), 'cancel');
+  const contact = { name: 'Zoe Park', phone: '503 555 0199', email: 'zoe@example.test' };
+  await shop.seller.patch(`${shop.path}/customers/${open.customerId}`, contact);
+  expect((await shop.seller.get(`${shop.path}/orders?q=park`)).items).toMatchObject([{ id: open.id, customer: contact, version: 2 }]);
+  expect(await shop.reload(closed)).toEqual(closed);
+});
+
+test('an edit keeps the rest of what a buyer typed on their order, and their verified e-mail', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct();
+  await shop.place([[loaf, 1]]);
+  const order = await shop.place([[loaf, 1]], { customer: { name: 'Front desk', phone: '555 0111' } });
+  await shop.seller.patch(`${shop.path}/customers/${order.customerId}`, { phone: '555 0122', email: 'other@example.test' });
+  expect((await shop.reload(order)).customer).toEqual({ name: 'Front desk', phone: '555 0122', email: shop.buyer.email });
+});

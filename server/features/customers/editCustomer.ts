@@ -1,0 +1,38 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { BodyOf } from '@storefront/core/contract/endpoints';
+import { toOrder } from '../orders/queries';
+import { saveOrder } from '../orders/saveOrder';
+import type { StoreTx } from '../stores/storeWriter';
+import { saveCustomer } from './actions';
+import { loadCustomer } from './queries';
+
+/** Only what the seller changed reaches an order, so the rest of what a buyer typed on it stays. */
+async function refreshOpenOrders(tx: StoreTx, before: ShopCustomer, after: ShopCustomer): Promise<void> {
+  const edited = (['name', 'phone', 'email'] as const).filter(field => before[field] !== after[field]);
+  if (edited.length === 0) return;
+  const rows = await tx.db
+    .selectFrom('orders')
+    .select('record')
+    .where('storeId', '=', tx.storeId)
+    .where('customerId', '=', after.id)
+    .where('tab', 'in', ['new', 'in_progress'])
+    .execute();
+  for (const order of rows.map(toOrder)) {
+    const contact = order.customer;
+    // Mail about a buyer's own order keeps going to the address that they verified.
+    const fields = edited.filter(field => contact?.[field] !== after[field] && !(field === 'email' && order.buyerId));
+    if (!contact || fields.length === 0) continue;
+    await saveOrder(tx, order, { ...order, customer: { ...contact, ...Object.fromEntries(fields.map(field => [field, after[field]])) } });
+  }
+}
+
+export async function editCustomer(
+  tx: StoreTx,
+  id: string,
+  body: BodyOf<'PATCH /stores/:id/customers/:customerId'>
+): Promise<ShopCustomer> {
+  const before = await loadCustomer(tx, id);
+  const after = await saveCustomer(tx, { ...before, ...body });
+  await refreshOpenOrders(tx, before, after);
+  return after;
+}
