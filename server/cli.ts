@@ -43,6 +43,12 @@ program
   .action(async (options: ServeOptions) => (await import('./commands/serve')).demo(options, WEB_DIR));
 
 program
+  .command('check')
+  .description('check that stock, money and counts add up, also while the server runs')
+  .addOption(data)
+  .action(async (options: DataOption) => (await import('./commands/check')).check(options.data));
+
+program
   .command('backup <file>')
   .description('copy the data to one file, also while the server runs')
   .addOption(data)
@@ -57,13 +63,15 @@ program
 // A log on a full disk, or a closed pipe, must not stop the shop.
 for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof Error)) throw error;
-  if (error instanceof OperatorError) program.error(error.message);
+function explain(error: NodeJS.ErrnoException): string {
+  if (error instanceof OperatorError) return error.message;
   const problem = storageProblem(error);
-  if (problem) program.error(`${problem} (${error.message || (error as NodeJS.ErrnoException).code})`);
-  if ('syscall' in error) program.error(error.message);
+  if (problem) return `${problem} (${error.message || error.code})`;
+  if (error.syscall) return error.message;
   throw error;
 }
+
+await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  process.stderr.write(`${explain(error)}\n`);
+  process.exitCode = 1;
+});

@@ -71,6 +71,7 @@ export function requireSafe(settings: Settings): void {
       throw new OperatorError(`${mode} serves loopback only, so PUBLIC_URL cannot be ${publicUrl}.`);
     }
   }
+  if (settings.testPayments && settings.paymentGateway) throw new OperatorError('Use either --test-payments or PAYMENT_GATEWAY, not both.');
   if (publicUrl?.startsWith('https:') && !smtpUrl) {
     throw new OperatorError('An https PUBLIC_URL needs SMTP_URL, or nobody could receive a sign-in code.');
   }

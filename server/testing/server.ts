@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import type { Backend } from '../backend';
+import type { Database } from '../db/database';
+import { checkData } from '../features/check/checkData';
 import { runDueJobs } from '../features/outbox/worker';
 import type { Mail } from '../gateways/mail';
 import type { Settings } from '../settings';
@@ -57,6 +59,13 @@ export async function startTestServer(settings: Partial<Settings> = {}, replacem
     runJobs: () => runDueJobs(server.backend),
     stop: () => server.stop().then(database.drop),
   };
+}
+
+/** What `seller-storefront check` would name. */
+export async function problemsIn(database: Database) {
+  const problems: string[] = [];
+  await checkData(database, problem => problems.push(problem));
+  return problems;
 }
 
 /** One server for a whole test file. Its fields are there once the tests run. */

@@ -14,6 +14,8 @@ export type OrderEffect = (tx: StoreTx, before: ShopOrder | null, after: ShopOrd
 
 const QUARTER_HOUR = 15 * MINUTE;
 
+export const quarterHourOf = (instant: string): number => Math.floor(Date.parse(instant) / QUARTER_HOUR) * QUARTER_HOUR;
+
 const growth = (before: ShopOrder | null, after: ShopOrder, measure: (order: ShopOrder) => number): number =>
   measure(after) - (before ? measure(before) : 0);
 
@@ -60,10 +62,10 @@ const followSales: OrderEffect = async (tx, before, after) => {
   const amount = growth(before, after, salesValue);
   if (amount === 0 || !after.fulfilledAt) return;
   // A sale counts when it was made, which for an offline one is earlier than now. A refund counts now.
-  const at = Date.parse(before?.fulfilledAt ? tx.now : after.fulfilledAt);
+  const startMs = quarterHourOf(before?.fulfilledAt ? tx.now : after.fulfilledAt);
   await tx.db
     .insertInto('salesByQuarterHour')
-    .values({ storeId: tx.storeId, startMs: Math.floor(at / QUARTER_HOUR) * QUARTER_HOUR, amount })
+    .values({ storeId: tx.storeId, startMs, amount })
     .onConflict(clash => clash.columns(['storeId', 'startMs']).doUpdateSet({ amount: sql`"salesByQuarterHour".amount + excluded.amount` }))
     .execute();
 };

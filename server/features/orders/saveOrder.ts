@@ -13,7 +13,7 @@ type Filing = Pick<OrderTables['orders'], 'tab' | 'flagged' | 'unpaid'>;
 
 const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, queueCardRefunds];
 
-function filingOf(order: ShopOrder): Filing {
+export function filingOf(order: ShopOrder): Filing {
   const tab = tabOf(order);
   return { tab, flagged: Number(tab !== null && order.attention.length > 0), unpaid: Number(tab !== null && order.due > 0) };
 }

@@ -1,0 +1,15 @@
+import type { Database } from '../../db/database';
+import { checkOrders } from './checkOrders';
+import { LEDGER_CHECKS, type Audit } from './ledgerChecks';
+import { STORE_CHECKS } from './storeChecks';
+import { OrderTotals } from './tally';
+
+/** Holds the data to its invariants, as it stood at one instant. Returns the number of orders. */
+export function checkData(database: Database, onProblem: (problem: string) => void): Promise<number> {
+  return database.snapshot(async db => {
+    const audit: Audit = { db, totals: new OrderTotals(), report: (subject, problem) => onProblem(`${subject}: ${problem}.`) };
+    const orders = await checkOrders(audit);
+    for (const check of [...LEDGER_CHECKS, ...STORE_CHECKS]) await check(audit);
+    return orders;
+  });
+}

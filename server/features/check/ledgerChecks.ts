@@ -1,0 +1,77 @@
+import type { Db } from '../../db/database';
+import type { OrderTotals } from './tally';
+
+export interface Audit {
+  db: Db;
+  totals: OrderTotals;
+  /** Names a record and what is wrong with it. */
+  report(subject: string, problem: string): void;
+}
+
+async function checkStock({ db, totals, report }: Audit): Promise<void> {
+  const products = await db
+    .selectFrom('products')
+    .leftJoin('stockMoves', 'productId', 'products.id')
+    .select(eb => [
+      'id',
+      'name',
+      'stock',
+      eb.fn.coalesce(eb.fn.sum<number>('change'), eb.lit(0)).as('ledger'),
+      eb.fn.coalesce(eb.fn.sum<number>('change').filterWhere('orderId', 'is not', null), eb.lit(0)).as('byOrders'),
+    ])
+    .groupBy('id')
+    .execute();
+  for (const { id, name, stock, ledger, byOrders } of products) {
+    const subject = `Product "${name}" (${id})`;
+    const taken = totals.stockTaken.of(id);
+    if (stock < 0 || stock !== ledger) report(subject, `its stock is ${stock}, and its ledger sums to ${ledger}`);
+    if (taken !== -byOrders) report(subject, `orders took ${taken} from stock, but its ledger shows ${-byOrders}`);
+  }
+}
+
+// A card's status is worked out from its balance whenever it is read, so it cannot disagree.
+async function checkGiftCards({ db, totals, report }: Audit): Promise<void> {
+  const cards = await db
+    .selectFrom('giftCards')
+    .leftJoin('giftCardMoves', 'giftCardId', 'giftCards.id')
+    .select(eb => ['id', 'initial', 'balance', eb.fn.coalesce(eb.fn.sum<number>('change'), eb.lit(0)).as('ledger')])
+    .groupBy('id')
+    .execute();
+  for (const { id, initial, balance, ledger } of cards) {
+    const subject = `Gift card ${id}`;
+    const spent = totals.giftValueKept.of(id);
+    if (balance !== ledger) report(subject, `its balance is ${balance}, and its ledger sums to ${ledger}`);
+    if (balance < 0 || balance > initial) report(subject, `its balance of ${balance} is outside 0 to ${initial}`);
+    if (balance !== initial - spent) report(subject, `its balance is ${balance} of ${initial}, but orders used ${spent}`);
+  }
+}
+
+async function checkCoupons({ db, totals, report }: Audit): Promise<void> {
+  for (const { id, code, used, maxUses } of await db.selectFrom('coupons').select(['id', 'code', 'used', 'maxUses']).execute()) {
+    const subject = `Coupon ${code} (${id})`;
+    const online = totals.onlineCouponUses.of(id);
+    if (used !== totals.couponUses.of(id)) report(subject, `it counts ${used} uses, but orders hold ${totals.couponUses.of(id)}`);
+    // A sale at the till may have happened before the server could refuse it.
+    if (maxUses !== null && online > maxUses) report(subject, `${online} online orders use it, past its limit of ${maxUses}`);
+  }
+}
+
+async function checkCustomers({ db, totals, report }: Audit): Promise<void> {
+  for (const { id, totalSpent } of await db.selectFrom('customers').select(['id', 'totalSpent']).execute()) {
+    if (totalSpent !== totals.spent.of(id))
+      report(`Customer ${id}`, `total spent is ${totalSpent}, but orders sum to ${totals.spent.of(id)}`);
+  }
+}
+
+async function checkSales({ db, totals, report }: Audit): Promise<void> {
+  const rows = await db.selectFrom('salesByQuarterHour').selectAll().execute();
+  const stored = new Map(rows.map(({ storeId, startMs, amount }) => [`${storeId} ${startMs}`, amount]));
+  for (const key of new Set([...stored.keys(), ...totals.sales.keys()])) {
+    const [amount, expected] = [stored.get(key) ?? 0, totals.sales.of(key)];
+    if (amount === expected) continue;
+    const [storeId, startMs] = key.split(' ');
+    report(`Store ${storeId}`, `sales at ${new Date(Number(startMs)).toISOString()} are ${amount}, but orders sum to ${expected}`);
+  }
+}
+
+export const LEDGER_CHECKS = [checkStock, checkGiftCards, checkCoupons, checkCustomers, checkSales];
