@@ -7,11 +7,11 @@ import { useStoreEvents } from './useStoreEvents';
 /** The reads that each event makes out of date. Orders' own reads are left to `useOrderEvents`. */
 const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
   'order.placed': ['/summary', '/customers', '/coupons', '/gift-cards'],
-  'order.changed': ['/summary', '/customers', '/coupons', '/gift-cards', '/products', '/deliveries'],
-  'booking.placed': ['/summary', '/bookings', '/customers'],
-  'booking.changed': ['/summary', '/bookings'],
+  'order.changed': ['/summary', '/customers', '/coupons', '/gift-cards', '/products', '/deliveries', '/pick-list'],
+  'booking.placed': ['/summary', '/bookings', '/free-times', '/customers'],
+  'booking.changed': ['/summary', '/bookings', '/free-times'],
   'product.changed': ['/summary', '/products'],
-  'service.changed': ['/summary', '/services'],
+  'service.changed': ['/summary', '/services', '/bookings'],
   'customer.changed': ['/customers'],
   'coupon.changed': ['/coupons'],
   'gift_card.changed': ['/gift-cards'],

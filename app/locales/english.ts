@@ -8,6 +8,7 @@ import { delivery } from './en/delivery';
 import { giftCards } from './en/giftCards';
 import { home } from './en/home';
 import { orders } from './en/orders';
+import { packing } from './en/packing';
 import { pos } from './en/pos';
 import { refusals } from './en/refusals';
 import { services } from './en/services';
@@ -26,6 +27,7 @@ export const english = {
   giftCards,
   home,
   orders,
+  packing,
   pos,
   refusals,
   services,
