@@ -42,11 +42,8 @@ const BUILDERS = {
       stdio: ['ignore', 2, 2],
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
     });
-<<<<<<< HEAD
     finishWebExport('dist/web');
-=======
     precompress('dist/web');
->>>>>>> 85aa433 (feat(server): add backup, restore, checked settings and a clean shutdown)
   },
 };
 
