@@ -1,6 +1,9 @@
 import { EventEmitter } from 'node:events';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
+import { ownDriver, type Courier } from './gateways/courier';
+import { chooseGeocoder } from './gateways/geocoder/chooseGeocoder';
+import type { Geocoder } from './gateways/geocoder/geocoder';
 import { smtpMailer, type Mailer } from './gateways/mail';
 import type { PaymentGateway } from './gateways/payment';
 import { openGateway } from './gateways/paymentChoice';
@@ -17,6 +20,8 @@ export interface Backend {
   /** Null when no SMTP server is set. */
   mailer: Mailer | null;
   gateway: PaymentGateway;
+  courier: Courier;
+  geocoder: Geocoder;
   /** Shows a line to the operator. */
   print: (line: string) => void;
   /** Emits `job`, with its kind, when one joins the outbox. */
@@ -26,6 +31,7 @@ export interface Backend {
 }
 
 export async function openBackend(settings: Settings, replacements: Partial<Backend> = {}): Promise<Backend> {
+  const { print = line => void process.stdout.write(`${line}\n`) } = replacements;
   return {
     settings,
     gateway: await openGateway(settings),
@@ -33,7 +39,9 @@ export async function openBackend(settings: Settings, replacements: Partial<Back
     now: () => new Date().toISOString(),
     publicUrl: settings.publicUrl ?? '',
     mailer: settings.smtpUrl ? await smtpMailer(settings.smtpUrl, settings.mailFrom) : null,
-    print: line => void process.stdout.write(`${line}\n`),
+    courier: ownDriver,
+    geocoder: chooseGeocoder(settings.nominatimUrl, print),
+    print,
     outbox: new EventEmitter(),
     stopping: new AbortController(),
     ...replacements,

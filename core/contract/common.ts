@@ -63,11 +63,18 @@ export const listQuery = z.object({
 
 export const shortLine = z.object({ lineId: z.string(), productId: z.string(), needed: z.int(), available: z.int() });
 
+const deliveryBlocker = z.object({
+  problem: z.enum(['not_shippable', 'no_weight', 'dropoff_not_found', 'pickup_not_found']),
+  name: z.string().describe("The product's name, or the address"),
+  productId: z.string().optional(),
+});
+
 export const refusalBody = z
   .object({
     code: z.string(),
     message: z.string(),
     lines: z.array(shortLine).optional(),
+    blockers: z.array(deliveryBlocker).optional().describe('For `not_deliverable`: all that is missing'),
     fields: z.record(z.string(), z.string()).optional().describe('For a 422: what is wrong with each field, by its dotted path'),
   })
   .meta({ id: 'Refusal' });
@@ -75,6 +82,7 @@ export const refusalBody = z
 export type ListQuery = z.output<typeof listQuery>;
 export type Point = z.output<typeof point>;
 export type ShortLine = z.output<typeof shortLine>;
+export type DeliveryBlocker = z.output<typeof deliveryBlocker>;
 export type RefusalBody = z.output<typeof refusalBody>;
 
 export interface Page<T> {

@@ -1,3 +1,27 @@
-import type { EndpointTable } from './common';
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { latitude, longitude, point, requiredText, text, type EndpointTable } from './common';
 
-export const placeEndpoints = {} satisfies EndpointTable;
+const place = point.extend({ address: z.string(), approximate: z.boolean().describe('Only the town is known, not the street') });
+const answer = z.object({ place: place.nullable() });
+const inQuery = (coordinate: z.ZodNumber): z.ZodType<number, string> => requiredText(LIMITS.code).transform(Number).pipe(coordinate);
+
+export const placeEndpoints = {
+  'GET /places/reverse': {
+    summary: 'The address at a point',
+    access: 'account',
+    query: z.object({ lat: inQuery(latitude), lng: inQuery(longitude) }),
+    response: answer,
+  },
+  'GET /places/search': {
+    summary: 'The point at an address',
+    access: 'account',
+    query: z.object({
+      q: requiredText(LIMITS.address),
+      timeZone: text(LIMITS.code).optional().describe('Helps to choose between towns of one name'),
+    }),
+    response: answer,
+  },
+} satisfies EndpointTable;
+
+export type Place = z.output<typeof place>;

@@ -6,6 +6,7 @@ import { createAccounts } from './migrations/0001-accounts';
 import { createCatalog } from './migrations/0002-catalog';
 import { createOrders } from './migrations/0003-orders';
 import { createPayments } from './migrations/0004-payments';
+import { createDeliveries } from './migrations/0005-deliveries';
 import { createBookings } from './migrations/0006-bookings';
 import { createPhotos } from './migrations/0007-photos';
 import { createOrderSearch } from './migrations/0008-order-search';
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0002-catalog': createCatalog,
   '0003-orders': createOrders,
   '0004-payments': createPayments,
+  '0005-deliveries': createDeliveries,
   '0006-bookings': createBookings,
   '0007-photos': createPhotos,
   '0008-order-search': createOrderSearch,

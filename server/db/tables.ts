@@ -2,6 +2,7 @@ import type { AccountTables } from '../features/accounts/tables';
 import type { BookingTables } from '../features/bookings/tables';
 import type { CouponTables } from '../features/coupons/tables';
 import type { CustomerTables } from '../features/customers/tables';
+import type { DeliveryTables } from '../features/deliveries/tables';
 import type { GiftCardTables } from '../features/giftCards/tables';
 import type { OrderTables } from '../features/orders/tables';
 import type { PaymentTables } from '../features/payments/tables';
@@ -15,6 +16,7 @@ export type Tables = AccountTables &
   BookingTables &
   CouponTables &
   CustomerTables &
+  DeliveryTables &
   GiftCardTables &
   OrderTables &
   PaymentTables &

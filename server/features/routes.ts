@@ -5,12 +5,15 @@ import { batchRoutes } from './batches/routes';
 import { bookingRoutes } from './bookings/routes';
 import { couponRoutes } from './coupons/routes';
 import { customerRoutes } from './customers/routes';
+import { driverRoutes } from './deliveries/driverRoutes';
+import { deliveryRoutes } from './deliveries/routes';
 import { eventRoutes } from './events/routes';
 import { giftCardRoutes } from './giftCards/routes';
 import { buyerOrderRoutes } from './orders/buyerRoutes';
 import { orderRoutes } from './orders/routes';
 import { checkoutRoutes } from './payments/checkoutRoutes';
 import { paymentRoutes } from './payments/routes';
+import { placeRoutes } from './places/routes';
 import { posRoutes } from './pos/routes';
 import { photoRoutes } from './photos/routes';
 import { productRoutes } from './products/routes';
@@ -26,10 +29,13 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   checkoutRoutes,
   couponRoutes,
   customerRoutes,
+  deliveryRoutes,
+  driverRoutes,
   eventRoutes,
   giftCardRoutes,
   orderRoutes,
   paymentRoutes,
+  placeRoutes,
   posRoutes,
   photoRoutes,
   productRoutes,

@@ -41,6 +41,8 @@ const RATES: Record<string, Rate[]> = {
     { by: withCode(client), most: 200, per: HOUR, misses: UNKNOWN_CODE },
   ],
   'POST /buyer/bookings': [{ by: account, most: 30, per: 10 * MINUTE }],
+  'GET /places/reverse': [{ by: account, most: 60, per: 10 * MINUTE }],
+  'GET /places/search': [{ by: account, most: 60, per: 10 * MINUTE }],
 };
 
 /** A guess is counted before it is tried and given back if it was right, so that a burst cannot outrun the count. */

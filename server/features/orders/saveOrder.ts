@@ -2,6 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { withFlag } from '@storefront/core/rules/orderChange';
 import { tabOf } from '@storefront/core/rules/orderFacts';
 import { searchTextOf } from '@storefront/core/rules/search';
+import { followDelivery } from '../deliveries/effects';
 import { loadGiftCard } from '../giftCards/queries';
 import { queueCardRefunds } from '../payments/refundQueue';
 import type { StoreTx } from '../stores/storeWriter';
@@ -11,7 +12,7 @@ import { dropWords, indexWords } from './wordIndex';
 
 type Filing = Pick<OrderTables['orders'], 'tab' | 'flagged' | 'unpaid'>;
 
-const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, queueCardRefunds];
+const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, followDelivery, queueCardRefunds];
 
 export function filingOf(order: ShopOrder): Filing {
   const tab = tabOf(order);

@@ -1,0 +1,6 @@
+import type { Api } from '../../http/api';
+
+export function placeRoutes({ handle, backend: { geocoder } }: Api): void {
+  handle('GET /places/reverse', async ({ query }) => ({ place: await geocoder.reverse(query) }));
+  handle('GET /places/search', async ({ query }) => ({ place: await geocoder.search(query.q, { timeZone: query.timeZone }) }));
+}

@@ -1,0 +1,17 @@
+import { gazetteer } from './gazetteer';
+import type { Geocoder } from './geocoder';
+import { nominatim } from './nominatim';
+
+/** The operator's Nominatim if there is one. While it is down the gazetteer answers, so that no order has to wait. */
+export function chooseGeocoder(nominatimUrl: string | undefined, warn: (line: string) => void): Geocoder {
+  if (!nominatimUrl) return gazetteer;
+  const exact = nominatim(nominatimUrl);
+  const standIn = (error: Error): Geocoder => {
+    warn(`Nominatim did not answer, so the gazetteer did. ${error.message}`);
+    return gazetteer;
+  };
+  return {
+    search: (address, vicinity) => exact.search(address, vicinity).catch(error => standIn(error).search(address, vicinity)),
+    reverse: point => exact.reverse(point).catch(error => standIn(error).reverse(point)),
+  };
+}

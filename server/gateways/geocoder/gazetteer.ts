@@ -1,0 +1,41 @@
+import { metersBetween } from '@storefront/core/rules/distance';
+import type { Geocoder, Vicinity } from './geocoder';
+import { keyOf } from './placeNames';
+import { loadTowns, type Town, type TownIndex } from './towns';
+import { townsInAddress } from './townsInAddress';
+
+const FARTHEST_TOWN_METERS = 100_000;
+// Within about this far of a time zone's own city, a town's size counts for more than its distance.
+const ZONE_REACH_METERS = 500_000;
+
+function best(towns: Town[], score: (town: Town) => number): Town | undefined {
+  return towns.map(town => ({ town, score: score(town) })).sort((a, b) => b.score - a.score)[0]?.town;
+}
+
+function choose(towns: Town[], { near, timeZone = '' }: Vicinity, index: TownIndex): Town | undefined {
+  if (near) return best(towns, town => -metersBetween(near, town));
+  const zoneCity = best(index.byName.get(keyOf(timeZone.split('/').slice(1).at(-1) ?? '')) ?? [], town => town.population);
+  return best(towns, town => town.population / (ZONE_REACH_METERS + (zoneCity ? metersBetween(zoneCity, town) : 0)) ** 2);
+}
+
+function addressOf({ name, country, region }: Town): string {
+  return `${name}, ${country === 'US' ? region : new Intl.DisplayNames('en', { type: 'region' }).of(country)}`;
+}
+
+/** Knows towns and no streets, so all its answers are approximate. It needs no set-up and calls nobody. */
+export const gazetteer: Geocoder = {
+  async search(address, vicinity) {
+    const index = await loadTowns();
+    const town = choose(townsInAddress(address, index), vicinity, index);
+    return town ? { address: addressOf(town), lat: town.lat, lng: town.lng, approximate: true } : null;
+  },
+  async reverse({ lat, lng }) {
+    const index = await loadTowns();
+    const near = { lat, lng };
+    const around = index.all.filter(
+      town => town.kind !== 'PPLX' && Math.abs(town.lat - lat) < 1 && metersBetween(near, town) < FARTHEST_TOWN_METERS
+    );
+    const town = choose(around, { near }, index);
+    return town ? { address: addressOf(town), lat, lng, approximate: true } : null;
+  },
+};
