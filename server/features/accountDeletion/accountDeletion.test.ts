@@ -30,7 +30,7 @@ async function tradingShop() {
   const order = await shop.place([[loaf, 2]], { couponCode: 'SAVE', giftCardCode: (await shop.addGiftCard(500)).code });
   for (const action of ['accept', 'ready', 'fulfil']) await shop.tryTo(order, action, {}, { 'idempotency-key': action });
   await (await offerService(shop)).request(`${daysAhead(2)}T10:00:00Z`);
-  await sendOutcome((await shop.place([[loaf, 1]], { paymentMethod: 'card' })).checkoutUrl, 'failed');
+  await sendOutcome(await shop.place([[loaf, 1]], { paymentMethod: 'card' }), 'failed');
   return { ...shop, loaf, order };
 }
 
@@ -48,7 +48,7 @@ test('open orders block deletion, and gift value that is still owed is named', a
 test('a card refund blocks deletion until it is done', async () => {
   const shop = await openShop(server);
   const order = await shop.place([[await shop.addProduct(), 1]], { paymentMethod: 'card' });
-  await sendOutcome(order.checkoutUrl, 'paid_refund_fails');
+  await sendOutcome(order, 'paid_refund_fails');
   const { refunds } = await shop.act(order, 'refund');
   await server.runJobs();
   expect(await shop.seller.get('/account/deletion')).toMatchObject({ blocked: true, openOrders: 0, unfinishedRefunds: 1 });

@@ -3,6 +3,7 @@ import { sumOf } from '@storefront/core/rules/amounts';
 import { TRANSITIONS } from '@storefront/core/rules/transitions';
 import type { Db } from '../../db/database';
 import { toOrder } from '../orders/queries';
+import { countUnmatchedPayments } from '../payments/queries';
 
 /** What stands between an account and its deletion. One with no store has nothing. */
 export async function deletionOutlook(db: Db, storeId: string | null): Promise<AccountDeletion> {
@@ -15,11 +16,7 @@ export async function deletionOutlook(db: Db, storeId: string | null): Promise<A
     .select('record')
     .where(eb => eb('record', 'like', '%"status":"pending"%').or('record', 'like', '%"status":"failed"%'))
     .execute();
-  const { withNoSale } = await db
-    .selectFrom('payments')
-    .select(eb => eb.fn.count<number>('unmatchedKey').as('withNoSale'))
-    .where('storeId', '=', storeId)
-    .executeTakeFirstOrThrow();
+  const withNoSale = storeId ? await countUnmatchedPayments({ db, storeId }) : 0;
   const unfinishedRefunds = withNoSale + sumOf(refunding, row => toOrder(row).refunds.filter(refund => refund.status !== 'done').length);
   const { owed } = await db
     .selectFrom('giftCards')
