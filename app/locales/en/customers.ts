@@ -1,1 +1,27 @@
-export const customers = {} as const;
+export const customers = {
+  add: 'Add customer',
+  new: 'New customer',
+  edit: 'Edit customer',
+  pick: 'Choose a customer',
+  search: 'Search name, phone or e-mail',
+  emptyTitle: 'No customers yet',
+  emptyMessage: 'Buyers appear here when they order or book. You can also add them yourself.',
+  import: 'Import from contacts',
+  importDenied: 'Contacts are not allowed. You can still add customers by hand.',
+  importFailed: 'That contact could not be read. Add the customer by hand.',
+
+  name: 'Name',
+  phone: 'Phone',
+  email: 'E-mail',
+  business: 'Business',
+  businessHint: 'Pays wholesale prices where you have set them.',
+  businessUnused: 'Wholesale prices are off while your store sells only to consumers.',
+
+  call: 'Call {{phone}}',
+  write: 'Write to {{email}}',
+  noContact: 'No phone or e-mail yet.',
+  totalSpent: 'Total spent',
+  since: 'Customer since {{day}}',
+  orders: 'Orders',
+  noOrders: 'No orders yet',
+} as const;

@@ -1,0 +1,97 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, Pressable, View } from 'react-native';
+import { useFormats } from '../contexts/shop';
+import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
+import { Button } from './Button';
+import { Copy } from './Copy';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
+
+export interface DateInputProps {
+  label: string;
+  /** YYYY-MM-DD. It is null while blank, and '' while a browser's field is half typed. */
+  value: string | null;
+  onChange: (day: string | null) => void;
+  /** The first day on offer. */
+  earliest?: string;
+  clearable?: boolean;
+  invalid?: boolean;
+}
+
+// The picker works on the phone's clock. Noon is on the same day whatever daylight saving does.
+const noonOf = (day: string): Date => new Date(`${day}T12:00:00`);
+const dayOf = (date: Date): string => new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())).toISOString().slice(0, 10);
+
+/** A calendar day, from the platform's own picker. */
+export function DateInput({ label, value, onChange, earliest, clearable, invalid }: DateInputProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = usePalette();
+  const formats = useFormats();
+  /** The day that the open picker shows. */
+  const [shown, setShown] = useState<Date | null>(null);
+  const text = value ? formats.day(value) : t('common.choose');
+
+  const open = (): void => {
+    Keyboard.dismiss();
+    const today = dayOf(new Date());
+    setShown(noonOf(value || (earliest && earliest > today ? earliest : today)));
+  };
+  const close = (): void => setShown(null);
+  const choose = (date: Date): void => {
+    close();
+    onChange(dayOf(date));
+  };
+  const minimumDate = earliest ? new Date(`${earliest}T00:00:00`) : undefined;
+
+  return (
+    <View style={[styles.box, invalid && styles.invalid]}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-valuetext={text}
+        onPress={open}
+        style={({ pressed }) => [styles.day, pressed && styles.pressed]}
+      >
+        <Icon name="event" size={20} />
+        <Copy color={value ? 'text' : 'muted'}>{text}</Copy>
+      </Pressable>
+      {clearable && !!value && (
+        <IconButton icon="close" color="muted" label={t('common.clear', { label })} onPress={() => onChange(null)} />
+      )}
+      {shown && Platform.OS === 'android' && (
+        <DateTimePicker value={shown} minimumDate={minimumDate} onValueChange={(_, date) => choose(date)} onDismiss={close} />
+      )}
+      {shown && Platform.OS === 'ios' && (
+        <Sheet title={label} onClose={close} footer={<Button label={t('common.done')} onPress={() => choose(shown)} />}>
+          <DateTimePicker
+            display="inline"
+            value={shown}
+            minimumDate={minimumDate}
+            accentColor={colors.primary}
+            onValueChange={(_, date) => setShown(date)}
+            style={styles.calendar}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.danger },
+  day: { flex: 1, minHeight: SIZE.control - 2, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: 12 },
+  pressed: { backgroundColor: colors.pressed },
+  calendar: { alignSelf: 'center' },
+}));

@@ -1,0 +1,62 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useWrite } from '../../hooks/useWrite';
+import { showFieldErrors } from '../../utils/formErrors';
+import { Button } from '../Button';
+import { PagedList } from '../PagedList';
+import { Toolbar } from '../Screen';
+import { SearchField } from '../SearchField';
+import { Sheet } from '../Sheet';
+import { BLANK_CUSTOMER, CustomerFields } from './CustomerFields';
+import { CustomerRow } from './CustomerRow';
+import { draftFromSearch } from './draftFromSearch';
+
+interface Props {
+  /** Called with a customer who was found or has just been added. Close the sheet in it. */
+  onPick: (customer: ShopCustomer) => void;
+  onClose: () => void;
+}
+
+export function CustomerPickerSheet({ onPick, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [q, setQ] = useState('');
+  const [adding, setAdding] = useState(false);
+  const list = usePagedList('GET /stores/:id/customers', { query: { q } });
+  const form = useForm({ defaultValues: BLANK_CUSTOMER });
+  const { isDirty } = form.formState;
+  const add = useWrite('POST /stores/:id/customers', {
+    refresh: ['/customers'],
+    onDone: onPick,
+    onRefused: refusal => showFieldErrors(form, refusal),
+  });
+
+  const startAdding = (): void => {
+    form.reset({ ...BLANK_CUSTOMER, ...draftFromSearch(q) });
+    setAdding(true);
+  };
+
+  if (adding) {
+    const save = <Button label={t('common.save')} progress={add} onPress={form.handleSubmit(body => add.run({ body }))} />;
+    return (
+      <Sheet title={t('customers.new')} dirty={isDirty} onClose={onClose} footer={save}>
+        <CustomerFields control={form.control} />
+      </Sheet>
+    );
+  }
+  const footer = <Button kind="secondary" icon="person-add" label={t('customers.add')} onPress={startAdding} />;
+  return (
+    <Sheet title={t('customers.pick')} scroll={false} onClose={onClose} footer={footer}>
+      <Toolbar>
+        <SearchField label={t('customers.search')} onSearch={setQ} />
+      </Toolbar>
+      <PagedList
+        list={list}
+        renderRow={customer => <CustomerRow customer={customer} onPress={() => onPick(customer)} />}
+        empty={{ icon: 'people', title: t('customers.emptyTitle') }}
+      />
+    </Sheet>
+  );
+}

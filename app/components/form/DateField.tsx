@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateInput } from '../DateInput';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+// A browser reads the year "27" as the year 27.
+const FIRST_PLAUSIBLE_DAY = '1900-01-01';
+
+interface Props<T extends FieldValues> extends FieldProps<T> {
+  earliest?: string;
+  /** Returns what is wrong with the day, if anything. */
+  check?: (day: string) => string | undefined;
+}
+
+/** The form holds YYYY-MM-DD, or null while the field is blank. */
+export function DateField<T extends FieldValues>({ control, name, earliest, check, ...frame }: Props<T>): ReactElement {
+  const { t } = useTranslation();
+  const validate = (day: string | null): string | undefined => {
+    if (day === null) return frame.optional ? undefined : t('common.field.required');
+    return day < FIRST_PLAUSIBLE_DAY ? t('common.field.notDate') : check?.(day);
+  };
+  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <DateInput
+        label={frame.label}
+        value={field.value}
+        onChange={field.onChange}
+        earliest={earliest}
+        clearable={frame.optional}
+        invalid={fieldState.invalid}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,2 @@
+/** Phones read barcodes with the system's own reader, which needs no preparing. */
+export const prepareBarcodeReader = async (): Promise<void> => {};
