@@ -4,6 +4,7 @@ import type { CouponTables } from '../features/coupons/tables';
 import type { CustomerTables } from '../features/customers/tables';
 import type { DeliveryTables } from '../features/deliveries/tables';
 import type { GiftCardTables } from '../features/giftCards/tables';
+import type { OrderMailTables } from '../features/orderMail/tables';
 import type { OrderTables } from '../features/orders/tables';
 import type { PaymentTables } from '../features/payments/tables';
 import type { PhotoTables } from '../features/photos/tables';
@@ -18,6 +19,7 @@ export type Tables = AccountTables &
   CustomerTables &
   DeliveryTables &
   GiftCardTables &
+  OrderMailTables &
   OrderTables &
   PaymentTables &
   PhotoTables &

@@ -12,6 +12,12 @@ export interface Mailer {
 
 const TIMEOUT_MS = 8000;
 
+/** A 5xx answer to the recipient or the message. One to our login or sender is the operator's to fix, so that mail waits. */
+export function isRefusedForGood(error: unknown): error is { responseCode: number } {
+  const { responseCode = 0, command } = error as { responseCode?: number; command?: string };
+  return responseCode >= 500 && responseCode !== 530 && (command === 'RCPT TO' || command === 'DATA');
+}
+
 export async function smtpMailer(url: string, from: string): Promise<Mailer> {
   const { createTransport } = await import('nodemailer');
   const transport = createTransport({ url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS });

@@ -4,6 +4,7 @@ import { tabOf } from '@storefront/core/rules/orderFacts';
 import { searchTextOf } from '@storefront/core/rules/search';
 import { followDelivery } from '../deliveries/effects';
 import { loadGiftCard } from '../giftCards/queries';
+import { queueOrderMail } from '../orderMail/effect';
 import { queueCardRefunds } from '../payments/refundQueue';
 import type { StoreTx } from '../stores/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects';
@@ -12,7 +13,7 @@ import { dropWords, indexWords } from './wordIndex';
 
 type Filing = Pick<OrderTables['orders'], 'tab' | 'flagged' | 'unpaid'>;
 
-const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, followDelivery, queueCardRefunds];
+const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, followDelivery, queueCardRefunds, queueOrderMail];
 
 export function filingOf(order: ShopOrder): Filing {
   const tab = tabOf(order);

@@ -1,4 +1,5 @@
 import { expireBooking } from '../bookings/actions';
+import { sendMail, sendOrderMail } from '../orderMail/queue';
 import { expireUnpaidOrder } from '../payments/outcomes';
 import { sendCardRefund } from '../payments/refundJob';
 import { removeUnusedPhoto } from '../photos/actions';
@@ -8,6 +9,7 @@ export const JOB_HANDLERS: { [Kind in keyof Jobs]: JobHandler<Kind> } = {
   cardExpiry: expireUnpaidOrder,
   cardRefund: sendCardRefund,
   expireBooking,
-  mail: async ({ mailer }, _storeId, mail) => mailer?.send(mail),
+  mail: sendMail,
+  orderMail: sendOrderMail,
   unusedPhoto: removeUnusedPhoto,
 };

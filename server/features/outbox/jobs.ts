@@ -14,6 +14,7 @@ export interface CardRefundJob {
 export interface Jobs {
   expireBooking: { bookingId: string };
   mail: Mail;
+  orderMail: { orderId: string; version: number };
   cardExpiry: { orderId: string };
   cardRefund: CardRefundJob;
   unusedPhoto: { path: string };

@@ -1,11 +1,11 @@
 import type { FastifyReply } from 'fastify';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { amountFormatter } from '@storefront/core/rules/amounts';
 import { awaitsCard } from '@storefront/core/rules/cardSteps';
 import { html, type Markup } from '@storefront/core/rules/markup';
 import type { Backend } from '../../backend';
 import type { CheckoutForm } from '../../gateways/payment';
 import { sendPage } from '../../http/page';
+import { priceText } from '../../priceText';
 import { checkoutUrlOf } from './actions';
 import { payBy } from './outcomes';
 import type { Checkout } from './queries';
@@ -17,15 +17,6 @@ export interface CheckoutState {
 }
 
 type Message = [heading: string, detail: string];
-
-// Making a formatter costs more than the rest of the page.
-const formatters = new Map<string, (amount: number) => string>();
-
-function priceOf({ amount, currency }: Checkout): string {
-  const format = formatters.get(currency) ?? amountFormatter(currency);
-  formatters.set(currency, format);
-  return format(amount);
-}
 
 /** Why there is nothing to pay any more, or null while there is. */
 export function endingOf(backend: Backend, { checkout, order }: CheckoutState): Message | null {
@@ -80,7 +71,7 @@ export function sendCheckoutPage(reply: FastifyReply, backend: Backend, state: C
     backend,
     html`<section>
         <h2>${checkout.storeName}${order && ` · Order #${order.number}`}</h2>
-        <p class="amount">${priceOf(checkout)}</p>
+        <p class="amount">${priceText(checkout.amount, checkout.currency)}</p>
       </section>
       ${ending ? message(ending) : form ? buttons(form) : waiting(backend, checkout)}`
   );

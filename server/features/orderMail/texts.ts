@@ -1,0 +1,102 @@
+import { DateTime } from 'luxon';
+import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { isClosed, remainingQty } from '@storefront/core/rules/orderFacts';
+import type { Mail } from '../../gateways/mail';
+import { priceText } from '../../priceText';
+import type { News, Topic } from './news';
+
+type Paragraph = string | false | null | undefined;
+type Words = Pick<Mail, 'subject' | 'text'>;
+
+interface Story extends News {
+  order: ShopOrder;
+  store: ShopStore;
+  isGiftCardVoid: boolean;
+}
+
+const HEADLINES: Record<Topic, string> = {
+  accepted: 'has been accepted',
+  changed: 'has changed',
+  ready: 'is ready for pickup',
+  onItsWay: 'is on its way',
+  delayed: 'is delayed',
+  rejected: 'has been rejected',
+  cancelled: 'has been cancelled',
+  paidLate: 'was paid too late',
+  refunded: 'has been refunded',
+};
+
+const lines = (...parts: Paragraph[]): string => parts.filter(Boolean).join('\n');
+const paragraphs = (...parts: Paragraph[]): string => `${parts.filter(Boolean).join('\n\n')}\n`;
+
+const itemsOf = (order: ShopOrder): string =>
+  lines(...order.lines.map(line => remainingQty(line) > 0 && `${remainingQty(line)} × ${line.name}`));
+
+function removedItems(order: ShopOrder, refund: OrderRefund): string {
+  const names = new Map(order.lines.map(line => [line.id, line.name]));
+  return lines('Taken off the order:', ...refund.lines.map(({ lineId, qty }) => `${qty} × ${names.get(lineId)}`));
+}
+
+function explanation({ topic, order, store }: Story): Paragraph {
+  if (topic === 'rejected') return `Reason: ${order.rejectReason}`;
+  if (topic === 'cancelled' && order.unseen) return 'Its card payment was not completed.';
+  if (topic === 'paidLate')
+    return `It had already been cancelled, so the shop owes you ${priceText(order.paid.gateway, store.currency)}. We will write again once that is settled.`;
+  if (topic === 'delayed') return 'The delivery did not go through. The shop still has your order.';
+  if (topic !== 'accepted' || !order.readyBy) return null;
+  return `It should be ready by ${DateTime.fromISO(order.readyBy, { zone: store.timeZone, locale: 'en-US' }).toFormat("h:mm a 'on' cccc d LLLL")}.`;
+}
+
+function money({ order, store, byHand, isGiftCardVoid }: Story, { status, to, toPayment, toGiftCard }: OrderRefund): string {
+  const price = (amount: number): string => priceText(amount, store.currency);
+  // Until the card refund is done, nothing may read as if money had gone back.
+  if (status !== 'done') return `The shop owes you ${price(toPayment + toGiftCard)}. We will write again once that is settled.`;
+  const toCard = to.terminal + (byHand ? 0 : to.gateway);
+  const giftCard = `your gift card ending ${order.giftCardEnding}`;
+  return lines(
+    to.cash > 0 && `${price(to.cash)} was refunded in cash.`,
+    toCard > 0 && `${price(toCard)} was refunded to your card.`,
+    byHand && `${price(to.gateway)} was refunded to you directly by the shop.`,
+    toGiftCard > 0 &&
+      (isGiftCardVoid
+        ? `${price(toGiftCard)} was paid with ${giftCard}, which is now void. Ask the shop about it.`
+        : `${price(toGiftCard)} is back on ${giftCard}.`)
+  );
+}
+
+const whereTo = (order: ShopOrder, store: ShopStore): string =>
+  order.fulfilment === 'pickup' ? `Pickup at ${store.pickupAddress}` : `Delivery to ${order.deliveryAddress}`;
+
+/** Of all that the seller types on an order, only the reason for rejecting it is for the buyer. */
+export function buyerWords(story: Story): Words {
+  const { topic, order, store, refund } = story;
+  const isPartial = topic === 'refunded' && (!isClosed(order) || order.refunds.some(({ status }) => status !== 'done'));
+  const headline = `${isPartial ? 'Part of your' : 'Your'} order #${order.number} from ${store.name} ${HEADLINES[topic]}`;
+  const isUnderWay = !isClosed(order) && !order.fulfilledAt;
+  return {
+    subject: headline,
+    text: paragraphs(
+      `Hello ${order.customer?.name},`,
+      `${headline}.`,
+      explanation(story),
+      refund && (topic === 'changed' || isPartial || !isClosed(order)) && removedItems(order, refund),
+      refund && money(story, refund),
+      isUnderWay && lines('Your order:', itemsOf(order)),
+      lines(isUnderWay && whereTo(order, store), order.due > 0 && `To pay: ${priceText(order.due, store.currency)}`),
+      store.name
+    ),
+  };
+}
+
+export function ownerWords(order: ShopOrder, store: ShopStore, publicUrl: string): Words {
+  return {
+    subject: `New order #${order.number} from ${order.customer?.name}`,
+    text: paragraphs(
+      itemsOf(order),
+      lines(whereTo(order, store), `Total: ${priceText(order.total, store.currency)}, ${order.due > 0 ? 'to collect' : 'paid'}`),
+      order.note && `The buyer's note: ${order.note}`,
+      `Accept or reject it at ${publicUrl}/app/orders/${order.id}`
+    ),
+  };
+}
