@@ -19,6 +19,12 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+interface StartOptions {
+  background?: boolean;
+  /** Runs before the server listens. */
+  prepare?(app: FastifyInstance, backend: Backend): Promise<void>;
+}
+
 function startBackgroundWork(backend: Backend): () => Promise<unknown> {
   const stopOutbox = startOutbox(backend);
   const sweeper = setInterval(() => sweepExpired(backend).catch(() => backend.print('Expired rows were not swept.')), 10 * MINUTE);
@@ -46,11 +52,16 @@ async function finishRequests(app: FastifyInstance): Promise<void> {
   clearTimeout(deadline);
 }
 
-export async function startServer(settings: Settings, replacements?: Partial<Backend>, { background = true } = {}): Promise<RunningServer> {
+export async function startServer(
+  settings: Settings,
+  replacements?: Partial<Backend>,
+  { background = true, prepare }: StartOptions = {}
+): Promise<RunningServer> {
   const backend = await openBackend(settings, replacements);
   // Every waiting phone listens for the shutdown.
   setMaxListeners(0, backend.stopping.signal);
   const app = buildApp(backend);
+  await prepare?.(app, backend);
   const url = await listen(app, settings).catch(async (error: unknown) => {
     await backend.database.close();
     throw error;

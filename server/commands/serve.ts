@@ -38,6 +38,7 @@ function openBrowser(url: string): void {
 export async function demo(address: Address, webDir: string): Promise<void> {
   const modes = { demo: true, testPayments: true, rateLimit: false, logRequests: false };
   const settings = { ...readEnvironment({}), ...address, ...modes, publicUrl: readPublicUrl(process.env), webDir };
-  const { url } = await runUntilStopped(settings, startServer);
+  const { startDemo } = await import('../demo/startDemo');
+  const { url } = await runUntilStopped(settings, startDemo);
   if (process.stdout.isTTY) openBrowser(`${url}/app/`);
 }

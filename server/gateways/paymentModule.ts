@@ -39,12 +39,8 @@ function checked<T>(call: Hook, answer: z.ZodType<T>): (request: object) => Prom
   };
 }
 
-/** Loads an operator's processor: an ES module with the named exports that docs/payments.md describes. */
-export async function loadGatewayModule(path: string): Promise<PaymentGateway> {
-  const loaded: unknown = await import(pathToFileURL(path).href).catch((error: Error) => {
-    throw new OperatorError(`PAYMENT_GATEWAY could not be loaded: ${error.message}`);
-  });
-  const { data: hooks, error } = exported.safeParse(loaded);
+export function gatewayFrom(moduleExports: unknown): PaymentGateway {
+  const { data: hooks, error } = exported.safeParse(moduleExports);
   if (!hooks) throw new OperatorError(`PAYMENT_GATEWAY must export ${error.issues.map(issue => issue.path[0]).join(', ')}.`);
   return {
     // The prefix keeps a module from passing for a built-in gateway.
@@ -57,3 +53,9 @@ export async function loadGatewayModule(path: string): Promise<PaymentGateway> {
     readWebhook: hooks.readWebhook && checked(hooks.readWebhook, report),
   };
 }
+
+/** Loads an operator's processor: an ES module with the named exports that docs/payments.md describes. */
+export const loadGatewayModule = (path: string): Promise<PaymentGateway> =>
+  import(pathToFileURL(path).href).then(gatewayFrom, (error: Error) => {
+    throw new OperatorError(`PAYMENT_GATEWAY could not be loaded: ${error.message}`);
+  });
