@@ -1,12 +1,22 @@
-import { DateTime, IANAZone } from 'luxon';
+// The app uses this file too, so it leaves luxon and its weight to the server.
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
 
-export const isTimeZone = (zone: string): boolean => IANAZone.isValidZone(zone);
+const dayFormatIn = (timeZone: string): Intl.DateTimeFormat =>
+  new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+
+export function isTimeZone(zone: string): boolean {
+  try {
+    dayFormatIn(zone);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 /** The date, as YYYY-MM-DD, that a store's wall calendar shows at an instant. */
-export const storeDay = (instant: string, zone: string): string => DateTime.fromISO(instant, { zone }).toFormat('yyyy-MM-dd');
-
-/** When a store's day starts and when the next one does, in epoch milliseconds. */
-export function dayBounds(instant: string, zone: string): [start: number, end: number] {
-  const local = DateTime.fromISO(instant, { zone });
-  return [local.startOf('day').toMillis(), local.plus({ days: 1 }).startOf('day').toMillis()];
+export function storeDay(instant: string, zone: string): string {
+  const format = dayFormats.get(zone) ?? dayFormatIn(zone);
+  dayFormats.set(zone, format);
+  const [month, day, year = ''] = format.format(new Date(instant)).split('/');
+  return `${year.padStart(4, '0')}-${month}-${day}`;
 }

@@ -3,7 +3,7 @@ import type { ShopBooking } from '@storefront/core/contract/bookings';
 import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import { bookingStatusAt } from '@storefront/core/rules/bookingSteps';
-import { dayBounds } from '@storefront/core/rules/calendar';
+import { dayBounds } from '@storefront/core/rules/dayBounds';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { matching, pageThrough, type Listed } from '../../db/lists';

@@ -1,5 +1,5 @@
 import type { ShopStore, StoreSummary } from '@storefront/core/contract/stores';
-import { dayBounds } from '@storefront/core/rules/calendar';
+import { dayBounds } from '@storefront/core/rules/dayBounds';
 import { found, missing } from '@storefront/core/rules/refusal';
 import { countBookings } from '../bookings/queries';
 import { countUnmatchedPayments } from '../payments/queries';
