@@ -37,7 +37,7 @@ function useNewOrderAlert(): void {
     const only = orders.length === 1 ? orders[0] : undefined;
     showToast({
       tone: 'info',
-      title: only ? t('orders.alert.one', { number: only.number }) : t('orders.alert.many', { count: orders.length }),
+      title: only?.number ? t('orders.alert.one', { number: only.number }) : t('orders.alert.many', { count: orders.length }),
       detail: only?.customerName,
       onPress: () =>
         only?.orderId
