@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CrashBoundary } from './components/CrashBoundary';
 import { ToastHost } from './components/ToastHost';
 import { AppProviders } from './contexts/AppProviders';
 import { Entrance } from './navigation/Entrance';
@@ -13,7 +14,9 @@ function Backdrop(): ReactElement {
   return (
     <View style={useStyles().backdrop}>
       <StatusBar style="auto" />
-      <Entrance />
+      <CrashBoundary>
+        <Entrance />
+      </CrashBoundary>
       <ToastHost />
     </View>
   );

@@ -1,13 +1,65 @@
 import type { ExpoConfig } from 'expo/config';
 
+const { APP_ID = 'com.example.sellerstorefront', GOOGLE_MAPS_KEY, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const BLUE = '#1565C0';
+
+if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICES_PLIST)) {
+  throw new Error('Crash reports need both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST. Set both, or neither.');
+}
+
+const REASONS = {
+  camera: 'Scan barcodes and take photos of your products.',
+  photos: 'Choose photos for your products.',
+  contacts: 'Add a contact that you pick as a customer.',
+  location: 'Fill in your store’s pickup address.',
+};
+
+// Libraries and the project template ask for these, and the app uses none of them.
+const UNUSED_ON_ANDROID = ['WRITE_CONTACTS', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
+
+const firebase: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+];
+
 const config: ExpoConfig = {
   name: 'Seller Storefront',
   slug: 'seller-storefront',
   scheme: 'sellerstorefront',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: GOOGLE_SERVICES_PLIST },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', monochromeImage: './assets/mark.png', backgroundColor: BLUE },
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    // The saved lists hold customers' details, which do not belong in a cloud backup.
+    allowBackup: false,
+    blockedPermissions: UNUSED_ON_ANDROID.map(name => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: '/app' },
+  extra: { maps: Boolean(GOOGLE_MAPS_KEY), crashlytics: Boolean(GOOGLE_SERVICES_JSON) },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BLUE, dark: { backgroundColor: '#10304F' } }],
+    ['expo-camera', { cameraPermission: REASONS.camera, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission: REASONS.camera, photosPermission: REASONS.photos, microphonePermission: false }],
+    ['expo-contacts', { contactsPermission: REASONS.contacts }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: REASONS.location,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
+    ...(GOOGLE_SERVICES_JSON ? firebase : []),
+  ],
 };
 
 export default config;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
+import { ActivityIndicator, Platform, Pressable, StyleSheet, Switch } from 'react-native';
 import { SIZE, usePalette } from '../utils/theme';
 import { Copy } from './Copy';
 import { Stack } from './Stack';
@@ -10,9 +10,11 @@ interface Props {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** Shows a spinner beside the switch while its change is saved. */
+  busy?: boolean;
 }
 
-export function SwitchRow({ label, hint, value, onChange, disabled }: Props): ReactElement {
+export function SwitchRow({ label, hint, value, onChange, disabled, busy }: Props): ReactElement {
   const colors = usePalette();
   return (
     <Stack row gap="md">
@@ -24,6 +26,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props): Re
           </Copy>
         )}
       </Pressable>
+      {busy && <ActivityIndicator aria-hidden color={colors.primary} />}
       <Switch
         aria-label={label}
         value={value}

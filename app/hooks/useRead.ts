@@ -16,6 +16,8 @@ interface ReadOptions<T> {
   enabled?: boolean;
   /** Shown until the first answer, such as the row that a list already holds. */
   placeholder?: T;
+  /** Never shows an earlier answer, for figures that a decision rests on. */
+  fresh?: boolean;
 }
 
 export function useRead<R extends ReadRoute>(
@@ -23,9 +25,14 @@ export function useRead<R extends ReadRoute>(
   ...[request]: OptionalIfEmpty<Target<R> & ReadOptions<ReplyOf<R>>>
 ): Read<ReplyOf<R>> {
   const { api, cache } = useServices();
-  const { enabled, placeholder, ...target } = (request ?? {}) as LooseRequest & ReadOptions<ReplyOf<R>>;
+  const { enabled, placeholder, fresh, ...target } = (request ?? {}) as LooseRequest & ReadOptions<ReplyOf<R>>;
   const queryKey = readKey(route, target);
-  const { data, error, refetch } = useQuery({ queryKey, enabled, queryFn: ({ signal }) => callLoosely(api, route, { ...target, signal }) });
+  const { data, error, refetch } = useQuery({
+    queryKey,
+    enabled,
+    ...(fresh && { gcTime: 0, staleTime: 0, meta: { transient: true } }),
+    queryFn: ({ signal }) => callLoosely(api, route, { ...target, signal }),
+  });
   return {
     data: data ?? placeholder,
     error,

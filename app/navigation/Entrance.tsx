@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { IsRestoringProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { AwaitRead } from '../components/AwaitRead';
 import { useServices } from '../contexts/services';
@@ -19,7 +19,12 @@ const StoreSetupScreen = onDemand(() => import('../screens/StoreSetupScreen'));
 
 function ShopNavigation(): ReactElement {
   const colors = usePalette();
-  const { name } = useShop();
+  const { name, ownerId } = useShop();
+  const { crashes } = useServices();
+  useEffect(() => {
+    crashes.identify(ownerId);
+    return () => crashes.identify('');
+  }, [crashes, ownerId]);
   const theme = useMemo(() => navigationTheme(colors), [colors]);
   return (
     <NavigationContainer

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '../components/Banner';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { useOnline } from '../hooks/useOnline';
 import { useRead } from '../hooks/useRead';
 import { FONT, PALETTES, type Palette } from '../utils/theme';
@@ -52,7 +53,7 @@ export function ScreenChrome({ children }: { children: ReactNode }): ReactElemen
     <SafeAreaView edges={['left', 'right']} style={styles.fill}>
       {focused && <DemoMark />}
       {focused && !online && <Banner icon="cloud-off" message={t('common.offline')} />}
-      {children}
+      <CrashBoundary>{children}</CrashBoundary>
     </SafeAreaView>
   );
 }

@@ -1,8 +1,90 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/EmptyState';
+import { StyleSheet } from 'react-native';
+import { Card } from '../components/Card';
+import { ListRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Stack } from '../components/Stack';
+import { useFormats, useShop } from '../contexts/shop';
+import { useRead } from '../hooks/useRead';
+import { SPACE } from '../utils/theme';
+import { AccountButtons } from './settings/AccountButtons';
+import { AddressSheet } from './settings/AddressSheet';
+import { PayoutRow } from './settings/PayoutRow';
+import { ProfileSheet } from './settings/ProfileSheet';
+import { RatesSheet } from './settings/RatesSheet';
+import { StoreSwitch } from './settings/StoreSwitch';
+
+const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet };
+
+const NOTIFICATIONS = [
+  ['newOrderAlert', 'alertHint'],
+  ['newBookingAlert', 'alertHint'],
+  ['newOrderMail', 'newOrderMailHint'],
+  ['buyerMail', 'buyerMailHint'],
+] as const;
 
 export default function StoreSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="storefront" title={t('titles.Settings')} />;
+  const store = useShop();
+  const { money } = useFormats();
+  const sendsMail = useRead('GET /health').data?.mail;
+  const [editing, setEditing] = useState<keyof typeof SHEETS>();
+  const OpenSheet = editing && SHEETS[editing];
+  const { base, perKm, perKg } = store.deliveryRates;
+
+  return (
+    <Screen>
+      <Card rows title={t('settings.store')}>
+        <ListRow
+          icon="storefront"
+          title={t('settings.profile')}
+          subtitle={[store.name, store.currency, store.timeZone].join(' · ')}
+          onPress={() => setEditing('profile')}
+        />
+        <ListRow
+          icon="place"
+          tone="danger"
+          title={t('setup.address')}
+          subtitle={store.pickupAddress}
+          onPress={() => setEditing('address')}
+        />
+        <ListRow
+          icon="local-shipping"
+          tone="warning"
+          title={t('settings.rates')}
+          subtitle={t('settings.ratesSummary', { base: money(base), perKm: money(perKm), perKg: money(perKg) })}
+          onPress={() => setEditing('rates')}
+        />
+        <PayoutRow />
+        <Stack style={styles.switch}>
+          <StoreSwitch
+            label={t('settings.published')}
+            hint={t('settings.publishedHint')}
+            value={store.published}
+            edit={published => ({ published })}
+          />
+        </Stack>
+      </Card>
+
+      <Card title={t('settings.notifications')}>
+        {NOTIFICATIONS.map(([name, hint]) => (
+          <StoreSwitch
+            key={name}
+            label={t(`settings.${name}`)}
+            hint={t(`settings.${hint}`)}
+            value={store.notifications[name]}
+            edit={on => ({ notifications: { [name]: on } })}
+          />
+        ))}
+        {sendsMail === false && <Notice tone="neutral" message={t('settings.noMail')} />}
+      </Card>
+
+      <AccountButtons money={money} />
+      {OpenSheet && <OpenSheet onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ switch: { paddingHorizontal: SPACE.md, paddingVertical: 12 } });

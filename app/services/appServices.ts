@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { wipeDeviceStorage } from '../repositories/deviceStorage';
 import { signedApi, type Api } from './api';
 import { noteCallOutcome, watchConnection } from './connection';
+import { crashReports, type CrashReports } from './crashReports';
 import { longPollPush } from './push/longPollPush';
 import type { PushService } from './push/pushService';
 import { newReadCache, restoreReads } from './reads';
@@ -14,6 +15,7 @@ import { newWriteKeys, type WriteKeys } from './writeKeys';
 export interface AppServices {
   api: Api;
   cache: QueryClient;
+  crashes: CrashReports;
   push: PushService;
   server: StoreApi<ServerAddress>;
   session: Session;
@@ -38,6 +40,7 @@ export async function startServices(): Promise<AppServices> {
   return {
     api,
     cache,
+    crashes: crashReports(),
     push: longPollPush(api),
     server,
     session,

@@ -11,7 +11,7 @@ export interface ServerAddress {
 }
 
 export async function loadServerAddress(): Promise<StoreApi<ServerAddress>> {
-  const url = (await secrets.getItem(KEY)) ?? process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') ?? '';
+  const url = (await secrets.getItem(KEY).catch(() => null)) ?? process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') ?? '';
   return createStore<ServerAddress>(set => ({
     url,
     async change(url) {

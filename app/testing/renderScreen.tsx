@@ -50,7 +50,16 @@ export async function renderScreen(subject, { replies = {}, params = undefined, 
   const push = localPush();
   await push.register();
   const server = createStore(() => ({ url: 'https://shop.test' }));
-  const services = { api: { call }, cache, push, server, session, writeKeys: newWriteKeys(), ...overrides };
+  const services = {
+    api: { call },
+    crashes: { record: jest.fn(), identify: jest.fn() },
+    cache,
+    push,
+    server,
+    session,
+    writeKeys: newWriteKeys(),
+    ...overrides,
+  };
 
   const navigation = createNavigationContainerRef();
   render(

@@ -1,1 +1,28 @@
-export const home = {} as const;
+export const home = {
+  salesToday: 'Today’s sales',
+  newOrders: 'New orders',
+  pendingBookings: 'Pending bookings',
+  lowStock: 'Low stock',
+  attention_one: '{{count}} order or payment needs your attention.',
+  attention_other: '{{count}} orders or payments need your attention.',
+  review: 'Review',
+  runningLow: 'Running low',
+  left: '{{count}} left',
+  soldOut: 'Sold out',
+  seeAll: 'See all {{count}}',
+  hidden: 'Buyers cannot see your store or order from it.',
+  publish: 'Publish',
+
+  checklist: {
+    title: 'Get ready for your first order',
+    progress: '{{done}} of {{all}} done',
+    done: 'Done',
+    publish: 'Publish your store',
+    published: 'Your store is published',
+    publishedHint: 'Buyers can find it in the buyer app.',
+    catalog: 'Add a product or service',
+    catalogHint: 'It shows to buyers and at the POS straight away.',
+    sale: 'Make your first sale',
+    saleHint: 'Sell in person at the POS. Online orders arrive under Orders.',
+  },
+} as const;

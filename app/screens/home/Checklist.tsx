@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StoreSummary } from '@storefront/core/contract/stores';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
+import { ProgressSteps } from '../../components/ProgressSteps';
+import { Stack } from '../../components/Stack';
+import { StatusPill } from '../../components/StatusPill';
+import { useShop } from '../../contexts/shop';
+import type { TabProps } from '../../navigation/routes';
+import { SPACE } from '../../utils/theme';
+
+export function Checklist({ summary }: { summary: StoreSummary }): ReactElement {
+  const { t } = useTranslation(undefined, { keyPrefix: 'home.checklist' });
+  const { published } = useShop();
+  const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
+  const steps = [
+    {
+      icon: 'storefront',
+      done: published,
+      title: t(published ? 'published' : 'publish'),
+      hint: t('publishedHint'),
+      open: () => navigate('Settings'),
+    },
+    { icon: 'inventory-2', done: summary.catalogSize > 0, title: t('catalog'), hint: t('catalogHint'), open: () => navigate('Catalog') },
+    { icon: 'point-of-sale', done: false, title: t('sale'), hint: t('saleHint'), open: () => navigate('Pos') },
+  ] as const;
+  const count = { done: steps.filter(step => step.done).length, all: steps.length };
+
+  return (
+    <Card rows>
+      <Stack style={styles.header}>
+        <Copy role="heading" variant="heading">
+          {t('title')}
+        </Copy>
+        <ProgressSteps {...count} label={t('progress', count)} />
+      </Stack>
+      {steps.map(({ icon, done, title, hint, open }) =>
+        done ? (
+          <ListRow key={icon} icon="check" tone="success" title={title} trailing={<StatusPill tone="success" label={t('done')} />} />
+        ) : (
+          <ListRow key={icon} icon={icon} title={title} subtitle={hint} onPress={open} />
+        )
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ header: { padding: SPACE.md } });

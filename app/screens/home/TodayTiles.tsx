@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StoreSummary } from '@storefront/core/contract/stores';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { Icon, type IconName } from '../../components/Icon';
+import { IconSquare } from '../../components/IconSquare';
+import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
+import type { TabProps } from '../../navigation/routes';
+import type { Tone } from '../../utils/theme';
+
+interface CountProps {
+  label: string;
+  count: number;
+  icon: IconName;
+  tone: Tone;
+  onPress: () => void;
+}
+
+function CountTile({ label, count, icon, tone, onPress }: CountProps): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.count}>
+      <IconSquare icon={icon} tone={count > 0 ? tone : 'neutral'} size={36} />
+      <Stack gap="none">
+        <Copy variant="figure" color={count > 0 ? 'text' : 'muted'}>
+          {count}
+        </Copy>
+        <Copy variant="small" color="muted">
+          {label}
+        </Copy>
+      </Stack>
+    </Card>
+  );
+}
+
+export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
+  return (
+    <Stack style={styles.grid}>
+      <Card onPress={() => navigate('Orders', { tab: 'done' })}>
+        <Stack row gap="md">
+          <IconSquare icon="payments" tone="success" size={48} />
+          <Stack grow gap="none">
+            <Copy variant="small" color="muted">
+              {t('home.salesToday')}
+            </Copy>
+            <Copy variant="display">{money(summary.salesToday)}</Copy>
+          </Stack>
+          <Icon name="chevron-right" size={20} />
+        </Stack>
+      </Card>
+      <Stack row wrap style={styles.grid}>
+        <CountTile
+          label={t('home.newOrders')}
+          count={summary.newOrders}
+          icon="receipt-long"
+          tone="info"
+          onPress={() => navigate('Orders', { tab: 'new' })}
+        />
+        <CountTile
+          label={t('home.pendingBookings')}
+          count={summary.pendingBookings}
+          icon="event"
+          tone="info"
+          onPress={() => navigate('Bookings')}
+        />
+        <CountTile
+          label={t('home.lowStock')}
+          count={summary.lowStock}
+          icon="inventory-2"
+          tone="warning"
+          onPress={() => navigate('Catalog', { segment: 'products', lowStock: true })}
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: 12, alignItems: 'stretch' },
+  count: { flexGrow: 1, flexBasis: 84, padding: 12 },
+});

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Copy } from '../../components/Copy';
+import { TextField } from '../../components/form/TextField';
+import { ListRow } from '../../components/ListRow';
+import { useRead } from '../../hooks/useRead';
+import { useWrite } from '../../hooks/useWrite';
+import { failureReason } from '../../utils/failureReason';
+import { showFieldErrors } from '../../utils/formErrors';
+import { FormSheet } from './FormSheet';
+
+function PayoutSheet({ holder = '', onClose }: { holder?: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { holder, number: '' } });
+  const save = useWrite('PUT /stores/:id/payout', { refresh: ['/payout'], onRefused: refusal => showFieldErrors(form, refusal) });
+  return (
+    <FormSheet title={t('settings.payout')} form={form} progress={save} onSave={body => save.run({ body })} onClose={onClose}>
+      <Copy color="muted">{t('settings.payoutIntro')}</Copy>
+      <TextField control={form.control} name="holder" label={t('settings.holder')} autoCapitalize="words" />
+      <TextField control={form.control} name="number" kind="code" label={t('settings.number')} autoComplete="off" />
+    </FormSheet>
+  );
+}
+
+export function PayoutRow(): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, retry } = useRead('GET /stores/:id/payout');
+  const [editing, setEditing] = useState(false);
+  const row = { icon: 'account-balance', tone: 'success', title: t('settings.payout') } as const;
+
+  if (!data) return <ListRow {...row} subtitle={error ? failureReason(error) : t('common.loading')} onPress={retry} />;
+  if (!data.needed) return <ListRow {...row} subtitle={t('settings.payoutNotNeeded')} />;
+  const { account } = data;
+  return (
+    <>
+      <ListRow
+        {...row}
+        subtitle={account ? `${account.holder} · ${account.masked}` : t('settings.payoutMissing')}
+        onPress={() => setEditing(true)}
+      />
+      {editing && <PayoutSheet holder={account?.holder} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

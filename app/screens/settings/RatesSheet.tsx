@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Copy } from '../../components/Copy';
+import { AmountField } from '../../components/form/AmountField';
+import { useShop } from '../../contexts/shop';
+import { useStoreEdit } from '../../hooks/useStoreEdit';
+import { showFieldErrors } from '../../utils/formErrors';
+import { FormSheet } from './FormSheet';
+
+const RATES = ['base', 'perKm', 'perKg'] as const;
+
+export function RatesSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { currency, deliveryRates } = useShop();
+  const form = useForm({ defaultValues: { deliveryRates } });
+  const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
+  return (
+    <FormSheet title={t('settings.rates')} form={form} progress={save} onSave={body => save.run({ body })} onClose={onClose}>
+      <Copy color="muted">{t('settings.ratesIntro')}</Copy>
+      {RATES.map(rate => (
+        <AmountField
+          key={rate}
+          control={form.control}
+          name={`deliveryRates.${rate}`}
+          label={t(`settings.${rate}`)}
+          currency={currency}
+          selectTextOnFocus
+        />
+      ))}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,30 @@
+import type { InputOf } from '@storefront/core/contract/endpoints';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useStoreEdit } from '../../hooks/useStoreEdit';
+
+interface Props {
+  label: string;
+  hint: string;
+  value: boolean;
+  edit: (value: boolean) => InputOf<'PATCH /stores/:id'>;
+}
+
+/** A setting that is saved as soon as it is switched. It moves when the server has answered. */
+export function StoreSwitch({ edit, ...row }: Props): ReactElement {
+  const { t } = useTranslation();
+  const save = useStoreEdit();
+  return (
+    <>
+      <SwitchRow {...row} busy={save.busy} onChange={value => save.run({ body: edit(value) })} />
+      {save.stalled && (
+        <Notice tone="warning" message={t('common.slow')}>
+          <Button compact kind="secondary" label={t('common.retry')} onPress={save.retry} />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { LIMITS } from '@storefront/core/rules/limits';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipChoices } from '../../components/Chip';
+import { AmountField } from '../../components/form/AmountField';
+import { TextField } from '../../components/form/TextField';
+import { WholeNumberField } from '../../components/form/WholeNumberField';
+import type { SetupValues } from '../../hooks/useStoreSetup';
+
+const KINDS = ['product', 'service'] as const;
+
+export function FirstItemFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<SetupValues>();
+  const [kind, currency] = useWatch({ control, name: ['item.kind', 'currency'] });
+  return (
+    <>
+      <ChipChoices
+        label={t('setup.kind')}
+        choices={KINDS.map(value => ({ value, label: t(`setup.${value}`) }))}
+        value={kind}
+        onChange={chosen => setValue('item.kind', chosen)}
+      />
+      <TextField control={control} name="item.name" label={t('setup.itemName')} />
+      <AmountField control={control} name="item.price" label={t('setup.price')} currency={currency} />
+      {kind === 'product' ? (
+        <WholeNumberField key="stock" control={control} name="item.stock" label={t('setup.stock')} most={LIMITS.stock} />
+      ) : (
+        <WholeNumberField
+          key="duration"
+          control={control}
+          name="item.durationMin"
+          label={t('setup.duration')}
+          hint={t('setup.hoursHint')}
+          unit={t('setup.minutesUnit')}
+          least={LIMITS.minDuration}
+          most={LIMITS.maxDuration}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { currencyChoices } from '@storefront/core/rules/amounts';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { TextField } from '../../components/form/TextField';
+
+// ISO 4217 also lists metals, test codes and units of account, all under X. These are the X codes that shops use.
+const CURRENCIES = currencyChoices()
+  .filter(({ code }) => /^[^X]|^X(AF|OF|PF|CD|CG)/.test(code))
+  .map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+
+const AUDIENCES = ['consumer', 'business', 'both'] as const;
+
+/** The store's name, category, currency and audience, in the form above it. */
+export function ProfileFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control, formState } = useFormContext<Record<'name' | 'category' | 'currency' | 'audience', string>>();
+  const offered: string[] = Object.values(t('setup.categories', { returnObjects: true }));
+  // A category is free text in the API, so a store may have one that the list lacks.
+  const categories = new Set([...offered, formState.defaultValues?.category ?? ''].filter(Boolean));
+
+  return (
+    <>
+      <TextField control={control} name="name" label={t('setup.name')} autoCapitalize="words" />
+      <ChoiceField
+        control={control}
+        name="category"
+        label={t('setup.category')}
+        choices={[...categories].map(label => ({ value: label, label }))}
+      />
+      <ChoiceField control={control} name="currency" label={t('setup.currency')} hint={t('setup.currencyHint')} choices={CURRENCIES} />
+      <ChoiceField
+        control={control}
+        name="audience"
+        label={t('setup.audience')}
+        hint={t('setup.audienceHint')}
+        choices={AUDIENCES.map(value => ({ value, label: t(`setup.audiences.${value}`) }))}
+      />
+    </>
+  );
+}

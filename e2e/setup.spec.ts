@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { signIn } from '../server/testing/shop';
+import { expect, test } from './fixtures';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Signs a new account in and fills in the first step. Returns a reader of what the server then holds. */
+async function startSetup(page, site, currency = 'EUR') {
+  const email = `${randomUUID()}@example.test`;
+  await page.goto(`${site.url}/app/`);
+  await page.getByLabel('E-mail address').fill(email);
+  await press(page, 'Send code');
+  await page.getByLabel('Six-digit code').fill(await site.codeFor(email));
+  await page.getByLabel('Store name').fill('Padaria Central');
+  await page.getByLabel('Category').selectOption('Food and drink');
+  await page.getByLabel('Currency').selectOption(currency);
+  await page.getByLabel('Who do you sell to?').selectOption('both');
+  await press(page, 'Next');
+  return async (path = '') => {
+    const seller = await signIn(site, email);
+    return seller.get(`/stores/${seller.tokens.storeId}${path}`);
+  };
+}
+
+async function typeAddress(page) {
+  await page.getByLabel('Pickup address').fill('Rua Augusta 1, Lisbon');
+  await press(page, 'Next');
+}
+
+async function typeProduct(page, price) {
+  await page.getByLabel('Name', { exact: true }).fill('Pastel de nata');
+  await page.getByLabel('Price').fill(price);
+  await page.getByLabel('In stock').fill('12');
+}
+
+test.use({ timezoneId: 'Europe/Lisbon' });
+
+test('1. New account, setup @tablet', async ({ page, site }) => {
+  const read = await startSetup(page, site);
+  await typeAddress(page);
+  await press(page, 'Skip for now');
+
+  await expect(page.getByText('Get ready for your first order')).toBeVisible();
+  await expect(page.getByText('Your store is published')).toBeVisible();
+  expect(await read()).toMatchObject({
+    published: true,
+    audience: 'both',
+    timeZone: 'Europe/Lisbon',
+    pickupAddress: 'Rua Augusta 1, Lisbon',
+  });
+});
+
+test('the currency and the first product are there afterwards, on every screen', async ({ page, site }) => {
+  await startSetup(page, site);
+  await typeAddress(page);
+  await typeProduct(page, '8,50');
+  await press(page, 'Open my store');
+
+  await expect(page.getByText('2 of 3 done')).toBeVisible();
+  for (const screen of ['catalog', 'pos']) {
+    await page.goto(`${site.url}/app/${screen}`);
+    await expect(page.getByText('Pastel de nata')).toBeVisible();
+    await expect(page.getByText('€8.50')).toBeVisible();
+  }
+});
+
+test('a first service can be booked on weekdays', async ({ page, site }) => {
+  const read = await startSetup(page, site);
+  await typeAddress(page);
+  await page.getByRole('radio', { name: 'Service' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Baking class');
+  await page.getByLabel('Price').fill('40');
+  await press(page, 'Open my store');
+
+  await expect(page.getByText('2 of 3 done')).toBeVisible();
+  const { items } = await read('/services');
+  expect(items).toMatchObject([{ name: 'Baking class', price: 4000, durationMin: 60, slots: { length: 5 } }]);
+});
+
+test('lost replies and a change of currency lose nothing and double nothing', async ({ page, site }) => {
+  const read = await startSetup(page, site);
+  await typeAddress(page);
+  await typeProduct(page, '20');
+  const loseReply = path => page.route(path, route => route.fetch().then(() => route.abort()), { times: 1 });
+
+  await loseReply('**/stores');
+  await press(page, 'Open my store');
+  await expect(page.getByText('No connection to the server')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Back');
+  await page.getByLabel('Currency').selectOption('JPY');
+  await press(page, 'Next');
+  await press(page, 'Next');
+  await expect(page.getByLabel('Price')).toHaveValue('20');
+
+  await loseReply('**/products');
+  const lost = page.waitForEvent('requestfailed', request => request.url().endsWith('/products'));
+  await press(page, 'Open my store');
+  await lost;
+  await press(page, 'Open my store');
+
+  await expect(page.getByText('2 of 3 done')).toBeVisible();
+  expect(await read()).toMatchObject({ currency: 'JPY', published: true });
+  expect((await read('/products')).items).toMatchObject([{ price: 20, stock: 12 }]);
+});
+
+test.describe('with location allowed', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 41.1496, longitude: -8.611 } });
+
+  test("the address is prefilled, and the store keeps the phone's position", async ({ page, site }) => {
+    const read = await startSetup(page, site);
+    await expect(page.getByLabel('Pickup address')).toHaveValue(/Porto/);
+    await press(page, 'Next');
+    await press(page, 'Skip for now');
+    await expect(page.getByText('Get ready for your first order')).toBeVisible();
+    expect(await read()).toMatchObject({ lat: 41.1496, lng: -8.611 });
+  });
+});

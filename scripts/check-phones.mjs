@@ -1,0 +1,90 @@
+// Checks what can be checked of the phone app without Xcode or the Android SDK: its bundles and its generated projects.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+const MOST_BUNDLE_BYTES = 4_500_000;
+const APP_ID = 'com.example.check';
+const ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'INTERNET', 'READ_CONTACTS', 'VIBRATE'];
+const IOS_PERMISSIONS = ['Camera', 'Contacts', 'LocationWhenInUse', 'PhotoLibrary'];
+const KEY_NAMES = ['GOOGLE_MAPS_KEY', 'GOOGLE_SERVICES_JSON', 'GOOGLE_SERVICES_PLIST'];
+
+const fromApp = createRequire(resolve('app/package.json'));
+const scratch = mkdtempSync(join(tmpdir(), 'storefront-phones-'));
+const withoutKeys = Object.fromEntries(Object.entries(process.env).filter(([name]) => !KEY_NAMES.includes(name)));
+
+const expo = (cwd, args, env = {}) =>
+  execFileSync(process.execPath, [fromApp.resolve('expo/bin/cli'), ...args], {
+    cwd,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: { ...withoutKeys, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', APP_ID, ...env },
+  });
+
+function checkBundles() {
+  const output = join(scratch, 'bundles');
+  // The Hermes compiler that npm ships for Linux runs on x64 only.
+  const compiles = process.platform !== 'linux' || process.arch === 'x64';
+  expo('app', ['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output, ...(compiles ? [] : ['--no-bytecode'])]);
+  for (const platform of ['ios', 'android']) {
+    const folder = join(output, '_expo/static/js', platform);
+    const { size } = statSync(join(folder, readdirSync(folder)[0]));
+    console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of ${compiles ? 'Hermes bytecode' : 'JavaScript (no Hermes compiler here)'}`);
+    assert.ok(size < MOST_BUNDLE_BYTES, `The ${platform} bundle is over ${MOST_BUNDLE_BYTES} bytes`);
+  }
+}
+
+function dummyKeys() {
+  const [json, plist] = [join(scratch, 'google-services.json'), join(scratch, 'GoogleService-Info.plist')];
+  writeFileSync(json, '{}');
+  writeFileSync(plist, '<?xml version="1.0"?><plist version="1.0"><dict><key>BUNDLE_ID</key><string>check</string></dict></plist>');
+  return { GOOGLE_MAPS_KEY: 'dummy-maps-key', GOOGLE_SERVICES_JSON: json, GOOGLE_SERVICES_PLIST: plist };
+}
+
+/** Prebuild rewrites package.json, so it runs on a copy. Returns a reader of the generated files. */
+function prebuild(name, env) {
+  const copy = join(scratch, name);
+  mkdirSync(copy);
+  for (const file of ['package.json', 'app.config.ts', 'react-native.config.js', 'assets']) {
+    cpSync(join('app', file), join(copy, file), { recursive: true });
+  }
+  symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
+  expo(copy, ['prebuild', '--no-install', '--template', fromApp.resolve('expo/template.tgz')], env);
+  return file => readFileSync(join(copy, file), 'utf8');
+}
+
+function checkProjects(name, env) {
+  const read = prebuild(name, env);
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const plist = read('ios/SellerStorefront/Info.plist');
+
+  const asked = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)];
+  const kept = asked.filter(([, , rest]) => !rest.includes('tools:node="remove"')).map(([, permission]) => permission);
+  assert.deepEqual(kept.sort(), ANDROID_PERMISSIONS);
+
+  // The development client adds the local network's, and takes it out again in a release build.
+  const reasons = [...plist.matchAll(/<key>NS(?!LocalNetwork)(\w+)UsageDescription<\/key>\s*<string>([^<]*)/g)];
+  assert.deepEqual(reasons.map(([, permission]) => permission).sort(), IOS_PERMISSIONS);
+  for (const [, permission, reason] of reasons) assert.doesNotMatch(reason, /PRODUCT_NAME/, `${permission} has no reason of our own`);
+
+  const hasKeys = Boolean(env);
+  for (const file of [manifest, plist]) {
+    assert.match(file, /[">]sellerstorefront["<]/, 'The link scheme is missing');
+    assert.equal(file.includes('dummy-maps-key'), hasKeys, 'Maps must be on exactly when its key is given');
+  }
+  for (const file of ['android/app/build.gradle', 'ios/SellerStorefront/AppDelegate.swift']) {
+    assert.equal(/firebase/i.test(read(file)), hasKeys, `Firebase must be in ${file} exactly when its files are given`);
+  }
+  console.log(`prebuild ${name}: ${kept.length} Android and ${reasons.length} iOS permissions, as expected`);
+}
+
+try {
+  checkProjects('without-keys');
+  checkProjects('with-keys', dummyKeys());
+  checkBundles();
+} finally {
+  rmSync(scratch, { recursive: true });
+}
