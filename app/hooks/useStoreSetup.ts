@@ -44,6 +44,7 @@ export function useStoreSetup(): StoreSetup {
   const [step, setStep] = useState(0);
   const [finishing, setFinishing] = useState(false);
   const storeId = useRef<string>(undefined);
+  const lastSaved = useRef('');
   const pricedIn = useRef('');
 
   const showOnItsStep = (refusal: Refusal): boolean => {
@@ -95,7 +96,9 @@ export function useStoreSetup(): StoreSetup {
     if (finishing) return;
     setFinishing(true);
     const values = form.getValues();
-    const id = await saveStore(values);
+    const profile = JSON.stringify({ ...values, item: null });
+    const id = profile === lastSaved.current ? storeId.current : await saveStore(values);
+    if (id) lastSaved.current = profile;
     if (id && (!withItem || (await saveItem(id, values.item)))) {
       await enter(id);
       showToast({ title: t('setup.live') });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import { onEachPhone } from '../testing/phones';
 import { renderScreen } from '../testing/renderScreen';
@@ -10,7 +10,7 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: async () => ({ coords: { latitude: 52.53, longitude: 13.41 } }),
 }));
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
+const press = name => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 async function reachAddress(os, { granted }) {
   requestForegroundPermissionsAsync.mockResolvedValue({ granted });
