@@ -1,8 +1,49 @@
-import type { ReactElement } from 'react';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { canTake } from '@storefront/core/rules/transitions';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../components/AwaitRead';
 import { EmptyState } from '../components/EmptyState';
+import { Screen } from '../components/Screen';
+import { useOrder } from '../hooks/useOrder';
+import type { StackProps } from '../navigation/routes';
+import { RequestView } from './delivery/RequestView';
+import { TrackingView } from './delivery/TrackingView';
 
-export default function DeliveryRequestScreen(): ReactElement {
+function whyNotSendable(order: ShopOrder): 'forPickup' | 'acceptFirst' | 'finished' {
+  if (order.fulfilment === 'pickup') return 'forPickup';
+  return order.status === 'new' ? 'acceptFirst' : 'finished';
+}
+
+export default function DeliveryRequestScreen({ navigation, route }: StackProps<'DeliveryRequest'>): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="storefront" title={t('titles.DeliveryRequest')} />;
+  const { orderId } = route.params;
+  const read = useOrder(orderId);
+  const number = read.data?.number;
+  const openOrder = (): void => navigation.popTo('OrderDetail', { orderId });
+  const leave = (): void => navigation.goBack();
+
+  useEffect(() => {
+    if (number) navigation.setOptions({ title: t('delivery.titleFor', { number }) });
+  }, [navigation, number, t]);
+
+  return (
+    <AwaitRead read={read}>
+      {order => {
+        if (canTake(order, 'requestDelivery')) return <RequestView order={order} onSwitchedToPickup={leave} />;
+        if (order.delivery && order.fulfilment === 'delivery')
+          return <TrackingView order={order} deliveryId={order.delivery.id} onDone={leave} />;
+        return (
+          <Screen>
+            <EmptyState
+              icon="local-shipping"
+              title={t('delivery.notNow')}
+              message={t(`delivery.${whyNotSendable(order)}`)}
+              action={{ label: t('delivery.openOrder'), icon: 'receipt-long', onPress: openOrder }}
+            />
+          </Screen>
+        );
+      }}
+    </AwaitRead>
+  );
 }

@@ -1,0 +1,48 @@
+import type { DeliveryStage, DeliveryUpdate } from '@storefront/core/contract/deliveries';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { canMoveDelivery } from '@storefront/core/rules/deliverySteps';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Stack } from '../../components/Stack';
+import { useKeepDelivery } from '../../hooks/useKeepDelivery';
+import { useWrite } from '../../hooks/useWrite';
+import { FailureSheet } from './FailureSheet';
+
+/** What the seller can report in the driver's place. Delivered is the order's own Mark fulfilled. */
+export function DeliveryActions({ order, id, status }: { order: ShopOrder; id: string; status: DeliveryStage }): ReactElement {
+  const { t } = useTranslation();
+  const keep = useKeepDelivery(order.id);
+  const [asking, setAsking] = useState<'failed' | 'cancelled' | null>(null);
+  const close = (): void => setAsking(null);
+  const move = useWrite('POST /deliveries/:id/status', { onDone: delivery => keep(delivery).then(close), onRefused: () => void keep() });
+  const report = (update: DeliveryUpdate): void => void move.run({ params: { id }, body: { ...update, version: order.version } });
+
+  return (
+    <Stack row wrap>
+      {canMoveDelivery(status, 'picked_up') && (
+        <Button
+          compact
+          kind="secondary"
+          label={t('delivery.markPickedUp')}
+          progress={asking ? undefined : move}
+          onPress={() => report({ status: 'picked_up' })}
+        />
+      )}
+      <Button compact kind="quietDanger" label={t('delivery.markFailed')} onPress={() => setAsking('failed')} />
+      <Button compact kind="quietDanger" label={t('delivery.callOff')} onPress={() => setAsking('cancelled')} />
+      {asking === 'failed' && <FailureSheet progress={move} onFail={reason => report({ status: 'failed', reason })} onClose={close} />}
+      <ConfirmDialog
+        visible={asking === 'cancelled'}
+        title={t('delivery.callOffTitle')}
+        message={t('delivery.callOffMessage')}
+        confirmLabel={t('delivery.callOff')}
+        cancelLabel={t('delivery.keepGoing')}
+        progress={move}
+        onConfirm={() => report({ status: 'cancelled' })}
+        onCancel={close}
+      />
+    </Stack>
+  );
+}

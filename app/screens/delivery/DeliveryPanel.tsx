@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isLive } from '@storefront/core/rules/deliverySteps';
+import { canTake } from '@storefront/core/rules/transitions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { Notice } from '../../components/Notice';
+import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
+import { useRead } from '../../hooks/useRead';
+import { failureReason } from '../../utils/failureReason';
+import { DeliveryActions } from './DeliveryActions';
+import { DeliverySteps } from './DeliverySteps';
+import { DriverLink } from './DriverLink';
+import { distanceOf, weightOf } from './tripWords';
+
+/** The order's latest delivery, if it has had one. Its status comes from the order, so it is as live as the order is. */
+export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { money } = useFormats();
+  const {
+    data: record,
+    error,
+    retry,
+  } = useRead('GET /deliveries/:id', { params: { id: order.delivery?.id ?? '' }, enabled: !!order.delivery });
+  if (!order.delivery) return null;
+  const { id, status } = order.delivery;
+
+  return (
+    <Card title={t('delivery.title')} testID="delivery-panel">
+      <Stack gap="md">
+        {record && (
+          <Copy variant="small" color="muted">
+            {t('delivery.summary', { distance: distanceOf(record), weight: weightOf(record), amount: money(record.quote) })}
+          </Copy>
+        )}
+        <DeliverySteps order={order} status={status} />
+        {isLive(status) && record?.driverUrl && <DriverLink url={record.driverUrl} orderNumber={order.number} />}
+        {isLive(status) && !record && error && (
+          <Notice tone="warning" title={t('delivery.noLink')} message={failureReason(error)}>
+            <Button compact kind="secondary" label={t('common.retry')} onPress={retry} />
+          </Notice>
+        )}
+        {isLive(status) && <DeliveryActions key={id} order={order} id={id} status={status} />}
+        {canTake(order, 'requestDelivery') && (
+          <Button
+            compact
+            kind="secondary"
+            icon="replay"
+            label={t('delivery.sendAgain')}
+            onPress={() => navigation.navigate('DeliveryRequest', { orderId: order.id })}
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import type { DeliveryStage } from '@storefront/core/contract/deliveries';
+import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
+import { canMoveDelivery, isLive } from '@storefront/core/rules/deliverySteps';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Copy, type Ink } from '../../components/Copy';
+import { Icon, type IconName } from '../../components/Icon';
+import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
+import { SPACE, themedStyles } from '../../utils/theme';
+
+interface Step {
+  stage: DeliveryStage;
+  /** Left out for a step that is still to come. */
+  entry?: TimelineEntry;
+}
+
+const TO_COME = { name: 'radio-button-unchecked', color: 'muted' } as const;
+const DONE = { name: 'check-circle', color: 'success' } as const;
+const ENDINGS: Partial<Record<DeliveryStage, { name: IconName; color: Ink }>> = {
+  failed: { name: 'error', color: 'danger' },
+  cancelled: { name: 'cancel', color: 'muted' },
+};
+
+/** What has happened to the latest delivery, and what is still ahead. A step that was skipped is left out. */
+function stepsOf(timeline: TimelineEntry[], status: DeliveryStage): Step[] {
+  const entries = timeline.slice(timeline.map(entry => entry.type).lastIndexOf('delivery_requested'));
+  const past = (['requested', 'assigned', 'picked_up'] as const)
+    .map(stage => ({ stage, entry: entries.find(entry => entry.type === `delivery_${stage}`) }))
+    .filter(step => step.entry);
+  if (!isLive(status)) return [...past, { stage: status, entry: entries.find(entry => entry.status !== 'out_for_delivery') }];
+  const ahead = (['picked_up', 'delivered'] as const).filter(stage => canMoveDelivery(status, stage));
+  return [...past, ...ahead.map(stage => ({ stage }))];
+}
+
+export function DeliverySteps({ order, status }: { order: ShopOrder; status: DeliveryStage }): ReactElement {
+  const { t } = useTranslation();
+  const { dateTime } = useFormats();
+  const styles = useStyles();
+  const steps = stepsOf(order.timeline, status);
+  return (
+    <View role="list" aria-live="polite">
+      {steps.map(({ stage, entry }, index) => {
+        const name = t(`delivery.stages.${stage}`);
+        const isLast = index === steps.length - 1;
+        return (
+          <View key={stage} role="listitem" aria-label={entry ? undefined : t('delivery.stepToCome', { step: name })} style={styles.step}>
+            <View style={styles.rail}>
+              <Icon size={22} {...(entry ? (ENDINGS[stage] ?? DONE) : TO_COME)} />
+              {!isLast && <View style={styles.link} />}
+            </View>
+            <Stack grow gap="none" style={!isLast && styles.spaced}>
+              <Stack row wrap spread gap="none">
+                <Copy bold={stage === status} color={entry ? 'text' : 'muted'}>
+                  {name}
+                </Copy>
+                {entry && (
+                  <Copy variant="small" color="muted">
+                    {dateTime(entry.at)}
+                  </Copy>
+                )}
+              </Stack>
+              {!!entry?.reason && <Copy variant="small">{entry.reason}</Copy>}
+            </Stack>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  step: { flexDirection: 'row', gap: 12 },
+  rail: { alignItems: 'center' },
+  link: { flex: 1, width: 2, backgroundColor: colors.divider },
+  spaced: { paddingBottom: SPACE.md },
+}));

@@ -1,0 +1,32 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, Share } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useShop } from '../../contexts/shop';
+import { showToast } from '../../services/toasts';
+
+export function DriverLink({ url, orderNumber }: { url: string; orderNumber: number }): ReactElement {
+  const { t } = useTranslation();
+  const store = useShop();
+  const canShare = Platform.OS !== 'web' || 'share' in navigator;
+
+  async function copy(): Promise<void> {
+    const isCopied = await setStringAsync(url);
+    showToast(isCopied ? { title: t('delivery.copied') } : { tone: 'danger', title: t('delivery.notCopied'), detail: url });
+  }
+
+  async function share(): Promise<void> {
+    const message = t('delivery.invitation', { store: store.name, number: orderNumber, url });
+    // A browser reports a share sheet that was closed as an error.
+    await Share.share({ message }).catch((error: Error) => (error.name === 'AbortError' ? undefined : copy()));
+  }
+
+  return (
+    <Notice icon="link" message={t('delivery.linkHint')}>
+      {canShare && <Button compact label={t('delivery.share')} onPress={share} />}
+      <Button compact kind={canShare ? 'secondary' : 'primary'} label={t('delivery.copy')} onPress={copy} />
+    </Notice>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ShopDelivery } from '@storefront/core/contract/deliveries';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../components/AwaitRead';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useFormats } from '../../contexts/shop';
+import { useDeliveryQuote } from '../../hooks/useDeliveryQuote';
+import { useKeepDelivery } from '../../hooks/useKeepDelivery';
+import { useOrderAction } from '../../hooks/useOrderAction';
+import { useStalled } from '../../hooks/useStalled';
+import { useWrite } from '../../hooks/useWrite';
+import { AddressSheet } from './AddressSheet';
+import { BlockerNotice } from './BlockerNotice';
+import { QuoteCard } from './QuoteCard';
+import { TripCard } from './TripCard';
+import type { TripEnd } from './tripWords';
+
+export function RequestView({ order, onSwitchedToPickup }: { order: ShopOrder; onSwitchedToPickup: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const answer = useDeliveryQuote(order);
+  const keep = useKeepDelivery(order.id);
+  const [editing, setEditing] = useState<TripEnd | null>(null);
+  const [switching, setSwitching] = useState(false);
+  const [renewed, setRenewed] = useState(false);
+  const [slow, restartCount] = useStalled(answer.asking);
+  const quote = answer.data?.quote;
+  const failure = order.attention.find(flag => flag.code === 'delivery_failed');
+
+  const toPickup = useOrderAction('POST /orders/:id/pickup', { onDone: onSwitchedToPickup });
+  const confirm = useWrite('POST /deliveries', {
+    onDone: delivery => keep(delivery as ShopDelivery),
+    onRefused({ code }) {
+      // A new quote may cost more, so it is shown and never confirmed unseen.
+      void keep().then(answer.retry);
+      setRenewed(code === 'quote_expired');
+      return code === 'quote_expired' || code === 'not_deliverable';
+    },
+  });
+  const renewing = { busy: true, stalled: slow, retry: () => (restartCount(), void answer.retry()) };
+
+  const footer = (
+    <>
+      {renewed && quote && !answer.asking && <Notice tone="warning" message={t('delivery.renewed')} />}
+      <Button
+        icon="local-shipping"
+        label={quote ? t('delivery.confirm', { amount: money(quote.quote) }) : t('delivery.confirmLater')}
+        disabled={!quote}
+        progress={quote && answer.asking && !confirm.busy ? renewing : confirm}
+        onPress={() => confirm.run({ body: { orderId: order.id, quoteId: quote?.quoteId, version: order.version } })}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      {failure && <Notice tone="warning" title={t('delivery.lastFailed')} message={failure.detail ?? t('delivery.noReason')} />}
+      <AwaitRead read={answer}>
+        {data =>
+          data.quote ? (
+            <>
+              <TripCard trip={data.quote} onEdit={setEditing} />
+              <QuoteCard quote={data.quote} due={order.due} />
+            </>
+          ) : (
+            <Card title={t('delivery.blockedTitle')}>
+              {data.blockers.map(blocker => (
+                <BlockerNotice
+                  key={`${blocker.problem} ${blocker.productId}`}
+                  blocker={blocker}
+                  onEditAddress={setEditing}
+                  onProductFixed={answer.retry}
+                />
+              ))}
+            </Card>
+          )
+        }
+      </AwaitRead>
+      <Button kind="quiet" icon="storefront" label={t('orders.actions.pickup')} onPress={() => setSwitching(true)} />
+      {editing && <AddressSheet order={order} end={editing} onClose={() => setEditing(null)} />}
+      <ConfirmDialog
+        visible={switching}
+        kind="primary"
+        title={t('orders.pickupTitle')}
+        message={t('orders.pickupMessage')}
+        confirmLabel={t('orders.actions.pickup')}
+        progress={toPickup}
+        onConfirm={() => toPickup.run(order)}
+        onCancel={() => setSwitching(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useRead } from '../../hooks/useRead';
+import { DeliveryPanel } from './DeliveryPanel';
+import { TripCard } from './TripCard';
+
+/** What the request turns into once it is confirmed, so that the driver's link is at hand. */
+export function TrackingView({ order, deliveryId, onDone }: { order: ShopOrder; deliveryId: string; onDone: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { data: delivery } = useRead('GET /deliveries/:id', { params: { id: deliveryId } });
+  return (
+    <Screen footer={<Button kind="secondary" label={t('common.done')} onPress={onDone} />}>
+      <DeliveryPanel order={order} />
+      {delivery && <TripCard trip={delivery} />}
+    </Screen>
+  );
+}

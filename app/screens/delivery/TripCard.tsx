@@ -1,0 +1,39 @@
+import type { Trip } from '@storefront/core/contract/deliveries';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { IconButton } from '../../components/IconButton';
+import { Stack } from '../../components/Stack';
+import { StatusPill } from '../../components/StatusPill';
+import { SPACE } from '../../utils/theme';
+import { EndMarker } from './EndMarker';
+import { TripMap } from './TripMap';
+import { TRIP_ENDS, type TripEnd } from './tripWords';
+
+export function TripCard({ trip, onEdit }: { trip: Trip; onEdit?: (end: TripEnd) => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card rows>
+      <TripMap trip={trip} />
+      {TRIP_ENDS.map(end => (
+        <Stack key={end} row gap="md" style={styles.end}>
+          <EndMarker end={end} />
+          <Stack grow gap="none">
+            <Copy variant="caption" color="muted">
+              {t(`delivery.${end}`)}
+            </Copy>
+            <Stack gap="xs">
+              <Copy>{trip[`${end}Address`]}</Copy>
+              {trip[`${end}Approximate`] && <StatusPill tone="warning" icon="location-searching" label={t('delivery.approximate')} />}
+            </Stack>
+          </Stack>
+          {onEdit && <IconButton icon="edit" color="primary" label={t(`delivery.edit.${end}`)} onPress={() => onEdit(end)} />}
+        </Stack>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ end: { paddingVertical: 12, paddingStart: SPACE.md, paddingEnd: SPACE.sm } });

@@ -1,0 +1,15 @@
+import type { Trip } from '@storefront/core/contract/deliveries';
+import { t } from 'i18next';
+
+export type TripEnd = 'pickup' | 'dropoff';
+
+export const TRIP_ENDS: TripEnd[] = ['pickup', 'dropoff'];
+
+export function distanceOf({ distanceMeters, pickupApproximate, dropoffApproximate }: Trip): string {
+  const distance = t('delivery.km', { value: distanceMeters / 1000 });
+  if (!pickupApproximate && !dropoffApproximate) return distance;
+  return distanceMeters === 0 ? t('delivery.sameTown') : t('delivery.about', { distance });
+}
+
+export const weightOf = ({ weightGrams }: Trip): string =>
+  weightGrams < 1000 ? t('delivery.grams', { value: weightGrams }) : t('delivery.kg', { value: weightGrams / 1000 });
