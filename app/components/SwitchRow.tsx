@@ -7,6 +7,8 @@ import { Stack } from './Stack';
 interface Props {
   label: string;
   hint?: string;
+  /** What a screen reader says, where the label alone is not enough. */
+  spokenLabel?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
@@ -14,7 +16,7 @@ interface Props {
   busy?: boolean;
 }
 
-export function SwitchRow({ label, hint, value, onChange, disabled, busy }: Props): ReactElement {
+export function SwitchRow({ label, hint, spokenLabel, value, onChange, disabled, busy }: Props): ReactElement {
   const colors = usePalette();
   return (
     <Stack row gap="md">
@@ -28,7 +30,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled, busy }: Prop
       </Pressable>
       {busy && <ActivityIndicator aria-hidden color={colors.primary} />}
       <Switch
-        aria-label={label}
+        aria-label={spokenLabel ?? label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

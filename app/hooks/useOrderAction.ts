@@ -4,10 +4,11 @@ import type { Refusal } from '@storefront/core/rules/refusal';
 import { useRef } from 'react';
 import { useServices } from '../contexts/services';
 import { useFormats } from '../contexts/shop';
-import { fileOrders, keepOrders } from '../services/orderCache';
+import { keepOrders } from '../services/orderCache';
 import { showToast } from '../services/toasts';
 import { failureReason } from '../utils/failureReason';
 import { orderName, whatHappened } from '../utils/orderWords';
+import { useOrderReload } from './useOrder';
 import { useWrite, type WriteProgress } from './useWrite';
 
 type ActionRoute = Extract<Route, `POST /orders/:id/${string}`>;
@@ -26,17 +27,16 @@ interface OrderAction<R extends ActionRoute> extends WriteProgress {
 
 /** An action on an order as the seller sees it: it is refused if the order has changed since. */
 export function useOrderAction<R extends ActionRoute>(route: R, options: OrderActionOptions = {}): OrderAction<R> {
-  const { api, cache } = useServices();
+  const { cache } = useServices();
+  const reload = useOrderReload();
   const formats = useFormats();
   const sent = useRef<ShopOrder>(null);
 
   async function showPresent(seen: ShopOrder, refusal: Refusal): Promise<void> {
-    const present = await api.call('GET /stores/:id/orders/:orderId', { params: { orderId: seen.id }, timeoutMs: 5000 }).catch(() => null);
+    const present = await reload(seen.id);
     const news = present && whatHappened(seen, present, formats);
     showToast({ tone: 'danger', title: news || failureReason(refusal), detail: orderName(seen) });
-    if (!present) return;
-    fileOrders(cache, [present]);
-    options.onOvertaken?.(present);
+    if (present) options.onOvertaken?.(present);
   }
 
   // Every action route takes the order's id and `version`, and answers with the order, as this one does.

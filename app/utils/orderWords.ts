@@ -7,6 +7,11 @@ import type { Tone } from './theme';
 const TENDERS: Tender[] = ['cash', 'terminal', 'gateway', 'giftCard'];
 const MOST_NAMED_LINES = 8;
 
+export const WAY_ICONS = { pickup: 'shopping-bag', delivery: 'local-shipping', inStore: 'storefront' } as const;
+
+/** How the goods reach the buyer. */
+export const wayOf = (order: ShopOrder): keyof typeof WAY_ICONS => (order.channel === 'pos' ? 'inStore' : order.fulfilment);
+
 /** "#12 Maya Chen" */
 export const orderName = ({ number, customer }: ShopOrder): string =>
   t('orders.name', { number, customer: customer?.name ?? t('orders.walkIn') });
@@ -14,7 +19,7 @@ export const orderName = ({ number, customer }: ShopOrder): string =>
 /** An open order shows what is left of it. A closed one has nothing left, so it shows what it was. */
 export const shownValue = (order: ShopOrder): number => (isClosed(order) ? order.subtotal - order.discount : remainingValue(order));
 
-export const unitsOf = (qty: number, name: string): string => t('orders.units', { qty, name });
+const unitsOf = (qty: number, name: string): string => t('orders.units', { qty, name });
 
 /** "2 × Sourdough loaf, 1 × Honey" */
 export function itemsInBrief(order: ShopOrder): string {

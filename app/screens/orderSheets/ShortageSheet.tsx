@@ -1,0 +1,63 @@
+import { planRefund } from '@storefront/core/rules/refunds';
+import { unitsBeyondStock } from '@storefront/core/rules/shortages';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Copy } from '../../components/Copy';
+import { Notice } from '../../components/Notice';
+import { Stack } from '../../components/Stack';
+import { useOrderReload } from '../../hooks/useOrder';
+import { useOrderAction } from '../../hooks/useOrderAction';
+import { refundedItems } from '../../utils/orderWords';
+import { ActionSheet } from './ActionSheet';
+import { closeAndAnnounce } from './announce';
+import { RefundPreview } from './RefundPreview';
+import type { OrderSheetProps } from './sheetKinds';
+import { shortProducts } from './shortProducts';
+
+export function ShortageSheet({ order, readyBy, ask, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const reload = useOrderReload();
+  const accept = useOrderAction('POST /orders/:id/accept', {
+    onDone: closeAndAnnounce('accept', onClose),
+    onOvertaken,
+    // Stock has fallen further since the preview was drawn.
+    onRefused: () => void reload(order.id).then(present => present && onOvertaken(present)),
+  });
+  const remove = unitsBeyondStock(order.lines, order.shortages ?? []);
+  const plan = planRefund(order, { lines: remove });
+  const isShort = remove.length > 0;
+
+  const choices = (
+    <>
+      {!plan.takesAll && (
+        <Button
+          label={t(isShort ? 'orders.short.acceptRest' : 'orders.actions.accept')}
+          progress={accept}
+          onPress={() => accept.run(order, { readyBy, remove })}
+        />
+      )}
+      {isShort && (
+        <Button kind="secondary" label={t('orders.short.recount')} disabled={accept.busy} onPress={() => ask('recount', order, readyBy)} />
+      )}
+      <Button kind="quietDanger" label={t('orders.close.reject')} disabled={accept.busy} onPress={() => ask('reject', order)} />
+    </>
+  );
+  return (
+    <ActionSheet title={t('orders.short.title', { number: order.number })} onClose={onClose} footer={choices}>
+      <Stack>
+        {shortProducts(order).map(({ productId, name, needed, available }) => (
+          <Notice key={productId} tone="danger" title={name} message={t('orders.shortLine', { needed, available })} />
+        ))}
+        {!isShort && <Notice tone="success" message={t('orders.short.covered')} />}
+      </Stack>
+      {plan.takesAll && <Copy color="muted">{t('orders.short.nothingLeft')}</Copy>}
+      {isShort && !plan.takesAll && (
+        <Stack>
+          <Copy variant="small">{t('orders.short.leftOut', { items: refundedItems(order, plan, 'qty') })}</Copy>
+          <RefundPreview order={order} plan={plan} />
+        </Stack>
+      )}
+    </ActionSheet>
+  );
+}
