@@ -20,6 +20,9 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('fullfsync = ON');
   sqlite.pragma('foreign_keys = ON');
+  // Savepoints would otherwise spill to a temporary file, and a longer log lets a checkpoint write a busy page once.
+  sqlite.pragma('temp_store = MEMORY');
+  sqlite.pragma('wal_autocheckpoint = 4000');
 
   const statements = new Map<string, Sqlite.Statement>();
   function prepare(sql: string): Sqlite.Statement {

@@ -4,6 +4,7 @@ import type { Backend } from '../backend';
 import type { Db } from '../db/database';
 import type { Caller } from '../features/accounts/tokens';
 import type { StoreTx } from '../features/stores/storeWriter';
+import type { Serialized } from './serialized';
 
 interface OpenCall<R extends Route> {
   db: Db;
@@ -40,5 +41,5 @@ export interface Api {
   backend: Backend;
   /** For pages and files, which are not in the contract. Their routes must say `config: { access }`. */
   app: FastifyInstance;
-  handle<R extends Route>(route: R, handler: (call: Call<R>) => Promise<ReplyOf<R>>, subject?: Subject<R>): void;
+  handle<R extends Route>(route: R, handler: (call: Call<R>) => Promise<ReplyOf<R> | Serialized<ReplyOf<R>>>, subject?: Subject<R>): void;
 }

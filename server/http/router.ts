@@ -11,6 +11,7 @@ import type { Api, OwnerCall } from './api';
 import { validationRefusal } from './errors';
 import { earlierAnswer, keyOf, saveAnswer, type Answer } from './idempotency';
 import { sendJson } from './sendJson';
+import { toJson } from './serialized';
 
 type AnyHandler = (call: OwnerCall<Route>) => Promise<unknown>;
 
@@ -39,7 +40,7 @@ async function answer(
   let committed: string | undefined;
 
   async function saved<T>(db: Db, result: T): Promise<T> {
-    committed = JSON.stringify(result) ?? '';
+    committed = toJson(result);
     if (keyed) await saveAnswer(db, keyed, { status, body: committed }, backend.now());
     return result;
   }
@@ -69,7 +70,7 @@ async function answer(
   if (earlier) return earlier;
   try {
     const result = await withinRates(backend, request, () => handler(call));
-    return { status, body: committed ?? JSON.stringify(result) ?? '' };
+    return { status, body: committed ?? toJson(result) };
   } catch (error) {
     // A twin with the same key may have won meanwhile, which is then why this one failed.
     const twin = keyed && (await earlierAnswer(database.db, keyed));

@@ -1,6 +1,7 @@
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import { searchTermsOf } from '@storefront/core/rules/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
+import { serializedList, type Serialized } from '../../http/serialized';
 import { readCounters } from '../stores/counters';
 import type { StoreScope } from '../stores/storeWriter';
 import { markShortages, toOrder, type OrderRows } from './queries';
@@ -37,7 +38,7 @@ async function searchPositions(
   return positions;
 }
 
-export async function listOrders(scope: StoreScope, query: OrderQuery): Promise<ReplyOf<'GET /stores/:id/orders'>> {
+export async function listOrders(scope: StoreScope, query: OrderQuery): Promise<Serialized<ReplyOf<'GET /stores/:id/orders'>>> {
   const { db, storeId } = scope;
   const counters = await readCounters(db, storeId);
   const direction = query.tab === 'new' || query.tab === 'in_progress' ? 'asc' : 'desc';
@@ -48,8 +49,11 @@ export async function listOrders(scope: StoreScope, query: OrderQuery): Promise<
     // No order is at position 0, which keeps the list from being empty.
     rows = all.where('position', 'in', [0, ...(await searchPositions(scope, all, query, direction, counters.lastPosition))]);
   }
-  const page = await pageThrough(rows, ['position', direction], query, toOrder);
-  await markShortages(scope, page.items);
+  const { items, nextCursor } = await pageThrough(rows.select('status'), ['position', direction], query, row => row);
+  // Only a new order is shown with more than is stored.
+  const waiting = new Map(items.filter(row => row.status === 'new').map(row => [row, toOrder(row)]));
+  await markShortages(scope, [...waiting.values()]);
+  const records = items.map(row => (waiting.has(row) ? JSON.stringify(waiting.get(row)) : row.record));
   const counts = { new: counters.new, in_progress: counters.in_progress, done: counters.done, cancelled: counters.cancelled };
-  return { ...page, counts, filterCounts: { attention: counters.attention, unpaid: counters.unpaid } };
+  return serializedList(records, { nextCursor, counts, filterCounts: { attention: counters.attention, unpaid: counters.unpaid } });
 }

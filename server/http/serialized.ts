@@ -1,0 +1,14 @@
+/** A reply of type `T` that is already JSON, so that stored records need not be parsed and written again. */
+export class Serialized<T> {
+  declare private readonly type: T;
+
+  constructor(readonly json: string) {}
+}
+
+export const toJson = (reply: unknown): string => (reply instanceof Serialized ? reply.json : (JSON.stringify(reply) ?? ''));
+
+/** A list whose items are already JSON, with its other fields. */
+export const serializedList = <T extends { items: unknown[]; nextCursor: unknown }>(
+  items: string[],
+  rest: Omit<T, 'items'>
+): Serialized<T> => new Serialized(`{"items":[${items.join(',')}],${JSON.stringify(rest).slice(1)}`);
