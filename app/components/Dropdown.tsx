@@ -76,6 +76,7 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: SPACE.sm,
     borderWidth: 0,
     borderRadius: RADIUS.md,
+    fontFamily: 'System',
     fontSize: FONT.body,
     color: colors.text,
     backgroundColor: colors.surface,

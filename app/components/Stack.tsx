@@ -15,7 +15,7 @@ interface Props extends ViewProps {
 
 /** Lays children out with an even gap. */
 export function Stack({ gap = 'sm', row, wrap, spread, grow, style, ...rest }: Props): ReactElement {
-  const spacing = { gap: gap === 'none' ? 0 : SPACE[gap] };
+  const spacing = gap !== 'none' && { gap: SPACE[gap] };
   return <View {...rest} style={[spacing, row && styles.row, wrap && styles.wrap, spread && styles.spread, grow && styles.grow, style]} />;
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Platform, Pressable, StyleSheet, Switch } from 'react-native';
-import { SIZE, usePalette } from '../utils/theme';
+import { SIZE, SPACE, usePalette } from '../utils/theme';
 import { Copy } from './Copy';
 import { Stack } from './Stack';
 
@@ -43,6 +43,6 @@ export function SwitchRow({ label, hint, spokenLabel, value, onChange, disabled,
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, minHeight: SIZE.target, justifyContent: 'center' },
+  words: { flex: 1, minHeight: SIZE.target, justifyContent: 'center', paddingVertical: SPACE.xs },
   webSwitch: { height: 24 },
 });
