@@ -44,7 +44,7 @@ const tillRecords = z.object({
   items: z.array(tillItem).describe('Active products and services'),
   coupons: z.array(couponRecord.omit({ storeId: true })),
   giftCards: z.array(z.object({ id: z.string(), code: z.string(), balance: amount })).describe('Cards that can be spent'),
-  customers: z.array(z.object({ id: z.string(), name: z.string() })).describe('Business customers'),
+  customers: z.array(z.object({ id: z.string(), name: z.string(), isBusiness: z.boolean() })),
 });
 
 export const posEndpoints = {
@@ -53,6 +53,18 @@ export const posEndpoints = {
     access: 'owner',
     body: sale,
     status: 201,
+    response: orderRecord,
+  },
+  'POST /pos/charge': {
+    summary: 'Check a cart as a connected sale, and open a card payment for it',
+    access: 'owner',
+    body: sale,
+    status: 201,
+    response: z.object({ paymentRef: z.string(), checkoutUrl: z.string() }),
+  },
+  'POST /payments/:ref/complete': {
+    summary: 'Record the sale of a paid card payment that has none',
+    access: 'owner',
     response: orderRecord,
   },
   'POST /orders/:id/customer': {

@@ -2,8 +2,8 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { SaleBody } from '@storefront/core/contract/pos';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { storeDay } from '@storefront/core/rules/calendar';
-import { conflict } from '@storefront/core/rules/refusal';
 import { catalogFlags, closeSale, couponFlags, type SaleFacts } from '@storefront/core/rules/sale';
+import { tieBookingToOrder } from '../bookings/actions';
 import { findCoupon } from '../coupons/queries';
 import { loadGiftCard } from '../giftCards/queries';
 import { toOrder } from '../orders/queries';
@@ -45,15 +45,16 @@ export async function saveSale(
     attention: [...attention, ...couponFlags(cart, coupon, storeDay(soldAt, store.timeZone))],
   };
   const facts = { soldAt, tender, stock: await stockFor(tx, cart.lines), giftBalance: card?.status === 'active' ? card.balance : 0 };
-  return saveOrder(tx, null, closeSale(draft, facts, tx));
+  const order = await saveOrder(tx, null, closeSale(draft, facts, tx));
+  if (bookingId) await tieBookingToOrder(tx, bookingId, order.id);
+  return order;
 }
 
+/** A sale for cash or a gift card. */
 export async function recordSale(tx: StoreTx, body: SaleBody): Promise<ShopOrder> {
   const { offline, paymentMethod } = body;
   const store = await loadStore(tx);
   const sale = await listSale(tx, store, body);
-  if (paymentMethod === 'card') throw conflict('payment_not_paid', 'That card payment has not been paid.');
-
   const paid = { paymentMethod, tender: paymentMethod === 'cash' ? 'cash' : null } as const;
   if (!offline) return saveSale(tx, store, await checkedCart(tx, store, sale, body), { ...paid, soldAt: tx.now });
   // A phone whose clock runs ahead would otherwise book the sale on a day that has not come.

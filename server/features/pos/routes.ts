@@ -5,6 +5,7 @@ import type { Api, OwnerCall } from '../../http/api';
 import { loadCustomer } from '../customers/queries';
 import { handleOrderAction } from '../orders/actionRoute';
 import type { StoreScope } from '../stores/storeWriter';
+import { completePayment, openCharge, recordCardSale } from './cardSales';
 import { findSale, recordSale } from './recordSale';
 import { readTillCopy } from './tillCopy';
 
@@ -32,9 +33,21 @@ async function earlierSale(scope: StoreScope, call: SaleCall): Promise<ShopOrder
 export function posRoutes(api: Api): void {
   api.handle(
     'POST /pos/orders',
-    call => call.write(async tx => (await earlierSale(tx, call)) ?? recordSale(tx, call.body)),
+    call =>
+      call.write(
+        async tx => (await earlierSale(tx, call)) ?? (call.body.paymentMethod === 'card' ? recordCardSale : recordSale)(tx, call.body)
+      ),
     call => earlierSale(call, call)
   );
+  api.handle(
+    'POST /pos/charge',
+    call => {
+      requireOwnStore(call);
+      return call.write(tx => openCharge(tx, call.body));
+    },
+    async call => requireOwnStore(call)
+  );
+  api.handle('POST /payments/:ref/complete', call => call.write(tx => completePayment(tx, call.params.ref)));
   api.handle('POST /stores/:id/till', call => readTillCopy(call, call.body));
 
   handleOrderAction(api, 'POST /orders/:id/customer', async (order, { customerId }, tx) => {

@@ -6,11 +6,13 @@ import { unitPriceFor } from '@storefront/core/rules/pricing';
 import { conflict, found, invalidField, missing } from '@storefront/core/rules/refusal';
 import type { ListedLine } from '@storefront/core/rules/sale';
 import { shortLines } from '@storefront/core/rules/shortages';
+import { loadBooking } from '../bookings/queries';
 import { findCoupon } from '../coupons/queries';
 import { loadCustomer } from '../customers/queries';
 import { findGiftCard } from '../giftCards/queries';
 import { checkedSubtotal, priceCart, type CartPrice } from '../orders/priceCart';
 import { productsById, stockFor } from '../products/queries';
+import { servicesById } from '../services/queries';
 import type { StoreTx } from '../stores/storeWriter';
 
 /** A cart with its amounts settled. A card payment keeps one until its sale is recorded. */
@@ -24,15 +26,17 @@ export interface ListedSale extends Pick<SaleCart, 'offlineId' | 'bookingId' | '
   lines: ListedLine[];
 }
 
+type NamedSale = Pick<SaleBody, 'offlineId' | 'bookingId' | 'customerId' | 'lines'>;
+
 /** Looks up what a sale names. Deleted and inactive items are found too, with no list price. */
-export async function listSale(tx: StoreTx, store: ShopStore, body: SaleBody): Promise<ListedSale> {
+export async function listSale(tx: StoreTx, store: ShopStore, body: NamedSale): Promise<ListedSale> {
+  if (body.bookingId) await loadBooking(tx, body.bookingId, tx.now);
   const customer = body.customerId ? await loadCustomer(tx, body.customerId) : null;
-  const products = await productsById(
-    tx,
-    body.lines.flatMap(line => line.productId ?? [])
-  );
+  const idsOf = (field: 'productId' | 'serviceId'): string[] => body.lines.flatMap(line => line[field] ?? []);
+  const products = await productsById(tx, idsOf('productId'));
+  const services = await servicesById(tx, idsOf('serviceId'));
   const lines = body.lines.map(({ productId = null, serviceId = null, qty, unitPrice }) => {
-    const item = found(products.get(productId ?? ''), productId ? 'product' : 'service');
+    const item = productId ? found(products.get(productId), 'product') : found(services.get(serviceId ?? ''), 'service');
     const listPrice = item.active && !item.deleted ? unitPriceFor(item, store.audience, customer) : null;
     return { productId, serviceId, name: item.name, qty, unitPrice, listPrice };
   });
@@ -60,6 +64,9 @@ export async function checkedCart(tx: StoreTx, store: ShopStore, sale: ListedSal
   const wanted = sale.lines.map((line, index) => ({ ...line, id: String(index), refundedQty: 0 }));
   const short = shortLines(wanted, await stockFor(tx, wanted));
   if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this sale.', { lines: short });
+  if (sale.bookingId && (await loadBooking(tx, sale.bookingId, tx.now)).orderId) {
+    throw conflict('booking_charged', 'That booking has already been charged.');
+  }
   return { ...sale, ...price, lines: asSold(sale.lines) };
 }
 

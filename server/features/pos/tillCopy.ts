@@ -21,17 +21,18 @@ async function changedSince({ db, storeId }: StoreScope, since: number | undefin
 }
 
 async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): Promise<TillItem[]> {
+  const onSale = sql<SqlBool>`${wanted} and active = 1 and deleted = 0`;
   const products = await db
     .selectFrom('products')
     .select(['id', 'name', 'price', 'wholesalePrice', 'stock', 'lowStockAt', 'barcodeKey', 'sku', 'photos'])
-    .where(wanted)
-    .where('active', '=', 1)
-    .where('deleted', '=', 0)
+    .where(onSale)
     .execute();
-  return products.map(({ photos, ...product }) => ({
-    ...product,
+  const services = await db.selectFrom('services').select(['id', 'name', 'price']).where(onSale).execute();
+  const notStocked = { wholesalePrice: null, stock: null, lowStockAt: 0, barcodeKey: null, sku: null, photos: '[]' };
+  return [...products, ...services.map(service => ({ ...service, ...notStocked }))].map(({ photos, ...item }) => ({
+    ...item,
     photo: (JSON.parse(photos) as string[])[0] ?? null,
-    searchText: searchTextOf([product.name, product.sku]),
+    searchText: searchTextOf([item.name, item.sku]),
   }));
 }
 
@@ -46,12 +47,13 @@ async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<Til
     .where(wanted)
     .where('liveCode', 'is not', null)
     .execute();
+  const customers = await db.selectFrom('customers').select(['id', 'name', 'isBusiness']).where(wanted).execute();
   const cards = db.selectFrom('giftCards').select(['id', 'code', 'balance']).where(wanted);
   return {
     items: await sellableItems(scope, wanted),
     coupons: coupons.map(coupon => ({ ...coupon, active: coupon.active === 1 })),
     giftCards: await cards.where('voided', '=', 0).where('balance', '>', 0).execute(),
-    customers: await db.selectFrom('customers').select(['id', 'name']).where(wanted).where('isBusiness', '=', 1).execute(),
+    customers: customers.map(customer => ({ ...customer, isBusiness: customer.isBusiness === 1 })),
   };
 }
 

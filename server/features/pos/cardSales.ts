@@ -1,0 +1,70 @@
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { SaleBody } from '@storefront/core/contract/pos';
+import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/codes';
+import { conflict, type Refusal } from '@storefront/core/rules/refusal';
+import { catalogFlags } from '@storefront/core/rules/sale';
+import { claimPayment, openPayment } from '../payments/actions';
+import { findPayment, loadPayment, type Payment } from '../payments/queries';
+import { loadStore } from '../stores/queries';
+import type { StoreTx } from '../stores/storeWriter';
+import { findSale, saveSale } from './recordSale';
+import { checkedCart, listSale, type ListedSale, type SaleCart } from './saleCart';
+
+/** What a card payment keeps of its cart. */
+type ChargedCart = SaleCart & { fingerprint: string };
+
+const alreadySold = ({ number }: ShopOrder): Refusal => conflict('already_sold', `That sale is already recorded, as order #${number}.`);
+
+/** All of a cart that decides what it costs. */
+function fingerprintOf({ lines, couponCode, giftCardCode }: SaleBody): string {
+  const units = lines.map(({ productId, serviceId, qty, unitPrice }) => `${productId ?? serviceId} ${qty} ${unitPrice}`).sort();
+  return JSON.stringify([units, cleanCouponCode(couponCode ?? ''), cleanGiftCardCode(giftCardCode ?? '')]);
+}
+
+/** Checks a cart as a connected sale, and opens a payment for its total. Nothing is taken until the sale is recorded. */
+export async function openCharge(tx: StoreTx, body: SaleBody): Promise<ReplyOf<'POST /pos/charge'>> {
+  const store = await loadStore(tx);
+  const cart = await checkedCart(tx, store, await listSale(tx, store, body), { ...body, paymentMethod: 'card' });
+  const sold = await findSale(tx, body.offlineId);
+  if (sold) throw alreadySold(sold);
+  if (cart.total === 0) throw conflict('nothing_due', 'Nothing is left to pay by card.');
+  const sale: ChargedCart = { ...cart, fingerprint: fingerprintOf(body) };
+  return openPayment(tx, { amount: cart.total, sale });
+}
+
+function unspent(payment: Payment | undefined): { payment: Payment; charged: ChargedCart } {
+  if (payment?.status !== 'paid') throw conflict('payment_not_paid', 'That card payment has not been paid.');
+  if (payment.orderId || payment.refundStatus) throw conflict('payment_used', 'That card payment already has a sale or a refund.');
+  return { payment, charged: payment.sale as unknown as ChargedCart };
+}
+
+async function savePaid(tx: StoreTx, payment: Payment, { fingerprint, ...cart }: ChargedCart, listed: ListedSale): Promise<ShopOrder> {
+  const { id: paymentRef, tender, paidAt } = payment;
+  const settlement = {
+    paymentMethod: 'card',
+    paymentRef,
+    tender,
+    soldAt: paidAt ?? tx.now,
+    attention: catalogFlags(listed.lines),
+  } as const;
+  const order = await saveSale(tx, await loadStore(tx), { ...cart, ...listed, lines: cart.lines }, settlement);
+  await claimPayment(tx, paymentRef, order.id);
+  return order;
+}
+
+/** The money has moved, so the sale stands at the amounts that were charged, whatever has changed since. */
+export async function recordCardSale(tx: StoreTx, body: SaleBody): Promise<ShopOrder> {
+  const listed = await listSale(tx, await loadStore(tx), body);
+  const { payment, charged } = unspent(await findPayment(tx, body.paymentRef ?? ''));
+  if (charged.fingerprint !== fingerprintOf(body)) throw conflict('payment_mismatch', 'That card payment was made for another cart.');
+  return savePaid(tx, payment, charged, listed);
+}
+
+/** Records the sale of a paid payment that its till never finished. */
+export async function completePayment(tx: StoreTx, ref: string): Promise<ShopOrder> {
+  const { payment, charged } = unspent(await loadPayment(tx, ref));
+  const sold = await findSale(tx, charged.offlineId);
+  if (sold) throw alreadySold(sold);
+  return savePaid(tx, payment, charged, await listSale(tx, await loadStore(tx), charged));
+}
