@@ -6,6 +6,8 @@ import { conflict, found } from './refusal';
 
 export const awaitsCard = (order: ShopOrder): boolean => order.unseen && !isClosed(order);
 
+export const isLatePayment = (entry: TimelineEntry): boolean => entry.type === 'paid' && isClosed(entry);
+
 /** Cancelling wrote the total off as no longer due. Now that the card has paid it, that same refund has to send it back. */
 function asCardRefund(refund: OrderRefund): OrderRefund {
   return { ...refund, fromDue: 0, toPayment: refund.fromDue, to: { ...refund.to, gateway: refund.fromDue }, status: 'pending' };

@@ -27,8 +27,8 @@ export function testGateway(): PaymentGateway {
         { outcome: 'paid', status: 'paid', label: 'Approve', look: 'pay' },
         { outcome: 'failed', status: 'failed', label: 'Decline', look: 'danger' },
         { outcome: 'stall', status: 'pending', label: 'Stall', look: 'plain' },
-        { outcome: 'paid_refund_fails', status: 'paid', label: 'Approve, then refuse each refund once', look: 'plain' },
-        { outcome: 'paid_refund_stalls', status: 'paid', label: 'Approve, then stall each refund once', look: 'plain' },
+        { outcome: 'paid_refund_fails', status: 'paid', label: 'Approve; refunds fail once', look: 'plain' },
+        { outcome: 'paid_refund_stalls', status: 'paid', label: 'Approve; refunds stall once', look: 'plain' },
       ],
     },
     async refund({ chargeId, attempt, idempotencyKey }) {

@@ -1,4 +1,5 @@
 import type { OrderRefund, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
+import { isLatePayment } from '@storefront/core/rules/cardSteps';
 
 export type Topic = 'accepted' | 'changed' | 'ready' | 'onItsWay' | 'delayed' | 'rejected' | 'cancelled' | 'paidLate' | 'refunded';
 
@@ -24,8 +25,9 @@ const TOPICS: Partial<Record<TimelineEntry['type'], Topic>> = {
   refund_done: 'refunded',
 };
 
-function topicOf(order: ShopOrder, { type }: TimelineEntry, refund: OrderRefund | undefined): Topic | undefined {
-  if (type === 'paid' && order.unseen) return 'paidLate';
+function topicOf(order: ShopOrder, entry: TimelineEntry, refund: OrderRefund | undefined): Topic | undefined {
+  if (isLatePayment(entry)) return 'paidLate';
+  const { type } = entry;
   if (type !== 'refunded' && type !== 'items_refunded') return TOPICS[type];
   const wentBack = refund?.status === 'done' && refund.amount > refund.fromDue;
   if (type === 'items_refunded' && !order.fulfilledAt) return 'changed';

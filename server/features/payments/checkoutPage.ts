@@ -1,7 +1,8 @@
 import type { FastifyReply } from 'fastify';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { awaitsCard } from '@storefront/core/rules/cardSteps';
+import { awaitsCard, isLatePayment } from '@storefront/core/rules/cardSteps';
 import { html, type Markup } from '@storefront/core/rules/markup';
+import { isClosed } from '@storefront/core/rules/orderFacts';
 import type { Backend } from '../../backend';
 import type { CheckoutForm } from '../../gateways/payment';
 import { sendPage } from '../../http/page';
@@ -27,8 +28,12 @@ export function endingOf(backend: Backend, { checkout, order }: CheckoutState): 
     ];
   if (checkout.status === 'paid') {
     if (!order) return ['Paid', 'Go back to the app for the receipt.'];
-    if (order.unseen) return ['Paid too late', 'The order had already been cancelled, so this payment goes back to the card.'];
-    return ['Paid', 'The shop has your order. You can close this page.'];
+    if (order.timeline.some(isLatePayment))
+      return ['Paid too late', 'The order had already been cancelled, so this payment goes back to the card.'];
+    return [
+      'Paid',
+      isClosed(order) ? 'The order has since been cancelled or refunded.' : 'The shop has your order. You can close this page.',
+    ];
   }
   if (order && (!awaitsCard(order) || backend.now() >= payBy(order)))
     return ['Cancelled', 'This order is no longer open. Please order again.'];

@@ -1,9 +1,10 @@
 import { sendOutcome } from '../../testing/cards';
-import { useTestServer } from '../../testing/server';
+import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop } from '../../testing/shop';
 import { MINUTE } from '../../time';
 
 const server = useTestServer();
+afterEach(async () => expect(await problemsIn(server.backend.database)).toEqual([]));
 
 /** 2 × 1000, less 10% and a gift card of 500, leaves 1300 for the card. */
 async function unpaidOrder() {
@@ -103,6 +104,7 @@ test('a late payment whose refund fails reaches the seller, flagged', async () =
   expect(items).toMatchObject([{ id: order.id, paymentStatus: 'paid', attention: [{ code: 'refund_failed', amount: 1300 }] }]);
   expect(counts).toMatchObject({ new: 0, cancelled: 1 });
   expect(await orderEvents()).toEqual(['order.changed']);
+  expect(await (await fetch(order.checkoutUrl)).text()).toContain('Paid too late');
   await shop.act(order, `refunds/${items[0].refunds[0].id}/retry`);
   await server.runJobs();
   expect(await shop.reload(order)).toMatchObject({ paymentStatus: 'refunded', attention: [] });
