@@ -10,18 +10,18 @@ interface Charge {
   idempotencyKey: string;
 }
 
-export interface CheckoutRequest extends Charge {
+interface CheckoutRequest extends Charge {
   storeName: string;
   returnUrl: string;
 }
 
-export interface RefundRequest extends Charge {
+interface RefundRequest extends Charge {
   chargeId: string | null;
   /** Starts at 1. It grows, and the key changes, only after a refusal. */
   attempt: number;
 }
 
-export interface PayoutRequest {
+interface PayoutRequest {
   storeId: string;
   currency: string;
   holder: string;
