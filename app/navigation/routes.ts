@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
+import type { PhoneContact } from '../services/phoneContacts';
 
 export type TabRoutes = {
   Home: undefined;
@@ -25,7 +26,7 @@ export type StackRoutes = {
   NewBooking: undefined;
   Customers: undefined;
   CustomerDetail: { customerId: string };
-  CustomerEditor: { customerId?: string } | undefined;
+  CustomerEditor: { customerId?: string; contact?: PhoneContact } | undefined;
   Coupons: undefined;
   CouponEditor: { couponId?: string } | undefined;
   GiftCards: undefined;

@@ -1,8 +1,36 @@
-import type { ReactElement } from 'react';
+import { storeDay } from '@storefront/core/rules/calendar';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/EmptyState';
+import { PagedList } from '../components/PagedList';
+import { Screen, Toolbar } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
+import { useShop } from '../contexts/shop';
+import { useHeaderButtons } from '../hooks/useHeaderButtons';
+import { useNow } from '../hooks/useNow';
+import { usePagedList } from '../hooks/usePagedList';
+import type { StackProps } from '../navigation/routes';
+import { CouponRow } from './coupons/CouponRow';
 
-export default function CouponsScreen(): ReactElement {
+export default function CouponsScreen({ navigation }: StackProps<'Coupons'>): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="storefront" title={t('titles.Coupons')} />;
+  const [q, setQ] = useState('');
+  const list = usePagedList('GET /stores/:id/coupons', { query: { q } });
+  const today = storeDay(new Date(useNow()).toISOString(), useShop().timeZone);
+  const add = { label: t('coupons.add'), onPress: () => navigation.navigate('CouponEditor') };
+  useHeaderButtons([{ icon: 'add', ...add }]);
+
+  return (
+    <Screen scroll={false}>
+      <Toolbar>
+        <SearchField label={t('coupons.search')} onSearch={setQ} />
+      </Toolbar>
+      <PagedList
+        list={list}
+        renderRow={coupon => (
+          <CouponRow coupon={coupon} today={today} onPress={() => navigation.navigate('CouponEditor', { couponId: coupon.id })} />
+        )}
+        empty={{ icon: 'local-offer', title: t('coupons.emptyTitle'), message: t('coupons.emptyMessage'), action: add }}
+      />
+    </Screen>
+  );
 }

@@ -1,8 +1,34 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/EmptyState';
+import { CustomerRow } from '../components/customers/CustomerRow';
+import { PagedList } from '../components/PagedList';
+import { Screen, Toolbar } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
+import { useHeaderButtons } from '../hooks/useHeaderButtons';
+import { usePagedList } from '../hooks/usePagedList';
+import type { StackProps } from '../navigation/routes';
+import { ImportContactButton } from './customers/ImportContactButton';
 
-export default function CustomerListScreen(): ReactElement {
+export default function CustomerListScreen({ navigation }: StackProps<'Customers'>): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="storefront" title={t('titles.Customers')} />;
+  const [q, setQ] = useState('');
+  const list = usePagedList('GET /stores/:id/customers', { query: { q } });
+  const add = { label: t('customers.add'), onPress: () => navigation.navigate('CustomerEditor') };
+  useHeaderButtons([{ icon: 'add', ...add }]);
+
+  return (
+    <Screen scroll={false}>
+      <Toolbar>
+        <SearchField label={t('customers.search')} onSearch={setQ} />
+        <ImportContactButton onPick={contact => navigation.navigate('CustomerEditor', { contact })} />
+      </Toolbar>
+      <PagedList
+        list={list}
+        renderRow={customer => (
+          <CustomerRow customer={customer} onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })} />
+        )}
+        empty={{ icon: 'people', title: t('customers.emptyTitle'), message: t('customers.emptyMessage'), action: add }}
+      />
+    </Screen>
+  );
 }

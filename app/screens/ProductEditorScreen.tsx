@@ -1,8 +1,75 @@
-import type { ReactElement } from 'react';
+import type { ShopProduct } from '@storefront/core/contract/products';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/EmptyState';
+import { AwaitRead } from '../components/AwaitRead';
+import { Button } from '../components/Button';
+import { DeleteButton } from '../components/DeleteButton';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { useRead } from '../hooks/useRead';
+import { useScreenTitle } from '../hooks/useScreenTitle';
+import type { StackProps } from '../navigation/routes';
+import { InventoryCard, ListingCard, SellingCard } from './catalog/ProductCards';
+import { PhotosField } from './catalog/PhotosField';
+import { useProductEditor } from './catalog/useProductEditor';
 
-export default function ProductEditorScreen(): ReactElement {
+function ProductForm({ product, reread }: { product?: ShopProduct; reread: () => Promise<void> }): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="storefront" title={t('titles.ProductEditor')} />;
+  const { form, leaveDialog, saving, save, staleCount, saveOverStale, deleting, remove } = useProductEditor(product, reread);
+  const { control } = form;
+  const [uploading, setUploading] = useState(false);
+  const typedCount = useWatch({ control, name: 'stock' });
+
+  const isStale = product && staleCount !== null && typedCount !== null && typedCount >= 0 && typedCount !== staleCount;
+  const footer = isStale ? (
+    <Notice
+      tone="danger"
+      title={t('catalog.editor.staleTitle')}
+      message={t('catalog.editor.stale', { was: staleCount, now: product.stock })}
+    >
+      {[...new Set([product.stock, typedCount])].map(count => (
+        <Button
+          key={count}
+          compact
+          kind="secondary"
+          label={t('catalog.editor.saveWith', { count })}
+          progress={saving}
+          disabled={uploading}
+          onPress={() => saveOverStale(count)}
+        />
+      ))}
+    </Notice>
+  ) : (
+    <Button label={t('common.save')} progress={saving} disabled={uploading} onPress={save} />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ListingCard control={control} />
+      <InventoryCard form={form} productId={product?.id} />
+      <PhotosField control={control} onBusy={setUploading} />
+      <SellingCard control={control} />
+      {product && (
+        <DeleteButton
+          label={t('catalog.editor.delete')}
+          question={t('catalog.editor.deleteTitle', { name: product.name })}
+          consequence={t('catalog.editor.deleteMessage')}
+          progress={deleting}
+          onConfirm={remove}
+        />
+      )}
+      {leaveDialog}
+    </Screen>
+  );
+}
+
+export default function ProductEditorScreen({ route }: StackProps<'ProductEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const productId = route.params?.productId ?? '';
+  const read = useRead('GET /stores/:id/products/:productId', { params: { productId }, enabled: productId !== '' });
+  useScreenTitle(productId ? undefined : t('catalog.editor.new'));
+
+  if (!productId) return <ProductForm reread={read.retry} />;
+  return <AwaitRead read={read}>{product => <ProductForm key={product.id} product={product} reread={read.retry} />}</AwaitRead>;
 }

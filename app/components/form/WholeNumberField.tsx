@@ -10,7 +10,9 @@ type Props<T extends FieldValues> = NumericProps<T> & { least?: number; most: nu
 export function WholeNumberField<T extends FieldValues>({ least = 0, most, ...field }: Props<T>): ReactElement {
   const { t } = useTranslation();
   const read = (text: string): number | string => {
-    const digits = plainDigits(text).replace(/\s/g, '');
+    const typed = plainDigits(text).replace(/\s/g, '').toLowerCase();
+    // People type the unit too, as in "10%" or "500 g".
+    const digits = field.unit && typed.endsWith(field.unit) ? typed.slice(0, -field.unit.length) : typed;
     if (digits === '') return t('common.field.required');
     if (!/^-?\d+$/.test(digits)) return t('common.field.notWhole');
     const value = Number(digits);

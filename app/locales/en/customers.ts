@@ -17,11 +17,10 @@ export const customers = {
   businessHint: 'Pays wholesale prices where you have set them.',
   businessUnused: 'Wholesale prices are off while your store sells only to consumers.',
 
-  call: 'Call {{phone}}',
-  write: 'Write to {{email}}',
-  noContact: 'No phone or e-mail yet.',
+  call: 'Call',
+  write: 'Write',
   totalSpent: 'Total spent',
   since: 'Customer since {{day}}',
-  orders: 'Orders',
+  orders: 'Order history',
   noOrders: 'No orders yet',
 } as const;

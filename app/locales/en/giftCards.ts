@@ -1,1 +1,26 @@
-export const giftCards = {} as const;
+export const giftCards = {
+  issue: 'Issue gift card',
+  lookUp: 'Look up a code or a customer',
+  emptyTitle: 'No gift cards yet',
+  emptyMessage: 'Issue a card and hand over its code. It can be spent online and at the POS.',
+  title: 'Gift card',
+  ending: 'Card ending {{ending}}',
+  status: { active: 'Active', depleted: 'Depleted', void: 'Void' },
+  balance: 'Balance',
+  initial: 'Issued for',
+  issuedAt: 'Issued on',
+  copy: 'Copy code',
+  copied: 'Code copied',
+
+  amount: 'Amount',
+  aboveZero: 'Enter an amount above zero.',
+  customer: 'Customer',
+  issueHint: 'Issuing a card records no sale and takes no payment.',
+  issued: 'Gift card issued',
+
+  void: 'Void this card',
+  voidTitle: 'Void the card ending {{ending}}?',
+  voidMessage: 'Its balance of {{amount}} can never be spent. This cannot be undone.',
+  voidConfirm: 'Void',
+  voided: 'Gift card voided',
+} as const;

@@ -3,7 +3,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -15,7 +15,7 @@ import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../contexts/shop';
 import { useNow } from '../../hooks/useNow';
-import { showToast } from '../../services/toasts';
+import { callNumber, dialable, textNumber, writeTo } from '../../services/contactLinks';
 import { paymentStanding, wayOf, WAY_ICONS } from '../../utils/orderWords';
 import { SIZE, SPACE } from '../../utils/theme';
 import { timeAgo } from '../../utils/timeSpan';
@@ -28,8 +28,7 @@ function Contact({ order: { customer, customerId } }: { order: ShopOrder }): Rea
   if (!customer) return <Copy variant="heading">{t('orders.walkIn')}</Copy>;
 
   const { name, phone, email } = customer;
-  const dialled = phone?.replace(/[^\d+]/g, '');
-  const open = (url: string) => () => Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('orders.detail.noApp') }));
+  const dialled = dialable(phone ?? '');
   return (
     <Stack row wrap>
       <Pressable
@@ -46,16 +45,9 @@ function Contact({ order: { customer, customerId } }: { order: ShopOrder }): Rea
         )}
       </Pressable>
       <Stack row gap="xs">
-        {!!dialled && <IconButton tinted icon="call" label={t('orders.detail.call', { name })} onPress={open(`tel:${dialled}`)} />}
-        {!!dialled && <IconButton tinted icon="sms" label={t('orders.detail.text', { name })} onPress={open(`sms:${dialled}`)} />}
-        {!!email && (
-          <IconButton
-            tinted
-            icon="mail"
-            label={t('orders.detail.write', { name })}
-            onPress={open(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)}
-          />
-        )}
+        {!!dialled && <IconButton tinted icon="call" label={t('orders.detail.call', { name })} onPress={() => callNumber(dialled)} />}
+        {!!dialled && <IconButton tinted icon="sms" label={t('orders.detail.text', { name })} onPress={() => textNumber(dialled)} />}
+        {!!email && <IconButton tinted icon="mail" label={t('orders.detail.write', { name })} onPress={() => writeTo(email)} />}
       </Stack>
     </Stack>
   );

@@ -1,0 +1,102 @@
+import { LIMITS } from '@storefront/core/rules/limits';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Platform, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { ProductThumb } from '../../components/ProductThumb';
+import { Stack } from '../../components/Stack';
+import { RADIUS, themedStyles, usePalette } from '../../utils/theme';
+import { usePhotoUploads } from './usePhotoUploads';
+import type { ProductDraft } from './useProductEditor';
+
+const TILE = 100;
+
+export function PhotosField({ control, onBusy }: { control: Control<ProductDraft>; onBusy: (busy: boolean) => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = usePalette();
+  const { field, fieldState } = useController({ control, name: 'photos' });
+  // An upload ends long after it began, and the list may have changed meanwhile.
+  const latest = useRef(field.value);
+  useEffect(() => void (latest.current = field.value), [field.value]);
+  const change = (photos: string[]): void => field.onChange((latest.current = photos));
+  const { add, waiting, progress, problem } = usePhotoUploads(url => change([...latest.current, url]));
+  useEffect(() => onBusy(waiting > 0), [onBusy, waiting]);
+
+  const room = LIMITS.photos - field.value.length;
+  const error = problem ?? fieldState.error?.message;
+  return (
+    <Card title={t('catalog.photos.label')}>
+      <Copy variant="small" color="muted">
+        {t('catalog.photos.hint', { most: LIMITS.photos })}
+      </Copy>
+      {field.value.length + waiting > 0 && (
+        <Stack row wrap>
+          {field.value.map((photo, index) => (
+            <View key={photo}>
+              <ProductThumb name="" photo={photo} style={styles.tile} />
+              <View style={styles.corner}>
+                <IconButton
+                  icon="close"
+                  color="onHeader"
+                  label={t('catalog.photos.remove', { number: index + 1 })}
+                  onPress={() => change(field.value.filter(other => other !== photo))}
+                />
+              </View>
+            </View>
+          ))}
+          {Array.from({ length: waiting }, (_, index) => (
+            <ActivityIndicator
+              key={index}
+              aria-label={t('catalog.photos.uploading')}
+              color={colors.primary}
+              style={[styles.tile, styles.waiting]}
+            />
+          ))}
+        </Stack>
+      )}
+      {!!error && <Notice tone="danger" message={error} />}
+      {room > 0 && (
+        <Stack row wrap>
+          <Button
+            compact
+            kind="secondary"
+            icon="add-photo-alternate"
+            label={t('catalog.photos.add')}
+            progress={progress}
+            disabled={waiting > 0}
+            onPress={() => void add('library', room)}
+          />
+          {Platform.OS !== 'web' && (
+            <Button
+              compact
+              kind="secondary"
+              icon="photo-camera"
+              label={t('catalog.photos.take')}
+              disabled={waiting > 0}
+              onPress={() => void add('camera', room)}
+            />
+          )}
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  tile: { width: TILE, height: TILE },
+  waiting: { borderRadius: RADIUS.md, backgroundColor: colors.tones.neutral.tint },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    borderTopEndRadius: RADIUS.md,
+    borderBottomStartRadius: RADIUS.md,
+    backgroundColor: colors.scrim,
+  },
+}));

@@ -1,0 +1,63 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { ScannerSheet } from '../../components/ScannerSheet';
+import { onEachPhone } from '../../testing/phones';
+import { renderScreen } from '../../testing/renderScreen';
+import ProductEditorScreen from '../ProductEditorScreen';
+
+jest.mock('expo-camera', () => ({
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  CameraView: props => require('react').createElement('CameraView', { ...props, testID: 'camera' }),
+}));
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+}));
+jest.mock('expo-file-system', () => ({
+  File: class {
+    arrayBuffer = async () => new ArrayBuffer(64);
+  },
+}));
+
+const press = name => fireEvent.press(screen.getByRole('button', { name }));
+
+onEachPhone('the camera', () => {
+  test('granted, it reports a barcode once, however many frames show it', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    const onCode = jest.fn();
+    await renderScreen(<ScannerSheet onCode={onCode} onClose={() => {}} />);
+    const { onBarcodeScanned } = (await screen.findByTestId('camera')).props;
+    act(() => [1, 2, 3].forEach(() => onBarcodeScanned({ data: '036000291452' })));
+    expect(onCode.mock.calls).toEqual([['036000291452']]);
+  });
+
+  test('denied, the barcode is typed by hand', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    await renderScreen(ProductEditorScreen);
+    press('Scan a barcode');
+    await screen.findByRole('button', { name: 'Open settings' });
+    expect(screen.queryByTestId('camera')).toBeNull();
+    fireEvent.changeText(screen.getByLabelText('Type the code'), '036000291452');
+    await act(async () => press('Use this code'));
+    expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('036000291452');
+  });
+
+  test('granted, a photo is taken and sent as bytes', async () => {
+    requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/loaf.jpg' }] });
+    const url = 'https://shop.test/photos/0f8fad5b-d9cb-469f-a165-70867728950e.jpg';
+    const { requestsTo } = await renderScreen(ProductEditorScreen, { replies: { 'POST /uploads': { url } } });
+    press('Take photo');
+    await screen.findByRole('button', { name: 'Remove photo 1' });
+    expect(requestsTo('POST /uploads').map(request => request.bytes.data.byteLength)).toEqual([64]);
+  });
+
+  test('denied, the seller is pointed to the photo library', async () => {
+    requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    await renderScreen(ProductEditorScreen);
+    press('Take photo');
+    expect(await screen.findByText(/Add a photo from your library/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,97 @@
+import type { ShopProduct } from '@storefront/core/contract/products';
+import type { Refusal } from '@storefront/core/rules/refusal';
+import { useState, type ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useEditorExit } from '../../hooks/useEditorExit';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { useWrite, type WriteProgress } from '../../hooks/useWrite';
+import type { RoutePart } from '../../services/reads';
+import { showFieldErrors } from '../../utils/formErrors';
+
+/** A number is null while its field is blank. */
+export type ProductDraft = Omit<ShopProduct, 'id' | 'storeId' | 'updatedAt' | 'price' | 'stock' | 'lowStockAt'> &
+  Record<'price' | 'stock' | 'lowStockAt', number | null>;
+
+const BLANK: ProductDraft = {
+  name: '',
+  description: '',
+  photos: [],
+  price: null,
+  wholesalePrice: null,
+  sku: '',
+  barcode: '',
+  stock: null,
+  lowStockAt: null,
+  shippable: false,
+  weightGrams: null,
+  active: true,
+};
+
+const refresh: RoutePart[] = ['/products', '/summary'];
+
+function draftOf({ id, storeId, updatedAt, ...product }: ShopProduct): ProductDraft {
+  return { ...product, sku: product.sku ?? '', barcode: product.barcode ?? '' };
+}
+
+/** The server takes no null for these. Only `lowStockAt` can still be blank once the form is valid. */
+const numbersOf = ({ price, stock, lowStockAt }: ProductDraft): Pick<ShopProduct, 'price' | 'stock' | 'lowStockAt'> => ({
+  price: price ?? 0,
+  stock: stock ?? 0,
+  lowStockAt: lowStockAt ?? 0,
+});
+
+interface ProductEditor {
+  form: UseFormReturn<ProductDraft>;
+  leaveDialog: ReactElement;
+  saving: WriteProgress;
+  save: () => void;
+  /** The count that the seller's new one was meant to replace, once the server has said that it is out of date. */
+  staleCount: number | null;
+  saveOverStale: (count: number) => void;
+  deleting: WriteProgress;
+  remove: () => void;
+}
+
+export function useProductEditor(product: ShopProduct | undefined, reread: () => Promise<void>): ProductEditor {
+  const { t } = useTranslation();
+  const { form, seen, changes } = useRecordForm(product ? draftOf(product) : BLANK);
+  const exit = useEditorExit(form.formState.isDirty);
+  const [staleCount, setStaleCount] = useState<number | null>(null);
+
+  const onDone = (): void => exit.finish(t('common.saved'));
+  const onRefused = (refusal: Refusal): boolean => {
+    if (refusal.code !== 'stock_changed') return showFieldErrors(form, refusal);
+    void reread().then(() => setStaleCount(seen().stock));
+    return true;
+  };
+  const add = useWrite('POST /stores/:id/products', { refresh, onDone, onRefused });
+  const edit = useWrite('PATCH /stores/:id/products/:productId', { refresh, onDone, onRefused });
+  const deleting = useWrite('DELETE /stores/:id/products/:productId', { refresh, onDone: () => exit.finish(t('catalog.editor.deleted')) });
+  const params = { productId: product?.id ?? '' };
+
+  function send(draft: ProductDraft, expectedStock: number | null): Promise<unknown> {
+    const numbers = numbersOf(draft);
+    if (!product) return add.run({ body: { ...draft, ...numbers } });
+    const { price, stock, lowStockAt, ...changed } = changes();
+    const recounted = stock !== undefined && numbers.stock !== expectedStock;
+    const body = {
+      ...changed,
+      ...(price !== undefined && { price: numbers.price }),
+      ...(lowStockAt !== undefined && { lowStockAt: numbers.lowStockAt }),
+      ...(recounted && { stock: numbers.stock, expectedStock: expectedStock ?? 0 }),
+    };
+    return edit.run({ params, body });
+  }
+
+  return {
+    form,
+    leaveDialog: exit.dialog,
+    saving: product ? edit : add,
+    save: form.handleSubmit(draft => send(draft, seen().stock)),
+    staleCount,
+    saveOverStale: stock => void form.handleSubmit(draft => send({ ...draft, stock }, product?.stock ?? null))(),
+    deleting,
+    remove: () => void deleting.run({ params }),
+  };
+}

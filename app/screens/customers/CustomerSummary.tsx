@@ -1,0 +1,44 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { storeDay } from '@storefront/core/rules/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Divider } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
+import { Stack } from '../../components/Stack';
+import { StatusPill } from '../../components/StatusPill';
+import { ValueRow } from '../../components/ValueRow';
+import { useFormats } from '../../contexts/shop';
+import { callNumber, writeTo } from '../../services/contactLinks';
+
+export function CustomerSummary({ customer }: { customer: ShopCustomer }): ReactElement {
+  const { t } = useTranslation();
+  const { money, day, timeZone } = useFormats();
+  const { name, phone, email, isBusiness, totalSpent, createdAt } = customer;
+  return (
+    <Stack gap="md">
+      <Card>
+        <Copy role="heading" variant="title">
+          {name}
+        </Copy>
+        <Stack row wrap>
+          {isBusiness && <StatusPill tone="info" label={t('customers.business')} />}
+          <Copy variant="small" color="muted">
+            {t('customers.since', { day: day(storeDay(createdAt, timeZone)) })}
+          </Copy>
+        </Stack>
+        <Divider />
+        <ValueRow strong label={t('customers.totalSpent')} value={money(totalSpent)} />
+      </Card>
+      {!!(phone ?? email) && (
+        <Card rows>
+          {!!phone && <ListRow icon="call" title={phone} subtitle={t('customers.call')} onPress={() => callNumber(phone)} />}
+          {!!email && <ListRow icon="mail-outline" title={email} subtitle={t('customers.write')} onPress={() => writeTo(email)} />}
+        </Card>
+      )}
+      <Copy role="heading" variant="heading">
+        {t('customers.orders')}
+      </Copy>
+    </Stack>
+  );
+}

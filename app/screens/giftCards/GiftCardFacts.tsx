@@ -1,0 +1,57 @@
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { storeDay } from '@storefront/core/rules/calendar';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Copy } from '../../components/Copy';
+import { Stack } from '../../components/Stack';
+import { StatusPill } from '../../components/StatusPill';
+import { ValueRow } from '../../components/ValueRow';
+import { useFormats } from '../../contexts/shop';
+import { showToast } from '../../services/toasts';
+import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
+
+const TONES = { active: 'success', depleted: 'neutral', void: 'danger' } as const;
+
+export function GiftCardStatus({ card }: { card: ShopGiftCard }): ReactElement {
+  const { t } = useTranslation();
+  return <StatusPill tone={TONES[card.status]} label={t(`giftCards.status.${card.status}`)} />;
+}
+
+export function GiftCardFacts({ card }: { card: ShopGiftCard }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { money, day, timeZone } = useFormats();
+  const code = card.code.replace(/.{4}(?!$)/g, '$& ');
+  const copy = async (): Promise<void> => {
+    const copied = await setStringAsync(code).catch(() => false);
+    showToast(copied ? { title: t('giftCards.copied') } : { tone: 'danger', title: t('common.wentWrong') });
+  };
+
+  return (
+    <>
+      <Stack gap="xs" style={styles.face}>
+        <Stack row spread>
+          <Copy color="muted">{t('giftCards.balance')}</Copy>
+          <GiftCardStatus card={card} />
+        </Stack>
+        <Copy variant="display">{money(card.balance)}</Copy>
+        <Copy selectable variant="heading" style={styles.code} testID="gift-card-code">
+          {code}
+        </Copy>
+      </Stack>
+      <Stack>
+        <ValueRow label={t('giftCards.initial')} value={money(card.initial)} />
+        <ValueRow label={t('giftCards.issuedAt')} value={day(storeDay(card.issuedAt, timeZone))} />
+        {!!card.customerName && <ValueRow label={t('giftCards.customer')} value={card.customerName} />}
+      </Stack>
+      {card.status === 'active' && <Button kind="secondary" icon="content-copy" label={t('giftCards.copy')} onPress={() => void copy()} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  face: { padding: SPACE.md, borderRadius: RADIUS.lg, backgroundColor: colors.tones.info.tint },
+  code: { marginTop: SPACE.md, letterSpacing: 1 },
+}));

@@ -1,0 +1,41 @@
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '../../components/DeleteButton';
+import { Sheet } from '../../components/Sheet';
+import { useFormats } from '../../contexts/shop';
+import { useRead } from '../../hooks/useRead';
+import { useWrite } from '../../hooks/useWrite';
+import { showToast } from '../../services/toasts';
+import { GiftCardFacts } from './GiftCardFacts';
+
+export function GiftCardSheet({ listed, onClose }: { listed: ShopGiftCard; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const params = { giftCardId: listed.id };
+  const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params }).data ?? listed;
+  const voiding = useWrite('PATCH /stores/:id/gift-cards/:giftCardId', {
+    refresh: ['/gift-cards'],
+    onDone() {
+      showToast({ title: t('giftCards.voided') });
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet title={t('giftCards.title')} onClose={onClose}>
+      <GiftCardFacts card={card} />
+      {card.status !== 'void' && (
+        <DeleteButton
+          icon="block"
+          label={t('giftCards.void')}
+          question={t('giftCards.voidTitle', { ending: card.code.slice(-4) })}
+          consequence={t('giftCards.voidMessage', { amount: money(card.balance) })}
+          confirmLabel={t('giftCards.voidConfirm')}
+          progress={voiding}
+          onConfirm={() => void voiding.run({ params, body: { status: 'void' } })}
+        />
+      )}
+    </Sheet>
+  );
+}

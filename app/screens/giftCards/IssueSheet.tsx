@@ -1,0 +1,77 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Copy } from '../../components/Copy';
+import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
+import { AmountField } from '../../components/form/AmountField';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { IconButton } from '../../components/IconButton';
+import { Sheet } from '../../components/Sheet';
+import { Stack } from '../../components/Stack';
+import { useShop } from '../../contexts/shop';
+import { useWrite } from '../../hooks/useWrite';
+import { GiftCardFacts } from './GiftCardFacts';
+
+/** Issues a card, and then shows its code to hand over. */
+export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useShop();
+  const form = useForm<{ initial: number | null }>({ defaultValues: { initial: null } });
+  const { isDirty } = form.formState;
+  const [customer, setCustomer] = useState<ShopCustomer>();
+  const [picking, setPicking] = useState(false);
+  const [issued, setIssued] = useState<ShopGiftCard>();
+  const issue = useWrite('POST /stores/:id/gift-cards', { refresh: ['/gift-cards'], onDone: setIssued });
+  const submit = form.handleSubmit(({ initial }) => issue.run({ body: { initial: initial ?? 0, customerId: customer?.id } }));
+  const pick = (picked: ShopCustomer): void => {
+    setCustomer(picked);
+    setPicking(false);
+  };
+
+  if (issued) {
+    return (
+      <Sheet title={t('giftCards.issued')} onClose={onClose}>
+        <GiftCardFacts card={issued} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={t('giftCards.issue')}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={<Button label={t('giftCards.issue')} progress={issue} onPress={submit} />}
+    >
+      <AmountField
+        control={form.control}
+        name="initial"
+        autoFocus
+        currency={currency}
+        label={t('giftCards.amount')}
+        hint={t('giftCards.issueHint')}
+        check={amount => (amount === 0 ? t('giftCards.aboveZero') : undefined)}
+      />
+      <FieldFrame optional label={t('giftCards.customer')}>
+        {customer ? (
+          <Stack row>
+            <Stack grow>
+              <Copy>{customer.name}</Copy>
+            </Stack>
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t('common.clear', { label: t('giftCards.customer') })}
+              onPress={() => setCustomer(undefined)}
+            />
+          </Stack>
+        ) : (
+          <Button kind="secondary" icon="person-search" label={t('customers.pick')} onPress={() => setPicking(true)} />
+        )}
+      </FieldFrame>
+      {picking && <CustomerPickerSheet onPick={pick} onClose={() => setPicking(false)} />}
+    </Sheet>
+  );
+}

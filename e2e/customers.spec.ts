@@ -1,0 +1,42 @@
+import { expect, test } from './fixtures';
+
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+test('Contacts denied', async ({ page, open }) => {
+  await open('customers');
+  await expect(page.getByText('No customers yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: /import/i })).toHaveCount(0);
+  await page.getByRole('button', { name: 'Add customer' }).last().click();
+  await field(page, 'Name').fill('Zoë Park');
+  await field(page, 'Phone').fill('503 555 0142');
+  await field(page, 'E-mail').fill('zoe at example');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Enter an e-mail address')).toBeVisible();
+  await field(page, 'E-mail').fill(' Zoe@Example.test ');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: /Zoë Park/ })).toContainText('503 555 0142');
+});
+
+test('a customer is found, shows their orders and total, and becomes a business', async ({ page, shop, open }) => {
+  const loaf = await shop.addProduct({ price: 1000 });
+  const order = await shop.place([[loaf, 3]]);
+  await shop.act(order, 'payment', { method: 'cash' });
+  await shop.seller.post(`${shop.path}/customers`, { name: 'Someone else' });
+  await open('customers');
+  await page.getByRole('searchbox').fill('555-0100');
+  await expect(page.getByText('Someone else')).toBeHidden();
+  await page.getByRole('button', { name: /Sample Buyer/ }).click();
+  const totalSpent = page.getByText('Total spent').locator('..');
+  await expect(totalSpent).toContainText('$30.00');
+  await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
+  await expect(totalSpent).toContainText('$20.00');
+  await shop.place([[loaf, 1]]);
+  await expect(page.getByRole('button', { name: /Order #/ })).toHaveCount(2);
+
+  await page.getByRole('button', { name: 'Edit customer' }).click();
+  await page.getByRole('switch', { name: 'Business' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Customer since').locator('..')).toContainText('Business');
+  await page.getByRole('button', { name: new RegExp(`#${order.number}`) }).click();
+  await expect(page).toHaveURL(new RegExp(`/orders/${order.id}$`));
+});
