@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/transitions';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../components/AwaitRead';
 import { EmptyState } from '../components/EmptyState';
@@ -21,18 +21,25 @@ export default function DeliveryRequestScreen({ navigation, route }: StackProps<
   const read = useOrder(orderId);
   const number = read.data?.number;
   const openOrder = (): void => navigation.popTo('OrderDetail', { orderId });
-  const leave = (): void => navigation.goBack();
+  const wasForDelivery = useRef(false);
+  const way = read.data?.fulfilment;
 
   useEffect(() => {
     if (number) navigation.setOptions({ title: t('delivery.titleFor', { number }) });
   }, [navigation, number, t]);
 
+  // Switching to pickup is the end of this screen's job.
+  useEffect(() => {
+    if (way === 'pickup' && wasForDelivery.current && navigation.isFocused()) navigation.goBack();
+    wasForDelivery.current = way === 'delivery';
+  }, [navigation, way]);
+
   return (
     <AwaitRead read={read}>
       {order => {
-        if (canTake(order, 'requestDelivery')) return <RequestView order={order} onSwitchedToPickup={leave} />;
+        if (canTake(order, 'requestDelivery')) return <RequestView order={order} />;
         if (order.delivery && order.fulfilment === 'delivery')
-          return <TrackingView order={order} deliveryId={order.delivery.id} onDone={leave} />;
+          return <TrackingView order={order} deliveryId={order.delivery.id} onDone={navigation.goBack} />;
         return (
           <Screen>
             <EmptyState

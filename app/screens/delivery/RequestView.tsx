@@ -5,34 +5,36 @@ import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useDeliveryQuote } from '../../hooks/useDeliveryQuote';
 import { useKeepDelivery } from '../../hooks/useKeepDelivery';
-import { useOrderAction } from '../../hooks/useOrderAction';
 import { useStalled } from '../../hooks/useStalled';
+import { useTapPause } from '../../hooks/useTapPause';
 import { useWrite } from '../../hooks/useWrite';
+import { useOrderSheets } from '../orderSheets/useOrderSheets';
 import { AddressSheet } from './AddressSheet';
 import { BlockerNotice } from './BlockerNotice';
 import { QuoteCard } from './QuoteCard';
 import { TripCard } from './TripCard';
 import type { TripEnd } from './tripWords';
 
-export function RequestView({ order, onSwitchedToPickup }: { order: ShopOrder; onSwitchedToPickup: () => void }): ReactElement {
+export function RequestView({ order }: { order: ShopOrder }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const answer = useDeliveryQuote(order);
   const keep = useKeepDelivery(order.id);
   const [editing, setEditing] = useState<TripEnd | null>(null);
-  const [switching, setSwitching] = useState(false);
+  const { ask, sheet } = useOrderSheets();
   const [renewed, setRenewed] = useState(false);
   const [slow, restartCount] = useStalled(answer.asking);
   const quote = answer.data?.quote;
+  // A double tap on Request delivery must not confirm a price that nobody has read.
+  const paused = useTapPause(quote?.quote, { atFirst: true });
   const failure = order.attention.find(flag => flag.code === 'delivery_failed');
 
-  const toPickup = useOrderAction('POST /orders/:id/pickup', { onDone: onSwitchedToPickup });
   const confirm = useWrite('POST /deliveries', {
     onDone: delivery => keep(delivery as ShopDelivery),
     onRefused({ code }) {
@@ -47,13 +49,15 @@ export function RequestView({ order, onSwitchedToPickup }: { order: ShopOrder; o
   const footer = (
     <>
       {renewed && quote && !answer.asking && <Notice tone="warning" message={t('delivery.renewed')} />}
-      <Button
-        icon="local-shipping"
-        label={quote ? t('delivery.confirm', { amount: money(quote.quote) }) : t('delivery.confirmLater')}
-        disabled={!quote}
-        progress={quote && answer.asking && !confirm.busy ? renewing : confirm}
-        onPress={() => confirm.run({ body: { orderId: order.id, quoteId: quote?.quoteId, version: order.version } })}
-      />
+      <TapShield up={paused}>
+        <Button
+          icon="local-shipping"
+          label={quote ? t('delivery.confirm', { amount: money(quote.quote) }) : t('delivery.confirmLater')}
+          disabled={!quote}
+          progress={quote && answer.asking && !confirm.busy ? renewing : confirm}
+          onPress={() => confirm.run({ body: { orderId: order.id, quoteId: quote?.quoteId, version: order.version } })}
+        />
+      </TapShield>
     </>
   );
 
@@ -81,18 +85,9 @@ export function RequestView({ order, onSwitchedToPickup }: { order: ShopOrder; o
           )
         }
       </AwaitRead>
-      <Button kind="quiet" icon="storefront" label={t('orders.actions.pickup')} onPress={() => setSwitching(true)} />
+      <Button kind="quiet" icon="storefront" label={t('orders.actions.pickup')} onPress={() => ask('pickup', order)} />
       {editing && <AddressSheet order={order} end={editing} onClose={() => setEditing(null)} />}
-      <ConfirmDialog
-        visible={switching}
-        kind="primary"
-        title={t('orders.pickupTitle')}
-        message={t('orders.pickupMessage')}
-        confirmLabel={t('orders.actions.pickup')}
-        progress={toPickup}
-        onConfirm={() => toPickup.run(order)}
-        onCancel={() => setSwitching(false)}
-      />
+      {sheet}
     </Screen>
   );
 }

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { TapShield } from '../../components/TapShield';
 import { useRead } from '../../hooks/useRead';
+import { useTapPause } from '../../hooks/useTapPause';
 import { DeliveryPanel } from './DeliveryPanel';
 import { TripCard } from './TripCard';
 
@@ -11,9 +13,18 @@ import { TripCard } from './TripCard';
 export function TrackingView({ order, deliveryId, onDone }: { order: ShopOrder; deliveryId: string; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const { data: delivery } = useRead('GET /deliveries/:id', { params: { id: deliveryId } });
+  const paused = useTapPause(order.version, { atFirst: true });
   return (
-    <Screen footer={<Button kind="secondary" label={t('common.done')} onPress={onDone} />}>
-      <DeliveryPanel order={order} />
+    <Screen
+      footer={
+        <TapShield up={paused}>
+          <Button kind="secondary" label={t('common.done')} onPress={onDone} />
+        </TapShield>
+      }
+    >
+      <TapShield up={paused}>
+        <DeliveryPanel order={order} />
+      </TapShield>
       {delivery && <TripCard trip={delivery} />}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { TapShield } from '../../components/TapShield';
 import { useOrder } from '../../hooks/useOrder';
 import { useTapPause } from '../../hooks/useTapPause';
 import { SPACE } from '../../utils/theme';
+import { DeliveryPanel } from '../delivery/DeliveryPanel';
 import type { Ask } from '../orderSheets/sheetKinds';
 import { useOrderSheets } from '../orderSheets/useOrderSheets';
 import { AttentionNotices } from './AttentionNotices';
@@ -32,6 +33,7 @@ function OrderBody({ order, ask }: { order: ShopOrder; ask: Ask }): ReactElement
       <TapShield up={paused} style={styles.cards}>
         <AttentionNotices order={order} />
         <OverviewCard order={order} ask={ask} />
+        <DeliveryPanel order={order} />
         <ItemsCard order={order} ask={ask} />
         {order.channel === 'online' && <PackingSlipButton order={order} />}
         <PaymentCard order={order} ask={ask} />

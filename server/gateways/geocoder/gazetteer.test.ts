@@ -16,6 +16,8 @@ test.each([
   ['3 Elm St, Portland', PORTLAND, 'Portland, OR'],
   ['3 Elm St, Portland', { lat: 44, lng: -70 }, 'Portland, ME'],
   ['3 Elm St, Portland, ME', PORTLAND, 'Portland, ME'],
+  ['3 Elm St, Lebanon', { lat: 44.94, lng: -123.03 }, 'Lebanon, OR'],
+  ['the big red barn near Beaverton', PORTLAND, 'Beaverton, OR'],
   ['3 Elm St, Paris, Texas', PARIS, 'Paris, TX'],
   ['3 Elm St, Spokane, Washington', BOSTON, 'Spokane, WA'],
   ['1600 Pennsylvania Ave NW, Washington, D.C. 20500', PORTLAND, 'Washington, D.C., DC'],
@@ -57,6 +59,7 @@ test.each([
   '12 Oak Street, Apt 4, Zzyzxville',
   '12 Oak Street, Zzyzxville, Oregon',
   'behind the blue gate',
+  'Somewhere over the rainbow',
   '97005',
   '???',
 ])('%j names no town, so it is not found', async address => {

@@ -4,7 +4,7 @@ import { keyOf } from './placeNames';
 import { loadTowns, type Town, type TownIndex } from './towns';
 import { townsInAddress } from './townsInAddress';
 
-const FARTHEST_TOWN_METERS = 100_000;
+const NEARBY_METERS = 100_000;
 // Within about this far of a time zone's own city, a town's size counts for more than its distance.
 const ZONE_REACH_METERS = 500_000;
 
@@ -26,14 +26,16 @@ function addressOf({ name, country, region }: Town): string {
 export const gazetteer: Geocoder = {
   async search(address, vicinity) {
     const index = await loadTowns();
-    const town = choose(townsInAddress(address, index), vicinity, index);
+    const { near } = vicinity;
+    const isPlausible = (town: Town): boolean => town.kind === 'PPLC' || (!!near && metersBetween(near, town) < NEARBY_METERS);
+    const town = choose(townsInAddress(address, { ...index, isPlausible }), vicinity, index);
     return town ? { address: addressOf(town), lat: town.lat, lng: town.lng, approximate: true } : null;
   },
   async reverse({ lat, lng }) {
     const index = await loadTowns();
     const near = { lat, lng };
     const around = index.all.filter(
-      town => town.kind !== 'PPLX' && Math.abs(town.lat - lat) < 1 && metersBetween(near, town) < FARTHEST_TOWN_METERS
+      town => town.kind !== 'PPLX' && Math.abs(town.lat - lat) < 1 && metersBetween(near, town) < NEARBY_METERS
     );
     const town = choose(around, { near }, index);
     return town ? { address: addressOf(town), lat, lng, approximate: true } : null;

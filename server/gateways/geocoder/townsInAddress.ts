@@ -14,6 +14,11 @@ interface Qualifier {
   certain: boolean;
 }
 
+interface Atlas extends TownIndex {
+  /** Whether a town may be taken where the address leaves doubt. */
+  isPlausible: (town: Town) => boolean;
+}
+
 const LONGEST_NAME = 6;
 const MOST_QUALIFIERS = 2;
 const POSTCODE = /^\d{5,}$/;
@@ -42,7 +47,7 @@ function endingIn<T>(names: Map<string, T[]>, words: string[]): { name: string; 
   return undefined;
 }
 
-function splitQualifiers(all: Phrase[], index: TownIndex): { phrases: Phrase[]; qualifiers: Qualifier[] } {
+function splitQualifiers(all: Phrase[], index: Atlas): { phrases: Phrase[]; qualifiers: Qualifier[] } {
   const phrases = [...all];
   const qualifiers: Qualifier[] = [];
   for (let last = phrases.at(-1); last && qualifiers.length < MOST_QUALIFIERS; last = phrases.at(-1)) {
@@ -61,12 +66,7 @@ function splitQualifiers(all: Phrase[], index: TownIndex): { phrases: Phrase[]; 
 }
 
 /** The towns that a phrase can name. `whole` is true if the name is all of it. */
-function townsIn(
-  { words, number }: Phrase,
-  isStreet: boolean,
-  isLast: boolean,
-  index: TownIndex
-): { towns: Town[]; whole: boolean } | null {
+function townsIn({ words, number }: Phrase, isStreet: boolean, isLast: boolean, index: Atlas): { towns: Town[]; whole: boolean } | null {
   const lastWord = words.at(-1) ?? '';
   const endsInProvince = lastWord.length === 2 && !STREET_WORDS.has(lastWord);
   const match = endingIn(index.byName, words) ?? (endsInProvince ? endingIn(index.byName, words.slice(0, -1)) : undefined);
@@ -77,12 +77,14 @@ function townsIn(
   // In "Rue de Paris" and "12 North Lincoln", the town's name is the street's.
   const onlyLeadIn = before.every(word => STREET_WORDS.has(word) || LINK_WORDS.has(word));
   if (onlyLeadIn && before.some(word => STREET_WORDS.has(word))) return null;
-  if (!isStreet) return { towns, whole };
+  // Any sentence may end in some town's name, as "over the rainbow" does.
+  const isProse = !whole && !number && !before.some(word => STREET_WORDS.has(word));
+  if (!isStreet) return { towns: isProse ? towns.filter(index.isPlausible) : towns, whole };
   const followsStreet = !onlyLeadIn && (isLast || STREET_WORDS.has(before.at(-1) ?? ''));
   return followsStreet || (whole && POSTCODE.test(number ?? '')) ? { towns, whole: false } : null;
 }
 
-function likeliestTowns(phrases: Phrase[], index: TownIndex): Town[] {
+function likeliestTowns(phrases: Phrase[], index: Atlas): Town[] {
   const street = phrases[0]?.number ? phrases[0] : phrases.slice(0, -1).find(phrase => phrase.number);
   const matches = phrases.flatMap(phrase => townsIn(phrase, phrase === street, phrase === phrases.at(-1), index) ?? []);
   const wholes = matches.filter(match => match.whole);
@@ -93,7 +95,7 @@ const liesIn = (town: Town, { areas }: Qualifier): boolean =>
   areas.includes(town.country) || areas.includes(`${town.country}.${town.region}`);
 
 /** Every town that an address can mean. A street that is named after a town does not count, and a state or country narrows the rest. */
-export function townsInAddress(address: string, index: TownIndex): Town[] {
+export function townsInAddress(address: string, index: Atlas): Town[] {
   const all = phrasesOf(address);
   const { phrases, qualifiers } = splitQualifiers(all, index);
   const towns = qualifiers.reduce(
@@ -104,6 +106,6 @@ export function townsInAddress(address: string, index: TownIndex): Town[] {
     likeliestTowns(phrases, index)
   );
   if (towns.length > 0 || qualifiers.length === 0) return towns;
-  // What looked like a state or country may be the town: "New York", "Singapore", "Washington".
-  return likeliestTowns(all, index).filter(town => town.kind === 'PPLC' || qualifiers.some(qualifier => liesIn(town, qualifier)));
+  // What looked like a state or country may be the town: "New York", "Singapore", "Lebanon".
+  return likeliestTowns(all, index).filter(town => index.isPlausible(town) || qualifiers.some(qualifier => liesIn(town, qualifier)));
 }

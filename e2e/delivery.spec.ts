@@ -1,0 +1,189 @@
+import AxeBuilder from '@axe-core/playwright';
+import { withDeliveries } from '../server/testing/deliveries';
+import { expect, test as base } from './fixtures';
+
+const test = base.extend({
+  shop: async ({ shop }, use) => use(await withDeliveries(shop)),
+  /** Another phone, with no sign-in and no script. */
+  driver: async ({ browser }, use) => {
+    const context = await browser.newContext({ viewport: { width: 360, height: 740 }, javaScriptEnabled: false });
+    await use(await context.newPage());
+    await context.close();
+  },
+});
+
+const BY_ADDRESS = { deliveryLat: null, deliveryLng: null };
+const button = (scope, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
+const panel = page => page.getByTestId('delivery-panel').filter({ visible: true });
+const stepDone = (page, name: string) =>
+  panel(page)
+    .getByRole('listitem')
+    .filter({ hasText: name })
+    .filter({ hasText: /\d:\d\d/ });
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
+  expect(violations).toEqual([]);
+}
+
+test('Delivery request @tablet', async ({ page, shop, open }) => {
+  const order = await shop.accepted();
+  await open(`orders/${order.id}`);
+  await button(page, /^Request delivery/).click();
+  await expect(page.getByRole('img', { name: /10 km/ })).toBeVisible();
+  await expect(page.getByText('1 Market Street, Portland')).toBeVisible();
+  await expect(page.getByText('1.5 kg')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Confirm delivery · $9.50').dblclick();
+  await expect(stepDone(page, 'Requested')).toBeVisible();
+  await expectAccessible(page);
+  expect((await shop.reload(order)).status).toBe('out_for_delivery');
+  expect((await shop.seller.get(`${shop.path}/deliveries`)).items).toMatchObject([{ orderId: order.id, status: 'requested', quote: 950 }]);
+
+  await button(page, 'Done').click();
+  await expect(page.getByText('Out for delivery').filter({ visible: true }).first()).toBeVisible();
+});
+
+test("the driver's link moves the order on, live, and collects what is due", async ({ page, context, driver, shop, open }) => {
+  const { order, delivery } = await shop.outForDelivery();
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await open(`orders/${order.id}`);
+  await button(page, 'Copy link').click();
+  await expect(page.getByTestId('toast')).toContainText('link is copied');
+
+  await driver.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(driver.getByText('8 Alder Lane, Vancouver')).toBeVisible();
+  await expect(driver.getByRole('link', { name: 'Call +1 503 555 0100' })).toHaveAttribute('href', 'tel:+15035550100');
+  await button(driver, 'Picked up').click();
+  await expect(stepDone(page, 'Picked up')).toBeVisible();
+
+  await button(driver, 'Delivered').click();
+  await expect(driver.getByText('$20.00')).toBeVisible();
+  await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
+  await button(driver, 'Collected in cash').click();
+  await expect(driver.getByRole('alert')).toContainText('The amount to collect has changed');
+  await expect(driver.getByText('$10.00')).toBeVisible();
+  await button(driver, 'Collected in cash').click();
+  await expect(stepDone(page, 'Delivered')).toBeVisible();
+  expect(await shop.reload(order)).toMatchObject({ status: 'fulfilled', paymentStatus: 'paid', paid: { cash: 1000 } });
+
+  await driver.goto(delivery.driverUrl);
+  await expect(driver.getByText('This link no longer works')).toBeVisible();
+});
+
+test('the driver fails, and the seller sees why and sends it again', async ({ page, driver, shop, open }) => {
+  const { order, delivery } = await shop.outForDelivery();
+  await open(`orders/${order.id}`);
+  await driver.goto(delivery.driverUrl);
+  await button(driver, 'Failed').click();
+  await driver.getByRole('link', { name: 'Back to the delivery' }).click();
+  await button(driver, 'Failed').click();
+  await driver.getByLabel('Another reason').fill('Dog at the gate');
+  await button(driver, 'Report as failed').click();
+
+  await expect(stepDone(page, 'Failed')).toContainText('Dog at the gate');
+  await button(panel(page), 'Send again').click();
+  await expect(page.getByText('The last delivery failed')).toBeVisible();
+  await button(page, /^Confirm delivery · /).click();
+  await expect(button(panel(page), 'Copy link')).toBeVisible();
+  await expect(stepDone(page, 'Failed')).toHaveCount(0);
+  expect(await shop.reload(order)).toMatchObject({ status: 'out_for_delivery', attention: [] });
+});
+
+test("the driver's pages are accessible in light and dark", async ({ page, shop }) => {
+  const { delivery } = await shop.outForDelivery();
+  for (const [colorScheme, action] of [
+    ['light', 'Delivered'],
+    ['dark', 'Failed'],
+  ]) {
+    await page.emulateMedia({ colorScheme });
+    await page.goto(delivery.driverUrl);
+    await expectAccessible(page);
+    await button(page, action).click();
+    await expect(page.getByRole('link', { name: 'Back to the delivery' })).toBeVisible();
+    await expectAccessible(page);
+  }
+});
+
+test("the seller reports in the driver's place: picked up, failed, called off", async ({ page, shop, open }) => {
+  const { order } = await shop.outForDelivery();
+  await open(`orders/${order.id}`);
+  await button(page, 'Mark picked up').click();
+  await expect(stepDone(page, 'Picked up')).toBeVisible();
+  await button(page, 'Mark failed').click();
+  await page.getByRole('radio', { name: 'Nobody home' }).click();
+  await button(page.getByRole('dialog'), 'Mark failed').click();
+  await expect(stepDone(page, 'Failed')).toContainText('Nobody home');
+
+  await shop.send(order);
+  await button(page, 'Call off').click();
+  await button(page.getByRole('dialog'), 'Call off').click();
+  await expect(stepDone(page, 'Called off')).toBeVisible();
+  expect(await shop.reload(order)).toMatchObject({ status: 'ready', attention: [] });
+});
+
+test('each blocker is named and fixed on the spot', async ({ page, shop, open }) => {
+  await shop.seller.patch(shop.path, { pickupAddress: 'The old mill' });
+  const cake = await shop.addProduct({ name: 'Carrot cake' });
+  const order = await shop.accepted([[cake, 2]], { ...BY_ADDRESS, deliveryAddress: '40 London Road' });
+  await open(`orders/${order.id}/delivery`);
+  await expect(page.getByText('Carrot cake has no weight.')).toBeVisible();
+  await expect(button(page, 'Confirm delivery')).toBeDisabled();
+  await expectAccessible(page);
+
+  await button(page, 'Mark shippable: Carrot cake').click();
+  await button(page, 'Add weight: Carrot cake').click();
+  await page.getByLabel('Weight of one').fill('1 200');
+  await button(page, 'Save').click();
+
+  await button(page, 'Fix address: The old mill').click();
+  await page.getByLabel('Coordinates').fill('north of town');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Enter the latitude and then the longitude')).toBeVisible();
+  await page.getByLabel('Coordinates').fill('45.5152, -122.6784');
+  await button(page, 'Save').click();
+
+  await button(page, 'Fix address: 40 London Road').click();
+  await page.getByLabel('Address', { exact: true }).fill('40 London Road, beaverton or 97005');
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('Approximate: town centre')).toHaveCount(1);
+  await expect(page.getByText('2.4 kg')).toBeVisible();
+  await button(page, /^Confirm delivery · /).click();
+  await expect(stepDone(page, 'Requested')).toBeVisible();
+});
+
+test('a new drop-off address drops the old marker and is quoted afresh', async ({ page, shop, open }) => {
+  const order = await shop.accepted();
+  await open(`orders/${order.id}/delivery`);
+  await button(page, 'Edit the drop-off address').click();
+  await expect(page.getByLabel('Coordinates')).toHaveValue('45.605132, -122.6784');
+  await page.getByLabel('Address', { exact: true }).fill('2 Oak St, Salem');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('img', { name: /About 69.\d km/ })).toBeVisible();
+});
+
+test('an order that cannot be delivered is switched to pickup', async ({ page, shop, open }) => {
+  const order = await shop.accepted([[await shop.addProduct({ name: 'Wedding cake' }), 1]]);
+  await open(`orders/${order.id}`);
+  await button(page, /^Request delivery/).click();
+  await expect(page.getByText('Wedding cake is not marked as shippable.')).toBeVisible();
+  await button(page, 'Switch to pickup').click();
+  await button(page.getByRole('dialog'), 'Switch to pickup').click();
+  await expect(button(page, /^Mark ready/)).toBeVisible();
+  expect((await shop.reload(order)).fulfilment).toBe('pickup');
+});
+
+test('a quote that another phone has outdated is renewed, and offline nothing is shown as sent', async ({ page, context, shop, open }) => {
+  const order = await shop.accepted();
+  await open(`orders/${order.id}/delivery`);
+  await expect(button(page, 'Confirm delivery · $9.50')).toBeVisible();
+  await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
+  await expect(button(page, 'Confirm delivery · $8.75')).toBeEnabled();
+
+  await context.setOffline(true);
+  await button(page, 'Confirm delivery · $8.75').click();
+  await expect(page.getByTestId('toast')).toContainText('No connection');
+  expect((await shop.reload(order)).status).toBe('accepted');
+});
