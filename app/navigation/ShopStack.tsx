@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TillProvider } from '../contexts/till';
 import { useOrderEvents } from '../hooks/useOrderEvents';
+import { useTillSync } from '../hooks/useTillSync';
 import { keepOfflineCopy } from '../services/offlineCopy';
 import { usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
@@ -14,6 +16,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Work that goes on whichever screen is open. It has a component of its own so that it never re-renders the screens. */
 function BackgroundWork(): null {
   useOrderEvents();
+  useTillSync();
   useEffect(() => void preloadScreens().then(keepOfflineCopy), []);
   return null;
 }
@@ -22,7 +25,7 @@ export function ShopStack(): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
   return (
-    <>
+    <TillProvider>
       <Stack.Navigator screenOptions={{ ...headerLook(colors), headerBackButtonDisplayMode: 'minimal' }}>
         <Stack.Screen name="Tabs" component={ShopTabs} options={{ headerShown: false, title: t('common.back') }} />
         <Stack.Group screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}>
@@ -37,6 +40,6 @@ export function ShopStack(): ReactElement {
         </Stack.Group>
       </Stack.Navigator>
       <BackgroundWork />
-    </>
+    </TillProvider>
   );
 }

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
+import { useQueuedSaleCount } from '../hooks/useQueuedSaleCount';
 import { useRead } from '../hooks/useRead';
 import { FONT, usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
@@ -19,11 +20,14 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   More: 'more-horiz',
 };
 
+const badgeFor = (count = 0): string | number | undefined => (count > 99 ? '99+' : count || undefined);
+
 export function ShopTabs(): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
   const newOrders = useRead('GET /stores/:id/summary').data?.newOrders;
+  const counts: Partial<Record<keyof TabRoutes, number>> = { Orders: newOrders, Pos: useQueuedSaleCount() };
 
   return (
     <Tabs.Navigator
@@ -39,7 +43,7 @@ export function ShopTabs(): ReactElement {
         tabBarLabelStyle: { fontSize: FONT.caption, lineHeight: 16 },
         tabBarStyle: { height: 58 + bottom },
         tabBarBadgeStyle: { color: colors.onFill, fontSize: FONT.caption, fontWeight: '600' },
-        tabBarBadge: route.name === 'Orders' && newOrders ? (newOrders > 99 ? '99+' : newOrders) : undefined,
+        tabBarBadge: badgeFor(counts[route.name]),
       })}
     >
       {Object.entries(TAB_SCREENS).map(([name, screen]) => (

@@ -1,8 +1,101 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/EmptyState';
+import { useIsFocused } from '@react-navigation/native';
+import { blocksCharge } from '@storefront/core/rules/tillBill';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useStore } from 'zustand';
+import { ReadPending } from '../components/AwaitRead';
+import { Screen } from '../components/Screen';
+import { useTill } from '../contexts/till';
+import { useBill } from '../hooks/useBill';
+import { useOnline } from '../hooks/useOnline';
+import { useTwoPane } from '../hooks/useTwoPane';
+import type { TabProps } from '../navigation/routes';
+import type { IndexedCopy } from '../services/till/catalogCopy';
+import { themedStyles } from '../utils/theme';
+import { BookingHandover } from './pos/BookingHandover';
+import { CartPane } from './pos/CartPane';
+import { ChargeBar } from './pos/ChargeBar';
+import { CheckoutSheet } from './pos/CheckoutSheet';
+import { ItemPane } from './pos/ItemPane';
+import { TillBanners } from './pos/TillBanners';
 
-export default function PosScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <EmptyState icon="storefront" title={t('titles.Pos')} />;
+function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: IndexedCopy }): ReactElement {
+  const styles = useStyles();
+  const twoPane = useTwoPane();
+  const online = useOnline();
+  const focused = useIsFocused();
+  const priced = useBill(copy);
+  const { state } = useTill().counter;
+  const isClosingSale = useStore(state, ({ sellingAs, receipt }) => sellingAs !== null || receipt !== null);
+  const hasCharge = useStore(state, ({ charge }) => charge !== null);
+  const [view, setView] = useState<'items' | 'cart'>('items');
+  const [checkingOut, setCheckingOut] = useState(false);
+
+  const isCartShown = twoPane || view === 'cart';
+  const isBlocked = !hasCharge && priced.bill.problems.some(problem => blocksCharge(problem, online));
+  const bookingId = route.params?.bookingId;
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !focused || twoPane || view !== 'cart') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setView('items');
+      return true;
+    });
+    return () => back.remove();
+  }, [focused, twoPane, view]);
+
+  const chargeBar = (
+    <ChargeBar
+      {...priced}
+      disabled={isBlocked && isCartShown}
+      onCharge={() => (isBlocked ? setView('cart') : setCheckingOut(true))}
+      onViewCart={isCartShown ? undefined : () => setView('cart')}
+    />
+  );
+  const closeCheckout = (next?: typeof view): void => {
+    setCheckingOut(false);
+    if (next) setView(next);
+  };
+
+  return (
+    <Screen scroll={false} top={<TillBanners onCheckCharge={() => setCheckingOut(true)} />}>
+      <View style={styles.panes}>
+        {(twoPane || view === 'items') && <ItemPane items={copy.items} {...priced} footer={twoPane ? null : chargeBar} />}
+        {isCartShown && (
+          <View style={twoPane ? styles.side : styles.whole}>
+            <CartPane {...priced} onBack={twoPane ? undefined : () => setView('items')} />
+            {chargeBar}
+          </View>
+        )}
+      </View>
+      {focused && (checkingOut || isClosingSale) && <CheckoutSheet priced={priced} onClose={closeCheckout} />}
+      {!!bookingId && (
+        <BookingHandover
+          key={bookingId}
+          bookingId={bookingId}
+          onEnd={() => {
+            navigation.setParams({ bookingId: undefined });
+            setView('cart');
+          }}
+        />
+      )}
+    </Screen>
+  );
 }
+
+export default function PosScreen(props: TabProps<'Pos'>): ReactElement {
+  const { catalog } = useTill();
+  const { copy, error } = useStore(catalog.state);
+  if (copy) return <OpenTill {...props} copy={copy} />;
+  return (
+    <Screen top={<TillBanners />}>
+      <ReadPending error={error} retry={() => catalog.refresh()} />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  whole: { flex: 1, backgroundColor: colors.surface },
+  side: { width: 380, backgroundColor: colors.surface, borderStartWidth: 1, borderStartColor: colors.divider },
+}));

@@ -7,6 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import { ToastHost } from '../components/ToastHost';
 import { AppProviders } from '../contexts/AppProviders';
 import { ShopProvider } from '../contexts/shop';
+import { TillProvider } from '../contexts/till';
 import { titles } from '../locales/en/titles';
 import { localPush } from '../services/push/localPush';
 import { newReadCache } from '../services/reads';
@@ -65,14 +66,16 @@ export async function renderScreen(subject, { replies = {}, params = undefined, 
   render(
     <AppProviders services={services}>
       <ShopProvider store={{ ...SAMPLE_STORE, ...store }}>
-        <NavigationContainer ref={navigation} initialState={{ routes: [{ name: 'Tabs' }, { name: 'Subject', params }] }}>
-          <Stack.Navigator>
-            <Stack.Screen name="Subject" component={isValidElement(subject) ? () => subject : subject} />
-            {['Tabs', ...Object.keys(titles)].map(name => (
-              <Stack.Screen key={name} name={name} component={Blank} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
+        <TillProvider>
+          <NavigationContainer ref={navigation} initialState={{ routes: [{ name: 'Tabs' }, { name: 'Subject', params }] }}>
+            <Stack.Navigator>
+              <Stack.Screen name="Subject" component={isValidElement(subject) ? () => subject : subject} />
+              {['Tabs', ...Object.keys(titles)].map(name => (
+                <Stack.Screen key={name} name={name} component={Blank} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </TillProvider>
       </ShopProvider>
       <ToastHost />
     </AppProviders>

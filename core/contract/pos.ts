@@ -21,6 +21,7 @@ const sale = z.object({
   giftCardCode: optionalText(LIMITS.code),
   bookingId: recordId.nullish(),
   paymentRef: recordId.nullish(),
+  expectedTotal: amount.optional().describe('What the till asks of the buyer. A connected sale at another total is 409 `price_changed`'),
   offline: z
     .object({ soldAt: instant, discount: amount, giftCardApplied: amount })
     .nullish()

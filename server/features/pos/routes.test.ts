@@ -38,6 +38,7 @@ describe('a connected sale', () => {
     expect(await outcome([[stale, 2]], { couponCode: 'SAVE' })).toBe('422 coupon_minimum');
     expect(await outcome([[loaf, 1]], { paymentMethod: 'gift_card' })).toBe('422 gift_card_unusable');
     expect(await outcome([[stale, 1]])).toBe('409 price_changed');
+    expect(await outcome([[loaf, 1]], { expectedTotal: 999 })).toBe('409 price_changed');
     expect(await outcome([[loaf, 1]], { paymentMethod: 'card' })).toBe('409 payment_not_paid');
     const twice = [loaf, loaf].map(product => [product, 1]);
     expect((await till.sell(twice)).body).toMatchObject({ code: 'short_stock', lines: Array(2).fill({ needed: 2, available: 1 }) });

@@ -61,6 +61,8 @@ export async function checkedCart(tx: StoreTx, store: ShopStore, sale: ListedSal
 
   const repriced = sale.lines.find(line => line.unitPrice !== line.listPrice);
   if (repriced) throw conflict('price_changed', `The price of ${repriced.name} has changed.`);
+  if ((body.expectedTotal ?? price.total) !== price.total)
+    throw conflict('price_changed', 'The discount or the gift card balance has changed.');
   const wanted = sale.lines.map((line, index) => ({ ...line, id: String(index), refundedQty: 0 }));
   const short = shortLines(wanted, await stockFor(tx, wanted));
   if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this sale.', { lines: short });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Copy } from '../../components/Copy';
+import type { IconName } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { IconSquare } from '../../components/IconSquare';
+import { Stack } from '../../components/Stack';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  onRemove: () => void;
+}
+
+/** The cart's customer, coupon or gift card. */
+export function AppliedRow({ icon, title, detail, onRemove }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack row>
+      <IconSquare icon={icon} />
+      <Stack grow gap="none">
+        <Copy numberOfLines={2}>{title}</Copy>
+        {!!detail && (
+          <Copy variant="small" color="muted">
+            {detail}
+          </Copy>
+        )}
+      </Stack>
+      <IconButton icon="close" color="muted" label={t('pos.removeNamed', { name: title })} onPress={onRemove} />
+    </Stack>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useTill } from '../../contexts/till';
+import { useRead } from '../../hooks/useRead';
+import { EMPTY_CART } from '../../services/till/counter';
+import { showToast } from '../../services/toasts';
+import { failureReason } from '../../utils/failureReason';
+
+/** Puts a booking's service and customer in the cart. It asks first if that would clear another sale. */
+export function BookingHandover({ bookingId, onEnd }: { bookingId: string; onEnd: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const { counter, queue } = useTill();
+  const { data: booking, error } = useRead('GET /stores/:id/bookings/:bookingId', { params: { bookingId } });
+  const [asking, setAsking] = useState(false);
+
+  function fillCart(): void {
+    if (!booking) return;
+    const { serviceId, serviceName, customerId, customerName } = booking;
+    const lines = [{ id: serviceId, name: serviceName, qty: 1 }];
+    counter.edit({ ...EMPTY_CART, lines, customer: { id: customerId, name: customerName }, booking: { id: bookingId, serviceId } });
+    onEnd();
+  }
+  const arrive = useEffectEvent(() => {
+    const { cart } = counter.state.getState();
+    const isCharged = booking?.orderId || queue.state.getState().entries.some(({ sale }) => sale.bookingId === bookingId);
+    if (!booking || isCharged) {
+      showToast({ tone: 'danger', title: booking ? t('refusals.booking_charged') : failureReason(error) });
+      onEnd();
+    } else if (cart.booking?.id === bookingId) onEnd();
+    else if (cart.lines.length > 0) setAsking(true);
+    else fillCart();
+  });
+  const hasAnswer = Boolean(booking ?? error);
+  useEffect(() => void (hasAnswer && arrive()), [hasAnswer]);
+
+  if (!booking) return null;
+  return (
+    <ConfirmDialog
+      visible={asking}
+      kind="primary"
+      title={t('pos.booking.replaceTitle')}
+      message={t('pos.booking.replaceMessage', { service: booking.serviceName, customer: booking.customerName })}
+      confirmLabel={t('pos.booking.replace')}
+      onConfirm={fillCart}
+      onCancel={onEnd}
+    />
+  );
+}

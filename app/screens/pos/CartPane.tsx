@@ -1,0 +1,102 @@
+import { LIMITS } from '@storefront/core/rules/limits';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Divider } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Copy } from '../../components/Copy';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Stack } from '../../components/Stack';
+import { Stepper } from '../../components/Stepper';
+import { useFormats } from '../../contexts/shop';
+import { useTill } from '../../contexts/till';
+import type { PricedCart } from '../../hooks/useBill';
+import { EMPTY_CART } from '../../services/till/counter';
+import { SIZE, SPACE } from '../../utils/theme';
+import { AppliedRow } from './AppliedRow';
+import { CartProblem } from './CartProblem';
+import { CodeEntry } from './CodeEntry';
+import { TillCustomerSheet } from './TillCustomerSheet';
+
+export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const { counter } = useTill();
+  const [asking, setAsking] = useState<'clear' | 'customer' | null>(null);
+  const { cart, bill } = priced;
+
+  const clear = (): void => {
+    counter.edit(EMPTY_CART);
+    setAsking(null);
+    onBack?.();
+  };
+
+  return (
+    <>
+      <Stack row gap="xs" style={[styles.header, !onBack && styles.inset]}>
+        {onBack && <IconButton icon="arrow-back" label={t('pos.backToItems')} onPress={onBack} />}
+        <Copy role="heading" variant="heading" style={styles.fill}>
+          {t('pos.cart')}
+        </Copy>
+        {cart.lines.length > 0 && <Button compact kind="quietDanger" label={t('pos.clear')} onPress={() => setAsking('clear')} />}
+      </Stack>
+      <Divider />
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {bill.problems.map((problem, index) => (
+          <CartProblem key={index} problem={problem} cart={cart} />
+        ))}
+        {cart.lines.length === 0 && (
+          <EmptyState icon="shopping-cart" tone="neutral" title={t('pos.emptyCart')} message={t('pos.emptyCartHint')} />
+        )}
+        {bill.lines.map(({ productId, serviceId, name, unitPrice, qty }) => {
+          const id = productId ?? serviceId ?? '';
+          const notes = [qty > 1 && t('pos.each', { price: money(unitPrice) }), id === cart.booking?.serviceId && t('pos.forBooking')];
+          return (
+            <Stack row key={id}>
+              <Stack grow gap="none">
+                <Copy numberOfLines={2}>{name}</Copy>
+                <Copy variant="small" color="muted">
+                  <Copy bold variant="small">
+                    {money(unitPrice * qty)}
+                  </Copy>
+                  {notes.map(note => note && ` · ${note}`)}
+                </Copy>
+              </Stack>
+              <Stepper name={name} value={qty} max={LIMITS.quantity} onChange={next => counter.setQty(id, next)} />
+            </Stack>
+          );
+        })}
+        <Divider />
+        {cart.customer ? (
+          <AppliedRow
+            icon="person"
+            title={cart.customer.name}
+            detail={bill.isWholesale ? t('pos.wholesale') : undefined}
+            onRemove={() => counter.edit({ customer: null })}
+          />
+        ) : (
+          <Button kind="secondary" icon="person-add" label={t('pos.addCustomer')} onPress={() => setAsking('customer')} />
+        )}
+        {cart.lines.length > 0 && <CodeEntry field="couponCode" {...priced} />}
+        {cart.lines.length > 0 && <CodeEntry field="giftCardCode" {...priced} />}
+      </ScrollView>
+      <ConfirmDialog
+        visible={asking === 'clear'}
+        title={t('pos.clearTitle')}
+        confirmLabel={t('pos.clear')}
+        onConfirm={clear}
+        onCancel={() => setAsking(null)}
+      />
+      {asking === 'customer' && <TillCustomerSheet onPick={customer => counter.edit({ customer })} onClose={() => setAsking(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: SIZE.control + SPACE.xs, paddingHorizontal: SPACE.sm },
+  inset: { paddingStart: SPACE.md },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, padding: SPACE.md, gap: 12 },
+});

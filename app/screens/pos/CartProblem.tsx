@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { blocksCharge, type BillProblem, type TillCart } from '@storefront/core/rules/tillBill';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useTill } from '../../contexts/till';
+import { useOnline } from '../../hooks/useOnline';
+
+/** What stands in the way of charging, with its fix. */
+export function CartProblem({ problem, cart }: { problem: BillProblem; cart: TillCart }): ReactElement {
+  const { t } = useTranslation();
+  const { counter } = useTill();
+  const navigation = useNavigation();
+  const blocks = blocksCharge(problem, useOnline());
+  const fix = (label: string, onPress: () => void): ReactElement => <Button compact kind="secondary" label={label} onPress={onPress} />;
+
+  if (problem.code === 'too_large') return <Notice tone="danger" message={t('pos.problem.too_large')} />;
+  if (problem.code === 'item_gone') {
+    return (
+      <Notice tone="danger" message={t('pos.problem.item_gone', { name: problem.name })}>
+        {fix(t('pos.remove'), () => counter.setQty(problem.id, 0))}
+      </Notice>
+    );
+  }
+  if (problem.code === 'short_stock') {
+    const { id, name, available: count } = problem;
+    const reason = count === 0 ? t('pos.problem.sold_out', { name }) : t('pos.problem.short_stock', { name, count });
+    if (!blocks) return <Notice tone="warning" title={reason} message={t('pos.problem.shortOffline')} />;
+    return (
+      <Notice tone="danger" message={reason}>
+        {fix(count === 0 ? t('pos.remove') : t('pos.problem.sellFewer', { count }), () => counter.setQty(id, count))}
+        {fix(t('pos.problem.editStock'), () => navigation.navigate('ProductEditor', { productId: id }))}
+      </Notice>
+    );
+  }
+  const isGiftCard = problem.code === 'gift_card_unusable';
+  return (
+    <Notice
+      tone="danger"
+      title={isGiftCard ? undefined : t('pos.couponNamed', { code: cart.couponCode ?? '' })}
+      message={t(`refusals.${problem.code}`)}
+    >
+      {fix(t('pos.remove'), () => counter.edit(isGiftCard ? { giftCardCode: null } : { couponCode: null }))}
+    </Notice>
+  );
+}

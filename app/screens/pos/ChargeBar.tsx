@@ -1,0 +1,55 @@
+import { sumOf } from '@storefront/core/rules/amounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
+import type { PricedCart } from '../../hooks/useBill';
+import { SPACE, themedStyles } from '../../utils/theme';
+import { SaleTotals } from './SaleTotals';
+
+interface Props extends PricedCart {
+  disabled: boolean;
+  onCharge: () => void;
+  /** Given while the cart itself is out of sight. */
+  onViewCart?: () => void;
+}
+
+export function ChargeBar({ cart, bill, disabled, onCharge, onViewCart }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const count = sumOf(cart.lines, line => line.qty);
+  return (
+    <Stack style={useStyles().bar}>
+      {!onViewCart && count > 0 && <SaleTotals {...bill} />}
+      <Stack row>
+        {onViewCart && (
+          <Button
+            kind="secondary"
+            icon={bill.problems.length > 0 ? 'warning-amber' : 'shopping-cart'}
+            label={count === 0 ? t('pos.cart') : t('pos.items', { count })}
+            spokenLabel={t('pos.viewCart', { items: t('pos.items', { count }) })}
+            onPress={onViewCart}
+          />
+        )}
+        <Button
+          grow
+          kind="pay"
+          label={count === 0 ? t('pos.charge') : t('pos.chargeAmount', { amount: money(bill.total) })}
+          disabled={count === 0 || disabled}
+          onPress={onCharge}
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 12,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

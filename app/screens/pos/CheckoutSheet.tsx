@@ -1,0 +1,91 @@
+import { blocksCharge } from '@storefront/core/rules/tillBill';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Stack } from '../../components/Stack';
+import { TapShield } from '../../components/TapShield';
+import { useTill } from '../../contexts/till';
+import type { PricedCart } from '../../hooks/useBill';
+import { useCheckout } from '../../hooks/useCheckout';
+import { useOnline } from '../../hooks/useOnline';
+import { useTapPause } from '../../hooks/useTapPause';
+import { CardWait, CardWaitButtons } from './CardWait';
+import { PayButton, PayChoice, type PayForm, type PayMethod } from './PayChoice';
+import { AttachCustomer, ReceiptView } from './ReceiptView';
+
+interface Props {
+  priced: PricedCart;
+  /** Names what a phone should show next, if that changes. */
+  onClose: (next?: 'items' | 'cart') => void;
+}
+
+/** Paying, waiting for a card, and the receipt. They share one sheet, since iOS cannot swap two while the checkout is open above. */
+export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { counter } = useTill();
+  const { charge, receipt } = useStore(counter.state);
+  const checkout = useCheckout(priced);
+  const [method, setMethod] = useState<PayMethod>('cash');
+  const form = useForm<PayForm>({ defaultValues: { tendered: null } });
+  const paying = { checkout, form, method };
+  const { bill, busy, failure, isWaiting } = checkout;
+  const isBlocked = bill.lines.length === 0 || bill.problems.some(problem => blocksCharge(problem, online));
+
+  function close(): void {
+    if (receipt) counter.state.setState({ receipt: null });
+    if (receipt || !busy) onClose(receipt ? 'items' : undefined);
+  }
+  function currentStep(): { name: string; title: string; body: ReactElement | null; buttons: ReactElement } {
+    if (receipt) {
+      const buttons = (
+        <>
+          <AttachCustomer {...receipt} />
+          <Button label={t('pos.receipt.next')} onPress={close} />
+        </>
+      );
+      return { name: 'receipt', title: t('pos.receipt.title'), body: <ReceiptView {...receipt} />, buttons };
+    }
+    if (charge) {
+      const props = { charge, checkout };
+      return {
+        name: `card ${isWaiting}`,
+        title: t('pos.card.title'),
+        body: <CardWait {...props} />,
+        buttons: <CardWaitButtons {...props} />,
+      };
+    }
+    if (isBlocked) {
+      const body = failure ? null : <Notice tone="warning" message={t('pos.problem.checkCart')} />;
+      return {
+        name: 'blocked',
+        title: t('pos.charge'),
+        body,
+        buttons: <Button label={t('pos.problem.backToCart')} onPress={() => onClose('cart')} />,
+      };
+    }
+    return {
+      name: `pay ${bill.total}`,
+      title: t('pos.charge'),
+      body: <PayChoice {...paying} onMethod={setMethod} />,
+      buttons: <PayButton {...paying} />,
+    };
+  }
+  const { name, title, body, buttons } = currentStep();
+  const footer = (
+    <TapShield up={useTapPause(name, { atFirst: true })}>
+      <Stack>{buttons}</Stack>
+    </TapShield>
+  );
+
+  return (
+    <Sheet title={title} onClose={close} footer={footer}>
+      {!!failure && !receipt && <Notice tone="danger" message={failure} />}
+      {body}
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import type { TillItem } from '@storefront/core/contract/pos';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Copy } from '../../components/Copy';
+import { IconButton } from '../../components/IconButton';
+import { ProductThumb } from '../../components/ProductThumb';
+import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
+import { useTill } from '../../contexts/till';
+import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
+
+interface Props {
+  item: TillItem;
+  price: number;
+  /** Null for a service. */
+  stock: number | null;
+  qty: number;
+}
+
+export const ItemTile = memo(function ItemTile({ item, price, stock, qty }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { money } = useFormats();
+  const { counter } = useTill();
+  const supply = stock === null ? t('pos.service') : stock === 0 ? t('pos.soldOut') : t('pos.left', { count: stock });
+  const isLow = stock !== null && (stock <= item.lowStockAt || qty > stock);
+  const spoken = [item.name, money(price), supply, qty > 0 && t('pos.inCart', { count: qty })].filter(Boolean).join(', ');
+
+  return (
+    <View style={styles.cell}>
+      <Pressable
+        role="button"
+        aria-label={spoken}
+        onPress={() => counter.add(item)}
+        style={({ pressed }) => [styles.tile, qty > 0 && styles.chosen, pressed && styles.pressed]}
+      >
+        <Stack row spread>
+          <ProductThumb name={item.name} photo={item.photo} />
+          {qty > 0 && (
+            <Copy bold center color="onFill" style={styles.badge}>
+              {qty}
+            </Copy>
+          )}
+        </Stack>
+        <Copy bold variant="small" numberOfLines={2} style={styles.name}>
+          {item.name}
+        </Copy>
+        <Stack row wrap spread gap="none" style={styles.figures}>
+          <Copy bold color="primary">
+            {money(price)}
+          </Copy>
+          <Copy variant="caption" bold={isLow} color={isLow ? 'warning' : 'muted'}>
+            {supply}
+          </Copy>
+        </Stack>
+      </Pressable>
+      {qty > 0 && (
+        <View style={styles.less}>
+          <IconButton
+            icon="remove-circle-outline"
+            label={t('common.decrease', { name: item.name })}
+            onPress={() => counter.setQty(item.id, qty - 1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  cell: { flex: 1, padding: SPACE.xs },
+  tile: { flex: 1, padding: 12, gap: SPACE.xs, borderRadius: RADIUS.lg, backgroundColor: colors.surface, boxShadow: colors.shadow },
+  chosen: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  pressed: { opacity: 0.7 },
+  badge: {
+    position: 'absolute',
+    top: -SPACE.xs,
+    start: 30,
+    minWidth: 28,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 3,
+    overflow: 'hidden',
+    borderRadius: 14,
+    backgroundColor: colors.primary,
+  },
+  name: { flexGrow: 1, minHeight: 40, marginTop: SPACE.xs },
+  figures: { columnGap: SPACE.sm },
+  less: { position: 'absolute', top: SPACE.sm, end: SPACE.sm },
+}));

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Divider } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Copy } from '../../components/Copy';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Stack } from '../../components/Stack';
+import { ValueRow } from '../../components/ValueRow';
+import { useFormats } from '../../contexts/shop';
+import { useTill } from '../../contexts/till';
+import { failureReason } from '../../utils/failureReason';
+import { lineSummary } from './lineSummary';
+
+const MOST_SHOWN = 50;
+
+export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money, dateTime } = useFormats();
+  const { queue } = useTill();
+  const { entries, unreadable } = useStore(queue.state);
+  const [discarding, setDiscarding] = useState<string | null>(null);
+  const listed = [...entries.filter(({ stage }) => stage === 'refused'), ...entries.filter(({ stage }) => stage === 'waiting')];
+  const discardButton = (offlineId: string): ReactElement => (
+    <Button compact kind="secondary" label={t('common.discard')} onPress={() => setDiscarding(offlineId)} />
+  );
+
+  return (
+    <Sheet title={t('pos.queue.title')} onClose={onClose}>
+      {listed.length + unreadable.length === 0 ? (
+        <EmptyState icon="cloud-done" tone="success" title={t('pos.queue.allSent')} />
+      ) : (
+        <Copy variant="small" color="muted">
+          {t('pos.queue.explain')}
+        </Copy>
+      )}
+      {unreadable.map(offlineId => (
+        <Notice key={offlineId} tone="danger" message={t('pos.queue.unreadable')}>
+          {discardButton(offlineId)}
+        </Notice>
+      ))}
+      {listed.slice(0, MOST_SHOWN).map(({ sale, stage, error }) => (
+        <Stack key={sale.offlineId}>
+          <Divider />
+          <ValueRow label={dateTime(sale.soldAt)} value={<Copy bold>{money(sale.subtotal - sale.discount)}</Copy>} />
+          <Copy variant="small">{lineSummary(sale.lines)}</Copy>
+          {error !== undefined && (
+            <Notice tone={stage === 'refused' ? 'danger' : 'warning'} message={failureReason(error)}>
+              <Button compact kind="secondary" label={t('common.retry')} onPress={() => void queue.retry(sale.offlineId)} />
+              {stage === 'refused' && discardButton(sale.offlineId)}
+            </Notice>
+          )}
+        </Stack>
+      ))}
+      {listed.length > MOST_SHOWN && <Copy color="muted">{t('pos.queue.more', { count: listed.length - MOST_SHOWN })}</Copy>}
+      <ConfirmDialog
+        visible={discarding !== null}
+        title={t('pos.queue.discardTitle')}
+        message={t('pos.queue.discardMessage')}
+        confirmLabel={t('common.discard')}
+        onConfirm={() => void queue.discard(discarding ?? '').finally(() => setDiscarding(null))}
+        onCancel={() => setDiscarding(null)}
+      />
+    </Sheet>
+  );
+}

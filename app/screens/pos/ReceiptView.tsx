@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Divider } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { IconSquare } from '../../components/IconSquare';
+import { Notice } from '../../components/Notice';
+import { Stack } from '../../components/Stack';
+import { ValueRow } from '../../components/ValueRow';
+import { useFormats, useShop } from '../../contexts/shop';
+import { useTill } from '../../contexts/till';
+import { useOrderAction } from '../../hooks/useOrderAction';
+import type { SaleReceipt } from '../../services/till/counter';
+import { showToast } from '../../services/toasts';
+import { SaleTotals } from './SaleTotals';
+import { TillCustomerSheet } from './TillCustomerSheet';
+
+const customerOn = ({ sale, order }: SaleReceipt): string | undefined => (order?.customer ?? sale.customer ?? sale.laterCustomer)?.name;
+
+export function ReceiptView({ sale, order }: SaleReceipt): ReactElement {
+  const { t } = useTranslation();
+  const { money, dateTime } = useFormats();
+  const { name } = useShop();
+  const totals = order ?? sale;
+  const change = sale.tendered === null ? 0 : sale.tendered - totals.total;
+  const customer = customerOn({ sale, order });
+  const paid = t('pos.receipt.paid', { amount: money(totals.total || totals.giftCardApplied) });
+
+  return (
+    <>
+      <Stack gap="xs" style={styles.head}>
+        <IconSquare icon="check" tone="success" size={56} />
+        <Copy center role="alert" variant="figure">
+          {change > 0 ? t('pos.receipt.changeDue', { amount: money(change) }) : paid}
+        </Copy>
+        <Copy center variant="small" color="muted">
+          {[name, order && t('pos.receipt.order', { number: order.number }), dateTime(sale.soldAt)].filter(Boolean).join(' · ')}
+        </Copy>
+      </Stack>
+      {!order && <Notice icon="cloud-upload" message={t('pos.receipt.waits')} />}
+      <Stack gap="xs">
+        {sale.lines.map((line, index) => (
+          <ValueRow
+            key={index}
+            label={t('pos.receipt.line', { qty: line.qty, name: line.name })}
+            value={money(line.unitPrice * line.qty)}
+          />
+        ))}
+      </Stack>
+      <Divider />
+      <Stack gap="xs">
+        <SaleTotals {...totals} />
+        {totals.total > 0 && <ValueRow label={t(`pos.method.${sale.paymentMethod}`)} value={money(sale.tendered ?? totals.total)} />}
+        {change > 0 && <ValueRow label={t('pos.change')} value={money(change)} />}
+        {!!customer && <ValueRow label={t('pos.receipt.customer')} value={customer} />}
+      </Stack>
+    </>
+  );
+}
+
+export function AttachCustomer(receipt: SaleReceipt): ReactElement | null {
+  const { t } = useTranslation();
+  const { counter, queue } = useTill();
+  const [picking, setPicking] = useState(false);
+  const amend = (fields: Partial<SaleReceipt>): void =>
+    counter.state.setState(({ receipt: shown }) => ({
+      receipt: shown?.sale.offlineId === receipt.sale.offlineId ? { ...shown, ...fields } : shown,
+    }));
+  const attach = useOrderAction('POST /orders/:id/customer', { onDone: order => amend({ order }), onOvertaken: order => amend({ order }) });
+
+  function pick(laterCustomer: { id: string; name: string }): void {
+    const { sale, order } = counter.state.getState().receipt ?? receipt;
+    if (order) return void attach.run(order, { customerId: laterCustomer.id });
+    queue.nameCustomer(sale.offlineId, laterCustomer).then(
+      () => amend({ sale: { ...sale, laterCustomer } }),
+      () => showToast({ tone: 'danger', title: t('common.wentWrong') })
+    );
+  }
+
+  if (customerOn(receipt)) return null;
+  return (
+    <>
+      <Button kind="secondary" icon="person-add" label={t('pos.receipt.attach')} progress={attach} onPress={() => setPicking(true)} />
+      {picking && <TillCustomerSheet onPick={pick} onClose={() => setPicking(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ head: { alignItems: 'center' } });

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Banner } from '../../components/Banner';
+import { useFormats } from '../../contexts/shop';
+import { useTill } from '../../contexts/till';
+import { useQueuedSaleCount } from '../../hooks/useQueuedSaleCount';
+import { QueueSheet } from './QueueSheet';
+
+export function TillBanners({ onCheckCharge }: { onCheckCharge?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const { queue, catalog, counter } = useTill();
+  const [listing, setListing] = useState(false);
+  const refused = useStore(
+    queue.state,
+    ({ entries, unreadable }) => entries.filter(({ stage }) => stage === 'refused').length + unreadable.length
+  );
+  const waiting = useQueuedSaleCount() - refused;
+  const isUnsaved = useStore(catalog.state, state => state.isUnsaved);
+  const charge = useStore(counter.state, state => state.charge);
+  const view = { label: t('pos.queue.view'), onPress: () => setListing(true) };
+
+  return (
+    <>
+      {refused > 0 && <Banner tone="danger" icon="sync-problem" message={t('pos.queue.refused', { count: refused })} action={view} />}
+      {waiting > 0 && <Banner tone="info" icon="cloud-upload" message={t('pos.queue.waiting', { count: waiting })} action={view} />}
+      {charge && onCheckCharge && (
+        <Banner
+          icon="credit-card"
+          message={t('pos.card.unsettled', { amount: money(charge.sale.total) })}
+          action={{ label: t('pos.card.check'), onPress: onCheckCharge }}
+        />
+      )}
+      {isUnsaved && <Banner icon="sd-storage" message={t('pos.unsavedCopy')} />}
+      {listing && <QueueSheet onClose={() => setListing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import { matchesSearch, searchTermsOf, searchTextOf } from '@storefront/core/rules/search';
+import type { TillCart } from '@storefront/core/rules/tillBill';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Toolbar } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
+import { useTill } from '../../contexts/till';
+import { useOnline } from '../../hooks/useOnline';
+
+interface Props {
+  onPick: (customer: NonNullable<TillCart['customer']>) => void;
+  onClose: () => void;
+}
+
+function SavedCustomerSheet({ onPick, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { catalog } = useTill();
+  const [search, setSearch] = useState('');
+  const everyone = useMemo(() => {
+    const keyed = (catalog.state.getState().copy?.customers ?? []).map(customer => ({ ...customer, key: searchTextOf([customer.name]) }));
+    return keyed.sort((a, b) => (a.key < b.key ? -1 : 1));
+  }, [catalog]);
+  const terms = searchTermsOf(search);
+  const shown = everyone.filter(({ key }) => matchesSearch(key, terms));
+
+  return (
+    <Sheet title={t('customers.pick')} scroll={false} onClose={onClose}>
+      <Toolbar>
+        <SearchField label={t('pos.searchByName')} onSearch={setSearch} />
+      </Toolbar>
+      <FlashList
+        data={shown}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <ListRow icon={item.isBusiness ? 'business' : 'person'} title={item.name} onPress={() => onPick(item)} />}
+        ListEmptyComponent={<EmptyState icon="people" title={search ? t('common.noMatches', { search }) : t('customers.emptyTitle')} />}
+      />
+    </Sheet>
+  );
+}
+
+/** The usual picker, or with no signal the names that the till has saved. */
+export function TillCustomerSheet({ onPick, onClose }: Props): ReactElement {
+  // Chosen once, so that a flicker of the signal does not take away what is being typed.
+  const [wasOnline] = useState(useOnline());
+  const Picker = wasOnline ? CustomerPickerSheet : SavedCustomerSheet;
+  const pick: Props['onPick'] = ({ id, name }) => {
+    onClose();
+    onPick({ id, name });
+  };
+  return <Picker onPick={pick} onClose={onClose} />;
+}

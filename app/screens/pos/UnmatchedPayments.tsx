@@ -1,0 +1,80 @@
+import type { CardPayment } from '@storefront/core/contract/payments';
+import type { DraftLine } from '@storefront/core/rules/newOrder';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Copy } from '../../components/Copy';
+import { Notice } from '../../components/Notice';
+import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
+import { useRead } from '../../hooks/useRead';
+import { useWrite } from '../../hooks/useWrite';
+import type { RoutePart } from '../../services/reads';
+import { showToast } from '../../services/toasts';
+import { lineSummary } from './lineSummary';
+
+const refresh: RoutePart[] = ['/payments', '/summary'];
+
+function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
+  const { t } = useTranslation();
+  const { money, dateTime } = useFormats();
+  const [asking, setAsking] = useState<'refund' | 'byHand' | null>(null);
+  const stopAsking = (): void => setAsking(null);
+  const complete = useWrite('POST /payments/:ref/complete', {
+    refresh,
+    onDone: ({ number }) => showToast({ title: t('pos.unmatched.completed', { number }) }),
+  });
+  const refund = useWrite('POST /payments/:ref/refund', { refresh, onDone: stopAsking });
+  const settle = useWrite('POST /payments/:ref/settle', { refresh, onDone: stopAsking });
+
+  const { paymentRef, refundStatus, paidAt, sale } = payment;
+  const request = { params: { ref: paymentRef } };
+  const amount = money(payment.amount);
+  const isByHand = asking === 'byHand';
+  const onTerminal = payment.tender === 'terminal';
+
+  return (
+    <Card title={t('pos.unmatched.title', { amount })}>
+      <Copy variant="small" color="muted">
+        {[paidAt && dateTime(paidAt), lineSummary((sale?.lines ?? []) as DraftLine[])].filter(Boolean).join(' · ')}
+      </Copy>
+      {refundStatus === 'pending' && <Notice message={t('pos.unmatched.pending')} />}
+      {refundStatus === 'failed' && (
+        <Notice tone="danger" message={t('pos.unmatched.failed')}>
+          <Button compact kind="secondary" label={t('common.retry')} progress={refund} onPress={() => void refund.run(request)} />
+          <Button compact kind="secondary" label={t('pos.unmatched.byHand')} onPress={() => setAsking('byHand')} />
+        </Notice>
+      )}
+      {refundStatus === null && (
+        <Stack row>
+          <Button compact kind="secondary" label={t('pos.unmatched.refund')} onPress={() => setAsking('refund')} />
+          <Button compact grow label={t('pos.complete')} progress={complete} onPress={() => void complete.run(request)} />
+        </Stack>
+      )}
+      <ConfirmDialog
+        visible={asking !== null}
+        title={t('pos.unmatched.refundTitle', { amount })}
+        message={t(`pos.unmatched.${isByHand ? 'byHandMessage' : onTerminal ? 'onTerminal' : 'byGateway'}`, { amount })}
+        confirmLabel={t(isByHand || onTerminal ? 'pos.unmatched.returned' : 'pos.unmatched.refund')}
+        progress={isByHand ? settle : refund}
+        onConfirm={() => void (isByHand ? settle : refund).run(request)}
+        onCancel={stopAsking}
+      />
+    </Card>
+  );
+}
+
+/** Card payments that were paid at a till and never became a sale. */
+export function UnmatchedPayments(): ReactElement | null {
+  const payments = useRead('GET /stores/:id/payments').data?.items ?? [];
+  if (payments.length === 0) return null;
+  return (
+    <Stack>
+      {payments.map(payment => (
+        <PaymentCard key={payment.paymentRef} payment={payment} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,151 @@
+import type { InputOf } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { Refusal } from '@storefront/core/rules/refusal';
+import { onlineManager } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { eraseQueued, eraseSynced, readStoredSales, storeQueued, storeSynced, type TillSale } from '../../repositories/queuedSales';
+import { log } from '../log';
+import { Unreachable } from '../transport';
+import { oneAtATime } from './oneAtATime';
+import type { TillScope } from './scope';
+
+/** A buyer is waiting, so a connected sale gets this long before it is treated as an offline one. */
+const AT_COUNTER_TIMEOUT_MS = 8000;
+const SYNC_TIMEOUT_MS = 30_000;
+const TRIES_PER_TURN = 3;
+
+export interface QueueEntry {
+  sale: TillSale;
+  /** `offered` is a connected sale that the server may still refuse. Every later stage is a sale that has happened. */
+  stage: 'offered' | 'waiting' | 'refused' | 'synced';
+  failures: number;
+  error?: unknown;
+}
+
+export interface QueueState {
+  entries: QueueEntry[];
+  unreadable: string[];
+}
+
+export interface SaleQueue {
+  state: StoreApi<QueueState>;
+  load(): Promise<void>;
+  /** Saves a sale, then sends it. Null if it has to wait. If this rejects, there is no sale. */
+  sell(sale: TillSale): Promise<ShopOrder | null>;
+  sendWaiting(): Promise<void>;
+  /** Has a sale that waits, or was refused, take a customer with it. */
+  nameCustomer(offlineId: string, customer: TillSale['customer']): Promise<void>;
+  retry(offlineId: string): Promise<void>;
+  discard(offlineId: string): Promise<void>;
+  /** Lets go of synced sales that the till's figures now include. */
+  release(sales: TillSale[]): Promise<void>;
+}
+
+export const hasNotArrived = ({ stage }: QueueEntry): boolean => stage === 'waiting' || stage === 'refused';
+
+export function saleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
+  const { storeId, offlineId, paymentMethod, paymentRef, couponCode, giftCardCode, bookingId, total: expectedTotal } = sale;
+  const lines = sale.lines.map(({ name, ...line }) => line);
+  const customerId = sale.customer?.id;
+  return { storeId, offlineId, lines, paymentMethod, paymentRef, couponCode, giftCardCode, bookingId, customerId, expectedTotal };
+}
+
+/** The server has looked at this sale and said no. Anything else leaves it open whether the sale was recorded. */
+const isFinal = (error: unknown): boolean => error instanceof Refusal && [400, 404, 409, 413, 422].includes(error.status);
+
+export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (order: ShopOrder) => void): SaleQueue {
+  const state = createStore<QueueState>(() => ({ entries: [], unreadable: [] }));
+  const entryOf = (offlineId: string): QueueEntry | undefined => state.getState().entries.find(({ sale }) => sale.offlineId === offlineId);
+  const update = (offlineId: string, fields: Partial<QueueEntry>): void =>
+    state.setState(({ entries }) => ({
+      entries: entries.map(entry => (entry.sale.offlineId === offlineId ? { ...entry, ...fields } : entry)),
+    }));
+  const drop = (offlineIds: Set<string>): void =>
+    state.setState(({ entries, unreadable }) => ({
+      entries: entries.filter(({ sale }) => !offlineIds.has(sale.offlineId)),
+      unreadable: unreadable.filter(offlineId => !offlineIds.has(offlineId)),
+    }));
+
+  async function send(sale: TillSale, hasHappened: boolean): Promise<ShopOrder> {
+    const { offlineId, soldAt, discount, giftCardApplied } = sale;
+    const body = { ...saleRequest(sale), ...(hasHappened && { offline: { soldAt, discount, giftCardApplied } }) };
+    let order = await api.call('POST /pos/orders', { body, timeoutMs: hasHappened ? SYNC_TIMEOUT_MS : AT_COUNTER_TIMEOUT_MS });
+    // Read after the reply, since the receipt may have been given a customer meanwhile.
+    const customerId = entryOf(offlineId)?.sale.laterCustomer?.id;
+    if (customerId && !order.customerId)
+      order = await api.call('POST /orders/:id/customer', { params: { id: order.id }, body: { customerId } });
+
+    update(offlineId, { stage: 'synced', error: undefined });
+    onSynced(order);
+    // If either fails, the sale is sent again after a restart, which the server answers with the same order.
+    await Promise.all([isOpen() && storeSynced(sale), eraseQueued(sale)]).catch(error => log.warn('A synced sale was not put away', error));
+    return order;
+  }
+
+  const sendWaiting = oneAtATime(async () => {
+    const turnOf = (entry: QueueEntry): number => Math.floor(entry.failures / TRIES_PER_TURN);
+    // Oldest first, but one that keeps getting no answer goes to the back.
+    const waiting = state.getState().entries.filter(({ stage }) => stage === 'waiting');
+    for (const { sale, failures } of waiting.sort((a, b) => turnOf(a) - turnOf(b))) {
+      if (!isOpen() || !onlineManager.isOnline()) return;
+      if (entryOf(sale.offlineId)?.stage !== 'waiting') continue;
+      try {
+        await send(sale, true);
+      } catch (error) {
+        update(sale.offlineId, { stage: isFinal(error) ? 'refused' : 'waiting', failures: failures + 1, error });
+        if (error instanceof Unreachable) return;
+      }
+    }
+  });
+
+  async function discard(offlineId: string): Promise<void> {
+    await eraseQueued({ storeId, offlineId });
+    drop(new Set([offlineId]));
+  }
+
+  return {
+    state,
+    sendWaiting,
+    discard,
+    async load() {
+      const { queued, synced, unreadable } = await readStoredSales(storeId);
+      const at = (stage: QueueEntry['stage']) => (sale: TillSale) => [sale.offlineId, { sale, stage, failures: 0 }] as const;
+      const entries = new Map([...synced.map(at('synced')), ...queued.map(at('waiting'))]);
+      state.setState({ entries: [...entries.values()].sort((a, b) => Date.parse(a.sale.soldAt) - Date.parse(b.sale.soldAt)), unreadable });
+    },
+    async sell(sale) {
+      await storeQueued(sale);
+      const stage = onlineManager.isOnline() ? 'offered' : 'waiting';
+      drop(new Set([sale.offlineId]));
+      state.setState(({ entries }) => ({ entries: [...entries, { sale, stage, failures: 0 }] }));
+      if (stage === 'waiting') return null;
+      try {
+        return await send(sale, false);
+      } catch (error) {
+        if (isFinal(error)) {
+          await discard(sale.offlineId);
+          throw error;
+        }
+        update(sale.offlineId, { stage: 'waiting' });
+        void sendWaiting();
+        return null;
+      }
+    },
+    async nameCustomer(offlineId, laterCustomer) {
+      const entry = entryOf(offlineId);
+      if (!entry) return;
+      const sale = { ...entry.sale, laterCustomer };
+      update(offlineId, { sale });
+      await storeQueued(sale);
+    },
+    retry(offlineId) {
+      update(offlineId, { stage: 'waiting', failures: 0, error: undefined });
+      return sendWaiting();
+    },
+    async release(sales) {
+      if (sales.length === 0) return;
+      drop(new Set(sales.map(sale => sale.offlineId)));
+      await eraseSynced(sales);
+    },
+  };
+}
