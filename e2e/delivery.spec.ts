@@ -148,7 +148,7 @@ test('each blocker is named and fixed on the spot', async ({ page, shop, open })
   await page.getByLabel('Address', { exact: true }).fill('40 London Road, beaverton or 97005');
   await button(page, 'Save').click();
 
-  await expect(page.getByText('Approximate: town centre')).toHaveCount(1);
+  await expect(page.getByText('Approximate', { exact: true })).toHaveCount(1);
   await expect(page.getByText('2.4 kg')).toBeVisible();
   await button(page, /^Confirm delivery · /).click();
   await expect(stepDone(page, 'Requested')).toBeVisible();

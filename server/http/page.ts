@@ -24,6 +24,7 @@ button { border-color: transparent; background: var(--primary); color: var(--on)
 button:active { opacity: 0.7; }
 button.pay { background: var(--pay); }
 button.plain, button.danger { border-color: currentColor; background: none; color: var(--primary); }
+button:disabled { background: none; color: var(--soft); cursor: default; }
 button.danger { color: var(--danger); }
 `;
 

@@ -4,10 +4,11 @@ import { canMoveDelivery } from '@storefront/core/rules/deliverySteps';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Copy } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
 import { useKeepDelivery } from '../../hooks/useKeepDelivery';
 import { useWrite } from '../../hooks/useWrite';
+import { ActionSheet } from '../orderSheets/ActionSheet';
 import { FailureSheet } from './FailureSheet';
 
 /** What the seller can report in the driver's place. Delivered is the order's own Mark fulfilled. */
@@ -33,16 +34,15 @@ export function DeliveryActions({ order, id, status }: { order: ShopOrder; id: s
       <Button compact kind="quietDanger" label={t('delivery.markFailed')} onPress={() => setAsking('failed')} />
       <Button compact kind="quietDanger" label={t('delivery.callOff')} onPress={() => setAsking('cancelled')} />
       {asking === 'failed' && <FailureSheet progress={move} onFail={reason => report({ status: 'failed', reason })} onClose={close} />}
-      <ConfirmDialog
-        visible={asking === 'cancelled'}
-        title={t('delivery.callOffTitle')}
-        message={t('delivery.callOffMessage')}
-        confirmLabel={t('delivery.callOff')}
-        cancelLabel={t('delivery.keepGoing')}
-        progress={move}
-        onConfirm={() => report({ status: 'cancelled' })}
-        onCancel={close}
-      />
+      {asking === 'cancelled' && (
+        <ActionSheet
+          title={t('delivery.callOffTitle')}
+          onClose={close}
+          footer={<Button kind="danger" label={t('delivery.callOff')} progress={move} onPress={() => report({ status: 'cancelled' })} />}
+        >
+          <Copy color="muted">{t('delivery.callOffMessage')}</Copy>
+        </ActionSheet>
+      )}
     </Stack>
   );
 }

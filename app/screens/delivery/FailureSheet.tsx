@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
-import { Sheet } from '../../components/Sheet';
 import type { WriteProgress } from '../../hooks/useWrite';
+import { ActionSheet } from '../orderSheets/ActionSheet';
 
 interface Props {
   progress: WriteProgress;
@@ -19,7 +19,8 @@ export function FailureSheet({ progress, onFail, onClose }: Props): ReactElement
   const reason = useWatch({ control, name: 'reason' });
   const usual: string[] = (['nobody', 'lost', 'refused'] as const).map(key => t(`delivery.reasons.${key}`));
   return (
-    <Sheet
+    <ActionSheet
+      sending={progress.busy}
       title={t('delivery.failTitle')}
       dirty={reason !== '' && !usual.includes(reason)}
       onClose={onClose}
@@ -34,6 +35,6 @@ export function FailureSheet({ progress, onFail, onClose }: Props): ReactElement
         onChange={value => setValue('reason', value, { shouldValidate: true })}
       />
       <TextField control={control} name="reason" kind="note" label={t('delivery.reason')} hint={t('delivery.failHint')} />
-    </Sheet>
+    </ActionSheet>
   );
 }

@@ -13,6 +13,8 @@ export interface DriverJob {
 }
 
 const USUAL_REASONS = ['Nobody home', 'Address not found', 'Buyer refused it'];
+// It keeps its place, so that a double tap cannot land on Delivered.
+const PICKED_UP = html`<button disabled>✓ Picked up</button>`;
 const BACK = html`<a href="">Back to the delivery</a>`;
 
 const amountDue = ({ order, store }: DriverJob): string => amountFormatter(store.currency)(order.due);
@@ -46,7 +48,7 @@ export function jobPage(job: DriverJob, problem?: string): Markup {
       ${order.due > 0 ? html`<p class="amount">${amountDue(job)}</p>` : html`<p><strong>Nothing. It is paid.</strong></p>`}
     </section>
     <form method="post">
-      ${!isPickedUp && html`<button name="status" value="picked_up">Picked up</button>`}
+      ${isPickedUp ? PICKED_UP : html`<button name="status" value="picked_up">Picked up</button>`}
       <button name="status" value="delivered" class="${isPickedUp ? 'pay' : 'plain'}">Delivered</button>
       <button name="status" value="failed" class="danger">Failed</button>
     </form>`;

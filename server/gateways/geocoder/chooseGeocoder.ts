@@ -7,7 +7,8 @@ export function chooseGeocoder(nominatimUrl: string | undefined, warn: (line: st
   if (!nominatimUrl) return gazetteer;
   const exact = nominatim(nominatimUrl);
   const standIn = (error: Error): Geocoder => {
-    warn(`Nominatim did not answer, so the gazetteer did. ${error.message}`);
+    // The message may quote the URL, which holds a buyer's address.
+    warn(`Nominatim did not answer (${error.name}), so the gazetteer did.`);
     return gazetteer;
   };
   return {

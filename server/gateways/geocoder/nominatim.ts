@@ -33,7 +33,7 @@ export function nominatim(baseUrl: string, timeout = TIMEOUT): Geocoder {
     url.pathname = url.pathname.replace(/\/?$/, path);
     for (const [name, value] of Object.entries({ format: 'jsonv2', ...query })) url.searchParams.set(name, value);
     const response = await fetch(url, { headers: { 'user-agent': 'seller-storefront' }, signal: AbortSignal.timeout(timeout) });
-    if (!response.ok) throw new Error(`Its status was ${response.status}.`);
+    if (!response.ok) throw Object.assign(new Error('Nominatim refused a look-up'), { name: `HTTP ${response.status}` });
     return response.json();
   }
   return {
