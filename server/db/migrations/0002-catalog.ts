@@ -23,7 +23,7 @@ export const createCatalog: SchemaChange = async table => {
       deleted: 'int',
       updatedAt: 'text',
     },
-    { indexes: [inOrder, ['storeId', 'barcodeKey']], check: 'stock >= 0' }
+    { indexes: [inOrder, ['storeId', 'barcodeKey', 'sortKey']], check: 'stock >= 0' }
   );
   await table(
     'customers',

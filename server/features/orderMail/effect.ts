@@ -27,7 +27,7 @@ async function mailBuyer(tx: StoreTx, before: ShopOrder, order: ShopOrder): Prom
   if (!store.notifications.buyerMail) return;
   const giftCard = news.refund?.toGiftCard && order.giftCardId ? await loadGiftCard(tx, order.giftCardId) : undefined;
   const words = buyerWords({ ...news, order, store, isGiftCardVoid: giftCard?.status === 'void' });
-  await joinMailQueue(tx, order, { to, replyTo: await ownerAddress(tx, store), ...words });
+  await joinMailQueue(tx, order, { to, ...words });
 }
 
 export const queueOrderMail: OrderEffect = async (tx, before, after) => {

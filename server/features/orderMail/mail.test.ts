@@ -69,7 +69,7 @@ test('the buyer hears of each step in order, and never reads a private word', as
     /ready by 3:30 PM on Monday 7 January.*Taken off the order:\n1 × Sourdough loaf.*2 × Sourdough loaf.*To pay: \$20\.00/s
   );
   expect(mails[1].text).not.toMatch(/refund/i);
-  expect(mails[2]).toMatchObject({ text: expect.stringContaining('Pickup at 1 Market Street'), replyTo: shop.seller.email });
+  expect(mails[2]).toMatchObject({ text: expect.stringContaining('Pickup at 1 Market Street'), replyTo: undefined });
   expect(mails[3].text).toContain('$10.00 was refunded in cash.');
   expect(mails.map(mail => mail.text).join()).not.toMatch(/secret|undefined|null/);
   expect(await shop.ownerMails()).toEqual([]);

@@ -33,11 +33,15 @@ async function flagVoidCredit(tx: StoreTx, before: ShopOrder | null, after: Shop
   const credit = giftValueReturned(before, after);
   if (credit <= 0 || !after.giftCardId || (await loadGiftCard(tx, after.giftCardId)).status !== 'void') return after;
   const amount = credit + (after.attention.find(flag => flag.code === 'gift_card_void')?.amount ?? 0);
-  return withFlag(after, {
-    code: 'gift_card_void',
-    amount,
-    message: 'Value went back to a void gift card. Issue a new card if the buyer should have it.',
-  });
+  // Only the seller can decide on a new card, so the order reaches them even if it never had.
+  return withFlag(
+    { ...after, unseen: false },
+    {
+      code: 'gift_card_void',
+      amount,
+      message: 'Value went back to a void gift card. Issue a new card if the buyer should have it.',
+    }
+  );
 }
 
 async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder, arrives: boolean): Promise<void> {
