@@ -18,7 +18,7 @@ test('the checklist gives way to live tiles, and each leads to its list @tablet'
     ['Today’s sales', /orders\?tab=done/],
     ['New orders', /orders\?tab=new/],
     ['Low stock', /catalog\?.*lowStock=true/],
-    ['Pending bookings', /bookings$/],
+    ['Pending bookings', /bookings\?view=pending$/],
   ] as const) {
     await page.getByTestId('tab-Home').click();
     await tile(page, name).click();

@@ -7,6 +7,7 @@ import { customers } from './en/customers';
 import { delivery } from './en/delivery';
 import { giftCards } from './en/giftCards';
 import { home } from './en/home';
+import { newOrder } from './en/newOrder';
 import { orders } from './en/orders';
 import { packing } from './en/packing';
 import { pos } from './en/pos';
@@ -26,6 +27,7 @@ export const english = {
   delivery,
   giftCards,
   home,
+  newOrder,
   orders,
   packing,
   pos,

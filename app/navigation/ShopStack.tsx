@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TillProvider } from '../contexts/till';
+import { useBookingAlert } from '../hooks/useBookingAlert';
 import { useOrderEvents } from '../hooks/useOrderEvents';
 import { useTillSync } from '../hooks/useTillSync';
 import { keepOfflineCopy } from '../services/offlineCopy';
@@ -17,6 +18,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 function BackgroundWork(): null {
   useOrderEvents();
   useTillSync();
+  useBookingAlert();
   useEffect(() => void preloadScreens().then(keepOfflineCopy), []);
   return null;
 }

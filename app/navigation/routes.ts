@@ -21,7 +21,7 @@ export type StackRoutes = {
   ProductEditor: { productId?: string } | undefined;
   StockHistory: { productId: string };
   ServiceEditor: { serviceId?: string } | undefined;
-  Bookings: undefined;
+  Bookings: Pick<QueryOf<'GET /stores/:id/bookings'>, 'view'> | undefined;
   BookingDetail: { bookingId: string };
   NewBooking: undefined;
   Customers: undefined;

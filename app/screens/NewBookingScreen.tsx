@@ -1,8 +1,28 @@
-import type { ReactElement } from 'react';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../components/AwaitRead';
 import { EmptyState } from '../components/EmptyState';
+import { usePagedList } from '../hooks/usePagedList';
+import type { StackProps } from '../navigation/routes';
+import { NewBookingForm } from './bookings/NewBookingForm';
 
-export default function NewBookingScreen(): ReactElement {
+export default function NewBookingScreen({ navigation }: StackProps<'NewBooking'>): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="storefront" title={t('titles.NewBooking')} />;
+  const list = usePagedList('GET /stores/:id/services', { query: { active: true, limit: LIMITS.pageSize } });
+  // The dropdown holds every service.
+  useEffect(() => void (list.error || list.loadMore()));
+  const addService = { label: t('catalog.addService'), onPress: () => navigation.navigate('ServiceEditor') };
+
+  return (
+    <AwaitRead read={list}>
+      {services =>
+        services.length > 0 ? (
+          <NewBookingForm services={services} />
+        ) : (
+          <EmptyState icon="event" title={t('bookings.noServices')} message={t('bookings.noServicesHint')} action={addService} />
+        )
+      }
+    </AwaitRead>
+  );
 }

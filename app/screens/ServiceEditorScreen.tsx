@@ -1,8 +1,17 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/EmptyState';
+import { AwaitRead } from '../components/AwaitRead';
+import { useRead } from '../hooks/useRead';
+import type { StackProps } from '../navigation/routes';
+import { ServiceForm } from './service/ServiceForm';
 
-export default function ServiceEditorScreen(): ReactElement {
+export default function ServiceEditorScreen({ navigation, route }: StackProps<'ServiceEditor'>): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="storefront" title={t('titles.ServiceEditor')} />;
+  const serviceId = route.params?.serviceId ?? '';
+  const read = useRead('GET /stores/:id/services/:serviceId', { params: { serviceId }, enabled: serviceId !== '' });
+  useLayoutEffect(() => {
+    if (!serviceId) navigation.setOptions({ title: t('services.newTitle') });
+  }, [navigation, serviceId, t]);
+
+  return serviceId ? <AwaitRead read={read}>{service => <ServiceForm key={service.id} service={service} />}</AwaitRead> : <ServiceForm />;
 }

@@ -15,6 +15,10 @@ export interface StoreFormats {
   dateTime: (at: Instant) => string;
   /** A calendar date such as 2027-01-06, which has no time zone: "Jan 6, 2027". */
   day: (day: string) => string;
+  /** Parts of a calendar date: "Wed", "6", "January 2027" and "Wed, Jan 6". */
+  calendar: Record<'weekday' | 'dayOfMonth' | 'month' | 'date', (day: string) => string>;
+  /** Minutes after midnight, on no day in particular: "2:05 PM". */
+  timeOfDay: (minutes: number) => string;
 }
 
 /** Times are shown on the store's clock, wherever the phone is. */
@@ -24,6 +28,7 @@ export function storeFormats(currency: string, timeZone: string, locale: string)
     let format: Intl.DateTimeFormat | undefined;
     return at => (format ??= new Intl.DateTimeFormat(locale, { timeZone, ...options })).format(new Date(at));
   };
+  const timeInUtc = formatter({ hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
   return {
     currency,
     timeZone,
@@ -32,5 +37,12 @@ export function storeFormats(currency: string, timeZone: string, locale: string)
     date: formatter({ weekday: 'short', month: 'short', day: 'numeric' }),
     dateTime: formatter({ month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
     day: formatter({ year: 'numeric', month: 'short', day: 'numeric', timeZone: 'UTC' }),
+    calendar: {
+      weekday: formatter({ weekday: 'short', timeZone: 'UTC' }),
+      dayOfMonth: formatter({ day: 'numeric', timeZone: 'UTC' }),
+      month: formatter({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
+      date: formatter({ weekday: 'short', month: 'short', day: 'numeric', timeZone: 'UTC' }),
+    },
+    timeOfDay: minutes => timeInUtc(minutes * 60_000),
   };
 }

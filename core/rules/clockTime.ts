@@ -24,3 +24,6 @@ export function readClosingTime(typed: string): string | null {
 }
 
 export const minutesIntoDay = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const clockTimeAt = (minutes: number): string =>
+  [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');

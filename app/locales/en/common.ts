@@ -18,6 +18,7 @@ export const common = {
   noMatchesHint: 'Check the spelling, or try fewer words.',
   increase: 'More of {{name}}',
   decrease: 'Less of {{name}}',
+  quantity: 'Quantity of {{name}}',
   optional: '{{label}} (optional)',
   choose: 'Choose…',
 

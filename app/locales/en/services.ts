@@ -1,1 +1,35 @@
-export const services = {} as const;
+export const services = {
+  newTitle: 'New service',
+  name: 'Name',
+  description: 'Description',
+  price: 'Price',
+  duration: 'Duration',
+  buffer: 'Buffer',
+  bufferHint: 'The buffer is kept free after each booking.',
+  minutesUnit: 'min',
+  capacity: 'Capacity per slot',
+  capacityHint: 'How many bookings you can take at the same time.',
+  active: 'Active',
+  activeHint: 'Buyers can book it, and it shows at the POS.',
+
+  hours: {
+    title: 'Weekly availability',
+    zone: 'Times are on the store’s clock ({{zone}}).',
+    none: 'With no hours, this service cannot be booked. It can still be sold at the POS.',
+    group: 'Hours {{number}}',
+    days: 'Days',
+    from: 'From',
+    until: 'Until',
+    add: 'Add hours',
+    remove: 'Remove hours {{number}}',
+    noDays: 'Choose at least one day.',
+    notATime: 'Enter a time, such as 9, 9:30 or 5pm.',
+    backwards: 'End after the start. For the afternoon, type 5pm or 17:00.',
+    tooShort: 'That is too short for {{minutes}} minutes.',
+  },
+
+  delete: 'Delete service',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'It can no longer be booked or sold. Bookings that were already made stay.',
+  deleted: 'Service deleted',
+} as const;

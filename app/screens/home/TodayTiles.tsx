@@ -67,7 +67,7 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
           count={summary.pendingBookings}
           icon="event"
           tone="info"
-          onPress={() => navigate('Bookings')}
+          onPress={() => navigate('Bookings', { view: 'pending' })}
         />
         <CountTile
           label={t('home.lowStock')}

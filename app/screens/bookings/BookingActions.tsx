@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopBooking } from '@storefront/core/contract/bookings';
+import { bookingAllows } from '@storefront/core/rules/bookingSteps';
+import type { Refusal } from '@storefront/core/rules/refusal';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Stack } from '../../components/Stack';
+import { TapShield } from '../../components/TapShield';
+import { useBookingStep } from '../../hooks/useBookingStep';
+import { useTapPause } from '../../hooks/useTapPause';
+import { SPACE } from '../../utils/theme';
+
+/** The first one that a booking allows is its main action. */
+const STEPS = ['confirm', 'complete', 'charge', 'reschedule', 'decline', 'noShow'] as const;
+
+type Step = (typeof STEPS)[number];
+
+export const stepsFor = (booking: ShopBooking): Step[] => STEPS.filter(step => bookingAllows(booking, step));
+
+interface Props {
+  booking: ShopBooking;
+  onReschedule: () => void;
+  onBlocked: (refusal: Refusal) => boolean;
+}
+
+export function BookingActions({ booking, onReschedule, onBlocked }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const [asking, setAsking] = useState<'decline' | 'complete' | 'noShow'>();
+  const paused = useTapPause(booking.status);
+  const writes = {
+    confirm: useBookingStep(booking, 'confirm', { onBlocked }),
+    decline: useBookingStep(booking, 'decline'),
+    complete: useBookingStep(booking, 'complete'),
+    noShow: useBookingStep(booking, 'noShow'),
+  };
+  const buttons: Record<Step, Omit<ComponentProps<typeof Button>, 'label'>> = {
+    confirm: { progress: writes.confirm, onPress: writes.confirm.run },
+    complete: {
+      progress: writes.complete,
+      onPress: () => (Date.parse(booking.start) > Date.now() ? setAsking('complete') : writes.complete.run()),
+    },
+    charge: { onPress: () => navigate('Tabs', { screen: 'Pos', params: { bookingId: booking.id } }, { pop: true }) },
+    reschedule: { onPress: onReschedule },
+    decline: { onPress: () => setAsking('decline') },
+    noShow: { onPress: () => setAsking('noShow') },
+  };
+  const [main, ...others] = stepsFor(booking);
+
+  return (
+    <TapShield up={paused} style={styles.actions}>
+      {others.length > 0 && (
+        <Stack row wrap>
+          {others.map(step => (
+            <Button key={step} compact kind="secondary" label={t(`bookings.steps.${step}`)} style={styles.other} {...buttons[step]} />
+          ))}
+        </Stack>
+      )}
+      {main && <Button kind={main === 'charge' ? 'pay' : 'primary'} label={t(`bookings.steps.${main}`)} {...buttons[main]} />}
+      {asking && (
+        <ConfirmDialog
+          visible={bookingAllows(booking, asking)}
+          title={t(`bookings.ask.${asking}.title`)}
+          message={t(`bookings.ask.${asking}.message`)}
+          confirmLabel={t(`bookings.steps.${asking}`)}
+          kind={asking === 'complete' ? 'primary' : 'danger'}
+          progress={writes[asking]}
+          onConfirm={() => writes[asking].run()}
+          onCancel={() => setAsking(undefined)}
+        />
+      )}
+    </TapShield>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACE.sm },
+  other: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.sm },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopBooking } from '@storefront/core/contract/bookings';
+import { bookingAllows } from '@storefront/core/rules/bookingSteps';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
+import { useServices } from '../../contexts/services';
+import { useFormats } from '../../contexts/shop';
+import { bookingKey, useBookingStep } from '../../hooks/useBookingStep';
+import { BookingStatusPill } from './BookingStatusPill';
+
+export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { cache } = useServices();
+  const { time } = useFormats();
+  const confirm = useBookingStep(booking, 'confirm');
+  const action = t('bookings.steps.confirm');
+
+  const open = (): void => {
+    // The row stands in at once, and with no signal. Its age of 0 has it read again.
+    cache.setQueryData(bookingKey(booking.id), booking, { updatedAt: 0 });
+    navigation.navigate('BookingDetail', { bookingId: booking.id });
+  };
+  const times = (
+    <View style={styles.times}>
+      <Copy bold>{time(booking.start)}</Copy>
+      <Copy variant="small" color="muted">
+        {time(booking.end)}
+      </Copy>
+    </View>
+  );
+
+  return (
+    <Card rows testID="booking">
+      <ListRow leading={times} title={booking.customerName} subtitle={booking.serviceName} onPress={open}>
+        <BookingStatusPill status={booking.status} />
+      </ListRow>
+      {bookingAllows(booking, 'confirm') && (
+        <Button
+          kind="quiet"
+          icon="check"
+          label={action}
+          spokenLabel={t('bookings.onBooking', { action, name: booking.customerName, time: time(booking.start) })}
+          progress={confirm}
+          onPress={confirm.run}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ times: { minWidth: 76, alignSelf: 'flex-start', gap: 2 } });

@@ -1,0 +1,19 @@
+import type { ShopBooking } from '@storefront/core/contract/bookings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusPill } from '../../components/StatusPill';
+import type { Tone } from '../../utils/theme';
+
+const TONES: Record<ShopBooking['status'], Tone> = {
+  pending: 'warning',
+  confirmed: 'info',
+  completed: 'success',
+  no_show: 'danger',
+  declined: 'neutral',
+  cancelled: 'neutral',
+};
+
+export function BookingStatusPill({ status }: Pick<ShopBooking, 'status'>): ReactElement {
+  const { t } = useTranslation();
+  return <StatusPill label={t(`bookings.status.${status}`)} tone={TONES[status]} />;
+}

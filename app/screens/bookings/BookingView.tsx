@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopBooking } from '@storefront/core/contract/bookings';
+import { bookingAllows } from '@storefront/core/rules/bookingSteps';
+import type { Refusal } from '@storefront/core/rules/refusal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useFormats } from '../../contexts/shop';
+import { failureReason } from '../../utils/failureReason';
+import { BookingActions, stepsFor } from './BookingActions';
+import { BookingStatusPill } from './BookingStatusPill';
+import { RescheduleSheet } from './RescheduleSheet';
+
+export function BookingView({ booking }: { booking: ShopBooking }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { date, time, dateTime } = useFormats();
+  const [moving, setMoving] = useState(false);
+  const [blocked, setBlocked] = useState<{ start: string; reason: string }>();
+  const { status, start, expiresAt, orderId, customerId } = booking;
+
+  const onBlocked = (refusal: Refusal): boolean => {
+    setBlocked({ start, reason: failureReason(refusal) });
+    return true;
+  };
+  const actions = <BookingActions booking={booking} onBlocked={onBlocked} onReschedule={() => setMoving(true)} />;
+
+  return (
+    <Screen footer={stepsFor(booking).length > 0 && actions}>
+      {status === 'pending' && blocked?.start === start && (
+        <Notice tone="danger" title={t('bookings.blocked')} message={blocked.reason}>
+          <Button compact kind="secondary" label={t('bookings.findTime')} onPress={() => setMoving(true)} />
+        </Notice>
+      )}
+      <Card testID="booking-summary">
+        <BookingStatusPill status={status} />
+        <Copy role="heading" variant="title">
+          {booking.serviceName}
+        </Copy>
+        <Copy color="muted">{date(start)}</Copy>
+        <Copy variant="figure">{t('bookings.span', { start: time(start), end: time(booking.end) })}</Copy>
+        {status === 'pending' && !!expiresAt && <Notice icon="schedule" message={t('bookings.answerBy', { time: dateTime(expiresAt) })} />}
+        {status === 'declined' && !!expiresAt && <Notice tone="neutral" message={t('bookings.expired')} />}
+        {status === 'cancelled' && <Notice tone="neutral" message={t('bookings.cancelledByBuyer')} />}
+      </Card>
+      <Card rows>
+        <ListRow
+          icon="person"
+          title={booking.customerName}
+          subtitle={[booking.customerPhone, booking.customerEmail].filter(Boolean).join('\n')}
+          onPress={() => navigate('CustomerDetail', { customerId })}
+        />
+        {!!orderId && (
+          <ListRow
+            icon="receipt-long"
+            tone="success"
+            title={t('bookings.charged')}
+            subtitle={t('bookings.openSale')}
+            onPress={() => navigate('OrderDetail', { orderId })}
+          />
+        )}
+      </Card>
+      {moving && bookingAllows(booking, 'reschedule') && <RescheduleSheet booking={booking} onClose={() => setMoving(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ShopService } from '@storefront/core/contract/services';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { CustomerEntry } from '../../components/customers/CustomerEntry';
+import { Dropdown } from '../../components/Dropdown';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../contexts/services';
+import { useFormats } from '../../contexts/shop';
+import { BOOKING_READS, bookingKey } from '../../hooks/useBookingStep';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useWrite } from '../../hooks/useWrite';
+import { refreshReads } from '../../services/reads';
+import { showToast } from '../../services/toasts';
+import { namedCustomer, NO_CUSTOMER } from '../../utils/customerValues';
+import { showFieldErrors } from '../../utils/formErrors';
+import { TimeChooser } from './TimeChooser';
+
+export function NewBookingForm({ services }: { services: ShopService[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { cache } = useServices();
+  const { money, dateTime } = useFormats();
+  const form = useForm({ defaultValues: { customer: NO_CUSTOMER } });
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const [chosen, setChosen] = useState<{ serviceId?: string; start?: string }>({});
+
+  const create = useWrite('POST /stores/:id/bookings', {
+    refresh: BOOKING_READS,
+    onDone(booking) {
+      cache.setQueryData(bookingKey(booking.id), booking);
+      showToast({ title: t('bookings.done.confirm'), detail: booking.customerName });
+      guard.release();
+      navigation.dispatch(StackActions.replace('BookingDetail', { bookingId: booking.id }));
+    },
+    onRefused(refusal) {
+      refreshReads(cache, BOOKING_READS);
+      return showFieldErrors(form, refusal);
+    },
+  });
+
+  const service = services.find(({ id }) => id === chosen.serviceId) ?? services[0];
+  if (!service) return null;
+  const serviceId = service.id;
+  const start = chosen.serviceId === serviceId ? chosen.start : undefined;
+  const footer = (
+    <Button
+      label={start ? t('bookings.book', { when: dateTime(start) }) : t('bookings.chooseTime')}
+      disabled={!start}
+      progress={create}
+      onPress={form.handleSubmit(({ customer }) => start && create.run({ body: { serviceId, start, ...namedCustomer(customer) } }))}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <FormProvider {...form}>
+        <CustomerEntry />
+      </FormProvider>
+      <Card title={t('bookings.service')}>
+        <Dropdown
+          label={t('bookings.service')}
+          choices={services.map(({ id, name }) => ({ value: id, label: name }))}
+          value={serviceId}
+          onChange={id => setChosen({ serviceId: id })}
+        />
+        <Copy variant="small" color="muted">
+          {t('bookings.serviceTerms', { minutes: service.durationMin, price: money(service.price) })}
+        </Copy>
+      </Card>
+      <Card>
+        <TimeChooser
+          key={serviceId}
+          serviceId={serviceId}
+          slots={service.slots}
+          value={start}
+          onChange={time => setChosen({ serviceId, start: time })}
+        />
+      </Card>
+      {guard.dialog}
+    </Screen>
+  );
+}

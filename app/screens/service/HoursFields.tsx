@@ -1,0 +1,96 @@
+import { clockTimeAt, minutesIntoDay, readClockTime, readClosingTime } from '@storefront/core/rules/clockTime';
+import type { ReactElement } from 'react';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { NumericField } from '../../components/form/NumericField';
+import { IconButton } from '../../components/IconButton';
+import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
+import type { ServiceValues } from '../../hooks/useServiceEditor';
+import { addDays } from '../../utils/days';
+import { SPACE } from '../../utils/theme';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+const A_SUNDAY = '2023-01-01';
+
+interface Props {
+  form: UseFormReturn<ServiceValues>;
+  index: number;
+  onRemove: () => void;
+}
+
+/** Some weekdays, and the times that they share. Each time is said back as it was understood. */
+export function HoursFields({ form: { control, getValues }, index, onRemove }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { calendar, timeOfDay } = useFormats();
+  const [start, end] = useWatch({ control, name: [`hours.${index}.start`, `hours.${index}.end`] });
+  const validate = (chosen: number[]): string | undefined => (chosen.length > 0 ? undefined : t('services.hours.noDays'));
+  const { field: days, fieldState } = useController({ control, name: `hours.${index}.weekdays`, rules: { validate } });
+
+  const toggle = (weekday: number): void =>
+    days.onChange(days.value.includes(weekday) ? days.value.filter(other => other !== weekday) : [...days.value, weekday].sort());
+  const minutesBy = (readTime: typeof readClockTime) => (text: string) => {
+    const time = readTime(text);
+    return time ? minutesIntoDay(time) : t('services.hours.notATime');
+  };
+  const understood = (minutes: number | null): string | undefined => (Number.isFinite(minutes) ? timeOfDay(Number(minutes)) : undefined);
+  const checkEnd = (closes: number): string | undefined => {
+    const length = closes - (getValues(`hours.${index}.start`) ?? NaN);
+    const minutes = getValues('durationMin') ?? 0;
+    if (length <= 0) return t('services.hours.backwards');
+    return length < minutes ? t('services.hours.tooShort', { minutes }) : undefined;
+  };
+  const timeField = { control, write: clockTimeAt, autoCapitalize: 'none', autoCorrect: false, selectTextOnFocus: true } as const;
+
+  return (
+    <Stack role="group" aria-label={t('services.hours.group', { number: index + 1 })} style={styles.group}>
+      <FieldFrame label={t('services.hours.days')} error={fieldState.error?.message}>
+        <Stack row wrap gap="none" style={styles.days}>
+          {WEEKDAYS.map(weekday => (
+            <Chip
+              key={weekday}
+              label={calendar.weekday(addDays(A_SUNDAY, weekday))}
+              selected={days.value.includes(weekday)}
+              onPress={() => toggle(weekday)}
+            />
+          ))}
+        </Stack>
+      </FieldFrame>
+      <Stack row style={styles.times}>
+        <Stack grow>
+          <NumericField
+            {...timeField}
+            name={`hours.${index}.start`}
+            label={t('services.hours.from')}
+            hint={understood(start)}
+            read={minutesBy(readClockTime)}
+          />
+        </Stack>
+        <Stack grow>
+          <NumericField
+            {...timeField}
+            name={`hours.${index}.end`}
+            label={t('services.hours.until')}
+            hint={understood(end)}
+            read={minutesBy(readClosingTime)}
+            check={checkEnd}
+          />
+        </Stack>
+        <Stack style={styles.remove}>
+          <IconButton icon="delete-outline" color="muted" label={t('services.hours.remove', { number: index + 1 })} onPress={onRemove} />
+        </Stack>
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { paddingVertical: SPACE.sm },
+  days: { columnGap: SPACE.sm },
+  times: { alignItems: 'flex-start' },
+  // Level with the boxes, below their labels.
+  remove: { marginTop: 26 },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopService } from '@storefront/core/contract/services';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { AmountField } from '../../components/form/AmountField';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { useShop } from '../../contexts/shop';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServiceEditor } from '../../hooks/useServiceEditor';
+import { WeeklyHoursCard } from './WeeklyHoursCard';
+
+export function ServiceForm({ service }: { service?: ShopService }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { currency } = useShop();
+  const [deleting, setDeleting] = useState(false);
+  const { form, save, saving, remove, removing } = useServiceEditor(service, () => {
+    guard.release();
+    navigation.goBack();
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const { control } = form;
+  const inMinutes = { control, unit: t('services.minutesUnit') };
+
+  return (
+    <Screen footer={<Button label={t('common.save')} progress={saving} onPress={save} />}>
+      <Card>
+        <Stack gap="md">
+          <TextField control={control} name="name" label={t('services.name')} />
+          <TextField control={control} name="description" label={t('services.description')} kind="note" optional />
+          <AmountField control={control} name="price" label={t('services.price')} currency={currency} />
+          <SwitchField control={control} name="active" label={t('services.active')} hint={t('services.activeHint')} />
+        </Stack>
+      </Card>
+      <Card>
+        <Stack gap="md">
+          <WholeNumberField
+            {...inMinutes}
+            name="durationMin"
+            label={t('services.duration')}
+            least={LIMITS.minDuration}
+            most={LIMITS.maxDuration}
+          />
+          <WholeNumberField
+            {...inMinutes}
+            name="bufferMin"
+            label={t('services.buffer')}
+            hint={t('services.bufferHint')}
+            most={LIMITS.bufferMin}
+            optional
+          />
+          <WholeNumberField
+            control={control}
+            name="capacity"
+            label={t('services.capacity')}
+            hint={t('services.capacityHint')}
+            least={1}
+            most={LIMITS.quantity}
+          />
+        </Stack>
+      </Card>
+      <WeeklyHoursCard form={form} />
+      {service && <Button kind="quietDanger" icon="delete-outline" label={t('services.delete')} onPress={() => setDeleting(true)} />}
+      <ConfirmDialog
+        visible={deleting}
+        title={t('services.deleteTitle', { name: service?.name ?? '' })}
+        message={t('services.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        progress={removing}
+        onConfirm={remove}
+        onCancel={() => setDeleting(false)}
+      />
+      {guard.dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,141 @@
+import { daysAhead, offerService } from '../server/testing/bookings';
+import { expect, test } from './fixtures';
+
+const day = daysAhead(3);
+const at = (time: string) => `${day}T${time}:00.000Z`;
+const dayName = (date: string) =>
+  new Date(date).toLocaleDateString('en-US', { weekday: 'short', month: 'short', day: 'numeric', timeZone: 'UTC' });
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
+const summary = page => page.getByTestId('booking-summary');
+
+test('Overbooking @tablet', async ({ page, shop, open }) => {
+  const { book, request, reload } = await offerService(shop, { capacity: 1 });
+  await book(at('10:00'));
+  const second = await request(at('10:30'));
+  await open(`bookings/${second.id}`);
+
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'That time is fully booked.' })).toBeVisible();
+  await expect(summary(page)).toContainText('Pending');
+  expect((await reload(second)).status).toBe('pending');
+
+  await button(page, 'Find another time').click();
+  await expect(radio(page, '11:00 AM')).toBeVisible();
+  await expect(radio(page, '10:45 AM')).toHaveCount(0);
+  await radio(page, '11:00 AM').click();
+  await page.getByRole('button', { name: /^Move to .*11:00/ }).click();
+  await expect(page.getByText('That time is fully booked.')).toHaveCount(0);
+  await button(page, 'Confirm').click();
+  await expect(summary(page)).toContainText('Confirmed');
+  expect(await reload(second)).toMatchObject({ status: 'confirmed', start: at('11:00') });
+});
+
+test("the list is grouped by the store's days, and a request is confirmed from it", async ({ page, shop, open }) => {
+  await shop.seller.patch(shop.path, { timeZone: 'Asia/Tokyo' });
+  const allDay = [0, 1, 2, 3, 4, 5, 6].map(weekday => ({ weekday, start: '00:00', end: '24:00' }));
+  const { book, request } = await offerService(shop, { slots: allDay });
+  await book(at('14:00'), 'Late Lena');
+  await request(at('15:00'), 'Early Eli');
+  await open('bookings');
+
+  const cards = page.getByTestId('booking');
+  await expect(cards).toHaveText([/11:00\sPM.*Late Lena.*Bread class.*Confirmed/, /12:00\sAM.*Early Eli.*Pending/]);
+  await expect(page.getByRole('heading', { name: /\d/ })).toHaveCount(2);
+
+  await page.getByRole('tab', { name: 'Pending 1' }).click();
+  await expect(cards).toHaveCount(1);
+  await page.getByRole('button', { name: /^Confirm: Early Eli/ }).click();
+  await expect(page.getByText('No requests waiting')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Pending 0' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await expect(page.getByText('No past bookings')).toBeVisible();
+});
+
+test('a long list loads its later pages', async ({ page, shop, open }) => {
+  const { book } = await offerService(shop, { capacity: 60 });
+  await Promise.all(Array.from({ length: 55 }, () => book(at('09:00'))));
+  await book(at('16:00'), 'Last Lou');
+  await open('bookings');
+  await page.getByTestId('booking').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('Last Lou')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+for (const [action, status, confirmed] of [
+  ['Decline', 'declined', false],
+  ['Mark no-show', 'no_show', true],
+  ['Mark completed', 'completed', true],
+] as const) {
+  test(`${action} asks first`, async ({ page, shop, open }) => {
+    const { book, request, reload } = await offerService(shop);
+    const booking = await (confirmed ? book : request)(at('10:00'));
+    await open(`bookings/${booking.id}`);
+    await button(page, action).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    expect((await reload(booking)).status).toBe(booking.status);
+    await button(page.getByRole('dialog'), action).click();
+    await expect(button(page, action)).toHaveCount(0);
+    expect((await reload(booking)).status).toBe(status);
+  });
+}
+
+test('a booking that the buyer cancels loses its buttons at once', async ({ page, shop, open }) => {
+  const booking = await (await offerService(shop)).request(at('10:00'));
+  await open(`bookings/${booking.id}`);
+  await expect(summary(page)).toContainText('Answer by');
+  await shop.buyer.post(`/buyer/bookings/${booking.id}/cancel`);
+  await expect(summary(page)).toContainText('The buyer cancelled this booking.');
+  await expect(button(page, 'Confirm')).toHaveCount(0);
+});
+
+test('the empty list books for a new customer, and a taken time is no longer offered @tablet', async ({ page, shop, open }) => {
+  await offerService(shop, { name: 'Apron fitting' });
+  const { book } = await offerService(shop);
+  await open('bookings');
+  await expect(page.getByText('No upcoming bookings')).toBeVisible();
+  await button(page, 'New booking').last().click();
+
+  await page.getByLabel('Service', { exact: true }).selectOption({ label: 'Bread class' });
+  await radio(page, dayName(day)).click();
+  await radio(page, '10:00 AM').click();
+  await book(at('10:00'));
+  await expect(radio(page, '10:00 AM')).toHaveCount(0);
+  await expect(button(page, 'Choose a time')).toBeDisabled();
+
+  await radio(page, '2:15 PM').click();
+  await page.getByRole('button', { name: /^Book / }).click();
+  await expect(page.getByText('Fill this in.')).toBeVisible();
+  await page.getByLabel('Name', { exact: true }).fill('Noor Haddad');
+  await page.getByRole('button', { name: /^Book / }).click();
+  await expect(summary(page)).toContainText(/Confirmed.*Bread class.*2:15\sPM – 3:15\sPM/);
+  expect((await shop.seller.get(`${shop.path}/bookings?q=noor`)).items).toMatchObject([{ start: at('14:15'), status: 'confirmed' }]);
+});
+
+test('with no service, New booking leads to adding one', async ({ page, open }) => {
+  await open('bookings/new');
+  await button(page, 'Add service').click();
+  await page.getByLabel('Name', { exact: true }).fill('Tasting');
+  await page.getByLabel('Price').fill('12');
+  await button(page, 'Save').click();
+  await expect(page.getByText('60 min · $12.00')).toBeVisible();
+});
+
+test('a request is announced on any screen, unless that alert is off', async ({ page, shop, open }) => {
+  const { request } = await offerService(shop);
+  await shop.seller.patch(shop.path, { notifications: { newBookingAlert: false } });
+  await open('bookings');
+  await expect(page.getByText('No upcoming bookings')).toBeVisible();
+  await request(at('10:00'), 'Maya Chen');
+  await expect(page.getByTestId('booking')).toHaveCount(1);
+  expect(await page.getByText('New booking request').count()).toBe(0);
+
+  await shop.seller.patch(shop.path, { notifications: { newBookingAlert: true }, name: 'Pantry Two' });
+  await page.getByRole('link', { name: 'Go back' }).click();
+  await expect(page.getByText('Pantry Two').first()).toBeVisible();
+  await request(at('12:00'));
+  await page.getByTestId('toast').filter({ hasText: 'New booking request' }).click();
+  await expect(summary(page)).toContainText(/12:00\sPM/);
+});
