@@ -1,5 +1,5 @@
 import { conflict } from '@storefront/core/rules/refusal';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Share } from 'react-native';
 import { onEachPhone } from '../testing/phones';
@@ -8,6 +8,7 @@ import DeliveryRequestScreen from './DeliveryRequestScreen';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', PROVIDER_GOOGLE: 'google' }));
+jest.mock('../hooks/useTapPause', () => ({ useTapPause: () => false }));
 
 const ORDER = {
   id: 'order-1',
@@ -83,7 +84,7 @@ test('an expired quote is renewed, and its new price is shown before anything is
   }
   const { requestsTo } = await open({ replies: { 'POST /deliveries': deliveries } });
   fireEvent.press(await screen.findByRole('button', { name: 'Confirm delivery · $9.50' }));
-  await waitFor(() => expect(screen.getByText(/That quote had expired/)).toBeTruthy());
-  expect(screen.getByRole('button', { name: 'Confirm delivery · $12.00' })).toBeTruthy();
+  await screen.findByText(/That quote had expired/);
+  expect(await screen.findByRole('button', { name: 'Confirm delivery · $12.00' })).toBeTruthy();
   expect(requestsTo('POST /deliveries').map(request => request.body.quoteId)).toEqual([undefined, 'quote-2', undefined]);
 });

@@ -1,7 +1,7 @@
 import { openShop, type Site } from './shop';
 
 /** 10,000 m due north of the test store. */
-export const TEN_KM_AWAY = { deliveryAddress: '8 Alder Lane, Vancouver', deliveryLat: 45.605132, deliveryLng: -122.6784 };
+const TEN_KM_AWAY = { deliveryAddress: '8 Alder Lane, Vancouver', deliveryLat: 45.605132, deliveryLng: -122.6784 };
 
 /** Adds rates, a shippable product and the delivery steps to a shop. An order is for two of 1000 that weigh 750 g each. */
 export async function withDeliveries(shop: Awaited<ReturnType<typeof openShop>>) {
