@@ -35,7 +35,8 @@ async function answer(
 ): Promise<Answer> {
   const { database } = backend;
   const account = request.caller;
-  const keyed = account && keyOf(request, account.id);
+  // An invalid body may be nested too deeply to take a fingerprint of.
+  const keyed = account && !request.validationError ? keyOf(request, account.id) : null;
   let status: number = endpoint.status ?? 200;
   let committed: string | undefined;
 

@@ -1,15 +1,30 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-/** Starts the built command, as an operator would, and waits until it prints its address. Run from the project's root. */
-export async function startCommand(args: string[], env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['dist/cli.js', ...args], {
-    env: { ...process.env, ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
+// Tests must never reach the database or mail server that a developer's shell names.
+const UNSET = { DATABASE_URL: '', PUBLIC_URL: '', SMTP_URL: '', MAIL_FROM: '', NOMINATIM_URL: '', PAYMENT_GATEWAY: '', TRUST_PROXY: '' };
+
+/** Runs the built command to its end. */
+export function runCommand(args: string[], env: Record<string, string> = {}) {
+  return new Promise<{ code: number; output: string }>(resolve => {
+    const options = { env: { ...process.env, ...UNSET, ...env }, timeout: 50_000 };
+    const child = execFile(process.execPath, ['dist/cli.js', ...args], options, (_error, stdout, stderr) =>
+      resolve({ code: child.exitCode, output: stdout + stderr })
+    );
   });
-  const exited = once(child, 'exit');
-  const lines = createInterface(child.stdout);
+}
+
+/** Starts the built command, as an operator would, and waits until it prints its address. Run from the project's root. */
+export async function startCommand(args: string[], env: Record<string, string> = {}, program = 'dist/cli.js') {
+  const child = spawn(process.execPath, [program, ...args], {
+    env: { ...process.env, ...UNSET, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  // The tests that take the database away would fill the screen with these.
+  createInterface(child.stderr).on('line', line => /Try again in a moment/.test(line) || process.stderr.write(`${line}\n`));
+  const exited = once(child, 'close');
+  const lines = createInterface(child.stdout).setMaxListeners(0);
   const printed: string[] = [];
   lines.on('line', line => printed.push(line));
 
@@ -26,6 +41,7 @@ export async function startCommand(args: string[], env: Record<string, string> =
   return {
     child,
     printed,
+    takeLine,
     url: await takeLine(line => /(http:\S+)\/app/.exec(line)?.[1]),
     codeFor: (email: string) => takeLine(line => (line.includes(` ${email}:`) ? line.slice(-6) : undefined)),
     async stop(signal: NodeJS.Signals = 'SIGTERM') {

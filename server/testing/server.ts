@@ -16,12 +16,19 @@ async function onPostgres(statement: string) {
 
 /** An empty PostgreSQL database if `TEST_DATABASE_URL` is set. Otherwise its `url` is undefined, which means SQLite. */
 export async function scratchDatabase() {
-  if (!process.env.TEST_DATABASE_URL) return { url: undefined, drop: async () => {} };
+  if (!process.env.TEST_DATABASE_URL) return { url: undefined, drop: async () => {}, setReachable: undefined };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await onPostgres(`create database ${name}`);
   const url = new URL(process.env.TEST_DATABASE_URL);
   url.pathname = name;
-  return { url: url.href, drop: () => onPostgres(`drop database ${name} with (force)`) };
+  return {
+    url: url.href,
+    drop: () => onPostgres(`drop database ${name} with (force)`),
+    async setReachable(isReachable: boolean) {
+      await onPostgres(`alter database ${name} allow_connections ${isReachable}`);
+      if (!isReachable) await onPostgres(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`);
+    },
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

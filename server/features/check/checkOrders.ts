@@ -1,4 +1,5 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isLive } from '@storefront/core/rules/deliverySteps';
 import type { Db } from '../../db/database';
 import { toOrder } from '../orders/queries';
 import { filingOf } from '../orders/saveOrder';
@@ -11,10 +12,10 @@ type Row = OrderTables['orders'];
 const PAGE = 500;
 const COPIED = ['id', 'storeId', 'number', 'status', 'customerId', 'buyerId', 'offlineId', 'tab', 'flagged', 'unpaid'] as const;
 
-async function* everyRow(db: Db): AsyncGenerator<Row> {
+async function* pagesOfOrders(db: Db): AsyncGenerator<Row[]> {
   for (let after: string | undefined = ''; after !== undefined;) {
     const rows: Row[] = await db.selectFrom('orders').selectAll().where('id', '>', after).orderBy('id').limit(PAGE).execute();
-    yield* rows;
+    if (rows.length > 0) yield rows;
     after = rows.at(-1)?.id;
   }
 }
@@ -39,6 +40,18 @@ function* filingProblems(row: Row, order: ShopOrder, stores: Map<string, string>
   }
 }
 
+/** Reads the deliveries of a page of orders, and returns a check for each of those orders. */
+async function deliveryCheckFor(db: Db, rows: Row[]): Promise<(order: ShopOrder) => Generator<string>> {
+  const ids = rows.map(row => row.id);
+  const deliveries = await db.selectFrom('deliveries').select(['id', 'orderId', 'status']).where('orderId', 'in', ids).execute();
+  return function* (order) {
+    const live = deliveries.filter(({ orderId, status }) => orderId === order.id && isLive(status));
+    if (live.length !== Number(order.status === 'out_for_delivery')) yield `it is ${order.status} with ${live.length} live deliveries`;
+    const latest = deliveries.find(({ id }) => id === order.delivery?.id);
+    if (latest?.status !== order.delivery?.status) yield `it shows its delivery as ${order.delivery?.status}, not ${latest?.status}`;
+  };
+}
+
 function count({ totals }: Audit, { storeId, position, searchText }: Row, order: ShopOrder): void {
   totals.add(order);
   const { tab, flagged, unpaid } = filingOf(order);
@@ -53,16 +66,19 @@ function count({ totals }: Audit, { storeId, position, searchText }: Row, order:
 export async function checkOrders(audit: Audit): Promise<number> {
   const stores = await storesOfRecords(audit.db);
   let orders = 0;
-  for await (const row of everyRow(audit.db)) {
-    const subject = `Order #${row.number} (${row.id})`;
-    orders++;
-    try {
-      const order = toOrder(row);
-      for (const problem of [...orderProblems(order), ...filingProblems(row, order, stores)]) audit.report(subject, problem);
-      count(audit, row, order);
-    } catch (error) {
-      if (!(error instanceof SyntaxError || error instanceof TypeError)) throw error;
-      audit.report(subject, 'its record cannot be read');
+  for await (const rows of pagesOfOrders(audit.db)) {
+    const deliveryProblems = await deliveryCheckFor(audit.db, rows);
+    orders += rows.length;
+    for (const row of rows) {
+      const report = (problem: string): void => audit.report(`Order #${row.number} (${row.id})`, problem);
+      try {
+        const order = toOrder(row);
+        [...orderProblems(order), ...filingProblems(row, order, stores), ...deliveryProblems(order)].forEach(report);
+        count(audit, row, order);
+      } catch (error) {
+        if (!(error instanceof SyntaxError || error instanceof TypeError)) throw error;
+        report('its record cannot be read');
+      }
     }
   }
   return orders;

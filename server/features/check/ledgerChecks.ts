@@ -56,6 +56,14 @@ async function checkCoupons({ db, totals, report }: Audit): Promise<void> {
   }
 }
 
+async function checkCardPayments({ db, totals, report }: Audit): Promise<void> {
+  const payments = await db.selectFrom('payments').select(['id', 'orderId', 'status', 'amount']).where('tender', '=', 'gateway').execute();
+  for (const { id, orderId, status, amount } of payments) {
+    const [taken, counted] = [status === 'paid' && orderId ? amount : 0, totals.paidByCard.of(id)];
+    if (taken !== counted) report(`Order ${orderId}`, `the gateway took ${taken} for it, but ${counted} counts as paid`);
+  }
+}
+
 async function checkCustomers({ db, totals, report }: Audit): Promise<void> {
   for (const { id, totalSpent } of await db.selectFrom('customers').select(['id', 'totalSpent']).execute()) {
     if (totalSpent !== totals.spent.of(id))
@@ -74,4 +82,4 @@ async function checkSales({ db, totals, report }: Audit): Promise<void> {
   }
 }
 
-export const LEDGER_CHECKS = [checkStock, checkGiftCards, checkCoupons, checkCustomers, checkSales];
+export const LEDGER_CHECKS = [checkStock, checkGiftCards, checkCoupons, checkCardPayments, checkCustomers, checkSales];

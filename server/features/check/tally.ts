@@ -14,12 +14,14 @@ export class Tally extends Map<string, number> {
   }
 }
 
-/** What the orders say that the other tables should hold. It grows with the catalog and the customers, not with the orders. */
+/** What the orders say that the other tables should hold. */
 export class OrderTotals {
   stockTaken = new Tally();
   giftValueKept = new Tally();
   couponUses = new Tally();
   onlineCouponUses = new Tally();
+  /** By payment. */
+  paidByCard = new Tally();
   spent = new Tally();
   /** By store and start of the quarter hour. */
   sales = new Tally();
@@ -31,6 +33,7 @@ export class OrderTotals {
     this.giftValueKept.add(order.giftCardId, keptIn(order, 'giftCard'));
     this.couponUses.add(order.couponId, Number(holdsCouponUse(order)));
     if (order.channel === 'online') this.onlineCouponUses.add(order.couponId, Number(holdsCouponUse(order)));
+    this.paidByCard.add(order.paymentRef, order.paid.gateway);
     if (!order.unseen) this.spent.add(order.customerId, keptTotal(order));
     if (!order.fulfilledAt) return;
 

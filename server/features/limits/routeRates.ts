@@ -25,7 +25,7 @@ const withCode =
 const WRONG_CODE = ['wrong_code'];
 const UNKNOWN_CODE = ['coupon_unknown', 'gift_card_unusable'];
 
-/** Nothing that a seller does in their own store is limited. */
+/** Of what a seller does in their own store, only photos are limited, since anyone can open a store and they fill the disk. */
 const RATES: Record<string, Rate[]> = {
   'POST /auth/email': [
     { by: client, most: 200, per: HOUR },
@@ -43,6 +43,7 @@ const RATES: Record<string, Rate[]> = {
   'POST /buyer/bookings': [{ by: account, most: 30, per: 10 * MINUTE }],
   'GET /places/reverse': [{ by: account, most: 60, per: 10 * MINUTE }],
   'GET /places/search': [{ by: account, most: 60, per: 10 * MINUTE }],
+  'POST /uploads': [{ by: account, most: 1000, per: HOUR }],
 };
 
 /** A guess is counted before it is tried and given back if it was right, so that a burst cannot outrun the count. */
