@@ -3,7 +3,6 @@ import { Pressable, View } from 'react-native';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
-import { Stack } from './Stack';
 
 interface ChipProps {
   label: string;
@@ -64,7 +63,7 @@ interface ChoicesProps<T> {
 /** A wrapping row of chips of which one is chosen. */
 export function ChipChoices<T>({ label, choices, value, onChange }: ChoicesProps<T>): ReactElement {
   return (
-    <Stack row wrap gap="none" role="radiogroup" aria-label={label} style={useStyles().group}>
+    <View role="radiogroup" aria-label={label} style={useStyles().group}>
       {choices.map(choice => (
         <Chip
           key={String(choice.value)}
@@ -74,12 +73,12 @@ export function ChipChoices<T>({ label, choices, value, onChange }: ChoicesProps
           onPress={() => onChange(choice.value)}
         />
       ))}
-    </Stack>
+    </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  group: { columnGap: SPACE.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   target: { minHeight: SIZE.target, minWidth: SIZE.target, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: 36,

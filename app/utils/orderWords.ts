@@ -6,6 +6,8 @@ import type { Tone } from './theme';
 
 const TENDERS: Tender[] = ['cash', 'terminal', 'gateway', 'giftCard'];
 const MOST_NAMED_LINES = 8;
+// Not a comma, since names such as "Cheddar, 8 oz" have their own.
+const BETWEEN_ITEMS = ' · ';
 
 export const WAY_ICONS = { pickup: 'shopping-bag', delivery: 'local-shipping', inStore: 'storefront' } as const;
 
@@ -21,19 +23,21 @@ export const shownValue = (order: ShopOrder): number => (isClosed(order) ? order
 
 const unitsOf = (qty: number, name: string): string => t('orders.units', { qty, name });
 
-/** "2 × Sourdough loaf, 1 × Honey" */
+/** "2 × Sourdough loaf · 1 × Honey" */
 export function itemsInBrief(order: ShopOrder): string {
   const left = order.lines
     .map(line => ({ name: line.name, qty: isClosed(order) ? line.qty : remainingQty(line) }))
     .filter(line => line.qty);
   const named = left.slice(0, MOST_NAMED_LINES).map(line => unitsOf(line.qty, line.name));
-  return [...named, ...(left.length > named.length ? [t('orders.moreLines', { count: left.length - named.length })] : [])].join(', ');
+  return [...named, ...(left.length > named.length ? [t('orders.moreLines', { count: left.length - named.length })] : [])].join(
+    BETWEEN_ITEMS
+  );
 }
 
 /** The units of a refund that have the given fate, such as going back in stock. */
 export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>, fate: 'qty' | 'restocked' | 'writtenOff'): string {
   const names = new Map(order.lines.map(line => [line.id, line.name]));
-  return lines.flatMap(line => (line[fate] > 0 ? unitsOf(line[fate], names.get(line.lineId) ?? '') : [])).join(', ');
+  return lines.flatMap(line => (line[fate] > 0 ? unitsOf(line[fate], names.get(line.lineId) ?? '') : [])).join(BETWEEN_ITEMS);
 }
 
 export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDERS.filter(tender => amounts[tender] > 0);

@@ -1,6 +1,7 @@
 import type { ShortLine } from '@storefront/core/contract/common';
 import type { OrderLine } from '@storefront/core/contract/orderRecord';
-import { isClosed, remainingQty } from '@storefront/core/rules/orderFacts';
+import { sumOf } from '@storefront/core/rules/amounts';
+import { isClosed, remainingQty, remainingValue } from '@storefront/core/rules/orderFacts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,7 +45,14 @@ function ItemRow({ line, short, closed }: { line: OrderLine; short?: ShortLine; 
           </Copy>
         )}
       </Stack>
-      <Copy style={styles.amount}>{money(line.unitPrice * line.qty)}</Copy>
+      <Stack gap="none">
+        <Copy style={styles.amount}>{money(line.unitPrice * qty)}</Copy>
+        {qty < line.qty && (
+          <Copy variant="small" color="muted" style={[styles.amount, styles.gone]}>
+            {money(line.unitPrice * line.qty)}
+          </Copy>
+        )}
+      </Stack>
     </View>
   );
 }
@@ -75,6 +83,16 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
         <ValueRow label={t('orders.detail.giftCard', { ending: order.giftCardEnding ?? '' })} value={less(order.giftCardApplied)} />
       )}
       <ValueRow strong label={t('orders.detail.total')} value={money(order.total)} />
+      {order.refunds.length > 0 && !isClosed(order) && (
+        <>
+          <ValueRow label={t('orders.detail.lessRefunds')} value={less(sumOf(order.refunds, refund => refund.amount))} />
+          <ValueRow
+            strong
+            label={t(order.giftCardApplied > 0 ? 'orders.detail.valueNowWithGift' : 'orders.detail.valueNow')}
+            value={money(remainingValue(order))}
+          />
+        </>
+      )}
     </Card>
   );
 }
@@ -82,7 +100,7 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
 const useStyles = themedStyles(colors => ({
   item: { flexDirection: 'row', gap: SPACE.sm, marginHorizontal: -SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: 6 },
   short: { borderRadius: RADIUS.md, backgroundColor: colors.tones.danger.tint },
-  qty: { minWidth: 28, fontVariant: ['tabular-nums'] },
+  qty: { minWidth: 34, fontVariant: ['tabular-nums'] },
   gone: { textDecorationLine: 'line-through' },
-  amount: { fontVariant: ['tabular-nums'] },
+  amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

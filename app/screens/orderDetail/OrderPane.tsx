@@ -35,8 +35,8 @@ function OrderBody({ order, ask }: { order: ShopOrder; ask: Ask }): ReactElement
         <OverviewCard order={order} ask={ask} />
         <DeliveryPanel order={order} />
         <ItemsCard order={order} ask={ask} />
-        {order.channel === 'online' && <PackingSlipButton order={order} />}
         <PaymentCard order={order} ask={ask} />
+        {order.channel === 'online' && <PackingSlipButton order={order} />}
         <TimelineCard order={order} ask={ask} />
       </TapShield>
     </Screen>

@@ -65,11 +65,11 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
       <Stack row wrap gap="xs">
         <OrderStatusPill order={order} />
         {order.paymentStatus !== order.status && <StatusPill {...paymentStanding(order, money)} />}
-        <ReadyByPill order={order} now={now} />
         <Copy variant="small" color="muted" style={styles.age}>
           {t('orders.detail.age', { number: order.number, when: timeAgo(order.createdAt, now) })}
         </Copy>
       </Stack>
+      <ReadyByPill order={order} now={now} />
       <Contact order={order} />
       {!!order.note && <Notice icon="chat-bubble-outline" title={t('orders.detail.buyerNote')} message={order.note} />}
       <Divider />

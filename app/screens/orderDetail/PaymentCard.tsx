@@ -22,7 +22,7 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
   const restocked = refundedItems(order, refund, 'restocked');
   const writtenOff = refundedItems(order, refund, 'writtenOff');
   const facts = [
-    refundedItems(order, refund, 'qty'),
+    refund.lines.some(line => line.qty > line.restocked + line.writtenOff) && refundedItems(order, refund, 'qty'),
     restocked && t('orders.refund.restocked', { items: restocked }),
     writtenOff && t('orders.refund.writtenOff', { items: writtenOff }),
   ];

@@ -49,7 +49,7 @@ function ReasonField({ reason: { form, readyMade, text }, optional }: { reason: 
         multiline={false}
         optional={optional}
         label={t('orders.close.reason')}
-        hint={t('orders.close.reasonHint')}
+        hint={t(optional ? 'orders.close.privateReason' : 'orders.close.sharedReason')}
       />
     </>
   );

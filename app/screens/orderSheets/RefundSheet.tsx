@@ -2,8 +2,9 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { heldQty, keptTotal, remainingQty } from '@storefront/core/rules/orderFacts';
 import { planRefund } from '@storefront/core/rules/refunds';
 import { canTake } from '@storefront/core/rules/transitions';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -21,6 +22,21 @@ import type { OrderSheetProps } from './sheetKinds';
 
 /** Before fulfilment, units of an order that nothing was paid for are removed, not refunded. */
 export const onlyRemoves = (order: ShopOrder): boolean => !canTake(order, 'refundAll') && keptTotal(order) === 0;
+
+const LEAST_FOOTER_HEIGHT = 130;
+
+/** Never shrinks, so that the steppers above it stay under the finger while the preview changes. */
+function SteadyFooter({ children }: { children: ReactNode }): ReactElement {
+  const [minHeight, setMinHeight] = useState(LEAST_FOOTER_HEIGHT);
+  return (
+    <Stack
+      style={[styles.footer, { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
+    >
+      {children}
+    </Stack>
+  );
+}
 
 export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -86,7 +102,7 @@ export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProp
       title={t(onlyRemoves(order) ? 'orders.refund.removeTitle' : 'orders.refund.title', { number: order.number })}
       onClose={onClose}
       sending={refund.busy}
-      footer={footer}
+      footer={<SteadyFooter>{footer}</SteadyFooter>}
     >
       {isWithDriver(order) && <GoodsBackQuestion value={goodsBack} onChange={setGoodsBack} />}
       <Stack>
@@ -117,3 +133,5 @@ export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProp
     </ActionSheet>
   );
 }
+
+const styles = StyleSheet.create({ footer: { justifyContent: 'flex-end' } });

@@ -39,7 +39,8 @@ function StepButton({
 }: Props & { step: Step; progress?: WriteProgress; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const label = t(`orders.actions.${step}`, { amount: money(order.due) });
+  const wording = step === 'requestDelivery' && order.delivery?.status === 'failed' ? 'sendAgain' : step;
+  const label = t(`orders.actions.${wording}`, { amount: money(order.due) });
   return (
     <Button
       {...button}
