@@ -83,7 +83,7 @@ test('the driver fails, and the seller sees why and sends it again', async ({ pa
   await button(driver, 'Report as failed').click();
 
   await expect(stepDone(page, 'Failed')).toContainText('Dog at the gate');
-  await button(panel(page), 'Send again').click();
+  await button(page, 'Send again').click();
   await expect(page.getByText('The last delivery failed')).toBeVisible();
   await button(page, /^Confirm delivery · /).click();
   await expect(button(panel(page), 'Copy link')).toBeVisible();

@@ -79,10 +79,10 @@ test('items removed from an unpaid order come off what is due, and removing all 
   const order = await walk(shop, shop.place([[await shop.addProduct({ stock: 100 }), 40]]), 'accept');
   await open(`orders/${order.id}`);
   await inDetail('Remove items').click();
-  await sheet.getByLabel('How many of Sourdough loaf').fill('40');
+  await sheet.getByRole('textbox').fill('40');
   await expect(sheet).toContainText('Cancel it instead');
 
-  await sheet.getByLabel('How many of Sourdough loaf').fill('15');
+  await sheet.getByRole('textbox').fill('15');
   await expect(preview).toContainText('Taken off what is due$150.00');
   await inSheet('Take $150.00 off').click();
   await expect(detail).toContainText('$250.00 due');

@@ -72,7 +72,6 @@ export const delivery = {
   markPickedUp: 'Mark picked up',
   markFailed: 'Mark failed',
   callOff: 'Call off',
-  sendAgain: 'Send again',
   callOffTitle: 'Call off this delivery?',
   callOffMessage: 'The driver’s link stops working and the order goes back to Ready. Tell the driver yourself.',
   failTitle: 'Why did it fail?',

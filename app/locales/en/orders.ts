@@ -195,7 +195,6 @@ export const orders = {
     whole: 'The whole order',
     part: 'Part of the order',
     ofUnits: 'Up to {{count}} · {{amount}} each',
-    howMany: 'How many of {{name}}',
     restock: 'Back in stock',
     restockOf: 'Back in stock: {{name}}',
     choose: 'Choose the items',

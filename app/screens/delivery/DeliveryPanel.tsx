@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isLive } from '@storefront/core/rules/deliverySteps';
-import { canTake } from '@storefront/core/rules/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -20,7 +18,6 @@ import { distanceOf, weightOf } from './tripWords';
 /** The order's latest delivery, if it has had one. Its status comes from the order, so it is as live as the order is. */
 export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { money } = useFormats();
   const {
     data: record,
@@ -46,15 +43,6 @@ export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | n
           </Notice>
         )}
         {isLive(status) && <DeliveryActions key={id} order={order} id={id} status={status} />}
-        {canTake(order, 'requestDelivery') && (
-          <Button
-            compact
-            kind="secondary"
-            icon="replay"
-            label={t('delivery.sendAgain')}
-            onPress={() => navigation.navigate('DeliveryRequest', { orderId: order.id })}
-          />
-        )}
       </Stack>
     </Card>
   );

@@ -1,18 +1,15 @@
 import type { OrderLine } from '@storefront/core/contract/orderRecord';
-import { plainDigits } from '@storefront/core/rules/amounts';
 import { remainingQty } from '@storefront/core/rules/orderFacts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Copy } from '../../components/Copy';
-import { InputBox } from '../../components/InputBox';
 import { Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useFormats } from '../../contexts/shop';
 
-/** Past this many units, the number is typed. */
-const MOST_STEPS = 20;
+/** Past this many units, the number can be typed too. */
+const MOST_STEPS = 9;
 
 interface Props {
   line: OrderLine;
@@ -27,10 +24,6 @@ export function RefundLine({ line, qty, restock, onQty, onRestock }: Props): Rea
   const { t } = useTranslation();
   const { money } = useFormats();
   const left = remainingQty(line);
-  const type = (text: string): void => {
-    const digits = plainDigits(text).trim();
-    if (/^\d*$/.test(digits)) onQty(Math.min(Number(digits), left));
-  };
 
   return (
     <Stack gap="none">
@@ -43,19 +36,7 @@ export function RefundLine({ line, qty, restock, onQty, onRestock }: Props): Rea
             {t('orders.refund.ofUnits', { count: left, amount: money(line.unitPrice) })}
           </Copy>
         </Stack>
-        {left > MOST_STEPS ? (
-          <View style={styles.typed}>
-            <InputBox
-              aria-label={t('orders.refund.howMany', { name: line.name })}
-              inputMode="numeric"
-              selectTextOnFocus
-              value={String(qty)}
-              onChangeText={type}
-            />
-          </View>
-        ) : (
-          <Stepper name={line.name} value={qty} max={left} onChange={onQty} />
-        )}
+        <Stepper name={line.name} value={qty} max={left} typable={left > MOST_STEPS} onChange={onQty} />
       </Stack>
       {restock !== undefined && (
         <SwitchRow
@@ -69,5 +50,3 @@ export function RefundLine({ line, qty, restock, onQty, onRestock }: Props): Rea
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ typed: { width: 96 } });

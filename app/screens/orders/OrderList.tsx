@@ -11,6 +11,7 @@ import { useNow } from '../../hooks/useNow';
 import { useOrderList } from '../../hooks/useOrderList';
 import { useTapPause } from '../../hooks/useTapPause';
 import { useOrderSheets } from '../orderSheets/useOrderSheets';
+import { UnmatchedPayments } from '../pos/UnmatchedPayments';
 import { BatchBar } from './BatchBar';
 import { BatchResultSheet, type BatchResult } from './BatchResultSheet';
 import { OrderCard } from './OrderCard';
@@ -96,6 +97,7 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
         key={`${place} ${search}`}
         testID="order-list"
         list={list}
+        header={filter === 'attention' ? <UnmatchedPayments /> : undefined}
         empty={{
           icon: EMPTY_ICONS[place],
           title: t(`orders.empty.${place}.title`),
