@@ -6,6 +6,8 @@ import { onEachPhone } from '../../testing/phones';
 import { renderScreen } from '../../testing/renderScreen';
 import ProductEditorScreen from '../ProductEditorScreen';
 
+// Jest cannot run a dynamic import.
+jest.mock('../../services/camera/loadCamera', () => ({ loadCamera: async () => require('expo-camera') }));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn() },
   CameraView: props => require('react').createElement('CameraView', { ...props, testID: 'camera' }),

@@ -2,7 +2,8 @@ import readerUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 
 const overrides = { locateFile: (): string => readerUrl };
 
-/** Left alone, expo-camera would fetch its reader from a CDN. */
-export async function prepareBarcodeReader(): Promise<void> {
+/** Left alone, expo-camera would fetch its barcode reader from a CDN. */
+export async function loadCamera(): Promise<typeof import('expo-camera')> {
   (await import('barcode-detector')).prepareZXingModule({ overrides });
+  return import('expo-camera');
 }

@@ -1,0 +1,1 @@
+export const loadCamera = (): Promise<typeof import('expo-camera')> => import('expo-camera');
