@@ -8,14 +8,14 @@ import { useServices } from '../contexts/services';
 import { ShopProvider, useShop } from '../contexts/shop';
 import { useLiveReads } from '../hooks/useLiveReads';
 import { useRead } from '../hooks/useRead';
+import SignInScreen from '../screens/SignInScreen';
 import { usePalette } from '../utils/theme';
 import { navigationTheme } from './chrome';
 import { LINKS } from './links';
 import { onDemand } from './onDemand';
 import { ShopStack } from './ShopStack';
 
-const SignInScreen = onDemand(() => import('../screens/SignInScreen'));
-const StoreSetupScreen = onDemand(() => import('../screens/StoreSetupScreen'));
+const StoreSetupScreen = onDemand('Setup');
 
 function ShopNavigation(): ReactElement {
   const colors = usePalette();

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TillProvider } from '../contexts/till';
 import { useBookingAlert } from '../hooks/useBookingAlert';
@@ -8,8 +8,9 @@ import { useTillSync } from '../hooks/useTillSync';
 import { keepOfflineCopy } from '../services/offlineCopy';
 import { usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
+import { preloadScreens } from './onDemand';
 import type { StackRoutes } from './routes';
-import { preloadScreens, STACK_SCREENS } from './screens';
+import { STACK_SCREENS } from './screens';
 import { ShopTabs } from './ShopTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -32,12 +33,7 @@ export function ShopStack(): ReactElement {
         <Stack.Screen name="Tabs" component={ShopTabs} options={{ headerShown: false, title: t('common.back') }} />
         <Stack.Group screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}>
           {(Object.keys(STACK_SCREENS) as (keyof typeof STACK_SCREENS)[]).map(name => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={STACK_SCREENS[name] as ComponentType}
-              options={{ title: t(`titles.${name}`) }}
-            />
+            <Stack.Screen key={name} name={name} component={STACK_SCREENS[name]} options={{ title: t(`titles.${name}`) }} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

@@ -1,29 +1,37 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { ReadPending } from '../components/AwaitRead';
 import { Unreachable } from '../services/transport';
+import type { LATER_SCREENS } from './laterScreens';
 
-export type OnDemand<Props> = ComponentType<Props> & { preload: () => Promise<unknown> };
+let screens: typeof LATER_SCREENS | undefined;
+
+const load = async (): Promise<void> => void (screens ??= (await import('./laterScreens')).LATER_SCREENS);
+
+/** Fetches the other screens once the app is idle, so that they open at once and still open after the signal is lost. */
+export async function preloadScreens(): Promise<void> {
+  // Safari has no idle callback.
+  await new Promise(resolve => (globalThis.requestIdleCallback ?? setTimeout)(resolve));
+  // A screen that cannot be fetched now says so when it is opened.
+  await load().catch(() => undefined);
+}
 
 /**
- * A screen whose code is fetched when first needed. Unlike `React.lazy`, it can try again after a failed fetch,
+ * A screen whose code is not needed at start. Unlike `React.lazy`, it can try again after a failed fetch,
  * and once preloaded it renders at once, with no fallback held on screen.
  */
-export function onDemand<Props extends object>(load: () => Promise<{ default: ComponentType<Props> }>): OnDemand<Props> {
-  let Loaded: ComponentType<Props> | undefined;
-  const preload = async (): Promise<ComponentType<Props>> => (Loaded ??= (await load()).default);
-
-  function OnDemandScreen(props: Props): ReactElement {
-    const [state, setState] = useState({ Screen: Loaded, failed: false });
+export function onDemand(name: keyof typeof LATER_SCREENS): ComponentType {
+  return function OnDemandScreen(props): ReactElement {
+    const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(screens ? 'loaded' : 'loading');
     useEffect(() => {
-      if (state.Screen || state.failed) return;
-      preload().then(
-        Screen => setState({ Screen, failed: false }),
-        () => setState({ Screen: undefined, failed: true })
+      if (status !== 'loading') return;
+      load().then(
+        () => setStatus('loaded'),
+        () => setStatus('failed')
       );
-    }, [state]);
+    }, [status]);
 
-    if (state.Screen) return <state.Screen {...props} />;
-    return <ReadPending error={state.failed ? new Unreachable() : null} retry={() => setState({ Screen: Loaded, failed: false })} />;
-  }
-  return Object.assign(OnDemandScreen, { preload });
+    const Screen = screens?.[name] as ComponentType | undefined;
+    if (Screen) return <Screen {...props} />;
+    return <ReadPending error={status === 'failed' ? new Unreachable() : null} retry={() => setStatus('loading')} />;
+  };
 }

@@ -1,13 +1,17 @@
+import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../components/Card';
+import { IconButton } from '../components/IconButton';
 import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Stack } from '../components/Stack';
 import { useFormats, useShop } from '../contexts/shop';
+import { useQueuedSaleCount } from '../hooks/useQueuedSaleCount';
 import { useRead } from '../hooks/useRead';
+import { showToast } from '../services/toasts';
 import { SPACE } from '../utils/theme';
 import { AccountButtons } from './settings/AccountButtons';
 import { AddressSheet } from './settings/AddressSheet';
@@ -29,10 +33,12 @@ export default function StoreSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const store = useShop();
   const { money } = useFormats();
+  const queuedSales = useQueuedSaleCount();
   const sendsMail = useRead('GET /health').data?.mail;
   const [editing, setEditing] = useState<keyof typeof SHEETS>();
   const OpenSheet = editing && SHEETS[editing];
   const { base, perKm, perKg } = store.deliveryRates;
+  const copyId = (): Promise<unknown> => setStringAsync(store.id).then(copied => copied && showToast({ title: t('settings.idCopied') }));
 
   return (
     <Screen>
@@ -58,6 +64,13 @@ export default function StoreSettingsScreen(): ReactElement {
           onPress={() => setEditing('rates')}
         />
         <PayoutRow />
+        <ListRow
+          icon="tag"
+          tone="neutral"
+          title={t('settings.storeId')}
+          subtitle={store.id}
+          trailing={<IconButton icon="content-copy" label={t('settings.copyId')} onPress={copyId} />}
+        />
         <Stack style={styles.switch}>
           <StoreSwitch
             label={t('settings.published')}
@@ -81,7 +94,7 @@ export default function StoreSettingsScreen(): ReactElement {
         {sendsMail === false && <Notice tone="neutral" message={t('settings.noMail')} />}
       </Card>
 
-      <AccountButtons money={money} />
+      <AccountButtons queuedSales={queuedSales} money={money} />
       {OpenSheet && <OpenSheet onClose={() => setEditing(undefined)} />}
     </Screen>
   );

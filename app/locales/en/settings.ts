@@ -1,6 +1,9 @@
 export const settings = {
   store: 'Store',
   profile: 'Store profile',
+  storeId: 'Store ID, for a buyer app',
+  copyId: 'Copy the store ID',
+  idCopied: 'Store ID copied',
   published: 'Published',
   publishedHint: 'Buyers can find your store and order from it.',
   timeZone: 'Time zone',
