@@ -32,7 +32,8 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
   const [checkingOut, setCheckingOut] = useState(false);
 
   const isCartShown = twoPane || view === 'cart';
-  const isBlocked = !hasCharge && priced.bill.problems.some(problem => blocksCharge(problem, online));
+  const blocker = priced.bill.problems.find(problem => blocksCharge(problem, online));
+  const isBlocked = !hasCharge && blocker !== undefined;
   const bookingId = route.params?.bookingId;
 
   useEffect(() => {
@@ -47,6 +48,7 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
   const chargeBar = (
     <ChargeBar
       {...priced}
+      problem={blocker ?? priced.bill.problems[0]}
       disabled={isBlocked && isCartShown}
       onCharge={() => (isBlocked ? setView('cart') : setCheckingOut(true))}
       onViewCart={isCartShown ? undefined : () => setView('cart')}

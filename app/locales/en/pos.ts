@@ -62,6 +62,8 @@ export const pos = {
   method: { cash: 'Cash', card: 'Card', gift_card: 'Gift card' },
   quickAmounts: 'Quick amounts',
   toPay: 'To pay',
+  afterDiscount: '{{amount}} off',
+  afterGiftCard: '{{amount}} by gift card',
   exact: 'Exact',
   tendered: 'Cash received',
   tenderedShort: 'That is {{amount}} short.',

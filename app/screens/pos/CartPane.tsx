@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -16,8 +16,8 @@ import type { PricedCart } from '../../hooks/useBill';
 import { EMPTY_CART } from '../../services/till/counter';
 import { SIZE, SPACE } from '../../utils/theme';
 import { AppliedRow } from './AppliedRow';
-import { CartProblem } from './CartProblem';
 import { CodeEntry } from './CodeEntry';
+import { SaleTotals } from './SaleTotals';
 import { TillCustomerSheet } from './TillCustomerSheet';
 
 export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => void }): ReactElement {
@@ -26,6 +26,8 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
   const { counter } = useTill();
   const [asking, setAsking] = useState<'clear' | 'customer' | null>(null);
   const { cart, bill } = priced;
+  const scroller = useRef<ScrollView>(null);
+  const showFoot = (): void => void requestAnimationFrame(() => scroller.current?.scrollToEnd());
 
   const clear = (): void => {
     counter.edit(EMPTY_CART);
@@ -43,10 +45,7 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
         {cart.lines.length > 0 && <Button compact kind="quietDanger" label={t('pos.clear')} onPress={() => setAsking('clear')} />}
       </Stack>
       <Divider />
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {bill.problems.map((problem, index) => (
-          <CartProblem key={index} problem={problem} cart={cart} />
-        ))}
+      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {cart.lines.length === 0 && (
           <EmptyState icon="shopping-cart" tone="neutral" title={t('pos.emptyCart')} message={t('pos.emptyCartHint')} />
         )}
@@ -64,7 +63,7 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
                   {notes.map(note => note && ` · ${note}`)}
                 </Copy>
               </Stack>
-              <Stepper name={name} value={qty} max={LIMITS.quantity} onChange={next => counter.setQty(id, next)} />
+              <Stepper typable name={name} value={qty} max={LIMITS.quantity} onChange={next => counter.setQty(id, next)} />
             </Stack>
           );
         })}
@@ -79,8 +78,15 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
         ) : (
           <Button kind="secondary" icon="person-add" label={t('pos.addCustomer')} onPress={() => setAsking('customer')} />
         )}
-        {cart.lines.length > 0 && <CodeEntry field="couponCode" {...priced} />}
-        {cart.lines.length > 0 && <CodeEntry field="giftCardCode" {...priced} />}
+        {cart.lines.length > 0 && (
+          <>
+            <CodeEntry field="couponCode" onRefused={showFoot} {...priced} />
+            <CodeEntry field="giftCardCode" onRefused={showFoot} {...priced} />
+            <View style={styles.totals}>
+              <SaleTotals {...bill} />
+            </View>
+          </>
+        )}
       </ScrollView>
       <ConfirmDialog
         visible={asking === 'clear'}
@@ -97,6 +103,7 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
 const styles = StyleSheet.create({
   header: { minHeight: SIZE.control + SPACE.xs, paddingHorizontal: SPACE.sm },
   inset: { paddingStart: SPACE.md },
+  totals: { marginTop: 'auto' },
   fill: { flex: 1 },
   content: { flexGrow: 1, padding: SPACE.md, gap: 12 },
 });

@@ -1,4 +1,5 @@
 import { sumOf } from '@storefront/core/rules/amounts';
+import type { BillProblem } from '@storefront/core/rules/tillBill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -6,27 +7,29 @@ import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import type { PricedCart } from '../../hooks/useBill';
 import { SPACE, themedStyles } from '../../utils/theme';
-import { SaleTotals } from './SaleTotals';
+import { CartProblem } from './CartProblem';
 
 interface Props extends PricedCart {
+  /** What stops the charge, or else what the seller should know of. */
+  problem: BillProblem | undefined;
   disabled: boolean;
   onCharge: () => void;
   /** Given while the cart itself is out of sight. */
   onViewCart?: () => void;
 }
 
-export function ChargeBar({ cart, bill, disabled, onCharge, onViewCart }: Props): ReactElement {
+export function ChargeBar({ cart, bill, problem, disabled, onCharge, onViewCart }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const count = sumOf(cart.lines, line => line.qty);
   return (
     <Stack style={useStyles().bar}>
-      {!onViewCart && count > 0 && <SaleTotals {...bill} />}
+      {!onViewCart && problem && <CartProblem problem={problem} cart={cart} />}
       <Stack row>
         {onViewCart && (
           <Button
             kind="secondary"
-            icon={bill.problems.length > 0 ? 'warning-amber' : 'shopping-cart'}
+            icon={problem ? 'warning-amber' : 'shopping-cart'}
             label={count === 0 ? t('pos.cart') : t('pos.items', { count })}
             spokenLabel={t('pos.viewCart', { items: t('pos.items', { count }) })}
             onPress={onViewCart}

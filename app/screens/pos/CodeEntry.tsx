@@ -15,8 +15,15 @@ const KINDS = {
   giftCardCode: { label: 'pos.giftCard', icon: 'card-giftcard', clean: cleanGiftCardCode },
 } as const;
 
+const REFRESH_PATIENCE_MS = 3000;
+
+interface Props extends PricedCart {
+  field: keyof typeof KINDS;
+  onRefused?: () => void;
+}
+
 /** The field for a coupon or a gift card. A code that does not apply stays in the field, with the reason. */
-export function CodeEntry({ field, cart, shelf, bill }: PricedCart & { field: keyof typeof KINDS }): ReactElement {
+export function CodeEntry({ field, onRefused, cart, shelf, bill }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const store = useShop();
@@ -37,9 +44,13 @@ export function CodeEntry({ field, cart, shelf, bill }: PricedCart & { field: ke
   const apply = form.handleSubmit(async typed => {
     const code = clean(typed.code);
     // The coupon or card may have been made a moment ago.
-    if (online && refusalOf(code)) await catalog.refresh();
+    if (online && refusalOf(code))
+      await Promise.race([catalog.refresh(), new Promise(resolve => setTimeout(resolve, REFRESH_PATIENCE_MS))]);
     const message = refusalOf(code);
-    if (message) return form.setError('code', { message });
+    if (message) {
+      form.setError('code', { message });
+      return onRefused?.();
+    }
     counter.edit({ [field]: code });
     form.reset();
   });

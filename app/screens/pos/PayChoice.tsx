@@ -63,7 +63,12 @@ export function PayChoice({ checkout, form, method, onMethod }: Props & { onMeth
   const { t } = useTranslation();
   const { money } = useFormats();
   const online = useOnline();
-  const { total, giftCardApplied } = checkout.bill;
+  const { total, discount, giftCardApplied } = checkout.bill;
+  const notes = [
+    checkout.cart.customer?.name,
+    discount > 0 && t('pos.afterDiscount', { amount: money(discount) }),
+    giftCardApplied > 0 && t('pos.afterGiftCard', { amount: money(giftCardApplied) }),
+  ].filter(Boolean);
   const showsGiftCard = total === 0 ? giftCardApplied > 0 : method === 'gift_card';
   return (
     <TapShield up={checkout.busy}>
@@ -75,6 +80,11 @@ export function PayChoice({ checkout, form, method, onMethod }: Props & { onMeth
           <Copy center variant="display">
             {money(total)}
           </Copy>
+          {notes.length > 0 && (
+            <Copy center variant="small" color="muted">
+              {notes.join(' · ')}
+            </Copy>
+          )}
         </Stack>
         {total > 0 && (
           <FilterTabs tabs={METHODS.map(value => ({ value, label: t(`pos.method.${value}`) }))} value={method} onChange={onMethod} />

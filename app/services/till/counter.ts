@@ -43,6 +43,8 @@ export interface Counter {
 
 function withLines(cart: TillCart, counted: TillCart['lines']): TillCart {
   const lines = counted.filter(line => line.qty > 0).map(line => ({ ...line, qty: Math.min(line.qty, LIMITS.quantity) }));
+  // Left on an empty cart, one buyer's gift card would pay for the next buyer.
+  if (lines.length === 0) return { ...EMPTY_CART, customer: cart.customer };
   return { ...cart, lines, booking: lines.some(line => line.id === cart.booking?.serviceId) ? cart.booking : null };
 }
 

@@ -37,7 +37,7 @@ export function newTill({ api, push, session }: Pick<AppServices, 'api' | 'push'
   const counter = newCounter(scope);
   const queue = newSaleQueue(scope, order => {
     const { receipt } = counter.state.getState();
-    if (receipt?.sale.offlineId === order.offlineId) counter.state.setState({ receipt: { ...receipt, order } });
+    if (receipt && receipt.sale.offlineId === order.offlineId) counter.state.setState({ receipt: { ...receipt, order } });
     refreshSoon();
   });
   const catalog = newCatalogCopy(scope, queue);

@@ -1,0 +1,182 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { conflict, Refusal } from '@storefront/core/rules/refusal';
+import { onlineManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { createStore } from 'zustand/vanilla';
+import { shelfAfter } from '../../hooks/useBill';
+import format1 from '../../testing/queuedSales.format1.json';
+import { localPush } from '../push/localPush';
+import { Unreachable } from '../transport';
+import { newTill } from './till';
+
+const HONEY = { id: 'honey', name: 'Honey', price: 1000, stock: 5, searchText: ' honey' };
+const { laterCustomer, ...SALE } = Object.values(format1)[0].sale;
+const saleOf = (offlineId: string) => ({ ...SALE, offlineId });
+const stops = [];
+afterEach(() => stops.splice(0).forEach(stop => stop()));
+
+/** A server that sells two jars for each new offline id. `around` can hold, fail or lose any call. */
+function standIn(records = {}) {
+  const sold = new Map();
+  const replies = {
+    'POST /pos/orders': ({ body }) => (sold.has(body.offlineId) || sold.set(body.offlineId, body)) && { id: 'order', ...body },
+    'POST /orders/:id/customer': ({ body }) => body,
+    'POST /stores/:id/till': ({ body }) => ({
+      ...{ items: [{ ...HONEY, stock: 5 - 2 * sold.size }], coupons: [], giftCards: [], customers: [], changedIds: null, ...records },
+      cursor: sold.size,
+      counted: body.offlineIds.filter(id => sold.has(id)),
+    }),
+  };
+  const server = {
+    sold,
+    around: (_route, answer, _request) => answer(),
+    call: jest.fn(async (route, request) => server.around(route, () => replies[route](request), request)),
+  };
+  return server;
+}
+
+async function startTill(api, storeId = 'store-1') {
+  const till = newTill({ api, push: localPush(), session: { state: createStore(() => ({ tokens: { storeId } })) } }, storeId);
+  const stop = till.run();
+  stops.push(stop);
+  await waitFor(() => expect(till.catalog.state.getState().copy).not.toBeNull());
+  await till.catalog.refresh();
+  const entries = () => till.queue.state.getState().entries;
+  const shownStock = () => {
+    const { copy } = till.catalog.state.getState();
+    return shelfAfter(copy, entries()).stockOf(copy.items[0]);
+  };
+  return { ...till, stop, shownStock, stages: () => entries().map(entry => entry.stage) };
+}
+
+const queuedKeys = async () => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith('queued-sale'));
+const storeFixture = () => AsyncStorage.multiSet(Object.entries(format1).map(([key, record]) => [key, JSON.stringify(record)]));
+const noAnswer = () => Promise.reject(new Unreachable());
+
+test('sends a queue in format 1, and keeps one that it cannot read', async () => {
+  await storeFixture();
+  await AsyncStorage.setItem('queued-sale:store-1:later', JSON.stringify({ format: 2 }));
+  const server = standIn();
+  const till = await startTill(server);
+  await waitFor(async () => expect(await queuedKeys()).toEqual(['queued-sale:store-1:later']));
+
+  expect([...server.sold.values()]).toMatchObject([
+    {
+      ...{ storeId: 'store-1', paymentMethod: 'cash', couponCode: 'SAVE', giftCardCode: 'AAAABBBBCCCCDDDD' },
+      lines: [{ productId: 'honey', qty: 2, unitPrice: 1000 }],
+      offline: { soldAt: '2027-01-06T04:00:00.000Z', discount: 200, giftCardApplied: 500 },
+    },
+    { paymentMethod: 'card', paymentRef: 'payment-1', bookingId: 'booking-1', customerId: 'customer-2', lines: [{ serviceId: 'lesson' }] },
+  ]);
+  expect(server.call).toHaveBeenCalledWith('POST /orders/:id/customer', {
+    params: { id: 'order' },
+    body: { customerId: laterCustomer.id },
+  });
+  expect(till.queue.state.getState().unreadable).toEqual(['later']);
+});
+
+test("leaves another store's queue alone", async () => {
+  await storeFixture();
+  const server = standIn();
+  await (await startTill(server, 'store-2')).queue.sendWaiting();
+  expect(server.sold.size).toBe(0);
+  expect(await queuedKeys()).toHaveLength(2);
+});
+
+test('saves a sale before sending it, and forgets it if it is refused', async () => {
+  const server = standIn();
+  const till = await startTill(server);
+  let savedFirst;
+  server.around = async (route, answer) => {
+    if (route !== 'POST /pos/orders') return answer();
+    savedFirst = await queuedKeys();
+    throw conflict('short_stock', 'Short');
+  };
+  till.counter.add(HONEY);
+  await expect(till.sell(saleOf('a'))).rejects.toThrow('Short');
+  expect(savedFirst).toEqual(['queued-sale:store-1:a']);
+  expect(await queuedKeys()).toEqual([]);
+  expect(till.counter.state.getState()).toMatchObject({ cart: { lines: [{ qty: 1 }] }, receipt: null, sellingAs: null });
+});
+
+test('subtracts a sale once: while its replies are lost, once the copy includes it, and after a restart', async () => {
+  const server = standIn();
+  const till = await startTill(server);
+  server.around = (route, answer) => (route === 'POST /pos/orders' ? answer() && noAnswer() : answer());
+  await till.sell(saleOf('a'));
+  expect([till.stages(), till.shownStock()]).toEqual([['waiting'], 3]);
+  await till.catalog.refresh();
+  expect([till.stages(), till.shownStock()]).toEqual([['waiting'], 3]);
+
+  till.stop();
+  server.around = noAnswer;
+  expect((await startTill(server)).shownStock()).toBe(3);
+});
+
+test('still subtracts a synced sale that the copy lacks, and drops figures that a sale overtook', async () => {
+  const server = standIn();
+  const till = await startTill(server);
+  server.around = (route, answer) => (route === 'POST /pos/orders' ? answer() : noAnswer());
+  await till.sell(saleOf('a'));
+  till.stop();
+  const restarted = await startTill(server);
+  expect([restarted.stages(), restarted.shownStock()]).toEqual([['synced'], 3]);
+
+  server.around = async (_route, answer) => {
+    server.around = (_next, plain) => plain();
+    await restarted.sell(saleOf('b'));
+    return answer();
+  };
+  await restarted.catalog.refresh();
+  expect(restarted.shownStock()).toBe(1);
+});
+
+test('after a crash in the middle of a sale, the sale stands and its cart is gone', async () => {
+  const server = standIn();
+  const till = await startTill(server);
+  server.around = () => new Promise(() => {});
+  till.counter.add(HONEY);
+  void till.sell(saleOf('a'));
+  await waitFor(() => expect(till.stages()).toEqual(['offered']));
+  till.stop();
+
+  server.around = (_route, answer) => answer();
+  const restarted = await startTill(server);
+  await restarted.queue.sendWaiting();
+  expect(restarted.counter.state.getState()).toMatchObject({ cart: { lines: [] }, receipt: { order: { offlineId: 'a' } } });
+  expect([...server.sold.keys()]).toEqual(['a']);
+});
+
+test.each([
+  ['fails on', () => Promise.reject(new Refusal(500, 'server_error', 'Broken'))],
+  ['never answers', noAnswer],
+])('a sale that the server %s keeps waiting, and blocks no other', async (_, failure) => {
+  const server = standIn();
+  const till = await startTill(server);
+  onlineManager.setOnline(false);
+  for (const id of ['bad', 'good']) await till.sell(saleOf(id));
+  server.around = (_route, answer, { body }) => (body.offlineId === 'bad' ? failure() : answer());
+  onlineManager.setOnline(true);
+  for (let pass = 0; pass < 4; pass++) await till.queue.sendWaiting();
+  expect([...server.sold.keys()]).toEqual(['good']);
+  expect(await queuedKeys()).toEqual(['queued-sale:store-1:bad']);
+});
+
+test("10,000 products and customers fit Android's storage, and give way to a sale when it is full", async () => {
+  const many = make => Array.from({ length: 10_000 }, (_, n) => ({ id: randomUUID(), ...make(n) }));
+  const items = many(n => ({
+    ...{ name: `Wildflower honey jar ${n}`, price: 1250, wholesalePrice: 900, stock: 120, lowStockAt: 5, sku: `HN-${n}` },
+    ...{ barcodeKey: '00036000291452', photo: `/photos/${randomUUID()}.jpg`, searchText: ` wildflower honey jar ${n} hn${n}` },
+  }));
+  const till = await startTill(standIn({ items, customers: many(n => ({ name: `Noor Haddad ${n}`, isBusiness: false })) }));
+  const sizes = (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).map(([, text]) => Buffer.byteLength(text));
+  expect(till.catalog.state.getState().isUnsaved).toBe(false);
+  expect(Math.max(...sizes)).toBeLessThan(2_000_000);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(3_000_000);
+
+  onlineManager.setOnline(false);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await till.queue.sell(saleOf('a'));
+  expect((await AsyncStorage.getAllKeys()).filter(key => !key.startsWith('till-cart'))).toEqual(['queued-sale:store-1:a']);
+});
