@@ -13,7 +13,7 @@ export function DateInput({ label, value, onChange, earliest, invalid }: DateInp
     border: `1px solid ${invalid ? colors.danger : colors.outline}`,
     borderRadius: RADIUS.md,
     outlineColor: colors.primary,
-    font: `${FONT.body}px system-ui, sans-serif`,
+    font: `${FONT.body}px -apple-system, 'Segoe UI', Roboto, sans-serif`,
     color: colors.text,
     backgroundColor: colors.surface,
     colorScheme: colors === PALETTES.dark ? 'dark' : 'light',

@@ -1,5 +1,4 @@
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
-import { storeDay } from '@storefront/core/rules/calendar';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +6,11 @@ import { AwaitRead } from '../components/AwaitRead';
 import { Button } from '../components/Button';
 import { DeleteButton } from '../components/DeleteButton';
 import { Screen } from '../components/Screen';
-import { useShop } from '../contexts/shop';
 import { useEditorExit } from '../hooks/useEditorExit';
 import { useRead } from '../hooks/useRead';
 import { useRecordForm } from '../hooks/useRecordForm';
 import { useScreenTitle } from '../hooks/useScreenTitle';
+import { useStoreDay } from '../hooks/useStoreDay';
 import { useWrite } from '../hooks/useWrite';
 import type { StackProps } from '../navigation/routes';
 import { showFieldErrors } from '../utils/formErrors';
@@ -20,8 +19,8 @@ import { CouponFields } from './coupons/CouponFields';
 
 function CouponForm({ coupon }: { coupon?: ShopCoupon }): ReactElement {
   const { t } = useTranslation();
-  const { timeZone } = useShop();
-  const { form } = useRecordForm(coupon ? couponAsDraft(coupon) : blankCoupon(storeDay(new Date().toISOString(), timeZone)));
+  const { today } = useStoreDay();
+  const { form } = useRecordForm(coupon ? couponAsDraft(coupon) : blankCoupon(today));
   const exit = useEditorExit(form.formState.isDirty);
   const outcome = { onDone: () => exit.finish(t('common.saved')), onRefused: (refusal: Refusal) => showFieldErrors(form, refusal) };
   const add = useWrite('POST /stores/:id/coupons', { refresh: ['/coupons'], ...outcome });

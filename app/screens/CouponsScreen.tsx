@@ -1,13 +1,11 @@
-import { storeDay } from '@storefront/core/rules/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../components/PagedList';
 import { Screen, Toolbar } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
-import { useShop } from '../contexts/shop';
 import { useHeaderButtons } from '../hooks/useHeaderButtons';
-import { useNow } from '../hooks/useNow';
 import { usePagedList } from '../hooks/usePagedList';
+import { useStoreDay } from '../hooks/useStoreDay';
 import type { StackProps } from '../navigation/routes';
 import { CouponRow } from './coupons/CouponRow';
 
@@ -15,7 +13,7 @@ export default function CouponsScreen({ navigation }: StackProps<'Coupons'>): Re
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const list = usePagedList('GET /stores/:id/coupons', { query: { q } });
-  const today = storeDay(new Date(useNow()).toISOString(), useShop().timeZone);
+  const { today } = useStoreDay();
   const add = { label: t('coupons.add'), onPress: () => navigation.navigate('CouponEditor') };
   useHeaderButtons([{ icon: 'add', ...add }]);
 

@@ -16,9 +16,9 @@ import { useProductEditor } from './catalog/useProductEditor';
 
 function ProductForm({ product, reread }: { product?: ShopProduct; reread: () => Promise<void> }): ReactElement {
   const { t } = useTranslation();
-  const { form, leaveDialog, saving, save, staleCount, saveOverStale, deleting, remove } = useProductEditor(product, reread);
-  const { control } = form;
   const [uploading, setUploading] = useState(false);
+  const { form, leaveDialog, saving, save, staleCount, saveOverStale, deleting, remove } = useProductEditor(product, reread, uploading);
+  const { control } = form;
   const typedCount = useWatch({ control, name: 'stock' });
 
   const isStale = product && staleCount !== null && typedCount !== null && typedCount >= 0 && typedCount !== staleCount;

@@ -1,17 +1,16 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../components/AwaitRead';
 import { useRead } from '../hooks/useRead';
+import { useScreenTitle } from '../hooks/useScreenTitle';
 import type { StackProps } from '../navigation/routes';
 import { ServiceForm } from './service/ServiceForm';
 
-export default function ServiceEditorScreen({ navigation, route }: StackProps<'ServiceEditor'>): ReactElement {
+export default function ServiceEditorScreen({ route }: StackProps<'ServiceEditor'>): ReactElement {
   const { t } = useTranslation();
   const serviceId = route.params?.serviceId ?? '';
   const read = useRead('GET /stores/:id/services/:serviceId', { params: { serviceId }, enabled: serviceId !== '' });
-  useLayoutEffect(() => {
-    if (!serviceId) navigation.setOptions({ title: t('services.newTitle') });
-  }, [navigation, serviceId, t]);
+  useScreenTitle(serviceId ? undefined : t('services.newTitle'));
 
   return serviceId ? <AwaitRead read={read}>{service => <ServiceForm key={service.id} service={service} />}</AwaitRead> : <ServiceForm />;
 }

@@ -14,6 +14,7 @@ import { useFormats } from '../contexts/shop';
 import { usePagedList } from '../hooks/usePagedList';
 import { useRead } from '../hooks/useRead';
 import type { StackProps } from '../navigation/routes';
+import { SPACE } from '../utils/theme';
 
 const ICONS: Record<StockMove['cause'], IconName> = {
   opening: 'inventory-2',
@@ -31,7 +32,7 @@ function MoveRow({ move, onOpenOrder }: { move: StockMove; onOpenOrder: (orderId
   const { dateTime } = useFormats();
   const { cause, change, writtenOff, stockAfter, orderId, orderNumber } = move;
   const figures = (
-    <View style={styles.figures}>
+    <View style={[styles.figures, !orderId && styles.inLine]}>
       <Copy variant="heading" color={change > 0 ? 'success' : 'text'}>
         {signed(change)}
       </Copy>
@@ -80,4 +81,8 @@ export default function StockHistoryScreen({ navigation, route }: StackProps<'St
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end' },
+  // Leaves the room that a chevron takes, so that the figures form one column.
+  inLine: { marginEnd: SPACE.lg },
+});

@@ -1,6 +1,7 @@
 // Letters that Unicode does not split into a base and an accent.
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ς: 'σ' };
-const PHONE_LIKE = /^[\d\s+().\-/]+$/;
+// A number that was copied from an address book brings invisible direction marks and odd dashes with it.
+const PHONE_LIKE = /^[\d\s+()./\p{Pd}\p{Cf}]+$/u;
 const LOCAL_DIGITS = 7;
 const NATIONAL_DIGITS = 9;
 const KEY_LENGTH = 40;

@@ -26,7 +26,7 @@ export const catalog = {
     aim: 'Camera. Point it at the barcode.',
     type: 'Type the code',
     use: 'Use this code',
-    denied: 'The camera is not allowed or not there. Type the code that is printed under the bars.',
+    denied: 'There is no access to a camera. Type the code that is printed under the bars.',
     unavailable: 'The camera could not be started. Type the code that is printed under the bars.',
   },
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/TextField';
@@ -6,19 +6,13 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScannerSheet } from '../../components/ScannerSheet';
 import { useRead } from '../../hooks/useRead';
+import { useSettled } from '../../hooks/useSettled';
 import type { ProductDraft } from './useProductEditor';
-
-const TYPING_PAUSE_MS = 400;
 
 export function BarcodeField({ form, productId }: { form: UseFormReturn<ProductDraft>; productId?: string }): ReactElement {
   const { t } = useTranslation();
   const [scanning, setScanning] = useState(false);
-  const typed = useWatch({ control: form.control, name: 'barcode' })?.trim() ?? '';
-  const [barcode, setBarcode] = useState('');
-  useEffect(() => {
-    const pause = setTimeout(() => setBarcode(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [typed]);
+  const barcode = useSettled(useWatch({ control: form.control, name: 'barcode' })?.trim() ?? '');
   // Sharing a barcode is allowed, but a scan at the POS cannot tell the two apart.
   const holders = useRead('GET /stores/:id/products', { query: { barcode, limit: 2 }, enabled: barcode !== '' });
   const twin = holders.data?.items.find(product => product.id !== productId);

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ProductThumb } from '../../components/ProductThumb';
 import { Stack } from '../../components/Stack';
-import { RADIUS, themedStyles, usePalette } from '../../utils/theme';
+import { RADIUS, SPACE, themedStyles, usePalette } from '../../utils/theme';
 import { usePhotoUploads } from './usePhotoUploads';
 import type { ProductDraft } from './useProductEditor';
 
@@ -41,9 +41,10 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
             <View key={photo}>
               <ProductThumb name="" photo={photo} style={styles.tile} />
               <View style={styles.corner}>
+                <View style={styles.badge} />
                 <IconButton
                   icon="close"
-                  color="onHeader"
+                  color="onInverse"
                   label={t('catalog.photos.remove', { number: index + 1 })}
                   onPress={() => change(field.value.filter(other => other !== photo))}
                 />
@@ -91,12 +92,6 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
 const useStyles = themedStyles(colors => ({
   tile: { width: TILE, height: TILE },
   waiting: { borderRadius: RADIUS.md, backgroundColor: colors.tones.neutral.tint },
-  corner: {
-    position: 'absolute',
-    top: 0,
-    end: 0,
-    borderTopEndRadius: RADIUS.md,
-    borderBottomStartRadius: RADIUS.md,
-    backgroundColor: colors.scrim,
-  },
+  corner: { position: 'absolute', top: -SPACE.xs, end: -SPACE.xs },
+  badge: { position: 'absolute', inset: SPACE.sm, borderRadius: RADIUS.full, backgroundColor: colors.inverse },
 }));

@@ -53,10 +53,10 @@ interface ProductEditor {
   remove: () => void;
 }
 
-export function useProductEditor(product: ShopProduct | undefined, reread: () => Promise<void>): ProductEditor {
+export function useProductEditor(product: ShopProduct | undefined, reread: () => Promise<void>, uploading: boolean): ProductEditor {
   const { t } = useTranslation();
   const { form, seen, changes } = useRecordForm(product ? draftOf(product) : BLANK);
-  const exit = useEditorExit(form.formState.isDirty);
+  const exit = useEditorExit(form.formState.isDirty || uploading);
   const [staleCount, setStaleCount] = useState<number | null>(null);
 
   const onDone = (): void => exit.finish(t('common.saved'));

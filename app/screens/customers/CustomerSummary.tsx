@@ -1,5 +1,4 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
-import { storeDay } from '@storefront/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../components/Card';
@@ -9,11 +8,13 @@ import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
+import { useStoreDay } from '../../hooks/useStoreDay';
 import { callNumber, writeTo } from '../../services/contactLinks';
 
 export function CustomerSummary({ customer }: { customer: ShopCustomer }): ReactElement {
   const { t } = useTranslation();
-  const { money, day, timeZone } = useFormats();
+  const { money, day } = useFormats();
+  const { dayOf } = useStoreDay();
   const { name, phone, email, isBusiness, totalSpent, createdAt } = customer;
   return (
     <Stack gap="md">
@@ -24,7 +25,7 @@ export function CustomerSummary({ customer }: { customer: ShopCustomer }): React
         <Stack row wrap>
           {isBusiness && <StatusPill tone="info" label={t('customers.business')} />}
           <Copy variant="small" color="muted">
-            {t('customers.since', { day: day(storeDay(createdAt, timeZone)) })}
+            {t('customers.since', { day: day(dayOf(createdAt)) })}
           </Copy>
         </Stack>
         <Divider />

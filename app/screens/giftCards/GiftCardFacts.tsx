@@ -1,5 +1,4 @@
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
-import { storeDay } from '@storefront/core/rules/calendar';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
+import { useStoreDay } from '../../hooks/useStoreDay';
 import { showToast } from '../../services/toasts';
 import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
 
@@ -22,7 +22,8 @@ export function GiftCardStatus({ card }: { card: ShopGiftCard }): ReactElement {
 export function GiftCardFacts({ card }: { card: ShopGiftCard }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { money, day, timeZone } = useFormats();
+  const { money, day } = useFormats();
+  const { dayOf } = useStoreDay();
   const code = card.code.replace(/.{4}(?!$)/g, '$& ');
   const copy = async (): Promise<void> => {
     const copied = await setStringAsync(code).catch(() => false);
@@ -43,7 +44,7 @@ export function GiftCardFacts({ card }: { card: ShopGiftCard }): ReactElement {
       </Stack>
       <Stack>
         <ValueRow label={t('giftCards.initial')} value={money(card.initial)} />
-        <ValueRow label={t('giftCards.issuedAt')} value={day(storeDay(card.issuedAt, timeZone))} />
+        <ValueRow label={t('giftCards.issuedAt')} value={day(dayOf(card.issuedAt))} />
         {!!card.customerName && <ValueRow label={t('giftCards.customer')} value={card.customerName} />}
       </Stack>
       {card.status === 'active' && <Button kind="secondary" icon="content-copy" label={t('giftCards.copy')} onPress={() => void copy()} />}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopService } from '@storefront/core/contract/services';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
@@ -21,7 +21,6 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useShop();
-  const [deleting, setDeleting] = useState(false);
   const { form, save, saving, remove, removing } = useServiceEditor(service, () => {
     guard.release();
     navigation.goBack();
@@ -68,16 +67,15 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
         </Stack>
       </Card>
       <WeeklyHoursCard form={form} />
-      {service && <Button kind="quietDanger" icon="delete-outline" label={t('services.delete')} onPress={() => setDeleting(true)} />}
-      <ConfirmDialog
-        visible={deleting}
-        title={t('services.deleteTitle', { name: service?.name ?? '' })}
-        message={t('services.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        progress={removing}
-        onConfirm={remove}
-        onCancel={() => setDeleting(false)}
-      />
+      {service && (
+        <DeleteButton
+          label={t('services.delete')}
+          question={t('services.deleteTitle', { name: service.name })}
+          consequence={t('services.deleteMessage')}
+          progress={removing}
+          onConfirm={remove}
+        />
+      )}
       {guard.dialog}
     </Screen>
   );

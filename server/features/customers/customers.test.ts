@@ -7,10 +7,14 @@ const phoneOrder = (shop, product, customer) => shop.seller.post(`${shop.path}/o
 
 test('a customer is found by name, e-mail or phone as people type them', async () => {
   const { seller, path } = await openShop(server);
-  const zoe = await seller.post(`${path}/customers`, { name: 'Zoë O’Neil', email: ' Zoe@Example.TEST ', phone: '+1 (503) 555-0142' });
+  const zoe = await seller.post(`${path}/customers`, {
+    name: 'Zoë O’Neil',
+    email: ' Zoe@Example.TEST ',
+    phone: '\u202d+1 (503) 555‑0142\u202c',
+  });
   await seller.post(`${path}/customers`, { name: 'Sam', email: ' ' });
   expect(zoe).toMatchObject({ email: 'zoe@example.test', isBusiness: false, totalSpent: 0 });
-  for (const q of ['zoe', 'oneil', "O'Neil", 'zoe@example', '503 555 0142', '5550142', '0142']) {
+  for (const q of ['zoe', 'oneil', "O'Neil", 'zoe@example', '503 555 0142', '5550142', '001 503 555 0142', '0142']) {
     expect((await seller.get(`${path}/customers?${new URLSearchParams({ q })}`)).items).toEqual([zoe]);
   }
   expect((await seller.send('POST', `${path}/customers`, { name: 'Sam', email: 'sam' })).body.fields).toHaveProperty('email');

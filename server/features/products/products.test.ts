@@ -84,7 +84,9 @@ test('search, filters and barcodes find the right products', async () => {
   expect(await namesFor(shop, { q: '  ' })).toEqual(['Apple tart', 'Baker’s 100% rye', 'Crème brûlée']);
   expect(await namesFor(shop, { lowStock: true })).toEqual(['Crème brûlée']);
   expect(await namesFor(shop, { active: false })).toEqual(['Apple tart']);
-  expect(await namesFor(shop, { barcode: '0036000291452' })).toEqual(['Crème brûlée']);
+  for (const barcode of ['0036000291452', '0 36000 29145 2', '０３６０００２９１４５２\u200b']) {
+    expect(await namesFor(shop, { barcode })).toEqual(['Crème brûlée']);
+  }
   expect(await namesFor(shop, { barcode: '012345678905' })).toEqual(['Baker’s 100% rye']);
 });
 
