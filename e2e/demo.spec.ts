@@ -14,3 +14,22 @@ test('the demo opens signed in, touches no real service, and a new order soon ar
     await demo.stop();
   }
 });
+
+test('an open app signs in again by itself when the demo is restarted', async ({ page }) => {
+  const storeId = () => page.evaluate(() => JSON.parse(localStorage['sign-in'] ?? '{}').storeId);
+  let demo = await startCommand(['demo', '--port', '0']);
+  try {
+    await page.goto(`${demo.url}/app/`);
+    await expect(page.getByText('Today’s sales')).toBeVisible();
+    const before = await storeId();
+
+    await demo.stop();
+    await expect(page.getByText('Offline. Showing')).toBeVisible();
+    demo = await startCommand(['demo', '--port', new URL(demo.url).port]);
+    await expect.poll(async () => ![before, undefined].includes(await storeId())).toBe(true);
+    await expect(page.getByText('Today’s sales')).toBeVisible();
+    await expect(page.getByText('Offline. Showing')).toBeHidden();
+  } finally {
+    await demo.stop();
+  }
+});
