@@ -12,7 +12,7 @@ export default function NewBookingScreen({ navigation }: StackProps<'NewBooking'
   const list = usePagedList('GET /stores/:id/services', { query: { active: true, limit: LIMITS.pageSize } });
   // The dropdown holds every service.
   useEffect(() => void (list.error || list.loadMore()));
-  const addService = { label: t('catalog.addService'), onPress: () => navigation.navigate('ServiceEditor') };
+  const addService = { label: t('catalog.services.add'), onPress: () => navigation.navigate('ServiceEditor') };
 
   return (
     <AwaitRead read={list}>

@@ -27,13 +27,13 @@ export function ProductChooser({ quote, setQty, onLeave }: Props): ReactElement 
   return (
     <>
       <Toolbar>
-        <SearchField label={t('catalog.searchProducts')} onSearch={setQ} />
+        <SearchField label={t('catalog.products.search')} onSearch={setQ} />
       </Toolbar>
       <PagedList
         testID="product-chooser"
         list={list}
         extraData={quote}
-        empty={{ icon: 'inventory-2', title: t('newOrder.noProducts'), action: { label: t('catalog.addProduct'), onPress: addProduct } }}
+        empty={{ icon: 'inventory-2', title: t('newOrder.noProducts'), action: { label: t('catalog.products.add'), onPress: addProduct } }}
         renderRow={product => {
           const qty = quote.lines.find(line => line.product.id === product.id)?.qty ?? 0;
           const line = { product, qty, unitPrice: quote.priceOf(product), withdrawn: false };
