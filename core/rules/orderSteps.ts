@@ -8,11 +8,17 @@ import { statusAfter } from './transitions';
 
 type RefundEntry = Pick<TimelineEntry, 'type' | 'reason'>;
 
+/** The flag for missing gift value follows what is still due, and goes with the last of it. */
+function withShortfall(order: ShopOrder, due: number): ShopOrder {
+  if (due === 0) return withoutFlag(order, 'gift_card_short');
+  return { ...order, attention: order.attention.map(flag => (flag.code === 'gift_card_short' ? { ...flag, amount: due } : flag)) };
+}
+
 function withRefund(order: ShopOrder, plan: RefundPlan, status: OrderStage, entry: RefundEntry, moment: Moment): ShopOrder {
   const { linesAfter, takesAll, ...amounts } = plan;
   const refund = { id: moment.newId(), at: moment.now, ...amounts, status: plan.to.gateway > 0 ? 'pending' : 'done' } as const;
   const fields = { status, lines: linesAfter, due: order.due - plan.fromDue, refunds: [...order.refunds, refund] };
-  const next = changed(order, fields, { ...entry, refundId: refund.id, amount: plan.amount }, moment);
+  const next = changed(withShortfall(order, fields.due), fields, { ...entry, refundId: refund.id, amount: plan.amount }, moment);
   if (!isClosed(next)) return next;
   const delivery =
     order.status === 'out_for_delivery' && order.delivery ? { ...order.delivery, status: 'cancelled' as const } : order.delivery;

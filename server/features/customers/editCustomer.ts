@@ -19,8 +19,8 @@ async function refreshOpenOrders(tx: StoreTx, before: ShopCustomer, after: ShopC
     .execute();
   for (const order of rows.map(toOrder)) {
     const contact = order.customer;
-    // Mail about a buyer's own order keeps going to the address that they verified.
-    const fields = edited.filter(field => contact?.[field] !== after[field] && !(field === 'email' && order.buyerId));
+    // A buyer reads their own order and its mail, so it keeps their verified address and never shows the seller's name for them.
+    const fields = edited.filter(field => contact?.[field] !== after[field] && (field === 'phone' || !order.buyerId));
     if (!contact || fields.length === 0) continue;
     await saveOrder(tx, order, { ...order, customer: { ...contact, ...Object.fromEntries(fields.map(field => [field, after[field]])) } });
   }

@@ -136,6 +136,15 @@ describe('an offline sale', () => {
     expect((await till.read(`coupons/${coupon.id}`)).used).toBe(2);
   });
 
+  test('is flagged for missing gift value only while some is due', async () => {
+    const till = await openTill(server);
+    const [loaf, card] = await Promise.all([till.addProduct(), till.addGiftCard(1500)]);
+    const { body: order } = await till.sell([[loaf, 3]], { giftCardCode: card.code, ...madeOffline({ giftCardApplied: 3000 }) });
+    const refundOne = () => till.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
+    expect(await refundOne()).toMatchObject({ due: 500, attention: [{ code: 'gift_card_short', amount: 500 }] });
+    expect(await refundOne()).toMatchObject({ due: 0, attention: [] });
+  });
+
   test('is refused if its receipt does not add up', async () => {
     const till = await openTill(server);
     const reply = await till.sell([[await till.addProduct(), 1]], madeOffline({ discount: 600, giftCardApplied: 401 }));
