@@ -1,3 +1,5 @@
+import { isLoopback } from '../loopback';
+
 export interface Mail {
   to: string;
   subject: string;
@@ -20,7 +22,15 @@ export function isRefusedForGood(error: unknown): error is { responseCode: numbe
 
 export async function smtpMailer(url: string, from: string): Promise<Mailer> {
   const { createTransport } = await import('nodemailer');
-  const transport = createTransport({ url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS });
+  // A relay on this machine usually signs its own certificate, and nobody can stand between it and us.
+  const trust = isLoopback(new URL(url).hostname) ? { tls: { rejectUnauthorized: false } } : {};
+  const transport = createTransport({
+    url,
+    ...trust,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
   return {
     // As an object, the address is never read as a list of recipients.
     send: async ({ to, ...mail }) => void (await transport.sendMail({ ...mail, from, to: { name: '', address: to } })),
