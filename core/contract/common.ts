@@ -49,15 +49,24 @@ export const day = z.iso.date();
 export const timestamp = z.iso.datetime();
 export const flag = z.stringbool().optional();
 
-/** A time in a request. Any offset is taken, and becomes UTC. */
-export const instant = z.iso
-  .datetime({ offset: true })
+/** A time in a request. Any offset is taken, and becomes UTC. The seconds may be left out. */
+export const instant = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
+    'Give a time with its offset, such as 2030-01-31T09:00:00Z.'
+  )
   .transform(value => new Date(value).toISOString())
   .refine(value => /^\d{4}-/.test(value), 'That time is out of range.');
 
 export const listQuery = z.object({
   cursor: text(1000).optional(),
-  limit: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(50),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .overwrite(asked => Math.min(asked, LIMITS.pageSize))
+    .default(50)
+    .describe(`A page holds ${LIMITS.pageSize} at most`),
   q: text(200).optional(),
 });
 

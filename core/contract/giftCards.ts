@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { amount, listQuery, pageOf, recordId, text, timestamp, type EndpointTable } from './common';
 
+const status = z.enum(['active', 'depleted', 'void']);
+
 const giftCardRecord = z
   .object({
     id: z.string(),
@@ -11,7 +13,7 @@ const giftCardRecord = z
     balance: amount,
     customerId: z.string().nullable(),
     customerName: z.string().nullable(),
-    status: z.enum(['active', 'depleted', 'void']),
+    status,
     issuedAt: timestamp,
   })
   .meta({ id: 'GiftCard' });
@@ -34,7 +36,7 @@ export const giftCardEndpoints = {
   'PATCH /stores/:id/gift-cards/:giftCardId': {
     summary: 'Void a gift card, or change its customer',
     access: 'owner',
-    body: z.object({ status: z.literal('void').optional(), customerId: recordId.nullish() }),
+    body: z.object({ status: status.optional().describe('It can only change to `void`'), customerId: recordId.nullish() }),
     response: giftCardRecord,
   },
 } satisfies EndpointTable;

@@ -15,10 +15,11 @@ import { createApi } from './router';
 import { sendSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
 
+/** Whatever type a body claims: many clients label JSON as text, and an empty body as a form. */
 function readJsonBodies(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parse(request, body, done)
   );
 }

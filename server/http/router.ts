@@ -26,6 +26,19 @@ function schemaOf(url: string, { summary, access, query, body, status, response 
   };
 }
 
+/**
+ * Many clients write a field that they leave out as null. A body's fields lie at most three levels deep.
+ * `lines` stays, to be refused: an empty list is null in some languages, and must never mean "refund all".
+ */
+function dropNulls(value: unknown, levels = 3): void {
+  if (levels === 0 || typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return;
+  if (Array.isArray(value)) return value.forEach(item => dropNulls(item, levels - 1));
+  for (const [name, field] of Object.entries(value)) {
+    if (field === null && name !== 'lines') Reflect.deleteProperty(value, name);
+    else dropNulls(field, levels - 1);
+  }
+}
+
 async function answer(
   backend: Backend,
   request: FastifyRequest,
@@ -94,7 +107,8 @@ export function createApi(app: FastifyInstance, backend: Backend): Api {
         schema: schemaOf(url, endpoint),
         attachValidation: true,
         preValidation: (request, _reply, done) => {
-          if (request.body === undefined) request.body = {};
+          request.body ??= {};
+          if (method === 'POST') dropNulls(request.body);
           done();
         },
         handler: async (request, reply) => {

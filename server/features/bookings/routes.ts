@@ -1,5 +1,6 @@
 import type { BuyerBooking, ShopBooking } from '@storefront/core/contract/bookings';
 import type { Api } from '../../http/api';
+import { requireNamedByBuyer, requireNamedBySeller } from '../orders/namedInBody';
 import { loadStore } from '../stores/queries';
 import { bookForCustomer, requestBooking, rescheduleBooking, stepBooking } from './actions';
 import { listBookings, loadBooking, storeOfBuyerBooking } from './queries';
@@ -11,7 +12,7 @@ export function bookingRoutes({ handle, backend }: Api): void {
   handle('GET /stores/:id/bookings', async call =>
     listBookings(call, call.query, { now: backend.now(), zone: (await loadStore(call)).timeZone })
   );
-  handle('POST /stores/:id/bookings', call => call.write(tx => bookForCustomer(tx, call.body)));
+  handle('POST /stores/:id/bookings', call => call.write(tx => bookForCustomer(tx, call.body)), requireNamedBySeller);
   handle('GET /stores/:id/bookings/:bookingId', call => loadBooking(call, call.params.bookingId, backend.now()));
 
   handle('POST /bookings/:id/confirm', call => call.write(tx => stepBooking(tx, call.params.id, 'confirm')));
@@ -24,8 +25,10 @@ export function bookingRoutes({ handle, backend }: Api): void {
     call => loadBooking(call, call.params.id, backend.now())
   );
 
-  handle('POST /buyer/bookings', ({ writeTo, account, body }) =>
-    writeTo(body.storeId, async tx => forBuyer(await requestBooking(tx, account, body)))
+  handle(
+    'POST /buyer/bookings',
+    ({ writeTo, account, body }) => writeTo(body.storeId, async tx => forBuyer(await requestBooking(tx, account, body))),
+    requireNamedByBuyer
   );
   handle('GET /buyer/bookings/:id', async ({ db, account, params }) => {
     const storeId = await storeOfBuyerBooking(db, account.id, params.id);

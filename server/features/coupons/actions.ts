@@ -8,10 +8,15 @@ import { loadStore } from '../stores/queries';
 import type { StoreTx } from '../stores/storeWriter';
 import { findCoupon, loadCoupon } from './queries';
 
-async function saveCoupon(tx: StoreTx, coupon: ShopCoupon): Promise<ShopCoupon> {
-  const { id, code, type, value, startsAt, endsAt } = coupon;
-  if (type === 'percent' && (value < 1 || value > 100)) throw invalidField('value', 'A percent is 1 to 100.');
+const todayIn = async (tx: StoreTx): Promise<string> => storeDay(tx.now, (await loadStore(tx)).timeZone);
+
+function requireDatesInOrder({ startsAt, endsAt }: ShopCoupon): void {
   if (endsAt !== null && endsAt < startsAt) throw invalidField('endsAt', 'The last day comes before the first.');
+}
+
+async function saveCoupon(tx: StoreTx, coupon: ShopCoupon): Promise<ShopCoupon> {
+  const { id, code, type, value } = coupon;
+  if (type === 'percent' && (value < 1 || value > 100)) throw invalidField('value', 'A percent is 1 to 100.');
   const sameCode = await findCoupon(tx, code);
   if (sameCode && sameCode.id !== id) {
     const message = 'Another coupon has that code.';
@@ -28,9 +33,10 @@ async function saveCoupon(tx: StoreTx, coupon: ShopCoupon): Promise<ShopCoupon> 
 }
 
 export async function addCoupon(tx: StoreTx, body: BodyOf<'POST /stores/:id/coupons'>): Promise<ShopCoupon> {
-  const today = storeDay(tx.now, (await loadStore(tx)).timeZone);
-  const defaults = { minSubtotal: 0, startsAt: today, endsAt: null, maxUses: null, active: true };
-  return saveCoupon(tx, { id: tx.newId(), storeId: tx.storeId, ...defaults, ...body, used: 0 });
+  const defaults = { minSubtotal: 0, startsAt: await todayIn(tx), endsAt: null, maxUses: null, active: true };
+  const coupon = { id: tx.newId(), storeId: tx.storeId, ...defaults, ...body, used: 0 };
+  if (body.startsAt) requireDatesInOrder(coupon);
+  return saveCoupon(tx, coupon);
 }
 
 export async function editCoupon(tx: StoreTx, id: string, body: BodyOf<'PATCH /stores/:id/coupons/:couponId'>): Promise<ShopCoupon> {
@@ -39,7 +45,11 @@ export async function editCoupon(tx: StoreTx, id: string, body: BodyOf<'PATCH /s
   if (maxUses && maxUses !== before.maxUses && maxUses < before.used) {
     throw invalidField('maxUses', `It has been used ${before.used} times already. To stop it, switch it off.`);
   }
-  return saveCoupon(tx, { ...before, ...body });
+  const coupon = { ...before, ...body };
+  // A coupon that starts today can be ended at once, by a last day in the past.
+  const movesEnd = coupon.endsAt !== before.endsAt && coupon.startsAt !== (await todayIn(tx));
+  if (movesEnd || coupon.startsAt !== before.startsAt) requireDatesInOrder(coupon);
+  return saveCoupon(tx, coupon);
 }
 
 export async function deleteCoupon(tx: StoreTx, id: string): Promise<void> {

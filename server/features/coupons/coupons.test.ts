@@ -43,3 +43,15 @@ test('a Bangkok coupon that ends on 22 February is valid at 23:59 there, and ref
   expect(await orderWith(shop, 'SAVE')).toBe('coupon_expired');
   expect((await shop.addCoupon({ code: 'NEXT' })).startsAt).toBe('2031-02-23');
 });
+
+test('a last day in the past ends a coupon whose first day is today by default', async () => {
+  const shop = await openShop(server);
+  await shop.addCoupon({ code: 'OLD', endsAt: '2020-01-01' });
+  expect(await orderWith(shop, 'OLD')).toBe('coupon_expired');
+  const path = `${shop.path}/coupons/${(await shop.addCoupon()).id}`;
+  const ended = await shop.seller.patch(path, { endsAt: '2020-01-01' });
+  expect(await orderWith(shop, 'SAVE')).toBe('coupon_expired');
+  expect(await shop.seller.patch(path, { ...ended, value: 20 })).toEqual({ ...ended, value: 20 });
+  await expect(shop.seller.patch(path, { startsAt: '2021-01-01' })).rejects.toThrow(/422.*endsAt/);
+  await expect(shop.addCoupon({ code: 'NEVER', startsAt: '2021-01-01', endsAt: '2020-01-01' })).rejects.toThrow(/422.*endsAt/);
+});

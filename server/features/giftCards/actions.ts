@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { invalidField } from '@storefront/core/rules/refusal';
 import { listedAs } from '../../db/lists';
 import { loadCustomer } from '../customers/queries';
 import type { StoreTx } from '../stores/storeWriter';
@@ -47,8 +48,10 @@ export async function editGiftCard(
   id: string,
   body: BodyOf<'PATCH /stores/:id/gift-cards/:giftCardId'>
 ): Promise<ShopGiftCard> {
-  const card = { ...(await loadGiftCard(tx, id)), ...body };
+  const before = await loadGiftCard(tx, id);
+  const card = { ...before, ...body };
   if (body.customerId) await loadCustomer(tx, body.customerId);
+  if (card.status !== before.status && card.status !== 'void') throw invalidField('status', 'The status can only change to void.');
   await tx.db
     .updateTable('giftCards')
     .set({ customerId: card.customerId, voided: Number(card.status === 'void') })

@@ -36,6 +36,8 @@ test('a void card cannot be spent, revived or topped up', async () => {
   const shop = await openShop(server);
   const card = await shop.addGiftCard(500);
   const edit = body => shop.seller.send('PATCH', `${shop.path}/gift-cards/${card.id}`, body);
+  expect((await edit(card)).body).toEqual(card);
+  expect((await edit({ status: 'depleted' })).status).toBe(422);
   expect((await edit({ status: 'void' })).body).toEqual({ ...card, status: 'void' });
   expect((await edit({ status: 'active' })).status).toBe(422);
   expect((await edit({ balance: 900 })).body).toEqual({ ...card, status: 'void' });

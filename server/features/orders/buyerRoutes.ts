@@ -5,6 +5,7 @@ import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
 import { checkoutUrlOf } from '../payments/actions';
 import { requireVersion } from './changeOrder';
+import { requireNamedByBuyer } from './namedInBody';
 import { placeBuyerOrder } from './placing';
 import { loadBuyerOrder } from './queries';
 import { saveOrder } from './saveOrder';
@@ -19,8 +20,10 @@ function forBuyer(backend: Backend, order: ShopOrder): BuyerOrder {
 }
 
 export function buyerOrderRoutes({ handle, backend }: Api): void {
-  handle('POST /buyer/orders', ({ writeTo, account, body }) =>
-    writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, body)))
+  handle(
+    'POST /buyer/orders',
+    ({ writeTo, account, body }) => writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, body))),
+    requireNamedByBuyer
   );
   handle('GET /buyer/orders/:id', async ({ db, account, params }) => forBuyer(backend, await loadBuyerOrder(db, account.id, params.id)));
   handle(

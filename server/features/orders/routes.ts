@@ -4,12 +4,17 @@ import { stockFor } from '../products/queries';
 import { handleOrderAction } from './actionRoute';
 import { enterOrder } from './placing';
 import { listOrders } from './listing';
+import { requireNamedBySeller } from './namedInBody';
 import { loadOrder, withShortages } from './queries';
 
 export function orderRoutes(api: Api): void {
   api.handle('GET /stores/:id/orders', call => listOrders(call, call.query));
   api.handle('GET /stores/:id/orders/:orderId', async call => withShortages(call, await loadOrder(call, call.params.orderId)));
-  api.handle('POST /stores/:id/orders', call => call.write(async tx => withShortages(tx, await enterOrder(tx, call.body))));
+  api.handle(
+    'POST /stores/:id/orders',
+    call => call.write(async tx => withShortages(tx, await enterOrder(tx, call.body))),
+    requireNamedBySeller
+  );
 
   handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) =>
     steps.acceptOrder(order, body, await stockFor(tx, order.lines), tx)

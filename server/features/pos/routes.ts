@@ -4,6 +4,7 @@ import { attachCustomer } from '@storefront/core/rules/sale';
 import type { Api, OwnerCall } from '../../http/api';
 import { loadCustomer } from '../customers/queries';
 import { handleOrderAction } from '../orders/actionRoute';
+import { requireNamedBySeller } from '../orders/namedInBody';
 import type { StoreScope } from '../stores/storeWriter';
 import { completePayment, openCharge, recordCardSale } from './cardSales';
 import { findSale, recordSale } from './recordSale';
@@ -15,6 +16,11 @@ type SaleCall = Pick<OwnerCall<'POST /pos/orders'>, 'request' | 'storeId' | 'ans
 function textIn({ request }: SaleCall, field: 'storeId' | 'offlineId'): string | undefined {
   const value = (request.body as Record<string, unknown> | null)?.[field];
   return typeof value === 'string' && !value.includes('\0') ? value.trim() : undefined;
+}
+
+function hasHappened({ request }: SaleCall): boolean {
+  const { offline, paymentRef } = request.body as Record<string, unknown>;
+  return Boolean(offline ?? paymentRef);
 }
 
 function requireOwnStore(call: SaleCall): void {
@@ -37,7 +43,7 @@ export function posRoutes(api: Api): void {
       call.write(
         async tx => (await earlierSale(tx, call)) ?? (call.body.paymentMethod === 'card' ? recordCardSale : recordSale)(tx, call.body)
       ),
-    call => earlierSale(call, call)
+    async call => (await earlierSale(call, call)) ?? requireNamedBySeller(call, hasHappened(call))
   );
   api.handle(
     'POST /pos/charge',
@@ -45,7 +51,10 @@ export function posRoutes(api: Api): void {
       requireOwnStore(call);
       return call.write(tx => openCharge(tx, call.body));
     },
-    async call => requireOwnStore(call)
+    async call => {
+      requireOwnStore(call);
+      await requireNamedBySeller(call);
+    }
   );
   api.handle('POST /payments/:ref/complete', call => call.write(tx => completePayment(tx, call.params.ref)));
   api.handle('POST /stores/:id/till', call => readTillCopy(call, call.body));
