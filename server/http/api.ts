@@ -35,7 +35,7 @@ export type Call<R extends Route> = { open: OpenCall<R>; account: AccountCall<R>
  * Loads the record that a path names. It runs only for an invalid request, because 404 comes before 422.
  * If it calls `answerWith`, what it returns is the reply.
  */
-export type Subject<R extends Route> = (call: Omit<Call<R>, 'body' | 'query'>) => Promise<unknown>;
+type Subject<R extends Route> = (call: Omit<Call<R>, 'body' | 'query'>) => Promise<unknown>;
 
 export interface Api {
   backend: Backend;

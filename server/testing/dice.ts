@@ -1,7 +1,5 @@
 import { createCipheriv, hash } from 'node:crypto';
 
-export type Dice = ReturnType<typeof diceFor>;
-
 /** Random choices that a seed repeats exactly. */
 export function diceFor(seed: string) {
   const stream = createCipheriv('aes-256-ctr', hash('sha256', seed, 'buffer'), Buffer.alloc(16));

@@ -4,7 +4,7 @@ import { holdsCouponUse, keptIn, keptTotal, salesValue } from '@storefront/core/
 import { quarterHourOf } from '../orders/effects';
 
 /** Sums by key. A key that was never added to is 0. */
-export class Tally extends Map<string, number> {
+class Tally extends Map<string, number> {
   of(key: string): number {
     return this.get(key) ?? 0;
   }

@@ -94,6 +94,8 @@ export class ModelOrder {
       return part;
     });
     if (toGiftCard > 0) this.cart.giftCard.balance += toGiftCard;
+    // The seller has to decide what becomes of value on a void card.
+    if (toGiftCard > 0 && this.cart.giftCard.isVoid) this.isSeen = true;
     if (this.wasSold) this.shop.countSale(-amount);
     this.refunds.push({ amount, fromDue, toPayment: byHand + card, toGiftCard, card, status: card > 0 ? 'pending' : 'done' });
   }
