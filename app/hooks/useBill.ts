@@ -1,8 +1,9 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { storeDay } from '@storefront/core/rules/calendar';
-import { billFor, shelfOf, type Bill, type Shelf, type TillCart } from '@storefront/core/rules/tillBill';
+import { billFor, shelfOf, type Bill, type Shelf, type SoldCart, type TillCart } from '@storefront/core/rules/tillBill';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useShop } from '../contexts/shop';
 import { useTill } from '../contexts/till';
 import type { IndexedCopy } from '../services/till/catalogCopy';
@@ -15,11 +16,12 @@ export interface PricedCart {
   bill: Bill;
 }
 
-export function shelfAfter(copy: IndexedCopy, entries: QueueEntry[]): Shelf {
+function uncountedSales(copy: IndexedCopy, entries: QueueEntry[]): SoldCart[] {
   const counted = new Set(copy.counted);
-  const uncounted = entries.flatMap(({ stage, sale }) => (stage === 'offered' || counted.has(sale.offlineId) ? [] : sale));
-  return shelfOf(copy, copy.itemsById, uncounted);
+  return entries.flatMap(({ stage, sale }) => (stage === 'offered' || counted.has(sale.offlineId) ? [] : sale));
 }
+
+export const shelfAfter = (copy: IndexedCopy, entries: QueueEntry[]): Shelf => shelfOf(copy, copy.itemsById, uncountedSales(copy, entries));
 
 export const billNow = (cart: TillCart, shelf: Shelf, store: ShopStore, now = Date.now()): Bill =>
   billFor(cart, shelf, store.audience, storeDay(new Date(now).toISOString(), store.timeZone));
@@ -28,8 +30,12 @@ export function useBill(copy: IndexedCopy): PricedCart {
   const { queue, counter } = useTill();
   const store = useShop();
   const now = useNow();
-  const entries = useStore(queue.state, state => state.entries);
+  // Compared one by one, so that a long queue syncs without drawing the grid again for each sale.
+  const uncounted = useStore(
+    queue.state,
+    useShallow(({ entries }) => uncountedSales(copy, entries))
+  );
   const cart = useStore(counter.state, state => state.cart);
-  const shelf = useMemo(() => shelfAfter(copy, entries), [copy, entries]);
+  const shelf = useMemo(() => shelfOf(copy, copy.itemsById, uncounted), [copy, uncounted]);
   return useMemo(() => ({ cart, shelf, bill: billNow(cart, shelf, store, now) }), [cart, shelf, store, now]);
 }

@@ -27,7 +27,7 @@ export function ShopTabs(): ReactElement {
   const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
   const newOrders = useRead('GET /stores/:id/summary').data?.newOrders;
-  const counts: Partial<Record<keyof TabRoutes, number>> = { Orders: newOrders, Pos: useQueuedSaleCount() };
+  const counts: Partial<Record<keyof TabRoutes, number>> = { Orders: newOrders, Pos: useQueuedSaleCount(100) };
 
   return (
     <Tabs.Navigator
