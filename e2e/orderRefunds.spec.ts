@@ -111,7 +111,7 @@ test('a double tap on Refund only opens the sheet', async ({ page, shop, open })
   await open(`orders/${sale.id}`);
   await inDetail('Refund').click({ trial: true });
   await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 5000);
+  await page.clock.pauseAt(Date.now() + 30_000);
   await inDetail('Refund').dblclick();
   await page.clock.resume();
   await inSheet('Refund $10.00').click({ trial: true });

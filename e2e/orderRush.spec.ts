@@ -83,28 +83,39 @@ test('the phone that loses a race is told what happened, and shows the present o
   expect(await shop.stockOf(loaf)).toBe(10);
 });
 
-test('a second tap does not hit the card that slides under the finger', async ({ page, shop, open }) => {
-  const { card, step, tab } = orderPages(page);
-  const [first, second] = await placeMany(shop, 2);
-  await open('orders');
-  const { x, y } = await step(first, 'Accept').boundingBox();
-  // Time moves only when the test says, so that a slow machine cannot stretch the double tap.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 5000);
-  const sent = [];
-  page.on('request', request => request.url().endsWith('/accept') && sent.push(request));
+for (const [what, search] of [
+  ['the card that slides under the finger', ''],
+  ['the next step of a card that stays', 'sourdough'],
+]) {
+  test(`a second tap does not hit ${what}`, async ({ page, shop, open }) => {
+    const { card, cards, step, tab } = orderPages(page);
+    await placeMany(shop, 2);
+    await open('orders');
+    await page.getByRole('searchbox').fill(search);
+    await expect(tab('New 2')).toHaveAttribute('aria-selected', String(!search));
+    const { items } = await shop.seller.get(`${shop.path}/orders?${search ? `q=${search}` : 'tab=new'}`);
+    const [top, below] = items;
+    await expect(cards).toHaveCount(2);
+    await step(top, 'Accept').click({ trial: true });
+    const { x, y } = await step(top, 'Accept').boundingBox();
+    // Time moves only when the test says, so that a slow machine cannot stretch the double tap.
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 30_000);
+    const sent = [];
+    page.on('request', request => request.method() === 'POST' && sent.push(request.url()));
 
-  const reply = page.waitForResponse('**/accept');
-  await page.mouse.dblclick(x + 20, y + 20);
-  await reply;
-  await expect.poll(() => page.clock.runFor(5).then(() => card(first).count())).toBe(0);
-  await page.mouse.click(x + 20, y + 20);
-  await page.clock.resume();
+    const reply = page.waitForResponse('**/accept');
+    await page.mouse.dblclick(x + 20, y + 20);
+    await reply;
+    await expect.poll(() => page.clock.runFor(5).then(() => step(top, 'Accept').count())).toBe(0);
+    await page.mouse.click(x + 20, y + 20);
+    await page.clock.resume();
 
-  await step(second, 'Accept').click({ trial: true });
-  expect(sent).toHaveLength(1);
-  await expect(tab('New 1')).toBeVisible();
-});
+    await step(below, 'Accept').click({ trial: true });
+    await expect(card(top)).toHaveCount(search ? 1 : 0);
+    expect(sent).toEqual([expect.stringContaining(`${top.id}/accept`)]);
+  });
+}
 
 test('offline, the saved orders show with a banner, and Accept fails with a toast', async ({ page, context, shop, open }) => {
   const { detail, inDetail, openDetail, toast } = orderPages(page);

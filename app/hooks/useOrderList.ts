@@ -29,7 +29,7 @@ export function useOrderList(view: OrderView, leastRows = LEAST_ROWS): OrderList
   const viewKey = JSON.stringify(view);
   const [seen, setSeen] = useState({ viewKey, rows, shifts: 0 });
   if (seen.rows !== rows) {
-    const shifted = seen.viewKey === viewKey && !view.q && hasShifted(seen.rows ?? [], rows ?? []);
+    const shifted = seen.viewKey === viewKey && hasShifted(seen.rows ?? [], rows ?? []);
     setSeen({ viewKey, rows, shifts: seen.shifts + Number(shifted) });
   }
 

@@ -1,5 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { CancelSheet, RejectSheet } from './ClosingSheets';
 import { FulfilSheet, PaymentSheet } from './CollectSheets';
 import { NoteSheet } from './NoteSheet';
@@ -23,6 +24,9 @@ const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
   note: NoteSheet,
 };
 
+/** iOS may drop a modal that is presented while another is still fading out. */
+const IOS_DISMISSAL_MS = 450;
+
 interface Question {
   serial: number;
   kind: SheetKind;
@@ -35,6 +39,11 @@ export function useOrderSheets(): { ask: Ask; sheet: ReactElement | null } {
   const [question, setQuestion] = useState<Question | null>(null);
   const serials = useRef(0);
   const ask = useCallback<Ask>((kind, order, readyBy) => setQuestion({ serial: ++serials.current, kind, order, readyBy }), []);
+  const askNext: Ask = (...next) => {
+    if (Platform.OS !== 'ios') return ask(...next);
+    setQuestion(null);
+    setTimeout(() => ask(...next), IOS_DISMISSAL_MS);
+  };
   if (!question) return { ask, sheet: null };
 
   const { serial, kind, order, readyBy } = question;
@@ -48,7 +57,7 @@ export function useOrderSheets(): { ask: Ask; sheet: ReactElement | null } {
         key={serial}
         order={order}
         readyBy={readyBy}
-        ask={ask}
+        ask={askNext}
         onClose={() => replaceWith(null)}
         onOvertaken={present => replaceWith(APPLIES[kind](present) ? { ...question, order: present } : null)}
       />
