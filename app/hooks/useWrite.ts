@@ -19,7 +19,7 @@ export interface WriteProgress {
 }
 
 /** A tap that was ignored, because the write was under way or had just been done, has no `error`. */
-export type WriteOutcome<T> = { ok: true; reply: T } | { ok: false; error?: Error };
+type WriteOutcome<T> = { ok: true; reply: T } | { ok: false; error?: Error };
 
 export interface Write<R extends Route> extends WriteProgress {
   /** Never rejects: a failure has been shown by the time it resolves. */

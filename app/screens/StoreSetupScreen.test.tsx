@@ -10,7 +10,7 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: async () => ({ coords: { latitude: 52.53, longitude: 13.41 } }),
 }));
 
-const press = name => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function reachAddress(os, { granted }) {
   requestForegroundPermissionsAsync.mockResolvedValue({ granted });
@@ -27,9 +27,11 @@ async function reachAddress(os, { granted }) {
   fireEvent(screen.UNSAFE_getByProps({ prompt: 'Category' }), 'valueChange', 'Grocery');
   if (os === 'ios') await press('Done');
   await press('Next');
+  // Lets the look-up that the step starts come back.
+  await act(async () => {});
 
   return async function finishAt(address) {
-    fireEvent.changeText(screen.getByLabelText('Pickup address'), address);
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Pickup address'), address));
     await press('Next');
     await press('Skip for now');
     await screen.findByText('Your store is open');

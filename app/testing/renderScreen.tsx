@@ -14,7 +14,7 @@ import { newReadCache } from '../services/reads';
 import { loadSession } from '../services/session';
 import { newWriteKeys } from '../services/writeKeys';
 
-export const SAMPLE_STORE = {
+const SAMPLE_STORE = {
   id: 'store-1',
   ownerId: 'owner-1',
   name: 'Corner Bakery',
