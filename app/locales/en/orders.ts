@@ -10,7 +10,7 @@ export const orders = {
   minus: '−{{amount}}',
   create: 'New order',
   pickList: 'Pick list',
-  search: 'Number, customer or product',
+  search: 'Search all orders',
   pickup: 'Pickup',
   delivery: 'Delivery',
   inStore: 'Sold in store',

@@ -17,7 +17,7 @@ import { useFormats } from '../../contexts/shop';
 import { useNow } from '../../hooks/useNow';
 import { callNumber, dialable, textNumber, writeTo } from '../../services/contactLinks';
 import { paymentStanding, wayOf, WAY_ICONS } from '../../utils/orderWords';
-import { SIZE, SPACE } from '../../utils/theme';
+import { SIZE } from '../../utils/theme';
 import { timeAgo } from '../../utils/timeSpan';
 import { ReadyByPill } from '../orders/ReadyByPill';
 import type { AboutOrder } from '../orderSheets/sheetKinds';
@@ -62,10 +62,12 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
 
   return (
     <Card>
-      <Stack row wrap gap="xs">
-        <OrderStatusPill order={order} />
-        {order.paymentStatus !== order.status && <StatusPill {...paymentStanding(order, money)} />}
-        <Copy variant="small" color="muted" style={styles.age}>
+      <Stack row wrap spread>
+        <Stack row wrap gap="xs" style={styles.pills}>
+          <OrderStatusPill order={order} />
+          {order.paymentStatus !== order.status && <StatusPill {...paymentStanding(order, money)} />}
+        </Stack>
+        <Copy variant="small" color="muted">
           {t('orders.detail.age', { number: order.number, when: timeAgo(order.createdAt, now) })}
         </Copy>
       </Stack>
@@ -92,7 +94,7 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  age: { flexGrow: 1, textAlign: 'right', paddingStart: SPACE.xs },
+  pills: { flexShrink: 1 },
   person: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: SIZE.target, justifyContent: 'center' },
   way: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   pressed: { opacity: 0.7 },
