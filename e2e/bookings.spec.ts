@@ -1,5 +1,6 @@
 import { daysAhead, offerService } from '../server/testing/bookings';
 import { expect, test } from './fixtures';
+import { tillOn } from './till';
 
 const day = daysAhead(3);
 const at = (time: string) => `${day}T${time}:00.000Z`;
@@ -9,7 +10,7 @@ const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
 const summary = page => page.getByTestId('booking-summary');
 
-test('Overbooking @tablet', async ({ page, shop, open }) => {
+test('7. Overbooking @tablet', async ({ page, shop, open }) => {
   const { book, request, reload } = await offerService(shop, { capacity: 1 });
   await book(at('10:00'));
   const second = await request(at('10:30'));
@@ -81,6 +82,19 @@ for (const [action, status, confirmed] of [
     expect((await reload(booking)).status).toBe(status);
   });
 }
+
+test('a booking is charged at the POS once, and then leads to its sale', async ({ page, shop, open }) => {
+  const booking = await (await offerService(shop)).book(at('10:00'));
+  await open(`bookings/${booking.id}`);
+  await button(page, 'Charge at the POS').click();
+  await tillOn(page).sellForCash();
+
+  await open(`bookings/${booking.id}`);
+  await expect(page.getByText('Charged at the POS')).toBeVisible();
+  await expect(button(page, 'Charge at the POS')).toHaveCount(0);
+  await page.getByText('Open the sale').click();
+  await expect(page.getByRole('heading', { name: 'Order #1001' })).toBeVisible();
+});
 
 test('a booking that the buyer cancels loses its buttons at once', async ({ page, shop, open }) => {
   const booking = await (await offerService(shop)).request(at('10:00'));

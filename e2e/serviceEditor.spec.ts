@@ -72,6 +72,19 @@ test('a capacity that confirmed bookings do not fit is refused in place', async 
   await expect(page.getByText(`The confirmed bookings on ${daysAhead(3)} would not fit.`)).toBeVisible();
 });
 
+test('an open editor follows changes made elsewhere, and saves only its own', async ({ page, shop, open }) => {
+  const { service, path } = await offerService(shop, { slots: [] });
+  await open(`service/${service.id}`);
+  await field(page, 'Name').fill('Rye class');
+  for (const start of ['10:00', '11:00']) {
+    await shop.seller.patch(path, { price: 5000, slots: [{ weekday: 2, start, end: '13:00' }] });
+    await expect(field(page, 'From')).toHaveValue(start);
+  }
+  await button(page, 'Save').click();
+  await saved(page);
+  expect(await shop.seller.get(path)).toMatchObject({ name: 'Rye class', price: 5000, slots: [{ weekday: 2, start: '11:00' }] });
+});
+
 test('delete asks first', async ({ page, shop, open }) => {
   const { service } = await offerService(shop);
   const names = async () => (await shop.seller.get(`${shop.path}/services`)).items.map(item => item.name);

@@ -1,14 +1,18 @@
 import type { InputOf } from '@storefront/core/contract/endpoints';
-import type { ShopService } from '@storefront/core/contract/services';
+import type { ShopService, WeeklyHours } from '@storefront/core/contract/services';
 import { clockTimeAt, minutesIntoDay } from '@storefront/core/rules/clockTime';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
-import { useEffect, useEffectEvent } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
-import { showToast } from '../services/toasts';
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import type { RoutePart } from '../services/reads';
 import { failureReason } from '../utils/failureReason';
 import { showFieldErrors } from '../utils/formErrors';
+import { useEditorExit } from './useEditorExit';
+import { useRecordForm } from './useRecordForm';
 import { useWrite, type WriteProgress } from './useWrite';
+
+type ServiceBody = InputOf<'POST /stores/:id/services'>;
 
 /** The slots that share their times, which is how a seller thinks of them. Times are minutes after midnight. */
 interface Hours {
@@ -27,6 +31,7 @@ export interface ServiceValues extends Pick<ShopService, 'name' | 'description' 
 
 interface ServiceEditor {
   form: UseFormReturn<ServiceValues>;
+  leaveDialog: ReactElement;
   save: () => void;
   saving: WriteProgress;
   remove: () => void;
@@ -53,47 +58,38 @@ function valuesOf({ name, description, price, durationMin, bufferMin, capacity, 
   return { name, description, price, durationMin, bufferMin, capacity, active, hours: [...hours.values()] };
 }
 
-function bodyOf({ hours, price, durationMin, bufferMin, capacity, ...rest }: ServiceValues): InputOf<'POST /stores/:id/services'> {
-  const slots = hours.flatMap(({ weekdays, start, end }) =>
+const slotsOf = (hours: Hours[]): WeeklyHours[] =>
+  hours.flatMap(({ weekdays, start, end }) =>
     weekdays.map(weekday => ({ weekday, start: clockTimeAt(Number(start)), end: clockTimeAt(Number(end)) }))
   );
-  return { ...rest, slots, price: Number(price), durationMin: Number(durationMin), bufferMin: bufferMin ?? 0, capacity: Number(capacity) };
+
+/** Of a form that has passed its checks, where only the buffer can be blank. */
+function bodyOf({ hours, bufferMin, ...rest }: Partial<ServiceValues>): ServiceBody {
+  return { ...rest, ...(hours && { slots: slotsOf(hours) }), ...(bufferMin !== undefined && { bufferMin: bufferMin ?? 0 }) } as ServiceBody;
 }
 
-/** With no service, it adds one. `onFinished` runs after a save or a delete. */
-export function useServiceEditor(service: ShopService | undefined, onFinished: () => void): ServiceEditor {
-  const form = useForm({ defaultValues: service ? valuesOf(service) : NEW_SERVICE });
-  const { isDirty } = form.formState;
+/** With no service, it adds one. */
+export function useServiceEditor(service: ShopService | undefined): ServiceEditor {
+  const { form, changes } = useRecordForm(service ? valuesOf(service) : NEW_SERVICE);
+  const exit = useEditorExit(form.formState.isDirty);
 
-  // The form may have opened on a saved copy that is out of date.
-  const showLatest = useEffectEvent((latest: ShopService) => isDirty || form.reset(valuesOf(latest)));
-  useEffect(() => void (service && showLatest(service)), [service]);
-
-  const finishWith = (title: string) => (): void => {
-    showToast({ title });
-    onFinished();
-  };
   const onRefused = (refusal: Refusal): boolean => {
     if (refusal.code !== 'over_capacity') return showFieldErrors(form, refusal);
     const lowered = Number(form.getValues('capacity')) < Number(service?.capacity);
     form.setError(lowered ? 'capacity' : 'bufferMin', { message: failureReason(refusal) }, { shouldFocus: true });
     return true;
   };
-  const add = useWrite('POST /stores/:id/services', { refresh: ['/services'], onDone: finishWith(t('common.saved')), onRefused });
-  const edit = useWrite('PATCH /stores/:id/services/:serviceId', {
-    refresh: ['/services'],
-    onDone: finishWith(t('common.saved')),
-    onRefused,
-  });
-  const removing = useWrite('DELETE /stores/:id/services/:serviceId', {
-    refresh: ['/services'],
-    onDone: finishWith(t('services.deleted')),
-  });
+  const refresh: RoutePart[] = ['/services'];
+  const saving = { refresh, onRefused, onDone: () => exit.finish(t('common.saved')) };
+  const add = useWrite('POST /stores/:id/services', saving);
+  const edit = useWrite('PATCH /stores/:id/services/:serviceId', saving);
+  const removing = useWrite('DELETE /stores/:id/services/:serviceId', { refresh, onDone: () => exit.finish(t('services.deleted')) });
 
   const params = { serviceId: service?.id ?? '' };
   return {
     form,
-    save: form.handleSubmit(values => (service ? edit.run({ params, body: bodyOf(values) }) : add.run({ body: bodyOf(values) }))),
+    leaveDialog: exit.dialog,
+    save: form.handleSubmit(values => (service ? edit.run({ params, body: bodyOf(changes()) }) : add.run({ body: bodyOf(values) }))),
     saving: service ? edit : add,
     remove: () => void removing.run({ params }),
     removing,

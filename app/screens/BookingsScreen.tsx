@@ -5,11 +5,13 @@ import { Copy } from '../components/Copy';
 import { FilterTabs } from '../components/FilterTabs';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
+import { TapShield } from '../components/TapShield';
 import { useFormats } from '../contexts/shop';
 import { useHeaderButtons } from '../hooks/useHeaderButtons';
 import { usePagedList } from '../hooks/usePagedList';
 import { useRead } from '../hooks/useRead';
 import { useStoreDay } from '../hooks/useStoreDay';
+import { useTapPause } from '../hooks/useTapPause';
 import type { StackProps } from '../navigation/routes';
 import { daysBetween } from '../utils/days';
 import { SPACE } from '../utils/theme';
@@ -24,6 +26,8 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
   const view = VIEWS.find(known => known === route.params?.view) ?? 'upcoming';
   const list = usePagedList('GET /stores/:id/bookings', { query: { view } });
   const pending = useRead('GET /stores/:id/summary').data?.pendingBookings;
+  // A confirmed request leaves the Pending list, and the next one's button takes its place.
+  const paused = useTapPause(list.data?.filter(booking => booking.status === 'pending').length);
   const create = { label: t('bookings.create'), onPress: () => navigation.navigate('NewBooking') };
   useHeaderButtons([{ icon: 'add', ...create }]);
 
@@ -36,28 +40,30 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
 
   return (
     <Screen scroll={false} top={<FilterTabs tabs={tabs} value={view} onChange={chosen => navigation.setParams({ view: chosen })} />}>
-      <PagedList
-        key={view}
-        list={list}
-        extraData={today}
-        empty={{ icon: 'event', title: t(`bookings.empty.${view}.title`), message: t(`bookings.empty.${view}.message`), action: create }}
-        renderRow={(booking, index) => {
-          const day = dayOf(booking.start);
-          const before = list.data?.[index - 1];
-          return (
-            <>
-              {(!before || dayOf(before.start) !== day) && (
-                <Copy bold role="heading" variant="small" color="muted" style={styles.day}>
-                  {heading(day)}
-                </Copy>
-              )}
-              <BookingCard key={booking.id} booking={booking} />
-            </>
-          );
-        }}
-      />
+      <TapShield up={paused} style={styles.fill}>
+        <PagedList
+          key={view}
+          list={list}
+          extraData={today}
+          empty={{ icon: 'event', title: t(`bookings.empty.${view}.title`), message: t(`bookings.empty.${view}.message`), action: create }}
+          renderRow={(booking, index) => {
+            const day = dayOf(booking.start);
+            const before = list.data?.[index - 1];
+            return (
+              <>
+                {(!before || dayOf(before.start) !== day) && (
+                  <Copy bold role="heading" variant="small" color="muted" style={styles.day}>
+                    {heading(day)}
+                  </Copy>
+                )}
+                <BookingCard key={booking.id} booking={booking} />
+              </>
+            );
+          }}
+        />
+      </TapShield>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ day: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, day: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs } });

@@ -25,7 +25,7 @@ export default function NewOrderScreen({ navigation }: StackProps<'NewOrder'>): 
   const [choosing, setChoosing] = useState(false);
   const order = useNewOrder(({ id }) => {
     guard.release();
-    navigation.replace('OrderDetail', { orderId: id });
+    if (navigation.isFocused()) navigation.replace('OrderDetail', { orderId: id });
   });
   const { form, quote, setQty } = order;
   const guard = useLeaveGuard(form.formState.isDirty);

@@ -1,8 +1,11 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+/** In points. iOS takes a page's margins from here, and Android from its style sheet. */
+const margins = { top: 45, right: 45, bottom: 45, left: 45 };
+
 export async function printPage(html: string): Promise<void> {
-  await printAsync({ html }).catch((error: { code?: string }) => {
+  await printAsync({ html, margins }).catch((error: { code?: string }) => {
     // How iOS reports that its print dialog was closed.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
   });
@@ -10,6 +13,6 @@ export async function printPage(html: string): Promise<void> {
 
 /** Null on the web, where the print dialog saves a PDF itself. */
 export const sharePage: ((html: string) => Promise<void>) | null = async html => {
-  const { uri } = await printToFileAsync({ html });
+  const { uri } = await printToFileAsync({ html, margins });
   await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 };

@@ -35,7 +35,7 @@ export function NewBookingForm({ services }: { services: ShopService[] }): React
       cache.setQueryData(bookingKey(booking.id), booking);
       showToast({ title: t('bookings.done.confirm'), detail: booking.customerName });
       guard.release();
-      navigation.dispatch(StackActions.replace('BookingDetail', { bookingId: booking.id }));
+      if (navigation.isFocused()) navigation.dispatch(StackActions.replace('BookingDetail', { bookingId: booking.id }));
     },
     onRefused(refusal) {
       refreshReads(cache, BOOKING_READS);

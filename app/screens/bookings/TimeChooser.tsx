@@ -3,13 +3,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
-import { ChipChoices } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/useRead';
 import { useStoreDay } from '../../hooks/useStoreDay';
 import { weekFrom } from '../../utils/days';
+import { TimeGrid } from './TimeGrid';
 import { WeekStrip } from './WeekStrip';
 
 interface Props {
@@ -24,7 +24,7 @@ interface Props {
 /** A day, and then one of the times that are free on it. */
 export function TimeChooser({ serviceId, slots, moving, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { time, calendar } = useFormats();
+  const { calendar } = useFormats();
   const { today } = useStoreDay();
   const isOpen = (day: string): boolean => slots?.some(slot => slot.weekday === new Date(day).getUTCDay()) ?? true;
   const [day, setDay] = useState(() => (moving && moving.day >= today ? moving.day : (weekFrom(today).find(isOpen) ?? today)));
@@ -48,12 +48,7 @@ export function TimeChooser({ serviceId, slots, moving, value, onChange }: Props
             starts.length === 0 ? (
               <Notice tone="neutral" icon="event-busy" message={t('bookings.noTimes', { date: calendar.date(day) })} />
             ) : (
-              <ChipChoices
-                label={t('bookings.time')}
-                choices={starts.map(start => ({ value: start, label: time(start) }))}
-                value={value}
-                onChange={onChange}
-              />
+              <TimeGrid starts={starts} value={value} onChange={onChange} />
             )
           }
         </AwaitRead>

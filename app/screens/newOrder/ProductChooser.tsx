@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { Toolbar } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import type { NewOrder } from '../../hooks/useNewOrder';
 import { usePagedList } from '../../hooks/usePagedList';
+import { themedStyles } from '../../utils/theme';
 import { WantedRow } from './WantedRow';
 
 interface Props extends Pick<NewOrder, 'quote' | 'setQty'> {
@@ -16,6 +18,7 @@ interface Props extends Pick<NewOrder, 'quote' | 'setQty'> {
 
 export function ProductChooser({ quote, setQty, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const [q, setQ] = useState('');
   const list = usePagedList('GET /stores/:id/products', { query: { q, active: true } });
@@ -25,12 +28,11 @@ export function ProductChooser({ quote, setQty, onLeave }: Props): ReactElement 
   };
 
   return (
-    <>
+    <View style={styles.ground}>
       <Toolbar>
         <SearchField label={t('catalog.products.search')} onSearch={setQ} />
       </Toolbar>
       <PagedList
-        testID="product-chooser"
         list={list}
         extraData={quote}
         empty={{ icon: 'inventory-2', title: t('newOrder.noProducts'), action: { label: t('catalog.products.add'), onPress: addProduct } }}
@@ -44,6 +46,8 @@ export function ProductChooser({ quote, setQty, onLeave }: Props): ReactElement 
           );
         }}
       />
-    </>
+    </View>
   );
 }
+
+const useStyles = themedStyles(colors => ({ ground: { flex: 1, backgroundColor: colors.background } }));

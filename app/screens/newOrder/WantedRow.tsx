@@ -29,9 +29,7 @@ export function WantedRow({ line, onQty }: { line: QuotedLine; onQty: (qty: numb
     <>
       {useWindowDimensions().width >= ROOM_FOR_PHOTO && <ProductThumb name={name} photo={product.photos[0]} style={styles.photo} />}
       <Stack grow gap="none">
-        <Copy bold numberOfLines={3}>
-          {name}
-        </Copy>
+        <Copy bold>{name}</Copy>
         <Stack row wrap gap="none" style={styles.figures}>
           <Copy variant="small">{money(unitPrice)}</Copy>
           <Copy variant="small" color={withdrawn ? 'danger' : short || stock === 0 ? 'warning' : 'muted'}>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ShopService } from '@storefront/core/contract/services';
 import { LIMITS } from '@storefront/core/rules/limits';
 import type { ReactElement } from 'react';
@@ -13,19 +12,13 @@ import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServiceEditor } from '../../hooks/useServiceEditor';
 import { WeeklyHoursCard } from './WeeklyHoursCard';
 
 export function ServiceForm({ service }: { service?: ShopService }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { currency } = useShop();
-  const { form, save, saving, remove, removing } = useServiceEditor(service, () => {
-    guard.release();
-    navigation.goBack();
-  });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { form, leaveDialog, save, saving, remove, removing } = useServiceEditor(service);
   const { control } = form;
   const inMinutes = { control, unit: t('services.minutesUnit') };
 
@@ -76,7 +69,7 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
           onConfirm={remove}
         />
       )}
-      {guard.dialog}
+      {leaveDialog}
     </Screen>
   );
 }

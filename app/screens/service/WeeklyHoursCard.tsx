@@ -16,7 +16,8 @@ const MOST_GROUPS = Math.floor(LIMITS.slots / 7);
 export function WeeklyHoursCard({ form }: { form: UseFormReturn<ServiceValues> }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useShop();
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'hours' });
+  // `rules` registers the list itself, so that it follows the server even while it is empty.
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'hours', rules: {} });
   const add = (): void => append({ weekdays: [], start: null, end: null }, { shouldFocus: false });
 
   return (

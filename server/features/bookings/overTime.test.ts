@@ -1,5 +1,8 @@
-import { offerService } from '../../testing/bookings';
-import { useTestServer } from '../../testing/server';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { daysAhead, offerService } from '../../testing/bookings';
+import { scratchDatabase, startTestServer, useTestServer } from '../../testing/server';
 import { openShop, signIn } from '../../testing/shop';
 
 const server = useTestServer();
@@ -35,6 +38,25 @@ test('a request lapses after 24 hours, even while its job is late', async () => 
   expect(await statuses()).toEqual(['declined', 'confirmed']);
   const stored = await server.backend.database.db.selectFrom('bookings').select('status').where('id', '=', left.id).execute();
   expect(stored).toEqual([{ status: 'declined' }]);
+});
+
+test('a request that lapsed while the server was off is declined once it is back', async () => {
+  const [dataDir, database] = [mkdtempSync(join(tmpdir(), 'storefront-booking-')), await scratchDatabase()];
+  const start = () => startTestServer({ dataDir, databaseUrl: database.url });
+  let running = await start();
+  try {
+    const { expiresAt } = await (await offerService(await openShop(running))).request(`${daysAhead(5)}T10:00:00Z`);
+    await running.stop();
+    running = await start();
+    running.setTime(expiresAt);
+    running.advance(1000);
+    await running.runJobs();
+    expect(await running.backend.database.db.selectFrom('bookings').select('status').execute()).toEqual([{ status: 'declined' }]);
+  } finally {
+    await running.stop();
+    rmSync(dataDir, { recursive: true });
+    await database.drop();
+  }
 });
 
 test("upcoming and past part at the store's midnight, and page without gaps", async () => {
