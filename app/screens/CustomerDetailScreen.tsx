@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../components/AwaitRead';
 import { Card } from '../components/Card';
-import { OrderRow } from '../components/OrderRow';
+import { OrderHistoryRow } from '../components/OrderHistoryRow';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
 import { useHeaderButtons } from '../hooks/useHeaderButtons';
@@ -28,7 +28,7 @@ export default function CustomerDetailScreen({ navigation, route }: StackProps<'
             header={<CustomerSummary customer={customer} />}
             renderRow={order => (
               <Card rows>
-                <OrderRow order={order} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
+                <OrderHistoryRow order={order} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
               </Card>
             )}
             empty={{ icon: 'receipt-long', title: t('customers.noOrders'), action: newOrder }}

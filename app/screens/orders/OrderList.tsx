@@ -14,7 +14,7 @@ import { useOrderSheets } from '../orderSheets/useOrderSheets';
 import { UnmatchedPayments } from '../pos/UnmatchedPayments';
 import { BatchBar } from './BatchBar';
 import { BatchResultSheet, type BatchResult } from './BatchResultSheet';
-import { OrderCard } from './OrderCard';
+import { OrderTicket } from './OrderTicket';
 import { OrderFilters, type OrderFilter } from './OrderFilters';
 import { eligibleFor, useSelection, type BatchAction } from './useSelection';
 
@@ -106,7 +106,7 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
         }}
         renderRow={order => (
           <TapShield up={paused}>
-            <OrderCard
+            <OrderTicket
               order={order}
               now={now}
               ask={ask}

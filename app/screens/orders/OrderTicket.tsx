@@ -57,7 +57,7 @@ function Pills({ order, now, showsStatus }: Pick<Props, 'order' | 'now' | 'shows
   );
 }
 
-export const OrderCard = memo(function OrderCard({ order, now, ask, onPress, isOpen, showsStatus, check }: Props): ReactElement {
+export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress, isOpen, showsStatus, check }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();

@@ -6,7 +6,7 @@ import { shownValue } from '../utils/orderWords';
 import { ListRow } from './ListRow';
 import { OrderStatusPill } from './OrderStatusPill';
 
-export function OrderRow({ order, onPress }: { order: ShopOrder; onPress: () => void }): ReactElement {
+export function OrderHistoryRow({ order, onPress }: { order: ShopOrder; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { money, dateTime } = useFormats();
   return (
