@@ -5,8 +5,6 @@ import { contact } from './customers';
 // The end of a booking must still have a four-digit year.
 const start = instant.refine(value => value < '9999', 'That time is out of range.');
 
-const bookingView = z.enum(['upcoming', 'pending', 'past']);
-
 const buyerBookingRecord = z
   .object({
     id: z.string(),
@@ -47,7 +45,7 @@ export const bookingEndpoints = {
   'GET /stores/:id/bookings': {
     ...onBooking,
     summary: "List bookings by start time. `upcoming` begins with the store's today, and `past` comes latest first",
-    query: listQuery.extend({ view: bookingView.optional() }),
+    query: listQuery.extend({ view: z.enum(['upcoming', 'pending', 'past']).optional() }),
     response: pageOf(bookingRecord),
   },
   'POST /stores/:id/bookings': {
@@ -69,4 +67,3 @@ export const bookingEndpoints = {
 
 export type ShopBooking = z.output<typeof bookingRecord>;
 export type BuyerBooking = z.output<typeof buyerBookingRecord>;
-export type BookingView = z.output<typeof bookingView>;
