@@ -10,26 +10,21 @@ import { openShop } from './testing/shop';
 
 const cluster = useCluster([]);
 
-/** Starts to wait on the second process, and places an order on the first. */
-async function eventAcross(shop, loaf) {
+async function expectWakeAcross() {
+  const [shop, quiet] = await Promise.all([openShop(cluster), openShop(cluster)]);
+  const loaf = await shop.addProduct();
   const phone = cluster.via(1, shop.seller);
   const { cursor } = await phone.get(`${shop.path}/events`);
-  let isAnswered = false;
-  const waiting = phone.get(`${shop.path}/events?after=${cursor}&wait=25`).finally(() => (isAnswered = true));
+  const waiting = phone.get(`${shop.path}/events?after=${cursor}&wait=25`);
+  // A phone that was never woken would find the order when its wait ran out, which is after this one's does.
+  const timedOut = quiet.seller.get(`${quiet.path}/events?after=0&wait=20`);
   await phone.get(shop.path);
   const order = await shop.place([[loaf, 1]]);
-  // Counted in requests, not in time. A phone that only timed out would let thousands pass.
-  for (let passed = 0; !isAnswered; passed++) {
-    expect(passed).toBeLessThan(1000);
-    await phone.get('/health');
-  }
-  expect((await waiting).events).toContainEqual(expect.objectContaining({ type: 'order.placed', orderId: order.id }));
+  const { events } = await Promise.race([waiting, timedOut]);
+  expect(events).toContainEqual(expect.objectContaining({ type: 'order.placed', orderId: order.id }));
 }
 
-test('an order wakes a phone that waits on another process', async () => {
-  const shop = await openShop(cluster);
-  await eventAcross(shop, await shop.addProduct());
-});
+test('an order wakes a phone that waits on another process', expectWakeAcross);
 
 test('the limit on sign-in mail holds across processes', async () => {
   const ask = (_, turn: number) => cluster.via(turn).send('POST', '/auth/email', { email: 'eager@example.test' });
@@ -86,11 +81,7 @@ const UNAVAILABLE = { status: 503, body: { code: 'storage_unavailable' } };
   await cluster.database.setReachable(true);
   for (const [turn, order] of orders.entries()) await until(async () => (await accept(order, turn)).status === 200);
   expect(await shop.stockOf(loaf)).toBe(70);
-  // The listener may still be reconnecting, and must then catch up by itself.
-  const phone = cluster.via(1, shop.seller);
-  const waiting = phone.get(`${shop.path}/events?after=${(await phone.get(`${shop.path}/events`)).cursor}&wait=25`);
-  await shop.place([[loaf, 1]]);
-  expect((await waiting).events).not.toEqual([]);
+  await expectWakeAcross();
   expect(await cluster.check()).toMatchObject({ code: 0 });
 });
 
