@@ -3,6 +3,7 @@ import { firstOverbooking, fitsSlot, freeStarts, hasRoom, type Period } from '@s
 import { storeDay } from '@storefront/core/rules/calendar';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict } from '@storefront/core/rules/refusal';
+import type { Db } from '../../db/database';
 import { DAY, later, MINUTE } from '../../time';
 import { loadStore } from '../stores/queries';
 import type { StoreScope, StoreTx } from '../stores/storeWriter';
@@ -49,15 +50,19 @@ export async function requireSlotAndRoom(tx: StoreTx, service: ShopService, book
   if (!hasRoom(service, held, booking)) throw conflict('slot_full', 'That time is fully booked.');
 }
 
-/** Refuses a capacity or buffer that the confirmed bookings do not fit. Completed ones are history, and never block an edit. */
-export async function requireBookingsStillFit(tx: StoreTx, service: ShopService): Promise<void> {
-  const confirmed = await tx.db
+/** The first instant at which a service's confirmed bookings exceed its capacity, or null. */
+export async function overbookedAt(db: Db, service: Pick<ShopService, 'id' | 'capacity' | 'bufferMin'>): Promise<string | null> {
+  const confirmed = db
     .selectFrom('bookings')
     .select(['start', 'end'])
     .where('serviceId', '=', service.id)
-    .where('status', '=', 'confirmed')
-    .execute();
-  const at = firstOverbooking(service, confirmed);
+    .where('status', '=', 'confirmed');
+  return firstOverbooking(service, await confirmed.execute());
+}
+
+/** Refuses a capacity or buffer that the confirmed bookings do not fit. Completed ones are history, and never block an edit. */
+export async function requireBookingsStillFit(tx: StoreTx, service: ShopService): Promise<void> {
+  const at = await overbookedAt(tx.db, service);
   if (at === null) return;
   const day = storeDay(at, (await loadStore(tx)).timeZone);
   throw conflict('over_capacity', `The confirmed bookings on ${day} would not fit. Reschedule or complete them first.`);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { firstOverbooking } from '@storefront/core/rules/availability';
+import { overbookedAt } from '../bookings/schedule';
 import type { Counters } from '../stores/counters';
 import type { Audit } from './ledgerChecks';
 
@@ -45,13 +45,7 @@ async function checkOfflineIds({ db, report }: Audit): Promise<void> {
 
 async function checkBookings({ db, report }: Audit): Promise<void> {
   for (const service of await db.selectFrom('services').select(['id', 'name', 'capacity', 'bufferMin']).execute()) {
-    const confirmed = await db
-      .selectFrom('bookings')
-      .select(['start', 'end'])
-      .where('serviceId', '=', service.id)
-      .where('status', '=', 'confirmed')
-      .execute();
-    const at = firstOverbooking(service, confirmed);
+    const at = await overbookedAt(db, service);
     if (at) report(`Service "${service.name}" (${service.id})`, `confirmed bookings exceed its capacity of ${service.capacity} at ${at}`);
   }
 }
