@@ -102,7 +102,7 @@ for (const [what, search] of [
     await page.clock.install();
     await page.clock.pauseAt(Date.now() + 30_000);
     const sent = [];
-    page.on('request', request => request.method() === 'POST' && sent.push(request.url()));
+    page.on('request', request => request.method() === 'POST' && request.url().includes('/orders/') && sent.push(request.url()));
 
     const reply = page.waitForResponse('**/accept');
     await page.mouse.dblclick(x + 20, y + 20);

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import { memo, useDeferredValue, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
@@ -22,11 +22,10 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 const badgeFor = (count = 0): string | number | undefined => (count > 99 ? '99+' : count || undefined);
 
-export function ShopTabs(): ReactElement {
+const BadgedTabs = memo(function BadgedTabs({ newOrders }: { newOrders?: number }): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const newOrders = useRead('GET /stores/:id/summary').data?.newOrders;
   const counts: Partial<Record<keyof TabRoutes, number>> = { Orders: newOrders, Pos: useQueuedSaleCount(100) };
 
   return (
@@ -51,4 +50,9 @@ export function ShopTabs(): ReactElement {
       ))}
     </Tabs.Navigator>
   );
+});
+
+export function ShopTabs(): ReactElement {
+  // A new badge redraws the whole navigator, which must not hold up the list that the seller just tapped.
+  return <BadgedTabs newOrders={useDeferredValue(useRead('GET /stores/:id/summary').data?.newOrders)} />;
 }
