@@ -4,7 +4,7 @@ import { Vibration } from 'react-native';
 import { useOrderEvents } from '../hooks/useOrderEvents';
 import { numbered, pageOf, revised } from '../testing/orderReplies';
 import { onEachPhone } from '../testing/phones';
-import { renderScreen, SAMPLE_STORE } from '../testing/renderScreen';
+import { renderScreen } from '../testing/renderScreen';
 import OrdersScreen from './OrdersScreen';
 
 function LiveOrders(props) {
@@ -47,7 +47,7 @@ onEachPhone('the Orders tab', () => {
     ['alerts are switched off', {}, false],
   ])('a new order is listed in silence when %s', async (_name, event, newOrderAlert) => {
     const orders = [];
-    const { services } = await showOrders(orders, { store: { notifications: { ...SAMPLE_STORE.notifications, newOrderAlert } } });
+    const { services } = await showOrders(orders, { store: { notifications: { newOrderAlert } } });
     orders.push(numbered(7));
     await act(async () => services.push.emit(placed(orders[0], event)));
 
