@@ -10,7 +10,7 @@ import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { useTill } from '../../contexts/till';
 import type { PricedCart } from '../../hooks/useBill';
-import { useCheckout } from '../../hooks/useCheckout';
+import { useTendering } from '../../hooks/useTendering';
 import { useOnline } from '../../hooks/useOnline';
 import { useTapPause } from '../../hooks/useTapPause';
 import { CardWait, CardWaitButtons } from './CardWait';
@@ -29,7 +29,7 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
   const online = useOnline();
   const { counter } = useTill();
   const { charge, receipt } = useStore(counter.state);
-  const checkout = useCheckout(priced);
+  const checkout = useTendering(priced);
   const [method, setMethod] = useState<PayMethod>('cash');
   const form = useForm<PayForm>({ defaultValues: { tendered: null } });
   const paying = { checkout, form, method };

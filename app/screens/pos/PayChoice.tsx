@@ -14,7 +14,7 @@ import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
-import type { Checkout } from '../../hooks/useCheckout';
+import type { Checkout } from '../../hooks/useTendering';
 import { useOnline } from '../../hooks/useOnline';
 import { CodeEntry } from './CodeEntry';
 

@@ -22,7 +22,7 @@ export interface SaleReceipt {
   order: ShopOrder | null;
 }
 
-export interface CounterState {
+interface CounterState {
   cart: TillCart;
   /** The offline id of the sale that is under way. After a crash it shows whether the cart became a sale. */
   sellingAs: string | null;

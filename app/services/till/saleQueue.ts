@@ -22,7 +22,7 @@ export interface QueueEntry {
   error?: unknown;
 }
 
-export interface QueueState {
+interface QueueState {
   entries: QueueEntry[];
   unreadable: string[];
 }

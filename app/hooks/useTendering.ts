@@ -30,7 +30,7 @@ export interface Checkout extends PricedCart {
   giveUpCard(): Promise<void>;
 }
 
-export function useCheckout(live: PricedCart): Checkout {
+export function useTendering(live: PricedCart): Checkout {
   const { t } = useTranslation();
   const till = useTill();
   const storeId = useShop().id;
