@@ -32,7 +32,7 @@ const settings = z
   })
   .partial();
 
-export const storeRecord = profile
+const storeRecord = profile
   .extend({
     id: z.string(),
     ownerId: z.string(),

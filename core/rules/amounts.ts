@@ -31,7 +31,7 @@ export function amountAsText(amount: number, currency: string): string {
   return amount % unit === 0 ? whole : `${whole}.${String(amount % unit).padStart(digits, '0')}`;
 }
 
-export type AmountProblem = 'empty' | 'not_a_number' | 'negative' | 'ambiguous' | 'too_many_decimals' | 'too_large';
+type AmountProblem = 'empty' | 'not_a_number' | 'negative' | 'ambiguous' | 'too_many_decimals' | 'too_large';
 export type AmountReading = { amount: number; problem?: undefined } | { amount?: undefined; problem: AmountProblem };
 
 const PLAIN_OR_GROUPED = /^\d*$|^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;

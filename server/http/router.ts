@@ -77,6 +77,7 @@ async function answer(
   if (Object.values<string>(call.params).some(value => value.includes('\0'))) throw missing('record');
   if (request.validationError) {
     const named = await subject?.(call);
+    // A subject that chose a status has answered: a sale that is already recorded is returned, whatever the rest says.
     if (status !== (endpoint.status ?? 200)) return { status, body: JSON.stringify(named) };
     throw validationRefusal(request.validationError);
   }
