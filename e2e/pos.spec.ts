@@ -133,6 +133,14 @@ test('a barcode is found with or without its leading zero, however it is scanned
   await expect(page.getByTestId('toast')).toContainText('No product has the code 4006381333931');
 });
 
+test('the grid scrolls to the end of a long catalog', async ({ page, shop, open }) => {
+  await Promise.all(Array.from({ length: 130 }, (_, index) => shop.addProduct({ name: `Jar ${100 + index}` })));
+  await open('pos');
+  const till = tillOn(page);
+  await till.tile('Jar 100').hover();
+  await expect.poll(() => page.mouse.wheel(0, 20_000).then(() => till.tile('Jar 229').isVisible())).toBe(true);
+});
+
 test('the cart survives a restart, and a shortage offers its fix', async ({ page, shop, open }) => {
   const honey = await shop.addProduct({ name: 'Honey', stock: 2 });
   await open('pos');

@@ -25,6 +25,8 @@ import { ItemTile } from './ItemTile';
 const LEAST_TILE_WIDTH = 180;
 const LOOKS_SCANNED = /^\d{8,}$/;
 const MOST_CHOICES = 20;
+// The list lays out all that it is given, so it gets more only as it is scrolled.
+const TILES_PER_PAGE = 120;
 
 export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: TillItem[]; footer: ReactNode }): ReactElement {
   const { t } = useTranslation();
@@ -34,12 +36,13 @@ export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: T
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
-  const [search, setSearch] = useState('');
+  const [{ search, pages }, setView] = useState({ search: '', pages: 1 });
   const [scanning, setScanning] = useState(false);
   const [choices, setChoices] = useState<TillItem[] | null>(null);
   const grid = useRef<FlashListRef<TillItem>>(null);
 
-  const shown = useMemo(() => searchItems(items, search), [items, search]);
+  const found = useMemo(() => searchItems(items, search), [items, search]);
+  const shown = useMemo(() => found.slice(0, pages * TILES_PER_PAGE), [found, pages]);
   const columns = Math.max(fontScale > 1.4 ? 1 : 2, Math.floor(width / (LEAST_TILE_WIDTH * fontScale)));
   const inCart = new Map(cart.lines.map(line => [line.id, line.qty]));
   const customer = cart.customer && { isBusiness: shelf.isBusiness(cart.customer.id) };
@@ -77,7 +80,7 @@ export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: T
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Stack row style={styles.toolbar}>
         <View style={styles.fill}>
-          <SearchField label={t('pos.search')} delayMs={0} onSearch={setSearch} onSubmit={submit} />
+          <SearchField label={t('pos.search')} delayMs={0} onSearch={text => setView({ search: text, pages: 1 })} onSubmit={submit} />
         </View>
         <IconButton tinted icon="qr-code-scanner" label={t('pos.scan')} onPress={() => setScanning(true)} />
       </Stack>
@@ -91,6 +94,8 @@ export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: T
           <ItemTile item={item} price={unitPriceFor(item, audience, customer)} stock={shelf.stockOf(item)} qty={inCart.get(item.id) ?? 0} />
         )}
         ListEmptyComponent={empty}
+        onEndReached={() => shown.length < found.length && setView({ search, pages: pages + 1 })}
+        onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grid}
