@@ -1,4 +1,5 @@
 import { daysAhead, offerService } from '../server/testing/bookings';
+import { button } from './controls';
 import { expect, test } from './fixtures';
 import { tillOn } from './till';
 
@@ -6,7 +7,6 @@ const day = daysAhead(3);
 const at = (time: string) => `${day}T${time}:00.000Z`;
 const dayName = (date: string) =>
   new Date(date).toLocaleDateString('en-US', { weekday: 'short', month: 'short', day: 'numeric', timeZone: 'UTC' });
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
 const summary = page => page.getByTestId('booking-summary');
 

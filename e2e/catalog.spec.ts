@@ -1,10 +1,9 @@
 import sharp from 'sharp';
 import { openShop } from '../server/testing/shop';
+import { button, field } from './controls';
 import { expect, openApp, test } from './fixtures';
 import { tillOn } from './till';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const firstProduct = async shop => (await shop.seller.get(`${shop.path}/products`)).items[0];
 
 async function save(page) {

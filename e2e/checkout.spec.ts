@@ -4,9 +4,9 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import AxeBuilder from '@axe-core/playwright';
 import { startCommand } from '../server/testing/process';
 import { openShop } from '../server/testing/shop';
+import { accessFaults } from './controls';
 import { expect, test } from './fixtures';
 
 const cardOrder = async shop => shop.place([[await shop.addProduct({ price: 1275 }), 2]], { paymentMethod: 'card' });
@@ -14,7 +14,7 @@ const cardOrder = async shop => shop.place([[await shop.addProduct({ price: 1275
 async function expectSound(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']).analyze()).violations).toEqual([]);
+    expect(await accessFaults(page)).toEqual([]);
   }
   expect(await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth)).toBe(true);
 }

@@ -1,7 +1,5 @@
+import { button, field } from './controls';
 import { expect, test } from './fixtures';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
 test('a coupon is added, changed to a fixed amount and deleted', async ({ page, shop, open }) => {
   const saved = async () => (await shop.seller.get(`${shop.path}/coupons?code=spring`)).items[0];

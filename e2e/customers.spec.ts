@@ -1,6 +1,5 @@
+import { field } from './controls';
 import { expect, test } from './fixtures';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('Contacts denied', async ({ page, open }) => {
   await open('customers');

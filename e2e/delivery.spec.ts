@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { withDeliveries } from '../server/testing/deliveries';
+import { accessFaults, button } from './controls';
 import { expect, test as base } from './fixtures';
 
 const test = base.extend({
@@ -13,18 +13,12 @@ const test = base.extend({
 });
 
 const BY_ADDRESS = { deliveryLat: null, deliveryLng: null };
-const button = (scope, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
 const panel = page => page.getByTestId('delivery-panel').filter({ visible: true });
 const stepDone = (page, name: string) =>
   panel(page)
     .getByRole('listitem')
     .filter({ hasText: name })
     .filter({ hasText: /\d:\d\d/ });
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
-  expect(violations).toEqual([]);
-}
 
 test('Delivery request @tablet', async ({ page, shop, open }) => {
   const order = await shop.accepted();
@@ -33,11 +27,11 @@ test('Delivery request @tablet', async ({ page, shop, open }) => {
   await expect(page.getByRole('img', { name: /10 km/ })).toBeVisible();
   await expect(page.getByText('1 Market Street, Portland')).toBeVisible();
   await expect(page.getByText('1.5 kg')).toBeVisible();
-  await expectAccessible(page);
+  expect(await accessFaults(page)).toEqual([]);
 
   await button(page, 'Confirm delivery · $9.50').dblclick();
   await expect(stepDone(page, 'Requested')).toBeVisible();
-  await expectAccessible(page);
+  expect(await accessFaults(page)).toEqual([]);
   expect((await shop.reload(order)).status).toBe('out_for_delivery');
   expect((await shop.seller.get(`${shop.path}/deliveries`)).items).toMatchObject([{ orderId: order.id, status: 'requested', quote: 950 }]);
 
@@ -99,10 +93,10 @@ test("the driver's pages are accessible in light and dark", async ({ page, shop 
   ]) {
     await page.emulateMedia({ colorScheme });
     await page.goto(delivery.driverUrl);
-    await expectAccessible(page);
+    expect(await accessFaults(page)).toEqual([]);
     await button(page, action).click();
     await expect(page.getByRole('link', { name: 'Back to the delivery' })).toBeVisible();
-    await expectAccessible(page);
+    expect(await accessFaults(page)).toEqual([]);
   }
 });
 
@@ -130,7 +124,7 @@ test('each blocker is named and fixed on the spot', async ({ page, shop, open })
   await open(`orders/${order.id}/delivery`);
   await expect(page.getByText('Carrot cake has no weight.')).toBeVisible();
   await expect(button(page, 'Confirm delivery')).toBeDisabled();
-  await expectAccessible(page);
+  expect(await accessFaults(page)).toEqual([]);
 
   await button(page, 'Mark shippable: Carrot cake').click();
   await button(page, 'Add weight: Carrot cake').click();

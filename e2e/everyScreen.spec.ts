@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { offerService } from '../server/testing/bookings';
 import { signIn } from '../server/testing/shop';
+import { accessFaults } from './controls';
 import { expect, test } from './fixtures';
 
 const LONG_NAME = 'Stone-baked wholegrain sourdough with toasted seeds and a very long name';
@@ -21,9 +21,7 @@ async function stockShop(shop) {
 async function inspect(page, screen) {
   await expect(page.getByRole('heading').last()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']).analyze();
-  const faults = violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
-  expect.soft(faults, screen).toEqual([]);
+  expect.soft(await accessFaults(page), screen).toEqual([]);
   expect.soft(await page.locator('body').innerText(), screen).not.toMatch(RAW_KEY);
   expect.soft(await page.locator('body').innerText(), screen).not.toMatch(/Something went wrong|could not be loaded/);
 }

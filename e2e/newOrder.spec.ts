@@ -1,6 +1,6 @@
+import { field } from './controls';
 import { expect, test } from './fixtures';
 
-const field = (scope, label) => scope.getByLabel(label, { exact: true });
 const create = page => page.getByRole('button', { name: /^Create order/ });
 const items = page => page.getByTestId('wanted-items');
 const onlyOrder = async shop => {

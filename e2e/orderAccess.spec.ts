@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { placePaid } from '../server/testing/cards';
+import { accessFaults } from './controls';
 import { expect, test } from './fixtures';
 import { orderPages, walk } from './orderPages';
 
@@ -7,10 +7,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test(`the order screens pass axe in ${colorScheme} @tablet`, async ({ page, shop, open }) => {
     test.slow();
     const { card, detail, inDetail, inSheet, openDetail, sheet } = orderPages(page);
-    const audit = async () => {
-      const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']).analyze();
-      expect(violations.map(({ id, nodes }) => [id, nodes.map(node => node.html)])).toEqual([]);
-    };
+    const audit = async () => expect(await accessFaults(page)).toEqual([]);
     const loaf = await shop.addProduct({ stock: 3 });
     const flagged = await walk(shop, placePaid(shop, [[loaf, 2]], {}, 'paid_refund_fails'), 'accept');
     await shop.act(flagged, 'refund', { lines: [{ lineId: flagged.lines[0].id, qty: 1 }] });

@@ -1,8 +1,7 @@
 import { daysAhead, offerService } from '../server/testing/bookings';
+import { button, field } from './controls';
 import { expect, test } from './fixtures';
 
-const field = (scope, label) => scope.getByLabel(label, { exact: true });
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const hours = (page, number) => page.getByRole('group', { name: `Hours ${number}` });
 const saved = page => expect(page).not.toHaveURL(/\/service/);
 

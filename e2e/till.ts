@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
+import { button as buttonIn } from './controls';
 import { expect } from './fixtures';
 
 /** The seller's moves at the till, on a phone or a tablet. */
 export function tillOn(page: Page) {
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const button = (name: string | RegExp) => buttonIn(page, name);
   const tile = (name: string) => button(new RegExp(`^${name}, `));
   const sheet = page.getByRole('dialog');
   const charge = () => button(/^Charge \S+$/).click();
