@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { pressOnSpace } from '../utils/spaceKey';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
@@ -26,6 +27,7 @@ export function Chip(props: ChipProps): ReactElement {
       aria-label={count ? `${label} ${count}` : label}
       aria-checked={selected}
       onPress={() => onPress()}
+      {...(role !== 'button' && pressOnSpace(onPress))}
       style={styles.target}
     >
       {({ pressed }) => (

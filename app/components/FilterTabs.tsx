@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { pressOnSpace } from '../utils/spaceKey';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import type { Choice } from './Chip';
 import { Copy } from './Copy';
@@ -27,6 +28,7 @@ export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>
                 aria-selected={selected}
                 aria-label={[tab.label, tab.count].join(' ').trim()}
                 onPress={() => onChange(tab.value)}
+                {...pressOnSpace(() => onChange(tab.value))}
                 style={({ pressed }) => [styles.tab, selected && styles.selected, pressed && styles.pressed]}
               >
                 <Copy bold variant="small" color={selected ? 'primary' : 'muted'}>

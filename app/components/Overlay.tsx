@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTapPause } from '../hooks/useTapPause';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
-import { ToastHost } from './ToastHost';
+import { OverlayWindow, WindowBelow, WindowLayer } from './OverlayWindow';
 
 interface Props {
   label: string;
@@ -12,29 +13,37 @@ interface Props {
   children: ReactNode;
 }
 
-/** The scrim and panel that sheets and dialogs share. */
-export function Overlay({ label, onClose, centered, children }: Props): ReactElement {
+// Even a tab index of -1 would make the scrim the first thing that a browser focuses.
+const NO_TAB_INDEX = null as never;
+
+function Panel({ onClose, centered, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const justOpened = useTapPause(null, { atFirst: true });
   const belowToasts = { marginTop: insets.top + SIZE.control + SPACE.sm };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.stage, centered && styles.middle]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View style={[styles.panel, belowToasts, centered ? styles.dialog : { paddingBottom: insets.bottom }]}>{children}</View>
-        </View>
-      </KeyboardAvoidingView>
-      <ToastHost />
-    </Modal>
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={[styles.stage, centered && styles.middle]}>
+        <Pressable aria-hidden tabIndex={NO_TAB_INDEX} onPress={() => justOpened || onClose()} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, belowToasts, centered ? styles.dialog : { paddingBottom: insets.bottom }]}>{children}</View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrim and panel that sheets and dialogs share. */
+export function Overlay(props: Props): ReactElement {
+  const below = use(WindowBelow);
+  const panel = <Panel {...props} />;
+  // Asked to close two stacked windows at once, iOS closes only the upper one, and the lower then blocks every tap.
+  if (below && Platform.OS === 'ios') return <WindowLayer place={below} panel={panel} />;
+  return (
+    <>
+      {below && <WindowLayer place={below} panel={null} />}
+      <OverlayWindow label={props.label} onClose={props.onClose}>
+        {panel}
+      </OverlayWindow>
+    </>
   );
 }
 

@@ -1,10 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { memo, useDeferredValue, type ComponentType, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useDeferredValue, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
+import { useOpenWindows } from '../components/OverlayWindow';
 import { useQueuedSaleCount } from '../hooks/useQueuedSaleCount';
 import { useRead } from '../hooks/useRead';
+import { useTapPause } from '../hooks/useTapPause';
 import { FONT, usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
 import type { TabRoutes } from './routes';
@@ -38,6 +42,8 @@ const BadgedTabs = memo(function BadgedTabs({ newOrders }: { newOrders?: number 
         tabBarButtonTestID: `tab-${route.name}`,
         tabBarIcon: ({ focused }) => <Icon name={ICONS[route.name]} color={focused ? 'primary' : 'muted'} />,
         tabBarInactiveTintColor: colors.muted,
+        // The bar's height is fixed.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: FONT.caption, lineHeight: 16 },
         tabBarStyle: { height: 58 + bottom },
@@ -52,7 +58,20 @@ const BadgedTabs = memo(function BadgedTabs({ newOrders }: { newOrders?: number 
   );
 });
 
+/** The second half of a double tap on a sheet's or an editor's last button must not land on the tab that was under it. */
+function ReturnShield(): ReactNode {
+  const isCovered = useOpenWindows(count => count > 0);
+  const isInFront = useIsFocused() && !isCovered;
+  return useTapPause(isInFront) && isInFront && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
 export function ShopTabs(): ReactElement {
   // A new badge redraws the whole navigator, which must not hold up the list that the seller just tapped.
-  return <BadgedTabs newOrders={useDeferredValue(useRead('GET /stores/:id/summary').data?.newOrders)} />;
+  const newOrders = useDeferredValue(useRead('GET /stores/:id/summary').data?.newOrders);
+  return (
+    <>
+      <BadgedTabs newOrders={newOrders} />
+      <ReturnShield />
+    </>
+  );
 }

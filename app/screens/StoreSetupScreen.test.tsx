@@ -4,6 +4,7 @@ import { onEachPhone } from '../testing/phones';
 import { renderScreen } from '../testing/renderScreen';
 import StoreSetupScreen from './StoreSetupScreen';
 
+jest.mock('../hooks/useTapPause', () => ({ useTapPause: () => false }));
 jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: jest.fn(),

@@ -9,7 +9,9 @@ import { Copy } from '../components/Copy';
 import { ProgressSteps } from '../components/ProgressSteps';
 import { Screen } from '../components/Screen';
 import { Stack } from '../components/Stack';
+import { TapShield } from '../components/TapShield';
 import { SETUP_STEPS, useStoreSetup } from '../hooks/useStoreSetup';
+import { useTapPause } from '../hooks/useTapPause';
 import { useUnloadWarning } from '../hooks/useUnloadWarning';
 import { SPACE } from '../utils/theme';
 import { AccountButtons } from './settings/AccountButtons';
@@ -30,10 +32,12 @@ export default function StoreSetupScreen(): ReactElement {
   }, [step, back]);
 
   const footer = (
-    <Stack row>
-      {step > 0 && <Button kind="secondary" label={t('common.back')} disabled={progress.busy} onPress={back} />}
-      <Button grow label={t(name === 'item' ? 'setup.finish' : 'common.next')} progress={progress} onPress={next} />
-    </Stack>
+    <TapShield up={useTapPause(step)}>
+      <Stack row>
+        {step > 0 && <Button kind="secondary" label={t('common.back')} disabled={progress.busy} onPress={back} />}
+        <Button grow label={t(name === 'item' ? 'setup.finish' : 'common.next')} progress={progress} onPress={next} />
+      </Stack>
+    </TapShield>
   );
 
   return (

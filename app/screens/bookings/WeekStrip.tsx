@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { addDays, daysBetween, weekFrom } from '../../utils/days';
+import { pressOnSpace } from '../../utils/spaceKey';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
 
 interface Props {
@@ -49,6 +50,7 @@ export function WeekStrip({ today, value, isOpen, onChange }: Props): ReactEleme
                 aria-checked={chosen}
                 disabled={closed}
                 onPress={() => onChange(day)}
+                {...pressOnSpace(() => onChange(day))}
                 style={({ pressed }) => [styles.day, pressed && styles.pressed, chosen && styles.chosen, closed && styles.closed]}
               >
                 <Copy variant="caption" color={chosen ? 'onFill' : 'muted'}>
@@ -70,7 +72,14 @@ const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
   scrolled: { flexGrow: 1 },
   week: { flexGrow: 1, flexDirection: 'row' },
-  day: { flexGrow: 1, minWidth: SIZE.target, alignItems: 'center', paddingVertical: SPACE.sm, borderRadius: RADIUS.md },
+  day: {
+    flexGrow: 1,
+    minWidth: SIZE.target,
+    alignItems: 'center',
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.md,
+  },
   pressed: { backgroundColor: colors.pressed },
   chosen: { backgroundColor: colors.primary },
   closed: { opacity: 0.35 },

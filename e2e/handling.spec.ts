@@ -1,0 +1,49 @@
+import { accessFaults, button, field } from './controls';
+import { expect, test } from './fixtures';
+import { tillOn } from './till';
+
+/** Taps, and taps the same spot again in the frame that shows `next`. It runs in the page, so load cannot stretch the gap. */
+async function doubleTap(control, next: { text: string; shown: boolean }) {
+  await control.click({ trial: true });
+  await control.evaluate(async (element, { text, shown }) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    element.click();
+    while (document.body.innerText.includes(text) !== shown) await new Promise(requestAnimationFrame);
+    (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+  }, next);
+}
+
+test('a double tap neither closes the sheet that it opened nor lands on what was under it @tablet', async ({ page, shop, open }) => {
+  await shop.addProduct({ name: 'Honey' });
+  await open('pos');
+  const till = tillOn(page);
+  await till.tile('Honey').click();
+  await doubleTap(till.button(/^Charge \S+$/), { text: 'To pay', shown: true });
+  await till.button(/^Take \S+ in cash$/).click();
+  await doubleTap(till.button('New sale'), { text: 'Receipt', shown: false });
+  await expect(page.getByTestId('tab-Pos')).toHaveAttribute('aria-selected', 'true');
+  await expect(till.button('Charge')).toBeDisabled();
+});
+
+test('a question above a sheet takes the focus, passes axe, and gives the sheet back', async ({ page, open }) => {
+  await open('gift-cards');
+  await button(page, 'Issue gift card').last().click();
+  await field(page, 'Amount').fill('25');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Keep editing')).toBeFocused();
+  expect(await accessFaults(page)).toEqual([]);
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Amount')).toHaveValue('25');
+  await expect(field(page, 'Amount')).toBeFocused();
+});
+
+test('Space works tabs, radios and checkboxes', async ({ page, open }) => {
+  await open('catalog');
+  await page.getByRole('tab', { name: 'Services' }).press('Space');
+  await expect(page.getByText('No services yet')).toBeVisible();
+  await page.getByRole('radio', { name: 'Inactive' }).press('Space');
+  await expect(page.getByText('Nothing is inactive')).toBeVisible();
+  await button(page, 'Add service').last().press('Space');
+  await page.getByRole('checkbox', { name: 'Sat' }).press('Space');
+  await expect(page.getByRole('checkbox', { name: 'Sat' })).toBeChecked();
+});
