@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
+import { useServices } from '../contexts/services';
 import { useShop } from '../contexts/shop';
 import { useTill } from '../contexts/till';
 import type { TillSale } from '../repositories/queuedSales';
@@ -33,6 +34,7 @@ export interface Checkout extends PricedCart {
 export function useTendering(live: PricedCart): Checkout {
   const { t } = useTranslation();
   const till = useTill();
+  const { server } = useServices();
   const storeId = useShop().id;
   const isSelling = useStore(till.counter.state, state => state.sellingAs !== null);
   const hasCharge = useStore(till.counter.state, state => state.charge !== null);
@@ -85,7 +87,9 @@ export function useTendering(live: PricedCart): Checkout {
       const sale = saleBy('card', null);
       const opened = await opening.run({ body: saleRequest(sale), timeoutMs: OPENING_TIMEOUT_MS });
       if (!opened.ok) return;
-      const { paymentRef, checkoutUrl } = opened.reply;
+      const { paymentRef } = opened.reply;
+      // The phone may know the server by another address than the one that the server gives.
+      const checkoutUrl = `${server.getState().url}/checkout/${paymentRef}`;
       setIsWaiting(true);
       till.counter.state.setState({ charge: { sale: { ...sale, paymentRef }, checkoutUrl } });
       openCheckoutView(checkoutUrl);

@@ -25,7 +25,7 @@ onEachPhone('the till', os => {
     const { requestsTo } = await renderScreen(RunningTill, {
       replies: {
         'POST /stores/:id/till': { items: [HONEY], coupons: [], giftCards: [], customers: [], cursor: 1, changedIds: null, counted: [] },
-        'POST /pos/charge': { paymentRef: 'ref', checkoutUrl: 'https://shop.test/checkout/ref' },
+        'POST /pos/charge': { paymentRef: 'ref', checkoutUrl: 'http://127.0.0.1:8080/checkout/ref' },
         'GET /payments/:ref': () => ({ status }),
         'POST /pos/orders': ({ body }) => ({ ...body, number: 1001, subtotal: 1000, discount: 0, giftCardApplied: 0, total: 1000 }),
       },
