@@ -77,6 +77,7 @@ test('signing out ends the sign-in and leaves nothing of the store on the device
   await inDialog(page, 'Sign out').click();
 
   await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await expect(page).toHaveURL(`${site.url}/app/`);
   await page.waitForFunction(() => localStorage['saved-reads']?.includes('/health'));
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Corner Pantry|accessToken/);
   await expect.poll(async () => (await clientFor(site.url, accessToken).send('GET', '/account')).status).toBe(401);

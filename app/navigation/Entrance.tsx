@@ -9,6 +9,7 @@ import { ShopProvider, useShop } from '../contexts/shop';
 import { useLiveReads } from '../hooks/useLiveReads';
 import { useRead } from '../hooks/useRead';
 import SignInScreen from '../screens/SignInScreen';
+import { forgetOpenScreen } from '../services/incomingLinks';
 import { usePalette } from '../utils/theme';
 import { navigationTheme } from './chrome';
 import { LINKS } from './links';
@@ -61,7 +62,11 @@ function LiveShop(): ReactElement {
 
 /** Sign-in, then Store Setup, then the shop. The address that was asked for is opened once the shop is. */
 export function Entrance(): ReactElement {
-  const storeId = useStore(useServices().session.state, ({ tokens }) => tokens?.storeId);
+  const { state } = useServices().session;
+  const storeId = useStore(state, ({ tokens }) => tokens?.storeId);
+  const hasLeft = useStore(state, ({ endedBy }) => endedBy === 'seller');
+  // Otherwise the next sign-in would open on Settings.
+  useEffect(() => void (hasLeft && forgetOpenScreen()), [hasLeft]);
   if (storeId === undefined) return <SignInScreen />;
   return storeId === null ? <StoreSetupScreen /> : <LiveShop key={storeId} />;
 }

@@ -18,3 +18,6 @@ export function watchSignInLinks(listener: (link: SignInLink) => void): () => vo
   const subscription = addEventListener('url', ({ url }) => take(url));
   return () => subscription.remove();
 }
+
+/** A phone has no address bar to remember a screen in. */
+export function forgetOpenScreen(): void {}

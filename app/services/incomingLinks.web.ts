@@ -14,3 +14,5 @@ export function watchSignInLinks(listener: (link: SignInLink) => void): () => vo
   addEventListener('hashchange', take);
   return () => removeEventListener('hashchange', take);
 }
+
+export const forgetOpenScreen = (): void => history.replaceState(null, '', '/app/');
