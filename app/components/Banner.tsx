@@ -17,7 +17,8 @@ export function Banner({ message, icon, tone = 'warning', action }: Props): Reac
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: usePalette().tones[tone].tint }]}>
       <Icon name={icon} size={16} color={tone} />
-      <Copy variant="small" color={tone} style={styles.message}>
+      {/* Banners do not scroll away, so at full size two of them would fill a phone. */}
+      <Copy variant="small" maxFontSizeMultiplier={1.3} color={tone} style={styles.message}>
         {message}
       </Copy>
       {action && <Button compact kind="quiet" {...action} />}

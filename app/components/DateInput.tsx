@@ -1,11 +1,12 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, Pressable, View } from 'react-native';
+import { Keyboard, Platform, Pressable } from 'react-native';
 import { useFormats } from '../contexts/shop';
-import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
+import { SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Button } from './Button';
 import { Copy } from './Copy';
+import { FieldBox } from './FieldBox';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
@@ -48,7 +49,7 @@ export function DateInput({ label, value, onChange, earliest, clearable, invalid
   const minimumDate = earliest ? new Date(`${earliest}T00:00:00`) : undefined;
 
   return (
-    <View style={[styles.box, invalid && styles.invalid]}>
+    <FieldBox invalid={invalid}>
       <Pressable
         role="button"
         aria-label={label}
@@ -77,20 +78,11 @@ export function DateInput({ label, value, onChange, earliest, clearable, invalid
           />
         </Sheet>
       )}
-    </View>
+    </FieldBox>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.surface,
-  },
-  invalid: { borderColor: colors.danger },
   day: { flex: 1, minHeight: SIZE.control - 2, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: 12 },
   pressed: { backgroundColor: colors.pressed },
   calendar: { alignSelf: 'center' },

@@ -1,11 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { FONT, RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Button } from './Button';
 import type { Choice } from './Chip';
 import { Copy } from './Copy';
+import { FieldBox } from './FieldBox';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 
@@ -24,7 +25,7 @@ export function Dropdown({ label, choices, value, onChange, invalid, disabled }:
   const styles = useStyles();
   const colors = usePalette();
   const [open, setOpen] = useState(false);
-  const box = [styles.box, invalid && styles.invalid, disabled && styles.off];
+  const box = { invalid, style: [styles.box, disabled && styles.off] };
   const picker = (
     <Picker
       aria-label={label}
@@ -34,29 +35,24 @@ export function Dropdown({ label, choices, value, onChange, invalid, disabled }:
       enabled={!disabled}
       dropdownIconColor={colors.muted}
       itemStyle={styles.item}
-      style={styles.picker}
+      style={[styles.picker, Platform.OS !== 'ios' && styles.inBox]}
     >
       {choices.map(choice => (
         <Picker.Item key={choice.value} {...choice} />
       ))}
     </Picker>
   );
-  if (Platform.OS !== 'ios') return <View style={box}>{picker}</View>;
+  if (Platform.OS !== 'ios') return <FieldBox {...box}>{picker}</FieldBox>;
 
   const chosen = choices.find(choice => choice.value === value)?.label;
   const close = (): void => setOpen(false);
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={label}
-        aria-valuetext={chosen}
-        disabled={disabled}
-        onPress={() => setOpen(true)}
-        style={[box, styles.closed]}
-      >
-        <Copy style={styles.chosen}>{chosen}</Copy>
-        <Icon name="unfold-more" size={20} />
+      <Pressable role="button" aria-label={label} aria-valuetext={chosen} disabled={disabled} onPress={() => setOpen(true)}>
+        <FieldBox {...box}>
+          <Copy style={styles.chosen}>{chosen}</Copy>
+          <Icon name="unfold-more" size={20} />
+        </FieldBox>
       </Pressable>
       {open && (
         <Sheet title={label} onClose={close} footer={<Button label={t('common.done')} onPress={close} />}>
@@ -68,8 +64,7 @@ export function Dropdown({ label, choices, value, onChange, invalid, disabled }:
 }
 
 const useStyles = themedStyles(colors => ({
-  box: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.md, backgroundColor: colors.surface, paddingEnd: SPACE.sm },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  box: { minHeight: SIZE.control, paddingEnd: SPACE.sm },
   off: { opacity: 0.6 },
   picker: {
     minHeight: SIZE.control - 2,
@@ -82,6 +77,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   item: { color: colors.text },
-  closed: { minHeight: SIZE.control, flexDirection: 'row', alignItems: 'center', paddingStart: 12 },
-  chosen: { flex: 1 },
+  inBox: { flex: 1, minWidth: 0 },
+  chosen: { flex: 1, paddingStart: 12 },
 }));

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { FONT, RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
+import { FONT, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Copy } from './Copy';
+import { FieldBox } from './FieldBox';
 import { Icon, type IconName } from './Icon';
 
 export interface InputBoxProps extends TextInputProps {
@@ -19,7 +20,7 @@ export function InputBox({ icon, unit, trailing, invalid, onFocus, onBlur, style
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+    <FieldBox focused={focused} invalid={invalid}>
       {icon && (
         <View style={styles.icon}>
           <Icon name={icon} size={20} />
@@ -46,21 +47,11 @@ export function InputBox({ icon, unit, trailing, invalid, onFocus, onBlur, style
         </Copy>
       )}
       {trailing}
-    </View>
+    </FieldBox>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   icon: { marginStart: 12, marginEnd: -SPACE.xs },
   // The box draws the focus ring.
   input: {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { SPACE, themedStyles, type Tone } from '../utils/theme';
 import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
@@ -22,11 +23,13 @@ interface Props {
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, onPress, testID }: Props): ReactElement {
   const styles = useStyles();
+  const isStacked = useLargeText();
+  const figure = typeof trailing === 'string' ? <Copy bold>{trailing}</Copy> : trailing;
   const content = (
     <>
       {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
       <View style={styles.words}>
-        <Copy numberOfLines={2} style={styles.title}>
+        <Copy numberOfLines={isStacked ? 4 : 2} style={styles.title}>
           {title}
         </Copy>
         {!!subtitle && (
@@ -35,8 +38,9 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, childr
           </Copy>
         )}
         {children}
+        {isStacked && figure}
       </View>
-      {typeof trailing === 'string' ? <Copy bold>{trailing}</Copy> : trailing}
+      {!isStacked && figure}
     </>
   );
   return onPress ? (

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
 import { bookingKey, useBookingStep } from '../../hooks/useBookingStep';
+import { useLargeText } from '../../hooks/useLargeText';
 import { BookingStatusPill } from './BookingStatusPill';
 
 export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement {
@@ -19,6 +20,7 @@ export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement
   const { cache } = useServices();
   const { time } = useFormats();
   const confirm = useBookingStep(booking, 'confirm');
+  const timesFit = !useLargeText();
   const action = t('bookings.steps.confirm');
 
   const open = (): void => {
@@ -37,7 +39,8 @@ export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement
 
   return (
     <Card rows testID="booking">
-      <ListRow leading={times} title={booking.customerName} subtitle={booking.serviceName} onPress={open}>
+      <ListRow leading={timesFit && times} title={booking.customerName} subtitle={booking.serviceName} onPress={open}>
+        {!timesFit && times}
         <BookingStatusPill status={booking.status} />
       </ListRow>
       {bookingAllows(booking, 'confirm') && (

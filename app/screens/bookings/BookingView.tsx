@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useFormats } from '../../contexts/shop';
+import { useLargeText } from '../../hooks/useLargeText';
 import { failureReason } from '../../utils/failureReason';
 import { BookingActions, stepsFor } from './BookingActions';
 import { BookingStatusPill } from './BookingStatusPill';
@@ -22,16 +23,19 @@ export function BookingView({ booking }: { booking: ShopBooking }): ReactElement
   const { date, time, dateTime } = useFormats();
   const [moving, setMoving] = useState(false);
   const [blocked, setBlocked] = useState<{ start: string; reason: string }>();
+  const isPinned = !useLargeText();
   const { status, start, expiresAt, orderId, customerId } = booking;
 
   const onBlocked = (refusal: Refusal): boolean => {
     setBlocked({ start, reason: failureReason(refusal) });
     return true;
   };
-  const actions = <BookingActions booking={booking} onBlocked={onBlocked} onReschedule={() => setMoving(true)} />;
+  const actions = stepsFor(booking).length > 0 && (
+    <BookingActions booking={booking} onBlocked={onBlocked} onReschedule={() => setMoving(true)} />
+  );
 
   return (
-    <Screen footer={stepsFor(booking).length > 0 && actions}>
+    <Screen footer={isPinned && actions}>
       {status === 'pending' && blocked?.start === start && (
         <Notice tone="danger" title={t('bookings.blocked')} message={blocked.reason}>
           <Button compact kind="secondary" label={t('bookings.findTime')} onPress={() => setMoving(true)} />
@@ -65,6 +69,7 @@ export function BookingView({ booking }: { booking: ShopBooking }): ReactElement
           />
         )}
       </Card>
+      {!isPinned && actions}
       {moving && bookingAllows(booking, 'reschedule') && <RescheduleSheet booking={booking} onClose={() => setMoving(false)} />}
     </Screen>
   );

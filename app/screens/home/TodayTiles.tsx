@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { TabProps } from '../../navigation/routes';
 import type { Tone } from '../../utils/theme';
 
@@ -22,9 +23,9 @@ interface CountProps {
 
 function CountTile({ label, count, icon, tone, onPress }: CountProps): ReactElement {
   return (
-    <Card onPress={onPress} style={styles.count}>
+    <Card onPress={onPress} style={[styles.count, useLargeText() && styles.wide]}>
       <IconSquare icon={icon} tone={count > 0 ? tone : 'neutral'} size={36} />
-      <Stack gap="none">
+      <Stack gap="none" style={styles.words}>
         <Copy variant="figure" color={count > 0 ? 'text' : 'muted'}>
           {count}
         </Copy>
@@ -39,17 +40,20 @@ function CountTile({ label, count, icon, tone, onPress }: CountProps): ReactElem
 export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
+  const iconFits = !useLargeText();
   const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
   return (
     <Stack style={styles.grid}>
       <Card onPress={() => navigate('Orders', { tab: 'done' })}>
         <Stack row gap="md">
-          <IconSquare icon="payments" tone="success" size={48} />
+          {iconFits && <IconSquare icon="payments" tone="success" size={48} />}
           <Stack grow gap="none">
             <Copy variant="small" color="muted">
               {t('home.salesToday')}
             </Copy>
-            <Copy variant="display">{money(summary.salesToday)}</Copy>
+            <Copy variant="display" maxFontSizeMultiplier={1.4}>
+              {money(summary.salesToday)}
+            </Copy>
           </Stack>
           <Icon name="chevron-right" size={20} />
         </Stack>
@@ -82,6 +86,8 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  words: { flexShrink: 1 },
   grid: { gap: 12, alignItems: 'stretch' },
   count: { flexGrow: 1, flexBasis: 84, padding: 12 },
+  wide: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
 });

@@ -13,6 +13,7 @@ import { Stepper } from '../../components/Stepper';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import type { PricedCart } from '../../hooks/useBill';
+import { useLargeText } from '../../hooks/useLargeText';
 import { EMPTY_CART } from '../../services/till/counter';
 import { SIZE, SPACE } from '../../utils/theme';
 import { AppliedRow } from './AppliedRow';
@@ -26,6 +27,7 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
   const { counter } = useTill();
   const [asking, setAsking] = useState<'clear' | 'customer' | null>(null);
   const { cart, bill } = priced;
+  const isStacked = useLargeText();
   const scroller = useRef<ScrollView>(null);
   const showFoot = (): void => void requestAnimationFrame(() => scroller.current?.scrollToEnd());
 
@@ -53,8 +55,8 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
           const id = productId ?? serviceId ?? '';
           const notes = [qty > 1 && t('pos.each', { price: money(unitPrice) }), id === cart.booking?.serviceId && t('pos.forBooking')];
           return (
-            <Stack row key={id}>
-              <Stack grow gap="none">
+            <Stack row={!isStacked} key={id}>
+              <Stack grow={!isStacked} gap="none">
                 <Copy numberOfLines={2}>{name}</Copy>
                 <Copy variant="small" color="muted">
                   <Copy bold variant="small">

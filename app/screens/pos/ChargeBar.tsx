@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import type { PricedCart } from '../../hooks/useBill';
+import { useLargeText } from '../../hooks/useLargeText';
 import { SPACE, themedStyles } from '../../utils/theme';
 import { CartProblem } from './CartProblem';
 
@@ -21,11 +22,12 @@ interface Props extends PricedCart {
 export function ChargeBar({ cart, bill, problem, disabled, onCharge, onViewCart }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
+  const isStacked = useLargeText();
   const count = sumOf(cart.lines, line => line.qty);
   return (
     <Stack style={useStyles().bar}>
       {!onViewCart && problem && <CartProblem problem={problem} cart={cart} />}
-      <Stack row>
+      <Stack row={!isStacked}>
         {onViewCart && (
           <Button
             kind="secondary"
@@ -36,7 +38,7 @@ export function ChargeBar({ cart, bill, problem, disabled, onCharge, onViewCart 
           />
         )}
         <Button
-          grow
+          grow={!isStacked}
           kind="pay"
           label={count === 0 ? t('pos.charge') : t('pos.chargeAmount', { amount: money(bill.total) })}
           disabled={count === 0 || disabled}

@@ -18,6 +18,7 @@ import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import type { PricedCart } from '../../hooks/useBill';
 import { useKeyboardScanner } from '../../hooks/useKeyboardScanner';
+import { useLargeText } from '../../hooks/useLargeText';
 import { showToast } from '../../services/toasts';
 import { SPACE } from '../../utils/theme';
 import { ItemTile } from './ItemTile';
@@ -43,7 +44,7 @@ export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: T
 
   const found = useMemo(() => searchItems(items, search), [items, search]);
   const shown = useMemo(() => found.slice(0, pages * TILES_PER_PAGE), [found, pages]);
-  const columns = Math.max(fontScale > 1.4 ? 1 : 2, Math.floor(width / (LEAST_TILE_WIDTH * fontScale)));
+  const columns = Math.max(useLargeText() ? 1 : 2, Math.floor(width / (LEAST_TILE_WIDTH * fontScale)));
   const inCart = new Map(cart.lines.map(line => [line.id, line.qty]));
   const customer = cart.customer && { isBusiness: shelf.isBusiness(cart.customer.id) };
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [search]);

@@ -52,6 +52,8 @@ function CashTender({ total, form }: { total: number; form: Props['form'] }): Re
         optional
         currency={currency}
         label={t('pos.tendered')}
+        enterKeyHint="done"
+        onSubmitEditing={() => void form.trigger()}
         check={value => (value < total ? t('pos.tenderedShort', { amount: money(total - value) }) : undefined)}
       />
       <ValueRow strong label={t('pos.change')} value={tendered >= total ? money(tendered - total) : '–'} color="success" />

@@ -9,6 +9,7 @@ import { NumericField } from '../../components/form/NumericField';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { ServiceValues } from '../../hooks/useServiceEditor';
 import { addDays } from '../../utils/days';
 import { SPACE } from '../../utils/theme';
@@ -27,6 +28,7 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
   const { t } = useTranslation();
   const { calendar, timeOfDay } = useFormats();
   const [start, end] = useWatch({ control, name: [`hours.${index}.start`, `hours.${index}.end`] });
+  const sideBySide = !useLargeText();
   const validate = (chosen: number[]): string | undefined => (chosen.length > 0 ? undefined : t('services.hours.noDays'));
   const { field: days, fieldState } = useController({ control, name: `hours.${index}.weekdays`, rules: { validate } });
 
@@ -59,8 +61,8 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
           ))}
         </Stack>
       </FieldFrame>
-      <Stack row style={styles.times}>
-        <Stack grow>
+      <Stack row={sideBySide} style={sideBySide && styles.times}>
+        <Stack grow={sideBySide}>
           <NumericField
             {...timeField}
             name={`hours.${index}.start`}
@@ -69,7 +71,7 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
             read={minutesBy(readClockTime)}
           />
         </Stack>
-        <Stack grow>
+        <Stack grow={sideBySide}>
           <NumericField
             {...timeField}
             name={`hours.${index}.end`}
@@ -79,7 +81,7 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
             check={checkEnd}
           />
         </Stack>
-        <Stack style={styles.remove}>
+        <Stack style={sideBySide && styles.remove}>
           <IconButton icon="delete-outline" color="muted" label={t('services.hours.remove', { number: index + 1 })} onPress={onRemove} />
         </Stack>
       </Stack>
