@@ -43,6 +43,8 @@ async function waitForEvents({ database, stopping }: Backend, scope: StoreScope,
       const feed = await eventsAfter(scope, after);
       if (feed.events.length > 0 || isOver) return feed;
       await woken;
+      // A server that is stopping may have closed its database by now.
+      if (stopping.signal.aborted) return feed;
     }
   } finally {
     clearTimeout(timer);
