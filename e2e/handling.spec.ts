@@ -37,6 +37,26 @@ test('a question above a sheet takes the focus, passes axe, and gives the sheet 
   await expect(field(page, 'Amount')).toBeFocused();
 });
 
+test('the browser’s Back asks before it drops what was typed in a sheet', async ({ page, open }) => {
+  await open('more');
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Store profile' }).click();
+  await field(page, 'Store name').fill('Half typed');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Store name')).toHaveValue('Half typed');
+});
+
+test('Tab never reaches a screen that lies behind another', async ({ page, open }) => {
+  await open('catalog');
+  await expect(page.getByText('No products yet')).toBeVisible();
+  await page.getByTestId('tab-More').click();
+  for (let presses = 0; presses < 15; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+  }
+});
+
 test('Space works tabs, radios and checkboxes', async ({ page, open }) => {
   await open('catalog');
   await page.getByRole('tab', { name: 'Services' }).press('Space');

@@ -1,7 +1,9 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useTwoPane } from '../hooks/useTwoPane';
+import { useUnloadWarning } from '../hooks/useUnloadWarning';
 import { SPACE } from '../utils/theme';
 import { Copy } from './Copy';
 import { DiscardDialog } from './DiscardDialog';
@@ -19,6 +21,13 @@ interface Props {
   dirty?: boolean;
   /** False when the content is a list that scrolls by itself. The sheet is then tall and has no padding. */
   scroll?: boolean;
+}
+
+/** A browser's Back would take the whole screen away, with what was typed. A phone's goes to the sheet. */
+function BrowserBackGuard({ onBack }: { onBack: () => void }): null {
+  useUnloadWarning(true);
+  usePreventRemove(true, onBack);
+  return null;
 }
 
 /** A bottom sheet on a phone, and a dialog on a tablet. It is open for as long as it is rendered. */
@@ -43,6 +52,7 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
         <View style={styles.tall}>{children}</View>
       )}
       {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
+      {dirty && Platform.OS === 'web' && <BrowserBackGuard onBack={close} />}
       <DiscardDialog visible={asking} onKeep={() => setAsking(false)} onDiscard={onClose} />
     </Overlay>
   );

@@ -1,14 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { SPACE } from '../utils/theme';
+import { useOutOfReach } from './useOutOfReach';
 
 interface HeaderButton {
   icon: IconName;
   label: string;
   onPress: () => void;
+}
+
+function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row} {...useOutOfReach()}>
+      {children}
+    </View>
+  );
 }
 
 /** Puts icon buttons at the right of the screen's header. The list may be written inline. */
@@ -21,11 +30,11 @@ export function useHeaderButtons(buttons: HeaderButton[]): void {
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <View style={styles.row}>
+        <ButtonRow>
           {latest.current.map(({ icon, label }, index) => (
             <IconButton key={icon} icon={icon} label={label} color="onHeader" onPress={() => latest.current[index]?.onPress()} />
           ))}
-        </View>
+        </ButtonRow>
       ),
     });
   }, [navigation, looks]);

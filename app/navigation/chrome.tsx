@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '../components/Banner';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { useOnline } from '../hooks/useOnline';
+import { useOutOfReach } from '../hooks/useOutOfReach';
 import { useRead } from '../hooks/useRead';
 import { FONT, PALETTES, type Palette } from '../utils/theme';
 
@@ -50,7 +51,7 @@ export function ScreenChrome({ children }: { children: ReactNode }): ReactElemen
   const online = useOnline();
   const focused = useIsFocused();
   return (
-    <SafeAreaView edges={['left', 'right']} style={styles.fill}>
+    <SafeAreaView edges={['left', 'right']} style={styles.fill} {...useOutOfReach()}>
       {focused && <DemoMark />}
       {focused && !online && <Banner icon="cloud-off" message={t('common.offline')} />}
       <CrashBoundary>{children}</CrashBoundary>

@@ -47,7 +47,7 @@ export const common = {
     tooLong: 'Use at most {{most}} characters.',
     notEmail: 'Enter an e-mail address, such as name@example.com.',
     notDate: 'Enter a real date, with all four digits of its year.',
-    notWhole: 'Enter a whole number, such as 12.',
+    notWhole: 'Enter a whole number with no point or comma, such as 1200.',
     tooSmall: 'Enter {{least}} or more.',
     tooLarge: 'Enter {{most}} or less.',
   },
