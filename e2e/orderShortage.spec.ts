@@ -47,7 +47,7 @@ test('accepting what is in stock refunds the rest and keeps the coupon and the p
   await step(order, 'Promise a time').click();
   await sheet.getByRole('button', { name: /In 1 h/ }).click();
   await expect(preview).toContainText('Back to the buyer’s card$18.00');
-  await inSheet('Accept what is in stock').click();
+  await inSheet('Accept what is in stock, refund $18.00').click();
 
   await expect(toast).toContainText('accepted');
   expect(await shop.reload(order)).toMatchObject({ status: 'accepted', readyBy: expect.any(String), refunds: [{ toPayment: 1800 }] });

@@ -1,4 +1,4 @@
-import type { OrderRefund, ShopOrder, Tender } from '@storefront/core/contract/orderRecord';
+import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { isClosed, remainingQty, remainingValue } from '@storefront/core/rules/orderFacts';
 import { t } from 'i18next';
 import type { StoreFormats } from './formats';
@@ -42,6 +42,15 @@ export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'li
 
 export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDERS.filter(tender => amounts[tender] > 0);
 
+/** The end of a failed card refund whose money the seller returned in another way. */
+export const isReturnByHand = (entry: TimelineEntry): boolean => entry.type === 'refund_done' && !entry.method;
+
+export function entryTitle(order: ShopOrder, entry: TimelineEntry): string {
+  if (isReturnByHand(entry)) return t('orders.refund.byHand');
+  if (entry.type === 'refunded' && order.paymentStatus === 'unpaid') return t('orders.allRemoved');
+  return t(`orders.timeline.${entry.type}`);
+}
+
 export function paymentStanding(order: ShopOrder, money: StoreFormats['money']): { label: string; tone: Tone } {
   if (order.refunds.some(refund => refund.status === 'failed')) return { label: t('orders.payment.refundFailed'), tone: 'danger' };
   if (order.due > 0) return { label: t('orders.payment.due', { amount: money(order.due) }), tone: 'warning' };
@@ -59,5 +68,5 @@ export function whatHappened(seen: ShopOrder, present: ShopOrder, formats: Store
   const move = present.status === seen.status ? undefined : missed.find(entry => entry.status === present.status);
   if (move) return t(`orders.already.${present.status}`, { time: clockTime(move.at, formats) });
   const last = missed.findLast(entry => entry.type !== 'note') ?? missed.at(-1);
-  return last && t('orders.changedAt', { change: t(`orders.timeline.${last.type}`), time: clockTime(last.at, formats) });
+  return last && t('orders.changedAt', { change: entryTitle(present, last), time: clockTime(last.at, formats) });
 }

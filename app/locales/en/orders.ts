@@ -53,7 +53,8 @@ export const orders = {
     cancelled: 'Already cancelled at {{time}}',
     refunded: 'Already refunded at {{time}}',
   },
-  changedAt: '{{change}} at {{time}}. Check the order and try again.',
+  changedAt: '{{change}} at {{time}}. Check the order before you go on.',
+  allRemoved: 'All items removed',
 
   actions: {
     accept: 'Accept',
@@ -117,7 +118,9 @@ export const orders = {
     total: 'Total',
     lessRefunds: 'Refunded or removed',
     valueNow: 'Value now',
-    valueNowWithGift: 'Value now, gift card included',
+    totalWithGift: 'With the gift card',
+    refundOf: 'Refund of {{amount}}',
+    offDue: '{{amount}} taken off what was due',
     call: 'Call {{name}}',
     text: 'Text {{name}}',
     write: 'E-mail {{name}}',
@@ -148,7 +151,7 @@ export const orders = {
   },
 
   readyByTitle: 'When will it be ready?',
-  readyByHint: 'One tap accepts the order with that time.',
+  readyByHint: 'One tap accepts order #{{number}} with that time.',
   readyIn: 'In {{span}}',
 
   short: {
@@ -156,11 +159,14 @@ export const orders = {
     fix: 'Sort out the shortage',
     recount: 'Correct the count',
     acceptRest: 'Accept what is in stock',
+    acceptAndRefund: 'Accept what is in stock, refund {{amount}}',
     leftOut: 'Accepting what is in stock leaves out {{items}}.',
     nothingLeft: 'None of this order is in stock. Correct the count if it is wrong, or reject the order.',
     covered: 'Stock now covers this order.',
     countTitle: 'How many do you have?',
     countHint: 'Stock says {{available}}. This order needs {{needed}}.',
+    deleted: 'A deleted product cannot be recounted.',
+    deletedHint: 'Accept what is in stock, or reject the order.',
     saveAndAccept: 'Save and accept',
   },
 
@@ -169,6 +175,7 @@ export const orders = {
     cancelTitle: 'Cancel order #{{number}}',
     reason: 'Reason',
     sharedReason: 'The buyer is told this reason.',
+    unsentReason: 'This customer has no e-mail address, so tell them yourself.',
     privateReason: 'Only you see it, on the timeline.',
     commonReasons: 'Common reasons',
     reasons: {
@@ -213,6 +220,7 @@ export const orders = {
     restocked: 'Back in stock: {{items}}',
     writtenOff: 'Written off, not back in stock: {{items}}',
     stockUnchanged: 'Stock does not change.',
+    endsDelivery: 'The delivery is called off. Tell the driver yourself.',
     record: 'Refund · {{time}}',
     removal: 'Removed · {{time}}',
     status: { pending: 'Pending', done: 'Done', failed: 'Failed' },

@@ -19,6 +19,7 @@ export function WantedRow({ line, onQty }: { line: QuotedLine; onQty: (qty: numb
   const { t } = useTranslation();
   const styles = useStyles();
   const { money } = useFormats();
+  const { width, fontScale } = useWindowDimensions();
   const { product, qty, unitPrice, withdrawn } = line;
   const { name, stock } = product;
 
@@ -27,7 +28,7 @@ export function WantedRow({ line, onQty }: { line: QuotedLine; onQty: (qty: numb
   const standing = short ? t('orders.shortLine', { needed: qty, available: stock }) : inStock;
   const facts = (
     <>
-      {useWindowDimensions().width >= ROOM_FOR_PHOTO && <ProductThumb name={name} photo={product.photos[0]} style={styles.photo} />}
+      {width / fontScale >= ROOM_FOR_PHOTO && <ProductThumb name={name} photo={product.photos[0]} style={styles.photo} />}
       <Stack grow gap="none">
         <Copy bold>{name}</Copy>
         <Stack row wrap gap="none" style={styles.figures}>

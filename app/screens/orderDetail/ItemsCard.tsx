@@ -25,33 +25,35 @@ function ItemRow({ line, short, closed }: { line: OrderLine; short?: ShortLine; 
       <Copy bold color={qty === 0 ? 'muted' : 'text'} style={styles.qty}>
         {t('orders.detail.times', { qty })}
       </Copy>
-      <Stack grow gap="none">
-        <Copy color={qty === 0 ? 'muted' : 'text'} style={qty === 0 && styles.gone}>
-          {line.name}
-        </Copy>
-        {line.qty > 1 && (
-          <Copy variant="small" color="muted">
-            {t('orders.detail.each', { amount: money(line.unitPrice) })}
+      <Stack grow row wrap style={styles.facts}>
+        <Stack gap="none" style={styles.words}>
+          <Copy color={qty === 0 ? 'muted' : 'text'} style={qty === 0 && styles.gone}>
+            {line.name}
           </Copy>
-        )}
-        {qty < line.qty && (
-          <Copy variant="small" color="warning">
-            {t('orders.detail.takenOff', { ordered: line.qty, count: line.refundedQty })}
-          </Copy>
-        )}
-        {short && (
-          <Copy bold variant="small" color="danger">
-            {t('orders.shortLine', { ...short })}
-          </Copy>
-        )}
-      </Stack>
-      <Stack gap="none">
-        <Copy style={styles.amount}>{money(line.unitPrice * qty)}</Copy>
-        {qty < line.qty && (
-          <Copy variant="small" color="muted" style={[styles.amount, styles.gone]}>
-            {money(line.unitPrice * line.qty)}
-          </Copy>
-        )}
+          {line.qty > 1 && (
+            <Copy variant="small" color="muted">
+              {t('orders.detail.each', { amount: money(line.unitPrice) })}
+            </Copy>
+          )}
+          {qty < line.qty && (
+            <Copy variant="small" color="warning">
+              {t('orders.detail.takenOff', { ordered: line.qty, count: line.refundedQty })}
+            </Copy>
+          )}
+          {short && (
+            <Copy bold variant="small" color="danger">
+              {t('orders.shortLine', { ...short })}
+            </Copy>
+          )}
+        </Stack>
+        <Stack gap="none">
+          <Copy style={styles.amount}>{money(line.unitPrice * qty)}</Copy>
+          {qty < line.qty && (
+            <Copy variant="small" color="muted" style={[styles.amount, styles.gone]}>
+              {money(line.unitPrice * line.qty)}
+            </Copy>
+          )}
+        </Stack>
       </Stack>
     </View>
   );
@@ -85,12 +87,14 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
       <ValueRow strong label={t('orders.detail.total')} value={money(order.total)} />
       {order.refunds.length > 0 && !isClosed(order) && (
         <>
+          {order.giftCardApplied > 0 && (
+            <>
+              <Divider />
+              <ValueRow label={t('orders.detail.totalWithGift')} value={money(order.subtotal - order.discount)} />
+            </>
+          )}
           <ValueRow label={t('orders.detail.lessRefunds')} value={less(sumOf(order.refunds, refund => refund.amount))} />
-          <ValueRow
-            strong
-            label={t(order.giftCardApplied > 0 ? 'orders.detail.valueNowWithGift' : 'orders.detail.valueNow')}
-            value={money(remainingValue(order))}
-          />
+          <ValueRow strong label={t('orders.detail.valueNow')} value={money(remainingValue(order))} />
         </>
       )}
     </Card>
@@ -101,6 +105,9 @@ const useStyles = themedStyles(colors => ({
   item: { flexDirection: 'row', gap: SPACE.sm, marginHorizontal: -SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: 6 },
   short: { borderRadius: RADIUS.md, backgroundColor: colors.tones.danger.tint },
   qty: { minWidth: 34, fontVariant: ['tabular-nums'] },
+  // The amount drops below the name where both do not fit.
+  facts: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   gone: { textDecorationLine: 'line-through' },
   amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -39,7 +39,7 @@ function Contact({ order: { customer, customerId } }: { order: ShopOrder }): Rea
       >
         <Copy variant="heading">{name}</Copy>
         {!!(phone ?? email) && (
-          <Copy variant="small" color="muted" numberOfLines={1}>
+          <Copy variant="small" color="muted" numberOfLines={phone ? undefined : 1}>
             {phone ?? email}
           </Copy>
         )}

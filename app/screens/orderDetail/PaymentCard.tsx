@@ -9,7 +9,7 @@ import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
-import { clockTime, refundedItems, tendersUsed } from '../../utils/orderWords';
+import { clockTime, isReturnByHand, refundedItems, tendersUsed } from '../../utils/orderWords';
 import type { AboutOrder } from '../orderSheets/sheetKinds';
 
 const REFUND_TONES = { pending: 'warning', done: 'success', failed: 'danger' } as const;
@@ -19,6 +19,7 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
   const formats = useFormats();
   const less = (amount: number): string => t('orders.minus', { amount: formats.money(amount) });
   const returnsMoney = refund.amount > refund.fromDue;
+  const byHand = order.timeline.some(entry => entry.refundId === refund.id && isReturnByHand(entry));
   const restocked = refundedItems(order, refund, 'restocked');
   const writtenOff = refundedItems(order, refund, 'writtenOff');
   const facts = [
@@ -35,7 +36,11 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
         {returnsMoney && <StatusPill label={t(`orders.refund.status.${refund.status}`)} tone={REFUND_TONES[refund.status]} />}
       </Stack>
       {tendersUsed(refund.to).map(tender => (
-        <ValueRow key={tender} label={t(`orders.refund.went.${tender}`)} value={less(refund.to[tender])} />
+        <ValueRow
+          key={tender}
+          label={byHand && tender === 'gateway' ? t('orders.refund.byHand') : t(`orders.refund.went.${tender}`)}
+          value={less(refund.to[tender])}
+        />
       ))}
       {refund.fromDue > 0 && <ValueRow label={t('orders.refund.fromDue')} value={less(refund.fromDue)} />}
       <Copy variant="small" color="muted">

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { clockTime } from '../../utils/orderWords';
+import { clockTime, entryTitle } from '../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
 import type { AboutOrder } from '../orderSheets/sheetKinds';
 
@@ -16,7 +16,15 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
   const styles = useStyles();
   const formats = useFormats();
   const isLast = entry === order.timeline.at(-1);
-  const facts = [entry.amount && formats.money(entry.amount), entry.method && t(`orders.payment.method.${entry.method}`), entry.reason];
+  // The first entry that names a refund is the one that made it.
+  const made = order.refunds.find(({ id }) => id === entry.refundId && entry === order.timeline.find(({ refundId }) => refundId === id));
+  const amounts = made
+    ? [
+        made.amount > made.fromDue && t('orders.detail.refundOf', { amount: formats.money(made.amount - made.fromDue) }),
+        made.fromDue > 0 && t('orders.detail.offDue', { amount: formats.money(made.fromDue) }),
+      ]
+    : [entry.amount && formats.money(entry.amount)];
+  const facts = [...amounts, entry.method && t(`orders.payment.method.${entry.method}`), entry.reason];
   const detail = facts.filter(Boolean).join(' · ');
 
   return (
@@ -28,7 +36,7 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
       <Stack grow gap="none" style={!isLast && styles.spaced}>
         <Stack row spread>
           <Copy bold variant="small" style={styles.words}>
-            {entry.type === 'note' ? t('orders.detail.private') : t(`orders.timeline.${entry.type}`)}
+            {entry.type === 'note' ? t('orders.detail.private') : entryTitle(order, entry)}
           </Copy>
           <Copy variant="small" color="muted">
             {clockTime(entry.at, formats)}

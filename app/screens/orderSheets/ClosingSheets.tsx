@@ -32,7 +32,15 @@ function useReason(keys: (keyof typeof orders.close.reasons)[], isPreset = false
   return { form, readyMade, text, isTyped: text !== '' && !readyMade.includes(text) };
 }
 
-function ReasonField({ reason: { form, readyMade, text }, optional }: { reason: Reason; optional?: boolean }): ReactElement {
+function ReasonField({
+  reason: { form, readyMade, text },
+  hint,
+  optional,
+}: {
+  reason: Reason;
+  hint: string;
+  optional?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -49,7 +57,7 @@ function ReasonField({ reason: { form, readyMade, text }, optional }: { reason: 
         multiline={false}
         optional={optional}
         label={t('orders.close.reason')}
-        hint={t(optional ? 'orders.close.privateReason' : 'orders.close.sharedReason')}
+        hint={hint}
       />
     </>
   );
@@ -71,18 +79,16 @@ export function RejectSheet({ order, onClose, onOvertaken }: OrderSheetProps): R
       dirty={reason.isTyped}
       sending={reject.busy}
       footer={
-        <>
-          <RefundPreview order={order} plan={plan} />
-          <Button
-            kind="danger"
-            label={returned > 0 ? t('orders.close.rejectAndRefund', { amount: money(returned) }) : t('orders.close.reject')}
-            progress={reject}
-            onPress={reason.form.handleSubmit(() => reject.run(order, { reason: reason.text }))}
-          />
-        </>
+        <Button
+          kind="danger"
+          label={returned > 0 ? t('orders.close.rejectAndRefund', { amount: money(returned) }) : t('orders.close.reject')}
+          progress={reject}
+          onPress={reason.form.handleSubmit(() => reject.run(order, { reason: reason.text }))}
+        />
       }
     >
-      <ReasonField reason={reason} />
+      <ReasonField reason={reason} hint={t(order.customer?.email ? 'orders.close.sharedReason' : 'orders.close.unsentReason')} />
+      <RefundPreview order={order} plan={plan} />
     </ActionSheet>
   );
 }
@@ -105,23 +111,21 @@ export function CancelSheet({ order, onClose, onOvertaken }: OrderSheetProps): R
       dirty={reason.isTyped}
       sending={cancel.busy}
       footer={
-        <>
-          {restock !== undefined && <RefundPreview order={order} plan={plan} />}
-          <Button
-            kind="danger"
-            label={returned > 0 ? t('orders.close.cancelAndRefund', { amount: money(returned) }) : t('orders.close.cancel')}
-            disabled={restock === undefined}
-            progress={cancel}
-            onPress={reason.form.handleSubmit(() => cancel.run(order, { reason: reason.text, restock }))}
-          />
-        </>
+        <Button
+          kind="danger"
+          label={returned > 0 ? t('orders.close.cancelAndRefund', { amount: money(returned) }) : t('orders.close.cancel')}
+          disabled={restock === undefined}
+          progress={cancel}
+          onPress={reason.form.handleSubmit(() => cancel.run(order, { reason: reason.text, restock }))}
+        />
       }
     >
       {mustAnswer && <GoodsBackQuestion value={answer} onChange={setAnswer} />}
-      <ReasonField optional reason={reason} />
+      <ReasonField optional reason={reason} hint={t('orders.close.privateReason')} />
       {!mustAnswer && order.lines.some(line => heldQty(line) > 0) && (
         <SwitchRow label={t('orders.close.restock')} value={restock ?? true} onChange={setAnswer} />
       )}
+      {restock !== undefined && <RefundPreview order={order} plan={plan} />}
     </ActionSheet>
   );
 }

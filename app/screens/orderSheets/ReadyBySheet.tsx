@@ -43,7 +43,7 @@ export function ReadyBySheet(props: OrderSheetProps): ReactElement {
   });
   return (
     <ActionSheet title={t('orders.readyByTitle')} onClose={props.onClose}>
-      <Copy color="muted">{t('orders.readyByHint')}</Copy>
+      <Copy color="muted">{t('orders.readyByHint', { number: props.order.number })}</Copy>
       <Stack row wrap>
         {buttons}
       </Stack>

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { useOrderReload } from '../../hooks/useOrder';
 import { useWrite } from '../../hooks/useWrite';
+import { showToast } from '../../services/toasts';
 import { ActionSheet } from './ActionSheet';
 import type { OrderSheetProps } from './sheetKinds';
 import { shortProducts } from './shortProducts';
@@ -17,7 +18,13 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const reload = useOrderReload();
   const form = useForm<Record<string, number | null>>();
-  const save = useWrite('PATCH /stores/:id/products/:productId', { refresh: ['/products'] });
+  const save = useWrite('PATCH /stores/:id/products/:productId', {
+    refresh: ['/products'],
+    onRefused({ status }) {
+      if (status === 404) showToast({ tone: 'danger', title: t('orders.short.deleted'), detail: t('orders.short.deletedHint') });
+      return status === 404;
+    },
+  });
   const accept = useAccept(props);
   const products = shortProducts(order);
 
@@ -49,6 +56,7 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
           hint={t('orders.short.countHint', { needed, available })}
           most={LIMITS.stock}
           autoFocus={index === 0}
+          onSubmitEditing={submit}
         />
       ))}
     </ActionSheet>

@@ -14,10 +14,11 @@ const TENDER_ICONS = { cash: 'payments', terminal: 'point-of-sale', gateway: 'cr
 
 function Effect({ icon, label, amount }: { icon: IconName; label: string; amount?: number }): ReactElement {
   const { money } = useFormats();
+  const styles = useStyles();
   return (
-    <Stack row>
+    <Stack row wrap style={styles.effect}>
       <Icon name={icon} size={18} />
-      <Copy variant="small" numberOfLines={3} style={useStyles().label}>
+      <Copy variant="small" numberOfLines={3} style={styles.label}>
         {label}
       </Copy>
       {amount !== undefined && <Copy bold>{money(amount)}</Copy>}
@@ -42,11 +43,13 @@ export function RefundPreview({ order, plan }: { order: ShopOrder; plan: RefundP
       {!restocked && !writtenOff && (plan.takesAll || order.status !== 'new') && (
         <Effect icon="inventory-2" label={t('orders.refund.stockUnchanged')} />
       )}
+      {plan.takesAll && order.status === 'out_for_delivery' && <Effect icon="local-shipping" label={t('orders.refund.endsDelivery')} />}
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   box: { gap: SPACE.sm, padding: 12, borderRadius: RADIUS.md, backgroundColor: colors.background },
-  label: { flex: 1 },
+  effect: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 0 },
 }));

@@ -4,7 +4,7 @@ import { planRefund } from '@storefront/core/rules/refunds';
 import { canTake } from '@storefront/core/rules/transitions';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -24,10 +24,12 @@ import type { OrderSheetProps } from './sheetKinds';
 export const onlyRemoves = (order: ShopOrder): boolean => !canTake(order, 'refundAll') && keptTotal(order) === 0;
 
 const LEAST_FOOTER_HEIGHT = 130;
+/** On a shorter screen, or with larger text, a pinned preview would leave the lines no room. */
+const ROOM_TO_PIN_PREVIEW = 700;
 
 /** Never shrinks, so that the steppers above it stay under the finger while the preview changes. */
-function SteadyFooter({ children }: { children: ReactNode }): ReactElement {
-  const [minHeight, setMinHeight] = useState(LEAST_FOOTER_HEIGHT);
+function Steady({ least = 0, children }: { least?: number; children: ReactNode }): ReactElement {
+  const [minHeight, setMinHeight] = useState(least);
   return (
     <Stack
       style={[styles.footer, { minHeight }]}
@@ -41,6 +43,8 @@ function SteadyFooter({ children }: { children: ReactNode }): ReactElement {
 export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = height / fontScale >= ROOM_TO_PIN_PREVIEW;
   const mayTakeAll = canTake(order, 'refundAll');
   const [presetToAll, setPresetToAll] = useState(mayTakeAll);
   const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
@@ -78,31 +82,32 @@ export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProp
     setPresetToAll(toAll);
     setQuantities({});
   };
-  const footer =
-    plan.takesAll && !mayTakeAll ? (
-      <>
-        <Notice tone="warning" message={t('orders.refund.cancelInstead')} />
-        <Button kind="danger" label={t('orders.actions.cancel')} onPress={() => ask('cancel', order)} />
-      </>
-    ) : (
-      <>
-        {lines.length > 0 && !isUnanswered && <RefundPreview order={order} plan={plan} />}
-        <Button
-          kind="danger"
-          label={lines.length > 0 ? label : t('orders.refund.choose')}
-          disabled={lines.length === 0 || isUnanswered}
-          progress={refund}
-          onPress={() => refund.run(order, { lines })}
-        />
-      </>
-    );
+  const mustCancel = plan.takesAll && !mayTakeAll;
+  const preview = lines.length > 0 && !isUnanswered && !mustCancel && <RefundPreview order={order} plan={plan} />;
+  const footer = mustCancel ? (
+    <>
+      <Notice tone="warning" message={t('orders.refund.cancelInstead')} />
+      <Button kind="danger" label={t('orders.actions.cancel')} onPress={() => ask('cancel', order)} />
+    </>
+  ) : (
+    <>
+      {isPinned && preview}
+      <Button
+        kind="danger"
+        label={lines.length > 0 ? label : t('orders.refund.choose')}
+        disabled={lines.length === 0 || isUnanswered}
+        progress={refund}
+        onPress={() => refund.run(order, { lines })}
+      />
+    </>
+  );
 
   return (
     <ActionSheet
       title={t(onlyRemoves(order) ? 'orders.refund.removeTitle' : 'orders.refund.title', { number: order.number })}
       onClose={onClose}
       sending={refund.busy}
-      footer={<SteadyFooter>{footer}</SteadyFooter>}
+      footer={<Steady least={isPinned ? LEAST_FOOTER_HEIGHT : 0}>{footer}</Steady>}
     >
       {isWithDriver(order) && <GoodsBackQuestion value={goodsBack} onChange={setGoodsBack} />}
       <Stack>
@@ -130,6 +135,7 @@ export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProp
           </Fragment>
         ))}
       </Stack>
+      {!isPinned && <Steady>{preview}</Steady>}
     </ActionSheet>
   );
 }

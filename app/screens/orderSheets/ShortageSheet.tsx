@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
 import { useOrderReload } from '../../hooks/useOrder';
 import { useOrderAction } from '../../hooks/useOrderAction';
 import { refundedItems } from '../../utils/orderWords';
@@ -17,6 +18,7 @@ import { shortProducts } from './shortProducts';
 
 export function ShortageSheet({ order, readyBy, ask, onClose, onOvertaken }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { money } = useFormats();
   const reload = useOrderReload();
   const accept = useOrderAction('POST /orders/:id/accept', {
     onDone: closeAndAnnounce('accept', onClose),
@@ -27,12 +29,14 @@ export function ShortageSheet({ order, readyBy, ask, onClose, onOvertaken }: Ord
   const remove = unitsBeyondStock(order.lines, order.shortages ?? []);
   const plan = planRefund(order, { lines: remove });
   const isShort = remove.length > 0;
+  const returned = plan.amount - plan.fromDue;
+  const acceptRest = returned > 0 ? t('orders.short.acceptAndRefund', { amount: money(returned) }) : t('orders.short.acceptRest');
 
   const choices = (
     <>
       {!plan.takesAll && (
         <Button
-          label={t(isShort ? 'orders.short.acceptRest' : 'orders.actions.accept')}
+          label={isShort ? acceptRest : t('orders.actions.accept')}
           progress={accept}
           onPress={() => accept.run(order, { readyBy, remove })}
         />

@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/transitions';
 
 /** Each question that the app can ask about an order, and when it still makes sense. */
-export const APPLIES = {
+const APPLIES = {
   readyBy: order => canTake(order, 'accept'),
   shortage: order => canTake(order, 'accept'),
   recount: order => canTake(order, 'accept'),
@@ -17,12 +17,22 @@ export const APPLIES = {
 
 export type SheetKind = keyof typeof APPLIES;
 
+/** A refund that came in between may be this very one, with its reply lost, so the same units are not offered again. */
+export const stillApplies = (kind: SheetKind, seen: ShopOrder, present: ShopOrder): boolean =>
+  APPLIES[kind](present) && (kind !== 'refund' || present.refunds.length === seen.refunds.length);
+
+/** True once the question is settled or its amounts are wrong. */
+export function isOutdated(kind: SheetKind, seen: ShopOrder, present: ShopOrder): boolean {
+  if (kind === 'note' || present.version <= seen.version) return false;
+  return !APPLIES[kind](present) || present.due !== seen.due || present.refunds.length !== seen.refunds.length;
+}
+
 /** `readyBy` carries a chosen time through the questions about short stock. */
 export type Ask = (kind: SheetKind, order: ShopOrder, readyBy?: string) => void;
 
 export interface OrderSheetProps {
   /**
-   * The order as it was when the sheet opened. It does not follow events, so what is sent is what the preview showed,
+   * The order as the seller last saw it. It never changes unannounced, so what is sent is what the preview showed,
    * and repeating an action whose reply was lost cannot act twice.
    */
   order: ShopOrder;

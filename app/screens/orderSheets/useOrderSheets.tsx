@@ -1,14 +1,15 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { Fragment, useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { CancelSheet, RejectSheet } from './ClosingSheets';
 import { FulfilSheet, PaymentSheet } from './CollectSheets';
 import { NoteSheet } from './NoteSheet';
+import { OrderWatch } from './OrderWatch';
 import { PickupSheet } from './PickupSheet';
 import { ReadyBySheet } from './ReadyBySheet';
 import { RecountSheet } from './RecountSheet';
 import { RefundSheet } from './RefundSheet';
-import { APPLIES, type Ask, type OrderSheetProps, type SheetKind } from './sheetKinds';
+import { stillApplies, type Ask, type OrderSheetProps, type SheetKind } from './sheetKinds';
 import { ShortageSheet } from './ShortageSheet';
 
 const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
@@ -50,17 +51,14 @@ export function useOrderSheets(): { ask: Ask; sheet: ReactElement | null } {
   const Shown = SHEETS[kind];
   // A slow reply may come when the seller has moved on to another sheet.
   const replaceWith = (next: Question | null): void => setQuestion(open => (open?.serial === serial ? next : open));
+  const follow = (present: ShopOrder): void => replaceWith(stillApplies(kind, order, present) ? { ...question, order: present } : null);
   return {
     ask,
     sheet: (
-      <Shown
-        key={serial}
-        order={order}
-        readyBy={readyBy}
-        ask={askNext}
-        onClose={() => replaceWith(null)}
-        onOvertaken={present => replaceWith(APPLIES[kind](present) ? { ...question, order: present } : null)}
-      />
+      <Fragment key={serial}>
+        <Shown order={order} readyBy={readyBy} ask={askNext} onClose={() => replaceWith(null)} onOvertaken={follow} />
+        <OrderWatch kind={kind} order={order} onOvertaken={follow} />
+      </Fragment>
     ),
   };
 }

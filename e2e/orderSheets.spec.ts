@@ -1,0 +1,81 @@
+import { placePaid } from '../server/testing/cards';
+import { expect, test } from './fixtures';
+import { orderPages, walk } from './orderPages';
+
+test('the question about money follows what is due, and goes once another phone has collected it', async ({ page, shop, open }) => {
+  const { sheet, step, toast } = orderPages(page);
+  const order = await walk(shop, shop.place([[await shop.addProduct(), 3]]), 'accept', 'ready');
+  await open('orders?tab=in_progress');
+  await step(order, 'Mark fulfilled').click();
+  await expect(sheet).toContainText('$30.00');
+
+  await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
+  await expect(sheet).toContainText('$20.00');
+  await expect(toast).toContainText('Items refunded or removed');
+
+  await shop.act(order, 'fulfil', { collect: 'cash' });
+  await expect(sheet).toBeHidden();
+  await expect(toast).toContainText('Already fulfilled');
+});
+
+test('a refund whose reply is lost is not offered again once the feed tells of it', async ({ page, shop, open }) => {
+  const { detail, inDetail, inSheet, sheet, toast } = orderPages(page);
+  const order = await walk(shop, shop.place([[await shop.addProduct(), 3]]), 'accept', 'ready');
+  await shop.act(order, 'fulfil', { collect: 'cash' });
+  await open(`orders/${order.id}`);
+  await page.route('**/refund', route => route.fetch().then(() => route.abort()));
+  await inDetail('Refund').click();
+  await inSheet('Less of Sourdough loaf').click();
+  await inSheet('Refund $20.00').click();
+
+  await expect(sheet).toBeHidden();
+  await expect(toast).toContainText('Items refunded');
+  await expect(detail.getByRole('listitem').last()).toContainText('Refund of $20.00');
+});
+
+test('a sheet’s own action is not taken for another phone’s when the feed is quicker than the reply', async ({ page, shop, open }) => {
+  const { detail, inDetail, inSheet, toast } = orderPages(page);
+  const order = await walk(shop, shop.place([[await shop.addProduct(), 1]]), 'accept');
+  await open(`orders/${order.id}`);
+  await page.route('**/cancel', async route => {
+    const response = await route.fetch();
+    await expect(detail).toContainText('Cancelled');
+    await route.fulfill({ response });
+  });
+  await inDetail('Cancel order').click();
+  await inSheet('Cancel order').click();
+  await expect(toast).toContainText(`Order #${order.number} cancelled`);
+});
+
+test('the reason and the button stay in view in the room that a keyboard leaves', async ({ page, shop, open }) => {
+  const { inDetail, inSheet, sheet } = orderPages(page);
+  const [loaf, card] = await Promise.all([shop.addProduct(), shop.addGiftCard(500)]);
+  const order = await walk(shop, placePaid(shop, [[loaf, 2]], { giftCardCode: card.code }), 'accept');
+  await open(`orders/${order.id}`);
+  await inDetail('Cancel order').click();
+  await page.setViewportSize({ width: 320, height: 320 });
+  await sheet.getByRole('textbox').click();
+  await expect(sheet.getByRole('textbox')).toBeInViewport({ ratio: 0.9 });
+  await expect(inSheet('Cancel and refund $20.00')).toBeInViewport({ ratio: 1 });
+});
+
+test('rejecting an order taken by phone says that no mail will tell the customer', async ({ page, shop, open }) => {
+  const { inDetail, sheet } = orderPages(page);
+  const order = await shop.seller.post(`${shop.path}/orders`, shop.orderBody([[await shop.addProduct(), 1]]));
+  await open(`orders/${order.id}`);
+  await inDetail('Reject').click();
+  await expect(sheet).toContainText('tell them yourself');
+});
+
+test('a deleted product cannot be recounted, and the ways on are named', async ({ page, shop, open }) => {
+  const { inSheet, sheet, step, toast } = orderPages(page);
+  const loaf = await shop.addProduct({ stock: 1 });
+  const order = await shop.place([[loaf, 2]]);
+  await shop.seller.send('DELETE', `${shop.path}/products/${loaf.id}`);
+  await open('orders');
+  await step(order, 'Accept').click();
+  await inSheet('Correct the count').click();
+  await sheet.getByLabel('Sourdough loaf').fill('5');
+  await page.keyboard.press('Enter');
+  await expect(toast).toContainText('A deleted product cannot be recounted');
+});
