@@ -11,6 +11,8 @@ export interface Endpoint {
   /** 200 unless given. */
   status?: 201 | 204;
   response?: z.ZodType;
+  /** For a route that usually answers 201: its reply when it creates nothing, and answers 200. */
+  responseWith200?: z.ZodType;
 }
 
 export type EndpointTable = Record<string, Endpoint>;

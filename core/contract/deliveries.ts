@@ -62,7 +62,8 @@ export const deliveryEndpoints = {
     access: 'owner',
     body: orderAction.extend({ orderId: recordId, quoteId: recordId.nullish() }),
     status: 201,
-    response: z.union([deliveryRecord, deliveryQuote]),
+    response: deliveryRecord,
+    responseWith200: deliveryQuote,
   },
   'GET /deliveries/:id': { summary: 'A delivery', access: 'owner', response: deliveryRecord },
   'POST /deliveries/:id/status': {

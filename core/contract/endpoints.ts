@@ -51,4 +51,6 @@ export type InputOf<R extends Route> = z.input<SchemaOf<R, 'body'>>;
 /** A body after validation and clean-up. */
 export type BodyOf<R extends Route> = z.output<SchemaOf<R, 'body'>>;
 export type QueryOf<R extends Route> = z.output<SchemaOf<R, 'query'>>;
-export type ReplyOf<R extends Route> = (typeof ENDPOINTS)[R] extends { response: infer Schema } ? z.output<Schema> : void;
+export type ReplyOf<R extends Route> = (typeof ENDPOINTS)[R] extends { response: infer Schema }
+  ? z.output<Schema | ((typeof ENDPOINTS)[R] extends { responseWith200: infer Other } ? Other : never)>
+  : void;

@@ -55,6 +55,7 @@ export const posEndpoints = {
     body: sale,
     status: 201,
     response: orderRecord,
+    responseWith200: orderRecord,
   },
   'POST /pos/charge': {
     summary: 'Check a cart as a connected sale, and open a card payment for it',

@@ -15,14 +15,14 @@ import { toJson } from './serialized';
 
 type AnyHandler = (call: OwnerCall<Route>) => Promise<unknown>;
 
-function schemaOf(url: string, { summary, access, query, body, status, response }: Endpoint): FastifySchema {
+function schemaOf(url: string, { summary, access, query, body, status, response, responseWith200 }: Endpoint): FastifySchema {
   return {
     summary,
     tags: [url.startsWith('/buyer/') ? 'buyer' : access === 'owner' ? 'seller' : 'account'],
     security: access === 'open' ? [] : [{ bearer: [] }],
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { [status ?? 200]: response ?? z.null(), default: refusalBody },
+    response: { [status ?? 200]: response ?? z.null(), ...(responseWith200 && { 200: responseWith200 }), default: refusalBody },
   };
 }
 

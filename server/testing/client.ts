@@ -16,9 +16,12 @@ const sortedJson = value =>
   JSON.stringify(value, (_key, part) => (part?.constructor?.name === 'Object' ? Object.fromEntries(Object.entries(part).sort()) : part));
 
 /** The server does not parse its own replies, so every test holds them to the contract: nothing missing and nothing extra. */
-function holdToContract(request: string, body: unknown) {
-  const { response } = ROUTES.find(({ pattern }) => pattern.test(request))?.endpoint ?? {};
-  if (response && sortedJson(response.parse(body)) !== sortedJson(body)) {
+function holdToContract(request: string, { status, body }: Reply) {
+  const endpoint = ROUTES.find(({ pattern }) => pattern.test(request))?.endpoint;
+  if (!endpoint) return;
+  const response = { 200: endpoint.responseWith200, [endpoint.status ?? 200]: endpoint.response }[status];
+  if (!response) throw new Error(`The contract does not name a ${status} reply to ${request}.`);
+  if (sortedJson(response.parse(body)) !== sortedJson(body)) {
     throw new Error(`The reply to ${request} has fields that the contract does not name: ${JSON.stringify(body)}`);
   }
 }
@@ -40,7 +43,7 @@ export function clientFor(url: string, token?: string) {
     const text = await response.text();
     const isJson = response.headers.get('content-type')?.includes('json');
     const reply = { status: response.status, body: isJson ? JSON.parse(text) : text, headers: response.headers };
-    if (response.ok && isJson) holdToContract(`${method} ${path}`, reply.body);
+    if (response.ok && isJson) holdToContract(`${method} ${path}`, reply);
     return reply;
   }
   const succeeding = (method: string) => async (path: string, body?: unknown, headers?: Record<string, string>) => {
