@@ -6,7 +6,7 @@ const NOT_SOURCE = /^(node_modules|\.expo|android|ios|testing)$|\.test\.tsx?$|\.
 
 export const SOURCES = {
   server: ['package-lock.json', 'scripts/build.mjs', 'core', 'server'],
-  web: ['package-lock.json', 'scripts/build.mjs', 'core', 'app'],
+  web: ['package-lock.json', 'scripts/build.mjs', 'scripts/webFiles.mjs', 'core', 'app'],
 };
 
 function filesUnder(path) {
