@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instant, listQuery, pageOf, recordId, timestamp, type EndpointTable } from './common';
-import { contact } from './customers';
+import { contact, namesCustomer } from './customers';
 
 // The end of a booking must still have a four-digit year.
 const start = instant.refine(value => value < '9999', 'That time is out of range.');
@@ -51,9 +51,7 @@ export const bookingEndpoints = {
   'POST /stores/:id/bookings': {
     ...onBooking,
     summary: 'Book for a customer. The booking is confirmed at once',
-    body: z
-      .object({ serviceId: recordId, start, customer: contact.optional(), customerId: recordId.nullish() })
-      .refine(body => body.customer ?? body.customerId, { path: ['customer'], error: 'Name the customer.' }),
+    body: z.object({ serviceId: recordId, start, customer: contact.optional(), customerId: recordId.nullish() }).check(namesCustomer),
     status: 201,
   },
   'GET /stores/:id/bookings/:bookingId': { ...onBooking, summary: 'A booking' },

@@ -47,6 +47,10 @@ export const email = text(LIMITS.email).toLowerCase().regex(z.regexes.html5Email
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 export const point = z.object({ lat: latitude, lng: longitude });
+export const wholeDropoffPoint = z.refine<{ deliveryLat?: number | null; deliveryLng?: number | null }>(
+  body => (typeof body.deliveryLat === 'number') === (typeof body.deliveryLng === 'number'),
+  { path: ['deliveryLng'], error: 'Give both coordinates or neither.' }
+);
 export const day = z.iso.date();
 export const timestamp = z.iso.datetime();
 export const flag = z.stringbool().optional();

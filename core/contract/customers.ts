@@ -5,6 +5,12 @@ import { email, listQuery, name, optionalText, pageOf, text, timestamp, type End
 /** How a buyer or the seller names a customer on an order or a booking. */
 export const contact = z.object({ name, phone: optionalText(LIMITS.phone) });
 
+/** The seller types a contact or picks a record. */
+export const namesCustomer = z.refine<{ customer?: object; customerId?: string | null }>(body => body.customer ?? body.customerId, {
+  path: ['customer'],
+  error: 'Name the customer.',
+});
+
 const fields = contact.extend({
   email: z
     .union([email, text(0)], 'That is not an e-mail address.')

@@ -11,6 +11,7 @@ import {
   recordId,
   requiredText,
   timestamp,
+  wholeDropoffPoint,
   type EndpointTable,
 } from './common';
 import { collectMethod, deliveryStage } from './orderRecord';
@@ -51,10 +52,7 @@ const deliveryUpdate = z.object({ status: deliveryStage, collect: collectMethod.
 
 const newAddress = orderAction
   .extend({ deliveryAddress: requiredText(LIMITS.address), deliveryLat: latitude.nullish(), deliveryLng: longitude.nullish() })
-  .refine(body => (typeof body.deliveryLat === 'number') === (typeof body.deliveryLng === 'number'), {
-    path: ['deliveryLng'],
-    error: 'Give both coordinates or neither.',
-  });
+  .check(wholeDropoffPoint);
 
 export const deliveryEndpoints = {
   'POST /deliveries': {

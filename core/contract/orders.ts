@@ -11,9 +11,10 @@ import {
   quantity,
   recordId,
   requiredText,
+  wholeDropoffPoint,
   type EndpointTable,
 } from './common';
-import { contact } from './customers';
+import { contact, namesCustomer } from './customers';
 import { attentionCode, buyerOrderRecord, collectMethod, fulfilment, orderRecord, orderTab, paymentMethod } from './orderRecord';
 
 const cart = z
@@ -35,14 +36,9 @@ const cart = z
     path: ['deliveryAddress'],
     error: 'A delivery needs an address.',
   })
-  .refine(body => (typeof body.deliveryLat === 'number') === (typeof body.deliveryLng === 'number'), {
-    path: ['deliveryLng'],
-    error: 'Give both coordinates or neither.',
-  });
+  .check(wholeDropoffPoint);
 
-const takenOrder = cart
-  .safeExtend({ customer: contact.optional(), customerId: recordId.nullish() })
-  .refine(body => body.customer ?? body.customerId, { path: ['customer'], error: 'Name the customer.' });
+const takenOrder = cart.safeExtend({ customer: contact.optional(), customerId: recordId.nullish() }).check(namesCustomer);
 
 const units = z.object({ lineId: recordId, qty: quantity });
 const reason = optionalText(LIMITS.note);
