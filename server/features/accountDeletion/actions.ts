@@ -3,18 +3,8 @@ import type { Account } from '@storefront/core/contract/accounts';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Db, Dialect } from '../../db/database';
 import { eraseStore } from '../../db/eraseStore';
+import { lockStore } from '../stores/counters';
 import { deletionOutlook } from './queries';
-
-/** Becomes the only writer of these stores. They are taken in order, so that two deletions cannot wait for each other. */
-async function lockStores(db: Db, storeIds: string[]): Promise<void> {
-  for (const storeId of [...new Set(storeIds)].sort()) {
-    await db
-      .updateTable('storeCounters')
-      .set(eb => ({ writes: eb('writes', '+', 1) }))
-      .where('storeId', '=', storeId)
-      .execute();
-  }
-}
 
 /** A shop keeps its own books, but they no longer point to the account. */
 async function untieBuyer(db: Db, storeId: string, buyerId: string): Promise<void> {
@@ -30,7 +20,8 @@ async function untieBuyer(db: Db, storeId: string, buyerId: string): Promise<voi
 
 export async function deleteAccount(db: Db, dialect: Dialect, { id, email, storeId }: Account): Promise<void> {
   const boughtFrom = (await db.selectFrom('customers').select('storeId').where('buyerUserId', '=', id).execute()).map(row => row.storeId);
-  await lockStores(db, storeId ? [storeId, ...boughtFrom] : boughtFrom);
+  // Stores are locked in order, so that two deletions cannot wait for each other.
+  for (const shop of [...new Set(storeId ? [storeId, ...boughtFrom] : boughtFrom)].sort()) await lockStore(db, shop);
 
   const { blocked, openOrders, unfinishedRefunds } = await deletionOutlook(db, storeId);
   if (blocked) {

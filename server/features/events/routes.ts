@@ -2,16 +2,13 @@ import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
 import { SECOND } from '../../time';
+import { presentSeq } from '../stores/counters';
 import type { StoreScope } from '../stores/storeWriter';
 
 type Feed = ReplyOf<'GET /stores/:id/events'>;
 
 const LONGEST_WAIT_SECONDS = 25;
 const WRITES_PER_ANSWER = 200;
-
-export async function presentSeq({ db, storeId }: StoreScope): Promise<number> {
-  return (await db.selectFrom('storeCounters').select('writes').where('storeId', '=', storeId).executeTakeFirstOrThrow()).writes;
-}
 
 async function eventsAfter({ db, storeId }: StoreScope, after: number): Promise<Feed> {
   const rows = await db
@@ -56,7 +53,7 @@ async function waitForEvents({ database, stopping }: Backend, scope: StoreScope,
 export function eventRoutes({ handle, backend }: Api): void {
   handle('GET /stores/:id/events', async call => {
     const { after, wait } = call.query;
-    const present = await presentSeq(call);
+    const present = await presentSeq(call.db, call.storeId);
     if (after === undefined) return { events: [], cursor: String(present) };
     // A cursor from the future was handed out before a backup was restored.
     if (after > present) return { events: [{ type: 'feed.reset' as const }], cursor: String(present) };

@@ -3,7 +3,7 @@ import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { TillItem, TillRecords } from '@storefront/core/contract/pos';
 import type { StoreEvent } from '@storefront/core/contract/stores';
 import { searchTextOf } from '@storefront/core/rules/search';
-import { presentSeq } from '../events/routes';
+import { presentSeq } from '../stores/counters';
 import type { StoreScope } from '../stores/storeWriter';
 
 type TillRoute = 'POST /stores/:id/till';
@@ -73,7 +73,7 @@ export function readTillCopy({ db, storeId }: StoreScope, { since, offlineIds }:
   const snapshot = db.transaction().setIsolationLevel('repeatable read');
   return snapshot.execute(async frozen => {
     const scope = { db: frozen, storeId };
-    const cursor = await presentSeq(scope);
+    const cursor = await presentSeq(frozen, storeId);
     const changedIds = await changedSince(scope, since, cursor);
     return { ...(await tillRecords(scope, changedIds)), cursor, changedIds, counted: await recordedSales(scope, offlineIds) };
   });

@@ -5,7 +5,7 @@ import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import type { Db } from '../../db/database';
 import type { Jobs } from '../outbox/jobs';
-import type { Counters } from './counters';
+import { lockStore, type Counters } from './counters';
 
 /** Where a query looks: one store's rows. */
 export interface StoreScope {
@@ -31,13 +31,7 @@ export async function writeStore<T>(backend: Backend, storeId: string, work: (tx
   const jobs: { id: string; storeId: string; kind: string; payload: string; attempts: number; dueAt: string }[] = [];
 
   const result = await database.write(async db => {
-    const locked = await db
-      .updateTable('storeCounters')
-      .set(eb => ({ writes: eb('writes', '+', 1) }))
-      .where('storeId', '=', storeId)
-      .returning(['writes', 'counters'])
-      .executeTakeFirst();
-    const { writes: seq, counters: before } = found(locked, 'store');
+    const { writes: seq, counters: before } = found(await lockStore(db, storeId), 'store');
     const now = backend.now();
     const tx: StoreTx = {
       backend,
