@@ -1,9 +1,9 @@
 import type { ShopDelivery } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { amountFormatter } from '@storefront/core/rules/amounts';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { html, type Markup } from '@storefront/core/rules/markup';
+import { priceText } from '../../priceText';
 
 /** All that a driver's link gives sight of. */
 export interface DriverJob {
@@ -17,7 +17,7 @@ const USUAL_REASONS = ['Nobody home', 'Address not found', 'Buyer refused it'];
 const PICKED_UP = html`<button disabled>✓ Picked up</button>`;
 const BACK = html`<a href="">Back to the delivery</a>`;
 
-const amountDue = ({ order, store }: DriverJob): string => amountFormatter(store.currency)(order.due);
+const amountDue = ({ order, store }: DriverJob): string => priceText(order.due, store.currency);
 const warning = (text?: string): Markup => html`${text && html`<p class="warning" role="alert">${text}</p>`}`;
 
 export const messagePage = (heading: string, text: string): Markup =>

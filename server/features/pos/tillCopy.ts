@@ -3,6 +3,7 @@ import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { TillItem, TillRecords } from '@storefront/core/contract/pos';
 import type { StoreEvent } from '@storefront/core/contract/stores';
 import { searchTextOf } from '@storefront/core/rules/search';
+import type { Database } from '../../db/database';
 import { presentSeq } from '../stores/counters';
 import type { StoreScope } from '../stores/storeWriter';
 
@@ -69,11 +70,10 @@ async function recordedSales({ db, storeId }: StoreScope, offlineIds: string[]):
 }
 
 /** All from one instant, so that the till knows exactly which of its sales it still has to subtract. */
-export function readTillCopy({ db, storeId }: StoreScope, { since, offlineIds }: BodyOf<TillRoute>): Promise<ReplyOf<TillRoute>> {
-  const snapshot = db.transaction().setIsolationLevel('repeatable read');
-  return snapshot.execute(async frozen => {
-    const scope = { db: frozen, storeId };
-    const cursor = await presentSeq(frozen, storeId);
+export function readTillCopy(database: Database, storeId: string, { since, offlineIds }: BodyOf<TillRoute>): Promise<ReplyOf<TillRoute>> {
+  return database.snapshot(async db => {
+    const scope = { db, storeId };
+    const cursor = await presentSeq(db, storeId);
     const changedIds = await changedSince(scope, since, cursor);
     return { ...(await tillRecords(scope, changedIds)), cursor, changedIds, counted: await recordedSales(scope, offlineIds) };
   });
