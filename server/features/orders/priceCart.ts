@@ -1,3 +1,5 @@
+import type { ShopCoupon } from '@storefront/core/contract/coupons';
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { storeDay } from '@storefront/core/rules/calendar';
@@ -14,7 +16,16 @@ interface Payment {
   giftCardCode?: string | null;
 }
 
-export type CartPrice = Totals & Pick<ShopOrder, 'couponId' | 'couponCode' | 'giftCardId' | 'giftCardEnding'>;
+type CartCodes = Pick<ShopOrder, 'couponId' | 'couponCode' | 'giftCardId' | 'giftCardEnding'>;
+export type CartPrice = Totals & CartCodes;
+
+/** What an order keeps of its coupon and its gift card. */
+export const codesOf = (coupon: ShopCoupon | undefined, card: ShopGiftCard | undefined): CartCodes => ({
+  couponId: coupon?.id ?? null,
+  couponCode: coupon?.code ?? null,
+  giftCardId: card?.id ?? null,
+  giftCardEnding: card?.code.slice(-4) ?? null,
+});
 
 export function checkedSubtotal(lines: PricedUnits[]): number {
   const subtotal = subtotalOf(lines);
@@ -38,11 +49,5 @@ export async function priceCart(tx: StoreTx, store: ShopStore, lines: PricedUnit
   if (paymentMethod === 'gift_card' && totals.total > 0) {
     throw invalid('gift_card_unusable', 'A gift card does not cover the total. Choose cash or card for the rest.');
   }
-  return {
-    ...totals,
-    couponId: coupon?.id ?? null,
-    couponCode: coupon?.code ?? null,
-    giftCardId: card?.id ?? null,
-    giftCardEnding: card?.code.slice(-4) ?? null,
-  };
+  return { ...totals, ...codesOf(coupon, card) };
 }

@@ -10,7 +10,7 @@ import { loadBooking } from '../bookings/queries';
 import { findCoupon } from '../coupons/queries';
 import { loadCustomer } from '../customers/queries';
 import { findGiftCard } from '../giftCards/queries';
-import { checkedSubtotal, priceCart, type CartPrice } from '../orders/priceCart';
+import { checkedSubtotal, codesOf, priceCart, type CartPrice } from '../orders/priceCart';
 import { productsById, stockFor } from '../products/queries';
 import { servicesById } from '../services/queries';
 import type { StoreTx } from '../stores/storeWriter';
@@ -88,9 +88,8 @@ export async function receiptCart(
     ...sale,
     ...{ subtotal, discount, giftCardApplied, total },
     lines: asSold(sale.lines),
-    couponId: coupon?.id ?? null,
+    ...codesOf(coupon, card),
+    // A code that no coupon has any more stays on the order, for its flag to name.
     couponCode: coupon?.code ?? couponCode,
-    giftCardId: card?.id ?? null,
-    giftCardEnding: card?.code.slice(-4) ?? null,
   };
 }
