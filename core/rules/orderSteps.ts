@@ -14,15 +14,17 @@ function withShortfall(order: ShopOrder, due: number): ShopOrder {
   return { ...order, attention: order.attention.map(flag => (flag.code === 'gift_card_short' ? { ...flag, amount: due } : flag)) };
 }
 
+/** A live delivery ends with its order. One that has already ended keeps its status. */
+const deliveryEndedAs = (order: ShopOrder, status: 'delivered' | 'cancelled'): ShopOrder['delivery'] =>
+  order.status === 'out_for_delivery' && order.delivery ? { ...order.delivery, status } : order.delivery;
+
 function withRefund(order: ShopOrder, plan: RefundPlan, status: OrderStage, entry: RefundEntry, moment: Moment): ShopOrder {
   const { linesAfter, takesAll, ...amounts } = plan;
   const refund = { id: moment.newId(), at: moment.now, ...amounts, status: plan.to.gateway > 0 ? 'pending' : 'done' } as const;
   const fields = { status, lines: linesAfter, due: order.due - plan.fromDue, refunds: [...order.refunds, refund] };
   const next = changed(withShortfall(order, fields.due), fields, { ...entry, refundId: refund.id, amount: plan.amount }, moment);
   if (!isClosed(next)) return next;
-  const delivery =
-    order.status === 'out_for_delivery' && order.delivery ? { ...order.delivery, status: 'cancelled' as const } : order.delivery;
-  return withoutFlag({ ...next, delivery }, 'delivery_failed');
+  return withoutFlag({ ...next, delivery: deliveryEndedAs(order, 'cancelled') }, 'delivery_failed');
 }
 
 export function acceptOrder(
@@ -96,8 +98,7 @@ export function recordPayment(order: ShopOrder, method: CollectMethod, moment: M
 export function fulfilOrder(order: ShopOrder, collect: CollectMethod | null | undefined, moment: Moment): ShopOrder {
   const status = statusAfter(order, 'fulfil');
   const settled = collect && order.due > 0 ? recordPayment(order, collect, moment) : order;
-  const delivery =
-    order.status === 'out_for_delivery' && order.delivery ? { ...order.delivery, status: 'delivered' as const } : order.delivery;
+  const delivery = deliveryEndedAs(order, 'delivered');
   return changed(settled, { status, delivery, fulfilledAt: moment.now }, { type: 'fulfilled' }, moment);
 }
 
