@@ -1,12 +1,14 @@
 import type { ShopService } from '@storefront/core/contract/services';
-import { firstOverbooking, fitsSlot, freeStarts, hasRoom, type Period } from '@storefront/core/rules/availability';
+import { firstOverbooking, fitsSlot, freeStarts, hasRoom, minutesOf, type Period } from '@storefront/core/rules/availability';
 import { storeDay } from '@storefront/core/rules/calendar';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { DAY, later, MINUTE } from '../../time';
+import { loadServiceEvenIfDeleted } from '../services/queries';
 import { loadStore } from '../stores/queries';
 import type { StoreScope, StoreTx } from '../stores/storeWriter';
+import { loadBooking } from './queries';
 
 /** The bookings that hold a place and could overlap one that starts within `margin` of an instant. */
 function heldAround({ db }: StoreScope, service: ShopService, instant: string, margin: number, exceptId = ''): Promise<Period[]> {
@@ -33,6 +35,19 @@ export async function freeTimes(
   // In any zone, the store's day lies within two days of that date's midnight in UTC.
   const held = await heldAround(scope, service, day, 2 * DAY, movingId);
   return { starts: freeStarts(service, held, { day, zone, now }) };
+}
+
+/** A booking that moves keeps its length, frees its own place, and outlives its service. */
+export async function freeTimesToMove(
+  scope: StoreScope,
+  serviceId: string,
+  bookingId: string,
+  day: string,
+  now: string
+): Promise<{ starts: string[] }> {
+  const service = await loadServiceEvenIfDeleted(scope, serviceId);
+  const durationMin = minutesOf(await loadBooking(scope, bookingId, now));
+  return freeTimes(scope, { ...service, durationMin }, day, now, bookingId);
 }
 
 export function requireFuture(tx: StoreTx, { start }: Period): void {

@@ -1,12 +1,10 @@
 import type { ShopService } from '@storefront/core/contract/services';
-import { minutesOf } from '@storefront/core/rules/availability';
 import type { Api } from '../../http/api';
-import { loadBooking } from '../bookings/queries';
-import { freeTimes } from '../bookings/schedule';
+import { freeTimes, freeTimesToMove } from '../bookings/schedule';
 import { loadPublishedStore } from '../stores/queries';
 import type { StoreScope } from '../stores/storeWriter';
 import { addService, editService, hideService } from './actions';
-import { listServices, loadBookableService, loadService, loadServiceEvenIfDeleted } from './queries';
+import { listServices, loadBookableService, loadService } from './queries';
 
 export function serviceRoutes({ handle, backend }: Api): void {
   const named = (call: StoreScope & { params: { serviceId: string } }): Promise<ShopService> => loadService(call, call.params.serviceId);
@@ -20,10 +18,8 @@ export function serviceRoutes({ handle, backend }: Api): void {
     'GET /stores/:id/services/:serviceId/free-times',
     async call => {
       const { day, bookingId } = call.query;
-      if (!bookingId) return freeTimes(call, await named(call), day, backend.now());
-      const service = await loadServiceEvenIfDeleted(call, call.params.serviceId);
-      const durationMin = minutesOf(await loadBooking(call, bookingId, backend.now()));
-      return freeTimes(call, { ...service, durationMin }, day, backend.now(), bookingId);
+      if (bookingId) return freeTimesToMove(call, call.params.serviceId, bookingId, day, backend.now());
+      return freeTimes(call, await named(call), day, backend.now());
     },
     named
   );
