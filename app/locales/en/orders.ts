@@ -118,7 +118,7 @@ export const orders = {
     total: 'Total',
     lessRefunds: 'Refunded or removed',
     valueNow: 'Value now',
-    totalWithGift: 'With the gift card',
+    beforeGift: 'Before the gift card',
     refundOf: 'Refund of {{amount}}',
     offDue: '{{amount}} taken off what was due',
     call: 'Call {{name}}',

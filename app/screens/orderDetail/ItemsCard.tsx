@@ -90,7 +90,7 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
           {order.giftCardApplied > 0 && (
             <>
               <Divider />
-              <ValueRow label={t('orders.detail.totalWithGift')} value={money(order.subtotal - order.discount)} />
+              <ValueRow label={t('orders.detail.beforeGift')} value={money(order.subtotal - order.discount)} />
             </>
           )}
           <ValueRow label={t('orders.detail.lessRefunds')} value={less(sumOf(order.refunds, refund => refund.amount))} />

@@ -1,6 +1,5 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { Fragment, useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { CancelSheet, RejectSheet } from './ClosingSheets';
 import { FulfilSheet, PaymentSheet } from './CollectSheets';
 import { NoteSheet } from './NoteSheet';
@@ -25,9 +24,6 @@ const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
   note: NoteSheet,
 };
 
-/** iOS may drop a modal that is presented while another is still fading out. */
-const IOS_DISMISSAL_MS = 450;
-
 interface Question {
   serial: number;
   kind: SheetKind;
@@ -40,11 +36,6 @@ export function useOrderSheets(): { ask: Ask; sheet: ReactElement | null } {
   const [question, setQuestion] = useState<Question | null>(null);
   const serials = useRef(0);
   const ask = useCallback<Ask>((kind, order, readyBy) => setQuestion({ serial: ++serials.current, kind, order, readyBy }), []);
-  const askNext: Ask = (...next) => {
-    if (Platform.OS !== 'ios') return ask(...next);
-    setQuestion(null);
-    setTimeout(() => ask(...next), IOS_DISMISSAL_MS);
-  };
   if (!question) return { ask, sheet: null };
 
   const { serial, kind, order, readyBy } = question;
@@ -56,7 +47,7 @@ export function useOrderSheets(): { ask: Ask; sheet: ReactElement | null } {
     ask,
     sheet: (
       <Fragment key={serial}>
-        <Shown order={order} readyBy={readyBy} ask={askNext} onClose={() => replaceWith(null)} onOvertaken={follow} />
+        <Shown order={order} readyBy={readyBy} ask={ask} onClose={() => replaceWith(null)} onOvertaken={follow} />
         <OrderWatch kind={kind} order={order} onOvertaken={follow} />
       </Fragment>
     ),
