@@ -109,3 +109,18 @@ test('a price that changes and a product that is deleted show while the form is 
   await page.getByRole('button', { name: 'Less of Sourdough loaf' }).click();
   await expect(create(page)).toHaveText('Create order');
 });
+
+test('an edit after a lost reply does not make a second order', async ({ page, shop, open }) => {
+  await shop.addProduct();
+  await open('orders/new');
+  await field(page, 'Name').fill('Ann');
+  await addProducts(page, 'Sourdough loaf');
+  await page.route('**/stores/*/orders', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await create(page).click();
+  await expect(page.getByText('No connection')).toBeVisible();
+
+  await field(page, 'Name').fill('Ann Lee');
+  await create(page).click();
+  await expect(page.getByText('Your first try did create the order.')).toBeVisible();
+  expect((await onlyOrder(shop)).customer.name).toBe('Ann');
+});
