@@ -12,7 +12,7 @@ const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
   'booking.changed': ['/summary', '/bookings', '/free-times'],
   'product.changed': ['/summary', '/products'],
   'service.changed': ['/summary', '/services', '/bookings'],
-  'customer.changed': ['/customers'],
+  'customer.changed': ['/customers', '/bookings', '/gift-cards'],
   'coupon.changed': ['/coupons'],
   'gift_card.changed': ['/gift-cards'],
   'payment.changed': ['/summary', '/payments'],
