@@ -4,11 +4,14 @@ import { useServices } from '../contexts/services';
 import { refreshReads, type RoutePart } from '../services/reads';
 import { useStoreEvents } from './useStoreEvents';
 
-/** The reads that each event makes out of date. Orders' own reads are left to `useOrderEvents`. */
+/**
+ * The reads that each event makes out of date. Orders' own reads are left to `useOrderEvents`.
+ * The products, customer, coupon and gift card that an order changes each send their own event.
+ */
 const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
-  'order.placed': ['/summary', '/customers', '/coupons', '/gift-cards'],
-  'order.changed': ['/summary', '/customers', '/coupons', '/gift-cards', '/products', '/deliveries', '/pick-list'],
-  'booking.placed': ['/summary', '/bookings', '/free-times', '/customers'],
+  'order.placed': ['/summary'],
+  'order.changed': ['/summary', '/deliveries', '/pick-list'],
+  'booking.placed': ['/summary', '/bookings', '/free-times'],
   'booking.changed': ['/summary', '/bookings', '/free-times'],
   'product.changed': ['/summary', '/products'],
   'service.changed': ['/summary', '/services', '/bookings'],
