@@ -6,6 +6,7 @@ import { AwaitRead } from '../components/AwaitRead';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { useOrder } from '../hooks/useOrder';
+import { useScreenTitle } from '../hooks/useScreenTitle';
 import type { StackProps } from '../navigation/routes';
 import { RequestView } from './delivery/RequestView';
 import { TrackingView } from './delivery/TrackingView';
@@ -24,9 +25,7 @@ export default function DeliveryRequestScreen({ navigation, route }: StackProps<
   const wasForDelivery = useRef(false);
   const way = read.data?.fulfilment;
 
-  useEffect(() => {
-    if (number) navigation.setOptions({ title: t('delivery.titleFor', { number }) });
-  }, [navigation, number, t]);
+  useScreenTitle(number ? t('delivery.titleFor', { number }) : undefined);
 
   // Switching to pickup is the end of this screen's job.
   useEffect(() => {

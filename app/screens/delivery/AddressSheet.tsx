@@ -6,11 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
-import { useServices } from '../../contexts/services';
 import { useShop } from '../../contexts/shop';
 import { useOrderAction } from '../../hooks/useOrderAction';
-import { useWrite } from '../../hooks/useWrite';
-import { readKey } from '../../services/reads';
+import { useStoreEdit } from '../../hooks/useStoreEdit';
 import { readPoint } from '../../utils/coordinates';
 import type { TripEnd } from './tripWords';
 
@@ -22,15 +20,9 @@ const formValues = (address: string | null, lat: number | null, lng: number | nu
 /** Corrects one end of a trip: the order's drop-off, or the store's own address. */
 export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: TripEnd; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { cache } = useServices();
   const store = useShop();
   const saveDropoff = useOrderAction('POST /orders/:id/address', { onDone: onClose });
-  const savePickup = useWrite('PATCH /stores/:id', {
-    onDone(moved) {
-      cache.setQueryData(readKey('GET /stores/:id'), moved);
-      onClose();
-    },
-  });
+  const savePickup = useStoreEdit();
   const isPickup = end === 'pickup';
   const saved = isPickup
     ? formValues(store.pickupAddress, store.lat, store.lng)
@@ -39,7 +31,7 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
 
   const save = handleSubmit(({ address, point }) => {
     const { lat = null, lng = null } = readPoint(point) ?? {};
-    if (isPickup) return savePickup.run({ body: { pickupAddress: address, lat, lng } });
+    if (isPickup) return savePickup.run({ body: { pickupAddress: address, lat, lng } }).then(({ ok }) => ok && onClose());
     return saveDropoff.run(order, { deliveryAddress: address, deliveryLat: lat, deliveryLng: lng });
   });
   // The old coordinates would put the marker at the old address.
