@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +10,7 @@ import { Stack } from '../components/Stack';
 import { useFormats, useShop } from '../contexts/shop';
 import { useQueuedSaleCount } from '../hooks/useQueuedSaleCount';
 import { useRead } from '../hooks/useRead';
-import { showToast } from '../services/toasts';
+import { copyText } from '../services/clipboard';
 import { SPACE } from '../utils/theme';
 import { AccountButtons } from './settings/AccountButtons';
 import { AddressSheet } from './settings/AddressSheet';
@@ -38,7 +37,7 @@ export default function StoreSettingsScreen(): ReactElement {
   const [editing, setEditing] = useState<keyof typeof SHEETS>();
   const OpenSheet = editing && SHEETS[editing];
   const { base, perKm, perKg } = store.deliveryRates;
-  const copyId = (): Promise<unknown> => setStringAsync(store.id).then(copied => copied && showToast({ title: t('settings.idCopied') }));
+  const copyId = (): Promise<void> => copyText(store.id, t('settings.idCopied'));
 
   return (
     <Screen>

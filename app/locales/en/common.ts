@@ -27,6 +27,7 @@ export const common = {
   notLoaded: 'This could not be loaded',
   notRefreshed: 'Could not refresh. Showing what was last saved.',
   unreachable: 'No connection to the server. Check your signal and try again.',
+  notCopied: 'That could not be copied',
   wentWrong: 'Something went wrong. Try again.',
 
   discardTitle: 'Discard your changes?',

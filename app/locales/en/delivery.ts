@@ -67,7 +67,7 @@ export const delivery = {
   share: 'Share link',
   copy: 'Copy link',
   copied: 'The driver’s link is copied',
-  notCopied: 'The link could not be copied',
+
   invitation: 'Delivery for {{store}}, order #{{number}}: {{url}}',
   markPickedUp: 'Mark picked up',
   markFailed: 'Mark failed',

@@ -1,21 +1,17 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useShop } from '../../contexts/shop';
-import { showToast } from '../../services/toasts';
+import { copyText } from '../../services/clipboard';
 
 export function DriverLink({ url, orderNumber }: { url: string; orderNumber: number }): ReactElement {
   const { t } = useTranslation();
   const store = useShop();
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
 
-  async function copy(): Promise<void> {
-    const isCopied = await setStringAsync(url);
-    showToast(isCopied ? { title: t('delivery.copied') } : { tone: 'danger', title: t('delivery.notCopied'), detail: url });
-  }
+  const copy = (): Promise<void> => copyText(url, t('delivery.copied'));
 
   async function share(): Promise<void> {
     const message = t('delivery.invitation', { store: store.name, number: orderNumber, url });

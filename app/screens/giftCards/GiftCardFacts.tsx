@@ -1,5 +1,4 @@
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -9,7 +8,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
 import { useStoreDay } from '../../hooks/useStoreDay';
-import { showToast } from '../../services/toasts';
+import { copyText } from '../../services/clipboard';
 import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
 
 const TONES = { active: 'success', depleted: 'neutral', void: 'danger' } as const;
@@ -25,10 +24,7 @@ export function GiftCardFacts({ card }: { card: ShopGiftCard }): ReactElement {
   const { money, day } = useFormats();
   const { dayOf } = useStoreDay();
   const code = card.code.replace(/.{4}(?!$)/g, '$& ');
-  const copy = async (): Promise<void> => {
-    const copied = await setStringAsync(code).catch(() => false);
-    showToast(copied ? { title: t('giftCards.copied') } : { tone: 'danger', title: t('common.wentWrong') });
-  };
+  const copy = (): Promise<void> => copyText(code, t('giftCards.copied'));
 
   return (
     <>
