@@ -1,13 +1,11 @@
 export const common = {
   appName: 'Seller Storefront',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear {{label}}',
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   next: 'Next',
   retry: 'Retry',
   save: 'Save',
