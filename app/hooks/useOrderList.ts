@@ -1,6 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isOldestFirst } from '@storefront/core/rules/orderFacts';
 import { useEffect, useMemo, useState } from 'react';
-import { isOldestFirst, newestById, type OrderView } from '../services/orderCache';
+import { newestById, type OrderView } from '../services/orderCache';
 import { usePagedList, type PagedRead } from './usePagedList';
 
 /** Rows leave as they are dealt with, so a list that has run this low reads on without being scrolled. */

@@ -2,7 +2,7 @@ import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { StoreSummary } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/amounts';
-import { tabOf } from '@storefront/core/rules/orderFacts';
+import { isOldestFirst, tabOf } from '@storefront/core/rules/orderFacts';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import { readKey } from './reads';
 
@@ -42,7 +42,6 @@ export const listReads = (cache: QueryClient): Query[] => readsOf(cache, LIST);
 export const detailReads = (cache: QueryClient): Query[] => readsOf(cache, DETAIL);
 export const isPagedRead = (read: Query): boolean => read.queryKey[3] === 'pages';
 export const viewOf = (read: Query): OrderView => read.queryKey[2] as OrderView;
-export const isOldestFirst = ({ tab }: OrderView): boolean => tab === 'new' || tab === 'in_progress';
 
 /** Whether a list should hold an order. Only the server knows what a search or a customer's history holds. */
 export const isFiledByApp = (view: OrderView): boolean => !view.q && !view.customerId;

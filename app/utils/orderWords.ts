@@ -1,10 +1,9 @@
 import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { isClosed, remainingQty, remainingValue } from '@storefront/core/rules/orderFacts';
+import { isClosed, remainingQty, remainingValue, TENDERS } from '@storefront/core/rules/orderFacts';
 import { t } from 'i18next';
 import type { StoreFormats } from './formats';
 import type { Tone } from './theme';
 
-const TENDERS: Tender[] = ['cash', 'terminal', 'gateway', 'giftCard'];
 const MOST_NAMED_LINES = 8;
 // Not a comma, since names such as "Cheddar, 8 oz" have their own.
 const BETWEEN_ITEMS = ' · ';

@@ -9,12 +9,13 @@ export const remainingQty = (line: Pick<OrderLine, 'qty' | 'refundedQty'>): numb
 /** Units that left the shelf for this line and have neither come back nor been written off. */
 export const heldQty = (line: OrderLine): number => line.takenQty - line.restockedQty - line.writtenOffQty;
 
+export const TENDERS: readonly Tender[] = ['cash', 'terminal', 'gateway', 'giftCard'];
+
 /** What the buyer paid in one tender, less what refunds have sent back to it. */
 export const keptIn = (order: ShopOrder, tender: Tender): number => order.paid[tender] - sumOf(order.refunds, refund => refund.to[tender]);
 
 /** All that the buyer paid and has not had back, gift value included. */
-export const keptTotal = (order: ShopOrder): number =>
-  keptIn(order, 'cash') + keptIn(order, 'terminal') + keptIn(order, 'gateway') + keptIn(order, 'giftCard');
+export const keptTotal = (order: ShopOrder): number => sumOf(TENDERS, tender => keptIn(order, tender));
 
 /** What the order is worth now: its units at their discounted prices, less those refunded or removed. */
 export const remainingValue = (order: ShopOrder): number => order.subtotal - order.discount - sumOf(order.refunds, refund => refund.amount);
@@ -30,3 +31,6 @@ export function tabOf(order: Pick<ShopOrder, 'status' | 'fulfilledAt' | 'unseen'
   if (order.fulfilledAt) return 'done';
   return isClosed(order) ? 'cancelled' : 'in_progress';
 }
+
+/** Work that waits is listed oldest first, and everything else newest first. */
+export const isOldestFirst = ({ tab }: { tab?: OrderTab }): boolean => tab === 'new' || tab === 'in_progress';

@@ -1,10 +1,8 @@
 import type { OrderStage, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/amounts';
-import { heldQty, isClosed, keptIn, keptTotal, remainingQty, remainingValue } from '@storefront/core/rules/orderFacts';
+import { heldQty, isClosed, keptIn, keptTotal, remainingQty, remainingValue, TENDERS } from '@storefront/core/rules/orderFacts';
 import { subtotalOf } from '@storefront/core/rules/pricing';
 import { TRANSITIONS, type OrderStep } from '@storefront/core/rules/transitions';
-
-const TENDERS = ['cash', 'terminal', 'gateway', 'giftCard'] as const;
 
 /** Every other kind of entry leaves the status as it is. */
 const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {

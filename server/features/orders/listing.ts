@@ -1,4 +1,5 @@
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
+import { isOldestFirst } from '@storefront/core/rules/orderFacts';
 import { searchTermsOf } from '@storefront/core/rules/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
 import { serializedList, type Serialized } from '../../http/serialized';
@@ -41,7 +42,7 @@ async function searchPositions(
 export async function listOrders(scope: StoreScope, query: OrderQuery): Promise<Serialized<ReplyOf<'GET /stores/:id/orders'>>> {
   const { db, storeId } = scope;
   const counters = await readCounters(db, storeId);
-  const direction = query.tab === 'new' || query.tab === 'in_progress' ? 'asc' : 'desc';
+  const direction = isOldestFirst(query) ? 'asc' : 'desc';
   const all = db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId);
 
   let rows = filtered(all, query).where('position', 'is not', null);
