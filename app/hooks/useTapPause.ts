@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /** True for a moment after `layout` changes, so that the second half of a double tap cannot land on what moved under the finger. */
 export function useTapPause(layout: unknown, { atFirst = false } = {}): boolean {

@@ -8,8 +8,7 @@ import { refreshReads, type RoutePart } from '../services/reads';
 import { showToast } from '../services/toasts';
 import { failureReason } from '../utils/failureReason';
 import { useStalled } from './useStalled';
-
-const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS } from './useTapPause';
 
 /** What a button needs to show a write: a spinner, then Retry. */
 export interface WriteProgress {
