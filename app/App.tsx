@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CrashBoundary } from './components/CrashBoundary';
 import { ToastHost } from './components/ToastHost';
@@ -11,13 +11,15 @@ import { themedStyles } from './utils/theme';
 const starting = startServices();
 
 function Backdrop(): ReactElement {
+  // Toasts need the animation library, which the first screen should not wait for.
+  const isDrawn = useDeferredValue(true, false);
   return (
     <View style={useStyles().backdrop}>
       <StatusBar style="auto" />
       <CrashBoundary>
         <Entrance />
       </CrashBoundary>
-      <ToastHost />
+      {isDrawn && <ToastHost />}
     </View>
   );
 }

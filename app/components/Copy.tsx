@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { FONT, usePalette, type Palette, type Tone } from '../utils/theme';
+import { FONT, themedStyles, type Palette, type Tone } from '../utils/theme';
 
-export type Ink = 'text' | 'muted' | 'primary' | 'pay' | 'onFill' | 'onHeader' | 'onInverse' | Tone;
+const PLAIN_INKS = ['text', 'muted', 'primary', 'pay', 'onFill', 'onHeader', 'onInverse'] as const;
+export type Ink = (typeof PLAIN_INKS)[number] | Tone;
 
 const isTone = (colors: Palette, ink: Ink): ink is Tone => ink in colors.tones;
 export const inkColor = (colors: Palette, ink: Ink): string => (isTone(colors, ink) ? colors.tones[ink].ink : colors[ink]);
@@ -16,9 +17,14 @@ interface Props extends TextProps {
 
 /** All text in the app. */
 export function Copy({ variant = 'body', color = 'text', bold, center, style, ...rest }: Props): ReactElement {
-  const ink = { color: inkColor(usePalette(), color) };
+  const ink = useInks()[color];
   return <Text maxFontSizeMultiplier={2} {...rest} style={[styles[variant], ink, bold && styles.bold, center && styles.center, style]} />;
 }
+
+const useInks = themedStyles(colors => {
+  const inks = [...PLAIN_INKS, ...(Object.keys(colors.tones) as Tone[])];
+  return Object.fromEntries(inks.map(ink => [ink, { color: inkColor(colors, ink) }]));
+});
 
 const styles = StyleSheet.create({
   caption: { fontSize: FONT.caption, lineHeight: 16 },

@@ -26,6 +26,9 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
   const padding = { paddingTop: SPACE.sm, paddingBottom: SPACE.md + useBottomInset() };
   const [pulled, setPulled] = useState(false);
   const { data, error, search } = list;
+  // The spinner below the rows waits until it is near, since it costs every frame even out of sight.
+  const [readToEnd, setReadToEnd] = useState<Item[]>();
+  const awaitsMore = list.hasMore && !error && readToEnd === data;
 
   const noMatches = { icon: 'search-off', title: t('common.noMatches', { search }), message: t('common.noMatchesHint') } as const;
   const pull = (): void => {
@@ -44,8 +47,11 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
         renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
         ListEmptyComponent={data ? <EmptyState {...empty} {...(search && noMatches)} /> : <ReadPending error={error} retry={list.retry} />}
-        ListFooterComponent={list.hasMore && !error ? <ReadPending retry={() => list.retry().then(list.loadMore)} /> : null}
-        onEndReached={list.loadMore}
+        ListFooterComponent={awaitsMore ? <ReadPending retry={() => list.retry().then(list.loadMore)} /> : null}
+        onEndReached={() => {
+          if (list.hasMore) setReadToEnd(data);
+          list.loadMore();
+        }}
         onEndReachedThreshold={1.5}
         refreshing={pulled}
         onRefresh={pull}

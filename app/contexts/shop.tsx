@@ -1,6 +1,6 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { getLocales } from 'expo-localization';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { deviceLanguage } from '../services/deviceLanguage';
 import { storeFormats, type StoreFormats } from '../utils/formats';
 
 interface OpenShop {
@@ -11,7 +11,7 @@ interface OpenShop {
 const ShopContext = createContext<OpenShop | null>(null);
 
 export function ShopProvider({ store, children }: { store: ShopStore; children: ReactNode }): ReactElement {
-  const shop = useMemo(() => ({ store, formats: storeFormats(store.currency, store.timeZone, getLocales()[0].languageTag) }), [store]);
+  const shop = useMemo(() => ({ store, formats: storeFormats(store.currency, store.timeZone, deviceLanguage()) }), [store]);
   return <ShopContext value={shop}>{children}</ShopContext>;
 }
 

@@ -1,6 +1,6 @@
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { deviceLanguage } from '../services/deviceLanguage';
 import { english } from './english';
 
 declare module 'i18next' {
@@ -11,7 +11,7 @@ declare module 'i18next' {
 
 void i18next.use(initReactI18next).init({
   resources: { en: { translation: english } },
-  lng: getLocales()[0].languageCode ?? 'en',
+  lng: deviceLanguage().split('-')[0],
   fallbackLng: 'en',
   initAsync: false,
   // React shows strings as text, and a name that holds {{braces}} is skipped by default.

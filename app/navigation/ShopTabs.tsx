@@ -67,7 +67,7 @@ function ReturnShield(): ReactNode {
 
 export function ShopTabs(): ReactElement {
   // A new badge redraws the whole navigator, which must not hold up the list that the seller just tapped.
-  const newOrders = useDeferredValue(useRead('GET /stores/:id/summary').data?.newOrders);
+  const newOrders = useDeferredValue(Math.min(100, useRead('GET /stores/:id/summary').data?.newOrders ?? 0));
   return (
     <>
       <BadgedTabs newOrders={newOrders} />

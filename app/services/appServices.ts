@@ -6,7 +6,7 @@ import { noteCallOutcome, watchConnection } from './connection';
 import { crashReports, type CrashReports } from './crashReports';
 import { longPollPush } from './push/longPollPush';
 import type { PushService } from './push/pushService';
-import { newReadCache, restoreReads } from './reads';
+import { newReadCache, restoreReads, watchWrites } from './reads';
 import { loadServerAddress, type ServerAddress } from './serverAddress';
 import { loadSession, type Session } from './session';
 import { httpTransport } from './transport';
@@ -41,7 +41,7 @@ export async function startServices(): Promise<AppServices> {
     api,
     cache,
     crashes: crashReports(),
-    push: longPollPush(api),
+    push: longPollPush(api, watchWrites(cache)),
     server,
     session,
     writeKeys: newWriteKeys(),

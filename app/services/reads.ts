@@ -1,5 +1,5 @@
 import type { Route } from '@storefront/core/contract/endpoints';
-import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { savedReads } from '../repositories/savedReads';
 import type { LooseRequest } from './api';
@@ -12,6 +12,7 @@ export type RoutePart = `/${string}`;
 
 /** Raise it when a reply's shape changes, so that a new release drops what an older one saved. */
 const SAVED_SHAPE = '1';
+const DRAWING_MS = 100;
 
 /** Every cache key is `[route, params, query]`, and a paged list adds 'pages'. `[route]` alone matches all reads of a route. */
 export const readKey = (route: ReadRoute, { params = {}, query = {} }: Pick<LooseRequest, 'params' | 'query'> = {}): QueryKey => [
@@ -20,14 +21,24 @@ export const readKey = (route: ReadRoute, { params = {}, query = {} }: Pick<Loos
   query,
 ];
 
-export const newReadCache = (): QueryClient =>
-  new QueryClient({
+/** Left alone, each change to the cache gets a timer and a render of its own, and one reply changes several reads. */
+function renderChangesTogether(): void {
+  const waiting: (() => void)[] = [];
+  notifyManager.setScheduler(notify => {
+    if (waiting.push(notify) === 1) setTimeout(() => waiting.splice(0).forEach(run => run()));
+  });
+}
+
+export function newReadCache(): QueryClient {
+  renderChangesTogether();
+  return new QueryClient({
     defaultOptions: {
       // The event feed says when data is out of date, so age alone matters little.
       queries: { networkMode: 'always', retry: false, staleTime: 60_000, gcTime: 24 * 3_600_000, refetchOnReconnect: true },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
 
 /** Fills the cache from the device, and from then on saves it there. Reads with `meta.transient` are not saved. */
 export async function restoreReads(queryClient: QueryClient): Promise<void> {
@@ -39,6 +50,15 @@ export async function restoreReads(queryClient: QueryClient): Promise<void> {
     dehydrateOptions: { shouldDehydrateQuery: query => query.state.data !== undefined && !query.meta?.transient },
   });
   await restored.catch(error => log.warn('The saved data could not be read', error));
+}
+
+/** Returns a test for whether a write is under way, or its reply may still be being drawn. */
+export function watchWrites(cache: QueryClient): () => boolean {
+  let changedAt = 0;
+  cache.getMutationCache().subscribe(({ type }) => {
+    if (type === 'updated') changedAt = Date.now();
+  });
+  return () => cache.isMutating() > 0 || Date.now() - changedAt < DRAWING_MS;
 }
 
 /** Marks a read as out of date, and fetches it again if it is on screen. */
