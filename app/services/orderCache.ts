@@ -75,14 +75,15 @@ function withRows(data: OrderPages, change: (rows: ShopOrder[], pageIndex: numbe
 
 function refiled(data: OrderPages, view: OrderView, fresh: ReadonlyMap<string, ShopOrder>): OrderPages {
   const unlisted = new Map(isFiledByApp(view) ? fresh : []);
-  const replaced = withRows(data, rows =>
-    rows.flatMap(row => {
+  const replaced = withRows(data, rows => {
+    if (!rows.some(row => fresh.has(row.id))) return rows;
+    return rows.flatMap(row => {
       const order = fresh.get(row.id);
       unlisted.delete(row.id);
       if (!order || order.version < row.version) return row;
       return belongsIn(view, order) ? order : [];
-    })
-  );
+    });
+  });
   const joining = [...unlisted.values()].filter(order => belongsIn(view, order));
   if (isOldestFirst(view)) return withRows(replaced, (rows, index) => (index === data.pages.length - 1 ? [...rows, ...joining] : rows));
   return withRows(replaced, (rows, index) => (index === 0 ? [...joining, ...rows] : rows));
@@ -158,7 +159,8 @@ function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopO
 /** Takes in the reply to an action, so that details, lists, counts and badges show it with no further request. */
 export function keepOrders(cache: QueryClient, orders: readonly ShopOrder[]): void {
   const { heard } = versionsIn(cache);
-  const held = newestById(cachedOrders(cache));
+  const ids = new Set(orders.map(order => order.id));
+  const held = newestById(cachedOrders(cache).filter(order => ids.has(order.id)));
   // Where the feed was quicker than the reply, the counts are being read from the server already.
   const moves = orders.flatMap((after): [ShopOrder, ShopOrder][] => {
     const before = held.get(after.id);

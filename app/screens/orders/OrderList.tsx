@@ -16,7 +16,7 @@ import { BatchBar } from './BatchBar';
 import { BatchResultSheet, type BatchResult } from './BatchResultSheet';
 import { OrderTicket } from './OrderTicket';
 import { OrderFilters, type OrderFilter } from './OrderFilters';
-import { eligibleFor, useSelection, type BatchAction } from './useSelection';
+import { useSelection, type BatchAction } from './useSelection';
 
 interface Props {
   tab: OrderTab;
@@ -88,7 +88,9 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
             onShow({ tab: next, filter: undefined });
           }}
           onFilter={next => onShow({ filter: next })}
-          onSelect={action && eligibleFor(action, list.data).length > 0 ? () => (ticked ? stop() : selection.replace([])) : undefined}
+          onSelect={
+            action && list.data?.some(order => canTake(order, action)) ? () => (ticked ? stop() : selection.replace([])) : undefined
+          }
         />
       }
       footer={ticked && <BatchBar action={action} list={list} selection={selection} onHeldBack={setResult} />}
