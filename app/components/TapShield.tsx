@@ -4,10 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 /** Lets no tap through to its children while it is up, and changes nothing in their look. See `useTapPause`. */
 export function TapShield({ up, style, children }: { up: boolean; style?: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
   return (
-    <View collapsable={false} style={[style, up && styles.up]}>
+    <View collapsable={false} style={style}>
       {children}
+      {/* A cover, since `pointerEvents` would have a browser restyle and repaint every child. */}
+      {up && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ up: { pointerEvents: 'none' } });
