@@ -60,7 +60,8 @@ const useStyles = themedStyles(colors => ({
   region: { width: '100%', alignItems: 'center', paddingHorizontal: SIZE.control + SPACE.xs, pointerEvents: 'box-none' },
   card: {
     minHeight: SIZE.control,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: SIZE.dialog,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -71,5 +72,5 @@ const useStyles = themedStyles(colors => ({
     boxShadow: colors.shadow,
   },
   untouchable: { pointerEvents: 'none' },
-  words: { flexShrink: 1, maxWidth: SIZE.dialog },
+  words: { flexShrink: 1 },
 }));
