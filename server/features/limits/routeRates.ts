@@ -1,4 +1,5 @@
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import { Refusal } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { routeOf } from '../../http/requestLog';
@@ -16,7 +17,10 @@ const field = (request: FastifyRequest, name: string): string | undefined => (re
 const address: Rate['by'] = request => field(request, 'email');
 const account: Rate['by'] = request => request.caller?.id;
 // One IPv6 subscriber holds a whole /64.
-const client: Rate['by'] = ({ ip }) => (ip.includes('.') ? ip : ip.replace(/::.*/, '').split(':', 4).join(':'));
+const client: Rate['by'] = ({ ip }) => {
+  const parsed = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
+  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+};
 const withCode =
   (by: Rate['by']): Rate['by'] =>
   request =>
