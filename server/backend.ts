@@ -5,8 +5,8 @@ import { ownDriver, type Courier } from './gateways/courier';
 import { chooseGeocoder } from './gateways/geocoder/chooseGeocoder';
 import type { Geocoder } from './gateways/geocoder/geocoder';
 import { smtpMailer, type Mailer } from './gateways/mail';
-import type { PaymentGateway } from './gateways/payment';
-import { openGateway } from './gateways/paymentChoice';
+import type { PaymentGateway } from './gateways/payment/gateway';
+import { openGateway } from './gateways/payment/choice';
 import type { Settings } from './settings';
 
 /** What actions depend on. It is built once, and tests replace its parts. */

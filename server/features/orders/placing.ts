@@ -7,7 +7,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { openOrder } from '@storefront/core/rules/newOrder';
 import { unitPriceFor } from '@storefront/core/rules/pricing';
 import { conflict, missing } from '@storefront/core/rules/refusal';
-import { takesCardsOnline } from '../../gateways/payment';
+import { takesCardsOnline } from '../../gateways/payment/gateway';
 import { customerForBuyer, customerForSeller } from '../customers/actions';
 import { newPaymentRef, openPayment } from '../payments/actions';
 import { payBy } from '../payments/outcomes';

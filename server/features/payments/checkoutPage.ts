@@ -4,7 +4,7 @@ import { awaitsCard, isLatePayment } from '@storefront/core/rules/cardSteps';
 import { html, type Markup } from '@storefront/core/rules/markup';
 import { isClosed } from '@storefront/core/rules/orderFacts';
 import type { Backend } from '../../backend';
-import type { CheckoutForm } from '../../gateways/payment';
+import type { CheckoutForm } from '../../gateways/payment/gateway';
 import { sendPage } from '../../http/page';
 import { priceText } from '../../priceText';
 import { checkoutUrlOf } from './actions';

@@ -2,7 +2,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { conflict, found, invalidField, missing, Refusal } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
-import type { PaymentReport } from '../../gateways/payment';
+import type { PaymentReport } from '../../gateways/payment/gateway';
 import type { Api } from '../../http/api';
 import { findOrder } from '../orders/queries';
 import { checkoutUrlOf } from './actions';

@@ -1,4 +1,4 @@
-import { gatewayFrom } from '../../gateways/paymentModule';
+import { gatewayFrom } from '../../gateways/payment/operatorModule';
 import { sendOutcome } from '../../testing/cards';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop } from '../../testing/shop';

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { OWN_TERMINAL } from '../../gateways/paymentBuiltIn';
+import { OWN_TERMINAL } from '../../gateways/payment/builtIn';
 import { placePaid, sendOutcome } from '../../testing/cards';
 import { clientFor } from '../../testing/client';
 import { problemsIn, scratchDatabase, startTestServer, useTestServer } from '../../testing/server';

@@ -1,4 +1,4 @@
-import { takesCardsOnline } from '../../gateways/payment';
+import { takesCardsOnline } from '../../gateways/payment/gateway';
 import type { Api } from '../../http/api';
 import { editStore, openStore } from './actions';
 import { loadPublishedStore, loadStore, readSummary } from './queries';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { testGateway } from '../../gateways/paymentBuiltIn';
+import { testGateway } from '../../gateways/payment/builtIn';
 import { diceFor } from '../dice';
 import { startTestServer } from '../server';
 import { Refused } from './modelOrder';

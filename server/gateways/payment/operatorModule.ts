@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
-import { OperatorError } from '../operatorError';
-import { SECOND } from '../time';
-import type { PaymentGateway } from './payment';
+import { OperatorError } from '../../operatorError';
+import { SECOND } from '../../time';
+import type { PaymentGateway } from './gateway';
 
 type Hook = (request: object) => unknown;
 

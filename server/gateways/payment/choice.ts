@@ -1,7 +1,7 @@
-import type { Settings } from '../settings';
-import type { PaymentGateway } from './payment';
-import { OWN_TERMINAL, testGateway } from './paymentBuiltIn';
-import { loadGatewayModule } from './paymentModule';
+import type { Settings } from '../../settings';
+import type { PaymentGateway } from './gateway';
+import { OWN_TERMINAL, testGateway } from './builtIn';
+import { loadGatewayModule } from './operatorModule';
 
 export async function openGateway({ testPayments, paymentGateway }: Settings): Promise<PaymentGateway> {
   if (testPayments) return testGateway();

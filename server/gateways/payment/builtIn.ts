@@ -1,4 +1,4 @@
-import type { PaymentGateway } from './payment';
+import type { PaymentGateway } from './gateway';
 
 export const OWN_TERMINAL: PaymentGateway = {
   name: 'terminal',
