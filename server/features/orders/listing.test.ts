@@ -85,7 +85,7 @@ test('a search pages across the blocks of the word index, in both directions', a
   for (let count = 0; count < 7; count++) {
     expected.push((await shop.place([[loaf, 1]])).number);
     await shop.place([[jam, 1]]);
-    await writeStore(server.backend, shop.store.id, async tx => void (tx.counters.lastPosition += 900 * count));
+    await writeStore(server.backend, shop.store.id, async tx => void (tx.counters.lastPosition += 3000 * count));
   }
   expect(await everyPage(shop, { q: 'sample loaf', tab: 'new', limit: '2' })).toEqual(expected);
   expect(await everyPage(shop, { q: 'sour', limit: '3' })).toEqual(expected.toReversed());

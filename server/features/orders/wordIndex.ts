@@ -4,7 +4,7 @@ import { sql, type Expression } from 'kysely';
 import type { SearchTerm } from '@storefront/core/rules/search';
 import type { StoreScope } from '../stores/storeWriter';
 
-const BLOCK_SIZE = 1024;
+const BLOCK_SIZE = 4096;
 const WORDS_PER_INSERT = 1000;
 /** A term that is this many times commoner than the rarest is cheaper to check on the orders than to look up. */
 const COMMON_RATIO = 8;
@@ -58,7 +58,7 @@ export async function* candidateRuns(scope: StoreScope, terms: SearchTerm[], fro
   const blocks = Array.from({ length: Math.abs(last - first) + 1 }, (_, index) => first + index * Math.sign(last - first));
   // The newest block may be nearly empty, so the one beside it is the fairer sample.
   const lookedUp = await rarestTerms(scope, terms, blocks[1] ?? first);
-  for (let length = 1; blocks.length > 0; length *= 4) {
+  for (let length = 1; blocks.length > 0; length *= 8) {
     const run = blocks.splice(0, length);
     yield sql`(${sql.join(
       lookedUp.map(term => candidates(scope, run, term)),
