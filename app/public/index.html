@@ -21,13 +21,6 @@
       #root {
         display: flex;
       }
-      /* Shown until the app is. It also has the browser load the system font while the script is on its way. */
-      #root:empty::before {
-        content: 'Seller Storefront';
-        margin: auto;
-        color: light-dark(#616161, #b0b0b0);
-        font: 600 20px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
-      }
     </style>
   </head>
   <body>
