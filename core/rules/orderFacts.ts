@@ -24,6 +24,9 @@ export const salesValue = (order: ShopOrder): number => (order.fulfilledAt ? rem
 
 export const holdsCouponUse = (order: ShopOrder): boolean => order.couponId !== null && (!isClosed(order) || order.fulfilledAt !== null);
 
+/** Whether this change is the one that first shows the order to the seller. `before` is null for a new order. */
+export const reachesSeller = (before: ShopOrder | null, after: ShopOrder): boolean => !after.unseen && (before?.unseen ?? true);
+
 /** The tab that lists an order, or null for an online card order that has not reached the seller. */
 export function tabOf(order: Pick<ShopOrder, 'status' | 'fulfilledAt' | 'unseen'>): OrderTab | null {
   if (order.unseen) return null;

@@ -1,5 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { reachesSeller } from '@storefront/core/rules/orderFacts';
 import { loadGiftCard } from '../giftCards/queries';
 import type { OrderEffect } from '../orders/effects';
 import { loadStore } from '../stores/queries';
@@ -32,7 +33,6 @@ async function mailBuyer(tx: StoreTx, before: ShopOrder, order: ShopOrder): Prom
 
 export const queueOrderMail: OrderEffect = async (tx, before, after) => {
   if (!tx.backend.mailer) return;
-  const reachesSeller = after.status === 'new' && !after.unseen && (before?.unseen ?? true);
-  if (reachesSeller && after.buyerId) await mailOwner(tx, after);
+  if (reachesSeller(before, after) && after.status === 'new' && after.buyerId) await mailOwner(tx, after);
   if (before) await mailBuyer(tx, before, after);
 };

@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { withFlag } from '@storefront/core/rules/orderChange';
-import { tabOf } from '@storefront/core/rules/orderFacts';
+import { reachesSeller, tabOf } from '@storefront/core/rules/orderFacts';
 import { searchTextOf } from '@storefront/core/rules/search';
 import { followDelivery } from '../deliveries/effects';
 import { loadGiftCard } from '../giftCards/queries';
@@ -74,7 +74,7 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
  */
 export async function saveOrder(tx: StoreTx, before: ShopOrder | null, changed: ShopOrder): Promise<ShopOrder> {
   const order = { ...(await flagVoidCredit(tx, before, changed)), version: (before?.version ?? 0) + 1 };
-  const arrives = !order.unseen && (before?.unseen ?? true);
+  const arrives = reachesSeller(before, order);
   await writeRow(tx, before, order, arrives);
   for (const effect of EFFECTS) await effect(tx, before, order);
 
