@@ -15,6 +15,9 @@ export interface RefundPlan extends Pick<OrderRefund, 'amount' | 'fromDue' | 'to
   takesAll: boolean;
 }
 
+/** What a refund gives back to the buyer, as against what it only takes off what is due. */
+export const amountReturned = ({ amount, fromDue }: Pick<OrderRefund, 'amount' | 'fromDue'>): number => amount - fromDue;
+
 /** The worth of a line's first `units`. Refunds are differences of this, so any series of them sums to `net`. */
 const worthOf = (line: OrderLine, units: number): number => Number((BigInt(line.net) * BigInt(units)) / BigInt(line.qty));
 

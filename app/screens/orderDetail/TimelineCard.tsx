@@ -1,4 +1,5 @@
 import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
+import { amountReturned } from '@storefront/core/rules/refunds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
   const made = order.refunds.find(({ id }) => id === entry.refundId && entry === order.timeline.find(({ refundId }) => refundId === id));
   const amounts = made
     ? [
-        made.amount > made.fromDue && t('orders.detail.refundOf', { amount: formats.money(made.amount - made.fromDue) }),
+        amountReturned(made) > 0 && t('orders.detail.refundOf', { amount: formats.money(amountReturned(made)) }),
         made.fromDue > 0 && t('orders.detail.offDue', { amount: formats.money(made.fromDue) }),
       ]
     : [entry.amount && formats.money(entry.amount)];

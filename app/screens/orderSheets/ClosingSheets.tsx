@@ -1,5 +1,5 @@
 import { heldQty } from '@storefront/core/rules/orderFacts';
-import { planRefund } from '@storefront/core/rules/refunds';
+import { amountReturned, planRefund } from '@storefront/core/rules/refunds';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -70,7 +70,7 @@ export function RejectSheet({ order, onClose, onOvertaken }: OrderSheetProps): R
   const reason = useReason(['stock', 'busy', 'closed', ...(order.fulfilment === 'delivery' ? (['far'] as const) : [])], isShort);
   const reject = useOrderAction('POST /orders/:id/reject', { onDone: closeAndAnnounce('reject', onClose), onOvertaken });
   const plan = planRefund(order);
-  const returned = plan.amount - plan.fromDue;
+  const returned = amountReturned(plan);
 
   return (
     <ActionSheet
@@ -102,7 +102,7 @@ export function CancelSheet({ order, onClose, onOvertaken }: OrderSheetProps): R
   const mustAnswer = isWithDriver(order);
   const restock = answer ?? (mustAnswer ? undefined : true);
   const plan = planRefund(order, { restock });
-  const returned = plan.amount - plan.fromDue;
+  const returned = amountReturned(plan);
 
   return (
     <ActionSheet

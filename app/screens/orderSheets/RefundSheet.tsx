@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { heldQty, keptTotal, remainingQty } from '@storefront/core/rules/orderFacts';
-import { planRefund } from '@storefront/core/rules/refunds';
+import { amountReturned, planRefund } from '@storefront/core/rules/refunds';
 import { canTake } from '@storefront/core/rules/transitions';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +57,7 @@ export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProp
       onClose();
       const made = after.refunds.at(-1);
       if (!made || made.amount === made.fromDue) return announce('remove', after);
-      const amount = money(made.amount - made.fromDue);
+      const amount = money(amountReturned(made));
       showToast({ title: t(made.status === 'done' ? 'orders.done.refund' : 'orders.done.refundPending', { amount }) });
     },
   });
@@ -72,7 +72,7 @@ export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProp
     }));
   const lines = picks.filter(pick => pick.qty > 0).map(({ line, qty, restock }) => ({ lineId: line.id, qty, restock }));
   const plan = planRefund(order, { lines });
-  const returned = plan.amount - plan.fromDue;
+  const returned = amountReturned(plan);
   const label =
     returned > 0
       ? t('orders.refund.confirm', { amount: money(returned) })

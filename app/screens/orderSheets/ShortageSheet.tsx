@@ -1,4 +1,4 @@
-import { planRefund } from '@storefront/core/rules/refunds';
+import { amountReturned, planRefund } from '@storefront/core/rules/refunds';
 import { unitsBeyondStock } from '@storefront/core/rules/shortages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ export function ShortageSheet({ order, readyBy, ask, onClose, onOvertaken }: Ord
   const remove = unitsBeyondStock(order.lines, order.shortages ?? []);
   const plan = planRefund(order, { lines: remove });
   const isShort = remove.length > 0;
-  const returned = plan.amount - plan.fromDue;
+  const returned = amountReturned(plan);
   const acceptRest = returned > 0 ? t('orders.short.acceptAndRefund', { amount: money(returned) }) : t('orders.short.acceptRest');
 
   const choices = (
