@@ -1,4 +1,4 @@
-import { amountFormatter } from '@storefront/core/rules/amounts';
+import { amountFormatter } from '@storefront/core/rules/money/amounts';
 
 // Making a formatter costs more than the rest of a page or a mail.
 const formatters = new Map<string, (amount: number) => string>();

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { openBackend, type Backend } from './backend';
 import { sweepExpired } from './features/accounts/sweep';
-import { startOutbox } from './features/outbox/worker';
+import { startOutbox } from './store/outbox/worker';
 import { buildApp } from './http/app';
 import { OperatorError } from './operatorError';
 import type { Settings } from './settings';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useRead } from '../hooks/useRead';
-import { Unreachable } from '../services/transport';
+import { useRead } from '../hooks/data/useRead';
+import { Unreachable } from '../services/api/transport';
 import { renderScreen } from '../testing/renderScreen';
 import { AwaitRead } from './AwaitRead';
 import { Copy } from './Copy';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { Read } from '../hooks/useRead';
-import { useStalled } from '../hooks/useStalled';
+import type { Read } from '../hooks/data/useRead';
+import { useStalled } from '../hooks/data/useStalled';
 import { failureReason } from '../utils/failureReason';
 import { SPACE, usePalette } from '../utils/theme';
 import { Button } from './Button';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
-import type { WriteProgress } from '../hooks/useWrite';
+import type { WriteProgress } from '../hooks/data/useWrite';
 import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Copy, inkColor, type Ink } from './Copy';
 import { Icon, type IconName } from './Icon';

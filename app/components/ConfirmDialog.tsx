@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { WriteProgress } from '../hooks/useWrite';
+import type { WriteProgress } from '../hooks/data/useWrite';
 import { SPACE } from '../utils/theme';
 import { Button, type ButtonKind } from './Button';
 import { Copy } from './Copy';

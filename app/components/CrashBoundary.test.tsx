@@ -1,7 +1,7 @@
 import { recordError, setUserId } from '@react-native-firebase/crashlytics';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { crashReports } from '../services/crashReports';
+import { crashReports } from '../services/device/crashReports';
 import { renderScreen } from '../testing/renderScreen';
 import { Copy } from './Copy';
 import { CrashBoundary } from './CrashBoundary';

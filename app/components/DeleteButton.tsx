@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WriteProgress } from '../hooks/useWrite';
+import type { WriteProgress } from '../hooks/data/useWrite';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import type { IconName } from './Icon';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useLargeText } from '../hooks/useLargeText';
+import { useLargeText } from '../hooks/ui/useLargeText';
 import { SPACE, themedStyles, type Tone } from '../utils/theme';
 import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';

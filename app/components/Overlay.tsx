@@ -1,7 +1,7 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTapPause } from '../hooks/useTapPause';
+import { useTapPause } from '../hooks/ui/useTapPause';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { OverlayWindow, WindowBelow, WindowLayer } from './OverlayWindow';
 

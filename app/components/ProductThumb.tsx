@@ -1,4 +1,4 @@
-import { photoIdIn, photoPath } from '@storefront/core/rules/photoPaths';
+import { photoIdIn, photoPath } from '@storefront/core/rules/text/photoPaths';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';

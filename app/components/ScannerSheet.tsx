@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, Platform, StyleSheet, View } from 'react-native';
-import { openCamera, type CameraAccess } from '../services/camera/openCamera';
+import { openCamera, type CameraAccess } from '../services/device/openCamera';
 import { RADIUS, themedStyles, usePalette } from '../utils/theme';
 import { Button } from './Button';
 import { TextField } from './form/TextField';

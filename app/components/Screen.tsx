@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useBottomInset } from '../hooks/useBottomInset';
+import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { COLUMN, SPACE, themedStyles } from '../utils/theme';
 
 interface Props {

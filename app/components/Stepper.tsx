@@ -1,4 +1,4 @@
-import { plainDigits } from '@storefront/core/rules/amounts';
+import { plainDigits } from '@storefront/core/rules/money/amounts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';

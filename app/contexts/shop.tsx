@@ -1,6 +1,6 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { deviceLanguage } from '../services/deviceLanguage';
+import { deviceLanguage } from '../services/device/deviceLanguage';
 import { storeFormats, type StoreFormats } from '../utils/formats';
 
 interface OpenShop {

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { deviceLanguage } from '../services/deviceLanguage';
+import { deviceLanguage } from '../services/device/deviceLanguage';
 import { english } from './english';
 
 declare module 'i18next' {

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '../components/Banner';
 import { CrashBoundary } from '../components/CrashBoundary';
-import { useOnline } from '../hooks/useOnline';
-import { useOutOfReach } from '../hooks/useOutOfReach';
-import { useRead } from '../hooks/useRead';
+import { useOnline } from '../hooks/data/useOnline';
+import { useOutOfReach } from '../hooks/data/useOutOfReach';
+import { useRead } from '../hooks/data/useRead';
 import { FONT, PALETTES, type Palette } from '../utils/theme';
 
 const FONTS: Theme['fonts'] = {

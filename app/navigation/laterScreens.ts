@@ -1,26 +1,26 @@
 // On the web this file is one download, made after the first screen shows. With one for each screen,
 // Metro would move whatever two of them share into the script that loads at start.
-import BookingDetailScreen from '../screens/BookingDetailScreen';
-import BookingsScreen from '../screens/BookingsScreen';
-import CatalogScreen from '../screens/CatalogScreen';
-import CouponEditorScreen from '../screens/CouponEditorScreen';
-import CouponsScreen from '../screens/CouponsScreen';
-import CustomerDetailScreen from '../screens/CustomerDetailScreen';
-import CustomerEditorScreen from '../screens/CustomerEditorScreen';
-import CustomerListScreen from '../screens/CustomerListScreen';
-import DeliveryRequestScreen from '../screens/DeliveryRequestScreen';
-import GiftCardsScreen from '../screens/GiftCardsScreen';
-import NewBookingScreen from '../screens/NewBookingScreen';
-import NewOrderScreen from '../screens/NewOrderScreen';
-import OrderDetailScreen from '../screens/OrderDetailScreen';
-import OrdersScreen from '../screens/OrdersScreen';
-import PickListScreen from '../screens/PickListScreen';
-import PosScreen from '../screens/PosScreen';
-import ProductEditorScreen from '../screens/ProductEditorScreen';
-import ServiceEditorScreen from '../screens/ServiceEditorScreen';
-import StockHistoryScreen from '../screens/StockHistoryScreen';
-import StoreSettingsScreen from '../screens/StoreSettingsScreen';
-import StoreSetupScreen from '../screens/StoreSetupScreen';
+import BookingDetailScreen from '../screens/bookings/BookingDetailScreen';
+import BookingsScreen from '../screens/bookings/BookingsScreen';
+import CatalogScreen from '../screens/catalog/CatalogScreen';
+import CouponEditorScreen from '../screens/coupons/CouponEditorScreen';
+import CouponsScreen from '../screens/coupons/CouponsScreen';
+import CustomerDetailScreen from '../screens/customers/CustomerDetailScreen';
+import CustomerEditorScreen from '../screens/customers/CustomerEditorScreen';
+import CustomerListScreen from '../screens/customers/CustomerListScreen';
+import DeliveryRequestScreen from '../screens/delivery/DeliveryRequestScreen';
+import GiftCardsScreen from '../screens/giftCards/GiftCardsScreen';
+import NewBookingScreen from '../screens/bookings/NewBookingScreen';
+import NewOrderScreen from '../screens/orders/entry/NewOrderScreen';
+import OrderDetailScreen from '../screens/orders/detail/OrderDetailScreen';
+import OrdersScreen from '../screens/orders/list/OrdersScreen';
+import PickListScreen from '../screens/orders/picking/PickListScreen';
+import PosScreen from '../screens/pos/PosScreen';
+import ProductEditorScreen from '../screens/catalog/ProductEditorScreen';
+import ServiceEditorScreen from '../screens/service/ServiceEditorScreen';
+import StockHistoryScreen from '../screens/catalog/StockHistoryScreen';
+import StoreSettingsScreen from '../screens/settings/StoreSettingsScreen';
+import StoreSetupScreen from '../screens/setup/StoreSetupScreen';
 
 export const LATER_SCREENS = {
   Catalog: CatalogScreen,

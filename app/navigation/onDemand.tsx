@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { ReadPending } from '../components/AwaitRead';
-import { Unreachable } from '../services/transport';
+import { Unreachable } from '../services/api/transport';
 import type { LATER_SCREENS } from './laterScreens';
 
 let screens: typeof LATER_SCREENS | undefined;

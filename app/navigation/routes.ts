@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
-import type { PhoneContact } from '../services/phoneContacts';
+import type { PhoneContact } from '../services/device/phoneContacts';
 
 export type TabRoutes = {
   Home: undefined;

@@ -1,5 +1,5 @@
-import HomeScreen from '../screens/HomeScreen';
-import MoreScreen from '../screens/MoreScreen';
+import HomeScreen from '../screens/home/HomeScreen';
+import MoreScreen from '../screens/more/MoreScreen';
 import { onDemand } from './onDemand';
 
 export const TAB_SCREENS = {

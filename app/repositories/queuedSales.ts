@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import type { SoldCart, TillCart } from '@storefront/core/rules/tillBill';
+import type { SoldCart, TillCart } from '@storefront/core/rules/till/tillBill';
 import { QUEUED_SALE_PREFIX } from './deviceStorage';
 import { forgetSavedTill } from './savedTill';
 

@@ -1,16 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import { wipeDeviceStorage } from '../repositories/deviceStorage';
-import { signedApi, type Api } from './api';
-import { noteCallOutcome, watchConnection } from './connection';
-import { crashReports, type CrashReports } from './crashReports';
+import { signedApi, type Api } from './api/api';
+import { noteCallOutcome, watchConnection } from './api/connection';
+import { crashReports, type CrashReports } from './device/crashReports';
 import { longPollPush } from './push/longPollPush';
 import type { PushService } from './push/pushService';
-import { newReadCache, restoreReads, watchWrites } from './reads';
-import { loadServerAddress, type ServerAddress } from './serverAddress';
-import { loadSession, type Session } from './session';
-import { httpTransport } from './transport';
-import { newWriteKeys, type WriteKeys } from './writeKeys';
+import { newReadCache, restoreReads, watchWrites } from './api/reads';
+import { loadServerAddress, type ServerAddress } from './api/serverAddress';
+import { loadSession, type Session } from './api/session';
+import { httpTransport } from './api/transport';
+import { newWriteKeys, type WriteKeys } from './api/writeKeys';
 
 export interface AppServices {
   api: Api;

@@ -1,4 +1,4 @@
-import { tabOf } from '@storefront/core/rules/orderFacts';
+import { tabOf } from '@storefront/core/rules/orders/orderFacts';
 import { orderOf } from '@storefront/core/testing/orders';
 
 export const numbered = (number, fields = {}) => ({ ...orderOf([[2, 1000, 'loaf']], { number }), shortages: [], ...fields });

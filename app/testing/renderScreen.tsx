@@ -10,9 +10,9 @@ import { ShopProvider } from '../contexts/shop';
 import { TillProvider } from '../contexts/till';
 import { titles } from '../locales/en/titles';
 import { localPush } from '../services/push/localPush';
-import { newReadCache } from '../services/reads';
-import { loadSession } from '../services/session';
-import { newWriteKeys } from '../services/writeKeys';
+import { newReadCache } from '../services/api/reads';
+import { loadSession } from '../services/api/session';
+import { newWriteKeys } from '../services/api/writeKeys';
 
 const SAMPLE_STORE = {
   id: 'store-1',

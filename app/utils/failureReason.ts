@@ -1,7 +1,7 @@
 import { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import { refusals } from '../locales/en/refusals';
-import { Unreachable } from '../services/transport';
+import { Unreachable } from '../services/api/transport';
 
 const isTranslated = (code: string): code is keyof typeof refusals => Object.hasOwn(refusals, code);
 

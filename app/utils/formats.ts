@@ -1,4 +1,4 @@
-import { amountFormatter } from '@storefront/core/rules/amounts';
+import { amountFormatter } from '@storefront/core/rules/money/amounts';
 
 type Instant = string | number | Date;
 

@@ -1,5 +1,5 @@
 import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { isClosed, remainingQty, remainingValue, TENDERS } from '@storefront/core/rules/orderFacts';
+import { isClosed, remainingQty, remainingValue, TENDERS } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
 import type { StoreFormats } from './formats';
 import type { Tone } from './theme';

@@ -1,5 +1,5 @@
 import { storeFormats } from './formats';
-import { readServerUrl } from './serverUrl';
+import { readServerUrl } from '../screens/signIn/serverUrl';
 import { linkIntoApp, readSignInLink } from './signInLink';
 import { readTimeZone } from './timeZones';
 

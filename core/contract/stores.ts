@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { isKnownCurrency } from '../rules/amounts';
-import { isTimeZone } from '../rules/calendar';
+import { isKnownCurrency } from '../rules/money/amounts';
+import { isTimeZone } from '../rules/time/calendar';
 import { LIMITS } from '../rules/limits';
 import { amount, latitude, longitude, name, requiredText, text, timestamp, type EndpointTable } from './common';
 

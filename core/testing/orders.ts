@@ -1,5 +1,5 @@
-import { openOrder } from '../rules/newOrder';
-import { subtotalOf, totalsOf } from '../rules/pricing';
+import { openOrder } from '../rules/orders/newOrder';
+import { subtotalOf, totalsOf } from '../rules/money/pricing';
 
 let lastId = 0;
 export const moment = { now: '2027-01-06T10:00:00.000Z', newId: () => `id-${++lastId}` };

@@ -1,5 +1,5 @@
 import { openExistingDatabase } from '../db/open';
-import { checkData } from '../features/check/checkData';
+import { checkData } from './check/checkData';
 import { OperatorError } from '../operatorError';
 import { readDatabaseUrl } from './environment';
 

@@ -1,7 +1,7 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import { invalidField } from '@storefront/core/rules/refusal';
-import { foldText, searchTermsOf, searchTextOf } from '@storefront/core/rules/search';
+import { foldText, searchTermsOf, searchTextOf } from '@storefront/core/rules/text/search';
 
 // Folding can make a name many times longer, and its key must fit in a cursor.
 const SORTED_LETTERS = 120;

@@ -1,6 +1,6 @@
 import type { Trip } from '@storefront/core/contract/deliveries';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { priceTrip } from '@storefront/core/rules/deliveryQuote';
+import { priceTrip } from '@storefront/core/rules/delivery/deliveryQuote';
 import { newSecret } from '../secrets';
 
 /** Who carries parcels. */

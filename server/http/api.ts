@@ -3,7 +3,7 @@ import type { AccessOf, BodyOf, ParamsOf, QueryOf, ReplyOf, Route } from '@store
 import type { Backend } from '../backend';
 import type { Db } from '../db/database';
 import type { Caller } from '../features/accounts/tokens';
-import type { StoreTx } from '../features/stores/storeWriter';
+import type { StoreTx } from '../store/storeWriter';
 import type { Serialized } from './serialized';
 
 interface OpenCall<R extends Route> {

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
-import { html, type Markup } from '@storefront/core/rules/markup';
+import { html, type Markup } from '@storefront/core/rules/text/markup';
 
 const STYLE = `
 :root { color-scheme: light dark; --ground: #f5f5f5; --card: #fff; --ink: #212121; --soft: #616161; --on: #fff;

@@ -1,4 +1,4 @@
-import { plainDigits } from '@storefront/core/rules/amounts';
+import { plainDigits } from '@storefront/core/rules/money/amounts';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
-import { bookingAllows } from '@storefront/core/rules/bookingSteps';
+import { bookingAllows } from '@storefront/core/rules/bookings/bookingSteps';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,8 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
-import { useBookingStep } from '../../hooks/useBookingStep';
-import { useTapPause } from '../../hooks/useTapPause';
+import { useBookingStep } from './useBookingStep';
+import { useTapPause } from '../../hooks/ui/useTapPause';
 import { SPACE } from '../../utils/theme';
 
 /** The first one that a booking allows is its main action. */

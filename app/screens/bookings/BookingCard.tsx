@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
-import { bookingAllows } from '@storefront/core/rules/bookingSteps';
+import { bookingAllows } from '@storefront/core/rules/bookings/bookingSteps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +10,8 @@ import { Copy } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
-import { bookingKey, useBookingStep } from '../../hooks/useBookingStep';
-import { useLargeText } from '../../hooks/useLargeText';
+import { bookingKey, useBookingStep } from './useBookingStep';
+import { useLargeText } from '../../hooks/ui/useLargeText';
 import { BookingStatusPill } from './BookingStatusPill';
 
 export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
-import { bookingAllows } from '@storefront/core/rules/bookingSteps';
+import { bookingAllows } from '@storefront/core/rules/bookings/bookingSteps';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useFormats } from '../../contexts/shop';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLargeText';
 import { failureReason } from '../../utils/failureReason';
 import { BookingActions, stepsFor } from './BookingActions';
 import { BookingStatusPill } from './BookingStatusPill';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useFormats } from '../../contexts/shop';
-import { useBookingStep } from '../../hooks/useBookingStep';
-import { useRead } from '../../hooks/useRead';
-import { useStoreDay } from '../../hooks/useStoreDay';
+import { useBookingStep } from './useBookingStep';
+import { useRead } from '../../hooks/data/useRead';
+import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { TimeChooser } from './TimeChooser';
 
 export function RescheduleSheet({ booking, onClose }: { booking: ShopBooking; onClose: () => void }): ReactElement {

@@ -5,8 +5,8 @@ import { TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScannerSheet } from '../../components/ScannerSheet';
-import { useRead } from '../../hooks/useRead';
-import { useSettled } from '../../hooks/useSettled';
+import { useRead } from '../../hooks/data/useRead';
+import { useSettled } from '../../hooks/forms/useSettled';
 import type { ProductDraft } from './useProductEditor';
 
 export function BarcodeField({ form, productId }: { form: UseFormReturn<ProductDraft>; productId?: string }): ReactElement {

@@ -4,10 +4,10 @@ import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-pic
 import { ScannerSheet } from '../../components/ScannerSheet';
 import { onEachPhone } from '../../testing/phones';
 import { renderScreen } from '../../testing/renderScreen';
-import ProductEditorScreen from '../ProductEditorScreen';
+import ProductEditorScreen from './ProductEditorScreen';
 
 // Jest cannot run a dynamic import.
-jest.mock('../../services/camera/loadCamera', () => ({ loadCamera: async () => require('expo-camera') }));
+jest.mock('../../services/device/loadCamera', () => ({ loadCamera: async () => require('expo-camera') }));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn() },
   CameraView: props => require('react').createElement('CameraView', { ...props, testID: 'camera' }),

@@ -2,10 +2,10 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWrite, type WriteProgress } from '../../hooks/useWrite';
+import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 import { log } from '../../services/log';
-import { photoBytes } from '../../services/photos/photoBytes';
-import { pickPhotos, type PhotoSource } from '../../services/photos/pickPhotos';
+import { photoBytes } from '../../services/device/photoBytes';
+import { pickPhotos, type PhotoSource } from '../../services/device/pickPhotos';
 import { failureReason } from '../../utils/failureReason';
 
 const UPLOAD_TIMEOUT_MS = 180_000;

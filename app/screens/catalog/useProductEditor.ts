@@ -3,10 +3,10 @@ import type { Refusal } from '@storefront/core/rules/refusal';
 import { useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEditorExit } from '../../hooks/useEditorExit';
-import { useRecordForm } from '../../hooks/useRecordForm';
-import { useWrite, type WriteProgress } from '../../hooks/useWrite';
-import type { RoutePart } from '../../services/reads';
+import { useEditorExit } from '../../hooks/forms/useEditorExit';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
+import type { RoutePart } from '../../services/api/reads';
 import { showFieldErrors } from '../../utils/formErrors';
 
 /** A number is null while its field is blank. */

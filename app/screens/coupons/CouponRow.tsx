@@ -1,5 +1,5 @@
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
-import { couponProblem } from '@storefront/core/rules/pricing';
+import { couponProblem } from '@storefront/core/rules/money/pricing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';

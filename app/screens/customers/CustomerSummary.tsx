@@ -8,8 +8,8 @@ import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
-import { useStoreDay } from '../../hooks/useStoreDay';
-import { callNumber, writeTo } from '../../services/contactLinks';
+import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { callNumber, writeTo } from '../../services/device/contactLinks';
 
 export function CustomerSummary({ customer }: { customer: ShopCustomer }): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { Button } from '../../components/Button';
 import { log } from '../../services/log';
-import { canImportContacts, pickContact, type PhoneContact } from '../../services/phoneContacts';
+import { canImportContacts, pickContact, type PhoneContact } from '../../services/device/phoneContacts';
 import { showToast } from '../../services/toasts';
 
 /** Hidden where contacts are denied, and on the web. */

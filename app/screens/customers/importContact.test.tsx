@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Contact, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { onEachPhone } from '../../testing/phones';
 import { renderScreen } from '../../testing/renderScreen';
-import CustomerEditorScreen from '../CustomerEditorScreen';
-import CustomerListScreen from '../CustomerListScreen';
+import CustomerEditorScreen from './CustomerEditorScreen';
+import CustomerListScreen from './CustomerListScreen';
 
 jest.mock('expo-contacts', () => ({
   getPermissionsAsync: jest.fn(),

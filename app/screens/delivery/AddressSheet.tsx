@@ -7,9 +7,9 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useShop } from '../../contexts/shop';
-import { useOrderAction } from '../../hooks/useOrderAction';
-import { useStoreEdit } from '../../hooks/useStoreEdit';
-import { readPoint } from '../../utils/coordinates';
+import { useOrderAction } from '../../hooks/data/useOrderAction';
+import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { readPoint } from './coordinates';
 import type { TripEnd } from './tripWords';
 
 const formValues = (address: string | null, lat: number | null, lng: number | null): { address: string; point: string } => ({

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useWrite } from '../../hooks/useWrite';
+import { useWrite } from '../../hooks/data/useWrite';
 import type { TripEnd } from './tripWords';
 import { WeightSheet } from './WeightSheet';
 

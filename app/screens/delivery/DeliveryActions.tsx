@@ -1,14 +1,14 @@
 import type { DeliveryStage, DeliveryUpdate } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { canMoveDelivery } from '@storefront/core/rules/deliverySteps';
+import { canMoveDelivery } from '@storefront/core/rules/delivery/deliverySteps';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
-import { useKeepDelivery } from '../../hooks/useKeepDelivery';
-import { useWrite } from '../../hooks/useWrite';
-import { ActionSheet } from '../orderSheets/ActionSheet';
+import { useKeepDelivery } from './useKeepDelivery';
+import { useWrite } from '../../hooks/data/useWrite';
+import { ActionSheet } from '../orders/sheets/ActionSheet';
 import { FailureSheet } from './FailureSheet';
 
 /** What the seller can report in the driver's place. Delivered is the order's own Mark fulfilled. */

@@ -1,5 +1,5 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { isLive } from '@storefront/core/rules/deliverySteps';
+import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,7 +8,7 @@ import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { useRead } from '../../hooks/useRead';
+import { useRead } from '../../hooks/data/useRead';
 import { failureReason } from '../../utils/failureReason';
 import { DeliveryActions } from './DeliveryActions';
 import { DeliverySteps } from './DeliverySteps';

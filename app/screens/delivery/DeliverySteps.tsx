@@ -1,6 +1,6 @@
 import type { DeliveryStage } from '@storefront/core/contract/deliveries';
 import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { canMoveDelivery, isLive } from '@storefront/core/rules/deliverySteps';
+import { canMoveDelivery, isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -4,7 +4,7 @@ import { Platform, Share } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useShop } from '../../contexts/shop';
-import { copyText } from '../../services/clipboard';
+import { copyText } from '../../services/device/clipboard';
 
 export function DriverLink({ url, orderNumber }: { url: string; orderNumber: number }): ReactElement {
   const { t } = useTranslation();

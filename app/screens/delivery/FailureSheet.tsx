@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
-import type { WriteProgress } from '../../hooks/useWrite';
-import { ActionSheet } from '../orderSheets/ActionSheet';
+import type { WriteProgress } from '../../hooks/data/useWrite';
+import { ActionSheet } from '../orders/sheets/ActionSheet';
 
 interface Props {
   progress: WriteProgress;

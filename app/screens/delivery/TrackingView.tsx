@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TapShield } from '../../components/TapShield';
-import { useRead } from '../../hooks/useRead';
-import { useTapPause } from '../../hooks/useTapPause';
+import { useRead } from '../../hooks/data/useRead';
+import { useTapPause } from '../../hooks/ui/useTapPause';
 import { DeliveryPanel } from './DeliveryPanel';
 import { TripCard } from './TripCard';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Sheet } from '../../components/Sheet';
-import { useWrite } from '../../hooks/useWrite';
+import { useWrite } from '../../hooks/data/useWrite';
 
 interface Props {
   productId: string;

@@ -7,8 +7,8 @@ import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
-import { useStoreDay } from '../../hooks/useStoreDay';
-import { copyText } from '../../services/clipboard';
+import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { copyText } from '../../services/device/clipboard';
 import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
 
 const TONES = { active: 'success', depleted: 'neutral', void: 'danger' } as const;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/DeleteButton';
 import { Sheet } from '../../components/Sheet';
 import { useFormats } from '../../contexts/shop';
-import { useRead } from '../../hooks/useRead';
-import { useWrite } from '../../hooks/useWrite';
+import { useRead } from '../../hooks/data/useRead';
+import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
 import { GiftCardFacts } from './GiftCardFacts';
 

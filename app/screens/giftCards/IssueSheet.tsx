@@ -12,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
-import { useWrite } from '../../hooks/useWrite';
+import { useWrite } from '../../hooks/data/useWrite';
 import { GiftCardFacts } from './GiftCardFacts';
 
 /** Issues a card, and then shows its code to hand over. */

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { StatusPill } from '../../components/StatusPill';
-import { useRead } from '../../hooks/useRead';
+import { useRead } from '../../hooks/data/useRead';
 import type { TabProps } from '../../navigation/routes';
 
 const SHOWN = 5;

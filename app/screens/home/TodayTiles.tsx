@@ -9,7 +9,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLargeText';
 import type { TabProps } from '../../navigation/routes';
 import type { Tone } from '../../utils/theme';
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useTill } from '../../contexts/till';
-import { useRead } from '../../hooks/useRead';
+import { useRead } from '../../hooks/data/useRead';
 import { EMPTY_CART } from '../../services/till/counter';
 import { showToast } from '../../services/toasts';
 import { failureReason } from '../../utils/failureReason';

@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { useFormats } from '../../contexts/shop';
-import type { Checkout } from '../../hooks/useTendering';
-import { openCheckoutView } from '../../services/checkoutView';
+import type { Checkout } from './useTendering';
+import { openCheckoutView } from '../../services/device/checkoutView';
 import type { OpenCharge } from '../../services/till/counter';
 import { usePalette } from '../../utils/theme';
 

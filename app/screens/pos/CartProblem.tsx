@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { blocksCharge, type BillProblem, type TillCart } from '@storefront/core/rules/tillBill';
+import { blocksCharge, type BillProblem, type TillCart } from '@storefront/core/rules/till/tillBill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useTill } from '../../contexts/till';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/data/useOnline';
 
 /** What stands in the way of charging, with its fix. */
 export function CartProblem({ problem, cart }: { problem: BillProblem; cart: TillCart }): ReactElement {

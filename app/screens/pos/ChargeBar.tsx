@@ -1,12 +1,12 @@
-import { sumOf } from '@storefront/core/rules/amounts';
-import type { BillProblem } from '@storefront/core/rules/tillBill';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import type { BillProblem } from '@storefront/core/rules/till/tillBill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import type { PricedCart } from '../../hooks/useBill';
-import { useLargeText } from '../../hooks/useLargeText';
+import type { PricedCart } from './useBill';
+import { useLargeText } from '../../hooks/ui/useLargeText';
 import { SPACE, themedStyles } from '../../utils/theme';
 import { CartProblem } from './CartProblem';
 

@@ -1,4 +1,4 @@
-import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/codes';
+import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,8 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { billNow, shelfAfter, type PricedCart } from '../../hooks/useBill';
-import { useOnline } from '../../hooks/useOnline';
+import { billNow, shelfAfter, type PricedCart } from './useBill';
+import { useOnline } from '../../hooks/data/useOnline';
 import { AppliedRow } from './AppliedRow';
 
 const KINDS = {

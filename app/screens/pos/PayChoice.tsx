@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { minorDigits } from '@storefront/core/rules/amounts';
-import { roundTenders } from '@storefront/core/rules/tillBill';
+import { minorDigits } from '@storefront/core/rules/money/amounts';
+import { roundTenders } from '@storefront/core/rules/till/tillBill';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,8 @@ import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
-import type { Checkout } from '../../hooks/useTendering';
-import { useOnline } from '../../hooks/useOnline';
+import type { Checkout } from './useTendering';
+import { useOnline } from '../../hooks/data/useOnline';
 import { CodeEntry } from './CodeEntry';
 
 export type PayMethod = ShopOrder['paymentMethod'];

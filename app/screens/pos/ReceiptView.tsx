@@ -10,7 +10,7 @@ import { Stack } from '../../components/Stack';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { useOrderAction } from '../../hooks/useOrderAction';
+import { useOrderAction } from '../../hooks/data/useOrderAction';
 import type { SaleReceipt } from '../../services/till/counter';
 import { showToast } from '../../services/toasts';
 import { SaleTotals } from './SaleTotals';

@@ -1,4 +1,4 @@
-import type { Totals } from '@storefront/core/rules/pricing';
+import type { Totals } from '@storefront/core/rules/money/pricing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../components/Stack';

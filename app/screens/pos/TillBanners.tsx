@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { useQueuedSaleCount } from '../../hooks/useQueuedSaleCount';
+import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
 import { QueueSheet } from './QueueSheet';
 
 export function TillBanners({ onCheckCharge }: { onCheckCharge?: () => void }): ReactElement {

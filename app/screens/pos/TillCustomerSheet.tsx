@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { matchesSearch, searchTermsOf, searchTextOf } from '@storefront/core/rules/search';
-import type { TillCart } from '@storefront/core/rules/tillBill';
+import { matchesSearch, searchTermsOf, searchTextOf } from '@storefront/core/rules/text/search';
+import type { TillCart } from '@storefront/core/rules/till/tillBill';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
@@ -10,7 +10,7 @@ import { Toolbar } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useTill } from '../../contexts/till';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/data/useOnline';
 
 interface Props {
   onPick: (customer: NonNullable<TillCart['customer']>) => void;

@@ -1,5 +1,5 @@
 import type { CardPayment } from '@storefront/core/contract/payments';
-import type { DraftLine } from '@storefront/core/rules/newOrder';
+import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -9,9 +9,9 @@ import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { useRead } from '../../hooks/useRead';
-import { useWrite } from '../../hooks/useWrite';
-import type { RoutePart } from '../../services/reads';
+import { useRead } from '../../hooks/data/useRead';
+import { useWrite } from '../../hooks/data/useWrite';
+import type { RoutePart } from '../../services/api/reads';
 import { showToast } from '../../services/toasts';
 import { lineSummary } from './lineSummary';
 

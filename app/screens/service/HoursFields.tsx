@@ -1,4 +1,4 @@
-import { clockTimeAt, minutesIntoDay, readClockTime, readClosingTime } from '@storefront/core/rules/clockTime';
+import { clockTimeAt, minutesIntoDay, readClockTime, readClosingTime } from '@storefront/core/rules/time/clockTime';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,8 @@ import { NumericField } from '../../components/form/NumericField';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { useLargeText } from '../../hooks/useLargeText';
-import type { ServiceValues } from '../../hooks/useServiceEditor';
+import { useLargeText } from '../../hooks/ui/useLargeText';
+import type { ServiceValues } from './useServiceEditor';
 import { addDays } from '../../utils/days';
 import { SPACE } from '../../utils/theme';
 

@@ -12,7 +12,7 @@ import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
-import { useServiceEditor } from '../../hooks/useServiceEditor';
+import { useServiceEditor } from './useServiceEditor';
 import { WeeklyHoursCard } from './WeeklyHoursCard';
 
 export function ServiceForm({ service }: { service?: ShopService }): ReactElement {

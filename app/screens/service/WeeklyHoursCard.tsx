@@ -7,7 +7,7 @@ import { Card, Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { useShop } from '../../contexts/shop';
-import type { ServiceValues } from '../../hooks/useServiceEditor';
+import type { ServiceValues } from './useServiceEditor';
 import { HoursFields } from './HoursFields';
 
 /** Each group of hours can hold a slot for every weekday. */

@@ -6,7 +6,7 @@ import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useServices } from '../../contexts/services';
-import { useRead } from '../../hooks/useRead';
+import { useRead } from '../../hooks/data/useRead';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 /** Store Setup gives neither: with no store there are no sales and no amounts. */

@@ -6,8 +6,8 @@ import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../contexts/services';
-import { useRead } from '../../hooks/useRead';
-import { useWrite } from '../../hooks/useWrite';
+import { useRead } from '../../hooks/data/useRead';
+import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
 
 const BLOCKERS = ['openOrders', 'unfinishedRefunds', 'queuedSales'] as const;

@@ -3,7 +3,7 @@ import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import type { WriteProgress } from '../../hooks/useWrite';
+import type { WriteProgress } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
 
 interface Props<T extends FieldValues> {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { useShop } from '../../contexts/shop';
-import { useStoreEdit } from '../../hooks/useStoreEdit';
+import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { failureReason } from '../../utils/failureReason';
 import { showFieldErrors } from '../../utils/formErrors';
 import { phoneTimeZone, readTimeZone } from '../../utils/timeZones';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Copy } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
 import { useShop } from '../../contexts/shop';
-import { useStoreEdit } from '../../hooks/useStoreEdit';
+import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { showFieldErrors } from '../../utils/formErrors';
 import { FormSheet } from './FormSheet';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useStoreEdit } from '../../hooks/useStoreEdit';
+import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 
 interface Props {
   label: string;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
-import type { PickupLocator } from '../../hooks/usePickupLocator';
+import type { PickupLocator } from './usePickupLocator';
 
 /** The pickup address, in the form above it. An empty one is filled in from the phone's position, if that is allowed. */
 export function AddressFields({ locator: { status, locate } }: { locator: PickupLocator }): ReactElement {

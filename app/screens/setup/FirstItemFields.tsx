@@ -6,7 +6,7 @@ import { ChipChoices } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
-import type { SetupValues } from '../../hooks/useStoreSetup';
+import type { SetupValues } from './useStoreSetup';
 
 const KINDS = ['product', 'service'] as const;
 

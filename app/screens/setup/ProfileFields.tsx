@@ -1,4 +1,4 @@
-import { currencyChoices } from '@storefront/core/rules/amounts';
+import { currencyChoices } from '@storefront/core/rules/money/amounts';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

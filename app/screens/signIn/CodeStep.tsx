@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { TextField } from '../../components/form/TextField';
 import { Stack } from '../../components/Stack';
-import type { SignInFlow } from '../../hooks/useSignIn';
+import type { SignInFlow } from './useSignIn';
 import { showToast } from '../../services/toasts';
 import { FONT } from '../../utils/theme';
 

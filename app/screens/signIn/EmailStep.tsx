@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../contexts/services';
-import type { SignInFlow } from '../../hooks/useSignIn';
-import { readServerUrl } from '../../utils/serverUrl';
+import type { SignInFlow } from './useSignIn';
+import { readServerUrl } from './serverUrl';
 
 export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
   const { t } = useTranslation();

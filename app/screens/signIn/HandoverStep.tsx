@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
-import type { SignInFlow } from '../../hooks/useSignIn';
+import type { SignInFlow } from './useSignIn';
 import { linkIntoApp } from '../../utils/signInLink';
 
 export function HandoverStep({ flow }: { flow: SignInFlow }): ReactElement {

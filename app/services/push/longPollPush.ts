@@ -1,6 +1,6 @@
 import type { StoreEvent } from '@storefront/core/contract/stores';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import type { Api } from '../api';
+import type { Api } from '../api/api';
 import { log } from '../log';
 import type { PushService } from './pushService';
 

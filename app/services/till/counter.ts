@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
-import type { TillCart } from '@storefront/core/rules/tillBill';
+import type { TillCart } from '@storefront/core/rules/till/tillBill';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TillSale } from '../../repositories/queuedSales';

@@ -1,4 +1,4 @@
-import type { Api } from '../api';
+import type { Api } from '../api/api';
 
 /** What each part of a till is built from. */
 export interface TillScope {

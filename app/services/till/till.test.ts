@@ -4,10 +4,10 @@ import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
-import { shelfAfter } from '../../hooks/useBill';
+import { shelfAfter } from '../../screens/pos/useBill';
 import format1 from '../../testing/queuedSales.format1.json';
 import { localPush } from '../push/localPush';
-import { Unreachable } from '../transport';
+import { Unreachable } from '../api/transport';
 import { newTill } from './till';
 
 const HONEY = { id: 'honey', name: 'Honey', price: 1000, stock: 5, searchText: ' honey' };

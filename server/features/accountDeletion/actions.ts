@@ -3,7 +3,7 @@ import type { Account } from '@storefront/core/contract/accounts';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Db, Dialect } from '../../db/database';
 import { eraseStore } from '../../db/eraseStore';
-import { lockStore } from '../stores/counters';
+import { lockStore } from '../../store/counters';
 import { deletionOutlook } from './queries';
 
 /** A shop keeps its own books, but they no longer point to the account. */

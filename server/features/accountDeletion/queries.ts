@@ -1,6 +1,6 @@
 import type { AccountDeletion } from '@storefront/core/contract/accounts';
-import { sumOf } from '@storefront/core/rules/amounts';
-import { TRANSITIONS } from '@storefront/core/rules/transitions';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { TRANSITIONS } from '@storefront/core/rules/orders/transitions';
 import type { Db } from '../../db/database';
 import { toOrder } from '../orders/queries';
 import { countUnmatchedPayments } from '../payments/queries';

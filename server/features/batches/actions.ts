@@ -2,14 +2,14 @@ import type { Page } from '@storefront/core/contract/common';
 import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { acceptOrder, markReady } from '@storefront/core/rules/orderSteps';
+import { acceptOrder, markReady } from '@storefront/core/rules/orders/orderSteps';
 import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { pageThrough } from '../../db/lists';
 import { requireVersion } from '../orders/changeOrder';
 import { ordersIn, toOrder, withShortages } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 
 type Batch = BodyOf<'POST /stores/:id/orders/batch'>;
 type Outcome = ReplyOf<'POST /stores/:id/orders/batch'>;

@@ -1,9 +1,9 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
-import { sumOf } from '@storefront/core/rules/amounts';
-import { remainingQty } from '@storefront/core/rules/orderFacts';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { ordersIn, toOrder } from '../orders/queries';
 import { productsById } from '../products/queries';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 
 type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
 

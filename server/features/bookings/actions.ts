@@ -1,14 +1,14 @@
 import type { Account } from '@storefront/core/contract/accounts';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
-import { minutesOf, periodFrom, type Period } from '@storefront/core/rules/availability';
-import { bookingStatusAfter, type BookingStep } from '@storefront/core/rules/bookingSteps';
+import { minutesOf, periodFrom, type Period } from '@storefront/core/rules/bookings/availability';
+import { bookingStatusAfter, type BookingStep } from '@storefront/core/rules/bookings/bookingSteps';
 import { DAY, later } from '../../time';
 import { customerForBuyer, customerForSeller } from '../customers/actions';
-import type { JobHandler } from '../outbox/jobs';
+import type { JobHandler } from '../../store/outbox/jobs';
 import { loadBookableService, loadServiceEvenIfDeleted } from '../services/queries';
 import { loadPublishedStore } from '../stores/queries';
-import { writeStore, type StoreTx } from '../stores/storeWriter';
+import { writeStore, type StoreTx } from '../../store/storeWriter';
 import { loadBooking } from './queries';
 import { requireFuture, requireSlot, requireSlotAndRoom } from './schedule';
 import type { BookingTables } from './tables';

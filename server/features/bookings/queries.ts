@@ -2,13 +2,13 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
 import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
-import { bookingStatusAt } from '@storefront/core/rules/bookingSteps';
-import { dayBounds } from '@storefront/core/rules/dayBounds';
+import { bookingStatusAt } from '@storefront/core/rules/bookings/bookingSteps';
+import { dayBounds } from '@storefront/core/rules/time/dayBounds';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { matching, pageThrough, type Listed } from '../../db/lists';
 import type { Tables } from '../../db/tables';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 
 type NamedRow = ShopBooking & Tables['bookings'] & Pick<Listed, 'searchText'>;
 

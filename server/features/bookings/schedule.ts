@@ -1,13 +1,13 @@
 import type { ShopService } from '@storefront/core/contract/services';
-import { firstOverbooking, fitsSlot, freeStarts, hasRoom, minutesOf, type Period } from '@storefront/core/rules/availability';
-import { storeDay } from '@storefront/core/rules/calendar';
+import { firstOverbooking, fitsSlot, freeStarts, hasRoom, minutesOf, type Period } from '@storefront/core/rules/bookings/availability';
+import { storeDay } from '@storefront/core/rules/time/calendar';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { DAY, later, MINUTE } from '../../time';
 import { loadServiceEvenIfDeleted } from '../services/queries';
 import { loadStore } from '../stores/queries';
-import type { StoreScope, StoreTx } from '../stores/storeWriter';
+import type { StoreScope, StoreTx } from '../../store/storeWriter';
 import { loadBooking } from './queries';
 
 /** The bookings that hold a place and could overlap one that starts within `margin` of an instant. */

@@ -1,11 +1,11 @@
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
-import { storeDay } from '@storefront/core/rules/calendar';
-import { cleanCouponCode } from '@storefront/core/rules/codes';
+import { storeDay } from '@storefront/core/rules/time/calendar';
+import { cleanCouponCode } from '@storefront/core/rules/text/codes';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs } from '../../db/lists';
 import { loadStore } from '../stores/queries';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { findCoupon, loadCoupon } from './queries';
 
 const todayIn = async (tx: StoreTx): Promise<string> => storeDay(tx.now, (await loadStore(tx)).timeZone);

@@ -1,12 +1,12 @@
 import type { Page } from '@storefront/core/contract/common';
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
-import { cleanCouponCode } from '@storefront/core/rules/codes';
+import { cleanCouponCode } from '@storefront/core/rules/text/codes';
 import { found } from '@storefront/core/rules/refusal';
 import type { SelectQueryBuilder } from 'kysely';
 import { matching, pageThrough } from '../../db/lists';
 import type { Tables } from '../../db/tables';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 
 const toCoupon = ({ sortKey, searchText, liveCode, ...row }: Tables['coupons']): ShopCoupon => ({ ...row, active: row.active === 1 });
 

@@ -1,5 +1,5 @@
 import type { Api } from '../../http/api';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import { addCoupon, deleteCoupon, editCoupon } from './actions';
 import { listCoupons, loadCoupon } from './queries';
 

@@ -1,7 +1,7 @@
 import type { Account } from '@storefront/core/contract/accounts';
 import type { CustomerContact, ShopCustomer } from '@storefront/core/contract/customers';
 import { listedAs } from '../../db/lists';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { findBuyerCustomer, findByContact, loadCustomer } from './queries';
 
 type CustomerFields = Partial<Pick<ShopCustomer, 'name' | 'email' | 'phone' | 'isBusiness' | 'buyerUserId'>>;

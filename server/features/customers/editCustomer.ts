@@ -2,7 +2,7 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import { toOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { saveCustomer } from './actions';
 import { loadCustomer } from './queries';
 

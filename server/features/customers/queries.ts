@@ -1,10 +1,10 @@
 import type { Account } from '@storefront/core/contract/accounts';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { CustomerContact, ShopCustomer } from '@storefront/core/contract/customers';
-import { plainDigits } from '@storefront/core/rules/amounts';
+import { plainDigits } from '@storefront/core/rules/money/amounts';
 import { found } from '@storefront/core/rules/refusal';
 import { listedAs, matching, pageThrough } from '../../db/lists';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import type { CustomerTables } from './tables';
 
 const toCustomer = ({ sortKey, searchText, ...row }: CustomerTables['customers']): ShopCustomer => ({

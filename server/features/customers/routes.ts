@@ -1,5 +1,5 @@
 import type { Api } from '../../http/api';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import { addCustomer } from './actions';
 import { editCustomer } from './editCustomer';
 import { listCustomers, loadCustomer } from './queries';

@@ -1,8 +1,8 @@
 import type { DeliveryUpdate, ShopDelivery } from '@storefront/core/contract/deliveries';
-import { moveDelivery, startDelivery } from '@storefront/core/rules/deliverySteps';
+import { moveDelivery, startDelivery } from '@storefront/core/rules/delivery/deliverySteps';
 import { listedAs } from '../../db/lists';
 import { changeOrder } from '../orders/changeOrder';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { loadDelivery } from './queries';
 import { loadValidQuote } from './quotes';
 

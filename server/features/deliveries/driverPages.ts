@@ -2,7 +2,7 @@ import type { ShopDelivery } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { html, type Markup } from '@storefront/core/rules/markup';
+import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { priceText } from '../../priceText';
 
 /** All that a driver's link gives sight of. */

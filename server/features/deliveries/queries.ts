@@ -4,7 +4,7 @@ import type { QueryOf } from '@storefront/core/contract/endpoints';
 import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { matching, pageThrough } from '../../db/lists';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import type { DeliveryTables } from './tables';
 
 function toDelivery({ trip, driverKey, sortKey, searchText, ...row }: DeliveryTables['deliveries'], publicUrl: string): ShopDelivery {

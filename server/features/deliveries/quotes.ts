@@ -1,14 +1,14 @@
 import type { DeliveryQuote, Trip } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { Place } from '@storefront/core/contract/places';
-import { planTrip, requireShippable } from '@storefront/core/rules/deliveryQuote';
+import { planTrip, requireShippable } from '@storefront/core/rules/delivery/deliveryQuote';
 import { conflict } from '@storefront/core/rules/refusal';
-import { statusAfter } from '@storefront/core/rules/transitions';
+import { statusAfter } from '@storefront/core/rules/orders/transitions';
 import type { Backend } from '../../backend';
 import { later, MINUTE } from '../../time';
 import { productsById } from '../products/queries';
 import { loadStore } from '../stores/queries';
-import type { StoreScope, StoreTx } from '../stores/storeWriter';
+import type { StoreScope, StoreTx } from '../../store/storeWriter';
 
 const QUOTE_LIFE = 15 * MINUTE;
 

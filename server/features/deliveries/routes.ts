@@ -1,10 +1,10 @@
-import { changeAddress } from '@storefront/core/rules/deliverySteps';
+import { changeAddress } from '@storefront/core/rules/delivery/deliverySteps';
 import type { Api } from '../../http/api';
 import { handleOrderAction } from '../orders/actionRoute';
 import { requireVersion } from '../orders/changeOrder';
 import { requireNamedBySeller } from '../orders/namedInBody';
 import { loadOrder } from '../orders/queries';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import { confirmDelivery, updateDelivery } from './actions';
 import { listDeliveries, loadDelivery } from './queries';
 import { priceDelivery, saveQuote } from './quotes';

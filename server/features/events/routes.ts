@@ -2,8 +2,8 @@ import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
 import { SECOND } from '../../time';
-import { presentSeq } from '../stores/counters';
-import type { StoreScope } from '../stores/storeWriter';
+import { presentSeq } from '../../store/counters';
+import type { StoreScope } from '../../store/storeWriter';
 
 type Feed = ReplyOf<'GET /stores/:id/events'>;
 

@@ -4,7 +4,7 @@ import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
 import { invalidField } from '@storefront/core/rules/refusal';
 import { listedAs } from '../../db/lists';
 import { loadCustomer } from '../customers/queries';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { loadGiftCard } from './queries';
 
 // No 0, O, 1 or I, which people misread.

@@ -2,11 +2,11 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
-import { cleanGiftCardCode } from '@storefront/core/rules/codes';
+import { cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { found } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
 import type { Tables } from '../../db/tables';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 
 type CardRow = Tables['giftCards'] & Pick<ShopGiftCard, 'customerName'>;
 

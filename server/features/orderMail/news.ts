@@ -1,5 +1,5 @@
 import type { OrderRefund, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { isLatePayment } from '@storefront/core/rules/cardSteps';
+import { isLatePayment } from '@storefront/core/rules/orders/cardSteps';
 
 export type Topic = 'accepted' | 'changed' | 'ready' | 'onItsWay' | 'delayed' | 'rejected' | 'cancelled' | 'paidLate' | 'refunded';
 

@@ -1,7 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isRefusedForGood, type Mail } from '../../gateways/mail';
-import type { JobHandler } from '../outbox/jobs';
-import { writeStore, type StoreTx } from '../stores/storeWriter';
+import type { JobHandler } from '../../store/outbox/jobs';
+import { writeStore, type StoreTx } from '../../store/storeWriter';
 
 export const sendMail: JobHandler<'mail'> = async ({ mailer, print }, _storeId, mail) => {
   await mailer?.send(mail).catch((error: unknown) => {

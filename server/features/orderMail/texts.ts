@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { isClosed, remainingQty } from '@storefront/core/rules/orderFacts';
+import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
 import type { News, Topic } from './news';

@@ -1,7 +1,7 @@
 import type { BodyOf, Route } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { Api, Call, OwnerCall } from '../../http/api';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { changeOrder } from './changeOrder';
 import { loadOrder } from './queries';
 

@@ -1,6 +1,6 @@
 import { buyerOrderRecord, type BuyerOrder, type ShopOrder, type TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { awaitsCard } from '@storefront/core/rules/cardSteps';
-import { cancelAsBuyer } from '@storefront/core/rules/orderSteps';
+import { awaitsCard } from '@storefront/core/rules/orders/cardSteps';
+import { cancelAsBuyer } from '@storefront/core/rules/orders/orderSteps';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
 import { checkoutUrlOf } from '../payments/actions';

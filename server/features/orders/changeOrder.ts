@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { conflict } from '@storefront/core/rules/refusal';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { loadOrder, withShortages } from './queries';
 import { saveOrder } from './saveOrder';
 

@@ -1,6 +1,6 @@
 import { useTestServer } from '../../testing/server';
 import { openShop, type Shop } from '../../testing/shop';
-import { writeStore } from '../stores/storeWriter';
+import { writeStore } from '../../store/storeWriter';
 
 const server = useTestServer();
 

@@ -1,10 +1,10 @@
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
-import { isOldestFirst } from '@storefront/core/rules/orderFacts';
-import { searchTermsOf } from '@storefront/core/rules/search';
+import { isOldestFirst } from '@storefront/core/rules/orders/orderFacts';
+import { searchTermsOf } from '@storefront/core/rules/text/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
 import { serializedList, type Serialized } from '../../http/serialized';
-import { readCounters } from '../stores/counters';
-import type { StoreScope } from '../stores/storeWriter';
+import { readCounters } from '../../store/counters';
+import type { StoreScope } from '../../store/storeWriter';
 import { markShortages, toOrder, type OrderRows } from './queries';
 import { candidateRuns } from './wordIndex';
 

@@ -7,7 +7,7 @@ import { loadCustomer } from '../customers/queries';
 import { productsById } from '../products/queries';
 import { servicesById } from '../services/queries';
 import { loadPublishedStore } from '../stores/queries';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import { loadOrder } from './queries';
 
 // 404 comes before 422, so these look up whatever ids can still be read from a body that failed validation.

@@ -2,13 +2,13 @@ import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { storeDay } from '@storefront/core/rules/calendar';
+import { storeDay } from '@storefront/core/rules/time/calendar';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { COUPON_PROBLEMS, couponProblem, subtotalOf, totalsOf, type PricedUnits, type Totals } from '@storefront/core/rules/pricing';
+import { COUPON_PROBLEMS, couponProblem, subtotalOf, totalsOf, type PricedUnits, type Totals } from '@storefront/core/rules/money/pricing';
 import { invalid, invalidField } from '@storefront/core/rules/refusal';
 import { findCoupon } from '../coupons/queries';
 import { findGiftCard } from '../giftCards/queries';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 
 interface Payment {
   paymentMethod: ShopOrder['paymentMethod'];

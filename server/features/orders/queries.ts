@@ -1,11 +1,11 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
-import { shortLines } from '@storefront/core/rules/shortages';
+import { shortLines } from '@storefront/core/rules/orders/shortages';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { stockFor } from '../products/queries';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 
 export type OrderRows = SelectQueryBuilder<Tables, 'orders', Pick<Tables['orders'], 'position' | 'record'>>;
 

@@ -1,4 +1,4 @@
-import * as steps from '@storefront/core/rules/orderSteps';
+import * as steps from '@storefront/core/rules/orders/orderSteps';
 import type { Api } from '../../http/api';
 import { stockFor } from '../products/queries';
 import { handleOrderAction } from './actionRoute';

@@ -1,13 +1,13 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { withFlag } from '@storefront/core/rules/orderChange';
-import { reachesSeller, tabOf } from '@storefront/core/rules/orderFacts';
-import { searchTextOf } from '@storefront/core/rules/search';
-import { followDelivery } from '../deliveries/effects';
+import { withFlag } from '@storefront/core/rules/orders/orderChange';
+import { reachesSeller, tabOf } from '@storefront/core/rules/orders/orderFacts';
+import { searchTextOf } from '@storefront/core/rules/text/search';
+import { followDelivery } from './effects/delivery';
 import { loadGiftCard } from '../giftCards/queries';
-import { queueOrderMail } from '../orderMail/effect';
-import { queueCardRefunds } from '../payments/refundQueue';
-import type { StoreTx } from '../stores/storeWriter';
-import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects';
+import { queueOrderMail } from './effects/mail';
+import { queueCardRefunds } from './effects/cardRefunds';
+import type { StoreTx } from '../../store/storeWriter';
+import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects/ledgers';
 import type { OrderTables } from './tables';
 import { dropWords, indexWords } from './wordIndex';
 

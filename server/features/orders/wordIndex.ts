@@ -1,8 +1,8 @@
 // Orders are indexed by word within blocks of consecutive positions. A search reads blocks in list order
 // and stops once its page is full, so a common word costs one block and a rare one a seek in each.
 import { sql, type Expression } from 'kysely';
-import type { SearchTerm } from '@storefront/core/rules/search';
-import type { StoreScope } from '../stores/storeWriter';
+import type { SearchTerm } from '@storefront/core/rules/text/search';
+import type { StoreScope } from '../../store/storeWriter';
 
 const BLOCK_SIZE = 4096;
 const WORDS_PER_INSERT = 1000;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Backend } from '../../backend';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import type { PaymentRow } from './queries';
 
 type Purpose = { amount: number; paymentRef?: string } & ({ sale: object } | { orderId: string });

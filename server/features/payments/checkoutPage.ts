@@ -1,8 +1,8 @@
 import type { FastifyReply } from 'fastify';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { awaitsCard, isLatePayment } from '@storefront/core/rules/cardSteps';
-import { html, type Markup } from '@storefront/core/rules/markup';
-import { isClosed } from '@storefront/core/rules/orderFacts';
+import { awaitsCard, isLatePayment } from '@storefront/core/rules/orders/cardSteps';
+import { html, type Markup } from '@storefront/core/rules/text/markup';
+import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import type { Backend } from '../../backend';
 import type { CheckoutForm } from '../../gateways/payment/gateway';
 import { sendPage } from '../../http/page';

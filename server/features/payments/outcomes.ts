@@ -1,13 +1,13 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { awaitsCard, payByCard } from '@storefront/core/rules/cardSteps';
-import { cancelOrder } from '@storefront/core/rules/orderSteps';
+import { awaitsCard, payByCard } from '@storefront/core/rules/orders/cardSteps';
+import { cancelOrder } from '@storefront/core/rules/orders/orderSteps';
 import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { later, MINUTE } from '../../time';
 import { findOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
-import type { JobHandler } from '../outbox/jobs';
-import { writeStore, type StoreTx } from '../stores/storeWriter';
+import type { JobHandler } from '../../store/outbox/jobs';
+import { writeStore, type StoreTx } from '../../store/storeWriter';
 import type { Checkout, PaymentRow } from './queries';
 
 const TIME_TO_PAY = 30 * MINUTE;

@@ -3,7 +3,7 @@ import type { Payout } from '@storefront/core/contract/payments';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { loadStore } from '../stores/queries';
-import { writeStore } from '../stores/storeWriter';
+import { writeStore } from '../../store/storeWriter';
 import { answerOf } from './gatewayAnswer';
 
 export async function readPayout({ database, gateway }: Backend, storeId: string): Promise<Payout> {

@@ -3,7 +3,7 @@ import type { CardPayment } from '@storefront/core/contract/payments';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { pageThrough } from '../../db/lists';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import type { PaymentTables } from './tables';
 
 export type PaymentRow = PaymentTables['payments'];

@@ -1,9 +1,9 @@
-import { failRefund, finishRefund, refundAttempt, refundOf } from '@storefront/core/rules/cardSteps';
+import { failRefund, finishRefund, refundAttempt, refundOf } from '@storefront/core/rules/orders/cardSteps';
 import type { Backend } from '../../backend';
 import { findOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
-import type { CardRefundJob, JobHandler } from '../outbox/jobs';
-import { writeStore, type StoreScope, type StoreTx } from '../stores/storeWriter';
+import type { CardRefundJob, JobHandler } from '../../store/outbox/jobs';
+import { writeStore, type StoreScope, type StoreTx } from '../../store/storeWriter';
 import { changePayment } from './actions';
 import { findCheckout, type Checkout } from './queries';
 

@@ -1,4 +1,4 @@
-import { retryRefund, settleRefund } from '@storefront/core/rules/cardSteps';
+import { retryRefund, settleRefund } from '@storefront/core/rules/orders/cardSteps';
 import type { Api } from '../../http/api';
 import { handleOrderAction } from '../orders/actionRoute';
 import { readPayout, setPayout } from './payout';

@@ -1,8 +1,8 @@
 import { conflict } from '@storefront/core/rules/refusal';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { changePayment } from './actions';
 import { loadPayment, type Payment } from './queries';
-import { queueRefund } from './refundQueue';
+import { queueRefund } from '../orders/effects/cardRefunds';
 
 const RETURNED = { refundStatus: 'done', unmatchedKey: null } as const;
 

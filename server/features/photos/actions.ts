@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { photoIdIn, photoPath } from '@storefront/core/rules/photoPaths';
+import { photoIdIn, photoPath } from '@storefront/core/rules/text/photoPaths';
 import { invalidField } from '@storefront/core/rules/refusal';
 import { DAY, later } from '../../time';
-import type { JobHandler } from '../outbox/jobs';
-import { writeStore, type StoreTx } from '../stores/storeWriter';
+import type { JobHandler } from '../../store/outbox/jobs';
+import { writeStore, type StoreTx } from '../../store/storeWriter';
 import type { PhotoTables } from './tables';
 
 /** These photos are removed in a day, unless a product names them by then. */

@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { photoIdIn } from '@storefront/core/rules/photoPaths';
+import { photoIdIn } from '@storefront/core/rules/text/photoPaths';
 import { found, invalid, Refusal } from '@storefront/core/rules/refusal';
 import type { Api } from '../../http/api';
 import { storePhoto } from './actions';

@@ -1,13 +1,13 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { SaleBody } from '@storefront/core/contract/pos';
-import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/codes';
+import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { conflict, type Refusal } from '@storefront/core/rules/refusal';
-import { catalogFlags } from '@storefront/core/rules/sale';
+import { catalogFlags } from '@storefront/core/rules/till/sale';
 import { claimPayment, openPayment } from '../payments/actions';
 import { findPayment, loadPayment, type Payment } from '../payments/queries';
 import { loadStore } from '../stores/queries';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { findSale, saveSale } from './recordSale';
 import { checkedCart, listSale, type ListedSale, type SaleCart } from './saleCart';
 

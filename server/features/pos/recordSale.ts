@@ -1,8 +1,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { SaleBody } from '@storefront/core/contract/pos';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { storeDay } from '@storefront/core/rules/calendar';
-import { catalogFlags, closeSale, couponFlags, type SaleFacts } from '@storefront/core/rules/sale';
+import { storeDay } from '@storefront/core/rules/time/calendar';
+import { catalogFlags, closeSale, couponFlags, type SaleFacts } from '@storefront/core/rules/till/sale';
 import { tieBookingToOrder } from '../bookings/actions';
 import { findCoupon } from '../coupons/queries';
 import { loadGiftCard } from '../giftCards/queries';
@@ -10,7 +10,7 @@ import { toOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
 import { loadStore } from '../stores/queries';
-import type { StoreScope, StoreTx } from '../stores/storeWriter';
+import type { StoreScope, StoreTx } from '../../store/storeWriter';
 import { checkedCart, listSale, receiptCart, type SaleCart } from './saleCart';
 
 type Settlement = Pick<SaleFacts, 'soldAt' | 'tender'> &

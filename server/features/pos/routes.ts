@@ -1,11 +1,11 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { missing } from '@storefront/core/rules/refusal';
-import { attachCustomer } from '@storefront/core/rules/sale';
+import { attachCustomer } from '@storefront/core/rules/till/sale';
 import type { Api, OwnerCall } from '../../http/api';
 import { loadCustomer } from '../customers/queries';
 import { handleOrderAction } from '../orders/actionRoute';
 import { requireNamedBySeller } from '../orders/namedInBody';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import { completePayment, openCharge, recordCardSale } from './cardSales';
 import { findSale, recordSale } from './recordSale';
 import { readTillCopy } from './tillCopy';

@@ -1,11 +1,11 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { SaleBody } from '@storefront/core/contract/pos';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import type { DraftLine } from '@storefront/core/rules/newOrder';
-import { unitPriceFor } from '@storefront/core/rules/pricing';
+import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
+import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { conflict, found, invalidField, missing } from '@storefront/core/rules/refusal';
-import type { ListedLine } from '@storefront/core/rules/sale';
-import { shortLines } from '@storefront/core/rules/shortages';
+import type { ListedLine } from '@storefront/core/rules/till/sale';
+import { shortLines } from '@storefront/core/rules/orders/shortages';
 import { loadBooking } from '../bookings/queries';
 import { findCoupon } from '../coupons/queries';
 import { loadCustomer } from '../customers/queries';
@@ -13,7 +13,7 @@ import { findGiftCard } from '../giftCards/queries';
 import { checkedSubtotal, codesOf, priceCart, type CartPrice } from '../orders/priceCart';
 import { productsById, stockFor } from '../products/queries';
 import { servicesById } from '../services/queries';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 
 /** A cart with its amounts settled. A card payment keeps one until its sale is recorded. */
 export interface SaleCart extends CartPrice, Pick<ShopOrder, 'customerId' | 'customer'> {

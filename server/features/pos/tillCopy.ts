@@ -2,10 +2,10 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { TillItem, TillRecords } from '@storefront/core/contract/pos';
 import type { StoreEvent } from '@storefront/core/contract/stores';
-import { searchTextOf } from '@storefront/core/rules/search';
+import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Database } from '../../db/database';
-import { presentSeq } from '../stores/counters';
-import type { StoreScope } from '../stores/storeWriter';
+import { presentSeq } from '../../store/counters';
+import type { StoreScope } from '../../store/storeWriter';
 
 type TillRoute = 'POST /stores/:id/till';
 

@@ -1,10 +1,10 @@
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
-import { barcodeKey } from '@storefront/core/rules/codes';
+import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { conflict } from '@storefront/core/rules/refusal';
 import { listedAs } from '../../db/lists';
 import { ownPhotoPaths, releasePhotos } from '../photos/actions';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { loadProduct } from './queries';
 import { moveStock } from './stockLedger';
 import type { ProductTables } from './tables';

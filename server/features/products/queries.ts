@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
-import { barcodeKey } from '@storefront/core/rules/codes';
+import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { found } from '@storefront/core/rules/refusal';
-import type { StockLevels } from '@storefront/core/rules/shortages';
+import type { StockLevels } from '@storefront/core/rules/orders/shortages';
 import { matching, pageThrough } from '../../db/lists';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import type { ProductTables } from './tables';
 
 const IS_LOW = sql<boolean>`(active = 1 and stock <= "lowStockAt")`;

@@ -1,9 +1,9 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
-import { unitPriceFor } from '@storefront/core/rules/pricing';
+import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import type { Api } from '../../http/api';
 import { findBuyerCustomer } from '../customers/queries';
 import { loadPublishedStore } from '../stores/queries';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import { addProduct, editProduct, hideProduct } from './actions';
 import { listProducts, listStockMoves, loadProduct } from './queries';
 

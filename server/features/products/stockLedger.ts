@@ -1,5 +1,5 @@
 import type { StockMove } from '@storefront/core/contract/products';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 
 export interface StockChange extends Pick<StockMove, 'cause' | 'change' | 'writtenOff' | 'orderId'> {
   productId: string;

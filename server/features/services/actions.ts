@@ -2,7 +2,7 @@ import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopService, WeeklyHours } from '@storefront/core/contract/services';
 import { listedAs } from '../../db/lists';
 import { requireBookingsStillFit } from '../bookings/schedule';
-import type { StoreTx } from '../stores/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { loadService } from './queries';
 
 const DEFAULTS = { description: '', bufferMin: 0, active: true };

@@ -3,7 +3,7 @@ import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopService } from '@storefront/core/contract/services';
 import { found, missing } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import type { ServiceTables } from './tables';
 
 function toService({ sortKey, searchText, deleted, ...row }: ServiceTables['services']): ShopService {

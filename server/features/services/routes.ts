@@ -2,7 +2,7 @@ import type { ShopService } from '@storefront/core/contract/services';
 import type { Api } from '../../http/api';
 import { freeTimes, freeTimesToMove } from '../bookings/schedule';
 import { loadPublishedStore } from '../stores/queries';
-import type { StoreScope } from '../stores/storeWriter';
+import type { StoreScope } from '../../store/storeWriter';
 import { addService, editService, hideService } from './actions';
 import { listServices, loadBookableService, loadService } from './queries';
 

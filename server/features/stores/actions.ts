@@ -3,9 +3,9 @@ import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
-import { FIRST_COUNTERS } from './counters';
+import { FIRST_COUNTERS } from '../../store/counters';
 import { loadStore } from './queries';
-import type { StoreTx } from './storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import type { StoreTables } from './tables';
 
 const DEFAULTS = {

@@ -1,12 +1,12 @@
 import type { ShopStore, StoreSummary } from '@storefront/core/contract/stores';
-import { dayBounds } from '@storefront/core/rules/dayBounds';
+import { dayBounds } from '@storefront/core/rules/time/dayBounds';
 import { found, missing } from '@storefront/core/rules/refusal';
 import { countBookings } from '../bookings/queries';
 import { countUnmatchedPayments } from '../payments/queries';
 import { countProducts } from '../products/queries';
 import { countServices } from '../services/queries';
-import { readCounters } from './counters';
-import type { StoreScope } from './storeWriter';
+import { readCounters } from '../../store/counters';
+import type { StoreScope } from '../../store/storeWriter';
 
 export async function loadStore({ db, storeId }: StoreScope): Promise<ShopStore> {
   const row = found(await db.selectFrom('stores').selectAll().where('id', '=', storeId).executeTakeFirst(), 'store');

@@ -1,4 +1,4 @@
-import { metersBetween } from '@storefront/core/rules/distance';
+import { metersBetween } from '@storefront/core/rules/delivery/distance';
 import type { Geocoder, Vicinity } from './geocoder';
 import { keyOf } from './placeNames';
 import { loadTowns, type Town, type TownIndex } from './towns';

@@ -1,4 +1,4 @@
-import { foldText } from '@storefront/core/rules/search';
+import { foldText } from '@storefront/core/rules/text/search';
 
 const SHORT_FORMS = new Map(Object.entries({ saint: 'st', sankt: 'st', sainte: 'ste', mount: 'mt', fort: 'ft' }));
 

@@ -1,0 +1,67 @@
+import { conflict } from '@storefront/core/rules/refusal';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Button } from '../../components/Button';
+import { Unreachable } from '../../services/api/transport';
+import { renderScreen } from '../../testing/renderScreen';
+import { useWrite } from './useWrite';
+
+const ROUTE = 'POST /stores/:id/gift-cards';
+const never = ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Unreachable())));
+const wait = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const tap = async name => (fireEvent.press(screen.getByRole('button', { name })), wait(1));
+
+async function show(reply) {
+  const onDone = jest.fn();
+  function Issue() {
+    const issue = useWrite(ROUTE, { onDone });
+    return <Button label="Issue" progress={issue} onPress={() => issue.run({ body: { initial: 500 } })} />;
+  }
+  const { requestsTo } = await renderScreen(Issue, { replies: { [ROUTE]: reply } });
+  return { onDone, keys: () => requestsTo(ROUTE).map(request => request.key) };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a slow write offers Retry after 10 s, which sends the same key', async () => {
+  const { keys, onDone } = await show(jest.fn().mockImplementationOnce(never).mockResolvedValue({}));
+  await tap('Issue');
+  await wait(9900);
+  expect(screen.getByRole('button', { name: 'Issue' })).toBeBusy();
+  await wait(200);
+  await tap('Retry');
+  expect(keys()).toEqual([expect.any(String), keys()[0]]);
+  expect(onDone).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(/No connection/)).toBeNull();
+});
+
+test('a write repeated after a network failure keeps its key, and the next one gets its own', async () => {
+  const { keys, onDone } = await show(jest.fn().mockRejectedValueOnce(new Unreachable()).mockResolvedValue({}));
+  await tap('Issue');
+  expect(screen.getByText(/No connection to the server/)).toBeOnTheScreen();
+  expect(onDone).not.toHaveBeenCalled();
+  await tap('Issue');
+  await wait(1000);
+  await tap('Issue');
+  const [first, second, third] = keys();
+  expect(second).toBe(first);
+  expect(third).toEqual(expect.not.stringMatching(first));
+});
+
+test('a double tap acts once, even when the server answers between the taps', async () => {
+  const { keys } = await show({});
+  fireEvent.press(screen.getByRole('button', { name: 'Issue' }));
+  await tap('Issue');
+  await wait(150);
+  await tap('Issue');
+  expect(keys()).toHaveLength(1);
+});
+
+test.each([
+  ['slot_full', 'That time is fully booked.'],
+  ['new_in_a_later_release', 'The server’s own words.'],
+])('the refusal %s is shown as its reason', async (code, reason) => {
+  await show(() => Promise.reject(conflict(code, 'The server’s own words.')));
+  await tap('Issue');
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+});

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { SPACE } from '../../utils/theme';
+import { useOutOfReach } from '../data/useOutOfReach';
+
+interface HeaderButton {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row} {...useOutOfReach()}>
+      {children}
+    </View>
+  );
+}
+
+/** Puts icon buttons at the right of the screen's header. The list may be written inline. */
+export function useHeaderButtons(buttons: HeaderButton[]): void {
+  const navigation = useNavigation();
+  const latest = useRef(buttons);
+  const looks = buttons.map(({ icon, label }) => icon + label).join();
+
+  useLayoutEffect(() => void (latest.current = buttons));
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <ButtonRow>
+          {latest.current.map(({ icon, label }, index) => (
+            <IconButton key={icon} icon={icon} label={label} color="onHeader" onPress={() => latest.current[index]?.onPress()} />
+          ))}
+        </ButtonRow>
+      ),
+    });
+  }, [navigation, looks]);
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', marginEnd: SPACE.xs } });

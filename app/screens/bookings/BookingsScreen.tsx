@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Copy } from '../../components/Copy';
+import { FilterTabs } from '../../components/FilterTabs';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { TapShield } from '../../components/TapShield';
+import { useFormats } from '../../contexts/shop';
+import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { usePagedList } from '../../hooks/data/usePagedList';
+import { useRead } from '../../hooks/data/useRead';
+import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { useTapPause } from '../../hooks/ui/useTapPause';
+import type { StackProps } from '../../navigation/routes';
+import { daysBetween } from '../../utils/days';
+import { SPACE } from '../../utils/theme';
+import { BookingCard } from './BookingCard';
+
+const VIEWS = ['upcoming', 'pending', 'past'] as const;
+
+export default function BookingsScreen({ navigation, route }: StackProps<'Bookings'>): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { today, dayOf } = useStoreDay();
+  const view = VIEWS.find(known => known === route.params?.view) ?? 'upcoming';
+  const list = usePagedList('GET /stores/:id/bookings', { query: { view } });
+  const pending = useRead('GET /stores/:id/summary').data?.pendingBookings;
+  // A confirmed request leaves the Pending list, and the next one's button takes its place.
+  const paused = useTapPause(list.data?.filter(booking => booking.status === 'pending').length);
+  const create = { label: t('bookings.create'), onPress: () => navigation.navigate('NewBooking') };
+  useHeaderButtons([{ icon: 'add', ...create }]);
+
+  function heading(day: string): string {
+    const ahead = daysBetween(today, day);
+    if (ahead === 0 || ahead === 1) return t(ahead ? 'bookings.tomorrow' : 'bookings.today', { date: formats.calendar.date(day) });
+    return day.slice(0, 4) === today.slice(0, 4) ? formats.calendar.date(day) : formats.day(day);
+  }
+  const tabs = VIEWS.map(value => ({ value, label: t(`bookings.views.${value}`), count: value === 'pending' ? pending : undefined }));
+
+  return (
+    <Screen scroll={false} top={<FilterTabs tabs={tabs} value={view} onChange={chosen => navigation.setParams({ view: chosen })} />}>
+      <TapShield up={paused} style={styles.fill}>
+        <PagedList
+          key={view}
+          list={list}
+          extraData={today}
+          empty={{ icon: 'event', title: t(`bookings.empty.${view}.title`), message: t(`bookings.empty.${view}.message`), action: create }}
+          renderRow={(booking, index) => {
+            const day = dayOf(booking.start);
+            const before = list.data?.[index - 1];
+            return (
+              <>
+                {(!before || dayOf(before.start) !== day) && (
+                  <Copy bold role="heading" variant="small" color="muted" style={styles.day}>
+                    {heading(day)}
+                  </Copy>
+                )}
+                <BookingCard key={booking.id} booking={booking} />
+              </>
+            );
+          }}
+        />
+      </TapShield>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, day: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs } });

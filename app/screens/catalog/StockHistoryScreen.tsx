@@ -1,0 +1,88 @@
+import type { StockMove } from '@storefront/core/contract/products';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import type { IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { ProductThumb } from '../../components/ProductThumb';
+import { Screen } from '../../components/Screen';
+import { StatusPill } from '../../components/StatusPill';
+import { useFormats } from '../../contexts/shop';
+import { usePagedList } from '../../hooks/data/usePagedList';
+import { useRead } from '../../hooks/data/useRead';
+import type { StackProps } from '../../navigation/routes';
+import { SPACE } from '../../utils/theme';
+
+const ICONS: Record<StockMove['cause'], IconName> = {
+  opening: 'inventory-2',
+  count: 'edit',
+  accept: 'receipt-long',
+  sale: 'point-of-sale',
+  refund: 'undo',
+  cancel: 'block',
+};
+
+const signed = (change: number): string => (change > 0 ? `+${change}` : String(change).replace('-', '−'));
+
+function MoveRow({ move, onOpenOrder }: { move: StockMove; onOpenOrder: (orderId: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { dateTime } = useFormats();
+  const { cause, change, writtenOff, stockAfter, orderId, orderNumber } = move;
+  const figures = (
+    <View style={[styles.figures, !orderId && styles.inLine]}>
+      <Copy variant="heading" color={change > 0 ? 'success' : 'text'}>
+        {signed(change)}
+      </Copy>
+      <Copy variant="caption" color="muted">
+        {t('catalog.inStock', { count: stockAfter })}
+      </Copy>
+    </View>
+  );
+  return (
+    <Card rows>
+      <ListRow
+        icon={ICONS[cause]}
+        tone={change > 0 ? 'success' : 'neutral'}
+        title={t(`catalog.history.causes.${cause}`, { number: orderNumber ?? '' })}
+        subtitle={dateTime(move.at)}
+        trailing={figures}
+        onPress={orderId ? () => onOpenOrder(orderId) : undefined}
+      >
+        {writtenOff > 0 && <StatusPill tone="warning" label={t('catalog.history.writtenOff', { count: writtenOff })} />}
+      </ListRow>
+    </Card>
+  );
+}
+
+export default function StockHistoryScreen({ navigation, route }: StackProps<'StockHistory'>): ReactElement {
+  const { t } = useTranslation();
+  const params = { productId: route.params.productId };
+  const product = useRead('GET /stores/:id/products/:productId', { params }).data;
+  const moves = usePagedList('GET /stores/:id/products/:productId/stock-history', { params });
+  const header = product && (
+    <ListRow
+      leading={<ProductThumb name={product.name} photo={product.photos[0]} />}
+      title={product.name}
+      subtitle={t('catalog.inStock', { count: product.stock })}
+    />
+  );
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        list={moves}
+        header={header}
+        renderRow={move => <MoveRow move={move} onOpenOrder={orderId => navigation.navigate('OrderDetail', { orderId })} />}
+        empty={{ icon: 'history', title: t('catalog.history.empty') }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end' },
+  // Leaves the room that a chevron takes, so that the figures form one column.
+  inLine: { marginEnd: SPACE.lg },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../components/AwaitRead';
+import { Card } from '../../components/Card';
+import { OrderHistoryRow } from './OrderHistoryRow';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { usePagedList } from '../../hooks/data/usePagedList';
+import { useRead } from '../../hooks/data/useRead';
+import type { StackProps } from '../../navigation/routes';
+import { CustomerSummary } from './CustomerSummary';
+
+export default function CustomerDetailScreen({ navigation, route }: StackProps<'CustomerDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { customerId } = route.params;
+  const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId } });
+  const orders = usePagedList('GET /stores/:id/orders', { query: { customerId } });
+  useHeaderButtons([{ icon: 'edit', label: t('customers.edit'), onPress: () => navigation.navigate('CustomerEditor', { customerId }) }]);
+  const newOrder = { label: t('titles.NewOrder'), onPress: () => navigation.navigate('NewOrder') };
+
+  return (
+    <Screen scroll={false}>
+      <AwaitRead read={read}>
+        {customer => (
+          <PagedList
+            list={orders}
+            header={<CustomerSummary customer={customer} />}
+            renderRow={order => (
+              <Card rows>
+                <OrderHistoryRow order={order} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
+              </Card>
+            )}
+            empty={{ icon: 'receipt-long', title: t('customers.noOrders'), action: newOrder }}
+          />
+        )}
+      </AwaitRead>
+    </Screen>
+  );
+}

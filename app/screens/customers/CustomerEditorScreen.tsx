@@ -1,0 +1,53 @@
+import type { Refusal } from '@storefront/core/rules/refusal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../components/AwaitRead';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { BLANK_CUSTOMER, CustomerFields, type CustomerDraft } from '../../components/customers/CustomerFields';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { useEditorExit } from '../../hooks/forms/useEditorExit';
+import { useRead } from '../../hooks/data/useRead';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
+import { useWrite } from '../../hooks/data/useWrite';
+import type { StackProps } from '../../navigation/routes';
+import { showFieldErrors } from '../../utils/formErrors';
+
+function CustomerForm({ customerId, record }: { customerId?: string; record: CustomerDraft }): ReactElement {
+  const { t } = useTranslation();
+  const { form, changes } = useRecordForm(record);
+  const exit = useEditorExit(form.formState.isDirty);
+  const outcome = { onDone: () => exit.finish(t('common.saved')), onRefused: (refusal: Refusal) => showFieldErrors(form, refusal) };
+  const add = useWrite('POST /stores/:id/customers', { refresh: ['/customers'], ...outcome });
+  const edit = useWrite('PATCH /stores/:id/customers/:customerId', { refresh: ['/customers'], ...outcome });
+  const save = form.handleSubmit(body => (customerId ? edit.run({ params: { customerId }, body: changes() }) : add.run({ body })));
+
+  return (
+    <Screen footer={<Button label={t('common.save')} progress={customerId ? edit : add} onPress={save} />}>
+      <Card>
+        <Stack gap="md">
+          <CustomerFields control={form.control} />
+        </Stack>
+      </Card>
+      {exit.dialog}
+    </Screen>
+  );
+}
+
+export default function CustomerEditorScreen({ route }: StackProps<'CustomerEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { customerId = '', contact } = route.params ?? {};
+  const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId }, enabled: customerId !== '' });
+  useScreenTitle(customerId ? t('customers.edit') : t('customers.new'));
+
+  if (!customerId) return <CustomerForm record={{ ...BLANK_CUSTOMER, ...contact }} />;
+  return (
+    <AwaitRead read={read}>
+      {({ id, name, phone, email, isBusiness }) => (
+        <CustomerForm key={id} customerId={id} record={{ name, phone: phone ?? '', email: email ?? '', isBusiness }} />
+      )}
+    </AwaitRead>
+  );
+}

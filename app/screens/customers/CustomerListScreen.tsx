@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CustomerRow } from '../../components/customers/CustomerRow';
+import { PagedList } from '../../components/PagedList';
+import { Screen, Toolbar } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { usePagedList } from '../../hooks/data/usePagedList';
+import type { StackProps } from '../../navigation/routes';
+import { ImportContactButton } from './ImportContactButton';
+
+export default function CustomerListScreen({ navigation }: StackProps<'Customers'>): ReactElement {
+  const { t } = useTranslation();
+  const [q, setQ] = useState('');
+  const list = usePagedList('GET /stores/:id/customers', { query: { q } });
+  const add = { label: t('customers.add'), onPress: () => navigation.navigate('CustomerEditor') };
+  useHeaderButtons([{ icon: 'add', ...add }]);
+
+  return (
+    <Screen scroll={false}>
+      <Toolbar>
+        <SearchField label={t('customers.search')} onSearch={setQ} />
+        <ImportContactButton onPick={contact => navigation.navigate('CustomerEditor', { contact })} />
+      </Toolbar>
+      <PagedList
+        list={list}
+        renderRow={customer => (
+          <CustomerRow customer={customer} onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })} />
+        )}
+        empty={{ icon: 'people', title: t('customers.emptyTitle'), message: t('customers.emptyMessage'), action: add }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { conflict } from '@storefront/core/rules/refusal';
+import { fireEvent, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Share } from 'react-native';
+import { onEachPhone } from '../../testing/phones';
+import { renderScreen } from '../../testing/renderScreen';
+import DeliveryRequestScreen from './DeliveryRequestScreen';
+
+jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', PROVIDER_GOOGLE: 'google' }));
+jest.mock('../../hooks/ui/useTapPause', () => ({ useTapPause: () => false }));
+
+const ORDER = {
+  id: 'order-1',
+  number: 1001,
+  version: 2,
+  status: 'accepted',
+  fulfilment: 'delivery',
+  due: 2000,
+  lines: [],
+  attention: [],
+  timeline: [],
+  delivery: null,
+};
+const TRIP = {
+  pickup: { lat: 45.5, lng: -122.7 },
+  pickupAddress: '1 Market Street',
+  pickupApproximate: false,
+  dropoff: { lat: 45.6, lng: -122.5 },
+  dropoffAddress: '8 Alder Lane',
+  dropoffApproximate: false,
+  distanceMeters: 19_140,
+  weightGrams: 1500,
+  quote: 950,
+};
+
+function open({ maps = false, order = ORDER, replies = {} } = {}) {
+  Constants.expoConfig.extra.maps = maps;
+  return renderScreen(DeliveryRequestScreen, {
+    params: { orderId: order.id },
+    replies: { 'GET /stores/:id/orders/:orderId': order, 'POST /deliveries': { ...TRIP, quoteId: 'quote-1' }, ...replies },
+  });
+}
+
+onEachPhone('the delivery request', () => {
+  test('with a key, Google Maps shows two markers, both in view', async () => {
+    await open({ maps: true });
+    await screen.findByText('1.5 kg');
+    const { provider, initialRegion: region } = screen.UNSAFE_getByType('MapView').props;
+    const markers = screen.UNSAFE_getAllByType('Marker').map(marker => marker.props);
+    expect(provider).toBe('google');
+    expect(markers).toMatchObject([
+      { title: 'Pickup', description: '1 Market Street', coordinate: { latitude: 45.5, longitude: -122.7 } },
+      { title: 'Drop-off', description: '8 Alder Lane', coordinate: { latitude: 45.6, longitude: -122.5 } },
+    ]);
+    for (const { coordinate } of markers) {
+      expect(Math.abs(coordinate.latitude - region.latitude)).toBeLessThan(region.latitudeDelta / 2);
+      expect(Math.abs(coordinate.longitude - region.longitude)).toBeLessThan(region.longitudeDelta / 2);
+    }
+  });
+
+  test('with no key, a sketch stands in for the map', async () => {
+    await open();
+    expect(await screen.findByRole('img', { name: /19.1 km/ })).toBeTruthy();
+    expect(screen.UNSAFE_queryByType('MapView')).toBeNull();
+  });
+
+  test("the driver's link goes to the phone's share sheet", async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await open({
+      order: { ...ORDER, status: 'out_for_delivery', delivery: { id: 'delivery-1', status: 'requested' } },
+      replies: { 'GET /deliveries/:id': { ...TRIP, driverUrl: 'https://shop.test/driver/key' } },
+    });
+    fireEvent.press(await screen.findByRole('button', { name: 'Share link' }));
+    expect(share).toHaveBeenLastCalledWith({ message: 'Delivery for Corner Bakery, order #1001: https://shop.test/driver/key' });
+  });
+});
+
+test('an expired quote is renewed, and its new price is shown before anything is confirmed', async () => {
+  const prices = [950, 1200];
+  function deliveries({ body }) {
+    if (body.quoteId) throw conflict('quote_expired', 'Expired');
+    return { ...TRIP, quoteId: `quote-${prices.length}`, quote: prices.shift() };
+  }
+  const { requestsTo } = await open({ replies: { 'POST /deliveries': deliveries } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Confirm delivery · $9.50' }));
+  await screen.findByText(/That quote had expired/);
+  expect(await screen.findByRole('button', { name: 'Confirm delivery · $12.00' })).toBeTruthy();
+  expect(requestsTo('POST /deliveries').map(request => request.body.quoteId)).toEqual([undefined, 'quote-2', undefined]);
+});

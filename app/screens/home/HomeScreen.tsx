@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../components/AwaitRead';
+import { Button } from '../../components/Button';
+import { Copy } from '../../components/Copy';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { useShop } from '../../contexts/shop';
+import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { useToday } from './useToday';
+import type { TabProps } from '../../navigation/routes';
+import { Checklist } from './Checklist';
+import { RunningLow } from './RunningLow';
+import { TodayTiles } from './TodayTiles';
+
+export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const store = useShop();
+  const { date, summary } = useToday();
+  const publish = useStoreEdit();
+
+  return (
+    <Screen>
+      <Stack gap="none">
+        <Copy role="heading" variant="figure" numberOfLines={2}>
+          {store.name}
+        </Copy>
+        <Copy color="muted">{date}</Copy>
+      </Stack>
+      {!store.published && (
+        <Notice tone="warning" icon="visibility-off" message={t('home.hidden')}>
+          <Button compact label={t('home.publish')} progress={publish} onPress={() => publish.run({ body: { published: true } })} />
+        </Notice>
+      )}
+      <AwaitRead read={summary}>
+        {figures => (
+          <>
+            {figures.needsAttention > 0 && (
+              <Notice tone="warning" message={t('home.attention', { count: figures.needsAttention })}>
+                <Button
+                  compact
+                  kind="secondary"
+                  label={t('home.review')}
+                  onPress={() => navigation.navigate('Orders', { filter: 'attention' })}
+                />
+              </Notice>
+            )}
+            {figures.totalOrders + figures.totalBookings === 0 ? <Checklist summary={figures} /> : <TodayTiles summary={figures} />}
+            {figures.lowStock > 0 && <RunningLow count={figures.lowStock} />}
+          </>
+        )}
+      </AwaitRead>
+    </Screen>
+  );
+}

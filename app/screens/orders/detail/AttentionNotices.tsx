@@ -1,0 +1,71 @@
+import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { canDismiss } from '@storefront/core/rules/orders/orderSteps';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Copy } from '../../../components/Copy';
+import { Notice } from '../../../components/Notice';
+import { useFormats } from '../../../contexts/shop';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { showToast } from '../../../services/toasts';
+import { ActionSheet } from '../sheets/ActionSheet';
+
+function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
+  const { t } = useTranslation();
+  const amount = useFormats().money(refund.to.gateway);
+  const [asking, setAsking] = useState(false);
+  const retry = useOrderAction('POST /orders/:id/refunds/:refundId/retry', {
+    onDone: () => showToast({ tone: 'info', title: t('orders.refund.retried') }),
+  });
+  const settle = useOrderAction('POST /orders/:id/refunds/:refundId/settle', {
+    onDone: () => showToast({ title: t('orders.done.refund', { amount }) }),
+  });
+  const params = { refundId: refund.id };
+
+  return (
+    <>
+      <Notice tone="danger" title={t('orders.flags.refund_failed')} message={t('orders.refund.failed', { amount })}>
+        <Button compact icon="refresh" label={t('orders.refund.retry')} progress={retry} onPress={() => retry.run(order, {}, params)} />
+        <Button compact kind="secondary" label={t('orders.refund.byHand')} disabled={retry.busy} onPress={() => setAsking(true)} />
+      </Notice>
+      {asking && (
+        <ActionSheet
+          title={t('orders.refund.byHandTitle', { amount })}
+          onClose={() => setAsking(false)}
+          footer={
+            <Button
+              kind="danger"
+              label={t('orders.refund.byHandConfirm')}
+              progress={settle}
+              onPress={() => settle.run(order, {}, params)}
+            />
+          }
+        >
+          <Copy color="muted">{t('orders.refund.byHandMessage')}</Copy>
+        </ActionSheet>
+      )}
+    </>
+  );
+}
+
+function Flag({ order, flag: { code, amount, detail } }: { order: ShopOrder; flag: ShopOrder['attention'][number] }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const dismiss = useOrderAction('POST /orders/:id/dismiss');
+  const advice = t(`orders.advice.${code}`, { amount: money(amount ?? 0) });
+  return (
+    <Notice tone="warning" icon="flag" title={t(`orders.flags.${code}`)} message={[detail, advice].filter(Boolean).join('\n')}>
+      <Button compact kind="secondary" label={t('orders.dismiss')} progress={dismiss} onPress={() => dismiss.run(order, { code })} />
+    </Notice>
+  );
+}
+
+/** What the seller must look at, each with its fix. */
+export function AttentionNotices({ order }: { order: ShopOrder }): ReactElement {
+  return (
+    <>
+      {order.refunds.map(refund => refund.status === 'failed' && <FailedRefund key={refund.id} order={order} refund={refund} />)}
+      {order.attention.map(flag => canDismiss(flag.code) && <Flag key={flag.code} order={order} flag={flag} />)}
+    </>
+  );
+}

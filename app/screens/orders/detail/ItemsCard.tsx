@@ -1,0 +1,113 @@
+import type { ShortLine } from '@storefront/core/contract/common';
+import type { OrderLine } from '@storefront/core/contract/orderRecord';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { isClosed, remainingQty, remainingValue } from '@storefront/core/rules/orders/orderFacts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card, Divider } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { Stack } from '../../../components/Stack';
+import { ValueRow } from '../../../components/ValueRow';
+import { useFormats } from '../../../contexts/shop';
+import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
+import type { AboutOrder } from '../sheets/sheetKinds';
+
+/** The number in front is what to pack, so on an open order it leaves out units that were refunded. */
+function ItemRow({ line, short, closed }: { line: OrderLine; short?: ShortLine; closed: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const styles = useStyles();
+  const qty = closed ? line.qty : remainingQty(line);
+  return (
+    <View testID={short ? 'short-line' : 'order-line'} style={[styles.item, short && styles.short]}>
+      <Copy bold color={qty === 0 ? 'muted' : 'text'} style={styles.qty}>
+        {t('orders.detail.times', { qty })}
+      </Copy>
+      <Stack grow row wrap style={styles.facts}>
+        <Stack gap="none" style={styles.words}>
+          <Copy color={qty === 0 ? 'muted' : 'text'} style={qty === 0 && styles.gone}>
+            {line.name}
+          </Copy>
+          {line.qty > 1 && (
+            <Copy variant="small" color="muted">
+              {t('orders.detail.each', { amount: money(line.unitPrice) })}
+            </Copy>
+          )}
+          {qty < line.qty && (
+            <Copy variant="small" color="warning">
+              {t('orders.detail.takenOff', { ordered: line.qty, count: line.refundedQty })}
+            </Copy>
+          )}
+          {short && (
+            <Copy bold variant="small" color="danger">
+              {t('orders.shortLine', { ...short })}
+            </Copy>
+          )}
+        </Stack>
+        <Stack gap="none">
+          <Copy style={styles.amount}>{money(line.unitPrice * qty)}</Copy>
+          {qty < line.qty && (
+            <Copy variant="small" color="muted" style={[styles.amount, styles.gone]}>
+              {money(line.unitPrice * line.qty)}
+            </Copy>
+          )}
+        </Stack>
+      </Stack>
+    </View>
+  );
+}
+
+export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const shortages = new Map(order.shortages?.map(short => [short.lineId, short]));
+  const less = (amount: number): string => t('orders.minus', { amount: money(amount) });
+
+  return (
+    <Card title={t('orders.detail.items')}>
+      <Stack gap="xs">
+        {order.lines.map(line => (
+          <ItemRow key={line.id} line={line} short={shortages.get(line.id)} closed={isClosed(order)} />
+        ))}
+      </Stack>
+      {shortages.size > 0 && <Button compact kind="secondary" label={t('orders.short.fix')} onPress={() => ask('shortage', order)} />}
+      <Divider />
+      {order.total !== order.subtotal && <ValueRow label={t('orders.detail.subtotal')} value={money(order.subtotal)} />}
+      {order.discount > 0 && (
+        <ValueRow
+          label={order.couponCode ? t('orders.detail.coupon', { code: order.couponCode }) : t('orders.detail.discount')}
+          value={less(order.discount)}
+        />
+      )}
+      {order.giftCardApplied > 0 && (
+        <ValueRow label={t('orders.detail.giftCard', { ending: order.giftCardEnding ?? '' })} value={less(order.giftCardApplied)} />
+      )}
+      <ValueRow strong label={t('orders.detail.total')} value={money(order.total)} />
+      {order.refunds.length > 0 && !isClosed(order) && (
+        <>
+          {order.giftCardApplied > 0 && (
+            <>
+              <Divider />
+              <ValueRow label={t('orders.detail.beforeGift')} value={money(order.subtotal - order.discount)} />
+            </>
+          )}
+          <ValueRow label={t('orders.detail.lessRefunds')} value={less(sumOf(order.refunds, refund => refund.amount))} />
+          <ValueRow strong label={t('orders.detail.valueNow')} value={money(remainingValue(order))} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  item: { flexDirection: 'row', gap: SPACE.sm, marginHorizontal: -SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: 6 },
+  short: { borderRadius: RADIUS.md, backgroundColor: colors.tones.danger.tint },
+  qty: { minWidth: 34, fontVariant: ['tabular-nums'] },
+  // The amount drops below the name where both do not fit.
+  facts: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  gone: { textDecorationLine: 'line-through' },
+  amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));

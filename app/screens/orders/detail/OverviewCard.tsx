@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { canTake } from '@storefront/core/rules/orders/transitions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card, Divider } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { OrderStatusPill } from '../../../components/OrderStatusPill';
+import { Stack } from '../../../components/Stack';
+import { StatusPill } from '../../../components/StatusPill';
+import { useFormats } from '../../../contexts/shop';
+import { useNow } from '../../../hooks/ui/useNow';
+import { callNumber, dialable, textNumber, writeTo } from '../../../services/device/contactLinks';
+import { paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
+import { SIZE } from '../../../utils/theme';
+import { timeAgo } from '../../../utils/timeSpan';
+import { ReadyByPill } from '../list/ReadyByPill';
+import type { AboutOrder } from '../sheets/sheetKinds';
+
+function Contact({ order: { customer, customerId } }: { order: ShopOrder }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!customer) return <Copy variant="heading">{t('orders.walkIn')}</Copy>;
+
+  const { name, phone, email } = customer;
+  const dialled = dialable(phone ?? '');
+  return (
+    <Stack row wrap>
+      <Pressable
+        role="link"
+        disabled={!customerId}
+        onPress={() => customerId && navigation.navigate('CustomerDetail', { customerId })}
+        style={({ pressed }) => [styles.person, pressed && styles.pressed]}
+      >
+        <Copy variant="heading">{name}</Copy>
+        {!!(phone ?? email) && (
+          <Copy variant="small" color="muted" numberOfLines={phone ? undefined : 1}>
+            {phone ?? email}
+          </Copy>
+        )}
+      </Pressable>
+      <Stack row gap="xs">
+        {!!dialled && <IconButton tinted icon="call" label={t('orders.detail.call', { name })} onPress={() => callNumber(dialled)} />}
+        {!!dialled && <IconButton tinted icon="sms" label={t('orders.detail.text', { name })} onPress={() => textNumber(dialled)} />}
+        {!!email && <IconButton tinted icon="mail" label={t('orders.detail.write', { name })} onPress={() => writeTo(email)} />}
+      </Stack>
+    </Stack>
+  );
+}
+
+/** Where the order stands, who it is for, and how it reaches them. */
+export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const now = useNow();
+  const way = wayOf(order);
+
+  return (
+    <Card>
+      <Stack row wrap spread>
+        <Stack row wrap gap="xs" style={styles.pills}>
+          <OrderStatusPill order={order} />
+          {order.paymentStatus !== order.status && <StatusPill {...paymentStanding(order, money)} />}
+        </Stack>
+        <Copy variant="small" color="muted">
+          {t('orders.detail.age', { number: order.number, when: timeAgo(order.createdAt, now) })}
+        </Copy>
+      </Stack>
+      <ReadyByPill order={order} now={now} />
+      <Contact order={order} />
+      {!!order.note && <Notice icon="chat-bubble-outline" title={t('orders.detail.buyerNote')} message={order.note} />}
+      <Divider />
+      <Stack row wrap>
+        <Icon name={WAY_ICONS[way]} size={20} />
+        <Stack gap="none" style={styles.way}>
+          <Copy bold>{t(`orders.${way}`)}</Copy>
+          {way === 'delivery' && (
+            <Copy selectable variant="small" color="muted">
+              {order.deliveryAddress}
+            </Copy>
+          )}
+        </Stack>
+        {canTake(order, 'switchToPickup') && (
+          <Button compact kind="quiet" label={t('orders.actions.pickup')} onPress={() => ask('pickup', order)} />
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { flexShrink: 1 },
+  person: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: SIZE.target, justifyContent: 'center' },
+  way: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  pressed: { opacity: 0.7 },
+});

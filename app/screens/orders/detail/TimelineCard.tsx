@@ -1,0 +1,83 @@
+import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
+import { amountReturned } from '@storefront/core/rules/orders/refunds';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { Stack } from '../../../components/Stack';
+import { useFormats } from '../../../contexts/shop';
+import { clockTime, entryTitle } from '../../../utils/orderWords';
+import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
+import type { AboutOrder } from '../sheets/sheetKinds';
+
+function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formats = useFormats();
+  const isLast = entry === order.timeline.at(-1);
+  // The first entry that names a refund is the one that made it.
+  const made = order.refunds.find(({ id }) => id === entry.refundId && entry === order.timeline.find(({ refundId }) => refundId === id));
+  const amounts = made
+    ? [
+        amountReturned(made) > 0 && t('orders.detail.refundOf', { amount: formats.money(amountReturned(made)) }),
+        made.fromDue > 0 && t('orders.detail.offDue', { amount: formats.money(made.fromDue) }),
+      ]
+    : [entry.amount && formats.money(entry.amount)];
+  const facts = [...amounts, entry.method && t(`orders.payment.method.${entry.method}`), entry.reason];
+  const detail = facts.filter(Boolean).join(' · ');
+
+  return (
+    <View role="listitem" style={styles.entry}>
+      <View style={styles.rail}>
+        <View style={[styles.dot, isLast && styles.latest]} />
+        {!isLast && <View style={styles.thread} />}
+      </View>
+      <Stack grow gap="none" style={!isLast && styles.spaced}>
+        <Stack row spread>
+          <Copy bold variant="small" style={styles.words}>
+            {entry.type === 'note' ? t('orders.detail.private') : entryTitle(order, entry)}
+          </Copy>
+          <Copy variant="small" color="muted">
+            {clockTime(entry.at, formats)}
+          </Copy>
+        </Stack>
+        {!!detail && (
+          <Copy variant="small" color="muted">
+            {detail}
+          </Copy>
+        )}
+        {!!entry.text && (
+          <Copy selectable variant="small">
+            {entry.text}
+          </Copy>
+        )}
+      </Stack>
+    </View>
+  );
+}
+
+export function TimelineCard({ order, ask }: AboutOrder): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('orders.detail.timeline')}>
+      <View role="list">
+        {order.timeline.map((entry, index) => (
+          <Entry key={index} order={order} entry={entry} />
+        ))}
+      </View>
+      <Button compact kind="quiet" icon="edit-note" label={t('orders.actions.note')} onPress={() => ask('note', order)} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  entry: { flexDirection: 'row', gap: 12 },
+  rail: { alignItems: 'center', paddingTop: 5, gap: SPACE.xs },
+  dot: { width: 10, height: 10, borderRadius: RADIUS.full, backgroundColor: colors.outline },
+  latest: { backgroundColor: colors.primary },
+  thread: { flex: 1, width: 2, backgroundColor: colors.divider },
+  spaced: { paddingBottom: 12 },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,92 @@
+import { LIMITS } from '@storefront/core/rules/limits';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, Divider } from '../../../components/Card';
+import { ChipChoices } from '../../../components/Chip';
+import { FieldFrame } from '../../../components/form/FieldFrame';
+import { InputBox } from '../../../components/InputBox';
+import { ValueRow } from '../../../components/ValueRow';
+import { useFormats } from '../../../contexts/shop';
+import type { NewOrderValues } from './useNewOrder';
+import type { OrderQuote } from './useOrderQuote';
+
+const METHODS = ['cash', 'card'] as const;
+
+interface CodeProps {
+  control: Control<NewOrderValues>;
+  name: 'couponCode' | 'giftCardCode';
+  label: string;
+  hint?: string;
+  problem?: string;
+  /** A code that matches nothing may be half typed, so that is said only once the seller moves on. */
+  unknown: boolean;
+}
+
+function CodeField({ control, name, label, hint, problem, unknown }: CodeProps): ReactElement {
+  const { field } = useController({ control, name });
+  const [typing, setTyping] = useState(false);
+  const error = unknown && typing ? undefined : problem;
+  return (
+    <FieldFrame optional label={label} hint={hint} error={error}>
+      <InputBox
+        ref={field.ref}
+        aria-label={label}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={LIMITS.code}
+        value={field.value}
+        invalid={error !== undefined}
+        onChangeText={text => {
+          setTyping(true);
+          field.onChange(text);
+        }}
+        onBlur={() => setTyping(false)}
+      />
+    </FieldFrame>
+  );
+}
+
+export function PaymentTermsCard({ control, quote }: { control: Control<NewOrderValues>; quote: OrderQuote }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const { field: method } = useController({ control, name: 'paymentMethod' });
+  const { couponProblem, giftCard, discount, giftCardApplied } = quote;
+  const giftStanding = giftCard === null ? 'unknown' : giftCard?.status;
+  const less = (amount: number): string => t('orders.minus', { amount: money(amount) });
+
+  return (
+    <Card title={t('newOrder.payment')} testID="payment-terms">
+      {(quote.total > 0 || quote.lines.length === 0) && (
+        <FieldFrame label={t('newOrder.paysBy')} hint={t('newOrder.paysLater')}>
+          <ChipChoices
+            label={t('newOrder.paysBy')}
+            choices={METHODS.map(value => ({ value, label: t(`orders.payment.method.${value}`) }))}
+            value={method.value}
+            onChange={method.onChange}
+          />
+        </FieldFrame>
+      )}
+      <CodeField
+        control={control}
+        name="couponCode"
+        label={t('newOrder.coupon')}
+        problem={couponProblem ? t(`refusals.${couponProblem}`) : undefined}
+        unknown={couponProblem === 'coupon_unknown'}
+      />
+      <CodeField
+        control={control}
+        name="giftCardCode"
+        label={t('newOrder.giftCard')}
+        hint={giftCard ? t('newOrder.giftCardBalance', { amount: money(giftCard.balance) }) : undefined}
+        problem={giftStanding && giftStanding !== 'active' ? t(`newOrder.giftCardProblems.${giftStanding}`) : undefined}
+        unknown={giftStanding === 'unknown'}
+      />
+      <Divider />
+      <ValueRow label={t('orders.detail.subtotal')} value={money(quote.subtotal)} />
+      {discount > 0 && <ValueRow label={t('orders.detail.discount')} value={less(discount)} color="success" />}
+      {giftCardApplied > 0 && <ValueRow label={t('newOrder.giftCardApplied')} value={less(giftCardApplied)} color="success" />}
+      <ValueRow strong label={t('orders.detail.total')} value={money(quote.total)} />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { PagedList } from '../../../components/PagedList';
+import { Toolbar } from '../../../components/Screen';
+import { SearchField } from '../../../components/SearchField';
+import type { NewOrder } from './useNewOrder';
+import { usePagedList } from '../../../hooks/data/usePagedList';
+import { themedStyles } from '../../../utils/theme';
+import { WantedRow } from './WantedRow';
+
+interface Props extends Pick<NewOrder, 'quote' | 'setQty'> {
+  /** Called before another screen opens. */
+  onLeave?: () => void;
+}
+
+export function ProductChooser({ quote, setQty, onLeave }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [q, setQ] = useState('');
+  const list = usePagedList('GET /stores/:id/products', { query: { q, active: true } });
+  const addProduct = (): void => {
+    onLeave?.();
+    navigation.navigate('ProductEditor');
+  };
+
+  return (
+    <View style={styles.ground}>
+      <Toolbar>
+        <SearchField label={t('catalog.products.search')} onSearch={setQ} />
+      </Toolbar>
+      <PagedList
+        list={list}
+        extraData={quote}
+        empty={{ icon: 'inventory-2', title: t('newOrder.noProducts'), action: { label: t('catalog.products.add'), onPress: addProduct } }}
+        renderRow={product => {
+          const qty = quote.lines.find(line => line.product.id === product.id)?.qty ?? 0;
+          const line = { product, qty, unitPrice: quote.priceOf(product), withdrawn: false };
+          return (
+            <Card rows>
+              <WantedRow key={product.id} line={line} onQty={count => setQty(product, count)} />
+            </Card>
+          );
+        }}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({ ground: { flex: 1, backgroundColor: colors.background } }));

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { Notice } from '../../../components/Notice';
+import { Stack } from '../../../components/Stack';
+import type { NewOrder } from './useNewOrder';
+import { SPACE } from '../../../utils/theme';
+import { WantedRow } from './WantedRow';
+
+interface Props {
+  order: NewOrder;
+  /** Left out where the products stand beside the form. */
+  onAdd?: () => void;
+}
+
+export function WantedItemsCard({ order: { quote, setQty, linesError }, onAdd }: Props): ReactElement {
+  const { t } = useTranslation();
+  const short = quote.lines.some(line => line.qty > line.product.stock);
+  const hint = linesError ?? (!onAdd && quote.lines.length === 0 && t('newOrder.tapToAdd'));
+
+  return (
+    <Card rows title={t('newOrder.items')} testID="wanted-items">
+      {quote.lines.map(line => (
+        <WantedRow key={line.product.id} line={line} onQty={qty => setQty(line.product, qty)} />
+      ))}
+      {!!(short || hint || onAdd) && (
+        <Stack style={styles.foot}>
+          {short && <Notice tone="warning" message={t('newOrder.shortHint')} />}
+          {onAdd && <Button kind="secondary" icon="add" label={t('newOrder.addProducts')} onPress={onAdd} />}
+          {!!hint && (
+            <Copy variant="small" color={linesError ? 'danger' : 'muted'}>
+              {hint}
+            </Copy>
+          )}
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ foot: { padding: SPACE.md, paddingTop: 12 } });

@@ -1,0 +1,67 @@
+import { LIMITS } from '@storefront/core/rules/limits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Copy } from '../../../components/Copy';
+import { IconSquare } from '../../../components/IconSquare';
+import { ProductThumb } from '../../../components/ProductThumb';
+import { Stack } from '../../../components/Stack';
+import { Stepper } from '../../../components/Stepper';
+import { useFormats } from '../../../contexts/shop';
+import type { QuotedLine } from './useOrderQuote';
+import { SIZE, SPACE, themedStyles } from '../../../utils/theme';
+
+/** Below this width, a photo would leave the name no room beside the stepper. */
+const ROOM_FOR_PHOTO = 380;
+
+/** A product with its price and stock. One tap adds it, and from then on it has a stepper. */
+export function WantedRow({ line, onQty }: { line: QuotedLine; onQty: (qty: number) => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { money } = useFormats();
+  const { width, fontScale } = useWindowDimensions();
+  const { product, qty, unitPrice, withdrawn } = line;
+  const { name, stock } = product;
+
+  const short = qty > stock;
+  const inStock = stock === 0 ? t('catalog.soldOut') : t('catalog.inStock', { count: stock });
+  const standing = short ? t('orders.shortLine', { needed: qty, available: stock }) : inStock;
+  const facts = (
+    <>
+      {width / fontScale >= ROOM_FOR_PHOTO && <ProductThumb name={name} photo={product.photos[0]} style={styles.photo} />}
+      <Stack grow gap="none">
+        <Copy bold>{name}</Copy>
+        <Stack row wrap gap="none" style={styles.figures}>
+          <Copy variant="small">{money(unitPrice)}</Copy>
+          <Copy variant="small" color={withdrawn ? 'danger' : short || stock === 0 ? 'warning' : 'muted'}>
+            {withdrawn ? t('newOrder.withdrawn') : standing}
+          </Copy>
+        </Stack>
+      </Stack>
+    </>
+  );
+
+  return qty > 0 ? (
+    <View style={styles.row}>
+      {facts}
+      <Stepper typable name={name} value={qty} max={LIMITS.quantity} onChange={onQty} />
+    </View>
+  ) : (
+    <Pressable
+      role="button"
+      aria-label={[t('newOrder.addProduct', { name }), money(unitPrice), inStock].join(', ')}
+      onPress={() => onQty(1)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {facts}
+      <IconSquare icon="add" size={SIZE.target} />
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 12 },
+  pressed: { backgroundColor: colors.pressed },
+  photo: { width: 40, height: 40 },
+  figures: { columnGap: SPACE.sm },
+}));

@@ -1,0 +1,101 @@
+import type { CollectMethod, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopProduct } from '@storefront/core/contract/products';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { useServices } from '../../../contexts/services';
+import { keepOrders } from '../../../services/orders/orderCache';
+import { refreshReads } from '../../../services/api/reads';
+import { showToast } from '../../../services/toasts';
+import { namedCustomer, NO_CUSTOMER, type CustomerValues } from '../../../utils/customerValues';
+import { showFieldErrors } from '../../../utils/formErrors';
+import { useOrderQuote, type OrderQuote, type WantedLine } from './useOrderQuote';
+import { useWrite, type WriteProgress } from '../../../hooks/data/useWrite';
+
+export interface NewOrderValues extends CustomerValues, Record<'deliveryAddress' | 'couponCode' | 'giftCardCode' | 'note', string> {
+  lines: WantedLine[];
+  fulfilment: ShopOrder['fulfilment'];
+  paymentMethod: CollectMethod;
+}
+
+export interface NewOrder {
+  form: UseFormReturn<NewOrderValues>;
+  quote: OrderQuote;
+  /** 0 removes the product. */
+  setQty: (product: ShopProduct, qty: number) => void;
+  linesError: string | undefined;
+  submit: () => void;
+  progress: WriteProgress;
+}
+
+const BLANK: NewOrderValues = {
+  customer: NO_CUSTOMER,
+  lines: [],
+  fulfilment: 'pickup',
+  deliveryAddress: '',
+  paymentMethod: 'cash',
+  couponCode: '',
+  giftCardCode: '',
+  note: '',
+};
+
+function checkLines({ length }: WantedLine[]): string | undefined {
+  if (length === 0) return t('newOrder.noItems');
+  return length > LIMITS.orderLines ? t('newOrder.tooManyItems', { most: LIMITS.orderLines }) : undefined;
+}
+
+export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
+  const { cache } = useServices();
+  const form = useForm({ defaultValues: BLANK });
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: 'lines', rules: { validate: checkLines } });
+  const [customer, couponCode, giftCardCode] = useWatch({ control, name: ['customer.saved', 'couponCode', 'giftCardCode'] });
+  const quote = useOrderQuote(field.value, customer, couponCode, giftCardCode);
+
+  // One key for the whole form, so that an edit after a lost reply cannot make a second order unnoticed.
+  const [key, setKey] = useState(() => uuid());
+  const create = useWrite('POST /stores/:id/orders', {
+    onDone(order) {
+      keepOrders(cache, [order]);
+      showToast({ title: t('newOrder.created', { number: order.number }) });
+      onCreated(order);
+    },
+    onRefused(refusal) {
+      if (refusal.code === 'key_reused') {
+        showToast({ tone: 'danger', title: t('newOrder.alreadyCreated'), detail: t('newOrder.alreadyCreatedHint') });
+        setKey(uuid());
+        return true;
+      }
+      // The form then shows the reason beside the product or the code.
+      refreshReads(cache, ['/products', '/coupons', '/gift-cards']);
+      if (refusal.code.startsWith('coupon_')) form.setFocus('couponCode');
+      if (refusal.code === 'gift_card_unusable') form.setFocus('giftCardCode');
+      return showFieldErrors(form, refusal);
+    },
+  });
+
+  function setQty(product: ShopProduct, qty: number): void {
+    const before = form.getValues('lines');
+    const lines = before.some(line => line.product.id === product.id) ? before : [...before, { product, qty }];
+    field.onChange(lines.map(line => (line.product.id === product.id ? { ...line, qty } : line)).filter(line => line.qty > 0));
+  }
+
+  const submit = form.handleSubmit(
+    ({ customer, lines, deliveryAddress, ...rest }) =>
+      create.run({
+        key,
+        body: {
+          ...rest,
+          ...namedCustomer(customer),
+          ...(rest.fulfilment === 'delivery' && { deliveryAddress }),
+          lines: lines.map(({ product, qty }) => ({ productId: product.id, qty })),
+        },
+      }),
+    // The items have no field to take the focus, and may have scrolled out of sight.
+    ({ lines }) => lines?.message && showToast({ tone: 'danger', title: lines.message })
+  );
+
+  return { form, quote, setQty, linesError: fieldState.error?.message, submit, progress: create };
+}

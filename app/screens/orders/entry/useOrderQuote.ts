@@ -1,0 +1,81 @@
+import type { Page } from '@storefront/core/contract/common';
+import type { ShopCoupon } from '@storefront/core/contract/coupons';
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import type { ShopProduct } from '@storefront/core/contract/products';
+import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { couponProblem, subtotalOf, totalsOf, unitPriceFor, type CouponProblem, type Totals } from '@storefront/core/rules/money/pricing';
+import { Refusal } from '@storefront/core/rules/refusal';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useServices } from '../../../contexts/services';
+import { useShop } from '../../../contexts/shop';
+import { callLoosely } from '../../../services/api/api';
+import { readKey } from '../../../services/api/reads';
+import { useSettled } from '../../../hooks/forms/useSettled';
+import { useStoreDay } from '../../../hooks/ui/useStoreDay';
+
+export interface WantedLine {
+  product: ShopProduct;
+  qty: number;
+}
+
+export interface QuotedLine extends WantedLine {
+  unitPrice: number;
+  /** Deleted or switched off since it was added. */
+  withdrawn: boolean;
+}
+
+export interface OrderQuote extends Totals {
+  lines: QuotedLine[];
+  priceOf: (product: ShopProduct) => number;
+  couponProblem: CouponProblem | null;
+  /** Null if there is no such card, and undefined while no code has been looked up. */
+  giftCard: ShopGiftCard | null | undefined;
+}
+
+interface Coded {
+  'GET /stores/:id/coupons': ShopCoupon;
+  'GET /stores/:id/gift-cards': ShopGiftCard;
+}
+
+/** The record with a code: null if there is none, and undefined until that is known. Half-typed codes are not saved. */
+function useByCode<R extends keyof Coded>(route: R, typed: string): Coded[R] | null | undefined {
+  const { api } = useServices();
+  const code = useSettled(typed);
+  const request = { query: { code: code.slice(0, LIMITS.code) } };
+  const { data } = useQuery({
+    queryKey: readKey(route, request),
+    queryFn: async ({ signal }) => (await callLoosely(api, route, { ...request, signal })) as Page<Coded[R]>,
+    enabled: code !== '',
+    gcTime: 0,
+    meta: { transient: true },
+  });
+  return data && code === typed ? (data.items[0] ?? null) : undefined;
+}
+
+/** What the server will charge, by the rules that it runs. It follows prices and stock that change while the form is open. */
+export function useOrderQuote(wanted: WantedLine[], customer: ShopCustomer | null, couponCode: string, giftCardCode: string): OrderQuote {
+  const { api } = useServices();
+  const { audience } = useShop();
+  const { today } = useStoreDay();
+  const coupon = useByCode('GET /stores/:id/coupons', cleanCouponCode(couponCode));
+  const giftCard = useByCode('GET /stores/:id/gift-cards', cleanGiftCardCode(giftCardCode));
+  const products = useQueries({
+    queries: wanted.map(({ product }) => {
+      const [route, params] = ['GET /stores/:id/products/:productId', { productId: product.id }] as const;
+      return { queryKey: readKey(route, { params }), queryFn: () => api.call(route, { params }), staleTime: 0 };
+    }),
+  });
+
+  const priceOf = (product: ShopProduct): number => unitPriceFor(product, audience, customer);
+  const lines = wanted.map(({ product: added, qty }, index) => {
+    const { data, error } = products[index] ?? {};
+    const product = data && data.updatedAt >= added.updatedAt ? data : added;
+    return { product, qty, unitPrice: priceOf(product), withdrawn: !product.active || (error instanceof Refusal && error.status === 404) };
+  });
+  const subtotal = subtotalOf(lines);
+  const problem = coupon === undefined ? null : couponProblem(coupon ?? undefined, subtotal, today);
+  const totals = totalsOf(subtotal, problem ? null : coupon, giftCard?.status === 'active' ? giftCard.balance : 0);
+  return { ...totals, lines, priceOf, couponProblem: problem, giftCard };
+}

@@ -1,0 +1,85 @@
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { Refusal } from '@storefront/core/rules/refusal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Stack } from '../../../components/Stack';
+import { useServices } from '../../../contexts/services';
+import { useFormats } from '../../../contexts/shop';
+import type { PagedRead } from '../../../hooks/data/usePagedList';
+import { useWrite } from '../../../hooks/data/useWrite';
+import { keepOrders } from '../../../services/orders/orderCache';
+import { showToast } from '../../../services/toasts';
+import { failureReason } from '../../../utils/failureReason';
+import { whatHappened } from '../../../utils/orderWords';
+import { shortProducts } from '../sheets/shortProducts';
+import type { BatchResult } from './BatchResultSheet';
+import { eligibleFor, type BatchAction, type Selection } from './useSelection';
+
+type HeldBack = ReplyOf<'POST /stores/:id/orders/batch'>['heldBack'][number];
+
+interface Props {
+  action: BatchAction;
+  list: PagedRead<ShopOrder>;
+  selection: Selection;
+  onHeldBack: (result: BatchResult) => void;
+}
+
+export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { cache } = useServices();
+  const formats = useFormats();
+  const ticked = [...(selection.ticked?.values() ?? [])];
+  const eligible = eligibleFor(action, list.data);
+  const offered = eligible.slice(0, LIMITS.bulkOrders);
+  const hasAll = offered.every(order => selection.ticked?.has(order.id));
+  const isCapped = list.hasMore || eligible.length > offered.length;
+
+  function reasonFor({ order, refusal }: HeldBack): string {
+    const seen = selection.ticked?.get(order.id);
+    const shortages = shortProducts({ ...order, shortages: refusal.lines }).map(short => t('orders.shortProduct', { ...short }));
+    return (
+      shortages.join('\n') || (seen && whatHappened(seen, order, formats)) || failureReason(new Refusal(409, refusal.code, refusal.message))
+    );
+  }
+
+  const batch = useWrite('POST /stores/:id/orders/batch', {
+    onDone({ done, heldBack }) {
+      keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
+      selection.stop();
+      const summary = t(`orders.batch.${action}Done`, { count: done.length });
+      if (heldBack.length === 0) return showToast({ title: summary });
+      onHeldBack({
+        summary: done.length > 0 ? summary : undefined,
+        heldBack: heldBack.map(held => ({ ...held, reason: reasonFor(held) })),
+      });
+    },
+  });
+
+  const allLabel = isCapped ? t('orders.batch.oldest', { count: offered.length }) : t('orders.batch.all');
+  return (
+    <Stack row>
+      <IconButton icon="close" color="muted" label={t('orders.batch.stop')} disabled={batch.busy} onPress={selection.stop} />
+      <Button
+        grow
+        compact
+        kind="secondary"
+        label={hasAll ? t('orders.batch.none') : allLabel}
+        busy={list.hasMore && !list.error && (list.data?.length ?? 0) < LIMITS.bulkOrders}
+        disabled={batch.busy}
+        onPress={() => selection.replace(hasAll ? [] : offered)}
+      />
+      <Button
+        grow
+        compact
+        label={t(`orders.batch.${action}`, { count: ticked.length })}
+        disabled={ticked.length === 0}
+        progress={batch}
+        onPress={() => batch.run({ body: { action, orders: ticked.map(({ id, version }) => ({ id, version })) } })}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { orderName } from '../../../utils/orderWords';
+import { SPACE } from '../../../utils/theme';
+import { ActionSheet } from '../sheets/ActionSheet';
+
+export interface BatchResult {
+  /** What did go through, if anything. */
+  summary?: string;
+  heldBack: { order: ShopOrder; reason: string }[];
+}
+
+interface Props {
+  result: BatchResult;
+  onOpen: (order: ShopOrder) => void;
+  onClose: () => void;
+}
+
+export function BatchResultSheet({ result: { summary, heldBack }, onOpen, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ActionSheet
+      title={t('orders.batch.heldBack', { count: heldBack.length })}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      {!!summary && <Notice tone="success" message={summary} />}
+      <View style={styles.rows}>
+        {heldBack.map(({ order, reason }) => (
+          <ListRow
+            key={order.id}
+            icon="pause"
+            tone="warning"
+            title={orderName(order)}
+            subtitle={reason}
+            onPress={() => {
+              onClose();
+              onOpen(order);
+            }}
+          />
+        ))}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACE.md } });

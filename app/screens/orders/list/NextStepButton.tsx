@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { nextStep } from '@storefront/core/rules/orders/transitions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import type { IconName } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Stack } from '../../../components/Stack';
+import { useFormats } from '../../../contexts/shop';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import type { WriteProgress } from '../../../hooks/data/useWrite';
+import { announce } from '../sheets/announce';
+import type { Ask } from '../sheets/sheetKinds';
+import { useAccept } from '../sheets/useAccept';
+
+type Step = NonNullable<ReturnType<typeof nextStep>>;
+
+interface Props {
+  order: ShopOrder;
+  ask: Ask;
+  /** On a card, where the button also says which order it is for. */
+  compact?: boolean;
+}
+
+const ICONS: Record<Step, IconName> = {
+  accept: 'check',
+  ready: 'shopping-bag',
+  requestDelivery: 'local-shipping',
+  fulfil: 'done-all',
+  recordPayment: 'payments',
+};
+
+function StepButton({
+  order,
+  compact,
+  step,
+  ...button
+}: Props & { step: Step; progress?: WriteProgress; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const wording = step === 'requestDelivery' && order.delivery?.status === 'failed' ? 'sendAgain' : step;
+  const label = t(`orders.actions.${wording}`, { amount: money(order.due) });
+  return (
+    <Button
+      {...button}
+      grow
+      compact={compact}
+      kind={step === 'recordPayment' ? 'pay' : 'primary'}
+      icon={ICONS[step]}
+      label={label}
+      spokenLabel={compact ? t('orders.onOrder', { action: label, number: order.number }) : undefined}
+    />
+  );
+}
+
+function AcceptButton(props: Props): ReactElement {
+  const { order, ask } = props;
+  const { t } = useTranslation();
+  const accept = useAccept({ ask });
+  return (
+    <>
+      <StepButton {...props} step="accept" progress={accept} onPress={() => accept.run(order)} />
+      <IconButton
+        tinted
+        icon="schedule"
+        label={t('orders.onOrder', { action: t('orders.actions.readyBy'), number: order.number })}
+        disabled={accept.busy}
+        onPress={() => ask('readyBy', order)}
+      />
+    </>
+  );
+}
+
+function OneTapButton(props: Props & { step: 'ready' | 'fulfil' }): ReactElement {
+  const action = useOrderAction(`POST /orders/:id/${props.step}`, { onDone: order => announce(props.step, order) });
+  return <StepButton {...props} progress={action} onPress={() => action.run(props.order)} />;
+}
+
+/** The one step that moves an order on, or nothing once it is finished. */
+export function NextStepButton(props: Props): ReactElement | null {
+  const { order, ask } = props;
+  const navigation = useNavigation();
+  const step = nextStep(order);
+  if (!step) return null;
+
+  function button(next: Step): ReactElement {
+    if (next === 'accept') return <AcceptButton {...props} />;
+    if (next === 'requestDelivery') {
+      return <StepButton {...props} step={next} onPress={() => navigation.navigate('DeliveryRequest', { orderId: order.id })} />;
+    }
+    if (next === 'recordPayment') return <StepButton {...props} step={next} onPress={() => ask('payment', order)} />;
+    if (next === 'fulfil' && order.due > 0) return <StepButton {...props} step={next} onPress={() => ask('fulfil', order)} />;
+    return <OneTapButton {...props} step={next} />;
+  }
+
+  // The key keeps a spinner, or the keyboard's focus, from passing to another order or the step after.
+  return (
+    <Stack row key={`${order.id} ${step}`}>
+      {button(step)}
+    </Stack>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { useHeaderButtons } from '../../../hooks/ui/useHeaderButtons';
+import { useTwoPane } from '../../../hooks/ui/useTwoPane';
+import type { TabProps } from '../../../navigation/routes';
+import { themedStyles } from '../../../utils/theme';
+import { OrderPane } from '../detail/OrderPane';
+import { ORDER_FILTERS, ORDER_TABS } from './OrderFilters';
+import { OrderList } from './OrderList';
+
+export default function OrdersScreen({ navigation, route: { params } }: TabProps<'Orders'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const twoPane = useTwoPane();
+  const [openId, setOpenId] = useState<string>();
+  useHeaderButtons([{ icon: 'add', label: t('orders.create'), onPress: () => navigation.navigate('NewOrder') }]);
+
+  const showBeside = useCallback((order: ShopOrder | undefined) => setOpenId(order?.id), []);
+  const showAbove = useCallback((order: ShopOrder) => navigation.navigate('OrderDetail', { orderId: order.id }), [navigation]);
+
+  return (
+    <View style={styles.panes}>
+      <View style={twoPane ? styles.list : styles.fill}>
+        <OrderList
+          // The params may come from an address that someone typed.
+          tab={ORDER_TABS.find(tab => tab === params?.tab) ?? 'new'}
+          filter={ORDER_FILTERS.find(filter => filter === params?.filter)}
+          onShow={place => navigation.setParams(place)}
+          openId={twoPane ? openId : undefined}
+          onOpen={twoPane ? showBeside : showAbove}
+          onFirst={twoPane ? showBeside : undefined}
+        />
+      </View>
+      {twoPane && (
+        <View style={styles.fill}>
+          {openId ? (
+            <OrderPane key={openId} orderId={openId} />
+          ) : (
+            <EmptyState icon="receipt-long" tone="neutral" title={t('orders.empty.detail')} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  list: { width: '38%', minWidth: 380, maxWidth: 480, borderEndWidth: 1, borderEndColor: colors.divider },
+  fill: { flex: 1 },
+}));

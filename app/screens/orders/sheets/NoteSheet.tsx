@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/form/TextField';
+import { useServices } from '../../../contexts/services';
+import { useWrite } from '../../../hooks/data/useWrite';
+import { keepOrders } from '../../../services/orders/orderCache';
+import { ActionSheet } from './ActionSheet';
+import { announce } from './announce';
+import type { OrderSheetProps } from './sheetKinds';
+
+/** A note holds whatever else has happened to the order, so it names no version. */
+export function NoteSheet({ order, onClose }: OrderSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { cache } = useServices();
+  const form = useForm({ defaultValues: { text: '' } });
+  const add = useWrite('POST /orders/:id/notes', {
+    onDone(noted) {
+      keepOrders(cache, [noted]);
+      onClose();
+      announce('note', noted);
+    },
+  });
+  return (
+    <ActionSheet
+      title={t('orders.actions.note')}
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      sending={add.busy}
+      footer={
+        <Button label={t('common.save')} progress={add} onPress={form.handleSubmit(body => add.run({ params: { id: order.id }, body }))} />
+      }
+    >
+      <TextField autoFocus control={form.control} name="text" kind="note" label={t('orders.noteLabel')} hint={t('orders.noteHint')} />
+    </ActionSheet>
+  );
+}

@@ -1,0 +1,143 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { heldQty, keptTotal, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
+import { canTake } from '@storefront/core/rules/orders/transitions';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { Notice } from '../../../components/Notice';
+import { Stack } from '../../../components/Stack';
+import { useFormats } from '../../../contexts/shop';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { showToast } from '../../../services/toasts';
+import { ActionSheet } from './ActionSheet';
+import { announce } from './announce';
+import { GoodsBackQuestion, isWithDriver } from './GoodsBackQuestion';
+import { RefundLine } from './RefundLine';
+import { RefundPreview } from './RefundPreview';
+import type { OrderSheetProps } from './sheetKinds';
+
+/** Before fulfilment, units of an order that nothing was paid for are removed, not refunded. */
+export const onlyRemoves = (order: ShopOrder): boolean => !canTake(order, 'refundAll') && keptTotal(order) === 0;
+
+const LEAST_FOOTER_HEIGHT = 130;
+/** On a shorter screen, or with larger text, a pinned preview would leave the lines no room. */
+const ROOM_TO_PIN_PREVIEW = 700;
+
+/** Never shrinks, so that the steppers above it stay under the finger while the preview changes. */
+function Steady({ least = 0, children }: { least?: number; children: ReactNode }): ReactElement {
+  const [minHeight, setMinHeight] = useState(least);
+  return (
+    <Stack
+      style={[styles.footer, { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
+    >
+      {children}
+    </Stack>
+  );
+}
+
+export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = height / fontScale >= ROOM_TO_PIN_PREVIEW;
+  const mayTakeAll = canTake(order, 'refundAll');
+  const [presetToAll, setPresetToAll] = useState(mayTakeAll);
+  const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
+  const [restocks, setRestocks] = useState<Record<string, boolean | undefined>>({});
+  const [goodsBack, setGoodsBack] = useState<boolean>();
+
+  const refund = useOrderAction('POST /orders/:id/refund', {
+    onOvertaken,
+    onDone(after) {
+      onClose();
+      const made = after.refunds.at(-1);
+      if (!made || made.amount === made.fromDue) return announce('remove', after);
+      const amount = money(amountReturned(made));
+      showToast({ title: t(made.status === 'done' ? 'orders.done.refund' : 'orders.done.refundPending', { amount }) });
+    },
+  });
+
+  const isUnanswered = isWithDriver(order) && goodsBack === undefined;
+  const picks = order.lines
+    .filter(line => remainingQty(line) > 0)
+    .map(line => ({
+      line,
+      qty: Math.min(quantities[line.id] ?? (presetToAll ? Infinity : 0), remainingQty(line)),
+      restock: restocks[line.id] ?? goodsBack ?? true,
+    }));
+  const lines = picks.filter(pick => pick.qty > 0).map(({ line, qty, restock }) => ({ lineId: line.id, qty, restock }));
+  const plan = planRefund(order, { lines });
+  const returned = amountReturned(plan);
+  const label =
+    returned > 0
+      ? t('orders.refund.confirm', { amount: money(returned) })
+      : t('orders.refund.confirmRemove', { amount: money(plan.amount) });
+
+  const preset = (toAll: boolean): void => {
+    setPresetToAll(toAll);
+    setQuantities({});
+  };
+  const mustCancel = plan.takesAll && !mayTakeAll;
+  const preview = lines.length > 0 && !isUnanswered && !mustCancel && <RefundPreview order={order} plan={plan} />;
+  const footer = mustCancel ? (
+    <>
+      <Notice tone="warning" message={t('orders.refund.cancelInstead')} />
+      <Button kind="danger" label={t('orders.actions.cancel')} onPress={() => ask('cancel', order)} />
+    </>
+  ) : (
+    <>
+      {isPinned && preview}
+      <Button
+        kind="danger"
+        label={lines.length > 0 ? label : t('orders.refund.choose')}
+        disabled={lines.length === 0 || isUnanswered}
+        progress={refund}
+        onPress={() => refund.run(order, { lines })}
+      />
+    </>
+  );
+
+  return (
+    <ActionSheet
+      title={t(onlyRemoves(order) ? 'orders.refund.removeTitle' : 'orders.refund.title', { number: order.number })}
+      onClose={onClose}
+      sending={refund.busy}
+      footer={<Steady least={isPinned ? LEAST_FOOTER_HEIGHT : 0}>{footer}</Steady>}
+    >
+      {isWithDriver(order) && <GoodsBackQuestion value={goodsBack} onChange={setGoodsBack} />}
+      <Stack>
+        {mayTakeAll && picks.length > 1 && (
+          <Stack row spread>
+            <Copy color="muted">{t(plan.takesAll ? 'orders.refund.whole' : 'orders.refund.part')}</Copy>
+            <Button
+              compact
+              kind="quiet"
+              label={t(plan.takesAll ? 'orders.batch.none' : 'orders.batch.all')}
+              onPress={() => preset(!plan.takesAll)}
+            />
+          </Stack>
+        )}
+        {picks.map(({ line, qty, restock }, index) => (
+          <Fragment key={line.id}>
+            {index > 0 && <Divider />}
+            <RefundLine
+              line={line}
+              qty={qty}
+              restock={heldQty(line) > 0 && !isUnanswered ? restock : undefined}
+              onQty={next => setQuantities(last => ({ ...last, [line.id]: next }))}
+              onRestock={next => setRestocks(last => ({ ...last, [line.id]: next }))}
+            />
+          </Fragment>
+        ))}
+      </Stack>
+      {!isPinned && <Steady>{preview}</Steady>}
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { justifyContent: 'flex-end' } });

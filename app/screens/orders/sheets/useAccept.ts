@@ -1,0 +1,36 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { useRef } from 'react';
+import { useServices } from '../../../contexts/services';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import type { WriteProgress } from '../../../hooks/data/useWrite';
+import { fileOrders } from '../../../services/orders/orderCache';
+import { closeAndAnnounce } from './announce';
+import type { OrderSheetProps } from './sheetKinds';
+
+type Setting = Pick<OrderSheetProps, 'ask'> & Partial<Pick<OrderSheetProps, 'onClose' | 'onOvertaken'>>;
+
+/** Accepts a whole order. If stock is short, it shows the short lines and the ways on from there. */
+export function useAccept({ ask, onClose = () => {}, onOvertaken }: Setting): WriteProgress & {
+  run: (order: ShopOrder, readyBy?: string) => Promise<void>;
+} {
+  const { cache } = useServices();
+  const promised = useRef<string>(undefined);
+  const accept = useOrderAction('POST /orders/:id/accept', {
+    onDone: closeAndAnnounce('accept', onClose),
+    onOvertaken,
+    onRefused({ code, details }, order) {
+      if (code !== 'short_stock') return false;
+      const short = { ...order, shortages: details.lines };
+      fileOrders(cache, [short]);
+      ask('shortage', short, promised.current);
+      return true;
+    },
+  });
+  return {
+    ...accept,
+    run(order, readyBy) {
+      promised.current = readyBy;
+      return accept.run(order, { readyBy });
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import { Refusal } from '@storefront/core/rules/refusal';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { useStore } from 'zustand';
+import { useServices } from '../../contexts/services';
+import { useShop } from '../../contexts/shop';
+import { useTill } from '../../contexts/till';
+import type { TillSale } from '../../repositories/queuedSales';
+import { closeCheckoutView, openCheckoutView } from '../../services/device/checkoutView';
+import { saleRequest } from '../../services/till/saleQueue';
+import { failureReason } from '../../utils/failureReason';
+import type { PricedCart } from './useBill';
+import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
+
+const POLL_MS = 1000;
+const CARD_PATIENCE_MS = 120_000;
+const OPENING_TIMEOUT_MS = 20_000;
+
+export interface Checkout extends PricedCart {
+  /** Why the last try made no sale. */
+  failure: string | null;
+  busy: boolean;
+  /** The buyer is still expected to pay. Otherwise an open card payment's outcome is unknown. */
+  isWaiting: boolean;
+  cardProgress: WriteProgress;
+  take(method: 'cash' | 'gift_card', tendered: number | null): Promise<void>;
+  chargeCard(): Promise<void>;
+  stopWaiting(): void;
+  /** Asks once more, and lets go of the card payment unless it was paid. */
+  giveUpCard(): Promise<void>;
+}
+
+export function useTendering(live: PricedCart): Checkout {
+  const { t } = useTranslation();
+  const till = useTill();
+  const { server } = useServices();
+  const storeId = useShop().id;
+  const isSelling = useStore(till.counter.state, state => state.sellingAs !== null);
+  const hasCharge = useStore(till.counter.state, state => state.charge !== null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const [isWaiting, setIsWaiting] = useState(false);
+  // The seller has told the buyer this total, so only a change of the cart may move it.
+  const [priced, setPriced] = useState(live);
+  if (priced.cart !== live.cart) setPriced(live);
+
+  const fail = (error: unknown): void => setFailure(error instanceof Refusal ? failureReason(error) : t('pos.notSaved'));
+  const opening = useWrite('POST /pos/charge', {
+    onRefused(refusal) {
+      void till.catalog.refresh(true);
+      fail(refusal);
+      return true;
+    },
+  });
+  // After a refusal the fresh figures are shown as they come.
+  if (failure && priced !== live && !isSelling) setPriced(live);
+
+  function saleBy(paymentMethod: TillSale['paymentMethod'], tendered: number | null): TillSale {
+    const { problems, isWholesale, ...sold } = priced.bill;
+    const { customer, booking } = priced.cart;
+    const names = { storeId, offlineId: uuid(), bookingId: booking?.id ?? null, paymentRef: null };
+    setFailure(null);
+    return { ...sold, ...names, customer, paymentMethod, tendered, soldAt: new Date().toISOString() };
+  }
+
+  async function check(): Promise<void> {
+    const outcome = await till.checkCharge().catch(fail);
+    if (outcome === 'declined' || outcome === 'refunded') setFailure(t(`pos.card.${outcome}`));
+    if (outcome !== 'unknown') closeCheckoutView();
+  }
+  const poll = useEffectEvent(() => void check());
+  useEffect(() => {
+    if (!hasCharge) return;
+    poll();
+    const timers = [setInterval(() => poll(), POLL_MS), setTimeout(() => setIsWaiting(false), CARD_PATIENCE_MS)];
+    return () => timers.forEach(timer => clearTimeout(timer));
+  }, [hasCharge]);
+
+  return {
+    ...priced,
+    failure,
+    isWaiting,
+    busy: isSelling || opening.busy,
+    cardProgress: opening,
+    take: (method, tendered) => till.sell(saleBy(method, tendered)).catch(fail),
+    async chargeCard() {
+      const sale = saleBy('card', null);
+      const opened = await opening.run({ body: saleRequest(sale), timeoutMs: OPENING_TIMEOUT_MS });
+      if (!opened.ok) return;
+      const { paymentRef } = opened.reply;
+      // The phone may know the server by another address than the one that the server gives.
+      const checkoutUrl = `${server.getState().url}/checkout/${paymentRef}`;
+      setIsWaiting(true);
+      till.counter.state.setState({ charge: { sale: { ...sale, paymentRef }, checkoutUrl } });
+      openCheckoutView(checkoutUrl);
+    },
+    stopWaiting: () => setIsWaiting(false),
+    async giveUpCard() {
+      const { charge } = till.counter.state.getState();
+      await check();
+      if (till.counter.state.getState().charge === charge) till.counter.state.setState({ charge: null });
+    },
+  };
+}

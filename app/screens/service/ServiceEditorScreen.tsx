@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../components/AwaitRead';
+import { useRead } from '../../hooks/data/useRead';
+import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
+import type { StackProps } from '../../navigation/routes';
+import { ServiceForm } from './ServiceForm';
+
+export default function ServiceEditorScreen({ route }: StackProps<'ServiceEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const serviceId = route.params?.serviceId ?? '';
+  const read = useRead('GET /stores/:id/services/:serviceId', { params: { serviceId }, enabled: serviceId !== '' });
+  useScreenTitle(serviceId ? undefined : t('services.newTitle'));
+
+  return serviceId ? <AwaitRead read={read}>{service => <ServiceForm key={service.id} service={service} />}</AwaitRead> : <ServiceForm />;
+}

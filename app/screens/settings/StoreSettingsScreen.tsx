@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { useFormats, useShop } from '../../contexts/shop';
+import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
+import { useRead } from '../../hooks/data/useRead';
+import { copyText } from '../../services/device/clipboard';
+import { SPACE } from '../../utils/theme';
+import { AccountButtons } from './AccountButtons';
+import { AddressSheet } from './AddressSheet';
+import { PayoutRow } from './PayoutRow';
+import { ProfileSheet } from './ProfileSheet';
+import { RatesSheet } from './RatesSheet';
+import { StoreSwitch } from './StoreSwitch';
+
+const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet };
+
+const NOTIFICATIONS = [
+  ['newOrderAlert', 'alertHint'],
+  ['newBookingAlert', 'alertHint'],
+  ['newOrderMail', 'newOrderMailHint'],
+  ['buyerMail', 'buyerMailHint'],
+] as const;
+
+export default function StoreSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const store = useShop();
+  const { money } = useFormats();
+  const queuedSales = useQueuedSaleCount();
+  const sendsMail = useRead('GET /health').data?.mail;
+  const [editing, setEditing] = useState<keyof typeof SHEETS>();
+  const OpenSheet = editing && SHEETS[editing];
+  const { base, perKm, perKg } = store.deliveryRates;
+  const copyId = (): Promise<void> => copyText(store.id, t('settings.idCopied'));
+
+  return (
+    <Screen>
+      <Card rows title={t('settings.store')}>
+        <ListRow
+          icon="storefront"
+          title={t('settings.profile')}
+          subtitle={[store.name, store.currency, store.timeZone].join(' · ')}
+          onPress={() => setEditing('profile')}
+        />
+        <ListRow
+          icon="place"
+          tone="danger"
+          title={t('setup.address')}
+          subtitle={store.pickupAddress}
+          onPress={() => setEditing('address')}
+        />
+        <ListRow
+          icon="local-shipping"
+          tone="warning"
+          title={t('settings.rates')}
+          subtitle={t('settings.ratesSummary', { base: money(base), perKm: money(perKm), perKg: money(perKg) })}
+          onPress={() => setEditing('rates')}
+        />
+        <PayoutRow />
+        <ListRow
+          icon="tag"
+          tone="neutral"
+          title={t('settings.storeId')}
+          subtitle={store.id}
+          trailing={<IconButton icon="content-copy" label={t('settings.copyId')} onPress={copyId} />}
+        />
+        <Stack style={styles.switch}>
+          <StoreSwitch
+            label={t('settings.published')}
+            hint={t('settings.publishedHint')}
+            value={store.published}
+            edit={published => ({ published })}
+          />
+        </Stack>
+      </Card>
+
+      <Card title={t('settings.notifications')}>
+        {NOTIFICATIONS.map(([name, hint]) => (
+          <StoreSwitch
+            key={name}
+            label={t(`settings.${name}`)}
+            hint={t(`settings.${hint}`)}
+            value={store.notifications[name]}
+            edit={on => ({ notifications: { [name]: on } })}
+          />
+        ))}
+        {sendsMail === false && <Notice tone="neutral" message={t('settings.noMail')} />}
+      </Card>
+
+      <AccountButtons queuedSales={queuedSales} money={money} />
+      {OpenSheet && <OpenSheet onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ switch: { paddingHorizontal: SPACE.md, paddingVertical: 12 } });

@@ -1,0 +1,67 @@
+import { useEffect, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ProgressSteps } from '../../components/ProgressSteps';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { TapShield } from '../../components/TapShield';
+import { SETUP_STEPS, useStoreSetup } from './useStoreSetup';
+import { useTapPause } from '../../hooks/ui/useTapPause';
+import { useUnloadWarning } from '../../hooks/forms/useUnloadWarning';
+import { SPACE } from '../../utils/theme';
+import { AccountButtons } from '../settings/AccountButtons';
+import { AddressFields } from './AddressFields';
+import { FirstItemFields } from './FirstItemFields';
+import { ProfileFields } from './ProfileFields';
+
+export default function StoreSetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { form, step, locator, progress, back, next, skip } = useStoreSetup();
+  const name = SETUP_STEPS[step] ?? 'profile';
+
+  useUnloadWarning(form.formState.isDirty);
+  useEffect(() => {
+    if (step === 0 || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (back(), true));
+    return () => subscription.remove();
+  }, [step, back]);
+
+  const footer = (
+    <TapShield up={useTapPause(step)}>
+      <Stack row>
+        {step > 0 && <Button kind="secondary" label={t('common.back')} disabled={progress.busy} onPress={back} />}
+        <Button grow label={t(name === 'item' ? 'setup.finish' : 'common.next')} progress={progress} onPress={next} />
+      </Stack>
+    </TapShield>
+  );
+
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+      <Screen footer={footer}>
+        <ProgressSteps done={step + 1} all={SETUP_STEPS.length} label={t('setup.step', { step: step + 1, all: SETUP_STEPS.length })} />
+        <Stack gap="xs">
+          <Copy role="heading" variant="figure">
+            {t(`setup.${name}Title`)}
+          </Copy>
+          <Copy color="muted">{t(`setup.${name}Intro`)}</Copy>
+        </Stack>
+        <Card style={styles.card}>
+          <FormProvider {...form}>
+            {name === 'profile' && <ProfileFields />}
+            {name === 'address' && <AddressFields locator={locator} />}
+            {name === 'item' && <FirstItemFields />}
+          </FormProvider>
+        </Card>
+        {name === 'profile' && <AccountButtons />}
+        {name === 'item' && <Button kind="quiet" label={t('setup.skip')} disabled={progress.busy} onPress={skip} />}
+      </Screen>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, card: { gap: SPACE.md } });

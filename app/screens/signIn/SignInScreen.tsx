@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { IconSquare } from '../../components/IconSquare';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { useSignIn } from './useSignIn';
+import { SPACE } from '../../utils/theme';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { HandoverStep } from './HandoverStep';
+
+const STEPS = { email: EmailStep, code: CodeStep, handover: HandoverStep };
+
+export default function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const flow = useSignIn();
+  const Step = STEPS[flow.step];
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+      <Screen>
+        <Stack gap="lg" style={styles.column}>
+          <Stack style={styles.brand}>
+            <IconSquare icon="storefront" size={72} />
+            <Copy center role="heading" variant="figure">
+              {t('common.appName')}
+            </Copy>
+            <Copy center color="muted">
+              {t('account.tagline')}
+            </Copy>
+          </Stack>
+          <Card style={styles.card}>
+            <Step flow={flow} />
+          </Card>
+        </Stack>
+      </Screen>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center', marginVertical: 'auto', paddingBottom: SPACE.xxl },
+  brand: { alignItems: 'center' },
+  card: { gap: SPACE.md },
+});

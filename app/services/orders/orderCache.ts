@@ -1,0 +1,171 @@
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { StoreSummary } from '@storefront/core/contract/stores';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { isOldestFirst, tabOf } from '@storefront/core/rules/orders/orderFacts';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { readKey } from '../api/reads';
+
+type OrderPage = ReplyOf<'GET /stores/:id/orders'>;
+export type OrderPages = InfiniteData<OrderPage>;
+
+export interface OrderView {
+  tab?: OrderTab;
+  attention?: boolean;
+  unpaid?: boolean;
+  customerId?: string;
+  q?: string;
+}
+
+const LIST = 'GET /stores/:id/orders';
+const DETAIL = 'GET /stores/:id/orders/:orderId';
+
+/** The shortest page, which is read for the counts that come with it. */
+export const COUNTS_QUERY = { limit: 1 };
+
+/** For each order, the last version that was put in the cache and the last that the feed told of. */
+interface Versions {
+  kept: Map<string, number>;
+  heard: Map<string, number>;
+}
+
+const versionsByCache = new WeakMap<QueryClient, Versions>();
+
+export function versionsIn(cache: QueryClient): Versions {
+  const versions = versionsByCache.get(cache) ?? { kept: new Map(), heard: new Map() };
+  versionsByCache.set(cache, versions);
+  return versions;
+}
+
+const readsOf = (cache: QueryClient, route: string): Query[] => cache.getQueryCache().findAll({ queryKey: [route] });
+export const listReads = (cache: QueryClient): Query[] => readsOf(cache, LIST);
+export const detailReads = (cache: QueryClient): Query[] => readsOf(cache, DETAIL);
+export const isPagedRead = (read: Query): boolean => read.queryKey[3] === 'pages';
+export const viewOf = (read: Query): OrderView => read.queryKey[2] as OrderView;
+
+/** Whether a list should hold an order. Only the server knows what a search or a customer's history holds. */
+export const isFiledByApp = (view: OrderView): boolean => !view.q && !view.customerId;
+
+const belongsIn = (view: OrderView, order: ShopOrder): boolean =>
+  (!view.tab || tabOf(order) === view.tab) && (!view.attention || order.attention.length > 0) && (!view.unpaid || order.due > 0);
+
+/** Unlike `setQueryData`, this leaves a read that is out of date marked so. */
+function patch<T>(read: Query, change: (data: T) => T): void {
+  const data = read.state.data as T | undefined;
+  const changed = data && change(data);
+  if (changed !== data) read.setState({ data: changed });
+}
+
+/** An answer that is on its way may be older than the change, so it gets the change too. */
+function patchNowAndOnArrival<T>(read: Query, change: (data: T) => T): void {
+  const apply = (): void => patch(read, change);
+  apply();
+  if (read.state.fetchStatus === 'fetching') read.promise?.then(apply, apply);
+}
+
+const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean => a.length === b.length && a.every((item, index) => item === b[index]);
+
+function withRows(data: OrderPages, change: (rows: ShopOrder[], pageIndex: number) => ShopOrder[]): OrderPages {
+  const pages = data.pages.map((page, index) => {
+    const items = change(page.items, index);
+    return sameItems(items, page.items) ? page : { ...page, items };
+  });
+  return sameItems(pages, data.pages) ? data : { ...data, pages };
+}
+
+function refiled(data: OrderPages, view: OrderView, fresh: ReadonlyMap<string, ShopOrder>): OrderPages {
+  const unlisted = new Map(isFiledByApp(view) ? fresh : []);
+  const replaced = withRows(data, rows => {
+    if (!rows.some(row => fresh.has(row.id))) return rows;
+    return rows.flatMap(row => {
+      const order = fresh.get(row.id);
+      unlisted.delete(row.id);
+      if (!order || order.version < row.version) return row;
+      return belongsIn(view, order) ? order : [];
+    });
+  });
+  const joining = [...unlisted.values()].filter(order => belongsIn(view, order));
+  if (isOldestFirst(view)) return withRows(replaced, (rows, index) => (index === data.pages.length - 1 ? [...rows, ...joining] : rows));
+  return withRows(replaced, (rows, index) => (index === 0 ? [...joining, ...rows] : rows));
+}
+
+/** Every copy of an order that the cache holds. */
+export function cachedOrders(cache: QueryClient): ShopOrder[] {
+  const pages = listReads(cache).flatMap(read => (isPagedRead(read) && (read.state.data as OrderPages | undefined)?.pages) || []);
+  return [...detailReads(cache).flatMap(read => (read.state.data as ShopOrder | undefined) ?? []), ...pages.flatMap(page => page.items)];
+}
+
+export function newestById(orders: readonly ShopOrder[]): Map<string, ShopOrder> {
+  const newest = new Map<string, ShopOrder>();
+  for (const order of orders) if (order.version > (newest.get(order.id)?.version ?? 0)) newest.set(order.id, order);
+  return newest;
+}
+
+/** Changes every copy in place. For what is not part of an order's version, such as its shortages. */
+export function reviseOrders(cache: QueryClient, revise: (order: ShopOrder) => ShopOrder): void {
+  for (const read of detailReads(cache)) patchNowAndOnArrival(read, revise);
+  for (const read of listReads(cache).filter(isPagedRead)) {
+    patchNowAndOnArrival<OrderPages>(read, data => withRows(data, rows => rows.map(revise)));
+  }
+}
+
+/** Puts orders into their details and moves them between lists. A copy older than the one held is ignored. */
+export function fileOrders(cache: QueryClient, orders: readonly ShopOrder[]): void {
+  const { kept } = versionsIn(cache);
+  const fresh = newestById(orders.filter(order => order.version >= (kept.get(order.id) ?? 0)));
+  if (fresh.size === 0) return;
+  for (const { id, version } of fresh.values()) kept.set(id, version);
+
+  for (const read of detailReads(cache)) {
+    const order = fresh.get((read.queryKey[1] as { orderId: string }).orderId);
+    if (!order) continue;
+    // A screen may be showing a list's copy while its own read is under way or has failed.
+    if (!read.state.data) read.setState({ data: order });
+    patchNowAndOnArrival<ShopOrder>(read, held => (held.version > order.version ? held : order));
+  }
+  for (const read of listReads(cache).filter(isPagedRead)) {
+    patchNowAndOnArrival<OrderPages>(read, data => refiled(data, viewOf(read), fresh));
+  }
+}
+
+function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopOrder][]): void {
+  const growth = (counted: (order: ShopOrder) => boolean): number =>
+    sumOf(moves, ([before, after]) => Number(counted(after)) - Number(counted(before)));
+  const inTab = (tab: OrderTab): number => growth(order => tabOf(order) === tab);
+  const flagged = growth(order => order.attention.length > 0);
+  const find = (key: ReturnType<typeof readKey>): Query[] => cache.getQueryCache().findAll({ queryKey: key, exact: true });
+
+  for (const read of find(readKey(LIST, { query: COUNTS_QUERY }))) {
+    patch<OrderPage>(read, ({ counts, filterCounts, ...page }) => ({
+      ...page,
+      counts: {
+        new: counts.new + inTab('new'),
+        in_progress: counts.in_progress + inTab('in_progress'),
+        done: counts.done + inTab('done'),
+        cancelled: counts.cancelled + inTab('cancelled'),
+      },
+      filterCounts: { attention: filterCounts.attention + flagged, unpaid: filterCounts.unpaid + growth(order => order.due > 0) },
+    }));
+  }
+  for (const read of find(readKey('GET /stores/:id/summary'))) {
+    patch<StoreSummary>(read, summary => ({
+      ...summary,
+      newOrders: summary.newOrders + inTab('new'),
+      needsAttention: summary.needsAttention + flagged,
+    }));
+  }
+}
+
+/** Takes in the reply to an action, so that details, lists, counts and badges show it with no further request. */
+export function keepOrders(cache: QueryClient, orders: readonly ShopOrder[]): void {
+  const { heard } = versionsIn(cache);
+  const ids = new Set(orders.map(order => order.id));
+  const held = newestById(cachedOrders(cache).filter(order => ids.has(order.id)));
+  // Where the feed was quicker than the reply, the counts are being read from the server already.
+  const moves = orders.flatMap((after): [ShopOrder, ShopOrder][] => {
+    const before = held.get(after.id);
+    return before && after.version > Math.max(before.version, heard.get(after.id) ?? 0) ? [[before, after]] : [];
+  });
+  fileOrders(cache, orders);
+  if (moves.length > 0) shiftCounts(cache, moves);
+}

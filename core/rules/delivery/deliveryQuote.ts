@@ -1,0 +1,66 @@
+import type { DeliveryBlocker } from '../../contract/common';
+import type { Trip } from '../../contract/deliveries';
+import type { ShopOrder } from '../../contract/orderRecord';
+import type { Place } from '../../contract/places';
+import type { ShopProduct } from '../../contract/products';
+import type { ShopStore } from '../../contract/stores';
+import { sumOf } from '../money/amounts';
+import { metersBetween } from './distance';
+import { LIMITS } from '../limits';
+import { remainingQty } from '../orders/orderFacts';
+import { conflict, type Refusal } from '../refusal';
+
+type Catalog = ReadonlyMap<string, Pick<ShopProduct, 'name' | 'shippable' | 'weightGrams'> & { deleted: boolean }>;
+
+const PROBLEMS: Record<DeliveryBlocker['problem'], (name: string) => string> = {
+  not_shippable: name => `${name} is not shippable.`,
+  no_weight: name => `${name} has no weight.`,
+  dropoff_not_found: name => `The drop-off address was not found: ${name}.`,
+  pickup_not_found: name => `The pickup address was not found: ${name}.`,
+};
+
+function productBlockers({ lines }: ShopOrder, catalog: Catalog): DeliveryBlocker[] {
+  const remaining = new Set(lines.filter(line => remainingQty(line) > 0).flatMap(line => line.productId ?? []));
+  return [...remaining].flatMap(productId => {
+    const product = catalog.get(productId);
+    // A deleted product can no longer be edited, so holding it to the rule would strand the order.
+    if (!product || product.deleted) return [];
+    const blockers: DeliveryBlocker[] = [];
+    if (!product.shippable) blockers.push({ problem: 'not_shippable', productId, name: product.name });
+    if (product.weightGrams === null) blockers.push({ problem: 'no_weight', productId, name: product.name });
+    return blockers;
+  });
+}
+
+const notDeliverable = (blockers: DeliveryBlocker[]): Refusal =>
+  conflict('not_deliverable', blockers.map(({ problem, name }) => PROBLEMS[problem](name)).join(' '), { blockers });
+
+export function requireShippable(order: ShopOrder, catalog: Catalog): void {
+  const blockers = productBlockers(order, catalog);
+  if (blockers.length > 0) throw notDeliverable(blockers);
+}
+
+/** What a courier would carry, and where. Refuses with all that is missing, so that the seller can fix it in one go. */
+export function planTrip(order: ShopOrder, catalog: Catalog, pickupAddress: string, pickup: Place | null, dropoff: Place | null): Trip {
+  const dropoffAddress = order.deliveryAddress ?? '';
+  const blockers = productBlockers(order, catalog);
+  if (!dropoff) blockers.push({ problem: 'dropoff_not_found', name: dropoffAddress });
+  if (!pickup) blockers.push({ problem: 'pickup_not_found', name: pickupAddress });
+  if (!pickup || !dropoff || blockers.length > 0) throw notDeliverable(blockers);
+  return {
+    pickup: { lat: pickup.lat, lng: pickup.lng },
+    pickupAddress,
+    pickupApproximate: pickup.approximate,
+    dropoff: { lat: dropoff.lat, lng: dropoff.lng },
+    dropoffAddress,
+    dropoffApproximate: dropoff.approximate,
+    distanceMeters: metersBetween(pickup, dropoff),
+    weightGrams: sumOf(order.lines, line => remainingQty(line) * (catalog.get(line.productId ?? '')?.weightGrams ?? 0)),
+  };
+}
+
+export function priceTrip(trip: Pick<Trip, 'distanceMeters' | 'weightGrams'>, { base, perKm, perKg }: ShopStore['deliveryRates']): number {
+  const quote = base + Math.round((perKm * trip.distanceMeters + perKg * trip.weightGrams) / 1000);
+  if (quote <= LIMITS.amount && Number.isSafeInteger(trip.weightGrams)) return quote;
+  throw conflict('quote_too_large', "This parcel is too heavy or costly to quote. Check the products' weights and the delivery rates.");
+}

@@ -1,0 +1,71 @@
+import currencies from 'currency-codes';
+import { LIMITS } from '../limits';
+
+export const sumOf = <T>(items: readonly T[], value: (item: T) => number): number => items.reduce((sum, item) => sum + value(item), 0);
+
+// ISO 4217's digits, not Intl's: Intl drops the minor units of COP, HUF, IDR, IQD, PKR and others.
+const DIGITS = new Map(currencies.data.map(({ code, digits }) => [code, digits]));
+
+export const isKnownCurrency = (code: string): boolean => DIGITS.has(code);
+export const minorDigits = (currency: string): number => DIGITS.get(currency) ?? 2;
+export const currencyChoices = (): { code: string; name: string }[] =>
+  currencies.data.map(({ code, currency }) => ({ code, name: currency }));
+
+/** Returns a function that shows minor units as a price, such as "€8.50". Build it once and reuse it. */
+export function amountFormatter(currency: string, locale = 'en'): (amount: number) => string {
+  const digits = minorDigits(currency);
+  const format = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+  return amount => format.format(amount / 10 ** digits);
+}
+
+/** The text that an editor starts from. `readAmount` reads it back exactly. */
+export function amountAsText(amount: number, currency: string): string {
+  const digits = minorDigits(currency);
+  const unit = 10 ** digits;
+  const whole = String(Math.floor(amount / unit));
+  return amount % unit === 0 ? whole : `${whole}.${String(amount % unit).padStart(digits, '0')}`;
+}
+
+type AmountProblem = 'empty' | 'not_a_number' | 'negative' | 'ambiguous' | 'too_many_decimals' | 'too_large';
+export type AmountReading = { amount: number; problem?: undefined } | { amount?: undefined; problem: AmountProblem };
+
+const PLAIN_OR_GROUPED = /^\d*$|^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
+
+export function plainDigits(text: string): string {
+  // Arabic and Persian keypads type their own digits, whose code points end in their value.
+  return text
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace('٫', '.');
+}
+
+/** Reads a price as people type it. Text that could mean two amounts is a problem, never a guess. */
+export function readAmount(typed: string, currency: string): AmountReading {
+  const digits = minorDigits(currency);
+  const sign = `(?:${currency}|[A-Z]{0,2}\\p{Sc})`;
+  const text = plainDigits(typed)
+    .trim()
+    .replace(new RegExp(`^${sign}\\s*|\\s*${sign}$`, 'giu'), '');
+  if (text === '') return { problem: 'empty' };
+  if (/^[-−]/.test(text)) return { problem: 'negative' };
+  if (!/^[\d., '’]+$/.test(text) || !/\d/.test(text)) return { problem: 'not_a_number' };
+
+  const couldBeThousands = /^[1-9]\d{0,2}[.,]\d{3}$/.test(text);
+  // Where three decimals are usual, "1.250" is how a price is written.
+  if (couldBeThousands && digits > 0 && !(digits >= 3 && text.includes('.'))) return { problem: 'ambiguous' };
+
+  const [, before = text, mark = '', after = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
+  const isDecimalMark = mark !== '' && !before.includes(mark) && !(couldBeThousands && digits === 0);
+  const whole = isDecimalMark ? before : text;
+  const fraction = isDecimalMark ? after.replace(/0+$/, '') : '';
+  if (!PLAIN_OR_GROUPED.test(whole)) return { problem: 'not_a_number' };
+  if (fraction.length > digits) return { problem: 'too_many_decimals' };
+
+  const amount = Number(whole.replace(/\D/g, '') + fraction.padEnd(digits, '0'));
+  return amount > LIMITS.amount ? { problem: 'too_large' } : { amount };
+}

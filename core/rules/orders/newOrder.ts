@@ -1,0 +1,50 @@
+import type { OrderLine, ShopOrder } from '../../contract/orderRecord';
+import type { Moment } from './orderChange';
+import { netsAfterDiscount, type Totals } from '../money/pricing';
+
+export type DraftLine = Pick<OrderLine, 'productId' | 'serviceId' | 'name' | 'unitPrice' | 'qty'>;
+
+export type OrderDraft = Pick<ShopOrder, 'storeId' | 'number' | 'paymentMethod'> &
+  Partial<Omit<ShopOrder, 'lines'>> &
+  Totals & { lines: DraftLine[] };
+
+/** A priced draft as a new order: gift value paid, the total due, and no stock taken. */
+export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder {
+  const nets = netsAfterDiscount(draft.lines, draft.discount);
+  const untouched = { refundedQty: 0, takenQty: 0, restockedQty: 0, writtenOffQty: 0 };
+  return {
+    id: newId(),
+    version: 1,
+    channel: 'online',
+    status: 'new',
+    unseen: false,
+    customerId: null,
+    customer: null,
+    buyerId: null,
+    note: null,
+    couponId: null,
+    couponCode: null,
+    giftCardId: null,
+    giftCardEnding: null,
+    due: draft.total,
+    paid: { cash: 0, terminal: 0, gateway: 0, giftCard: draft.giftCardApplied },
+    paymentStatus: draft.total > 0 ? 'unpaid' : 'paid',
+    paymentRef: null,
+    fulfilment: 'pickup',
+    deliveryAddress: null,
+    deliveryLat: null,
+    deliveryLng: null,
+    delivery: null,
+    readyBy: null,
+    rejectReason: null,
+    offlineId: null,
+    createdAt: now,
+    fulfilledAt: null,
+    refunds: [],
+    attention: [],
+    timeline: [{ type: 'placed', at: now, status: 'new' }],
+    ...draft,
+    paymentMethod: draft.total === 0 && draft.giftCardApplied > 0 ? 'gift_card' : draft.paymentMethod,
+    lines: draft.lines.map((line, index) => ({ id: newId(), ...line, net: nets[index] ?? 0, ...untouched })),
+  };
+}

@@ -1,0 +1,68 @@
+import type { OrderLine, OrderRefund, ShopOrder, Tender } from '../../contract/orderRecord';
+import { sumOf } from '../money/amounts';
+import { heldQty, keptIn, remainingQty } from './orderFacts';
+import { conflict, invalid } from '../refusal';
+
+export interface RefundChoice {
+  /** Left out, it means all that is left. */
+  lines?: readonly { lineId: string; qty: number; restock?: boolean }[];
+  restock?: boolean;
+}
+
+export interface RefundPlan extends Pick<OrderRefund, 'amount' | 'fromDue' | 'toPayment' | 'toGiftCard' | 'to' | 'lines'> {
+  linesAfter: OrderLine[];
+  /** True when no unit is left afterwards. */
+  takesAll: boolean;
+}
+
+/** What a refund gives back to the buyer, as against what it only takes off what is due. */
+export const amountReturned = ({ amount, fromDue }: Pick<OrderRefund, 'amount' | 'fromDue'>): number => amount - fromDue;
+
+/** The worth of a line's first `units`. Refunds are differences of this, so any series of them sums to `net`. */
+const worthOf = (line: OrderLine, units: number): number => Number((BigInt(line.net) * BigInt(units)) / BigInt(line.qty));
+
+function refundUnits(line: OrderLine, qty: number, restock: boolean): OrderRefund['lines'][number] {
+  const left = remainingQty(line);
+  if (qty > left) throw conflict('over_refund', `Only ${left} of ${line.name} can still be refunded.`);
+  const amount = worthOf(line, line.refundedQty + qty) - worthOf(line, line.refundedQty);
+  // An offline sale may hold fewer units than it sold, and only what was taken comes back.
+  const held = heldQty(line);
+  const restocked = restock ? Math.min(qty, held) : 0;
+  const writtenOff = restock ? 0 : Math.max(0, held - (left - qty));
+  return { lineId: line.id, qty, amount, restocked, writtenOff };
+}
+
+/** Takes an amount from what is due, then from money collected, and from gift value last, so that gift value never turns into cash. */
+function splitByTender(order: ShopOrder, amount: number): Omit<RefundPlan, 'lines' | 'linesAfter' | 'takesAll'> {
+  const fromDue = Math.min(amount, order.due);
+  let rest = amount - fromDue;
+  const take = (tender: Tender): number => {
+    const part = Math.min(rest, keptIn(order, tender));
+    rest -= part;
+    return part;
+  };
+  const to = { cash: take('cash'), terminal: take('terminal'), gateway: take('gateway'), giftCard: take('giftCard') };
+  return { amount, fromDue, toPayment: to.cash + to.terminal + to.gateway, toGiftCard: to.giftCard, to };
+}
+
+/** What a refund would do to money and stock. The app's preview and the server's action both run this. */
+export function planRefund(order: ShopOrder, choice: RefundChoice = {}): RefundPlan {
+  const after = new Map(order.lines.map(line => [line.id, { ...line }]));
+  const wanted: NonNullable<RefundChoice['lines']> =
+    choice.lines ?? order.lines.map(line => ({ lineId: line.id, qty: remainingQty(line) })).filter(({ qty }) => qty > 0);
+  const picks = wanted.map(({ lineId, qty, restock }) => {
+    const line = after.get(lineId);
+    if (!line) throw invalid('unknown_line', 'That line is not on this order.');
+    return { line, qty, restock: restock ?? choice.restock ?? true };
+  });
+  const lines = picks.map(({ line, qty, restock }) => {
+    const refunded = refundUnits(line, qty, restock);
+    line.refundedQty += qty;
+    line.restockedQty += refunded.restocked;
+    line.writtenOffQty += refunded.writtenOff;
+    return refunded;
+  });
+  const linesAfter = [...after.values()];
+  const amount = sumOf(lines, line => line.amount);
+  return { ...splitByTender(order, amount), lines, linesAfter, takesAll: linesAfter.every(line => remainingQty(line) === 0) };
+}

@@ -1,0 +1,38 @@
+import type { ShortLine } from '../../contract/common';
+import type { OrderLine } from '../../contract/orderRecord';
+import { remainingQty } from './orderFacts';
+
+type Wanted = Pick<OrderLine, 'id' | 'productId' | 'qty' | 'refundedQty'>;
+export type StockLevels = ReadonlyMap<string, number>;
+
+/** Every line of each product that stock cannot cover. `needed` is the product's total over its lines. */
+export function shortLines(lines: readonly Wanted[], stock: StockLevels): ShortLine[] {
+  const needs = new Map<string | null, number>();
+  for (const line of lines) needs.set(line.productId, (needs.get(line.productId) ?? 0) + remainingQty(line));
+  return lines.flatMap(line => {
+    if (line.productId === null || remainingQty(line) === 0) return [];
+    const needed = needs.get(line.productId) ?? 0;
+    const available = stock.get(line.productId) ?? 0;
+    return needed > available ? [{ lineId: line.id, productId: line.productId, needed, available }] : [];
+  });
+}
+
+/** How many of each line's remaining units stock covers, earlier lines first. A service line takes none. */
+export function coveredUnits(lines: readonly Wanted[], stock: StockLevels): number[] {
+  const left = new Map(stock);
+  return lines.map(line => {
+    if (line.productId === null) return 0;
+    const available = left.get(line.productId) ?? 0;
+    const covered = Math.min(available, remainingQty(line));
+    left.set(line.productId, available - covered);
+    return covered;
+  });
+}
+
+/** The units to remove so that what is left of an order can be accepted. */
+export function unitsBeyondStock(lines: readonly Wanted[], shortages: readonly ShortLine[]): { lineId: string; qty: number }[] {
+  const stock = new Map(shortages.map(short => [short.productId, short.available]));
+  const short = lines.filter(line => line.productId !== null && stock.has(line.productId));
+  const covered = coveredUnits(short, stock);
+  return short.map((line, index) => ({ lineId: line.id, qty: remainingQty(line) - (covered[index] ?? 0) })).filter(({ qty }) => qty > 0);
+}

@@ -1,0 +1,54 @@
+import type { OrderStage, ShopOrder } from '../../contract/orderRecord';
+import { conflict } from '../refusal';
+
+type Standing = Pick<ShopOrder, 'status' | 'fulfilment' | 'due'>;
+
+interface Transition {
+  from: readonly OrderStage[];
+  /** Left out where the status stays. */
+  to?: OrderStage;
+  when?: (order: Standing) => boolean;
+}
+
+const BEFORE_FULFILLED = ['new', 'accepted', 'ready', 'out_for_delivery'] as const;
+const NOT_CLOSED = [...BEFORE_FULFILLED, 'fulfilled'] as const;
+const forPickup = (order: Standing): boolean => order.fulfilment === 'pickup';
+const forDelivery = (order: Standing): boolean => order.fulfilment === 'delivery';
+
+const TABLE = {
+  accept: { from: ['new'], to: 'accepted' },
+  reject: { from: ['new'], to: 'rejected' },
+  ready: { from: ['accepted'], to: 'ready', when: forPickup },
+  requestDelivery: { from: ['accepted', 'ready'], to: 'out_for_delivery', when: forDelivery },
+  endDelivery: { from: ['out_for_delivery'], to: 'ready' },
+  fulfil: { from: ['ready', 'out_for_delivery'], to: 'fulfilled', when: order => order.status !== 'ready' || forPickup(order) },
+  switchToPickup: { from: ['new', 'accepted', 'ready'], when: forDelivery },
+  changeAddress: { from: ['new', 'accepted', 'ready'], when: forDelivery },
+  cancel: { from: BEFORE_FULFILLED, to: 'cancelled' },
+  recordPayment: { from: NOT_CLOSED, when: order => order.due > 0 },
+  refundSome: { from: NOT_CLOSED },
+  refundAll: { from: NOT_CLOSED, to: 'refunded', when: order => order.due === 0 || order.status === 'fulfilled' },
+} satisfies Record<string, Transition>;
+
+export type OrderStep = keyof typeof TABLE;
+
+/** Which step is allowed from which status. The server enforces it and the app draws its buttons from it. */
+export const TRANSITIONS: Record<OrderStep, Transition> = TABLE;
+
+export function canTake(order: Standing, step: OrderStep): boolean {
+  const { from, when } = TRANSITIONS[step];
+  return from.includes(order.status) && (when?.(order) ?? true);
+}
+
+/** The status after a step. Refuses a step that the table does not allow. */
+export function statusAfter(order: Standing, step: OrderStep): OrderStage {
+  if (canTake(order, step)) return TRANSITIONS[step].to ?? order.status;
+  const standing = `${order.status.replaceAll('_', ' ')}, ${order.due > 0 ? 'unpaid' : 'with nothing due'}, for ${order.fulfilment}`;
+  throw conflict('wrong_status', `That step is not possible for this order: it is ${standing}.`);
+}
+
+const FORWARD_STEPS = ['accept', 'ready', 'requestDelivery', 'fulfil', 'recordPayment'] as const;
+
+/** The one step that moves an order on, or null once it is finished. */
+export const nextStep = (order: Standing): (typeof FORWARD_STEPS)[number] | null =>
+  FORWARD_STEPS.find(step => canTake(order, step)) ?? null;

@@ -1,0 +1,71 @@
+import type { ShopCoupon } from '../../contract/coupons';
+import type { ShopOrder, Tender } from '../../contract/orderRecord';
+import { openOrder, type DraftLine, type OrderDraft } from '../orders/newOrder';
+import { changed, type Moment } from '../orders/orderChange';
+import { couponProblem, totalsOf, type Totals } from '../money/pricing';
+import { conflict } from '../refusal';
+import { coveredUnits, type StockLevels } from '../orders/shortages';
+
+type Flag = ShopOrder['attention'][number];
+
+export interface SaleFacts {
+  soldAt: string;
+  /** How the total was paid, or null if it was not. */
+  tender: Exclude<Tender, 'giftCard'> | null;
+  stock: StockLevels;
+  /** What can be taken from the sale's gift card now. */
+  giftBalance: number;
+}
+
+const namesOf = (lines: readonly { name: string }[]): string => [...new Set(lines.map(line => line.name))].join(', ');
+
+function flagLines(code: Flag['code'], lead: string, lines: readonly { name: string }[]): Flag[] {
+  const detail = namesOf(lines);
+  return lines.length === 0 ? [] : [{ code, detail, message: `${lead}: ${detail}.` }];
+}
+
+/** A draft as a finished sale. It takes the stock and gift value that exist, and flags what is missing. */
+export function closeSale(draft: OrderDraft, { soldAt, tender, stock, giftBalance }: SaleFacts, { newId }: Moment): ShopOrder {
+  const order = openOrder(draft, { now: soldAt, newId });
+  const taken = coveredUnits(order.lines, stock);
+  const lines = order.lines.map((line, index) => ({ ...line, takenQty: taken[index] ?? 0 }));
+  const giftCard = Math.min(order.giftCardApplied, giftBalance);
+  const due = order.giftCardApplied - giftCard + (tender ? 0 : order.total);
+
+  const short = lines.filter(line => line.productId !== null && line.takenQty < line.qty);
+  const attention = [...order.attention, ...flagLines('stock_short', 'More was sold than was in stock. Count these again', short)];
+  if (due > 0) attention.push({ code: 'gift_card_short', amount: due, message: 'The gift card did not cover its part, which is now due.' });
+
+  const paid = { ...order.paid, giftCard, ...(tender && { [tender]: order.total }) };
+  const fields = { channel: 'pos', status: 'fulfilled', fulfilledAt: soldAt, lines, paid, due, attention } as const;
+  return changed({ ...order, timeline: [] }, fields, { type: 'sold', amount: order.total }, { now: soldAt, newId });
+}
+
+export interface ListedLine extends DraftLine {
+  /** What the catalog asks of this customer now, or null if the item is no longer on sale. */
+  listPrice: number | null;
+}
+
+export function catalogFlags(lines: readonly ListedLine[]): Flag[] {
+  const gone = lines.filter(line => line.listPrice === null);
+  const repriced = lines.filter(line => line.listPrice !== null && line.listPrice !== line.unitPrice);
+  return [
+    ...flagLines('item_deleted', 'Sold, but no longer in the catalog', gone),
+    ...flagLines('price_differs', "Sold at a price other than the catalog's", repriced),
+  ];
+}
+
+/** Flags a discount that the coupon, as it stands, would not have given on the store's day of the sale. */
+export function couponFlags(receipt: Totals & { couponCode: string | null }, coupon: ShopCoupon | undefined, day: string): Flag[] {
+  const { subtotal, discount, couponCode } = receipt;
+  const applies = couponCode === null || couponProblem(coupon, subtotal, day) === null;
+  if (applies && discount === totalsOf(subtotal, coupon).discount) return [];
+  const message = 'The discount was given, but its coupon does not allow it.';
+  return [{ code: 'coupon_invalid', amount: discount, detail: couponCode ?? undefined, message }];
+}
+
+export function attachCustomer(order: ShopOrder, fields: Pick<ShopOrder, 'customerId' | 'customer'>, moment: Moment): ShopOrder {
+  if (order.channel !== 'pos') throw conflict('wrong_status', 'Only a sale at the till can be given another customer.');
+  if (order.customerId === fields.customerId) return order;
+  return changed(order, fields, { type: 'customer_attached', text: fields.customer?.name }, moment);
+}

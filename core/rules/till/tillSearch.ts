@@ -1,0 +1,20 @@
+import type { TillItem } from '../../contract/pos';
+import { barcodeKey } from '../text/codes';
+import { matchesSearch, searchTermsOf } from '../text/search';
+
+const SHORTEST_BARCODE_PART = 4;
+
+export function searchItems(items: TillItem[], query: string): TillItem[] {
+  const terms = searchTermsOf(query);
+  if (terms.length === 0) return items;
+  const code = query.length >= SHORTEST_BARCODE_PART ? barcodeKey(query) : null;
+  return items.filter(item => matchesSearch(item.searchText, terms) || (code !== null && item.barcodeKey?.includes(code)));
+}
+
+/** The items that a scanned code names: by barcode, or else by SKU. */
+export function itemsWithCode(items: TillItem[], code: string): TillItem[] {
+  const key = barcodeKey(code);
+  const byBarcode = items.filter(item => item.barcodeKey === key);
+  const sku = code.trim().toLowerCase();
+  return byBarcode.length > 0 ? byBarcode : items.filter(item => item.sku?.toLowerCase() === sku);
+}

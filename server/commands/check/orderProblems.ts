@@ -1,0 +1,75 @@
+import type { OrderStage, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { heldQty, isClosed, keptIn, keptTotal, remainingQty, remainingValue, TENDERS } from '@storefront/core/rules/orders/orderFacts';
+import { subtotalOf } from '@storefront/core/rules/money/pricing';
+import { TRANSITIONS, type OrderStep } from '@storefront/core/rules/orders/transitions';
+
+/** Every other kind of entry leaves the status as it is. */
+const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
+  accepted: 'accept',
+  rejected: 'reject',
+  ready: 'ready',
+  switched_to_pickup: 'switchToPickup',
+  delivery_requested: 'requestDelivery',
+  delivery_failed: 'endDelivery',
+  delivery_cancelled: 'endDelivery',
+  fulfilled: 'fulfil',
+  cancelled: 'cancel',
+  cancelled_by_buyer: 'cancel',
+  items_refunded: 'refundSome',
+  refunded: 'refundAll',
+};
+
+function statusAfterEntry(before: OrderStage | undefined, { type }: TimelineEntry): OrderStage | undefined {
+  if (!before) return type === 'placed' ? 'new' : type === 'sold' ? 'fulfilled' : undefined;
+  const step = STEP_OF_ENTRY[type];
+  if (!step) return before;
+  const { from, to = before } = TRANSITIONS[step];
+  return from.includes(before) ? to : undefined;
+}
+
+function* timelineProblems({ timeline, status, fulfilledAt }: ShopOrder): Generator<string> {
+  let reached: OrderStage | undefined;
+  for (const entry of timeline) {
+    if (statusAfterEntry(reached, entry) !== entry.status) yield `its timeline goes from ${reached} to ${entry.status} by "${entry.type}"`;
+    reached = entry.status;
+  }
+  if (reached !== status) yield `it is ${status}, but its timeline leads to ${reached}`;
+  if (timeline.some(entry => entry.status === 'fulfilled') !== (fulfilledAt !== null)) yield 'its timeline and `fulfilledAt` disagree';
+}
+
+function* unitProblems(order: ShopOrder): Generator<string> {
+  const refunded = new Map<string, number>();
+  for (const { lineId, qty } of order.refunds.flatMap(refund => refund.lines)) refunded.set(lineId, (refunded.get(lineId) ?? 0) + qty);
+  for (const line of order.lines) {
+    const most = order.status === 'new' || isClosed(order) || !line.productId ? 0 : remainingQty(line);
+    // A sale at the till takes only the stock that exists.
+    const least = order.channel === 'pos' ? 0 : most;
+    const held = heldQty(line);
+    if (held < least || held > most) yield `it is ${order.status} and holds ${held} of "${line.name}" from stock, not ${most}`;
+    const inRefunds = refunded.get(line.id) ?? 0;
+    if (inRefunds !== line.refundedQty || inRefunds > line.qty) {
+      yield `${line.refundedQty} of ${line.qty} "${line.name}" count as refunded, and its refunds name ${inRefunds}`;
+    }
+  }
+}
+
+function* moneyProblems(order: ShopOrder): Generator<string> {
+  const { subtotal, discount, giftCardApplied, total, due, lines, refunds, paymentStatus } = order;
+  const addsUp = subtotalOf(lines) === subtotal && sumOf(lines, line => line.net) === subtotal - discount;
+  if (!addsUp || total !== subtotal - discount - giftCardApplied) yield 'its lines, discount and total do not add up';
+  const worth = remainingValue(order);
+  if (due < 0 || due + keptTotal(order) !== worth) yield `${due} is due and ${keptTotal(order)} is kept, but it is worth ${worth}`;
+  if (isClosed(order) && worth !== 0) yield `it is ${order.status}, but ${worth} was never refunded`;
+  for (const tender of TENDERS) if (keptIn(order, tender) < 0) yield `${-keptIn(order, tender)} more went back to ${tender} than it paid`;
+  for (const { amount, fromDue, toPayment, toGiftCard, to } of refunds) {
+    const isSplit = toPayment === to.cash + to.terminal + to.gateway && toGiftCard === to.giftCard;
+    if (!isSplit || amount !== fromDue + toPayment + toGiftCard) yield `the parts of its refund of ${amount} do not add up`;
+  }
+  const isReturned = refunds.every(refund => refund.status === 'done');
+  const fitting = isClosed(order) ? ['unpaid', isReturned ? 'refunded' : 'paid'] : [due > 0 ? 'unpaid' : 'paid'];
+  if (!fitting.includes(paymentStatus)) yield `its payment status is ${paymentStatus}, not ${fitting.at(-1)}`;
+}
+
+/** What is wrong with one order's record, taken alone. */
+export const orderProblems = (order: ShopOrder): string[] => [...unitProblems(order), ...moneyProblems(order), ...timelineProblems(order)];

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { overbookedAt } from '../../features/bookings/schedule';
+import type { Counters } from '../../store/counters';
+import type { Audit } from './ledgerChecks';
+
+const COUNTED = ['new', 'in_progress', 'done', 'cancelled', 'attention', 'unpaid', 'lastPosition'] as const;
+
+async function checkCounters({ db, totals, report }: Audit): Promise<void> {
+  const stores = await db
+    .selectFrom('storeCounters')
+    .select(eb => [
+      'storeId',
+      'counters',
+      eb
+        .selectFrom('orders')
+        .select(eb.fn.max(sql.ref<number>('number')).as('n'))
+        .whereRef('storeId', '=', 'storeCounters.storeId')
+        .as('highest'),
+      eb.selectFrom('orderWords').select(eb.fn.countAll<number>().as('n')).whereRef('storeId', '=', 'storeCounters.storeId').as('words'),
+    ])
+    .execute();
+  for (const { storeId, highest, words, ...row } of stores) {
+    const subject = `Store ${storeId}`;
+    const counters: Counters = JSON.parse(row.counters);
+    const counted = (name: string): number => totals.counts.of(`${storeId} ${name}`);
+    for (const name of COUNTED) {
+      if (counters[name] !== counted(name))
+        report(subject, `its "${name}" counter is ${counters[name]}, but its orders give ${counted(name)}`);
+    }
+    if (highest && highest > counters.lastNumber) report(subject, `its next order number, ${counters.lastNumber + 1}, is taken`);
+    if (words !== counted('words')) report(subject, `its search index has ${words} words, but its orders have ${counted('words')}`);
+  }
+}
+
+async function checkOfflineIds({ db, report }: Audit): Promise<void> {
+  const doubled = await db
+    .selectFrom('orders')
+    .select(['storeId', 'offlineId'])
+    .where('offlineId', 'is not', null)
+    .groupBy(['storeId', 'offlineId'])
+    .having(eb => eb.fn.countAll(), '>', 1)
+    .execute();
+  for (const { storeId, offlineId } of doubled) report(`Store ${storeId}`, `several orders have the offlineId ${offlineId}`);
+}
+
+async function checkBookings({ db, report }: Audit): Promise<void> {
+  for (const service of await db.selectFrom('services').select(['id', 'name', 'capacity', 'bufferMin']).execute()) {
+    const at = await overbookedAt(db, service);
+    if (at) report(`Service "${service.name}" (${service.id})`, `confirmed bookings exceed its capacity of ${service.capacity} at ${at}`);
+  }
+}
+
+/** A column such as `orderId` points to `orders`. They are read from the schema, so a new table is covered too. */
+async function checkPointers({ db, report }: Audit): Promise<void> {
+  const tables = (await db.introspection.getTables()).filter(table => table.columns.some(column => column.name === 'storeId'));
+  for (const { name, columns } of tables) {
+    for (const column of columns) {
+      const target = tables.find(table => table.name === column.name.replace(/Id$/, 's') && table.name !== column.name);
+      if (!target) continue;
+      const pointer = sql.ref(`source.${column.name}`);
+      const { rows } = await sql<{ storeId: string; id: string }>`
+        select source."storeId", ${pointer} as id from ${sql.table(name)} as source
+        left join ${sql.table(target.name)} as target on target.id = ${pointer} and target."storeId" = source."storeId"
+        where ${pointer} is not null and target.id is null`.execute(db);
+      for (const { storeId, id } of rows) report(`Store ${storeId}`, `a row of ${name} points outside the store, to ${column.name} ${id}`);
+    }
+  }
+}
+
+export const STORE_CHECKS = [checkCounters, checkOfflineIds, checkBookings, checkPointers];

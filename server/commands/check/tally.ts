@@ -1,0 +1,48 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { holdsCouponUse, keptIn, keptTotal, salesValue } from '@storefront/core/rules/orders/orderFacts';
+import { quarterHourOf } from '../../features/orders/effects/ledgers';
+
+/** Sums by key. A key that was never added to is 0. */
+class Tally extends Map<string, number> {
+  of(key: string): number {
+    return this.get(key) ?? 0;
+  }
+
+  add(key: string | null, amount: number): void {
+    if (key !== null) this.set(key, this.of(key) + amount);
+  }
+}
+
+/** What the orders say that the other tables should hold. */
+export class OrderTotals {
+  stockTaken = new Tally();
+  giftValueKept = new Tally();
+  couponUses = new Tally();
+  onlineCouponUses = new Tally();
+  /** By payment. */
+  paidByCard = new Tally();
+  spent = new Tally();
+  /** By store and start of the quarter hour. */
+  sales = new Tally();
+  /** By store and name of the counter. */
+  counts = new Tally();
+
+  add(order: ShopOrder): void {
+    for (const line of order.lines) this.stockTaken.add(line.productId, line.takenQty - line.restockedQty);
+    this.giftValueKept.add(order.giftCardId, keptIn(order, 'giftCard'));
+    this.couponUses.add(order.couponId, Number(holdsCouponUse(order)));
+    if (order.channel === 'online') this.onlineCouponUses.add(order.couponId, Number(holdsCouponUse(order)));
+    this.paidByCard.add(order.paymentRef, order.paid.gateway);
+    if (!order.unseen) this.spent.add(order.customerId, keptTotal(order));
+    if (!order.fulfilledAt) return;
+
+    const sinceSale = order.timeline.slice(order.timeline.findIndex(entry => entry.status === 'fulfilled'));
+    const madeSince = new Set(
+      sinceSale.filter(({ type }) => type === 'items_refunded' || type === 'refunded').map(entry => entry.refundId)
+    );
+    const refunds = order.refunds.filter(refund => madeSince.has(refund.id));
+    this.sales.add(`${order.storeId} ${quarterHourOf(order.fulfilledAt)}`, salesValue(order) + sumOf(refunds, refund => refund.amount));
+    for (const { at, amount } of refunds) this.sales.add(`${order.storeId} ${quarterHourOf(at)}`, -amount);
+  }
+}

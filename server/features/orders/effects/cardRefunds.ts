@@ -1,0 +1,16 @@
+import { refundAttempt } from '@storefront/core/rules/orders/cardSteps';
+import type { OrderEffect } from './ledgers';
+import type { CardRefundJob } from '../../../store/outbox/jobs';
+import type { StoreTx } from '../../../store/storeWriter';
+
+export function queueRefund(tx: StoreTx, job: Omit<CardRefundJob, 'gateway'>): void {
+  tx.enqueue('cardRefund', { ...job, gateway: tx.backend.gateway.name });
+}
+
+/** Each refund that has just become pending leaves through the outbox. */
+export const queueCardRefunds: OrderEffect = async (tx, before, after) => {
+  after.refunds.forEach(({ id: refundId, status }, index) => {
+    if (status !== 'pending' || before?.refunds[index]?.status === 'pending' || !after.paymentRef) return;
+    queueRefund(tx, { paymentRef: after.paymentRef, refundId, attempt: refundAttempt(after, refundId) });
+  });
+};

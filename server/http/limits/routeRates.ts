@@ -1,0 +1,76 @@
+import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
+import { Refusal } from '@storefront/core/rules/refusal';
+import type { Backend } from '../../backend';
+import { routeOf } from '../requestLog';
+import { HOUR, MINUTE } from '../../time';
+import { giveBack, spend, type Allowance } from './rateLimits';
+
+interface Rate extends Omit<Allowance, 'who'> {
+  /** Whom a request counts against. Nothing means that it does not count. */
+  by: (request: FastifyRequest) => string | undefined;
+  /** If given, only requests that end in one of these refusals count. */
+  misses?: string[];
+}
+
+const field = (request: FastifyRequest, name: string): string | undefined => (request.body as Record<string, string | undefined>)[name];
+const address: Rate['by'] = request => field(request, 'email');
+const account: Rate['by'] = request => request.caller?.id;
+// One IPv6 subscriber holds a whole /64.
+const client: Rate['by'] = ({ ip }) => {
+  const parsed = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
+  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+};
+const withCode =
+  (by: Rate['by']): Rate['by'] =>
+  request =>
+    field(request, 'couponCode') || field(request, 'giftCardCode') ? by(request) : undefined;
+
+const WRONG_CODE = ['wrong_code'];
+const UNKNOWN_CODE = ['coupon_unknown', 'gift_card_unusable'];
+
+/** Of what a seller does in their own store, only photos are limited, since anyone can open a store and they fill the disk. */
+const RATES: Record<string, Rate[]> = {
+  'POST /auth/email': [
+    { by: client, most: 200, per: HOUR },
+    { by: address, most: 5, per: 15 * MINUTE },
+  ],
+  'POST /auth/verify': [
+    { by: client, most: 100, per: HOUR, misses: WRONG_CODE },
+    { by: address, most: 20, per: HOUR, misses: WRONG_CODE },
+  ],
+  'POST /buyer/orders': [
+    { by: account, most: 60, per: 10 * MINUTE },
+    { by: withCode(account), most: 20, per: HOUR, misses: UNKNOWN_CODE },
+    { by: withCode(client), most: 200, per: HOUR, misses: UNKNOWN_CODE },
+  ],
+  'POST /buyer/bookings': [{ by: account, most: 30, per: 10 * MINUTE }],
+  'GET /places/reverse': [{ by: account, most: 60, per: 10 * MINUTE }],
+  'GET /places/search': [{ by: account, most: 60, per: 10 * MINUTE }],
+  'POST /uploads': [{ by: account, most: 1000, per: HOUR }],
+};
+
+/** A guess is counted before it is tried and given back if it was right, so that a burst cannot outrun the count. */
+export async function withinRates<T>(backend: Backend, request: FastifyRequest, work: () => Promise<T>): Promise<T> {
+  const route = routeOf(request);
+  const rates = backend.settings.rateLimit && RATES[route];
+  if (!rates) return work();
+  const spent: (Rate & Allowance)[] = [];
+  let outcome = '';
+  try {
+    for (const [index, rate] of rates.entries()) {
+      const who = rate.by(request);
+      if (who === undefined) continue;
+      const allowance = { ...rate, who: `${route} ${index} ${who}` };
+      await spend(backend, allowance);
+      spent.push(allowance);
+    }
+    return await work();
+  } catch (error) {
+    if (error instanceof Refusal) outcome = error.code;
+    throw error;
+  } finally {
+    // A count that stays too high must not turn a finished action into an error.
+    await Promise.allSettled(spent.filter(({ misses }) => misses?.includes(outcome) === false).map(rate => giveBack(backend, rate)));
+  }
+}

@@ -1,0 +1,37 @@
+import type { OrderTab } from '@storefront/core/contract/orderRecord';
+import type { Db } from '../db/database';
+
+/** Kept as orders change, so that no count reads the orders themselves. */
+export type Counters = Record<OrderTab | 'attention' | 'unpaid' | 'lastNumber' | 'lastPosition' | 'lastMove', number>;
+
+export const FIRST_COUNTERS: Counters = {
+  new: 0,
+  in_progress: 0,
+  done: 0,
+  cancelled: 0,
+  attention: 0,
+  unpaid: 0,
+  lastNumber: 1000,
+  lastPosition: 0,
+  lastMove: 0,
+};
+
+export async function readCounters(db: Db, storeId: string): Promise<Counters> {
+  const row = await db.selectFrom('storeCounters').select('counters').where('storeId', '=', storeId).executeTakeFirstOrThrow();
+  return JSON.parse(row.counters);
+}
+
+/** The number of the store's latest write, which is the feed's present cursor. */
+export async function presentSeq(db: Db, storeId: string): Promise<number> {
+  return (await db.selectFrom('storeCounters').select('writes').where('storeId', '=', storeId).executeTakeFirstOrThrow()).writes;
+}
+
+/** Makes this transaction the store's only writer, and numbers it. Finds nothing if the store is gone. */
+export function lockStore(db: Db, storeId: string): Promise<{ writes: number; counters: string } | undefined> {
+  return db
+    .updateTable('storeCounters')
+    .set(eb => ({ writes: eb('writes', '+', 1) }))
+    .where('storeId', '=', storeId)
+    .returning(['writes', 'counters'])
+    .executeTakeFirst();
+}
