@@ -11,28 +11,43 @@ export interface News {
   byHand: boolean;
 }
 
-const TOPICS: Partial<Record<TimelineEntry['type'], Topic>> = {
+function refundTopic(order: ShopOrder, { type }: TimelineEntry, refund?: OrderRefund): Topic {
+  if (type === 'items_refunded' && !order.fulfilledAt) return 'changed';
+  if (refund?.status === 'done' && refund.amount > refund.fromDue) return 'refunded';
+  return order.fulfilledAt ? 'changed' : 'cancelled';
+}
+
+/** What each kind of timeline entry tells the buyer. Null sends no mail. */
+const TOPICS: Record<TimelineEntry['type'], Topic | typeof refundTopic | null> = {
+  placed: null,
+  sold: null,
+  paid: null,
   accepted: 'accepted',
+  rejected: 'rejected',
   ready: 'ready',
   switched_to_pickup: 'changed',
   address_changed: 'changed',
   delivery_requested: 'onItsWay',
+  delivery_assigned: null,
+  delivery_picked_up: null,
   delivery_failed: 'delayed',
   delivery_cancelled: 'delayed',
-  rejected: 'rejected',
+  fulfilled: null,
   cancelled: 'cancelled',
   cancelled_by_buyer: 'cancelled',
+  items_refunded: refundTopic,
+  refunded: refundTopic,
   refund_done: 'refunded',
+  refund_failed: null,
+  refund_retried: null,
+  customer_attached: null,
+  note: null,
 };
 
-function topicOf(order: ShopOrder, entry: TimelineEntry, refund: OrderRefund | undefined): Topic | undefined {
+function topicOf(order: ShopOrder, entry: TimelineEntry, refund: OrderRefund | undefined): Topic | null {
   if (isLatePayment(entry)) return 'paidLate';
-  const { type } = entry;
-  if (type !== 'refunded' && type !== 'items_refunded') return TOPICS[type];
-  const wentBack = refund?.status === 'done' && refund.amount > refund.fromDue;
-  if (type === 'items_refunded' && !order.fulfilledAt) return 'changed';
-  if (wentBack) return 'refunded';
-  return order.fulfilledAt ? 'changed' : 'cancelled';
+  const topic = TOPICS[entry.type];
+  return typeof topic === 'function' ? topic(order, entry, refund) : topic;
 }
 
 /** An action may add several timeline entries. The last that concerns the buyer names the mail. */
@@ -40,5 +55,6 @@ export function newsFor(before: ShopOrder, after: ShopOrder): News | undefined {
   const entries = after.timeline.slice(before.timeline.length);
   const refund = after.refunds.find(({ id }) => entries.some(entry => entry.refundId === id));
   const topic = entries.map(entry => topicOf(after, entry, refund)).findLast(Boolean);
-  return topic && { topic, refund, byHand: entries.some(entry => entry.type === 'refund_done' && !entry.method) };
+  if (!topic) return undefined;
+  return { topic, refund, byHand: entries.some(entry => entry.type === 'refund_done' && !entry.method) };
 }
