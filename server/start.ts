@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { openBackend, type Backend } from './backend';
 import { sweepExpired } from './features/accounts/sweep';
 import { startOutbox } from './store/outbox/worker';
-import { buildApp } from './http/app';
+import { buildApp } from './app';
 import { OperatorError } from './operatorError';
 import type { Settings } from './settings';
 import { MINUTE, SECOND } from './time';

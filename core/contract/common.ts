@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
+import type { RefusalCode } from '../rules/refusal';
 
 /** One route of the API. Its key in an endpoint table is the method and the path, such as `POST /orders/:id/accept`. */
 export interface Endpoint {
@@ -8,6 +9,8 @@ export interface Endpoint {
   access: 'open' | 'account' | 'owner';
   query?: z.ZodType;
   body?: z.ZodType;
+  /** A null field counts as left out, except these, where leaving it out would do more than was meant. */
+  refusesNull?: readonly string[];
   /** 200 unless given. */
   status?: 201 | 204;
   response?: z.ZodType;
@@ -86,7 +89,7 @@ const deliveryBlocker = z.object({
 
 export const refusalBody = z
   .object({
-    code: z.string(),
+    code: z.string() as z.ZodType<RefusalCode>,
     message: z.string(),
     lines: z.array(shortLine).optional(),
     blockers: z.array(deliveryBlocker).optional().describe('For `not_deliverable`: all that is missing'),

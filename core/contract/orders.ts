@@ -99,6 +99,8 @@ export const orderEndpoints = {
   'POST /orders/:id/refund': {
     ...onOrder,
     summary: 'Refund some units, or all that is left',
+    // Some languages write an empty list as null, which must never mean "refund all".
+    refusesNull: ['lines'],
     body: orderAction.extend({
       lines: z
         .array(units.extend({ restock: z.boolean().optional() }))

@@ -1,12 +1,72 @@
 import type { RefusalBody } from '../contract/common';
 
+/** 409: refused in this state. */
+type ConflictCode =
+  | 'account_in_use'
+  | 'already_sold'
+  | 'booking_charged'
+  | 'card_unavailable'
+  | 'code_taken'
+  | 'currency_locked'
+  | 'not_deliverable'
+  | 'nothing_due'
+  | 'nothing_left'
+  | 'order_changed'
+  | 'outside_hours'
+  | 'over_capacity'
+  | 'over_refund'
+  | 'payment_mismatch'
+  | 'payment_not_paid'
+  | 'payment_used'
+  | 'payout_not_needed'
+  | 'price_changed'
+  | 'quote_expired'
+  | 'quote_too_large'
+  | 'short_stock'
+  | 'slot_full'
+  | 'stock_changed'
+  | 'store_exists'
+  | 'wrong_gateway'
+  | 'wrong_status';
+
+/** 422: refused in any state. */
+type InvalidCode =
+  | 'coupon_expired'
+  | 'coupon_inactive'
+  | 'coupon_minimum'
+  | 'coupon_not_started'
+  | 'coupon_unknown'
+  | 'coupon_used_up'
+  | 'gift_card_unusable'
+  | 'invalid'
+  | 'key_reused'
+  | 'not_a_photo'
+  | 'photo_damaged'
+  | 'photo_too_many_pixels'
+  | 'unknown_line'
+  | 'wrong_code';
+
+export type RefusalCode =
+  | ConflictCode
+  | InvalidCode
+  | 'unreadable'
+  | 'unauthorized'
+  | 'local_only'
+  | 'not_found'
+  | 'too_large'
+  | 'too_often'
+  | 'server_error'
+  | 'gateway_unavailable'
+  | 'mail_unavailable'
+  | 'storage_unavailable';
+
 type RefusalDetails = Omit<RefusalBody, 'code' | 'message'>;
 
 /** A "no" with a reason that the caller can act on. Thrown inside a transaction, it undoes the whole action. */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: RefusalCode,
     message: string,
     readonly details: RefusalDetails = {}
   ) {
@@ -19,8 +79,9 @@ export class Refusal extends Error {
 }
 
 export const missing = (what: string): Refusal => new Refusal(404, 'not_found', `That ${what} was not found.`);
-export const conflict = (code: string, message: string, details?: RefusalDetails): Refusal => new Refusal(409, code, message, details);
-export const invalid = (code: string, message: string, details?: RefusalDetails): Refusal => new Refusal(422, code, message, details);
+export const conflict = (code: ConflictCode, message: string, details?: RefusalDetails): Refusal =>
+  new Refusal(409, code, message, details);
+export const invalid = (code: InvalidCode, message: string, details?: RefusalDetails): Refusal => new Refusal(422, code, message, details);
 export const invalidField = (field: string, message: string): Refusal =>
   invalid('invalid', `${field}: ${message}`, { fields: { [field]: message } });
 

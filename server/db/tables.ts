@@ -1,28 +1,103 @@
-import type { AccountTables } from '../features/accounts/tables';
-import type { BookingTables } from '../features/bookings/tables';
-import type { CouponTables } from '../features/coupons/tables';
-import type { CustomerTables } from '../features/customers/tables';
-import type { DeliveryTables } from '../features/deliveries/tables';
-import type { GiftCardTables } from '../features/giftCards/tables';
-import type { OrderMailTables } from '../features/orderMail/tables';
-import type { OrderTables } from '../features/orders/tables';
-import type { PaymentTables } from '../features/payments/tables';
-import type { PhotoTables } from '../features/photos/tables';
-import type { ProductTables } from '../features/products/tables';
-import type { ServiceTables } from '../features/services/tables';
-import type { StoreTables } from '../features/stores/tables';
+import type { BuyerBooking } from '@storefront/core/contract/bookings';
+import type { ShopCoupon } from '@storefront/core/contract/coupons';
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { ShopDelivery, Trip } from '@storefront/core/contract/deliveries';
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { CardPayment } from '@storefront/core/contract/payments';
+import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
+import type { ShopService } from '@storefront/core/contract/services';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import type { Listed } from './lists';
 
-/** Each feature describes its own rows. */
-export type Tables = AccountTables &
-  BookingTables &
-  CouponTables &
-  CustomerTables &
-  DeliveryTables &
-  GiftCardTables &
-  OrderMailTables &
-  OrderTables &
-  PaymentTables &
-  PhotoTables &
-  ProductTables &
-  ServiceTables &
-  StoreTables;
+/** The rows of every table. */
+export interface Tables {
+  accounts: { id: string; email: string; createdAt: string };
+  signInCodes: { email: string; codeHash: string; tries: number; expiresAt: string };
+  /** One pair of tokens. The pairs of one phone share a `signInId`. */
+  tokens: {
+    id: string;
+    accountId: string;
+    signInId: string;
+    /** The pair that this one follows, until this one's first use shows that it arrived. */
+    replacesId: string | null;
+    accessHash: string;
+    accessExpiresAt: string;
+    refreshHash: string | null;
+    expiresAt: string;
+  };
+  idempotencyKeys: { accountId: string; key: string; fingerprint: string; status: number; body: string; expiresAt: string };
+  rateCounts: { id: string; count: number; expiresAt: string };
+
+  stores: Omit<ShopStore, 'published' | 'deliveryRates' | 'notifications'> & {
+    published: number;
+    deliveryRates: string;
+    notifications: string;
+  };
+  /** `writes` is bumped first in each transaction, which makes it the store's only writer. `counters` is JSON. */
+  storeCounters: { storeId: string; writes: number; counters: string };
+  /** The events of one transaction, as JSON, under its `writes` number. */
+  storeEvents: { storeId: string; seq: number; events: string };
+  outbox: { id: string; storeId: string; kind: string; payload: string; attempts: number; dueAt: string };
+
+  /** `photos` is a JSON list of paths. The routes put the server's address before them. */
+  products: Omit<ShopProduct, 'photos' | 'shippable' | 'active'> &
+    Listed & { photos: string; shippable: number; active: number; deleted: number; barcodeKey: string | null };
+  /** The stock ledger. */
+  stockMoves: Omit<StockMove, 'id' | 'orderNumber'> & { storeId: string; productId: string; seq: number };
+
+  /** Both sizes are JPEG. They are rows, not files, so that every process and every backup has them. */
+  photos: { id: string; storeId: string; small: Buffer; large: Buffer };
+
+  /** `slots` is JSON. */
+  services: Omit<ShopService, 'slots' | 'active'> & Listed & { slots: string; active: number; deleted: number };
+
+  customers: Omit<ShopCustomer, 'isBusiness'> & Listed & { isBusiness: number };
+
+  /** `liveCode` is the code without case, and null once the coupon is deleted, which frees the code. */
+  coupons: Omit<ShopCoupon, 'active'> & Listed & { active: number; liveCode: string | null };
+
+  giftCards: Omit<ShopGiftCard, 'status' | 'customerName'> & Listed & { voided: number };
+  /** The gift card ledger. The row that issues a card has no order. */
+  giftCardMoves: { storeId: string; giftCardId: string; seq: number; at: string; change: number; orderId: string | null };
+
+  /** `record` is the whole order as JSON. The other columns are derived from it, to find it by. */
+  orders: Pick<ShopOrder, 'id' | 'storeId' | 'number' | 'status' | 'customerId' | 'buyerId' | 'offlineId'> & {
+    /** The order in which orders reached the seller. Null, like `tab`, until this one does. */
+    position: number | null;
+    tab: OrderTab | null;
+    flagged: number;
+    unpaid: number;
+    searchText: string;
+    record: string;
+  };
+  orderWords: { storeId: string; block: number; word: string; position: number };
+  /** Every time zone's day starts on a quarter hour, so these add up to any store's day. */
+  salesByQuarterHour: { storeId: string; startMs: number; amount: number };
+
+  /** Mail to buyers that has not left yet, as JSON, under the version of the order that it tells of. */
+  orderMails: { storeId: string; orderId: string; version: number; mail: string };
+
+  /** `id` is the `paymentRef`, and the secret in the checkout link. `status` is only ever what the gateway said. */
+  payments: Omit<CardPayment, 'paymentRef' | 'sale'> & {
+    id: string;
+    storeId: string;
+    gateway: string;
+    chargeId: string | null;
+    /** JSON. Null for an online order's payment. */
+    sale: string | null;
+    /** Set while the money is held with no sale, and sorts those payments by age. */
+    unmatchedKey: string | null;
+    refundAttempt: number;
+    createdAt: string;
+  };
+  payoutAccounts: { storeId: string; gateway: string; holder: string; masked: string };
+
+  /** `trip` is JSON. `driverKey` is the secret in the driver's link, and is erased when the delivery ends. */
+  deliveries: Omit<ShopDelivery, keyof Trip | 'driverUrl'> & Listed & { trip: string; driverKey: string | null };
+  /** A quote holds for one version of its order. Confirming it changes the order, so it works once. */
+  deliveryQuotes: { id: string; storeId: string; orderId: string; orderVersion: number; quote: number; trip: string; expiresAt: string };
+
+  /** `startKey` is the start and then the id, which orders a list. `buyerId` is null for a booking that the seller made. */
+  bookings: Omit<BuyerBooking, 'serviceName'> & { startKey: string; buyerId: string | null };
+}

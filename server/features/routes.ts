@@ -9,14 +9,15 @@ import { driverRoutes } from './deliveries/driverRoutes';
 import { deliveryRoutes } from './deliveries/routes';
 import { eventRoutes } from './events/routes';
 import { giftCardRoutes } from './giftCards/routes';
-import { buyerOrderRoutes } from './orders/buyerRoutes';
 import { orderRoutes } from './orders/routes';
 import { checkoutRoutes } from './payments/checkoutRoutes';
 import { paymentRoutes } from './payments/routes';
 import { placeRoutes } from './places/routes';
+import { placingRoutes } from './placing/routes';
 import { posRoutes } from './pos/routes';
 import { photoRoutes } from './photos/routes';
 import { productRoutes } from './products/routes';
+import { reportRoutes } from './reports/routes';
 import { serviceRoutes } from './services/routes';
 import { storeRoutes } from './stores/routes';
 
@@ -25,7 +26,6 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   accountRoutes,
   batchRoutes,
   bookingRoutes,
-  buyerOrderRoutes,
   checkoutRoutes,
   couponRoutes,
   customerRoutes,
@@ -36,9 +36,11 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   orderRoutes,
   paymentRoutes,
   placeRoutes,
+  placingRoutes,
   posRoutes,
   photoRoutes,
   productRoutes,
+  reportRoutes,
   serviceRoutes,
   storeRoutes,
 ];

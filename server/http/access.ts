@@ -1,8 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Endpoint } from '@storefront/core/contract/common';
 import { missing } from '@storefront/core/rules/refusal';
-import type { Backend } from '../backend';
-import { identify, type Caller } from '../features/accounts/tokens';
+import type { Caller } from './api';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -14,13 +13,13 @@ declare module 'fastify' {
 }
 
 /** Closes every route to all but a store's owner, unless it declares wider access. It runs before the body is read. */
-export function guardAccess(app: FastifyInstance, backend: Backend): void {
+export function guardAccess(app: FastifyInstance, identify: (authorization: string | undefined) => Promise<Caller>): void {
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async request => {
     const { config, url } = request.routeOptions;
     const access = config.access ?? 'owner';
     if (request.is404 || access === 'open') return;
-    const { storeId } = (request.caller = await identify(backend, request.headers.authorization));
+    const { storeId } = (request.caller = await identify(request.headers.authorization));
     if (access === 'account') return;
     const namesOtherStore = url?.startsWith('/stores/:id') && (request.params as { id: string }).id !== storeId;
     if (!storeId || namesOtherStore) throw missing('store');

@@ -1,10 +1,14 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { AccessOf, BodyOf, ParamsOf, QueryOf, ReplyOf, Route } from '@storefront/core/contract/endpoints';
+import type { Account } from '@storefront/core/contract/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../db/database';
-import type { Caller } from '../features/accounts/tokens';
-import type { StoreTx } from '../store/storeWriter';
+import type { StoreScope, StoreTx } from '../store/storeWriter';
 import type { Serialized } from './serialized';
+
+export interface Caller extends Account {
+  signInId: string;
+}
 
 interface OpenCall<R extends Route> {
   db: Db;
@@ -31,15 +35,25 @@ export interface OwnerCall<R extends Route> extends AccountCall<R> {
 
 export type Call<R extends Route> = { open: OpenCall<R>; account: AccountCall<R>; owner: OwnerCall<R> }[AccessOf<R>];
 
-/**
- * Loads the record that a path names. It runs only for an invalid request, because 404 comes before 422.
- * If it calls `answerWith`, what it returns is the reply.
- */
-type Subject<R extends Route> = (call: Omit<Call<R>, 'body' | 'query'>) => Promise<unknown>;
+/** A signed-in caller's request, which may not have passed validation. */
+export interface UncheckedCall extends StoreScope {
+  account: Caller;
+  params: Record<string, string>;
+  body: unknown;
+}
+
+export interface RouteOptions<R extends Route> {
+  /** For a body that carries its own id: finds what an earlier try made. That is answered with 200, whatever the rest says. */
+  findEarlier?: (call: UncheckedCall) => Promise<ReplyOf<R> | undefined>;
+}
 
 export interface Api {
   backend: Backend;
   /** For pages and files, which are not in the contract. Their routes must say `config: { access }`. */
   app: FastifyInstance;
-  handle<R extends Route>(route: R, handler: (call: Call<R>) => Promise<ReplyOf<R> | Serialized<ReplyOf<R>>>, subject?: Subject<R>): void;
+  handle<R extends Route>(
+    route: R,
+    handler: (call: Call<R>) => Promise<ReplyOf<R> | Serialized<ReplyOf<R>>>,
+    options?: RouteOptions<R>
+  ): void;
 }

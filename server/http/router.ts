@@ -7,13 +7,19 @@ import type { Backend } from '../backend';
 import type { Db } from '../db/database';
 import { withinRates } from './limits/routeRates';
 import { writeStore, type StoreTx } from '../store/storeWriter';
-import type { Api, OwnerCall } from './api';
+import type { Api, OwnerCall, RouteOptions, UncheckedCall } from './api';
 import { validationRefusal } from './errors';
 import { earlierAnswer, keyOf, saveAnswer, type Answer } from './idempotency';
 import { sendJson } from './sendJson';
 import { toJson } from './serialized';
 
-type AnyHandler = (call: OwnerCall<Route>) => Promise<unknown>;
+type RecordLoader = (backend: Backend, route: Route, call: UncheckedCall) => Promise<void>;
+
+interface Served extends RouteOptions<Route> {
+  route: Route;
+  handler: (call: OwnerCall<Route>) => Promise<unknown>;
+  loadNamedRecords: RecordLoader;
+}
 
 function schemaOf(url: string, { summary, access, query, body, status, response, responseWith200 }: Endpoint): FastifySchema {
   return {
@@ -26,26 +32,22 @@ function schemaOf(url: string, { summary, access, query, body, status, response,
   };
 }
 
-/**
- * Many clients write a field that they leave out as null. A body's fields lie at most three levels deep.
- * `lines` stays, to be refused: an empty list is null in some languages, and must never mean "refund all".
- */
-function dropNulls(value: unknown, levels = 3): void {
+/** Many clients write a field that they leave out as null. A body's fields lie at most three levels deep. */
+function dropNulls(value: unknown, kept: readonly string[] = [], levels = 3): void {
   if (levels === 0 || typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return;
-  if (Array.isArray(value)) return value.forEach(item => dropNulls(item, levels - 1));
+  if (Array.isArray(value)) return value.forEach(item => dropNulls(item, kept, levels - 1));
   for (const [name, field] of Object.entries(value)) {
-    if (field === null && name !== 'lines') Reflect.deleteProperty(value, name);
-    else dropNulls(field, levels - 1);
+    if (field === null && !kept.includes(name)) Reflect.deleteProperty(value, name);
+    else dropNulls(field, kept, levels - 1);
   }
 }
 
 async function answer(
   backend: Backend,
   request: FastifyRequest,
-  endpoint: Endpoint,
-  handler: AnyHandler,
-  subject?: AnyHandler
+  { route, handler, findEarlier, loadNamedRecords }: Served
 ): Promise<Answer> {
+  const endpoint: Endpoint = ENDPOINTS[route];
   const { database } = backend;
   const account = request.caller;
   // An invalid body may be nested too deeply to take a fingerprint of.
@@ -74,31 +76,37 @@ async function answer(
     answerWith: other => void (status = other),
   } as OwnerCall<Route>;
 
+  async function repeated(): Promise<Answer | undefined> {
+    const byKey = keyed && (await earlierAnswer(database.db, keyed));
+    if (byKey) return byKey;
+    const made = await findEarlier?.(call);
+    return made === undefined ? undefined : { status: 200, body: toJson(made) };
+  }
+
   if (Object.values<string>(call.params).some(value => value.includes('\0'))) throw missing('record');
+  const earlier = await repeated();
+  if (earlier) return earlier;
   if (request.validationError) {
-    const named = await subject?.(call);
-    // A subject that chose a status has answered: a sale that is already recorded is returned, whatever the rest says.
-    if (status !== (endpoint.status ?? 200)) return { status, body: JSON.stringify(named) };
+    if (account) await loadNamedRecords(backend, route, call);
     throw validationRefusal(request.validationError);
   }
-  const earlier = keyed && (await earlierAnswer(database.db, keyed));
-  if (earlier) return earlier;
   try {
     const result = await withinRates(backend, request, () => handler(call));
     return { status, body: committed ?? toJson(result) };
   } catch (error) {
-    // A twin with the same key may have won meanwhile, which is then why this one failed.
-    const twin = keyed && (await earlierAnswer(database.db, keyed));
+    // The same request, sent twice at once, fails here on a unique key. It gets the winner's answer.
+    const twin = await repeated();
     if (twin) return twin;
     throw error;
   }
 }
 
-export function createApi(app: FastifyInstance, backend: Backend): Api {
+export function createApi(app: FastifyInstance, backend: Backend, loadNamedRecords: RecordLoader): Api {
   return {
     app,
     backend,
-    handle(route, handler, subject) {
+    handle(route, handler, options) {
+      const served = { route, handler, loadNamedRecords, ...options } as Served;
       const endpoint: Endpoint = ENDPOINTS[route];
       const [method, url] = route.split(' ') as [HTTPMethods, string];
       app.route({
@@ -109,11 +117,11 @@ export function createApi(app: FastifyInstance, backend: Backend): Api {
         attachValidation: true,
         preValidation: (request, _reply, done) => {
           request.body ??= {};
-          if (method === 'POST') dropNulls(request.body);
+          if (method === 'POST') dropNulls(request.body, endpoint.refusesNull);
           done();
         },
         handler: async (request, reply) => {
-          const { status, body } = await answer(backend, request, endpoint, handler as AnyHandler, subject as AnyHandler | undefined);
+          const { status, body } = await answer(backend, request, served);
           reply.code(status).header('cache-control', 'no-store');
           return body === '' ? reply.send() : sendJson(reply, body);
         },

@@ -1,3 +1,6 @@
+import { COUPON_PROBLEMS } from '@storefront/core/rules/money/pricing';
+import type { RefusalCode } from '@storefront/core/rules/refusal';
+
 /** Reasons by the server's refusal code. A code that is not here shows the server's own message. */
 export const refusals = {
   wrong_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
@@ -6,16 +9,11 @@ export const refusals = {
   over_refund: 'That is more than is left to refund.',
   stock_changed: 'The stock count changed while you were editing.',
   price_changed: 'A price, discount or balance has changed. Check the total and charge again.',
-  coupon_unknown: 'There is no coupon with that code.',
-  coupon_inactive: 'That coupon is switched off.',
-  coupon_not_started: 'That coupon is not valid yet.',
-  coupon_expired: 'That coupon has expired.',
-  coupon_used_up: 'That coupon is used up.',
-  coupon_minimum: 'minimum not met',
+  ...COUPON_PROBLEMS,
   gift_card_unusable: 'That gift card is unknown, void or without enough balance.',
   booking_charged: 'That booking has already been charged.',
   payment_used: 'That card payment already has a sale or a refund.',
   quote_expired: 'That quote has expired. Get a new one.',
   slot_full: 'That time is fully booked.',
   outside_hours: 'That time is outside the service’s hours.',
-} as const;
+} as const satisfies Partial<Record<RefusalCode, string>>;

@@ -3,11 +3,11 @@ import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import type { Db } from '../../db/database';
 import { toOrder } from '../../features/orders/queries';
 import { filingOf } from '../../features/orders/saveOrder';
-import type { OrderTables } from '../../features/orders/tables';
+import type { Tables } from '../../db/tables';
 import type { Audit } from './ledgerChecks';
 import { orderProblems } from './orderProblems';
 
-type Row = OrderTables['orders'];
+type Row = Tables['orders'];
 
 const PAGE = 500;
 const COPIED = ['id', 'storeId', 'number', 'status', 'customerId', 'buyerId', 'offlineId', 'tab', 'flagged', 'unpaid'] as const;

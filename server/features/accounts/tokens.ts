@@ -1,17 +1,14 @@
 import { v7 as newId } from 'uuid';
-import type { Account, SignInTokens } from '@storefront/core/contract/accounts';
+import type { SignInTokens } from '@storefront/core/contract/accounts';
 import { Refusal } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import type { Db } from '../../db/database';
 import { hashOf, newSecret } from '../../secrets';
 import { DAY, HOUR, later } from '../../time';
-import type { AccountTables } from './tables';
+import type { Tables } from '../../db/tables';
+import type { Caller } from '../../http/api';
 
-type Pair = AccountTables['tokens'];
-
-export interface Caller extends Account {
-  signInId: string;
-}
+type Pair = Tables['tokens'];
 
 const ACCESS_LIFE = HOUR;
 const REFRESH_LIFE = 180 * DAY;

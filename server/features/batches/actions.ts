@@ -6,7 +6,7 @@ import { acceptOrder, markReady } from '@storefront/core/rules/orders/orderSteps
 import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { pageThrough } from '../../db/lists';
 import { requireVersion } from '../orders/changeOrder';
-import { ordersIn, toOrder, withShortages } from '../orders/queries';
+import { ordersIn, toOrder, withShortages, ordersById } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
 import type { StoreTx } from '../../store/storeWriter';
@@ -20,8 +20,7 @@ async function oldestFirst(tx: StoreTx, { action, orders, cursor }: Batch): Prom
     return pageThrough(waiting, ['position', 'asc'], { cursor, limit: LIMITS.bulkOrders }, toOrder);
   }
   const ids = [...new Set(orders.map(order => order.id))];
-  const rows = await tx.db.selectFrom('orders').select('record').where('id', 'in', ids).orderBy('position').execute();
-  const items = rows.map(toOrder).filter(order => order.storeId === tx.storeId && !order.unseen);
+  const items = await ordersById(tx, ids);
   if (items.length < ids.length) throw missing('order');
   return { items, nextCursor: null };
 }

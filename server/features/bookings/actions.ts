@@ -11,9 +11,9 @@ import { loadPublishedStore } from '../stores/queries';
 import { writeStore, type StoreTx } from '../../store/storeWriter';
 import { loadBooking } from './queries';
 import { requireFuture, requireSlot, requireSlotAndRoom } from './schedule';
-import type { BookingTables } from './tables';
+import type { Tables } from '../../db/tables';
 
-type Row = BookingTables['bookings'];
+type Row = Tables['bookings'];
 
 const TIME_TO_ANSWER = DAY;
 

@@ -1,9 +1,11 @@
 import type { BuyerBooking, ShopBooking } from '@storefront/core/contract/bookings';
 import type { Api } from '../../http/api';
-import { requireNamedByBuyer, requireNamedBySeller } from '../orders/namedInBody';
-import { loadStore } from '../stores/queries';
+import { loadStore, loadPublishedStore } from '../stores/queries';
 import { bookForCustomer, requestBooking, rescheduleBooking, stepBooking } from './actions';
 import { listBookings, loadBooking, storeOfBuyerBooking } from './queries';
+import { freeTimes, freeTimesToMove, requireBookingsStillFit } from './schedule';
+import { editService } from '../services/actions';
+import { loadService, loadBookableService } from '../services/queries';
 
 /** The seller's record of a customer is the seller's own. */
 const forBuyer = ({ customerName, customerPhone, customerEmail, ...booking }: ShopBooking): BuyerBooking => booking;
@@ -12,23 +14,32 @@ export function bookingRoutes({ handle, backend }: Api): void {
   handle('GET /stores/:id/bookings', async call =>
     listBookings(call, call.query, { now: backend.now(), zone: (await loadStore(call)).timeZone })
   );
-  handle('POST /stores/:id/bookings', call => call.write(tx => bookForCustomer(tx, call.body)), requireNamedBySeller);
+  handle('POST /stores/:id/bookings', call => call.write(tx => bookForCustomer(tx, call.body)));
   handle('GET /stores/:id/bookings/:bookingId', call => loadBooking(call, call.params.bookingId, backend.now()));
+
+  handle('GET /stores/:id/services/:serviceId/free-times', async call => {
+    const { day, bookingId } = call.query;
+    if (bookingId) return freeTimesToMove(call, call.params.serviceId, bookingId, day, backend.now());
+    return freeTimes(call, await loadService(call, call.params.serviceId), day, backend.now());
+  });
+  handle('GET /buyer/stores/:id/services/:serviceId/free-times', async ({ db, params, query }) => {
+    const scope = { db, storeId: params.id };
+    await loadPublishedStore(scope);
+    return freeTimes(scope, await loadBookableService(scope, params.serviceId), query.day, backend.now());
+  });
+  // Served here because the edit must still fit the service's bookings.
+  handle('PATCH /stores/:id/services/:serviceId', call =>
+    call.write(tx => editService(tx, call.params.serviceId, call.body, requireBookingsStillFit))
+  );
 
   handle('POST /bookings/:id/confirm', call => call.write(tx => stepBooking(tx, call.params.id, 'confirm')));
   handle('POST /bookings/:id/decline', call => call.write(tx => stepBooking(tx, call.params.id, 'decline')));
   handle('POST /bookings/:id/complete', call => call.write(tx => stepBooking(tx, call.params.id, 'complete')));
   handle('POST /bookings/:id/no-show', call => call.write(tx => stepBooking(tx, call.params.id, 'noShow')));
-  handle(
-    'POST /bookings/:id/reschedule',
-    call => call.write(tx => rescheduleBooking(tx, call.params.id, call.body.start)),
-    call => loadBooking(call, call.params.id, backend.now())
-  );
+  handle('POST /bookings/:id/reschedule', call => call.write(tx => rescheduleBooking(tx, call.params.id, call.body.start)));
 
-  handle(
-    'POST /buyer/bookings',
-    ({ writeTo, account, body }) => writeTo(body.storeId, async tx => forBuyer(await requestBooking(tx, account, body))),
-    requireNamedByBuyer
+  handle('POST /buyer/bookings', ({ writeTo, account, body }) =>
+    writeTo(body.storeId, async tx => forBuyer(await requestBooking(tx, account, body)))
   );
   handle('GET /buyer/bookings/:id', async ({ db, account, params }) => {
     const storeId = await storeOfBuyerBooking(db, account.id, params.id);

@@ -5,9 +5,9 @@ import { plainDigits } from '@storefront/core/rules/money/amounts';
 import { found } from '@storefront/core/rules/refusal';
 import { listedAs, matching, pageThrough } from '../../db/lists';
 import type { StoreScope } from '../../store/storeWriter';
-import type { CustomerTables } from './tables';
+import type { Tables } from '../../db/tables';
 
-const toCustomer = ({ sortKey, searchText, ...row }: CustomerTables['customers']): ShopCustomer => ({
+const toCustomer = ({ sortKey, searchText, ...row }: Tables['customers']): ShopCustomer => ({
   ...row,
   isBusiness: row.isBusiness === 1,
 });

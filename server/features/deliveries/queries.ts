@@ -5,9 +5,9 @@ import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { matching, pageThrough } from '../../db/lists';
 import type { StoreScope } from '../../store/storeWriter';
-import type { DeliveryTables } from './tables';
+import type { Tables } from '../../db/tables';
 
-function toDelivery({ trip, driverKey, sortKey, searchText, ...row }: DeliveryTables['deliveries'], publicUrl: string): ShopDelivery {
+function toDelivery({ trip, driverKey, sortKey, searchText, ...row }: Tables['deliveries'], publicUrl: string): ShopDelivery {
   return { ...row, ...(JSON.parse(trip) as Trip), driverUrl: driverKey && `${publicUrl}/driver/${driverKey}` };
 }
 

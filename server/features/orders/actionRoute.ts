@@ -3,7 +3,6 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { Api, Call, OwnerCall } from '../../http/api';
 import type { StoreTx } from '../../store/storeWriter';
 import { changeOrder } from './changeOrder';
-import { loadOrder } from './queries';
 
 type ActionRoute = Extract<Route, `POST /orders/:id/${string}`>;
 type Step<R extends ActionRoute> = (order: ShopOrder, body: BodyOf<R>, tx: StoreTx, call: Call<R>) => ShopOrder | Promise<ShopOrder>;
@@ -14,5 +13,5 @@ export function handleOrderAction<R extends ActionRoute>({ handle }: Api, route:
   type Plain = 'POST /orders/:id/ready';
   const run = (call: OwnerCall<Plain>): Promise<ShopOrder> =>
     call.write(tx => changeOrder(tx, call.params.id, call.body.version, order => step(order, call.body as BodyOf<R>, tx, call as Call<R>)));
-  handle(route as Plain, run, call => loadOrder(call, call.params.id));
+  handle(route as Plain, run);
 }

@@ -37,6 +37,34 @@ export const ordersIn = ({ db, storeId }: StoreScope, status: 'new' | 'accepted'
     .where('tab', '=', status === 'new' ? 'new' : 'in_progress')
     .where('status', '=', status);
 
+export async function findSale({ db, storeId }: StoreScope, offlineId: string): Promise<ShopOrder | undefined> {
+  const row = await db
+    .selectFrom('orders')
+    .select('record')
+    .where('storeId', '=', storeId)
+    .where('offlineId', '=', offlineId)
+    .executeTakeFirst();
+  return row && toOrder(row);
+}
+
+/** Which of these till sales have an order. */
+export async function recordedSales({ db, storeId }: StoreScope, offlineIds: string[]): Promise<string[]> {
+  if (offlineIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('orders')
+    .select('offlineId')
+    .where('storeId', '=', storeId)
+    .where('offlineId', 'in', offlineIds)
+    .execute();
+  return rows.flatMap(row => row.offlineId ?? []);
+}
+
+/** Those of the orders that the seller can see, oldest first. */
+export async function ordersById({ db, storeId }: StoreScope, ids: string[]): Promise<ShopOrder[]> {
+  const rows = await db.selectFrom('orders').select('record').where('id', 'in', ids).orderBy('position').execute();
+  return rows.map(toOrder).filter(order => order.storeId === storeId && !order.unseen);
+}
+
 /** Adds to each new order the lines that stock cannot cover now. */
 export async function markShortages(scope: StoreScope, orders: ShopOrder[]): Promise<void> {
   const waiting = orders.filter(order => order.status === 'new');

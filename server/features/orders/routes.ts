@@ -2,19 +2,15 @@ import * as steps from '@storefront/core/rules/orders/orderSteps';
 import type { Api } from '../../http/api';
 import { stockFor } from '../products/queries';
 import { handleOrderAction } from './actionRoute';
-import { enterOrder } from './placing';
 import { listOrders } from './listing';
-import { requireNamedBySeller } from './namedInBody';
 import { loadOrder, withShortages } from './queries';
+import { editCustomer } from './editCustomer';
 
 export function orderRoutes(api: Api): void {
   api.handle('GET /stores/:id/orders', call => listOrders(call, call.query));
   api.handle('GET /stores/:id/orders/:orderId', async call => withShortages(call, await loadOrder(call, call.params.orderId)));
-  api.handle(
-    'POST /stores/:id/orders',
-    call => call.write(async tx => withShortages(tx, await enterOrder(tx, call.body))),
-    requireNamedBySeller
-  );
+  // Served here because the edit reaches the customer's open orders.
+  api.handle('PATCH /stores/:id/customers/:customerId', call => call.write(tx => editCustomer(tx, call.params.customerId, call.body)));
 
   handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) =>
     steps.acceptOrder(order, body, await stockFor(tx, order.lines), tx)

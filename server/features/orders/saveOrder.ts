@@ -8,10 +8,10 @@ import { queueOrderMail } from './effects/mail';
 import { queueCardRefunds } from './effects/cardRefunds';
 import type { StoreTx } from '../../store/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects/ledgers';
-import type { OrderTables } from './tables';
+import type { Tables } from '../../db/tables';
 import { dropWords, indexWords } from './wordIndex';
 
-type Filing = Pick<OrderTables['orders'], 'tab' | 'flagged' | 'unpaid'>;
+type Filing = Pick<Tables['orders'], 'tab' | 'flagged' | 'unpaid'>;
 
 const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, followDelivery, queueCardRefunds, queueOrderMail];
 

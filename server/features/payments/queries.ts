@@ -4,9 +4,9 @@ import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { pageThrough } from '../../db/lists';
 import type { StoreScope } from '../../store/storeWriter';
-import type { PaymentTables } from './tables';
+import type { Tables } from '../../db/tables';
 
-export type PaymentRow = PaymentTables['payments'];
+export type PaymentRow = Tables['payments'];
 export type Payment = Omit<PaymentRow, 'sale'> & Pick<CardPayment, 'sale'>;
 export type Checkout = Omit<PaymentRow, 'sale'> & { storeName: string; currency: string };
 

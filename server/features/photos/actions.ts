@@ -4,7 +4,7 @@ import { invalidField } from '@storefront/core/rules/refusal';
 import { DAY, later } from '../../time';
 import type { JobHandler } from '../../store/outbox/jobs';
 import { writeStore, type StoreTx } from '../../store/storeWriter';
-import type { PhotoTables } from './tables';
+import type { Tables } from '../../db/tables';
 
 /** These photos are removed in a day, unless a product names them by then. */
 export function releasePhotos(tx: StoreTx, paths: string[]): void {
@@ -12,7 +12,7 @@ export function releasePhotos(tx: StoreTx, paths: string[]): void {
 }
 
 /** Returns the photo's path. */
-export async function storePhoto(tx: StoreTx, sizes: Pick<PhotoTables['photos'], 'small' | 'large'>): Promise<string> {
+export async function storePhoto(tx: StoreTx, sizes: Pick<Tables['photos'], 'small' | 'large'>): Promise<string> {
   // Wholly random, unlike other ids, because it is all that guards the photo.
   const id = randomUUID();
   await tx.db

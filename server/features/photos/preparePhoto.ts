@@ -1,7 +1,7 @@
 import { invalid } from '@storefront/core/rules/refusal';
-import type { PhotoTables } from './tables';
+import type { Tables } from '../../db/tables';
 
-type Sizes = Pick<PhotoTables['photos'], 'small' | 'large'>;
+type Sizes = Pick<Tables['photos'], 'small' | 'large'>;
 
 const LARGE_SIDE = 1600;
 const SMALL_SIDE = 400;

@@ -8,8 +8,9 @@ import { claimPayment, openPayment } from '../payments/actions';
 import { findPayment, loadPayment, type Payment } from '../payments/queries';
 import { loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
-import { findSale, saveSale } from './recordSale';
+import { saveSale } from './recordSale';
 import { checkedCart, listSale, type ListedSale, type SaleCart } from './saleCart';
+import { findSale } from '../orders/queries';
 
 /** What a card payment keeps of its cart. */
 type ChargedCart = SaleCart & { fingerprint: string };

@@ -6,26 +6,15 @@ import { catalogFlags, closeSale, couponFlags, type SaleFacts } from '@storefron
 import { tieBookingToOrder } from '../bookings/actions';
 import { findCoupon } from '../coupons/queries';
 import { loadGiftCard } from '../giftCards/queries';
-import { toOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
 import { loadStore } from '../stores/queries';
-import type { StoreScope, StoreTx } from '../../store/storeWriter';
+import type { StoreTx } from '../../store/storeWriter';
 import { checkedCart, listSale, receiptCart, type SaleCart } from './saleCart';
 
 type Settlement = Pick<SaleFacts, 'soldAt' | 'tender'> &
   Pick<ShopOrder, 'paymentMethod'> &
   Partial<Pick<ShopOrder, 'paymentRef' | 'attention'>>;
-
-export async function findSale({ db, storeId }: StoreScope, offlineId: string): Promise<ShopOrder | undefined> {
-  const row = await db
-    .selectFrom('orders')
-    .select('record')
-    .where('storeId', '=', storeId)
-    .where('offlineId', '=', offlineId)
-    .executeTakeFirst();
-  return row && toOrder(row);
-}
 
 /** Saves a sale that nothing can refuse any more. What no longer holds is flagged on its order. */
 export async function saveSale(

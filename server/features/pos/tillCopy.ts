@@ -6,6 +6,7 @@ import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Database } from '../../db/database';
 import { presentSeq } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
+import { recordedSales } from '../orders/queries';
 
 type TillRoute = 'POST /stores/:id/till';
 
@@ -56,17 +57,6 @@ async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<Til
     giftCards: await cards.where('voided', '=', 0).where('balance', '>', 0).execute(),
     customers: customers.map(customer => ({ ...customer, isBusiness: customer.isBusiness === 1 })),
   };
-}
-
-async function recordedSales({ db, storeId }: StoreScope, offlineIds: string[]): Promise<string[]> {
-  if (offlineIds.length === 0) return [];
-  const rows = await db
-    .selectFrom('orders')
-    .select('offlineId')
-    .where('storeId', '=', storeId)
-    .where('offlineId', 'in', offlineIds)
-    .execute();
-  return rows.flatMap(row => row.offlineId ?? []);
 }
 
 /** All from one instant, so that the till knows exactly which of its sales it still has to subtract. */

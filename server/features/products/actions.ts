@@ -7,7 +7,7 @@ import { ownPhotoPaths, releasePhotos } from '../photos/actions';
 import type { StoreTx } from '../../store/storeWriter';
 import { loadProduct } from './queries';
 import { moveStock } from './stockLedger';
-import type { ProductTables } from './tables';
+import type { Tables } from '../../db/tables';
 
 const DEFAULTS = {
   description: '',
@@ -21,12 +21,7 @@ const DEFAULTS = {
 };
 
 /** Every column but the id and the stock, which only the ledger writes. */
-function columnsOf({
-  id,
-  storeId,
-  stock,
-  ...product
-}: ShopProduct): Omit<ProductTables['products'], 'id' | 'storeId' | 'stock' | 'deleted'> {
+function columnsOf({ id, storeId, stock, ...product }: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'deleted'> {
   return {
     ...product,
     ...listedAs(id, product.name, [product.name, product.sku, product.barcode]),

@@ -1,17 +1,17 @@
 import { sql } from 'kysely';
-import type { ListQuery, Page } from '@storefront/core/contract/common';
+import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
-import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
+import type { ShopProduct } from '@storefront/core/contract/products';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { found } from '@storefront/core/rules/refusal';
 import type { StockLevels } from '@storefront/core/rules/orders/shortages';
 import { matching, pageThrough } from '../../db/lists';
 import type { StoreScope } from '../../store/storeWriter';
-import type { ProductTables } from './tables';
+import type { Tables } from '../../db/tables';
 
 const IS_LOW = sql<boolean>`(active = 1 and stock <= "lowStockAt")`;
 
-function toProduct({ sortKey, searchText, barcodeKey, deleted, ...row }: ProductTables['products']): ShopProduct {
+function toProduct({ sortKey, searchText, barcodeKey, deleted, ...row }: Tables['products']): ShopProduct {
   return { ...row, photos: JSON.parse(row.photos), shippable: row.shippable === 1, active: row.active === 1 };
 }
 
@@ -56,14 +56,4 @@ export function countProducts({ db, storeId }: StoreScope): Promise<{ all: numbe
     .where('storeId', '=', storeId)
     .where('deleted', '=', 0)
     .executeTakeFirstOrThrow();
-}
-
-export async function listStockMoves(scope: StoreScope, productId: string, query: ListQuery): Promise<Page<StockMove>> {
-  await loadProduct(scope, productId);
-  const rows = scope.db
-    .selectFrom('stockMoves')
-    .leftJoin('orders', 'orders.id', 'stockMoves.orderId')
-    .select(['seq', 'at', 'cause', 'change', 'writtenOff', 'stockAfter', 'orderId', 'orders.number as orderNumber'])
-    .where('productId', '=', productId);
-  return pageThrough(rows, ['seq', 'desc'], query, ({ seq, ...move }) => ({ id: String(seq), ...move }));
 }

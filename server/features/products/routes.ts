@@ -3,28 +3,20 @@ import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import type { Api } from '../../http/api';
 import { findBuyerCustomer } from '../customers/queries';
 import { loadPublishedStore } from '../stores/queries';
-import type { StoreScope } from '../../store/storeWriter';
 import { addProduct, editProduct, hideProduct } from './actions';
-import { listProducts, listStockMoves, loadProduct } from './queries';
+import { listProducts, loadProduct } from './queries';
 
 export function productRoutes({ handle, backend }: Api): void {
   const shown = (product: ShopProduct): ShopProduct => ({ ...product, photos: product.photos.map(path => backend.publicUrl + path) });
-  const named = (call: StoreScope & { params: { productId: string } }): Promise<ShopProduct> =>
-    loadProduct(call, call.params.productId).then(shown);
 
   handle('GET /stores/:id/products', async call => {
     const page = await listProducts(call, call.query);
     return { ...page, items: page.items.map(shown) };
   });
   handle('POST /stores/:id/products', call => call.write(tx => addProduct(tx, call.body).then(shown)));
-  handle('GET /stores/:id/products/:productId', named);
-  handle(
-    'PATCH /stores/:id/products/:productId',
-    call => call.write(tx => editProduct(tx, call.params.productId, call.body).then(shown)),
-    named
-  );
+  handle('GET /stores/:id/products/:productId', call => loadProduct(call, call.params.productId).then(shown));
+  handle('PATCH /stores/:id/products/:productId', call => call.write(tx => editProduct(tx, call.params.productId, call.body).then(shown)));
   handle('DELETE /stores/:id/products/:productId', call => call.write(tx => hideProduct(tx, call.params.productId)));
-  handle('GET /stores/:id/products/:productId/stock-history', call => listStockMoves(call, call.params.productId, call.query), named);
 
   handle('GET /buyer/stores/:id/products', async ({ db, params, query, account }) => {
     const scope = { db, storeId: params.id };

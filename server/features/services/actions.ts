@@ -1,7 +1,6 @@
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopService, WeeklyHours } from '@storefront/core/contract/services';
 import { listedAs } from '../../db/lists';
-import { requireBookingsStillFit } from '../bookings/schedule';
 import type { StoreTx } from '../../store/storeWriter';
 import { loadService } from './queries';
 
@@ -32,7 +31,12 @@ export function addService(tx: StoreTx, body: BodyOf<'POST /stores/:id/services'
   return saveService(tx, { id, storeId: tx.storeId, ...DEFAULTS, ...body, slots: withIds(tx, id, body.slots) });
 }
 
-export async function editService(tx: StoreTx, id: string, body: BodyOf<'PATCH /stores/:id/services/:serviceId'>): Promise<ShopService> {
+export async function editService(
+  tx: StoreTx,
+  id: string,
+  body: BodyOf<'PATCH /stores/:id/services/:serviceId'>,
+  requireBookingsStillFit: (tx: StoreTx, service: ShopService) => Promise<void>
+): Promise<ShopService> {
   const before = await loadService(tx, id);
   const service = { ...before, ...body, slots: body.slots ? withIds(tx, id, body.slots) : before.slots };
   if (service.capacity < before.capacity || service.bufferMin > before.bufferMin) await requireBookingsStillFit(tx, service);

@@ -4,9 +4,9 @@ import type { ShopService } from '@storefront/core/contract/services';
 import { found, missing } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
 import type { StoreScope } from '../../store/storeWriter';
-import type { ServiceTables } from './tables';
+import type { Tables } from '../../db/tables';
 
-function toService({ sortKey, searchText, deleted, ...row }: ServiceTables['services']): ShopService {
+function toService({ sortKey, searchText, deleted, ...row }: Tables['services']): ShopService {
   return { ...row, slots: JSON.parse(row.slots), active: row.active === 1 };
 }
 

@@ -6,7 +6,7 @@ import type { Db } from '../../db/database';
 import { FIRST_COUNTERS } from '../../store/counters';
 import { loadStore } from './queries';
 import type { StoreTx } from '../../store/storeWriter';
-import type { StoreTables } from './tables';
+import type { Tables } from '../../db/tables';
 
 const DEFAULTS = {
   lat: null,
@@ -18,7 +18,7 @@ const DEFAULTS = {
 
 const PRICED_TABLES = ['products', 'services', 'coupons', 'giftCards', 'orders'] as const;
 
-const toRow = (store: ShopStore): StoreTables['stores'] => ({
+const toRow = (store: ShopStore): Tables['stores'] => ({
   ...store,
   published: Number(store.published),
   deliveryRates: JSON.stringify(store.deliveryRates),

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
-import { Refusal } from '@storefront/core/rules/refusal';
+import { Refusal, type RefusalCode } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { routeOf } from '../requestLog';
 import { HOUR, MINUTE } from '../../time';
@@ -10,7 +10,7 @@ interface Rate extends Omit<Allowance, 'who'> {
   /** Whom a request counts against. Nothing means that it does not count. */
   by: (request: FastifyRequest) => string | undefined;
   /** If given, only requests that end in one of these refusals count. */
-  misses?: string[];
+  misses?: RefusalCode[];
 }
 
 const field = (request: FastifyRequest, name: string): string | undefined => (request.body as Record<string, string | undefined>)[name];
@@ -26,8 +26,8 @@ const withCode =
   request =>
     field(request, 'couponCode') || field(request, 'giftCardCode') ? by(request) : undefined;
 
-const WRONG_CODE = ['wrong_code'];
-const UNKNOWN_CODE = ['coupon_unknown', 'gift_card_unusable'];
+const WRONG_CODE: RefusalCode[] = ['wrong_code'];
+const UNKNOWN_CODE: RefusalCode[] = ['coupon_unknown', 'gift_card_unusable'];
 
 /** Of what a seller does in their own store, only photos are limited, since anyone can open a store and they fill the disk. */
 const RATES: Record<string, Rate[]> = {
@@ -56,7 +56,7 @@ export async function withinRates<T>(backend: Backend, request: FastifyRequest, 
   const rates = backend.settings.rateLimit && RATES[route];
   if (!rates) return work();
   const spent: (Rate & Allowance)[] = [];
-  let outcome = '';
+  let outcome: RefusalCode | undefined;
   try {
     for (const [index, rate] of rates.entries()) {
       const who = rate.by(request);
@@ -71,6 +71,8 @@ export async function withinRates<T>(backend: Backend, request: FastifyRequest, 
     throw error;
   } finally {
     // A count that stays too high must not turn a finished action into an error.
-    await Promise.allSettled(spent.filter(({ misses }) => misses?.includes(outcome) === false).map(rate => giveBack(backend, rate)));
+    await Promise.allSettled(
+      spent.filter(({ misses }) => misses && !misses.some(code => code === outcome)).map(rate => giveBack(backend, rate))
+    );
   }
 }

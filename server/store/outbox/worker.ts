@@ -1,11 +1,11 @@
 import type { Backend } from '../../backend';
 import { later, MINUTE, SECOND } from '../../time';
-import type { StoreTables } from '../../features/stores/tables';
+import type { Tables } from '../../db/tables';
 import { JOB_HANDLERS } from './handlers';
 import type { JobHandler, Jobs } from './jobs';
 
 type Kind = keyof Jobs;
-type Job = StoreTables['outbox'];
+type Job = Tables['outbox'];
 
 const KINDS = Object.keys(JOB_HANDLERS) as Kind[];
 const JOBS_AT_ONCE = 16;

@@ -2,18 +2,20 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { missing } from '@storefront/core/rules/refusal';
-import type { Backend } from '../backend';
-import { FEATURE_ROUTES } from '../features/routes';
-import { isLocalOnly } from '../settings';
-import { MINUTE } from '../time';
-import { guardAccess } from './access';
-import { sendError } from './errors';
-import { refuseOutsiders } from './localOnly';
-import { serveOpenApi } from './openApi';
-import { logRequests } from './requestLog';
-import { createApi } from './router';
-import { sendSecurityHeaders } from './securityHeaders';
-import { serveWebApp } from './webApp';
+import type { Backend } from './backend';
+import { identify } from './features/accounts/tokens';
+import { loadNamedRecords } from './features/namedRecords';
+import { FEATURE_ROUTES } from './features/routes';
+import { isLocalOnly } from './settings';
+import { MINUTE } from './time';
+import { guardAccess } from './http/access';
+import { sendError } from './http/errors';
+import { refuseOutsiders } from './http/localOnly';
+import { serveOpenApi } from './http/openApi';
+import { logRequests } from './http/requestLog';
+import { createApi } from './http/router';
+import { sendSecurityHeaders } from './http/securityHeaders';
+import { serveWebApp } from './http/webApp';
 
 /** Whatever type a body claims: many clients label JSON as text, and an empty body as a form. */
 function readJsonBodies(app: FastifyInstance): void {
@@ -45,11 +47,11 @@ export function buildApp(backend: Backend): FastifyInstance {
   sendSecurityHeaders(app);
   if (settings.logRequests) logRequests(app, backend);
   if (isLocalOnly(settings)) refuseOutsiders(app);
-  guardAccess(app, backend);
+  guardAccess(app, authorization => identify(backend, authorization));
 
   serveOpenApi(app);
   // Each feature has its own scope, so that a body parser or hook that it adds stays its own.
-  for (const addRoutes of FEATURE_ROUTES) app.register(async scope => addRoutes(createApi(scope, backend)));
+  for (const addRoutes of FEATURE_ROUTES) app.register(async scope => addRoutes(createApi(scope, backend, loadNamedRecords)));
   const { webDir } = settings;
   if (webDir) app.register(scope => serveWebApp(scope, webDir));
   return app;

@@ -4,11 +4,10 @@ import { cancelAsBuyer } from '@storefront/core/rules/orders/orderSteps';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
 import { checkoutUrlOf } from '../payments/actions';
-import { requireVersion } from './changeOrder';
-import { requireNamedByBuyer } from './namedInBody';
-import { placeBuyerOrder } from './placing';
-import { loadBuyerOrder } from './queries';
-import { saveOrder } from './saveOrder';
+import { requireVersion } from '../orders/changeOrder';
+import { enterOrder, placeBuyerOrder } from './actions';
+import { loadBuyerOrder, withShortages } from '../orders/queries';
+import { saveOrder } from '../orders/saveOrder';
 
 const SELLER_ONLY: TimelineEntry['type'][] = ['note', 'refund_failed', 'refund_retried'];
 
@@ -19,23 +18,18 @@ function forBuyer(backend: Backend, order: ShopOrder): BuyerOrder {
   return buyerOrderRecord.parse({ ...order, timeline, ...checkout });
 }
 
-export function buyerOrderRoutes({ handle, backend }: Api): void {
-  handle(
-    'POST /buyer/orders',
-    ({ writeTo, account, body }) => writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, body))),
-    requireNamedByBuyer
+export function placingRoutes({ handle, backend }: Api): void {
+  handle('POST /stores/:id/orders', call => call.write(async tx => withShortages(tx, await enterOrder(tx, call.body))));
+  handle('POST /buyer/orders', ({ writeTo, account, body }) =>
+    writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, body)))
   );
   handle('GET /buyer/orders/:id', async ({ db, account, params }) => forBuyer(backend, await loadBuyerOrder(db, account.id, params.id)));
-  handle(
-    'POST /buyer/orders/:id/cancel',
-    async ({ db, writeTo, account, params, body }) => {
-      const { storeId } = await loadBuyerOrder(db, account.id, params.id);
-      return writeTo(storeId, async tx => {
-        const order = await loadBuyerOrder(tx.db, account.id, params.id);
-        requireVersion(order, body.version);
-        return forBuyer(backend, await saveOrder(tx, order, cancelAsBuyer(order, tx)));
-      });
-    },
-    ({ db, account, params }) => loadBuyerOrder(db, account.id, params.id)
-  );
+  handle('POST /buyer/orders/:id/cancel', async ({ db, writeTo, account, params, body }) => {
+    const { storeId } = await loadBuyerOrder(db, account.id, params.id);
+    return writeTo(storeId, async tx => {
+      const order = await loadBuyerOrder(tx.db, account.id, params.id);
+      requireVersion(order, body.version);
+      return forBuyer(backend, await saveOrder(tx, order, cancelAsBuyer(order, tx)));
+    });
+  });
 }

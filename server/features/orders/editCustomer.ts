@@ -1,10 +1,10 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
-import { toOrder } from '../orders/queries';
-import { saveOrder } from '../orders/saveOrder';
+import { toOrder } from './queries';
+import { saveOrder } from './saveOrder';
 import type { StoreTx } from '../../store/storeWriter';
-import { saveCustomer } from './actions';
-import { loadCustomer } from './queries';
+import { saveCustomer } from '../customers/actions';
+import { loadCustomer } from '../customers/queries';
 
 /** Only what the seller changed reaches an order, so the rest of what a buyer typed on it stays. */
 async function refreshOpenOrders(tx: StoreTx, before: ShopCustomer, after: ShopCustomer): Promise<void> {

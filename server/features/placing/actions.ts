@@ -14,8 +14,8 @@ import { payBy } from '../payments/outcomes';
 import { productsById } from '../products/queries';
 import { loadPublishedStore, loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
-import { priceCart } from './priceCart';
-import { saveOrder } from './saveOrder';
+import { priceCart } from '../orders/priceCart';
+import { saveOrder } from '../orders/saveOrder';
 
 async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustomer, cart: OrderCart): Promise<ShopOrder> {
   const products = await productsById(

@@ -1,0 +1,34 @@
+import type { StoreSummary } from '@storefront/core/contract/stores';
+import { dayBounds } from '@storefront/core/rules/time/dayBounds';
+import { countBookings } from '../bookings/queries';
+import { countUnmatchedPayments } from '../payments/queries';
+import { countProducts } from '../products/queries';
+import { countServices } from '../services/queries';
+import { readCounters } from '../../store/counters';
+import type { StoreScope } from '../../store/storeWriter';
+import { loadStore } from '../stores/queries';
+
+export async function readSummary(scope: StoreScope, now: string): Promise<StoreSummary> {
+  const { db, storeId } = scope;
+  const [start, end] = dayBounds(now, (await loadStore(scope)).timeZone);
+  const sales = await db
+    .selectFrom('salesByQuarterHour')
+    .select(eb => eb.fn.sum<number | null>('amount').as('amount'))
+    .where('storeId', '=', storeId)
+    .where('startMs', '>=', start)
+    .where('startMs', '<', end)
+    .executeTakeFirstOrThrow();
+  const counters = await readCounters(db, storeId);
+  const products = await countProducts(scope);
+  const bookings = await countBookings(scope, now);
+  return {
+    salesToday: sales.amount ?? 0,
+    newOrders: counters.new,
+    pendingBookings: bookings.pending,
+    lowStock: products.low,
+    needsAttention: counters.attention + (await countUnmatchedPayments(scope)),
+    totalOrders: counters.lastPosition,
+    totalBookings: bookings.all,
+    catalogSize: products.all + (await countServices(scope)),
+  };
+}
