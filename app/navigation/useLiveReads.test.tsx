@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { renderScreen } from '../testing/renderScreen';
 import { useLiveReads } from './useLiveReads';
+import { usePagedList } from '../hooks/data/usePagedList';
 import { useRead } from '../hooks/data/useRead';
 
 function Shown({ route, field }) {
@@ -19,4 +20,19 @@ test.each([
   replies[route] = { [field]: 'after' };
   await act(async () => services.push.emit({ type, recordId: 'ada' }));
   expect(await screen.findByText('after')).toBeTruthy();
+});
+
+test('a change of settings reads the figures again, and no page of a list', async () => {
+  function Lists() {
+    const rows = [usePagedList('GET /stores/:id/orders').data, usePagedList('GET /stores/:id/products').data];
+    return rows.every(Boolean) && <Shown route="GET /stores/:id/summary" field="salesToday" />;
+  }
+  const page = { items: [], nextCursor: null };
+  const replies = { 'GET /stores/:id/orders': page, 'GET /stores/:id/products': page, 'GET /stores/:id/summary': { salesToday: 100 } };
+  const { services, requestsTo } = await renderScreen(<Lists />, { replies });
+  await screen.findByText('100');
+  replies['GET /stores/:id/summary'] = { salesToday: 200 };
+  await act(async () => services.push.emit({ type: 'store.changed' }));
+  await screen.findByText('200');
+  expect([requestsTo('GET /stores/:id/orders').length, requestsTo('GET /stores/:id/products').length]).toEqual([1, 1]);
 });

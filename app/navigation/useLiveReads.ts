@@ -19,7 +19,7 @@ const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
   'coupon.changed': ['/coupons'],
   'gift_card.changed': ['/gift-cards'],
   'payment.changed': ['/summary', '/payments'],
-  'store.changed': ['/'],
+  'store.changed': [],
   'feed.reset': ['/'],
 };
 
@@ -28,7 +28,11 @@ export function useLiveReads(): boolean {
   const { push, cache } = useServices();
   const [listening, setListening] = useState(false);
 
-  useStoreEvents(events => refreshReads(cache, [...new Set(events.flatMap(event => OUTDATED_BY[event.type] ?? []))]));
+  useStoreEvents(events => {
+    refreshReads(cache, [...new Set(events.flatMap(event => OUTDATED_BY[event.type] ?? []))]);
+    // A setting may bear on any figure or quote, but changes no row of a list.
+    if (events.some(event => event.type === 'store.changed')) refreshReads(cache, ['/'], { withPages: false });
+  });
   useEffect(() => {
     void push.register().then(() => setListening(true));
     return () => push.unregister();

@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* The navigator takes a covered screen out of the layout, where a list measures every row as 0 and loses its place. */
+      #root div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -45,7 +45,8 @@ export function usePagedList<R extends ListRoute>(
     getNextPageParam: page => page.nextCursor,
     // The rows stay while a search is typed, but never stand in for another tab's or filter's.
     placeholderData: (previous, from) => (from && unsearched(from.queryKey) === unsearched(queryKey) ? previous : undefined),
-    ...(patchedLive && { staleTime: Infinity }),
+    // A patch keeps the rows that it leaves alone, which matching rows up by their index would copy.
+    ...(patchedLive && { staleTime: Infinity, structuralSharing: false }),
     ...(search && { gcTime: 30_000, meta: { transient: true } }),
   });
 

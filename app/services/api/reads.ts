@@ -1,5 +1,5 @@
 import type { Route } from '@storefront/core/contract/endpoints';
-import { notifyManager, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { hashKey, notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { savedReads } from '../../repositories/savedReads';
 import type { LooseRequest } from './api';
@@ -61,16 +61,48 @@ export function watchWrites(cache: QueryClient): () => boolean {
   return () => cache.isMutating() > 0 || Date.now() - changedAt < DRAWING_MS;
 }
 
+export const isFetching = (cache: QueryClient, queryKey: QueryKey): boolean => cache.getQueryState(queryKey)?.fetchStatus === 'fetching';
+
+/** Runs once, when the request that is under way for a read has ended in any way. */
+function afterFetch(cache: QueryClient, queryKey: QueryKey, run: () => void): void {
+  const hash = hashKey(queryKey);
+  const stop = cache.getQueryCache().subscribe(({ query }) => {
+    if (query.queryHash !== hash || isFetching(cache, queryKey)) return;
+    stop();
+    void Promise.resolve().then(run);
+  });
+}
+
 /** Marks a read as out of date, and fetches it again if it is on screen. */
-export function refreshRead(cache: QueryClient, query: Query): void {
-  const refresh = (): void => void cache.invalidateQueries({ predicate: other => other === query }, { cancelRefetch: false });
+export function refreshRead(cache: QueryClient, queryKey: QueryKey): void {
+  const refresh = (): void => void cache.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
   // A read under way may have missed the change. Cancelling it instead would starve a slow phone in a busy shop.
-  if (query.state.fetchStatus === 'fetching' && query.promise) query.promise.then(refresh, refresh);
+  if (isFetching(cache, queryKey)) afterFetch(cache, queryKey, refresh);
   else refresh();
 }
 
-export function refreshReads(cache: QueryClient, parts: readonly RoutePart[]): void {
-  for (const query of cache.getQueryCache().getAll()) {
-    if (parts.some(part => String(query.queryKey[0]).includes(part))) refreshRead(cache, query);
+export const isPagedRead = (queryKey: QueryKey): boolean => queryKey[3] === 'pages';
+
+export function refreshReads(cache: QueryClient, parts: readonly RoutePart[], { withPages = true } = {}): void {
+  for (const [queryKey] of cache.getQueriesData({})) {
+    if (parts.some(part => String(queryKey[0]).includes(part)) && (withPages || !isPagedRead(queryKey))) refreshRead(cache, queryKey);
   }
+}
+
+/** Changes what a read holds. Unlike `setQueryData` alone, it leaves a read that is out of date marked so. */
+export function patchRead<T>(cache: QueryClient, queryKey: QueryKey, change: (data: T) => T): void {
+  const state = cache.getQueryState<T>(queryKey);
+  const changed = state?.data && change(state.data);
+  if (!state || changed === state.data) return;
+  cache.setQueryData(queryKey, changed, { updatedAt: state.dataUpdatedAt });
+  // New data clears the error that offered a retry, so the retry happens now.
+  const refetchType = state.error ? 'active' : 'none';
+  if (state.isInvalidated || state.error) void cache.invalidateQueries({ queryKey, exact: true, refetchType }, { cancelRefetch: false });
+}
+
+/** An answer that is on its way may be older than the change, so it gets the change too. */
+export function patchNowAndOnArrival<T>(cache: QueryClient, queryKey: QueryKey, change: (data: T) => T): void {
+  const apply = (): void => patchRead(cache, queryKey, change);
+  apply();
+  if (isFetching(cache, queryKey)) afterFetch(cache, queryKey, apply);
 }

@@ -3,8 +3,8 @@ import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord'
 import type { StoreSummary } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { isOldestFirst, tabOf } from '@storefront/core/rules/orders/orderFacts';
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
-import { readKey } from '../api/reads';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { isPagedRead, patchNowAndOnArrival, patchRead, readKey } from '../api/reads';
 
 type OrderPage = ReplyOf<'GET /stores/:id/orders'>;
 export type OrderPages = InfiniteData<OrderPage>;
@@ -37,31 +37,16 @@ export function versionsIn(cache: QueryClient): Versions {
   return versions;
 }
 
-const readsOf = (cache: QueryClient, route: string): Query[] => cache.getQueryCache().findAll({ queryKey: [route] });
-export const listReads = (cache: QueryClient): Query[] => readsOf(cache, LIST);
-export const detailReads = (cache: QueryClient): Query[] => readsOf(cache, DETAIL);
-export const isPagedRead = (read: Query): boolean => read.queryKey[3] === 'pages';
-export const viewOf = (read: Query): OrderView => read.queryKey[2] as OrderView;
+const readsOf = (cache: QueryClient, route: string): QueryKey[] => cache.getQueriesData({ queryKey: [route] }).map(([key]) => key);
+export const listReads = (cache: QueryClient): QueryKey[] => readsOf(cache, LIST);
+export const detailReads = (cache: QueryClient): QueryKey[] => readsOf(cache, DETAIL);
+export const viewOf = (read: QueryKey): OrderView => read[2] as OrderView;
 
 /** Whether a list should hold an order. Only the server knows what a search or a customer's history holds. */
 export const isFiledByApp = (view: OrderView): boolean => !view.q && !view.customerId;
 
 const belongsIn = (view: OrderView, order: ShopOrder): boolean =>
   (!view.tab || tabOf(order) === view.tab) && (!view.attention || order.attention.length > 0) && (!view.unpaid || order.due > 0);
-
-/** Unlike `setQueryData`, this leaves a read that is out of date marked so. */
-function patch<T>(read: Query, change: (data: T) => T): void {
-  const data = read.state.data as T | undefined;
-  const changed = data && change(data);
-  if (changed !== data) read.setState({ data: changed });
-}
-
-/** An answer that is on its way may be older than the change, so it gets the change too. */
-function patchNowAndOnArrival<T>(read: Query, change: (data: T) => T): void {
-  const apply = (): void => patch(read, change);
-  apply();
-  if (read.state.fetchStatus === 'fetching') read.promise?.then(apply, apply);
-}
 
 const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean => a.length === b.length && a.every((item, index) => item === b[index]);
 
@@ -91,8 +76,9 @@ function refiled(data: OrderPages, view: OrderView, fresh: ReadonlyMap<string, S
 
 /** Every copy of an order that the cache holds. */
 export function cachedOrders(cache: QueryClient): ShopOrder[] {
-  const pages = listReads(cache).flatMap(read => (isPagedRead(read) && (read.state.data as OrderPages | undefined)?.pages) || []);
-  return [...detailReads(cache).flatMap(read => (read.state.data as ShopOrder | undefined) ?? []), ...pages.flatMap(page => page.items)];
+  const lists = listReads(cache).filter(isPagedRead);
+  const pages = lists.flatMap(read => cache.getQueryData<OrderPages>(read)?.pages ?? []);
+  return [...detailReads(cache).flatMap(read => cache.getQueryData<ShopOrder>(read) ?? []), ...pages.flatMap(page => page.items)];
 }
 
 export function newestById(orders: readonly ShopOrder[]): Map<string, ShopOrder> {
@@ -103,9 +89,9 @@ export function newestById(orders: readonly ShopOrder[]): Map<string, ShopOrder>
 
 /** Changes every copy in place. For what is not part of an order's version, such as its shortages. */
 export function reviseOrders(cache: QueryClient, revise: (order: ShopOrder) => ShopOrder): void {
-  for (const read of detailReads(cache)) patchNowAndOnArrival(read, revise);
+  for (const read of detailReads(cache)) patchNowAndOnArrival(cache, read, revise);
   for (const read of listReads(cache).filter(isPagedRead)) {
-    patchNowAndOnArrival<OrderPages>(read, data => withRows(data, rows => rows.map(revise)));
+    patchNowAndOnArrival<OrderPages>(cache, read, data => withRows(data, rows => rows.map(revise)));
   }
 }
 
@@ -117,14 +103,14 @@ export function fileOrders(cache: QueryClient, orders: readonly ShopOrder[]): vo
   for (const { id, version } of fresh.values()) kept.set(id, version);
 
   for (const read of detailReads(cache)) {
-    const order = fresh.get((read.queryKey[1] as { orderId: string }).orderId);
+    const order = fresh.get((read[1] as { orderId: string }).orderId);
     if (!order) continue;
     // A screen may be showing a list's copy while its own read is under way or has failed.
-    if (!read.state.data) read.setState({ data: order });
-    patchNowAndOnArrival<ShopOrder>(read, held => (held.version > order.version ? held : order));
+    if (!cache.getQueryData(read)) cache.setQueryData(read, order);
+    patchNowAndOnArrival<ShopOrder>(cache, read, held => (held.version > order.version ? held : order));
   }
   for (const read of listReads(cache).filter(isPagedRead)) {
-    patchNowAndOnArrival<OrderPages>(read, data => refiled(data, viewOf(read), fresh));
+    patchNowAndOnArrival<OrderPages>(cache, read, data => refiled(data, viewOf(read), fresh));
   }
 }
 
@@ -133,27 +119,22 @@ function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopO
     sumOf(moves, ([before, after]) => Number(counted(after)) - Number(counted(before)));
   const inTab = (tab: OrderTab): number => growth(order => tabOf(order) === tab);
   const flagged = growth(order => order.attention.length > 0);
-  const find = (key: ReturnType<typeof readKey>): Query[] => cache.getQueryCache().findAll({ queryKey: key, exact: true });
 
-  for (const read of find(readKey(LIST, { query: COUNTS_QUERY }))) {
-    patch<OrderPage>(read, ({ counts, filterCounts, ...page }) => ({
-      ...page,
-      counts: {
-        new: counts.new + inTab('new'),
-        in_progress: counts.in_progress + inTab('in_progress'),
-        done: counts.done + inTab('done'),
-        cancelled: counts.cancelled + inTab('cancelled'),
-      },
-      filterCounts: { attention: filterCounts.attention + flagged, unpaid: filterCounts.unpaid + growth(order => order.due > 0) },
-    }));
-  }
-  for (const read of find(readKey('GET /stores/:id/summary'))) {
-    patch<StoreSummary>(read, summary => ({
-      ...summary,
-      newOrders: summary.newOrders + inTab('new'),
-      needsAttention: summary.needsAttention + flagged,
-    }));
-  }
+  patchRead<OrderPage>(cache, readKey(LIST, { query: COUNTS_QUERY }), ({ counts, filterCounts, ...page }) => ({
+    ...page,
+    counts: {
+      new: counts.new + inTab('new'),
+      in_progress: counts.in_progress + inTab('in_progress'),
+      done: counts.done + inTab('done'),
+      cancelled: counts.cancelled + inTab('cancelled'),
+    },
+    filterCounts: { attention: filterCounts.attention + flagged, unpaid: filterCounts.unpaid + growth(order => order.due > 0) },
+  }));
+  patchRead<StoreSummary>(cache, readKey('GET /stores/:id/summary'), summary => ({
+    ...summary,
+    newOrders: summary.newOrders + inTab('new'),
+    needsAttention: summary.needsAttention + flagged,
+  }));
 }
 
 /** Takes in the reply to an action, so that details, lists, counts and badges show it with no further request. */

@@ -1,28 +1,25 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { StoreEvent } from '@storefront/core/contract/stores';
 import { shortLines, type StockLevels } from '@storefront/core/rules/orders/shortages';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Api } from '../api/api';
 import {
   cachedOrders,
   detailReads,
   fileOrders,
   isFiledByApp,
-  isPagedRead,
   listReads,
   reviseOrders,
   versionsIn,
   viewOf,
   type OrderPages,
 } from './orderCache';
-import { refreshRead } from '../api/reads';
+import { isFetching, isPagedRead, patchRead, refreshRead } from '../api/reads';
 
 /** Past this many changed records, reading the lists again is cheaper than reading each record. */
 const MOST_SINGLE_READS = 20;
 const MOST_PAGES_REREAD = 2;
 const TIMEOUT_MS = 5000;
-
-const pageCount = (read: Query): number => (read.state.data as OrderPages | undefined)?.pages?.length ?? 0;
 
 function withStock(order: ShopOrder, stock: StockLevels): ShopOrder {
   if (order.status !== 'new') return order;
@@ -40,11 +37,15 @@ export function followOrderEvents(api: Api, cache: QueryClient): (events: StoreE
   // One round at a time, so that an older stock count never lands after a newer one.
   let rounds = Promise.resolve();
 
+  const pageCount = (read: QueryKey): number => cache.getQueryData<OrderPages>(read)?.pages.length ?? 0;
+
   function readAfresh(): void {
-    for (const read of listReads(cache).filter(list => pageCount(list) > MOST_PAGES_REREAD)) {
-      const { pages, pageParams } = read.state.data as OrderPages;
-      void read.cancel({ revert: true });
-      read.setState({ data: { pages: pages.slice(0, MOST_PAGES_REREAD), pageParams: pageParams.slice(0, MOST_PAGES_REREAD) } });
+    for (const read of listReads(cache).filter(list => isPagedRead(list) && pageCount(list) > MOST_PAGES_REREAD)) {
+      void cache.cancelQueries({ queryKey: read, exact: true });
+      patchRead<OrderPages>(cache, read, ({ pages, pageParams }) => ({
+        pages: pages.slice(0, MOST_PAGES_REREAD),
+        pageParams: pageParams.slice(0, MOST_PAGES_REREAD),
+      }));
     }
     for (const read of [...listReads(cache), ...detailReads(cache)]) refreshRead(cache, read);
   }
@@ -65,7 +66,7 @@ export function followOrderEvents(api: Api, cache: QueryClient): (events: StoreE
 
   /** The changed products that a new order is waiting for. A read under way may bring more such orders. */
   function awaitedProducts(): string[] {
-    const reading = [...listReads(cache).filter(isPagedRead), ...detailReads(cache)].some(read => read.state.fetchStatus === 'fetching');
+    const reading = [...listReads(cache).filter(isPagedRead), ...detailReads(cache)].some(read => isFetching(cache, read));
     if (reading || changedProducts.size === 0) return [...changedProducts];
     const awaited = new Set(cachedOrders(cache).flatMap(order => (order.status === 'new' ? order.lines.map(line => line.productId) : [])));
     return [...changedProducts].filter(id => awaited.has(id));
@@ -92,7 +93,7 @@ export function followOrderEvents(api: Api, cache: QueryClient): (events: StoreE
     }
     if (events.some(({ type }) => type.startsWith('order.'))) {
       // The counts, and short lists that may have gained a row. Longer ones are only patched.
-      const askServer = (read: Query): boolean =>
+      const askServer = (read: QueryKey): boolean =>
         !isPagedRead(read) || (!isFiledByApp(viewOf(read)) && pageCount(read) <= MOST_PAGES_REREAD);
       for (const read of listReads(cache).filter(askServer)) refreshRead(cache, read);
     }
