@@ -6,7 +6,7 @@ import { orderPages, walk } from './orderPages';
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the order screens pass axe in ${colorScheme} @tablet`, async ({ page, shop, open }) => {
     test.slow();
-    const { card, detail, inDetail, inSheet, openDetail, sheet } = orderPages(page);
+    const { card, detail, fromMenu, inDetail, inSheet, openDetail, sheet } = orderPages(page);
     const audit = async () => expect(await accessFaults(page)).toEqual([]);
     const loaf = await shop.addProduct({ stock: 3 });
     const flagged = await walk(shop, placePaid(shop, [[loaf, 2]], {}, 'paid_refund_fails'), 'accept');
@@ -23,7 +23,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.getByRole('button', { name: 'Stop selecting' }).click();
     await openDetail(short);
     await audit();
-    for (const name of ['Accept', 'Reject', 'Record payment']) {
+    for (const name of ['Accept', 'Reject', 'Record payment', 'More actions']) {
       await inDetail(name).click();
       await expect(sheet).toBeVisible();
       await audit();
@@ -33,7 +33,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.goto(`${shop.seller.url}/app/orders/${flagged.id}`);
     await expect(detail).toContainText('Refund failed');
     await audit();
-    await inDetail('Refund').click();
+    await fromMenu('Refund');
     await expect(sheet).toBeVisible();
     await audit();
   });

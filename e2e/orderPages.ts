@@ -16,6 +16,10 @@ export function orderPages(page: Page) {
     step: (order, name: string) => card(order).getByRole('button', { name: `${name}, order #${order.number}` }),
     inDetail: (name: string) => detail.getByRole('button', { name, exact: true }),
     inSheet: (name: string) => sheet.getByRole('button', { name, exact: true }),
+    async fromMenu(name: string | RegExp) {
+      await detail.getByRole('button', { name: 'More actions' }).click();
+      await sheet.getByRole('button', { name, exact: true }).click();
+    },
     async openDetail(order) {
       await card(order).getByRole('button').first().click();
       await expect(detail).toContainText(`#${order.number}`);

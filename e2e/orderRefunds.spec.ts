@@ -75,10 +75,10 @@ test('one line is refunded at its discounted price, written off, and not offered
 });
 
 test('items removed from an unpaid order come off what is due, and removing all leads to Cancel', async ({ page, shop, open }) => {
-  const { detail, inDetail, inSheet, preview, sheet } = orderPages(page);
+  const { detail, fromMenu, inSheet, preview, sheet } = orderPages(page);
   const order = await walk(shop, shop.place([[await shop.addProduct({ stock: 100 }), 40]]), 'accept');
   await open(`orders/${order.id}`);
-  await inDetail('Remove items').click();
+  await fromMenu('Remove items');
   await sheet.getByRole('textbox').fill('40');
   await expect(sheet).toContainText('Cancel it instead');
 

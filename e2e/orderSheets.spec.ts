@@ -34,7 +34,7 @@ test('a refund whose reply is lost is not offered again once the feed tells of i
 });
 
 test('a sheet’s own action is not taken for another phone’s when the feed is quicker than the reply', async ({ page, shop, open }) => {
-  const { detail, inDetail, inSheet, toast } = orderPages(page);
+  const { detail, fromMenu, inSheet, toast } = orderPages(page);
   const order = await walk(shop, shop.place([[await shop.addProduct(), 1]]), 'accept');
   await open(`orders/${order.id}`);
   await page.route('**/cancel', async route => {
@@ -42,17 +42,17 @@ test('a sheet’s own action is not taken for another phone’s when the feed is
     await expect(detail).toContainText('Cancelled');
     await route.fulfill({ response });
   });
-  await inDetail('Cancel order').click();
+  await fromMenu('Cancel order');
   await inSheet('Cancel order').click();
   await expect(toast).toContainText(`Order #${order.number} cancelled`);
 });
 
 test('the reason and the button stay in view in the room that a keyboard leaves', async ({ page, shop, open }) => {
-  const { inDetail, inSheet, sheet } = orderPages(page);
+  const { fromMenu, inSheet, sheet } = orderPages(page);
   const [loaf, card] = await Promise.all([shop.addProduct(), shop.addGiftCard(500)]);
   const order = await walk(shop, placePaid(shop, [[loaf, 2]], { giftCardCode: card.code }), 'accept');
   await open(`orders/${order.id}`);
-  await inDetail('Cancel order').click();
+  await fromMenu('Cancel order');
   await page.setViewportSize({ width: 320, height: 320 });
   await sheet.getByRole('textbox').click();
   await expect(sheet.getByRole('textbox')).toBeInViewport({ ratio: 0.9 });

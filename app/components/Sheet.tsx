@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTwoPane } from '../hooks/ui/useTwoPane';
 import { useUnloadWarning } from '../hooks/forms/useUnloadWarning';
 import { SPACE } from '../utils/theme';
@@ -10,6 +10,8 @@ import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
+
+const BACK = ['GO_BACK', 'POP', 'RESET'];
 
 interface Props {
   title: string;
@@ -23,21 +25,30 @@ interface Props {
   scroll?: boolean;
 }
 
-/** A browser's Back would take the whole screen away, with what was typed. A phone's goes to the sheet. */
-function BrowserBackGuard({ onBack }: { onBack: () => void }): null {
+/** Holds back whatever would take the sheet's screen away, and with it what was typed. */
+function LeaveGuard({ onLeave }: { onLeave: (resume: () => void) => void }): null {
+  const navigation = useNavigation();
   useUnloadWarning(true);
-  usePreventRemove(true, onBack);
+  // A browser's Back means only the sheet, as a phone's does.
+  usePreventRemove(true, ({ data: { action } }) => onLeave(() => BACK.includes(action.type) || navigation.dispatch(action)));
   return null;
 }
 
-/** A bottom sheet on a phone, and a dialog on a tablet. It is open for as long as it is rendered. */
+/** A bottom sheet on a phone, and a dialog on a tablet. It is open for as long as it is rendered, and its screen is in front. */
 export function Sheet({ title, onClose, children, footer, dirty, scroll = true }: Props): ReactElement {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const close = (): void => (dirty ? setAsking(true) : onClose());
+  const isInFront = useIsFocused();
+  const centered = useTwoPane();
+  const [asking, setAsking] = useState<{ resume?: () => void }>();
+  const close = (): void => (dirty ? setAsking({}) : onClose());
+  const discard = (): void => {
+    onClose();
+    asking?.resume?.();
+  };
+  const question = <DiscardDialog visible={asking !== undefined} onKeep={() => setAsking(undefined)} onDiscard={discard} />;
 
-  return (
-    <Overlay label={title} onClose={close} centered={useTwoPane()}>
+  const panel = (
+    <Overlay label={title} onClose={close} centered={centered}>
       <Stack row style={styles.header}>
         <Copy role="heading" variant="title" style={styles.title}>
           {title}
@@ -52,9 +63,14 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
         <View style={styles.tall}>{children}</View>
       )}
       {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
-      {dirty && Platform.OS === 'web' && <BrowserBackGuard onBack={close} />}
-      <DiscardDialog visible={asking} onKeep={() => setAsking(false)} onDiscard={onClose} />
+      {question}
     </Overlay>
+  );
+  return (
+    <>
+      {isInFront ? panel : question}
+      {dirty && <LeaveGuard onLeave={resume => setAsking({ resume })} />}
+    </>
   );
 }
 

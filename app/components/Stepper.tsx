@@ -16,22 +16,31 @@ interface Props {
   max?: number;
   /** The number can be typed too, for one that would take many taps. */
   typable?: boolean;
+  /** 0 takes the row away, so a typed 0 counts only once the field is left, and a blank field changes nothing. */
+  removesAtZero?: boolean;
 }
 
-/** Takes a whole number from 1 to `max`. It can be emptied on the way to another number, and the last good one then stands. */
-function TypedCount({ name, value, max = Infinity, onChange }: Props): ReactElement {
+/** What the field shows is what counts: blank is 0, and a number past `max` becomes `max`. */
+function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [emptiedAt, setEmptiedAt] = useState<number>();
-  const text = emptiedAt === value ? '' : String(value);
+  // Blank or 0, typed on the way to another number, with the count that stood then.
+  const [pending, setPending] = useState<{ text: string; at: number }>();
+  const isPending = pending?.at === value;
+  const text = isPending ? pending.text : String(value);
   const width = Math.max(SIZE.target, SPACE.md + text.length * 11);
 
   const type = (typed: string): void => {
     const digits = plainDigits(typed).trim();
-    const count = Number(digits);
-    if (!/^\d*$/.test(digits) || count > max) return;
-    setEmptiedAt(count === 0 ? value : undefined);
-    if (count > 0) onChange(count);
+    if (!/^\d*$/.test(digits)) return;
+    const count = Math.min(Math.max(Number(digits), min), max);
+    const waits = count === 0 && removesAtZero;
+    setPending(Number(digits) < Math.max(min, 1) ? { text: digits && String(Number(digits)), at: waits ? value : count } : undefined);
+    if (!waits) onChange(count);
+  };
+  const leave = (): void => {
+    if (isPending && text === '0' && removesAtZero) onChange(0);
+    setPending(undefined);
   };
   return (
     <TextInput
@@ -41,7 +50,7 @@ function TypedCount({ name, value, max = Infinity, onChange }: Props): ReactElem
       maxFontSizeMultiplier={1.2}
       value={text}
       onChangeText={type}
-      onBlur={() => setEmptiedAt(undefined)}
+      onBlur={leave}
       style={[styles.typed, { width }]}
     />
   );

@@ -2,14 +2,15 @@ import { useEffect, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { handOverToast, hideToast, type ToastNote } from '../services/toasts';
+import { useStore } from 'zustand';
+import { handOverToast, headerEnds, hideToast, type ToastNote } from '../services/toasts';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { IconSquare } from './IconSquare';
 
 const ICONS = { success: 'check', info: 'notifications-none', danger: 'error-outline' } as const;
 
-function ToastCard({ note: { title, detail, tone = 'success', onPress } }: { note: ToastNote }): ReactElement {
+function ToastCard({ note: { title, detail, tone = 'success', onPress, action } }: { note: ToastNote }): ReactElement {
   const styles = useStyles();
   const content = (
     <>
@@ -26,23 +27,35 @@ function ToastCard({ note: { title, detail, tone = 'success', onPress } }: { not
       </View>
     </>
   );
-  const open = (): void => {
+  const hideAnd = (act: () => void) => (): void => {
     hideToast();
-    onPress?.();
+    act();
   };
   return onPress ? (
-    <Pressable role="button" onPress={open} style={styles.card}>
+    <Pressable role="button" onPress={hideAnd(onPress)} style={styles.card}>
       {content}
     </Pressable>
   ) : (
-    <View style={[styles.card, styles.untouchable]}>{content}</View>
+    <View style={[styles.card, !action && styles.untouchable]}>
+      {content}
+      {action && (
+        <Pressable role="button" onPress={hideAnd(action.onPress)} style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
+          <Copy bold variant="small" color="onInverse" style={styles.link}>
+            {action.label}
+          </Copy>
+        </Pressable>
+      )}
+    </View>
   );
 }
 
 // The live region is always there and the words come and go, which is what makes a screen reader speak.
 function ToastRegion({ note }: { note?: ToastNote }): ReactElement {
+  const { start, end } = useStore(headerEnds);
+  const { left, right } = useSafeAreaInsets();
+  const between = { paddingStart: left + SPACE.sm + start * SIZE.target, paddingEnd: right + SPACE.sm + end * SIZE.target };
   return (
-    <View testID="toast" aria-live="polite" style={useStyles().region}>
+    <View testID="toast" aria-live="polite" style={[useStyles().region, between]}>
       {note && <ToastCard note={note} />}
     </View>
   );
@@ -57,11 +70,10 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
-  region: { width: '100%', alignItems: 'center', paddingHorizontal: SIZE.control + SPACE.xs, pointerEvents: 'box-none' },
+  region: { width: '100%', pointerEvents: 'box-none' },
   card: {
     minHeight: SIZE.control,
     width: '100%',
-    maxWidth: SIZE.dialog,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -72,5 +84,8 @@ const useStyles = themedStyles(colors => ({
     boxShadow: colors.shadow,
   },
   untouchable: { pointerEvents: 'none' },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
+  action: { minHeight: SIZE.target, justifyContent: 'center', marginVertical: -SPACE.xs, marginEnd: -SPACE.sm, paddingHorizontal: 12 },
+  link: { textDecorationLine: 'underline' },
+  pressed: { opacity: 0.7 },
 }));

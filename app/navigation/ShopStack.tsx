@@ -8,6 +8,7 @@ import { useTillSync } from './useTillSync';
 import { keepOfflineCopy } from '../services/device/offlineCopy';
 import { usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
+import { keepOpenRecords } from './keepOpenRecords';
 import { preloadScreens } from './onDemand';
 import type { StackRoutes } from './routes';
 import { STACK_SCREENS } from './screens';
@@ -29,7 +30,7 @@ export function ShopStack(): ReactElement {
   const colors = usePalette();
   return (
     <TillProvider>
-      <Stack.Navigator screenOptions={{ ...headerLook(colors), headerBackButtonDisplayMode: 'minimal' }}>
+      <Stack.Navigator UNSTABLE_router={keepOpenRecords} screenOptions={{ ...headerLook(colors), headerBackButtonDisplayMode: 'minimal' }}>
         <Stack.Screen name="Tabs" component={ShopTabs} options={{ headerShown: false, title: t('common.back') }} />
         <Stack.Group screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}>
           {(Object.keys(STACK_SCREENS) as (keyof typeof STACK_SCREENS)[]).map(name => (

@@ -1,5 +1,5 @@
-import { useIsFocused, type Theme } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused, useNavigationState, type Theme } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { CrashBoundary } from '../components/CrashBoundary';
 import { useOnline } from '../hooks/data/useOnline';
 import { useOutOfReach } from '../hooks/data/useOutOfReach';
 import { useRead } from '../hooks/data/useRead';
+import { headerEnds } from '../services/toasts';
 import { FONT, PALETTES, type Palette } from '../utils/theme';
 
 const FONTS: Theme['fonts'] = {
@@ -50,6 +51,8 @@ export function ScreenChrome({ children }: { children: ReactNode }): ReactElemen
   const { t } = useTranslation();
   const online = useOnline();
   const focused = useIsFocused();
+  const hasBack = useNavigationState(state => state.type === 'stack');
+  useEffect(() => void (focused && headerEnds.setState({ start: Number(hasBack) })), [focused, hasBack]);
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.fill} {...useOutOfReach()}>
       {focused && <DemoMark />}

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 
 export interface ToastNote {
   title: string;
@@ -7,7 +8,12 @@ export interface ToastNote {
   /** 'success' unless given. */
   tone?: 'success' | 'info' | 'danger';
   onPress?: () => void;
+  /** A button on the toast, such as Undo. It stays for 10 seconds. */
+  action?: { label: string; onPress: () => void };
 }
+
+/** The buttons at either end of the header in front. A toast fills the room between them, so it hides all of the title. */
+export const headerEnds = createStore(() => ({ start: 0, end: 0 }));
 
 let showing: { note: ToastNote; until: number } | undefined;
 
@@ -16,7 +22,7 @@ function present(): void {
 }
 
 export function showToast(note: ToastNote): void {
-  showing = { note, until: Date.now() + (note.tone === 'danger' || note.onPress ? 6000 : 3000) };
+  showing = { note, until: Date.now() + (note.action ? 10_000 : note.tone === 'danger' || note.onPress ? 6000 : 3000) };
   present();
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility([note.title, note.detail].join(' '));

@@ -65,6 +65,7 @@ export const clockTime = (at: string | number, { date, time, dateTime }: StoreFo
 export function whatHappened(seen: ShopOrder, present: ShopOrder, formats: StoreFormats): string | undefined {
   const missed = present.timeline.slice(seen.timeline.length);
   const move = present.status === seen.status ? undefined : missed.find(entry => entry.status === present.status);
+  if (move?.type === 'cancelled_by_buyer') return t('orders.withdrawn', { time: clockTime(move.at, formats) });
   if (move) return t(`orders.already.${present.status}`, { time: clockTime(move.at, formats) });
   const last = missed.findLast(entry => entry.type !== 'note') ?? missed.at(-1);
   return last && t('orders.changedAt', { change: entryTitle(present, last), time: clockTime(last.at, formats) });

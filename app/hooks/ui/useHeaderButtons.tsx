@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { headerEnds } from '../../services/toasts';
 import { SPACE } from '../../utils/theme';
 import { useOutOfReach } from '../data/useOutOfReach';
 
@@ -26,6 +27,13 @@ export function useHeaderButtons(buttons: HeaderButton[]): void {
   const latest = useRef(buttons);
   const looks = buttons.map(({ icon, label }) => icon + label).join();
 
+  const end = buttons.length;
+  useFocusEffect(
+    useCallback(() => {
+      headerEnds.setState({ end });
+      return () => headerEnds.setState({ end: 0 });
+    }, [end])
+  );
   useLayoutEffect(() => void (latest.current = buttons));
   useLayoutEffect(() => {
     navigation.setOptions({

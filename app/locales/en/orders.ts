@@ -54,6 +54,7 @@ export const orders = {
     refunded: 'Already refunded at {{time}}',
   },
   changedAt: '{{change}} at {{time}}. Check the order before you go on.',
+  withdrawn: 'The buyer cancelled this order at {{time}}',
   allRemoved: 'All items removed',
 
   actions: {
@@ -71,6 +72,8 @@ export const orders = {
     payment: 'Record payment',
     pickup: 'Switch to pickup',
     note: 'Add a private note',
+    address: 'Change the address',
+    more: 'More actions',
   },
   done: {
     accept: 'Order #{{number}} accepted',

@@ -8,7 +8,7 @@ import { Copy } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
 import { useKeepDelivery } from './useKeepDelivery';
 import { useWrite } from '../../hooks/data/useWrite';
-import { ActionSheet } from '../orders/sheets/ActionSheet';
+import { ActionSheet } from '../../components/ActionSheet';
 import { FailureSheet } from './FailureSheet';
 
 /** What the seller can report in the driver's place. Delivered is the order's own Mark fulfilled. */

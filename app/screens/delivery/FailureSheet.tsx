@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
 import type { WriteProgress } from '../../hooks/data/useWrite';
-import { ActionSheet } from '../orders/sheets/ActionSheet';
+import { ActionSheet } from '../../components/ActionSheet';
 
 interface Props {
   progress: WriteProgress;

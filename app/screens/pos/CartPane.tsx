@@ -65,7 +65,7 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
                   {notes.map(note => note && ` · ${note}`)}
                 </Copy>
               </Stack>
-              <Stepper typable name={name} value={qty} max={LIMITS.quantity} onChange={next => counter.setQty(id, next)} />
+              <Stepper typable removesAtZero name={name} value={qty} max={LIMITS.quantity} onChange={next => counter.setQty(id, next)} />
             </Stack>
           );
         })}

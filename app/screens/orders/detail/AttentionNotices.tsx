@@ -8,7 +8,8 @@ import { Notice } from '../../../components/Notice';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { showToast } from '../../../services/toasts';
-import { ActionSheet } from '../sheets/ActionSheet';
+import { clockTime } from '../../../utils/orderWords';
+import { ActionSheet } from '../../../components/ActionSheet';
 
 function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
   const { t } = useTranslation();
@@ -62,8 +63,12 @@ function Flag({ order, flag: { code, amount, detail } }: { order: ShopOrder; fla
 
 /** What the seller must look at, each with its fix. */
 export function AttentionNotices({ order }: { order: ShopOrder }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const withdrawal = order.timeline.find(entry => entry.type === 'cancelled_by_buyer');
   return (
     <>
+      {withdrawal && <Notice tone="danger" icon="block" message={t('orders.withdrawn', { time: clockTime(withdrawal.at, formats) })} />}
       {order.refunds.map(refund => refund.status === 'failed' && <FailedRefund key={refund.id} order={order} refund={refund} />)}
       {order.attention.map(flag => canDismiss(flag.code) && <Flag key={flag.code} order={order} flag={flag} />)}
     </>

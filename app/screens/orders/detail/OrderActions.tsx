@@ -1,36 +1,31 @@
-import { sumOf } from '@storefront/core/rules/money/amounts';
-import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
-import { canTake } from '@storefront/core/rules/orders/transitions';
+import { nextStep } from '@storefront/core/rules/orders/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
-import { SPACE } from '../../../utils/theme';
-import { NextStepButton } from '../list/NextStepButton';
-import { onlyRemoves } from '../sheets/RefundSheet';
+import { NextStepButton } from '../sheets/NextStepButton';
 import type { AboutOrder } from '../sheets/sheetKinds';
 
-/** The next step, with the other steps that the transition table allows above it. */
+/** The next step, the likeliest other action beside it, and the menu for the rest. */
 export function OrderActions({ order, ask }: AboutOrder): ReactElement {
   const { t } = useTranslation();
-  const mayRefund = canTake(order, 'refundAll') || (canTake(order, 'refundSome') && sumOf(order.lines, remainingQty) > 1);
-  const others = [
-    canTake(order, 'reject') && ({ kind: 'reject', label: t('orders.actions.reject') } as const),
-    canTake(order, 'cancel') && ({ kind: 'cancel', label: t('orders.actions.cancel') } as const),
-    mayRefund && ({ kind: 'refund', label: t(onlyRemoves(order) ? 'orders.actions.remove' : 'orders.actions.refund') } as const),
-  ].filter(other => other !== false);
+  const hasStep = nextStep(order) !== null;
+  const beside = order.status === 'new' ? 'reject' : order.status === 'fulfilled' && 'refund';
 
   return (
-    <Stack>
-      <Stack row wrap>
-        {others.map(({ kind, label }) => (
-          <Button key={kind} compact kind="secondary" label={label} style={styles.other} onPress={() => ask(kind, order)} />
-        ))}
-      </Stack>
-      <NextStepButton order={order} ask={ask} />
+    <Stack row wrap>
+      <IconButton tinted icon="more-horiz" label={t('orders.actions.more')} onPress={() => ask('menu', order)} />
+      {beside && <Button kind="secondary" grow={!hasStep} label={t(`orders.actions.${beside}`)} onPress={() => ask(beside, order)} />}
+      {hasStep && (
+        <View style={styles.step}>
+          <NextStepButton order={order} ask={ask} />
+        </View>
+      )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ other: { flexGrow: 1, paddingHorizontal: SPACE.sm } });
+// With large text or on a narrow phone, the step takes a row of its own.
+const styles = StyleSheet.create({ step: { flexGrow: 1, maxWidth: '100%', minWidth: 170 } });

@@ -9,5 +9,5 @@ export default function OrderDetailScreen({ route: { params } }: StackProps<'Ord
   const { t } = useTranslation();
   const number = useOrder(params.orderId).data?.number;
   useScreenTitle(number ? t('orders.title', { number }) : undefined);
-  return <OrderPane key={params.orderId} orderId={params.orderId} />;
+  return <OrderPane orderId={params.orderId} />;
 }

@@ -1,8 +1,8 @@
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../../components/AwaitRead';
+import { EmptyState } from '../../../components/EmptyState';
 import { PackingSlipButton } from './PackingSlipButton';
 import { Screen } from '../../../components/Screen';
 import { TapShield } from '../../../components/TapShield';
@@ -10,7 +10,7 @@ import { useOrder } from '../../../hooks/data/useOrder';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { SPACE } from '../../../utils/theme';
 import { DeliveryPanel } from '../../delivery/DeliveryPanel';
-import type { Ask } from '../sheets/sheetKinds';
+import type { AboutOrder, Ask } from '../sheets/sheetKinds';
 import { useOrderSheets } from '../sheets/useOrderSheets';
 import { AttentionNotices } from './AttentionNotices';
 import { ItemsCard } from './ItemsCard';
@@ -19,11 +19,11 @@ import { OverviewCard } from './OverviewCard';
 import { PaymentCard } from './PaymentCard';
 import { TimelineCard } from './TimelineCard';
 
-function OrderBody({ order, ask }: { order: ShopOrder; ask: Ask }): ReactElement {
+function OrderBody({ order, ask }: AboutOrder): ReactElement {
   const paused = useTapPause(order.version);
   // A double tap on a card must not reach the button that the detail then puts in its place.
   const opening = useTapPause(null, { atFirst: true });
-  const footer = !isClosed(order) && (
+  const footer = (
     <TapShield up={paused || opening}>
       <OrderActions order={order} ask={ask} />
     </TapShield>
@@ -43,14 +43,29 @@ function OrderBody({ order, ask }: { order: ShopOrder; ask: Ask }): ReactElement
   );
 }
 
-/** An order in full: a screen of its own on a phone, and the pane beside the list on a tablet. */
-export const OrderPane = memo(function OrderPane({ orderId }: { orderId: string }): ReactElement {
-  const { ask, sheet } = useOrderSheets();
+function LoadedOrder({ orderId, ask }: { orderId: string; ask: Ask }): ReactElement {
   return (
     <View testID="order-detail" style={styles.fill}>
       <AwaitRead read={useOrder(orderId)}>{order => <OrderBody order={order} ask={ask} />}</AwaitRead>
-      {sheet}
     </View>
+  );
+}
+
+/** An order in full: a screen of its own on a phone, and the pane beside the list on a tablet. */
+export const OrderPane = memo(function OrderPane({ orderId }: { orderId: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { ask, sheet, askedId } = useOrderSheets();
+  // The pane moves on only once its sheet has closed, so that no sheet lies over another order or loses what was typed.
+  const shownId = askedId ?? orderId;
+  return (
+    <>
+      {shownId ? (
+        <LoadedOrder key={shownId} orderId={shownId} ask={ask} />
+      ) : (
+        <EmptyState icon="receipt-long" tone="neutral" title={t('orders.empty.detail')} />
+      )}
+      {sheet}
+    </>
   );
 });
 

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { canTake } from '@storefront/core/rules/orders/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
@@ -20,7 +17,8 @@ import { paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { SIZE } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
 import { ReadyByPill } from '../list/ReadyByPill';
-import type { AboutOrder } from '../sheets/sheetKinds';
+import { applies, type AboutOrder } from '../sheets/sheetKinds';
+import { FactRow } from './FactRow';
 
 function Contact({ order: { customer, customerId } }: { order: ShopOrder }): ReactElement {
   const { t } = useTranslation();
@@ -75,20 +73,12 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
       <Contact order={order} />
       {!!order.note && <Notice icon="chat-bubble-outline" title={t('orders.detail.buyerNote')} message={order.note} />}
       <Divider />
-      <Stack row wrap>
-        <Icon name={WAY_ICONS[way]} size={20} />
-        <Stack gap="none" style={styles.way}>
-          <Copy bold>{t(`orders.${way}`)}</Copy>
-          {way === 'delivery' && (
-            <Copy selectable variant="small" color="muted">
-              {order.deliveryAddress}
-            </Copy>
-          )}
-        </Stack>
-        {canTake(order, 'switchToPickup') && (
-          <Button compact kind="quiet" label={t('orders.actions.pickup')} onPress={() => ask('pickup', order)} />
-        )}
-      </Stack>
+      <FactRow
+        icon={WAY_ICONS[way]}
+        title={t(`orders.${way}`)}
+        detail={way === 'delivery' ? order.deliveryAddress : undefined}
+        change={applies('address', order) && { label: t('orders.actions.address'), onPress: () => ask('address', order) }}
+      />
     </Card>
   );
 }
@@ -96,6 +86,5 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
 const styles = StyleSheet.create({
   pills: { flexShrink: 1 },
   person: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: SIZE.target, justifyContent: 'center' },
-  way: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   pressed: { opacity: 0.7 },
 });

@@ -44,7 +44,7 @@ export function WantedRow({ line, onQty }: { line: QuotedLine; onQty: (qty: numb
   return qty > 0 ? (
     <View style={styles.row}>
       {facts}
-      <Stepper typable name={name} value={qty} max={LIMITS.quantity} onChange={onQty} />
+      <Stepper typable removesAtZero name={name} value={qty} max={LIMITS.quantity} onChange={onQty} />
     </View>
   ) : (
     <Pressable

@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { orderName } from '../../../utils/orderWords';
 import { SPACE } from '../../../utils/theme';
-import { ActionSheet } from '../sheets/ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 
 export interface BatchResult {
   /** What did go through, if anything. */

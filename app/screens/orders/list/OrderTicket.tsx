@@ -14,7 +14,7 @@ import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
 import type { Ask } from '../sheets/sheetKinds';
 import { shortProducts } from '../sheets/shortProducts';
-import { NextStepButton } from './NextStepButton';
+import { NextStepButton } from '../sheets/NextStepButton';
 import { ReadyByPill } from './ReadyByPill';
 
 interface Props {

@@ -2,7 +2,6 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState } from '../../../components/EmptyState';
 import { useHeaderButtons } from '../../../hooks/ui/useHeaderButtons';
 import { useTwoPane } from '../../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../../navigation/routes';
@@ -36,11 +35,7 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
       </View>
       {twoPane && (
         <View style={styles.fill}>
-          {openId ? (
-            <OrderPane key={openId} orderId={openId} />
-          ) : (
-            <EmptyState icon="receipt-long" tone="neutral" title={t('orders.empty.detail')} />
-          )}
+          <OrderPane orderId={openId} />
         </View>
       )}
     </View>

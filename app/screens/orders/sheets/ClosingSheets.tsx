@@ -10,7 +10,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { orders } from '../../../locales/en/orders';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';
 import { GoodsBackQuestion, isWithDriver } from './GoodsBackQuestion';
 import { RefundPreview } from './RefundPreview';
@@ -63,12 +63,12 @@ function ReasonField({
   );
 }
 
-export function RejectSheet({ order, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const isShort = (order.shortages ?? []).length > 0;
   const reason = useReason(['stock', 'busy', 'closed', ...(order.fulfilment === 'delivery' ? (['far'] as const) : [])], isShort);
-  const reject = useOrderAction('POST /orders/:id/reject', { onDone: closeAndAnnounce('reject', onClose), onOvertaken });
+  const reject = useOrderAction('POST /orders/:id/reject', { onDone: closeAndAnnounce('reject', onClose) });
   const plan = planRefund(order);
   const returned = amountReturned(plan);
 
@@ -93,11 +93,11 @@ export function RejectSheet({ order, onClose, onOvertaken }: OrderSheetProps): R
   );
 }
 
-export function CancelSheet({ order, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+export function CancelSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const reason = useReason(['asked', order.status === 'ready' ? 'uncollected' : 'stock']);
-  const cancel = useOrderAction('POST /orders/:id/cancel', { onDone: closeAndAnnounce('cancel', onClose), onOvertaken });
+  const cancel = useOrderAction('POST /orders/:id/cancel', { onDone: closeAndAnnounce('cancel', onClose) });
   const [answer, setAnswer] = useState<boolean>();
   const mustAnswer = isWithDriver(order);
   const restock = answer ?? (mustAnswer ? undefined : true);

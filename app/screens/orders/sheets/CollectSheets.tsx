@@ -8,7 +8,7 @@ import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { orderName } from '../../../utils/orderWords';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 
@@ -61,9 +61,9 @@ function CollectSheet({ order, title, progress, onCollected, onLater, onClose }:
   );
 }
 
-export function FulfilSheet({ order, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+export function FulfilSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
-  const fulfil = useOrderAction('POST /orders/:id/fulfil', { onDone: closeAndAnnounce('fulfil', onClose), onOvertaken });
+  const fulfil = useOrderAction('POST /orders/:id/fulfil', { onDone: closeAndAnnounce('fulfil', onClose) });
   return (
     <CollectSheet
       order={order}
@@ -76,9 +76,9 @@ export function FulfilSheet({ order, onClose, onOvertaken }: OrderSheetProps): R
   );
 }
 
-export function PaymentSheet({ order, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
-  const pay = useOrderAction('POST /orders/:id/payment', { onDone: closeAndAnnounce('payment', onClose), onOvertaken });
+  const pay = useOrderAction('POST /orders/:id/payment', { onDone: closeAndAnnounce('payment', onClose) });
   return (
     <CollectSheet
       order={order}

@@ -6,7 +6,7 @@ import { TextField } from '../../../components/form/TextField';
 import { useServices } from '../../../contexts/services';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { keepOrders } from '../../../services/orders/orderCache';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { announce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 
-export function PickupSheet({ order, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+export function PickupSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
-  const pickup = useOrderAction('POST /orders/:id/pickup', { onDone: closeAndAnnounce('pickup', onClose), onOvertaken });
+  const pickup = useOrderAction('POST /orders/:id/pickup', { onDone: closeAndAnnounce('pickup', onClose) });
   return (
     <ActionSheet
       title={t('orders.pickupTitle')}

@@ -7,7 +7,7 @@ import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { clockTime } from '../../../utils/orderWords';
 import { timeSpan } from '../../../utils/timeSpan';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 import type { OrderSheetProps } from './sheetKinds';
 import { useAccept } from './useAccept';
 

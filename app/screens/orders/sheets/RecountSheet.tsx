@@ -7,14 +7,14 @@ import { WholeNumberField } from '../../../components/form/WholeNumberField';
 import { useOrderReload } from '../../../hooks/data/useOrder';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { showToast } from '../../../services/toasts';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 import type { OrderSheetProps } from './sheetKinds';
 import { shortProducts } from './shortProducts';
 import { useAccept } from './useAccept';
 
 /** The fields start blank: the number that belongs there is on the shelf, not in the app. */
 export function RecountSheet(props: OrderSheetProps): ReactElement {
-  const { order, readyBy, onClose, onOvertaken } = props;
+  const { order, readyBy, onClose } = props;
   const { t } = useTranslation();
   const reload = useOrderReload();
   const form = useForm<Record<string, number | null>>();
@@ -34,8 +34,7 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
       if (stock === available) continue;
       const outcome = await save.run({ params: { productId }, body: { stock, expectedStock: available } });
       if (outcome.ok) continue;
-      const present = outcome.error && (await reload(order.id));
-      return present && onOvertaken(present);
+      return outcome.error && reload(order.id);
     }
     await accept.run(order, readyBy);
   });

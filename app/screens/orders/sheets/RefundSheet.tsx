@@ -1,4 +1,5 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { sumOf } from '@storefront/core/rules/money/amounts';
 import { heldQty, keptTotal, remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
@@ -13,7 +14,7 @@ import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { showToast } from '../../../services/toasts';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { announce } from './announce';
 import { GoodsBackQuestion, isWithDriver } from './GoodsBackQuestion';
 import { RefundLine } from './RefundLine';
@@ -22,6 +23,9 @@ import type { OrderSheetProps } from './sheetKinds';
 
 /** Before fulfilment, units of an order that nothing was paid for are removed, not refunded. */
 export const onlyRemoves = (order: ShopOrder): boolean => !canTake(order, 'refundAll') && keptTotal(order) === 0;
+
+export const mayRefund = (order: ShopOrder): boolean =>
+  canTake(order, 'refundAll') || (canTake(order, 'refundSome') && sumOf(order.lines, remainingQty) > 1);
 
 const LEAST_FOOTER_HEIGHT = 130;
 /** On a shorter screen, or with larger text, a pinned preview would leave the lines no room. */
@@ -40,7 +44,7 @@ function Steady({ least = 0, children }: { least?: number; children: ReactNode }
   );
 }
 
-export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const { height, fontScale } = useWindowDimensions();
@@ -52,7 +56,6 @@ export function RefundSheet({ order, ask, onClose, onOvertaken }: OrderSheetProp
   const [goodsBack, setGoodsBack] = useState<boolean>();
 
   const refund = useOrderAction('POST /orders/:id/refund', {
-    onOvertaken,
     onDone(after) {
       onClose();
       const made = after.refunds.at(-1);

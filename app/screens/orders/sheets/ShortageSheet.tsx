@@ -10,21 +10,20 @@ import { useFormats } from '../../../contexts/shop';
 import { useOrderReload } from '../../../hooks/data/useOrder';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { refundedItems } from '../../../utils/orderWords';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';
 import { RefundPreview } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 import { shortProducts } from './shortProducts';
 
-export function ShortageSheet({ order, readyBy, ask, onClose, onOvertaken }: OrderSheetProps): ReactElement {
+export function ShortageSheet({ order, readyBy, ask, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const reload = useOrderReload();
   const accept = useOrderAction('POST /orders/:id/accept', {
     onDone: closeAndAnnounce('accept', onClose),
-    onOvertaken,
     // Stock has fallen further since the preview was drawn.
-    onRefused: () => void reload(order.id).then(present => present && onOvertaken(present)),
+    onRefused: () => void reload(order.id),
   });
   const remove = unitsBeyondStock(order.lines, order.shortages ?? []);
   const plan = planRefund(order, { lines: remove });

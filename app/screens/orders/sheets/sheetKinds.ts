@@ -1,8 +1,9 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 
-/** Each question that the app can ask about an order, and when it still makes sense. */
+/** Each sheet that the app can open about an order, and when it makes sense. `seen` is the order that it last showed. */
 const APPLIES = {
+  menu: () => true,
   readyBy: order => canTake(order, 'accept'),
   shortage: order => canTake(order, 'accept'),
   recount: order => canTake(order, 'accept'),
@@ -11,36 +12,25 @@ const APPLIES = {
   fulfil: order => canTake(order, 'fulfil') && order.due > 0,
   payment: order => canTake(order, 'recordPayment'),
   pickup: order => canTake(order, 'switchToPickup'),
-  refund: order => canTake(order, 'refundSome'),
+  address: order => canTake(order, 'changeAddress'),
+  // A refund made meanwhile may be this very one, so the same units are not offered again.
+  refund: (order, seen) => canTake(order, 'refundSome') && order.refunds.length === seen.refunds.length,
   note: () => true,
-} satisfies Record<string, (order: ShopOrder) => boolean>;
+} satisfies Record<string, (order: ShopOrder, seen: ShopOrder) => boolean>;
 
 export type SheetKind = keyof typeof APPLIES;
 
-/** A refund that came in between may be this very one, with its reply lost, so the same units are not offered again. */
-export const stillApplies = (kind: SheetKind, seen: ShopOrder, present: ShopOrder): boolean =>
-  APPLIES[kind](present) && (kind !== 'refund' || present.refunds.length === seen.refunds.length);
+export const applies = (kind: SheetKind, order: ShopOrder, seen = order): boolean => APPLIES[kind](order, seen);
 
-/** True once the question is settled or its amounts are wrong. */
-export function isOutdated(kind: SheetKind, seen: ShopOrder, present: ShopOrder): boolean {
-  if (kind === 'note' || present.version <= seen.version) return false;
-  return !APPLIES[kind](present) || present.due !== seen.due || present.refunds.length !== seen.refunds.length;
-}
-
-/** `readyBy` carries a chosen time through the questions about short stock. */
+/** Opens a sheet in place of the one that is open. `readyBy` carries a chosen time through the sheets about short stock. */
 export type Ask = (kind: SheetKind, order: ShopOrder, readyBy?: string) => void;
 
 export interface OrderSheetProps {
-  /**
-   * The order as the seller last saw it. It never changes unannounced, so what is sent is what the preview showed,
-   * and repeating an action whose reply was lost cannot act twice.
-   */
+  /** The order as it stands. It is held still while an action is being sent. */
   order: ShopOrder;
   readyBy?: string;
   ask: Ask;
   onClose: () => void;
-  /** Shows the order as it is now and keeps what was typed, or closes the sheet if its question no longer applies. */
-  onOvertaken: (present: ShopOrder) => void;
 }
 
 /** The props of a part that shows an order and can open its sheets. */

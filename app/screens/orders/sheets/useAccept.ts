@@ -7,17 +7,16 @@ import { fileOrders } from '../../../services/orders/orderCache';
 import { closeAndAnnounce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 
-type Setting = Pick<OrderSheetProps, 'ask'> & Partial<Pick<OrderSheetProps, 'onClose' | 'onOvertaken'>>;
+type Setting = Pick<OrderSheetProps, 'ask'> & Partial<Pick<OrderSheetProps, 'onClose'>>;
 
 /** Accepts a whole order. If stock is short, it shows the short lines and the ways on from there. */
-export function useAccept({ ask, onClose = () => {}, onOvertaken }: Setting): WriteProgress & {
+export function useAccept({ ask, onClose = () => {} }: Setting): WriteProgress & {
   run: (order: ShopOrder, readyBy?: string) => Promise<void>;
 } {
   const { cache } = useServices();
   const promised = useRef<string>(undefined);
   const accept = useOrderAction('POST /orders/:id/accept', {
     onDone: closeAndAnnounce('accept', onClose),
-    onOvertaken,
     onRefused({ code, details }, order) {
       if (code !== 'short_stock') return false;
       const short = { ...order, shortages: details.lines };

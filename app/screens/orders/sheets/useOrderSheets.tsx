@@ -1,17 +1,25 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { Fragment, useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useIsMutating } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { ShownFigures } from '../../../components/ActionSheet';
+import { useFormats } from '../../../contexts/shop';
+import { useOrder } from '../../../hooks/data/useOrder';
+import { showToast } from '../../../services/toasts';
+import { orderName, whatHappened } from '../../../utils/orderWords';
+import { AddressSheet } from '../../delivery/AddressSheet';
 import { CancelSheet, RejectSheet } from './ClosingSheets';
 import { FulfilSheet, PaymentSheet } from './CollectSheets';
 import { NoteSheet } from './NoteSheet';
-import { OrderWatch } from './OrderWatch';
+import { OrderMenu } from './OrderMenu';
 import { PickupSheet } from './PickupSheet';
 import { ReadyBySheet } from './ReadyBySheet';
 import { RecountSheet } from './RecountSheet';
 import { RefundSheet } from './RefundSheet';
-import { stillApplies, type Ask, type OrderSheetProps, type SheetKind } from './sheetKinds';
+import { applies, type Ask, type OrderSheetProps, type SheetKind } from './sheetKinds';
 import { ShortageSheet } from './ShortageSheet';
 
 const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
+  menu: OrderMenu,
   readyBy: ReadyBySheet,
   shortage: ShortageSheet,
   recount: RecountSheet,
@@ -20,36 +28,55 @@ const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
   fulfil: FulfilSheet,
   payment: PaymentSheet,
   pickup: PickupSheet,
+  address: ({ order, onClose }) => <AddressSheet order={order} end="dropoff" onClose={onClose} />,
   refund: RefundSheet,
   note: NoteSheet,
 };
 
-interface Question {
-  serial: number;
-  kind: SheetKind;
-  order: ShopOrder;
-  readyBy?: string;
+const moneyOf = (order: ShopOrder): string => `${order.due} ${order.total} ${order.refunds.length}`;
+
+/** Keeps a sheet true to its order. Cash changes hands before the tap, so the server's refusal would come too late. */
+function LiveSheet({ kind, order: opened, ...props }: OrderSheetProps & { kind: SheetKind }): ReactElement {
+  const formats = useFormats();
+  const [order, setOrder] = useState(opened);
+  const present = useOrder(opened.id).data;
+  // The feed may tell of the sheet's own action before its reply comes.
+  const isSending = useIsMutating() > 0;
+  const newer = present && !isSending && present.version >= order.version ? present : undefined;
+
+  const follow = useEffectEvent((next: ShopOrder) => {
+    const stays = applies(kind, next, order);
+    const news = (!stays || moneyOf(next) !== moneyOf(order)) && whatHappened(order, next, formats);
+    if (news) showToast({ tone: 'danger', title: news, detail: orderName(order) });
+    if (stays) setOrder(next);
+    else props.onClose();
+  });
+  useEffect(() => newer && follow(newer), [newer]);
+
+  const Shown = SHEETS[kind];
+  return (
+    <ShownFigures value={JSON.stringify([order.status, moneyOf(order), order.shortages])}>
+      <Shown order={order} {...props} />
+    </ShownFigures>
+  );
+}
+
+interface OrderSheets {
+  ask: Ask;
+  sheet: ReactElement | null;
+  /** The order that the open sheet is about. */
+  askedId: string | undefined;
 }
 
 /** One sheet at a time for a whole screen, so that it outlives the card or button that opened it. */
-export function useOrderSheets(): { ask: Ask; sheet: ReactElement | null } {
-  const [question, setQuestion] = useState<Question | null>(null);
+export function useOrderSheets(): OrderSheets {
+  const [open, setOpen] = useState<{ serial: number; kind: SheetKind; order: ShopOrder; readyBy?: string }>();
   const serials = useRef(0);
-  const ask = useCallback<Ask>((kind, order, readyBy) => setQuestion({ serial: ++serials.current, kind, order, readyBy }), []);
-  if (!question) return { ask, sheet: null };
+  const ask = useCallback<Ask>((kind, order, readyBy) => setOpen({ serial: ++serials.current, kind, order, readyBy }), []);
+  if (!open) return { ask, sheet: null, askedId: undefined };
 
-  const { serial, kind, order, readyBy } = question;
-  const Shown = SHEETS[kind];
+  const { serial, ...question } = open;
   // A slow reply may come when the seller has moved on to another sheet.
-  const replaceWith = (next: Question | null): void => setQuestion(open => (open?.serial === serial ? next : open));
-  const follow = (present: ShopOrder): void => replaceWith(stillApplies(kind, order, present) ? { ...question, order: present } : null);
-  return {
-    ask,
-    sheet: (
-      <Fragment key={serial}>
-        <Shown order={order} readyBy={readyBy} ask={ask} onClose={() => replaceWith(null)} onOvertaken={follow} />
-        <OrderWatch kind={kind} order={order} onOvertaken={follow} />
-      </Fragment>
-    ),
-  };
+  const close = (): void => setOpen(now => (now?.serial === serial ? undefined : now));
+  return { ask, sheet: <LiveSheet key={serial} {...question} ask={ask} onClose={close} />, askedId: open.order.id };
 }

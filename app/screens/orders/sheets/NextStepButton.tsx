@@ -10,9 +10,9 @@ import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
-import { announce } from '../sheets/announce';
-import type { Ask } from '../sheets/sheetKinds';
-import { useAccept } from '../sheets/useAccept';
+import { announce } from './announce';
+import type { Ask } from './sheetKinds';
+import { useAccept } from './useAccept';
 
 type Step = NonNullable<ReturnType<typeof nextStep>>;
 

@@ -1,0 +1,33 @@
+import { createContext, use, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Sheet } from './Sheet';
+import { TapShield } from './TapShield';
+import { useTapPause } from '../hooks/ui/useTapPause';
+import { SPACE } from '../utils/theme';
+
+interface Props extends ComponentProps<typeof Sheet> {
+  /** Freezes the choices, so that they go on showing what was sent. */
+  sending?: boolean;
+}
+
+/** Changes whenever the figures in a sheet do, without the seller's doing. */
+export const ShownFigures = createContext('');
+
+/** A sheet that ignores taps for a moment after it opens or its figures change, since they were aimed at something else. */
+export function ActionSheet({ children, footer, sending = false, ...sheet }: Props): ReactElement {
+  const paused = useTapPause(use(ShownFigures), { atFirst: true });
+  const buttons = (
+    <TapShield up={paused} style={styles.buttons}>
+      {footer}
+    </TapShield>
+  );
+  return (
+    <Sheet {...sheet} footer={footer && buttons}>
+      <TapShield up={paused || sending} style={styles.content}>
+        {children}
+      </TapShield>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACE.md }, buttons: { gap: SPACE.sm } });

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Copy, type Ink } from '../../../components/Copy';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Stack } from '../../../components/Stack';
+import { RADIUS, SIZE, SPACE, themedStyles } from '../../../utils/theme';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail?: string | null;
+  amount?: string;
+  color?: Ink;
+  /** Left out where the fact can no longer be changed. `label` tells a screen reader what a tap does. */
+  change?: { label: string; onPress: () => void } | false;
+}
+
+/** One fact of an order, such as its time, its address or a payment. Tapping it is how it is changed. */
+export function FactRow({ icon, title, detail, amount, color, change }: Props): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Icon name={icon} size={20} color={color} />
+      <Stack grow gap="none">
+        <Copy color={color}>{title}</Copy>
+        {!!detail && (
+          <Copy selectable={!change} variant="small" color="muted">
+            {detail}
+          </Copy>
+        )}
+      </Stack>
+      {!!amount && (
+        <Copy color={color} style={styles.amount}>
+          {amount}
+        </Copy>
+      )}
+    </>
+  );
+  if (!change) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={[change.label, title, detail, amount].filter(Boolean).join(', ')}
+      onPress={() => change.onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+      <Icon name="edit" size={18} color="primary" />
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    minHeight: SIZE.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginHorizontal: -SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.md,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  amount: { fontVariant: ['tabular-nums'] },
+}));
