@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { latitude, longitude, point, requiredText, text, type EndpointTable } from './common';
 
-const place = point.extend({ address: z.string(), approximate: z.boolean().describe('Only the town is known, not the street') });
+export const placeSource = z.enum(['openstreetmap', 'geonames']).describe('Whose data it is. Credit them where it shows');
+
+const place = point.extend({
+  address: z.string(),
+  approximate: z.boolean().describe('Only the town is known, not the street'),
+  source: placeSource,
+});
 const answer = z.object({ place: place.nullable() });
 const inQuery = (coordinate: z.ZodNumber): z.ZodType<number, string> => requiredText(LIMITS.code).transform(Number).pipe(coordinate);
 
@@ -19,6 +25,8 @@ export const placeEndpoints = {
     query: z.object({
       q: requiredText(LIMITS.address),
       timeZone: text(LIMITS.code).optional().describe('Helps to choose between towns of one name'),
+      lat: inQuery(latitude).optional().describe('With `lng`: where to look first'),
+      lng: inQuery(longitude).optional(),
     }),
     response: answer,
   },

@@ -20,4 +20,5 @@ export const LIMITS = {
   bufferMin: 1440,
   slots: 100,
   bulkOrders: 200,
+  runStops: 50,
 } as const;

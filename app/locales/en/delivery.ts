@@ -5,6 +5,7 @@ export const delivery = {
   dropoff: 'Drop-off',
   edit: { pickup: 'Edit the pickup address', dropoff: 'Edit the drop-off address' },
   approximate: 'Approximate',
+  credit: { openstreetmap: 'Address data © OpenStreetMap contributors', geonames: 'Town data from GeoNames' },
   sketch: 'Sketch of the pickup and the drop-off: {{distance}}',
   north: 'N',
   km: '{{value, number(maximumFractionDigits: 1)}} km',

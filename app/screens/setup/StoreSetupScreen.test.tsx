@@ -13,13 +13,16 @@ jest.mock('expo-location', () => ({
 
 const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
-async function reachAddress(os, { granted }) {
+const BERLIN = { address: 'Berlin, Germany', lat: 52.5, lng: 13.4, approximate: true, source: 'geonames' };
+const HAMBURG = { address: 'Hamburg', lat: 53.55, lng: 9.99, approximate: false, source: 'openstreetmap' };
+
+async function reachAddress(os, { granted, located = BERLIN, typed = HAMBURG }) {
   requestForegroundPermissionsAsync.mockResolvedValue({ granted });
   const { requestsTo } = await renderScreen(StoreSetupScreen, {
     replies: {
       'GET /account': { email: 'ana@example.test', storeId: null },
-      'GET /places/reverse': { place: { address: 'Berlin, Germany', lat: 52.5, lng: 13.4, approximate: true } },
-      'GET /places/search': { place: { address: 'Hamburg', lat: 53.55, lng: 9.99, approximate: false } },
+      'GET /places/reverse': { place: located },
+      'GET /places/search': { place: typed },
       'POST /stores': { id: 'new-store' },
     },
   });
@@ -42,7 +45,7 @@ async function reachAddress(os, { granted }) {
 
 onEachPhone('the pickup address', os => {
   test("is prefilled, and adding the street keeps the phone's position and time zone", async () => {
-    const finishAt = await reachAddress(os, { granted: true });
+    const finishAt = await reachAddress(os, { granted: true, typed: BERLIN });
     await waitFor(() => expect(screen.getByLabelText('Pickup address')).toHaveDisplayValue('Berlin, Germany'));
     expect(await finishAt('Torstraße 1, Berlin')).toMatchObject({ lat: 52.53, lng: 13.41, timeZone: 'Europe/Berlin', published: true });
   });
@@ -50,7 +53,14 @@ onEachPhone('the pickup address', os => {
   test('is looked up when it is replaced by another place', async () => {
     const finishAt = await reachAddress(os, { granted: true });
     await screen.findByText(/Only the town was found/);
-    expect(await finishAt('Kai 2, Hamburg')).toMatchObject({ lat: 53.55, lng: 9.99 });
+    expect(await finishAt('Berliner Tor 2, Hamburg')).toMatchObject({ lat: 53.55, lng: 9.99 });
+  });
+
+  test('credits OpenStreetMap for a street, and drops its point for an address that only shares digits with it', async () => {
+    const located = { ...BERLIN, address: '20, Torstraße, Berlin', approximate: false, source: 'openstreetmap' };
+    const finishAt = await reachAddress(os, { granted: true, located });
+    await screen.findByRole('link', { name: /© OpenStreetMap contributors/ });
+    expect(await finishAt('Kai 2, 20457 Hamburg')).toMatchObject({ lat: 53.55, lng: 9.99 });
   });
 
   test('is typed when location is denied', async () => {

@@ -1,4 +1,5 @@
 import type { Point } from '@storefront/core/contract/common';
+import type { Place } from '@storefront/core/contract/places';
 import { useRef, useState } from 'react';
 import { useServices } from '../../contexts/services';
 import { currentPosition } from '../../services/device/position';
@@ -9,6 +10,8 @@ const LOOK_UP = { timeoutMs: 6000 };
 
 export interface PickupLocator {
   status: 'unasked' | 'locating' | 'exact' | 'approximate' | 'unknown' | 'denied';
+  /** Whose data the address that was found is. */
+  source?: Place['source'];
   /** Resolves with the address of where the phone is, if there is one. */
   locate: () => Promise<string | undefined>;
   /** The coordinates to save with an address. Null if its street cannot be found. */
@@ -18,10 +21,12 @@ export interface PickupLocator {
 export function usePickupLocator(): PickupLocator {
   const { api } = useServices();
   const [status, setStatus] = useState<PickupLocator['status']>('unasked');
+  const [source, setSource] = useState<Place['source']>();
   const here = useRef<{ point: Point; address: string }>(undefined);
 
   return {
     status,
+    source,
     async locate() {
       setStatus('locating');
       const point = await currentPosition();
@@ -29,15 +34,17 @@ export function usePickupLocator(): PickupLocator {
       const place = (await api.call('GET /places/reverse', { query: point, ...LOOK_UP }).catch(() => undefined))?.place;
       if (!place) return void setStatus('unknown');
       here.current = { point, address: place.address };
+      setSource(place.source);
       setStatus(place.approximate ? 'approximate' : 'exact');
       return place.address;
     },
     async pointFor(address) {
+      const located = here.current;
+      if (located?.address === address.trim()) return located.point;
+      const query = { q: address, timeZone: phoneTimeZone(), ...located?.point };
+      const place = (await api.call('GET /places/search', { query, ...LOOK_UP }).catch(() => undefined))?.place;
       // Adding a street to the town that was found keeps the phone's exact position. Another address does not.
-      if (here.current && address.includes(here.current.address.split(',')[0] ?? '')) return here.current.point;
-      const place = (
-        await api.call('GET /places/search', { query: { q: address, timeZone: phoneTimeZone() }, ...LOOK_UP }).catch(() => undefined)
-      )?.place;
+      if (located && place?.address === located.address) return located.point;
       // A town's centre is not saved as the store's position, or quotes would pass it off as exact.
       return place?.approximate === false ? { lat: place.lat, lng: place.lng } : { lat: null, lng: null };
     },

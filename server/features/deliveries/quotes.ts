@@ -24,7 +24,7 @@ const productsOf = (scope: StoreScope, { lines }: ShopOrder): ReturnType<typeof 
   );
 
 const givenPlace = (address: string, lat: number | null, lng: number | null): Place | null =>
-  lat === null || lng === null ? null : { address, lat, lng, approximate: false };
+  lat === null || lng === null ? null : { address, lat, lng, approximate: false, source: 'geonames' };
 
 /** Locates both ends and asks the courier. It may wait on other servers, so it runs before the transaction. */
 export async function priceDelivery({ geocoder, courier }: Backend, scope: StoreScope, order: ShopOrder): Promise<PricedTrip> {

@@ -15,6 +15,7 @@ describe('with no set-up', () => {
     expect((await get('/places/search?q=2+Mill+Rd,+Cambridge&timeZone=Europe/London')).place).toMatchObject({
       lat: expect.closeTo(52.2, 1),
     });
+    expect((await get('/places/search?q=Portland&lat=44&lng=-70')).place.address).toBe('Portland, ME');
     expect(await get('/places/search?q=the+old+mill')).toEqual({ place: null });
   });
 
@@ -80,7 +81,7 @@ describe('with a Nominatim', () => {
   test('a reverse look-up gives the street, or nothing', async () => {
     answerWith(HOUSE);
     const reverse = () => shop.seller.get('/places/reverse?lat=45.487&lng=-122.8');
-    expect((await reverse()).place).toMatchObject({ address: HOUSE.display_name, approximate: false });
+    expect((await reverse()).place).toMatchObject({ address: HOUSE.display_name, approximate: false, source: 'openstreetmap' });
     expect(lastAsked()).toEqual({ path: '/osm/reverse', format: 'jsonv2', lat: '45.487', lon: '-122.8' });
     answerWith({ error: 'Unable to geocode' });
     expect(await reverse()).toEqual({ place: null });

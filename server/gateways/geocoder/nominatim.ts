@@ -21,6 +21,7 @@ const match = z
     lat: found.lat,
     lng: found.lon,
     approximate: found.place_rank < STREET_RANK,
+    source: 'openstreetmap',
   }));
 const noMatch = z.object({ error: z.string() }).transform(() => null);
 

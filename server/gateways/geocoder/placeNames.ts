@@ -14,12 +14,18 @@ export const keyOf = (name: string): string => wordsOf(name).join(' ');
 
 const entries = (list: string): string[][] => list.split(/\s*[,\n]\s*/).map(entry => entry.split('='));
 
+export const BUILDING_PARTS = new Set(wordsOf('apt apartment flat suite unit floor'));
+
 /** Words that mark a street or a part of a building. */
-export const STREET_WORDS = new Set(
-  wordsOf(`street st road rd avenue ave av lane ln drive dr boulevard blvd way court ct place pl square sq terrace close crescent highway hwy
-    parkway broadway apt apartment flat suite unit floor rue chemin allee quai route via viale corso piazza calle carrer avenida paseo plaza
-    rua praca travessa estrada largo strasse str weg platz gasse straat laan ul ulica jalan`)
-);
+export const STREET_WORDS = new Set([
+  ...BUILDING_PARTS,
+  ...wordsOf(`street st road rd avenue ave av lane ln drive dr boulevard blvd way court ct place pl square sq terrace close crescent highway hwy
+    parkway broadway rue chemin allee quai route via viale corso piazza calle carrer avenida paseo plaza
+    rua praca travessa estrada largo strasse str weg platz gasse straat laan ul ulica utca körút jalan`),
+]);
+
+/** Words after a town's name that say what kind of place it is: "Kamakura-shi", "Cebu City", "Lyon Cedex". */
+export const TOWN_SUFFIXES = new Set(wordsOf('shi si ku gu gun machi chō mura city town village cedex'));
 
 /** Words that join a street word to the street's name, or say which end of it is meant. */
 export const LINK_WORDS = new Set(

@@ -27,8 +27,8 @@ interface City extends Pick<Town, 'name' | 'country' | 'population'> {
 }
 
 const COUNTRY_LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pl', 'pt', 'sv'];
-// People leave out what tells namesakes apart: "Frankfurt am Main", "Halle (Saale)", "Washington, D.C.".
-const NAME_TAIL = /(?:,| \(| am | an der | im | upon | sur ).*/;
+// People leave out what tells namesakes apart: "Frankfurt am Main", "Halle (Saale)", "Washington, D.C.", "Seongnam-si".
+const NAME_TAIL = /(?:,| \(| am | an der | im | upon | sur ).*|[- ](?:[Ss]hi|si|ku|gun|chō)$/;
 const TOWNS_PER_TURN = 5000;
 
 /** Empties the package's own array, which would otherwise hold 55 MB for good. */

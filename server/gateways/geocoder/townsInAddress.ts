@@ -1,4 +1,4 @@
-import { LINK_WORDS, STREET_WORDS, wordsOf } from './placeNames';
+import { BUILDING_PARTS, LINK_WORDS, STREET_WORDS, TOWN_SUFFIXES, wordsOf } from './placeNames';
 import type { Town, TownIndex } from './towns';
 
 /** The words between two commas or numbers. */
@@ -17,14 +17,20 @@ interface Qualifier {
 interface Atlas extends TownIndex {
   /** Whether a town may be taken where the address leaves doubt. */
   isPlausible: (town: Town) => boolean;
+  /** Whether a town may be meant by its name alone, with no state or country. */
+  needsNoArea: (town: Town) => boolean;
 }
 
 const LONGEST_NAME = 6;
 const MOST_QUALIFIERS = 2;
 const POSTCODE = /^\d{5,}$/;
+// These suffixes part a Japanese or Korean address as commas do: "Kanagawa-ken Kamakura-shi Komachi".
+const BETWEEN_PARTS = /[,;\n()]| [-–] |(?<=\p{L}-(?:shi|si|ku|gu|gun|ken|to|fu|do)) /iu;
+/** The words between a leading postcode, if there is one, and a house number. */
+const BEFORE_HOUSE_NUMBER = /^(?:(?:[A-Z]{1,2}-|〒)?\d[\d -]{2,}\d)?([^\d#]+)\d{1,3}(?!\d)/;
 
 function phrasesOf(address: string): Phrase[] {
-  return address.split(/[,;\n()]| [-–] /).flatMap(part => {
+  return address.split(BETWEEN_PARTS).flatMap(part => {
     const phrases: Phrase[] = [];
     let open: Phrase = { words: [] };
     for (const word of wordsOf(part)) {
@@ -68,8 +74,10 @@ function splitQualifiers(all: Phrase[], index: Atlas): { phrases: Phrase[]; qual
 /** The towns that a phrase can name. `whole` is true if the name is all of it. */
 function townsIn({ words, number }: Phrase, isStreet: boolean, isLast: boolean, index: Atlas): { towns: Town[]; whole: boolean } | null {
   const lastWord = words.at(-1) ?? '';
-  const endsInProvince = lastWord.length === 2 && !STREET_WORDS.has(lastWord);
-  const match = endingIn(index.byName, words) ?? (endsInProvince ? endingIn(index.byName, words.slice(0, -1)) : undefined);
+  const hasSuffix = TOWN_SUFFIXES.has(lastWord) || (lastWord.length === 2 && !STREET_WORDS.has(lastWord));
+  const asWritten = endingIn(index.byName, words);
+  // Somewhere there is a town called "City".
+  const match = asWritten && !TOWN_SUFFIXES.has(asWritten.name) ? asWritten : endingIn(index.byName, hasSuffix ? words.slice(0, -1) : []);
   if (!match) return null;
   const { name, before, found: towns } = match;
   const whole = before.length === 0;
@@ -91,6 +99,19 @@ function likeliestTowns(phrases: Phrase[], index: Atlas): Town[] {
   return (wholes.length > 0 ? wholes : matches).flatMap(match => match.towns);
 }
 
+/** A town that stands before its street: "1051 Budapest, Példa utca 9". */
+function leadingTowns(address: string, { byName }: Atlas): Town[] {
+  const lead = BEFORE_HOUSE_NUMBER.exec(address.trim())?.[1] ?? '';
+  const [words = [], ...street] = lead.split(BETWEEN_PARTS).map(wordsOf);
+  const all = [...words, ...street.flat()];
+  if (BUILDING_PARTS.has(all.at(-1) ?? '')) return [];
+  for (let end = Math.min(words.length, all.length - 1, LONGEST_NAME); end > 0; end--) {
+    const towns = byName.get(words.slice(0, end).join(' '));
+    if (towns && !STREET_WORDS.has(words[0] ?? '') && !STREET_WORDS.has(words[end] ?? '')) return towns;
+  }
+  return [];
+}
+
 const liesIn = (town: Town, { areas }: Qualifier): boolean =>
   areas.includes(town.country) || areas.includes(`${town.country}.${town.region}`);
 
@@ -98,14 +119,17 @@ const liesIn = (town: Town, { areas }: Qualifier): boolean =>
 export function townsInAddress(address: string, index: Atlas): Town[] {
   const all = phrasesOf(address);
   const { phrases, qualifiers } = splitQualifiers(all, index);
-  const towns = qualifiers.reduce(
-    (kept, qualifier) => {
+  const isQualified = (town: Town): boolean => qualifiers.some(qualifier => liesIn(town, qualifier));
+  const narrowed = (towns: Town[]): Town[] =>
+    qualifiers.reduce((kept, qualifier) => {
       const within = kept.filter(town => liesIn(town, qualifier));
       return within.length > 0 || qualifier.certain ? within : kept;
-    },
-    likeliestTowns(phrases, index)
-  );
-  if (towns.length > 0 || qualifiers.length === 0) return towns;
-  // What looked like a state or country may be the town: "New York", "Singapore", "Lebanon".
-  return likeliestTowns(all, index).filter(town => index.isPlausible(town) || qualifiers.some(qualifier => liesIn(town, qualifier)));
+    }, towns);
+  const readings = [
+    narrowed(likeliestTowns(phrases, index)),
+    narrowed(leadingTowns(address, index)),
+    // What looked like a state or country may be the town: "New York", "Singapore", "Lebanon".
+    qualifiers.length > 0 ? likeliestTowns(all, index).filter(town => index.isPlausible(town) || isQualified(town)) : [],
+  ];
+  return readings.map(towns => towns.filter(town => isQualified(town) || index.needsNoArea(town))).find(towns => towns.length > 0) ?? [];
 }

@@ -1,0 +1,25 @@
+import type { Place } from '@storefront/core/contract/places';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Pressable, StyleSheet } from 'react-native';
+import { Copy } from './Copy';
+
+const LICENCES = { openstreetmap: 'https://www.openstreetmap.org/copyright', geonames: 'https://www.geonames.org/about.html' };
+
+/** The credit that a geocoder's data needs wherever it shows. */
+export function PlaceCredit({ source }: { source: Place['source'] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="link"
+      onPress={() => void Linking.openURL(LICENCES[source])}
+      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+    >
+      <Copy variant="caption" color="muted">
+        {t(`delivery.credit.${source}`)}
+      </Copy>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ link: { minHeight: 44, justifyContent: 'center', alignSelf: 'flex-start' }, pressed: { opacity: 0.6 } });
