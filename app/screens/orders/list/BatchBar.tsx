@@ -1,10 +1,12 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { canTake } from '@storefront/core/rules/orders/transitions';
 import { Refusal } from '@storefront/core/rules/refusal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Copy } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
 import { useServices } from '../../../contexts/services';
@@ -15,9 +17,13 @@ import { keepOrders } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
 import { failureReason } from '../../../utils/failureReason';
 import { whatHappened } from '../../../utils/orderWords';
+import { packingSlips } from '../printing/packingSlips';
+import { usePrinting } from '../printing/usePrinting';
 import { shortProducts } from '../sheets/shortProducts';
 import type { BatchResult } from './BatchResultSheet';
-import { eligibleFor, type BatchAction, type Selection } from './useSelection';
+import type { Selection } from './useSelection';
+
+export type BatchAction = 'accept' | 'ready';
 
 type HeldBack = ReplyOf<'POST /stores/:id/orders/batch'>['heldBack'][number];
 
@@ -32,11 +38,13 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
   const { t } = useTranslation();
   const { cache } = useServices();
   const formats = useFormats();
-  const ticked = [...(selection.ticked?.values() ?? [])];
-  const eligible = eligibleFor(action, list.data);
-  const offered = eligible.slice(0, LIMITS.bulkOrders);
+  const rows = list.data ?? [];
+  const chosen = rows.filter(order => selection.ticked?.has(order.id));
+  const eligible = chosen.filter(order => canTake(order, action));
+  const offered = rows.slice(0, LIMITS.bulkOrders);
   const hasAll = offered.every(order => selection.ticked?.has(order.id));
-  const isCapped = list.hasMore || eligible.length > offered.length;
+  const isCapped = list.hasMore || rows.length > offered.length;
+  const printing = usePrinting(t('packing.slips'), store => packingSlips(chosen, store, formats));
 
   function reasonFor({ order, refusal }: HeldBack): string {
     const seen = selection.ticked?.get(order.id);
@@ -60,26 +68,35 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
   });
 
   const allLabel = isCapped ? t('orders.batch.oldest', { count: offered.length }) : t('orders.batch.all');
+  const asTicked = ({ id }: ShopOrder): { id: string; version?: number } => ({ id, version: selection.ticked?.get(id)?.version });
   return (
-    <Stack row>
-      <IconButton icon="close" color="muted" label={t('orders.batch.stop')} disabled={batch.busy} onPress={selection.stop} />
-      <Button
-        grow
-        compact
-        kind="secondary"
-        label={hasAll ? t('orders.batch.none') : allLabel}
-        busy={list.hasMore && !list.error && (list.data?.length ?? 0) < LIMITS.bulkOrders}
-        disabled={batch.busy}
-        onPress={() => selection.replace(hasAll ? [] : offered)}
-      />
-      <Button
-        grow
-        compact
-        label={t(`orders.batch.${action}`, { count: ticked.length })}
-        disabled={ticked.length === 0}
-        progress={batch}
-        onPress={() => batch.run({ body: { action, orders: ticked.map(({ id, version }) => ({ id, version })) } })}
-      />
+    <Stack gap="xs">
+      <Stack row gap="xs">
+        <IconButton icon="close" color="muted" label={t('orders.batch.stop')} disabled={batch.busy} onPress={selection.stop} />
+        <Stack grow>
+          <Copy bold>{t('packing.selected', { count: chosen.length })}</Copy>
+        </Stack>
+        <Button
+          compact
+          kind="quiet"
+          label={hasAll ? t('orders.batch.none') : allLabel}
+          busy={list.hasMore && !list.error && rows.length < LIMITS.bulkOrders}
+          disabled={batch.busy}
+          onPress={() => selection.replace(hasAll ? [] : offered)}
+        />
+        <IconButton icon="print" label={t('packing.printSlips')} disabled={chosen.length === 0 || printing.busy} onPress={printing.start} />
+      </Stack>
+      <Stack row>
+        <Button
+          grow
+          compact
+          label={t(`orders.batch.${action}`, { count: eligible.length })}
+          disabled={eligible.length === 0}
+          progress={batch}
+          onPress={() => batch.run({ body: { action, orders: eligible.map(asTicked) } })}
+        />
+      </Stack>
+      {printing.sheet}
     </Stack>
   );
 }

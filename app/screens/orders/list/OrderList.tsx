@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { canTake } from '@storefront/core/rules/orders/transitions';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/PagedList';
@@ -12,11 +11,11 @@ import { useOrderList } from './useOrderList';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { useOrderSheets } from '../sheets/useOrderSheets';
 import { UnmatchedPayments } from '../../pos/UnmatchedPayments';
-import { BatchBar } from './BatchBar';
+import { BatchBar, type BatchAction } from './BatchBar';
 import { BatchResultSheet, type BatchResult } from './BatchResultSheet';
 import { OrderTicket } from './OrderTicket';
 import { OrderFilters, type OrderFilter } from './OrderFilters';
-import { useSelection, type BatchAction } from './useSelection';
+import { useSelection } from './useSelection';
 
 interface Props {
   tab: OrderTab;
@@ -55,7 +54,8 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
   const paused = useTapPause(list.shifts);
 
   const place = filter ?? tab;
-  const { stop } = selection;
+  const { follow, stop } = selection;
+  useEffect(() => follow(list.data ?? []), [follow, list.data]);
   useEffect(() => stop, [stop, place, search]);
   useEffect(() => setSearch(''), [place]);
 
@@ -67,12 +67,6 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
     setOfferedAt(place);
     onFirst(first);
   }, [onFirst, isLoaded, offeredAt, place, openId, first]);
-
-  const checkOf = (order: ShopOrder): 'on' | 'off' | 'barred' | undefined => {
-    if (!ticked) return undefined;
-    if (ticked.has(order.id)) return 'on';
-    return canTake(order, action) ? 'off' : 'barred';
-  };
 
   return (
     <Screen
@@ -88,9 +82,7 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
             onShow({ tab: next, filter: undefined });
           }}
           onFilter={next => onShow({ filter: next })}
-          onSelect={
-            action && list.data?.some(order => canTake(order, action)) ? () => (ticked ? stop() : selection.replace([])) : undefined
-          }
+          onSelect={action && first ? () => (ticked ? stop() : selection.replace([])) : undefined}
         />
       }
       footer={ticked && <BatchBar action={action} list={list} selection={selection} onHeldBack={setResult} />}
@@ -115,7 +107,7 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
               onPress={ticked ? selection.toggle : onOpen}
               isOpen={!ticked && order.id === openId}
               showsStatus={shownTab !== 'new'}
-              check={checkOf(order)}
+              checked={ticked?.has(order.id)}
             />
           </TapShield>
         )}

@@ -1,5 +1,5 @@
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { isClosed } from '@storefront/core/rules/orders/orderFacts';
+import type { OrderLine, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { nextStep } from '@storefront/core/rules/orders/transitions';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
-import { clockTime, itemsInBrief, orderName, paymentStanding, shownValue, wayOf, WAY_ICONS } from '../../../utils/orderWords';
+import { clockTime, orderName, paymentStanding, shownValue, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
 import type { Ask } from '../sheets/sheetKinds';
@@ -27,10 +27,33 @@ interface Props {
   /** False in the New tab, where the status goes without saying. */
   showsStatus: boolean;
   /** Set while orders are being selected. */
-  check?: 'on' | 'off' | 'barred';
+  checked?: boolean;
 }
 
-const CHECKS = { on: 'check-box', off: 'check-box-outline-blank', barred: 'block' } as const;
+const MOST_LINES = 4;
+
+/** One to a line. A closed order has nothing left, so it shows what it was. */
+function Items({ order }: { order: ShopOrder }): ReactElement {
+  const { t } = useTranslation();
+  const qtyOf = (line: OrderLine): number => (isClosed(order) ? line.qty : remainingQty(line));
+  const lines = order.lines.filter(line => qtyOf(line) > 0);
+  // "+1 more" would take the room of the line that it stands for.
+  const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
+  return (
+    <View>
+      {shown.map((line, index) => (
+        <Copy key={index} variant="small" numberOfLines={1}>
+          {t('orders.units', { qty: qtyOf(line), name: line.name })}
+        </Copy>
+      ))}
+      {lines.length > shown.length && (
+        <Copy variant="small" color="muted">
+          {t('packing.moreItems', { count: lines.length - shown.length })}
+        </Copy>
+      )}
+    </View>
+  );
+}
 
 function Pills({ order, now, showsStatus }: Pick<Props, 'order' | 'now' | 'showsStatus'>): ReactElement | null {
   const { t } = useTranslation();
@@ -57,7 +80,7 @@ function Pills({ order, now, showsStatus }: Pick<Props, 'order' | 'now' | 'shows
   );
 }
 
-export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress, isOpen, showsStatus, check }: Props): ReactElement {
+export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress, isOpen, showsStatus, checked }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
@@ -65,19 +88,19 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
   const way = wayOf(order);
   const isOver = isClosed(order) || order.status === 'fulfilled';
   const when = isOver ? clockTime(order.createdAt, formats, now) : timeAgo(order.createdAt, now);
-  const hasStep = !check && nextStep(order) !== null;
+  const isSelecting = checked !== undefined;
+  const hasStep = !isSelecting && nextStep(order) !== null;
 
   return (
-    <View testID={`order-${order.number}`} style={[styles.card, (isOpen || check === 'on') && styles.marked]}>
+    <View testID={`order-${order.number}`} style={[styles.card, (isOpen || checked) && styles.marked]}>
       <Pressable
-        role={check ? 'checkbox' : 'button'}
-        aria-checked={check && check === 'on'}
-        disabled={check === 'barred'}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={checked}
         onPress={() => onPress(order)}
         style={({ pressed }) => [styles.body, hasStep && styles.aboveStep, pressed && styles.pressed]}
       >
         <View style={styles.line}>
-          {check && <Icon name={CHECKS[check]} size={22} color={check === 'on' ? 'primary' : 'muted'} />}
+          {isSelecting && <Icon name={checked ? 'check-box' : 'check-box-outline-blank'} size={22} color={checked ? 'primary' : 'muted'} />}
           <Copy bold numberOfLines={1} style={styles.fill}>
             {orderName(order)}
           </Copy>
@@ -94,13 +117,21 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
             {payment.label}
           </Copy>
         </View>
-        <Copy variant="small" numberOfLines={2}>
-          {itemsInBrief(order)}
-        </Copy>
-        {!!order.note && !isOver && (
-          <Copy variant="small" color="muted" numberOfLines={1} style={styles.note}>
-            {t('orders.quoted', { text: order.note })}
+        {way === 'delivery' && !isOver && (
+          <Copy variant="small" color="muted" numberOfLines={1}>
+            {order.deliveryAddress}
           </Copy>
+        )}
+        <Items order={order} />
+        {!!order.note && !isOver && (
+          <View style={styles.note}>
+            <View style={styles.noteIcon}>
+              <Icon name="chat-bubble-outline" size={16} color="info" />
+            </View>
+            <Copy variant="small" style={styles.fill}>
+              {order.note}
+            </Copy>
+          </View>
         )}
         <Pills order={order} now={now} showsStatus={showsStatus} />
       </Pressable>
@@ -122,7 +153,8 @@ const useStyles = themedStyles(colors => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
   amount: { fontVariant: ['tabular-nums'] },
-  note: { fontStyle: 'italic' },
+  note: { flexDirection: 'row', gap: 6, padding: SPACE.sm, borderRadius: RADIUS.md, backgroundColor: colors.tones.info.tint },
+  noteIcon: { paddingTop: 2 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: 2 },
   step: { paddingHorizontal: SPACE.md, paddingBottom: 12 },
 }));

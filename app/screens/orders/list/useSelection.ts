@@ -1,11 +1,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import { useCallback, useState } from 'react';
 import { showToast } from '../../../services/toasts';
-
-export type BatchAction = 'accept' | 'ready';
 
 /** The orders as they were when they were ticked, so that one which changes afterwards is held back. */
 type Ticked = ReadonlyMap<string, ShopOrder>;
@@ -15,11 +12,18 @@ export interface Selection {
   ticked: Ticked | null;
   replace: (orders: readonly ShopOrder[]) => void;
   toggle: (order: ShopOrder) => void;
+  /** Unticks each order that has left the list, or that someone has moved on. */
+  follow: (rows: readonly ShopOrder[]) => void;
   stop: () => void;
 }
 
-export const eligibleFor = (action: BatchAction, orders: readonly ShopOrder[] = []): ShopOrder[] =>
-  orders.filter(order => canTake(order, action));
+const byId = (orders: readonly ShopOrder[]): Ticked => new Map(orders.map(order => [order.id, order]));
+
+function stillThere(ticked: Ticked, rows: readonly ShopOrder[]): Ticked {
+  const present = byId(rows);
+  const kept = [...ticked.values()].filter(order => present.get(order.id)?.status === order.status);
+  return kept.length === ticked.size ? ticked : byId(kept);
+}
 
 export function useSelection(): Selection {
   const [ticked, setTicked] = useState<Ticked | null>(null);
@@ -35,7 +39,8 @@ export function useSelection(): Selection {
   return {
     ticked,
     toggle,
-    replace: orders => setTicked(new Map(orders.map(order => [order.id, order]))),
+    replace: orders => setTicked(byId(orders)),
+    follow: useCallback(rows => setTicked(last => last && stillThere(last, rows)), []),
     stop: useCallback(() => setTicked(null), []),
   };
 }

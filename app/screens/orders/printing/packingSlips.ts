@@ -1,0 +1,57 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { html, type Markup } from '@storefront/core/rules/text/markup';
+import { t } from 'i18next';
+import type { StoreFormats } from '../../../utils/formats';
+import { letterhead, printedPage } from './printedPage';
+
+/** A page to go in the parcel. The buyer will read it, so it holds nothing from the timeline. */
+function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreFormats): Markup {
+  const forDelivery = order.fulfilment === 'delivery';
+  const recipient = [order.customer?.name, forDelivery && order.deliveryAddress, order.customer?.phone].filter(Boolean);
+  const rows = order.lines
+    .filter(line => remainingQty(line) > 0)
+    .map(
+      line =>
+        html`<tr>
+          <td class="qty">${remainingQty(line)}</td>
+          <td class="typed">${line.name}</td>
+        </tr>`
+    );
+  const times = [
+    t('packing.placed', { time: dateTime(order.createdAt) }),
+    order.readyBy && t('packing.readyBy', { time: dateTime(order.readyBy) }),
+  ];
+
+  return html`${letterhead(store, t('packing.order', { number: order.number }), times)}
+    <section>
+      <h2>${t(forDelivery ? 'packing.delivery' : 'packing.pickup')}</h2>
+      ${recipient.map(line => html`<p class="typed">${line}</p>`)}
+    </section>
+    <table>
+      <thead>
+        <tr>
+          <th class="qty">${t('packing.qty')}</th>
+          <th>${t('packing.itemOf', { number: order.number })}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
+    </table>
+    ${
+      order.note &&
+      html`<section>
+        <h2>${t('packing.note')}</h2>
+        <p class="typed">${order.note}</p>
+      </section>`
+    }
+    <section class="due">${order.due > 0 ? t('packing.collect', { amount: money(order.due) }) : t('packing.nothingDue')}</section>`;
+}
+
+export function packingSlips(orders: readonly ShopOrder[], store: ShopStore, formats: StoreFormats): string {
+  const only = orders.length === 1 && orders[0];
+  const slips = orders.map(order => slip(order, store, formats));
+  return printedPage(only ? t('packing.order', { number: only.number }) : t('packing.slips'), slips);
+}
