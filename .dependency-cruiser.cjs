@@ -1,4 +1,4 @@
-const TESTS = '\\.test\\.tsx?$|/testing/';
+const TESTS = '\\.(test|system)\\.tsx?$|/testing/';
 const forbid = (name, from, to, more = {}) => ({
   name,
   severity: 'error',

@@ -5,7 +5,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TESTS = ['**/*.{test,system}.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 export default defineConfig(
   globalIgnores(['dist', '**/.expo', 'app/android', 'app/ios', 'test-results', 'playwright-report']),

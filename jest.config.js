@@ -1,4 +1,4 @@
-const onNode = name => ({
+export const onNode = name => ({
   displayName: name,
   rootDir: name,
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }] },
