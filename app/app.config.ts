@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const { APP_ID = 'com.example.sellerstorefront', GOOGLE_MAPS_KEY, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+// Google restricts a key to one platform, so each has its own.
+const { GOOGLE_MAPS_ANDROID_KEY = GOOGLE_MAPS_KEY, GOOGLE_MAPS_IOS_KEY = GOOGLE_MAPS_KEY } = process.env;
 const BLUE = '#1565C0';
 
 if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICES_PLIST)) {
@@ -15,12 +17,12 @@ const REASONS = {
 };
 
 // Libraries and the project template ask for these, and the app uses none of them.
-const UNUSED_ON_ANDROID = ['WRITE_CONTACTS', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
+// WRITE_EXTERNAL_STORAGE stays: on Android 7 to 9 the image picker opens no camera without it.
+const UNUSED_ON_ANDROID = ['WRITE_CONTACTS', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'];
 
 const firebase: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
 ];
 
 const config: ExpoConfig = {
@@ -41,7 +43,10 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: '/app' },
-  extra: { maps: Boolean(GOOGLE_MAPS_KEY), crashlytics: Boolean(GOOGLE_SERVICES_JSON) },
+  extra: {
+    maps: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+    crashlytics: Boolean(GOOGLE_SERVICES_JSON),
+  },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BLUE, dark: { backgroundColor: '#10304F' } }],
     ['expo-camera', { cameraPermission: REASONS.camera, microphonePermission: false, recordAudioAndroid: false }],
@@ -57,7 +62,9 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY }],
+    // An app built for iOS 27 does not start without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true, ...(GOOGLE_SERVICES_JSON && { useFrameworks: 'static' }) } }],
     ...(GOOGLE_SERVICES_JSON ? firebase : []),
   ],
 };

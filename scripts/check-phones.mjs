@@ -8,13 +8,20 @@ import { join, resolve } from 'node:path';
 
 const MOST_BUNDLE_BYTES = 4_500_000;
 const APP_ID = 'com.example.check';
-const ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'INTERNET', 'READ_CONTACTS', 'VIBRATE'];
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'CAMERA',
+  'INTERNET',
+  'READ_CONTACTS',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
 const IOS_PERMISSIONS = ['Camera', 'Contacts', 'LocationWhenInUse', 'PhotoLibrary'];
-const KEY_NAMES = ['GOOGLE_MAPS_KEY', 'GOOGLE_SERVICES_JSON', 'GOOGLE_SERVICES_PLIST'];
 
 const fromApp = createRequire(resolve('app/package.json'));
 const scratch = mkdtempSync(join(tmpdir(), 'storefront-phones-'));
-const withoutKeys = Object.fromEntries(Object.entries(process.env).filter(([name]) => !KEY_NAMES.includes(name)));
+const withoutKeys = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^GOOGLE_(MAPS|SERVICES)_/.test(name)));
 
 const expo = (cwd, args, env = {}) =>
   execFileSync(process.execPath, [fromApp.resolve('expo/bin/cli'), ...args], {
@@ -41,7 +48,12 @@ function dummyKeys() {
   const [json, plist] = [join(scratch, 'google-services.json'), join(scratch, 'GoogleService-Info.plist')];
   writeFileSync(json, '{}');
   writeFileSync(plist, '<?xml version="1.0"?><plist version="1.0"><dict><key>BUNDLE_ID</key><string>check</string></dict></plist>');
-  return { GOOGLE_MAPS_KEY: 'dummy-maps-key', GOOGLE_SERVICES_JSON: json, GOOGLE_SERVICES_PLIST: plist };
+  return {
+    GOOGLE_MAPS_ANDROID_KEY: 'dummy-android-key',
+    GOOGLE_MAPS_IOS_KEY: 'dummy-ios-key',
+    GOOGLE_SERVICES_JSON: json,
+    GOOGLE_SERVICES_PLIST: plist,
+  };
 }
 
 /** Prebuild rewrites package.json, so it runs on a copy. Returns a reader of the generated files. */
@@ -71,9 +83,13 @@ function checkProjects(name, env) {
   for (const [, permission, reason] of reasons) assert.doesNotMatch(reason, /PRODUCT_NAME/, `${permission} has no reason of our own`);
 
   const hasKeys = Boolean(env);
-  for (const file of [manifest, plist]) {
+  assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/, 'Without scenes the app crashes at launch on iOS 27');
+  for (const [file, key] of [
+    [manifest, 'dummy-android-key'],
+    [plist, 'dummy-ios-key'],
+  ]) {
     assert.match(file, /[">]sellerstorefront["<]/, 'The link scheme is missing');
-    assert.equal(file.includes('dummy-maps-key'), hasKeys, 'Maps must be on exactly when its key is given');
+    assert.deepEqual(file.match(/dummy-\w+-key/g) ?? [], hasKeys ? [key] : [], 'Each platform must have its own Maps key, if one is given');
   }
   for (const file of ['android/app/build.gradle', 'ios/SellerStorefront/AppDelegate.swift']) {
     assert.equal(/firebase/i.test(read(file)), hasKeys, `Firebase must be in ${file} exactly when its files are given`);

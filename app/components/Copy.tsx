@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Children, useEffect, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT, themedStyles, type Palette, type Tone } from '../utils/theme';
 
 const PLAIN_INKS = ['text', 'muted', 'primary', 'pay', 'onFill', 'onHeader', 'onInverse'] as const;
@@ -9,16 +9,31 @@ const isTone = (colors: Palette, ink: Ink): ink is Tone => ink in colors.tones;
 export const inkColor = (colors: Palette, ink: Ink): string => (isTone(colors, ink) ? colors.tones[ink].ink : colors[ink]);
 
 interface Props extends TextProps {
+  'aria-live'?: never;
   variant?: keyof typeof FONT;
   color?: Ink;
   bold?: boolean;
   center?: boolean;
+  /** Has a screen reader say the text when it changes. */
+  live?: boolean;
+}
+
+/** Text ignores `aria-live` on phones, and iOS has no live regions at all. */
+function LiveText(props: TextProps): ReactElement {
+  const words = Children.toArray(props.children).join('');
+  const said = useRef(words);
+  useEffect(() => {
+    if (Platform.OS === 'ios' && words !== said.current) AccessibilityInfo.announceForAccessibility(words);
+    said.current = words;
+  }, [words]);
+  return <Text accessibilityLiveRegion="polite" {...props} />;
 }
 
 /** All text in the app. */
-export function Copy({ variant = 'body', color = 'text', bold, center, style, ...rest }: Props): ReactElement {
+export function Copy({ variant = 'body', color = 'text', bold, center, live, style, ...rest }: Props): ReactElement {
   const ink = useInks()[color];
-  return <Text maxFontSizeMultiplier={2} {...rest} style={[styles[variant], ink, bold && styles.bold, center && styles.center, style]} />;
+  const Words = live ? LiveText : Text;
+  return <Words maxFontSizeMultiplier={2} {...rest} style={[styles[variant], ink, bold && styles.bold, center && styles.center, style]} />;
 }
 
 const useInks = themedStyles(colors => {

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable } from 'react-native';
@@ -32,21 +32,24 @@ export function DateInput({ label, value, onChange, earliest, clearable, invalid
   const styles = useStyles();
   const colors = usePalette();
   const formats = useFormats();
-  /** The day that the open picker shows. */
+  /** The day that the iPhone's open picker shows. */
   const [shown, setShown] = useState<Date | null>(null);
   const text = value ? formats.day(value) : t('common.choose');
 
-  const open = (): void => {
-    Keyboard.dismiss();
-    const today = dayOf(new Date());
-    setShown(noonOf(value || (earliest && earliest > today ? earliest : today)));
-  };
   const close = (): void => setShown(null);
   const choose = (date: Date): void => {
     close();
     onChange(dayOf(date));
   };
   const minimumDate = earliest ? new Date(`${earliest}T00:00:00`) : undefined;
+  const open = (): void => {
+    Keyboard.dismiss();
+    const today = dayOf(new Date());
+    const first = noonOf(value || (earliest && earliest > today ? earliest : today));
+    // As a component, Android's dialog would be opened again at each render, and jump back to this day.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open({ value: first, minimumDate, onValueChange: (_, date) => choose(date) });
+    else setShown(first);
+  };
 
   return (
     <FieldBox invalid={invalid}>
@@ -63,10 +66,7 @@ export function DateInput({ label, value, onChange, earliest, clearable, invalid
       {clearable && !!value && (
         <IconButton icon="close" color="muted" label={t('common.clear', { label })} onPress={() => onChange(null)} />
       )}
-      {shown && Platform.OS === 'android' && (
-        <DateTimePicker value={shown} minimumDate={minimumDate} onValueChange={(_, date) => choose(date)} onDismiss={close} />
-      )}
-      {shown && Platform.OS === 'ios' && (
+      {shown && (
         <Sheet title={label} onClose={close} footer={<Button label={t('common.done')} onPress={() => choose(shown)} />}>
           <DateTimePicker
             display="inline"

@@ -28,7 +28,8 @@ export function Dropdown({ label, choices, value, onChange, invalid, disabled }:
   const box = { invalid, style: [styles.box, disabled && styles.off] };
   const picker = (
     <Picker
-      aria-label={label}
+      // On phones the picker drops `aria-label`.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
       onValueChange={chosen => onChange(chosen)}

@@ -14,7 +14,7 @@ export function ProgressSteps({ done, all, label }: { done: number; all: number;
           <View key={index} style={[styles.segment, index < done && styles.done]} />
         ))}
       </Stack>
-      <Copy variant="small" color="muted" aria-live="polite">
+      <Copy variant="small" color="muted" live>
         {label}
       </Copy>
     </Stack>

@@ -66,7 +66,7 @@ export function Stepper(props: Props): ReactElement {
       {typable ? (
         <TypedCount {...props} />
       ) : (
-        <Copy bold center aria-live="polite" style={styles.value}>
+        <Copy bold center live style={styles.value}>
           {value}
         </Copy>
       )}

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import { wipeDeviceStorage } from '../repositories/deviceStorage';
 import { signedApi, type Api } from './api/api';
-import { noteCallOutcome, watchConnection } from './api/connection';
+import { watchConnection } from './api/connection';
 import { crashReports, type CrashReports } from './device/crashReports';
 import { longPollPush } from './push/longPollPush';
 import type { PushService } from './push/pushService';
@@ -25,11 +25,9 @@ export interface AppServices {
 /** Builds every service, once, from what the device has saved. It needs no connection. */
 export async function startServices(): Promise<AppServices> {
   const server = await loadServerAddress();
-  watchConnection(server.getState().url);
-  server.subscribe(({ url }) => watchConnection(url));
-
+  const serverUrl = (): string => server.getState().url;
   const cache = newReadCache();
-  const send = httpTransport(() => server.getState().url, noteCallOutcome);
+  const send = httpTransport(serverUrl, watchConnection(serverUrl));
   const wipe = (): Promise<void> => {
     cache.clear();
     return wipeDeviceStorage();

@@ -30,3 +30,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100, 100),
   };
 });
+jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
+  manipulate: uri => ({ renderAsync: async () => ({ saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }) }) }),
+}));

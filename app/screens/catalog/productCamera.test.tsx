@@ -15,11 +15,12 @@ jest.mock('expo-camera', () => ({
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
-  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
 }));
 jest.mock('expo-file-system', () => ({
   File: class {
-    arrayBuffer = async () => new ArrayBuffer(64);
+    constructor(mockUri) {
+      this.arrayBuffer = async () => new ArrayBuffer(mockUri.endsWith('.jpeg') ? 64 : 0);
+    }
   },
 }));
 
@@ -46,9 +47,9 @@ onEachPhone('the camera', () => {
     expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('036000291452');
   });
 
-  test('granted, a photo is taken and sent as bytes', async () => {
+  test('granted, a HEIC photo is sent as the bytes of a JPEG', async () => {
     requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-    launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/loaf.jpg' }] });
+    launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/loaf.heic', mimeType: 'image/heic' }] });
     const url = 'https://shop.test/photos/0f8fad5b-d9cb-469f-a165-70867728950e.jpg';
     const { requestsTo } = await renderScreen(ProductEditorScreen, { replies: { 'POST /uploads': { url } } });
     press('Take photo');

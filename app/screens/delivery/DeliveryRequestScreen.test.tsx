@@ -35,7 +35,7 @@ const TRIP = {
 };
 
 function open({ maps = false, order = ORDER, replies = {} } = {}) {
-  Constants.expoConfig.extra.maps = maps;
+  Constants.expoConfig.extra.maps = { ios: maps, android: maps };
   return renderScreen(DeliveryRequestScreen, {
     params: { orderId: order.id },
     replies: { 'GET /stores/:id/orders/:orderId': order, 'POST /deliveries': { ...TRIP, quoteId: 'quote-1' }, ...replies },

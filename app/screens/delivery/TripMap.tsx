@@ -3,7 +3,7 @@ import type { Trip } from '@storefront/core/contract/deliveries';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import { PALETTES } from '../../utils/theme';
 import { MAP_HEIGHT, TripSketch } from './TripSketch';
@@ -28,7 +28,7 @@ function regionAround({ pickup, dropoff }: Trip): Region {
 /** Two markers on Google Maps. A build with no key would crash or show a blank map, so it gets the sketch. */
 export function TripMap({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
-  if (!Constants.expoConfig?.extra?.maps) return <TripSketch trip={trip} />;
+  if (!Constants.expoConfig?.extra?.maps[Platform.OS]) return <TripSketch trip={trip} />;
   const region = regionAround(trip);
   return (
     <MapView

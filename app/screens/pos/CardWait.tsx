@@ -27,7 +27,7 @@ export function CardWait({ charge, checkout }: Props): ReactElement {
       {checkout.isWaiting || checkout.busy ? (
         <>
           <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-          <Copy center color="muted" aria-live="polite">
+          <Copy center color="muted" live>
             {t('pos.card.waiting')}
           </Copy>
         </>

@@ -5,11 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 
-// ISO 4217 also lists metals, test codes and units of account, all under X. These are the X codes that shops use.
-const CURRENCIES = currencyChoices()
-  .filter(({ code }) => /^[^X]|^X(AF|OF|PF|CD|CG)/.test(code))
-  .map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
-
 const AUDIENCES = ['consumer', 'business', 'both'] as const;
 
 /** The store's name, category, currency and audience, in the form above it. */
@@ -19,6 +14,10 @@ export function ProfileFields(): ReactElement {
   const offered: string[] = Object.values(t('setup.categories', { returnObjects: true }));
   // A category is free text in the API, so a store may have one that the list lacks.
   const categories = new Set([...offered, formState.defaultValues?.category ?? ''].filter(Boolean));
+  const currencies = currencyChoices(formState.defaultValues?.currency).map(({ code, name }) => ({
+    value: code,
+    label: `${code} · ${name}`,
+  }));
 
   return (
     <>
@@ -29,7 +28,7 @@ export function ProfileFields(): ReactElement {
         label={t('setup.category')}
         choices={[...categories].map(label => ({ value: label, label }))}
       />
-      <ChoiceField control={control} name="currency" label={t('setup.currency')} hint={t('setup.currencyHint')} choices={CURRENCIES} />
+      <ChoiceField control={control} name="currency" label={t('setup.currency')} hint={t('setup.currencyHint')} choices={currencies} />
       <ChoiceField
         control={control}
         name="audience"

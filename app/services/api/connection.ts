@@ -1,31 +1,49 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { httpTransport } from './transport';
 
-/** Makes react-query's `onlineManager` mean "our server answers", and its `focusManager` "the app is in front". */
-export function watchConnection(serverUrl: string): void {
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.ok,
-    reachabilityShouldRun: () => serverUrl !== '',
-    reachabilityShortTimeout: 2000,
-    reachabilityRequestTimeout: 10_000,
-    useNativeReachability: false,
-  });
-  onlineManager.setEventListener(setOnline =>
-    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-      if (isConnected === false) setOnline(false);
-      else if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
+const ASK_AGAIN_MS = { online: 60_000, offline: 2000 };
+const PATIENCE_MS = 10_000;
+
+/**
+ * Makes react-query's `onlineManager` mean "our server answers", and its `focusManager` "the app is in front".
+ * Returns a function that is told whether each call reached the server.
+ */
+export function watchConnection(serverUrl: () => string): (reached: boolean) => void {
+  const send = httpTransport(serverUrl, () => {});
+  let hasNetwork = true;
+  let latest = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function askServer(): Promise<void> {
+    clearTimeout(timer);
+    latest.abort();
+    const { signal } = (latest = new AbortController());
+    if (!hasNetwork) return onlineManager.setOnline(false);
+    const answers = await send({ method: 'GET', path: '/health', signal, timeoutMs: PATIENCE_MS }).then(
+      () => true,
+      () => false
+    );
+    if (signal.aborted) return;
+    onlineManager.setOnline(answers);
+    timer = setTimeout(() => void askServer(), ASK_AGAIN_MS[answers ? 'online' : 'offline']);
+  }
+
+  // On Android `isInternetReachable` is the system's verdict on the internet, which a server in the shop does not need.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener(() =>
+    NetInfo.addEventListener(({ isConnected }) => {
+      hasNetwork = isConnected !== false;
+      void askServer();
     })
   );
   focusManager.setEventListener(setFocused => {
     const subscription = AppState.addEventListener('change', status => setFocused(status === 'active'));
     return () => subscription.remove();
   });
-}
 
-/** A call whose outcome contradicts what we believe makes NetInfo check again at once. */
-export function noteCallOutcome(reached: boolean): void {
-  if (reached !== onlineManager.isOnline()) void NetInfo.refresh();
+  return reached => {
+    if (reached !== onlineManager.isOnline()) void askServer();
+  };
 }

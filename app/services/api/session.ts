@@ -1,6 +1,7 @@
 import type { SignInTokens } from '@storefront/core/contract/accounts';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isFreshInstall, markInstalled } from '../../repositories/deviceStorage';
 import { secrets } from '../../repositories/secrets';
 import type { Transport } from './transport';
 
@@ -27,11 +28,13 @@ async function savedTokens(): Promise<SignInTokens | null> {
 }
 
 export async function loadSession(send: Transport, wipe: () => Promise<void>): Promise<Session> {
+  if (await isFreshInstall()) await secrets.removeItem(KEY);
   const saved = await savedTokens().catch(() => null);
   const state = createStore<SignInState>(() => ({ tokens: saved }));
   let renewal: Promise<void> | undefined;
 
   async function keep(tokens: SignInTokens): Promise<void> {
+    await markInstalled();
     await secrets.setItem(KEY, JSON.stringify(tokens));
     state.setState({ tokens, endedBy: undefined });
   }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { amountAsText, amountFormatter, readAmount } from './amounts';
+import { amountAsText, amountFormatter, currencyChoices, isKnownCurrency, readAmount } from './amounts';
 
 // prettier-ignore
 test.each([
@@ -28,4 +28,12 @@ test('prices show the minor units of ISO 4217, which Intl drops for some currenc
   expect(amountFormatter('HUF')(123456)).toMatch(/1,234\.56$/);
   expect(amountFormatter('IQD')(1500)).toMatch(/1\.500$/);
   expect(amountFormatter('USD')(10 ** 12 - 1)).toBe('$9,999,999,999.99');
+});
+
+test('only currencies in use are offered, and a store keeps a withdrawn one', () => {
+  const offered = current => currencyChoices(current).map(({ code }) => code);
+  expect(offered()).toEqual(expect.arrayContaining(['XCG', 'XOF', 'MXN', 'EUR']));
+  expect(offered().filter(code => ['ANG', 'BGN', 'XAU', 'CHW'].includes(code))).toEqual([]);
+  expect(offered('ANG')).toContain('ANG');
+  expect(['XCG', 'ANG'].every(isKnownCurrency)).toBe(true);
 });

@@ -3,13 +3,22 @@ import { LIMITS } from '../limits';
 
 export const sumOf = <T>(items: readonly T[], value: (item: T) => number): number => items.reduce((sum, item) => sum + value(item), 0);
 
+// The package's list is from June 2024, before the Caribbean guilder.
+const ISO_4217 = [...currencies.data, { code: 'XCG', currency: 'Caribbean Guilder', digits: 2 }];
+const WITHDRAWN = /ANG|BGN|CUC/;
+const FUNDS_AND_METALS = /BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|X(?!AF|OF|PF|CD|CG)../;
+
 // ISO 4217's digits, not Intl's: Intl drops the minor units of COP, HUF, IDR, IQD, PKR and others.
-const DIGITS = new Map(currencies.data.map(({ code, digits }) => [code, digits]));
+const DIGITS = new Map(ISO_4217.map(({ code, digits }) => [code, digits]));
 
 export const isKnownCurrency = (code: string): boolean => DIGITS.has(code);
 export const minorDigits = (currency: string): number => DIGITS.get(currency) ?? 2;
-export const currencyChoices = (): { code: string; name: string }[] =>
-  currencies.data.map(({ code, currency }) => ({ code, name: currency }));
+
+/** The currencies that shops take today, and the one that a store already has. */
+export const currencyChoices = (current?: string): { code: string; name: string }[] =>
+  ISO_4217.filter(({ code }) => code === current || !(WITHDRAWN.test(code) || FUNDS_AND_METALS.test(code)))
+    .map(({ code, currency }) => ({ code, name: currency }))
+    .sort((a, b) => (a.code < b.code ? -1 : 1));
 
 /** Returns a function that shows minor units as a price, such as "€8.50". Build it once and reuse it. */
 export function amountFormatter(currency: string, locale = 'en'): (amount: number) => string {
