@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { Database } from './db/database';
+import type { RecordUpgrade } from './db/migrate';
 import { openDatabase } from './db/open';
 import { ownDriver, type Courier } from './gateways/courier';
 import { chooseGeocoder } from './gateways/geocoder/chooseGeocoder';
@@ -30,12 +31,16 @@ export interface Backend {
   stopping: AbortController;
 }
 
-export async function openBackend(settings: Settings, replacements: Partial<Backend> = {}): Promise<Backend> {
+export async function openBackend(
+  settings: Settings,
+  upgradeRecords: RecordUpgrade,
+  replacements: Partial<Backend> = {}
+): Promise<Backend> {
   const { print = line => void process.stdout.write(`${line}\n`) } = replacements;
   return {
     settings,
     gateway: await openGateway(settings),
-    database: replacements.database ?? (await openDatabase(settings)),
+    database: replacements.database ?? (await openDatabase(settings, upgradeRecords)),
     now: () => new Date().toISOString(),
     publicUrl: settings.publicUrl ?? '',
     mailer: settings.smtpUrl ? await smtpMailer(settings.smtpUrl, settings.mailFrom) : null,

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { openBackend, type Backend } from './backend';
 import { sweepExpired } from './features/accounts/sweep';
+import { upgradeOrders } from './features/orders/upgrade';
 import { startOutbox } from './store/outbox/worker';
 import { buildApp } from './app';
 import { OperatorError } from './operatorError';
@@ -57,7 +58,7 @@ export async function startServer(
   replacements?: Partial<Backend>,
   { background = true, prepare }: StartOptions = {}
 ): Promise<RunningServer> {
-  const backend = await openBackend(settings, replacements);
+  const backend = await openBackend(settings, upgradeOrders, replacements);
   // Every waiting phone listens for the shutdown.
   setMaxListeners(0, backend.stopping.signal);
   const app = buildApp(backend);

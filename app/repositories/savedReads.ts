@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { upgradeOrder } from '@storefront/core/rules/orders/orderFormat';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
@@ -35,5 +36,17 @@ export function serializeWithinCap(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** Orders that release 0.1.0 saved have no `payments`. They are upgraded, so that they still open with no signal. */
+function readSaved(text: string): PersistedClient {
+  if (text.includes('"payments":')) return JSON.parse(text);
+  return JSON.parse(text, (_name, value) => (value?.timeline && value.paid ? upgradeOrder(value) : value));
+}
+
 export const savedReads = (): ReturnType<typeof createAsyncStoragePersister> =>
-  createAsyncStoragePersister({ storage: AsyncStorage, key: 'saved-reads', throttleTime: 1000, serialize: serializeWithinCap });
+  createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'saved-reads',
+    throttleTime: 1000,
+    serialize: serializeWithinCap,
+    deserialize: readSaved,
+  });

@@ -1,5 +1,6 @@
 import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { isClosed, remainingQty, remainingValue, TENDERS } from '@storefront/core/rules/orders/orderFacts';
+import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { remainingValue, TENDERS } from '@storefront/core/rules/orders/orderMoney';
 import { t } from 'i18next';
 import type { StoreFormats } from './formats';
 import type { Tone } from './theme';

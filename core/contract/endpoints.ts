@@ -13,6 +13,7 @@ import { posEndpoints } from './pos';
 import { productEndpoints } from './products';
 import { serviceEndpoints } from './services';
 import { storeEndpoints } from './stores';
+import { takingsEndpoints } from './takings';
 import { uploadEndpoints } from './uploads';
 
 /** The whole API. The server validates and documents from it, and the app's client takes its types from it. */
@@ -31,6 +32,7 @@ export const ENDPOINTS = {
   ...productEndpoints,
   ...serviceEndpoints,
   ...storeEndpoints,
+  ...takingsEndpoints,
   ...uploadEndpoints,
 };
 

@@ -5,6 +5,7 @@ const stage = z.enum(['new', 'accepted', 'ready', 'out_for_delivery', 'fulfilled
 export const orderTab = z.enum(['new', 'in_progress', 'done', 'cancelled']);
 export const paymentMethod = z.enum(['card', 'cash', 'gift_card']);
 export const collectMethod = z.enum(['cash', 'card']);
+export const payMethod = z.enum(['cash', 'card', 'transfer']);
 export const fulfilment = z.enum(['pickup', 'delivery']);
 export const deliveryStage = z.enum(['requested', 'assigned', 'picked_up', 'delivered', 'failed', 'cancelled']);
 
@@ -22,8 +23,17 @@ export const attentionCode = z.enum([
 const byTender = z.object({
   cash: amount,
   terminal: amount.describe("A card on the shop's own terminal"),
+  transfer: amount,
   gateway: amount.describe('A card charged through the payment gateway'),
   giftCard: amount,
+});
+
+const payment = z.object({
+  id: z.string(),
+  at: timestamp,
+  method: payMethod,
+  tender: byTender.keyof().exclude(['giftCard']).describe("As `method`, but tells the shop's own terminal from the gateway"),
+  amount,
 });
 
 const line = z.object({
@@ -57,9 +67,12 @@ const timelineEntry = z.object({
     'placed',
     'sold',
     'paid',
+    'payment_corrected',
     'accepted',
     'rejected',
     'ready',
+    'edited',
+    'undone',
     'switched_to_pickup',
     'address_changed',
     'delivery_requested',
@@ -70,6 +83,7 @@ const timelineEntry = z.object({
     'fulfilled',
     'cancelled',
     'cancelled_by_buyer',
+    'amount_refunded',
     'items_refunded',
     'refunded',
     'refund_done',
@@ -81,10 +95,15 @@ const timelineEntry = z.object({
   at: timestamp,
   status: stage.describe("The order's status afterwards"),
   amount: amount.optional(),
-  method: collectMethod.optional(),
+  method: payMethod.optional(),
   reason: z.string().optional(),
   text: z.string().optional(),
   refundId: z.string().optional(),
+  paymentId: z.string().optional().describe('The payment that the step recorded, corrected or took back'),
+  formerMethod: z.union([paymentMethod, payMethod]).optional().describe("On `payment_corrected`, the payment's. On `paid`, the order's"),
+  lineIds: z.array(z.string()).optional().describe('On `edited`: the lines that it added'),
+  added: amount.optional().describe('On `edited`: what those lines are worth'),
+  step: z.enum(['accepted', 'ready', 'fulfilled']).optional().describe('On `undone`: the step that it took back'),
 });
 
 export const orderRecord = z
@@ -107,8 +126,10 @@ export const orderRecord = z
     total: amount,
     couponId: z.string().nullable(),
     couponCode: z.string().nullable(),
+    couponPercent: z.int().describe("The coupon's percent when the order was placed, which added lines get too. Else 0"),
     giftCardId: z.string().nullable(),
     giftCardEnding: z.string().nullable(),
+    payments: z.array(payment).describe('All cash, card and transfer money that it took, oldest first'),
     due: amount,
     paid: byTender.describe('What was collected, before any refund'),
     paymentStatus: z.enum(['unpaid', 'paid', 'refunded']),
@@ -135,8 +156,9 @@ export const buyerOrderRecord = orderRecord
   .omit({ unseen: true, buyerId: true, couponId: true, giftCardId: true, paid: true, attention: true, shortages: true })
   .extend({
     lines: z.array(line.omit({ takenQty: true, restockedQty: true, writtenOffQty: true })),
+    payments: z.array(payment.omit({ tender: true })),
     refunds: z.array(refund.omit({ to: true, lines: true })),
-    timeline: z.array(timelineEntry.pick({ type: true, at: true, status: true, amount: true })),
+    timeline: z.array(timelineEntry.pick({ type: true, at: true, status: true, amount: true, step: true })),
     checkoutUrl: z.string().optional().describe('Where the buyer pays, while a card payment is open'),
   })
   .meta({ id: 'BuyerOrder' });
@@ -150,4 +172,7 @@ export type OrderRefund = z.output<typeof refund>;
 export type TimelineEntry = z.output<typeof timelineEntry>;
 export type AttentionCode = z.output<typeof attentionCode>;
 export type CollectMethod = z.output<typeof collectMethod>;
+export type PayMethod = z.output<typeof payMethod>;
+export type OrderPayment = z.output<typeof payment>;
+export type PaymentTender = OrderPayment['tender'];
 export type Tender = keyof z.output<typeof byTender>;

@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { amount, listQuery, name, pageOf, text, timestamp, type EndpointTable } from './common';
+import { orderRecord } from './orderRecord';
 import { onOrder } from './orders';
+
+const chargedCart = orderRecord
+  .pick({ subtotal: true, discount: true, giftCardApplied: true, total: true, customerId: true, customer: true })
+  .extend({
+    ...orderRecord.pick({ couponId: true, couponCode: true, giftCardId: true, giftCardEnding: true }).shape,
+    couponPercent: orderRecord.shape.couponPercent.optional(),
+    lines: z.array(orderRecord.shape.lines.element.pick({ productId: true, serviceId: true, name: true, unitPrice: true, qty: true })),
+    offlineId: z.string(),
+    bookingId: z.string().nullable(),
+    fingerprint: z.string().describe('All of the cart that decides what it costs'),
+  });
 
 const paymentRecord = z
   .object({
@@ -11,7 +23,7 @@ const paymentRecord = z
     tender: z.enum(['terminal', 'gateway']).describe("The shop's own terminal, or a payment gateway"),
     paidAt: timestamp.nullable(),
     orderId: z.string().nullable(),
-    sale: z.record(z.string(), z.unknown()).nullable().describe('The POS cart that it was opened for'),
+    sale: chargedCart.nullable().describe('The POS cart that it was opened for'),
     refundStatus: z.enum(['pending', 'done', 'failed']).nullable().describe('Only for a payment that was refunded with no sale'),
   })
   .meta({ id: 'Payment' });
@@ -53,4 +65,5 @@ export const paymentEndpoints = {
 } satisfies EndpointTable;
 
 export type CardPayment = z.output<typeof paymentRecord>;
+export type ChargedCart = z.output<typeof chargedCart>;
 export type Payout = z.output<typeof payout>;

@@ -50,7 +50,7 @@ const productRecord = z
 const stockMove = z.object({
   id: z.string(),
   at: timestamp,
-  cause: z.enum(['opening', 'count', 'accept', 'sale', 'refund', 'cancel']),
+  cause: z.enum(['opening', 'count', 'accept', 'sale', 'refund', 'cancel', 'edit', 'undo']),
   change: z.int(),
   writtenOff: z.int().describe('Units that an order held and that did not come back'),
   stockAfter: z.int(),

@@ -14,7 +14,15 @@ export function orderOf(lines, { coupon = null, gift = 0, ...fields } = {}) {
     unitPrice,
   }));
   return openOrder(
-    { storeId: 'store', number: 1, paymentMethod: 'cash', lines: priced, ...totalsOf(subtotalOf(priced), coupon, gift), ...fields },
+    {
+      storeId: 'store',
+      number: 1,
+      paymentMethod: 'cash',
+      lines: priced,
+      couponPercent: coupon?.type === 'percent' ? coupon.value : 0,
+      ...totalsOf(subtotalOf(priced), coupon, gift),
+      ...fields,
+    },
     moment
   );
 }

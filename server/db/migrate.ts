@@ -10,6 +10,7 @@ import { createDeliveries } from './migrations/0005-deliveries';
 import { createBookings } from './migrations/0006-bookings';
 import { createPhotos } from './migrations/0007-photos';
 import { createOrderSearch } from './migrations/0008-order-search';
+import { createMoneyLedger } from './migrations/0009-money';
 
 /** Run in order of name. One that has been released never changes. */
 const MIGRATIONS: Record<string, SchemaChange> = {
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0006-bookings': createBookings,
   '0007-photos': createPhotos,
   '0008-order-search': createOrderSearch,
+  '0009-money': createMoneyLedger,
 };
 
 /** Refuses data that a newer release has written. */
@@ -37,14 +39,19 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
   return (await sql<{ name: string }>`select name from migrations`.execute(db)).rows.map(row => row.name);
 }
 
+/** Rewrites stored records with today's rules. It runs once after new migrations, when every table is as today's code expects. */
+export type RecordUpgrade = (db: Db) => Promise<void>;
+
 /** One transaction, under one lock. Kysely's migrator has neither on SQLite. */
-export function migrate({ write, dialect }: Database): Promise<void> {
+export function migrate({ write, dialect }: Database, upgradeRecords?: RecordUpgrade): Promise<void> {
   return write(async db => {
     if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext('seller-storefront migrations'))`.execute(db);
     await sql`create table if not exists migrations (name text primary key)`.execute(db);
-    for (const [name, change] of pendingMigrations(await appliedMigrations(db))) {
-      await change(tableMaker(db, dialect), db);
+    const pending = pendingMigrations(await appliedMigrations(db));
+    for (const [name, change] of pending) {
+      await change(tableMaker(db, dialect), db, dialect);
       await sql`insert into migrations (name) values (${name})`.execute(db);
     }
+    if (pending.length > 0) await upgradeRecords?.(db);
   });
 }

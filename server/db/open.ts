@@ -2,7 +2,7 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { OperatorError } from '../operatorError';
 import type { Database } from './database';
-import { appliedMigrations, migrate, pendingMigrations } from './migrate';
+import { appliedMigrations, migrate, pendingMigrations, type RecordUpgrade } from './migrate';
 import { openSqlite } from './sqlite';
 
 /** PostgreSQL if there is a URL, else SQLite in the folder, else SQLite in memory. */
@@ -38,7 +38,8 @@ async function connectAnd(location: DataLocation, prepare: (database: Database) 
 }
 
 /** Creates the database or brings it up to date. */
-export const openDatabase = (location: DataLocation): Promise<Database> => connectAnd(location, migrate);
+export const openDatabase = (location: DataLocation, upgradeRecords?: RecordUpgrade): Promise<Database> =>
+  connectAnd(location, database => migrate(database, upgradeRecords));
 
 /** Opens data that this release has served, and neither creates nor upgrades any. */
 export async function openExistingDatabase(location: DataLocation & { dataDir: string }): Promise<Database> {

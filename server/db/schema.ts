@@ -14,7 +14,7 @@ interface TableOptions {
 }
 
 type MakeTable = (name: string, columns: Record<string, ColumnKind>, options?: TableOptions) => Promise<void>;
-export type SchemaChange = (table: MakeTable, db: Db) => Promise<void>;
+export type SchemaChange = (table: MakeTable, db: Db, dialect: Dialect) => Promise<void>;
 
 // The C collation makes PostgreSQL compare text byte by byte, as SQLite does.
 const TYPES = {

@@ -9,6 +9,7 @@ import type { ShopProduct, StockMove } from '@storefront/core/contract/products'
 import type { ShopService } from '@storefront/core/contract/services';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import type { Listed } from './lists';
+import type { MoneyMove } from '@storefront/core/rules/orders/moneyMoves';
 
 /** The rows of every table. */
 export interface Tables {
@@ -68,10 +69,20 @@ export interface Tables {
     tab: OrderTab | null;
     flagged: number;
     unpaid: number;
+    /** What is due, once the order is fulfilled. */
+    owed: number;
+    format: number;
     searchText: string;
     record: string;
   };
   orderWords: { storeId: string; block: number; word: string; position: number };
+  /** The dated ledger of money. A row belongs to an order, or else to a gift card that was sold. */
+  moneyMoves: Omit<MoneyMove, 'kind'> & {
+    storeId: string;
+    kind: MoneyMove['kind'] | 'giftCardSold';
+    orderId: string | null;
+    giftCardId: string | null;
+  };
   /** Every time zone's day starts on a quarter hour, so these add up to any store's day. */
   salesByQuarterHour: { storeId: string; startMs: number; amount: number };
 

@@ -104,6 +104,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'GET /places/reverse': { lat: 45.5, lng: -122.6 },
     'GET /places/search': { q: 'Portland' },
     'GET /stores/{id}/orders': { customerId: order.customerId },
+    'GET /stores/{id}/takings': { from: day, to: day },
     'GET /stores/{id}/deliveries': { orderId: shop.delivery.orderId },
     'GET /stores/{id}/coupons': { code: codes.couponCode },
     'GET /stores/{id}/gift-cards': { code: codes.giftCardCode },

@@ -83,6 +83,8 @@ export const catalog = {
       sale: 'Sale #{{number}} at the POS',
       refund: 'Order #{{number}} refunded',
       cancel: 'Order #{{number}} cancelled',
+      edit: 'Order #{{number}} edited',
+      undo: 'Order #{{number}} back to new',
     },
     writtenOff: '{{count}} written off',
     empty: 'No changes yet',

@@ -23,6 +23,8 @@ const ICONS: Record<StockMove['cause'], IconName> = {
   sale: 'point-of-sale',
   refund: 'undo',
   cancel: 'block',
+  edit: 'swap-horiz',
+  undo: 'undo',
 };
 
 const signed = (change: number): string => (change > 0 ? `+${change}` : String(change).replace('-', '−'));

@@ -1,5 +1,4 @@
 import type { CardPayment } from '@storefront/core/contract/payments';
-import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -38,7 +37,7 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
   return (
     <Card title={t('pos.unmatched.title', { amount })}>
       <Copy variant="small" color="muted">
-        {[paidAt && dateTime(paidAt), lineSummary((sale?.lines ?? []) as DraftLine[])].filter(Boolean).join(' · ')}
+        {[paidAt && dateTime(paidAt), lineSummary(sale?.lines ?? [])].filter(Boolean).join(' · ')}
       </Copy>
       {refundStatus === 'pending' && <Notice message={t('pos.unmatched.pending')} />}
       {refundStatus === 'failed' && (

@@ -47,11 +47,20 @@ export function unitPriceFor(
 
 export const subtotalOf = (lines: readonly PricedUnits[]): number => sumOf(lines, line => line.unitPrice * line.qty);
 
-export function totalsOf(subtotal: number, coupon: Pick<ShopCoupon, 'type' | 'value'> | null | undefined, giftBalance = 0): Totals {
+export type CouponRate = Pick<ShopCoupon, 'type' | 'value'>;
+
+export function totalsOf(subtotal: number, coupon: CouponRate | null | undefined, giftBalance = 0): Totals {
   let discount = 0;
   if (coupon) discount = coupon.type === 'percent' ? Math.floor((subtotal * coupon.value) / 100) : Math.min(coupon.value, subtotal);
   const giftCardApplied = Math.min(giftBalance, subtotal - discount);
   return { subtotal, discount, giftCardApplied, total: subtotal - discount - giftCardApplied };
+}
+
+/** The percent that gave a discount, or 0 for a fixed one. If the coupon has been edited since, the amounts tell. */
+export function percentBehind({ subtotal, discount }: Totals, coupon: CouponRate | undefined): number {
+  if (coupon?.type !== 'percent') return 0;
+  const gives = (value: number): boolean => totalsOf(subtotal, { type: 'percent', value }).discount === discount;
+  return [coupon.value, Math.ceil((100 * discount) / subtotal)].find(gives) ?? 0;
 }
 
 /** Each line's total less its share of the discount. Leftover units go to the largest remainders, earlier line first. */

@@ -1,10 +1,11 @@
 import type { OrderRefund, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { changed, withFlag, withoutFlag, type Moment } from './orderChange';
-import { isClosed } from './orderFacts';
+import { handedToSeller, hasReachedSeller, isClosed } from './orderFacts';
+import { paymentOf } from './orderMoney';
 import { conflict, found } from '../refusal';
 
-export const awaitsCard = (order: ShopOrder): boolean => order.unseen && !isClosed(order);
+export const awaitsCard = (order: ShopOrder): boolean => !hasReachedSeller(order) && !isClosed(order);
 
 export const isLatePayment = (entry: TimelineEntry): boolean => entry.type === 'paid' && isClosed(entry);
 
@@ -13,11 +14,11 @@ function asCardRefund(refund: OrderRefund): OrderRefund {
   return { ...refund, fromDue: 0, toPayment: refund.fromDue, to: { ...refund.to, gateway: refund.fromDue }, status: 'pending' };
 }
 
-/** The gateway took an online order's total. An open order reaches the seller; a cancelled one stays unseen and is refunded. */
+/** The gateway took an online order's total. An open order reaches the seller; a cancelled one does not, and is refunded. */
 export function payByCard(order: ShopOrder, moment: Moment): ShopOrder {
-  const outcome = isClosed(order) ? { refunds: order.refunds.map(asCardRefund) } : { unseen: false };
-  const fields = { ...outcome, due: 0, paid: { ...order.paid, gateway: order.total }, paymentStatus: 'paid' as const };
-  return changed(order, fields, { type: 'paid', amount: order.total, method: 'card' }, moment);
+  const payment = paymentOf(moment.newId(), moment.now, 'gateway', order.total);
+  const reached = isClosed(order) ? { ...order, refunds: order.refunds.map(asCardRefund) } : handedToSeller(order);
+  return changed(reached, { payments: [payment] }, { type: 'paid', amount: payment.amount, method: 'card', paymentId: payment.id }, moment);
 }
 
 export function refundOf(order: ShopOrder, refundId: string): OrderRefund {
@@ -36,7 +37,7 @@ function flagFailedRefunds(order: ShopOrder): ShopOrder {
   if (amount === 0) return withoutFlag(order, 'refund_failed');
   const message = 'A card refund was refused. Retry it, or return the money by hand.';
   // The seller owes this money, so they must see the order even if it never reached them.
-  return withFlag({ ...order, unseen: false }, { code: 'refund_failed', amount, message });
+  return withFlag(handedToSeller(order), { code: 'refund_failed', amount, message });
 }
 
 function refundMove(from: OrderRefund['status'], status: OrderRefund['status'], entry: Pick<TimelineEntry, 'type' | 'method'>) {

@@ -1,5 +1,6 @@
 import type { OrderLine, ShopOrder } from '../../contract/orderRecord';
 import type { Moment } from './orderChange';
+import { byTender, withMoney } from './orderMoney';
 import { netsAfterDiscount, type Totals } from '../money/pricing';
 
 export type DraftLine = Pick<OrderLine, 'productId' | 'serviceId' | 'name' | 'unitPrice' | 'qty'>;
@@ -12,7 +13,7 @@ export type OrderDraft = Pick<ShopOrder, 'storeId' | 'number' | 'paymentMethod'>
 export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder {
   const nets = netsAfterDiscount(draft.lines, draft.discount);
   const untouched = { refundedQty: 0, takenQty: 0, restockedQty: 0, writtenOffQty: 0 };
-  return {
+  return withMoney({
     id: newId(),
     version: 1,
     channel: 'online',
@@ -24,11 +25,13 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     note: null,
     couponId: null,
     couponCode: null,
+    couponPercent: 0,
     giftCardId: null,
     giftCardEnding: null,
-    due: draft.total,
-    paid: { cash: 0, terminal: 0, gateway: 0, giftCard: draft.giftCardApplied },
-    paymentStatus: draft.total > 0 ? 'unpaid' : 'paid',
+    payments: [],
+    paid: byTender(tender => (tender === 'giftCard' ? draft.giftCardApplied : 0)),
+    due: 0,
+    paymentStatus: 'unpaid',
     paymentRef: null,
     fulfilment: 'pickup',
     deliveryAddress: null,
@@ -46,5 +49,5 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     ...draft,
     paymentMethod: draft.total === 0 && draft.giftCardApplied > 0 ? 'gift_card' : draft.paymentMethod,
     lines: draft.lines.map((line, index) => ({ id: newId(), ...line, net: nets[index] ?? 0, ...untouched })),
-  };
+  });
 }

@@ -1,5 +1,5 @@
 import type { AttentionCode, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
-import { isClosed } from './orderFacts';
+import { withMoney } from './orderMoney';
 
 /** The clock and the id maker, which the rules are handed because they do no I/O. */
 export interface Moment {
@@ -7,21 +7,21 @@ export interface Moment {
   newId: () => string;
 }
 
-function paymentStatusOf(order: ShopOrder): ShopOrder['paymentStatus'] {
-  if (!isClosed(order)) return order.due > 0 ? 'unpaid' : 'paid';
-  if (order.paymentStatus === 'unpaid') return 'unpaid';
-  return order.refunds.every(refund => refund.status === 'done') ? 'refunded' : 'paid';
-}
+/** The flag for missing gift value follows what is still due, and goes with the last of it. */
+const flagsAfter = ({ attention, due }: ShopOrder): ShopOrder['attention'] =>
+  attention.flatMap(flag =>
+    flag.code !== 'gift_card_short' ? flag : due > 0 ? { ...flag, amount: Math.min(flag.amount ?? due, due) } : []
+  );
 
-/** The order with some fields changed and the change on its timeline. Every step ends here. */
+/** The order with some fields changed, its money worked out again, and the change on its timeline. Every step ends here. */
 export function changed(
   order: ShopOrder,
-  fields: Partial<ShopOrder>,
+  fields: Partial<Omit<ShopOrder, 'paid' | 'due' | 'paymentStatus'>>,
   entry: Omit<TimelineEntry, 'at' | 'status'>,
   { now }: Moment
 ): ShopOrder {
-  const next = { ...order, ...fields };
-  return { ...next, paymentStatus: paymentStatusOf(next), timeline: [...order.timeline, { ...entry, at: now, status: next.status }] };
+  const next = withMoney({ ...order, ...fields });
+  return { ...next, attention: flagsAfter(next), timeline: [...order.timeline, { ...entry, at: now, status: next.status }] };
 }
 
 export const withoutFlag = (order: ShopOrder, code: AttentionCode): ShopOrder => ({

@@ -1,18 +1,13 @@
 import type { AttentionCode, CollectMethod, OrderStage, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { changed, withoutFlag, type Moment } from './orderChange';
 import { isClosed, remainingQty } from './orderFacts';
+import { paymentOf } from './orderMoney';
 import { planRefund, type RefundChoice, type RefundPlan } from './refunds';
 import { conflict } from '../refusal';
 import { shortLines, type StockLevels } from './shortages';
 import { statusAfter } from './transitions';
 
 type RefundEntry = Pick<TimelineEntry, 'type' | 'reason'>;
-
-/** The flag for missing gift value follows what is still due, and goes with the last of it. */
-function withShortfall(order: ShopOrder, due: number): ShopOrder {
-  if (due === 0) return withoutFlag(order, 'gift_card_short');
-  return { ...order, attention: order.attention.map(flag => (flag.code === 'gift_card_short' ? { ...flag, amount: due } : flag)) };
-}
 
 /** A live delivery ends with its order. One that has already ended keeps its status. */
 const deliveryEndedAs = (order: ShopOrder, status: 'delivered' | 'cancelled'): ShopOrder['delivery'] =>
@@ -21,8 +16,8 @@ const deliveryEndedAs = (order: ShopOrder, status: 'delivered' | 'cancelled'): S
 function withRefund(order: ShopOrder, plan: RefundPlan, status: OrderStage, entry: RefundEntry, moment: Moment): ShopOrder {
   const { linesAfter, takesAll, ...amounts } = plan;
   const refund = { id: moment.newId(), at: moment.now, ...amounts, status: plan.to.gateway > 0 ? 'pending' : 'done' } as const;
-  const fields = { status, lines: linesAfter, due: order.due - plan.fromDue, refunds: [...order.refunds, refund] };
-  const next = changed(withShortfall(order, fields.due), fields, { ...entry, refundId: refund.id, amount: plan.amount }, moment);
+  const fields = { status, lines: linesAfter, refunds: [...order.refunds, refund] };
+  const next = changed(order, fields, { ...entry, refundId: refund.id, amount: plan.amount }, moment);
   if (!isClosed(next)) return next;
   return withoutFlag({ ...next, delivery: deliveryEndedAs(order, 'cancelled') }, 'delivery_failed');
 }
@@ -57,12 +52,8 @@ export function cancelOrder(
   return withRefund(order, planRefund(order, { restock }), status, { type: 'cancelled', reason: reason ?? undefined }, moment);
 }
 
-export function cancelAsBuyer(order: ShopOrder, moment: Moment): ShopOrder {
-  if (order.status !== 'new' || order.paid.cash + order.paid.terminal > 0) {
-    throw conflict('wrong_status', 'The shop has already handled this order. Contact the shop to cancel it.');
-  }
-  return withRefund(order, planRefund(order), 'cancelled', { type: 'cancelled_by_buyer' }, moment);
-}
+export const cancelAsBuyer = (order: ShopOrder, moment: Moment): ShopOrder =>
+  withRefund(order, planRefund(order), statusAfter(order, 'cancelAsBuyer'), { type: 'cancelled_by_buyer' }, moment);
 
 export function refundOrder(order: ShopOrder, choice: RefundChoice & { reason?: string | null }, moment: Moment): ShopOrder {
   statusAfter(order, 'refundSome');
@@ -89,10 +80,13 @@ export function recordPayment(order: ShopOrder, method: CollectMethod, moment: M
   const status = statusAfter(order, 'recordPayment');
   // A card that the seller records was taken on the shop's own terminal, whatever the gateway.
   const tender = method === 'cash' ? 'cash' : 'terminal';
-  const isFirstPayment = order.paid.cash + order.paid.terminal + order.paid.gateway === 0;
-  const paid = { ...order.paid, [tender]: order.paid[tender] + order.due };
-  const fields = { status, paid, due: 0, paymentMethod: isFirstPayment ? method : order.paymentMethod };
-  return changed(withoutFlag(order, 'gift_card_short'), fields, { type: 'paid', amount: order.due, method }, moment);
+  const payment = paymentOf(moment.newId(), moment.now, tender, order.due);
+  const fields = {
+    status,
+    payments: [...order.payments, payment],
+    paymentMethod: order.payments.length === 0 ? method : order.paymentMethod,
+  };
+  return changed(order, fields, { type: 'paid', amount: payment.amount, method, paymentId: payment.id }, moment);
 }
 
 export function fulfilOrder(order: ShopOrder, collect: CollectMethod | null | undefined, moment: Moment): ShopOrder {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { moment, orderOf } from '../../testing/orders';
 import { sumOf } from '../money/amounts';
-import { heldQty, keptTotal, remainingQty } from './orderFacts';
+import { heldQty, remainingQty } from './orderFacts';
+import { keptTotal } from './orderMoney';
 import { acceptOrder, cancelOrder, recordPayment, refundOrder } from './orderSteps';
 import { planRefund } from './refunds';
 

@@ -1,6 +1,7 @@
-import type { OrderLine, OrderRefund, ShopOrder, Tender } from '../../contract/orderRecord';
+import type { OrderLine, OrderRefund, ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
-import { heldQty, keptIn, remainingQty } from './orderFacts';
+import { heldQty, remainingQty } from './orderFacts';
+import { byTender, keptIn } from './orderMoney';
 import { conflict, invalid } from '../refusal';
 
 export interface RefundChoice {
@@ -32,17 +33,16 @@ function refundUnits(line: OrderLine, qty: number, restock: boolean): OrderRefun
   return { lineId: line.id, qty, amount, restocked, writtenOff };
 }
 
-/** Takes an amount from what is due, then from money collected, and from gift value last, so that gift value never turns into cash. */
+/** Takes an amount from what is due, and then from each tender in turn. */
 function splitByTender(order: ShopOrder, amount: number): Omit<RefundPlan, 'lines' | 'linesAfter' | 'takesAll'> {
   const fromDue = Math.min(amount, order.due);
   let rest = amount - fromDue;
-  const take = (tender: Tender): number => {
+  const to = byTender(tender => {
     const part = Math.min(rest, keptIn(order, tender));
     rest -= part;
     return part;
-  };
-  const to = { cash: take('cash'), terminal: take('terminal'), gateway: take('gateway'), giftCard: take('giftCard') };
-  return { amount, fromDue, toPayment: to.cash + to.terminal + to.gateway, toGiftCard: to.giftCard, to };
+  });
+  return { amount, fromDue, toPayment: amount - fromDue - to.giftCard, toGiftCard: to.giftCard, to };
 }
 
 /** What a refund would do to money and stock. The app's preview and the server's action both run this. */

@@ -1,13 +1,15 @@
 import type { OrderStage, ShopOrder } from '../../contract/orderRecord';
 import { conflict } from '../refusal';
 
-type Standing = Pick<ShopOrder, 'status' | 'fulfilment' | 'due'>;
+type Standing = Pick<ShopOrder, 'status' | 'fulfilment' | 'due' | 'payments'>;
 
 interface Transition {
   from: readonly OrderStage[];
   /** Left out where the status stays. */
   to?: OrderStage;
   when?: (order: Standing) => boolean;
+  /** For a refusal that someone other than the seller reads. */
+  refusal?: string;
 }
 
 const BEFORE_FULFILLED = ['new', 'accepted', 'ready', 'out_for_delivery'] as const;
@@ -25,6 +27,12 @@ const TABLE = {
   switchToPickup: { from: ['new', 'accepted', 'ready'], when: forDelivery },
   changeAddress: { from: ['new', 'accepted', 'ready'], when: forDelivery },
   cancel: { from: BEFORE_FULFILLED, to: 'cancelled' },
+  cancelAsBuyer: {
+    from: ['new'],
+    to: 'cancelled',
+    when: order => order.payments.every(payment => payment.tender === 'gateway'),
+    refusal: 'The shop has already handled this order. Contact the shop to cancel it.',
+  },
   recordPayment: { from: NOT_CLOSED, when: order => order.due > 0 },
   refundSome: { from: NOT_CLOSED },
   refundAll: { from: NOT_CLOSED, to: 'refunded', when: order => order.due === 0 || order.status === 'fulfilled' },
@@ -44,7 +52,7 @@ export function canTake(order: Standing, step: OrderStep): boolean {
 export function statusAfter(order: Standing, step: OrderStep): OrderStage {
   if (canTake(order, step)) return TRANSITIONS[step].to ?? order.status;
   const standing = `${order.status.replaceAll('_', ' ')}, ${order.due > 0 ? 'unpaid' : 'with nothing due'}, for ${order.fulfilment}`;
-  throw conflict('wrong_status', `That step is not possible for this order: it is ${standing}.`);
+  throw conflict('wrong_status', TRANSITIONS[step].refusal ?? `That step is not possible for this order: it is ${standing}.`);
 }
 
 const FORWARD_STEPS = ['accept', 'ready', 'requestDelivery', 'fulfil', 'recordPayment'] as const;

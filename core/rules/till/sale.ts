@@ -1,7 +1,8 @@
 import type { ShopCoupon } from '../../contract/coupons';
-import type { ShopOrder, Tender } from '../../contract/orderRecord';
+import type { PaymentTender, ShopOrder } from '../../contract/orderRecord';
 import { openOrder, type DraftLine, type OrderDraft } from '../orders/newOrder';
 import { changed, type Moment } from '../orders/orderChange';
+import { paymentOf } from '../orders/orderMoney';
 import { couponProblem, totalsOf, type Totals } from '../money/pricing';
 import { conflict } from '../refusal';
 import { coveredUnits, type StockLevels } from '../orders/shortages';
@@ -11,7 +12,7 @@ type Flag = ShopOrder['attention'][number];
 export interface SaleFacts {
   soldAt: string;
   /** How the total was paid, or null if it was not. */
-  tender: Exclude<Tender, 'giftCard'> | null;
+  tender: PaymentTender | null;
   stock: StockLevels;
   /** What can be taken from the sale's gift card now. */
   giftBalance: number;
@@ -36,9 +37,10 @@ export function closeSale(draft: OrderDraft, { soldAt, tender, stock, giftBalanc
   const attention = [...order.attention, ...flagLines('stock_short', 'More was sold than was in stock. Count these again', short)];
   if (due > 0) attention.push({ code: 'gift_card_short', amount: due, message: 'The gift card did not cover its part, which is now due.' });
 
-  const paid = { ...order.paid, giftCard, ...(tender && { [tender]: order.total }) };
-  const fields = { channel: 'pos', status: 'fulfilled', fulfilledAt: soldAt, lines, paid, due, attention } as const;
-  return changed({ ...order, timeline: [] }, fields, { type: 'sold', amount: order.total }, { now: soldAt, newId });
+  const payments = tender && order.total > 0 ? [paymentOf(newId(), soldAt, tender, order.total)] : [];
+  const fields = { channel: 'pos', status: 'fulfilled', fulfilledAt: soldAt, lines, payments, attention } as const;
+  const unsold = { ...order, paid: { ...order.paid, giftCard }, timeline: [] };
+  return changed(unsold, fields, { type: 'sold', amount: order.total }, { now: soldAt, newId });
 }
 
 export interface ListedLine extends DraftLine {

@@ -1,8 +1,10 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
 import type { Db } from '../../db/database';
 import { toOrder } from '../../features/orders/queries';
-import { filingOf } from '../../features/orders/saveOrder';
+import { movesNotIn, moveRowsOf } from '../../features/orders/effects/money';
+import { columnsOf, ORDER_COUNTS } from '../../features/orders/orderRow';
 import type { Tables } from '../../db/tables';
 import type { Audit } from './ledgerChecks';
 import { orderProblems } from './orderProblems';
@@ -10,7 +12,6 @@ import { orderProblems } from './orderProblems';
 type Row = Tables['orders'];
 
 const PAGE = 500;
-const COPIED = ['id', 'storeId', 'number', 'status', 'customerId', 'buyerId', 'offlineId', 'tab', 'flagged', 'unpaid'] as const;
 
 async function* pagesOfOrders(db: Db): AsyncGenerator<Row[]> {
   for (let after: string | undefined = ''; after !== undefined;) {
@@ -30,11 +31,12 @@ async function storesOfRecords(db: Db): Promise<Map<string, string>> {
 }
 
 function* filingProblems(row: Row, order: ShopOrder, stores: Map<string, string>): Generator<string> {
-  const expected = { ...order, ...filingOf(order) };
-  for (const column of COPIED) {
-    if (row[column] !== expected[column]) yield `it is filed with ${column} ${row[column]}, not ${expected[column]}`;
+  for (const [column, expected] of Object.entries(columnsOf(order))) {
+    const filed = row[column as keyof Row];
+    if (filed !== expected) yield `it is filed with ${column} ${filed}, not ${expected}`;
   }
-  if ((row.position === null) !== order.unseen) yield `it is ${order.unseen ? 'in' : 'missing from'} the seller's lists`;
+  const isListed = row.position !== null;
+  if (isListed !== hasReachedSeller(order)) yield `it is ${isListed ? 'in' : 'missing from'} the seller's lists`;
   for (const id of [order.couponId, order.giftCardId, ...order.lines.map(line => line.productId ?? line.serviceId)]) {
     if (id !== null && stores.get(id) !== row.storeId) yield `it points outside the store, to ${id}`;
   }
@@ -52,14 +54,26 @@ async function deliveryCheckFor(db: Db, rows: Row[]): Promise<(order: ShopOrder)
   };
 }
 
+/** Reads the money moves of a page of orders, and returns a check for each of those orders. */
+async function moneyCheckFor(db: Db, rows: Row[]): Promise<(order: ShopOrder) => Generator<string>> {
+  const ids = rows.map(row => row.id);
+  const moves = await db.selectFrom('moneyMoves').selectAll().where('orderId', 'in', ids).execute();
+  const named = ({ kind, amount, tender, at }: Tables['moneyMoves']): string =>
+    `${kind} ${amount}${tender ? ` by ${tender}` : ''} at ${at}`;
+  return function* (order) {
+    const [stored, expected] = [moves.filter(move => move.orderId === order.id), moveRowsOf(order)];
+    for (const move of movesNotIn(expected, stored)) yield `the money ledger lacks its move: ${named(move)}`;
+    for (const move of movesNotIn(stored, expected)) yield `the money ledger has a move that it never made: ${named(move)}`;
+  };
+}
+
 function count({ totals }: Audit, { storeId, position, searchText }: Row, order: ShopOrder): void {
   totals.add(order);
-  const { tab, flagged, unpaid } = filingOf(order);
-  if (!tab) return;
-  const words = position ? searchText.split(' ').filter(Boolean).length : 0;
-  for (const [name, amount] of Object.entries({ [tab]: 1, attention: flagged, unpaid, lastPosition: 1, words })) {
-    totals.counts.add(`${storeId} ${name}`, amount);
-  }
+  const columns = columnsOf(order);
+  if (!columns.tab) return;
+  for (const [name, share] of ORDER_COUNTS) totals.counts.add(`${storeId} ${name}`, share(columns));
+  totals.counts.add(`${storeId} lastPosition`, 1);
+  totals.counts.add(`${storeId} words`, position ? searchText.split(' ').filter(Boolean).length : 0);
 }
 
 /** Reads every order once, a page at a time, and fills the totals that the other checks need. Returns how many there are. */
@@ -68,12 +82,15 @@ export async function checkOrders(audit: Audit): Promise<number> {
   let orders = 0;
   for await (const rows of pagesOfOrders(audit.db)) {
     const deliveryProblems = await deliveryCheckFor(audit.db, rows);
+    const ledgerProblems = await moneyCheckFor(audit.db, rows);
     orders += rows.length;
     for (const row of rows) {
       const report = (problem: string): void => audit.report(`Order #${row.number} (${row.id})`, problem);
       try {
         const order = toOrder(row);
-        [...orderProblems(order), ...filingProblems(row, order, stores), ...deliveryProblems(order)].forEach(report);
+        [...orderProblems(order), ...filingProblems(row, order, stores), ...deliveryProblems(order), ...ledgerProblems(order)].forEach(
+          report
+        );
         count(audit, row, order);
       } catch (error) {
         if (!(error instanceof SyntaxError || error instanceof TypeError)) throw error;

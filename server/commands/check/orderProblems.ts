@@ -1,6 +1,7 @@
 import type { OrderStage, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { heldQty, isClosed, keptIn, keptTotal, remainingQty, remainingValue, TENDERS } from '@storefront/core/rules/orders/orderFacts';
+import { heldQty, isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { keptIn, keptTotal, remainingValue, TENDERS, withMoney } from '@storefront/core/rules/orders/orderMoney';
 import { subtotalOf } from '@storefront/core/rules/money/pricing';
 import { TRANSITIONS, type OrderStep } from '@storefront/core/rules/orders/transitions';
 
@@ -15,7 +16,7 @@ const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
   delivery_cancelled: 'endDelivery',
   fulfilled: 'fulfil',
   cancelled: 'cancel',
-  cancelled_by_buyer: 'cancel',
+  cancelled_by_buyer: 'cancelAsBuyer',
   items_refunded: 'refundSome',
   refunded: 'refundAll',
 };
@@ -63,12 +64,15 @@ function* moneyProblems(order: ShopOrder): Generator<string> {
   if (isClosed(order) && worth !== 0) yield `it is ${order.status}, but ${worth} was never refunded`;
   for (const tender of TENDERS) if (keptIn(order, tender) < 0) yield `${-keptIn(order, tender)} more went back to ${tender} than it paid`;
   for (const { amount, fromDue, toPayment, toGiftCard, to } of refunds) {
-    const isSplit = toPayment === to.cash + to.terminal + to.gateway && toGiftCard === to.giftCard;
+    const isSplit = toPayment === to.cash + to.terminal + to.transfer + to.gateway && toGiftCard === to.giftCard;
     if (!isSplit || amount !== fromDue + toPayment + toGiftCard) yield `the parts of its refund of ${amount} do not add up`;
   }
-  const isReturned = refunds.every(refund => refund.status === 'done');
-  const fitting = isClosed(order) ? ['unpaid', isReturned ? 'refunded' : 'paid'] : [due > 0 ? 'unpaid' : 'paid'];
-  if (!fitting.includes(paymentStatus)) yield `its payment status is ${paymentStatus}, not ${fitting.at(-1)}`;
+  const derived = withMoney(order);
+  for (const tender of TENDERS) {
+    if (order.paid[tender] !== derived.paid[tender])
+      yield `${order.paid[tender]} counts as paid by ${tender}, but its payments sum to ${derived.paid[tender]}`;
+  }
+  if (paymentStatus !== derived.paymentStatus) yield `its payment status is ${paymentStatus}, not ${derived.paymentStatus}`;
 }
 
 /** What is wrong with one order's record, taken alone. */

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { overbookedAt } from '../../features/bookings/schedule';
+import { ORDER_COUNTS } from '../../features/orders/orderRow';
 import type { Counters } from '../../store/counters';
 import type { Audit } from './ledgerChecks';
 
-const COUNTED = ['new', 'in_progress', 'done', 'cancelled', 'attention', 'unpaid', 'lastPosition'] as const;
+const COUNTED = [...ORDER_COUNTS.map(([name]) => name), 'lastPosition'] as const;
 
 async function checkCounters({ db, totals, report }: Audit): Promise<void> {
   const stores = await db

@@ -1,7 +1,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { sumOf } from '@storefront/core/rules/money/amounts';
-import { holdsCouponUse, keptIn, keptTotal, salesValue } from '@storefront/core/rules/orders/orderFacts';
-import { quarterHourOf } from '../../features/orders/effects/ledgers';
+import { moneyMovesOf } from '@storefront/core/rules/orders/moneyMoves';
+import { hasReachedSeller, holdsCouponUse } from '@storefront/core/rules/orders/orderFacts';
+import { keptIn, keptTotal } from '@storefront/core/rules/orders/orderMoney';
+import { quarterHourOf } from '../../features/orders/effects/money';
 
 /** Sums by key. A key that was never added to is 0. */
 class Tally extends Map<string, number> {
@@ -34,15 +35,9 @@ export class OrderTotals {
     this.couponUses.add(order.couponId, Number(holdsCouponUse(order)));
     if (order.channel === 'online') this.onlineCouponUses.add(order.couponId, Number(holdsCouponUse(order)));
     this.paidByCard.add(order.paymentRef, order.paid.gateway);
-    if (!order.unseen) this.spent.add(order.customerId, keptTotal(order));
-    if (!order.fulfilledAt) return;
-
-    const sinceSale = order.timeline.slice(order.timeline.findIndex(entry => entry.status === 'fulfilled'));
-    const madeSince = new Set(
-      sinceSale.filter(({ type }) => type === 'items_refunded' || type === 'refunded').map(entry => entry.refundId)
-    );
-    const refunds = order.refunds.filter(refund => madeSince.has(refund.id));
-    this.sales.add(`${order.storeId} ${quarterHourOf(order.fulfilledAt)}`, salesValue(order) + sumOf(refunds, refund => refund.amount));
-    for (const { at, amount } of refunds) this.sales.add(`${order.storeId} ${quarterHourOf(at)}`, -amount);
+    if (hasReachedSeller(order)) this.spent.add(order.customerId, keptTotal(order));
+    for (const { kind, at, amount } of moneyMovesOf(order)) {
+      if (kind === 'sale') this.sales.add(`${order.storeId} ${quarterHourOf(at)}`, amount);
+    }
   }
 }

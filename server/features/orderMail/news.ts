@@ -1,5 +1,6 @@
 import type { OrderRefund, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { isLatePayment } from '@storefront/core/rules/orders/cardSteps';
+import { amountReturned } from '@storefront/core/rules/orders/refunds';
 
 export type Topic = 'accepted' | 'changed' | 'ready' | 'onItsWay' | 'delayed' | 'rejected' | 'cancelled' | 'paidLate' | 'refunded';
 
@@ -13,7 +14,7 @@ export interface News {
 
 function refundTopic(order: ShopOrder, { type }: TimelineEntry, refund?: OrderRefund): Topic {
   if (type === 'items_refunded' && !order.fulfilledAt) return 'changed';
-  if (refund?.status === 'done' && refund.amount > refund.fromDue) return 'refunded';
+  if (refund?.status === 'done' && amountReturned(refund) > 0) return 'refunded';
   return order.fulfilledAt ? 'changed' : 'cancelled';
 }
 
@@ -22,6 +23,10 @@ const TOPICS: Record<TimelineEntry['type'], Topic | typeof refundTopic | null> =
   placed: null,
   sold: null,
   paid: null,
+  payment_corrected: null,
+  edited: 'changed',
+  undone: null,
+  amount_refunded: null,
   accepted: 'accepted',
   rejected: 'rejected',
   ready: 'ready',

@@ -1,7 +1,8 @@
 import { DateTime } from 'luxon';
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { hasReachedSeller, isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
 import type { News, Topic } from './news';
@@ -40,7 +41,7 @@ function removedItems(order: ShopOrder, refund: OrderRefund): string {
 
 function explanation({ topic, order, store }: Story): Paragraph {
   if (topic === 'rejected') return `Reason: ${order.rejectReason}`;
-  if (topic === 'cancelled' && order.unseen) return 'Its card payment was not completed.';
+  if (topic === 'cancelled' && !hasReachedSeller(order)) return 'Its card payment was not completed.';
   if (topic === 'paidLate')
     return `It had already been cancelled, so the shop owes you ${priceText(order.paid.gateway, store.currency)}. We will write again once that is settled.`;
   if (topic === 'delayed') return 'The delivery did not go through. The shop still has your order.';
@@ -48,15 +49,17 @@ function explanation({ topic, order, store }: Story): Paragraph {
   return `It should be ready by ${DateTime.fromISO(order.readyBy, { zone: store.timeZone, locale: 'en-US' }).toFormat("h:mm a 'on' cccc d LLLL")}.`;
 }
 
-function money({ order, store, byHand, isGiftCardVoid }: Story, { status, to, toPayment, toGiftCard }: OrderRefund): string {
+function money({ order, store, byHand, isGiftCardVoid }: Story, refund: OrderRefund): string {
+  const { status, to, toGiftCard } = refund;
   const price = (amount: number): string => priceText(amount, store.currency);
   // Until the card refund is done, nothing may read as if money had gone back.
-  if (status !== 'done') return `The shop owes you ${price(toPayment + toGiftCard)}. We will write again once that is settled.`;
+  if (status !== 'done') return `The shop owes you ${price(amountReturned(refund))}. We will write again once that is settled.`;
   const toCard = to.terminal + (byHand ? 0 : to.gateway);
   const giftCard = `your gift card ending ${order.giftCardEnding}`;
   return lines(
     to.cash > 0 && `${price(to.cash)} was refunded in cash.`,
     toCard > 0 && `${price(toCard)} was refunded to your card.`,
+    to.transfer > 0 && `${price(to.transfer)} was refunded by transfer.`,
     byHand && `${price(to.gateway)} was refunded to you directly by the shop.`,
     toGiftCard > 0 &&
       (isGiftCardVoid

@@ -4,7 +4,15 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { COUPON_PROBLEMS, couponProblem, subtotalOf, totalsOf, type PricedUnits, type Totals } from '@storefront/core/rules/money/pricing';
+import {
+  COUPON_PROBLEMS,
+  couponProblem,
+  percentBehind,
+  subtotalOf,
+  totalsOf,
+  type PricedUnits,
+  type Totals,
+} from '@storefront/core/rules/money/pricing';
 import { invalid, invalidField } from '@storefront/core/rules/refusal';
 import { findCoupon } from '../coupons/queries';
 import { findGiftCard } from '../giftCards/queries';
@@ -17,7 +25,7 @@ interface Payment {
 }
 
 type CartCodes = Pick<ShopOrder, 'couponId' | 'couponCode' | 'giftCardId' | 'giftCardEnding'>;
-export type CartPrice = Totals & CartCodes;
+type CartPrice = Totals & CartCodes & Pick<ShopOrder, 'couponPercent'>;
 
 /** What an order keeps of its coupon and its gift card. */
 export const codesOf = (coupon: ShopCoupon | undefined, card: ShopGiftCard | undefined): CartCodes => ({
@@ -49,5 +57,5 @@ export async function priceCart(tx: StoreTx, store: ShopStore, lines: PricedUnit
   if (paymentMethod === 'gift_card' && totals.total > 0) {
     throw invalid('gift_card_unusable', 'A gift card does not cover the total. Choose cash or card for the rest.');
   }
-  return { ...totals, ...codesOf(coupon, card) };
+  return { ...totals, ...codesOf(coupon, card), couponPercent: percentBehind(totals, coupon) };
 }

@@ -1,6 +1,7 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
+import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
 import { shortLines } from '@storefront/core/rules/orders/shortages';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -20,7 +21,7 @@ export async function findOrder({ db, storeId }: StoreScope, id: string): Promis
 /** An order that the seller can see. */
 export async function loadOrder(scope: StoreScope, id: string): Promise<ShopOrder> {
   const order = await findOrder(scope, id);
-  return found(order?.unseen ? undefined : order, 'order');
+  return found(order && hasReachedSeller(order) ? order : undefined, 'order');
 }
 
 export async function loadBuyerOrder(db: Db, buyerId: string, id: string): Promise<ShopOrder> {
@@ -62,7 +63,18 @@ export async function recordedSales({ db, storeId }: StoreScope, offlineIds: str
 /** Those of the orders that the seller can see, oldest first. */
 export async function ordersById({ db, storeId }: StoreScope, ids: string[]): Promise<ShopOrder[]> {
   const rows = await db.selectFrom('orders').select('record').where('id', 'in', ids).orderBy('position').execute();
-  return rows.map(toOrder).filter(order => order.storeId === storeId && !order.unseen);
+  return rows.map(toOrder).filter(order => order.storeId === storeId && hasReachedSeller(order));
+}
+
+/** What is due on all of a store's fulfilled orders. */
+export async function owedOnFulfilled({ db, storeId }: StoreScope): Promise<number> {
+  const { owed } = await db
+    .selectFrom('orders')
+    .select(eb => eb.fn.sum<number | null>('owed').as('owed'))
+    .where('storeId', '=', storeId)
+    .where('owed', '>', sql.lit(0))
+    .executeTakeFirstOrThrow();
+  return owed ?? 0;
 }
 
 /** Adds to each new order the lines that stock cannot cover now. */

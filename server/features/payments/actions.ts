@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import type { ChargedCart } from '@storefront/core/contract/payments';
 import type { Backend } from '../../backend';
 import type { StoreTx } from '../../store/storeWriter';
 import type { PaymentRow } from './queries';
 
-type Purpose = { amount: number; paymentRef?: string } & ({ sale: object } | { orderId: string });
+type Purpose = { amount: number; paymentRef?: string } & ({ sale: ChargedCart } | { orderId: string });
 
 export const newPaymentRef = (): string => randomUUID();
 

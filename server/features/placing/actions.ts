@@ -5,6 +5,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { OrderCart } from '@storefront/core/contract/orders';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { openOrder } from '@storefront/core/rules/orders/newOrder';
+import { keptFromSeller } from '@storefront/core/rules/orders/orderFacts';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { conflict, missing } from '@storefront/core/rules/refusal';
 import { takesCardsOnline } from '../../gateways/payment/gateway';
@@ -48,7 +49,7 @@ async function holdForCard(tx: StoreTx, order: ShopOrder): Promise<ShopOrder> {
   if (!takesCardsOnline(tx.backend.gateway))
     throw conflict('card_unavailable', 'This shop does not take cards online. Pay on pickup or delivery.');
   const paymentRef = newPaymentRef();
-  const held = await saveOrder(tx, null, { ...order, unseen: true, paymentRef });
+  const held = await saveOrder(tx, null, keptFromSeller({ ...order, paymentRef }));
   await openPayment(tx, { paymentRef, amount: order.due, orderId: order.id });
   tx.enqueue('cardExpiry', { orderId: order.id }, payBy(order));
   return held;

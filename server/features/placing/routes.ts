@@ -1,22 +1,16 @@
-import { buyerOrderRecord, type BuyerOrder, type ShopOrder, type TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { awaitsCard } from '@storefront/core/rules/orders/cardSteps';
+import type { BuyerOrder, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { cancelAsBuyer } from '@storefront/core/rules/orders/orderSteps';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
 import { checkoutUrlOf } from '../payments/actions';
+import { buyerView } from '../orders/buyerView';
 import { requireVersion } from '../orders/changeOrder';
 import { enterOrder, placeBuyerOrder } from './actions';
 import { loadBuyerOrder, withShortages } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 
-const SELLER_ONLY: TimelineEntry['type'][] = ['note', 'refund_failed', 'refund_retried'];
-
-/** Parsing drops every field that the buyer's schema does not name. */
-function forBuyer(backend: Backend, order: ShopOrder): BuyerOrder {
-  const timeline = order.timeline.filter(entry => !SELLER_ONLY.includes(entry.type));
-  const checkout = awaitsCard(order) && order.paymentRef ? { checkoutUrl: checkoutUrlOf(backend, order.paymentRef) } : {};
-  return buyerOrderRecord.parse({ ...order, timeline, ...checkout });
-}
+const forBuyer = (backend: Backend, order: ShopOrder): BuyerOrder =>
+  buyerView(order, order.paymentRef ? checkoutUrlOf(backend, order.paymentRef) : undefined);
 
 export function placingRoutes({ handle, backend }: Api): void {
   handle('POST /stores/:id/orders', call => call.write(async tx => withShortages(tx, await enterOrder(tx, call.body))));

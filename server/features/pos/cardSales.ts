@@ -1,5 +1,6 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ChargedCart } from '@storefront/core/contract/payments';
 import type { SaleBody } from '@storefront/core/contract/pos';
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { conflict, type Refusal } from '@storefront/core/rules/refusal';
@@ -9,11 +10,8 @@ import { findPayment, loadPayment, type Payment } from '../payments/queries';
 import { loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
 import { saveSale } from './recordSale';
-import { checkedCart, listSale, type ListedSale, type SaleCart } from './saleCart';
+import { checkedCart, listSale, type ListedSale } from './saleCart';
 import { findSale } from '../orders/queries';
-
-/** What a card payment keeps of its cart. */
-type ChargedCart = SaleCart & { fingerprint: string };
 
 const alreadySold = ({ number }: ShopOrder): Refusal => conflict('already_sold', `That sale is already recorded, as order #${number}.`);
 
@@ -36,8 +34,9 @@ export async function openCharge(tx: StoreTx, body: SaleBody): Promise<ReplyOf<'
 
 function unspent(payment: Payment | undefined): { payment: Payment; charged: ChargedCart } {
   if (payment?.status !== 'paid') throw conflict('payment_not_paid', 'That card payment has not been paid.');
-  if (payment.orderId || payment.refundStatus) throw conflict('payment_used', 'That card payment already has a sale or a refund.');
-  return { payment, charged: payment.sale as unknown as ChargedCart };
+  if (!payment.sale || payment.orderId || payment.refundStatus)
+    throw conflict('payment_used', 'That card payment already has a sale or a refund.');
+  return { payment, charged: payment.sale };
 }
 
 async function savePaid(tx: StoreTx, payment: Payment, { fingerprint, ...cart }: ChargedCart, listed: ListedSale): Promise<ShopOrder> {

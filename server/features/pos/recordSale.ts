@@ -1,6 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { SaleBody } from '@storefront/core/contract/pos';
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { percentBehind } from '@storefront/core/rules/money/pricing';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { catalogFlags, closeSale, couponFlags, type SaleFacts } from '@storefront/core/rules/till/sale';
 import { tieBookingToOrder } from '../bookings/actions';
@@ -29,6 +30,7 @@ export async function saveSale(
   const draft = {
     ...cart,
     ...payment,
+    couponPercent: cart.couponPercent ?? percentBehind(cart, coupon),
     storeId: store.id,
     number: ++tx.counters.lastNumber,
     attention: [...attention, ...couponFlags(cart, coupon, storeDay(soldAt, store.timeZone))],

@@ -114,7 +114,7 @@ describe('an offline sale', () => {
     const { body: order } = await till.sell(lines, { ...codes, ...madeOffline({ discount: 370, giftCardApplied: 1000 }) });
 
     expect(order).toMatchObject({ subtotal: 3700, discount: 370, giftCardApplied: 1000, total: 2330, due: 700, paymentStatus: 'unpaid' });
-    expect(order.paid).toEqual({ cash: 2330, terminal: 0, gateway: 0, giftCard: 300 });
+    expect(order.paid).toEqual({ cash: 2330, terminal: 0, transfer: 0, gateway: 0, giftCard: 300 });
     expect(flagsOf(order)).toEqual(['coupon_invalid', 'gift_card_short', 'item_deleted', 'price_differs', 'stock_short']);
     expect(await till.stockOf(loaf)).toBe(0);
 

@@ -1,4 +1,4 @@
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ChargedCart } from '@storefront/core/contract/payments';
 import type { SaleBody } from '@storefront/core/contract/pos';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
@@ -10,17 +10,13 @@ import { loadBooking } from '../bookings/queries';
 import { findCoupon } from '../coupons/queries';
 import { loadCustomer } from '../customers/queries';
 import { findGiftCard } from '../giftCards/queries';
-import { checkedSubtotal, codesOf, priceCart, type CartPrice } from '../orders/priceCart';
+import { checkedSubtotal, codesOf, priceCart } from '../orders/priceCart';
 import { productsById, stockFor } from '../products/queries';
 import { servicesById } from '../services/queries';
 import type { StoreTx } from '../../store/storeWriter';
 
 /** A cart with its amounts settled. A card payment keeps one until its sale is recorded. */
-export interface SaleCart extends CartPrice, Pick<ShopOrder, 'customerId' | 'customer'> {
-  offlineId: string;
-  bookingId: string | null;
-  lines: DraftLine[];
-}
+export type SaleCart = Omit<ChargedCart, 'fingerprint'>;
 
 export interface ListedSale extends Pick<SaleCart, 'offlineId' | 'bookingId' | 'customerId' | 'customer'> {
   lines: ListedLine[];

@@ -5,6 +5,7 @@ import type { Api } from '../../http/api';
 import type { StoreScope } from '../../store/storeWriter';
 import { loadProduct } from '../products/queries';
 import { readSummary } from './summary';
+import { readTakings } from './takings';
 
 async function listStockMoves(scope: StoreScope, productId: string, query: ListQuery): Promise<Page<StockMove>> {
   await loadProduct(scope, productId);
@@ -18,5 +19,6 @@ async function listStockMoves(scope: StoreScope, productId: string, query: ListQ
 
 export function reportRoutes({ handle, backend }: Api): void {
   handle('GET /stores/:id/summary', call => readSummary(call, backend.now()));
+  handle('GET /stores/:id/takings', call => readTakings(call, call.query));
   handle('GET /stores/:id/products/:productId/stock-history', call => listStockMoves(call, call.params.productId, call.query));
 }

@@ -1,7 +1,8 @@
 import type { ShortLine } from '@storefront/core/contract/common';
 import type { OrderLine } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { isClosed, remainingQty, remainingValue } from '@storefront/core/rules/orders/orderFacts';
+import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

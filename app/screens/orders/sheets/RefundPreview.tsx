@@ -10,7 +10,13 @@ import { useFormats } from '../../../contexts/shop';
 import { refundedItems, tendersUsed } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 
-const TENDER_ICONS = { cash: 'payments', terminal: 'point-of-sale', gateway: 'credit-card', giftCard: 'card-giftcard' } as const;
+const TENDER_ICONS = {
+  cash: 'payments',
+  terminal: 'point-of-sale',
+  transfer: 'account-balance',
+  gateway: 'credit-card',
+  giftCard: 'card-giftcard',
+} as const;
 
 function Effect({ icon, label, amount }: { icon: IconName; label: string; amount?: number }): ReactElement {
   const { money } = useFormats();

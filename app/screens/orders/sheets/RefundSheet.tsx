@@ -1,6 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { heldQty, keptTotal, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { heldQty, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';

@@ -9,8 +9,9 @@ export function queueRefund(tx: StoreTx, job: Omit<CardRefundJob, 'gateway'>): v
 
 /** Each refund that has just become pending leaves through the outbox. */
 export const queueCardRefunds: OrderEffect = async (tx, before, after) => {
-  after.refunds.forEach(({ id: refundId, status }, index) => {
-    if (status !== 'pending' || before?.refunds[index]?.status === 'pending' || !after.paymentRef) return;
+  const werePending = new Set(before?.refunds.filter(refund => refund.status === 'pending').map(refund => refund.id));
+  after.refunds.forEach(({ id: refundId, status }) => {
+    if (status !== 'pending' || werePending.has(refundId) || !after.paymentRef) return;
     queueRefund(tx, { paymentRef: after.paymentRef, refundId, attempt: refundAttempt(after, refundId) });
   });
 };

@@ -1,0 +1,38 @@
+// All that is derived from an order to find and count it. Saving, upgrading and `check` share it, so a new column or count goes here alone.
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { filingOf, owedOn } from '@storefront/core/rules/orders/orderFacts';
+import { ORDER_FORMAT } from '@storefront/core/rules/orders/orderFormat';
+import type { Counters } from '../../store/counters';
+import type { Tables } from '../../db/tables';
+
+export type OrderColumns = Omit<Tables['orders'], 'position' | 'searchText' | 'record'>;
+
+export function columnsOf(order: ShopOrder): OrderColumns {
+  const { id, storeId, number, status, customerId, buyerId, offlineId } = order;
+  const { tab, attention, unpaid } = filingOf(order);
+  const filed = { tab, flagged: Number(attention), unpaid: Number(unpaid), owed: owedOn(order) };
+  return { id, storeId, number, status, customerId, buyerId, offlineId, ...filed, format: ORDER_FORMAT };
+}
+
+/** What one order adds to each of the store's counters. */
+export const ORDER_COUNTS = [
+  ['new', ({ tab }) => Number(tab === 'new')],
+  ['in_progress', ({ tab }) => Number(tab === 'in_progress')],
+  ['done', ({ tab }) => Number(tab === 'done')],
+  ['cancelled', ({ tab }) => Number(tab === 'cancelled')],
+  ['attention', ({ flagged }) => flagged],
+  ['unpaid', ({ unpaid }) => unpaid],
+] satisfies [keyof Counters, (columns: OrderColumns) => number][];
+
+export function countOrder(counters: Counters, columns: OrderColumns, sign: 1 | -1): void {
+  for (const [name, share] of ORDER_COUNTS) counters[name] += sign * share(columns);
+}
+
+/** The texts that a search finds an order by. */
+export const searchedTexts = ({ number, customer, lines }: ShopOrder): (string | null | undefined)[] => [
+  String(number),
+  customer?.name,
+  customer?.phone,
+  customer?.email,
+  ...lines.map(line => line.name),
+];

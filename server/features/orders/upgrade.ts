@@ -1,0 +1,102 @@
+import { sql } from 'kysely';
+import type { BuyerOrder, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { ORDER_FORMAT, upgradeOrder } from '@storefront/core/rules/orders/orderFormat';
+import { searchTextOf } from '@storefront/core/rules/text/search';
+import type { Db } from '../../db/database';
+import { FIRST_COUNTERS, readCounters } from '../../store/counters';
+import type { StoreScope } from '../../store/storeWriter';
+import { buyerView } from './buyerView';
+import { moveRowsOf } from './effects/money';
+import { columnsOf, countOrder, ORDER_COUNTS, searchedTexts } from './orderRow';
+import { findOrder, toOrder } from './queries';
+import type { Tables } from '../../db/tables';
+import { dropWords, indexWords } from './wordIndex';
+
+type Row = Tables['orders'];
+
+const PAGE = 200;
+const MOVES_PER_INSERT = 1000;
+
+async function* pagesOfOrders({ db, storeId }: StoreScope): AsyncGenerator<Row[]> {
+  const all = db.selectFrom('orders').selectAll().where('storeId', '=', storeId).orderBy('number').limit(PAGE);
+  for (let rows = await all.execute(); rows.length > 0; rows = await all.where('number', '>', rows.at(-1)?.number ?? 0).execute()) {
+    yield rows;
+  }
+}
+
+async function rewritePage(scope: StoreScope, page: { old: Row; order: ShopOrder }[]): Promise<void> {
+  const rows: Row[] = [];
+  for (const { old, order } of page) {
+    const { position } = old;
+    const searchText = searchTextOf(searchedTexts(order));
+    rows.push({ ...columnsOf(order), position, searchText, record: JSON.stringify(order) });
+    if (!position || searchText === old.searchText) continue;
+    await dropWords(scope, position);
+    await indexWords(scope, position, searchText);
+  }
+  // Every row exists, so this updates the whole page in one statement.
+  const newValues = Object.keys(rows[0] ?? {}).flatMap(column => (column === 'id' ? [] : [[column, sql.ref(`excluded.${column}`)]]));
+  await scope.db
+    .insertInto('orders')
+    .values(rows)
+    .onConflict(clash => clash.column('id').doUpdateSet(Object.fromEntries(newValues)))
+    .execute();
+  const moves = page.flatMap(({ order }) => moveRowsOf(order));
+  while (moves.length > 0) await scope.db.insertInto('moneyMoves').values(moves.splice(0, MOVES_PER_INSERT)).execute();
+}
+
+async function upgradeStore(scope: StoreScope): Promise<void> {
+  const { db, storeId } = scope;
+  const rates = await db.selectFrom('coupons').select(['id', 'type', 'value']).where('storeId', '=', storeId).execute();
+  const coupons = new Map(rates.map(coupon => [coupon.id, coupon]));
+  const counters = { ...FIRST_COUNTERS, ...(await readCounters(db, storeId)) };
+  for (const [name] of ORDER_COUNTS) counters[name] = 0;
+  await db.deleteFrom('moneyMoves').where('storeId', '=', storeId).where('orderId', 'is not', null).execute();
+
+  for await (const rows of pagesOfOrders(scope)) {
+    const page = rows.map(old => {
+      const stored = toOrder(old);
+      return { old, order: old.format < ORDER_FORMAT ? upgradeOrder(stored, coupons.get(stored.couponId ?? '')) : stored };
+    });
+    for (const { order } of page) countOrder(counters, columnsOf(order), 1);
+    await rewritePage(scope, page);
+  }
+  await db
+    .updateTable('storeCounters')
+    .set({ counters: JSON.stringify(counters) })
+    .where('storeId', '=', storeId)
+    .execute();
+}
+
+const isOrder = (value: object): value is ShopOrder | BuyerOrder => 'timeline' in value && 'lines' in value;
+
+/** A reply with each order in it as it stands now, in the view that the reply had: the seller's or the buyer's. */
+async function withPresentOrders(db: Db, value: unknown): Promise<unknown> {
+  if (typeof value !== 'object' || value === null) return value;
+  if (isOrder(value)) {
+    const order = await findOrder({ db, storeId: value.storeId }, value.id);
+    if (!order) return value;
+    return 'paid' in value ? order : buyerView(order, value.checkoutUrl);
+  }
+  for (const [name, part] of Object.entries(value)) Reflect.set(value, name, await withPresentOrders(db, part));
+  return value;
+}
+
+async function upgradeSavedReplies(db: Db): Promise<void> {
+  const saved = db.selectFrom('idempotencyKeys');
+  for (const { accountId, key } of await saved.select(['accountId', 'key']).where('body', 'like', '%"timeline":%').execute()) {
+    const { body } = await saved.select('body').where('accountId', '=', accountId).where('key', '=', key).executeTakeFirstOrThrow();
+    await db
+      .updateTable('idempotencyKeys')
+      .set({ body: JSON.stringify(await withPresentOrders(db, JSON.parse(body))) })
+      .where('accountId', '=', accountId)
+      .where('key', '=', key)
+      .execute();
+  }
+}
+
+/** Runs after the migrations, in their transaction. Brings each order to today's format, and derives its row, counts and money again. */
+export async function upgradeOrders(db: Db): Promise<void> {
+  for (const { id } of await db.selectFrom('stores').select('id').execute()) await upgradeStore({ db, storeId: id });
+  await upgradeSavedReplies(db);
+}
