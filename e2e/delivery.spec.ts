@@ -163,7 +163,6 @@ test('an order that cannot be delivered is switched to pickup', async ({ page, s
   await open(`orders/${order.id}`);
   await button(page, /^Request delivery/).click();
   await expect(page.getByText('Wedding cake is not marked as shippable.')).toBeVisible();
-  await button(page, 'More actions').click();
   await button(page, 'Switch to pickup').click();
   await button(page.getByRole('dialog'), 'Switch to pickup').click();
   await expect(button(page, /^Mark ready/)).toBeVisible();

@@ -1,5 +1,6 @@
 import { field } from './controls';
 import { expect, test } from './fixtures';
+import { cutOffAfter } from './orderPages';
 
 const create = page => page.getByRole('button', { name: /^Create order/ });
 const items = page => page.getByTestId('wanted-items');
@@ -115,12 +116,14 @@ test('an edit after a lost reply does not make a second order', async ({ page, s
   await open('orders/new');
   await field(page, 'Name').fill('Ann');
   await addProducts(page, 'Sourdough loaf');
-  await page.route('**/stores/*/orders', route => route.fetch().then(() => route.abort()), { times: 1 });
+  const { mend } = await cutOffAfter(page, '**/stores/*/orders');
   await create(page).click();
-  await expect(page.getByText('No connection')).toBeVisible();
+  await expect(page.getByText('may have gone through')).toBeVisible();
 
   await field(page, 'Name').fill('Ann Lee');
+  await mend();
+  await expect(page.getByText('That did go through')).toBeVisible();
   await create(page).click();
-  await expect(page.getByText('Your first try did create the order.')).toBeVisible();
+  await expect(page.getByText('Your first try did go through')).toBeVisible();
   expect((await onlyOrder(shop)).customer.name).toBe('Ann');
 });

@@ -30,6 +30,13 @@ export function orderPages(page: Page) {
 /** Stops the event feed from answering, as on a phone that has not heard of a change yet. Call it before the app opens. */
 export const holdEvents = (page: Page) => page.route(/\/events\?.*after=/, () => {});
 
+/** The server acts on the next request to `path`, but its reply is lost, and so is each question about it until `mend` is called. */
+export async function cutOffAfter(page: Page, path: string) {
+  await page.route(path, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/account/writes?*', route => route.abort());
+  return { mend: () => page.unroute('**/account/writes?*') };
+}
+
 /** Places an order and takes it through the given actions. */
 export async function walk(shop, placing, ...actions: string[]) {
   let order = await placing;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { placePaid } from '../server/testing/cards';
 import { madeOffline } from '../server/testing/till';
 import { expect, test } from './fixtures';
-import { holdEvents, orderPages, walk } from './orderPages';
+import { cutOffAfter, holdEvents, orderPages, walk } from './orderPages';
 
 const sell = (shop, lines, fields = {}) =>
   shop.seller.post('/pos/orders', {
@@ -94,11 +94,11 @@ test('a refund whose reply is lost happens once, however it is repeated', async 
   const sale = await sell(shop, [[await shop.addProduct({ price: 400 }), 5]]);
   await holdEvents(page);
   await open(`orders/${sale.id}`);
-  await page.route('**/refund', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await cutOffAfter(page, '**/refund');
   await inDetail('Refund').click();
   for (let left = 5; left > 1; left--) await inSheet('Less of Sourdough loaf').click();
   await inSheet('Refund $4.00').click();
-  await expect(toast).toContainText('No connection');
+  await expect(toast).toContainText('may have gone through');
 
   await inSheet('Refund $4.00').click();
   await expect(toast).toContainText('$4.00 refunded');

@@ -1,6 +1,6 @@
 import { placePaid } from '../server/testing/cards';
 import { expect, test } from './fixtures';
-import { orderPages, walk } from './orderPages';
+import { cutOffAfter, orderPages, walk } from './orderPages';
 
 test('the question about money follows what is due, and goes once another phone has collected it', async ({ page, shop, open }) => {
   const { sheet, step, toast } = orderPages(page);
@@ -23,7 +23,7 @@ test('a refund whose reply is lost is not offered again once the feed tells of i
   const order = await walk(shop, shop.place([[await shop.addProduct(), 3]]), 'accept', 'ready');
   await shop.act(order, 'fulfil', { collect: 'cash' });
   await open(`orders/${order.id}`);
-  await page.route('**/refund', route => route.fetch().then(() => route.abort()));
+  await cutOffAfter(page, '**/refund');
   await inDetail('Refund').click();
   await inSheet('Less of Sourdough loaf').click();
   await inSheet('Refund $20.00').click();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { signIn } from '../server/testing/shop';
 import { expect, test } from './fixtures';
+import { cutOffAfter } from './orderPages';
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -81,11 +82,11 @@ test('lost replies and a change of currency lose nothing and double nothing', as
   const read = await startSetup(page, site);
   await typeAddress(page);
   await typeProduct(page, '20');
-  const loseReply = path => page.route(path, route => route.fetch().then(() => route.abort()), { times: 1 });
+  const loseReply = path => cutOffAfter(page, path);
 
   await loseReply('**/stores');
   await press(page, 'Open my store');
-  await expect(page.getByText('No connection to the server')).toBeVisible();
+  await expect(page.getByText('may have gone through')).toBeVisible();
   await press(page, 'Back');
   await press(page, 'Back');
   await page.getByLabel('Currency').selectOption('JPY');

@@ -20,7 +20,7 @@ const refund: Scene = async orders => {
   await orders.inDetail('Accept').click();
   await orders.inDetail('Mark ready').waitFor();
   await orders.toast.waitFor({ state: 'hidden' });
-  await orders.inDetail('Refund').click();
+  await orders.fromMenu('Refund');
   await orders.preview.waitFor();
 };
 const failedRefund: Scene = async orders => {

@@ -10,7 +10,7 @@ import { newReadCache, restoreReads, watchWrites } from './api/reads';
 import { loadServerAddress, type ServerAddress } from './api/serverAddress';
 import { loadSession, type Session } from './api/session';
 import { httpTransport } from './api/transport';
-import { newWriteKeys, type WriteKeys } from './api/writeKeys';
+import { newWrites, type Writes } from './api/writes';
 
 export interface AppServices {
   api: Api;
@@ -19,7 +19,7 @@ export interface AppServices {
   push: PushService;
   server: StoreApi<ServerAddress>;
   session: Session;
-  writeKeys: WriteKeys;
+  writes: Writes;
 }
 
 /** Builds every service, once, from what the device has saved. It needs no connection. */
@@ -42,6 +42,6 @@ export async function startServices(): Promise<AppServices> {
     push: longPollPush(api, watchWrites(cache)),
     server,
     session,
-    writeKeys: newWriteKeys(),
+    writes: newWrites(api),
   };
 }

@@ -12,7 +12,7 @@ import { titles } from '../locales/en/titles';
 import { localPush } from '../services/push/localPush';
 import { newReadCache } from '../services/api/reads';
 import { loadSession } from '../services/api/session';
-import { newWriteKeys } from '../services/api/writeKeys';
+import { newWrites } from '../services/api/writes';
 
 const SAMPLE_STORE = {
   id: 'store-1',
@@ -58,7 +58,7 @@ export async function renderScreen(subject, { replies = {}, params = undefined, 
     push,
     server,
     session,
-    writeKeys: newWriteKeys(),
+    writes: newWrites({ call }),
     ...overrides,
   };
 

@@ -34,6 +34,12 @@ export const accountEndpoints = {
   'POST /auth/sign-out': { summary: "End this phone's sign-in", access: 'account', status: 204 },
   'POST /auth/demo': { summary: "Sign in as the sample shop's owner. Only the demo has this route", access: 'open', response: tokens },
   'GET /account': { summary: 'The signed-in account', access: 'account', response: account },
+  'GET /account/writes': {
+    summary: 'Whether the request with this `Idempotency-Key` has happened, and its reply. It repeats nothing',
+    access: 'account',
+    query: z.object({ key: requiredText(500) }),
+    response: z.object({ done: z.boolean(), reply: z.unknown().optional() }),
+  },
   'GET /account/deletion': { summary: 'What blocks deleting the account, and what is still owed', access: 'account', response: deletion },
   'DELETE /account': {
     summary: 'Delete the account and its store for good. 409 `account_in_use` while blocked',

@@ -24,3 +24,26 @@ test('a key belongs to one account and one request, and a refusal does not spend
   expect(await shop.tryTo(order, 'ready', {}, KEY)).toMatchObject({ status: 422, body: { code: 'key_reused' } });
   expect(await shop.tryTo(order, 'accept', { version: 2 }, KEY)).toMatchObject({ status: 422, body: { code: 'key_reused' } });
 });
+
+test('the outcome of a create, an edit and a delete can be asked for by its key, by its own account alone', async () => {
+  const shop = await openShop(server);
+  const ask = (key, client = shop.seller) => client.get(`/account/writes?key=${key}`);
+  const send = (method, path, key, body?) => shop.seller.send(method, `${shop.path}/products${path}`, body, { 'idempotency-key': key });
+  expect(await ask('add')).toEqual({ done: false });
+
+  const { body: loaf } = await send('POST', '', 'add', { name: 'Loaf', price: 100, stock: 1 });
+  const recount = () => send('PATCH', `/${loaf.id}`, 'count', { stock: 5, expectedStock: 1 });
+  expect([(await recount()).status, (await recount()).status]).toEqual([200, 200]);
+  await send('DELETE', `/${loaf.id}`, 'delete');
+
+  expect(await ask('add')).toEqual({ done: true, reply: loaf });
+  expect(await ask('count')).toMatchObject({ done: true, reply: { stock: 5 } });
+  expect(await ask('delete')).toEqual({ done: true });
+  expect(await ask('add', shop.buyer)).toEqual({ done: false });
+});
+
+test('an account is deleted by a request that carries a key, and the key goes with it', async () => {
+  const { seller } = await openShop(server);
+  expect((await seller.send('DELETE', '/account', undefined, KEY)).status).toBe(204);
+  expect((await seller.send('GET', '/account/writes?key=one')).status).toBe(401);
+});

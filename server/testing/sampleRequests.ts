@@ -101,6 +101,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
   };
   const day = start.slice(0, 10);
   const queries = {
+    'GET /account/writes': { key: 'one' },
     'GET /places/reverse': { lat: 45.5, lng: -122.6 },
     'GET /places/search': { q: 'Portland' },
     'GET /stores/{id}/orders': { customerId: order.customerId },

@@ -22,7 +22,7 @@ export interface OrderActionOptions {
 }
 
 interface OrderAction<R extends ActionRoute> extends WriteProgress {
-  run: (order: ShopOrder, body?: Omit<InputOf<R>, 'version'>, params?: { refundId: string }) => Promise<void>;
+  run: (order: ShopOrder, body?: Omit<InputOf<R>, 'version'>, params?: Record<string, string>) => Promise<void>;
 }
 
 /** An action on an order as the seller sees it: it is refused if the order has changed since. */
@@ -39,12 +39,15 @@ export function useOrderAction<R extends ActionRoute>(route: R, options: OrderAc
     if (present) options.onOvertaken?.(present);
   }
 
+  function onDone(order: ShopOrder): void {
+    keepOrders(cache, [order]);
+    options.onDone?.(order);
+  }
+
   // Every action route takes the order's id and `version`, and answers with the order, as this one does.
   const { run, ...progress } = useWrite(route as 'POST /orders/:id/ready', {
-    onDone(order) {
-      keepOrders(cache, [order]);
-      options.onDone?.(order);
-    },
+    onDone,
+    onDoneLate: onDone,
     onRefused(refusal) {
       if (!sent.current) return false;
       if (refusal.code !== 'order_changed') return options.onRefused?.(refusal, sent.current);

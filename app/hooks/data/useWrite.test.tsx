@@ -10,14 +10,13 @@ const never = ({ signal }) => new Promise((_, reject) => signal.addEventListener
 const wait = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const tap = async name => (fireEvent.press(screen.getByRole('button', { name })), wait(1));
 
-async function show(reply) {
-  const onDone = jest.fn();
+async function show(reply, { outcome = () => ({ done: false }), onDone = jest.fn() } = {}) {
   function Issue() {
     const issue = useWrite(ROUTE, { onDone });
     return <Button label="Issue" progress={issue} onPress={() => issue.run({ body: { initial: 500 } })} />;
   }
-  const { requestsTo } = await renderScreen(Issue, { replies: { [ROUTE]: reply } });
-  return { onDone, keys: () => requestsTo(ROUTE).map(request => request.key) };
+  const { requestsTo, services } = await renderScreen(Issue, { replies: { [ROUTE]: reply, 'GET /account/writes': outcome } });
+  return { onDone, crashes: services.crashes, keys: () => requestsTo(ROUTE).map(request => request.key) };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -46,6 +45,38 @@ test('a write repeated after a network failure keeps its key, and the next one g
   const [first, second, third] = keys();
   expect(second).toBe(first);
   expect(third).toEqual(expect.not.stringMatching(first));
+});
+
+const lost = () => Promise.reject(new Unreachable());
+
+test('a write whose reply was lost is shown as done once the server says that it happened', async () => {
+  const { keys, onDone } = await show(lost, { outcome: () => ({ done: true, reply: { id: 'card' } }) });
+  await tap('Issue');
+  expect(onDone.mock.calls).toEqual([[{ id: 'card' }]]);
+  expect(keys()).toHaveLength(1);
+  expect(screen.queryByText(/No connection/)).toBeNull();
+});
+
+test.each([
+  [true, /That did go through/],
+  [false, /That did not go through/],
+])('a write in doubt is cleared up when the server answers again, and is not sent again (happened: %s)', async (done, news) => {
+  const { keys } = await show(lost, {
+    outcome: jest.fn().mockImplementationOnce(lost).mockImplementationOnce(lost).mockReturnValue({ done }),
+  });
+  await tap('Issue');
+  expect(screen.getByText(/may have gone through/)).toBeOnTheScreen();
+  await wait(4100);
+  expect(screen.getByText(news)).toBeOnTheScreen();
+  expect(keys()).toHaveLength(1);
+});
+
+test('a fault in showing a write that happened is reported, and is not shown as a failed write', async () => {
+  const fault = new Error('Could not draw');
+  const { crashes } = await show({}, { onDone: jest.fn().mockRejectedValue(fault) });
+  await tap('Issue');
+  expect(crashes.record).toHaveBeenCalledWith(fault);
+  expect(screen.queryByText(/went wrong/)).toBeNull();
 });
 
 test('a double tap acts once, even when the server answers between the taps', async () => {

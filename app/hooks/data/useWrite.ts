@@ -1,10 +1,12 @@
 import type { ReplyOf, Route } from '@storefront/core/contract/endpoints';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { t } from 'i18next';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useServices } from '../../contexts/services';
-import { callLoosely, type ApiRequest, type LooseRequest, type OptionalIfEmpty } from '../../services/api/api';
+import type { ApiRequest, LooseRequest, OptionalIfEmpty } from '../../services/api/api';
 import { refreshReads, type RoutePart } from '../../services/api/reads';
+import { contentOf, type Sender, type Written } from '../../services/api/writes';
 import { showToast } from '../../services/toasts';
 import { failureReason } from '../../utils/failureReason';
 import { useStalled } from './useStalled';
@@ -29,22 +31,35 @@ interface WriteOptions<R extends Route> {
   /** Reads that a success makes out of date. */
   refresh?: RoutePart[];
   onDone?: (reply: ReplyOf<R>) => void | Promise<void>;
+  /** The reply was lost, and the write later turns out to have happened. Left out, a toast says so and the form stays as it is. */
+  onDoneLate?: (reply: ReplyOf<R>) => void;
   /** Return true if the reason is now shown in place. Otherwise it is shown as a toast. */
   onRefused?: (refusal: Refusal) => boolean | void;
 }
 
 /** Sends a write once, however often it is tapped or retried, and shows nothing as done before the server says so. */
-export function useWrite<R extends Route>(route: R, { refresh = [], onDone, onRefused }: WriteOptions<R> = {}): Write<R> {
-  const { api, cache, writeKeys } = useServices();
+export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {}): Write<R> {
+  const { refresh = [], onDone, onDoneLate, onRefused } = options;
+  const { cache, crashes, writes } = useServices();
   const attempt = useRef<AbortController>(null);
-  const lastDone = useRef({ write: '', at: 0 });
+  const lastDone = useRef({ content: '', at: 0 });
+
+  const hear: Sender<ReplyOf<R>>['onLateNews'] = news => {
+    if (!news) return showToast({ tone: 'danger', title: t('common.notSavedAfterAll') });
+    refreshReads(cache, refresh);
+    if (onDoneLate) onDoneLate(news.reply);
+    else showToast({ title: t('common.savedAfterAll') });
+  };
+  const latestHear = useRef(hear);
+  useLayoutEffect(() => void (latestHear.current = hear));
+  const [sender] = useState<Sender<ReplyOf<R>>>(() => ({ onLateNews: news => latestHear.current(news) }));
 
   const { mutateAsync, isPending } = useMutation({
-    async mutationFn(request: LooseRequest): Promise<ReplyOf<R>> {
+    async mutationFn(request: LooseRequest): Promise<Written<ReplyOf<R>>> {
       for (;;) {
         const { signal } = (attempt.current = new AbortController());
         try {
-          return await callLoosely(api, route, { ...request, signal });
+          return await writes.send(route, { ...request, signal }, sender);
         } catch (error) {
           // Only Retry aborts an attempt, and it sends the same request with the same key.
           if (!signal.aborted) throw error;
@@ -54,27 +69,35 @@ export function useWrite<R extends Route>(route: R, { refresh = [], onDone, onRe
   });
   const [stalled, restartCount] = useStalled(isPending);
 
-  async function run(request: LooseRequest = {}): Promise<WriteOutcome<ReplyOf<R>>> {
-    // Bytes cannot be compared cheaply, so no two uploads count as the same write.
-    const write = JSON.stringify([route, request.params, request.query, request.body, request.bytes && Math.random()]);
-    const justDone = lastDone.current.write === write && Date.now() - lastDone.current.at < DOUBLE_TAP_MS;
-    if (attempt.current || justDone) return { ok: false };
-    attempt.current = new AbortController();
+  async function showDone({ reply, isOutdated }: Written<ReplyOf<R>>): Promise<WriteOutcome<ReplyOf<R>>> {
     try {
-      const reply = await mutateAsync({ key: writeKeys.keyFor(write), ...request });
-      writeKeys.settle(write);
-      lastDone.current = { write, at: Date.now() };
       refreshReads(cache, refresh);
       await onDone?.(reply);
-      return { ok: true, reply };
     } catch (error) {
-      // The key is kept: the server remembers only successes, so it is as good as new after a refusal.
-      const shownInPlace = error instanceof Refusal && error.status < 500 && onRefused?.(error);
-      if (!shownInPlace) showToast({ tone: 'danger', title: failureReason(error) });
-      return { ok: false, error: error as Error };
-    } finally {
-      attempt.current = null;
+      // The write has happened, so a fault in showing it must not invite a second one.
+      crashes.record(error as Error);
     }
+    if (isOutdated) showToast({ tone: 'danger', title: t('common.firstTryStands'), detail: t('common.firstTryStandsHint') });
+    return { ok: true, reply };
+  }
+
+  function showFailure(error: Error): WriteOutcome<ReplyOf<R>> {
+    const shownInPlace = error instanceof Refusal && error.status < 500 && onRefused?.(error);
+    if (!shownInPlace) showToast({ tone: 'danger', title: failureReason(error) });
+    return { ok: false, error };
+  }
+
+  async function run(request: LooseRequest = {}): Promise<WriteOutcome<ReplyOf<R>>> {
+    const content = route + contentOf(request);
+    const justDone = lastDone.current.content === content && Date.now() - lastDone.current.at < DOUBLE_TAP_MS;
+    if (attempt.current || justDone) return { ok: false };
+    attempt.current = new AbortController();
+    return mutateAsync(request)
+      .then(written => {
+        lastDone.current = { content, at: Date.now() };
+        return showDone(written);
+      }, showFailure)
+      .finally(() => (attempt.current = null));
   }
 
   return {

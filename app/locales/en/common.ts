@@ -25,6 +25,11 @@ export const common = {
   notLoaded: 'This could not be loaded',
   notRefreshed: 'Could not refresh. Showing what was last saved.',
   unreachable: 'No connection to the server. Check your signal and try again.',
+  inDoubt: 'No answer. That may have gone through, and you will be told once the connection is back.',
+  savedAfterAll: 'The connection is back. That did go through.',
+  notSavedAfterAll: 'The connection is back. That did not go through, so try again.',
+  firstTryStands: 'Your first try did go through',
+  firstTryStandsHint: 'What you changed after it is not saved.',
   notCopied: 'That could not be copied',
   wentWrong: 'Something went wrong. Try again.',
 

@@ -35,7 +35,5 @@ export const newOrder = {
 
   create: 'Create order',
   createFor: 'Create order · {{amount}}',
-  alreadyCreated: 'Your first try did create the order.',
-  alreadyCreatedHint: 'It is under New, without your later changes.',
   created: 'Order #{{number}} created',
 } as const;

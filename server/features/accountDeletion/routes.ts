@@ -4,5 +4,6 @@ import { deletionOutlook } from './queries';
 
 export function accountDeletionRoutes({ handle, backend }: Api): void {
   handle('GET /account/deletion', ({ db, account }) => deletionOutlook(db, account.storeId));
-  handle('DELETE /account', ({ writeAccount, account }) => writeAccount(db => deleteAccount(db, backend.database.dialect, account)));
+  // Not `writeAccount`, which would save the reply under the account that has just gone.
+  handle('DELETE /account', ({ account }) => backend.database.write(db => deleteAccount(db, backend.database.dialect, account)));
 }

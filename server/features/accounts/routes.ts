@@ -1,4 +1,5 @@
 import type { Api } from '../../http/api';
+import { outcomeOfKey } from '../../http/idempotency';
 import { sendSignInCode, verifyCode } from './signIn';
 import { endSignIn, rotateTokens } from './tokens';
 
@@ -11,5 +12,6 @@ export function accountRoutes({ handle, backend }: Api): void {
   handle('POST /auth/verify', ({ body }) => verifyCode(backend, body.email, body.code));
   handle('POST /auth/refresh', ({ body }) => backend.database.write(db => rotateTokens(db, body.refreshToken, backend.now())));
   handle('POST /auth/sign-out', call => call.writeAccount(db => endSignIn(db, call.account)));
+  handle('GET /account/writes', ({ db, account, query }) => outcomeOfKey(db, account.id, query.key));
   handle('GET /account', async ({ account: { id, email, storeId } }) => ({ id, email, storeId }));
 }

@@ -2,9 +2,7 @@ import type { CollectMethod, ShopOrder } from '@storefront/core/contract/orderRe
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
-import { useState } from 'react';
 import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { v4 as uuid } from 'uuid';
 import { useServices } from '../../../contexts/services';
 import { keepOrders } from '../../../services/orders/orderCache';
 import { refreshReads } from '../../../services/api/reads';
@@ -54,8 +52,6 @@ export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
   const [customer, couponCode, giftCardCode] = useWatch({ control, name: ['customer.saved', 'couponCode', 'giftCardCode'] });
   const quote = useOrderQuote(field.value, customer, couponCode, giftCardCode);
 
-  // One key for the whole form, so that an edit after a lost reply cannot make a second order unnoticed.
-  const [key, setKey] = useState(() => uuid());
   const create = useWrite('POST /stores/:id/orders', {
     onDone(order) {
       keepOrders(cache, [order]);
@@ -63,11 +59,6 @@ export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
       onCreated(order);
     },
     onRefused(refusal) {
-      if (refusal.code === 'key_reused') {
-        showToast({ tone: 'danger', title: t('newOrder.alreadyCreated'), detail: t('newOrder.alreadyCreatedHint') });
-        setKey(uuid());
-        return true;
-      }
       // The form then shows the reason beside the product or the code.
       refreshReads(cache, ['/products', '/coupons', '/gift-cards']);
       if (refusal.code.startsWith('coupon_')) form.setFocus('couponCode');
@@ -85,7 +76,6 @@ export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
   const submit = form.handleSubmit(
     ({ customer, lines, deliveryAddress, ...rest }) =>
       create.run({
-        key,
         body: {
           ...rest,
           ...namedCustomer(customer),

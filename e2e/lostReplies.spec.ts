@@ -1,0 +1,45 @@
+import { button, field } from './controls';
+import { expect, test } from './fixtures';
+import { cutOffAfter, holdEvents, orderPages } from './orderPages';
+
+test('an Accept whose reply is lost is shown as accepted, at once or when the connection is back', async ({ page, shop, open }) => {
+  const { card, step, toast } = orderPages(page);
+  const loaf = await shop.addProduct();
+  const [first, second] = [await shop.place([[loaf, 1]]), await shop.place([[loaf, 1]])];
+  await holdEvents(page);
+  await open('orders');
+  await page.route('**/accept', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await step(first, 'Accept').click();
+  await expect(toast).toContainText(`Order #${first.number} accepted`);
+
+  const { mend } = await cutOffAfter(page, '**/accept');
+  await step(second, 'Accept').click();
+  await expect(toast).toContainText('may have gone through');
+  await mend();
+  await expect(toast).toContainText(`Order #${second.number} accepted`);
+  await expect(card(second)).toBeHidden();
+  expect(await shop.stockOf(loaf)).toBe(8);
+});
+
+test('a new product saved again with changed fields is one product, with the changes', async ({ page, shop, open }) => {
+  await open('product');
+  await field(page, 'Name').fill('Rye');
+  await field(page, 'Price').fill('4');
+  await page
+    .getByRole('textbox', { name: /^(In stock|Stock)/ })
+    .first()
+    .fill('3');
+  const { mend } = await cutOffAfter(page, '**/stores/*/products');
+  await button(page, 'Save').click();
+  await expect(page.getByText('may have gone through')).toBeVisible();
+
+  await field(page, 'Name').fill('Rye loaf');
+  await page
+    .getByRole('textbox', { name: /^(In stock|Stock)/ })
+    .first()
+    .fill('5');
+  await mend();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Name')).toBeHidden();
+  expect((await shop.seller.get(`${shop.path}/products`)).items).toMatchObject([{ name: 'Rye loaf', price: 400, stock: 5 }]);
+});
