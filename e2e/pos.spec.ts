@@ -75,9 +75,9 @@ test('cash shows the change, and too little is not taken', async ({ page, shop, 
   const till = tillOn(page);
   await till.tile('Honey').click();
   await till.charge();
-  await page.getByRole('textbox', { name: 'Cash received' }).fill('8,5');
-  await till.button('Take $8.64 in cash').click();
-  await expect(page.getByText('That is $0.14 short.')).toBeVisible();
+  for (const key of ['8', 'Decimal mark', '7', 'Delete the last digit', '5']) await till.button(key).click();
+  await expect(page.getByTestId('cash-figures')).toHaveText('Cash received$8.50Short by$0.14');
+  await expect(till.button('Take $8.64 in cash')).toBeDisabled();
   await page.getByRole('radio', { name: '$20.00' }).click();
   await till.button('Take $8.64 in cash').dblclick();
   await expect(till.sheet).toContainText('Change $11.36');

@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { TillRecords } from '@storefront/core/contract/pos';
 
 export interface TillCopy extends TillRecords {
-  cursor: number;
+  /** Missing on a copy that an earlier release saved, which is sold from until a whole one has come. */
+  cursor?: number;
   /** The offline ids of this device's sales that the figures include. */
   counted: string[];
 }
 
-/** Raise it when a record's shape changes, so that a new release fetches a whole copy. */
-const SHAPE = 1;
+/** Raise it when a record gains a field, so that a new release fetches a whole copy. The till must do without that field until then. */
+const SHAPE = 2;
 const HEAD = 'till-copy';
 // Records are spread by id over parts, so that a sale rewrites a sixteenth of them. In all 3.5 MB at most, of Android's 6.
 const PARTS = Array.from({ length: 16 }, (_, part) => `${HEAD}:${part}`);
@@ -33,9 +34,9 @@ export const forgetSavedTill = (): Promise<void> => AsyncStorage.multiRemove([HE
 
 export async function readSavedTill(storeId: string): Promise<TillCopy | null> {
   const [head, ...parts] = (await AsyncStorage.multiGet([HEAD, ...PARTS])).map(([, text]) => JSON.parse(text ?? 'null'));
-  if (head?.shape !== SHAPE || head.storeId !== storeId || parts.includes(null)) return null;
+  if (!(head?.shape <= SHAPE) || head.storeId !== storeId || parts.includes(null)) return null;
   const records = Object.fromEntries(KINDS.map((kind, at) => [kind, parts.flatMap(tables => unpacked(tables[at]))]));
-  return { ...(records as TillRecords), cursor: head.cursor, counted: head.counted };
+  return { ...(records as TillRecords), cursor: head.shape === SHAPE ? head.cursor : undefined, counted: head.counted };
 }
 
 /** Writes the parts that hold `changedIds`, or all for null. A copy that does not fit leaves nothing behind, and rejects. */

@@ -46,6 +46,7 @@ const line = z.object({
   refundedQty: z.int(),
   net: amount.describe("The line's total less its share of the discount"),
   takenQty: z.int().describe('Units taken from stock'),
+  madeToOrder: z.literal(true).optional().describe('It took no stock, since its product was made to order then'),
   restockedQty: z.int(),
   writtenOffQty: z.int(),
 });
@@ -155,7 +156,7 @@ export const orderRecord = z
 export const buyerOrderRecord = orderRecord
   .omit({ unseen: true, buyerId: true, couponId: true, giftCardId: true, paid: true, attention: true, shortages: true })
   .extend({
-    lines: z.array(line.omit({ takenQty: true, restockedQty: true, writtenOffQty: true })),
+    lines: z.array(line.omit({ takenQty: true, madeToOrder: true, restockedQty: true, writtenOffQty: true })),
     payments: z.array(payment.omit({ tender: true })),
     refunds: z.array(refund.omit({ to: true, lines: true })),
     timeline: z.array(timelineEntry.pick({ type: true, at: true, status: true, amount: true, step: true })),

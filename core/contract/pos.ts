@@ -34,6 +34,7 @@ const tillItem = z.object({
   price: amount,
   wholesalePrice: amount.nullable(),
   stock: z.int().nullable().describe('Null for a service'),
+  madeToOrder: z.boolean(),
   lowStockAt: z.int(),
   barcodeKey: z.string().nullable(),
   sku: z.string().nullable(),

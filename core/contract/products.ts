@@ -7,7 +7,8 @@ const count = z.int().min(0).max(LIMITS.stock);
 const fields = z.object({
   name,
   price: amount,
-  stock: count,
+  stock: count.optional().describe('Needed for a new product, unless it is made to order'),
+  madeToOrder: z.boolean().optional(),
   description: text(LIMITS.note).optional(),
   photos: z.array(requiredText(500)).max(LIMITS.photos).optional().describe('Addresses that `POST /uploads` gave this store'),
   wholesalePrice: amount.nullish(),
@@ -17,6 +18,11 @@ const fields = z.object({
   shippable: z.boolean().optional(),
   weightGrams: z.int().min(0).max(LIMITS.weightGrams).nullish(),
   active: z.boolean().optional(),
+});
+
+const addition = fields.refine(body => body.stock !== undefined || body.madeToOrder, {
+  path: ['stock'],
+  error: 'Give the stock, or mark the product as made to order.',
 });
 
 const edit = fields
@@ -38,7 +44,9 @@ const productRecord = z
     wholesalePrice: amount.nullable(),
     sku: z.string().nullable(),
     barcode: z.string().nullable(),
-    stock: z.int(),
+    stock: z.int().describe('What can still be sold'),
+    held: z.int().describe('Units that accepted and ready orders have taken from `stock`, and that are still in the shop'),
+    madeToOrder: z.boolean().describe('It is never short or low, and its sales move no stock'),
     lowStockAt: z.int(),
     shippable: z.boolean(),
     weightGrams: z.int().nullable(),
@@ -50,7 +58,7 @@ const productRecord = z
 const stockMove = z.object({
   id: z.string(),
   at: timestamp,
-  cause: z.enum(['opening', 'count', 'accept', 'sale', 'refund', 'cancel', 'edit', 'undo']),
+  cause: z.enum(['opening', 'count', 'received', 'wasted', 'accept', 'sale', 'refund', 'cancel', 'edit', 'undo']),
   change: z.int(),
   writtenOff: z.int().describe('Units that an order held and that did not come back'),
   stockAfter: z.int(),
@@ -62,13 +70,19 @@ export const productEndpoints = {
   'GET /stores/:id/products': {
     summary: 'List products by name',
     access: 'owner',
-    query: listQuery.extend({ barcode: text(LIMITS.code).optional(), active: flag, lowStock: flag }),
+    query: listQuery.extend({ barcode: text(LIMITS.code).optional(), sku: text(LIMITS.code).optional(), active: flag, lowStock: flag }),
     response: pageOf(productRecord),
   },
-  'POST /stores/:id/products': { summary: 'Add a product', access: 'owner', body: fields, status: 201, response: productRecord },
+  'POST /stores/:id/products': { summary: 'Add a product', access: 'owner', body: addition, status: 201, response: productRecord },
   'GET /stores/:id/products/:productId': { summary: 'A product', access: 'owner', response: productRecord },
   'PATCH /stores/:id/products/:productId': { summary: 'Edit a product', access: 'owner', body: edit, response: productRecord },
   'DELETE /stores/:id/products/:productId': { summary: 'Hide a product. Its orders keep working', access: 'owner', status: 204 },
+  'POST /stores/:id/products/:productId/stock': {
+    summary: 'Add goods that were received, or subtract wasted ones. 409 `short_stock` for more waste than there is stock',
+    access: 'owner',
+    body: z.object({ cause: z.enum(['received', 'wasted']), qty: count.min(1) }),
+    response: productRecord,
+  },
   'GET /stores/:id/products/:productId/stock-history': {
     summary: "Every change of a product's stock, newest first",
     access: 'owner',
@@ -80,9 +94,11 @@ export const productEndpoints = {
     access: 'account',
     query: listQuery,
     response: pageOf(
-      productRecord.pick({ id: true, storeId: true, name: true, description: true, photos: true, price: true, shippable: true }).extend({
-        inStock: z.boolean(),
-      })
+      productRecord
+        .pick({ id: true, storeId: true, name: true, description: true, photos: true, price: true, shippable: true, madeToOrder: true })
+        .extend({
+          inStock: z.boolean(),
+        })
     ),
   },
 } satisfies EndpointTable;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isKnownCurrency } from '../rules/money/amounts';
 import { isTimeZone } from '../rules/time/calendar';
 import { LIMITS } from '../rules/limits';
-import { amount, latitude, longitude, name, requiredText, text, timestamp, type EndpointTable } from './common';
+import { amount, instant, latitude, longitude, name, optionalText, requiredText, text, timestamp, type EndpointTable } from './common';
 
 const deliveryRates = z.object({ base: amount, perKm: amount, perKg: amount });
 
@@ -29,8 +29,17 @@ const settings = z
     published: z.boolean(),
     deliveryRates: deliveryRates.partial(),
     notifications: notifications.partial(),
+    pausedUntil: instant.nullable().describe('Pauses online orders. Null resumes'),
+    pauseMessage: optionalText(LIMITS.note),
   })
   .partial();
+
+const pause = {
+  pausedUntil: timestamp
+    .nullable()
+    .describe("While it is set, a buyer's order is 409 `store_paused` unless its `wantedAt` is at this time or later"),
+  pauseMessage: z.string().nullable().describe('For buyers. It goes when the pause ends'),
+};
 
 const storeRecord = profile
   .extend({
@@ -41,6 +50,7 @@ const storeRecord = profile
     published: z.boolean(),
     deliveryRates,
     notifications,
+    ...pause,
     createdAt: timestamp,
   })
   .meta({ id: 'Store' });
@@ -104,7 +114,13 @@ export const storeEndpoints = {
   'GET /buyer/stores/:id': {
     summary: 'A published store',
     access: 'account',
-    response: profile.extend({ id: z.string(), lat: latitude.nullable(), lng: longitude.nullable(), takesCardsOnline: z.boolean() }),
+    response: profile.extend({
+      id: z.string(),
+      lat: latitude.nullable(),
+      lng: longitude.nullable(),
+      takesCardsOnline: z.boolean(),
+      ...pause,
+    }),
   },
 } satisfies EndpointTable;
 

@@ -26,6 +26,7 @@ type ConflictCode =
   | 'slot_full'
   | 'stock_changed'
   | 'store_exists'
+  | 'store_paused'
   | 'wrong_gateway'
   | 'wrong_status';
 

@@ -42,8 +42,8 @@ export interface Tables {
   outbox: { id: string; storeId: string; kind: string; payload: string; attempts: number; dueAt: string };
 
   /** `photos` is a JSON list of paths. The routes put the server's address before them. */
-  products: Omit<ShopProduct, 'photos' | 'shippable' | 'active'> &
-    Listed & { photos: string; shippable: number; active: number; deleted: number; barcodeKey: string | null };
+  products: Omit<ShopProduct, 'photos' | 'shippable' | 'active' | 'madeToOrder'> &
+    Listed & { photos: string; shippable: number; active: number; madeToOrder: number; deleted: number; barcodeKey: string | null };
   /** The stock ledger. */
   stockMoves: Omit<StockMove, 'id' | 'orderNumber'> & { storeId: string; productId: string; seq: number };
 

@@ -72,6 +72,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'PUT /stores/{id}/payout': { holder: 'Sample Holder', number: '12345678' },
     'POST /stores/{id}/products': goods,
     'PATCH /stores/{id}/products/{productId}': { ...goods, expectedStock: 0 },
+    'POST /stores/{id}/products/{productId}/stock': { cause: 'received', qty: 1 },
     'POST /stores/{id}/services': service,
     'PATCH /stores/{id}/services/{serviceId}': service,
     'POST /stores/{id}/customers': { name: 'Sample Customer' },

@@ -19,6 +19,7 @@ export const catalog = {
   inStock: '{{count}} in stock',
   left: '{{count}} left',
   soldOut: 'Out of stock',
+  madeToOrder: 'Made to order',
   openSettings: 'Open settings',
 
   scanner: {
@@ -79,6 +80,8 @@ export const catalog = {
     causes: {
       opening: 'Opening stock',
       count: 'Count corrected',
+      received: 'Received',
+      wasted: 'Wasted',
       accept: 'Order #{{number}} accepted',
       sale: 'Sale #{{number}} at the POS',
       refund: 'Order #{{number}} refunded',

@@ -10,6 +10,8 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ProductThumb } from '../../components/ProductThumb';
 import { Stack } from '../../components/Stack';
+import { TapShield } from '../../components/TapShield';
+import { useTapPause } from '../../hooks/ui/useTapPause';
 import { RADIUS, SPACE, themedStyles, usePalette } from '../../utils/theme';
 import { usePhotoUploads } from './usePhotoUploads';
 import type { ProductDraft } from './useProductEditor';
@@ -28,6 +30,8 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
   const { add, waiting, progress, problem } = usePhotoUploads(url => change([...latest.current, url]));
   useEffect(() => onBusy(waiting > 0), [onBusy, waiting]);
 
+  // Removing a photo moves the next one's button under the finger.
+  const hasShifted = useTapPause(field.value.length);
   const room = LIMITS.photos - field.value.length;
   const error = problem ?? fieldState.error?.message;
   return (
@@ -36,30 +40,32 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
         {t('catalog.photos.hint', { most: LIMITS.photos })}
       </Copy>
       {field.value.length + waiting > 0 && (
-        <Stack row wrap>
-          {field.value.map((photo, index) => (
-            <View key={photo}>
-              <ProductThumb name="" photo={photo} style={styles.tile} />
-              <View style={styles.corner}>
-                <View style={styles.badge} />
-                <IconButton
-                  icon="close"
-                  color="onInverse"
-                  label={t('catalog.photos.remove', { number: index + 1 })}
-                  onPress={() => change(field.value.filter(other => other !== photo))}
-                />
+        <TapShield up={hasShifted}>
+          <Stack row wrap>
+            {field.value.map((photo, index) => (
+              <View key={photo}>
+                <ProductThumb name="" photo={photo} style={styles.tile} />
+                <View style={styles.corner}>
+                  <View style={styles.badge} />
+                  <IconButton
+                    icon="close"
+                    color="onInverse"
+                    label={t('catalog.photos.remove', { number: index + 1 })}
+                    onPress={() => change(field.value.filter(other => other !== photo))}
+                  />
+                </View>
               </View>
-            </View>
-          ))}
-          {Array.from({ length: waiting }, (_, index) => (
-            <ActivityIndicator
-              key={index}
-              aria-label={t('catalog.photos.uploading')}
-              color={colors.primary}
-              style={[styles.tile, styles.waiting]}
-            />
-          ))}
-        </Stack>
+            ))}
+            {Array.from({ length: waiting }, (_, index) => (
+              <ActivityIndicator
+                key={index}
+                aria-label={t('catalog.photos.uploading')}
+                color={colors.primary}
+                style={[styles.tile, styles.waiting]}
+              />
+            ))}
+          </Stack>
+        </TapShield>
       )}
       {!!error && <Notice tone="danger" message={error} />}
       {room > 0 && (

@@ -19,6 +19,8 @@ import { SPACE } from '../../utils/theme';
 const ICONS: Record<StockMove['cause'], IconName> = {
   opening: 'inventory-2',
   count: 'edit',
+  received: 'move-to-inbox',
+  wasted: 'delete-outline',
   accept: 'receipt-long',
   sale: 'point-of-sale',
   refund: 'undo',

@@ -10,7 +10,7 @@ import type { RoutePart } from '../../services/api/reads';
 import { showFieldErrors } from '../../utils/formErrors';
 
 /** A number is null while its field is blank. */
-export type ProductDraft = Omit<ShopProduct, 'id' | 'storeId' | 'updatedAt' | 'price' | 'stock' | 'lowStockAt'> &
+export type ProductDraft = Omit<ShopProduct, 'id' | 'storeId' | 'updatedAt' | 'held' | 'price' | 'stock' | 'lowStockAt'> &
   Record<'price' | 'stock' | 'lowStockAt', number | null>;
 
 const BLANK: ProductDraft = {
@@ -22,6 +22,7 @@ const BLANK: ProductDraft = {
   sku: '',
   barcode: '',
   stock: null,
+  madeToOrder: false,
   lowStockAt: null,
   shippable: false,
   weightGrams: null,
@@ -30,7 +31,7 @@ const BLANK: ProductDraft = {
 
 const refresh: RoutePart[] = ['/products', '/summary'];
 
-function draftOf({ id, storeId, updatedAt, ...product }: ShopProduct): ProductDraft {
+function draftOf({ id, storeId, updatedAt, held, ...product }: ShopProduct): ProductDraft {
   return { ...product, sku: product.sku ?? '', barcode: product.barcode ?? '' };
 }
 

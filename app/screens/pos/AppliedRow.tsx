@@ -5,12 +5,22 @@ import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconSquare } from '../../components/IconSquare';
 import { Stack } from '../../components/Stack';
+import { useTill } from '../../contexts/till';
+import type { PricedCart } from './useBill';
 
 interface Props {
   icon: IconName;
   title: string;
   detail?: string;
   onRemove: () => void;
+}
+
+export function CartCustomer({ cart, bill }: PricedCart): ReactElement | null {
+  const { t } = useTranslation();
+  const { counter } = useTill();
+  if (!cart.customer) return null;
+  const detail = bill.isWholesale ? t('pos.wholesale') : undefined;
+  return <AppliedRow icon="person" title={cart.customer.name} detail={detail} onRemove={() => counter.edit({ customer: null })} />;
 }
 
 /** The cart's customer, coupon or gift card. */

@@ -4,7 +4,10 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
 import { useFormats } from '../../contexts/shop';
+import { useTill } from '../../contexts/till';
+import { lineSummary } from './lineSummary';
 import type { Checkout } from './useTendering';
 import { openCheckoutView } from '../../services/device/checkoutView';
 import type { OpenCharge } from '../../services/till/counter';
@@ -38,20 +41,52 @@ export function CardWait({ charge, checkout }: Props): ReactElement {
   );
 }
 
+/** Asks once more, and lets go of the card payment unless it was paid. */
+function GiveUpButton({ charge, label, disabled }: { charge: OpenCharge; label: string; disabled?: boolean }): ReactElement {
+  const { checkCharges, counter } = useTill();
+  const [isAsking, setIsAsking] = useState(false);
+  async function giveUp(): Promise<void> {
+    setIsAsking(true);
+    await checkCharges();
+    counter.letGo(charge);
+    setIsAsking(false);
+  }
+  return <Button kind="quietDanger" label={label} busy={isAsking} disabled={disabled} onPress={() => void giveUp()} />;
+}
+
+/** A card payment with no answer, whose goods are no longer in the cart. */
+export function EarlierChargeSheet({ charge, onClose }: { charge: OpenCharge; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money, dateTime } = useFormats();
+  const { total, soldAt, lines } = charge.sale;
+  const buttons = (
+    <>
+      <Button icon="open-in-new" label={t('pos.card.open')} onPress={() => openCheckoutView(charge.checkoutUrl)} />
+      <GiveUpButton charge={charge} label={t('pos.card.notPaid')} />
+    </>
+  );
+  return (
+    <Sheet title={t('pos.card.earlierTitle')} onClose={onClose} footer={buttons}>
+      <Copy center variant="display">
+        {money(total)}
+      </Copy>
+      <Copy center variant="small" color="muted">
+        {[dateTime(soldAt), lineSummary(lines)].join(' · ')}
+      </Copy>
+      <Notice tone="warning" title={t('pos.card.unknownTitle')} message={t('pos.card.earlierHint')} />
+    </Sheet>
+  );
+}
+
 export function CardWaitButtons({ charge, checkout }: Props): ReactElement {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
-  const giveUp = (): void => {
-    setIsAsking(true);
-    void checkout.giveUpCard().finally(() => setIsAsking(false));
-  };
   return (
     <>
       <Button icon="open-in-new" label={t('pos.card.open')} disabled={checkout.busy} onPress={() => openCheckoutView(charge.checkoutUrl)} />
       {checkout.isWaiting ? (
         <Button kind="quiet" label={t('pos.card.stop')} disabled={checkout.busy} onPress={checkout.stopWaiting} />
       ) : (
-        <Button kind="quietDanger" label={t('pos.card.giveUp')} busy={isAsking} disabled={checkout.busy} onPress={giveUp} />
+        <GiveUpButton charge={charge} label={t('pos.card.giveUp')} disabled={checkout.busy} />
       )}
     </>
   );

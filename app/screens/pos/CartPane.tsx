@@ -1,7 +1,8 @@
 import { LIMITS } from '@storefront/core/rules/limits';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -10,13 +11,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
+import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import type { PricedCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
+import { useTapPause } from '../../hooks/ui/useTapPause';
 import { EMPTY_CART } from '../../services/till/counter';
 import { SIZE, SPACE } from '../../utils/theme';
-import { AppliedRow } from './AppliedRow';
+import { CartCustomer } from './AppliedRow';
 import { CodeEntry } from './CodeEntry';
 import { SaleTotals } from './SaleTotals';
 import { TillCustomerSheet } from './TillCustomerSheet';
@@ -29,7 +32,10 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
   const { cart, bill } = priced;
   const isStacked = useLargeText();
   const scroller = useRef<ScrollView>(null);
-  const showFoot = (): void => void requestAnimationFrame(() => scroller.current?.scrollToEnd());
+  const refusals = useStore(counter.state, ({ typedCodes }) => [typedCodes.couponCode?.refusal, typedCodes.giftCardCode?.refusal].join(''));
+  useEffect(() => void (refusals && requestAnimationFrame(() => scroller.current?.scrollToEnd())), [refusals]);
+  // Removing a row moves the next one's button under the finger.
+  const hasShifted = useTapPause([cart.lines.length, cart.customer?.id, cart.couponCode, cart.giftCardCode].join());
 
   const clear = (): void => {
     counter.edit(EMPTY_CART);
@@ -47,48 +53,45 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
         {cart.lines.length > 0 && <Button compact kind="quietDanger" label={t('pos.clear')} onPress={() => setAsking('clear')} />}
       </Stack>
       <Divider />
-      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {cart.lines.length === 0 && (
-          <EmptyState icon="shopping-cart" tone="neutral" title={t('pos.emptyCart')} message={t('pos.emptyCartHint')} />
-        )}
-        {bill.lines.map(({ productId, serviceId, name, unitPrice, qty }) => {
-          const id = productId ?? serviceId ?? '';
-          const notes = [qty > 1 && t('pos.each', { price: money(unitPrice) }), id === cart.booking?.serviceId && t('pos.forBooking')];
-          return (
-            <Stack row={!isStacked} key={id}>
-              <Stack grow={!isStacked} gap="none">
-                <Copy numberOfLines={2}>{name}</Copy>
-                <Copy variant="small" color="muted">
-                  <Copy bold variant="small">
-                    {money(unitPrice * qty)}
+      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+        <TapShield up={hasShifted} style={styles.content}>
+          {cart.lines.length === 0 && (
+            <EmptyState icon="shopping-cart" tone="neutral" title={t('pos.emptyCart')} message={t('pos.emptyCartHint')} />
+          )}
+          {bill.lines.map(({ productId, serviceId, name, unitPrice, qty }) => {
+            const id = productId ?? serviceId ?? '';
+            const notes = [qty > 1 && t('pos.each', { price: money(unitPrice) }), id === cart.booking?.serviceId && t('pos.forBooking')];
+            return (
+              <Stack row={!isStacked} key={id}>
+                <Stack grow={!isStacked} gap="none">
+                  <Copy numberOfLines={2}>{name}</Copy>
+                  <Copy variant="small" color="muted">
+                    <Copy bold variant="small">
+                      {money(unitPrice * qty)}
+                    </Copy>
+                    {notes.map(note => note && ` · ${note}`)}
                   </Copy>
-                  {notes.map(note => note && ` · ${note}`)}
-                </Copy>
+                </Stack>
+                <Stepper typable removesAtZero name={name} value={qty} max={LIMITS.quantity} onChange={next => counter.setQty(id, next)} />
               </Stack>
-              <Stepper typable removesAtZero name={name} value={qty} max={LIMITS.quantity} onChange={next => counter.setQty(id, next)} />
-            </Stack>
-          );
-        })}
-        <Divider />
-        {cart.customer ? (
-          <AppliedRow
-            icon="person"
-            title={cart.customer.name}
-            detail={bill.isWholesale ? t('pos.wholesale') : undefined}
-            onRemove={() => counter.edit({ customer: null })}
-          />
-        ) : (
-          <Button kind="secondary" icon="person-add" label={t('pos.addCustomer')} onPress={() => setAsking('customer')} />
-        )}
-        {cart.lines.length > 0 && (
-          <>
-            <CodeEntry field="couponCode" onRefused={showFoot} {...priced} />
-            <CodeEntry field="giftCardCode" onRefused={showFoot} {...priced} />
-            <View style={styles.totals}>
-              <SaleTotals {...bill} />
-            </View>
-          </>
-        )}
+            );
+          })}
+          <Divider />
+          {cart.customer ? (
+            <CartCustomer {...priced} />
+          ) : (
+            <Button kind="secondary" icon="person-add" label={t('pos.addCustomer')} onPress={() => setAsking('customer')} />
+          )}
+          {cart.lines.length > 0 && (
+            <>
+              <CodeEntry field="couponCode" {...priced} />
+              <CodeEntry field="giftCardCode" {...priced} />
+              <View style={styles.totals}>
+                <SaleTotals {...bill} />
+              </View>
+            </>
+          )}
+        </TapShield>
       </ScrollView>
       <ConfirmDialog
         visible={asking === 'clear'}
@@ -107,5 +110,6 @@ const styles = StyleSheet.create({
   inset: { paddingStart: SPACE.md },
   totals: { marginTop: 'auto' },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   content: { flexGrow: 1, padding: SPACE.md, gap: 12 },
 });

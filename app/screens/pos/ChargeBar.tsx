@@ -1,32 +1,47 @@
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import type { BillProblem } from '@storefront/core/rules/till/tillBill';
+import { blocksCharge, type BillProblem } from '@storefront/core/rules/till/tillBill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
+import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useTapPause } from '../../hooks/ui/useTapPause';
 import type { PricedCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import { SPACE, themedStyles } from '../../utils/theme';
+import { CartCustomer } from './AppliedRow';
 import { CartProblem } from './CartProblem';
 
 interface Props extends PricedCart {
   /** What stops the charge, or else what the seller should know of. */
   problem: BillProblem | undefined;
   disabled: boolean;
+  busy: boolean;
   onCharge: () => void;
   /** Given while the cart itself is out of sight. */
   onViewCart?: () => void;
 }
 
-export function ChargeBar({ cart, bill, problem, disabled, onCharge, onViewCart }: Props): ReactElement {
+export function ChargeBar({ problem, disabled, busy, onCharge, onViewCart, ...priced }: Props): ReactElement {
+  const { cart, bill } = priced;
   const { t } = useTranslation();
   const { money } = useFormats();
   const isStacked = useLargeText();
   const count = sumOf(cart.lines, line => line.qty);
+  const online = useOnline();
+  // Out of the cart's sight, Charge leads to what blocks it. What only warns must be seen here.
+  const isShown = problem && !(onViewCart && blocksCharge(problem, online));
+  const hasShifted = useTapPause(problem && 'id' in problem ? problem.id : problem?.code);
   return (
     <Stack style={useStyles().bar}>
-      {!onViewCart && problem && <CartProblem problem={problem} cart={cart} />}
+      {isShown && (
+        <TapShield up={hasShifted}>
+          <CartProblem problem={problem} cart={cart} />
+        </TapShield>
+      )}
+      {onViewCart && <CartCustomer {...priced} />}
       <Stack row={!isStacked}>
         {onViewCart && (
           <Button
@@ -42,6 +57,7 @@ export function ChargeBar({ cart, bill, problem, disabled, onCharge, onViewCart 
           kind="pay"
           label={count === 0 ? t('pos.charge') : t('pos.chargeAmount', { amount: money(bill.total) })}
           disabled={count === 0 || disabled}
+          busy={busy}
           onPress={onCharge}
         />
       </Stack>

@@ -1,6 +1,5 @@
 import { blocksCharge } from '@storefront/core/rules/till/tillBill';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
@@ -14,7 +13,7 @@ import { useTendering } from './useTendering';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { CardWait, CardWaitButtons } from './CardWait';
-import { PayButton, PayChoice, type PayForm, type PayMethod } from './PayChoice';
+import { PayButton, PayChoice, type PayMethod } from './PayChoice';
 import { AttachCustomer, ReceiptView } from './ReceiptView';
 
 interface Props {
@@ -31,13 +30,12 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
   const { charge, receipt } = useStore(counter.state);
   const checkout = useTendering(priced);
   const [method, setMethod] = useState<PayMethod>('cash');
-  const form = useForm<PayForm>({ defaultValues: { tendered: null } });
-  const paying = { checkout, form, method };
+  const [cash, setCash] = useState('');
+  const paying = { checkout, cash, method };
   const { bill, busy, failure, isWaiting } = checkout;
   const isBlocked = bill.lines.length === 0 || bill.problems.some(problem => blocksCharge(problem, online));
 
   function close(): void {
-    if (receipt) counter.state.setState({ receipt: null });
     if (receipt || !busy) onClose(receipt ? 'items' : undefined);
   }
   function currentStep(): { name: string; title: string; body: ReactElement | null; buttons: ReactElement } {
@@ -48,7 +46,7 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
           <Button label={t('pos.receipt.next')} onPress={close} />
         </>
       );
-      return { name: 'receipt', title: t('pos.receipt.title'), body: <ReceiptView {...receipt} />, buttons };
+      return { name: 'receipt', title: t('pos.receipt.title'), body: <ReceiptView {...receipt} shelf={priced.shelf} />, buttons };
     }
     if (charge) {
       const props = { charge, checkout };
@@ -71,7 +69,7 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
     return {
       name: `pay ${bill.total}`,
       title: t('pos.charge'),
-      body: <PayChoice {...paying} onMethod={setMethod} />,
+      body: <PayChoice {...paying} onMethod={setMethod} onCash={setCash} />,
       buttons: <PayButton {...paying} />,
     };
   }

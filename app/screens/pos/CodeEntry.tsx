@@ -1,59 +1,32 @@
-import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
+import { LIMITS } from '@storefront/core/rules/limits';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
-import { useFormats, useShop } from '../../contexts/shop';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { InputBox } from '../../components/InputBox';
+import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { billNow, shelfAfter, type PricedCart } from './useBill';
-import { useOnline } from '../../hooks/data/useOnline';
+import type { CodeField } from '../../services/till/counter';
 import { AppliedRow } from './AppliedRow';
+import type { PricedCart } from './useBill';
+import { useTypedCodes } from './useTypedCodes';
 
 const KINDS = {
-  couponCode: { label: 'pos.coupon', icon: 'local-offer', clean: cleanCouponCode },
-  giftCardCode: { label: 'pos.giftCard', icon: 'card-giftcard', clean: cleanGiftCardCode },
+  couponCode: { label: 'pos.coupon', icon: 'local-offer' },
+  giftCardCode: { label: 'pos.giftCard', icon: 'card-giftcard' },
 } as const;
 
-const REFRESH_PATIENCE_MS = 3000;
-
-interface Props extends PricedCart {
-  field: keyof typeof KINDS;
-  onRefused?: () => void;
-}
-
 /** The field for a coupon or a gift card. A code that does not apply stays in the field, with the reason. */
-export function CodeEntry({ field, onRefused, cart, shelf, bill }: Props): ReactElement {
+export function CodeEntry({ field, cart, shelf, bill }: PricedCart & { field: CodeField }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const store = useShop();
-  const online = useOnline();
-  const { counter, catalog, queue } = useTill();
-  const form = useForm({ defaultValues: { code: '' } });
-  const { isSubmitting } = form.formState;
-  const { label, icon, clean } = KINDS[field];
+  const { counter } = useTill();
+  const codes = useTypedCodes();
+  const typed = useStore(counter.state, state => state.typedCodes[field]);
+  const { label, icon } = KINDS[field];
   const applied = cart[field];
-
-  function refusalOf(code: string): string | undefined {
-    const { copy } = catalog.state.getState();
-    const tried = { ...counter.state.getState().cart, couponCode: null, giftCardCode: null, [field]: code };
-    for (const problem of billNow(tried, copy ? shelfAfter(copy, queue.state.getState().entries) : shelf, store).problems) {
-      if (!('id' in problem) && problem.code !== 'too_large') return t(`refusals.${problem.code}`);
-    }
-  }
-  const apply = form.handleSubmit(async typed => {
-    const code = clean(typed.code);
-    // The coupon or card may have been made a moment ago.
-    if (online && refusalOf(code))
-      await Promise.race([catalog.refresh(), new Promise(resolve => setTimeout(resolve, REFRESH_PATIENCE_MS))]);
-    const message = refusalOf(code);
-    if (message) {
-      form.setError('code', { message });
-      return onRefused?.();
-    }
-    counter.edit({ [field]: code });
-    form.reset();
-  });
+  const apply = (): void => void codes.apply(field);
 
   if (applied !== null) {
     const words =
@@ -67,16 +40,21 @@ export function CodeEntry({ field, onRefused, cart, shelf, bill }: Props): React
   }
   const spokenLabel = t('pos.applyNamed', { name: t(label) });
   return (
-    <TextField
-      control={form.control}
-      name="code"
-      kind="code"
-      label={t(label)}
-      icon={icon}
-      autoComplete="off"
-      enterKeyHint="done"
-      onSubmitEditing={() => void apply()}
-      trailing={<Button compact kind="quiet" label={t('pos.apply')} spokenLabel={spokenLabel} busy={isSubmitting} onPress={apply} />}
-    />
+    <FieldFrame label={t(label)} error={typed?.refusal}>
+      <InputBox
+        aria-label={t(label)}
+        icon={icon}
+        value={typed?.text ?? ''}
+        invalid={!!typed?.refusal}
+        maxLength={LIMITS.code}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="done"
+        onChangeText={text => codes.type(field, text)}
+        onSubmitEditing={apply}
+        trailing={<Button compact kind="quiet" label={t('pos.apply')} spokenLabel={spokenLabel} busy={codes.isApplying} onPress={apply} />}
+      />
+    </FieldFrame>
   );
 }

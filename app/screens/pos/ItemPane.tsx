@@ -1,45 +1,48 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { TillItem } from '@storefront/core/contract/pos';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
-import { itemsWithCode, searchItems } from '@storefront/core/rules/till/tillSearch';
+import { searchItems } from '@storefront/core/rules/till/tillSearch';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card } from '../../components/Card';
+import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { ScannerSheet } from '../../components/ScannerSheet';
 import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
-import { useFormats, useShop } from '../../contexts/shop';
+import { useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
+import type { Scanning } from './useScanning';
 import type { PricedCart } from './useBill';
-import { useKeyboardScanner } from './useKeyboardScanner';
 import { useLargeText } from '../../hooks/ui/useLargeText';
-import { showToast } from '../../services/toasts';
 import { SPACE } from '../../utils/theme';
 import { ItemTile } from './ItemTile';
 
 const LEAST_TILE_WIDTH = 180;
-const LOOKS_SCANNED = /^\d{8,}$/;
-const MOST_CHOICES = 20;
 // The list lays out all that it is given, so it gets more only as it is scrolled.
 const TILES_PER_PAGE = 120;
 
-export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: TillItem[]; footer: ReactNode }): ReactElement {
+interface Props extends PricedCart {
+  items: TillItem[];
+  scanning: Scanning;
+  footer: ReactNode;
+}
+
+export function ItemPane({ items, cart, shelf, scanning, footer }: Props): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormats();
   const { audience } = useShop();
-  const { counter } = useTill();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const [{ search, pages }, setView] = useState({ search: '', pages: 1 });
-  const [scanning, setScanning] = useState(false);
-  const [choices, setChoices] = useState<TillItem[] | null>(null);
+  // Each sale starts with an empty search field.
+  const soldId = useStore(useTill().counter.state, state => state.receipt?.sale.offlineId);
+  const [lastSoldId, setLastSoldId] = useState(soldId);
+  if (soldId && soldId !== lastSoldId) {
+    setLastSoldId(soldId);
+    setView({ search: '', pages: 1 });
+  }
   const grid = useRef<FlashListRef<TillItem>>(null);
 
   const found = useMemo(() => searchItems(items, search), [items, search]);
@@ -48,23 +51,6 @@ export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: T
   const inCart = new Map(cart.lines.map(line => [line.id, line.qty]));
   const customer = cart.customer && { isBusiness: shelf.isBusiness(cart.customer.id) };
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
-
-  function add(item: TillItem): void {
-    counter.add(item);
-    setChoices(null);
-    showToast({ title: t('pos.added', { name: item.name }) });
-  }
-  function addByCode(code: string): true {
-    const [first, ...others] = itemsWithCode(items, code);
-    setScanning(false);
-    if (!first) showToast({ tone: 'danger', title: t('pos.noSuchCode', { code }) });
-    else if (others.length > 0) setChoices([first, ...others].slice(0, MOST_CHOICES));
-    else add(first);
-    return true;
-  }
-  const submit = (text: string): boolean =>
-    text !== '' && (LOOKS_SCANNED.test(text) || itemsWithCode(items, text).length > 0) && addByCode(text);
-  useKeyboardScanner(addByCode, useIsFocused());
 
   const empty = search ? (
     <EmptyState icon="search-off" title={t('common.noMatches', { search })} message={t('common.noMatchesHint')} />
@@ -81,9 +67,15 @@ export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: T
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Stack row style={styles.toolbar}>
         <View style={styles.fill}>
-          <SearchField label={t('pos.search')} delayMs={0} onSearch={text => setView({ search: text, pages: 1 })} onSubmit={submit} />
+          <SearchField
+            key={lastSoldId}
+            label={t('pos.search')}
+            delayMs={0}
+            onSearch={text => setView({ search: text, pages: 1 })}
+            onSubmit={scanning.takeIfCode}
+          />
         </View>
-        <IconButton tinted icon="qr-code-scanner" label={t('pos.scan')} onPress={() => setScanning(true)} />
+        <IconButton tinted icon="qr-code-scanner" label={t('pos.scan')} onPress={scanning.openCamera} />
       </Stack>
       <FlashList
         ref={grid}
@@ -102,16 +94,6 @@ export function ItemPane({ items, cart, shelf, footer }: PricedCart & { items: T
         contentContainerStyle={styles.grid}
       />
       {footer}
-      {scanning && <ScannerSheet onCode={addByCode} onClose={() => setScanning(false)} />}
-      {choices && (
-        <Sheet title={t('pos.whichOne')} onClose={() => setChoices(null)}>
-          <Card rows>
-            {choices.map(item => (
-              <ListRow key={item.id} title={item.name} trailing={money(unitPriceFor(item, audience, customer))} onPress={() => add(item)} />
-            ))}
-          </Card>
-        </Sheet>
-      )}
     </View>
   );
 }

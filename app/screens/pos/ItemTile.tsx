@@ -6,14 +6,16 @@ import { Copy } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { ProductThumb } from '../../components/ProductThumb';
 import { Stack } from '../../components/Stack';
+import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
+import { useTapPause } from '../../hooks/ui/useTapPause';
+import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
 
 interface Props {
   item: TillItem;
   price: number;
-  /** Null for a service. */
+  /** Null for what has no count. */
   stock: number | null;
   qty: number;
 }
@@ -23,8 +25,11 @@ export const ItemTile = memo(function ItemTile({ item, price, stock, qty }: Prop
   const styles = useStyles();
   const { money } = useFormats();
   const { counter } = useTill();
-  const supply = stock === null ? t('pos.service') : stock === 0 ? t('pos.soldOut') : t('pos.left', { count: stock });
+  const uncounted = item.madeToOrder ? t('catalog.madeToOrder') : t('pos.service');
+  const supply = stock === null ? uncounted : stock === 0 ? t('pos.soldOut') : t('pos.left', { count: stock });
   const isLow = stock !== null && (stock <= item.lowStockAt || qty > stock);
+  // The minus goes with the last unit, and the tile under it would add that unit again.
+  const hasShifted = useTapPause(qty > 0);
   const spoken = [item.name, money(price), supply, qty > 0 && t('pos.inCart', { count: qty })].filter(Boolean).join(', ');
 
   return (
@@ -55,14 +60,16 @@ export const ItemTile = memo(function ItemTile({ item, price, stock, qty }: Prop
           </Copy>
         </Stack>
       </Pressable>
-      {qty > 0 && (
-        <View style={styles.less}>
-          <IconButton
-            icon="remove-circle-outline"
-            label={t('common.decrease', { name: item.name })}
-            onPress={() => counter.setQty(item.id, qty - 1)}
-          />
-        </View>
+      {(qty > 0 || hasShifted) && (
+        <TapShield up={hasShifted} style={styles.less}>
+          {qty > 0 && (
+            <IconButton
+              icon="remove-circle-outline"
+              label={t('common.decrease', { name: item.name })}
+              onPress={() => counter.setQty(item.id, qty - 1)}
+            />
+          )}
+        </TapShield>
       )}
     </View>
   );
@@ -86,5 +93,5 @@ const useStyles = themedStyles(colors => ({
   },
   name: { flexGrow: 1, minHeight: 40, marginTop: SPACE.xs },
   figures: { columnGap: SPACE.sm },
-  less: { position: 'absolute', top: SPACE.sm, end: SPACE.sm },
+  less: { position: 'absolute', top: SPACE.sm, end: SPACE.sm, width: SIZE.target, height: SIZE.target },
 }));

@@ -1,67 +1,37 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { minorDigits } from '@storefront/core/rules/money/amounts';
-import { roundTenders } from '@storefront/core/rules/till/tillBill';
 import type { ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ChipChoices } from '../../components/Chip';
 import { Copy } from '../../components/Copy';
 import { FilterTabs } from '../../components/FilterTabs';
-import { AmountField } from '../../components/form/AmountField';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
-import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
 import type { Checkout } from './useTendering';
 import { useOnline } from '../../hooks/data/useOnline';
+import { CartProblem } from './CartProblem';
+import { CashKeypad, cashReceived } from './CashKeypad';
 import { CodeEntry } from './CodeEntry';
+import { useTypedCodes } from './useTypedCodes';
 
 export type PayMethod = ShopOrder['paymentMethod'];
 
-/** A blank amount means the exact one. */
-export interface PayForm {
-  tendered: number | null;
-}
-
 interface Props {
   checkout: Checkout;
-  form: UseFormReturn<PayForm>;
+  /** What was keyed in as the cash received. */
+  cash: string;
   method: PayMethod;
+}
+
+interface ChoiceProps extends Props {
+  onMethod: (method: PayMethod) => void;
+  onCash: (keyed: string) => void;
 }
 
 const METHODS = ['cash', 'card', 'gift_card'] as const;
 
-function CashTender({ total, form }: { total: number; form: Props['form'] }): ReactElement {
-  const { t } = useTranslation();
-  const { money, currency } = useFormats();
-  const tendered = useWatch({ control: form.control, name: 'tendered' }) ?? total;
-  const rounded = roundTenders(total, 10 ** minorDigits(currency)).map(value => ({ value, label: money(value) }));
-  return (
-    <>
-      <ChipChoices
-        label={t('pos.quickAmounts')}
-        choices={[{ value: total, label: t('pos.exact') }, ...rounded]}
-        value={tendered}
-        onChange={value => form.setValue('tendered', value === total ? null : value, { shouldValidate: true })}
-      />
-      <AmountField
-        control={form.control}
-        name="tendered"
-        optional
-        currency={currency}
-        label={t('pos.tendered')}
-        enterKeyHint="done"
-        onSubmitEditing={() => void form.trigger()}
-        check={value => (value < total ? t('pos.tenderedShort', { amount: money(total - value) }) : undefined)}
-      />
-      <ValueRow strong label={t('pos.change')} value={tendered >= total ? money(tendered - total) : '–'} color="success" />
-    </>
-  );
-}
-
-export function PayChoice({ checkout, form, method, onMethod }: Props & { onMethod: (method: PayMethod) => void }): ReactElement {
+export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoiceProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const online = useOnline();
@@ -72,6 +42,9 @@ export function PayChoice({ checkout, form, method, onMethod }: Props & { onMeth
     giftCardApplied > 0 && t('pos.afterGiftCard', { amount: money(giftCardApplied) }),
   ].filter(Boolean);
   const showsGiftCard = total === 0 ? giftCardApplied > 0 : method === 'gift_card';
+  const codes = useTypedCodes();
+  // A code that was typed is applied on leaving its tab, or else its reason is shown there.
+  const choose = (next: PayMethod): void => void codes.apply('giftCardCode').then(isClear => isClear && onMethod(next));
   return (
     <TapShield up={checkout.busy}>
       <Stack gap="md">
@@ -88,10 +61,13 @@ export function PayChoice({ checkout, form, method, onMethod }: Props & { onMeth
             </Copy>
           )}
         </Stack>
+        {checkout.bill.problems.map(problem => (
+          <CartProblem key={'id' in problem ? problem.id : problem.code} problem={problem} cart={checkout.cart} />
+        ))}
         {total > 0 && (
-          <FilterTabs tabs={METHODS.map(value => ({ value, label: t(`pos.method.${value}`) }))} value={method} onChange={onMethod} />
+          <FilterTabs tabs={METHODS.map(value => ({ value, label: t(`pos.method.${value}`) }))} value={method} onChange={choose} />
         )}
-        {total > 0 && method === 'cash' && <CashTender total={total} form={form} />}
+        {total > 0 && method === 'cash' && <CashKeypad total={total} keyed={cash} onChange={onCash} />}
         {total > 0 && method === 'card' && (
           <Notice
             tone={online ? 'info' : 'danger'}
@@ -108,9 +84,9 @@ export function PayChoice({ checkout, form, method, onMethod }: Props & { onMeth
   );
 }
 
-export function PayButton({ checkout, form, method }: Props): ReactElement {
+export function PayButton({ checkout, cash, method }: Props): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormats();
+  const { money, currency } = useFormats();
   const online = useOnline();
   const { bill, busy, take } = checkout;
   const amount = money(bill.total);
@@ -134,6 +110,15 @@ export function PayButton({ checkout, form, method }: Props): ReactElement {
     );
   }
   if (method === 'gift_card') return <Button kind="pay" disabled label={t('pos.complete')} onPress={() => undefined} />;
-  const takeCash = form.handleSubmit(({ tendered }) => take('cash', tendered ?? bill.total));
-  return <Button kind="pay" icon="payments" label={t('pos.takeCash', { amount })} busy={busy} onPress={takeCash} />;
+  const tendered = cashReceived(cash, bill.total, currency);
+  return (
+    <Button
+      kind="pay"
+      icon="payments"
+      label={t('pos.takeCash', { amount })}
+      busy={busy}
+      disabled={tendered < bill.total}
+      onPress={() => void take('cash', tendered)}
+    />
+  );
 }

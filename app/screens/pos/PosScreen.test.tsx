@@ -33,8 +33,8 @@ onEachPhone('the till', os => {
     fireEvent.press(await screen.findByLabelText('Scan a barcode'));
     fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data: '036000291452' });
     fireEvent.press(await screen.findByLabelText('Charge $10.00'));
-    fireEvent.press(screen.getByLabelText('Card'));
-    fireEvent.press(screen.getByLabelText('Charge $10.00 to card'));
+    fireEvent.press(await screen.findByLabelText('Card'));
+    fireEvent.press(await screen.findByLabelText('Charge $10.00 to card'));
     await waitFor(() => expect(openBrowserAsync).toHaveBeenCalledWith('https://shop.test/checkout/ref'));
     expect(requestsTo('POST /pos/orders')).toEqual([]);
 

@@ -18,6 +18,8 @@ import { ChargeBar } from './ChargeBar';
 import { CheckoutSheet } from './CheckoutSheet';
 import { ItemPane } from './ItemPane';
 import { TillBanners } from './TillBanners';
+import { useScanning } from './useScanning';
+import { useTypedCodes } from './useTypedCodes';
 
 function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: IndexedCopy }): ReactElement {
   const styles = useStyles();
@@ -45,24 +47,36 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
     return () => back.remove();
   }, [focused, twoPane, view]);
 
+  const closeCheckout = (next?: typeof view): void => {
+    state.setState({ receipt: null, chargeEnd: null });
+    setCheckingOut(false);
+    if (next) setView(next);
+  };
+  const scanning = useScanning(copy.items, priced, () => state.getState().receipt && closeCheckout('items'));
+  const codes = useTypedCodes();
+  async function charge(): Promise<void> {
+    const isClear = hasCharge || (!isBlocked && (await codes.apply('couponCode', 'giftCardCode')));
+    if (isClear) setCheckingOut(true);
+    else setView('cart');
+  }
+
   const chargeBar = (
     <ChargeBar
       {...priced}
       problem={blocker ?? priced.bill.problems[0]}
       disabled={isBlocked && isCartShown}
-      onCharge={() => (isBlocked ? setView('cart') : setCheckingOut(true))}
+      busy={codes.isApplying}
+      onCharge={() => void charge()}
       onViewCart={isCartShown ? undefined : () => setView('cart')}
     />
   );
-  const closeCheckout = (next?: typeof view): void => {
-    setCheckingOut(false);
-    if (next) setView(next);
-  };
 
   return (
     <Screen scroll={false} top={<TillBanners onCheckCharge={() => setCheckingOut(true)} />}>
       <View style={styles.panes}>
-        {(twoPane || view === 'items') && <ItemPane items={copy.items} {...priced} footer={twoPane ? null : chargeBar} />}
+        {(twoPane || view === 'items') && (
+          <ItemPane items={copy.items} {...priced} scanning={scanning} footer={twoPane ? null : chargeBar} />
+        )}
         {isCartShown && (
           <View style={twoPane ? styles.side : styles.whole}>
             <CartPane {...priced} onBack={twoPane ? undefined : () => setView('items')} />
@@ -71,6 +85,7 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
         )}
       </View>
       {focused && (checkingOut || isClosingSale) && <CheckoutSheet priced={priced} onClose={closeCheckout} />}
+      {scanning.sheets}
       {!!bookingId && (
         <BookingHandover
           key={bookingId}

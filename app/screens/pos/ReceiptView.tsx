@@ -1,3 +1,4 @@
+import type { Shelf } from '@storefront/core/rules/till/tillBill';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,7 @@ import { TillCustomerSheet } from './TillCustomerSheet';
 
 const customerOn = ({ sale, order }: SaleReceipt): string | undefined => (order?.customer ?? sale.customer ?? sale.laterCustomer)?.name;
 
-export function ReceiptView({ sale, order }: SaleReceipt): ReactElement {
+export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {
   const { t } = useTranslation();
   const { money, dateTime } = useFormats();
   const { name } = useShop();
@@ -53,6 +54,12 @@ export function ReceiptView({ sale, order }: SaleReceipt): ReactElement {
         <SaleTotals {...totals} />
         {totals.total > 0 && <ValueRow label={t(`pos.method.${sale.paymentMethod}`)} value={money(sale.tendered ?? totals.total)} />}
         {change > 0 && <ValueRow label={t('pos.change')} value={money(change)} />}
+        {!!sale.giftCardCode && (
+          <ValueRow
+            label={t('pos.receipt.giftCardLeft', { ending: sale.giftCardCode.slice(-4) })}
+            value={money(shelf.giftBalance(sale.giftCardCode))}
+          />
+        )}
         {!!customer && <ValueRow label={t('pos.receipt.customer')} value={customer} />}
       </Stack>
     </>

@@ -5,6 +5,8 @@ import { Banner } from '../../components/Banner';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
+import type { OpenCharge } from '../../services/till/counter';
+import { EarlierChargeSheet } from './CardWait';
 import { QueueSheet } from './QueueSheet';
 
 export function TillBanners({ onCheckCharge }: { onCheckCharge?: () => void }): ReactElement {
@@ -19,6 +21,8 @@ export function TillBanners({ onCheckCharge }: { onCheckCharge?: () => void }): 
   const waiting = useQueuedSaleCount() - refused;
   const isUnsaved = useStore(catalog.state, state => state.isUnsaved);
   const charge = useStore(counter.state, state => state.charge);
+  const earlierCharges = useStore(counter.state, state => state.earlierCharges);
+  const [checking, setChecking] = useState<OpenCharge | null>(null);
   const view = { label: t('pos.queue.view'), onPress: () => setListing(true) };
 
   return (
@@ -32,6 +36,15 @@ export function TillBanners({ onCheckCharge }: { onCheckCharge?: () => void }): 
           action={{ label: t('pos.card.check'), onPress: onCheckCharge }}
         />
       )}
+      {earlierCharges.map(earlier => (
+        <Banner
+          key={earlier.sale.paymentRef}
+          icon="credit-card"
+          message={t('pos.card.earlier', { amount: money(earlier.sale.total) })}
+          action={{ label: t('pos.card.check'), onPress: () => setChecking(earlier) }}
+        />
+      ))}
+      {checking && earlierCharges.includes(checking) && <EarlierChargeSheet charge={checking} onClose={() => setChecking(null)} />}
       {isUnsaved && <Banner icon="sd-storage" message={t('pos.unsavedCopy')} />}
       {listing && <QueueSheet onClose={() => setListing(false)} />}
     </>

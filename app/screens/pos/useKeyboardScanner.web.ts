@@ -11,7 +11,7 @@ export function useKeyboardScanner(onCode: (code: string) => void, enabled: bool
     let typed = '';
     let lastAt = 0;
     function onKey(event: KeyboardEvent): void {
-      if (event.target instanceof HTMLInputElement || document.querySelector('[aria-modal="true"]')) return;
+      if (event.target instanceof HTMLInputElement) return;
       if (event.timeStamp - lastAt > LONGEST_GAP_MS) typed = '';
       lastAt = event.timeStamp;
       if (event.key.length === 1) typed += event.key;
@@ -19,7 +19,7 @@ export function useKeyboardScanner(onCode: (code: string) => void, enabled: bool
       const code = typed.trim();
       typed = '';
       if (code.length < SHORTEST_CODE) return;
-      // Otherwise the Enter would also press the tile that was tapped last.
+      // Otherwise the Enter would also press what has the focus: the tile that was tapped last, or a sheet's Close.
       event.preventDefault();
       event.stopPropagation();
       report(code);

@@ -1,5 +1,5 @@
 import { Refusal } from '@storefront/core/rules/refusal';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
@@ -27,8 +27,6 @@ export interface Checkout extends PricedCart {
   take(method: 'cash' | 'gift_card', tendered: number | null): Promise<void>;
   chargeCard(): Promise<void>;
   stopWaiting(): void;
-  /** Asks once more, and lets go of the card payment unless it was paid. */
-  giveUpCard(): Promise<void>;
 }
 
 export function useTendering(live: PricedCart): Checkout {
@@ -38,17 +36,20 @@ export function useTendering(live: PricedCart): Checkout {
   const storeId = useShop().id;
   const isSelling = useStore(till.counter.state, state => state.sellingAs !== null);
   const hasCharge = useStore(till.counter.state, state => state.charge !== null);
-  const [failure, setFailure] = useState<string | null>(null);
+  const chargeEnd = useStore(till.counter.state, state => state.chargeEnd);
+  const [error, setError] = useState<unknown>(null);
   const [isWaiting, setIsWaiting] = useState(false);
   // The seller has told the buyer this total, so only a change of the cart may move it.
   const [priced, setPriced] = useState(live);
   if (priced.cart !== live.cart) setPriced(live);
 
-  const fail = (error: unknown): void => setFailure(error instanceof Refusal ? failureReason(error) : t('pos.notSaved'));
+  const reasonOf = (cause: unknown): string => (cause instanceof Refusal ? failureReason(cause) : t('pos.notSaved'));
+  const cause = error ?? chargeEnd;
+  const failure = cause === 'declined' || cause === 'refunded' ? t(`pos.card.${cause}`) : cause ? reasonOf(cause) : null;
   const opening = useWrite('POST /pos/charge', {
     onRefused(refusal) {
       void till.catalog.refresh(true);
-      fail(refusal);
+      setError(refusal);
       return true;
     },
   });
@@ -59,22 +60,20 @@ export function useTendering(live: PricedCart): Checkout {
     const { problems, isWholesale, ...sold } = priced.bill;
     const { customer, booking } = priced.cart;
     const names = { storeId, offlineId: uuid(), bookingId: booking?.id ?? null, paymentRef: null };
-    setFailure(null);
+    setError(null);
+    till.counter.state.setState({ chargeEnd: null });
     return { ...sold, ...names, customer, paymentMethod, tendered, soldAt: new Date().toISOString() };
   }
 
-  async function check(): Promise<void> {
-    const outcome = await till.checkCharge().catch(fail);
-    if (outcome === 'declined' || outcome === 'refunded') setFailure(t(`pos.card.${outcome}`));
-    if (outcome !== 'unknown') closeCheckoutView();
-  }
-  const poll = useEffectEvent(() => void check());
   useEffect(() => {
     if (!hasCharge) return;
-    poll();
-    const timers = [setInterval(() => poll(), POLL_MS), setTimeout(() => setIsWaiting(false), CARD_PATIENCE_MS)];
-    return () => timers.forEach(timer => clearTimeout(timer));
-  }, [hasCharge]);
+    void till.checkCharges();
+    const timers = [setInterval(() => void till.checkCharges(), POLL_MS), setTimeout(() => setIsWaiting(false), CARD_PATIENCE_MS)];
+    return () => {
+      timers.forEach(timer => clearTimeout(timer));
+      if (!till.counter.state.getState().charge) closeCheckoutView();
+    };
+  }, [hasCharge, till]);
 
   return {
     ...priced,
@@ -82,7 +81,7 @@ export function useTendering(live: PricedCart): Checkout {
     isWaiting,
     busy: isSelling || opening.busy,
     cardProgress: opening,
-    take: (method, tendered) => till.sell(saleBy(method, tendered)).catch(fail),
+    take: (method, tendered) => till.sell(saleBy(method, tendered)).catch(setError),
     async chargeCard() {
       const sale = saleBy('card', null);
       const opened = await opening.run({ body: saleRequest(sale), timeoutMs: OPENING_TIMEOUT_MS });
@@ -95,10 +94,5 @@ export function useTendering(live: PricedCart): Checkout {
       openCheckoutView(checkoutUrl);
     },
     stopWaiting: () => setIsWaiting(false),
-    async giveUpCard() {
-      const { charge } = till.counter.state.getState();
-      await check();
-      if (till.counter.state.getState().charge === charge) till.counter.state.setState({ charge: null });
-    },
   };
 }

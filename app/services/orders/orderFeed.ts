@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { StoreEvent } from '@storefront/core/contract/stores';
-import { shortLines, type StockLevels } from '@storefront/core/rules/orders/shortages';
+import { shortLines, supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Api } from '../api/api';
 import {
@@ -60,7 +60,7 @@ export function followOrderEvents(api: Api, cache: QueryClient): (events: StoreE
     const products = await Promise.all(
       productIds.map(productId => api.call('GET /stores/:id/products/:productId', { params: { productId }, timeoutMs: TIMEOUT_MS }))
     );
-    const stock = new Map(products.map(product => [product.id, product.stock]));
+    const stock = new Map(products.map(product => [product.id, supplyOf(product)]));
     if (stock.size > 0) reviseOrders(cache, order => withStock(order, stock));
   }
 

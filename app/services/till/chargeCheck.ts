@@ -1,33 +1,58 @@
+import type { CardPayment } from '@storefront/core/contract/payments';
 import { Refusal } from '@storefront/core/rules/refusal';
+import { t } from 'i18next';
 import type { TillSale } from '../../repositories/queuedSales';
-import type { Counter } from './counter';
+import { log } from '../log';
+import { showToast } from '../toasts';
+import type { Counter, OpenCharge } from './counter';
 import { oneAtATime } from './oneAtATime';
+import type { SaleQueue } from './saleQueue';
 import type { TillScope } from './scope';
 
 const TIMEOUT_MS = 8000;
 
-/** Asks what became of the open card payment, and records its sale if it was paid. Rejects if that sale could not be recorded. */
-export type ChargeCheck = () => Promise<'paid' | 'declined' | 'refunded' | 'unknown'>;
+/** Asks what became of each open card payment, and records the sale of each that was paid. Never rejects. */
+export type ChargeCheck = () => Promise<void>;
 
-export function newChargeCheck({ api }: TillScope, { state }: Counter, sell: (sale: TillSale) => Promise<void>): ChargeCheck {
-  return oneAtATime(async () => {
-    const { charge } = state.getState();
-    if (!charge) return 'unknown';
-    const payment = await api
-      .call('GET /payments/:ref', { params: { ref: charge.sale.paymentRef }, timeoutMs: TIMEOUT_MS })
-      .catch(() => null);
-    if (!payment || payment.status === 'pending' || state.getState().charge !== charge) return 'unknown';
-    if (payment.status === 'failed' || payment.refundStatus) {
-      state.setState({ charge: null });
-      return payment.refundStatus ? 'refunded' : 'declined';
+export function newChargeCheck(
+  { api, isOpen }: TillScope,
+  { state, letGo }: Counter,
+  queue: SaleQueue,
+  sellCart: (sale: TillSale) => Promise<void>
+): ChargeCheck {
+  /** With no receipt, since the buyer at the counter is someone else. */
+  async function sellApart(charge: OpenCharge, sale: TillSale): Promise<void> {
+    const order = await queue.sell(sale);
+    letGo(charge);
+    showToast({ title: t('pos.card.earlierPaid'), detail: order ? t('pos.unmatched.completed', { number: order.number }) : undefined });
+  }
+
+  async function settle(charge: OpenCharge, { status, refundStatus, paidAt }: CardPayment): Promise<void> {
+    const isForCart = state.getState().charge === charge;
+    if (!isForCart && !state.getState().earlierCharges.includes(charge)) return;
+    if (status === 'failed' || refundStatus) {
+      if (isForCart) state.setState({ chargeEnd: refundStatus ? 'refunded' : 'declined' });
+      return letGo(charge);
     }
+    const sale = { ...charge.sale, soldAt: paidAt ?? charge.sale.soldAt };
     try {
-      await sell({ ...charge.sale, soldAt: payment.paidAt ?? charge.sale.soldAt });
-      return 'paid';
+      await (isForCart ? sellCart(sale) : sellApart(charge, sale));
     } catch (error) {
+      if (isForCart) state.setState({ chargeEnd: error as Error });
       // The server lists a paid payment that has no sale, so letting go of it here loses nothing.
-      if (error instanceof Refusal) state.setState({ charge: null });
-      throw error;
+      if (error instanceof Refusal) letGo(charge);
+      else log.warn('A card sale could not be saved', error);
+    }
+  }
+
+  return oneAtATime(async () => {
+    const { charge, earlierCharges } = state.getState();
+    for (const open of charge ? [charge, ...earlierCharges] : earlierCharges) {
+      if (!isOpen()) return;
+      const payment = await api
+        .call('GET /payments/:ref', { params: { ref: open.sale.paymentRef }, timeoutMs: TIMEOUT_MS })
+        .catch(() => null);
+      if (payment && payment.status !== 'pending') await settle(open, payment);
     }
   });
 }

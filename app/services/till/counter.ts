@@ -22,52 +22,96 @@ export interface SaleReceipt {
   order: ShopOrder | null;
 }
 
+export type CodeField = 'couponCode' | 'giftCardCode';
+
 interface CounterState {
   cart: TillCart;
+  /** Codes that are in their fields and not in the cart, with the reason where one was refused. */
+  typedCodes: Partial<Record<CodeField, { text: string; refusal?: string }>>;
   /** The offline id of the sale that is under way. After a crash it shows whether the cart became a sale. */
   sellingAs: string | null;
+  /** The open card payment for what is in the cart. */
   charge: OpenCharge | null;
+  /** Why the cart's last card payment made no sale. */
+  chargeEnd: 'declined' | 'refunded' | Error | null;
+  /** Open card payments whose goods have left the cart. They never touch it again. */
+  earlierCharges: OpenCharge[];
   receipt: SaleReceipt | null;
 }
 
-/** What lies on the counter. All but the receipt survives a restart. */
+/** What lies on the counter. The cart and the open card payments survive a restart. */
 export interface Counter {
   state: StoreApi<CounterState>;
   load(): Promise<void>;
   edit(fields: Partial<TillCart>): void;
   add(item: { id: string; name: string }): void;
   setQty(id: string, qty: number): void;
+  /** Stops following a card payment. If it is paid after all, the server lists it to complete or refund. */
+  letGo(charge: OpenCharge): void;
   /** Takes a finished sale out of the cart and shows its receipt. */
   finish(receipt: SaleReceipt): void;
 }
 
 function withLines(cart: TillCart, counted: TillCart['lines']): TillCart {
   const lines = counted.filter(line => line.qty > 0).map(line => ({ ...line, qty: Math.min(line.qty, LIMITS.quantity) }));
-  // Left on an empty cart, one buyer's gift card would pay for the next buyer.
-  if (lines.length === 0) return { ...EMPTY_CART, customer: cart.customer };
+  // Left on an empty cart, one buyer's prices and gift card would serve the next buyer.
+  if (lines.length === 0) return EMPTY_CART;
   return { ...cart, lines, booking: lines.some(line => line.id === cart.booking?.serviceId) ? cart.booking : null };
 }
+
+const soldUnits = (sale: TillSale): Map<string | null, number> =>
+  new Map(sale.lines.map(line => [line.productId ?? line.serviceId, line.qty]));
+
+/** A card payment stays with the cart only while the cart holds all that it is for. */
+function withCart(state: CounterState, cart: TillCart): CounterState {
+  const { charge, earlierCharges } = state;
+  const next = { ...state, cart, chargeEnd: null, typedCodes: cart.lines.length > 0 ? state.typedCodes : {} };
+  if (!charge) return next;
+  const inCart = new Map<string | null, number>(cart.lines.map(line => [line.id, line.qty]));
+  const holdsAll = [...soldUnits(charge.sale)].every(([id, qty]) => (inCart.get(id) ?? 0) >= qty);
+  return holdsAll ? next : { ...next, charge: null, earlierCharges: [...earlierCharges, charge] };
+}
+
+const BARE_COUNTER: CounterState = {
+  cart: EMPTY_CART,
+  typedCodes: {},
+  sellingAs: null,
+  charge: null,
+  chargeEnd: null,
+  earlierCharges: [],
+  receipt: null,
+};
 
 export function newCounter({ storeId, isOpen }: TillScope): Counter {
   const setItem = async (key: string, text: string): Promise<void> => {
     if (isOpen()) await AsyncStorage.setItem(key, text).catch(error => log.warn('The cart could not be saved', error));
   };
   const state = createStore<CounterState>()(
-    persist((): CounterState => ({ cart: EMPTY_CART, sellingAs: null, charge: null, receipt: null }), {
+    persist(() => BARE_COUNTER, {
       name: `till-cart:${storeId}`,
       version: 1,
       skipHydration: true,
       storage: createJSONStorage(() => ({ getItem: AsyncStorage.getItem, removeItem: AsyncStorage.removeItem, setItem })),
-      partialize: ({ receipt, ...kept }) => kept,
+      partialize: ({ receipt, typedCodes, chargeEnd, ...kept }) => kept,
     })
   );
+  const changeCart = (change: (cart: TillCart) => TillCart): void => void state.setState(now => withCart(now, change(now.cart)));
   const changeLines = (change: (lines: TillCart['lines']) => TillCart['lines']): void =>
-    void state.setState(({ cart }) => ({ cart: withLines(cart, change(cart.lines)) }));
+    changeCart(cart => withLines(cart, change(cart.lines)));
 
   return {
     state,
-    load: async () => state.persist.rehydrate(),
-    edit: fields => void state.setState(({ cart }) => ({ cart: { ...cart, ...fields } })),
+    async load() {
+      await state.persist.rehydrate();
+      // Release 0.1.0 kept a card payment with a cart that had been cleared.
+      changeCart(cart => cart);
+    },
+    letGo: ended =>
+      void state.setState(({ charge, earlierCharges }) => ({
+        charge: charge === ended ? null : charge,
+        earlierCharges: earlierCharges.filter(other => other !== ended),
+      })),
+    edit: fields => changeCart(cart => ({ ...cart, ...fields })),
     setQty: (id, qty) => changeLines(lines => lines.map(line => (line.id === id ? { ...line, qty } : line))),
     add: ({ id, name }) =>
       changeLines(lines =>
@@ -76,10 +120,10 @@ export function newCounter({ storeId, isOpen }: TillScope): Counter {
           : [...lines, { id, name, qty: 1 }]
       ),
     finish(receipt) {
-      const sold = new Map(receipt.sale.lines.map(line => [line.productId ?? line.serviceId, line.qty]));
+      const sold = soldUnits(receipt.sale);
       // A card payment can come through late, after more was put in the cart. That part stays.
       const rest = state.getState().cart.lines.map(line => ({ ...line, qty: line.qty - (sold.get(line.id) ?? 0) }));
-      void state.setState({ cart: withLines(EMPTY_CART, rest), sellingAs: null, charge: null, receipt });
+      void state.setState({ cart: withLines(EMPTY_CART, rest), typedCodes: {}, sellingAs: null, charge: null, receipt });
     },
   };
 }

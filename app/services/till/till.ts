@@ -28,7 +28,7 @@ export interface Till {
   run(): () => void;
   /** Records a sale and shows its receipt, unless one is under way. If this rejects, there is no sale and the cart stays. */
   sell(sale: TillSale): Promise<void>;
-  checkCharge: ChargeCheck;
+  checkCharges: ChargeCheck;
 }
 
 export function newTill({ api, push, session }: Pick<AppServices, 'api' | 'push' | 'session'>, storeId: string): Till {
@@ -41,6 +41,7 @@ export function newTill({ api, push, session }: Pick<AppServices, 'api' | 'push'
     refreshSoon();
   });
   const catalog = newCatalogCopy(scope, queue);
+  const checkCharges = newChargeCheck(scope, counter, queue, sell);
   const refreshSoon = debounce(() => void catalog.refresh(), 200, { maxWait: 2000 });
 
   async function load(): Promise<void> {
@@ -57,15 +58,18 @@ export function newTill({ api, push, session }: Pick<AppServices, 'api' | 'push'
       if (!isBack) return;
       void queue.sendWaiting();
       void catalog.refresh();
+      void checkCharges();
     };
     const timer = setInterval(() => {
       void queue.sendWaiting();
+      void checkCharges();
       if (catalog.state.getState().error && onlineManager.isOnline()) void catalog.refresh();
     }, RETRY_MS);
     const subscriptions = [
       onlineManager.subscribe(catchUp),
       focusManager.subscribe(catchUp),
       push.onMessage(events => {
+        if (events.some(({ type }) => type === 'payment.changed')) void checkCharges();
         if (events.some(({ type }) => type === 'feed.reset')) void catalog.refresh(true);
         else if (events.some(({ type }) => CHANGES_THE_COPY.includes(type))) refreshSoon();
       }),
@@ -92,7 +96,7 @@ export function newTill({ api, push, session }: Pick<AppServices, 'api' | 'push'
 
   return {
     sell,
-    checkCharge: newChargeCheck(scope, counter, sell),
+    checkCharges,
     catalog,
     counter,
     queue,

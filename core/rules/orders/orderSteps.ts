@@ -4,7 +4,7 @@ import { isClosed, remainingQty } from './orderFacts';
 import { paymentOf } from './orderMoney';
 import { planRefund, type RefundChoice, type RefundPlan } from './refunds';
 import { conflict } from '../refusal';
-import { shortLines, type StockLevels } from './shortages';
+import { shortLines, withUnitsTaken, type StockLevels } from './shortages';
 import { statusAfter } from './transitions';
 
 type RefundEntry = Pick<TimelineEntry, 'type' | 'reason'>;
@@ -34,7 +34,7 @@ export function acceptOrder(
   const kept = plan ? withRefund(order, plan, order.status, { type: 'items_refunded' }, moment) : order;
   const short = shortLines(kept.lines, stock);
   if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this order.', { lines: short });
-  const lines = kept.lines.map(line => (line.productId ? { ...line, takenQty: remainingQty(line) } : line));
+  const lines = kept.lines.map(line => withUnitsTaken(line, remainingQty(line), stock));
   return changed(kept, { status, lines, readyBy: readyBy ?? null }, { type: 'accepted' }, moment);
 }
 

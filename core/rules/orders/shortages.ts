@@ -1,9 +1,20 @@
 import type { ShortLine } from '../../contract/common';
 import type { OrderLine } from '../../contract/orderRecord';
+import type { ShopProduct } from '../../contract/products';
 import { remainingQty } from './orderFacts';
 
 type Wanted = Pick<OrderLine, 'id' | 'productId' | 'qty' | 'refundedQty'>;
+/** Each product's `supplyOf`, by id. */
 export type StockLevels = ReadonlyMap<string, number>;
+
+/** How many units can be sold. There is no end to a product that is made to order. */
+export const supplyOf = ({ stock, madeToOrder }: Pick<ShopProduct, 'stock' | 'madeToOrder'>): number => (madeToOrder ? Infinity : stock);
+
+/** A line once `qty` more of its units have left stock. Only a counted product has stock to take. */
+export function withUnitsTaken({ madeToOrder, ...line }: OrderLine, qty: number, stock: StockLevels): OrderLine {
+  if (line.productId === null) return line;
+  return stock.get(line.productId) === Infinity ? { ...line, madeToOrder: true } : { ...line, takenQty: line.takenQty + qty };
+}
 
 /** Every line of each product that stock cannot cover. `needed` is the product's total over its lines. */
 export function shortLines(lines: readonly Wanted[], stock: StockLevels): ShortLine[] {

@@ -5,7 +5,7 @@ import { changed, type Moment } from '../orders/orderChange';
 import { paymentOf } from '../orders/orderMoney';
 import { couponProblem, totalsOf, type Totals } from '../money/pricing';
 import { conflict } from '../refusal';
-import { coveredUnits, type StockLevels } from '../orders/shortages';
+import { coveredUnits, withUnitsTaken, type StockLevels } from '../orders/shortages';
 
 type Flag = ShopOrder['attention'][number];
 
@@ -28,12 +28,12 @@ function flagLines(code: Flag['code'], lead: string, lines: readonly { name: str
 /** A draft as a finished sale. It takes the stock and gift value that exist, and flags what is missing. */
 export function closeSale(draft: OrderDraft, { soldAt, tender, stock, giftBalance }: SaleFacts, { newId }: Moment): ShopOrder {
   const order = openOrder(draft, { now: soldAt, newId });
-  const taken = coveredUnits(order.lines, stock);
-  const lines = order.lines.map((line, index) => ({ ...line, takenQty: taken[index] ?? 0 }));
+  const covered = coveredUnits(order.lines, stock);
+  const lines = order.lines.map((line, index) => withUnitsTaken(line, covered[index] ?? 0, stock));
   const giftCard = Math.min(order.giftCardApplied, giftBalance);
   const due = order.giftCardApplied - giftCard + (tender ? 0 : order.total);
 
-  const short = lines.filter(line => line.productId !== null && line.takenQty < line.qty);
+  const short = lines.filter(line => line.productId !== null && !line.madeToOrder && line.takenQty < line.qty);
   const attention = [...order.attention, ...flagLines('stock_short', 'More was sold than was in stock. Count these again', short)];
   if (due > 0) attention.push({ code: 'gift_card_short', amount: due, message: 'The gift card did not cover its part, which is now due.' });
 

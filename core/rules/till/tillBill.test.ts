@@ -1,4 +1,4 @@
-import { billFor, roundTenders, shelfOf } from './tillBill';
+import { billFor, shelfOf } from './tillBill';
 import { itemsWithCode, searchItems } from './tillSearch';
 
 const honey = {
@@ -22,7 +22,7 @@ const lesson = {
   searchText: ' lesson',
 };
 const records = {
-  items: [honey, lesson],
+  items: [honey, lesson, { ...lesson, id: 'cake', stock: 0, madeToOrder: true, searchText: ' cake' }],
   coupons: [
     { code: 'Once', type: 'fixed', value: 2500, minSubtotal: 0, startsAt: '2027-01-01', endsAt: null, maxUses: 1, used: 0, active: true },
   ],
@@ -61,12 +61,11 @@ test('an item that has left the catalog is named, and not charged', () => {
   expect(billOf({ honey: 1, gone: 2 })).toMatchObject({ total: 1000, problems: [{ code: 'item_gone', id: 'gone' }] });
 });
 
-test.each([
-  [864, 100, [900, 1000, 2000]],
-  [2000, 100, [5000, 10000]],
-  [12350, 100, [13000, 15000, 20000]],
-  [1480, 1, [1500, 2000, 5000]],
-])('%i is rounded up to sums that people hand over', (total, unit, sums) => expect(roundTenders(total, unit)).toEqual(sums));
+test('a product that is made to order is never short, whatever waits in the queue', () => {
+  const first = billOf({ cake: 3 });
+  expect(first.lines).toMatchObject([{ productId: 'cake', serviceId: null }]);
+  expect(billOf({ cake: 40 }, {}, [first]).problems).toEqual([]);
+});
 
 test('an item is found by each spelling of its barcode, by its SKU, and by part of either name or barcode', () => {
   for (const code of ['036000291452', '0036000291452', 'hn-1']) expect(itemsWithCode(records.items, code)).toEqual([honey]);

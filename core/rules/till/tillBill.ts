@@ -23,7 +23,7 @@ export interface SoldCart extends Totals, Pick<TillCart, 'couponCode' | 'giftCar
 /** The till's records, less the sales that they do not include yet. */
 export interface Shelf {
   item(id: string): TillItem | undefined;
-  /** Null for a service. */
+  /** Null for what has no count: a service, or a product that is made to order. */
   stockOf(item: TillItem): number | null;
   coupon(code: string): TillRecords['coupons'][number] | undefined;
   giftBalance(code: string): number;
@@ -45,7 +45,7 @@ export function shelfOf(records: TillRecords, itemsById: ReadonlyMap<string, Til
   for (const { productId, qty } of uncounted.flatMap(sale => sale.lines)) sold.set(productId, (sold.get(productId) ?? 0) + qty);
   return {
     item: id => itemsById.get(id),
-    stockOf: ({ id, stock }) => (stock === null ? null : Math.max(0, stock - (sold.get(id) ?? 0))),
+    stockOf: ({ id, stock, madeToOrder }) => (stock === null || madeToOrder ? null : Math.max(0, stock - (sold.get(id) ?? 0))),
     coupon(typed) {
       const isSame = (code: string | null): boolean => code !== null && cleanCouponCode(code) === cleanCouponCode(typed);
       const coupon = records.coupons.find(({ code }) => isSame(code));
@@ -77,7 +77,8 @@ export function billFor(cart: TillCart, shelf: Shelf, audience: ShopStore['audie
     if (available !== null && qty > available) problems.push({ code: 'short_stock', id, name: item.name, available });
     const unitPrice = unitPriceFor(item, audience, customer);
     isWholesale ||= unitPrice !== item.price;
-    return [{ productId: available === null ? null : id, serviceId: available === null ? id : null, name: item.name, unitPrice, qty }];
+    const isService = item.stock === null;
+    return [{ productId: isService ? null : id, serviceId: isService ? id : null, name: item.name, unitPrice, qty }];
   });
 
   const subtotal = subtotalOf(lines);
@@ -93,14 +94,3 @@ export function billFor(cart: TillCart, shelf: Shelf, audience: ShopStore['audie
 
 /** Offline, the goods on the counter count for more than the last stock figure. */
 export const blocksCharge = ({ code }: BillProblem, isOnline: boolean): boolean => isOnline || code !== 'short_stock';
-
-/** The next few round sums that a buyer might hand over. `unit` is one whole unit of the currency, in minor units. */
-export function roundTenders(total: number, unit: number): number[] {
-  // Steps far below the total, such as one yen on ten thousand, are not what anyone rounds to.
-  const scale = Math.max(unit, 10 ** (String(total).length - 2));
-  const sums = [1, 5, 10, 20, 50, 100].map(step => Math.ceil(total / (step * scale)) * step * scale);
-  return [...new Set(sums)]
-    .filter(sum => sum > total && sum <= LIMITS.amount)
-    .sort((a, b) => a - b)
-    .slice(0, 3);
-}

@@ -43,7 +43,7 @@ function* unitProblems(order: ShopOrder): Generator<string> {
   const refunded = new Map<string, number>();
   for (const { lineId, qty } of order.refunds.flatMap(refund => refund.lines)) refunded.set(lineId, (refunded.get(lineId) ?? 0) + qty);
   for (const line of order.lines) {
-    const most = order.status === 'new' || isClosed(order) || !line.productId ? 0 : remainingQty(line);
+    const most = order.status === 'new' || isClosed(order) || !line.productId || line.madeToOrder ? 0 : remainingQty(line);
     // A sale at the till takes only the stock that exists.
     const least = order.channel === 'pos' ? 0 : most;
     const held = heldQty(line);

@@ -2,6 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { moneyMovesOf } from '@storefront/core/rules/orders/moneyMoves';
 import { hasReachedSeller, holdsCouponUse } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn, keptTotal } from '@storefront/core/rules/orders/orderMoney';
+import { unitsOnHold } from '@storefront/core/rules/till/stockCounts';
 import { quarterHourOf } from '../../features/orders/effects/money';
 
 /** Sums by key. A key that was never added to is 0. */
@@ -18,6 +19,7 @@ class Tally extends Map<string, number> {
 /** What the orders say that the other tables should hold. */
 export class OrderTotals {
   stockTaken = new Tally();
+  stockHeld = new Tally();
   giftValueKept = new Tally();
   couponUses = new Tally();
   onlineCouponUses = new Tally();
@@ -31,6 +33,7 @@ export class OrderTotals {
 
   add(order: ShopOrder): void {
     for (const line of order.lines) this.stockTaken.add(line.productId, line.takenQty - line.restockedQty);
+    for (const [productId, units] of unitsOnHold(order)) this.stockHeld.add(productId, units);
     this.giftValueKept.add(order.giftCardId, keptIn(order, 'giftCard'));
     this.couponUses.add(order.couponId, Number(holdsCouponUse(order)));
     if (order.channel === 'online') this.onlineCouponUses.add(order.couponId, Number(holdsCouponUse(order)));

@@ -6,6 +6,7 @@ import type { OrderCart } from '@storefront/core/contract/orders';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { openOrder } from '@storefront/core/rules/orders/newOrder';
 import { keptFromSeller } from '@storefront/core/rules/orders/orderFacts';
+import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { conflict, missing } from '@storefront/core/rules/refusal';
 import { takesCardsOnline } from '../../gateways/payment/gateway';
@@ -60,6 +61,12 @@ export async function placeBuyerOrder(tx: StoreTx, buyer: Account, body: BodyOf<
   const customer = await customerForBuyer(tx, buyer, body.customer);
   const contact = { name: body.customer.name, phone: body.customer.phone ?? null, email: buyer.email };
   const order = { ...(await orderFromCart(tx, store, { ...customer, ...contact }, body)), buyerId: buyer.id };
+  if (isPausedAt(store, tx.now)) {
+    throw conflict(
+      'store_paused',
+      store.pauseMessage ?? 'This shop has paused its online orders. Order for a later time, or try again then.'
+    );
+  }
   return order.paymentMethod === 'card' && order.due > 0 ? holdForCard(tx, order) : saveOrder(tx, null, order);
 }
 

@@ -26,13 +26,14 @@ async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): P
   const onSale = sql<SqlBool>`${wanted} and active = 1 and deleted = 0`;
   const products = await db
     .selectFrom('products')
-    .select(['id', 'name', 'price', 'wholesalePrice', 'stock', 'lowStockAt', 'barcodeKey', 'sku', 'photos'])
+    .select(['id', 'name', 'price', 'wholesalePrice', 'stock', 'madeToOrder', 'lowStockAt', 'barcodeKey', 'sku', 'photos'])
     .where(onSale)
     .execute();
   const services = await db.selectFrom('services').select(['id', 'name', 'price']).where(onSale).execute();
-  const notStocked = { wholesalePrice: null, stock: null, lowStockAt: 0, barcodeKey: null, sku: null, photos: '[]' };
+  const notStocked = { wholesalePrice: null, stock: null, madeToOrder: 0, lowStockAt: 0, barcodeKey: null, sku: null, photos: '[]' };
   return [...products, ...services.map(service => ({ ...service, ...notStocked }))].map(({ photos, ...item }) => ({
     ...item,
+    madeToOrder: item.madeToOrder === 1,
     photo: (JSON.parse(photos) as string[])[0] ?? null,
     searchText: searchTextOf([item.name, item.sku]),
   }));

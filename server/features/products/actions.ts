@@ -1,7 +1,8 @@
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
-import { conflict } from '@storefront/core/rules/refusal';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs } from '../../db/lists';
 import { ownPhotoPaths, releasePhotos } from '../photos/actions';
 import type { StoreTx } from '../../store/storeWriter';
@@ -10,6 +11,9 @@ import { moveStock } from './stockLedger';
 import type { Tables } from '../../db/tables';
 
 const DEFAULTS = {
+  stock: 0,
+  held: 0,
+  madeToOrder: false,
   description: '',
   wholesalePrice: null,
   sku: null,
@@ -20,14 +24,21 @@ const DEFAULTS = {
   active: true,
 };
 
-/** Every column but the id and the stock, which only the ledger writes. */
-function columnsOf({ id, storeId, stock, ...product }: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'deleted'> {
+/** Every column but the id and the counts, which only the ledger writes. */
+function columnsOf({
+  id,
+  storeId,
+  stock,
+  held,
+  ...product
+}: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'held' | 'deleted'> {
   return {
     ...product,
     ...listedAs(id, product.name, [product.name, product.sku, product.barcode]),
     photos: JSON.stringify(product.photos),
     shippable: Number(product.shippable),
     active: Number(product.active),
+    madeToOrder: Number(product.madeToOrder),
     barcodeKey: product.barcode && barcodeKey(product.barcode),
   };
 }
@@ -37,7 +48,7 @@ export async function addProduct(tx: StoreTx, body: BodyOf<'POST /stores/:id/pro
   const product = { ...ids, ...DEFAULTS, ...body, photos: await ownPhotoPaths(tx, body.photos ?? []), updatedAt: tx.now };
   await tx.db
     .insertInto('products')
-    .values({ ...ids, ...columnsOf(product), stock: 0, deleted: 0 })
+    .values({ ...ids, ...columnsOf(product), stock: 0, held: 0, deleted: 0 })
     .execute();
   await moveStock(tx, [{ productId: product.id, cause: 'opening', change: product.stock, writtenOff: 0, orderId: null }]);
   return product;
@@ -61,6 +72,21 @@ export async function editProduct(
   if (change === 0) tx.emit({ type: 'product.changed', recordId: id });
   else await moveStock(tx, [{ productId: id, cause: 'count', change, writtenOff: 0, orderId: null }]);
   return product;
+}
+
+/** Names no count, so a sale in between is no conflict. */
+export async function adjustStock(
+  tx: StoreTx,
+  productId: string,
+  { cause, qty }: BodyOf<'POST /stores/:id/products/:productId/stock'>
+): Promise<ShopProduct> {
+  const { stock, madeToOrder } = await loadProduct(tx, productId);
+  const change = cause === 'received' ? qty : -qty;
+  if (stock + change > LIMITS.stock) throw invalidField('qty', `The stock cannot pass ${LIMITS.stock}.`);
+  if (madeToOrder) throw conflict('wrong_status', 'This product is made to order, so it has no count.');
+  if (stock + change < 0) throw conflict('short_stock', `Only ${stock} are in stock.`);
+  await moveStock(tx, [{ productId, cause, change, writtenOff: 0, orderId: null }]);
+  return loadProduct(tx, productId);
 }
 
 export async function hideProduct(tx: StoreTx, id: string): Promise<void> {

@@ -4,15 +4,21 @@ import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { found } from '@storefront/core/rules/refusal';
-import type { StockLevels } from '@storefront/core/rules/orders/shortages';
+import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import { matching, pageThrough } from '../../db/lists';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
-const IS_LOW = sql<boolean>`(active = 1 and stock <= "lowStockAt")`;
+const IS_LOW = sql<boolean>`(active = 1 and "madeToOrder" = 0 and stock <= "lowStockAt")`;
 
 function toProduct({ sortKey, searchText, barcodeKey, deleted, ...row }: Tables['products']): ShopProduct {
-  return { ...row, photos: JSON.parse(row.photos), shippable: row.shippable === 1, active: row.active === 1 };
+  return {
+    ...row,
+    photos: JSON.parse(row.photos),
+    shippable: row.shippable === 1,
+    active: row.active === 1,
+    madeToOrder: row.madeToOrder === 1,
+  };
 }
 
 export async function loadProduct({ db, storeId }: StoreScope, id: string): Promise<ShopProduct> {
@@ -37,12 +43,17 @@ export async function productsById({ db, storeId }: StoreScope, ids: string[]): 
 /** The stock of the products on a store's own order lines. */
 export async function stockFor({ db }: StoreScope, lines: readonly { productId: string | null }[]): Promise<StockLevels> {
   const ids = [...new Set(lines.flatMap(line => line.productId ?? []))];
-  const rows = ids.length === 0 ? [] : await db.selectFrom('products').select(['id', 'stock']).where('id', 'in', ids).execute();
-  return new Map(rows.map(row => [row.id, row.stock]));
+  const rows =
+    ids.length === 0 ? [] : await db.selectFrom('products').select(['id', 'stock', 'madeToOrder']).where('id', 'in', ids).execute();
+  return new Map(rows.map(row => [row.id, supplyOf({ stock: row.stock, madeToOrder: row.madeToOrder === 1 })]));
 }
 
 export function listProducts({ db, storeId }: StoreScope, query: QueryOf<'GET /stores/:id/products'>): Promise<Page<ShopProduct>> {
-  let rows = db.selectFrom('products').selectAll().where('storeId', '=', storeId).where('deleted', '=', 0).where(matching(query.q));
+  let rows = db.selectFrom('products').selectAll().where('storeId', '=', storeId).where('deleted', '=', 0);
+  const { q, sku } = query;
+  if (q) rows = rows.where(eb => eb.or([matching(q), eb('barcodeKey', '=', barcodeKey(q))]));
+  // Both databases lower only A to Z in this column.
+  if (sku !== undefined) rows = rows.where(sql<boolean>`lower(sku) = ${sku.replace(/[A-Z]/g, letter => letter.toLowerCase())}`);
   if (query.barcode !== undefined) rows = rows.where('barcodeKey', '=', barcodeKey(query.barcode));
   if (query.active !== undefined) rows = rows.where('active', '=', Number(query.active));
   if (query.lowStock) rows = rows.where(IS_LOW);

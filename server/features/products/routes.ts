@@ -1,9 +1,10 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
+import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import type { Api } from '../../http/api';
 import { findBuyerCustomer } from '../customers/queries';
 import { loadPublishedStore } from '../stores/queries';
-import { addProduct, editProduct, hideProduct } from './actions';
+import { addProduct, adjustStock, editProduct, hideProduct } from './actions';
 import { listProducts, loadProduct } from './queries';
 
 export function productRoutes({ handle, backend }: Api): void {
@@ -16,6 +17,9 @@ export function productRoutes({ handle, backend }: Api): void {
   handle('POST /stores/:id/products', call => call.write(tx => addProduct(tx, call.body).then(shown)));
   handle('GET /stores/:id/products/:productId', call => loadProduct(call, call.params.productId).then(shown));
   handle('PATCH /stores/:id/products/:productId', call => call.write(tx => editProduct(tx, call.params.productId, call.body).then(shown)));
+  handle('POST /stores/:id/products/:productId/stock', call =>
+    call.write(tx => adjustStock(tx, call.params.productId, call.body).then(shown))
+  );
   handle('DELETE /stores/:id/products/:productId', call => call.write(tx => hideProduct(tx, call.params.productId)));
 
   handle('GET /buyer/stores/:id/products', async ({ db, params, query, account }) => {
@@ -24,8 +28,9 @@ export function productRoutes({ handle, backend }: Api): void {
     const customer = await findBuyerCustomer(scope, account);
     const page = await listProducts(scope, { ...query, active: true });
     const items = page.items.map(product => {
-      const { id, storeId, name, description, photos, shippable, stock } = shown(product);
-      return { id, storeId, name, description, photos, shippable, price: unitPriceFor(product, audience, customer), inStock: stock > 0 };
+      const { id, storeId, name, description, photos, shippable, madeToOrder } = shown(product);
+      const price = unitPriceFor(product, audience, customer);
+      return { id, storeId, name, description, photos, shippable, madeToOrder, price, inStock: supplyOf(product) > 0 };
     });
     return { ...page, items };
   });

@@ -22,3 +22,12 @@ export async function moveStock(tx: StoreTx, changes: StockChange[]): Promise<vo
   }
   await tx.db.insertInto('stockMoves').values(rows).execute();
 }
+
+export async function changeHeld(tx: StoreTx, productId: string, change: number): Promise<void> {
+  await tx.db
+    .updateTable('products')
+    .set(eb => ({ held: eb('held', '+', change) }))
+    .where('id', '=', productId)
+    .execute();
+  tx.emit({ type: 'product.changed', recordId: productId });
+}

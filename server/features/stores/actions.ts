@@ -4,7 +4,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { FIRST_COUNTERS } from '../../store/counters';
-import { loadStore } from './queries';
+import { loadStore, withoutEndedPause } from './queries';
 import type { StoreTx } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -12,6 +12,8 @@ const DEFAULTS = {
   lat: null,
   lng: null,
   published: false,
+  pausedUntil: null,
+  pauseMessage: null,
   deliveryRates: { base: 0, perKm: 0, perKg: 0 },
   notifications: { newOrderAlert: true, newBookingAlert: true, newOrderMail: false, buyerMail: true },
 };
@@ -55,10 +57,11 @@ async function hasPrices({ db, storeId }: StoreTx): Promise<boolean> {
 }
 
 export async function editStore(tx: StoreTx, body: BodyOf<'PATCH /stores/:id'>): Promise<ShopStore> {
-  const before = await loadStore(tx);
+  const before = withoutEndedPause(await loadStore(tx), tx.now);
   // The old coordinates would send a driver to the old address.
   const hasMoved = body.pickupAddress !== undefined && body.pickupAddress !== before.pickupAddress;
-  const store = edited(hasMoved ? { ...before, lat: null, lng: null } : before, body);
+  const kept = { ...before, ...(hasMoved && { lat: null, lng: null }), ...(body.pausedUntil === null && { pauseMessage: null }) };
+  const store = withoutEndedPause(edited(kept, body), tx.now);
   if (store.currency !== before.currency && (await hasPrices(tx))) {
     throw conflict('currency_locked', 'The currency cannot change once something has a price.');
   }

@@ -1,4 +1,5 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { found, missing } from '@storefront/core/rules/refusal';
 import type { StoreScope } from '../../store/storeWriter';
 
@@ -11,6 +12,9 @@ export async function loadStore({ db, storeId }: StoreScope): Promise<ShopStore>
     notifications: JSON.parse(row.notifications),
   };
 }
+
+export const withoutEndedPause = (store: ShopStore, now: string): ShopStore =>
+  store.pausedUntil && !isPausedAt(store, now) ? { ...store, pausedUntil: null, pauseMessage: null } : store;
 
 /** To a buyer, an unpublished store does not exist. */
 export async function loadPublishedStore(scope: StoreScope): Promise<ShopStore> {

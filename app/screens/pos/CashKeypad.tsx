@@ -1,0 +1,108 @@
+import { amountAsText, minorDigits } from '@storefront/core/rules/money/amounts';
+import { afterKey, keyedAmount, roundTenders } from '@storefront/core/rules/till/cashKeys';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { ChipChoices } from '../../components/Chip';
+import { Copy } from '../../components/Copy';
+import { Icon } from '../../components/Icon';
+import { Stack } from '../../components/Stack';
+import { useFormats } from '../../contexts/shop';
+import { deviceLanguage } from '../../services/device/deviceLanguage';
+import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
+
+interface Props {
+  total: number;
+  /** What was keyed in. Nothing means the exact amount. */
+  keyed: string;
+  onChange: (keyed: string) => void;
+}
+
+export const cashReceived = (keyed: string, total: number, currency: string): number =>
+  keyed === '' ? total : keyedAmount(keyed, minorDigits(currency));
+
+const decimalMark = (): string => (1.5).toLocaleString(deviceLanguage()).replace(/\p{Nd}/gu, '');
+
+/** Keys and no text field, so that a scanner cannot type here and no separator can be misread. */
+export function CashKeypad({ total, keyed, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { money, currency } = useFormats();
+  const [mark] = useState(decimalMark);
+  const [isFromChip, setIsFromChip] = useState(false);
+  const digits = minorDigits(currency);
+  const received = cashReceived(keyed, total, currency);
+  const isShort = received < total;
+  const rounded = roundTenders(total, 10 ** digits).map(value => ({ value, label: money(value) }));
+  const rows = [[...'123'], [...'456'], [...'789'], [digits > 0 ? '.' : '000', '0', 'erase']];
+  const spoken: Record<string, string> = { '.': t('pos.keypad.decimal'), erase: t('pos.keypad.erase') };
+
+  function pick(value: number): void {
+    setIsFromChip(true);
+    onChange(value === total ? '' : amountAsText(value, currency));
+  }
+  function press(key: string): void {
+    setIsFromChip(false);
+    onChange(afterKey(isFromChip ? '' : keyed, key, digits));
+  }
+
+  return (
+    <Stack>
+      <Stack row spread wrap testID="cash-figures">
+        <Stack gap="none">
+          <Copy variant="small" color="muted">
+            {t('pos.tendered')}
+          </Copy>
+          <Copy live variant="figure" color={keyed === '' ? 'muted' : 'text'}>
+            {money(received)}
+          </Copy>
+        </Stack>
+        <Stack gap="none" style={styles.outcome}>
+          <Copy variant="small" color="muted">
+            {isShort ? t('pos.tenderedShort') : t('pos.change')}
+          </Copy>
+          <Copy variant="figure" color={isShort ? 'danger' : 'success'}>
+            {money(Math.abs(received - total))}
+          </Copy>
+        </Stack>
+      </Stack>
+      <ChipChoices
+        label={t('pos.quickAmounts')}
+        choices={[{ value: total, label: t('pos.exact') }, ...rounded]}
+        value={received}
+        onChange={pick}
+      />
+      <View role="group" aria-label={t('pos.keypad.label')} style={styles.keys}>
+        {rows.map(row => (
+          <Stack row key={row[0]}>
+            {row.map(key => (
+              <Pressable
+                key={key}
+                role="button"
+                aria-label={spoken[key] ?? key}
+                onPress={() => press(key)}
+                style={({ pressed }) => [styles.key, pressed && styles.pressed]}
+              >
+                {key === 'erase' ? <Icon name="backspace" color="text" /> : <Copy variant="title">{key === '.' ? mark : key}</Copy>}
+              </Pressable>
+            ))}
+          </Stack>
+        ))}
+      </View>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  outcome: { flexGrow: 1, alignItems: 'flex-end' },
+  keys: { gap: SPACE.sm },
+  key: {
+    flex: 1,
+    minHeight: SIZE.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.tones.neutral.tint,
+  },
+  pressed: { backgroundColor: colors.divider },
+}));
