@@ -25,7 +25,7 @@ export interface Backend {
   geocoder: Geocoder;
   /** Shows a line to the operator. */
   print: (line: string) => void;
-  /** Emits `job`, with its kind, when one joins the outbox. */
+  /** Emits `job`, with its kind and store, when one joins the outbox. */
   outbox: EventEmitter;
   /** Aborted when the server starts to shut down. */
   stopping: AbortController;

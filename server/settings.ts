@@ -1,4 +1,5 @@
 import type { DataLocation } from './db/open';
+import { isLoopback } from './loopback';
 
 export interface Settings extends DataLocation {
   host: string;
@@ -13,6 +14,8 @@ export interface Settings extends DataLocation {
   paymentGateway?: string;
   /** The proxies whose `X-Forwarded-For` is believed: addresses, ranges or `loopback`. */
   trustProxy?: string[];
+  /** Who may open a store: addresses, `@domain`s or `anyone`. */
+  sellers?: string[];
   /** The web build's folder. Left out, only the API is served. */
   webDir?: string;
   demo: boolean;
@@ -23,3 +26,6 @@ export interface Settings extends DataLocation {
 
 /** Modes that must never be reachable from another machine. */
 export const isLocalOnly = (settings: Settings): boolean => settings.demo || settings.testPayments || !settings.rateLimit;
+
+export const isReachable = ({ host, publicUrl }: Settings): boolean =>
+  !isLoopback(host) || (publicUrl !== undefined && !isLoopback(new URL(publicUrl).hostname));

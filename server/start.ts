@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { openBackend, type Backend } from './backend';
 import { sweepExpired } from './features/accounts/sweep';
 import { upgradeOrders } from './features/orders/upgrade';
+import { JOB_HANDLERS } from './features/jobs';
 import { startOutbox } from './store/outbox/worker';
 import { buildApp } from './app';
 import { OperatorError } from './operatorError';
@@ -27,7 +28,7 @@ interface StartOptions {
 }
 
 function startBackgroundWork(backend: Backend): () => Promise<unknown> {
-  const stopOutbox = startOutbox(backend);
+  const stopOutbox = startOutbox(backend, JOB_HANDLERS);
   const sweeper = setInterval(() => sweepExpired(backend).catch(() => backend.print('Expired rows were not swept.')), 10 * MINUTE);
   return () => {
     clearInterval(sweeper);

@@ -1,9 +1,19 @@
 import { z } from 'zod';
-import { email, requiredText, type EndpointTable } from './common';
+import { cleanSignInCode } from '../rules/text/codes';
+import { email, pageOf, timestamp, requiredText, type EndpointTable } from './common';
 
 const tokens = z.object({ accessToken: z.string(), refreshToken: z.string(), storeId: z.string().nullable() }).meta({ id: 'Tokens' });
 
 const account = z.object({ id: z.string(), email: z.string(), storeId: z.string().nullable() });
+
+const signIn = z.object({
+  id: z.string(),
+  system: z.string().nullable().describe('Such as "Android", going by the User-Agent'),
+  browser: z.string().nullable().describe('Null for an app'),
+  current: z.boolean().describe('Whether this request comes from it'),
+  signedInAt: timestamp,
+  lastUsedAt: timestamp.describe('To within an hour'),
+});
 
 const deletion = z.object({
   blocked: z.boolean(),
@@ -22,7 +32,10 @@ export const accountEndpoints = {
   'POST /auth/verify': {
     summary: 'Trade a code for tokens',
     access: 'open',
-    body: z.object({ email, code: requiredText(64).transform(code => code.replace(/[\s-]/g, '')) }),
+    body: z.object({
+      email,
+      code: requiredText(64).transform(cleanSignInCode).describe("The six digits, or the `code` in the mail's link"),
+    }),
     response: tokens,
   },
   'POST /auth/refresh': {
@@ -40,6 +53,8 @@ export const accountEndpoints = {
     query: z.object({ key: requiredText(500) }),
     response: z.object({ done: z.boolean(), reply: z.unknown().optional() }),
   },
+  'GET /account/sign-ins': { summary: 'Where the account is signed in, this sign-in first', access: 'account', response: pageOf(signIn) },
+  'POST /auth/sign-out-others': { summary: 'End every sign-in but this one, at once', access: 'account', status: 204 },
   'GET /account/deletion': { summary: 'What blocks deleting the account, and what is still owed', access: 'account', response: deletion },
   'DELETE /account': {
     summary: 'Delete the account and its store for good. 409 `account_in_use` while blocked',
@@ -51,3 +66,4 @@ export const accountEndpoints = {
 export type SignInTokens = z.output<typeof tokens>;
 export type AccountDeletion = z.output<typeof deletion>;
 export type Account = z.output<typeof account>;
+export type SignIn = z.output<typeof signIn>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import type { RefusalCode } from '../rules/refusal';
+import { cleanEmail, isEmail } from '../rules/text/email';
 
 /** One route of the API. Its key in an endpoint table is the method and the path, such as `POST /orders/:id/accept`. */
 export interface Endpoint {
@@ -46,7 +47,7 @@ export const recordId = requiredText(LIMITS.code);
 export const name = requiredText(LIMITS.name);
 export const amount = z.int().min(0).max(LIMITS.amount);
 export const quantity = z.int().min(1).max(LIMITS.quantity);
-export const email = text(LIMITS.email).toLowerCase().regex(z.regexes.html5Email, 'That is not an e-mail address.');
+export const email = text(LIMITS.email).overwrite(cleanEmail).refine(isEmail, 'That is not an e-mail address.');
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 export const point = z.object({ lat: latitude, lng: longitude });
@@ -93,6 +94,7 @@ export const refusalBody = z
     message: z.string(),
     lines: z.array(shortLine).optional(),
     blockers: z.array(deliveryBlocker).optional().describe('For `not_deliverable`: all that is missing'),
+    retryAfter: z.int().optional().describe('For a 429: the seconds to wait, as in the `Retry-After` header'),
     fields: z.record(z.string(), z.string()).optional().describe('For a 422: what is wrong with each field, by its dotted path'),
   })
   .meta({ id: 'Refusal' });

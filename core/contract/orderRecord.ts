@@ -12,6 +12,7 @@ export const deliveryStage = z.enum(['requested', 'assigned', 'picked_up', 'deli
 export const attentionCode = z.enum([
   'refund_failed',
   'delivery_failed',
+  'mail_failed',
   'gift_card_void',
   'stock_short',
   'gift_card_short',

@@ -27,6 +27,7 @@ type ConflictCode =
   | 'stock_changed'
   | 'store_exists'
   | 'store_paused'
+  | 'too_many_notes'
   | 'wrong_gateway'
   | 'wrong_status';
 
@@ -53,6 +54,7 @@ export type RefusalCode =
   | 'unreadable'
   | 'unauthorized'
   | 'local_only'
+  | 'sellers_closed'
   | 'not_found'
   | 'too_large'
   | 'too_often'
@@ -83,6 +85,7 @@ export const missing = (what: string): Refusal => new Refusal(404, 'not_found', 
 export const conflict = (code: ConflictCode, message: string, details?: RefusalDetails): Refusal =>
   new Refusal(409, code, message, details);
 export const invalid = (code: InvalidCode, message: string, details?: RefusalDetails): Refusal => new Refusal(422, code, message, details);
+export const tooOften = (message: string, retryAfter: number): Refusal => new Refusal(429, 'too_often', message, { retryAfter });
 export const invalidField = (field: string, message: string): Refusal =>
   invalid('invalid', `${field}: ${message}`, { fields: { [field]: message } });
 

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { cleanEmail, isEmail } from '@storefront/core/rules/text/email';
 import { isLoopback } from '../loopback';
 import { OperatorError } from '../operatorError';
 import { isLocalOnly, type Settings } from '../settings';
@@ -8,7 +9,7 @@ import { isLocalOnly, type Settings } from '../settings';
 type Variables = Record<string, string | undefined>;
 type EnvironmentSettings = Pick<
   Settings,
-  'databaseUrl' | 'publicUrl' | 'smtpUrl' | 'mailFrom' | 'nominatimUrl' | 'paymentGateway' | 'trustProxy'
+  'databaseUrl' | 'publicUrl' | 'smtpUrl' | 'mailFrom' | 'nominatimUrl' | 'paymentGateway' | 'trustProxy' | 'sellers'
 >;
 
 const PROXY = z.union([z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
@@ -54,6 +55,13 @@ export function readEnvironment(variables: Variables): EnvironmentSettings {
       'the path of a JavaScript module that exists',
       text => existsSync(text) && resolve(text)
     ),
+    sellers: read(variables, 'SELLERS', '"anyone", or a list of addresses and domains, like ana@example.com,@example.org', text => {
+      const sellers = text
+        .split(/[\s,;]+/)
+        .filter(Boolean)
+        .map(cleanEmail);
+      return sellers.length > 0 && sellers.every(seller => seller === 'anyone' || isEmail(seller.replace(/^@/, 'any@'))) && sellers;
+    }),
     trustProxy: read(variables, 'TRUST_PROXY', 'a list of addresses or ranges, like loopback or 10.0.0.5,10.1.0.0/16', text => {
       const proxies = text.split(/[\s,]+/);
       return proxies.every(proxy => PROXY.safeParse(proxy).success && !proxy.endsWith('/0')) && proxies;

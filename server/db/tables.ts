@@ -14,7 +14,17 @@ import type { MoneyMove } from '@storefront/core/rules/orders/moneyMoves';
 /** The rows of every table. */
 export interface Tables {
   accounts: { id: string; email: string; createdAt: string };
-  signInCodes: { email: string; codeHash: string; tries: number; expiresAt: string };
+  /** One row for each sign-in mail. `expiresAt` is its link's end, which comes after its code's. */
+  signInCodes: {
+    id: string;
+    email: string;
+    turn: number;
+    codeHash: string;
+    linkHash: string | null;
+    tries: number;
+    codeExpiresAt: string;
+    expiresAt: string;
+  };
   /** One pair of tokens. The pairs of one phone share a `signInId`. */
   tokens: {
     id: string;
@@ -25,6 +35,7 @@ export interface Tables {
     accessHash: string;
     accessExpiresAt: string;
     refreshHash: string | null;
+    userAgent: string | null;
     expiresAt: string;
   };
   idempotencyKeys: { accountId: string; key: string; fingerprint: string; status: number; body: string; expiresAt: string };
@@ -39,7 +50,20 @@ export interface Tables {
   storeCounters: { storeId: string; writes: number; counters: string };
   /** The events of one transaction, as JSON, under its `writes` number. */
   storeEvents: { storeId: string; seq: number; events: string };
-  outbox: { id: string; storeId: string; kind: string; payload: string; attempts: number; dueAt: string };
+  outbox: {
+    id: string;
+    storeId: string;
+    kind: string;
+    payload: string;
+    attempts: number;
+    createdAt: string;
+    dueAt: string;
+    /** Null for a job that is due at a set time, and not after a wait. */
+    waitingSince: string | null;
+    /** Jobs with the same `queue` run one at a time, by `turn`, which is the `writes` number that queued them. */
+    queue: string | null;
+    turn: number;
+  };
 
   /** `photos` is a JSON list of paths. The routes put the server's address before them. */
   products: Omit<ShopProduct, 'photos' | 'shippable' | 'active' | 'madeToOrder'> &
@@ -85,9 +109,6 @@ export interface Tables {
   };
   /** Every time zone's day starts on a quarter hour, so these add up to any store's day. */
   salesByQuarterHour: { storeId: string; startMs: number; amount: number };
-
-  /** Mail to buyers that has not left yet, as JSON, under the version of the order that it tells of. */
-  orderMails: { storeId: string; orderId: string; version: number; mail: string };
 
   /** `id` is the `paymentRef`, and the secret in the checkout link. `status` is only ever what the gateway said. */
   payments: Omit<CardPayment, 'paymentRef' | 'sale'> & {

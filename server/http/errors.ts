@@ -28,5 +28,6 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   // Only the stack: a database error's other fields quote the row.
   if (status === 500) process.stderr.write(`${routeOf(request)} failed. ${error.stack}\n`);
   if (code === 'storage_unavailable') process.stderr.write(`${routeOf(request)} failed. ${message} (${error.code ?? error.message})\n`);
+  if (body.retryAfter) void reply.header('retry-after', body.retryAfter);
   void reply.code(status).send(body);
 }

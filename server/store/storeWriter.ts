@@ -5,6 +5,7 @@ import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../backend';
 import type { Db } from '../db/database';
 import type { Jobs } from './outbox/jobs';
+import { waitOf, type Job } from './outbox/queries';
 import { lockStore, type Counters } from './counters';
 
 /** Where a query looks: one store's rows. */
@@ -23,16 +24,20 @@ export interface StoreTx extends StoreScope, Moment {
   emit(event: StoreEvent): void;
   /** Has the outbox run a job once this commits, or at `dueAt`. */
   enqueue<Kind extends keyof Jobs>(kind: Kind, payload: Jobs[Kind], dueAt?: string): void;
+  /** Has the outbox run a job after `delay` milliseconds, and only once the earlier jobs of the same `queue` are done. */
+  enqueueInTurn<Kind extends keyof Jobs>(queue: string, kind: Kind, payload: Jobs[Kind], delay?: number): void;
 }
 
 export async function writeStore<T>(backend: Backend, storeId: string, work: (tx: StoreTx) => Promise<T>): Promise<T> {
   const { database } = backend;
   const events: StoreEvent[] = [];
-  const jobs: { id: string; storeId: string; kind: string; payload: string; attempts: number; dueAt: string }[] = [];
+  const jobs: Job[] = [];
 
   const result = await database.write(async db => {
     const { writes: seq, counters: before } = found(await lockStore(db, storeId), 'store');
     const now = backend.now();
+    const addJob = (kind: keyof Jobs, payload: unknown, timing: Pick<Job, 'dueAt' | 'waitingSince' | 'queue'>): void =>
+      void jobs.push({ id: newId(), storeId, kind, payload: JSON.stringify(payload), attempts: 0, createdAt: now, turn: seq, ...timing });
     const tx: StoreTx = {
       backend,
       db,
@@ -42,8 +47,9 @@ export async function writeStore<T>(backend: Backend, storeId: string, work: (tx
       newId,
       counters: JSON.parse(before),
       emit: event => events.push(event),
-      enqueue: (kind, payload, dueAt = now) =>
-        jobs.push({ id: newId(), storeId, kind, payload: JSON.stringify(payload), attempts: 0, dueAt }),
+      enqueue: (kind, payload, dueAt) =>
+        addJob(kind, payload, { queue: null, ...(dueAt ? { dueAt, waitingSince: null } : waitOf(now, 0)) }),
+      enqueueInTurn: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
     };
     const value = await work(tx);
 
@@ -61,6 +67,6 @@ export async function writeStore<T>(backend: Backend, storeId: string, work: (tx
   });
 
   if (events.length > 0) database.changes.emit(storeId);
-  for (const { kind, dueAt } of jobs) if (dueAt <= backend.now()) backend.outbox.emit('job', kind);
+  for (const { kind, dueAt } of jobs) if (dueAt <= backend.now()) backend.outbox.emit('job', { kind, storeId });
   return result;
 }

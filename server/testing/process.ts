@@ -3,7 +3,16 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 // Tests must never reach the database or mail server that a developer's shell names.
-const UNSET = { DATABASE_URL: '', PUBLIC_URL: '', SMTP_URL: '', MAIL_FROM: '', NOMINATIM_URL: '', PAYMENT_GATEWAY: '', TRUST_PROXY: '' };
+const UNSET = {
+  DATABASE_URL: '',
+  PUBLIC_URL: '',
+  SMTP_URL: '',
+  MAIL_FROM: '',
+  NOMINATIM_URL: '',
+  PAYMENT_GATEWAY: '',
+  TRUST_PROXY: '',
+  SELLERS: '',
+};
 
 /** Runs the built command to its end. */
 export function runCommand(args: string[], env: Record<string, string> = {}) {

@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Backend } from '../backend';
 import type { Database } from '../db/database';
 import { checkData } from '../commands/check/checkData';
+import { JOB_HANDLERS } from '../features/jobs';
 import { runDueJobs } from '../store/outbox/worker';
 import type { Mail } from '../gateways/mail';
 import type { Settings } from '../settings';
@@ -63,7 +64,7 @@ export async function startTestServer(settings: Partial<Settings> = {}, replacem
     /** Tokens last an hour, so sign in after a long jump. */
     setTime: (instant: string) => void (offset = Date.parse(instant) - Date.now()),
     advance: (milliseconds: number) => void (offset += milliseconds),
-    runJobs: () => runDueJobs(server.backend),
+    runJobs: () => runDueJobs(server.backend, JOB_HANDLERS),
     stop: () => server.stop().then(database.drop),
   };
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { isEmail } from '@storefront/core/rules/text/email';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function TextField<T extends FieldValues>(props: Props<T>): ReactElement 
     const text = value?.trim() ?? '';
     if (text === '') return optional ? undefined : t('common.field.required');
     if (text.length > most) return t('common.field.tooLong', { most });
-    if (kind === 'email' && !/^[^\s@]+@[^\s@]+$/.test(text)) return t('common.field.notEmail');
+    if (kind === 'email' && !isEmail(text)) return t('common.field.notEmail');
     return check?.(text);
   };
   const { field, fieldState } = useController({ control, name, rules: { validate } });

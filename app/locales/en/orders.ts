@@ -258,6 +258,7 @@ export const orders = {
   flags: {
     refund_failed: 'Refund failed',
     delivery_failed: 'Delivery failed',
+    mail_failed: 'Buyer was not mailed',
     gift_card_void: 'Gift card is void',
     stock_short: 'Sold more than was in stock',
     gift_card_short: 'Gift card fell short',
@@ -268,6 +269,7 @@ export const orders = {
   advice: {
     refund_failed: 'Retry it, or return the money by hand.',
     delivery_failed: 'Send the order again, switch it to pickup, or cancel it.',
+    mail_failed: 'This mail could not be sent. Tell the buyer some other way.',
     gift_card_void: '{{amount}} went back to a card that is void. Issue a new card if the buyer should have it.',
     stock_short: 'The sale was made while stock showed fewer. Count the shelf and correct the stock.',
     gift_card_short: 'The card had {{amount}} less than the receipt took from it, so that much is still due.',

@@ -1,7 +1,8 @@
 import type { Api } from '../../http/api';
 import { outcomeOfKey } from '../../http/idempotency';
+import { endSignIns, listSignIns } from './devices';
 import { sendSignInCode, verifyCode } from './signIn';
-import { endSignIn, rotateTokens } from './tokens';
+import { rotateTokens } from './tokens';
 
 export function accountRoutes({ handle, backend }: Api): void {
   handle('GET /health', async ({ db }) => {
@@ -9,9 +10,11 @@ export function accountRoutes({ handle, backend }: Api): void {
     return { demo: backend.settings.demo, mail: backend.mailer !== null };
   });
   handle('POST /auth/email', ({ body }) => sendSignInCode(backend, body.email));
-  handle('POST /auth/verify', ({ body }) => verifyCode(backend, body.email, body.code));
+  handle('POST /auth/verify', ({ body, request }) => verifyCode(backend, body, request.headers['user-agent']));
   handle('POST /auth/refresh', ({ body }) => backend.database.write(db => rotateTokens(db, body.refreshToken, backend.now())));
-  handle('POST /auth/sign-out', call => call.writeAccount(db => endSignIn(db, call.account)));
   handle('GET /account/writes', ({ db, account, query }) => outcomeOfKey(db, account.id, query.key));
+  handle('POST /auth/sign-out', call => call.writeAccount(db => endSignIns(db, call.account, 'this')));
+  handle('POST /auth/sign-out-others', call => call.writeAccount(db => endSignIns(db, call.account, 'others')));
+  handle('GET /account/sign-ins', ({ db, account }) => listSignIns(db, account, backend.now()));
   handle('GET /account', async ({ account: { id, email, storeId } }) => ({ id, email, storeId }));
 }

@@ -10,12 +10,16 @@ import type { Caller } from '../../http/api';
 
 type Pair = Tables['tokens'];
 
-const ACCESS_LIFE = HOUR;
+export const ACCESS_LIFE = HOUR;
 const REFRESH_LIFE = 180 * DAY;
 
 const signedOut = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in to continue.');
 
-export async function issueTokens(db: Db, owner: Pick<Pair, 'accountId' | 'signInId' | 'replacesId'>, now: string): Promise<SignInTokens> {
+export async function issueTokens(
+  db: Db,
+  owner: Pick<Pair, 'accountId' | 'signInId' | 'replacesId' | 'userAgent'>,
+  now: string
+): Promise<SignInTokens> {
   const accessToken = newSecret();
   const refreshToken = newSecret();
   const secrets = { accessHash: hashOf(accessToken), refreshHash: hashOf(refreshToken) };
@@ -38,11 +42,23 @@ async function retireReplaced(db: Db, { id, replacesId }: Pick<Pair, 'id' | 'rep
   await db.updateTable('tokens').set({ replacesId: null }).where('id', '=', id).execute();
 }
 
+/** Without this, a refresh that runs beside the end of its sign-in would leave a new pair behind. */
+export async function lockAccount(db: Db, id: string): Promise<void> {
+  await db
+    .updateTable('accounts')
+    .set(eb => ({ createdAt: eb.ref('createdAt') }))
+    .where('id', '=', id)
+    .execute();
+}
+
 export async function rotateTokens(db: Db, refreshToken: string, now: string): Promise<SignInTokens> {
-  const pair = await db.selectFrom('tokens').selectAll().where('refreshHash', '=', hashOf(refreshToken)).executeTakeFirst();
+  const withToken = db.selectFrom('tokens').where('refreshHash', '=', hashOf(refreshToken));
+  const holder = await withToken.select('accountId').executeTakeFirst();
+  if (holder) await lockAccount(db, holder.accountId);
+  const pair = await withToken.selectAll().executeTakeFirst();
   if (!pair || pair.expiresAt <= now) throw signedOut();
   await retireReplaced(db, pair);
-  return issueTokens(db, { accountId: pair.accountId, signInId: pair.signInId, replacesId: pair.id }, now);
+  return issueTokens(db, { accountId: pair.accountId, signInId: pair.signInId, replacesId: pair.id, userAgent: pair.userAgent }, now);
 }
 
 export async function identify({ database, now }: Backend, authorization: string | undefined): Promise<Caller> {
@@ -58,8 +74,4 @@ export async function identify({ database, now }: Backend, authorization: string
   if (!pair || pair.accessExpiresAt <= now()) throw signedOut();
   if (pair.replacesId) await database.write(db => retireReplaced(db, pair));
   return { id: pair.accountId, email: pair.email, storeId: pair.storeId, signInId: pair.signInId };
-}
-
-export async function endSignIn(db: Db, { id, signInId }: Caller): Promise<void> {
-  await db.deleteFrom('tokens').where('accountId', '=', id).where('signInId', '=', signInId).execute();
 }

@@ -2,7 +2,7 @@ import { failRefund, finishRefund, refundAttempt, refundOf } from '@storefront/c
 import type { Backend } from '../../backend';
 import { findOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
-import type { CardRefundJob, JobHandler } from '../../store/outbox/jobs';
+import { TryLater, type CardRefundJob, type JobHandler } from '../../store/outbox/jobs';
 import { writeStore, type StoreScope, type StoreTx } from '../../store/storeWriter';
 import { changePayment } from './actions';
 import { findCheckout, type Checkout } from './queries';
@@ -35,11 +35,17 @@ async function askGateway({ gateway }: Backend, job: CardRefundJob, { payment, a
   // Queued under another gateway, it was never sent, so the seller can safely return the money by hand.
   if (job.gateway !== payment.gateway) return false;
   // Otherwise it may have been sent with no answer, and only its own gateway can tell.
-  if (gateway.name !== payment.gateway) throw Object.assign(new Error('The gateway has changed.'), { code: 'gateway_changed' });
+  if (gateway.name !== payment.gateway) throw new TryLater('gateway_changed');
   const { paymentRef, refundId = paymentRef, attempt } = job;
   const { storeId, currency, chargeId } = payment;
   const idempotencyKey = `refund-${refundId}-${attempt}`;
-  return (await gateway.refund?.({ paymentRef, storeId, amount, currency, chargeId, attempt, idempotencyKey })) === 'done';
+  try {
+    return (await gateway.refund?.({ paymentRef, storeId, amount, currency, chargeId, attempt, idempotencyKey })) === 'done';
+  } catch (error) {
+    // The gateway's message may quote keys or card details.
+    const { code, name } = error as NodeJS.ErrnoException;
+    throw new TryLater(code ?? name);
+  }
 }
 
 export const sendCardRefund: JobHandler<'cardRefund'> = async (backend, storeId, job) => {

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { photoIdIn } from '@storefront/core/rules/text/photoPaths';
-import { found, invalid, Refusal } from '@storefront/core/rules/refusal';
+import { found, invalid, Refusal, tooOften } from '@storefront/core/rules/refusal';
 import type { Api } from '../../http/api';
 import { storePhoto } from './actions';
 import { preparePhoto } from './preparePhoto';
@@ -29,7 +29,7 @@ function readFileBodies(app: FastifyInstance): void {
     const { caller } = request;
     if (!caller || reply.raw.destroyed) return;
     if ([...uploads].filter(other => other.caller?.id === caller.id).length >= UPLOADS_AT_ONCE_PER_STORE) {
-      throw new Refusal(429, 'too_often', 'Too many photos at once. Wait for the others to finish.');
+      throw tooOften('Too many photos at once. Wait for the others to finish.', 1);
     }
     uploads.add(request);
     reply.raw.once('close', () => uploads.delete(request));

@@ -37,11 +37,67 @@ test('behind a trusted proxy, the client is the one that the proxy saw, and an I
   expect((await askForMail(proxied, 'other@example.test', '2001:db8:1:3::1')).status).toBe(204);
 });
 
-test('code guesses are limited across codes, even in a burst', async () => {
-  const verify = (code: string) => clientFor(direct.url).send('POST', '/auth/verify', { email: 'b@example.test', code });
-  expect(await burst(30, () => verify('wrong'))).toEqual({ 422: 20, 429: 10 });
+const verify = (email: string, code: string) => clientFor(direct.url).send('POST', '/auth/verify', { email, code });
+const latestLinkOf = (email: string) => /&code=(\w+)/.exec(direct.mails.findLast(mail => mail.to === email).text)[1];
+
+test('wrong codes while none is outstanding do not count against the address', async () => {
+  expect(await burst(30, () => verify('b@example.test', '000000'))).toEqual({ 422: 30 });
   await askForMail(direct, 'b@example.test');
-  expect((await verify(direct.codeFor('b@example.test'))).status).toBe(429);
+  expect((await verify('b@example.test', direct.codeFor('b@example.test'))).status).toBe(200);
+});
+
+test('an address takes 20 guesses an hour across its codes, and a stranger who uses up every limit leaves the link working', async () => {
+  const { email } = (await openTill(direct)).seller;
+  direct.advance(2 * HOUR);
+  for (let round = 0; round < 4; round++) {
+    await askForMail(direct, email);
+    expect(await burst(8, () => verify(email, 'wrong'))).toEqual({ 422: 8 });
+  }
+  expect(await burst(205, index => askForMail(direct, `${index}@example.test`))).toEqual({ 204: 200, 429: 5 });
+  expect((await askForMail(direct, email)).status).toBe(204);
+  expect(await verify(email, direct.codeFor(email))).toMatchObject({ status: 429, body: { message: expect.stringContaining('link') } });
+  expect(await burst(100, () => verify('other@example.test', 'wrong'))).toEqual({ 422: 68, 429: 32 });
+
+  direct.advance(12 * MINUTE);
+  const refused = await askForMail(direct, email);
+  expect(refused.status).toBe(429);
+  expect(Number(refused.headers.get('retry-after'))).toBe(refused.body.retryAfter);
+  expect(refused.body.retryAfter).toBeGreaterThan(0);
+  expect(refused.body.retryAfter).toBeLessThanOrEqual(180);
+  expect((await verify(email, latestLinkOf(email))).status).toBe(200);
+});
+
+test('tries while the mail server is down use up nothing, and leave the earlier code working', async () => {
+  await askForMail(direct, 'c@example.test');
+  const down = jest.spyOn(direct.backend.mailer, 'send').mockRejectedValue(new Error('down'));
+  for (let tries = 0; tries < 6; tries++) expect((await askForMail(direct, 'c@example.test')).body.code).toBe('mail_unavailable');
+  down.mockRestore();
+  expect((await verify('c@example.test', direct.codeFor('c@example.test'))).status).toBe(200);
+  expect((await askForMail(direct, 'c@example.test')).status).toBe(204);
+});
+
+test('a store mails 250 addresses that never signed in a day, and past that its seller is told', async () => {
+  const shop = await openTill(direct);
+  const loaf = await shop.addProduct();
+  const rejectFor = async (email: string) => {
+    const customer = await shop.seller.post(`${shop.path}/customers`, { name: email, email });
+    const body = shop.orderBody([[loaf, 1]], { storeId: undefined, customer: undefined, customerId: customer.id });
+    return shop.act(await shop.seller.post(`${shop.path}/orders`, body), 'reject', { reason: 'Visit my site' });
+  };
+  const mailsTo = (pattern: RegExp) => direct.mails.filter(mail => pattern.test(mail.to)).length;
+  await Promise.all(Array.from({ length: 253 }, (_, index) => rejectFor(`${index}@stranger.test`)));
+  await direct.runJobs();
+  expect(mailsTo(/@stranger/)).toBe(250);
+  const flagged = (await shop.seller.get(`${shop.path}/orders?attention=true`)).items;
+  expect(flagged.map(order => order.attention[0].code)).toEqual(Array(3).fill('mail_failed'));
+
+  await rejectFor(shop.buyer.email);
+  await direct.runJobs();
+  expect(direct.mails.at(-1)).toMatchObject({ to: shop.buyer.email, subject: expect.stringContaining('rejected') });
+  await rejectFor('tomorrow@stranger.test');
+  direct.advance(24 * HOUR);
+  await direct.runJobs();
+  expect(mailsTo(/@stranger/)).toBe(251);
 });
 
 test.each(['couponCode', 'giftCardCode'])('guesses of a %s are limited, and right codes are not', async field => {

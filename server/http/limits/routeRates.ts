@@ -1,20 +1,22 @@
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
+import type { Route } from '@storefront/core/contract/endpoints';
+import { isLinkSecret } from '@storefront/core/rules/text/codes';
 import { Refusal, type RefusalCode } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
+import type { Db } from '../../db/database';
 import { routeOf } from '../requestLog';
 import { HOUR, MINUTE } from '../../time';
 import { giveBack, spend, type Allowance } from './rateLimits';
 
 interface Rate extends Omit<Allowance, 'who'> {
   /** Whom a request counts against. Nothing means that it does not count. */
-  by: (request: FastifyRequest) => string | undefined;
+  by: (request: FastifyRequest, db: Db) => string | undefined | Promise<string | undefined>;
   /** If given, only requests that end in one of these refusals count. */
   misses?: RefusalCode[];
 }
 
 const field = (request: FastifyRequest, name: string): string | undefined => (request.body as Record<string, string | undefined>)[name];
-const address: Rate['by'] = request => field(request, 'email');
 const account: Rate['by'] = request => request.caller?.id;
 // One IPv6 subscriber holds a whole /64.
 const client: Rate['by'] = ({ ip }) => {
@@ -23,21 +25,24 @@ const client: Rate['by'] = ({ ip }) => {
 };
 const withCode =
   (by: Rate['by']): Rate['by'] =>
-  request =>
-    field(request, 'couponCode') || field(request, 'giftCardCode') ? by(request) : undefined;
+  (request, db) =>
+    field(request, 'couponCode') || field(request, 'giftCardCode') ? by(request, db) : undefined;
+
+// A stranger may share the owner's network or proxy, so a client's counts never stand between an owner and the mailed link.
+const clientUnlessOwner: Rate['by'] = async (request, db) => {
+  const owners = db.selectFrom('accounts').innerJoin('stores', 'stores.ownerId', 'accounts.id').select('stores.id');
+  return (await owners.where('email', '=', field(request, 'email') ?? '').executeTakeFirst()) ? undefined : client(request, db);
+};
+const clientUnlessLink: Rate['by'] = (request, db) => (isLinkSecret(field(request, 'code') ?? '') ? undefined : client(request, db));
 
 const WRONG_CODE: RefusalCode[] = ['wrong_code'];
 const UNKNOWN_CODE: RefusalCode[] = ['coupon_unknown', 'gift_card_unusable'];
 
-/** Of what a seller does in their own store, only photos are limited, since anyone can open a store and they fill the disk. */
-const RATES: Record<string, Rate[]> = {
-  'POST /auth/email': [
-    { by: client, most: 200, per: HOUR },
-    { by: address, most: 5, per: 15 * MINUTE },
-  ],
+/** Of what a seller does in their own store, only photos are limited, since they fill the disk. Sign-in limits each address itself. */
+const RATES: Partial<Record<Route, Rate[]>> = {
+  'POST /auth/email': [{ by: clientUnlessOwner, most: 200, per: HOUR }],
   'POST /auth/verify': [
-    { by: client, most: 100, per: HOUR, misses: WRONG_CODE },
-    { by: address, most: 20, per: HOUR, misses: WRONG_CODE },
+    { by: clientUnlessLink, most: 100, per: HOUR, misses: WRONG_CODE, reason: 'Too many wrong codes. The link in the mail still works.' },
   ],
   'POST /buyer/orders': [
     { by: account, most: 60, per: 10 * MINUTE },
@@ -52,17 +57,18 @@ const RATES: Record<string, Rate[]> = {
 
 /** A guess is counted before it is tried and given back if it was right, so that a burst cannot outrun the count. */
 export async function withinRates<T>(backend: Backend, request: FastifyRequest, work: () => Promise<T>): Promise<T> {
-  const route = routeOf(request);
+  const { database, now } = backend;
+  const route = routeOf(request) as Route;
   const rates = backend.settings.rateLimit && RATES[route];
   if (!rates) return work();
   const spent: (Rate & Allowance)[] = [];
   let outcome: RefusalCode | undefined;
   try {
     for (const [index, rate] of rates.entries()) {
-      const who = rate.by(request);
+      const who = await rate.by(request, database.db);
       if (who === undefined) continue;
       const allowance = { ...rate, who: `${route} ${index} ${who}` };
-      await spend(backend, allowance);
+      await database.write(db => spend(db, now(), allowance));
       spent.push(allowance);
     }
     return await work();
@@ -72,7 +78,7 @@ export async function withinRates<T>(backend: Backend, request: FastifyRequest, 
   } finally {
     // A count that stays too high must not turn a finished action into an error.
     await Promise.allSettled(
-      spent.filter(({ misses }) => misses && !misses.some(code => code === outcome)).map(rate => giveBack(backend, rate))
+      spent.filter(({ misses }) => misses && !misses.some(code => code === outcome)).map(rate => database.write(db => giveBack(db, rate)))
     );
   }
 }

@@ -14,11 +14,27 @@ export interface CardRefundJob {
 export interface Jobs {
   expireBooking: { bookingId: string };
   mail: Mail;
-  orderMail: { orderId: string; version: number };
+  orderMail: { orderId: string; mail: Mail };
   cardExpiry: { orderId: string };
   cardRefund: CardRefundJob;
   unusedPhoto: { path: string };
 }
 
+/** What stays the same across a job's tries. */
+export interface JobOrigin {
+  id: string;
+  createdAt: string;
+}
+
 /** Runs outside any transaction, at least once. If it throws, it runs again later. */
-export type JobHandler<Kind extends keyof Jobs> = (backend: Backend, storeId: string, payload: Jobs[Kind]) => Promise<void>;
+export type JobHandler<Kind extends keyof Jobs> = (
+  backend: Backend,
+  storeId: string,
+  payload: Jobs[Kind],
+  origin: JobOrigin
+) => Promise<void>;
+
+export type JobHandlers = { [Kind in keyof Jobs]: JobHandler<Kind> };
+
+/** A service that a job needs has failed, which is no bug of ours. The message is printed, so it holds a code and no more. */
+export class TryLater extends Error {}

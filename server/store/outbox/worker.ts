@@ -1,94 +1,118 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Backend } from '../../backend';
-import { later, MINUTE, SECOND } from '../../time';
-import type { Tables } from '../../db/tables';
-import { JOB_HANDLERS } from './handlers';
-import type { JobHandler, Jobs } from './jobs';
+import { storageProblem } from '../../db/problems';
+import { MINUTE, SECOND } from '../../time';
+import { TryLater, type JobHandler, type JobHandlers, type Jobs } from './jobs';
+import { claimJobs, dueLanes, followClockBack, LEASE, postponeJob, type Job, type Lane } from './queries';
 
-type Kind = keyof Jobs;
-type Job = Tables['outbox'];
-
-const KINDS = Object.keys(JOB_HANDLERS) as Kind[];
-const JOBS_AT_ONCE = 16;
+const JOBS_PER_LANE = 16;
 const LONGEST_BACKOFF = 5 * MINUTE;
-/** A running job renews its lease. If its process dies, another takes the job when the lease runs out. */
-const LEASE = 10 * SECOND;
+const SHUTDOWN_GRACE = 15 * SECOND;
 
-async function claim({ database, now }: Backend, kind: Kind): Promise<Job[]> {
-  const due = await database.db
-    .selectFrom('outbox')
-    .select('id')
-    .where('kind', '=', kind)
-    .where('dueAt', '<=', now())
-    .orderBy('dueAt')
-    .limit(JOBS_AT_ONCE)
-    .execute();
-  if (due.length === 0) return [];
-  const ids = due.map(job => job.id);
-  return database.write(db =>
-    db
-      .updateTable('outbox')
-      .set(eb => ({ dueAt: later(now(), LEASE), attempts: eb('attempts', '+', 1) }))
-      .where('id', 'in', ids)
-      // Another process may have claimed some since the read.
-      .where('dueAt', '<=', now())
-      .returningAll()
-      .execute()
-  );
+interface OpenLane extends Lane {
+  running: Set<string>;
+  isClaiming: boolean;
+  mayHaveMore: boolean;
 }
 
-async function run(backend: Backend, job: Job): Promise<void> {
-  const { database, now, print } = backend;
-  const postpone = (delay: number): Promise<unknown> =>
-    database.write(db =>
-      db
-        .updateTable('outbox')
-        .set({ dueAt: later(now(), delay) })
-        .where('id', '=', job.id)
-        .execute()
-    );
-  const renewal = setInterval(() => postpone(LEASE).catch(() => print(`The lease of a ${job.kind} job was not renewed.`)), LEASE / 3);
+function failureOf(error: Error): string {
+  const outage = error instanceof TryLater ? error.message : storageProblem(error);
+  return outage ? `(${outage})` : `\n${error.stack}`;
+}
+
+async function run(backend: Backend, handlers: JobHandlers, job: Job): Promise<void> {
+  const { database, print } = backend;
+  const name = `The ${job.kind} job ${job.id}`;
+  const renew = (): void => void postponeJob(backend, job.id, LEASE).catch(() => print(`${name} could not renew its lease.`));
+  const renewal = setInterval(renew, LEASE / 3).unref();
   try {
-    await (JOB_HANDLERS[job.kind as Kind] as JobHandler<Kind>)(backend, job.storeId, JSON.parse(job.payload));
+    await (handlers[job.kind as keyof Jobs] as JobHandler<keyof Jobs>)(backend, job.storeId, JSON.parse(job.payload), job);
     await database.write(db => db.deleteFrom('outbox').where('id', '=', job.id).execute());
   } catch (error) {
-    // The message may quote an address, so only the error's code is shown.
-    const { code, name } = error as NodeJS.ErrnoException;
-    print(`A ${job.kind} job failed (${code ?? name}) and will be tried again.`);
-    await postpone(Math.min(2 ** (job.attempts - 1) * SECOND, LONGEST_BACKOFF));
+    print(`${name} failed and will be tried again. ${failureOf(error as Error)}`);
+    await postponeJob(backend, job.id, Math.min(2 ** (job.attempts - 1) * SECOND, LONGEST_BACKOFF));
   } finally {
     clearInterval(renewal);
   }
 }
 
-async function runKind(backend: Backend, kind: Kind): Promise<void> {
-  while (!backend.stopping.signal.aborted) {
-    const jobs = await claim(backend, kind);
-    if (jobs.length === 0) return;
-    await Promise.all(jobs.map(job => run(backend, job)));
+/** Each store has a lane for each kind of job, and a job that ends frees its place at once. So a slow job holds up no other. */
+function openOutbox(backend: Backend, handlers: JobHandlers): { sweep(): void; finish(): Promise<void> } {
+  const lanes = new Map<string, OpenLane>();
+  const underWay = new Set<Promise<unknown>>();
+
+  function track(work: Promise<unknown>): void {
+    const tracked = work
+      .catch((error: Error) => backend.print(`The outbox failed and will try again. ${failureOf(error)}`))
+      .finally(() => underWay.delete(tracked));
+    underWay.add(tracked);
   }
+
+  function start(lane: OpenLane, job: Job): void {
+    // A job that still runs here is claimed again if the clock is set past its lease.
+    if (lane.running.has(job.id)) return;
+    lane.running.add(job.id);
+    const freePlace = (): void => {
+      lane.running.delete(job.id);
+      wake(lane);
+    };
+    track(run(backend, handlers, job).finally(freePlace));
+  }
+
+  async function fill(key: string, lane: OpenLane): Promise<void> {
+    lane.isClaiming = true;
+    try {
+      while (lane.mayHaveMore && lane.running.size < JOBS_PER_LANE && !backend.stopping.signal.aborted) {
+        lane.mayHaveMore = false;
+        for (const job of await claimJobs(backend, lane, JOBS_PER_LANE - lane.running.size)) start(lane, job);
+      }
+    } finally {
+      lane.isClaiming = false;
+      if (lane.running.size === 0) lanes.delete(key);
+    }
+  }
+
+  function wake({ kind, storeId }: Lane): void {
+    const key = `${kind} ${storeId}`;
+    const lane = lanes.get(key) ?? { kind, storeId, running: new Set(), isClaiming: false, mayHaveMore: true };
+    lanes.set(key, lane);
+    lane.mayHaveMore = true;
+    if (!lane.isClaiming) track(fill(key, lane));
+  }
+
+  async function sweep(): Promise<void> {
+    await followClockBack(backend);
+    for (const lane of await dueLanes(backend, Object.keys(handlers))) wake(lane);
+  }
+
+  backend.outbox.on('job', wake);
+  let sweeping: Promise<void> | undefined;
+  return {
+    sweep() {
+      if (sweeping) return;
+      sweeping = sweep().finally(() => (sweeping = undefined));
+      track(sweeping);
+    },
+    async finish() {
+      while (underWay.size > 0) await Promise.all(underWay);
+      backend.outbox.off('job', wake);
+    },
+  };
 }
 
 /** Runs every job that is due. Tests that own the clock call this in place of `startOutbox`. */
-export async function runDueJobs(backend: Backend): Promise<void> {
-  for (const kind of KINDS) await runKind(backend, kind);
+export function runDueJobs(backend: Backend, handlers: JobHandlers): Promise<void> {
+  const outbox = openOutbox(backend, handlers);
+  outbox.sweep();
+  return outbox.finish();
 }
 
-/** Works the outbox until the returned function is called. Each kind has its own lane, so a dead mail server never holds up a refund. */
-export function startOutbox(backend: Backend): () => Promise<unknown> {
-  const lanes = new Map<Kind, Promise<void>>();
-  const wake = (kind: Kind): void => {
-    if (lanes.has(kind)) return;
-    const lane = runKind(backend, kind).catch(() => backend.print('The outbox cannot reach the database, and will try again.'));
-    lanes.set(
-      kind,
-      lane.finally(() => lanes.delete(kind))
-    );
-  };
-  const timer = setInterval(() => KINDS.forEach(wake), SECOND);
-  backend.outbox.on('job', wake);
+/** Works the outbox until the returned function is called. A job that outlasts the grace is tried again after the next start. */
+export function startOutbox(backend: Backend, handlers: JobHandlers): () => Promise<void> {
+  const outbox = openOutbox(backend, handlers);
+  const timer = setInterval(() => outbox.sweep(), SECOND);
   return () => {
     clearInterval(timer);
-    backend.outbox.off('job', wake);
-    return Promise.all(lanes.values());
+    return Promise.race([outbox.finish(), sleep(SHUTDOWN_GRACE, undefined, { ref: false })]);
   };
 }

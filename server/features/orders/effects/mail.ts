@@ -6,7 +6,6 @@ import type { OrderEffect } from './ledgers';
 import { loadStore } from '../../stores/queries';
 import type { StoreTx } from '../../../store/storeWriter';
 import { newsFor } from '../../orderMail/news';
-import { joinMailQueue } from '../../orderMail/queue';
 import { buyerWords, ownerWords } from '../../orderMail/texts';
 
 async function ownerAddress({ db }: StoreTx, { ownerId }: ShopStore): Promise<string> {
@@ -28,7 +27,7 @@ async function mailBuyer(tx: StoreTx, before: ShopOrder, order: ShopOrder): Prom
   if (!store.notifications.buyerMail) return;
   const giftCard = news.refund?.toGiftCard && order.giftCardId ? await loadGiftCard(tx, order.giftCardId) : undefined;
   const words = buyerWords({ ...news, order, store, isGiftCardVoid: giftCard?.status === 'void' });
-  await joinMailQueue(tx, order, { to, ...words });
+  tx.enqueueInTurn(order.id, 'orderMail', { orderId: order.id, mail: { to, ...words } });
 }
 
 export const queueOrderMail: OrderEffect = async (tx, before, after) => {

@@ -1,0 +1,16 @@
+import { expireBooking } from './bookings/actions';
+import { sendOwnerMail } from './mail/sending';
+import { sendOrderMail } from './orders/mailJob';
+import { expireUnpaidOrder } from './payments/outcomes';
+import { sendCardRefund } from './payments/refundJob';
+import { removeUnusedPhoto } from './photos/actions';
+import type { JobHandlers } from '../store/outbox/jobs';
+
+export const JOB_HANDLERS: JobHandlers = {
+  cardExpiry: expireUnpaidOrder,
+  cardRefund: sendCardRefund,
+  expireBooking,
+  mail: sendOwnerMail,
+  orderMail: sendOrderMail,
+  unusedPhoto: removeUnusedPhoto,
+};
