@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { coupons } from './en/coupons';
 import { customers } from './en/customers';
 import { delivery } from './en/delivery';
+import { due } from './en/due';
 import { giftCards } from './en/giftCards';
 import { home } from './en/home';
 import { newOrder } from './en/newOrder';
@@ -25,6 +26,7 @@ export const english = {
   coupons,
   customers,
   delivery,
+  due,
   giftCards,
   home,
   newOrder,

@@ -1,7 +1,11 @@
 import { tabOf } from '@storefront/core/rules/orders/orderFacts';
 import { orderOf } from '@storefront/core/testing/orders';
 
-export const numbered = (number, fields = {}) => ({ ...orderOf([[2, 1000, 'loaf']], { number }), shortages: [], ...fields });
+export const numbered = (number, fields = {}) => ({
+  ...orderOf([[2, 1000, 'loaf']], { number, position: number }),
+  shortages: [],
+  ...fields,
+});
 
 /** The order after a change that someone has saved. */
 export const revised = (order, fields) => ({ ...order, ...fields, version: order.version + 1 });

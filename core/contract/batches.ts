@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { listQuery, recordId, refusalBody, type EndpointTable } from './common';
 import { orderRecord } from './orderRecord';
+import { dueDay } from './orders';
 
 export const batchEndpoints = {
   'POST /stores/:id/orders/batch': {
@@ -15,6 +16,7 @@ export const batchEndpoints = {
         .max(LIMITS.bulkOrders)
         .optional()
         .describe('Left out, it means all new orders (or all accepted ones), 200 at a time: repeat with `nextCursor` as `cursor`'),
+      day: dueDay,
       cursor: listQuery.shape.cursor,
     }),
     response: z.object({
@@ -26,6 +28,7 @@ export const batchEndpoints = {
   'GET /stores/:id/pick-list': {
     summary: 'How many of each product the accepted orders need',
     access: 'owner',
+    query: z.object({ day: dueDay }),
     response: z.object({
       orderCount: z.int(),
       items: z.array(
@@ -34,7 +37,19 @@ export const batchEndpoints = {
           name: z.string(),
           sku: z.string().nullable(),
           qty: z.int(),
-          orders: z.array(z.object({ id: z.string(), number: z.int(), qty: z.int() })),
+          packedQty: z.int(),
+          orders: z
+            .array(
+              z.object({
+                id: z.string(),
+                number: z.int(),
+                customerName: z.string().nullable(),
+                qty: z.int(),
+                packedQty: z.int(),
+                lineIds: z.array(z.string()),
+              })
+            )
+            .describe('Soonest first'),
         })
       ),
     }),

@@ -10,6 +10,7 @@ import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { posEndpoints } from './pos';
+import { preparingEndpoints } from './preparing';
 import { productEndpoints } from './products';
 import { serviceEndpoints } from './services';
 import { storeEndpoints } from './stores';
@@ -29,6 +30,7 @@ export const ENDPOINTS = {
   ...paymentEndpoints,
   ...placeEndpoints,
   ...posEndpoints,
+  ...preparingEndpoints,
   ...productEndpoints,
   ...serviceEndpoints,
   ...storeEndpoints,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amount, shortLine, timestamp } from './common';
 
-const stage = z.enum(['new', 'accepted', 'ready', 'out_for_delivery', 'fulfilled', 'rejected', 'cancelled', 'refunded']);
+export const stage = z.enum(['new', 'accepted', 'ready', 'out_for_delivery', 'fulfilled', 'rejected', 'cancelled', 'refunded']);
 export const orderTab = z.enum(['new', 'in_progress', 'done', 'cancelled']);
 export const paymentMethod = z.enum(['card', 'cash', 'gift_card']);
 export const collectMethod = z.enum(['cash', 'card']);
@@ -77,6 +77,8 @@ const timelineEntry = z.object({
     'undone',
     'switched_to_pickup',
     'address_changed',
+    'time_promised',
+    'reminded',
     'delivery_requested',
     'delivery_assigned',
     'delivery_picked_up',
@@ -100,6 +102,7 @@ const timelineEntry = z.object({
   method: payMethod.optional(),
   reason: z.string().optional(),
   text: z.string().optional(),
+  readyBy: timestamp.optional(),
   refundId: z.string().optional(),
   paymentId: z.string().optional().describe('The payment that the step recorded, corrected or took back'),
   formerMethod: z.union([paymentMethod, payMethod]).optional().describe("On `payment_corrected`, the payment's. On `paid`, the order's"),
@@ -114,6 +117,7 @@ export const orderRecord = z
     storeId: z.string(),
     number: z.int(),
     version: z.int(),
+    position: z.int().nullable().describe('The order in which orders reached the seller'),
     channel: z.enum(['online', 'pos']),
     status: stage,
     unseen: z.boolean().describe('An online card order that has not been paid, and so has not reached the seller'),
@@ -142,7 +146,11 @@ export const orderRecord = z
     deliveryLat: z.number().nullable(),
     deliveryLng: z.number().nullable(),
     delivery: z.object({ id: z.string(), status: deliveryStage }).nullable().describe('The latest delivery'),
-    readyBy: timestamp.nullable(),
+    wantedAt: timestamp.nullable().describe('The time that the buyer asked for'),
+    readyBy: timestamp.nullable().describe('The time that the seller promised'),
+    dueAt: timestamp.describe('`readyBy`, else `wantedAt`, else `createdAt`'),
+    packedLineIds: z.array(z.string()),
+    packingVersion: z.int().describe('Grows with each tick. `version` does not, so a tick makes no other action stale'),
     rejectReason: z.string().nullable(),
     offlineId: z.string().nullable(),
     createdAt: timestamp,
@@ -156,6 +164,7 @@ export const orderRecord = z
 
 export const buyerOrderRecord = orderRecord
   .omit({ unseen: true, buyerId: true, couponId: true, giftCardId: true, paid: true, attention: true, shortages: true })
+  .omit({ position: true, packedLineIds: true, packingVersion: true })
   .extend({
     lines: z.array(line.omit({ takenQty: true, madeToOrder: true, restockedQty: true, writtenOffQty: true })),
     payments: z.array(payment.omit({ tender: true })),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import {
+  day,
   flag,
   instant,
   latitude,
@@ -15,7 +16,7 @@ import {
   type EndpointTable,
 } from './common';
 import { contact, namesCustomer } from './customers';
-import { attentionCode, buyerOrderRecord, collectMethod, fulfilment, orderRecord, orderTab, paymentMethod } from './orderRecord';
+import { attentionCode, buyerOrderRecord, collectMethod, fulfilment, orderRecord, orderTab, paymentMethod, stage } from './orderRecord';
 
 const cart = z
   .object({
@@ -31,6 +32,7 @@ const cart = z
     couponCode: optionalText(LIMITS.code),
     giftCardCode: optionalText(LIMITS.code),
     note: optionalText(LIMITS.note),
+    wantedAt: instant.nullish().describe('From 15 minutes ago to a year ahead'),
   })
   .refine(body => body.fulfilment === 'pickup' || body.deliveryAddress, {
     path: ['deliveryAddress'],
@@ -42,6 +44,8 @@ const takenOrder = cart.safeExtend({ customer: contact.optional(), customerId: r
 
 const units = z.object({ lineId: recordId, qty: quantity });
 const reason = optionalText(LIMITS.note);
+
+export const dueDay = day.optional().describe("Only orders due on that day in the store's zone. Today's includes all earlier ones");
 
 /** The body that every order action starts from. */
 export const orderAction = z.object({ version: z.int().optional().describe('If it is stale, the answer is 409 `order_changed`') });
@@ -71,9 +75,19 @@ export const orderEndpoints = {
     response: orderRecord,
   },
   'GET /stores/:id/orders': {
-    summary: 'List orders. New and In progress come oldest first, the rest newest first',
+    summary: 'List orders. New and In progress come oldest first, Done by when they were fulfilled, the rest newest first',
     access: 'owner',
-    query: listQuery.extend({ tab: orderTab.optional(), customerId: recordId.optional(), attention: flag, unpaid: flag }),
+    query: listQuery.extend({
+      tab: orderTab.optional(),
+      customerId: recordId.optional(),
+      attention: flag,
+      unpaid: flag,
+      late: flag.describe('New or accepted, and past its `readyBy` or else its `wantedAt`. These come soonest first'),
+      status: stage.optional(),
+      fulfilment: fulfilment.optional(),
+      day: dueDay,
+      sort: z.literal('due').optional().describe('By `dueAt`, soonest first'),
+    }),
     response: pageOf(orderRecord).extend({
       counts: z.record(orderTab, z.int()),
       filterCounts: z.object({ attention: z.int(), unpaid: z.int() }),

@@ -91,6 +91,12 @@ export interface Tables {
     /** The order in which orders reached the seller. Null, like `tab`, until this one does. */
     position: number | null;
     tab: OrderTab | null;
+    fulfilment: ShopOrder['fulfilment'];
+    /** The `SORT_KEYS` of an order that has reached the seller. */
+    dueKey: string | null;
+    /** `dueKey`, while the order can run late. */
+    lateKey: string | null;
+    finishKey: string | null;
     flagged: number;
     unpaid: number;
     /** What is due, once the order is fulfilled. */

@@ -86,6 +86,8 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'POST /orders/{id}/reject': { reason: 'Closed' },
     'POST /orders/{id}/payment': { method: 'cash' },
     'POST /orders/{id}/refund': { lines: units },
+    'POST /orders/{id}/time': { readyBy: '2030-01-31T09:00:00Z' },
+    'POST /orders/{id}/pack': { lineIds: units.map(unit => unit.lineId) },
     'POST /orders/{id}/notes': { text: 'A note' },
     'POST /orders/{id}/dismiss': { code: 'stock_short' },
     'POST /orders/{id}/address': { deliveryAddress: '3 Hill Road' },

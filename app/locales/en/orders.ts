@@ -290,6 +290,8 @@ export const orders = {
     rejected: 'Rejected',
     ready: 'Marked ready',
     switched_to_pickup: 'Switched to pickup',
+    time_promised: 'Time promised',
+    reminded: 'Buyer reminded',
     address_changed: 'Address changed',
     delivery_requested: 'Delivery requested',
     delivery_assigned: 'Driver assigned',

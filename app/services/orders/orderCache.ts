@@ -1,21 +1,15 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
-import type { StoreSummary } from '@storefront/core/contract/stores';
+import type { ShopStore, StoreSummary } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { isOldestFirst, tabOf } from '@storefront/core/rules/orders/orderFacts';
+import { filingOf, revisionOf, tabOf } from '@storefront/core/rules/orders/orderFacts';
+import { belongsIn, listOrderOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
+import type { StoreClock } from '@storefront/core/rules/orders/orderTimes';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { isPagedRead, patchNowAndOnArrival, patchRead, readKey } from '../api/reads';
 
 type OrderPage = ReplyOf<'GET /stores/:id/orders'>;
 export type OrderPages = InfiniteData<OrderPage>;
-
-export interface OrderView {
-  tab?: OrderTab;
-  attention?: boolean;
-  unpaid?: boolean;
-  customerId?: string;
-  q?: string;
-}
 
 const LIST = 'GET /stores/:id/orders';
 const DETAIL = 'GET /stores/:id/orders/:orderId';
@@ -23,7 +17,7 @@ const DETAIL = 'GET /stores/:id/orders/:orderId';
 /** The shortest page, which is read for the counts that come with it. */
 export const COUNTS_QUERY = { limit: 1 };
 
-/** For each order, the last version that was put in the cache and the last that the feed told of. */
+/** For each order, the last revision that was put in the cache and the last that the feed told of. */
 interface Versions {
   kept: Map<string, number>;
   heard: Map<string, number>;
@@ -45,8 +39,10 @@ export const viewOf = (read: QueryKey): OrderView => read[2] as OrderView;
 /** Whether a list should hold an order. Only the server knows what a search or a customer's history holds. */
 export const isFiledByApp = (view: OrderView): boolean => !view.q && !view.customerId;
 
-const belongsIn = (view: OrderView, order: ShopOrder): boolean =>
-  (!view.tab || tabOf(order) === view.tab) && (!view.attention || order.attention.length > 0) && (!view.unpaid || order.due > 0);
+const clockOf = (cache: QueryClient): StoreClock => ({
+  now: new Date().toISOString(),
+  zone: cache.getQueryData<ShopStore>(readKey('GET /stores/:id'))?.timeZone ?? 'UTC',
+});
 
 const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean => a.length === b.length && a.every((item, index) => item === b[index]);
 
@@ -58,19 +54,20 @@ function withRows(data: OrderPages, change: (rows: ShopOrder[], pageIndex: numbe
   return sameItems(pages, data.pages) ? data : { ...data, pages };
 }
 
-function refiled(data: OrderPages, view: OrderView, fresh: ReadonlyMap<string, ShopOrder>): OrderPages {
+function refiled(data: OrderPages, view: OrderView, fresh: ReadonlyMap<string, ShopOrder>, clock: StoreClock): OrderPages {
   const unlisted = new Map(isFiledByApp(view) ? fresh : []);
   const replaced = withRows(data, rows => {
     if (!rows.some(row => fresh.has(row.id))) return rows;
     return rows.flatMap(row => {
       const order = fresh.get(row.id);
       unlisted.delete(row.id);
-      if (!order || order.version < row.version) return row;
-      return belongsIn(view, order) ? order : [];
+      if (!order || revisionOf(order) < revisionOf(row)) return row;
+      return belongsIn(view, order, clock) ? order : [];
     });
   });
-  const joining = [...unlisted.values()].filter(order => belongsIn(view, order));
-  if (isOldestFirst(view)) return withRows(replaced, (rows, index) => (index === data.pages.length - 1 ? [...rows, ...joining] : rows));
+  const joining = [...unlisted.values()].filter(order => belongsIn(view, order, clock));
+  if (listOrderOf(view).direction === 'asc')
+    return withRows(replaced, (rows, index) => (index === data.pages.length - 1 ? [...rows, ...joining] : rows));
   return withRows(replaced, (rows, index) => (index === 0 ? [...joining, ...rows] : rows));
 }
 
@@ -83,7 +80,10 @@ export function cachedOrders(cache: QueryClient): ShopOrder[] {
 
 export function newestById(orders: readonly ShopOrder[]): Map<string, ShopOrder> {
   const newest = new Map<string, ShopOrder>();
-  for (const order of orders) if (order.version > (newest.get(order.id)?.version ?? 0)) newest.set(order.id, order);
+  for (const order of orders) {
+    const held = newest.get(order.id);
+    if (!held || revisionOf(order) > revisionOf(held)) newest.set(order.id, order);
+  }
   return newest;
 }
 
@@ -98,19 +98,19 @@ export function reviseOrders(cache: QueryClient, revise: (order: ShopOrder) => S
 /** Puts orders into their details and moves them between lists. A copy older than the one held is ignored. */
 export function fileOrders(cache: QueryClient, orders: readonly ShopOrder[]): void {
   const { kept } = versionsIn(cache);
-  const fresh = newestById(orders.filter(order => order.version >= (kept.get(order.id) ?? 0)));
+  const fresh = newestById(orders.filter(order => revisionOf(order) >= (kept.get(order.id) ?? 0)));
   if (fresh.size === 0) return;
-  for (const { id, version } of fresh.values()) kept.set(id, version);
+  for (const order of fresh.values()) kept.set(order.id, revisionOf(order));
 
   for (const read of detailReads(cache)) {
     const order = fresh.get((read[1] as { orderId: string }).orderId);
     if (!order) continue;
     // A screen may be showing a list's copy while its own read is under way or has failed.
     if (!cache.getQueryData(read)) cache.setQueryData(read, order);
-    patchNowAndOnArrival<ShopOrder>(cache, read, held => (held.version > order.version ? held : order));
+    patchNowAndOnArrival<ShopOrder>(cache, read, held => (revisionOf(held) > revisionOf(order) ? held : order));
   }
   for (const read of listReads(cache).filter(isPagedRead)) {
-    patchNowAndOnArrival<OrderPages>(cache, read, data => refiled(data, viewOf(read), fresh));
+    patchNowAndOnArrival<OrderPages>(cache, read, data => refiled(data, viewOf(read), fresh, clockOf(cache)));
   }
 }
 
@@ -118,7 +118,7 @@ function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopO
   const growth = (counted: (order: ShopOrder) => boolean): number =>
     sumOf(moves, ([before, after]) => Number(counted(after)) - Number(counted(before)));
   const inTab = (tab: OrderTab): number => growth(order => tabOf(order) === tab);
-  const flagged = growth(order => order.attention.length > 0);
+  const flagged = growth(order => filingOf(order).attention);
 
   patchRead<OrderPage>(cache, readKey(LIST, { query: COUNTS_QUERY }), ({ counts, filterCounts, ...page }) => ({
     ...page,
@@ -128,7 +128,7 @@ function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopO
       done: counts.done + inTab('done'),
       cancelled: counts.cancelled + inTab('cancelled'),
     },
-    filterCounts: { attention: filterCounts.attention + flagged, unpaid: filterCounts.unpaid + growth(order => order.due > 0) },
+    filterCounts: { attention: filterCounts.attention + flagged, unpaid: filterCounts.unpaid + growth(order => filingOf(order).unpaid) },
   }));
   patchRead<StoreSummary>(cache, readKey('GET /stores/:id/summary'), summary => ({
     ...summary,
@@ -145,7 +145,7 @@ export function keepOrders(cache: QueryClient, orders: readonly ShopOrder[]): vo
   // Where the feed was quicker than the reply, the counts are being read from the server already.
   const moves = orders.flatMap((after): [ShopOrder, ShopOrder][] => {
     const before = held.get(after.id);
-    return before && after.version > Math.max(before.version, heard.get(after.id) ?? 0) ? [[before, after]] : [];
+    return before && revisionOf(after) > Math.max(revisionOf(before), heard.get(after.id) ?? 0) ? [[before, after]] : [];
   });
   fileOrders(cache, orders);
   if (moves.length > 0) shiftCounts(cache, moves);

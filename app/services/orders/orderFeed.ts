@@ -1,5 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { StoreEvent } from '@storefront/core/contract/stores';
+import { revisionOf } from '@storefront/core/rules/orders/orderFacts';
 import { shortLines, supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Api } from '../api/api';
@@ -82,13 +83,13 @@ export function followOrderEvents(api: Api, cache: QueryClient): (events: StoreE
   }
 
   return events => {
-    for (const { type, orderId, version = Infinity, recordId } of events) {
+    for (const { type, orderId, version = Infinity, packingVersion = 0, recordId } of events) {
       // After a restore from a backup, versions start lower.
       if (type === 'feed.reset') [kept, heard].forEach(versions => versions.clear());
       if (type === 'product.changed' && recordId) changedProducts.add(recordId);
       if (type.startsWith('order.') && orderId) {
         changedOrders.add(orderId);
-        heard.set(orderId, version);
+        heard.set(orderId, revisionOf({ version, packingVersion }));
       }
     }
     if (events.some(({ type }) => type.startsWith('order.'))) {
@@ -96,6 +97,10 @@ export function followOrderEvents(api: Api, cache: QueryClient): (events: StoreE
       const askServer = (read: QueryKey): boolean =>
         !isPagedRead(read) || (!isFiledByApp(viewOf(read)) && pageCount(read) <= MOST_PAGES_REREAD);
       for (const read of listReads(cache).filter(askServer)) refreshRead(cache, read);
+    }
+    // A new time zone moves the bounds of a day.
+    if (events.some(({ type }) => type === 'store.changed')) {
+      for (const read of listReads(cache).filter(list => viewOf(list).day)) refreshRead(cache, read);
     }
     rounds = rounds.then(catchUp);
   };

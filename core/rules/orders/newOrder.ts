@@ -1,6 +1,7 @@
 import type { OrderLine, ShopOrder } from '../../contract/orderRecord';
 import type { Moment } from './orderChange';
 import { byTender, withMoney } from './orderMoney';
+import { withDueAt } from './orderTimes';
 import { netsAfterDiscount, type Totals } from '../money/pricing';
 
 export type DraftLine = Pick<OrderLine, 'productId' | 'serviceId' | 'name' | 'unitPrice' | 'qty'>;
@@ -13,9 +14,10 @@ export type OrderDraft = Pick<ShopOrder, 'storeId' | 'number' | 'paymentMethod'>
 export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder {
   const nets = netsAfterDiscount(draft.lines, draft.discount);
   const untouched = { refundedQty: 0, takenQty: 0, restockedQty: 0, writtenOffQty: 0 };
-  return withMoney({
+  const order = withDueAt({
     id: newId(),
     version: 1,
+    position: null,
     channel: 'online',
     status: 'new',
     unseen: false,
@@ -38,7 +40,10 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     deliveryLat: null,
     deliveryLng: null,
     delivery: null,
+    wantedAt: null,
     readyBy: null,
+    packedLineIds: [],
+    packingVersion: 0,
     rejectReason: null,
     offlineId: null,
     createdAt: now,
@@ -50,4 +55,5 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     paymentMethod: draft.total === 0 && draft.giftCardApplied > 0 ? 'gift_card' : draft.paymentMethod,
     lines: draft.lines.map((line, index) => ({ id: newId(), ...line, net: nets[index] ?? 0, ...untouched })),
   });
+  return withMoney(order);
 }

@@ -1,5 +1,6 @@
 import type { AttentionCode, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { withMoney } from './orderMoney';
+import { withDueAt } from './orderTimes';
 
 /** The clock and the id maker, which the rules are handed because they do no I/O. */
 export interface Moment {
@@ -20,7 +21,7 @@ export function changed(
   entry: Omit<TimelineEntry, 'at' | 'status'>,
   { now }: Moment
 ): ShopOrder {
-  const next = withMoney({ ...order, ...fields });
+  const next = withDueAt(withMoney({ ...order, ...fields }));
   return { ...next, attention: flagsAfter(next), timeline: [...order.timeline, { ...entry, at: now, status: next.status }] };
 }
 

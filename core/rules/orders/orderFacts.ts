@@ -36,5 +36,5 @@ export function filingOf(order: ShopOrder): { tab: OrderTab | null; attention: b
 /** A debt: what is due on an order that the buyer already has. */
 export const owedOn = (order: ShopOrder): number => (order.status === 'fulfilled' ? order.due : 0);
 
-/** Work that waits is listed oldest first, and everything else newest first. */
-export const isOldestFirst = ({ tab }: { tab?: OrderTab }): boolean => tab === 'new' || tab === 'in_progress';
+/** Ticks leave `version` alone. This grows with both, and so tells which of two copies is newer. */
+export const revisionOf = ({ version, packingVersion }: Pick<ShopOrder, 'version' | 'packingVersion'>): number => version + packingVersion;

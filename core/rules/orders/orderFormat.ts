@@ -3,6 +3,7 @@ import type { OrderPayment, PaymentTender, ShopOrder, TimelineEntry } from '../.
 import { sumOf } from '../money/amounts';
 import { percentBehind, type CouponRate } from '../money/pricing';
 import { byTender, paymentOf, withMoney } from './orderMoney';
+import { withDueAt } from './orderTimes';
 
 /** 1 is release 0.1.0. A new format comes with a migration, which keeps older releases away from the data. */
 export const ORDER_FORMAT = 2;
@@ -29,9 +30,9 @@ function withDatedPayments(order: ShopOrder): Pick<ShopOrder, 'payments' | 'time
 }
 
 /** An order as release 0.1.0 wrote it, in today's format. A new field gets its default here. `coupon` is the order's, as it stands now. */
-export function upgradeOrder(old: ShopOrder, coupon?: CouponRate): ShopOrder {
+export function upgradeOrder(old: ShopOrder, coupon?: CouponRate, position: number | null = old.number): ShopOrder {
   return withMoney({
-    ...old,
+    ...withDueAt({ ...old, position, wantedAt: null, packedLineIds: [], packingVersion: 0 }),
     ...withDatedPayments(old),
     couponPercent: percentBehind(old, coupon),
     refunds: old.refunds.map(refund => ({ ...refund, to: byTender(tender => refund.to[tender] ?? 0) })),

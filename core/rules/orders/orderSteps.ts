@@ -35,7 +35,7 @@ export function acceptOrder(
   const short = shortLines(kept.lines, stock);
   if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this order.', { lines: short });
   const lines = kept.lines.map(line => withUnitsTaken(line, remainingQty(line), stock));
-  return changed(kept, { status, lines, readyBy: readyBy ?? null }, { type: 'accepted' }, moment);
+  return changed(kept, { status, lines, readyBy: readyBy ?? order.readyBy }, { type: 'accepted' }, moment);
 }
 
 export function rejectOrder(order: ShopOrder, reason: string, moment: Moment): ShopOrder {

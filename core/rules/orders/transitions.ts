@@ -26,6 +26,9 @@ const TABLE = {
   fulfil: { from: ['ready', 'out_for_delivery'], to: 'fulfilled', when: order => order.status !== 'ready' || forPickup(order) },
   switchToPickup: { from: ['new', 'accepted', 'ready'], when: forDelivery },
   changeAddress: { from: ['new', 'accepted', 'ready'], when: forDelivery },
+  setTime: { from: ['new', 'accepted', 'ready'] },
+  pack: { from: ['accepted'] },
+  remind: { from: ['ready'], when: forPickup },
   cancel: { from: BEFORE_FULFILLED, to: 'cancelled' },
   cancelAsBuyer: {
     from: ['new'],

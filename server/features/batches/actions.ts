@@ -6,6 +6,7 @@ import { acceptOrder, markReady } from '@storefront/core/rules/orders/orderSteps
 import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { pageThrough } from '../../db/lists';
 import { requireVersion } from '../orders/changeOrder';
+import { dueIn, dueSpan } from '../orders/dueOrders';
 import { ordersIn, toOrder, withShortages, ordersById } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
@@ -14,9 +15,9 @@ import type { StoreTx } from '../../store/storeWriter';
 type Batch = BodyOf<'POST /stores/:id/orders/batch'>;
 type Outcome = ReplyOf<'POST /stores/:id/orders/batch'>;
 
-async function oldestFirst(tx: StoreTx, { action, orders, cursor }: Batch): Promise<Page<ShopOrder>> {
+async function oldestFirst(tx: StoreTx, { action, orders, day, cursor }: Batch): Promise<Page<ShopOrder>> {
   if (!orders) {
-    const waiting = ordersIn(tx, action === 'accept' ? 'new' : 'accepted');
+    const waiting = dueIn(ordersIn(tx, action === 'accept' ? 'new' : 'accepted'), await dueSpan(tx, day, tx.now));
     return pageThrough(waiting, ['position', 'asc'], { cursor, limit: LIMITS.bulkOrders }, toOrder);
   }
   const ids = [...new Set(orders.map(order => order.id))];

@@ -1,30 +1,37 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { dueIn, dueSpan } from '../orders/dueOrders';
 import { ordersIn, toOrder } from '../orders/queries';
 import { productsById } from '../products/queries';
 import type { StoreScope } from '../../store/storeWriter';
 
 type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
 
-export async function readPickList(scope: StoreScope): Promise<PickList> {
-  const orders = (await ordersIn(scope, 'accepted').orderBy('position').execute()).map(toOrder);
+export async function readPickList(scope: StoreScope, day: string | undefined, now: string): Promise<PickList> {
+  const rows = dueIn(ordersIn(scope, 'accepted'), await dueSpan(scope, day, now));
+  const orders = (await rows.where('dueKey', 'is not', null).orderBy('dueKey').execute()).map(toOrder);
   const needs = new Map<string, PickList['items'][number]['orders']>();
-  for (const { id, number, lines } of orders) {
+  for (const { id, number, customer, lines, packedLineIds } of orders) {
+    const ticked = new Set(packedLineIds);
     for (const line of lines) {
       const qty = remainingQty(line);
       if (!line.productId || qty === 0) continue;
       const wanting = needs.get(line.productId) ?? [];
       const last = wanting.at(-1);
-      if (last?.id === id) last.qty += qty;
-      else wanting.push({ id, number, qty });
+      const need = last?.id === id ? last : { id, number, customerName: customer?.name ?? null, qty: 0, packedQty: 0, lineIds: [] };
+      need.qty += qty;
+      need.packedQty += ticked.has(line.id) ? qty : 0;
+      need.lineIds.push(line.id);
+      if (need !== last) wanting.push(need);
       needs.set(line.productId, wanting);
     }
   }
   const products = await productsById(scope, [...needs.keys()]);
   const items = [...products.values()].map(({ id, name, sku }) => {
     const wanting = needs.get(id) ?? [];
-    return { productId: id, name, sku, qty: sumOf(wanting, order => order.qty), orders: wanting };
+    const [qty, packedQty] = [sumOf(wanting, order => order.qty), sumOf(wanting, order => order.packedQty)];
+    return { productId: id, name, sku, qty, packedQty, orders: wanting };
   });
   return { orderCount: orders.length, items: items.sort((a, b) => a.name.localeCompare(b.name)) };
 }

@@ -2,7 +2,7 @@ import type { Api } from '../../http/api';
 import { runBatch } from './actions';
 import { readPickList } from './pickList';
 
-export function batchRoutes({ handle }: Api): void {
+export function batchRoutes({ handle, backend }: Api): void {
   handle('POST /stores/:id/orders/batch', call => call.write(tx => runBatch(tx, call.body)));
-  handle('GET /stores/:id/pick-list', readPickList);
+  handle('GET /stores/:id/pick-list', call => readPickList(call, call.query.day, backend.now()));
 }

@@ -2,7 +2,8 @@ import type { OrderRefund, ShopOrder, TimelineEntry } from '@storefront/core/con
 import { isLatePayment } from '@storefront/core/rules/orders/cardSteps';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 
-export type Topic = 'accepted' | 'changed' | 'ready' | 'onItsWay' | 'delayed' | 'rejected' | 'cancelled' | 'paidLate' | 'refunded';
+export type Topic =
+  'accepted' | 'changed' | 'ready' | 'onItsWay' | 'delayed' | 'retimed' | 'waiting' | 'rejected' | 'cancelled' | 'paidLate' | 'refunded';
 
 /** What one action gives the buyer to read. */
 export interface News {
@@ -31,6 +32,8 @@ const TOPICS: Record<TimelineEntry['type'], Topic | typeof refundTopic | null> =
   rejected: 'rejected',
   ready: 'ready',
   switched_to_pickup: 'changed',
+  time_promised: 'retimed',
+  reminded: 'waiting',
   address_changed: 'changed',
   delivery_requested: 'onItsWay',
   delivery_assigned: null,

@@ -22,6 +22,8 @@ const HEADLINES: Record<Topic, string> = {
   ready: 'is ready for pickup',
   onItsWay: 'is on its way',
   delayed: 'is delayed',
+  retimed: 'has a new time',
+  waiting: 'is still waiting for you',
   rejected: 'has been rejected',
   cancelled: 'has been cancelled',
   paidLate: 'was paid too late',
@@ -39,14 +41,17 @@ function removedItems(order: ShopOrder, refund: OrderRefund): string {
   return lines('Taken off the order:', ...refund.lines.map(({ lineId, qty }) => `${qty} × ${names.get(lineId)}`));
 }
 
+const dueTime = ({ dueAt }: ShopOrder, { timeZone }: ShopStore): string =>
+  DateTime.fromISO(dueAt, { zone: timeZone, locale: 'en-US' }).toFormat("h:mm a 'on' cccc d LLLL");
+
 function explanation({ topic, order, store }: Story): Paragraph {
   if (topic === 'rejected') return `Reason: ${order.rejectReason}`;
   if (topic === 'cancelled' && !hasReachedSeller(order)) return 'Its card payment was not completed.';
   if (topic === 'paidLate')
     return `It had already been cancelled, so the shop owes you ${priceText(order.paid.gateway, store.currency)}. We will write again once that is settled.`;
   if (topic === 'delayed') return 'The delivery did not go through. The shop still has your order.';
-  if (topic !== 'accepted' || !order.readyBy) return null;
-  return `It should be ready by ${DateTime.fromISO(order.readyBy, { zone: store.timeZone, locale: 'en-US' }).toFormat("h:mm a 'on' cccc d LLLL")}.`;
+  if (topic !== 'accepted' && topic !== 'retimed') return null;
+  return (order.readyBy ?? order.wantedAt) && `It should be ready by ${dueTime(order, store)}.`;
 }
 
 function money({ order, store, byHand, isGiftCardVoid }: Story, refund: OrderRefund): string {
@@ -98,6 +103,7 @@ export function ownerWords(order: ShopOrder, store: ShopStore, publicUrl: string
     text: paragraphs(
       itemsOf(order),
       lines(whereTo(order, store), `Total: ${priceText(order.total, store.currency)}, ${order.due > 0 ? 'to collect' : 'paid'}`),
+      order.wantedAt && `Wanted for ${dueTime(order, store)}`,
       order.note && `The buyer's note: ${order.note}`,
       `Accept or reject it at ${publicUrl}/app/orders/${order.id}`
     ),

@@ -1,18 +1,24 @@
+import type { Expression } from 'kysely';
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
-import { isOldestFirst } from '@storefront/core/rules/orders/orderFacts';
+import { listOrderOf, type ListOrder } from '@storefront/core/rules/orders/orderLists';
 import { searchTermsOf } from '@storefront/core/rules/text/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
 import { serializedList, type Serialized } from '../../http/serialized';
 import { readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
+import { dueIn, dueSpan } from './dueOrders';
 import { markShortages, toOrder, type OrderRows } from './queries';
 import { candidateRuns } from './wordIndex';
 
 type OrderQuery = QueryOf<'GET /stores/:id/orders'>;
-type Direction = 'asc' | 'desc';
 
-function filtered(rows: OrderRows, query: OrderQuery): OrderRows {
+const SORT_COLUMNS = { arrival: 'position', due: 'dueKey', finish: 'finishKey' } as const;
+
+function filtered(rows: OrderRows, query: OrderQuery, now: string): OrderRows {
   if (query.tab) rows = rows.where('tab', '=', query.tab);
+  if (query.status) rows = rows.where('status', '=', query.status);
+  if (query.fulfilment) rows = rows.where('fulfilment', '=', query.fulfilment);
+  if (query.late) rows = rows.where('lateKey', '<', now);
   if (query.customerId) rows = rows.where('customerId', '=', query.customerId);
   if (query.attention) rows = rows.where('flagged', '=', 1);
   if (query.unpaid) rows = rows.where('unpaid', '=', 1);
@@ -24,12 +30,12 @@ async function searchPositions(
   scope: StoreScope,
   rows: OrderRows,
   query: OrderQuery,
-  direction: Direction,
+  direction: ListOrder['direction'],
   newest: number
 ): Promise<number[]> {
   const [start, end] = direction === 'asc' ? [0, newest] : [newest, 0];
   const from = query.cursor ? Math.max(0, Math.min(newest, Number(readCursor(query.cursor, 'position')))) : start;
-  const matches = filtered(rows, query).clearSelect().select('position').where(matching(query.q));
+  const matches = rows.clearSelect().select('position').where(matching(query.q));
   const positions: number[] = [];
   for await (const run of candidateRuns(scope, searchTermsOf(query.q ?? ''), from, end)) {
     const rest = { cursor: query.cursor, limit: query.limit + 1 - positions.length };
@@ -39,18 +45,34 @@ async function searchPositions(
   return positions;
 }
 
-export async function listOrders(scope: StoreScope, query: OrderQuery): Promise<Serialized<ReplyOf<'GET /stores/:id/orders'>>> {
+/** The index of words runs by position, so a search in any other order needs every match. */
+async function allMatches(scope: StoreScope, rows: OrderRows, q: string, newest: number): Promise<OrderRows> {
+  const runs: Expression<number>[] = [];
+  for await (const run of candidateRuns(scope, searchTermsOf(q), 0, newest)) runs.push(run);
+  return rows.where(eb => eb.or(runs.map(run => eb('position', 'in', run)))).where(matching(q));
+}
+
+export async function listOrders(
+  scope: StoreScope,
+  query: OrderQuery,
+  now: string
+): Promise<Serialized<ReplyOf<'GET /stores/:id/orders'>>> {
   const { db, storeId } = scope;
   const counters = await readCounters(db, storeId);
-  const direction = isOldestFirst(query) ? 'asc' : 'desc';
+  const { by, direction } = listOrderOf(query);
+  const column = query.late ? 'lateKey' : SORT_COLUMNS[by];
   const all = db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId);
 
-  let rows = filtered(all, query).where('position', 'is not', null);
-  if (searchTermsOf(query.q ?? '').length > 0) {
-    // No order is at position 0, which keeps the list from being empty.
-    rows = all.where('position', 'in', [0, ...(await searchPositions(scope, all, query, direction, counters.lastPosition))]);
+  let rows = dueIn(filtered(all, query, now), await dueSpan(scope, query.day, now));
+  if (query.q && searchTermsOf(query.q).length > 0) {
+    rows =
+      by === 'arrival'
+        ? // No order is at position 0, which keeps the list from being empty.
+          all.where('position', 'in', [0, ...(await searchPositions(scope, rows, query, direction, counters.lastPosition))])
+        : await allMatches(scope, rows, query.q, counters.lastPosition);
   }
-  const { items, nextCursor } = await pageThrough(rows.select('status'), ['position', direction], query, row => row);
+  const sorted = rows.select(['status', 'dueKey', 'lateKey', 'finishKey']).where(column, 'is not', null);
+  const { items, nextCursor } = await pageThrough(sorted, [column, direction], query, row => row);
   // Only a new order is shown with more than is stored.
   const waiting = new Map(items.filter(row => row.status === 'new').map(row => [row, toOrder(row)]));
   await markShortages(scope, [...waiting.values()]);

@@ -2,16 +2,25 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { filingOf, owedOn } from '@storefront/core/rules/orders/orderFacts';
 import { ORDER_FORMAT } from '@storefront/core/rules/orders/orderFormat';
+import { SORT_KEYS } from '@storefront/core/rules/orders/orderLists';
+import { awaitsPickup, canRunLate } from '@storefront/core/rules/orders/orderTimes';
 import type { Counters } from '../../store/counters';
 import type { Tables } from '../../db/tables';
 
-export type OrderColumns = Omit<Tables['orders'], 'position' | 'searchText' | 'record'>;
+export type OrderColumns = Omit<Tables['orders'], 'searchText' | 'record'>;
 
 export function columnsOf(order: ShopOrder): OrderColumns {
-  const { id, storeId, number, status, customerId, buyerId, offlineId } = order;
+  const { id, storeId, number, position, status, fulfilment, customerId, buyerId, offlineId } = order;
   const { tab, attention, unpaid } = filingOf(order);
   const filed = { tab, flagged: Number(attention), unpaid: Number(unpaid), owed: owedOn(order) };
-  return { id, storeId, number, status, customerId, buyerId, offlineId, ...filed, format: ORDER_FORMAT };
+  const dueKey = tab && SORT_KEYS.due(order);
+  const sorted = {
+    position,
+    dueKey,
+    lateKey: canRunLate(order) ? dueKey : null,
+    finishKey: tab === 'done' ? SORT_KEYS.finish(order) : null,
+  };
+  return { id, storeId, number, status, fulfilment, customerId, buyerId, offlineId, ...filed, ...sorted, format: ORDER_FORMAT };
 }
 
 /** What one order adds to each of the store's counters. */
@@ -20,6 +29,8 @@ export const ORDER_COUNTS = [
   ['in_progress', ({ tab }) => Number(tab === 'in_progress')],
   ['done', ({ tab }) => Number(tab === 'done')],
   ['cancelled', ({ tab }) => Number(tab === 'cancelled')],
+  ['awaitingPickup', columns => Number(awaitsPickup(columns))],
+  ['forDelivery', ({ tab, fulfilment }) => Number(tab === 'in_progress' && fulfilment === 'delivery')],
   ['attention', ({ flagged }) => flagged],
   ['unpaid', ({ unpaid }) => unpaid],
 ] satisfies [keyof Counters, (columns: OrderColumns) => number][];
@@ -29,10 +40,12 @@ export function countOrder(counters: Counters, columns: OrderColumns, sign: 1 | 
 }
 
 /** The texts that a search finds an order by. */
-export const searchedTexts = ({ number, customer, lines }: ShopOrder): (string | null | undefined)[] => [
+export const searchedTexts = ({ number, customer, lines, note, deliveryAddress }: ShopOrder): (string | null | undefined)[] => [
   String(number),
   customer?.name,
   customer?.phone,
   customer?.email,
+  deliveryAddress,
   ...lines.map(line => line.name),
+  note,
 ];

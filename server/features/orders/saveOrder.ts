@@ -38,19 +38,16 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   countOrder(tx.counters, columns, 1);
   const texts = searchedTexts(order);
   const searchText = !before || arrives || !isDeepStrictEqual(texts, searchedTexts(before)) ? searchTextOf(texts) : undefined;
-  const stored = { record: JSON.stringify(order), ...(arrives && { position: ++tx.counters.lastPosition }) };
-  const { position } = await (
+  const record = JSON.stringify(order);
+  await (
     old
       ? tx.db
           .updateTable('orders')
-          .set({ ...changedColumns(old, columns), ...stored, searchText })
+          .set({ ...changedColumns(old, columns), record, searchText })
           .where('id', '=', order.id)
-          .returning('position')
-      : tx.db
-          .insertInto('orders')
-          .values({ ...columns, ...stored, searchText: searchText ?? '' })
-          .returning('position')
-  ).executeTakeFirstOrThrow();
+      : tx.db.insertInto('orders').values({ ...columns, record, searchText: searchText ?? '' })
+  ).execute();
+  const { position } = order;
   if (!position || !searchText) return;
   if (!arrives) await dropWords(tx, position);
   await indexWords(tx, position, searchText);
@@ -61,14 +58,19 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
  * all follow from the difference between `before` and `changed`, so no action can forget one.
  */
 export async function saveOrder(tx: StoreTx, before: ShopOrder | null, changed: ShopOrder): Promise<ShopOrder> {
-  const order = { ...(await flagVoidCredit(tx, before, changed)), version: (before?.version ?? 0) + 1 };
-  const arrives = reachesSeller(before, order);
+  const flagged = await flagVoidCredit(tx, before, changed);
+  const arrives = reachesSeller(before, flagged);
+  const isTick = changed.packingVersion > (before?.packingVersion ?? 0);
+  const position = arrives ? ++tx.counters.lastPosition : changed.position;
+  const order = { ...flagged, position, version: (before?.version ?? 0) + Number(!isTick) };
   await writeRow(tx, before, order, arrives);
   for (const effect of EFFECTS) await effect(tx, before, order);
 
-  const about = { orderId: order.id, version: order.version, number: order.number };
+  const about = { orderId: order.id, version: order.version, packingVersion: order.packingVersion, number: order.number };
   if (arrives && order.status === 'new')
     tx.emit({ type: 'order.placed', ...about, customerName: order.customer?.name, bySeller: !order.buyerId });
+  else if (before?.status === 'new' && hasReachedSeller(before) && order.timeline.at(-1)?.type === 'cancelled_by_buyer')
+    tx.emit({ type: 'order.changed', ...about, customerName: order.customer?.name, cancelledByBuyer: true });
   else if (hasReachedSeller(order)) tx.emit({ type: 'order.changed', ...about });
   return order;
 }

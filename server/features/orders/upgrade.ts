@@ -27,9 +27,9 @@ async function* pagesOfOrders({ db, storeId }: StoreScope): AsyncGenerator<Row[]
 async function rewritePage(scope: StoreScope, page: { old: Row; order: ShopOrder }[]): Promise<void> {
   const rows: Row[] = [];
   for (const { old, order } of page) {
-    const { position } = old;
+    const { position } = order;
     const searchText = searchTextOf(searchedTexts(order));
-    rows.push({ ...columnsOf(order), position, searchText, record: JSON.stringify(order) });
+    rows.push({ ...columnsOf(order), searchText, record: JSON.stringify(order) });
     if (!position || searchText === old.searchText) continue;
     await dropWords(scope, position);
     await indexWords(scope, position, searchText);
@@ -56,7 +56,7 @@ async function upgradeStore(scope: StoreScope): Promise<void> {
   for await (const rows of pagesOfOrders(scope)) {
     const page = rows.map(old => {
       const stored = toOrder(old);
-      return { old, order: old.format < ORDER_FORMAT ? upgradeOrder(stored, coupons.get(stored.couponId ?? '')) : stored };
+      return { old, order: old.format < ORDER_FORMAT ? upgradeOrder(stored, coupons.get(stored.couponId ?? ''), old.position) : stored };
     });
     for (const { order } of page) countOrder(counters, columnsOf(order), 1);
     await rewritePage(scope, page);

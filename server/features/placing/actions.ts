@@ -7,6 +7,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { openOrder } from '@storefront/core/rules/orders/newOrder';
 import { keptFromSeller } from '@storefront/core/rules/orders/orderFacts';
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
+import { requireWantable } from '@storefront/core/rules/orders/orderTimes';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { conflict, missing } from '@storefront/core/rules/refusal';
 import { takesCardsOnline } from '../../gateways/payment/gateway';
@@ -29,7 +30,8 @@ async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustom
     if (!product?.active || product.deleted) throw missing('product');
     return { productId, serviceId: null, name: product.name, unitPrice: unitPriceFor(product, store.audience, customer), qty };
   });
-  const { fulfilment, paymentMethod, deliveryAddress = null, deliveryLat = null, deliveryLng = null, note = null } = cart;
+  const { fulfilment, paymentMethod, deliveryAddress = null, deliveryLat = null, deliveryLng = null, note = null, wantedAt = null } = cart;
+  if (wantedAt) requireWantable(wantedAt, tx.now);
   const draft = {
     ...(await priceCart(tx, store, lines, cart)),
     ...(fulfilment === 'delivery' && { deliveryAddress, deliveryLat, deliveryLng }),
@@ -41,6 +43,7 @@ async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustom
     fulfilment,
     paymentMethod,
     note,
+    wantedAt,
   };
   return openOrder(draft, tx);
 }

@@ -1,6 +1,7 @@
 import type { StoreSummary } from '@storefront/core/contract/stores';
 import { dayBounds } from '@storefront/core/rules/time/dayBounds';
 import { countBookings } from '../bookings/queries';
+import { countDue } from '../orders/dueOrders';
 import { countUnmatchedPayments } from '../payments/queries';
 import { countProducts } from '../products/queries';
 import { countServices } from '../services/queries';
@@ -10,7 +11,8 @@ import { loadStore } from '../stores/queries';
 
 export async function readSummary(scope: StoreScope, now: string): Promise<StoreSummary> {
   const { db, storeId } = scope;
-  const [start, end] = dayBounds(now, (await loadStore(scope)).timeZone);
+  const zone = (await loadStore(scope)).timeZone;
+  const [start, end] = dayBounds(now, zone);
   const sales = await db
     .selectFrom('salesByQuarterHour')
     .select(eb => eb.fn.sum<number | null>('amount').as('amount'))
@@ -24,6 +26,9 @@ export async function readSummary(scope: StoreScope, now: string): Promise<Store
   return {
     salesToday: sales.amount ?? 0,
     newOrders: counters.new,
+    ...(await countDue(scope, { now, zone })),
+    awaitingPickup: counters.awaitingPickup,
+    forDelivery: counters.forDelivery,
     pendingBookings: bookings.pending,
     lowStock: products.low,
     needsAttention: counters.attention + (await countUnmatchedPayments(scope)),

@@ -1,7 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { isOldestFirst } from '@storefront/core/rules/orders/orderFacts';
+import { inListOrder, listOrderOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
 import { useEffect, useMemo, useState } from 'react';
-import { newestById, type OrderView } from '../../../services/orders/orderCache';
+import { newestById } from '../../../services/orders/orderCache';
 import { usePagedList, type PagedRead } from '../../../hooks/data/usePagedList';
 
 /** Rows leave as they are dealt with, so a list that has run this low reads on without being scrolled. */
@@ -20,12 +20,9 @@ const hasShifted = (before: readonly ShopOrder[], after: readonly ShopOrder[]): 
 
 export function useOrderList(view: OrderView, leastRows = LEAST_ROWS): OrderList {
   const list = usePagedList('GET /stores/:id/orders', { query: view, patchedLive: true });
-  const direction = isOldestFirst(view) ? 1 : -1;
+  const { by, direction } = listOrderOf(view);
   // An order that an event added to the list comes again with its page.
-  const rows = useMemo(
-    () => list.data && [...newestById(list.data).values()].sort((a, b) => direction * (a.number - b.number)),
-    [list.data, direction]
-  );
+  const rows = useMemo(() => list.data && inListOrder(newestById(list.data).values(), { by, direction }), [list.data, by, direction]);
 
   const viewKey = JSON.stringify(view);
   const [seen, setSeen] = useState({ viewKey, rows, shifts: 0 });

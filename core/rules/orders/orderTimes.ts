@@ -1,0 +1,54 @@
+// When an order is for. Instants are ISO text in UTC, which sorts as time does.
+import type { ShopOrder } from '../../contract/orderRecord';
+import { invalidField } from '../refusal';
+import { storeDay } from '../time/calendar';
+
+const MINUTE = 60_000;
+const GRACE_MS = 15 * MINUTE;
+const YEAR_MS = 366 * 24 * 60 * MINUTE;
+
+/** The present, and the store's time zone. */
+export interface StoreClock {
+  now: string;
+  zone: string;
+}
+
+export const withDueAt = (order: Omit<ShopOrder, 'dueAt'>): ShopOrder => ({
+  ...order,
+  dueAt: order.readyBy ?? order.wantedAt ?? order.createdAt,
+});
+
+export const isTooFarAhead = (instant: string, now: string): boolean => Date.parse(instant) - Date.parse(now) > YEAR_MS;
+
+export function requireWantable(wantedAt: string, now: string): void {
+  if (Date.parse(now) - Date.parse(wantedAt) > GRACE_MS) throw invalidField('wantedAt', 'That time has passed.');
+  if (isTooFarAhead(wantedAt, now)) throw invalidField('wantedAt', 'Choose a time within a year.');
+}
+
+/** An order with no time named is due at once, but is never late. */
+export const canRunLate = ({ status, readyBy, wantedAt }: ShopOrder): boolean =>
+  (status === 'new' || status === 'accepted') && (readyBy ?? wantedAt) !== null;
+
+export const isLate = (order: ShopOrder, now: string): boolean => canRunLate(order) && order.dueAt < now;
+
+/** The day whose work an order belongs to. What is left from earlier days is today's. */
+export const workDayOf = ({ dueAt }: ShopOrder, { now, zone }: StoreClock): string => storeDay(dueAt > now ? dueAt : now, zone);
+
+export const awaitsPickup = ({ status, fulfilment }: Pick<ShopOrder, 'status' | 'fulfilment'>): boolean =>
+  status === 'ready' && fulfilment === 'pickup';
+
+/** Since when a buyer could have come, once that day is over. One that was made ready early waits for its own day. */
+export function uncollectedSince(order: ShopOrder, { now, zone }: StoreClock): string | null {
+  if (!awaitsPickup(order)) return null;
+  const readyAt = order.timeline.findLast(({ type }) => type === 'ready' || type === 'switched_to_pickup')?.at ?? order.dueAt;
+  const since = readyAt > order.dueAt ? readyAt : order.dueAt;
+  return storeDay(since, zone) < storeDay(now, zone) ? since : null;
+}
+
+const REMINDER_GAP_MS = 12 * 60 * MINUTE;
+
+/** The time of a reminder that is too fresh to be followed by another. */
+export function recentReminder({ timeline }: ShopOrder, now: string): string | undefined {
+  const at = timeline.findLast(({ type }) => type === 'reminded')?.at;
+  return at && Date.parse(now) - Date.parse(at) < REMINDER_GAP_MS ? at : undefined;
+}

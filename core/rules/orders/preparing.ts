@@ -1,0 +1,31 @@
+// The steps between accepting an order and handing it over that leave its status alone.
+import type { ShopOrder } from '../../contract/orderRecord';
+import { conflict, invalid } from '../refusal';
+import { changed, type Moment } from './orderChange';
+import { remainingQty } from './orderFacts';
+import { recentReminder } from './orderTimes';
+import { statusAfter } from './transitions';
+
+export const promiseTime = (order: ShopOrder, { readyBy }: { readyBy: string }, moment: Moment): ShopOrder =>
+  changed(order, { status: statusAfter(order, 'setTime'), readyBy }, { type: 'time_promised', readyBy }, moment);
+
+export function remindBuyer(order: ShopOrder, moment: Moment): ShopOrder {
+  const status = statusAfter(order, 'remind');
+  if (recentReminder(order, moment.now)) throw conflict('wrong_status', 'The buyer has been reminded in the last 12 hours.');
+  return changed(order, { status }, { type: 'reminded' }, moment);
+}
+
+export function packLines(order: ShopOrder, { lineIds, packed }: { lineIds: string[]; packed: boolean }): ShopOrder {
+  const known = new Set(order.lines.map(line => line.id));
+  if (!lineIds.every(id => known.has(id))) throw invalid('unknown_line', 'That line is not on this order.');
+  const [named, before] = [new Set(lineIds), new Set(order.packedLineIds)];
+  const packedLineIds = [...known].filter(id => (named.has(id) ? packed : before.has(id)));
+  return { ...order, status: statusAfter(order, 'pack'), packedLineIds, packingVersion: order.packingVersion + 1 };
+}
+
+/** How many of the lines that are left have been ticked. */
+export function packingOf({ lines, packedLineIds }: ShopOrder): { packed: number; all: number } {
+  const ticked = new Set(packedLineIds);
+  const left = lines.filter(line => remainingQty(line) > 0);
+  return { packed: left.filter(line => ticked.has(line.id)).length, all: left.length };
+}
