@@ -6,6 +6,8 @@ import { tillOn } from './till';
 
 const firstProduct = async shop => (await shop.seller.get(`${shop.path}/products`)).items[0];
 
+const rowOf = (page, name) => page.getByRole('group', { name, exact: true });
+
 async function save(page) {
   await button(page, 'Save').click();
   await expect(field(page, 'Price')).toBeHidden();
@@ -19,23 +21,27 @@ test('Adding a product', async ({ page, open }) => {
   await field(page, 'Price').fill('6.50');
   await field(page, 'Stock').fill('3');
   await save(page);
-  await expect(button(page, /Fig jam/)).toContainText('3 in stock');
+  await expect(rowOf(page, 'Fig jam')).toContainText('3 in stock');
   await page.getByTestId('tab-Pos').click();
   await expect(tillOn(page).tile('Fig jam')).toContainText('$6.50');
 });
 
 test('every field is saved, and an error stands beside its field and loses nothing', async ({ page, shop, open }) => {
-  await shop.addProduct({ name: 'Plum jam', barcode: '036000291452' });
+  await shop.addProduct({ name: 'Plum jam', sku: 'fj-1', barcode: '036000291452' });
   await open('product');
   const typed = { Description: 'Made in August', Price: '1.250', 'Wholesale price': '0', Stock: '12', 'Low stock at': '4', SKU: 'FJ-1' };
   for (const [name, text] of Object.entries({ ...typed, Barcode: '0036000291452', Weight: '340 g' })) await field(page, name).fill(text);
   await page.getByRole('switch', { name: 'Shippable' }).click();
   await expect(page.getByText('“Plum jam” has this barcode too.')).toBeVisible();
+  await expect(page.getByText('“Plum jam” has this SKU too.')).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert').filter({ hasText: /./ })).toHaveText(['Fill this in.', /could mean two amounts/]);
 
   await field(page, 'Name').fill('Fig jam');
   await field(page, 'Price').fill('12,5');
+  await field(page, 'Wholesale price').fill('13');
+  await expect(page.getByText('above the retail price')).toBeVisible();
+  await field(page, 'Wholesale price').fill('0');
   await save(page);
   expect(await firstProduct(shop)).toMatchObject({
     name: 'Fig jam',
@@ -97,6 +103,7 @@ for (const count of [7, 12]) {
     await expect(field(page, 'Stock')).toHaveValue('10');
     await field(page, 'Stock').fill('12');
     await shop.act(await shop.place([[loaf, 3]]), 'accept');
+    await page.getByRole('radio', { name: 'No, set aside' }).click();
     await button(page, 'Save').click();
     await expect(page.getByText('It was 10 and is now 7.')).toBeVisible();
     await button(page, `Save with ${count}`).click();
@@ -134,7 +141,8 @@ test('the catalog is searched, filtered and paged @tablet', async ({ page, shop,
   await shop.addProduct({ name: 'Éclair', stock: 2, lowStockAt: 2 });
   await shop.addProduct({ name: 'Stollen', active: false });
   await open('catalog?lowStock=true');
-  await expect(button(page, /Éclair|Bun|Stollen/)).toHaveText([/Éclair.*2 left/]);
+  await expect(button(page, /Éclair|Bun|Stollen/)).toHaveText([/Éclair/]);
+  await expect(rowOf(page, 'Éclair')).toContainText('2 left');
   await page.getByRole('radio', { name: 'Inactive' }).click();
   await expect(button(page, /Éclair|Bun|Stollen/)).toHaveText([/Stollen/]);
   await page.getByRole('radio', { name: 'All' }).click();

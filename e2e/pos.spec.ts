@@ -1,5 +1,7 @@
 import { daysAhead, offerService } from '../server/testing/bookings';
-import { expect, test } from './fixtures';
+import { openShop } from '../server/testing/shop';
+import { field } from './controls';
+import { expect, openApp, test } from './fixtures';
 import { ordersOf, tillOn } from './till';
 
 test('a one-item cash sale takes 3 taps, and then the cart is empty and the stock has fallen @tablet', async ({ page, shop, open }) => {
@@ -37,7 +39,7 @@ test('5. Percent coupon @tablet', async ({ page, shop, open }) => {
   await till.tile('Hamper').click({ clickCount: 2 });
   await till.viewCart();
   await till.enterCode('Coupon', 'ten ');
-  await expect(page.getByText('minimum not met')).toBeVisible();
+  await expect(page.getByText('minimum not met: add $10.00 more')).toBeVisible();
   await expect(till.totals).toHaveText('Total$40.00');
 
   await till.button('More of Hamper').click();
@@ -181,4 +183,88 @@ test('charging a booking brings its service and customer, and ties the sale to i
   const [order] = await ordersOf(shop);
   expect(order).toMatchObject({ total: 4500, customerId: booking.customerId });
   expect((await reload(booking)).orderId).toBe(order.id);
+});
+
+test('a customer is in sight, and neither they nor the search pass to the next buyer', async ({ page, shop, open }) => {
+  await shop.addProduct({ name: 'Honey', price: 1000, wholesalePrice: 700 });
+  await shop.addProduct({ name: 'Jam' });
+  await shop.seller.post(`${shop.path}/customers`, { name: 'Harbour Café', isBusiness: true });
+  await open('pos');
+  const till = tillOn(page);
+  await till.tile('Honey').click();
+  await till.viewCart();
+  await till.button('Add customer').click();
+  await till.button(/Harbour Café/).click();
+  await till.button('Back to the items').click();
+  await expect(page.getByText('Wholesale prices')).toBeVisible();
+  await till.button('Less of Honey').dblclick();
+  await expect(till.tile('Honey')).toHaveAccessibleName('Honey, $10.00, 10 left');
+
+  await page.getByRole('searchbox').fill('hon');
+  await expect(till.tile('Jam')).toBeHidden();
+  await till.sellForCash('Honey');
+  await till.nextSale();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await expect(till.tile('Jam')).toBeVisible();
+  expect(await ordersOf(shop)).toMatchObject([{ total: 1000, customerId: null }]);
+});
+
+test('codes that were typed without Apply count at Charge, or say why not', async ({ page, shop, open }) => {
+  for (const name of ['Honey', 'Jam', 'Tea']) await shop.addProduct({ name });
+  await shop.addCoupon({ code: 'TEN', value: 10 });
+  const card = await shop.addGiftCard(5000);
+  await open('pos');
+  const till = tillOn(page);
+  for (const name of ['Honey', 'Jam', 'Tea']) await till.tile(name).click();
+  await till.viewCart();
+  await till.button('Less of Honey').dblclick();
+  await field(page, 'Coupon').fill('TWENTY');
+  await till.button('Back to the items').click();
+  await till.button('Charge $20.00').click();
+  await expect(page.getByText('There is no coupon with that code.')).toBeVisible();
+  await expect(till.sheet).toBeHidden();
+
+  await field(page, 'Coupon').fill('ten');
+  await field(page, 'Gift card').fill(card.code);
+  await till.charge();
+  await till.button('Pay $18.00 by gift card').click();
+  await expect(till.sheet).toContainText(`Left on gift card ••${card.code.slice(-4)}$32.00`);
+  expect(await ordersOf(shop)).toMatchObject([{ discount: 200, giftCardApplied: 1800 }]);
+});
+
+test('a scan is never cash: it joins the sale that is being charged, and starts the next one on a receipt', async ({
+  page,
+  shop,
+  open,
+}) => {
+  await shop.addProduct({ name: 'Honey', price: 500, barcode: '96385074' });
+  await open('pos');
+  const till = tillOn(page);
+  await till.tile('Honey').click();
+  await till.charge();
+  for (const key of '20') await till.button(key).click();
+  await page.keyboard.type('96385074\n');
+  await expect(page.getByTestId('cash-figures')).toHaveText('Cash received$20.00Change$10.00');
+  await till.button('Take $10.00 in cash').click();
+  await expect(till.sheet).toContainText('Change $10.00');
+
+  await page.keyboard.type('96385074\n');
+  await expect(till.sheet).toBeHidden();
+  await expect(till.button('Charge $5.00')).toBeVisible();
+});
+
+test.describe('on an Indonesian phone', () => {
+  test.use({ locale: 'id-ID' });
+  test('100.000 rupiah pay for 25.000', async ({ page, site }) => {
+    const shop = await openShop(site, { currency: 'IDR' });
+    await shop.addProduct({ name: 'Kopi', price: 2_500_000 });
+    await openApp(page, site, shop.seller.email, 'pos');
+    const till = tillOn(page);
+    await till.tile('Kopi').click();
+    await till.button(/^Charge Rp/).click();
+    for (const key of '100000') await till.button(key).click();
+    await expect(till.button('Decimal mark')).toHaveText(',');
+    await till.button(/^Take Rp/).click();
+    await expect(till.sheet).toContainText('Change Rp 75.000,00');
+  });
 });

@@ -35,9 +35,13 @@ test('a payment with no answer is asked about again before a second charge, even
   await page.reload();
   await expect(page.getByText('A card payment of $10.00 has no answer yet.')).toBeVisible();
 
-  await sendOutcome({ checkoutUrl });
   await till.charge();
+  await expect(till.sheet).toContainText('This payment may still go through');
+  await till.button('Close').click();
+
+  await sendOutcome({ checkoutUrl });
   await expect(till.sheet).toContainText('Paid $10.00');
+  await expect(page.getByText('has no answer yet')).toBeHidden();
   expect(await ordersOf(shop)).toMatchObject([{ paymentMethod: 'card' }]);
 });
 
@@ -64,4 +68,32 @@ test('a payment that comes after the seller gave up is shown in Orders, to compl
   await till.sheet.getByRole('button', { name: 'Refund' }).click();
   await expect(payments).toHaveCount(0);
   expect(await ordersOf(shop)).toMatchObject([{ paymentMethod: 'card', paymentStatus: 'paid' }]);
+});
+
+test("a payment that comes after its cart was cleared is settled apart from the next buyer's", async ({ page, shop, open }) => {
+  const tea = await shop.addProduct({ name: 'Tea', price: 500 });
+  await shop.addCoupon({ code: 'TEN', value: 10 });
+  await open('pos');
+  const till = tillOn(page);
+  await till.tile('Tea').click({ clickCount: 2 });
+  const checkoutUrl = (await openCheckout(page)).url();
+  await till.button('Close').click();
+  await till.viewCart();
+  await till.button('Clear').click();
+  await till.sheet.getByRole('button', { name: 'Clear' }).click();
+  await till.tile('Tea').click({ clickCount: 3 });
+  await till.viewCart();
+  await till.enterCode('Coupon', 'TEN');
+  await till.button('Check').click();
+  await expect(till.sheet).toContainText('2 × Tea');
+
+  await sendOutcome({ checkoutUrl });
+  await expect(page.getByTestId('toast')).toContainText('Recorded as order #1001');
+  await expect(page.getByText('has no answer yet')).toBeHidden();
+  await till.sellForCash();
+  expect(await ordersOf(shop)).toMatchObject([
+    { paymentMethod: 'cash', total: 1350 },
+    { paymentMethod: 'card', total: 1000 },
+  ]);
+  expect(await shop.stockOf(tea)).toBe(5);
 });

@@ -125,3 +125,15 @@ test('a queued sale outlives a forced sign-out, and syncs after the next sign-in
   await open();
   await expect.poll(() => ordersOf(shop)).toHaveLength(1);
 });
+
+test('selling more than is in stock offline is warned of beside the items and at Charge', async ({ page, shop, open }) => {
+  await shop.addProduct({ name: 'Honey', stock: 1 });
+  await open('pos');
+  const till = tillOn(page);
+  await loseSignal(page);
+  await till.tile('Honey').click({ clickCount: 2 });
+  await expect(page.getByText('Honey: only 1 in stock.')).toBeVisible();
+  await till.charge();
+  await expect(till.sheet).toContainText('Honey: only 1 in stock.');
+  await expect(till.button('Take $20.00 in cash')).toBeEnabled();
+});

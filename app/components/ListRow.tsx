@@ -15,13 +15,15 @@ interface Props {
   leading?: ReactNode;
   /** A string, such as a price, or an element, such as a pill. */
   trailing?: ReactNode;
+  /** A button of its own at the row's end, in place of the chevron. */
+  action?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
   testID?: string;
 }
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, onPress, testID }: Props): ReactElement {
+export function ListRow({ title, subtitle, icon, tone, leading, trailing, action, children, onPress, testID }: Props): ReactElement {
   const styles = useStyles();
   const isStacked = useLargeText();
   const figure = typeof trailing === 'string' ? <Copy bold>{trailing}</Copy> : trailing;
@@ -43,16 +45,30 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, childr
       {!isStacked && figure}
     </>
   );
-  return onPress ? (
-    <Pressable role="button" onPress={() => onPress()} testID={testID} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
+  const row = onPress ? (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      testID={testID}
+      style={({ pressed }) => [styles.row, !!action && styles.fill, pressed && styles.pressed]}
+    >
       {content}
-      <View style={styles.chevron}>
-        <Icon name="chevron-right" size={20} />
-      </View>
+      {!action && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={20} />
+        </View>
+      )}
     </Pressable>
   ) : (
     <View testID={testID} style={styles.row}>
       {content}
+    </View>
+  );
+  if (!action) return row;
+  return (
+    <View role="group" aria-label={title} style={styles.pair}>
+      {row}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -60,6 +76,9 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, childr
 const useStyles = themedStyles(colors => ({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 12 },
   pressed: { backgroundColor: colors.pressed },
+  pair: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  action: { maxWidth: '40%', marginEnd: 12 },
   words: { flex: 1, gap: 2 },
   title: { fontWeight: '500' },
   chevron: { marginHorizontal: -SPACE.xs },

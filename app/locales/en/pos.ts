@@ -47,6 +47,7 @@ export const pos = {
     short_stock: '{{name}}: only {{count}} in stock.',
     sold_out: '{{name}} is sold out.',
     shortOffline: 'You can still sell it. The order will be flagged if the stock is short when it syncs.',
+    minimum: '$t(refusals.coupon_minimum): add {{amount}} more',
     too_large: 'This is more than one sale can hold. Split it in two.',
     sellFewer: 'Sell {{count}}',
     editStock: 'Edit stock',

@@ -2,28 +2,59 @@ import type { ShopProduct } from '@storefront/core/contract/products';
 import type { ShopService } from '@storefront/core/contract/services';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ProductThumb } from '../../components/ProductThumb';
 import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../contexts/shop';
+import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../../utils/theme';
 
-export function ProductRow({ product, onPress }: { product: ShopProduct; onPress: () => void }): ReactElement {
+interface ProductProps {
+  product: ShopProduct;
+  onPress: () => void;
+  onCount: () => void;
+}
+
+function CountButton({ product, onCount }: Omit<ProductProps, 'onPress'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { tones } = usePalette();
+  const { stock } = product;
+  const isLow = product.active && stock <= product.lowStockAt;
+  const tone = !isLow ? 'info' : stock > 0 ? 'warning' : 'danger';
+  const label = !isLow ? t('catalog.inStock', { count: stock }) : stock > 0 ? t('catalog.left', { count: stock }) : t('catalog.soldOut');
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('catalog.change.open', { stock: label })}
+      onPress={() => onCount()}
+      style={({ pressed }) => [styles.count, { backgroundColor: tones[tone].tint }, pressed && styles.pressed]}
+    >
+      <Copy bold variant="small" color={tone} style={styles.label}>
+        {label}
+      </Copy>
+      <Icon name="unfold-more" size={16} color={tone} />
+    </Pressable>
+  );
+}
+
+export function ProductRow({ product, onPress, onCount }: ProductProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const { name, photos, price, stock, lowStockAt, active } = product;
-  const isLow = active && stock <= lowStockAt;
+  const { name, photos, price, held, madeToOrder, active } = product;
+  const notes = [money(price), madeToOrder && t('catalog.madeToOrder'), held > 0 && t('catalog.held.short', { count: held })];
   return (
     <Card rows>
       <ListRow
         leading={<ProductThumb name={name} photo={photos[0]} />}
         title={name}
-        subtitle={isLow ? undefined : t('catalog.inStock', { count: stock })}
-        trailing={money(price)}
+        subtitle={notes.filter(Boolean).join(' · ')}
+        action={madeToOrder ? undefined : <CountButton product={product} onCount={onCount} />}
         onPress={onPress}
       >
-        {isLow && stock === 0 && <StatusPill tone="danger" label={t('catalog.soldOut')} />}
-        {isLow && stock > 0 && <StatusPill tone="warning" label={t('catalog.left', { count: stock })} />}
         {!active && <StatusPill tone="neutral" label={t('catalog.filters.inactive')} />}
       </ListRow>
     </Card>
@@ -48,3 +79,17 @@ export function ServiceRow({ service, onPress }: { service: ShopService; onPress
     </Card>
   );
 }
+
+const useStyles = themedStyles(() => ({
+  count: {
+    minHeight: SIZE.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingStart: 12,
+    paddingEnd: SPACE.sm,
+    borderRadius: RADIUS.md,
+  },
+  label: { flexShrink: 1 },
+  pressed: { opacity: 0.7 },
+}));

@@ -1,3 +1,4 @@
+import type { ShopProduct } from '@storefront/core/contract/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipChoices } from '../../components/Chip';
@@ -10,6 +11,7 @@ import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import type { TabProps } from '../../navigation/routes';
 import { ProductRow, ServiceRow } from './CatalogRows';
+import { StockSheet } from './StockSheet';
 
 const SEGMENTS = ['products', 'services'] as const;
 const FILTERS = { products: ['all', 'lowStock', 'active', 'inactive'], services: ['all', 'active', 'inactive'] } as const;
@@ -23,6 +25,7 @@ function Segment({ navigation, route }: TabProps<'Catalog'>): ReactElement {
   const isProducts = segment === 'products';
   const [q, setQ] = useState('');
   const [chosen, setChosen] = useState<Exclude<Filter, 'lowStock'>>('all');
+  const [counting, setCounting] = useState<ShopProduct | null>(null);
   // Low stock lives in the address, because Home leads to it.
   const filter: Filter = isProducts && route.params?.lowStock ? 'lowStock' : chosen;
   const choose = (next: Filter): void => {
@@ -55,7 +58,13 @@ function Segment({ navigation, route }: TabProps<'Catalog'>): ReactElement {
           key={filter}
           list={products}
           empty={empty}
-          renderRow={item => <ProductRow product={item} onPress={() => navigation.navigate('ProductEditor', { productId: item.id })} />}
+          renderRow={item => (
+            <ProductRow
+              product={item}
+              onCount={() => setCounting(item)}
+              onPress={() => navigation.navigate('ProductEditor', { productId: item.id })}
+            />
+          )}
         />
       ) : (
         <PagedList
@@ -65,6 +74,7 @@ function Segment({ navigation, route }: TabProps<'Catalog'>): ReactElement {
           renderRow={item => <ServiceRow service={item} onPress={() => navigation.navigate('ServiceEditor', { serviceId: item.id })} />}
         />
       )}
+      {counting && <StockSheet listed={counting} onClose={() => setCounting(null)} />}
     </>
   );
 }

@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
 import type { ReactElement } from 'react';
-import type { Control, UseFormReturn } from 'react-hook-form';
+import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { AmountField } from '../../components/form/AmountField';
+import { HeldUnitsField } from '../../components/form/HeldUnitsField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
-import { BarcodeField } from './BarcodeField';
+import { CodeFields } from './CodeFields';
 import type { ProductDraft } from './useProductEditor';
 
 interface Props {
@@ -21,6 +24,7 @@ interface Props {
 export function ListingCard({ control }: Props): ReactElement {
   const { t } = useTranslation();
   const { currency, audience } = useShop();
+  const [price, wholesalePrice] = useWatch({ control, name: ['price', 'wholesalePrice'] });
   return (
     <Card>
       <Stack gap="md">
@@ -35,38 +39,61 @@ export function ListingCard({ control }: Props): ReactElement {
           label={t('catalog.editor.wholesalePrice')}
           hint={audience === 'consumer' ? t('catalog.editor.wholesaleUnused') : t('catalog.editor.wholesaleHint')}
         />
+        {price !== null && wholesalePrice !== null && wholesalePrice > price && (
+          <Notice tone="warning" message={t('catalog.editor.wholesaleAbove')} />
+        )}
       </Stack>
     </Card>
   );
 }
 
-export function InventoryCard({ form, productId }: { form: UseFormReturn<ProductDraft>; productId?: string }): ReactElement {
+interface InventoryProps {
+  form: UseFormReturn<ProductDraft>;
+  product?: ShopProduct;
+  /** The seller has typed another count. */
+  isRecounted: boolean;
+}
+
+export function InventoryCard({ form, product, isRecounted }: InventoryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control } = form;
+  const [madeToOrder, count] = useWatch({ control, name: ['madeToOrder', 'stock'] });
+  const held = product?.held ?? 0;
   return (
     <Card title={t('catalog.editor.inventory')}>
       <Stack gap="md">
-        <WholeNumberField control={control} name="stock" most={LIMITS.stock} label={t('catalog.editor.stock')} />
-        {!!productId && (
+        <SwitchField control={control} name="madeToOrder" label={t('catalog.madeToOrder')} hint={t('catalog.editor.madeToOrderHint')} />
+        {!madeToOrder && (
+          <>
+            <WholeNumberField
+              control={control}
+              name="stock"
+              most={LIMITS.stock}
+              label={t('catalog.editor.stock')}
+              hint={held > 0 && !isRecounted ? t('catalog.held.hint', { count: held }) : undefined}
+            />
+            {isRecounted && <HeldUnitsField control={control} name="heldInCount" held={held} count={count} />}
+            <WholeNumberField
+              control={control}
+              name="lowStockAt"
+              optional
+              most={LIMITS.stock}
+              label={t('catalog.editor.lowStockAt')}
+              hint={t('catalog.editor.lowStockHint')}
+            />
+          </>
+        )}
+        {product && (
           <Button
             compact
             kind="secondary"
             icon="history"
             label={t('titles.StockHistory')}
-            onPress={() => navigation.navigate('StockHistory', { productId })}
+            onPress={() => navigation.navigate('StockHistory', { productId: product.id })}
           />
         )}
-        <WholeNumberField
-          control={control}
-          name="lowStockAt"
-          optional
-          most={LIMITS.stock}
-          label={t('catalog.editor.lowStockAt')}
-          hint={t('catalog.editor.lowStockHint')}
-        />
-        <TextField control={control} name="sku" kind="code" optional label={t('catalog.editor.sku')} />
-        <BarcodeField form={form} productId={productId} />
+        <CodeFields form={form} productId={product?.id} />
       </Stack>
     </Card>
   );

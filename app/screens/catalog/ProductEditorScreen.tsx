@@ -1,6 +1,5 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
@@ -17,18 +16,21 @@ import { useProductEditor } from './useProductEditor';
 function ProductForm({ product, reread }: { product?: ShopProduct; reread: () => Promise<void> }): ReactElement {
   const { t } = useTranslation();
   const [uploading, setUploading] = useState(false);
-  const { form, leaveDialog, saving, save, staleCount, saveOverStale, deleting, remove } = useProductEditor(product, reread, uploading);
+  const { form, leaveDialog, saving, save, typedStock, staleCount, saveOverStale, deleting, remove } = useProductEditor(
+    product,
+    reread,
+    uploading
+  );
   const { control } = form;
-  const typedCount = useWatch({ control, name: 'stock' });
 
-  const isStale = product && staleCount !== null && typedCount !== null && typedCount >= 0 && typedCount !== staleCount;
+  const isStale = product && staleCount !== null && typedStock !== null && typedStock >= 0;
   const footer = isStale ? (
     <Notice
       tone="danger"
       title={t('catalog.editor.staleTitle')}
       message={t('catalog.editor.stale', { was: staleCount, now: product.stock })}
     >
-      {[...new Set([product.stock, typedCount])].map(count => (
+      {[...new Set([product.stock, typedStock])].map(count => (
         <Button
           key={count}
           compact
@@ -47,7 +49,7 @@ function ProductForm({ product, reread }: { product?: ShopProduct; reread: () =>
   return (
     <Screen footer={footer}>
       <ListingCard control={control} />
-      <InventoryCard form={form} productId={product?.id} />
+      <InventoryCard form={form} product={product} isRecounted={typedStock !== null} />
       <PhotosField control={control} onBusy={setUploading} />
       <SellingCard control={control} />
       {product && (

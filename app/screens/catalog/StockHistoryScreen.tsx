@@ -70,7 +70,7 @@ export default function StockHistoryScreen({ navigation, route }: StackProps<'St
     <ListRow
       leading={<ProductThumb name={product.name} photo={product.photos[0]} />}
       title={product.name}
-      subtitle={t('catalog.inStock', { count: product.stock })}
+      subtitle={product.madeToOrder ? t('catalog.madeToOrder') : t('catalog.inStock', { count: product.stock })}
     />
   );
   return (

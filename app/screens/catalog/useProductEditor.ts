@@ -1,7 +1,8 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
 import type { Refusal } from '@storefront/core/rules/refusal';
+import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
 import { useState, type ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
@@ -11,7 +12,7 @@ import { showFieldErrors } from '../../utils/formErrors';
 
 /** A number is null while its field is blank. */
 export type ProductDraft = Omit<ShopProduct, 'id' | 'storeId' | 'updatedAt' | 'held' | 'price' | 'stock' | 'lowStockAt'> &
-  Record<'price' | 'stock' | 'lowStockAt', number | null>;
+  Record<'price' | 'stock' | 'lowStockAt', number | null> & { heldInCount?: number };
 
 const BLANK: ProductDraft = {
   name: '',
@@ -35,11 +36,11 @@ function draftOf({ id, storeId, updatedAt, held, ...product }: ShopProduct): Pro
   return { ...product, sku: product.sku ?? '', barcode: product.barcode ?? '' };
 }
 
-/** The server takes no null for these. Only `lowStockAt` can still be blank once the form is valid. */
-const numbersOf = ({ price, stock, lowStockAt }: ProductDraft): Pick<ShopProduct, 'price' | 'stock' | 'lowStockAt'> => ({
+/** The server takes no null for these. Once the form is valid, only `lowStockAt` and a hidden field can be blank or unreadable. */
+const numbersOf = ({ price, stock, heldInCount, lowStockAt }: ProductDraft): Pick<ShopProduct, 'price' | 'stock' | 'lowStockAt'> => ({
   price: price ?? 0,
-  stock: stock ?? 0,
-  lowStockAt: lowStockAt ?? 0,
+  stock: stockFromCount(stock || 0, heldInCount),
+  lowStockAt: lowStockAt || 0,
 });
 
 interface ProductEditor {
@@ -47,6 +48,8 @@ interface ProductEditor {
   leaveDialog: ReactElement;
   saving: WriteProgress;
   save: () => void;
+  /** The stock that the typed count gives, or null while the count is untouched. */
+  typedStock: number | null;
   /** The count that the seller's new one was meant to replace, once the server has said that it is out of date. */
   staleCount: number | null;
   saveOverStale: (count: number) => void;
@@ -59,6 +62,8 @@ export function useProductEditor(product: ShopProduct | undefined, reread: () =>
   const { form, seen, changes } = useRecordForm(product ? draftOf(product) : BLANK);
   const exit = useEditorExit(form.formState.isDirty || uploading);
   const [staleCount, setStaleCount] = useState<number | null>(null);
+
+  const [count, heldInCount, madeToOrder] = useWatch({ control: form.control, name: ['stock', 'heldInCount', 'madeToOrder'] });
 
   const onDone = (): void => exit.finish(t('common.saved'));
   const onRefused = (refusal: Refusal): boolean => {
@@ -75,7 +80,7 @@ export function useProductEditor(product: ShopProduct | undefined, reread: () =>
     const numbers = numbersOf(draft);
     if (!product) return add.run({ body: { ...draft, ...numbers } });
     const { price, stock, lowStockAt, ...changed } = changes();
-    const recounted = stock !== undefined && numbers.stock !== expectedStock;
+    const recounted = stock !== undefined && !draft.madeToOrder && numbers.stock !== expectedStock;
     const body = {
       ...changed,
       ...(price !== undefined && { price: numbers.price }),
@@ -90,8 +95,9 @@ export function useProductEditor(product: ShopProduct | undefined, reread: () =>
     leaveDialog: exit.dialog,
     saving: product ? edit : add,
     save: form.handleSubmit(draft => send(draft, seen().stock)),
+    typedStock: madeToOrder || count === null || count === seen().stock ? null : stockFromCount(count, heldInCount),
     staleCount,
-    saveOverStale: stock => void form.handleSubmit(draft => send({ ...draft, stock }, product?.stock ?? null))(),
+    saveOverStale: stock => void form.handleSubmit(draft => send({ ...draft, stock, heldInCount: 0 }, product?.stock ?? null))(),
     deleting,
     remove: () => void deleting.run({ params }),
   };

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
 
@@ -11,6 +12,7 @@ import { useOnline } from '../../hooks/data/useOnline';
 export function CartProblem({ problem, cart }: { problem: BillProblem; cart: TillCart }): ReactElement {
   const { t } = useTranslation();
   const { counter } = useTill();
+  const { money } = useFormats();
   const navigation = useNavigation();
   const blocks = blocksCharge(problem, useOnline());
   const fix = (label: string, onPress: () => void): ReactElement => <Button compact kind="secondary" label={label} onPress={onPress} />;
@@ -39,7 +41,9 @@ export function CartProblem({ problem, cart }: { problem: BillProblem; cart: Til
     <Notice
       tone="danger"
       title={isGiftCard ? undefined : t('pos.couponNamed', { code: cart.couponCode ?? '' })}
-      message={t(`refusals.${problem.code}`)}
+      message={
+        problem.code === 'coupon_minimum' ? t('pos.problem.minimum', { amount: money(problem.missing) }) : t(`refusals.${problem.code}`)
+      }
     >
       {fix(t('pos.remove'), () => counter.edit(isGiftCard ? { giftCardCode: null } : { couponCode: null }))}
     </Notice>

@@ -1,7 +1,7 @@
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShop } from '../../contexts/shop';
+import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
 import type { CodeField } from '../../services/till/counter';
@@ -20,6 +20,7 @@ interface TypedCodes {
 export function useTypedCodes(): TypedCodes {
   const { t } = useTranslation();
   const store = useShop();
+  const { money } = useFormats();
   const online = useOnline();
   const { counter, catalog, queue } = useTill();
   const [isApplying, setIsApplying] = useState(false);
@@ -32,6 +33,7 @@ export function useTypedCodes(): TypedCodes {
     if (!copy) return;
     const tried = { ...counter.state.getState().cart, couponCode: null, giftCardCode: null, [field]: code };
     for (const problem of billNow(tried, shelfAfter(copy, queue.state.getState().entries), store).problems) {
+      if (problem.code === 'coupon_minimum') return t('pos.problem.minimum', { amount: money(problem.missing) });
       if (!('id' in problem) && problem.code !== 'too_large') return t(`refusals.${problem.code}`);
     }
   }

@@ -8,3 +8,6 @@ export function unitsOnHold(order: ShopOrder | null): Map<string, number> {
   for (const line of order.lines) if (line.productId) units.set(line.productId, (units.get(line.productId) ?? 0) + heldQty(line));
   return units;
 }
+
+/** The stock that a count of the shelf gives. Held units were taken from stock already, and would be sellable twice. */
+export const stockFromCount = (count: number, heldInCount: number | undefined): number => Math.max(0, count - (heldInCount ?? 0));

@@ -33,7 +33,8 @@ export interface Shelf {
 export type BillProblem =
   | { code: 'item_gone'; id: string; name: string }
   | { code: 'short_stock'; id: string; name: string; available: number }
-  | { code: CouponProblem | 'gift_card_unusable' | 'too_large' };
+  | { code: 'coupon_minimum'; missing: number }
+  | { code: Exclude<CouponProblem, 'coupon_minimum'> | 'gift_card_unusable' | 'too_large' };
 
 export interface Bill extends SoldCart {
   isWholesale: boolean;
@@ -85,7 +86,8 @@ export function billFor(cart: TillCart, shelf: Shelf, audience: ShopStore['audie
   if (subtotal > LIMITS.amount || lines.length > LIMITS.orderLines) problems.push({ code: 'too_large' });
   const coupon = couponCode === null ? undefined : shelf.coupon(couponCode);
   const refusal = couponCode === null ? null : couponProblem(coupon, subtotal, today);
-  if (refusal) problems.push({ code: refusal });
+  if (refusal === 'coupon_minimum') problems.push({ code: refusal, missing: (coupon?.minSubtotal ?? 0) - subtotal });
+  else if (refusal) problems.push({ code: refusal });
   const giftBalance = giftCardCode === null ? 0 : shelf.giftBalance(giftCardCode);
   if (giftCardCode !== null && giftBalance === 0) problems.push({ code: 'gift_card_unusable' });
 

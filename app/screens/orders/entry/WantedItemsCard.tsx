@@ -1,3 +1,4 @@
+import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,7 @@ interface Props {
 
 export function WantedItemsCard({ order: { quote, setQty, linesError }, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
-  const short = quote.lines.some(line => line.qty > line.product.stock);
+  const short = quote.lines.some(line => line.qty > supplyOf(line.product));
   const hint = linesError ?? (!onAdd && quote.lines.length === 0 && t('newOrder.tapToAdd'));
 
   return (

@@ -1,4 +1,5 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
@@ -21,10 +22,11 @@ export function WantedRow({ line, onQty }: { line: QuotedLine; onQty: (qty: numb
   const { money } = useFormats();
   const { width, fontScale } = useWindowDimensions();
   const { product, qty, unitPrice, withdrawn } = line;
-  const { name, stock } = product;
+  const { name, madeToOrder } = product;
+  const stock = supplyOf(product);
 
   const short = qty > stock;
-  const inStock = stock === 0 ? t('catalog.soldOut') : t('catalog.inStock', { count: stock });
+  const inStock = madeToOrder ? t('catalog.madeToOrder') : stock === 0 ? t('catalog.soldOut') : t('catalog.inStock', { count: stock });
   const standing = short ? t('orders.shortLine', { needed: qty, available: stock }) : inStock;
   const facts = (
     <>

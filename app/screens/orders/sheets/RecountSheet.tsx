@@ -1,10 +1,13 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { HeldUnitsField } from '../../../components/form/HeldUnitsField';
 import { WholeNumberField } from '../../../components/form/WholeNumberField';
 import { useOrderReload } from '../../../hooks/data/useOrder';
+import { useRead } from '../../../hooks/data/useRead';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { showToast } from '../../../services/toasts';
 import { ActionSheet } from '../../../components/ActionSheet';
@@ -12,12 +15,42 @@ import type { OrderSheetProps } from './sheetKinds';
 import { shortProducts } from './shortProducts';
 import { useAccept } from './useAccept';
 
+type Counts = Record<string, { count?: number | null; heldInCount?: number }>;
+
+interface CountProps {
+  control: Control<Counts>;
+  short: ReturnType<typeof shortProducts>[number];
+  autoFocus: boolean;
+  onSubmit: () => void;
+}
+
+function CountFields({ control, short: { productId, name, needed, available }, autoFocus, onSubmit }: CountProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: product, error } = useRead('GET /stores/:id/products/:productId', { params: { productId }, fresh: true });
+  const count = useWatch({ control, name: `${productId}.count` });
+  return (
+    <>
+      <WholeNumberField
+        control={control}
+        name={`${productId}.count`}
+        label={name}
+        hint={t('orders.short.countHint', { needed, available })}
+        most={LIMITS.stock}
+        check={() => (product || error ? undefined : t('catalog.held.checking'))}
+        autoFocus={autoFocus}
+        onSubmitEditing={onSubmit}
+      />
+      <HeldUnitsField control={control} name={`${productId}.heldInCount`} held={product?.held ?? 0} count={count} />
+    </>
+  );
+}
+
 /** The fields start blank: the number that belongs there is on the shelf, not in the app. */
 export function RecountSheet(props: OrderSheetProps): ReactElement {
   const { order, readyBy, onClose } = props;
   const { t } = useTranslation();
   const reload = useOrderReload();
-  const form = useForm<Record<string, number | null>>();
+  const form = useForm<Counts>();
   const save = useWrite('PATCH /stores/:id/products/:productId', {
     refresh: ['/products'],
     onRefused({ status }) {
@@ -30,7 +63,8 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
 
   const submit = form.handleSubmit(async counts => {
     for (const { productId, available } of products) {
-      const stock = counts[productId] ?? available;
+      const { count, heldInCount } = counts[productId] ?? {};
+      const stock = stockFromCount(count ?? available, heldInCount);
       if (stock === available) continue;
       const outcome = await save.run({ params: { productId }, body: { stock, expectedStock: available } });
       if (outcome.ok) continue;
@@ -46,17 +80,8 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
       sending={form.formState.isSubmitting}
       footer={<Button label={t('orders.short.saveAndAccept')} progress={save.busy ? save : accept} onPress={submit} />}
     >
-      {products.map(({ productId, name, needed, available }, index) => (
-        <WholeNumberField
-          key={productId}
-          control={form.control}
-          name={productId}
-          label={name}
-          hint={t('orders.short.countHint', { needed, available })}
-          most={LIMITS.stock}
-          autoFocus={index === 0}
-          onSubmitEditing={submit}
-        />
+      {products.map((short, index) => (
+        <CountFields key={short.productId} control={form.control} short={short} autoFocus={index === 0} onSubmit={() => void submit()} />
       ))}
     </ActionSheet>
   );

@@ -9,20 +9,32 @@ import { useRead } from '../../hooks/data/useRead';
 import { useSettled } from '../../hooks/forms/useSettled';
 import type { ProductDraft } from './useProductEditor';
 
-export function BarcodeField({ form, productId }: { form: UseFormReturn<ProductDraft>; productId?: string }): ReactElement {
+interface Props {
+  form: UseFormReturn<ProductDraft>;
+  productId?: string;
+}
+
+/** Sharing a code is allowed, but a scan at the POS cannot tell the two apart. */
+function SharedCodeWarning({ form, productId, field }: Props & { field: 'sku' | 'barcode' }): ReactElement | null {
+  const { t } = useTranslation();
+  const code = useSettled(useWatch({ control: form.control, name: field })?.trim() ?? '');
+  const holders = useRead('GET /stores/:id/products', { query: { [field]: code, limit: 2 }, enabled: code !== '' });
+  const twin = holders.data?.items.find(product => product.id !== productId);
+  return twin ? <Notice tone="warning" message={t(`catalog.editor.${field}Taken`, { name: twin.name })} /> : null;
+}
+
+export function CodeFields(props: Props): ReactElement {
+  const { form } = props;
   const { t } = useTranslation();
   const [scanning, setScanning] = useState(false);
-  const barcode = useSettled(useWatch({ control: form.control, name: 'barcode' })?.trim() ?? '');
-  // Sharing a barcode is allowed, but a scan at the POS cannot tell the two apart.
-  const holders = useRead('GET /stores/:id/products', { query: { barcode, limit: 2 }, enabled: barcode !== '' });
-  const twin = holders.data?.items.find(product => product.id !== productId);
-
   const fill = (code: string): void => {
     form.setValue('barcode', code, { shouldDirty: true, shouldValidate: true });
     setScanning(false);
   };
   return (
     <>
+      <TextField control={form.control} name="sku" kind="code" optional label={t('catalog.editor.sku')} />
+      <SharedCodeWarning {...props} field="sku" />
       <TextField
         control={form.control}
         name="barcode"
@@ -32,7 +44,7 @@ export function BarcodeField({ form, productId }: { form: UseFormReturn<ProductD
         label={t('catalog.editor.barcode')}
         trailing={<IconButton icon="qr-code-scanner" label={t('catalog.scanner.title')} onPress={() => setScanning(true)} />}
       />
-      {twin && <Notice tone="warning" message={t('catalog.editor.barcodeTaken', { name: twin.name })} />}
+      <SharedCodeWarning {...props} field="barcode" />
       {scanning && <ScannerSheet onCode={fill} onClose={() => setScanning(false)} />}
     </>
   );

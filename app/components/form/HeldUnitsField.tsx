@@ -1,0 +1,44 @@
+import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipChoices } from '../Chip';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+interface Props<T extends FieldValues> extends Pick<FieldProps<T>, 'control' | 'name'> {
+  held: number;
+  /** What was typed as the count. */
+  count: number | null | undefined;
+}
+
+function Question<T extends FieldValues>({ control, name, held, count }: Props<T>): ReactElement {
+  const { t } = useTranslation();
+  // An answer about another number of units is no answer.
+  const isAnswer = (value: unknown): boolean => value === 0 || value === held;
+  const validate = (value: unknown): string | undefined => (isAnswer(value) ? undefined : t('common.field.unchosen'));
+  const { field, fieldState } = useController({ control, name, shouldUnregister: true, rules: { validate } });
+  const label = t('catalog.held.question', { count: held });
+  const choices = [
+    { value: held, label: t('catalog.held.included') },
+    { value: 0, label: t('catalog.held.apart') },
+  ];
+
+  function outcome(): string | undefined {
+    if (typeof count !== 'number' || Number.isNaN(count) || !isAnswer(field.value)) return;
+    if (count < field.value) return t('catalog.held.tooFew', { count: field.value - count });
+    return t('catalog.held.sellable', { count: stockFromCount(count, field.value) });
+  }
+  return (
+    <FieldFrame label={label} hint={outcome()} error={fieldState.error?.message}>
+      <ChipChoices label={label} choices={choices} value={field.value} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}
+
+/**
+ * Asks whether a count includes what open orders hold, with no preset answer. The form holds how many held units
+ * the count includes, for `stockFromCount`, and nothing while none are held.
+ */
+export function HeldUnitsField<T extends FieldValues>(props: Props<T>): ReactElement | null {
+  return props.held > 0 ? <Question {...props} /> : null;
+}
