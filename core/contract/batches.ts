@@ -6,19 +6,21 @@ import { dueDay } from './orders';
 
 export const batchEndpoints = {
   'POST /stores/:id/orders/batch': {
-    summary: 'Accept several orders, or mark them ready, oldest first. One that is held back does not stop the others',
+    summary: 'Accept several orders, mark them ready or undo their last step, oldest first. One that is held back does not stop the others',
     access: 'owner',
-    body: z.object({
-      action: z.enum(['accept', 'ready']),
-      orders: z
-        .array(z.object({ id: recordId, version: z.int().optional() }))
-        .min(1)
-        .max(LIMITS.bulkOrders)
-        .optional()
-        .describe('Left out, it means all new orders (or all accepted ones), 200 at a time: repeat with `nextCursor` as `cursor`'),
-      day: dueDay,
-      cursor: listQuery.shape.cursor,
-    }),
+    body: z
+      .object({
+        action: z.enum(['accept', 'ready', 'undo']),
+        orders: z
+          .array(z.object({ id: recordId, version: z.int().optional() }))
+          .min(1)
+          .max(LIMITS.bulkOrders)
+          .optional()
+          .describe('Left out, it means all new orders (or all accepted ones), 200 at a time: repeat with `nextCursor` as `cursor`'),
+        day: dueDay,
+        cursor: listQuery.shape.cursor,
+      })
+      .refine(body => body.action !== 'undo' || body.orders, { path: ['orders'], error: 'Name the orders to undo.' }),
     response: z.object({
       done: z.array(orderRecord),
       heldBack: z.array(z.object({ order: orderRecord, refusal: refusalBody })),

@@ -77,7 +77,11 @@ export const deliveryEndpoints = {
     response: pageOf(deliveryRecord),
   },
   'GET /stores/:id/deliveries/:deliveryId': { summary: 'A delivery', access: 'owner', response: deliveryRecord },
-  'POST /orders/:id/address': { ...onOrder, summary: 'Correct the drop-off address. Its old coordinates are dropped', body: newAddress },
+  'POST /orders/:id/address': {
+    ...onOrder,
+    summary: 'Set the drop-off address, in place of any old one and its coordinates. A pickup order becomes a delivery order',
+    body: newAddress,
+  },
 } satisfies EndpointTable;
 
 export type Trip = z.output<typeof trip>;

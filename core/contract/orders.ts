@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import {
   day,
+  amount,
   flag,
   instant,
   latitude,
   listQuery,
   longitude,
+  name,
   optionalText,
   pageOf,
   quantity,
@@ -16,7 +18,7 @@ import {
   type EndpointTable,
 } from './common';
 import { contact, namesCustomer } from './customers';
-import { attentionCode, buyerOrderRecord, collectMethod, fulfilment, orderRecord, orderTab, paymentMethod, stage } from './orderRecord';
+import { attentionCode, buyerOrderRecord, fulfilment, orderRecord, orderTab, paymentMethod, payMethod, stage } from './orderRecord';
 
 const cart = z
   .object({
@@ -43,6 +45,15 @@ const cart = z
 const takenOrder = cart.safeExtend({ customer: contact.optional(), customerId: recordId.nullish() }).check(namesCustomer);
 
 const units = z.object({ lineId: recordId, qty: quantity });
+const removedUnits = z.array(units.extend({ restock: z.boolean().optional() })).max(2 * LIMITS.orderLines);
+const addedItem = z
+  .object({ productId: recordId.optional(), name: name.optional(), qty: quantity, unitPrice: amount.optional() })
+  .refine(item => item.productId || (item.name && item.unitPrice !== undefined), {
+    path: ['productId'],
+    error: 'Name a product, or give a name and a price.',
+  })
+  .describe("A product, at this customer's price today unless `unitPrice` is given, or a free line such as a delivery charge");
+const addedItems = z.array(addedItem).max(LIMITS.orderLines);
 const reason = optionalText(LIMITS.note);
 
 export const dueDay = day.optional().describe("Only orders due on that day in the store's zone. Today's includes all earlier ones");
@@ -97,8 +108,12 @@ export const orderEndpoints = {
 
   'POST /orders/:id/accept': {
     ...onOrder,
-    summary: 'Accept and take the stock. `remove` refunds those units first',
-    body: orderAction.extend({ readyBy: instant.nullish(), remove: z.array(units).max(LIMITS.orderLines).optional() }),
+    summary: 'Accept and take the stock. `add` and `remove` edit the order first',
+    body: orderAction.extend({
+      readyBy: instant.nullish(),
+      add: addedItems.optional(),
+      remove: z.array(units).max(LIMITS.orderLines).optional(),
+    }),
   },
   'POST /orders/:id/reject': { ...onOrder, summary: 'Reject a new order', body: orderAction.extend({ reason: requiredText(LIMITS.note) }) },
   'POST /orders/:id/ready': { ...onOrder, summary: 'Mark ready for pickup' },
@@ -106,27 +121,57 @@ export const orderEndpoints = {
   'POST /orders/:id/fulfil': {
     ...onOrder,
     summary: 'Mark fulfilled. `collect` records what is due as paid',
-    body: orderAction.extend({ collect: collectMethod.nullish() }),
+    body: orderAction.extend({ collect: payMethod.nullish() }),
   },
-  'POST /orders/:id/payment': { ...onOrder, summary: 'Record what is due as paid', body: orderAction.extend({ method: collectMethod }) },
-  'POST /orders/:id/cancel': { ...onOrder, summary: 'Cancel', body: orderAction.extend({ reason, restock: z.boolean().optional() }) },
+  'POST /orders/:id/undo': { ...onOrder, summary: 'Take back the last of accept, ready and fulfil' },
+  'POST /orders/:id/edit': {
+    ...onOrder,
+    summary: 'Add and remove units, and change the note or the destination. On a fulfilled order it is an exchange',
+    body: orderAction
+      .extend({
+        add: addedItems.optional(),
+        remove: removedUnits.optional(),
+        note: optionalText(LIMITS.note).describe("The order's own note. An empty text clears it"),
+        fulfilment: fulfilment.optional(),
+        deliveryAddress: optionalText(LIMITS.address),
+        deliveryLat: latitude.nullish(),
+        deliveryLng: longitude.nullish(),
+      })
+      .refine(body => body.add?.length || body.remove?.length || body.note !== undefined || body.fulfilment || body.deliveryAddress, {
+        path: ['add'],
+        error: 'Name something to change.',
+      })
+      .check(wholeDropoffPoint),
+  },
+  'POST /orders/:id/payment': {
+    ...onOrder,
+    summary: 'Record a payment. With no `amount`, all that is due',
+    body: orderAction.extend({ method: payMethod, amount: amount.min(1).optional() }),
+  },
+  'POST /orders/:id/payments/:paymentId/correct': {
+    ...onOrder,
+    summary: 'Mend a payment that was recorded wrongly. `none` makes it due again',
+    body: orderAction.extend({ method: z.enum([...payMethod.options, 'none']) }),
+  },
+  'POST /orders/:id/cancel': {
+    ...onOrder,
+    summary: 'Cancel. `keep` is how much of what was paid the shop keeps',
+    body: orderAction.extend({ reason, restock: z.boolean().optional(), keep: amount.optional() }),
+  },
   'POST /orders/:id/refund': {
     ...onOrder,
-    summary: 'Refund some units, or all that is left',
-    // Some languages write an empty list as null, which must never mean "refund all".
-    refusesNull: ['lines'],
-    body: orderAction.extend({
-      lines: z
-        .array(units.extend({ restock: z.boolean().optional() }))
-        .min(1)
-        .max(2 * LIMITS.orderLines)
-        .optional(),
-      restock: z.boolean().optional(),
-      reason,
-    }),
+    summary: 'Refund some units, an amount, or all that is left',
+    refusesNull: ['lines', 'amount'],
+    body: orderAction
+      .extend({ lines: removedUnits.min(1).optional(), restock: z.boolean().optional(), amount: amount.min(1).optional(), reason })
+      .refine(body => body.amount === undefined || (body.lines === undefined && body.restock === undefined), {
+        path: ['amount'],
+        error: 'Refund an amount or units, not both.',
+      }),
   },
   'POST /orders/:id/notes': { ...onOrder, summary: 'Add a private note', body: orderAction.extend({ text: requiredText(LIMITS.note) }) },
   'POST /orders/:id/dismiss': { ...onOrder, summary: 'Dismiss an attention flag', body: orderAction.extend({ code: attentionCode }) },
 } satisfies EndpointTable;
 
 export type OrderCart = z.output<typeof cart>;
+export type AddedItem = z.output<typeof addedItem>;

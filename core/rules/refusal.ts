@@ -14,6 +14,7 @@ type ConflictCode =
   | 'order_changed'
   | 'outside_hours'
   | 'over_capacity'
+  | 'over_payment'
   | 'over_refund'
   | 'payment_mismatch'
   | 'payment_not_paid'

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { recordId } from '@storefront/core/contract/common';
 import type { Route } from '@storefront/core/contract/endpoints';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { paymentOn } from '@storefront/core/rules/orders/paymentSteps';
 import { missing } from '@storefront/core/rules/refusal';
 import type { Backend } from '../backend';
 import type { UncheckedCall } from '../http/api';
@@ -25,6 +26,7 @@ const IN_PATH: Record<string, Loader> = {
   '/buyer/stores/:id': ({ db }, storeId) => loadPublishedStore({ db, storeId }),
   '/deliveries/:id': (call, id, { publicUrl }) => loadDelivery(call, id, publicUrl),
   '/orders/:id': loadOrder,
+  '/orders/:id/payments/:paymentId': async (call, id) => paymentOn(await loadOrder(call, call.params.id ?? ''), id),
   '/stores/:id/coupons/:couponId': loadCoupon,
   '/stores/:id/customers/:customerId': loadCustomer,
   '/stores/:id/gift-cards/:giftCardId': loadGiftCard,

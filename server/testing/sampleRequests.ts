@@ -28,6 +28,7 @@ function paramsFor(route: string, shop: FurnishedShop) {
     stores: shop.store,
     orders: order,
     refunds: shop.refunded.refunds[0],
+    ...(route.endsWith('/correct') && { orders: shop.partPaid, payments: shop.partPaid.payments[0] }),
     deliveries: shop.delivery,
     bookings: shop.booking,
   };
@@ -55,6 +56,10 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
   const codes = { couponCode: shop.coupon.code, giftCardCode: shop.giftCard.code };
   const cart = shop.orderBody([[product, 1]], codes);
   const units = [{ lineId: order.lines[0].id, qty: 1 }];
+  const add = [
+    { productId: product.id, qty: 1, unitPrice: 100 },
+    { name: 'Delivery', qty: 1, unitPrice: 300 },
+  ];
   const sale = shop.saleBody(
     [
       [product, 1],
@@ -82,9 +87,12 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'POST /buyer/orders': cart,
     'POST /stores/{id}/orders': { ...cart, storeId: undefined, customerId },
     'POST /stores/{id}/orders/batch': { action: 'accept', orders: [{ id: order.id }] },
-    'POST /orders/{id}/accept': { remove: units },
+    'POST /orders/{id}/accept': { remove: units, add },
+    'POST /orders/{id}/edit': { remove: units, add, note: 'No nuts', fulfilment: 'delivery', deliveryAddress: '3 Hill Road' },
+    'POST /orders/{id}/cancel': { keep: 0 },
+    'POST /orders/{id}/payments/{paymentId}/correct': { method: 'transfer' },
     'POST /orders/{id}/reject': { reason: 'Closed' },
-    'POST /orders/{id}/payment': { method: 'cash' },
+    'POST /orders/{id}/payment': { method: 'cash', amount: 1 },
     'POST /orders/{id}/refund': { lines: units },
     'POST /orders/{id}/time': { readyBy: '2030-01-31T09:00:00Z' },
     'POST /orders/{id}/pack': { lineIds: units.map(unit => unit.lineId) },

@@ -109,7 +109,7 @@ export const catalog = {
       wasted: 'Wasted',
       accept: 'Order #{{number}} accepted',
       sale: 'Sale #{{number}} at the POS',
-      refund: 'Order #{{number}} refunded',
+      refund: 'Taken off order #{{number}}',
       cancel: 'Order #{{number}} cancelled',
       edit: 'Order #{{number}} edited',
       undo: 'Order #{{number}} back to new',

@@ -1,4 +1,4 @@
-import type { DeliveryStage, DeliveryUpdate, NewAddress } from '../../contract/deliveries';
+import type { DeliveryStage, DeliveryUpdate } from '../../contract/deliveries';
 import type { ShopOrder } from '../../contract/orderRecord';
 import { changed, withFlag, withoutFlag, type Moment } from '../orders/orderChange';
 import { fulfilOrder } from '../orders/orderSteps';
@@ -13,12 +13,6 @@ export const isLive = (status: DeliveryStage): boolean => LIVE_STAGES.includes(s
 /** Statuses only move forward, and may skip. */
 export const canMoveDelivery = (from: DeliveryStage, to: DeliveryStage): boolean =>
   isLive(from) && (!isLive(to) || LIVE_STAGES.indexOf(to) > LIVE_STAGES.indexOf(from));
-
-export function changeAddress(order: ShopOrder, address: NewAddress, moment: Moment): ShopOrder {
-  const { deliveryAddress, deliveryLat = null, deliveryLng = null } = address;
-  const fields = { status: statusAfter(order, 'changeAddress'), deliveryAddress, deliveryLat, deliveryLng };
-  return changed(order, fields, { type: 'address_changed', text: deliveryAddress }, moment);
-}
 
 export function startDelivery(order: ShopOrder, id: string, moment: Moment): ShopOrder {
   const fields = { status: statusAfter(order, 'requestDelivery'), delivery: { id, status: 'requested' } } as const;

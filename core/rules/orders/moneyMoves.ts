@@ -1,6 +1,6 @@
-import type { PayMethod, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import type { PayMethod, ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
-import { hasReachedSeller, isClosed } from './orderFacts';
+import { changesValue, hasReachedSeller, isClosed } from './orderFacts';
 import { methodOf, remainingValue, TENDERS } from './orderMoney';
 
 /** One dated line of a store's books. Only a `sale` has no tender, and only a `sale` can be negative. */
@@ -32,8 +32,6 @@ function returned({ refunds, timeline }: ShopOrder): MoneyMove[] {
   );
 }
 
-const CHANGES_VALUE: TimelineEntry['type'][] = ['edited', 'amount_refunded', 'items_refunded', 'refunded'];
-
 /** An order counts when it is fulfilled, and each later change of its value on its own day. What a cancel keeps counts then. */
 function sales(order: ShopOrder): MoneyMove[] {
   const sale = (id: string, at: string, amount: number): MoneyMove => ({ id: `${id} sale`, at, kind: 'sale', tender: null, amount });
@@ -42,9 +40,10 @@ function sales(order: ShopOrder): MoneyMove[] {
   if (!soldAt) return [];
   const soldIndex = fulfilledAt ? timeline.findLastIndex(({ type }) => type === 'fulfilled' || type === 'sold') : timeline.length;
   const refunded = new Map(refunds.map(refund => [refund.id, refund.amount]));
-  const since = timeline.flatMap(({ type, at, refundId = '', added = 0 }, index) =>
-    index > soldIndex && CHANGES_VALUE.includes(type) ? sale(`${id} ${index}`, at, added - (refunded.get(refundId) ?? 0)) : []
-  );
+  const since = timeline.flatMap((entry, index) => {
+    const { at, refundId = '', added = 0 } = entry;
+    return index > soldIndex && changesValue(entry) ? sale(`${id} ${index}`, at, added - (refunded.get(refundId) ?? 0)) : [];
+  });
   return [sale(id, soldAt, remainingValue(order) - sumOf(since, move => move.amount)), ...since];
 }
 

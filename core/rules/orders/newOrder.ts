@@ -10,10 +10,15 @@ export type OrderDraft = Pick<ShopOrder, 'storeId' | 'number' | 'paymentMethod'>
   Partial<Omit<ShopOrder, 'lines'>> &
   Totals & { lines: DraftLine[] };
 
+/** Drafts as lines that share a discount and hold no stock. */
+export function openLines(drafts: readonly DraftLine[], discount: number, newId: Moment['newId']): OrderLine[] {
+  const nets = netsAfterDiscount(drafts, discount);
+  const untouched = { refundedQty: 0, takenQty: 0, restockedQty: 0, writtenOffQty: 0 };
+  return drafts.map((line, index) => ({ id: newId(), ...line, net: nets[index] ?? 0, ...untouched }));
+}
+
 /** A priced draft as a new order: gift value paid, the total due, and no stock taken. */
 export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder {
-  const nets = netsAfterDiscount(draft.lines, draft.discount);
-  const untouched = { refundedQty: 0, takenQty: 0, restockedQty: 0, writtenOffQty: 0 };
   const order = withDueAt({
     id: newId(),
     version: 1,
@@ -53,7 +58,7 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     timeline: [{ type: 'placed', at: now, status: 'new' }],
     ...draft,
     paymentMethod: draft.total === 0 && draft.giftCardApplied > 0 ? 'gift_card' : draft.paymentMethod,
-    lines: draft.lines.map((line, index) => ({ id: newId(), ...line, net: nets[index] ?? 0, ...untouched })),
+    lines: openLines(draft.lines, draft.discount, newId),
   });
   return withMoney(order);
 }

@@ -1,4 +1,4 @@
-import type { OrderLine, OrderTab, ShopOrder } from '../../contract/orderRecord';
+import type { OrderLine, OrderTab, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 
 export const isClosed = ({ status }: Pick<ShopOrder, 'status'>): boolean =>
   status === 'rejected' || status === 'cancelled' || status === 'refunded';
@@ -7,6 +7,9 @@ export const remainingQty = (line: Pick<OrderLine, 'qty' | 'refundedQty'>): numb
 
 /** Units that left the shelf for this line and have neither come back nor been written off. */
 export const heldQty = (line: OrderLine): number => line.takenQty - line.restockedQty - line.writtenOffQty;
+
+export const changesValue = ({ type }: TimelineEntry): boolean =>
+  type === 'edited' || type === 'amount_refunded' || type === 'items_refunded' || type === 'refunded';
 
 export const holdsCouponUse = (order: ShopOrder): boolean => order.couponId !== null && (!isClosed(order) || order.fulfilledAt !== null);
 

@@ -1,71 +1,75 @@
-import type { AttentionCode, CollectMethod, OrderStage, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import type { NewAddress } from '../../contract/deliveries';
+import type { AttentionCode, OrderStage, PayMethod, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import { conflict, invalidField } from '../refusal';
+import { withAddedTaken, withLinesChanged, type LineChanges } from './edits';
 import { changed, withoutFlag, type Moment } from './orderChange';
-import { isClosed, remainingQty } from './orderFacts';
-import { paymentOf } from './orderMoney';
-import { planRefund, type RefundChoice, type RefundPlan } from './refunds';
-import { conflict } from '../refusal';
-import { shortLines, withUnitsTaken, type StockLevels } from './shortages';
+import { recordPayment } from './paymentSteps';
+import { planRefund, withRefund, type RefundChoice, type RefundPlan } from './refunds';
+import { takeStock, type StockLevels } from './shortages';
 import { statusAfter } from './transitions';
 
-type RefundEntry = Pick<TimelineEntry, 'type' | 'reason'>;
+type Reasoned = { reason?: string | null };
 
 /** A live delivery ends with its order. One that has already ended keeps its status. */
 const deliveryEndedAs = (order: ShopOrder, status: 'delivered' | 'cancelled'): ShopOrder['delivery'] =>
   order.status === 'out_for_delivery' && order.delivery ? { ...order.delivery, status } : order.delivery;
 
-function withRefund(order: ShopOrder, plan: RefundPlan, status: OrderStage, entry: RefundEntry, moment: Moment): ShopOrder {
-  const { linesAfter, takesAll, ...amounts } = plan;
-  const refund = { id: moment.newId(), at: moment.now, ...amounts, status: plan.to.gateway > 0 ? 'pending' : 'done' } as const;
-  const fields = { status, lines: linesAfter, refunds: [...order.refunds, refund] };
-  const next = changed(order, fields, { ...entry, refundId: refund.id, amount: plan.amount }, moment);
-  if (!isClosed(next)) return next;
-  return withoutFlag({ ...next, delivery: deliveryEndedAs(order, 'cancelled') }, 'delivery_failed');
+function closed(
+  order: ShopOrder,
+  plan: RefundPlan,
+  status: OrderStage,
+  entry: Pick<TimelineEntry, 'type' | 'reason'>,
+  moment: Moment
+): ShopOrder {
+  const ended = withoutFlag({ ...order, delivery: deliveryEndedAs(order, 'cancelled') }, 'delivery_failed');
+  return withRefund(ended, plan, status, entry, moment);
 }
 
+function withoutUnits(order: ShopOrder, lines: RefundChoice['lines'], moment: Moment): ShopOrder {
+  if (!lines?.length) return order;
+  const plan = planRefund(order, { lines });
+  if (plan.takesAll) throw conflict('nothing_left', 'That would remove every item. Reject the order instead.');
+  return withRefund(order, plan, order.status, { type: 'items_refunded' }, moment);
+}
+
+/** `stock` covers the added products too. */
 export function acceptOrder(
   order: ShopOrder,
-  { readyBy, remove }: { readyBy?: string | null; remove?: RefundChoice['lines'] },
+  choice: LineChanges & { readyBy?: string | null },
   stock: StockLevels,
   moment: Moment
 ): ShopOrder {
   const status = statusAfter(order, 'accept');
-  const plan = remove?.length ? planRefund(order, { lines: remove }) : null;
-  if (plan?.takesAll) throw conflict('nothing_left', 'That would remove every item. Reject the order instead.');
-  const kept = plan ? withRefund(order, plan, order.status, { type: 'items_refunded' }, moment) : order;
-  const short = shortLines(kept.lines, stock);
-  if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this order.', { lines: short });
-  const lines = kept.lines.map(line => withUnitsTaken(line, remainingQty(line), stock));
-  return changed(kept, { status, lines, readyBy: readyBy ?? order.readyBy }, { type: 'accepted' }, moment);
+  const agreed = choice.add?.length ? withLinesChanged(order, choice, moment) : withoutUnits(order, choice.remove, moment);
+  const fields = { status, lines: takeStock(agreed.lines, stock), readyBy: choice.readyBy ?? order.readyBy };
+  return changed(agreed, fields, { type: 'accepted' }, moment);
 }
 
 export function rejectOrder(order: ShopOrder, reason: string, moment: Moment): ShopOrder {
   const status = statusAfter(order, 'reject');
-  return withRefund({ ...order, rejectReason: reason }, planRefund(order), status, { type: 'rejected', reason }, moment);
+  return closed({ ...order, rejectReason: reason }, planRefund(order), status, { type: 'rejected', reason }, moment);
 }
 
 export function cancelOrder(
   order: ShopOrder,
-  { reason, restock }: { reason?: string | null; restock?: boolean },
+  { reason, restock, keep }: Pick<RefundChoice, 'restock' | 'keep'> & Reasoned,
   moment: Moment
 ): ShopOrder {
   const status = statusAfter(order, 'cancel');
-  return withRefund(order, planRefund(order, { restock }), status, { type: 'cancelled', reason: reason ?? undefined }, moment);
+  return closed(order, planRefund(order, { restock, keep }), status, { type: 'cancelled', reason: reason ?? undefined }, moment);
 }
 
-export const cancelAsBuyer = (order: ShopOrder, moment: Moment): ShopOrder =>
-  withRefund(order, planRefund(order), statusAfter(order, 'cancelAsBuyer'), { type: 'cancelled_by_buyer' }, moment);
+export function cancelAsBuyer(order: ShopOrder, moment: Moment): ShopOrder {
+  const status = statusAfter(order, 'cancelAsBuyer');
+  return closed(order, planRefund(order), status, { type: 'cancelled_by_buyer' }, moment);
+}
 
-export function refundOrder(order: ShopOrder, choice: RefundChoice & { reason?: string | null }, moment: Moment): ShopOrder {
-  statusAfter(order, 'refundSome');
+export function refundOrder(order: ShopOrder, choice: Omit<RefundChoice, 'keep'> & Reasoned, moment: Moment): ShopOrder {
+  const status = statusAfter(order, 'refundSome');
   const plan = planRefund(order, choice);
-  const status = plan.takesAll ? statusAfter(order, 'refundAll') : order.status;
-  return withRefund(
-    order,
-    plan,
-    status,
-    { type: plan.takesAll ? 'refunded' : 'items_refunded', reason: choice.reason ?? undefined },
-    moment
-  );
+  const reason = choice.reason ?? undefined;
+  if (plan.takesAll) return closed(order, plan, statusAfter(order, 'refundAll'), { type: 'refunded', reason }, moment);
+  return withRefund(order, plan, status, { type: choice.amount === undefined ? 'items_refunded' : 'amount_refunded', reason }, moment);
 }
 
 export const markReady = (order: ShopOrder, moment: Moment): ShopOrder =>
@@ -76,24 +80,50 @@ export function switchToPickup(order: ShopOrder, moment: Moment): ShopOrder {
   return changed(withoutFlag(order, 'delivery_failed'), fields, { type: 'switched_to_pickup' }, moment);
 }
 
-export function recordPayment(order: ShopOrder, method: CollectMethod, moment: Moment): ShopOrder {
-  const status = statusAfter(order, 'recordPayment');
-  // A card that the seller records was taken on the shop's own terminal, whatever the gateway.
-  const tender = method === 'cash' ? 'cash' : 'terminal';
-  const payment = paymentOf(moment.newId(), moment.now, tender, order.due);
+/** A pickup order becomes a delivery order. */
+export function changeAddress(order: ShopOrder, address: NewAddress, moment: Moment): ShopOrder {
+  const { deliveryAddress, deliveryLat = null, deliveryLng = null } = address;
   const fields = {
-    status,
-    payments: [...order.payments, payment],
-    paymentMethod: order.payments.length === 0 ? method : order.paymentMethod,
-  };
-  return changed(order, fields, { type: 'paid', amount: payment.amount, method, paymentId: payment.id }, moment);
+    status: statusAfter(order, 'changeAddress'),
+    fulfilment: 'delivery',
+    deliveryAddress,
+    deliveryLat,
+    deliveryLng,
+  } as const;
+  return changed(order, fields, { type: 'address_changed', text: deliveryAddress }, moment);
 }
 
-export function fulfilOrder(order: ShopOrder, collect: CollectMethod | null | undefined, moment: Moment): ShopOrder {
+export type OrderEdit = LineChanges & Partial<Pick<ShopOrder, 'note' | 'fulfilment' | 'deliveryAddress' | 'deliveryLat' | 'deliveryLng'>>;
+
+function rerouted(order: ShopOrder, edit: OrderEdit, moment: Moment): ShopOrder {
+  const { fulfilment = edit.deliveryAddress ? 'delivery' : order.fulfilment } = edit;
+  if (fulfilment === 'pickup') return order.fulfilment === 'pickup' ? order : switchToPickup(order, moment);
+  const deliveryAddress = edit.deliveryAddress ?? order.deliveryAddress;
+  if (!deliveryAddress) throw invalidField('deliveryAddress', 'A delivery needs an address.');
+  const isSameAddress = deliveryAddress === order.deliveryAddress;
+  const { deliveryLat, deliveryLng } = isSameAddress && typeof edit.deliveryLat !== 'number' ? order : edit;
+  const isSamePlace = isSameAddress && deliveryLat === order.deliveryLat && deliveryLng === order.deliveryLng;
+  return isSamePlace && order.fulfilment === 'delivery'
+    ? order
+    : changeAddress(order, { deliveryAddress, deliveryLat, deliveryLng }, moment);
+}
+
+/** Changes lines, note and destination in one step. What is left out, or already so, stays. `stock` covers the added products. */
+export function editOrder(order: ShopOrder, edit: OrderEdit, stock: StockLevels, moment: Moment): ShopOrder {
+  const status = statusAfter(order, 'edit');
+  const { add = [], remove = [], note = order.note } = edit;
+  const routed = rerouted(order, edit, moment);
+  if (add.length + remove.length === 0 && note === order.note) return routed;
+  const edited = withLinesChanged({ ...routed, note }, edit, moment);
+  return status === 'new' ? edited : withAddedTaken(order, edited, stock);
+}
+
+export function fulfilOrder(order: ShopOrder, collect: PayMethod | null | undefined, moment: Moment): ShopOrder {
   const status = statusAfter(order, 'fulfil');
-  const settled = collect && order.due > 0 ? recordPayment(order, collect, moment) : order;
+  const settled = collect && order.due > 0 ? recordPayment(order, { method: collect }, moment) : order;
+  const paymentId = settled.payments[order.payments.length]?.id;
   const delivery = deliveryEndedAs(order, 'delivered');
-  return changed(settled, { status, delivery, fulfilledAt: moment.now }, { type: 'fulfilled' }, moment);
+  return changed(settled, { status, delivery, fulfilledAt: moment.now }, { type: 'fulfilled', paymentId }, moment);
 }
 
 export const addNote = (order: ShopOrder, text: string, moment: Moment): ShopOrder => changed(order, {}, { type: 'note', text }, moment);

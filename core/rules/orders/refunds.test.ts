@@ -3,10 +3,11 @@ import { moment, orderOf } from '../../testing/orders';
 import { sumOf } from '../money/amounts';
 import { heldQty, remainingQty } from './orderFacts';
 import { keptTotal } from './orderMoney';
-import { acceptOrder, cancelOrder, recordPayment, refundOrder } from './orderSteps';
+import { acceptOrder, cancelOrder, refundOrder } from './orderSteps';
+import { recordPayment } from './paymentSteps';
 import { planRefund } from './refunds';
 
-const paid = order => recordPayment(order, 'cash', moment);
+const paid = order => recordPayment(order, { method: 'cash' }, moment);
 const percent = value => ({ type: 'percent', value });
 const fixed = value => ({ type: 'fixed', value });
 const refund = (order, index?, qty = 1, restock = true) =>
@@ -62,7 +63,7 @@ test('any series of partial refunds sums to exactly what was paid, tender by ten
       let order = acceptOrder(placed, {}, new Map(placed.lines.map(({ productId, qty }) => [productId, qty])), moment);
       for (const step of steps) {
         if (typeof step === 'string') {
-          if (order.due > 0) order = recordPayment(order, step, moment);
+          if (order.due > 0) order = recordPayment(order, { method: step }, moment);
           continue;
         }
         const index = step[0] % lines.length;

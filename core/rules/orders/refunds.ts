@@ -1,13 +1,18 @@
-import type { OrderLine, OrderRefund, ShopOrder } from '../../contract/orderRecord';
+import type { OrderLine, OrderRefund, OrderStage, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
+import { changed, type Moment } from './orderChange';
 import { heldQty, remainingQty } from './orderFacts';
-import { byTender, keptIn } from './orderMoney';
+import { byTender, keptIn, keptTotal, remainingValue } from './orderMoney';
 import { conflict, invalid } from '../refusal';
 
 export interface RefundChoice {
   /** Left out, it means all that is left. */
   lines?: readonly { lineId: string; qty: number; restock?: boolean }[];
   restock?: boolean;
+  /** In place of units: an amount to take off the order's value. */
+  amount?: number;
+  /** For a cancel: how much of what was paid the shop keeps. */
+  keep?: number;
 }
 
 export interface RefundPlan extends Pick<OrderRefund, 'amount' | 'fromDue' | 'toPayment' | 'toGiftCard' | 'to' | 'lines'> {
@@ -45,8 +50,16 @@ function splitByTender(order: ShopOrder, amount: number): Omit<RefundPlan, 'line
   return { amount, fromDue, toPayment: amount - fromDue - to.giftCard, toGiftCard: to.giftCard, to };
 }
 
+function planAmount(order: ShopOrder, amount: number): RefundPlan {
+  if (amount > remainingValue(order)) throw conflict('over_refund', 'That is more than the order is still worth.');
+  return { ...splitByTender(order, amount), lines: [], linesAfter: order.lines, takesAll: false };
+}
+
 /** What a refund would do to money and stock. The app's preview and the server's action both run this. */
 export function planRefund(order: ShopOrder, choice: RefundChoice = {}): RefundPlan {
+  const { keep = 0 } = choice;
+  if (choice.amount !== undefined) return planAmount(order, choice.amount);
+  if (keep > keptTotal(order)) throw conflict('over_refund', 'That is more than the shop holds for this order.');
   const after = new Map(order.lines.map(line => [line.id, { ...line }]));
   const wanted: NonNullable<RefundChoice['lines']> =
     choice.lines ?? order.lines.map(line => ({ lineId: line.id, qty: remainingQty(line) })).filter(({ qty }) => qty > 0);
@@ -63,6 +76,23 @@ export function planRefund(order: ShopOrder, choice: RefundChoice = {}): RefundP
     return refunded;
   });
   const linesAfter = [...after.values()];
-  const amount = sumOf(lines, line => line.amount);
+  // After a refund of an amount, the units may be worth more than the order is.
+  const amount = Math.min(
+    sumOf(lines, line => line.amount),
+    remainingValue(order) - keep
+  );
   return { ...splitByTender(order, amount), lines, linesAfter, takesAll: linesAfter.every(line => remainingQty(line) === 0) };
+}
+
+/** The order once a planned refund is made, with `entry` on its timeline. */
+export function withRefund(
+  order: ShopOrder,
+  { linesAfter, takesAll, ...amounts }: RefundPlan,
+  status: OrderStage,
+  entry: Omit<TimelineEntry, 'at' | 'status'>,
+  moment: Moment
+): ShopOrder {
+  const refund = { id: moment.newId(), at: moment.now, ...amounts, status: amounts.to.gateway > 0 ? 'pending' : 'done' } as const;
+  const fields = { status, lines: linesAfter, refunds: [...order.refunds, refund] };
+  return changed(order, fields, { ...entry, refundId: refund.id, amount: refund.amount }, moment);
 }

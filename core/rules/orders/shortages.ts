@@ -1,6 +1,7 @@
 import type { ShortLine } from '../../contract/common';
 import type { OrderLine } from '../../contract/orderRecord';
 import type { ShopProduct } from '../../contract/products';
+import { conflict } from '../refusal';
 import { remainingQty } from './orderFacts';
 
 type Wanted = Pick<OrderLine, 'id' | 'productId' | 'qty' | 'refundedQty'>;
@@ -26,6 +27,13 @@ export function shortLines(lines: readonly Wanted[], stock: StockLevels): ShortL
     const available = stock.get(line.productId) ?? 0;
     return needed > available ? [{ lineId: line.id, productId: line.productId, needed, available }] : [];
   });
+}
+
+/** The lines with their remaining units taken from stock. Refuses unless stock covers them all. */
+export function takeStock(lines: readonly OrderLine[], stock: StockLevels): OrderLine[] {
+  const short = shortLines(lines, stock);
+  if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this order.', { lines: short });
+  return lines.map(line => withUnitsTaken(line, remainingQty(line), stock));
 }
 
 /** How many of each line's remaining units stock covers, earlier lines first. A service line takes none. */

@@ -25,7 +25,8 @@ const TABLE = {
   endDelivery: { from: ['out_for_delivery'], to: 'ready' },
   fulfil: { from: ['ready', 'out_for_delivery'], to: 'fulfilled', when: order => order.status !== 'ready' || forPickup(order) },
   switchToPickup: { from: ['new', 'accepted', 'ready'], when: forDelivery },
-  changeAddress: { from: ['new', 'accepted', 'ready'], when: forDelivery },
+  changeAddress: { from: ['new', 'accepted', 'ready'] },
+  edit: { from: ['new', 'accepted', 'ready', 'fulfilled'] },
   setTime: { from: ['new', 'accepted', 'ready'] },
   pack: { from: ['accepted'] },
   remind: { from: ['ready'], when: forPickup },
@@ -37,6 +38,7 @@ const TABLE = {
     refusal: 'The shop has already handled this order. Contact the shop to cancel it.',
   },
   recordPayment: { from: NOT_CLOSED, when: order => order.due > 0 },
+  correctPayment: { from: NOT_CLOSED },
   refundSome: { from: NOT_CLOSED },
   refundAll: { from: NOT_CLOSED, to: 'refunded', when: order => order.due === 0 || order.status === 'fulfilled' },
 } satisfies Record<string, Transition>;

@@ -4,6 +4,7 @@ import { heldQty, isClosed, remainingQty } from '@storefront/core/rules/orders/o
 import { keptIn, keptTotal, remainingValue, TENDERS, withMoney } from '@storefront/core/rules/orders/orderMoney';
 import { subtotalOf } from '@storefront/core/rules/money/pricing';
 import { TRANSITIONS, type OrderStep } from '@storefront/core/rules/orders/transitions';
+import { STATUS_BEFORE } from '@storefront/core/rules/orders/undo';
 
 /** Every other kind of entry leaves the status as it is. */
 const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
@@ -17,12 +18,16 @@ const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
   fulfilled: 'fulfil',
   cancelled: 'cancel',
   cancelled_by_buyer: 'cancelAsBuyer',
+  edited: 'edit',
+  payment_corrected: 'correctPayment',
+  amount_refunded: 'refundSome',
   items_refunded: 'refundSome',
   refunded: 'refundAll',
 };
 
-function statusAfterEntry(before: OrderStage | undefined, { type }: TimelineEntry): OrderStage | undefined {
+function statusAfterEntry(before: OrderStage | undefined, { type, step: undone }: TimelineEntry): OrderStage | undefined {
   if (!before) return type === 'placed' ? 'new' : type === 'sold' ? 'fulfilled' : undefined;
+  if (type === 'undone') return undone === before ? STATUS_BEFORE[undone] : undefined;
   const step = STEP_OF_ENTRY[type];
   if (!step) return before;
   const { from, to = before } = TRANSITIONS[step];
@@ -36,7 +41,8 @@ function* timelineProblems({ timeline, status, fulfilledAt }: ShopOrder): Genera
     reached = entry.status;
   }
   if (reached !== status) yield `it is ${status}, but its timeline leads to ${reached}`;
-  if (timeline.some(entry => entry.status === 'fulfilled') !== (fulfilledAt !== null)) yield 'its timeline and `fulfilledAt` disagree';
+  const wasFulfilled = timeline.findLast(entry => entry.status !== 'refunded')?.status === 'fulfilled';
+  if (wasFulfilled !== (fulfilledAt !== null)) yield 'its timeline and `fulfilledAt` disagree';
 }
 
 function* unitProblems(order: ShopOrder): Generator<string> {
@@ -61,7 +67,9 @@ function* moneyProblems(order: ShopOrder): Generator<string> {
   if (!addsUp || total !== subtotal - discount - giftCardApplied) yield 'its lines, discount and total do not add up';
   const worth = remainingValue(order);
   if (due < 0 || due + keptTotal(order) !== worth) yield `${due} is due and ${keptTotal(order)} is kept, but it is worth ${worth}`;
-  if (isClosed(order) && worth !== 0) yield `it is ${order.status}, but ${worth} was never refunded`;
+  // Only a cancel can keep what was paid.
+  const unsettled = order.status === 'cancelled' ? due : worth;
+  if (isClosed(order) && unsettled !== 0) yield `it is ${order.status}, but ${unsettled} was never refunded`;
   for (const tender of TENDERS) if (keptIn(order, tender) < 0) yield `${-keptIn(order, tender)} more went back to ${tender} than it paid`;
   for (const { amount, fromDue, toPayment, toGiftCard, to } of refunds) {
     const isSplit = toPayment === to.cash + to.terminal + to.transfer + to.gateway && toGiftCard === to.giftCard;

@@ -3,6 +3,7 @@ import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { acceptOrder, markReady } from '@storefront/core/rules/orders/orderSteps';
+import { undoStep } from '@storefront/core/rules/orders/undo';
 import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { pageThrough } from '../../db/lists';
 import { requireVersion } from '../orders/changeOrder';
@@ -35,6 +36,7 @@ export async function runBatch(tx: StoreTx, batch: Batch): Promise<Outcome> {
   async function decide(order: ShopOrder): Promise<ShopOrder | Refusal> {
     try {
       requireVersion(order, versions.get(order.id));
+      if (batch.action === 'undo') return undoStep(order, tx);
       return batch.action === 'accept' ? acceptOrder(order, {}, await stockFor(tx, order.lines), tx) : markReady(order, tx);
     } catch (error) {
       if (error instanceof Refusal) return error;

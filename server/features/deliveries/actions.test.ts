@@ -52,11 +52,11 @@ describe.each(ROWS)('%s', (_action, attempt, outcomes) => {
   });
 });
 
-test('a pickup order takes no delivery step', async () => {
+test('a pickup order takes no delivery step, until an address makes it a delivery order', async () => {
   const shop = await openDeliveringShop(server);
   const order = await shop.act(await shop.place([[shop.loaf, 1]]), 'accept');
   expect(await shop.tryRequest(order)).toMatchObject(WRONG_STATUS);
-  expect(await shop.tryTo(order, 'address', { deliveryAddress: 'Salem' })).toMatchObject(WRONG_STATUS);
+  expect(await shop.act(order, 'address', { deliveryAddress: 'Salem' })).toMatchObject({ fulfilment: 'delivery' });
 });
 
 const ORDER_AFTER = {

@@ -1,4 +1,4 @@
-import { changeAddress } from '@storefront/core/rules/delivery/deliverySteps';
+import { changeAddress } from '@storefront/core/rules/orders/orderSteps';
 import type { Api } from '../../http/api';
 import { handleOrderAction } from '../orders/actionRoute';
 import { requireVersion } from '../orders/changeOrder';

@@ -1,8 +1,11 @@
 import * as steps from '@storefront/core/rules/orders/orderSteps';
 import { packLines, promiseTime, remindBuyer } from '@storefront/core/rules/orders/preparing';
+import { correctPayment, recordPayment } from '@storefront/core/rules/orders/paymentSteps';
+import { undoStep } from '@storefront/core/rules/orders/undo';
 import type { Api } from '../../http/api';
 import { stockFor } from '../products/queries';
 import { handleOrderAction } from './actionRoute';
+import { addedLines } from './addedLines';
 import { listOrders } from './listing';
 import { loadOrder, withShortages } from './queries';
 import { editCustomer } from './editCustomer';
@@ -13,9 +16,15 @@ export function orderRoutes(api: Api): void {
   // Served here because the edit reaches the customer's open orders.
   api.handle('PATCH /stores/:id/customers/:customerId', call => call.write(tx => editCustomer(tx, call.params.customerId, call.body)));
 
-  handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) =>
-    steps.acceptOrder(order, body, await stockFor(tx, order.lines), tx)
-  );
+  handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) => {
+    const add = await addedLines(tx, order, body.add);
+    return steps.acceptOrder(order, { ...body, add }, await stockFor(tx, [...order.lines, ...add]), tx);
+  });
+  handleOrderAction(api, 'POST /orders/:id/edit', async (order, body, tx) => {
+    const add = await addedLines(tx, order, body.add);
+    return steps.editOrder(order, { ...body, add }, await stockFor(tx, add), tx);
+  });
+  handleOrderAction(api, 'POST /orders/:id/undo', (order, _body, tx) => undoStep(order, tx));
   handleOrderAction(api, 'POST /orders/:id/reject', (order, body, tx) => steps.rejectOrder(order, body.reason, tx));
   handleOrderAction(api, 'POST /orders/:id/time', promiseTime);
   handleOrderAction(api, 'POST /orders/:id/pack', packLines);
@@ -23,7 +32,10 @@ export function orderRoutes(api: Api): void {
   handleOrderAction(api, 'POST /orders/:id/ready', (order, _body, tx) => steps.markReady(order, tx));
   handleOrderAction(api, 'POST /orders/:id/pickup', (order, _body, tx) => steps.switchToPickup(order, tx));
   handleOrderAction(api, 'POST /orders/:id/fulfil', (order, body, tx) => steps.fulfilOrder(order, body.collect, tx));
-  handleOrderAction(api, 'POST /orders/:id/payment', (order, body, tx) => steps.recordPayment(order, body.method, tx));
+  handleOrderAction(api, 'POST /orders/:id/payment', recordPayment);
+  handleOrderAction(api, 'POST /orders/:id/payments/:paymentId/correct', (order, body, tx, { params }) =>
+    correctPayment(order, params.paymentId, body.method, tx)
+  );
   handleOrderAction(api, 'POST /orders/:id/cancel', steps.cancelOrder);
   handleOrderAction(api, 'POST /orders/:id/refund', steps.refundOrder);
   handleOrderAction(api, 'POST /orders/:id/notes', (order, body, tx) => steps.addNote(order, body.text, tx));
