@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '@storefront/core/rules/limits';
@@ -12,7 +13,7 @@ import { guardAccess } from './http/access';
 import { sendError } from './http/errors';
 import { refuseOutsiders } from './http/localOnly';
 import { serveOpenApi } from './http/openApi';
-import { logRequests } from './http/requestLog';
+import { logOptions } from './http/requestLog';
 import { createApi } from './http/router';
 import { sendSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
@@ -29,6 +30,7 @@ function readJsonBodies(app: FastifyInstance): void {
 export function buildApp(backend: Backend): FastifyInstance {
   const { settings } = backend;
   const app = Fastify({
+    ...logOptions(backend),
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for the largest photo on a slow line.
     requestTimeout: 5 * MINUTE,
@@ -45,11 +47,10 @@ export function buildApp(backend: Backend): FastifyInstance {
   readJsonBodies(app);
 
   sendSecurityHeaders(app);
-  if (settings.logRequests) logRequests(app, backend);
   if (isLocalOnly(settings)) refuseOutsiders(app);
   guardAccess(app, authorization => identify(backend, authorization));
 
-  serveOpenApi(app);
+  app.register(compress, { global: false, encodings: ['gzip'], threshold: 2048 }).after(() => serveOpenApi(app));
   // Each feature has its own scope, so that a body parser or hook that it adds stays its own.
   for (const addRoutes of FEATURE_ROUTES) app.register(async scope => addRoutes(createApi(scope, backend, loadNamedRecords)));
   const { webDir } = settings;

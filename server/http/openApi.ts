@@ -1,6 +1,6 @@
 import Fastify, { type FastifyInstance, type RouteOptions } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
-import { sendJson } from './sendJson';
+import { sendJson } from './serialized';
 
 /** The swagger plugin has to be there before the routes are, so it gets an instance of its own that serves nothing. */
 async function describe(routes: RouteOptions[]): Promise<string> {

@@ -1,20 +1,33 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 import type { Backend } from '../backend';
 
-const FLUSH_MS = 200;
+const WARNING = 40;
 
 /** The route's pattern and never the path, which can hold a link's secret or a search for a name. */
 export const routeOf = (request: FastifyRequest): string => `${request.method} ${request.routeOptions.url ?? '(no route)'}`;
 
-/** Lines go out in batches, so that a rush costs a few writes a second. */
-export function logRequests(app: FastifyInstance, { print, now }: Backend): void {
-  const lines: string[] = [];
-  app.addHook('onResponse', (request, reply, done) => {
+class RouteLog extends LogController {
+  override requestCompleted(_error: unknown, request: FastifyRequest, { statusCode, elapsedTime }: FastifyReply): void {
     const route = routeOf(request);
-    const isRoutine = reply.statusCode === 200 && route.endsWith(' /health');
-    if (!isRoutine && lines.push(`${now()} ${route} ${reply.statusCode} ${Math.round(reply.elapsedTime)}ms`) === 1) {
-      setTimeout(() => print(lines.splice(0).join('\n')), FLUSH_MS);
-    }
-    done();
-  });
+    if (statusCode !== 200 || !route.endsWith(' /health')) request.log.info(`${route} ${statusCode} ${Math.round(elapsedTime)}ms`);
+  }
+
+  override headersAlreadySent(_error: unknown, request: FastifyRequest): void {
+    request.log.warn(`${routeOf(request)} answered twice.`);
+  }
+
+  override serverListening(): void {}
+}
+
+/** Fastify's logger, in plain lines: requests on stdout, and faults on stderr. */
+export function logOptions({ settings, print, now }: Backend): Pick<FastifyServerOptions, 'logger' | 'logController'> {
+  function write(entry: string): void {
+    const { level, msg } = JSON.parse(entry) as { level: number; msg: string };
+    if (level < WARNING) print(`${now()} ${msg}`);
+    else process.stderr.write(`${now()} ${msg}\n`);
+  }
+  return {
+    logger: { level: settings.logRequests ? 'info' : 'warn', stream: { write } },
+    logController: new RouteLog({ disableRequestLogging: true }),
+  };
 }

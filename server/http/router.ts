@@ -10,8 +10,7 @@ import { writeStore, type StoreTx } from '../store/storeWriter';
 import type { Api, OwnerCall, RouteOptions, UncheckedCall } from './api';
 import { validationRefusal } from './errors';
 import { earlierAnswer, keyOf, saveAnswer, type Answer } from './idempotency';
-import { sendJson } from './sendJson';
-import { toJson } from './serialized';
+import { sendJson, toJson } from './serialized';
 
 type RecordLoader = (backend: Backend, route: Route, call: UncheckedCall) => Promise<void>;
 

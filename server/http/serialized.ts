@@ -1,3 +1,6 @@
+import type { FastifyReply } from 'fastify';
+import { isLoopback } from '../loopback';
+
 /** A reply of type `T` that is already JSON, so that stored records need not be parsed and written again. */
 export class Serialized<T> {
   declare private readonly type: T;
@@ -12,3 +15,11 @@ export const serializedList = <T extends { items: unknown[]; nextCursor: unknown
   items: string[],
   rest: Omit<T, 'items'>
 ): Serialized<T> => new Serialized(`{"items":[${items.join(',')}],${JSON.stringify(rest).slice(1)}`);
+
+/** On loopback, compressing would only cost time. */
+export function sendJson(reply: FastifyReply, json: string): FastifyReply {
+  reply.type('application/json; charset=utf-8');
+  if (isLoopback(reply.request.ip)) return reply.send(json);
+  reply.compress(json);
+  return reply;
+}
