@@ -60,6 +60,12 @@ program
   .addOption(data)
   .action(async (file: string, options: DataOption) => (await import('./commands/backup')).restore(file, options.data));
 
+program
+  .command('restored')
+  .description('make the data safe to serve after a disk snapshot or a point-in-time recovery')
+  .addOption(data)
+  .action(async (options: DataOption) => (await import('./commands/backup')).restored(options.data));
+
 // A log on a full disk, or a closed pipe, must not stop the shop.
 for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
 

@@ -10,6 +10,7 @@ import { buildApp } from './app';
 import { OperatorError } from './operatorError';
 import type { Settings } from './settings';
 import { MINUTE, SECOND } from './time';
+import { RESTORE_NOTICE, settleRestoredData } from './store/afterRestore';
 
 const SHUTDOWN_GRACE = 15 * SECOND;
 
@@ -36,6 +37,15 @@ function startBackgroundWork(backend: Backend): () => Promise<unknown> {
   };
 }
 
+async function noticeRestore({ database, print }: Backend): Promise<void> {
+  const isRestored = await database.write(async db => {
+    const isMarked = await database.takeRestoreMark(db);
+    if (isMarked) await settleRestoredData(db);
+    return isMarked;
+  });
+  if (isRestored) print(RESTORE_NOTICE);
+}
+
 async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
   await app.ready();
   await app.listen({ host, port }).catch(({ code }: NodeJS.ErrnoException) => {
@@ -60,6 +70,7 @@ export async function startServer(
   { background = true, prepare }: StartOptions = {}
 ): Promise<RunningServer> {
   const backend = await openBackend(settings, upgradeOrders, replacements);
+  await noticeRestore(backend);
   // Every waiting phone listens for the shutdown.
   setMaxListeners(0, backend.stopping.signal);
   const app = buildApp(backend);

@@ -19,6 +19,8 @@ export const attentionCode = z.enum([
   'coupon_invalid',
   'price_differs',
   'item_deleted',
+  'customer_unknown',
+  'date_doubtful',
 ]);
 
 const byTender = z.object({

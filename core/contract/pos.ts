@@ -8,7 +8,13 @@ import { onOrder, orderAction } from './orders';
 const MOST_QUEUED_SALES = 20_000;
 
 const soldLine = z
-  .object({ productId: recordId.nullish(), serviceId: recordId.nullish(), qty: quantity, unitPrice: amount })
+  .object({
+    productId: recordId.nullish(),
+    serviceId: recordId.nullish(),
+    qty: quantity,
+    unitPrice: amount,
+    name: optionalText(LIMITS.name).describe('As on the receipt. Used only if an offline sale names an unknown item'),
+  })
   .refine(line => !line.productId !== !line.serviceId, { path: ['productId'], error: 'Name a product or a service, not both.' });
 
 const sale = z.object({

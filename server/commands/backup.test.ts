@@ -1,11 +1,10 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { dataFileIn } from '../db/open';
-import { clientFor } from '../testing/client';
 import { useScratchPaths } from '../testing/cluster';
 import { uploadPhoto } from '../testing/furnishedShop';
 import { runCommand, startCommand } from '../testing/process';
-import { openShop } from '../testing/shop';
+import { openShop, signIn } from '../testing/shop';
 
 const newPath = useScratchPaths();
 const [data, file] = [newPath(), newPath()];
@@ -42,7 +41,7 @@ test('a backup taken under load restores whole, photos included', async () => {
   expect(await run(['restore', file], restored)).toEqual(ending(0, 'Restored'));
   expect(await run(['check'], restored)).toEqual(ending(0, 'All invariants hold'));
   const again = await serve(restored);
-  const seller = clientFor(again.url, shop.seller.token);
+  const seller = await signIn(again, shop.seller.email);
   const [order, image] = await Promise.all([seller.get(`${shop.path}/orders/${early.id}`), seller.send('GET', photo)]).finally(again.stop);
   expect([order, image.status]).toEqual([early, 200]);
 });
@@ -91,5 +90,5 @@ test('data from a newer release is refused untouched', async () => {
   const before = readFileSync(dataFileIn(data));
   for (const command of [['serve', '--port', '0'], ['check']]) expect(await run(command, data)).toEqual(ending(1, 'newer release'));
   expect(readFileSync(dataFileIn(data)).equals(before)).toBe(true);
-  expect(readdirSync(data)).toEqual(['storefront.sqlite']);
+  expect(readdirSync(data)).toEqual(['serve.lock', 'storefront.sqlite']);
 });

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { pendingMigrations } from '../db/migrate';
-import { existingDataFile, dataFileIn } from '../db/open';
+import { existingDataFile, dataFileIn, openDatabase } from '../db/open';
+import { markAsBackup } from '../db/sqlite';
 import { OperatorError } from '../operatorError';
 import { readDatabaseUrl } from './environment';
+import type { Db } from '../db/database';
+import { upgradeOrders } from '../features/orders/upgrade';
+import { RESTORE_NOTICE, settleRestoredData } from '../store/afterRestore';
 
 function requireSqlite(tool: string): void {
   if (readDatabaseUrl(process.env)) throw new OperatorError(`DATABASE_URL is set. For PostgreSQL, use ${tool}: the photos are in it too.`);
@@ -64,6 +68,7 @@ export async function backup(file: string, dataDir: string): Promise<void> {
   }
   await writeWhole(file, async draft => {
     usingFile(source, sqlite => sqlite.prepare('vacuum into ?').run(draft));
+    usingFile(draft, markAsBackup);
     if (!migrationsInBackup(draft, { verify: true })) throw new OperatorError(`The data in ${dataDir} is damaged. No backup was written.`);
   });
   process.stdout.write(`Backed up to ${file}${isTaken ? ', in place of the earlier backup' : ''}.\n`);
@@ -79,6 +84,24 @@ export async function restore(file: string, dataDir: string): Promise<void> {
   const applied = migrationsInBackup(file, { verify: true });
   if (!applied) throw new OperatorError(`${file} is damaged or is not a backup. Nothing was restored.`);
   pendingMigrations(applied);
-  await writeWhole(target, draft => copyFile(file, draft));
+  await writeWhole(target, async draft => {
+    await copyFile(file, draft);
+    // The copy has the backup's mode, and a backup by an earlier release has no mark.
+    await chmod(draft, 0o600);
+    usingFile(draft, markAsBackup);
+  });
   process.stdout.write(`Restored ${file} into ${dataDir}.\n`);
+}
+
+/** For data that went back in time in a way that the server cannot see, such as a disk's snapshot. */
+export async function restored(dataDir: string): Promise<void> {
+  const databaseUrl = readDatabaseUrl(process.env);
+  if (!databaseUrl) existingDataFile(dataDir);
+  const database = await openDatabase({ dataDir, databaseUrl }, upgradeOrders);
+  const settle = async (db: Db): Promise<void> => {
+    await database.takeRestoreMark(db);
+    await settleRestoredData(db);
+  };
+  await database.write(settle).finally(() => database.close());
+  process.stdout.write(`${RESTORE_NOTICE}\n`);
 }

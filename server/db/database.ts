@@ -10,13 +10,20 @@ export interface Database {
   dialect: Dialect;
   /** For reads. Inside `write`, use the handle that it passes: on SQLite this one waits for the write to end. */
   db: Db;
-  /** Runs `work` as one transaction, and resolves once it is on disk. `work` awaits nothing but the database. */
-  write<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /**
+   * Runs `work` as one transaction, and resolves once it is on disk. `work` awaits nothing but the database.
+   * Writes that name the same `queue` wait for each other here, without holding a connection.
+   */
+  write<T>(work: (db: Db) => Promise<T>, queue?: string): Promise<T>;
   /** Runs `work` on the data as it stood at one instant. Other processes go on writing meanwhile. */
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Emits a store's id, in every server process, when that store has new events. */
   changes: EventEmitter;
   /** Inside a write: has `changes` emit in the other processes once it commits. */
   announce(db: Db, storeId: string): Promise<void>;
+  /** Inside a write: true once, if this data was put back from a backup. */
+  takeRestoreMark(db: Db): Promise<boolean>;
+  /** Clears deleted rows out of the files, as far as the server can. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }

@@ -11,6 +11,7 @@ import { createBookings } from './migrations/0006-bookings';
 import { createPhotos } from './migrations/0007-photos';
 import { createOrderSearch } from './migrations/0008-order-search';
 import { createMoneyLedger } from './migrations/0009-money';
+import { addDataSafety } from './migrations/0011-data-safety';
 import { addOrderTimes } from './migrations/0012-order-times';
 import { guardSignInsAndOutbox } from './migrations/0015-sign-ins-and-outbox';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0007-photos': createPhotos,
   '0008-order-search': createOrderSearch,
   '0009-money': createMoneyLedger,
+  '0011-data-safety': addDataSafety,
   '0012-order-times': addOrderTimes,
   '0015-sign-ins-and-outbox': guardSignInsAndOutbox,
   '0018-stock-and-pause': addStockAndPause,

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Database } from './database';
+import type { Database, Db } from './database';
 import type { Tables } from './tables';
 
 const CHANNEL = 'store_changes';
@@ -40,6 +40,14 @@ function relayChanges(connectionString: string, changes: EventEmitter): () => Pr
   };
 }
 
+/** A restore makes every table anew, under another id or in another cluster. The data remembers where it last was. */
+async function takeRestoreMark(db: Db): Promise<boolean> {
+  const here = sql<string>`(select system_identifier || '/' || '"dataPlace"'::regclass::oid from pg_control_system())`;
+  const moved = await db.updateTable('dataPlace').set({ place: here }).where('place', 'not in', [here, '']).executeTakeFirst();
+  await db.updateTable('dataPlace').set({ place: here }).where('place', '=', '').execute();
+  return moved.numUpdatedRows > 0;
+}
+
 export function openPostgres(connectionString: string): Database {
   const pool = new pg.Pool({
     connectionString,
@@ -53,13 +61,26 @@ export function openPostgres(connectionString: string): Database {
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const changes = new EventEmitter().setMaxListeners(0);
   const stopRelay = relayChanges(connectionString, changes);
+  const lastInQueue = new Map<string, Promise<unknown>>();
+  function write<T>(work: (db: Db) => Promise<T>, queue?: string): Promise<T> {
+    const run = (): Promise<T> => db.transaction().execute(work);
+    if (!queue) return run();
+    const turn = (lastInQueue.get(queue) ?? Promise.resolve()).then(run, run).finally(() => {
+      if (lastInQueue.get(queue) === turn) lastInQueue.delete(queue);
+    });
+    lastInQueue.set(queue, turn);
+    return turn;
+  }
   return {
     dialect: 'postgres',
     db,
-    write: work => db.transaction().execute(work),
+    write,
     snapshot: work => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     changes,
     announce: async (tx, storeId) => void (await sql`select pg_notify(${CHANNEL}, ${storeId})`.execute(tx)),
+    takeRestoreMark,
+    // Autovacuum does this, in its own time.
+    scrub: async () => {},
     close: async () => void (await Promise.all([stopRelay(), db.destroy()])),
   };
 }

@@ -14,12 +14,16 @@ interface Write {
   reject: (error: unknown) => void;
 }
 
+/** Marks a copy of the data, so that a server that is started on it knows that it has gone back in time. */
+export const markAsBackup = (sqlite: Sqlite.Database): void => void sqlite.pragma('user_version = 1');
+
 export function openSqlite(file: string): Database {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('fullfsync = ON');
   sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
   // Savepoints would otherwise spill to a temporary file, and a longer log lets a checkpoint write a busy page once.
   sqlite.pragma('temp_store = MEMORY');
   sqlite.pragma('wal_autocheckpoint = 4000');
@@ -88,6 +92,12 @@ export function openSqlite(file: string): Database {
     snapshot: work => db.transaction().execute(work),
     changes: new EventEmitter().setMaxListeners(0),
     announce: async () => {},
+    async takeRestoreMark() {
+      const isMarked = sqlite.pragma('user_version', { simple: true }) !== 0;
+      if (isMarked) sqlite.pragma('user_version = 0');
+      return isMarked;
+    },
+    scrub: () => db.connection().execute(async () => void sqlite.pragma('wal_checkpoint(truncate)')),
     close: () => db.destroy(),
   };
 }

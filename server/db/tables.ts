@@ -13,6 +13,9 @@ import type { MoneyMove } from '@storefront/core/rules/orders/moneyMoves';
 
 /** The rows of every table. */
 export interface Tables {
+  /** One row: where PostgreSQL held this data when a server last started on it. */
+  dataPlace: { place: string };
+
   accounts: { id: string; email: string; createdAt: string };
   /** One row for each sign-in mail. `expiresAt` is its link's end, which comes after its code's. */
   signInCodes: {
@@ -102,6 +105,8 @@ export interface Tables {
     /** What is due, once the order is fulfilled. */
     owed: number;
     format: number;
+    /** Refunds that are pending or have failed. */
+    openRefunds: number;
     searchText: string;
     record: string;
   };

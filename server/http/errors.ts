@@ -1,9 +1,12 @@
+import { finished, PassThrough } from 'node:stream';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
 import { invalid, Refusal } from '@storefront/core/rules/refusal';
 import { storageProblem } from '../db/problems';
 import { routeOf } from './requestLog';
+import { SECOND } from '../time';
 
 const MOST_FIELDS = 20;
+const LINGER = 10 * SECOND;
 
 export function validationRefusal({ validation = [] }: { validation?: FastifySchemaValidationError[] }): Refusal {
   const problems = validation
@@ -23,11 +26,24 @@ function refusalFor(error: FastifyError): Refusal {
   return new Refusal(500, 'server_error', 'Something went wrong on the server.');
 }
 
+const isStillSending = ({ raw, headers }: FastifyRequest): boolean =>
+  raw.complete === false && ('transfer-encoding' in headers || Number(headers['content-length']) > 0);
+
+/** Answers at once, but lets the rest of the body arrive before closing. A proxy that is cut off in mid-upload reports 502. */
+function sendAndLinger({ raw }: FastifyRequest, reply: FastifyReply, json: string): void {
+  const answer = new PassThrough();
+  answer.write(json);
+  finished(raw.resume(), { signal: AbortSignal.timeout(LINGER) }, () => answer.end());
+  void reply.type('application/json; charset=utf-8').header('content-length', Buffer.byteLength(json)).send(answer);
+}
+
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, body } = refusalFor(error);
   // Only the stack: a database error's other fields quote the row.
-  if (status === 500) process.stderr.write(`${routeOf(request)} failed. ${error.stack}\n`);
-  if (code === 'storage_unavailable') process.stderr.write(`${routeOf(request)} failed. ${message} (${error.code ?? error.message})\n`);
+  if (status === 500) request.log.error(`${routeOf(request)} failed. ${error.stack}`);
+  if (code === 'storage_unavailable') request.log.error(`${routeOf(request)} failed. ${message} (${error.code ?? error.message})`);
   if (body.retryAfter) void reply.header('retry-after', body.retryAfter);
-  void reply.code(status).send(body);
+  reply.code(status);
+  if (isStillSending(request)) sendAndLinger(request, reply, JSON.stringify(body));
+  else void reply.send(body);
 }

@@ -64,7 +64,7 @@ export async function writeStore<T>(backend: Backend, storeId: string, work: (tx
       await database.announce(db, storeId);
     }
     return value;
-  });
+  }, storeId);
 
   if (events.length > 0) database.changes.emit(storeId);
   for (const { kind, dueAt } of jobs) if (dueAt <= backend.now()) backend.outbox.emit('job', { kind, storeId });

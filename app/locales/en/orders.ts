@@ -265,6 +265,8 @@ export const orders = {
     coupon_invalid: 'Coupon was not valid',
     price_differs: 'Sold at another price',
     item_deleted: 'Sold a deleted item',
+    customer_unknown: 'Customer not found',
+    date_doubtful: 'Sale has an old date',
   },
   advice: {
     refund_failed: 'Retry it, or return the money by hand.',
@@ -276,6 +278,8 @@ export const orders = {
     coupon_invalid: 'The buyer got the discount, though the coupon no longer applied.',
     price_differs: 'The receipt’s price stands, though the catalog had another.',
     item_deleted: 'The sale stands, though this is no longer in the catalog.',
+    customer_unknown: 'The till named a customer who is not in your list, so the sale has none. Add them again if you need them.',
+    date_doubtful: 'The sale counts on the day that the till gave it. Check the date on that device.',
   },
 
   timeline: {

@@ -44,8 +44,7 @@ export interface SaleQueue {
 export const hasNotArrived = ({ stage }: QueueEntry): boolean => stage === 'waiting' || stage === 'refused';
 
 export function saleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
-  const { storeId, offlineId, paymentMethod, paymentRef, couponCode, giftCardCode, bookingId, total: expectedTotal } = sale;
-  const lines = sale.lines.map(({ name, ...line }) => line);
+  const { storeId, offlineId, lines, paymentMethod, paymentRef, couponCode, giftCardCode, bookingId, total: expectedTotal } = sale;
   const customerId = sale.customer?.id;
   return { storeId, offlineId, lines, paymentMethod, paymentRef, couponCode, giftCardCode, bookingId, customerId, expectedTotal };
 }
@@ -72,8 +71,13 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
     let order = await api.call('POST /pos/orders', { body, timeoutMs: hasHappened ? SYNC_TIMEOUT_MS : AT_COUNTER_TIMEOUT_MS });
     // Read after the reply, since the receipt may have been given a customer meanwhile.
     const customerId = entryOf(offlineId)?.sale.laterCustomer?.id;
-    if (customerId && !order.customerId)
-      order = await api.call('POST /orders/:id/customer', { params: { id: order.id }, body: { customerId } });
+    if (customerId && !order.customerId) {
+      order = await api.call('POST /orders/:id/customer', { params: { id: order.id }, body: { customerId } }).catch(error => {
+        // The sale is recorded, even if the server no longer knows that customer.
+        if (isFinal(error)) return order;
+        throw error;
+      });
+    }
 
     update(offlineId, { stage: 'synced', error: undefined });
     onSynced(order);

@@ -9,6 +9,8 @@ import { coveredUnits, withUnitsTaken, type StockLevels } from '../orders/shorta
 
 type Flag = ShopOrder['attention'][number];
 
+const LONGEST_LIKELY_WAIT_MS = 90 * 24 * 60 * 60 * 1000;
+
 export interface SaleFacts {
   soldAt: string;
   /** How the total was paid, or null if it was not. */
@@ -55,6 +57,16 @@ export function catalogFlags(lines: readonly ListedLine[]): Flag[] {
     ...flagLines('item_deleted', 'Sold, but no longer in the catalog', gone),
     ...flagLines('price_differs', "Sold at a price other than the catalog's", repriced),
   ];
+}
+
+/** Flags what a sale that waited on a till says of its buyer and its date, where that cannot be right. */
+export function receiptFlags({ isCustomerLost, soldAt }: { isCustomerLost: boolean; soldAt: string }, now: string): Flag[] {
+  const flags: Flag[] = [];
+  if (isCustomerLost) flags.push({ code: 'customer_unknown', message: "The sale's customer is not in this store, so it has none." });
+  if (Date.parse(now) - Date.parse(soldAt) > LONGEST_LIKELY_WAIT_MS) {
+    flags.push({ code: 'date_doubtful', message: "The sale is dated more than 90 days ago. The till's clock may be wrong." });
+  }
+  return flags;
 }
 
 /** Flags a discount that the coupon, as it stands, would not have given on the store's day of the sale. */

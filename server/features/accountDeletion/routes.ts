@@ -1,9 +1,67 @@
+import type { Account, AccountDeletion } from '@storefront/core/contract/accounts';
+import { conflict } from '@storefront/core/rules/refusal';
+import type { Backend } from '../../backend';
+import type { Db } from '../../db/database';
+import { eraseStore } from '../../db/eraseStore';
 import type { Api } from '../../http/api';
-import { deleteAccount } from './actions';
-import { deletionOutlook } from './queries';
+import { lockStore } from '../../store/counters';
+import { writeStore, type StoreTx } from '../../store/storeWriter';
+import { countUnfinished, ordersOfCustomer } from '../orders/queries';
+import { saveOrder } from '../orders/saveOrder';
+import { countUnmatchedPayments } from '../payments/queries';
+
+/** What stands between an account and its deletion. */
+async function deletionOutlook(db: Db, storeId: string | null): Promise<AccountDeletion> {
+  if (!storeId) return { blocked: false, openOrders: 0, unfinishedRefunds: 0, giftValueOwed: 0 };
+  const { orders: openOrders, refunds } = await countUnfinished({ db, storeId });
+  const unfinishedRefunds = refunds + (await countUnmatchedPayments({ db, storeId }));
+  const { owed } = await db
+    .selectFrom('giftCards')
+    .select(eb => eb.fn.sum<number | null>('balance').as('owed'))
+    .where('storeId', '=', storeId)
+    .where('voided', '=', 0)
+    .executeTakeFirstOrThrow();
+  return { blocked: openOrders + unfinishedRefunds > 0, openOrders, unfinishedRefunds, giftValueOwed: owed ?? 0 };
+}
+
+function closeStore({ database }: Backend, storeId: string): Promise<void> {
+  return database.write(async db => {
+    await lockStore(db, storeId);
+    const { blocked, openOrders, unfinishedRefunds } = await deletionOutlook(db, storeId);
+    if (blocked) {
+      throw conflict('account_in_use', `Finish these first. Open orders: ${openOrders}. Unfinished refunds: ${unfinishedRefunds}.`);
+    }
+    await eraseStore(db, database.dialect, storeId);
+  }, storeId);
+}
+
+/** A shop keeps its own books, but they no longer point to the account. */
+async function untieBuyer(tx: StoreTx, customerId: string, buyerId: string): Promise<void> {
+  const { db, storeId } = tx;
+  for (const order of await ordersOfCustomer(tx, customerId)) {
+    if (order.buyerId === buyerId) await saveOrder(tx, order, { ...order, buyerId: null });
+  }
+  await db.updateTable('bookings').set({ buyerId: null }).where('storeId', '=', storeId).where('buyerId', '=', buyerId).execute();
+  await db.updateTable('customers').set({ buyerUserId: null }).where('id', '=', customerId).execute();
+  tx.emit({ type: 'customer.changed', recordId: customerId });
+}
+
+/** The only step that can refuse comes first, and the account goes last, so that a deletion that was cut short can be asked for again. */
+async function deleteAccount(backend: Backend, { id, email, storeId }: Account): Promise<void> {
+  const { database } = backend;
+  if (storeId) await closeStore(backend, storeId);
+  const customers = await database.db.selectFrom('customers').select(['id', 'storeId']).where('buyerUserId', '=', id).execute();
+  for (const customer of customers) await writeStore(backend, customer.storeId, tx => untieBuyer(tx, customer.id, id));
+  await database.write(async db => {
+    await db.deleteFrom('idempotencyKeys').where('accountId', '=', id).execute();
+    await db.deleteFrom('tokens').where('accountId', '=', id).execute();
+    await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+    await db.deleteFrom('accounts').where('id', '=', id).execute();
+  });
+  await database.scrub();
+}
 
 export function accountDeletionRoutes({ handle, backend }: Api): void {
   handle('GET /account/deletion', ({ db, account }) => deletionOutlook(db, account.storeId));
-  // Not `writeAccount`, which would save the reply under the account that has just gone.
-  handle('DELETE /account', ({ account }) => backend.database.write(db => deleteAccount(db, backend.database.dialect, account)));
+  handle('DELETE /account', ({ account }) => deleteAccount(backend, account));
 }

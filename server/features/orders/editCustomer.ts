@@ -1,6 +1,6 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
-import { toOrder } from './queries';
+import { ordersOfCustomer } from './queries';
 import { saveOrder } from './saveOrder';
 import type { StoreTx } from '../../store/storeWriter';
 import { saveCustomer } from '../customers/actions';
@@ -10,14 +10,7 @@ import { loadCustomer } from '../customers/queries';
 async function refreshOpenOrders(tx: StoreTx, before: ShopCustomer, after: ShopCustomer): Promise<void> {
   const edited = (['name', 'phone', 'email'] as const).filter(field => before[field] !== after[field]);
   if (edited.length === 0) return;
-  const rows = await tx.db
-    .selectFrom('orders')
-    .select('record')
-    .where('storeId', '=', tx.storeId)
-    .where('customerId', '=', after.id)
-    .where('tab', 'in', ['new', 'in_progress'])
-    .execute();
-  for (const order of rows.map(toOrder)) {
+  for (const order of await ordersOfCustomer(tx, after.id, ['new', 'in_progress'])) {
     const contact = order.customer;
     // A buyer reads their own order and its mail, so it keeps their verified address and never shows the seller's name for them.
     const fields = edited.filter(field => contact?.[field] !== after[field] && (field === 'phone' || !order.buyerId));

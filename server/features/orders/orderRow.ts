@@ -20,7 +20,21 @@ export function columnsOf(order: ShopOrder): OrderColumns {
     lateKey: canRunLate(order) ? dueKey : null,
     finishKey: tab === 'done' ? SORT_KEYS.finish(order) : null,
   };
-  return { id, storeId, number, status, fulfilment, customerId, buyerId, offlineId, ...filed, ...sorted, format: ORDER_FORMAT };
+  const openRefunds = order.refunds.filter(refund => refund.status !== 'done').length;
+  return {
+    id,
+    storeId,
+    number,
+    status,
+    fulfilment,
+    customerId,
+    buyerId,
+    offlineId,
+    ...filed,
+    ...sorted,
+    openRefunds,
+    format: ORDER_FORMAT,
+  };
 }
 
 /** What one order adds to each of the store's counters. */

@@ -1,8 +1,9 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopOrder, OrderTab } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
 import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
 import { shortLines } from '@storefront/core/rules/orders/shortages';
+import { TRANSITIONS } from '@storefront/core/rules/orders/transitions';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { stockFor } from '../products/queries';
@@ -75,6 +76,25 @@ export async function owedOnFulfilled({ db, storeId }: StoreScope): Promise<numb
     .where('owed', '>', sql.lit(0))
     .executeTakeFirstOrThrow();
   return owed ?? 0;
+}
+
+/** A customer's orders, for a change that has to reach them. Read them in the transaction that saves them. */
+export async function ordersOfCustomer({ db, storeId }: StoreScope, customerId: string, tabs?: OrderTab[]): Promise<ShopOrder[]> {
+  const rows = db.selectFrom('orders').select('record').where('storeId', '=', storeId).where('customerId', '=', customerId);
+  return (await (tabs ? rows.where('tab', 'in', tabs) : rows).execute()).map(toOrder);
+}
+
+/** Counts orders that still wait for a card too. */
+export async function countUnfinished({ db, storeId }: StoreScope): Promise<{ orders: number; refunds: number }> {
+  const { orders, refunds } = await db
+    .selectFrom('orders')
+    .select(eb => [
+      eb.fn.countAll<number>().filterWhere('status', 'in', TRANSITIONS.cancel.from).as('orders'),
+      eb.fn.sum<number | null>('openRefunds').as('refunds'),
+    ])
+    .where('storeId', '=', storeId)
+    .executeTakeFirstOrThrow();
+  return { orders, refunds: refunds ?? 0 };
 }
 
 /** Adds to each new order the lines that stock cannot cover now. */

@@ -3,7 +3,7 @@ import type { SaleBody } from '@storefront/core/contract/pos';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { percentBehind } from '@storefront/core/rules/money/pricing';
 import { storeDay } from '@storefront/core/rules/time/calendar';
-import { catalogFlags, closeSale, couponFlags, type SaleFacts } from '@storefront/core/rules/till/sale';
+import { catalogFlags, closeSale, couponFlags, receiptFlags, type SaleFacts } from '@storefront/core/rules/till/sale';
 import { tieBookingToOrder } from '../bookings/actions';
 import { findCoupon } from '../coupons/queries';
 import { loadGiftCard } from '../giftCards/queries';
@@ -45,10 +45,12 @@ export async function saveSale(
 export async function recordSale(tx: StoreTx, body: SaleBody): Promise<ShopOrder> {
   const { offline, paymentMethod } = body;
   const store = await loadStore(tx);
-  const sale = await listSale(tx, store, body);
+  const sale = await listSale(tx, store, body, Boolean(offline));
   const paid = { paymentMethod, tender: paymentMethod === 'cash' ? 'cash' : null } as const;
   if (!offline) return saveSale(tx, store, await checkedCart(tx, store, sale, body), { ...paid, soldAt: tx.now });
   // A phone whose clock runs ahead would otherwise book the sale on a day that has not come.
   const soldAt = offline.soldAt < tx.now ? offline.soldAt : tx.now;
-  return saveSale(tx, store, await receiptCart(tx, sale, body, offline), { ...paid, soldAt, attention: catalogFlags(sale.lines) });
+  const isCustomerLost = Boolean(body.customerId) && !sale.customerId;
+  const attention = [...catalogFlags(sale.lines), ...receiptFlags({ isCustomerLost, soldAt }, tx.now)];
+  return saveSale(tx, store, await receiptCart(tx, sale, body, offline), { ...paid, soldAt, attention });
 }

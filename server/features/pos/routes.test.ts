@@ -87,6 +87,22 @@ describe('a known offlineId', () => {
 });
 
 describe('an offline sale', () => {
+  test('dated years ago is flagged, and keeps its date', async () => {
+    const till = await openTill(server);
+    const soldAt = '2001-01-01T00:00:00.000Z';
+    const { body } = await till.sell([[await till.addProduct(), 1]], madeOffline({ soldAt }));
+    expect([body.createdAt, flagsOf(body)]).toEqual([soldAt, ['date_doubtful']]);
+  });
+
+  test("takes and shows nothing of another store's product or customer", async () => {
+    const [till, other] = [await openTill(server), await openTill(server)];
+    const [theirs, customer] = [await other.addProduct(), await other.seller.post(`${other.path}/customers`, { name: 'Ana' })];
+    const { body } = await till.sell([[theirs, 1]], { customerId: customer.id, ...madeOffline() });
+    expect(body).toMatchObject({ customer: null, lines: [{ productId: null, name: 'Unknown item' }] });
+    expect(await other.stockOf(theirs)).toBe(10);
+    expect((await till.sell([[theirs, 1]])).status).toBe(404);
+  });
+
   test('keeps its time, and counts on the day that it was made', async () => {
     const till = await openTill(server);
     const loaf = await till.addProduct();

@@ -3,7 +3,7 @@ import type { SaleBody } from '@storefront/core/contract/pos';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
-import { conflict, found, invalidField, missing } from '@storefront/core/rules/refusal';
+import { conflict, invalidField, missing, Refusal } from '@storefront/core/rules/refusal';
 import type { ListedLine } from '@storefront/core/rules/till/sale';
 import { shortLines } from '@storefront/core/rules/orders/shortages';
 import { loadBooking } from '../bookings/queries';
@@ -24,21 +24,30 @@ export interface ListedSale extends Pick<SaleCart, 'offlineId' | 'bookingId' | '
 
 type NamedSale = Pick<SaleBody, 'offlineId' | 'bookingId' | 'customerId' | 'lines'>;
 
-/** Looks up what a sale names. Deleted and inactive items are found too, with no list price. */
-export async function listSale(tx: StoreTx, store: ShopStore, body: NamedSale): Promise<ListedSale> {
-  if (body.bookingId) await loadBooking(tx, body.bookingId, tx.now);
-  const customer = body.customerId ? await loadCustomer(tx, body.customerId) : null;
+/**
+ * Looks up what a sale names. Deleted and inactive items are found too, with no list price.
+ * The cash of an offline sale has been taken, so it goes on without what is unknown, as after a restore.
+ */
+export async function listSale(tx: StoreTx, store: ShopStore, body: NamedSale, isOffline = false): Promise<ListedSale> {
+  const forgive = (error: unknown): null => {
+    if (isOffline && error instanceof Refusal && error.code === 'not_found') return null;
+    throw error;
+  };
+  const booking = body.bookingId ? await loadBooking(tx, body.bookingId, tx.now).catch(forgive) : null;
+  const customer = body.customerId ? await loadCustomer(tx, body.customerId).catch(forgive) : null;
   const idsOf = (field: 'productId' | 'serviceId'): string[] => body.lines.flatMap(line => line[field] ?? []);
   const products = await productsById(tx, idsOf('productId'));
   const services = await servicesById(tx, idsOf('serviceId'));
-  const lines = body.lines.map(({ productId = null, serviceId = null, qty, unitPrice }) => {
-    const item = productId ? found(products.get(productId), 'product') : found(services.get(serviceId ?? ''), 'service');
+  const lines = body.lines.map(({ productId = null, serviceId = null, qty, unitPrice, name }) => {
+    const item = productId ? products.get(productId) : services.get(serviceId ?? '');
+    if (!item && !isOffline) throw missing(productId ? 'product' : 'service');
+    if (!item) return { productId: null, serviceId: null, name: name ?? 'Unknown item', qty, unitPrice, listPrice: null };
     const listPrice = item.active && !item.deleted ? unitPriceFor(item, store.audience, customer) : null;
     return { productId, serviceId, name: item.name, qty, unitPrice, listPrice };
   });
   return {
     offlineId: body.offlineId,
-    bookingId: body.bookingId ?? null,
+    bookingId: booking?.id ?? null,
     customerId: customer?.id ?? null,
     customer: customer && { name: customer.name, email: customer.email, phone: customer.phone },
     lines,

@@ -1,0 +1,35 @@
+import { randomInt } from 'node:crypto';
+import type { StoreEvent } from '@storefront/core/contract/stores';
+import type { Db } from '../db/database';
+import { lockStore, type Counters } from './counters';
+
+const RESET: StoreEvent[] = [{ type: 'feed.reset' }];
+const SKIPPED_NUMBERS = 10_000;
+
+async function leapAhead(db: Db, storeId: string): Promise<void> {
+  const locked = await lockStore(db, storeId);
+  if (!locked) return;
+  const counters = JSON.parse(locked.counters) as Counters;
+  // Nobody knows how many orders were lost. The random part keeps two restores of one backup apart.
+  counters.lastNumber += counters.lastPosition + SKIPPED_NUMBERS + randomInt(SKIPPED_NUMBERS);
+  // A store writes less than once a millisecond, so the clock is past every cursor that was handed out.
+  const seq = Math.max(locked.writes, Date.now());
+  await db
+    .updateTable('storeCounters')
+    .set({ writes: seq, counters: JSON.stringify(counters) })
+    .where('storeId', '=', storeId)
+    .execute();
+  await db
+    .insertInto('storeEvents')
+    .values({ storeId, seq, events: JSON.stringify(RESET) })
+    .execute();
+}
+
+/** Restored data knows nothing of what came after its backup: which sign-ins ended, and which cursors and order numbers were given out. */
+export async function settleRestoredData(db: Db): Promise<void> {
+  await db.deleteFrom('tokens').execute();
+  await db.deleteFrom('signInCodes').execute();
+  for (const { id } of await db.selectFrom('stores').select('id').orderBy('id').execute()) await leapAhead(db, id);
+}
+
+export const RESTORE_NOTICE = 'This data was restored from a backup. Everyone has to sign in again, and order numbers skip ahead.';
