@@ -11,7 +11,7 @@ test('the question about money follows what is due, and goes once another phone 
 
   await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
   await expect(sheet).toContainText('$20.00');
-  await expect(toast).toContainText('Items refunded or removed');
+  await expect(toast).toContainText('Items removed');
 
   await shop.act(order, 'fulfil', { collect: 'cash' });
   await expect(sheet).toBeHidden();

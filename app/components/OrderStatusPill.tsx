@@ -1,6 +1,7 @@
 import type { OrderStage, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { unfinishedRefund } from '../utils/orderWords';
 import type { Tone } from '../utils/theme';
 import { StatusPill } from './StatusPill';
 
@@ -15,7 +16,11 @@ const TONES: Record<OrderStage, Tone> = {
   refunded: 'neutral',
 };
 
-export function OrderStatusPill({ order }: { order: Pick<ShopOrder, 'status'> }): ReactElement {
+/** The order's status, unless that alone would claim more than has happened. */
+export function OrderStatusPill({ order }: { order: ShopOrder }): ReactElement {
   const { t } = useTranslation();
-  return <StatusPill label={t(`orders.status.${order.status}`)} tone={TONES[order.status]} />;
+  const unfinished = order.status === 'refunded' && unfinishedRefund(order.refunds);
+  if (unfinished) return <StatusPill {...unfinished} />;
+  const awaitsDriver = order.status === 'out_for_delivery' && order.delivery?.status !== 'picked_up';
+  return <StatusPill label={t(awaitsDriver ? 'orders.awaitsDriver' : `orders.status.${order.status}`)} tone={TONES[order.status]} />;
 }

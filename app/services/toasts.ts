@@ -8,6 +8,8 @@ export interface ToastNote {
   /** 'success' unless given. */
   tone?: 'success' | 'info' | 'danger';
   onPress?: () => void;
+  /** The id of a record, by which the toast can be withdrawn once it is no longer true. */
+  about?: string;
   /** A button on the toast, such as Undo. It stays for 10 seconds. */
   action?: { label: string; onPress: () => void };
 }
@@ -32,6 +34,8 @@ export function hideToast(): void {
   showing = undefined;
   Toast.hide();
 }
+
+export const withdrawToast = (about: string): void => void (showing?.note.about === about && hideToast());
 
 /** A sheet draws its own toasts. When it closes, the screen below takes over the one on show. */
 export const handOverToast = present;

@@ -1,6 +1,7 @@
 import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
-import { remainingValue, TENDERS } from '@storefront/core/rules/orders/orderMoney';
+import { isClosed, owedOn, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { keptTotal, remainingValue, TENDERS } from '@storefront/core/rules/orders/orderMoney';
+import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
 import type { StoreFormats } from './formats';
 import type { Tone } from './theme';
@@ -36,8 +37,9 @@ export function itemsInBrief(order: ShopOrder): string {
 
 /** The units of a refund that have the given fate, such as going back in stock. */
 export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>, fate: 'qty' | 'restocked' | 'writtenOff'): string {
-  const names = new Map(order.lines.map(line => [line.id, line.name]));
-  return lines.flatMap(line => (line[fate] > 0 ? unitsOf(line[fate], names.get(line.lineId) ?? '') : [])).join(BETWEEN_ITEMS);
+  const units = new Map<string, number>();
+  for (const line of lines) units.set(line.lineId, (units.get(line.lineId) ?? 0) + line[fate]);
+  return order.lines.flatMap(({ id, name }) => (units.get(id) ? unitsOf(units.get(id) ?? 0, name) : [])).join(BETWEEN_ITEMS);
 }
 
 export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDERS.filter(tender => amounts[tender] > 0);
@@ -45,17 +47,34 @@ export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDER
 /** The end of a failed card refund whose money the seller returned in another way. */
 export const isReturnByHand = (entry: TimelineEntry): boolean => entry.type === 'refund_done' && !entry.method;
 
+interface Standing {
+  label: string;
+  tone: Tone;
+}
+
+/** Until the buyer has their money, nothing may say "Refunded". */
+export function unfinishedRefund(refunds: readonly OrderRefund[]): Standing | undefined {
+  if (refunds.some(refund => refund.status === 'failed')) return { label: t('orders.payment.refundFailed'), tone: 'danger' };
+  return refunds.some(refund => refund.status === 'pending') ? { label: t('orders.payment.refundPending'), tone: 'info' } : undefined;
+}
+
 export function entryTitle(order: ShopOrder, entry: TimelineEntry): string {
   if (isReturnByHand(entry)) return t('orders.refund.byHand');
-  if (entry.type === 'refunded' && order.paymentStatus === 'unpaid') return t('orders.allRemoved');
+  const refund = order.refunds.find(({ id }) => id === entry.refundId);
+  if (refund && (entry.type === 'refunded' || entry.type === 'items_refunded' || entry.type === 'amount_refunded')) {
+    if (amountReturned(refund) === 0) return t(`orders.unpaidTimeline.${entry.type}`);
+    return unfinishedRefund([refund])?.label ?? t(`orders.timeline.${entry.type}`);
+  }
   return t(`orders.timeline.${entry.type}`);
 }
 
-export function paymentStanding(order: ShopOrder, money: StoreFormats['money']): { label: string; tone: Tone } {
-  if (order.refunds.some(refund => refund.status === 'failed')) return { label: t('orders.payment.refundFailed'), tone: 'danger' };
-  if (order.due > 0) return { label: t('orders.payment.due', { amount: money(order.due) }), tone: 'warning' };
-  if (order.refunds.some(refund => refund.status === 'pending')) return { label: t('orders.payment.refundPending'), tone: 'warning' };
-  return { label: t(`orders.payment.${order.paymentStatus}`), tone: order.paymentStatus === 'paid' ? 'success' : 'neutral' };
+export function paymentStanding(order: ShopOrder, money: StoreFormats['money']): Standing {
+  const unfinished = unfinishedRefund(order.refunds);
+  if (unfinished && (unfinished.tone === 'danger' || order.due === 0)) return unfinished;
+  if (order.due === 0) return { label: t(`orders.payment.${order.paymentStatus}`), tone: order.paymentStatus === 'paid' ? 'success' : 'neutral' };
+  // Money that is due is a worry only once the buyer has the goods.
+  const label = t(keptTotal(order) > 0 ? 'orders.payment.partPaid' : 'orders.payment.due', { amount: money(order.due) });
+  return { label, tone: owedOn(order) > 0 ? 'warning' : 'neutral' };
 }
 
 /** The time alone for today on the store's clock, else with its date. */
@@ -67,7 +86,7 @@ export function whatHappened(seen: ShopOrder, present: ShopOrder, formats: Store
   const missed = present.timeline.slice(seen.timeline.length);
   const move = present.status === seen.status ? undefined : missed.find(entry => entry.status === present.status);
   if (move?.type === 'cancelled_by_buyer') return t('orders.withdrawn', { time: clockTime(move.at, formats) });
-  if (move) return t(`orders.already.${present.status}`, { time: clockTime(move.at, formats) });
+  if (move && !(present.status === 'refunded' && unfinishedRefund(present.refunds))) return t(`orders.already.${present.status}`, { time: clockTime(move.at, formats) });
   const last = missed.findLast(entry => entry.type !== 'note') ?? missed.at(-1);
   return last && t('orders.changedAt', { change: entryTitle(present, last), time: clockTime(last.at, formats) });
 }

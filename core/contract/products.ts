@@ -73,6 +73,11 @@ export const productEndpoints = {
     query: listQuery.extend({ barcode: text(LIMITS.code).optional(), sku: text(LIMITS.code).optional(), active: flag, lowStock: flag }),
     response: pageOf(productRecord),
   },
+  'GET /stores/:id/orders/:orderId/products': {
+    summary: "An order's products as the catalog has them now. Deleted ones are left out",
+    access: 'owner',
+    response: z.object({ items: z.array(productRecord) }),
+  },
   'POST /stores/:id/products': { summary: 'Add a product', access: 'owner', body: addition, status: 201, response: productRecord },
   'GET /stores/:id/products/:productId': { summary: 'A product', access: 'owner', response: productRecord },
   'PATCH /stores/:id/products/:productId': { summary: 'Edit a product', access: 'owner', body: edit, response: productRecord },

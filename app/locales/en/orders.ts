@@ -55,7 +55,8 @@ export const orders = {
   },
   changedAt: '{{change}} at {{time}}. Check the order before you go on.',
   withdrawn: 'The buyer cancelled this order at {{time}}',
-  allRemoved: 'All items removed',
+  awaitsDriver: 'Out for delivery · driver not here yet',
+  unpaidTimeline: { refunded: 'All items removed', items_refunded: 'Items removed', amount_refunded: 'Price lowered' },
 
   actions: {
     accept: 'Accept',
@@ -86,8 +87,7 @@ export const orders = {
     note: 'Note added',
     refund: '{{amount}} refunded',
     remove: 'Items removed from order #{{number}}',
-    refundPending: 'Refund of {{amount}} started',
-    cardPending: 'The card refund is on its way.',
+    refundPending: 'Refund pending: {{amount}}',
   },
 
   batch: {
@@ -138,6 +138,7 @@ export const orders = {
     unpaid: 'Not paid',
     refunded: 'Refunded',
     due: '{{amount}} due',
+    partPaid: 'Part paid · {{amount}} due',
     refundPending: 'Refund pending',
     refundFailed: 'Refund failed',
     toCollect: { cash: 'To collect in cash', card: 'To collect by card', gift_card: 'Still to collect' },
@@ -171,6 +172,7 @@ export const orders = {
     acceptAndRefund: 'Accept what is in stock, refund {{amount}}',
     leftOut: 'Accepting what is in stock leaves out {{items}}.',
     nothingLeft: 'None of this order is in stock. Correct the count if it is wrong, or reject the order.',
+    coveredTitle: 'Accept order #{{number}}',
     covered: 'Stock now covers this order.',
     countTitle: 'How many do you have?',
     countHint: 'Stock says {{available}}. This order needs {{needed}}.',
@@ -183,8 +185,11 @@ export const orders = {
     rejectTitle: 'Reject order #{{number}}',
     cancelTitle: 'Cancel order #{{number}}',
     reason: 'Reason',
-    sharedReason: 'The buyer is told this reason.',
-    unsentReason: 'This customer has no e-mail address, so tell them yourself.',
+    told: {
+      byMail: 'The buyer is mailed this reason.',
+      inApp: 'No mail is sent. The buyer sees this reason in their app.',
+      never: 'No mail is sent to this customer, so tell them yourself.',
+    },
     privateReason: 'Only you see it, on the timeline.',
     commonReasons: 'Common reasons',
     reasons: {
@@ -199,10 +204,17 @@ export const orders = {
     rejectAndRefund: 'Reject and refund {{amount}}',
     cancel: 'Cancel order',
     cancelAndRefund: 'Cancel and refund {{amount}}',
-    restock: 'Put the items back in stock',
-    goodsBack: 'The driver has picked this up. Did the goods come back?',
-    cameBack: 'Yes, they came back',
-    gone: 'No, they are gone',
+  },
+  goods: {
+    shop: { question: 'Do the items go back in stock?', back: 'Yes, all', gone: 'No, write them off', some: 'Only some' },
+    driver: {
+      question: 'This went out for delivery. Did the goods come back?',
+      back: 'Yes, they came back',
+      gone: 'No, they are gone',
+      some: 'Only some',
+    },
+    writeOff: 'Written off',
+    writtenOffOf: '{{name}} written off',
   },
 
   refund: {
@@ -211,6 +223,11 @@ export const orders = {
     whole: 'The whole order',
     part: 'Part of the order',
     ofUnits: 'Up to {{count}} · {{amount}} each',
+    ofDiscountedUnits: 'Up to {{count}} · {{amount}} each, before the discount',
+    lessCoupon: '{{price}}, less {{discount}} for coupon {{code}}',
+    lessDiscount: '{{price}}, less {{discount}} of discount',
+    toVoidCard: 'To a void gift card, where the buyer cannot spend it',
+    deleted: 'Deleted from the catalog, so not back on sale: {{items}}',
     restock: 'Back in stock',
     restockOf: 'Back in stock: {{name}}',
     choose: 'Choose the items',
@@ -305,7 +322,7 @@ export const orders = {
     fulfilled: 'Fulfilled',
     cancelled: 'Cancelled',
     cancelled_by_buyer: 'Cancelled by the buyer',
-    items_refunded: 'Items refunded or removed',
+    items_refunded: 'Items refunded',
     refunded: 'Refunded in full',
     refund_done: 'Card refund done',
     refund_failed: 'Card refund failed',

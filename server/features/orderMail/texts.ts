@@ -2,7 +2,6 @@ import { DateTime } from 'luxon';
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { hasReachedSeller, isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
-import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
 import type { News, Topic } from './news';
@@ -57,9 +56,9 @@ function explanation({ topic, order, store }: Story): Paragraph {
 function money({ order, store, byHand, isGiftCardVoid }: Story, refund: OrderRefund): string {
   const { status, to, toGiftCard } = refund;
   const price = (amount: number): string => priceText(amount, store.currency);
-  // Until the card refund is done, nothing may read as if money had gone back.
-  if (status !== 'done') return `The shop owes you ${price(amountReturned(refund))}. We will write again once that is settled.`;
-  const toCard = to.terminal + (byHand ? 0 : to.gateway);
+  // Only the gateway's part can be unfinished, and until it is done nothing may read as if it had gone back.
+  const isDone = status === 'done';
+  const toCard = to.terminal + (isDone && !byHand ? to.gateway : 0);
   const giftCard = `your gift card ending ${order.giftCardEnding}`;
   return lines(
     to.cash > 0 && `${price(to.cash)} was refunded in cash.`,
@@ -69,7 +68,8 @@ function money({ order, store, byHand, isGiftCardVoid }: Story, refund: OrderRef
     toGiftCard > 0 &&
       (isGiftCardVoid
         ? `${price(toGiftCard)} was paid with ${giftCard}, which is now void. Ask the shop about it.`
-        : `${price(toGiftCard)} is back on ${giftCard}.`)
+        : `${price(toGiftCard)} is back on ${giftCard}.`),
+    !isDone && `The shop owes you ${price(to.gateway)}. We will write again once that is settled.`
   );
 }
 

@@ -3,7 +3,7 @@ import { packLines, promiseTime, remindBuyer } from '@storefront/core/rules/orde
 import { correctPayment, recordPayment } from '@storefront/core/rules/orders/paymentSteps';
 import { undoStep } from '@storefront/core/rules/orders/undo';
 import type { Api } from '../../http/api';
-import { stockFor } from '../products/queries';
+import { productsById, stockFor } from '../products/queries';
 import { handleOrderAction } from './actionRoute';
 import { addedLines } from './addedLines';
 import { listOrders } from './listing';
@@ -13,6 +13,11 @@ import { editCustomer } from './editCustomer';
 export function orderRoutes(api: Api): void {
   api.handle('GET /stores/:id/orders', call => listOrders(call, call.query, api.backend.now()));
   api.handle('GET /stores/:id/orders/:orderId', async call => withShortages(call, await loadOrder(call, call.params.orderId)));
+  api.handle('GET /stores/:id/orders/:orderId/products', async call => {
+    const { lines } = await loadOrder(call, call.params.orderId);
+    const products = await productsById(call, lines.flatMap(line => line.productId ?? []));
+    return { items: [...products.values()].flatMap(({ deleted, ...product }) => (deleted ? [] : product)) };
+  });
   // Served here because the edit reaches the customer's open orders.
   api.handle('PATCH /stores/:id/customers/:customerId', call => call.write(tx => editCustomer(tx, call.params.customerId, call.body)));
 

@@ -1,13 +1,13 @@
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canDismiss } from '@storefront/core/rules/orders/orderSteps';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { showToast } from '../../../services/toasts';
+import { showToast, withdrawToast } from '../../../services/toasts';
 import { clockTime } from '../../../utils/orderWords';
 import { ActionSheet } from '../../../components/ActionSheet';
 
@@ -16,12 +16,13 @@ function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund
   const amount = useFormats().money(refund.to.gateway);
   const [asking, setAsking] = useState(false);
   const retry = useOrderAction('POST /orders/:id/refunds/:refundId/retry', {
-    onDone: () => showToast({ tone: 'info', title: t('orders.refund.retried') }),
+    onDone: () => showToast({ tone: 'info', about: refund.id, title: t('orders.refund.retried') }),
   });
   const settle = useOrderAction('POST /orders/:id/refunds/:refundId/settle', {
     onDone: () => showToast({ title: t('orders.done.refund', { amount }) }),
   });
   const params = { refundId: refund.id };
+  useEffect(() => withdrawToast(refund.id), [refund.id, order.version]);
 
   return (
     <>

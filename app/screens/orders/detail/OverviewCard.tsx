@@ -63,7 +63,7 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
       <Stack row wrap spread>
         <Stack row wrap gap="xs" style={styles.pills}>
           <OrderStatusPill order={order} />
-          {order.paymentStatus !== order.status && <StatusPill {...paymentStanding(order, money)} />}
+          {order.status !== 'refunded' && <StatusPill {...paymentStanding(order, money)} />}
         </Stack>
         <Copy variant="small" color="muted">
           {t('orders.detail.age', { number: order.number, when: timeAgo(order.createdAt, now) })}

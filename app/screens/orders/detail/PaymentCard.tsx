@@ -12,7 +12,7 @@ import { useFormats } from '../../../contexts/shop';
 import { clockTime, isReturnByHand, refundedItems, tendersUsed } from '../../../utils/orderWords';
 import type { AboutOrder } from '../sheets/sheetKinds';
 
-const REFUND_TONES = { pending: 'warning', done: 'success', failed: 'danger' } as const;
+const REFUND_TONES = { pending: 'info', done: 'success', failed: 'danger' } as const;
 
 function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
   const { t } = useTranslation();

@@ -27,19 +27,19 @@ export default function NewOrderScreen({ navigation }: StackProps<'NewOrder'>): 
     guard.release();
     if (navigation.isFocused()) navigation.replace('OrderDetail', { orderId: id });
   });
-  const { form, quote, setQty } = order;
+  const { form, cart, setQty } = order;
   const guard = useLeaveGuard(form.formState.isDirty);
 
-  const hasItems = quote.lines.length > 0;
-  const label = hasItems ? t('newOrder.createFor', { amount: money(quote.total) }) : t('newOrder.create');
-  const doneLabel = hasItems ? t('newOrder.itemsDone', { amount: money(quote.subtotal) }) : t('common.done');
+  const hasItems = cart.lines.length > 0;
+  const label = hasItems ? t('newOrder.createFor', { amount: money(cart.total) }) : t('newOrder.create');
+  const doneLabel = hasItems ? t('newOrder.itemsDone', { amount: money(cart.subtotal) }) : t('common.done');
   const stopChoosing = (): void => setChoosing(false);
 
   return (
     <View style={styles.panes}>
       {twoPane && (
         <View style={styles.products}>
-          <ProductChooser quote={quote} setQty={setQty} />
+          <ProductChooser cart={cart} setQty={setQty} />
         </View>
       )}
       <Screen footer={<Button label={label} progress={order.progress} onPress={order.submit} />}>
@@ -48,7 +48,7 @@ export default function NewOrderScreen({ navigation }: StackProps<'NewOrder'>): 
         </FormProvider>
         <WantedItemsCard order={order} onAdd={twoPane ? undefined : () => setChoosing(true)} />
         <HandoverCard control={form.control} />
-        <PaymentTermsCard control={form.control} quote={quote} />
+        <PaymentTermsCard control={form.control} cart={cart} />
       </Screen>
       {choosing && !twoPane && (
         <Sheet
@@ -57,7 +57,7 @@ export default function NewOrderScreen({ navigation }: StackProps<'NewOrder'>): 
           onClose={stopChoosing}
           footer={<Button label={doneLabel} onPress={stopChoosing} />}
         >
-          <ProductChooser quote={quote} setQty={setQty} onLeave={stopChoosing} />
+          <ProductChooser cart={cart} setQty={setQty} onLeave={stopChoosing} />
         </Sheet>
       )}
       {guard.dialog}

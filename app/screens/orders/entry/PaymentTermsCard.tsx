@@ -9,7 +9,7 @@ import { InputBox } from '../../../components/InputBox';
 import { ValueRow } from '../../../components/ValueRow';
 import { useFormats } from '../../../contexts/shop';
 import type { NewOrderValues } from './useNewOrder';
-import type { OrderQuote } from './useOrderQuote';
+import type { PricedCart } from './usePricedCart';
 
 const METHODS = ['cash', 'card'] as const;
 
@@ -47,17 +47,18 @@ function CodeField({ control, name, label, hint, problem, unknown }: CodeProps):
   );
 }
 
-export function PaymentTermsCard({ control, quote }: { control: Control<NewOrderValues>; quote: OrderQuote }): ReactElement {
+export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderValues>; cart: PricedCart }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const { field: method } = useController({ control, name: 'paymentMethod' });
-  const { couponProblem, giftCard, discount, giftCardApplied } = quote;
+  const { couponProblem, giftCard, discount, giftCardApplied } = cart;
   const giftStanding = giftCard === null ? 'unknown' : giftCard?.status;
+  const minimum = { least: money(cart.couponMinimum), more: money(cart.couponMinimum - cart.subtotal) };
   const less = (amount: number): string => t('orders.minus', { amount: money(amount) });
 
   return (
     <Card title={t('newOrder.payment')} testID="payment-terms">
-      {(quote.total > 0 || quote.lines.length === 0) && (
+      {(cart.total > 0 || cart.lines.length === 0) && (
         <FieldFrame label={t('newOrder.paysBy')} hint={t('newOrder.paysLater')}>
           <ChipChoices
             label={t('newOrder.paysBy')}
@@ -71,7 +72,7 @@ export function PaymentTermsCard({ control, quote }: { control: Control<NewOrder
         control={control}
         name="couponCode"
         label={t('newOrder.coupon')}
-        problem={couponProblem ? t(`refusals.${couponProblem}`) : undefined}
+        problem={couponProblem === 'coupon_minimum' ? t('newOrder.belowMinimum', minimum) : couponProblem ? t(`refusals.${couponProblem}`) : undefined}
         unknown={couponProblem === 'coupon_unknown'}
       />
       <CodeField
@@ -83,10 +84,10 @@ export function PaymentTermsCard({ control, quote }: { control: Control<NewOrder
         unknown={giftStanding === 'unknown'}
       />
       <Divider />
-      <ValueRow label={t('orders.detail.subtotal')} value={money(quote.subtotal)} />
+      <ValueRow label={t('orders.detail.subtotal')} value={money(cart.subtotal)} />
       {discount > 0 && <ValueRow label={t('orders.detail.discount')} value={less(discount)} color="success" />}
       {giftCardApplied > 0 && <ValueRow label={t('newOrder.giftCardApplied')} value={less(giftCardApplied)} color="success" />}
-      <ValueRow strong label={t('orders.detail.total')} value={money(quote.total)} />
+      <ValueRow strong label={t('orders.detail.total')} value={money(cart.total)} />
     </Card>
   );
 }

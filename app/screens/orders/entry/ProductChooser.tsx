@@ -11,12 +11,12 @@ import { usePagedList } from '../../../hooks/data/usePagedList';
 import { themedStyles } from '../../../utils/theme';
 import { WantedRow } from './WantedRow';
 
-interface Props extends Pick<NewOrder, 'quote' | 'setQty'> {
+interface Props extends Pick<NewOrder, 'cart' | 'setQty'> {
   /** Called before another screen opens. */
   onLeave?: () => void;
 }
 
-export function ProductChooser({ quote, setQty, onLeave }: Props): ReactElement {
+export function ProductChooser({ cart, setQty, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -34,11 +34,11 @@ export function ProductChooser({ quote, setQty, onLeave }: Props): ReactElement 
       </Toolbar>
       <PagedList
         list={list}
-        extraData={quote}
+        extraData={cart}
         empty={{ icon: 'inventory-2', title: t('newOrder.noProducts'), action: { label: t('catalog.products.add'), onPress: addProduct } }}
         renderRow={product => {
-          const qty = quote.lines.find(line => line.product.id === product.id)?.qty ?? 0;
-          const line = { product, qty, unitPrice: quote.priceOf(product), withdrawn: false };
+          const qty = cart.lines.find(line => line.product.id === product.id)?.qty ?? 0;
+          const line = { product, qty, unitPrice: cart.priceOf(product), withdrawn: false };
           return (
             <Card rows>
               <WantedRow key={product.id} line={line} onQty={count => setQty(product, count)} />

@@ -17,14 +17,14 @@ interface Props {
   onAdd?: () => void;
 }
 
-export function WantedItemsCard({ order: { quote, setQty, linesError }, onAdd }: Props): ReactElement {
+export function WantedItemsCard({ order: { cart, setQty, linesError }, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
-  const short = quote.lines.some(line => line.qty > supplyOf(line.product));
-  const hint = linesError ?? (!onAdd && quote.lines.length === 0 && t('newOrder.tapToAdd'));
+  const short = cart.lines.some(line => line.qty > supplyOf(line.product));
+  const hint = linesError ?? (!onAdd && cart.lines.length === 0 && t('newOrder.tapToAdd'));
 
   return (
     <Card rows title={t('newOrder.items')} testID="wanted-items">
-      {quote.lines.map(line => (
+      {cart.lines.map(line => (
         <WantedRow key={line.product.id} line={line} onQty={qty => setQty(line.product, qty)} />
       ))}
       {!!(short || hint || onAdd) && (

@@ -9,14 +9,14 @@ import { ProductThumb } from '../../../components/ProductThumb';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { useFormats } from '../../../contexts/shop';
-import type { QuotedLine } from './useOrderQuote';
+import type { PricedLine } from './usePricedCart';
 import { SIZE, SPACE, themedStyles } from '../../../utils/theme';
 
 /** Below this width, a photo would leave the name no room beside the stepper. */
 const ROOM_FOR_PHOTO = 380;
 
 /** A product with its price and stock. One tap adds it, and from then on it has a stepper. */
-export function WantedRow({ line, onQty }: { line: QuotedLine; onQty: (qty: number) => void }): ReactElement {
+export function WantedRow({ line, onQty }: { line: PricedLine; onQty: (qty: number) => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { money } = useFormats();

@@ -9,7 +9,7 @@ import { refreshReads } from '../../../services/api/reads';
 import { showToast } from '../../../services/toasts';
 import { namedCustomer, NO_CUSTOMER, type CustomerValues } from '../../../utils/customerValues';
 import { showFieldErrors } from '../../../utils/formErrors';
-import { useOrderQuote, type OrderQuote, type WantedLine } from './useOrderQuote';
+import { usePricedCart, type PricedCart, type WantedLine } from './usePricedCart';
 import { useWrite, type WriteProgress } from '../../../hooks/data/useWrite';
 
 export interface NewOrderValues extends CustomerValues, Record<'deliveryAddress' | 'couponCode' | 'giftCardCode' | 'note', string> {
@@ -20,7 +20,7 @@ export interface NewOrderValues extends CustomerValues, Record<'deliveryAddress'
 
 export interface NewOrder {
   form: UseFormReturn<NewOrderValues>;
-  quote: OrderQuote;
+  cart: PricedCart;
   /** 0 removes the product. */
   setQty: (product: ShopProduct, qty: number) => void;
   linesError: string | undefined;
@@ -50,7 +50,7 @@ export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'lines', rules: { validate: checkLines } });
   const [customer, couponCode, giftCardCode] = useWatch({ control, name: ['customer.saved', 'couponCode', 'giftCardCode'] });
-  const quote = useOrderQuote(field.value, customer, couponCode, giftCardCode);
+  const cart = usePricedCart(field.value, customer, couponCode, giftCardCode);
 
   const create = useWrite('POST /stores/:id/orders', {
     onDone(order) {
@@ -87,5 +87,5 @@ export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
     ({ lines }) => lines?.message && showToast({ tone: 'danger', title: lines.message })
   );
 
-  return { form, quote, setQty, linesError: fieldState.error?.message, submit, progress: create };
+  return { form, cart, setQty, linesError: fieldState.error?.message, submit, progress: create };
 }

@@ -1,18 +1,19 @@
-import { heldQty } from '@storefront/core/rules/orders/orderFacts';
+import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
 import { TextField } from '../../../components/form/TextField';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { useFormats } from '../../../contexts/shop';
+import { Stack } from '../../../components/Stack';
+import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { useRead } from '../../../hooks/data/useRead';
 import type { orders } from '../../../locales/en/orders';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';
-import { GoodsBackQuestion, isWithDriver } from './GoodsBackQuestion';
+import { GoodsQuestion, holdsGoods, RestockSwitch, useGoodsFate, wentWithDriver } from './goodsFate';
 import { RefundPreview } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
@@ -70,6 +71,9 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const reason = useReason(['stock', 'busy', 'closed', ...(order.fulfilment === 'delivery' ? (['far'] as const) : [])], isShort);
   const reject = useOrderAction('POST /orders/:id/reject', { onDone: closeAndAnnounce('reject', onClose) });
   const plan = planRefund(order);
+  const { buyerMail } = useShop().notifications;
+  const isMailed = useRead('GET /health').data?.mail && buyerMail && order.customer?.email;
+  const told = isMailed ? 'byMail' : order.buyerId ? 'inApp' : 'never';
   const returned = amountReturned(plan);
 
   return (
@@ -87,21 +91,22 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
         />
       }
     >
-      <ReasonField reason={reason} hint={t(order.customer?.email ? 'orders.close.sharedReason' : 'orders.close.unsentReason')} />
+      <ReasonField reason={reason} hint={t(`orders.close.told.${told}`)} />
       <RefundPreview order={order} plan={plan} />
     </ActionSheet>
   );
 }
 
-export function CancelSheet({ order, onClose }: OrderSheetProps): ReactElement {
+export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const reason = useReason(['asked', order.status === 'ready' ? 'uncollected' : 'stock']);
   const cancel = useOrderAction('POST /orders/:id/cancel', { onDone: closeAndAnnounce('cancel', onClose) });
-  const [answer, setAnswer] = useState<boolean>();
-  const mustAnswer = isWithDriver(order);
-  const restock = answer ?? (mustAnswer ? undefined : true);
-  const plan = planRefund(order, { restock });
+  const saysMissing = reason.text.toLowerCase().includes(t('orders.close.reasons.stock').toLowerCase());
+  const fate = useGoodsFate(wentWithDriver(order) || (saysMissing && holdsGoods(order)), writtenOff);
+  const leaving = order.lines.map(line => ({ line, qty: remainingQty(line) })).filter(({ qty }) => qty > 0);
+  const lines = fate.split(leaving);
+  const plan = planRefund(order, { lines });
   const returned = amountReturned(plan);
 
   return (
@@ -114,18 +119,22 @@ export function CancelSheet({ order, onClose }: OrderSheetProps): ReactElement {
         <Button
           kind="danger"
           label={returned > 0 ? t('orders.close.cancelAndRefund', { amount: money(returned) }) : t('orders.close.cancel')}
-          disabled={restock === undefined}
+          disabled={!fate.answer}
           progress={cancel}
-          onPress={reason.form.handleSubmit(() => cancel.run(order, { reason: reason.text, restock }))}
+          onPress={reason.form.handleSubmit(() => cancel.run(order, { reason: reason.text, lines }))}
         />
       }
     >
-      {mustAnswer && <GoodsBackQuestion value={answer} onChange={setAnswer} />}
       <ReasonField optional reason={reason} hint={t('orders.close.privateReason')} />
-      {!mustAnswer && order.lines.some(line => heldQty(line) > 0) && (
-        <SwitchRow label={t('orders.close.restock')} value={restock ?? true} onChange={setAnswer} />
+      {holdsGoods(order) && <GoodsQuestion order={order} fate={fate} />}
+      {fate.answer === 'some' && (
+        <Stack gap="none">
+          {leaving.map(({ line, qty }) => (
+            <RestockSwitch key={line.id} line={line} qty={qty} fate={fate} label={t('orders.refund.restockOf', { name: line.name })} />
+          ))}
+        </Stack>
       )}
-      {restock !== undefined && <RefundPreview order={order} plan={plan} />}
+      {fate.answer && <RefundPreview order={order} plan={plan} />}
     </ActionSheet>
   );
 }

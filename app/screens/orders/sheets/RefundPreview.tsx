@@ -1,12 +1,14 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { sumOf } from '@storefront/core/rules/money/amounts';
 import type { RefundPlan } from '@storefront/core/rules/orders/refunds';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Copy } from '../../../components/Copy';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
+import { useRead } from '../../../hooks/data/useRead';
 import { refundedItems, tendersUsed } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 
@@ -32,25 +34,65 @@ function Effect({ icon, label, amount }: { icon: IconName; label: string; amount
   );
 }
 
+export function EffectList({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View testID="refund-preview" aria-live="polite" style={useStyles().box}>
+      {children}
+    </View>
+  );
+}
+
+/** Where the money of a refund goes. */
+export function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'to'> }): ReactElement[] {
+  const { t } = useTranslation();
+  const giftCardId = (plan.to.giftCard > 0 && order.giftCardId) || '';
+  const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params: { giftCardId }, enabled: !!giftCardId }).data;
+  return tendersUsed(plan.to).map(tender => (
+    <Effect
+      key={tender}
+      icon={TENDER_ICONS[tender]}
+      label={t(tender === 'giftCard' && card?.status === 'void' ? 'orders.refund.toVoidCard' : `orders.refund.willGo.${tender}`)}
+      amount={plan.to[tender]}
+    />
+  ));
+}
+
+/** What becomes of the units that leave an order. */
+export function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement {
+  const { t } = useTranslation();
+  const enabled = plan.lines.some(line => line.restocked > 0);
+  const catalog = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId: order.id }, enabled }).data;
+  const listed = new Set(catalog?.items.map(product => product.id));
+  const deleted = new Set(order.lines.flatMap(({ id, productId }) => (catalog && productId && !listed.has(productId) ? id : [])));
+  const returning = (isDeleted: boolean): string =>
+    refundedItems(order, { lines: plan.lines.filter(line => deleted.has(line.lineId) === isDeleted) }, 'restocked');
+  const fates = [
+    ['inventory-2', 'restocked', returning(false)],
+    ['remove-shopping-cart', 'deleted', returning(true)],
+    ['delete-outline', 'writtenOff', refundedItems(order, plan, 'writtenOff')],
+  ] as const;
+  return <>{fates.map(([icon, fate, items]) => !!items && <Effect key={fate} icon={icon} label={t(`orders.refund.${fate}`, { items })} />)}</>;
+}
+
 /** Says, before an action is sent, how much money goes where and what becomes of the stock. */
 export function RefundPreview({ order, plan }: { order: ShopOrder; plan: RefundPlan }): ReactElement {
   const { t } = useTranslation();
-  const restocked = refundedItems(order, plan, 'restocked');
-  const writtenOff = refundedItems(order, plan, 'writtenOff');
+  const { money } = useFormats();
+  const prices = new Map(order.lines.map(line => [line.id, line.unitPrice]));
+  const fullPrice = sumOf(plan.lines, ({ lineId, qty }) => qty * (prices.get(lineId) ?? 0));
+  const discount = fullPrice - sumOf(plan.lines, line => line.amount);
+  const lessDiscount = { price: money(fullPrice), discount: money(discount), code: order.couponCode ?? '' };
+  const movesStock = plan.lines.some(line => line.restocked + line.writtenOff > 0);
   return (
-    <View testID="refund-preview" aria-live="polite" style={useStyles().box}>
-      {tendersUsed(plan.to).map(tender => (
-        <Effect key={tender} icon={TENDER_ICONS[tender]} label={t(`orders.refund.willGo.${tender}`)} amount={plan.to[tender]} />
-      ))}
+    <EffectList>
+      {discount > 0 && <Effect icon="sell" label={t(order.couponCode ? 'orders.refund.lessCoupon' : 'orders.refund.lessDiscount', lessDiscount)} />}
+      <MoneyBack order={order} plan={plan} />
       {plan.fromDue > 0 && <Effect icon="receipt-long" label={t('orders.refund.fromDue')} amount={plan.fromDue} />}
       {plan.amount === 0 && <Effect icon="money-off" label={t('orders.refund.noMoney')} />}
-      {!!restocked && <Effect icon="inventory-2" label={t('orders.refund.restocked', { items: restocked })} />}
-      {!!writtenOff && <Effect icon="delete-outline" label={t('orders.refund.writtenOff', { items: writtenOff })} />}
-      {!restocked && !writtenOff && (plan.takesAll || order.status !== 'new') && (
-        <Effect icon="inventory-2" label={t('orders.refund.stockUnchanged')} />
-      )}
+      <StockBack order={order} plan={plan} />
+      {!movesStock && (plan.takesAll || order.status !== 'new') && <Effect icon="inventory-2" label={t('orders.refund.stockUnchanged')} />}
       {plan.takesAll && order.status === 'out_for_delivery' && <Effect icon="local-shipping" label={t('orders.refund.endsDelivery')} />}
-    </View>
+    </EffectList>
   );
 }
 

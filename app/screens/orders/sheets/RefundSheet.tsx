@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { heldQty, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
@@ -14,10 +14,9 @@ import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { showToast } from '../../../services/toasts';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { announce } from './announce';
-import { GoodsBackQuestion, isWithDriver } from './GoodsBackQuestion';
+import { closeAndAnnounceRefund } from './announce';
+import { GoodsQuestion, useGoodsFate, wentWithDriver } from './goodsFate';
 import { RefundLine } from './RefundLine';
 import { RefundPreview } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
@@ -53,28 +52,18 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
   const mayTakeAll = canTake(order, 'refundAll');
   const [presetToAll, setPresetToAll] = useState(mayTakeAll);
   const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
-  const [restocks, setRestocks] = useState<Record<string, boolean | undefined>>({});
-  const [goodsBack, setGoodsBack] = useState<boolean>();
+  const fate = useGoodsFate(wentWithDriver(order));
 
-  const refund = useOrderAction('POST /orders/:id/refund', {
-    onDone(after) {
-      onClose();
-      const made = after.refunds.at(-1);
-      if (!made || made.amount === made.fromDue) return announce('remove', after);
-      const amount = money(amountReturned(made));
-      showToast({ title: t(made.status === 'done' ? 'orders.done.refund' : 'orders.done.refundPending', { amount }) });
-    },
-  });
+  const refund = useOrderAction('POST /orders/:id/refund', { onDone: closeAndAnnounceRefund(onClose, money) });
 
-  const isUnanswered = isWithDriver(order) && goodsBack === undefined;
+  const isUnanswered = fate.answer === undefined;
   const picks = order.lines
     .filter(line => remainingQty(line) > 0)
     .map(line => ({
       line,
       qty: Math.min(quantities[line.id] ?? (presetToAll ? Infinity : 0), remainingQty(line)),
-      restock: restocks[line.id] ?? goodsBack ?? true,
     }));
-  const lines = picks.filter(pick => pick.qty > 0).map(({ line, qty, restock }) => ({ lineId: line.id, qty, restock }));
+  const lines = fate.split(picks);
   const plan = planRefund(order, { lines });
   const returned = amountReturned(plan);
   const label =
@@ -91,7 +80,7 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
   const footer = mustCancel ? (
     <>
       <Notice tone="warning" message={t('orders.refund.cancelInstead')} />
-      <Button kind="danger" label={t('orders.actions.cancel')} onPress={() => ask('cancel', order)} />
+      <Button kind="danger" label={t('orders.actions.cancel')} onPress={() => ask('cancel', order, { writtenOff: fate.writtenOff })} />
     </>
   ) : (
     <>
@@ -113,7 +102,7 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
       sending={refund.busy}
       footer={<Steady least={isPinned ? LEAST_FOOTER_HEIGHT : 0}>{footer}</Steady>}
     >
-      {isWithDriver(order) && <GoodsBackQuestion value={goodsBack} onChange={setGoodsBack} />}
+      {wentWithDriver(order) && <GoodsQuestion order={order} fate={fate} />}
       <Stack>
         {mayTakeAll && picks.length > 1 && (
           <Stack row spread>
@@ -126,15 +115,14 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
             />
           </Stack>
         )}
-        {picks.map(({ line, qty, restock }, index) => (
+        {picks.map(({ line, qty }, index) => (
           <Fragment key={line.id}>
             {index > 0 && <Divider />}
             <RefundLine
               line={line}
               qty={qty}
-              restock={heldQty(line) > 0 && !isUnanswered ? restock : undefined}
+              fate={fate}
               onQty={next => setQuantities(last => ({ ...last, [line.id]: next }))}
-              onRestock={next => setRestocks(last => ({ ...last, [line.id]: next }))}
             />
           </Fragment>
         ))}

@@ -41,13 +41,13 @@ export function ShortageSheet({ order, readyBy, ask, onClose }: OrderSheetProps)
         />
       )}
       {isShort && (
-        <Button kind="secondary" label={t('orders.short.recount')} disabled={accept.busy} onPress={() => ask('recount', order, readyBy)} />
+        <Button kind="secondary" label={t('orders.short.recount')} disabled={accept.busy} onPress={() => ask('recount', order, { readyBy })} />
       )}
       <Button kind="quietDanger" label={t('orders.close.reject')} disabled={accept.busy} onPress={() => ask('reject', order)} />
     </>
   );
   return (
-    <ActionSheet title={t('orders.short.title', { number: order.number })} onClose={onClose} footer={choices}>
+    <ActionSheet title={t(isShort ? 'orders.short.title' : 'orders.short.coveredTitle', { number: order.number })} onClose={onClose} footer={choices}>
       <Stack>
         {shortProducts(order).map(({ productId, name, needed, available }) => (
           <Notice key={productId} tone="danger" title={name} message={t('orders.shortLine', { needed, available })} />

@@ -1,14 +1,22 @@
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
-import { showToast } from '../../../services/toasts';
+import { showToast, type ToastNote } from '../../../services/toasts';
+import type { StoreFormats } from '../../../utils/formats';
 
 type Deed = 'accept' | 'ready' | 'fulfil' | 'reject' | 'cancel' | 'pickup' | 'payment' | 'note' | 'remove';
 
-/** Confirms an action. A card refund is not called done while it is still on its way. */
+/** A card refund may yet be refused, so a toast about it is not green, and is withdrawn if that happens. */
+const whilePending = (refund: OrderRefund): Partial<ToastNote> => ({ tone: 'info', about: refund.id });
+
+/** Confirms an action, and says so if the card refund that came with it is not done yet. */
 export function announce(deed: Deed, order: ShopOrder): void {
-  const refundId = order.timeline.findLast(entry => entry.refundId)?.refundId;
-  const isPending = order.refunds.some(refund => refund.id === refundId && refund.status === 'pending');
-  showToast({ title: t(`orders.done.${deed}`, { number: order.number }), detail: isPending ? t('orders.done.cardPending') : undefined });
+  const made = order.refunds.at(-1);
+  const isPending = made?.status === 'pending' && made.at === order.timeline.at(-1)?.at;
+  showToast({
+    title: t(`orders.done.${deed}`, { number: order.number }),
+    ...(isPending && { ...whilePending(made), detail: t('orders.payment.refundPending') }),
+  });
 }
 
 /** The `onDone` of a sheet's action. */
@@ -17,4 +25,15 @@ export const closeAndAnnounce =
   (order: ShopOrder): void => {
     onClose();
     announce(deed, order);
+  };
+
+export const closeAndAnnounceRefund =
+  (onClose: () => void, money: StoreFormats['money']) =>
+  (order: ShopOrder): void => {
+    onClose();
+    const made = order.refunds.at(-1);
+    if (!made || amountReturned(made) === 0) return announce('remove', order);
+    const amount = money(amountReturned(made));
+    if (made.status === 'done') showToast({ title: t('orders.done.refund', { amount }) });
+    else showToast({ ...whilePending(made), title: t('orders.done.refundPending', { amount }) });
   };

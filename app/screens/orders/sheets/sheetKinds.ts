@@ -1,5 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
+import type { WrittenOff } from './goodsFate';
 
 /** Each sheet that the app can open about an order, and when it makes sense. `seen` is the order that it last showed. */
 const APPLIES = {
@@ -22,13 +23,18 @@ export type SheetKind = keyof typeof APPLIES;
 
 export const applies = (kind: SheetKind, order: ShopOrder, seen = order): boolean => APPLIES[kind](order, seen);
 
-/** Opens a sheet in place of the one that is open. `readyBy` carries a chosen time through the sheets about short stock. */
-export type Ask = (kind: SheetKind, order: ShopOrder, readyBy?: string) => void;
+/** What the seller has chosen so far, handed from one sheet to the next. */
+export interface Carried {
+  readyBy?: string;
+  writtenOff?: WrittenOff;
+}
 
-export interface OrderSheetProps {
+/** Opens a sheet in place of the one that is open. */
+export type Ask = (kind: SheetKind, order: ShopOrder, carried?: Carried) => void;
+
+export interface OrderSheetProps extends Carried {
   /** The order as it stands. It is held still while an action is being sent. */
   order: ShopOrder;
-  readyBy?: string;
   ask: Ask;
   onClose: () => void;
 }

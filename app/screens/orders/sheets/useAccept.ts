@@ -21,7 +21,7 @@ export function useAccept({ ask, onClose = () => {} }: Setting): WriteProgress &
       if (code !== 'short_stock') return false;
       const short = { ...order, shortages: details.lines };
       fileOrders(cache, [short]);
-      ask('shortage', short, promised.current);
+      ask('shortage', short, { readyBy: promised.current });
       return true;
     },
   });

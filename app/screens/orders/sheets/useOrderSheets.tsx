@@ -15,7 +15,7 @@ import { PickupSheet } from './PickupSheet';
 import { ReadyBySheet } from './ReadyBySheet';
 import { RecountSheet } from './RecountSheet';
 import { RefundSheet } from './RefundSheet';
-import { applies, type Ask, type OrderSheetProps, type SheetKind } from './sheetKinds';
+import { applies, type Ask, type Carried, type OrderSheetProps, type SheetKind } from './sheetKinds';
 import { ShortageSheet } from './ShortageSheet';
 
 const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
@@ -70,9 +70,9 @@ interface OrderSheets {
 
 /** One sheet at a time for a whole screen, so that it outlives the card or button that opened it. */
 export function useOrderSheets(): OrderSheets {
-  const [open, setOpen] = useState<{ serial: number; kind: SheetKind; order: ShopOrder; readyBy?: string }>();
+  const [open, setOpen] = useState<Carried & { serial: number; kind: SheetKind; order: ShopOrder }>();
   const serials = useRef(0);
-  const ask = useCallback<Ask>((kind, order, readyBy) => setOpen({ serial: ++serials.current, kind, order, readyBy }), []);
+  const ask = useCallback<Ask>((kind, order, carried) => setOpen({ ...carried, serial: ++serials.current, kind, order }), []);
   if (!open) return { ask, sheet: null, askedId: undefined };
 
   const { serial, ...question } = open;

@@ -20,16 +20,17 @@ export interface WantedLine {
   qty: number;
 }
 
-export interface QuotedLine extends WantedLine {
+export interface PricedLine extends WantedLine {
   unitPrice: number;
   /** Deleted or switched off since it was added. */
   withdrawn: boolean;
 }
 
-export interface OrderQuote extends Totals {
-  lines: QuotedLine[];
+export interface PricedCart extends Totals {
+  lines: PricedLine[];
   priceOf: (product: ShopProduct) => number;
   couponProblem: CouponProblem | null;
+  couponMinimum: number;
   /** Null if there is no such card, and undefined while no code has been looked up. */
   giftCard: ShopGiftCard | null | undefined;
 }
@@ -55,7 +56,7 @@ function useByCode<R extends keyof Coded>(route: R, typed: string): Coded[R] | n
 }
 
 /** What the server will charge, by the rules that it runs. It follows prices and stock that change while the form is open. */
-export function useOrderQuote(wanted: WantedLine[], customer: ShopCustomer | null, couponCode: string, giftCardCode: string): OrderQuote {
+export function usePricedCart(wanted: WantedLine[], customer: ShopCustomer | null, couponCode: string, giftCardCode: string): PricedCart {
   const { api } = useServices();
   const { audience } = useShop();
   const { today } = useStoreDay();
@@ -77,5 +78,5 @@ export function useOrderQuote(wanted: WantedLine[], customer: ShopCustomer | nul
   const subtotal = subtotalOf(lines);
   const problem = coupon === undefined ? null : couponProblem(coupon ?? undefined, subtotal, today);
   const totals = totalsOf(subtotal, problem ? null : coupon, giftCard?.status === 'active' ? giftCard.balance : 0);
-  return { ...totals, lines, priceOf, couponProblem: problem, giftCard };
+  return { ...totals, lines, priceOf, couponProblem: problem, couponMinimum: coupon?.minSubtotal ?? 0, giftCard };
 }

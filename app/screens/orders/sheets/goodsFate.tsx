@@ -1,0 +1,110 @@
+// What becomes of the units that leave an order: back in stock, or written off.
+import type { OrderLine, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { heldQty } from '@storefront/core/rules/orders/orderFacts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipChoices } from '../../../components/Chip';
+import { Copy } from '../../../components/Copy';
+import { FieldFrame } from '../../../components/form/FieldFrame';
+import { Stack } from '../../../components/Stack';
+import { Stepper } from '../../../components/Stepper';
+import { SwitchRow } from '../../../components/SwitchRow';
+
+const ANSWERS = ['back', 'gone', 'some'] as const;
+type Answer = (typeof ANSWERS)[number];
+
+/** By line id. A number past the line's units means all of them. */
+export type WrittenOff = Record<string, number>;
+
+export interface LeavingUnits {
+  line: OrderLine;
+  qty: number;
+}
+
+export interface GoodsFate {
+  /** Undefined until the seller has answered, where a guess could leave the stock count wrong. */
+  answer: Answer | undefined;
+  setAnswer: (answer: Answer) => void;
+  writtenOff: WrittenOff;
+  writtenOffOf: (units: LeavingUnits) => number;
+  writeOff: (lineId: string, qty: number) => void;
+  /** The `lines` of a request. A line that is split is named twice. */
+  split: (leaving: LeavingUnits[]) => { lineId: string; qty: number; restock: boolean }[];
+}
+
+export const holdsGoods = (order: ShopOrder): boolean => order.lines.some(line => heldQty(line) > 0);
+
+/** A driver has had the goods, or may have had them, and did not hand them over. */
+export const wentWithDriver = (order: ShopOrder): boolean =>
+  !order.fulfilledAt && holdsGoods(order) && order.timeline.some(({ type }) => type === 'delivery_picked_up' || type === 'delivery_failed');
+
+/** `carried` is what the seller chose in the sheet or screen before this one. */
+export function useGoodsFate(inDoubt: boolean, carried: WrittenOff = {}): GoodsFate {
+  const [writtenOff, setWrittenOff] = useState(carried);
+  const [given, setGiven] = useState<Answer | undefined>(Object.values(carried).some(qty => qty > 0) ? 'some' : undefined);
+  const answer = given ?? (inDoubt ? undefined : 'back');
+  const writtenOffOf = ({ line, qty }: LeavingUnits): number =>
+    heldQty(line) > 0 ? Math.min(qty, writtenOff[line.id] ?? (answer === 'gone' ? qty : 0)) : 0;
+
+  return {
+    answer,
+    writtenOff,
+    writtenOffOf,
+    setAnswer(next) {
+      setGiven(next);
+      if (next !== 'some') setWrittenOff({});
+    },
+    writeOff: (lineId, qty) => setWrittenOff(last => ({ ...last, [lineId]: qty })),
+    split: leaving =>
+      leaving
+        .flatMap(units => [
+          { lineId: units.line.id, qty: units.qty - writtenOffOf(units), restock: true },
+          { lineId: units.line.id, qty: writtenOffOf(units), restock: false },
+        ])
+        .filter(({ qty }) => qty > 0),
+  };
+}
+
+export function GoodsQuestion({ order, fate }: { order: ShopOrder; fate: GoodsFate }): ReactElement {
+  const { t } = useTranslation();
+  const words = wentWithDriver(order) ? 'driver' : 'shop';
+  const label = t(`orders.goods.${words}.question`);
+  const choices = ANSWERS.map(value => ({ value, label: t(`orders.goods.${words}.${value}`) }));
+  return (
+    <FieldFrame label={label}>
+      <ChipChoices label={label} choices={choices} value={fate.answer} onChange={fate.setAnswer} />
+    </FieldFrame>
+  );
+}
+
+/** Switched off, it writes all the units off, and a stepper then brings some of them back. */
+export function RestockSwitch({ fate, label, ...units }: LeavingUnits & { fate: GoodsFate; label?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { line, qty } = units;
+  if (heldQty(line) === 0 || !fate.answer) return null;
+  const lost = fate.writtenOffOf(units);
+  return (
+    <>
+      <SwitchRow
+        label={label ?? t('orders.refund.restock')}
+        spokenLabel={t('orders.refund.restockOf', { name: line.name })}
+        value={qty > 0 && lost === 0}
+        disabled={qty === 0}
+        onChange={restock => fate.writeOff(line.id, restock ? 0 : line.qty)}
+      />
+      {lost > 0 && qty > 1 && (
+        <Stack row spread wrap>
+          <Copy color="muted">{t('orders.goods.writeOff')}</Copy>
+          <Stepper
+            typable
+            name={t('orders.goods.writtenOffOf', { name: line.name })}
+            value={lost}
+            min={1}
+            max={qty}
+            onChange={count => fate.writeOff(line.id, count)}
+          />
+        </Stack>
+      )}
+    </>
+  );
+}
