@@ -113,6 +113,11 @@ export const orderEndpoints = {
       readyBy: instant.nullish(),
       add: addedItems.optional(),
       remove: z.array(units).max(LIMITS.orderLines).optional(),
+      expectedStock: z
+        .array(z.object({ productId: recordId, available: z.int() }))
+        .max(LIMITS.orderLines)
+        .optional()
+        .describe('The `shortages` that `remove` was worked out from. If one is stale, the answer is 409 `stock_changed`'),
     }),
   },
   'POST /orders/:id/reject': { ...onOrder, summary: 'Reject a new order', body: orderAction.extend({ reason: requiredText(LIMITS.note) }) },
@@ -156,7 +161,12 @@ export const orderEndpoints = {
   'POST /orders/:id/cancel': {
     ...onOrder,
     summary: 'Cancel. `keep` is how much of what was paid the shop keeps',
-    body: orderAction.extend({ reason, restock: z.boolean().optional(), keep: amount.optional() }),
+    body: orderAction.extend({
+      reason,
+      restock: z.boolean().optional(),
+      keep: amount.optional(),
+      lines: removedUnits.optional().describe('Every unit that is left, where only some go back in stock'),
+    }),
   },
   'POST /orders/:id/refund': {
     ...onOrder,

@@ -35,11 +35,14 @@ function withoutUnits(order: ShopOrder, lines: RefundChoice['lines'], moment: Mo
 /** `stock` covers the added products too. */
 export function acceptOrder(
   order: ShopOrder,
-  choice: LineChanges & { readyBy?: string | null },
+  choice: LineChanges & { readyBy?: string | null; expectedStock?: readonly { productId: string; available: number }[] },
   stock: StockLevels,
   moment: Moment
 ): ShopOrder {
   const status = statusAfter(order, 'accept');
+  if (choice.expectedStock?.some(({ productId, available }) => stock.get(productId) !== available)) {
+    throw conflict('stock_changed', 'The stock has changed since that shortage was seen.');
+  }
   const agreed = choice.add?.length ? withLinesChanged(order, choice, moment) : withoutUnits(order, choice.remove, moment);
   const fields = { status, lines: takeStock(agreed.lines, stock), readyBy: choice.readyBy ?? order.readyBy };
   return changed(agreed, fields, { type: 'accepted' }, moment);
@@ -50,13 +53,11 @@ export function rejectOrder(order: ShopOrder, reason: string, moment: Moment): S
   return closed({ ...order, rejectReason: reason }, planRefund(order), status, { type: 'rejected', reason }, moment);
 }
 
-export function cancelOrder(
-  order: ShopOrder,
-  { reason, restock, keep }: Pick<RefundChoice, 'restock' | 'keep'> & Reasoned,
-  moment: Moment
-): ShopOrder {
+export function cancelOrder(order: ShopOrder, { reason, ...choice }: Omit<RefundChoice, 'amount'> & Reasoned, moment: Moment): ShopOrder {
   const status = statusAfter(order, 'cancel');
-  return closed(order, planRefund(order, { restock, keep }), status, { type: 'cancelled', reason: reason ?? undefined }, moment);
+  const plan = planRefund(order, choice);
+  if (!plan.takesAll) throw invalidField('lines', 'Name every unit that is left, or leave `lines` out.');
+  return closed(order, plan, status, { type: 'cancelled', reason: reason ?? undefined }, moment);
 }
 
 export function cancelAsBuyer(order: ShopOrder, moment: Moment): ShopOrder {

@@ -22,7 +22,7 @@ export function ShortageSheet({ order, readyBy, ask, onClose }: OrderSheetProps)
   const reload = useOrderReload();
   const accept = useOrderAction('POST /orders/:id/accept', {
     onDone: closeAndAnnounce('accept', onClose),
-    // Stock has fallen further since the preview was drawn.
+    // Stock has moved since the preview was drawn.
     onRefused: () => void reload(order.id),
   });
   const remove = unitsBeyondStock(order.lines, order.shortages ?? []);
@@ -37,17 +37,26 @@ export function ShortageSheet({ order, readyBy, ask, onClose }: OrderSheetProps)
         <Button
           label={isShort ? acceptRest : t('orders.actions.accept')}
           progress={accept}
-          onPress={() => accept.run(order, { readyBy, remove })}
+          onPress={() => accept.run(order, { readyBy, remove, expectedStock: order.shortages })}
         />
       )}
       {isShort && (
-        <Button kind="secondary" label={t('orders.short.recount')} disabled={accept.busy} onPress={() => ask('recount', order, { readyBy })} />
+        <Button
+          kind="secondary"
+          label={t('orders.short.recount')}
+          disabled={accept.busy}
+          onPress={() => ask('recount', order, { readyBy })}
+        />
       )}
       <Button kind="quietDanger" label={t('orders.close.reject')} disabled={accept.busy} onPress={() => ask('reject', order)} />
     </>
   );
   return (
-    <ActionSheet title={t(isShort ? 'orders.short.title' : 'orders.short.coveredTitle', { number: order.number })} onClose={onClose} footer={choices}>
+    <ActionSheet
+      title={t(isShort ? 'orders.short.title' : 'orders.short.coveredTitle', { number: order.number })}
+      onClose={onClose}
+      footer={choices}
+    >
       <Stack>
         {shortProducts(order).map(({ productId, name, needed, available }) => (
           <Notice key={productId} tone="danger" title={name} message={t('orders.shortLine', { needed, available })} />
