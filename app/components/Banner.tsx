@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { WriteProgress } from '../hooks/data/useWrite';
 import { SPACE, usePalette, type Tone } from '../utils/theme';
 import { Button } from './Button';
 import { Copy } from './Copy';
@@ -9,7 +10,7 @@ interface Props {
   message: string;
   icon: IconName;
   tone?: Tone;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; progress?: WriteProgress };
 }
 
 /** A slim strip across the screen, for a state that lasts. */

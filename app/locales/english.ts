@@ -11,6 +11,7 @@ import { home } from './en/home';
 import { newOrder } from './en/newOrder';
 import { orders } from './en/orders';
 import { packing } from './en/packing';
+import { pause } from './en/pause';
 import { pos } from './en/pos';
 import { refusals } from './en/refusals';
 import { services } from './en/services';
@@ -32,6 +33,7 @@ export const english = {
   newOrder,
   orders,
   packing,
+  pause,
   pos,
   refusals,
   services,

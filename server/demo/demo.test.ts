@@ -35,7 +35,11 @@ test('the sample shop has something of everything', async () => {
     { attention: [expect.objectContaining({ code: 'refund_failed' })] },
   ];
   for (const kind of kinds) expect(items).toContainEqual(expect.objectContaining(kind));
-  expect(await read('summary')).toMatchObject({ lowStock: 3, pendingBookings: 1, catalogSize: 18 });
+  expect(items.filter(order => order.wantedAt > demo.backend.now()).map(order => order.status)).toEqual(['new', 'accepted', 'accepted']);
+  const products = (await read('products')).items;
+  expect(products.filter(product => product.madeToOrder)).toMatchObject([{ name: 'Carrot cake', held: 0 }]);
+  expect(new Set(products.flatMap(product => product.photos)).size).toBe(products.length);
+  expect(await read('summary')).toMatchObject({ late: 1, lowStock: 3, pendingBookings: 1, catalogSize: 18 });
   expect((await read('customers')).items).toContainEqual(expect.objectContaining({ isBusiness: true }));
 });
 
@@ -53,7 +57,7 @@ test('a shop that has sold out is restocked', async () => {
     await owner.patch(`/stores/${storeId}/products/${id}`, { stock: 0, expectedStock: stock });
   }
   await orderSomething(demo.shop);
-  expect((await read('products')).items.filter(product => product.stock === 0)).toEqual([]);
+  expect((await read('products')).items.filter(product => product.stock === 0 && !product.madeToOrder)).toEqual([]);
 });
 
 test('the driver picks up, delivers and collects what is due', async () => {

@@ -4,6 +4,7 @@ import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
+import { PauseBanner } from '../../components/PauseBanner';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
@@ -21,7 +22,7 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactEleme
   const publish = useStoreEdit();
 
   return (
-    <Screen>
+    <Screen top={<PauseBanner />}>
       <Stack gap="none">
         <Copy role="heading" variant="figure" numberOfLines={2}>
           {store.name}

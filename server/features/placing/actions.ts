@@ -64,7 +64,7 @@ export async function placeBuyerOrder(tx: StoreTx, buyer: Account, body: BodyOf<
   const customer = await customerForBuyer(tx, buyer, body.customer);
   const contact = { name: body.customer.name, phone: body.customer.phone ?? null, email: buyer.email };
   const order = { ...(await orderFromCart(tx, store, { ...customer, ...contact }, body)), buyerId: buyer.id };
-  if (isPausedAt(store, tx.now)) {
+  if (isPausedAt(store, tx.now) && isPausedAt(store, order.wantedAt ?? tx.now)) {
     throw conflict(
       'store_paused',
       store.pauseMessage ?? 'This shop has paused its online orders. Order for a later time, or try again then.'

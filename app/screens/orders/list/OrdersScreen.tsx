@@ -2,6 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PauseBanner } from '../../../components/PauseBanner';
 import { useHeaderButtons } from '../../../hooks/ui/useHeaderButtons';
 import { useTwoPane } from '../../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../../navigation/routes';
@@ -9,13 +10,18 @@ import { themedStyles } from '../../../utils/theme';
 import { OrderPane } from '../detail/OrderPane';
 import { ORDER_FILTERS, ORDER_TABS } from './OrderFilters';
 import { OrderList } from './OrderList';
+import { PauseSheet } from './PauseSheet';
 
 export default function OrdersScreen({ navigation, route: { params } }: TabProps<'Orders'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const twoPane = useTwoPane();
   const [openId, setOpenId] = useState<string>();
-  useHeaderButtons([{ icon: 'add', label: t('orders.create'), onPress: () => navigation.navigate('NewOrder') }]);
+  const [isPausing, setIsPausing] = useState(false);
+  useHeaderButtons([
+    { icon: 'pause-circle-outline', label: t('pause.title'), onPress: () => setIsPausing(true) },
+    { icon: 'add', label: t('orders.create'), onPress: () => navigation.navigate('NewOrder') },
+  ]);
 
   const showBeside = useCallback((order: ShopOrder | undefined) => setOpenId(order?.id), []);
   const showAbove = useCallback((order: ShopOrder) => navigation.navigate('OrderDetail', { orderId: order.id }), [navigation]);
@@ -23,6 +29,7 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
   return (
     <View style={styles.panes}>
       <View style={twoPane ? styles.list : styles.fill}>
+        <PauseBanner />
         <OrderList
           // The params may come from an address that someone typed.
           tab={ORDER_TABS.find(tab => tab === params?.tab) ?? 'new'}
@@ -38,6 +45,7 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
           <OrderPane orderId={openId} />
         </View>
       )}
+      {isPausing && <PauseSheet onClose={() => setIsPausing(false)} />}
     </View>
   );
 }

@@ -1,0 +1,76 @@
+import { isPausedAt } from '@storefront/core/rules/orders/pause';
+import { storeDay, storeInstant } from '@storefront/core/rules/time/calendar';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ChipChoices } from '../../../components/Chip';
+import { Copy } from '../../../components/Copy';
+import { DateField } from '../../../components/form/DateField';
+import { FieldFrame } from '../../../components/form/FieldFrame';
+import { TextField } from '../../../components/form/TextField';
+import { Sheet } from '../../../components/Sheet';
+import { useFormats, useShop } from '../../../contexts/shop';
+import { useStoreEdit } from '../../../hooks/data/useStoreEdit';
+import { useStoreDay } from '../../../hooks/ui/useStoreDay';
+import { addDays } from '../../../utils/days';
+import { dayAndTime } from '../../../utils/dueWords';
+
+const HALF_HOUR_MS = 30 * 60_000;
+const LENGTHS = ['asItIs', 'halfHour', 'today', 'untilDay'] as const;
+
+// Where the clocks go forward at midnight, that day starts at one.
+const startOf = (day: string, zone: string): string | null => storeInstant(day, '00:00', zone) ?? storeInstant(day, '01:00', zone);
+
+export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const store = useShop();
+  const { today } = useStoreDay();
+  const edit = useStoreEdit();
+  const [running] = useState(() => (isPausedAt(store, new Date().toISOString()) ? store : null));
+  const [length, setLength] = useState<(typeof LENGTHS)[number]>(running ? 'asItIs' : 'halfHour');
+  const form = useForm({ defaultValues: { day: null as string | null, message: running?.pauseMessage ?? '' } });
+  const { control } = form;
+  const day = useWatch({ control, name: 'day' });
+
+  function end(now = new Date()): string | null {
+    if (length === 'asItIs') return store.pausedUntil;
+    if (length === 'halfHour') return new Date(now.getTime() + HALF_HOUR_MS).toISOString();
+    if (length === 'today') return startOf(addDays(storeDay(now.toISOString(), store.timeZone), 1), store.timeZone);
+    return day && day > today ? startOf(day, store.timeZone) : null;
+  }
+  const save = form.handleSubmit(async ({ message }) => {
+    if ((await edit.run({ body: { pausedUntil: end(), pauseMessage: message } })).ok) onClose();
+  });
+
+  const ending = end();
+  const resumes = ending ? t('pause.resumes', { time: dayAndTime(ending, formats) }) : undefined;
+  const choices = LENGTHS.slice(running ? 0 : 1).map(value => ({ value, label: t(`pause.lengths.${value}`) }));
+  return (
+    <Sheet
+      title={t('pause.title')}
+      dirty={!!form.formState.dirtyFields.message}
+      onClose={onClose}
+      footer={<Button label={running ? t('common.save') : t('pause.start')} progress={edit} onPress={() => void save()} />}
+    >
+      <FieldFrame label={t('pause.length')} hint={length === 'untilDay' ? undefined : resumes}>
+        <ChipChoices label={t('pause.length')} choices={choices} value={length} onChange={setLength} />
+      </FieldFrame>
+      {length === 'untilDay' && (
+        <DateField
+          control={control}
+          name="day"
+          label={t('pause.day')}
+          hint={resumes}
+          earliest={addDays(today, 1)}
+          check={chosen => (chosen > today ? undefined : t('pause.dayPassed'))}
+        />
+      )}
+      <TextField control={control} name="message" kind="note" optional label={t('pause.message')} />
+      <Copy variant="small" color="muted">
+        {t('pause.effect')}
+      </Copy>
+    </Sheet>
+  );
+}
