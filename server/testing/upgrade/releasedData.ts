@@ -1,0 +1,39 @@
+import { mkdirSync } from 'node:fs';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import { pendingMigrations } from '../../db/migrate';
+import { dataFileIn, type DataLocation } from '../../db/open';
+import { openPostgres } from '../../db/postgres';
+import { tableMaker } from '../../db/schema';
+import { openSqlite } from '../../db/sqlite';
+import saved from './0.1.0.json';
+
+/** The rows that release 0.1.0 left in the middle of a day's work, and the tokens, links and keys that its clients held. */
+// eslint-disable-next-line @typescript-eslint/no-explicit-any
+export const RELEASED: { held: any; rows: Record<string, any[]> } = saved;
+
+/** Opens a database without migrating it. */
+export async function openAsItIs({ databaseUrl, dataDir }: DataLocation): Promise<Database> {
+  if (databaseUrl) return openPostgres(databaseUrl);
+  mkdirSync(dataDir, { recursive: true });
+  return openSqlite(dataFileIn(dataDir));
+}
+
+export async function insertRows(db, table: string, rows: object[]) {
+  for (let start = 0; start < rows.length; start += 500) {
+    await db
+      .insertInto(table)
+      .values(rows.slice(start, start + 500))
+      .execute();
+  }
+}
+
+/** Fills an empty database of either kind with the release's own migrations and rows. */
+export function loadReleasedData({ write, dialect }: Database) {
+  const names = RELEASED.rows.migrations.map(({ name }) => name);
+  return write(async db => {
+    await sql`create table migrations (name text primary key)`.execute(db);
+    for (const [name, change] of pendingMigrations([])) if (names.includes(name)) await change(tableMaker(db, dialect), db, dialect);
+    for (const [table, rows] of Object.entries(RELEASED.rows)) await insertRows(db, table, rows);
+  });
+}
