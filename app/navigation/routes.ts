@@ -7,7 +7,13 @@ import type { PhoneContact } from '../services/device/phoneContacts';
 export type TabRoutes = {
   Home: undefined;
   Catalog: { segment?: 'products' | 'services'; lowStock?: boolean } | undefined;
-  Orders: { tab?: QueryOf<'GET /stores/:id/orders'>['tab']; filter?: 'attention' | 'unpaid' } | undefined;
+  Orders:
+    | {
+        tab?: QueryOf<'GET /stores/:id/orders'>['tab'];
+        filter?: 'late' | 'attention' | 'unpaid';
+        stage?: 'toPrepare' | 'awaitingPickup' | 'forDelivery';
+      }
+    | undefined;
   Pos: { bookingId?: string } | undefined;
   More: undefined;
 };
@@ -16,7 +22,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   OrderDetail: { orderId: string };
   NewOrder: undefined;
-  PickList: undefined;
+  PickList: { day?: string } | undefined;
   DeliveryRequest: { orderId: string };
   ProductEditor: { productId?: string } | undefined;
   StockHistory: { productId: string };

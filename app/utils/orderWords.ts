@@ -6,7 +6,6 @@ import { t } from 'i18next';
 import type { StoreFormats } from './formats';
 import type { Tone } from './theme';
 
-const MOST_NAMED_LINES = 8;
 // Not a comma, since names such as "Cheddar, 8 oz" have their own.
 const BETWEEN_ITEMS = ' · ';
 
@@ -23,17 +22,6 @@ export const orderName = ({ number, customer }: ShopOrder): string =>
 export const shownValue = (order: ShopOrder): number => (isClosed(order) ? order.subtotal - order.discount : remainingValue(order));
 
 const unitsOf = (qty: number, name: string): string => t('orders.units', { qty, name });
-
-/** "2 × Sourdough loaf · 1 × Honey" */
-export function itemsInBrief(order: ShopOrder): string {
-  const left = order.lines
-    .map(line => ({ name: line.name, qty: isClosed(order) ? line.qty : remainingQty(line) }))
-    .filter(line => line.qty);
-  const named = left.slice(0, MOST_NAMED_LINES).map(line => unitsOf(line.qty, line.name));
-  return [...named, ...(left.length > named.length ? [t('orders.moreLines', { count: left.length - named.length })] : [])].join(
-    BETWEEN_ITEMS
-  );
-}
 
 /** The units of a refund that have the given fate, such as going back in stock. */
 export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>, fate: 'qty' | 'restocked' | 'writtenOff'): string {

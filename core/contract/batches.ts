@@ -39,7 +39,6 @@ export const batchEndpoints = {
           name: z.string(),
           sku: z.string().nullable(),
           qty: z.int(),
-          packedQty: z.int(),
           orders: z
             .array(
               z.object({
@@ -47,7 +46,7 @@ export const batchEndpoints = {
                 number: z.int(),
                 customerName: z.string().nullable(),
                 qty: z.int(),
-                packedQty: z.int(),
+                packed: z.boolean(),
                 lineIds: z.array(z.string()),
               })
             )

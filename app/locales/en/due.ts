@@ -25,27 +25,20 @@ export const due = {
   change: 'Change the time',
   moveHint: 'The buyer is told the new time.',
   moveUnsentHint: 'This buyer gets no mail from the shop, so tell them yourself.',
-  asWanted: 'As wanted',
+  asWanted: 'As wanted: {{time}}',
   other: 'Another day or time',
   acceptFor: 'Accept with this time',
   promise: 'Promise this time',
-  promised: 'Order #{{number}}: ready by {{time}}',
+  promised: 'Order #{{number}} has a new time',
 
   remind: 'Remind',
   reminded: 'Reminded {{time}}',
-  reminderSent: '{{name}} is being reminded by e-mail',
-  reminderText: 'Your order #{{number}} from {{store}} is ready and waiting for you.',
+  reminderSent: 'The buyer of #{{number}} is being reminded',
+  remindByText: 'Text buyer',
 
-  stages: { toPrepare: 'To prepare', ready: 'Ready', delivery: 'Delivery' },
-  empty: {
-    toPrepare: { title: 'Nothing to prepare today', message: 'Accepted orders appear here on the day that they are due.' },
-    ready: { title: 'Nothing awaits pickup', message: 'Orders that you mark ready wait here for their buyers.' },
-    delivery: { title: 'Nothing to deliver', message: 'Accepted delivery orders stay here until they arrive.' },
-    late: { title: 'Nothing is late', message: 'An order appears here when its time passes before it is ready.' },
-  },
+  stages: { toPrepare: 'To prepare', awaitingPickup: 'Ready', forDelivery: 'Delivery' },
   pickListFor: 'Pick list for {{day}}',
 
   buyerCancelled: '{{order}}: cancelled by the buyer',
   buyersCancelled: '{{count}} orders were cancelled by their buyers',
-  buyerCancelledAt: 'The buyer cancelled this order at {{time}}.',
 } as const;

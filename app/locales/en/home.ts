@@ -1,6 +1,7 @@
 export const home = {
   salesToday: 'Today’s sales',
   newOrders: 'New orders',
+  awaitingPickup: 'Awaiting pickup',
   pendingBookings: 'Pending bookings',
   lowStock: 'Low stock',
   attention_one: '{{count}} order or payment needs your attention.',

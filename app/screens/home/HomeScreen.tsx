@@ -7,9 +7,10 @@ import { Notice } from '../../components/Notice';
 import { PauseBanner } from '../../components/PauseBanner';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { useShop } from '../../contexts/shop';
+import { useFormats, useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
-import { useToday } from './useToday';
+import { useSummary } from '../../hooks/data/useSummary';
+import { useNow } from '../../hooks/ui/useNow';
 import type { TabProps } from '../../navigation/routes';
 import { Checklist } from './Checklist';
 import { RunningLow } from './RunningLow';
@@ -18,7 +19,8 @@ import { TodayTiles } from './TodayTiles';
 export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const store = useShop();
-  const { date, summary } = useToday();
+  const date = useFormats().date(useNow());
+  const summary = useSummary();
   const publish = useStoreEdit();
 
   return (

@@ -67,6 +67,27 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
           onPress={() => navigate('Orders', { tab: 'new' })}
         />
         <CountTile
+          label={t('due.stages.toPrepare')}
+          count={summary.toPrepare}
+          icon="pending-actions"
+          tone="info"
+          onPress={() => navigate('Orders', { tab: 'in_progress', stage: 'toPrepare' })}
+        />
+        <CountTile
+          label={t('due.late')}
+          count={summary.late}
+          icon="schedule"
+          tone="danger"
+          onPress={() => navigate('Orders', { filter: 'late' })}
+        />
+        <CountTile
+          label={t('home.awaitingPickup')}
+          count={summary.awaitingPickup}
+          icon="shopping-bag"
+          tone="success"
+          onPress={() => navigate('Orders', { tab: 'in_progress', stage: 'awaitingPickup' })}
+        />
+        <CountTile
           label={t('home.pendingBookings')}
           count={summary.pendingBookings}
           icon="event"
@@ -88,6 +109,6 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
 const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   grid: { gap: 12, alignItems: 'stretch' },
-  count: { flexGrow: 1, flexBasis: 84, padding: 12 },
+  count: { flexGrow: 1, flexBasis: '28%', padding: 12 },
   wide: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
 });

@@ -2,9 +2,10 @@ import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore, StoreSummary } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { filingOf, revisionOf, tabOf } from '@storefront/core/rules/orders/orderFacts';
+import { revisionOf } from '@storefront/core/rules/orders/orderFacts';
 import { belongsIn, listOrderOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
 import type { StoreClock } from '@storefront/core/rules/orders/orderTimes';
+import { storeDay } from '@storefront/core/rules/time/calendar';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { isPagedRead, patchNowAndOnArrival, patchRead, readKey } from '../api/reads';
 
@@ -16,6 +17,14 @@ const DETAIL = 'GET /stores/:id/orders/:orderId';
 
 /** The shortest page, which is read for the counts that come with it. */
 export const COUNTS_QUERY = { limit: 1 };
+
+/** The lists whose lengths are in the summary, by their names there. */
+export const countedViews = (today: string): Record<'toPrepare' | 'late' | 'awaitingPickup' | 'forDelivery', OrderView> => ({
+  toPrepare: { status: 'accepted', day: today },
+  late: { late: true },
+  awaitingPickup: { status: 'ready', fulfilment: 'pickup' },
+  forDelivery: { tab: 'in_progress', fulfilment: 'delivery' },
+});
 
 /** For each order, the last revision that was put in the cache and the last that the feed told of. */
 interface Versions {
@@ -117,8 +126,11 @@ export function fileOrders(cache: QueryClient, orders: readonly ShopOrder[]): vo
 function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopOrder][]): void {
   const growth = (counted: (order: ShopOrder) => boolean): number =>
     sumOf(moves, ([before, after]) => Number(counted(after)) - Number(counted(before)));
-  const inTab = (tab: OrderTab): number => growth(order => tabOf(order) === tab);
-  const flagged = growth(order => filingOf(order).attention);
+  const clock = clockOf(cache);
+  const inView = (view: OrderView): number => growth(order => belongsIn(view, order, clock));
+  const inTab = (tab: OrderTab): number => inView({ tab });
+  const flagged = inView({ attention: true });
+  const counted = countedViews(storeDay(clock.now, clock.zone));
 
   patchRead<OrderPage>(cache, readKey(LIST, { query: COUNTS_QUERY }), ({ counts, filterCounts, ...page }) => ({
     ...page,
@@ -128,11 +140,15 @@ function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopO
       done: counts.done + inTab('done'),
       cancelled: counts.cancelled + inTab('cancelled'),
     },
-    filterCounts: { attention: filterCounts.attention + flagged, unpaid: filterCounts.unpaid + growth(order => filingOf(order).unpaid) },
+    filterCounts: { attention: filterCounts.attention + flagged, unpaid: filterCounts.unpaid + inView({ unpaid: true }) },
   }));
   patchRead<StoreSummary>(cache, readKey('GET /stores/:id/summary'), summary => ({
     ...summary,
     newOrders: summary.newOrders + inTab('new'),
+    toPrepare: summary.toPrepare + inView(counted.toPrepare),
+    late: summary.late + inView(counted.late),
+    awaitingPickup: summary.awaitingPickup + inView(counted.awaitingPickup),
+    forDelivery: summary.forDelivery + inView(counted.forDelivery),
     needsAttention: summary.needsAttention + flagged,
   }));
 }

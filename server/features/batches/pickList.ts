@@ -19,9 +19,9 @@ export async function readPickList(scope: StoreScope, day: string | undefined, n
       if (!line.productId || qty === 0) continue;
       const wanting = needs.get(line.productId) ?? [];
       const last = wanting.at(-1);
-      const need = last?.id === id ? last : { id, number, customerName: customer?.name ?? null, qty: 0, packedQty: 0, lineIds: [] };
+      const need = last?.id === id ? last : { id, number, customerName: customer?.name ?? null, qty: 0, packed: true, lineIds: [] };
       need.qty += qty;
-      need.packedQty += ticked.has(line.id) ? qty : 0;
+      need.packed &&= ticked.has(line.id);
       need.lineIds.push(line.id);
       if (need !== last) wanting.push(need);
       needs.set(line.productId, wanting);
@@ -30,8 +30,7 @@ export async function readPickList(scope: StoreScope, day: string | undefined, n
   const products = await productsById(scope, [...needs.keys()]);
   const items = [...products.values()].map(({ id, name, sku }) => {
     const wanting = needs.get(id) ?? [];
-    const [qty, packedQty] = [sumOf(wanting, order => order.qty), sumOf(wanting, order => order.packedQty)];
-    return { productId: id, name, sku, qty, packedQty, orders: wanting };
+    return { productId: id, name, sku, qty: sumOf(wanting, order => order.qty), orders: wanting };
   });
   return { orderCount: orders.length, items: items.sort((a, b) => a.name.localeCompare(b.name)) };
 }

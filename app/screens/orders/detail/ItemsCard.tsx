@@ -3,6 +3,7 @@ import type { OrderLine } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
+import { canTake } from '@storefront/core/rules/orders/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import { Stack } from '../../../components/Stack';
 import { ValueRow } from '../../../components/ValueRow';
 import { useFormats } from '../../../contexts/shop';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
+import { PackBox } from '../picking/PackBox';
 import type { AboutOrder } from '../sheets/sheetKinds';
 
 /** The number in front is what to pack, so on an open order it leaves out units that were refunded. */
@@ -69,9 +71,16 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
   return (
     <Card title={t('orders.detail.items')}>
       <Stack gap="xs">
-        {order.lines.map(line => (
-          <ItemRow key={line.id} line={line} short={shortages.get(line.id)} closed={isClosed(order)} />
-        ))}
+        {order.lines.map(line => {
+          const row = <ItemRow key={line.id} line={line} short={shortages.get(line.id)} closed={isClosed(order)} />;
+          if (!canTake(order, 'pack') || remainingQty(line) === 0) return row;
+          const label = t('orders.units', { qty: remainingQty(line), name: line.name });
+          return (
+            <PackBox key={line.id} orderId={order.id} lineIds={[line.id]} packed={order.packedLineIds.includes(line.id)} label={label}>
+              {row}
+            </PackBox>
+          );
+        })}
       </Stack>
       {shortages.size > 0 && <Button compact kind="secondary" label={t('orders.short.fix')} onPress={() => ask('shortage', order)} />}
       <Divider />

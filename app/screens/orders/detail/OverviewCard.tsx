@@ -16,8 +16,9 @@ import { callNumber, dialable, textNumber, writeTo } from '../../../services/dev
 import { paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { SIZE } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
-import { ReadyByPill } from '../list/ReadyByPill';
+import { PackedPill } from '../picking/PackedPill';
 import { applies, type AboutOrder } from '../sheets/sheetKinds';
+import { DueFact } from './DueFact';
 import { FactRow } from './FactRow';
 
 function Contact({ order: { customer, customerId } }: { order: ShopOrder }): ReactElement {
@@ -63,16 +64,17 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
       <Stack row wrap spread>
         <Stack row wrap gap="xs" style={styles.pills}>
           <OrderStatusPill order={order} />
+          <PackedPill order={order} />
           {order.status !== 'refunded' && <StatusPill {...paymentStanding(order, money)} />}
         </Stack>
         <Copy variant="small" color="muted">
           {t('orders.detail.age', { number: order.number, when: timeAgo(order.createdAt, now) })}
         </Copy>
       </Stack>
-      <ReadyByPill order={order} now={now} />
       <Contact order={order} />
       {!!order.note && <Notice icon="chat-bubble-outline" title={t('orders.detail.buyerNote')} message={order.note} />}
       <Divider />
+      <DueFact order={order} ask={ask} now={now} />
       <FactRow
         icon={WAY_ICONS[way]}
         title={t(`orders.${way}`)}

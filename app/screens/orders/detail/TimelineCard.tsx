@@ -25,7 +25,12 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
         made.fromDue > 0 && t('orders.detail.offDue', { amount: formats.money(made.fromDue) }),
       ]
     : [entry.amount && formats.money(entry.amount)];
-  const facts = [...amounts, entry.method && t(`orders.payment.method.${entry.method}`), entry.reason];
+  const facts = [
+    ...amounts,
+    entry.method && t(`orders.payment.method.${entry.method}`),
+    entry.reason,
+    entry.readyBy && t('due.readyBy', { time: formats.dateTime(entry.readyBy) }),
+  ];
   const detail = facts.filter(Boolean).join(' · ');
 
   return (

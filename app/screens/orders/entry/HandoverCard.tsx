@@ -4,6 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { ChipChoices } from '../../../components/Chip';
+import { DayTimeField } from '../../../components/form/DayTimeField';
 import { TextField } from '../../../components/form/TextField';
 import type { NewOrderValues } from './useNewOrder';
 
@@ -29,6 +30,7 @@ export function HandoverCard({ control }: { control: Control<NewOrderValues> }):
           most={LIMITS.address}
         />
       )}
+      <DayTimeField control={control} name="wanted" label={t('due.wantedFor')} optional />
       <TextField control={control} name="note" label={t('newOrder.note')} hint={t('newOrder.noteHint')} kind="note" optional />
     </Card>
   );

@@ -3,7 +3,9 @@ import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { NO_DAY_TIME, readDayTime, type DayTime } from '../../../components/form/DayTimeField';
 import { useServices } from '../../../contexts/services';
+import { useFormats } from '../../../contexts/shop';
 import { keepOrders } from '../../../services/orders/orderCache';
 import { refreshReads } from '../../../services/api/reads';
 import { showToast } from '../../../services/toasts';
@@ -15,6 +17,7 @@ import { useWrite, type WriteProgress } from '../../../hooks/data/useWrite';
 export interface NewOrderValues extends CustomerValues, Record<'deliveryAddress' | 'couponCode' | 'giftCardCode' | 'note', string> {
   lines: WantedLine[];
   fulfilment: ShopOrder['fulfilment'];
+  wanted: DayTime;
   paymentMethod: CollectMethod;
 }
 
@@ -33,6 +36,7 @@ const BLANK: NewOrderValues = {
   lines: [],
   fulfilment: 'pickup',
   deliveryAddress: '',
+  wanted: NO_DAY_TIME,
   paymentMethod: 'cash',
   couponCode: '',
   giftCardCode: '',
@@ -46,6 +50,7 @@ function checkLines({ length }: WantedLine[]): string | undefined {
 
 export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
   const { cache } = useServices();
+  const formats = useFormats();
   const form = useForm({ defaultValues: BLANK });
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'lines', rules: { validate: checkLines } });
@@ -74,12 +79,13 @@ export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
   }
 
   const submit = form.handleSubmit(
-    ({ customer, lines, deliveryAddress, ...rest }) =>
+    ({ customer, lines, deliveryAddress, wanted, ...rest }) =>
       create.run({
         body: {
           ...rest,
           ...namedCustomer(customer),
           ...(rest.fulfilment === 'delivery' && { deliveryAddress }),
+          wantedAt: readDayTime(wanted, formats).instant,
           lines: lines.map(({ product, qty }) => ({ productId: product.id, qty })),
         },
       }),

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { OrderTab } from '@storefront/core/contract/orderRecord';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -10,30 +9,28 @@ import { Toolbar } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Stack } from '../../../components/Stack';
 import { useRead } from '../../../hooks/data/useRead';
+import { useSummary } from '../../../hooks/data/useSummary';
 import { COUNTS_QUERY } from '../../../services/orders/orderCache';
 import { SPACE } from '../../../utils/theme';
-
-export const ORDER_TABS: OrderTab[] = ['new', 'in_progress', 'done', 'cancelled'];
-export const ORDER_FILTERS = ['attention', 'unpaid'] as const;
-export type OrderFilter = (typeof ORDER_FILTERS)[number];
+import { ORDER_STAGES, ORDER_TABS, type OrderPlace } from './orderPlaces';
 
 interface Props {
-  /** Null during a search or a filter, which span the tabs. */
-  tab: OrderTab | null;
-  filter?: OrderFilter;
-  onTab: (tab: OrderTab) => void;
-  onFilter: (filter: OrderFilter | undefined) => void;
+  place: OrderPlace;
+  onShow: (place: OrderPlace) => void;
   search: string;
   onSearch: (search: string) => void;
   /** Left out where no order can be selected. */
   onSelect?: () => void;
 }
 
-export function OrderFilters({ tab, filter, onTab, onFilter, search, onSearch, onSelect }: Props): ReactElement {
+export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tally = useRead('GET /stores/:id/orders', { query: COUNTS_QUERY }).data;
-  const needsAttention = useRead('GET /stores/:id/summary').data?.needsAttention;
+  const summary = useSummary().data;
+  const { filter, stage } = place;
+  const tab = filter || search ? null : place.tab;
+  const show = (next: Partial<OrderPlace>): void => onShow({ tab: place.tab, filter: undefined, stage: undefined, ...next });
 
   // When the screen ends a search, as a change of tab does, a new field takes the place of the filled one.
   const [field, setField] = useState({ serial: 0, search });
@@ -43,13 +40,13 @@ export function OrderFilters({ tab, filter, onTab, onFilter, search, onSearch, o
     onSearch(text);
   };
 
-  const filterChip = (name: OrderFilter, count?: number): ReactElement => (
+  const filterChip = (name: NonNullable<OrderPlace['filter']>, count?: number): ReactElement => (
     <Chip
       label={t(`orders.filters.${name}`)}
       count={count}
-      urgent={name === 'attention'}
+      urgent={name !== 'unpaid'}
       selected={filter === name}
-      onPress={() => onFilter(filter === name ? undefined : name)}
+      onPress={() => show({ filter: filter === name ? undefined : name })}
     />
   );
 
@@ -58,18 +55,34 @@ export function OrderFilters({ tab, filter, onTab, onFilter, search, onSearch, o
       <FilterTabs
         tabs={ORDER_TABS.map(value => ({ value, label: t(`orders.tabs.${value}`), count: tally?.counts[value] }))}
         value={tab}
-        onChange={onTab}
+        onChange={next => {
+          onSearch('');
+          show({ tab: next });
+        }}
       />
       <Toolbar>
         <Stack row>
           <Stack grow>
             <SearchField key={field.serial} label={t('orders.search')} onSearch={searchFor} />
           </Stack>
+          {tab === 'in_progress' && (
+            <IconButton tinted icon="list-alt" label={t('orders.pickList')} onPress={() => navigation.navigate('PickList')} />
+          )}
           {onSelect && <IconButton tinted icon="checklist" label={t('orders.batch.select')} onPress={onSelect} />}
         </Stack>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>
-          {tab === 'in_progress' && <Chip icon="list-alt" label={t('orders.pickList')} onPress={() => navigation.navigate('PickList')} />}
-          {filterChip('attention', needsAttention)}
+          {tab === 'in_progress' &&
+            ORDER_STAGES.map(name => (
+              <Chip
+                key={name}
+                label={t(`due.stages.${name}`)}
+                count={summary?.[name]}
+                selected={stage === name}
+                onPress={() => show({ stage: stage === name ? undefined : name })}
+              />
+            ))}
+          {(filter === 'late' || !!summary?.late) && filterChip('late', summary?.late)}
+          {filterChip('attention', summary?.needsAttention)}
           {filterChip('unpaid', tally?.filterCounts.unpaid)}
         </ScrollView>
       </Toolbar>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { useEffect, useState, type ReactElement } from 'react';
+import { storeDay } from '@storefront/core/rules/time/calendar';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { TapShield } from '../../../components/TapShield';
+import { useShop } from '../../../contexts/shop';
 import { useNow } from '../../../hooks/ui/useNow';
 import { useOrderList } from './useOrderList';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
@@ -13,14 +15,14 @@ import { useOrderSheets } from '../sheets/useOrderSheets';
 import { UnmatchedPayments } from '../../pos/UnmatchedPayments';
 import { BatchBar, type BatchAction } from './BatchBar';
 import { BatchResultSheet, type BatchResult } from './BatchResultSheet';
+import { DueHeading, dueGroupOf } from './DueHeading';
 import { OrderTicket } from './OrderTicket';
-import { OrderFilters, type OrderFilter } from './OrderFilters';
+import { OrderFilters } from './OrderFilters';
+import { viewAt, type OrderPlace } from './orderPlaces';
 import { useSelection } from './useSelection';
 
-interface Props {
-  tab: OrderTab;
-  filter?: OrderFilter;
-  onShow: (place: { tab?: OrderTab; filter: OrderFilter | undefined }) => void;
+interface Props extends OrderPlace {
+  onShow: (place: OrderPlace) => void;
   openId?: string;
   onOpen: (order: ShopOrder) => void;
   /** Called with the first order when a tab or a filter has been opened. */
@@ -33,11 +35,15 @@ const EMPTY_ICONS = {
   in_progress: 'pending-actions',
   done: 'done-all',
   cancelled: 'block',
+  toPrepare: 'pending-actions',
+  awaitingPickup: 'shopping-bag',
+  forDelivery: 'local-shipping',
+  late: 'schedule',
   attention: 'flag',
   unpaid: 'payments',
 } as const;
 
-export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Props): ReactElement {
+export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -49,11 +55,14 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
   const shownTab = filter || search ? null : tab;
   const action = (shownTab && BATCH_ACTIONS[shownTab]) ?? undefined;
   const ticked = action && selection.ticked;
-  const view = { tab: shownTab ?? undefined, q: search, ...(filter && { [filter]: true }) };
-  const list = useOrderList(view, ticked ? LIMITS.bulkOrders : undefined);
+  const zone = useShop().timeZone;
+  const clock = useMemo(() => ({ now: new Date(now).toISOString(), zone }), [now, zone]);
+  const today = storeDay(clock.now, zone);
+  const view = useMemo(() => viewAt({ tab, filter, stage }, search, today), [tab, filter, stage, search, today]);
+  const list = useOrderList(view, clock, ticked ? LIMITS.bulkOrders : undefined);
   const paused = useTapPause(list.shifts);
 
-  const place = filter ?? tab;
+  const place = filter ?? stage ?? tab;
   const { follow, stop } = selection;
   useEffect(() => follow(list.data ?? []), [follow, list.data]);
   useEffect(() => stop, [stop, place, search]);
@@ -68,20 +77,21 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
     onFirst(first);
   }, [onFirst, isLoaded, offeredAt, place, openId, first]);
 
+  function headingAbove(order: ShopOrder, index: number): ReactElement | null {
+    if (view.sort !== 'due') return null;
+    const [group, above] = [dueGroupOf(order, clock), list.data?.[index - 1]];
+    return above && dueGroupOf(above, clock) === group ? null : <DueHeading group={group} today={today} />;
+  }
+
   return (
     <Screen
       scroll={false}
       top={
         <OrderFilters
-          tab={shownTab}
-          filter={filter}
+          place={{ tab, filter, stage }}
+          onShow={onShow}
           search={search}
           onSearch={setSearch}
-          onTab={next => {
-            setSearch('');
-            onShow({ tab: next, filter: undefined });
-          }}
-          onFilter={next => onShow({ filter: next })}
           onSelect={action && first ? () => (ticked ? stop() : selection.replace([])) : undefined}
         />
       }
@@ -98,8 +108,9 @@ export function OrderList({ tab, filter, onShow, openId, onOpen, onFirst }: Prop
           message: t(`orders.empty.${place}.message`),
           action: { label: t('orders.create'), onPress: () => navigation.navigate('NewOrder') },
         }}
-        renderRow={order => (
+        renderRow={(order, index) => (
           <TapShield up={paused}>
+            {headingAbove(order, index)}
             <OrderTicket
               order={order}
               now={now}

@@ -9,13 +9,15 @@ import { Icon } from '../../../components/Icon';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
+import { dueStanding } from '../../../utils/dueWords';
 import { clockTime, orderName, paymentStanding, shownValue, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
+import { RemindButton } from '../detail/RemindButton';
+import { PackedPill } from '../picking/PackedPill';
 import type { Ask } from '../sheets/sheetKinds';
 import { shortProducts } from '../sheets/shortProducts';
 import { NextStepButton } from '../sheets/NextStepButton';
-import { ReadyByPill } from './ReadyByPill';
 
 interface Props {
   order: ShopOrder;
@@ -55,7 +57,7 @@ function Items({ order }: { order: ShopOrder }): ReactElement {
   );
 }
 
-function Pills({ order, now, showsStatus }: Pick<Props, 'order' | 'now' | 'showsStatus'>): ReactElement | null {
+function Pills({ order, showsStatus }: Pick<Props, 'order' | 'showsStatus'>): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const [short, ...alsoShort] = shortProducts(order);
@@ -65,7 +67,7 @@ function Pills({ order, now, showsStatus }: Pick<Props, 'order' | 'now' | 'shows
   return (
     <View style={styles.pills}>
       {showsStatus && <OrderStatusPill order={order} />}
-      <ReadyByPill order={order} now={now} />
+      <PackedPill order={order} />
       {short && (
         <StatusPill
           tone="danger"
@@ -84,10 +86,12 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
-  const payment = paymentStanding(order, formats.money);
+  const isUnpaid = order.due > 0 && order.due === shownValue(order);
+  const payment = isUnpaid ? ({ label: t('orders.payment.unpaid'), tone: 'neutral' } as const) : paymentStanding(order, formats.money);
+  const due = dueStanding(order, formats, now);
   const way = wayOf(order);
   const isOver = isClosed(order) || order.status === 'fulfilled';
-  const when = isOver ? clockTime(order.createdAt, formats, now) : timeAgo(order.createdAt, now);
+  const when = isOver ? clockTime(order.fulfilledAt ?? order.createdAt, formats, now) : timeAgo(order.createdAt, now);
   const isSelecting = checked !== undefined;
   const hasStep = !isSelecting && nextStep(order) !== null;
 
@@ -108,6 +112,14 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
             {formats.money(shownValue(order))}
           </Copy>
         </View>
+        {due && (
+          <View style={styles.line}>
+            <Icon name="schedule" size={16} color={due.tone} />
+            <Copy bold variant="small" color={due.tone} style={styles.fill}>
+              {due.label}
+            </Copy>
+          </View>
+        )}
         <View style={styles.line}>
           <Icon name={WAY_ICONS[way]} size={16} />
           <Copy variant="small" color="muted" style={styles.fill}>
@@ -118,9 +130,12 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
           </Copy>
         </View>
         {way === 'delivery' && !isOver && (
-          <Copy variant="small" color="muted" numberOfLines={1}>
-            {order.deliveryAddress}
-          </Copy>
+          <View style={styles.line}>
+            <Icon name="place" size={16} />
+            <Copy variant="small" color="muted" numberOfLines={1} style={styles.fill}>
+              {order.deliveryAddress}
+            </Copy>
+          </View>
         )}
         <Items order={order} />
         {!!order.note && !isOver && (
@@ -133,11 +148,14 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
             </Copy>
           </View>
         )}
-        <Pills order={order} now={now} showsStatus={showsStatus} />
+        <Pills order={order} showsStatus={showsStatus} />
       </Pressable>
       {hasStep && (
         <View style={styles.step}>
-          <NextStepButton compact order={order} ask={ask} />
+          <View style={styles.fill}>
+            <NextStepButton compact order={order} ask={ask} />
+          </View>
+          <RemindButton order={order} now={now} />
         </View>
       )}
     </View>
@@ -156,5 +174,5 @@ const useStyles = themedStyles(colors => ({
   note: { flexDirection: 'row', gap: 6, padding: SPACE.sm, borderRadius: RADIUS.md, backgroundColor: colors.tones.info.tint },
   noteIcon: { paddingTop: 2 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: 2 },
-  step: { paddingHorizontal: SPACE.md, paddingBottom: 12 },
+  step: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: 12 },
 }));

@@ -8,9 +8,9 @@ import { useTwoPane } from '../../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../../navigation/routes';
 import { themedStyles } from '../../../utils/theme';
 import { OrderPane } from '../detail/OrderPane';
-import { ORDER_FILTERS, ORDER_TABS } from './OrderFilters';
 import { OrderList } from './OrderList';
 import { PauseSheet } from './PauseSheet';
+import { placeIn } from './orderPlaces';
 
 export default function OrdersScreen({ navigation, route: { params } }: TabProps<'Orders'>): ReactElement {
   const { t } = useTranslation();
@@ -31,9 +31,7 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
       <View style={twoPane ? styles.list : styles.fill}>
         <PauseBanner />
         <OrderList
-          // The params may come from an address that someone typed.
-          tab={ORDER_TABS.find(tab => tab === params?.tab) ?? 'new'}
-          filter={ORDER_FILTERS.find(filter => filter === params?.filter)}
+          {...placeIn(params)}
           onShow={place => navigation.setParams(place)}
           openId={twoPane ? openId : undefined}
           onOpen={twoPane ? showBeside : showAbove}

@@ -1,8 +1,12 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { inListOrder, listOrderOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
+import { belongsIn, inListOrder, listOrderOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
+import { isLate, type StoreClock } from '@storefront/core/rules/orders/orderTimes';
 import { useEffect, useMemo, useState } from 'react';
-import { newestById } from '../../../services/orders/orderCache';
+import { useServices } from '../../../contexts/services';
 import { usePagedList, type PagedRead } from '../../../hooks/data/usePagedList';
+import { useRead } from '../../../hooks/data/useRead';
+import { refreshRead } from '../../../services/api/reads';
+import { listReads, newestById, viewOf } from '../../../services/orders/orderCache';
 
 /** Rows leave as they are dealt with, so a list that has run this low reads on without being scrolled. */
 const LEAST_ROWS = 20;
@@ -18,17 +22,33 @@ const hasShifted = (before: readonly ShopOrder[], after: readonly ShopOrder[]): 
     return now?.id !== id || now.status !== status || now.due !== due;
   });
 
-export function useOrderList(view: OrderView, leastRows = LEAST_ROWS): OrderList {
-  const list = usePagedList('GET /stores/:id/orders', { query: view, patchedLive: true });
-  const { by, direction } = listOrderOf(view);
-  // An order that an event added to the list comes again with its page.
-  const rows = useMemo(() => list.data && inListOrder(newestById(list.data).values(), { by, direction }), [list.data, by, direction]);
+/** The late orders, which head a list by due time even if they lie beyond its loaded pages. */
+function useLateOrders(isWanted: boolean): ShopOrder[] | undefined {
+  const { cache } = useServices();
+  const { late = 0, changesAt } = useRead('GET /stores/:id/summary').data ?? {};
+  // Time alone makes an order late, so no event brings it to these lists.
+  useEffect(() => listReads(cache).forEach(read => viewOf(read).late && refreshRead(cache, read)), [cache, changesAt]);
+  const enabled = isWanted && late > 0;
+  const { data } = usePagedList('GET /stores/:id/orders', { query: { late: true }, patchedLive: true, enabled });
+  return enabled ? data : undefined;
+}
 
-  const viewKey = JSON.stringify(view);
-  const [seen, setSeen] = useState({ viewKey, rows, shifts: 0 });
+/** `view` and `clock` must keep their identity until they change. */
+export function useOrderList(view: OrderView, clock: StoreClock, leastRows = LEAST_ROWS): OrderList {
+  const list = usePagedList('GET /stores/:id/orders', { query: view, patchedLive: true });
+  const late = useLateOrders(view.sort === 'due' && list.hasMore);
+  const rows = useMemo(() => {
+    if (!list.data) return undefined;
+    // An order that an event added to the list comes again with its page.
+    const once = newestById([...list.data, ...(late ?? []).filter(order => belongsIn(view, order, clock))]);
+    const sorted = inListOrder(once.values(), listOrderOf(view));
+    return view.sort === 'due' ? sorted.sort((a, b) => Number(isLate(b, clock.now)) - Number(isLate(a, clock.now))) : sorted;
+  }, [list.data, late, view, clock]);
+
+  const [seen, setSeen] = useState({ view, rows, shifts: 0 });
   if (seen.rows !== rows) {
-    const shifted = seen.viewKey === viewKey && hasShifted(seen.rows ?? [], rows ?? []);
-    setSeen({ viewKey, rows, shifts: seen.shifts + Number(shifted) });
+    const shifted = seen.view === view && hasShifted(seen.rows ?? [], rows ?? []);
+    setSeen({ view, rows, shifts: seen.shifts + Number(shifted) });
   }
 
   const isLow = list.hasMore && !list.error && (rows?.length ?? 0) < leastRows;

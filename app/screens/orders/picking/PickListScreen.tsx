@@ -1,58 +1,128 @@
 import { FlashList } from '@shopify/flash-list';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Copy } from '../../../components/Copy';
+import { DateInput } from '../../../components/DateInput';
 import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/Screen';
-import { useBottomInset } from '../../../hooks/ui/useBottomInset';
+import { IconButton } from '../../../components/IconButton';
+import { Screen, Toolbar } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { useFormats } from '../../../contexts/shop';
 import { useRead } from '../../../hooks/data/useRead';
+import { useBottomInset } from '../../../hooks/ui/useBottomInset';
+import { useHeaderButtons } from '../../../hooks/ui/useHeaderButtons';
+import { useStoreDay } from '../../../hooks/ui/useStoreDay';
 import type { StackProps } from '../../../navigation/routes';
+import { addDays } from '../../../utils/days';
+import { dayName } from '../../../utils/dueWords';
 import { COLUMN, SPACE } from '../../../utils/theme';
-import { PickCard } from './PickCard';
+import { pickSheet } from '../printing/pickSheet';
+import { usePrinting } from '../printing/usePrinting';
+import type { PickList } from './PackBox';
+import { NeedRow, ProductRow, type PickItem, type PickNeed } from './PickRows';
 
-export default function PickListScreen({ navigation }: StackProps<'PickList'>): ReactElement {
+const isDay = (text: string): boolean => /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
+
+function DayBar({ day, today, onChange }: { day: string; today: string; onChange: (day: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const read = useRead('GET /stores/:id/pick-list');
-  const padding = { paddingTop: SPACE.sm, paddingBottom: SPACE.md + useBottomInset() };
-  const openOrder = (orderId: string): void => navigation.navigate('OrderDetail', { orderId });
+  // A browser's field passes through blank and long-gone dates while one is typed.
+  const [typed, setTyped] = useState<{ over: string; day: string | null }>();
+  const type = (next: string | null): void => {
+    const isWhole = next && next >= today;
+    setTyped(isWhole ? undefined : { over: day, day: next });
+    if (isWhole) onChange(next);
+  };
+  return (
+    <Toolbar>
+      <Stack row>
+        <IconButton
+          tinted
+          icon="chevron-left"
+          label={t('packing.dayBefore')}
+          disabled={day === today}
+          onPress={() => type(addDays(day, -1))}
+        />
+        <Stack grow>
+          <DateInput label={t('packing.day')} value={typed?.over === day ? typed.day : day} earliest={today} onChange={type} />
+        </Stack>
+        <IconButton tinted icon="chevron-right" label={t('packing.dayAfter')} onPress={() => type(addDays(day, 1))} />
+      </Stack>
+    </Toolbar>
+  );
+}
+
+function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; dayLabel: string }): ReactElement {
+  const { t } = useTranslation();
+  const [openId, setOpenId] = useState<string>();
+  const padding = { paddingBottom: SPACE.md + useBottomInset() };
+  const rows = items.flatMap((item): { item: PickItem; need?: PickNeed }[] => [
+    { item },
+    ...(item.productId === openId ? item.orders.map(need => ({ item, need })) : []),
+  ]);
+  const units = t('packing.units', { count: sumOf(items, item => item.qty) });
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ item, need }) => item.productId + (need?.id ?? '')}
+      getItemType={({ need }) => (need ? 'need' : 'product')}
+      contentContainerStyle={padding}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Copy bold variant="small" color="muted" style={styles.summary}>
+          {t('packing.summary', { day: dayLabel, count: orderCount, units })}
+        </Copy>
+      }
+      renderItem={({ item: { item, need } }) =>
+        need ? (
+          <NeedRow key={item.productId + need.id} item={item} need={need} />
+        ) : (
+          <ProductRow
+            item={item}
+            isOpen={item.productId === openId}
+            onPress={() => setOpenId(item.productId === openId ? undefined : item.productId)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export default function PickListScreen({ navigation, route }: StackProps<'PickList'>): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useStoreDay();
+  // Today's list takes in what is left from earlier days.
+  const asked = route.params?.day ?? '';
+  const day = isDay(asked) && asked > today ? asked : today;
+  const dayLabel = dayName(day, today, useFormats());
+  const read = useRead('GET /stores/:id/pick-list', { query: { day } });
+  const printing = usePrinting(t('orders.pickList'), (store, formats) =>
+    pickSheet(read.data ?? { items: [], orderCount: 0 }, day, store, formats)
+  );
+  useHeaderButtons(read.data?.items.length ? [{ icon: 'print', label: t('packing.printList'), onPress: printing.start }] : []);
   const seeNewOrders = (): void => navigation.navigate('Tabs', { screen: 'Orders', params: { tab: 'new' } }, { pop: true });
 
   return (
-    <Screen scroll={false}>
+    <Screen scroll={false} top={<DayBar day={day} today={today} onChange={next => navigation.setParams({ day: next })} />}>
       <AwaitRead read={read}>
-        {({ items, orderCount }) =>
-          items.length === 0 ? (
+        {list =>
+          list.items.length === 0 ? (
             <EmptyState
               icon="checklist"
-              title={t('packing.nothingToPick')}
+              title={t('packing.nothingToPick', { day: dayLabel })}
               message={t('packing.nothingToPickHint')}
               action={{ label: t('packing.seeNewOrders'), icon: 'receipt-long', onPress: seeNewOrders }}
             />
           ) : (
-            <FlashList
-              data={items}
-              keyExtractor={item => item.productId}
-              contentContainerStyle={padding}
-              maintainVisibleContentPosition={{ disabled: true }}
-              ListHeaderComponent={
-                <Copy bold color="muted" style={styles.row}>
-                  {t('packing.summary', { count: orderCount, units: t('packing.units', { count: sumOf(items, item => item.qty) }) })}
-                </Copy>
-              }
-              renderItem={({ item }) => (
-                <View style={styles.row}>
-                  <PickCard key={item.productId} item={item} onOpenOrder={openOrder} />
-                </View>
-              )}
-            />
+            <Products key={day} list={list} dayLabel={dayLabel} />
           )
         }
       </AwaitRead>
+      {printing.sheet}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ row: { ...COLUMN, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs } });
+const styles = StyleSheet.create({ summary: { ...COLUMN, paddingHorizontal: SPACE.md, paddingVertical: 12 } });

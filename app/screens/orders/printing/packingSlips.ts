@@ -21,7 +21,7 @@ function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreForm
     );
   const times = [
     t('packing.placed', { time: dateTime(order.createdAt) }),
-    order.readyBy && t('packing.readyBy', { time: dateTime(order.readyBy) }),
+    (order.readyBy ?? order.wantedAt) && t(order.readyBy ? 'due.readyBy' : 'due.wanted', { time: dateTime(order.dueAt) }),
   ];
 
   return html`${letterhead(store, t('packing.order', { number: order.number }), times)}

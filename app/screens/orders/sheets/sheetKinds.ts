@@ -6,6 +6,7 @@ import type { WrittenOff } from './goodsFate';
 const APPLIES = {
   menu: () => true,
   readyBy: order => canTake(order, 'accept'),
+  time: order => canTake(order, 'setTime'),
   shortage: order => canTake(order, 'accept'),
   recount: order => canTake(order, 'accept'),
   reject: order => canTake(order, 'reject'),

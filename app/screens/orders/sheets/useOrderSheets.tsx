@@ -12,15 +12,16 @@ import { FulfilSheet, PaymentSheet } from './CollectSheets';
 import { NoteSheet } from './NoteSheet';
 import { OrderMenu } from './OrderMenu';
 import { PickupSheet } from './PickupSheet';
-import { ReadyBySheet } from './ReadyBySheet';
 import { RecountSheet } from './RecountSheet';
 import { RefundSheet } from './RefundSheet';
 import { applies, type Ask, type Carried, type OrderSheetProps, type SheetKind } from './sheetKinds';
 import { ShortageSheet } from './ShortageSheet';
+import { AcceptWithTimeSheet, PromiseSheet } from './TimeSheets';
 
 const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
   menu: OrderMenu,
-  readyBy: ReadyBySheet,
+  readyBy: AcceptWithTimeSheet,
+  time: PromiseSheet,
   shortage: ShortageSheet,
   recount: RecountSheet,
   reject: RejectSheet,

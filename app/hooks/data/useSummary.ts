@@ -1,0 +1,18 @@
+import type { StoreSummary } from '@storefront/core/contract/stores';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../contexts/services';
+import { refreshReads } from '../../services/api/reads';
+import { useNow } from '../ui/useNow';
+import { useRead, type Read } from './useRead';
+
+/** Today's figures. No event marks midnight or an order becoming late, so they are read again when that time has come. */
+export function useSummary(): Read<StoreSummary> {
+  const { cache } = useServices();
+  const summary = useRead('GET /stores/:id/summary');
+  const now = useNow();
+  const renew = useEffectEvent((time: number) => {
+    if (summary.data && Date.parse(summary.data.changesAt) <= time) refreshReads(cache, ['/summary']);
+  });
+  useEffect(() => renew(now), [now]);
+  return summary;
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../contexts/shop';
+import { dayAndTime, dueStanding } from '../../../utils/dueWords';
+import { applies, type AboutOrder } from '../sheets/sheetKinds';
+import { FactRow } from './FactRow';
+import { RemindButton } from './RemindButton';
+
+/** When the order is for, while it is in the shop. */
+export function DueFact({ order, ask, now }: AboutOrder & { now: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  if (!applies('time', order)) return null;
+  const { label, tone } = dueStanding(order, formats, now) ?? { label: t('due.soon'), tone: 'info' };
+  const hasMoved = order.readyBy && order.readyBy !== order.wantedAt;
+  return (
+    <>
+      <FactRow
+        icon="schedule"
+        title={label}
+        color={tone === 'info' ? undefined : tone}
+        detail={hasMoved && order.wantedAt ? t('due.wanted', { time: dayAndTime(order.wantedAt, formats, now) }) : undefined}
+        change={{ label: t('due.change'), onPress: () => ask('time', order) }}
+      />
+      <RemindButton order={order} now={now} />
+    </>
+  );
+}

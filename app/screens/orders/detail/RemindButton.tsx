@@ -1,0 +1,49 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { recentReminder, uncollectedSince } from '@storefront/core/rules/orders/orderTimes';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Copy } from '../../../components/Copy';
+import { useFormats } from '../../../contexts/shop';
+import { useMailsBuyer } from '../../../hooks/data/useMailsBuyer';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { textNumber } from '../../../services/device/contactLinks';
+import { showToast } from '../../../services/toasts';
+import { clockTime } from '../../../utils/orderWords';
+
+/** Mails the buyer. One whom mail cannot reach is texted from the seller's own phone. */
+function Remind({ order }: { order: ShopOrder }): ReactElement | null {
+  const { t } = useTranslation();
+  const byMail = useMailsBuyer(order);
+  const remind = useOrderAction('POST /orders/:id/remind', {
+    onDone: () => showToast({ title: t('due.reminderSent', { number: order.number }) }),
+  });
+  const phone = order.customer?.phone ?? '';
+  if (!byMail && !phone) return null;
+  const label = t(byMail ? 'due.remind' : 'due.remindByText');
+  return (
+    <Button
+      compact
+      kind="secondary"
+      label={label}
+      spokenLabel={t('orders.onOrder', { action: label, number: order.number })}
+      progress={remind}
+      onPress={() => (byMail ? remind.run(order) : textNumber(phone))}
+    />
+  );
+}
+
+/** Shows only on an order that nobody has collected. */
+export function RemindButton({ order, now }: { order: ShopOrder; now: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const clock = { now: new Date(now).toISOString(), zone: formats.timeZone };
+  if (!uncollectedSince(order, clock)) return null;
+  const remindedAt = recentReminder(order, clock.now);
+  if (!remindedAt) return <Remind key={order.id} order={order} />;
+  return (
+    <Copy variant="small" color="muted">
+      {t('due.reminded', { time: clockTime(remindedAt, formats, now) })}
+    </Copy>
+  );
+}

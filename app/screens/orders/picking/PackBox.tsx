@@ -1,0 +1,72 @@
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { QueryClient } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { useServices } from '../../../contexts/services';
+import { useWrite } from '../../../hooks/data/useWrite';
+import { patchRead } from '../../../services/api/reads';
+import { keepOrders } from '../../../services/orders/orderCache';
+import { pressOnSpace } from '../../../utils/spaceKey';
+import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../../../utils/theme';
+
+export type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
+
+interface Props {
+  orderId: string;
+  lineIds: string[];
+  packed: boolean;
+  label: string;
+  children: ReactNode;
+}
+
+/** The pick lists are read again soon after, but a tick must show with its reply. */
+function keepTicks(cache: QueryClient, order: ShopOrder): void {
+  keepOrders(cache, [order]);
+  const isPacked = (lineId: string): boolean => order.packedLineIds.includes(lineId);
+  for (const [read] of cache.getQueriesData({ queryKey: ['GET /stores/:id/pick-list'] })) {
+    patchRead<PickList>(cache, read, list => ({
+      ...list,
+      items: list.items.map(item => ({
+        ...item,
+        orders: item.orders.map(need => (need.id === order.id ? { ...need, packed: need.lineIds.every(isPacked) } : need)),
+      })),
+    }));
+  }
+}
+
+/** A row that ticks lines off. It sends no `version`, since a tick is right whatever else has happened to the order. */
+export function PackBox({ orderId, lineIds, packed, label, children }: Props): ReactElement {
+  const styles = useStyles();
+  const colors = usePalette();
+  const { cache } = useServices();
+  const pack = useWrite('POST /orders/:id/pack', { onDone: order => keepTicks(cache, order) });
+  const toggle = (): void => (pack.stalled ? pack.retry() : void pack.run({ params: { id: orderId }, body: { lineIds, packed: !packed } }));
+  const icon = pack.stalled ? 'refresh' : packed ? 'check-box' : 'check-box-outline-blank';
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={packed}
+      aria-busy={pack.busy}
+      onPress={toggle}
+      {...pressOnSpace(toggle)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {pack.busy && !pack.stalled ? (
+        <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
+      ) : (
+        <Icon name={icon} color={packed ? 'success' : 'muted'} />
+      )}
+      <View style={styles.words}>{children}</View>
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: { minHeight: SIZE.target, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, borderRadius: RADIUS.md },
+  pressed: { backgroundColor: colors.pressed },
+  spinner: { width: 24 },
+  words: { flex: 1 },
+}));

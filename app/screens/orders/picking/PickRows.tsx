@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Copy } from '../../../components/Copy';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Stack } from '../../../components/Stack';
+import { COLUMN, SPACE, themedStyles } from '../../../utils/theme';
+import { PackBox, type PickList } from './PackBox';
+
+export type PickItem = PickList['items'][number];
+export type PickNeed = PickItem['orders'][number];
+
+const QTY_WIDTH = 44;
+
+/** One product, and how many to gather. */
+export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: boolean; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const packed = sumOf(item.orders, need => (need.packed ? need.qty : 0));
+  const isDone = packed === item.qty;
+  const progress = isDone ? t('packing.packed') : packed > 0 && t('packing.partPacked', { packed, all: item.qty });
+  return (
+    <Pressable
+      testID="pick-item"
+      role="button"
+      aria-expanded={isOpen}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, styles.product, pressed && styles.pressed]}
+    >
+      <Copy variant="title" color={isDone ? 'muted' : 'text'} style={styles.qty}>
+        {item.qty}
+      </Copy>
+      <Stack grow gap="none">
+        <Copy color={isDone ? 'muted' : 'text'}>{item.name}</Copy>
+        {!!item.sku && (
+          <Copy variant="caption" color="muted">
+            {item.sku}
+          </Copy>
+        )}
+      </Stack>
+      <Copy variant="small" bold={isDone} color={isDone ? 'success' : 'muted'}>
+        {progress || t('packing.orders', { count: item.orders.length })}
+      </Copy>
+      <Icon name={isOpen ? 'expand-less' : 'expand-more'} size={20} />
+    </Pressable>
+  );
+}
+
+/** One order's share of a product. */
+export function NeedRow({ item, need }: { item: PickItem; need: PickNeed }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const order = t('orders.name', { number: need.number, customer: need.customerName ?? t('orders.walkIn') });
+  const units = t('orders.units', { qty: need.qty, name: item.name });
+  return (
+    <View testID="pick-order" style={[styles.row, styles.need]}>
+      <Stack grow>
+        <PackBox orderId={need.id} lineIds={need.lineIds} packed={need.packed} label={t('packing.unitsFor', { units, order })}>
+          <Copy numberOfLines={1} color={need.packed ? 'muted' : 'text'}>
+            {t('packing.unitsFor', { units: need.qty, order })}
+          </Copy>
+        </PackBox>
+      </Stack>
+      <IconButton
+        icon="chevron-right"
+        label={t('packing.open', { number: need.number })}
+        onPress={() => navigation.navigate('OrderDetail', { orderId: need.id })}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: { ...COLUMN, flexDirection: 'row', alignItems: 'center', gap: 12, backgroundColor: colors.surface },
+  product: { minHeight: 48, paddingVertical: SPACE.xs, paddingEnd: SPACE.md, borderTopWidth: 1, borderTopColor: colors.divider },
+  need: { paddingStart: QTY_WIDTH + 12, paddingEnd: SPACE.xs },
+  pressed: { backgroundColor: colors.pressed },
+  qty: { minWidth: QTY_WIDTH, paddingStart: SPACE.sm, textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));

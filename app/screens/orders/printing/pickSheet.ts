@@ -1,0 +1,35 @@
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { html } from '@storefront/core/rules/text/markup';
+import { t } from 'i18next';
+import type { StoreFormats } from '../../../utils/formats';
+import { letterhead, printedPage } from './printedPage';
+
+/** A day's pick list, with a box to tick for each product. */
+export function pickSheet({ items }: ReplyOf<'GET /stores/:id/pick-list'>, day: string, store: ShopStore, formats: StoreFormats): string {
+  const rows = items.map(
+    ({ qty, name, sku, orders }) =>
+      html`<tr>
+        <td class="box"></td>
+        <td class="qty">${qty}</td>
+        <td>
+          <p class="typed">${[name, sku].filter(Boolean).join(' · ')}</p>
+          <p class="aside">${orders.map(need => t('packing.orderUnits', { number: need.number, qty: need.qty })).join(', ')}</p>
+        </td>
+      </tr>`
+  );
+  const sheet = html`${letterhead(store, t('orders.pickList'), [formats.day(day), t('packing.printedAt', { time: formats.dateTime(Date.now()) })])}
+    <table>
+      <thead>
+        <tr>
+          <th></th>
+          <th class="qty">${t('packing.qty')}</th>
+          <th>${t('packing.item')}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
+    </table>`;
+  return printedPage(t('due.pickListFor', { day: formats.day(day) }), [sheet]);
+}

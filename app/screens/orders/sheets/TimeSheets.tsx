@@ -1,0 +1,124 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionSheet } from '../../../components/ActionSheet';
+import { Button } from '../../../components/Button';
+import { Copy } from '../../../components/Copy';
+import { DayTimeField, NO_DAY_TIME, readDayTime } from '../../../components/form/DayTimeField';
+import { Stack } from '../../../components/Stack';
+import { useFormats } from '../../../contexts/shop';
+import { useMailsBuyer } from '../../../hooks/data/useMailsBuyer';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import type { WriteProgress } from '../../../hooks/data/useWrite';
+import { showToast } from '../../../services/toasts';
+import { dayAndTime } from '../../../utils/dueWords';
+import { clockTime } from '../../../utils/orderWords';
+import { timeSpan } from '../../../utils/timeSpan';
+import type { OrderSheetProps } from './sheetKinds';
+import { useAccept } from './useAccept';
+
+const MINUTE = 60_000;
+const WAITS = [15, 30, 45, 60, 2 * 60, 4 * 60].map(minutes => minutes * MINUTE);
+/** A promise of 10:35 reads better than one of 10:32, and is never earlier. */
+const ROUND_UP_TO = 5 * MINUTE;
+
+interface Props {
+  order: ShopOrder;
+  hint: string;
+  confirmLabel: string;
+  progress: WriteProgress;
+  onChoose: (readyBy: string) => void;
+  onClose: () => void;
+}
+
+/** The time that the buyer wanted and the next few hours in one tap, or any day and time. */
+function TimeChoices({ order: { wantedAt }, hint, confirmLabel, progress, onChoose, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const form = useForm({ defaultValues: { other: NO_DAY_TIME } });
+  const [openedAt] = useState(Date.now);
+  const [chosen, setChosen] = useState<string>();
+
+  function choose(choice: string, readyBy: string | undefined): void {
+    setChosen(choice);
+    if (readyBy) onChoose(readyBy);
+  }
+  const button = (label: string, readyBy: string, look: { kind?: 'secondary'; style?: object } = {}): ReactElement => (
+    <Button
+      key={label}
+      compact
+      {...look}
+      label={label}
+      progress={label === chosen ? progress : undefined}
+      disabled={progress.busy}
+      onPress={() => choose(label, readyBy)}
+    />
+  );
+  const waits = WAITS.map(wait => {
+    const readyBy = new Date(Math.ceil((openedAt + wait) / ROUND_UP_TO) * ROUND_UP_TO).toISOString();
+    return button(`${t('orders.readyIn', { span: timeSpan(wait) })}\n${clockTime(readyBy, formats)}`, readyBy, {
+      kind: 'secondary',
+      style: styles.wait,
+    });
+  });
+  const confirm = (
+    <Button
+      label={confirmLabel}
+      progress={chosen === 'other' ? progress : undefined}
+      disabled={progress.busy || !form.formState.isDirty}
+      onPress={form.handleSubmit(({ other }) => choose('other', readDayTime(other, formats).instant))}
+    />
+  );
+
+  return (
+    <ActionSheet title={t('orders.readyByTitle')} onClose={onClose} footer={confirm}>
+      <Copy color="muted">{hint}</Copy>
+      {!!wantedAt && Date.parse(wantedAt) > openedAt && button(t('due.asWanted', { time: dayAndTime(wantedAt, formats) }), wantedAt)}
+      <Stack row wrap>
+        {waits}
+      </Stack>
+      <DayTimeField control={form.control} name="other" label={t('due.other')} />
+    </ActionSheet>
+  );
+}
+
+export function AcceptWithTimeSheet(props: OrderSheetProps): ReactElement {
+  const { order, onClose } = props;
+  const { t } = useTranslation();
+  const accept = useAccept(props);
+  return (
+    <TimeChoices
+      order={order}
+      hint={t('orders.readyByHint', { number: order.number })}
+      confirmLabel={t('due.acceptFor')}
+      progress={accept}
+      onChoose={readyBy => void accept.run(order, readyBy)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function PromiseSheet({ order, onClose }: OrderSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const promise = useOrderAction('POST /orders/:id/time', {
+    onDone({ number, dueAt }) {
+      onClose();
+      showToast({ title: t('due.promised', { number }), detail: dayAndTime(dueAt, formats) });
+    },
+  });
+  return (
+    <TimeChoices
+      order={order}
+      hint={t(useMailsBuyer(order) ? 'due.moveHint' : 'due.moveUnsentHint')}
+      confirmLabel={t('due.promise')}
+      progress={promise}
+      onChoose={readyBy => void promise.run(order, { readyBy })}
+      onClose={onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ wait: { flexGrow: 1, flexBasis: '30%', alignSelf: 'stretch', paddingHorizontal: 4 } });
