@@ -49,6 +49,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BLUE, dark: { backgroundColor: '#10304F' } }],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-camera', { cameraPermission: REASONS.camera, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { cameraPermission: REASONS.camera, photosPermission: REASONS.photos, microphonePermission: false }],
     ['expo-contacts', { contactsPermission: REASONS.contacts }],

@@ -24,21 +24,24 @@ test('accepting one of three shows 2 in the list, the tab badge and Home, from t
   await expect(page.getByRole('button', { name: /New orders/ })).toContainText('2');
 });
 
-test('a new order appears by itself, with a toast that opens it @tablet', async ({ page, shop, open }) => {
-  const { card, detail, tab, toast } = orderPages(page);
+test('a new order appears by itself, with a banner that opens it @tablet', async ({ page, shop, open }) => {
+  const { card, detail, tab } = orderPages(page);
   await open('orders');
   await expect(page.getByText('No new orders')).toBeVisible();
   const [order] = await placeMany(shop, 1);
 
   await expect(card(order)).toBeVisible();
   await expect(tab('New 1')).toBeVisible();
-  await toast.getByRole('button', { name: `New order #${order.number}` }).click();
+  await page
+    .getByTestId('alert')
+    .getByRole('button', { name: `New order #${order.number}` })
+    .click();
   await expect(page).toHaveURL(new RegExp(order.id));
   await expect(detail).toContainText('Sourdough loaf');
 });
 
 test('orders placed during a break in the connection come as one announcement', async ({ page, context, shop, open }) => {
-  const { cards, toast } = orderPages(page);
+  const { cards } = orderPages(page);
   const loaf = await shop.addProduct();
   await open('orders');
   await expect(page.getByText('No new orders')).toBeVisible();
@@ -51,7 +54,7 @@ test('orders placed during a break in the connection come as one announcement', 
 
   await placeMany(shop, 3, loaf);
   await context.setOffline(false);
-  await expect(toast).toContainText('3 new orders');
+  await expect(page.getByTestId('alert')).toContainText('3 new orders');
   await expect(cards).toHaveCount(3);
 });
 

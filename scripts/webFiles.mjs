@@ -7,7 +7,7 @@ const WORKER = 'service-worker.js';
 const filesIn = folder =>
   readdirSync(folder, { recursive: true })
     .map(file => file.replaceAll('\\', '/'))
-    .filter(file => /\.(js|css|html|ttf|png|ico|wasm|wav|mp3)$/.test(file))
+    .filter(file => /\.(js|css|html|ttf|png|ico|wasm|wav|webmanifest)$/.test(file))
     .sort();
 
 /** Tells the service worker which files to keep. */

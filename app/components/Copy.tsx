@@ -2,7 +2,7 @@ import { Children, useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT, themedStyles, type Palette, type Tone } from '../utils/theme';
 
-const PLAIN_INKS = ['text', 'muted', 'primary', 'pay', 'onFill', 'onHeader', 'onInverse'] as const;
+const PLAIN_INKS = ['text', 'muted', 'primary', 'pay', 'onFill', 'onHeader', 'onInverse', 'onAlert'] as const;
 export type Ink = (typeof PLAIN_INKS)[number] | Tone;
 
 const isTone = (colors: Palette, ink: Ink): ink is Tone => ink in colors.tones;

@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { alerts } from './en/alerts';
 import { bookings } from './en/bookings';
 import { catalog } from './en/catalog';
 import { common } from './en/common';
@@ -21,6 +22,7 @@ import { titles } from './en/titles';
 
 export const english = {
   account,
+  alerts,
   bookings,
   catalog,
   common,

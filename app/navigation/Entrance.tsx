@@ -20,7 +20,7 @@ const StoreSetupScreen = onDemand('Setup');
 
 function ShopNavigation(): ReactElement {
   const colors = usePalette();
-  const { name, ownerId } = useShop();
+  const { ownerId } = useShop();
   const { crashes } = useServices();
   useEffect(() => {
     crashes.identify(ownerId);
@@ -28,11 +28,7 @@ function ShopNavigation(): ReactElement {
   }, [crashes, ownerId]);
   const theme = useMemo(() => navigationTheme(colors), [colors]);
   return (
-    <NavigationContainer
-      theme={theme}
-      linking={LINKS}
-      documentTitle={{ formatter: options => [options?.title, name].filter(Boolean).join(' · ') }}
-    >
+    <NavigationContainer theme={theme} linking={LINKS} documentTitle={{ enabled: false }}>
       <StatusBar style="light" />
       <ShopStack />
     </NavigationContainer>

@@ -1,11 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AboveWindows } from '../components/OverlayWindow';
+import { useServices } from '../contexts/services';
 import { TillProvider } from '../contexts/till';
-import { useBookingAlert } from './useBookingAlert';
-import { useOrderEvents } from './useOrderEvents';
+import { AlertBanner } from './alerts/AlertBanner';
+import { Alerts } from './alerts/Alerts';
+import { useBookingAlert } from './alerts/useBookingAlert';
 import { useTillSync } from './useTillSync';
 import { keepOfflineCopy } from '../services/device/offlineCopy';
+import { followOrderEvents } from '../services/orders/orderFeed';
 import { usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
 import { keepOpenRecords } from './keepOpenRecords';
@@ -15,10 +19,12 @@ import { STACK_SCREENS } from './screens';
 import { ShopTabs } from './ShopTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+const BANNER = <AlertBanner />;
 
 /** Work that goes on whichever screen is open. It has a component of its own so that it never re-renders the screens. */
 function BackgroundWork(): null {
-  useOrderEvents();
+  const { api, cache, push } = useServices();
+  useEffect(() => push.onMessage(followOrderEvents(api, cache)), [api, cache, push]);
   useTillSync();
   useBookingAlert();
   useEffect(() => void preloadScreens().then(keepOfflineCopy), []);
@@ -30,14 +36,20 @@ export function ShopStack(): ReactElement {
   const colors = usePalette();
   return (
     <TillProvider>
-      <Stack.Navigator UNSTABLE_router={keepOpenRecords} screenOptions={{ ...headerLook(colors), headerBackButtonDisplayMode: 'minimal' }}>
-        <Stack.Screen name="Tabs" component={ShopTabs} options={{ headerShown: false, title: t('common.back') }} />
-        <Stack.Group screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}>
-          {(Object.keys(STACK_SCREENS) as (keyof typeof STACK_SCREENS)[]).map(name => (
-            <Stack.Screen key={name} name={name} component={STACK_SCREENS[name]} options={{ title: t(`titles.${name}`) }} />
-          ))}
-        </Stack.Group>
-      </Stack.Navigator>
+      <AboveWindows value={BANNER}>
+        <Stack.Navigator
+          UNSTABLE_router={keepOpenRecords}
+          screenOptions={{ ...headerLook(colors), headerBackButtonDisplayMode: 'minimal' }}
+        >
+          <Stack.Screen name="Tabs" component={ShopTabs} options={{ headerShown: false, title: t('common.back') }} />
+          <Stack.Group screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}>
+            {(Object.keys(STACK_SCREENS) as (keyof typeof STACK_SCREENS)[]).map(name => (
+              <Stack.Screen key={name} name={name} component={STACK_SCREENS[name]} options={{ title: t(`titles.${name}`) }} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </AboveWindows>
+      <Alerts />
       <BackgroundWork />
     </TillProvider>
   );

@@ -5,12 +5,12 @@ import { refreshReads, type RoutePart } from '../services/api/reads';
 import { useStoreEvents } from '../hooks/data/useStoreEvents';
 
 /**
- * The reads that each event makes out of date. Orders' own reads are left to `useOrderEvents`.
+ * The reads that each event makes out of date. Orders' own reads are left to `followOrderEvents`.
  * The products, customer, coupon and gift card that an order changes each send their own event.
  */
 const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
-  'order.placed': ['/summary'],
-  'order.changed': ['/summary', '/deliveries', '/pick-list'],
+  'order.placed': ['/summary', '/alerts'],
+  'order.changed': ['/summary', '/alerts', '/deliveries', '/pick-list'],
   'booking.placed': ['/summary', '/bookings', '/free-times'],
   'booking.changed': ['/summary', '/bookings', '/free-times'],
   'product.changed': ['/summary', '/products'],
@@ -18,7 +18,7 @@ const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
   'customer.changed': ['/customers', '/bookings', '/gift-cards'],
   'coupon.changed': ['/coupons'],
   'gift_card.changed': ['/gift-cards'],
-  'payment.changed': ['/summary', '/payments'],
+  'payment.changed': ['/summary', '/alerts', '/payments'],
   'store.changed': [],
   'feed.reset': ['/'],
 };

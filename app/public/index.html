@@ -6,6 +6,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#1565C0" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#10304F" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/app/app.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -1,5 +1,5 @@
-// Lets the web build open with no signal. The build puts `BUILD`, its name and its files, above this text,
-// so a new build is a new worker, which replaces the old one's copy.
+// Lets the web build open with no signal, and answers a tap on its notification.
+// The build puts `BUILD`, its name and its files, above this text, so a new build is a new worker, which replaces the old one's copy.
 /* global BUILD, self, caches */
 const PAGE = 'index.html';
 const PATIENCE_MS = 3000;
@@ -37,4 +37,10 @@ self.addEventListener('fetch', event => {
   const { request } = event;
   if (!request.url.startsWith(self.registration.scope)) return;
   event.respondWith(request.mode === 'navigate' ? page(request) : saved(request).then(response => response ?? fetch(request)));
+});
+
+self.addEventListener('notificationclick', event => {
+  event.notification.close();
+  const bringBack = ([tab]) => tab?.focus() ?? self.clients.openWindow('orders');
+  event.waitUntil(self.clients.matchAll({ type: 'window', includeUncontrolled: true }).then(bringBack));
 });

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
+import { loadAlertMemory, type AlertMemory } from '../repositories/alertMemory';
 import { wipeDeviceStorage } from '../repositories/deviceStorage';
 import { signedApi, type Api } from './api/api';
 import { watchConnection } from './api/connection';
@@ -13,6 +14,7 @@ import { httpTransport } from './api/transport';
 import { newWrites, type Writes } from './api/writes';
 
 export interface AppServices {
+  alertMemory: AlertMemory;
   api: Api;
   cache: QueryClient;
   crashes: CrashReports;
@@ -32,10 +34,11 @@ export async function startServices(): Promise<AppServices> {
     cache.clear();
     return wipeDeviceStorage();
   };
-  const [session] = await Promise.all([loadSession(send, wipe), restoreReads(cache)]);
+  const [session, alertMemory] = await Promise.all([loadSession(send, wipe), loadAlertMemory(), restoreReads(cache)]);
   const api = signedApi(send, session);
 
   return {
+    alertMemory,
     api,
     cache,
     crashes: crashReports(),

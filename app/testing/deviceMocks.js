@@ -7,6 +7,7 @@ jest.mock('@react-native-picker/picker', () => {
   const Picker = props => require('react').createElement('Picker', props);
   return { Picker: Object.assign(Picker, { Item: 'PickerItem' }) };
 });
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(async () => {}) }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', languageCode: 'en', currencyCode: 'USD' }],
   getCalendars: () => [{ timeZone: 'Europe/Berlin' }],

@@ -9,6 +9,7 @@ import { AppProviders } from '../contexts/AppProviders';
 import { ShopProvider } from '../contexts/shop';
 import { TillProvider } from '../contexts/till';
 import { titles } from '../locales/en/titles';
+import { loadAlertMemory } from '../repositories/alertMemory';
 import { localPush } from '../services/push/localPush';
 import { newReadCache } from '../services/api/reads';
 import { loadSession } from '../services/api/session';
@@ -27,7 +28,7 @@ const SAMPLE_STORE = {
   lng: -118.24,
   published: true,
   deliveryRates: { base: 0, perKm: 0, perKg: 0 },
-  notifications: { newOrderAlert: true, newBookingAlert: true, newOrderMail: true, buyerMail: true },
+  notifications: { newOrderAlert: true, newBookingAlert: true, waitingOrdersMail: true, newOrderMail: true, buyerMail: true },
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
@@ -52,6 +53,7 @@ export async function renderScreen(subject, { replies = {}, params = undefined, 
   await push.register();
   const server = createStore(() => ({ url: 'https://shop.test' }));
   const services = {
+    alertMemory: await loadAlertMemory(),
     api: { call },
     crashes: { record: jest.fn(), identify: jest.fn() },
     cache,

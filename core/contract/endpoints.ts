@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
+import { alertEndpoints } from './alerts';
 import { batchEndpoints } from './batches';
 import { bookingEndpoints } from './bookings';
 import { couponEndpoints } from './coupons';
@@ -20,6 +21,7 @@ import { uploadEndpoints } from './uploads';
 /** The whole API. The server validates and documents from it, and the app's client takes its types from it. */
 export const ENDPOINTS = {
   ...accountEndpoints,
+  ...alertEndpoints,
   ...batchEndpoints,
   ...bookingEndpoints,
   ...couponEndpoints,

@@ -11,6 +11,7 @@ export const deliveryStage = z.enum(['requested', 'assigned', 'picked_up', 'deli
 
 export const attentionCode = z.enum([
   'refund_failed',
+  'refund_overdue',
   'delivery_failed',
   'mail_failed',
   'gift_card_void',
@@ -95,6 +96,7 @@ const timelineEntry = z.object({
     'refund_done',
     'refund_failed',
     'refund_retried',
+    'refund_overdue',
     'customer_attached',
     'note',
   ]),

@@ -9,6 +9,7 @@ const deliveryRates = z.object({ base: amount, perKm: amount, perKg: amount });
 const notifications = z.object({
   newOrderAlert: z.boolean(),
   newBookingAlert: z.boolean(),
+  waitingOrdersMail: z.boolean().describe('Mail the owner when orders have waited 3 minutes, at most once in 15'),
   newOrderMail: z.boolean().describe('Mail the owner for each new order'),
   buyerMail: z.boolean().describe('Mail buyers when their orders change'),
 });

@@ -74,6 +74,9 @@ export interface Tables {
   /** The stock ledger. */
   stockMoves: Omit<StockMove, 'id' | 'orderNumber'> & { storeId: string; productId: string; seq: number };
 
+  /** The owner's last mail about waiting orders, which told of all those up to `lastPosition`. */
+  waitingMails: { storeId: string; sentAt: string; lastPosition: number };
+
   /** Both sizes are JPEG. They are rows, not files, so that every process and every backup has them. */
   photos: { id: string; storeId: string; small: Buffer; large: Buffer };
 

@@ -1,8 +1,9 @@
+import { mailWaitingOrders } from './alerts/waitingMail';
 import { expireBooking } from './bookings/actions';
 import { sendOwnerMail } from './mail/sending';
 import { sendOrderMail } from './orders/mailJob';
 import { expireUnpaidOrder } from './payments/outcomes';
-import { sendCardRefund } from './payments/refundJob';
+import { flagOverdueRefund, sendCardRefund } from './payments/refundJob';
 import { removeUnusedPhoto } from './photos/actions';
 import type { JobHandlers } from '../store/outbox/jobs';
 
@@ -12,5 +13,7 @@ export const JOB_HANDLERS: JobHandlers = {
   expireBooking,
   mail: sendOwnerMail,
   orderMail: sendOrderMail,
+  overdueRefund: flagOverdueRefund,
   unusedPhoto: removeUnusedPhoto,
+  waitingOrders: mailWaitingOrders,
 };

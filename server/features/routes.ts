@@ -1,6 +1,7 @@
 import type { Api } from '../http/api';
 import { accountDeletionRoutes } from './accountDeletion/routes';
 import { accountRoutes } from './accounts/routes';
+import { alertRoutes } from './alerts/routes';
 import { batchRoutes } from './batches/routes';
 import { bookingRoutes } from './bookings/routes';
 import { couponRoutes } from './coupons/routes';
@@ -24,6 +25,7 @@ import { storeRoutes } from './stores/routes';
 export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   accountDeletionRoutes,
   accountRoutes,
+  alertRoutes,
   batchRoutes,
   bookingRoutes,
   checkoutRoutes,

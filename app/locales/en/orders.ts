@@ -31,7 +31,6 @@ export const orders = {
     late: { title: 'Nothing is late', message: 'An order appears here when its time passes before it is ready.' },
     detail: 'Choose an order to see it here',
   },
-  alert: { one: 'New order #{{number}}', many: '{{count}} new orders' },
 
   status: {
     new: 'New',
@@ -276,6 +275,7 @@ export const orders = {
     refund_failed: 'Refund failed',
     delivery_failed: 'Delivery failed',
     mail_failed: 'Buyer was not mailed',
+    refund_overdue: 'Refund unanswered',
     gift_card_void: 'Gift card is void',
     stock_short: 'Sold more than was in stock',
     gift_card_short: 'Gift card fell short',
@@ -287,6 +287,7 @@ export const orders = {
   },
   advice: {
     refund_failed: 'Retry it, or return the money by hand.',
+    refund_overdue: 'The payment service has not confirmed {{amount}}. It is sent again until it answers, so do not return it by hand.',
     delivery_failed: 'Send the order again, switch it to pickup, or cancel it.',
     mail_failed: 'This mail could not be sent. Tell the buyer some other way.',
     gift_card_void: '{{amount}} went back to a card that is void. Issue a new card if the buyer should have it.',
@@ -326,6 +327,7 @@ export const orders = {
     refunded: 'Refunded in full',
     refund_done: 'Card refund done',
     refund_failed: 'Card refund failed',
+    refund_overdue: 'Card refund unanswered for 10 minutes',
     refund_retried: 'Card refund sent again',
     customer_attached: 'Customer attached',
     note: 'Note added',

@@ -26,16 +26,6 @@ export const settings = {
   holder: 'Account holder',
   number: 'IBAN or account number',
 
-  notifications: 'Notifications',
-  newOrderAlert: 'New order alerts',
-  newBookingAlert: 'New booking alerts',
-  alertHint: 'While the app is open.',
-  newOrderMail: 'E-mail me each new order',
-  newOrderMailHint: 'Reaches you when the app is closed.',
-  buyerMail: 'E-mail buyers',
-  buyerMailHint: 'When their order is accepted, ready or refunded.',
-  noMail: 'This server has no mail set up, so no e-mail is sent.',
-
   signedInAs: 'Signed in as {{email}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

@@ -4,16 +4,15 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
-import { useRead } from '../../hooks/data/useRead';
 import { copyText } from '../../services/device/clipboard';
 import { SPACE } from '../../utils/theme';
 import { AccountButtons } from './AccountButtons';
 import { AddressSheet } from './AddressSheet';
+import { AlertCards } from './AlertCards';
 import { PayoutRow } from './PayoutRow';
 import { ProfileSheet } from './ProfileSheet';
 import { RatesSheet } from './RatesSheet';
@@ -21,19 +20,11 @@ import { StoreSwitch } from './StoreSwitch';
 
 const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet };
 
-const NOTIFICATIONS = [
-  ['newOrderAlert', 'alertHint'],
-  ['newBookingAlert', 'alertHint'],
-  ['newOrderMail', 'newOrderMailHint'],
-  ['buyerMail', 'buyerMailHint'],
-] as const;
-
 export default function StoreSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const store = useShop();
   const { money } = useFormats();
   const queuedSales = useQueuedSaleCount();
-  const sendsMail = useRead('GET /health').data?.mail;
   const [editing, setEditing] = useState<keyof typeof SHEETS>();
   const OpenSheet = editing && SHEETS[editing];
   const { base, perKm, perKg } = store.deliveryRates;
@@ -80,18 +71,7 @@ export default function StoreSettingsScreen(): ReactElement {
         </Stack>
       </Card>
 
-      <Card title={t('settings.notifications')}>
-        {NOTIFICATIONS.map(([name, hint]) => (
-          <StoreSwitch
-            key={name}
-            label={t(`settings.${name}`)}
-            hint={t(`settings.${hint}`)}
-            value={store.notifications[name]}
-            edit={on => ({ notifications: { [name]: on } })}
-          />
-        ))}
-        {sendsMail === false && <Notice tone="neutral" message={t('settings.noMail')} />}
-      </Card>
+      <AlertCards />
 
       <AccountButtons queuedSales={queuedSales} money={money} />
       {OpenSheet && <OpenSheet onClose={() => setEditing(undefined)} />}

@@ -1,21 +1,27 @@
-const NOTES_HZ = [880, 1175];
-const NOTE_SECONDS = 0.16;
+import sound from '../../assets/chime.wav';
 
-let speaker: AudioContext | undefined;
+// expo-audio drops the promise that says whether the browser let the sound play.
+const audio = Object.assign(new Audio(sound), { preload: 'none' });
 
-/** Two rising notes. A browser allows sound only once the page has been touched. */
+function play(): void {
+  audio.currentTime = 0;
+  // It is refused until the page has been touched, which the listener below waits for.
+  audio.play().catch(() => undefined);
+}
+
+// Safari lets an element sound by itself only after it was played or loaded in a tap.
+addEventListener('click', () => (audio.loop ? audio.paused && play() : audio.load()), { once: true, capture: true });
+
 export function chime(): void {
-  if (navigator.userActivation?.hasBeenActive === false) return;
-  const audio = (speaker ??= new AudioContext());
-  void audio.resume();
-  NOTES_HZ.forEach((frequency, index) => {
-    const start = audio.currentTime + index * NOTE_SECONDS;
-    const end = start + 2 * NOTE_SECONDS;
-    const tone = new OscillatorNode(audio, { frequency });
-    const volume = new GainNode(audio);
-    volume.gain.setValueAtTime(0.25, start).exponentialRampToValueAtTime(0.001, end);
-    tone.connect(volume).connect(audio.destination);
-    tone.start(start);
-    tone.stop(end);
-  });
+  if (!audio.loop) play();
+}
+
+/** The element repeats by itself, since a hidden tab's timers are slowed. */
+export function ring(): () => void {
+  audio.loop = true;
+  play();
+  return () => {
+    audio.loop = false;
+    audio.pause();
+  };
 }

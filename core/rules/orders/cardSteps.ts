@@ -40,12 +40,29 @@ function flagFailedRefunds(order: ShopOrder): ShopOrder {
   return withFlag(handedToSeller(order), { code: 'refund_failed', amount, message });
 }
 
+const isOverdue = (order: ShopOrder, refund: OrderRefund): boolean =>
+  order.timeline.findLast(entry => entry.refundId === refund.id)?.type === 'refund_overdue';
+
+function flagOverdueRefunds(order: ShopOrder): ShopOrder {
+  const amount = sumOf(order.refunds, refund => (isOverdue(order, refund) ? refund.to.gateway : 0));
+  if (amount === 0) return withoutFlag(order, 'refund_overdue');
+  const message = 'The payment service has not answered a card refund. It is sent again until it does.';
+  return withFlag(handedToSeller(order), { code: 'refund_overdue', amount, message });
+}
+
+/** A pending refund has waited too long for the gateway's answer. */
+export function markRefundOverdue(order: ShopOrder, refundId: string, moment: Moment): ShopOrder {
+  const refund = refundOf(order, refundId);
+  if (isOverdue(order, refund)) return order;
+  return flagOverdueRefunds(changed(order, {}, { type: 'refund_overdue', refundId, amount: refund.to.gateway }, moment));
+}
+
 function refundMove(from: OrderRefund['status'], status: OrderRefund['status'], entry: Pick<TimelineEntry, 'type' | 'method'>) {
   return (order: ShopOrder, refundId: string, moment: Moment): ShopOrder => {
     const refund = refundOf(order, refundId);
     if (refund.status !== from) throw conflict('wrong_status', `That step is not possible for this refund: it is ${refund.status}.`);
     const refunds = order.refunds.map(other => (other === refund ? { ...refund, status } : other));
-    return flagFailedRefunds(changed(order, { refunds }, { ...entry, refundId, amount: refund.to.gateway }, moment));
+    return flagOverdueRefunds(flagFailedRefunds(changed(order, { refunds }, { ...entry, refundId, amount: refund.to.gateway }, moment)));
   };
 }
 

@@ -48,6 +48,7 @@ const TOPICS: Record<TimelineEntry['type'], Topic | typeof refundTopic | null> =
   refund_done: 'refunded',
   refund_failed: null,
   refund_retried: null,
+  refund_overdue: null,
   customer_attached: null,
   note: null,
 };

@@ -39,6 +39,12 @@ export const ordersIn = ({ db, storeId }: StoreScope, status: 'new' | 'accepted'
     .where('tab', '=', status === 'new' ? 'new' : 'in_progress')
     .where('status', '=', status);
 
+/** The new orders that buyers placed, as against those that the seller took by phone. */
+export const buyersWaiting = (scope: StoreScope): OrderRows => ordersIn(scope, 'new').where('buyerId', 'is not', null);
+
+export const flaggedOrders = ({ db, storeId }: StoreScope): OrderRows =>
+  db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId).where('flagged', '=', 1);
+
 export async function findSale({ db, storeId }: StoreScope, offlineId: string): Promise<ShopOrder | undefined> {
   const row = await db
     .selectFrom('orders')

@@ -40,6 +40,17 @@ export function listUnmatchedPayments({ db, storeId }: StoreScope, query: ListQu
   return pageThrough(rows, ['unmatchedKey', 'asc'], query, row => forSeller(toPayment(row)));
 }
 
+export function refusedUnmatchedRefunds({ db, storeId }: StoreScope, limit: number): Promise<Pick<Payment, 'id' | 'refundAttempt'>[]> {
+  return db
+    .selectFrom('payments')
+    .select(['id', 'refundAttempt'])
+    .where('storeId', '=', storeId)
+    .where('unmatchedKey', '>', '')
+    .where('refundStatus', '=', 'failed')
+    .limit(limit)
+    .execute();
+}
+
 export async function countUnmatchedPayments({ db, storeId }: StoreScope): Promise<number> {
   const { count } = await db
     .selectFrom('payments')

@@ -1,4 +1,5 @@
-import { failRefund, finishRefund, refundAttempt, refundOf } from '@storefront/core/rules/orders/cardSteps';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { failRefund, finishRefund, markRefundOverdue, refundAttempt, refundOf } from '@storefront/core/rules/orders/cardSteps';
 import type { Backend } from '../../backend';
 import { findOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
@@ -10,6 +11,7 @@ import { findCheckout, type Checkout } from './queries';
 interface OwedRefund {
   payment: Checkout;
   amount: number;
+  order?: ShopOrder;
   record(tx: StoreTx, isDone: boolean): Promise<unknown>;
 }
 
@@ -28,7 +30,7 @@ async function stillOwed(scope: StoreScope, { paymentRef, refundId, attempt }: C
   const refund = refundOf(order, refundId);
   if (refund.status !== 'pending' || refundAttempt(order, refundId) !== attempt) return null;
   const record: OwedRefund['record'] = (tx, isDone) => saveOrder(tx, order, (isDone ? finishRefund : failRefund)(order, refundId, tx));
-  return { payment, amount: refund.to.gateway, record };
+  return { payment, amount: refund.to.gateway, order, record };
 }
 
 async function askGateway({ gateway }: Backend, job: CardRefundJob, { payment, amount }: OwedRefund): Promise<boolean> {
@@ -53,4 +55,13 @@ export const sendCardRefund: JobHandler<'cardRefund'> = async (backend, storeId,
   if (!owed) return;
   const isDone = await askGateway(backend, job, owed);
   await writeStore(backend, storeId, async tx => (await stillOwed(tx, job))?.record(tx, isDone));
+};
+
+export const flagOverdueRefund: JobHandler<'overdueRefund'> = async (backend, storeId, job) => {
+  if (!(await stillOwed({ db: backend.database.db, storeId }, job))) return;
+  await writeStore(backend, storeId, async tx => {
+    const order = (await stillOwed(tx, job))?.order;
+    const flagged = order && job.refundId && markRefundOverdue(order, job.refundId, tx);
+    if (flagged && flagged !== order) await saveOrder(tx, order, flagged);
+  });
 };

@@ -15,7 +15,7 @@ const DEFAULTS = {
   pausedUntil: null,
   pauseMessage: null,
   deliveryRates: { base: 0, perKm: 0, perKg: 0 },
-  notifications: { newOrderAlert: true, newBookingAlert: true, newOrderMail: false, buyerMail: true },
+  notifications: { newOrderAlert: true, newBookingAlert: true, waitingOrdersMail: true, newOrderMail: false, buyerMail: true },
 };
 
 const PRICED_TABLES = ['products', 'services', 'coupons', 'giftCards', 'orders'] as const;

@@ -22,3 +22,7 @@ export async function loadPublishedStore(scope: StoreScope): Promise<ShopStore> 
   if (!store.published) throw missing('store');
   return store;
 }
+
+export async function ownerAddress({ db }: StoreScope, { ownerId }: ShopStore): Promise<string> {
+  return (await db.selectFrom('accounts').select('email').where('id', '=', ownerId).executeTakeFirstOrThrow()).email;
+}

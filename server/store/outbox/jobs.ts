@@ -17,6 +17,8 @@ export interface Jobs {
   orderMail: { orderId: string; mail: Mail };
   cardExpiry: { orderId: string };
   cardRefund: CardRefundJob;
+  overdueRefund: CardRefundJob;
+  waitingOrders: Record<string, never>;
   unusedPhoto: { path: string };
 }
 

@@ -2,9 +2,14 @@ import { refundAttempt } from '@storefront/core/rules/orders/cardSteps';
 import type { OrderEffect } from './ledgers';
 import type { CardRefundJob } from '../../../store/outbox/jobs';
 import type { StoreTx } from '../../../store/storeWriter';
+import { later, MINUTE } from '../../../time';
 
-export function queueRefund(tx: StoreTx, job: Omit<CardRefundJob, 'gateway'>): void {
-  tx.enqueue('cardRefund', { ...job, gateway: tx.backend.gateway.name });
+const OVERDUE_AFTER = 10 * MINUTE;
+
+export function queueRefund(tx: StoreTx, refund: Omit<CardRefundJob, 'gateway'>): void {
+  const job = { ...refund, gateway: tx.backend.gateway.name };
+  tx.enqueue('cardRefund', job);
+  if (job.refundId) tx.enqueue('overdueRefund', job, later(tx.now, OVERDUE_AFTER));
 }
 
 /** Each refund that has just become pending leaves through the outbox. */

@@ -1,19 +1,18 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import type { ShopStore } from '@storefront/core/contract/stores';
 import { reachesSeller } from '@storefront/core/rules/orders/orderFacts';
 import { loadGiftCard } from '../../giftCards/queries';
 import type { OrderEffect } from './ledgers';
-import { loadStore } from '../../stores/queries';
+import { loadStore, ownerAddress } from '../../stores/queries';
 import type { StoreTx } from '../../../store/storeWriter';
+import { later, MINUTE } from '../../../time';
 import { newsFor } from '../../orderMail/news';
 import { buyerWords, ownerWords } from '../../orderMail/texts';
 
-async function ownerAddress({ db }: StoreTx, { ownerId }: ShopStore): Promise<string> {
-  return (await db.selectFrom('accounts').select('email').where('id', '=', ownerId).executeTakeFirstOrThrow()).email;
-}
+export const UNANSWERED_AFTER = 3 * MINUTE;
 
 async function mailOwner(tx: StoreTx, order: ShopOrder): Promise<void> {
   const store = await loadStore(tx);
+  if (store.notifications.waitingOrdersMail) tx.enqueue('waitingOrders', {}, later(tx.now, UNANSWERED_AFTER));
   if (!store.notifications.newOrderMail) return;
   const replyTo = order.customer?.email ?? undefined;
   tx.enqueue('mail', { to: await ownerAddress(tx, store), replyTo, ...ownerWords(order, store, tx.backend.publicUrl) });

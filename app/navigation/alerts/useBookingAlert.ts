@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShop } from '../contexts/shop';
-import { chime } from '../services/device/chime';
-import { showToast } from '../services/toasts';
-import { useStoreEvents } from '../hooks/data/useStoreEvents';
+import { useShop } from '../../contexts/shop';
+import { chime } from '../../services/device/chime';
+import { showToast } from '../../services/toasts';
+import { useStoreEvents } from '../../hooks/data/useStoreEvents';
 
 /** Announces each buyer's request once, whichever screen is open. */
 export function useBookingAlert(): void {

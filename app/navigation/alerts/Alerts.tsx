@@ -1,0 +1,91 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { use, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useOpenWindows } from '../../components/OverlayWindow';
+import { useServices } from '../../contexts/services';
+import { useShop } from '../../contexts/shop';
+import { useRead } from '../../hooks/data/useRead';
+import { markSeen } from '../../repositories/alertMemory';
+import { browserTab } from '../../services/device/browserTab';
+import { ring } from '../../services/device/chime';
+import { AlertBanner } from './AlertBanner';
+import { alertNews, isNewOrder } from './alertNews';
+import { useFrontRoute, useIsAppInFront, useUnseenAlerts } from './useUnseenAlerts';
+
+/** An alert is seen when its order is open, or the seller goes to its list. A list that was already showing may have nobody at it. */
+function useMarkingSeen(): void {
+  const { alertMemory } = useServices();
+  const { onScreen, elsewhere } = useUnseenAlerts();
+  const list = useFrontRoute(({ name, params }) => (name === 'Orders' ? (params?.filter ?? params?.tab ?? 'new') : undefined));
+  const see = useEffectEvent(
+    (alerts: typeof onScreen) =>
+      alerts.length > 0 &&
+      markSeen(
+        alertMemory,
+        alerts.map(alert => alert.key)
+      )
+  );
+  const seeList = useEffectEvent(() => see(elsewhere.filter(alert => list === (isNewOrder(alert) ? 'new' : 'attention'))));
+  useEffect(() => void see(onScreen), [onScreen]);
+  useEffect(() => void seeList(), [list]);
+}
+
+function useCalling(): void {
+  const { t } = useTranslation();
+  const unseen = useUnseenAlerts().elsewhere;
+  const isCalling = unseen.length > 0;
+  useEffect(() => {
+    if (!isCalling) return;
+    const stopRinging = ring();
+    return () => {
+      stopRinging();
+      void browserTab?.clearNotification();
+    };
+  }, [isCalling]);
+
+  const told = useRef(new Set<string>());
+  useEffect(() => {
+    const arrivals = unseen.filter(alert => !told.current.has(alert.key));
+    told.current = new Set(unseen.map(alert => alert.key));
+    const news = arrivals.length > 0 && alertNews(arrivals.some(isNewOrder) ? unseen : arrivals, t);
+    if (news) void browserTab?.notify(news.title, news.detail);
+  }, [unseen, t]);
+}
+
+function useTabTitle(): void {
+  const root = use(NavigationContainerRefContext)!;
+  const { name } = useShop();
+  const waiting = useRead('GET /stores/:id/summary').data?.newOrders;
+  useEffect(() => {
+    const retitle = (screen?: { title?: string }): void =>
+      browserTab?.setTitle((waiting ? `(${waiting}) ` : '') + [screen?.title, name].filter(Boolean).join(' · '));
+    retitle(root.getCurrentOptions());
+    return root.addListener('options', event => retitle(event.data.options));
+  }, [root, name, waiting]);
+}
+
+function ScreenKeptOn(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Everything that calls the seller to a new order, or to a refund or delivery that went wrong, whichever screen is open. */
+export function Alerts(): ReactElement {
+  useMarkingSeen();
+  useCalling();
+  useTabTitle();
+  const keepsScreenOn = useStore(useServices().alertMemory, memory => memory.keepsScreenOn);
+  const isAtCounter = useFrontRoute(({ name }) => name === 'Orders' || name === 'Pos');
+  // A browser lets go of the screen whenever its tab is hidden, so it is asked for again on each return.
+  const isInFront = useIsAppInFront();
+  // A sheet draws the banner itself, above its scrim.
+  const isCovered = useOpenWindows(count => count > 0);
+  return (
+    <>
+      {keepsScreenOn && isAtCounter && isInFront && <ScreenKeptOn />}
+      {!isCovered && <AlertBanner />}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ShopAlert } from '../../contract/alerts';
+import type { ShopOrder } from '../../contract/orderRecord';
+
+/** The most new orders that are announced at once. */
+export const MOST_ALERTS = 100;
+
+/** A buyer's order that nobody has answered. One that was accepted and then taken back has been looked at. */
+export const awaitsAnswer = (order: ShopOrder): boolean =>
+  order.status === 'new' && !order.unseen && order.buyerId !== null && !order.timeline.some(entry => entry.type === 'accepted');
+
+export const failedDeliveryKey = (deliveryId: string): string => `delivery_failed ${deliveryId}`;
+
+/** Why the order should call the seller over, if it should. */
+export function alertsOf(order: ShopOrder): ShopAlert[] {
+  const { id, number, customer, timeline, delivery } = order;
+  const alert = (kind: ShopAlert['kind'], key: string): ShopAlert => ({
+    kind,
+    key,
+    order: { id, number, customerName: customer?.name ?? null },
+  });
+  const troubles = order.attention.flatMap(({ code }) => {
+    if (code === 'delivery_failed' && delivery) return alert(code, failedDeliveryKey(delivery.id));
+    if (code !== 'refund_failed' && code !== 'refund_overdue') return [];
+    return alert(code, `${code} ${id} ${timeline.filter(entry => entry.type === code).length}`);
+  });
+  return awaitsAnswer(order) ? [alert('new_order', id), ...troubles] : troubles;
+}

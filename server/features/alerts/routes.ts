@@ -1,0 +1,31 @@
+import type { ShopAlert } from '@storefront/core/contract/alerts';
+import { alertsOf, MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
+import type { Api } from '../../http/api';
+import type { StoreScope } from '../../store/storeWriter';
+import { buyersWaiting, flaggedOrders, toOrder, type OrderRows } from '../orders/queries';
+import { refusedUnmatchedRefunds } from '../payments/queries';
+import { loadStore } from '../stores/queries';
+
+async function newestAlerts(rows: OrderRows): Promise<ShopAlert[]> {
+  return (await rows.orderBy('position', 'desc').limit(MOST_ALERTS).execute()).map(toOrder).flatMap(alertsOf);
+}
+
+async function listAlerts(scope: StoreScope): Promise<ShopAlert[]> {
+  const { notifications } = await loadStore(scope);
+  const waiting = notifications.newOrderAlert ? await newestAlerts(buyersWaiting(scope)) : [];
+  const flagged = await newestAlerts(flaggedOrders(scope));
+  const refused = await refusedUnmatchedRefunds(scope, MOST_ALERTS);
+  return [
+    ...waiting.filter(alert => alert.kind === 'new_order'),
+    ...flagged.filter(alert => alert.kind !== 'new_order'),
+    ...refused.map(({ id, refundAttempt }): ShopAlert => ({
+      kind: 'refund_failed',
+      key: `refund_failed ${id} ${refundAttempt}`,
+      order: null,
+    })),
+  ];
+}
+
+export function alertRoutes({ handle }: Api): void {
+  handle('GET /stores/:id/alerts', async call => ({ alerts: await listAlerts(call) }));
+}
