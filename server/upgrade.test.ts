@@ -132,8 +132,8 @@ test('old orders take the new actions', async () => {
 
 test('sign-ins last: a mailed code, and a refresh token', async () => {
   expect(await seller.post('/auth/verify', held.signIn)).toMatchObject({ storeId: null });
-  const renewed = await seller.post('/auth/refresh', { refreshToken: held.seller.refreshToken });
-  seller = clientFor(server.url, renewed.accessToken);
+  const renewed = async ({ refreshToken }) => clientFor(server.url, (await seller.post('/auth/refresh', { refreshToken })).accessToken);
+  [seller, buyer] = [await renewed(held.seller), await renewed(held.buyer)];
   expect(await seller.get(path)).toMatchObject({ name: 'Corner Pantry' });
 });
 
