@@ -8,6 +8,7 @@ import { useServices } from '../contexts/services';
 import { ShopProvider, useShop } from '../contexts/shop';
 import { useLiveReads } from './useLiveReads';
 import { useRead } from '../hooks/data/useRead';
+import { OtherAccountLink } from '../screens/signIn/OtherAccountLink';
 import SignInScreen from '../screens/signIn/SignInScreen';
 import { forgetOpenScreen } from '../services/device/incomingLinks';
 import { usePalette } from '../utils/theme';
@@ -71,5 +72,11 @@ export function Entrance(): ReactElement {
   // Otherwise the next sign-in would open on Settings.
   useEffect(() => void (hasLeft && forgetOpenScreen()), [hasLeft]);
   if (storeId === undefined) return <SignInScreen />;
-  return storeId === null ? <StoreSetupScreen /> : <LiveShop key={storeId} />;
+  return (
+    <>
+      {/* First, so that it reads the link before the navigator rewrites the address. */}
+      <OtherAccountLink />
+      {storeId === null ? <StoreSetupScreen /> : <LiveShop key={storeId} />}
+    </>
+  );
 }

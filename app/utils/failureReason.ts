@@ -10,6 +10,6 @@ const isTranslated = (code: string): code is keyof typeof refusals => Object.has
 export function failureReason(error: unknown): string {
   if (error instanceof InDoubt) return t('common.inDoubt');
   if (error instanceof Unreachable) return t('common.unreachable');
-  if (!(error instanceof Refusal) || error.status >= 500) return t('common.wentWrong');
+  if (!(error instanceof Refusal) || error.code === 'server_error') return t('common.wentWrong');
   return isTranslated(error.code) ? t(`refusals.${error.code}`) : error.message;
 }

@@ -51,8 +51,8 @@ export async function smtpMailer(url: string, from: string): Promise<Mailer> {
   const transport = createTransport({
     url,
     ...security,
-    connectionTimeout: 8 * SECOND,
-    greetingTimeout: 15 * SECOND,
+    // This covers the greeting and STARTTLS too.
+    connectionTimeout: 15 * SECOND,
     // RFC 5321 gives a server this long to answer DATA. Hanging up sooner sends the mail twice.
     socketTimeout: 10 * MINUTE,
   });

@@ -16,6 +16,7 @@ import { AlertCards } from './AlertCards';
 import { PayoutRow } from './PayoutRow';
 import { ProfileSheet } from './ProfileSheet';
 import { RatesSheet } from './RatesSheet';
+import { SignInsRow } from './SignInsRow';
 import { StoreSwitch } from './StoreSwitch';
 
 const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet };
@@ -73,6 +74,7 @@ export default function StoreSettingsScreen(): ReactElement {
 
       <AlertCards />
 
+      <SignInsRow />
       <AccountButtons queuedSales={queuedSales} money={money} />
       {OpenSheet && <OpenSheet onClose={() => setEditing(undefined)} />}
     </Screen>

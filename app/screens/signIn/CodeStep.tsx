@@ -1,3 +1,4 @@
+import { cleanSignInCode } from '@storefront/core/rules/text/codes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,14 +10,14 @@ import type { SignInFlow } from './useSignIn';
 import { showToast } from '../../services/toasts';
 import { FONT } from '../../utils/theme';
 
-const isCode = (typed: string): boolean => /^\d{6}$/.test(typed.replace(/[\s-]/g, ''));
+const isCode = (typed: string): boolean => /^\d{6}$/.test(cleanSignInCode(typed));
 
 export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, getValues } = flow.form;
   const email = getValues('email').trim();
   const printed = flow.health?.mail === false;
-  const submit = handleSubmit(flow.verify);
+  const submit = handleSubmit(() => flow.verify());
   const resend = async (): Promise<void> => {
     if (await flow.sendCode()) showToast({ title: t('account.resent') });
   };

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
-import { Notice } from '../../components/Notice';
 import { useServices } from '../../contexts/services';
 import type { SignInFlow } from './useSignIn';
 import { readServerUrl } from './serverUrl';
@@ -17,7 +16,6 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
 
   return (
     <>
-      {flow.expired && <Notice tone="warning" message={t('account.expired')} />}
       {editsServer && (
         <TextField
           control={control}

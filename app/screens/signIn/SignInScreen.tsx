@@ -5,15 +5,16 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { IconSquare } from '../../components/IconSquare';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useSignIn } from './useSignIn';
 import { SPACE } from '../../utils/theme';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
-import { HandoverStep } from './HandoverStep';
+import { LinkStep } from './LinkStep';
 
-const STEPS = { email: EmailStep, code: CodeStep, handover: HandoverStep };
+const STEPS = { email: EmailStep, code: CodeStep };
 
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +34,8 @@ export default function SignInScreen(): ReactElement {
             </Copy>
           </Stack>
           <Card style={styles.card}>
-            <Step flow={flow} />
+            {!!flow.notice && <Notice tone="warning" message={flow.notice} />}
+            {flow.link ? <LinkStep key={flow.link.code} flow={flow} link={flow.link} /> : <Step flow={flow} />}
           </Card>
         </Stack>
       </Screen>

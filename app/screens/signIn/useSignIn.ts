@@ -1,26 +1,30 @@
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/services';
-import { canHandOverToApp, watchSignInLinks } from '../../services/device/incomingLinks';
+import { awaitedCodeAddress, rememberAwaitedCode } from '../../repositories/awaitedCode';
 import { failureReason } from '../../utils/failureReason';
 import { showFieldErrors } from '../../utils/formErrors';
 import { readServerUrl } from './serverUrl';
 import type { SignInLink } from '../../utils/signInLink';
 import { useRead } from '../../hooks/data/useRead';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
+import { dropSignInLink, useSignInLink } from './useSignInLink';
 
 export interface SignInFlow {
-  /** `handover` asks whether a link should open in the app or stay in the browser. */
-  step: 'email' | 'code' | 'handover';
+  step: 'email' | 'code';
+  /** A link from a sign-in mail, which takes the step's place until it is used. */
+  link: SignInLink | undefined;
   form: UseFormReturn<SignInLink & { server: string }>;
   health: { demo: boolean; mail: boolean } | undefined;
-  expired: boolean;
+  /** Why the seller is back here, or has to wait. */
+  notice: string | undefined;
   sending: WriteProgress;
   verifying: WriteProgress;
   openingDemo: WriteProgress;
   sendCode: () => Promise<boolean>;
-  verify: () => void;
+  verify: (link?: SignInLink) => void;
   openDemo: () => void;
   startOver: () => void;
 }
@@ -30,39 +34,49 @@ export function useSignIn(): SignInFlow {
   const endedBy = useStore(session.state, state => state.endedBy);
   const [step, setStep] = useState<SignInFlow['step']>('email');
   const form = useForm({ defaultValues: { email: '', code: '', server: server.getState().url } });
-  const health = useRead('GET /health', { enabled: useStore(server, ({ url }) => url !== '') }).data;
+  const hasServer = useStore(server, ({ url }) => url !== '');
+  const health = useRead('GET /health', { enabled: hasServer }).data;
+  const link = useSignInLink();
+  const [notice, setNotice] = useState<string>();
 
   const sending = useWrite('POST /auth/email', {
     refresh: ['/health'],
-    onRefused: refusal => showFieldErrors(form, refusal),
+    onRefused(refusal) {
+      if (refusal.code !== 'too_often') return showFieldErrors(form, refusal);
+      setNotice(failureReason(refusal));
+      return true;
+    },
     onDone() {
+      rememberAwaitedCode(form.getValues('email'));
       form.resetField('code');
       setStep('code');
     },
   });
   const verifying = useWrite('POST /auth/verify', {
-    onDone: session.keep,
+    async onDone(tokens) {
+      rememberAwaitedCode(null);
+      dropSignInLink();
+      await session.keep(tokens);
+    },
     onRefused(refusal) {
+      if (link) setNotice(t('account.linkExpired'));
+      else form.setError('code', { message: failureReason(refusal) }, { shouldFocus: true });
+      dropSignInLink();
       setStep('code');
-      form.setError('code', { message: failureReason(refusal) }, { shouldFocus: true });
       return true;
     },
   });
   const openingDemo = useWrite('POST /auth/demo', { onDone: session.keep });
-
-  const verify = (): void => void verifying.run({ body: { email: form.getValues('email'), code: form.getValues('code') } });
   const openDemo = (): void => void openingDemo.run();
 
-  const onLink = useEffectEvent((link: SignInLink) => {
-    form.setValue('email', link.email);
-    form.setValue('code', link.code);
-    if (server.getState().url === '') return;
-    // A code works once, so a phone's browser must not use it before the seller has chosen where to sign in.
-    if (canHandOverToApp()) return setStep('handover');
+  useEffect(() => void (link && form.setValue('email', link.email)), [form, link]);
+
+  const resume = useEffectEvent((email: string | undefined) => {
+    if (!email || link || form.getValues('email') !== '') return;
+    form.setValue('email', email);
     setStep('code');
-    verify();
   });
-  useEffect(() => watchSignInLinks(link => onLink(link)), []);
+  useEffect(() => void awaitedCodeAddress().then(email => resume(email)), []);
 
   const entersByItself = health?.demo && endedBy !== 'seller';
   const onDemo = useEffectEvent(openDemo);
@@ -72,14 +86,22 @@ export function useSignIn(): SignInFlow {
     step,
     form,
     health,
-    expired: endedBy === 'server' && health?.demo !== true,
+    link: hasServer ? link : undefined,
+    notice: notice ?? (step === 'email' && endedBy === 'server' && !health?.demo ? t('account.expired') : undefined),
     sending,
     verifying,
     openingDemo,
-    verify,
+    verify: (body = { email: form.getValues('email'), code: form.getValues('code') }) => void verifying.run({ body }),
     openDemo,
-    startOver: () => setStep('email'),
+    startOver() {
+      rememberAwaitedCode(null);
+      dropSignInLink();
+      setNotice(undefined);
+      setStep('email');
+    },
     async sendCode() {
+      setNotice(undefined);
+      dropSignInLink();
       const { url, change } = server.getState();
       const typed = readServerUrl(form.getValues('server'));
       if (typed && typed !== url) await change?.(typed);

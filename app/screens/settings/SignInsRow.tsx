@@ -1,0 +1,83 @@
+import type { SignIn } from '@storefront/core/contract/accounts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../components/AwaitRead';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { StatusPill } from '../../components/StatusPill';
+import { useFormats } from '../../contexts/shop';
+import { useRead } from '../../hooks/data/useRead';
+import { useWrite } from '../../hooks/data/useWrite';
+import { showToast } from '../../services/toasts';
+
+function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn): ReactElement {
+  const { t } = useTranslation();
+  const { dateTime } = useFormats();
+  const times = [
+    t('account.signIns.since', { when: dateTime(signedInAt) }),
+    !current && t('account.signIns.lastUsed', { when: dateTime(lastUsedAt) }),
+  ];
+  return (
+    <ListRow
+      testID="sign-in"
+      icon={browser ? 'language' : 'smartphone'}
+      tone={current ? 'success' : 'neutral'}
+      title={
+        system
+          ? t(browser ? 'account.signIns.browser' : 'account.signIns.app', { browser: browser ?? '', system })
+          : t('account.signIns.unknown')
+      }
+      subtitle={times.filter(Boolean).join('\n')}
+    >
+      {current && <StatusPill tone="success" label={t('account.signIns.current')} />}
+    </ListRow>
+  );
+}
+
+function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const read = useRead('GET /account/sign-ins', { fresh: true });
+  const end = useWrite('POST /auth/sign-out-others', {
+    refresh: ['/sign-ins'],
+    onDone: () => showToast({ title: t('account.signIns.ended') }),
+  });
+  const count = read.data?.items.filter(({ current }) => !current).length ?? 0;
+  return (
+    <Sheet
+      title={t('account.signIns.title')}
+      onClose={onClose}
+      footer={count > 0 && <Button kind="danger" label={t('account.signIns.end', { count })} progress={end} onPress={() => end.run()} />}
+    >
+      <AwaitRead read={read}>
+        {({ items }) => (
+          <>
+            <Card rows>
+              {items.map(signIn => (
+                <DeviceRow key={signIn.id} {...signIn} />
+              ))}
+            </Card>
+            <Copy variant="small" color="muted">
+              {t(count > 0 ? 'account.signIns.warning' : 'account.signIns.onlyThis')}
+            </Copy>
+          </>
+        )}
+      </AwaitRead>
+    </Sheet>
+  );
+}
+
+export function SignInsRow(): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Card rows>
+        <ListRow icon="devices" title={t('account.signIns.title')} subtitle={t('account.signIns.hint')} onPress={() => setOpen(true)} />
+      </Card>
+      {isOpen && <SignInsSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
