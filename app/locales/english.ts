@@ -15,6 +15,7 @@ import { packing } from './en/packing';
 import { pause } from './en/pause';
 import { pos } from './en/pos';
 import { refusals } from './en/refusals';
+import { runs } from './en/runs';
 import { services } from './en/services';
 import { settings } from './en/settings';
 import { setup } from './en/setup';
@@ -38,6 +39,7 @@ export const english = {
   pause,
   pos,
   refusals,
+  runs,
   services,
   settings,
   setup,

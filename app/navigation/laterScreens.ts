@@ -17,6 +17,9 @@ import OrdersScreen from '../screens/orders/list/OrdersScreen';
 import PickListScreen from '../screens/orders/picking/PickListScreen';
 import PosScreen from '../screens/pos/PosScreen';
 import ProductEditorScreen from '../screens/catalog/ProductEditorScreen';
+import RunScreen from '../screens/delivery/runs/RunScreen';
+import RunsScreen from '../screens/delivery/runs/RunsScreen';
+import SendRunScreen from '../screens/delivery/runs/SendRunScreen';
 import ServiceEditorScreen from '../screens/service/ServiceEditorScreen';
 import StockHistoryScreen from '../screens/catalog/StockHistoryScreen';
 import StoreSettingsScreen from '../screens/settings/StoreSettingsScreen';
@@ -30,6 +33,9 @@ export const LATER_SCREENS = {
   NewOrder: NewOrderScreen,
   PickList: PickListScreen,
   DeliveryRequest: DeliveryRequestScreen,
+  SendRun: SendRunScreen,
+  Runs: RunsScreen,
+  Run: RunScreen,
   ProductEditor: ProductEditorScreen,
   StockHistory: StockHistoryScreen,
   ServiceEditor: ServiceEditorScreen,

@@ -24,6 +24,10 @@ export type StackRoutes = {
   NewOrder: undefined;
   PickList: { day?: string } | undefined;
   DeliveryRequest: { orderId: string };
+  /** `orders` holds ids, parted by commas. */
+  SendRun: { orders?: string } | undefined;
+  Runs: undefined;
+  Run: { runId: string };
   ProductEditor: { productId?: string } | undefined;
   StockHistory: { productId: string };
   ServiceEditor: { serviceId?: string } | undefined;

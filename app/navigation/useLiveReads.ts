@@ -10,15 +10,16 @@ import { useStoreEvents } from '../hooks/data/useStoreEvents';
  */
 const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
   'order.placed': ['/summary', '/alerts'],
-  'order.changed': ['/summary', '/alerts', '/deliveries', '/pick-list'],
+  'order.changed': ['/summary', '/alerts', '/deliveries', '/runs', '/pick-list'],
   'booking.placed': ['/summary', '/bookings', '/free-times'],
   'booking.changed': ['/summary', '/bookings', '/free-times'],
-  'product.changed': ['/summary', '/products'],
+  'product.changed': ['/summary', '/products', '/runs/plan'],
   'service.changed': ['/summary', '/services', '/bookings'],
   'customer.changed': ['/customers', '/bookings', '/gift-cards'],
   'coupon.changed': ['/coupons'],
   'gift_card.changed': ['/gift-cards'],
   'payment.changed': ['/summary', '/alerts', '/payments'],
+  'run.changed': ['/runs'],
   'store.changed': [],
   'feed.reset': ['/'],
 };

@@ -82,10 +82,15 @@ export const listQuery = z.object({
 
 export const shortLine = z.object({ lineId: z.string(), productId: z.string(), needed: z.int(), available: z.int() });
 
-const deliveryBlocker = z.object({
+export const deliveryBlocker = z.object({
   problem: z.enum(['not_shippable', 'no_weight', 'dropoff_not_found', 'pickup_not_found']),
   name: z.string().describe("The product's name, or the address"),
   productId: z.string().optional(),
+  weightGrams: z.int().optional().describe('For `not_shippable`: the weight that the product has'),
+  inTown: z
+    .object({ town: z.string(), address: z.string() })
+    .optional()
+    .describe("For `dropoff_not_found`: the address with the store's own town added, if that is found"),
 });
 
 export const refusalBody = z

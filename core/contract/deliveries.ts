@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import {
   amount,
+  deliveryBlocker,
   latitude,
   listQuery,
   longitude,
@@ -10,22 +11,32 @@ import {
   point,
   recordId,
   requiredText,
+  text,
   timestamp,
   wholeDropoffPoint,
   type EndpointTable,
 } from './common';
 import { collectMethod, deliveryStage } from './orderRecord';
 import { onOrder, orderAction } from './orders';
+import { placeSource } from './places';
+import { productRecord } from './products';
 
 const townOnly = z.boolean().describe('The point is the centre of the town, not the address');
+
+export const placeMatch = z
+  .object({ name: z.string(), source: placeSource })
+  .nullable()
+  .describe('The town or house that the address was matched to. Null if it came with coordinates');
 
 const trip = z.object({
   pickup: point,
   pickupAddress: z.string(),
   pickupApproximate: townOnly,
+  pickupMatch: placeMatch,
   dropoff: point,
   dropoffAddress: z.string(),
   dropoffApproximate: townOnly,
+  dropoffMatch: placeMatch,
   distanceMeters: z.int().describe('In a straight line'),
   weightGrams: z.int(),
 });
@@ -38,10 +49,11 @@ const deliveryRecord = trip
     id: z.string(),
     storeId: z.string(),
     orderId: z.string(),
+    runId: z.string(),
     quote,
     status: deliveryStage,
     courierRef: z.string().nullable(),
-    driverUrl: z.string().nullable().describe('Null once the delivery has ended'),
+    driverUrl: z.string().nullable().describe("Its run's link. Null once the delivery has ended"),
     reason: z.string().nullable().describe('Why it failed or was called off'),
     createdAt: timestamp,
     updatedAt: timestamp,
@@ -49,6 +61,24 @@ const deliveryRecord = trip
   .meta({ id: 'Delivery' });
 
 const deliveryUpdate = z.object({ status: deliveryStage, collect: collectMethod.nullish(), reason: optionalText(LIMITS.note) });
+
+const deliveryCheck = z.object({
+  blockers: z.array(deliveryBlocker),
+  distanceMeters: z.int().nullable().describe('Null while either end is not found'),
+});
+
+const shown = z.coerce.number().int().min(0).optional();
+
+/** A form on the driver's page. `due`, `units` and `turn` are what the page showed. */
+export const driverReport = z.object({
+  status: z.enum(['picked_up', 'delivered', 'failed', 'gave_back']),
+  stop: recordId.optional(),
+  collect: z.enum(['cash', 'card', 'none']).optional(),
+  reason: text(LIMITS.note).optional(),
+  due: shown,
+  units: shown,
+  turn: shown,
+});
 
 const newAddress = orderAction
   .extend({ deliveryAddress: requiredText(LIMITS.address), deliveryLat: latitude.nullish(), deliveryLng: longitude.nullish() })
@@ -82,6 +112,22 @@ export const deliveryEndpoints = {
     summary: 'Set the drop-off address, in place of any old one and its coordinates. A pickup order becomes a delivery order',
     body: newAddress,
   },
+  'GET /stores/:id/orders/:orderId/delivery-check': {
+    summary: 'What would stand in the way of delivering an order, also before it is accepted',
+    access: 'owner',
+    response: deliveryCheck,
+  },
+  'POST /stores/:id/shipping-weights': {
+    summary: 'Mark products shippable and give each its weight, all or none',
+    access: 'owner',
+    body: z.object({
+      lines: z
+        .array(z.object({ productId: recordId, weightGrams: z.int().min(0).max(LIMITS.weightGrams) }))
+        .min(1)
+        .max(LIMITS.orderLines),
+    }),
+    response: z.object({ items: z.array(productRecord) }),
+  },
 } satisfies EndpointTable;
 
 export type Trip = z.output<typeof trip>;
@@ -89,4 +135,6 @@ export type DeliveryQuote = z.output<typeof deliveryQuote>;
 export type ShopDelivery = z.output<typeof deliveryRecord>;
 export type DeliveryStage = z.output<typeof deliveryStage>;
 export type DeliveryUpdate = z.output<typeof deliveryUpdate>;
+export type DeliveryCheck = z.output<typeof deliveryCheck>;
+export type DriverReport = z.output<typeof driverReport>;
 export type NewAddress = z.output<typeof newAddress>;

@@ -13,6 +13,7 @@ import { placeEndpoints } from './places';
 import { posEndpoints } from './pos';
 import { preparingEndpoints } from './preparing';
 import { productEndpoints } from './products';
+import { runEndpoints } from './runs';
 import { serviceEndpoints } from './services';
 import { storeEndpoints } from './stores';
 import { takingsEndpoints } from './takings';
@@ -34,6 +35,7 @@ export const ENDPOINTS = {
   ...posEndpoints,
   ...preparingEndpoints,
   ...productEndpoints,
+  ...runEndpoints,
   ...serviceEndpoints,
   ...storeEndpoints,
   ...takingsEndpoints,

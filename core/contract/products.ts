@@ -33,7 +33,7 @@ const edit = fields
     error: 'Name the count that the new stock replaces.',
   });
 
-const productRecord = z
+export const productRecord = z
   .object({
     id: z.string(),
     storeId: z.string(),

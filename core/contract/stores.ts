@@ -84,6 +84,7 @@ const storeEvent = z.object({
     'coupon.changed',
     'gift_card.changed',
     'payment.changed',
+    'run.changed',
     'store.changed',
     'feed.reset',
   ]),
@@ -94,7 +95,7 @@ const storeEvent = z.object({
   number: z.int().optional(),
   customerName: z.string().optional(),
   bySeller: z.boolean().optional(),
-  recordId: z.string().optional().describe('The booking, product, service, customer, coupon or gift card'),
+  recordId: z.string().optional().describe('The booking, product, service, customer, coupon, gift card or run'),
 });
 
 export const storeEndpoints = {

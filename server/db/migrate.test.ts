@@ -2,6 +2,7 @@ import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { useScratchPaths } from '../testing/cluster';
+import { driverOf } from '../testing/deliveries';
 import { startCommand } from '../testing/process';
 import { problemsIn, scratchDatabase, startTestServer } from '../testing/server';
 import { signIn } from '../testing/shop';
@@ -65,6 +66,13 @@ test.each(readdirSync(RELEASES))('the data of release %s opens whole, and work g
     const [waiting] = (await seller.get(`${path}/orders?tab=new&q=jam`)).items;
     await seller.post(`/orders/${waiting.id}/accept`);
     expect((await seller.get(`${path}/products/${product.id}`)).stock).toBe(product.stock - 2);
+
+    // The link that a driver was given before the upgrade.
+    const [, driverKey] = /insert into "(?:deliveries|runs)" values .*?'([\w-]{43})'/.exec(readFileSync(`${RELEASES}/${name}`, 'utf8'));
+    const [delivery] = (await seller.get(`${path}/deliveries`)).items;
+    const press = await driverOf(`${server.url}/driver/${driverKey}`).stop(delivery.id);
+    await press({ status: 'delivered', collect: 'cash' });
+    expect((await seller.get(`${path}/runs`)).items).toMatchObject([{ stops: [{ status: 'delivered' }] }]);
     await server.runJobs();
     expect(await problemsIn(database)).toEqual([]);
   } finally {

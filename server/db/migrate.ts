@@ -15,6 +15,7 @@ import { addDataSafety } from './migrations/0011-data-safety';
 import { addOrderTimes } from './migrations/0012-order-times';
 import { addAlerts } from './migrations/0014-alerts';
 import { guardSignInsAndOutbox } from './migrations/0015-sign-ins-and-outbox';
+import { createRuns } from './migrations/0017-runs';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
 
 /** Run in order of name. One that has been released never changes. */
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0012-order-times': addOrderTimes,
   '0014-alerts': addAlerts,
   '0015-sign-ins-and-outbox': guardSignInsAndOutbox,
+  '0017-runs': createRuns,
   '0018-stock-and-pause': addStockAndPause,
 };
 

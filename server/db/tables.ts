@@ -139,8 +139,10 @@ export interface Tables {
   };
   payoutAccounts: { storeId: string; gateway: string; holder: string; masked: string };
 
-  /** `trip` is JSON. `driverKey` is the secret in the driver's link, and is erased when the delivery ends. */
-  deliveries: Omit<ShopDelivery, keyof Trip | 'driverUrl'> & Listed & { trip: string; driverKey: string | null };
+  /** `driverKey` is the secret in the driver's link. It is null for a delivery that had ended in release 0.1.0. */
+  runs: { id: string; storeId: string; driverKey: string | null; createdAt: string; sortKey: string };
+  /** `trip` is JSON, and `place` is the stop's place in its run. */
+  deliveries: Omit<ShopDelivery, keyof Trip | 'driverUrl'> & Listed & { trip: string; place: number };
   /** A quote holds for one version of its order. Confirming it changes the order, so it works once. */
   deliveryQuotes: { id: string; storeId: string; orderId: string; orderVersion: number; quote: number; trip: string; expiresAt: string };
 

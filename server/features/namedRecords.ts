@@ -11,6 +11,7 @@ import { loadBooking } from './bookings/queries';
 import { loadCoupon } from './coupons/queries';
 import { loadCustomer } from './customers/queries';
 import { loadDelivery } from './deliveries/queries';
+import { loadRun } from './deliveries/runQueries';
 import { loadGiftCard } from './giftCards/queries';
 import { loadBuyerOrder, loadOrder } from './orders/queries';
 import { loadProduct, productsById } from './products/queries';
@@ -31,6 +32,7 @@ const IN_PATH: Record<string, Loader> = {
   '/stores/:id/customers/:customerId': loadCustomer,
   '/stores/:id/gift-cards/:giftCardId': loadGiftCard,
   '/stores/:id/products/:productId': loadProduct,
+  '/stores/:id/runs/:runId': loadRun,
   '/stores/:id/services/:serviceId': loadService,
 };
 

@@ -7,8 +7,8 @@ import { newSecret } from '../secrets';
 export interface Courier {
   /** The seller's cost, in minor units. It runs outside any transaction. */
   quote(trip: Trip, store: ShopStore): Promise<number>;
-  /** Names a confirmed delivery, and gives the secret in its driver's link. It runs in the transaction, so it waits for nothing. */
-  dispatch(trip: Trip): { courierRef: string | null; driverKey: string };
+  /** Names a confirmed run, and gives the secret in its driver's link. It runs in the transaction, so it waits for nothing. */
+  dispatch(trips: Trip[]): { courierRef: string | null; driverKey: string };
 }
 
 /** The seller's own driver, at the store's own rates. */

@@ -12,18 +12,27 @@ body { margin: 0; background: var(--ground); color: var(--ink); font: 16px/1.4 s
 header { padding: 16px; background: #1565c0; color: #fff; text-align: center; }
 h1 { margin: 0; font-size: 20px; }
 h2, .soft { margin: 0; color: var(--soft); font-size: 14px; }
-main, form, section { display: grid; gap: 8px; }
+h3 { margin: 0; font-size: 18px; }
+ul { margin: 0; padding: 8px 0; border-block: 2px solid var(--ground); list-style: none; }
+main, form, section, label { display: grid; gap: 8px; }
 main { max-width: 480px; margin: auto; padding: 16px; gap: 16px; }
-section { padding: 16px; border-radius: 8px; background: var(--card); }
+section { padding: 16px; border-radius: 8px; background: var(--card); scroll-margin: 16px; }
 p { margin: 0; }
 a { display: inline-flex; align-items: center; min-height: 44px; color: var(--primary); }
 .amount { font-size: 30px; font-weight: 700; }
+.links { display: flex; flex-wrap: wrap; align-items: center; column-gap: 24px; }
+.pair { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
+:popover-open { display: grid; gap: 8px; inset: auto 0 0; width: min(100%, 480px); max-height: 100%; margin: 0 auto; padding: 16px;
+  border: 0; border-radius: 16px 16px 0 0; background: var(--card); color: inherit; }
+::backdrop { background: #0009; }
+.done { color: var(--pay); font-weight: 600; }
 .warning { color: var(--danger); font-weight: 600; }
 input, button { min-height: 48px; padding: 8px 16px; border: 1px solid var(--soft); border-radius: 8px; font: inherit; }
 button { border-color: transparent; background: var(--primary); color: var(--on); font-weight: 600; cursor: pointer; }
 button:active { opacity: 0.7; }
 button.pay { background: var(--pay); }
 button.plain, button.danger { border-color: currentColor; background: none; color: var(--primary); }
+button.quiet { background: none; color: var(--primary); }
 button:disabled { background: none; color: var(--soft); cursor: default; }
 button.danger { color: var(--danger); }
 `;

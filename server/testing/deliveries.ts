@@ -22,6 +22,7 @@ export async function withDeliveries(shop: Awaited<ReturnType<typeof openShop>>)
     tryRequest: (order, body = {}, headers?) => seller.send('POST', '/deliveries', { orderId: order.id, ...body }, headers),
     tryMove: (delivery, status: string, body = {}) => seller.send('POST', `/deliveries/${delivery.id}/status`, { status, ...body }),
     move: (delivery, status: string, body = {}) => seller.post(`/deliveries/${delivery.id}/status`, { status, ...body }),
+    tryRun: (orders, body = {}) => seller.send('POST', `${shop.path}/runs`, { orderIds: orders.map(order => order.id), ...body }),
     async outForDelivery(fields?) {
       const order = await accepted(undefined, fields);
       const delivery = await send(order);
@@ -31,3 +32,21 @@ export async function withDeliveries(shop: Awaited<ReturnType<typeof openShop>>)
 }
 
 export const openDeliveringShop = async (site: Site, storeFields?) => withDeliveries(await openShop(site, storeFields));
+
+/** A browser at a driver's link. */
+export function driverOf(url: string) {
+  async function send(form?: Record<string, string>) {
+    const response = await fetch(url, form && { method: 'POST', body: new URLSearchParams(form) });
+    return { status: response.status, page: await response.text() };
+  }
+  return {
+    open: () => send(),
+    send,
+    /** Loads the page, and returns a function that sends a stop's form with the hidden fields that this page had. */
+    async stop(deliveryId: string) {
+      const [section = ''] = (await send()).page.split(`id="stop-${deliveryId}"`)[1].split('</section>');
+      const shown = Object.fromEntries([...section.matchAll(/type="hidden" name="(\w+)" value="(.*?)"/g)].map(match => match.slice(1)));
+      return (form: Record<string, string>) => send({ ...shown, ...form });
+    },
+  };
+}

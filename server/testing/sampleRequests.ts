@@ -30,6 +30,7 @@ function paramsFor(route: string, shop: FurnishedShop) {
     refunds: shop.refunded.refunds[0],
     ...(route.endsWith('/correct') && { orders: shop.partPaid, payments: shop.partPaid.payments[0] }),
     deliveries: shop.delivery,
+    runs: { id: shop.delivery.runId },
     bookings: shop.booking,
   };
   const catalog = {
@@ -102,6 +103,10 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'POST /orders/{id}/customer': { customerId },
     'POST /deliveries': shop.quote,
     'POST /deliveries/{id}/status': { status: 'assigned' },
+    'POST /stores/{id}/shipping-weights': { lines: [{ productId: product.id, weightGrams: 300 }] },
+    'POST /stores/{id}/runs/plan': { orderIds: [shop.quote.orderId] },
+    'POST /stores/{id}/runs': { orderIds: [shop.quote.orderId], keepOrder: true },
+    'PATCH /stores/{id}/runs/{runId}': { orderIds: [shop.delivery.orderId] },
     'POST /pos/orders': { ...sale, paymentRef },
     'POST /pos/charge': { ...sale, paymentRef, paymentMethod: 'card', giftCardCode: undefined },
     'POST /stores/{id}/till': { offlineIds: [shop.sale.offlineId] },

@@ -274,6 +274,7 @@ export const orders = {
   flags: {
     refund_failed: 'Refund failed',
     delivery_failed: 'Delivery failed',
+    driver_overpaid: 'Driver took too much',
     mail_failed: 'Buyer was not mailed',
     refund_overdue: 'Refund unanswered',
     gift_card_void: 'Gift card is void',
@@ -289,6 +290,8 @@ export const orders = {
     refund_failed: 'Retry it, or return the money by hand.',
     refund_overdue: 'The payment service has not confirmed {{amount}}. It is sent again until it answers, so do not return it by hand.',
     delivery_failed: 'Send the order again, switch it to pickup, or cancel it.',
+    driver_overpaid:
+      'The driver took {{amount}} that was not due, and their page asks them to give it back. Dismiss this if you return it yourself.',
     mail_failed: 'This mail could not be sent. Tell the buyer some other way.',
     gift_card_void: '{{amount}} went back to a card that is void. Issue a new card if the buyer should have it.',
     stock_short: 'The sale was made while stock showed fewer. Count the shelf and correct the stock.',
@@ -320,6 +323,8 @@ export const orders = {
     delivery_picked_up: 'Picked up by the driver',
     delivery_failed: 'Delivery failed',
     delivery_cancelled: 'Delivery called off',
+    driver_overpaid: 'The driver took more than was due',
+    driver_gave_back: 'The driver gave it back',
     fulfilled: 'Fulfilled',
     cancelled: 'Cancelled',
     cancelled_by_buyer: 'Cancelled by the buyer',

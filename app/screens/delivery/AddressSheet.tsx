@@ -1,14 +1,17 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { TapShield } from '../../components/TapShield';
 import { useShop } from '../../contexts/shop';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { useTapPause } from '../../hooks/ui/useTapPause';
 import { readPoint } from './coordinates';
 import type { TripEnd } from './tripWords';
 
@@ -27,22 +30,36 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
   const saved = isPickup
     ? formValues(store.pickupAddress, store.lat, store.lng)
     : formValues(order.deliveryAddress, order.deliveryLat, order.deliveryLng);
-  const { control, handleSubmit, formState, getValues, setValue } = useForm({ defaultValues: saved });
+  const { control, handleSubmit, formState, getValues } = useForm({ defaultValues: saved });
+  const [asksAboutPin, setAsksAboutPin] = useState(false);
 
-  const save = handleSubmit(({ address, point }) => {
+  async function send(point: string): Promise<void> {
+    const address = getValues('address');
     const { lat = null, lng = null } = readPoint(point) ?? {};
-    if (isPickup) return savePickup.run({ body: { pickupAddress: address, lat, lng } }).then(({ ok }) => ok && onClose());
-    return saveDropoff.run(order, { deliveryAddress: address, deliveryLat: lat, deliveryLng: lng });
-  });
-  // The old coordinates would put the marker at the old address.
-  const dropOldPoint = (): void => void (getValues('point') === saved.point && setValue('point', ''));
+    setAsksAboutPin(false);
+    if (!isPickup) return saveDropoff.run(order, { deliveryAddress: address, deliveryLat: lat, deliveryLng: lng });
+    if ((await savePickup.run({ body: { pickupAddress: address, lat, lng } })).ok) onClose();
+  }
+  // Only the seller knows whether new words mean a new place, or just "Apt 4".
+  const save = handleSubmit(({ address, point }) =>
+    saved.point && point === saved.point && address.trim() !== saved.address ? setAsksAboutPin(true) : send(point)
+  );
+  const footer = asksAboutPin ? (
+    <Notice icon="place" title={t('delivery.pin.title')} message={t('delivery.pin.message')}>
+      <Button compact label={t('delivery.pin.keep')} onPress={handleSubmit(({ point }) => send(point))} />
+      <Button compact kind="secondary" label={t('delivery.pin.drop')} onPress={handleSubmit(() => send(''))} />
+    </Notice>
+  ) : (
+    <Button label={t('common.save')} progress={isPickup ? savePickup : saveDropoff} onPress={save} />
+  );
+  const paused = useTapPause(asksAboutPin);
 
   return (
     <Sheet
       title={t(`delivery.edit.${end}`)}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} progress={isPickup ? savePickup : saveDropoff} onPress={save} />}
+      footer={<TapShield up={paused}>{footer}</TapShield>}
     >
       <TextField
         control={control}
@@ -51,7 +68,6 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
         most={LIMITS.address}
         label={t('delivery.address')}
         hint={t(`delivery.addressHint.${end}`)}
-        onChangeText={dropOldPoint}
       />
       <TextField
         control={control}
@@ -59,6 +75,7 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
         optional
         autoCorrect={false}
         label={t('delivery.point')}
+        onChangeText={() => setAsksAboutPin(false)}
         hint={t('delivery.pointHint')}
         check={text => (readPoint(text) ? undefined : t('delivery.notAPoint'))}
         onSubmitEditing={save}

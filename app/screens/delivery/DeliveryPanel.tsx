@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import type { ReactElement } from 'react';
@@ -18,6 +19,7 @@ import { distanceOf, weightOf } from './tripWords';
 /** The order's latest delivery, if it has had one. Its status comes from the order, so it is as live as the order is. */
 export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { money } = useFormats();
   const {
     data: record,
@@ -36,13 +38,22 @@ export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | n
           </Copy>
         )}
         <DeliverySteps order={order} status={status} />
-        {isLive(status) && record?.driverUrl && <DriverLink url={record.driverUrl} orderNumber={order.number} />}
+        {isLive(status) && record?.driverUrl && <DriverLink url={record.driverUrl} />}
         {isLive(status) && !record && error && (
           <Notice tone="warning" title={t('delivery.noLink')} message={failureReason(error)}>
             <Button compact kind="secondary" label={t('common.retry')} onPress={retry} />
           </Notice>
         )}
         {isLive(status) && <DeliveryActions key={id} order={order} id={id} status={status} />}
+        {!!record?.runId && (
+          <Button
+            compact
+            kind="quiet"
+            icon="route"
+            label={t('runs.open')}
+            onPress={() => navigation.navigate('Run', { runId: record.runId })}
+          />
+        )}
       </Stack>
     </Card>
   );

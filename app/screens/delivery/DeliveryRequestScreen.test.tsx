@@ -72,7 +72,7 @@ onEachPhone('the delivery request', () => {
       replies: { 'GET /deliveries/:id': { ...TRIP, driverUrl: 'https://shop.test/driver/key' } },
     });
     fireEvent.press(await screen.findByRole('button', { name: 'Share link' }));
-    expect(share).toHaveBeenLastCalledWith({ message: 'Delivery for Corner Bakery, order #1001: https://shop.test/driver/key' });
+    expect(share).toHaveBeenLastCalledWith({ message: 'Deliveries for Corner Bakery: https://shop.test/driver/key' });
   });
 });
 

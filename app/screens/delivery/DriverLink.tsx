@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { useShop } from '../../contexts/shop';
 import { copyText } from '../../services/device/clipboard';
 
-export function DriverLink({ url, orderNumber }: { url: string; orderNumber: number }): ReactElement {
+export function DriverLink({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const store = useShop();
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
@@ -14,7 +14,7 @@ export function DriverLink({ url, orderNumber }: { url: string; orderNumber: num
   const copy = (): Promise<void> => copyText(url, t('delivery.copied'));
 
   async function share(): Promise<void> {
-    const message = t('delivery.invitation', { store: store.name, number: orderNumber, url });
+    const message = t('delivery.invitation', { store: store.name, url });
     // A browser reports a share sheet that was closed as an error.
     await Share.share({ message }).catch((error: Error) => (error.name === 'AbortError' ? undefined : copy()));
   }

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TapShield } from '../../components/TapShield';
@@ -15,11 +14,12 @@ import { useStalled } from '../../hooks/data/useStalled';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { useWrite } from '../../hooks/data/useWrite';
 import { useOrderSheets } from '../orders/sheets/useOrderSheets';
+import { AddressNotice } from './AddressNotice';
 import { AddressSheet } from './AddressSheet';
-import { BlockerNotice } from './BlockerNotice';
 import { QuoteCard } from './QuoteCard';
 import { TripCard } from './TripCard';
 import type { TripEnd } from './tripWords';
+import { WeightsForm } from './WeightsForm';
 
 export function RequestView({ order }: { order: ShopOrder }): ReactElement {
   const { t } = useTranslation();
@@ -72,16 +72,10 @@ export function RequestView({ order }: { order: ShopOrder }): ReactElement {
               <QuoteCard quote={data.quote} due={order.due} />
             </>
           ) : (
-            <Card title={t('delivery.blockedTitle')}>
-              {data.blockers.map(blocker => (
-                <BlockerNotice
-                  key={`${blocker.problem} ${blocker.productId}`}
-                  blocker={blocker}
-                  onEditAddress={setEditing}
-                  onProductFixed={answer.retry}
-                />
-              ))}
-            </Card>
+            <>
+              <WeightsForm blockers={data.blockers} onSaved={answer.retry} />
+              {data.blockers.map(blocker => !blocker.productId && <AddressNotice key={blocker.problem} order={order} blocker={blocker} />)}
+            </>
           )
         }
       </AwaitRead>

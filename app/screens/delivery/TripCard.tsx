@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
+import { PlaceCredits } from '../../components/PlaceCredits';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { SPACE } from '../../utils/theme';
@@ -15,24 +16,32 @@ import { TRIP_ENDS, type TripEnd } from './tripWords';
 export function TripCard({ trip, onEdit }: { trip: Trip; onEdit?: (end: TripEnd) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card rows>
-      <TripMap trip={trip} />
-      {TRIP_ENDS.map(end => (
-        <Stack key={end} row gap="md" style={styles.end}>
-          <EndMarker end={end} />
-          <Stack grow gap="none">
-            <Copy variant="caption" color="muted">
-              {t(`delivery.${end}`)}
-            </Copy>
-            <Stack gap="xs">
-              <Copy>{trip[`${end}Address`]}</Copy>
-              {trip[`${end}Approximate`] && <StatusPill tone="warning" icon="location-searching" label={t('delivery.approximate')} />}
+    <>
+      <Card rows>
+        <TripMap trip={trip} />
+        {TRIP_ENDS.map(end => (
+          <Stack key={end} row gap="md" style={styles.end}>
+            <EndMarker end={end} />
+            <Stack grow gap="none">
+              <Copy variant="caption" color="muted">
+                {t(`delivery.${end}`)}
+              </Copy>
+              <Stack gap="xs">
+                <Copy>{trip[`${end}Address`]}</Copy>
+                {trip[`${end}Match`] && (
+                  <Copy variant="small" color="muted">
+                    {t('delivery.matched', { name: trip[`${end}Match`]?.name ?? '' })}
+                  </Copy>
+                )}
+                {trip[`${end}Approximate`] && <StatusPill tone="warning" icon="location-searching" label={t('delivery.approximate')} />}
+              </Stack>
             </Stack>
+            {onEdit && <IconButton icon="edit" color="primary" label={t(`delivery.edit.${end}`)} onPress={() => onEdit(end)} />}
           </Stack>
-          {onEdit && <IconButton icon="edit" color="primary" label={t(`delivery.edit.${end}`)} onPress={() => onEdit(end)} />}
-        </Stack>
-      ))}
-    </Card>
+        ))}
+      </Card>
+      <PlaceCredits matches={[trip.pickupMatch, trip.dropoffMatch]} />
+    </>
   );
 }
 

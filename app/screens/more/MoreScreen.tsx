@@ -7,6 +7,7 @@ import type { TabProps } from '../../navigation/routes';
 
 const MENU = [
   { route: 'Bookings', icon: 'event', tone: 'info' },
+  { route: 'Runs', icon: 'local-shipping', tone: 'info' },
   { route: 'Customers', icon: 'people-outline', tone: 'success' },
   { route: 'Coupons', icon: 'local-offer', tone: 'warning' },
   { route: 'GiftCards', icon: 'card-giftcard', tone: 'danger' },

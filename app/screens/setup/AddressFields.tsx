@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
-import { PlaceCredit } from '../../components/PlaceCredit';
+import { PlaceCredits } from '../../components/PlaceCredits';
 import type { PickupLocator } from './usePickupLocator';
 
 /** The pickup address, in the form above it. An empty one is filled in from the phone's position, if that is allowed. */
@@ -33,7 +33,7 @@ export function AddressFields({ locator: { status, source, locate } }: { locator
         hint={t('setup.addressHint')}
         autoComplete="street-address"
       />
-      {source && <PlaceCredit source={source} />}
+      <PlaceCredits matches={[{ source }]} />
       {(status === 'denied' || status === 'unknown' || status === 'approximate') && <Notice message={t(`setup.located.${status}`)} />}
       {status !== 'denied' && (
         <Button kind="secondary" icon="my-location" label={t('setup.useLocation')} busy={status === 'locating'} onPress={fillIn} />

@@ -1,5 +1,5 @@
-import type { DeliveryBlocker } from '../../contract/common';
-import type { Trip } from '../../contract/deliveries';
+import type { DeliveryBlocker, Point } from '../../contract/common';
+import type { DeliveryCheck, Trip } from '../../contract/deliveries';
 import type { ShopOrder } from '../../contract/orderRecord';
 import type { Place } from '../../contract/places';
 import type { ShopProduct } from '../../contract/products';
@@ -11,6 +11,17 @@ import { remainingQty } from '../orders/orderFacts';
 import { conflict, type Refusal } from '../refusal';
 
 type Catalog = ReadonlyMap<string, Pick<ShopProduct, 'name' | 'shippable' | 'weightGrams'> & { deleted: boolean }>;
+
+/** Coordinates that came with an address, or the place that the geocoder matched it to. */
+export type Spot = Point | Place;
+
+/** An end is null if it was not found. */
+export interface TripEnds {
+  pickupAddress: string;
+  pickup: Spot | null;
+  dropoff: Spot | null;
+  inTown?: DeliveryBlocker['inTown'];
+}
 
 const PROBLEMS: Record<DeliveryBlocker['problem'], (name: string) => string> = {
   not_shippable: name => `${name} is not shippable.`,
@@ -26,8 +37,9 @@ function productBlockers({ lines }: ShopOrder, catalog: Catalog): DeliveryBlocke
     // A deleted product can no longer be edited, so holding it to the rule would strand the order.
     if (!product || product.deleted) return [];
     const blockers: DeliveryBlocker[] = [];
-    if (!product.shippable) blockers.push({ problem: 'not_shippable', productId, name: product.name });
-    if (product.weightGrams === null) blockers.push({ problem: 'no_weight', productId, name: product.name });
+    const { name, weightGrams } = product;
+    if (!product.shippable) blockers.push({ problem: 'not_shippable', productId, name, ...(weightGrams !== null && { weightGrams }) });
+    if (weightGrams === null) blockers.push({ problem: 'no_weight', productId, name });
     return blockers;
   });
 }
@@ -40,20 +52,31 @@ export function requireShippable(order: ShopOrder, catalog: Catalog): void {
   if (blockers.length > 0) throw notDeliverable(blockers);
 }
 
-/** What a courier would carry, and where. Refuses with all that is missing, so that the seller can fix it in one go. */
-export function planTrip(order: ShopOrder, catalog: Catalog, pickupAddress: string, pickup: Place | null, dropoff: Place | null): Trip {
-  const dropoffAddress = order.deliveryAddress ?? '';
+const isTownOnly = (spot: Spot): boolean => 'source' in spot && spot.approximate;
+const matchOf = (spot: Spot): Trip['dropoffMatch'] => ('source' in spot ? { name: spot.address, source: spot.source } : null);
+
+/** All that stands in the way of delivering an order, and how far it would go. */
+export function checkTrip(order: ShopOrder, catalog: Catalog, { pickupAddress, pickup, dropoff, inTown }: TripEnds): DeliveryCheck {
   const blockers = productBlockers(order, catalog);
-  if (!dropoff) blockers.push({ problem: 'dropoff_not_found', name: dropoffAddress });
+  if (!dropoff) blockers.push({ problem: 'dropoff_not_found', name: order.deliveryAddress ?? '', ...(inTown && { inTown }) });
   if (!pickup) blockers.push({ problem: 'pickup_not_found', name: pickupAddress });
+  return { blockers, distanceMeters: pickup && dropoff && metersBetween(pickup, dropoff) };
+}
+
+/** What a courier would carry, and where. Refuses with all that is missing, so that the seller can fix it in one go. */
+export function planTrip(order: ShopOrder, catalog: Catalog, ends: TripEnds): Trip {
+  const { pickupAddress, pickup, dropoff } = ends;
+  const { blockers } = checkTrip(order, catalog, ends);
   if (!pickup || !dropoff || blockers.length > 0) throw notDeliverable(blockers);
   return {
     pickup: { lat: pickup.lat, lng: pickup.lng },
     pickupAddress,
-    pickupApproximate: pickup.approximate,
+    pickupApproximate: isTownOnly(pickup),
+    pickupMatch: matchOf(pickup),
     dropoff: { lat: dropoff.lat, lng: dropoff.lng },
-    dropoffAddress,
-    dropoffApproximate: dropoff.approximate,
+    dropoffAddress: order.deliveryAddress ?? '',
+    dropoffApproximate: isTownOnly(dropoff),
+    dropoffMatch: matchOf(dropoff),
     distanceMeters: metersBetween(pickup, dropoff),
     weightGrams: sumOf(order.lines, line => remainingQty(line) * (catalog.get(line.productId ?? '')?.weightGrams ?? 0)),
   };

@@ -124,7 +124,8 @@ export function fulfilOrder(order: ShopOrder, collect: PayMethod | null | undefi
   const settled = collect && order.due > 0 ? recordPayment(order, { method: collect }, moment) : order;
   const paymentId = settled.payments[order.payments.length]?.id;
   const delivery = deliveryEndedAs(order, 'delivered');
-  return changed(settled, { status, delivery, fulfilledAt: moment.now }, { type: 'fulfilled', paymentId }, moment);
+  const deliveryId = paymentId && order.status === 'out_for_delivery' ? delivery?.id : undefined;
+  return changed(settled, { status, delivery, fulfilledAt: moment.now }, { type: 'fulfilled', paymentId, deliveryId }, moment);
 }
 
 export const addNote = (order: ShopOrder, text: string, moment: Moment): ShopOrder => changed(order, {}, { type: 'note', text }, moment);

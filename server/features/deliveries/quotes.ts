@@ -1,44 +1,54 @@
-import type { DeliveryQuote, Trip } from '@storefront/core/contract/deliveries';
+import type { DeliveryCheck, DeliveryQuote, Trip } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import type { Place } from '@storefront/core/contract/places';
-import { planTrip, requireShippable } from '@storefront/core/rules/delivery/deliveryQuote';
-import { conflict } from '@storefront/core/rules/refusal';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { checkTrip, planTrip, requireShippable } from '@storefront/core/rules/delivery/deliveryQuote';
+import { conflict, type Refusal } from '@storefront/core/rules/refusal';
 import { statusAfter } from '@storefront/core/rules/orders/transitions';
 import type { Backend } from '../../backend';
 import { later, MINUTE } from '../../time';
 import { productsById } from '../products/queries';
 import { loadStore } from '../stores/queries';
 import type { StoreScope, StoreTx } from '../../store/storeWriter';
+import { locatorFor } from './locating';
+import { readTrip } from './queries';
 
 const QUOTE_LIFE = 15 * MINUTE;
 
-interface PricedTrip {
+/** An order with its trip and what that costs the seller. */
+export interface Parcel {
+  order: ShopOrder;
   trip: Trip;
   quote: number;
 }
 
-const productsOf = (scope: StoreScope, { lines }: ShopOrder): ReturnType<typeof productsById> =>
-  productsById(
-    scope,
-    lines.flatMap(line => line.productId ?? [])
-  );
+export const quoteExpired = (): Refusal => conflict('quote_expired', 'That quote is no longer valid. Ask for a new one.');
 
-const givenPlace = (address: string, lat: number | null, lng: number | null): Place | null =>
-  lat === null || lng === null ? null : { address, lat, lng, approximate: false, source: 'geonames' };
+export const productsOn = (scope: StoreScope, orders: ShopOrder[]): ReturnType<typeof productsById> =>
+  productsById(scope, [...new Set(orders.flatMap(order => order.lines.flatMap(line => line.productId ?? [])))]);
 
-/** Locates both ends and asks the courier. It may wait on other servers, so it runs before the transaction. */
-export async function priceDelivery({ geocoder, courier }: Backend, scope: StoreScope, order: ShopOrder): Promise<PricedTrip> {
-  statusAfter(order, 'requestDelivery');
-  const store = await loadStore(scope);
-  const { pickupAddress, timeZone } = store;
-  const address = order.deliveryAddress ?? '';
-  const pickup = givenPlace(pickupAddress, store.lat, store.lng) ?? (await geocoder.search(pickupAddress, { timeZone }));
-  const dropoff = givenPlace(address, order.deliveryLat, order.deliveryLng) ?? (await geocoder.search(address, { near: pickup, timeZone }));
-  const trip = planTrip(order, await productsOf(scope, order), pickupAddress, pickup, dropoff);
-  return { trip, quote: await courier.quote(trip, store) };
+/** Returns a function that prices any of these orders. It may wait on other servers, so it runs before the transaction. */
+export async function pricerFor(
+  { geocoder, courier }: Backend,
+  scope: StoreScope,
+  store: ShopStore,
+  orders: ShopOrder[]
+): Promise<(order: ShopOrder) => Promise<Parcel>> {
+  const locate = await locatorFor(geocoder, store);
+  const catalog = await productsOn(scope, orders);
+  return async order => {
+    statusAfter(order, 'requestDelivery');
+    const trip = planTrip(order, catalog, await locate(order));
+    return { order, trip, quote: await courier.quote(trip, store) };
+  };
 }
 
-export async function saveQuote(tx: StoreTx, order: ShopOrder, { trip, quote }: PricedTrip): Promise<DeliveryQuote> {
+export async function checkDelivery({ geocoder }: Backend, scope: StoreScope, order: ShopOrder): Promise<DeliveryCheck> {
+  if (order.fulfilment !== 'delivery') throw conflict('wrong_status', 'This order is for pickup.');
+  const locate = await locatorFor(geocoder, await loadStore(scope));
+  return checkTrip(order, await productsOn(scope, [order]), await locate(order));
+}
+
+export async function saveQuote(tx: StoreTx, { order, trip, quote }: Parcel): Promise<DeliveryQuote> {
   const { db, storeId, now } = tx;
   const id = tx.newId();
   const expiresAt = later(now, QUOTE_LIFE);
@@ -51,7 +61,7 @@ export async function saveQuote(tx: StoreTx, order: ShopOrder, { trip, quote }: 
 }
 
 /** A quote that still holds: in time, for this order as it stands, and from where the store still is. */
-export async function loadValidQuote(tx: StoreTx, order: ShopOrder, quoteId: string): Promise<PricedTrip> {
+export async function loadValidQuote(tx: StoreTx, order: ShopOrder, quoteId: string): Promise<Parcel> {
   const row = await tx.db
     .selectFrom('deliveryQuotes')
     .select(['quote', 'trip'])
@@ -60,10 +70,8 @@ export async function loadValidQuote(tx: StoreTx, order: ShopOrder, quoteId: str
     .where('orderVersion', '=', order.version)
     .where('expiresAt', '>', tx.now)
     .executeTakeFirst();
-  const trip: Trip | undefined = row && JSON.parse(row.trip);
-  if (!row || trip?.pickupAddress !== (await loadStore(tx)).pickupAddress) {
-    throw conflict('quote_expired', 'That quote is no longer valid. Ask for a new one.');
-  }
-  requireShippable(order, await productsOf(tx, order));
-  return { trip, quote: row.quote };
+  const trip = row && readTrip(row.trip);
+  if (!row || trip?.pickupAddress !== (await loadStore(tx)).pickupAddress) throw quoteExpired();
+  requireShippable(order, await productsOn(tx, [order]));
+  return { order, trip, quote: row.quote };
 }

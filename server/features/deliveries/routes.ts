@@ -3,9 +3,13 @@ import type { Api } from '../../http/api';
 import { handleOrderAction } from '../orders/actionRoute';
 import { requireVersion } from '../orders/changeOrder';
 import { loadOrder } from '../orders/queries';
-import { confirmDelivery, updateDelivery } from './actions';
+import { editProduct } from '../products/actions';
+import { loadStore } from '../stores/queries';
+import { confirmDelivery, reorderRun, startRun, updateDelivery } from './actions';
 import { listDeliveries, loadDelivery } from './queries';
-import { priceDelivery, saveQuote } from './quotes';
+import { checkDelivery, pricerFor, saveQuote } from './quotes';
+import { draftRun, loadOrders, planRun } from './runPlans';
+import { listRuns, loadRun, toRun } from './runQueries';
 
 export function deliveryRoutes(api: Api): void {
   const { handle, backend } = api;
@@ -15,13 +19,34 @@ export function deliveryRoutes(api: Api): void {
     if (quoteId) return call.write(tx => confirmDelivery(tx, orderId, quoteId, version));
     const order = await loadOrder(call, orderId);
     requireVersion(order, version);
-    const priced = await priceDelivery(backend, call, order);
+    const price = await pricerFor(backend, call, await loadStore(call), [order]);
+    const parcel = await price(order);
     call.answerWith(200);
-    return call.write(tx => saveQuote(tx, order, priced));
+    return call.write(tx => saveQuote(tx, parcel));
   });
   handle('GET /deliveries/:id', call => loadDelivery(call, call.params.id, backend.publicUrl));
   handle('POST /deliveries/:id/status', call => call.write(tx => updateDelivery(tx, call.params.id, call.body, call.body.version)));
   handle('GET /stores/:id/deliveries', call => listDeliveries(call, call.query, backend.publicUrl));
   handle('GET /stores/:id/deliveries/:deliveryId', call => loadDelivery(call, call.params.deliveryId, backend.publicUrl));
   handleOrderAction(api, 'POST /orders/:id/address', changeAddress);
+  handle('GET /stores/:id/orders/:orderId/delivery-check', async call =>
+    checkDelivery(backend, call, await loadOrder(call, call.params.orderId))
+  );
+  handle('POST /stores/:id/shipping-weights', call =>
+    call.write(async tx => {
+      const items = [];
+      for (const { productId, weightGrams } of call.body.lines)
+        items.push(await editProduct(tx, productId, { shippable: true, weightGrams }));
+      return { items };
+    })
+  );
+
+  handle('POST /stores/:id/runs/plan', call => planRun(backend, call, call.body.orderIds));
+  handle('POST /stores/:id/runs', async call => {
+    const draft = await draftRun(backend, call, await loadOrders(call, call.body.orderIds));
+    return call.write(tx => startRun(tx, draft, call.body));
+  });
+  handle('GET /stores/:id/runs', call => listRuns(call, call.query, backend));
+  handle('GET /stores/:id/runs/:runId', async call => toRun(await loadRun(call, call.params.runId, backend)));
+  handle('PATCH /stores/:id/runs/:runId', call => call.write(tx => reorderRun(tx, call.params.runId, call.body.orderIds)));
 }

@@ -134,7 +134,8 @@ test('a delivery is on its way, delayed, and then switched to pickup', async () 
   await shop.seller.post(`/deliveries/${delivery.id}/status`, { status: 'failed', reason: 'secret reason' });
   await shop.act(order, 'pickup');
   const mails = await shop.buyerMails();
-  expect(headlines(mails)).toEqual(['Your has been accepted', 'Your is on its way', 'Your is delayed', 'Your has changed']);
+  expect(headlines(mails)).toEqual(['Your has been accepted', 'Your is on its way', 'Your is delayed', 'Your is ready for pickup']);
+  expect(mails[2].text).not.toContain('still has');
   expect(mails[1].text).toContain('Delivery to 9 Elm Road');
   expect(mails.map(mail => mail.text).join()).not.toMatch(/secret|driver\//);
 });

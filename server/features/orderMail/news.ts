@@ -31,7 +31,8 @@ const TOPICS: Record<TimelineEntry['type'], Topic | typeof refundTopic | null> =
   accepted: 'accepted',
   rejected: 'rejected',
   ready: 'ready',
-  switched_to_pickup: 'changed',
+  // An order that came back from a delivery is ready already, so no Mark ready will follow.
+  switched_to_pickup: order => (order.status === 'ready' ? 'ready' : 'changed'),
   time_promised: 'retimed',
   reminded: 'waiting',
   address_changed: 'changed',
@@ -40,6 +41,8 @@ const TOPICS: Record<TimelineEntry['type'], Topic | typeof refundTopic | null> =
   delivery_picked_up: null,
   delivery_failed: 'delayed',
   delivery_cancelled: 'delayed',
+  driver_overpaid: null,
+  driver_gave_back: null,
   fulfilled: null,
   cancelled: 'cancelled',
   cancelled_by_buyer: 'cancelled',

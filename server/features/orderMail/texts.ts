@@ -48,7 +48,7 @@ function explanation({ topic, order, store }: Story): Paragraph {
   if (topic === 'cancelled' && !hasReachedSeller(order)) return 'Its card payment was not completed.';
   if (topic === 'paidLate')
     return `It had already been cancelled, so the shop owes you ${priceText(order.paid.gateway, store.currency)}. We will write again once that is settled.`;
-  if (topic === 'delayed') return 'The delivery did not go through. The shop still has your order.';
+  if (topic === 'delayed') return 'The delivery did not go through. The shop will write again with what happens next.';
   if (topic !== 'accepted' && topic !== 'retimed') return null;
   return (order.readyBy ?? order.wantedAt) && `It should be ready by ${dueTime(order, store)}.`;
 }

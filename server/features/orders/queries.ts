@@ -45,6 +45,16 @@ export const buyersWaiting = (scope: StoreScope): OrderRows => ordersIn(scope, '
 export const flaggedOrders = ({ db, storeId }: StoreScope): OrderRows =>
   db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId).where('flagged', '=', 1);
 
+/** Delivery orders that can be sent. */
+export const awaitingDriver = ({ db, storeId }: StoreScope): OrderRows =>
+  db
+    .selectFrom('orders')
+    .select(['position', 'record'])
+    .where('storeId', '=', storeId)
+    .where('tab', '=', 'in_progress')
+    .where('status', 'in', TRANSITIONS.requestDelivery.from)
+    .where('fulfilment', '=', 'delivery');
+
 export async function findSale({ db, storeId }: StoreScope, offlineId: string): Promise<ShopOrder | undefined> {
   const row = await db
     .selectFrom('orders')

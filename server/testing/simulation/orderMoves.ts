@@ -113,8 +113,14 @@ const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown
       if (to > 2) order.status = 'ready';
     };
     if (['picked_up', 'delivered', 'failed'].includes(status) && dice.chance(0.5)) {
-      const answer = await world.submitForm(delivery.link, { status, collect: collect ?? 'none', due: String(order.due), reason: 'Away' });
-      assert.ok(isLive ? answer < 400 : answer === 404, `The driver's page answered ${answer} to ${status} after ${delivery.status}.`);
+      const answer = await world.submitForm(delivery.link, {
+        stop: delivery.id,
+        status,
+        collect: (isLive && collect) || 'none',
+        due: String(order.due),
+        reason: 'Away',
+      });
+      assert.ok(answer < 400 || (!isLive && answer === 404), `The driver's page answered ${answer} to ${status} after ${delivery.status}.`);
       if (isLive) move();
     } else {
       await world.attempt(order.shop.seller, `/deliveries/${delivery.id}/status`, { status, collect }, () => {

@@ -19,6 +19,7 @@ import { failureReason } from '../../../utils/failureReason';
 import { whatHappened } from '../../../utils/orderWords';
 import { packingSlips } from '../printing/packingSlips';
 import { usePrinting } from '../printing/usePrinting';
+import { SendWithDriverButton } from '../../delivery/runs/SendWithDriverButton';
 import { shortProducts } from '../sheets/shortProducts';
 import type { BatchResult } from './BatchResultSheet';
 import type { Selection } from './useSelection';
@@ -95,6 +96,7 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
           progress={batch}
           onPress={() => batch.run({ body: { action, orders: eligible.map(asTicked) } })}
         />
+        <SendWithDriverButton orders={chosen} onOpened={selection.stop} />
       </Stack>
       {printing.sheet}
     </Stack>

@@ -1,0 +1,59 @@
+import type { DeliveryBlocker } from '@storefront/core/contract/common';
+import { LIMITS } from '@storefront/core/rules/limits';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { useWrite } from '../../hooks/data/useWrite';
+
+interface Props {
+  blockers: DeliveryBlocker[];
+  onSaved: () => Promise<void>;
+}
+
+/** One row for each product that holds a delivery back, however many orders or reasons name it. */
+export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const products = new Map(blockers.flatMap(blocker => (blocker.productId ? [[blocker.productId, blocker] as const] : [])));
+  const { control, handleSubmit, setError } = useForm<Record<string, number | null>>({
+    values: Object.fromEntries([...products].map(([id, { weightGrams }]) => [id, weightGrams ?? null])),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const saving = useWrite('POST /stores/:id/shipping-weights', { refresh: ['/products', '/delivery-check'], onDone: onSaved });
+  const [firstId] = products.keys();
+  if (!firstId) return null;
+
+  const save = handleSubmit(async weights => {
+    const lines = [...products.keys()].flatMap(productId => {
+      const weightGrams = weights[productId];
+      return typeof weightGrams === 'number' ? { productId, weightGrams } : [];
+    });
+    if (lines.length > 0) await saving.run({ body: { lines } });
+    else setError(firstId, { message: t('common.field.required') }, { shouldFocus: true });
+  });
+
+  return (
+    <Card title={t('delivery.weights.title')}>
+      <Copy variant="small" color="muted">
+        {t('delivery.weights.hint')}
+      </Copy>
+      {[...products].map(([id, { name, weightGrams }]) => (
+        <WholeNumberField
+          key={id}
+          control={control}
+          name={id}
+          optional
+          most={LIMITS.weightGrams}
+          unit={t('delivery.gramsUnit')}
+          label={name}
+          hint={weightGrams === undefined ? undefined : t('delivery.weights.notShippable')}
+          onSubmitEditing={save}
+        />
+      ))}
+      <Button kind="secondary" label={t('delivery.weights.save')} progress={saving} onPress={save} />
+    </Card>
+  );
+}

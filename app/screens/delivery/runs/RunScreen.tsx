@@ -1,0 +1,89 @@
+import type { DeliveryStage } from '@storefront/core/contract/deliveries';
+import type { RunStop } from '@storefront/core/contract/runs';
+import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../../components/AwaitRead';
+import { Card, Divider } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { PlaceCredits } from '../../../components/PlaceCredits';
+import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { StatusPill } from '../../../components/StatusPill';
+import { ValueRow } from '../../../components/ValueRow';
+import { useServices } from '../../../contexts/services';
+import { useFormats } from '../../../contexts/shop';
+import { useRead } from '../../../hooks/data/useRead';
+import { useWrite } from '../../../hooks/data/useWrite';
+import type { StackProps } from '../../../navigation/routes';
+import { readKey } from '../../../services/api/reads';
+import type { Tone } from '../../../utils/theme';
+import { DriverLink } from '../DriverLink';
+import { progressOf } from './runWords';
+import { StopRow } from './StopRow';
+
+const TONES: Record<DeliveryStage, Tone> = {
+  requested: 'neutral',
+  assigned: 'neutral',
+  picked_up: 'info',
+  delivered: 'success',
+  failed: 'danger',
+  cancelled: 'neutral',
+};
+
+function Outcome({ stop: { status, reason, due, cash, overpaid } }: { stop: RunStop }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const facts = [reason, due > 0 && t('runs.collect', { amount: money(due) }), cash > 0 && t('runs.tookCash', { amount: money(cash) })];
+  return (
+    <Stack row wrap>
+      <StatusPill tone={TONES[status]} label={t(`delivery.stages.${status}`)} />
+      <Copy variant="small">{facts.filter(Boolean).join(' · ')}</Copy>
+      {overpaid > 0 && <StatusPill tone="danger" icon="flag" label={t('runs.overpaid', { amount: money(overpaid) })} />}
+    </Stack>
+  );
+}
+
+/** A run as it goes, and at its end the cash that the driver must hand in. */
+export default function RunScreen({ navigation, route: { params } }: StackProps<'Run'>): ReactElement {
+  const { t } = useTranslation();
+  const { cache } = useServices();
+  const { money } = useFormats();
+  const read = useRead('GET /stores/:id/runs/:runId', { params });
+  const reorder = useWrite('PATCH /stores/:id/runs/:runId', {
+    onDone: run => void cache.setQueryData(readKey('GET /stores/:id/runs/:runId', { params }), run),
+  });
+
+  return (
+    <AwaitRead read={read}>
+      {run => (
+        <Screen>
+          {!run.endedAt && run.driverUrl && <DriverLink url={run.driverUrl} />}
+          <Card title={t(run.endedAt ? 'runs.finished' : 'runs.underWay')} testID="run-summary">
+            <Copy live color="muted">
+              {progressOf(run)}
+            </Copy>
+            <Divider />
+            <ValueRow label={t('runs.quotes')} value={money(run.quote)} />
+            {!run.endedAt && <ValueRow label={t('runs.stillToCollect')} value={money(run.toCollect)} />}
+            <ValueRow strong label={t('runs.cashToHandIn')} value={money(run.cashToHandIn)} />
+          </Card>
+          <Card rows>
+            {run.stops.map((stop, index) => (
+              <StopRow
+                key={stop.deliveryId}
+                stops={run.stops}
+                index={index}
+                onOpen={orderId => navigation.navigate('OrderDetail', { orderId })}
+                onReorder={isLive(stop.status) ? orderIds => void reorder.run({ params, body: { orderIds } }) : undefined}
+              >
+                <Outcome stop={stop} />
+              </StopRow>
+            ))}
+          </Card>
+          <PlaceCredits matches={run.stops.map(stop => stop.match)} />
+        </Screen>
+      )}
+    </AwaitRead>
+  );
+}

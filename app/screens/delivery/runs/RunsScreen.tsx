@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { ListRow } from '../../../components/ListRow';
+import { PagedList } from '../../../components/PagedList';
+import { Screen } from '../../../components/Screen';
+import { useFormats } from '../../../contexts/shop';
+import { usePagedList } from '../../../hooks/data/usePagedList';
+import type { StackProps } from '../../../navigation/routes';
+import { progressOf } from './runWords';
+
+export default function RunsScreen({ navigation }: StackProps<'Runs'>): ReactElement {
+  const { t } = useTranslation();
+  const { money, dateTime } = useFormats();
+  const list = usePagedList('GET /stores/:id/runs', { query: { limit: 20 } });
+  return (
+    <Screen
+      scroll={false}
+      footer={<Button icon="local-shipping" label={t('runs.sendToday')} onPress={() => navigation.navigate('SendRun')} />}
+    >
+      <PagedList
+        list={list}
+        empty={{ icon: 'local-shipping', title: t('runs.emptyTitle'), message: t('runs.emptyMessage') }}
+        renderRow={run => (
+          <Card rows>
+            <ListRow
+              icon={run.endedAt ? 'done-all' : 'local-shipping'}
+              tone={run.endedAt ? 'neutral' : 'info'}
+              title={dateTime(run.createdAt)}
+              subtitle={progressOf(run)}
+              onPress={() => navigation.navigate('Run', { runId: run.id })}
+            >
+              {run.cashToHandIn > 0 && <Copy variant="small">{t('runs.tookCash', { amount: money(run.cashToHandIn) })}</Copy>}
+            </ListRow>
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ShopRun } from '@storefront/core/contract/runs';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../../components/AwaitRead';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
+import { PlaceCredits } from '../../../components/PlaceCredits';
+import { Screen } from '../../../components/Screen';
+import { TapShield } from '../../../components/TapShield';
+import { ValueRow } from '../../../components/ValueRow';
+import { useServices } from '../../../contexts/services';
+import { useFormats } from '../../../contexts/shop';
+import { useWrite } from '../../../hooks/data/useWrite';
+import { useTapPause } from '../../../hooks/ui/useTapPause';
+import type { StackProps } from '../../../navigation/routes';
+import { readKey } from '../../../services/api/reads';
+import { HeldBack } from './HeldBack';
+import { StopRow } from './StopRow';
+
+const PLAN = 'POST /stores/:id/runs/plan';
+
+/** A run before it is sent. With no orders named, it is all of today's. */
+export default function SendRunScreen({ navigation, route }: StackProps<'SendRun'>): ReactElement {
+  const { t } = useTranslation();
+  const { api, cache } = useServices();
+  const { money } = useFormats();
+  const orderIds = route.params?.orders?.split(',');
+  const [ownOrder, setOwnOrder] = useState<string[]>();
+  const [hasChanged, setHasChanged] = useState(false);
+
+  function onDone(run: ShopRun): void {
+    cache.setQueryData(readKey('GET /stores/:id/runs/:runId', { params: { runId: run.id } }), run);
+    navigation.replace('Run', { runId: run.id });
+  }
+  const send = useWrite('POST /stores/:id/runs', {
+    onDone,
+    onDoneLate: onDone,
+    onRefused({ code }) {
+      void retry();
+      setHasChanged(code === 'quote_expired');
+      return code === 'quote_expired';
+    },
+  });
+  // The key starts with the route, so the store's events refresh it as they do any read.
+  const {
+    data: plan,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: [PLAN, orderIds],
+    queryFn: ({ signal }) => api.call(PLAN, { body: { orderIds }, signal }),
+    enabled: !send.busy,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { transient: true },
+  });
+  const retry = async (): Promise<void> => void (await refetch());
+
+  // A stop that joins after the seller has reordered them goes last.
+  const placeOf = (orderId: string): number => (ownOrder?.includes(orderId) ? ownOrder.indexOf(orderId) : Number.MAX_SAFE_INTEGER);
+  const stops = [...(plan?.stops ?? [])].sort((a, b) => placeOf(a.orderId) - placeOf(b.orderId));
+  const expected = plan && { quote: plan.quote, toCollect: plan.toCollect };
+  // A double tap on Send with driver must not confirm stops that nobody has read.
+  const paused = useTapPause(JSON.stringify([stops.length, expected]), { atFirst: true });
+
+  const footer = stops.length > 0 && plan && (
+    <>
+      {hasChanged && <Notice tone="warning" message={t('runs.changed')} />}
+      <ValueRow label={t('runs.quotes')} value={money(plan.quote)} />
+      <ValueRow strong label={t('delivery.toCollect')} value={money(plan.toCollect)} />
+      <TapShield up={paused}>
+        <Button
+          icon="local-shipping"
+          label={t('runs.confirm', { count: stops.length })}
+          progress={send}
+          onPress={() => send.run({ body: { orderIds: stops.map(stop => stop.orderId), keepOrder: true, expected } })}
+        />
+      </TapShield>
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <AwaitRead read={{ data: plan, error, retry }}>
+        {({ heldBack, leftOut, orderedBy }) => (
+          <>
+            <HeldBack orders={heldBack} onFixed={retry} />
+            {leftOut > 0 && <Notice message={t('runs.leftOut', { count: leftOut })} />}
+            {stops.length + heldBack.length === 0 && (
+              <EmptyState icon="local-shipping" title={t('runs.nothingToSend')} message={t('runs.nothingToSendHint')} />
+            )}
+            {stops.length > 0 && (
+              <Card rows title={t(`runs.orderedBy.${ownOrder ? 'seller' : orderedBy}`)}>
+                {stops.map(({ orderId, due, quote }, index) => (
+                  <StopRow
+                    key={orderId}
+                    stops={stops}
+                    index={index}
+                    onOpen={id => navigation.navigate('OrderDetail', { orderId: id })}
+                    onReorder={setOwnOrder}
+                  >
+                    <Copy variant="small">
+                      {t(due > 0 ? 'runs.collectAndQuote' : 'runs.paidAndQuote', { due: money(due), quote: money(quote) })}
+                    </Copy>
+                  </StopRow>
+                ))}
+              </Card>
+            )}
+            <PlaceCredits matches={stops.map(stop => stop.match)} />
+          </>
+        )}
+      </AwaitRead>
+    </Screen>
+  );
+}

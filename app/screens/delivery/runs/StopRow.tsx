@@ -1,0 +1,80 @@
+import type { PlannedStop } from '@storefront/core/contract/runs';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Copy } from '../../../components/Copy';
+import { IconButton } from '../../../components/IconButton';
+import { Stack } from '../../../components/Stack';
+import { useFormats } from '../../../contexts/shop';
+import { clockTime } from '../../../utils/orderWords';
+import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
+
+interface Props {
+  stops: PlannedStop[];
+  index: number;
+  onOpen: (orderId: string) => void;
+  /** Gets the orders as they are once this stop has moved. Left out, it cannot be moved. */
+  onReorder?: (orderIds: string[]) => void;
+  /** The last line: what the stop costs, or how it went. */
+  children: ReactNode;
+}
+
+export function StopRow({ stops, index, onOpen, onReorder, children }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formats = useFormats();
+  const stop = stops[index];
+  if (!stop) return null;
+  const name = t('orders.name', { number: stop.number, customer: stop.customerName });
+
+  function moveTo(place: number): void {
+    const ids = stops.map(({ orderId }) => orderId);
+    ids.splice(place, 0, ...ids.splice(index, 1));
+    onReorder?.(ids);
+  }
+
+  return (
+    <Stack row gap="none" testID={`stop-${index + 1}`}>
+      <Pressable role="button" onPress={() => onOpen(stop.orderId)} style={({ pressed }) => [styles.body, pressed && styles.pressed]}>
+        <View style={styles.place}>
+          <Copy bold variant="small" color="info">
+            {index + 1}
+          </Copy>
+        </View>
+        <Stack grow gap="xs">
+          <Stack row wrap spread gap="xs">
+            <Copy bold>{name}</Copy>
+            {stop.promisedAt && <Copy variant="small">{t('runs.by', { time: clockTime(stop.promisedAt, formats) })}</Copy>}
+          </Stack>
+          <Copy variant="small" color="muted">
+            {stop.address}
+          </Copy>
+          {stop.match && (
+            <Copy variant="caption" color="muted" numberOfLines={2}>
+              {t('delivery.matched', { name: stop.match.name })}
+            </Copy>
+          )}
+          {children}
+        </Stack>
+      </Pressable>
+      {onReorder && stops.length > 1 && (
+        <View style={styles.arrows}>
+          <IconButton icon="arrow-upward" label={t('runs.earlier', { name })} disabled={index === 0} onPress={() => moveTo(index - 1)} />
+          <IconButton
+            icon="arrow-downward"
+            label={t('runs.later', { name })}
+            disabled={index === stops.length - 1}
+            onPress={() => moveTo(index + 1)}
+          />
+        </View>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  body: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, paddingStart: SPACE.md },
+  pressed: { backgroundColor: colors.pressed },
+  place: { minWidth: 24, alignItems: 'center', padding: 2, borderRadius: RADIUS.full, backgroundColor: colors.tones.info.tint },
+  arrows: { paddingEnd: SPACE.xs },
+}));

@@ -1,0 +1,133 @@
+import { DateTime } from 'luxon';
+import type { Point } from '@storefront/core/contract/common';
+import type { DeliveryStage } from '@storefront/core/contract/deliveries';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { cashHeldFrom, overpayments, toGiveBack } from '@storefront/core/rules/delivery/driverMoney';
+import { shownAtStop, takenOffOnTheWay } from '@storefront/core/rules/delivery/driverReports';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { html, type Markup } from '@storefront/core/rules/text/markup';
+import { priceText } from '../../priceText';
+import type { Stop } from './runQueries';
+
+export interface Setting {
+  store: ShopStore;
+  now: string;
+  /** Apple's devices do not open `geo:` links. */
+  isApple: boolean;
+}
+
+const USUAL_REASONS = ['Nobody home', 'Address not found', 'Buyer refused it'];
+
+const OUTCOMES: Partial<Record<DeliveryStage, Markup>> = {
+  delivered: html`<p class="done">✓ Delivered</p>`,
+  failed: html`<p><strong>Failed.</strong> The shop has been told. Take the parcel back.</p>`,
+  cancelled: html`<p class="warning">Cancelled by the shop. Do not deliver it. Take the parcel back.</p>`,
+};
+
+/** Opens the phone's own map app at the point or, where only the town is known, has it search for the address. */
+export function mapLink(address: string, point: Point | null, { isApple }: Setting): Markup {
+  const spot = point && `${point.lat.toFixed(6)},${point.lng.toFixed(6)}`;
+  const place = spot ?? encodeURIComponent(address);
+  const url = isApple ? `https://maps.apple.com/?daddr=${place}` : `geo:${spot ?? '0,0'}?q=${place}`;
+  return html`<a href="${url}">Open in maps${spot && ` (${spot.replace(',', ', ')})`}</a>`;
+}
+
+function timeText(at: string, { store, now }: Setting): string {
+  const time = DateTime.fromISO(at, { zone: store.timeZone, locale: 'en-US' });
+  return time.toFormat(time.hasSame(DateTime.fromISO(now, { zone: store.timeZone }), 'day') ? 'h:mm a' : "h:mm a 'on' ccc d LLL");
+}
+
+const itemsText = (items: { name: string; qty: number }[]): string => items.map(({ name, qty }) => `${qty} × ${name}`).join(', ');
+
+function report({ delivery, order }: Stop, status: string, controls: Markup): Markup {
+  const fields = Object.entries({ stop: delivery.id, status, ...shownAtStop(order, delivery.id) });
+  return html`<form method="post">
+    ${fields.map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`)}${controls}
+  </form>`;
+}
+
+/** A button that opens a question, with no script and no request. A browser that has no popovers shows the question in place. */
+function question(id: string, label: string, look: string, content: Markup): Markup {
+  return html`<button type="button" class="${look}" popovertarget="${id}">${label}</button>
+    <div id="${id}" popover>
+      ${content}<button type="button" class="quiet" popovertarget="${id}" popovertargetaction="hide">Back</button>
+    </div>`;
+}
+
+function outcomeButtons(stop: Stop, due: string): Markup {
+  const { delivery, order } = stop;
+  const collected = html`<button name="collect" value="cash" class="pay">Collected in cash</button>
+    <button name="collect" value="card" class="plain">Collected by card</button>
+    <button name="collect" value="none" class="plain">Not collected</button>`;
+  const handover =
+    order.due > 0
+      ? html`<h3>Order #${order.number}: did you collect this?</h3>
+          <p class="amount">${due}</p>
+          ${report(stop, 'delivered', collected)}`
+      : undefined;
+  const usual = html`${USUAL_REASONS.map(reason => html`<button name="reason" value="${reason}" class="plain">${reason}</button>`)}`;
+  const typed = html`<label>Another reason <input name="reason" required maxlength="${LIMITS.note}" autocomplete="off" /></label>
+    <button class="danger">Report as failed</button>`;
+  const why = html`<h3>Order #${order.number}: why did it fail?</h3>
+    ${report(stop, 'failed', usual)}${report(stop, 'failed', typed)}`;
+  return html`<div class="pair">
+    ${question(`failed-${delivery.id}`, 'Failed', 'danger', why)}
+    ${
+      handover
+        ? question(`delivered-${delivery.id}`, 'Delivered', 'pay', handover)
+        : report(stop, 'delivered', html`<button class="pay">Delivered</button>`)
+    }
+  </div>`;
+}
+
+function liveDetails(stop: Stop, setting: Setting): Markup {
+  const { delivery, order } = stop;
+  const { phone, name } = order.customer ?? {};
+  const dial = phone?.replace(/[^\d+]/g, '');
+  const time = order.readyBy ?? order.wantedAt;
+  const takenOff = takenOffOnTheWay(order);
+  const due = priceText(order.due, setting.store.currency);
+  return html`<p><strong>${name}</strong><br />${delivery.dropoffAddress}</p>
+    ${time && html`<p>${order.readyBy ? 'Promised' : 'Wanted'} by <strong>${timeText(time, setting)}</strong></p>`}
+    <div class="links">
+      ${mapLink(delivery.dropoffAddress, delivery.dropoffApproximate ? null : delivery.dropoff, setting)}
+      ${dial ? html`<a href="tel:${dial}">Call ${phone}</a>` : phone && html`<p>Phone: ${phone}</p>`}
+    </div>
+    <ul>
+      ${order.lines.map(line => remainingQty(line) > 0 && html`<li>${remainingQty(line)} × ${line.name}</li>`)}
+    </ul>
+    ${takenOff.length > 0 && html`<p class="warning">Taken off the order, so take it back to the shop: ${itemsText(takenOff)}</p>`}
+    ${order.note && html`<p class="soft">Buyer's note: ${order.note}</p>`}
+    ${order.due > 0 ? html`<p class="amount">Collect ${due}</p>` : html`<p class="done">Nothing is due. It is paid.</p>`}
+    ${outcomeButtons(stop, due)}`;
+}
+
+function giveBackNotice(stop: Stop, price: (amount: number) => string): Markup | undefined {
+  const { delivery, order } = stop;
+  const amount = toGiveBack(order, delivery.id);
+  if (amount === 0) return undefined;
+  const byCard = overpayments(order, delivery.id).some(entry => entry.method === 'card');
+  return html`<p class="warning" role="alert">
+      You took ${price(amount)} that is not due. Give it back${byCard && ' to the card'}. If you cannot, the shop knows that it is owed.
+    </p>
+    ${report(stop, 'gave_back', html`<button>I gave back ${price(amount)}</button>`)}`;
+}
+
+/** A stop that has ended shows its outcome and none of the buyer's details. */
+export function stopSection(stop: Stop, place: number, setting: Setting, mustCheck: boolean): Markup {
+  const { delivery, order } = stop;
+  const price = (amount: number): string => priceText(amount, setting.store.currency);
+  const cash = cashHeldFrom(order, delivery.id);
+  const isOpen = isLive(delivery.status);
+  const change = isOpen
+    ? `The shop changed this order, so it is not marked delivered yet. ${order.due > 0 ? price(order.due) : 'Nothing'} is due now. Check it and tap Delivered again.`
+    : 'This stop had already ended, so it is not marked delivered. If you handed the parcel over, tell the shop.';
+  return html`<section id="stop-${delivery.id}" aria-label="Stop ${place}">
+    <h2>Stop ${place} · Order #${order.number}</h2>
+    ${mustCheck && delivery.status !== 'delivered' && html`<p class="warning" role="alert">${change}</p>`} ${giveBackNotice(stop, price)}
+    ${isOpen ? liveDetails(stop, setting) : OUTCOMES[delivery.status]}
+    ${cash > 0 && html`<p class="soft">You hold ${price(cash)} in cash from this stop.</p>`}
+  </section>`;
+}

@@ -1,0 +1,72 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { HeldBackOrder, RunPlan } from '@storefront/core/contract/runs';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { shortestRound } from '@storefront/core/rules/delivery/stopOrder';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { missing, Refusal } from '@storefront/core/rules/refusal';
+import { storeDay } from '@storefront/core/rules/time/calendar';
+import type { Backend } from '../../backend';
+import type { StoreScope } from '../../store/storeWriter';
+import { dueIn, dueSpan } from '../orders/dueOrders';
+import { awaitingDriver, ordersById, toOrder } from '../orders/queries';
+import { loadStore } from '../stores/queries';
+import { pricerFor, type Parcel } from './quotes';
+import { orderNamed, plannedStop } from './runQueries';
+
+/** The orders that can go, in the order of their stops, and those that cannot. */
+export interface Draft {
+  store: ShopStore;
+  parcels: Parcel[];
+  orderedBy: RunPlan['orderedBy'];
+  heldBack: HeldBackOrder[];
+}
+
+export function heldBackBy(order: ShopOrder, error: unknown): HeldBackOrder {
+  if (!(error instanceof Refusal)) throw error;
+  return { ...orderNamed(order), ...error.body };
+}
+
+export const totalsOf = (parcels: Parcel[]): Pick<RunPlan, 'quote' | 'toCollect'> => ({
+  quote: sumOf(parcels, parcel => parcel.quote),
+  toCollect: sumOf(parcels, parcel => parcel.order.due),
+});
+
+/** Oldest first, each once. */
+export async function loadOrders(scope: StoreScope, ids: string[]): Promise<ShopOrder[]> {
+  const orders = await ordersById(scope, ids);
+  if (orders.length < new Set(ids).size) throw missing('order');
+  return orders;
+}
+
+/** The soonest of the orders that wait to go out and are due today or earlier. */
+async function dueToGoOut(scope: StoreScope, now: string): Promise<{ orders: ShopOrder[]; leftOut: number }> {
+  const today = storeDay(now, (await loadStore(scope)).timeZone);
+  const due = dueIn(awaitingDriver(scope), await dueSpan(scope, today, now));
+  const rows = await due.orderBy('dueKey').limit(LIMITS.runStops).execute();
+  const { count } = await due
+    .clearSelect()
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return { orders: rows.map(toOrder), leftOut: Math.max(0, count - rows.length) };
+}
+
+export async function draftRun(backend: Backend, scope: StoreScope, orders: ShopOrder[]): Promise<Draft> {
+  const store = await loadStore(scope);
+  const price = await pricerFor(backend, scope, store, orders);
+  const outcomes = await Promise.all(orders.map(order => price(order).catch(error => heldBackBy(order, error))));
+  const heldBack = outcomes.filter(outcome => 'code' in outcome);
+  const byTime = outcomes.filter(outcome => 'trip' in outcome).sort((a, b) => a.order.dueAt.localeCompare(b.order.dueAt));
+  const shop = byTime[0]?.trip.pickup;
+  // Every address in a town has the town's centre, so distances between them would mean nothing.
+  if (!shop || byTime.some(({ trip }) => trip.pickupApproximate || trip.dropoffApproximate)) {
+    return { store, parcels: byTime, orderedBy: 'time', heldBack };
+  }
+  return { store, parcels: shortestRound(shop, byTime, ({ trip }) => trip.dropoff), orderedBy: 'distance', heldBack };
+}
+
+export async function planRun(backend: Backend, scope: StoreScope, orderIds: string[] | undefined): Promise<RunPlan> {
+  const { orders, leftOut } = orderIds ? { orders: await loadOrders(scope, orderIds), leftOut: 0 } : await dueToGoOut(scope, backend.now());
+  const { parcels, orderedBy, heldBack } = await draftRun(backend, scope, orders);
+  return { stops: parcels.map(plannedStop), orderedBy, ...totalsOf(parcels), heldBack, leftOut };
+}

@@ -1,0 +1,96 @@
+import type { ListQuery, Page } from '@storefront/core/contract/common';
+import type { ShopDelivery } from '@storefront/core/contract/deliveries';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { PlannedStop, RunStop, ShopRun } from '@storefront/core/contract/runs';
+import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { cashHeldFrom, overpaidAt } from '@storefront/core/rules/delivery/driverMoney';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { found } from '@storefront/core/rules/refusal';
+import type { Backend } from '../../backend';
+import type { Db } from '../../db/database';
+import { pageThrough } from '../../db/lists';
+import type { Tables } from '../../db/tables';
+import type { StoreScope } from '../../store/storeWriter';
+import { HOUR, later } from '../../time';
+import { ordersById } from '../orders/queries';
+import { deliveriesOf, driverUrlOf, toDelivery } from './queries';
+import type { Parcel } from './quotes';
+
+const LINK_OUTLIVES_RUN = 24 * HOUR;
+
+export interface Stop {
+  delivery: ShopDelivery;
+  order: ShopOrder;
+}
+
+/** A run with each of its orders as it stands. */
+export interface RunInFull extends Pick<ShopRun, 'id' | 'driverUrl' | 'createdAt' | 'endedAt'> {
+  storeId: string;
+  stops: Stop[];
+}
+
+async function inFull(scope: StoreScope, rows: Tables['runs'][], { publicUrl, now }: Backend): Promise<RunInFull[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map(row => row.id);
+  const deliveries = await deliveriesOf(scope.db).where('runId', 'in', ids).orderBy('place').execute();
+  const orders = new Map((await ordersById(scope, [...new Set(deliveries.map(row => row.orderId))])).map(order => [order.id, order]));
+  const stopsOf = new Map<string, Stop[]>(ids.map(id => [id, []]));
+  for (const row of deliveries) {
+    stopsOf.get(row.runId)?.push({ delivery: toDelivery(row, publicUrl), order: found(orders.get(row.orderId), 'order') });
+  }
+  return rows.map(({ id, storeId, driverKey, createdAt }) => {
+    const stops = stopsOf.get(id) ?? [];
+    const changes = stops.map(stop => stop.delivery.updatedAt).sort();
+    const endedAt = stops.some(stop => isLive(stop.delivery.status)) ? null : (changes.at(-1) ?? createdAt);
+    const hasLapsed = endedAt !== null && later(endedAt, LINK_OUTLIVES_RUN) <= now();
+    return { id, storeId, createdAt, endedAt, stops, driverUrl: hasLapsed ? null : driverUrlOf(driverKey, publicUrl) };
+  });
+}
+
+export async function loadRun(scope: StoreScope, id: string, backend: Backend): Promise<RunInFull> {
+  const rows = await scope.db.selectFrom('runs').selectAll().where('id', '=', id).where('storeId', '=', scope.storeId).execute();
+  return found((await inFull(scope, rows, backend))[0], 'run');
+}
+
+/** The run that a driver's link opens, while the link works. */
+export async function findByDriverKey(db: Db, key: string, backend: Backend): Promise<RunInFull | undefined> {
+  const row = /^[\w-]+$/.test(key) && (await db.selectFrom('runs').selectAll().where('driverKey', '=', key).executeTakeFirst());
+  return row ? (await inFull({ db, storeId: row.storeId }, [row], backend)).find(run => run.driverUrl) : undefined;
+}
+
+export const orderNamed = ({ id, number, customer }: ShopOrder): Pick<PlannedStop, 'orderId' | 'number' | 'customerName'> => ({
+  orderId: id,
+  number,
+  customerName: customer?.name ?? '',
+});
+
+export const plannedStop = ({ order, trip, quote }: Parcel): PlannedStop => ({
+  ...orderNamed(order),
+  address: trip.dropoffAddress,
+  match: trip.dropoffMatch,
+  promisedAt: order.readyBy ?? order.wantedAt,
+  quote,
+  due: order.due,
+});
+
+const toStop = ({ delivery, order }: Stop): RunStop => ({
+  ...plannedStop({ order, trip: delivery, quote: delivery.quote }),
+  due: isLive(delivery.status) ? order.due : 0,
+  deliveryId: delivery.id,
+  status: delivery.status,
+  reason: delivery.reason,
+  cash: cashHeldFrom(order, delivery.id),
+  overpaid: overpaidAt(order, delivery.id),
+});
+
+export function toRun({ storeId, ...run }: RunInFull): ShopRun {
+  const stops = run.stops.map(toStop);
+  const all = (field: 'quote' | 'due' | 'cash'): number => sumOf(stops, stop => stop[field]);
+  return { ...run, stops, quote: all('quote'), toCollect: all('due'), cashToHandIn: all('cash') };
+}
+
+export async function listRuns(scope: StoreScope, query: ListQuery, backend: Backend): Promise<Page<ShopRun>> {
+  const rows = scope.db.selectFrom('runs').selectAll().where('storeId', '=', scope.storeId);
+  const { items, nextCursor } = await pageThrough(rows, ['sortKey', 'desc'], query, row => row);
+  return { items: (await inFull(scope, items, backend)).map(toRun), nextCursor };
+}
