@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Copy } from '../../components/Copy';
+import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { useServices } from '../../contexts/services';
@@ -43,7 +44,8 @@ export function DeliveryLine({ order }: { order: ShopOrder }): ReactElement {
   const problem = check?.blockers.at(-1)?.problem;
   const meters = check?.distanceMeters ?? 0;
   return (
-    <Stack row style={styles.line}>
+    <Stack row gap="none" style={styles.line}>
+      <Icon name="place" size={16} />
       <Copy variant="small" color="muted" numberOfLines={1} style={styles.street}>
         {order.deliveryAddress}
       </Copy>
@@ -57,4 +59,4 @@ export function DeliveryLine({ order }: { order: ShopOrder }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: { minHeight: 24 }, street: { flex: 1 } });
+const styles = StyleSheet.create({ line: { minHeight: 24, gap: 6 }, street: { flex: 1 } });

@@ -68,6 +68,9 @@ export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Prop
           {tab === 'in_progress' && (
             <IconButton tinted icon="list-alt" label={t('orders.pickList')} onPress={() => navigation.navigate('PickList')} />
           )}
+          {tab === 'in_progress' && !!summary?.forDelivery && (
+            <IconButton tinted icon="local-shipping" label={t('titles.Runs')} onPress={() => navigation.navigate('Runs')} />
+          )}
           {onSelect && <IconButton tinted icon="checklist" label={t('orders.batch.select')} onPress={onSelect} />}
         </Stack>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>

@@ -15,6 +15,7 @@ import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
 import { RemindButton } from '../detail/RemindButton';
 import { PackedPill } from '../picking/PackedPill';
+import { DeliveryLine } from '../../delivery/DeliveryLine';
 import type { Ask } from '../sheets/sheetKinds';
 import { shortProducts } from '../sheets/shortProducts';
 import { NextStepButton } from '../sheets/NextStepButton';
@@ -129,14 +130,7 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
             {payment.label}
           </Copy>
         </View>
-        {way === 'delivery' && !isOver && (
-          <View style={styles.line}>
-            <Icon name="place" size={16} />
-            <Copy variant="small" color="muted" numberOfLines={1} style={styles.fill}>
-              {order.deliveryAddress}
-            </Copy>
-          </View>
-        )}
+        {way === 'delivery' && !isOver && <DeliveryLine order={order} />}
         <Items order={order} />
         {!!order.note && !isOver && (
           <View style={styles.note}>
