@@ -43,6 +43,8 @@ describe.each([
     { action: 'pickup', after: [], fields: DELIVERY, stock: 10, gift: 0 },
     { action: 'payment', after: [], body: { method: 'cash' }, stock: 10, gift: 0 },
     { action: 'ready', after: ['accept'], stock: 7, gift: 0 },
+    { action: 'undo', after: ['accept'], stock: 10, gift: 0 },
+    { action: 'cancel', after: ['accept'], body: { keep: 400 }, stock: 10, gift: 600 },
     { action: 'cancel', after: ['accept'], stock: 10, gift: 1000 },
     { action: 'fulfil', after: ['accept', 'ready'], stock: 7, gift: 0 },
     { action: 'refund', after: ['accept', 'ready', 'fulfil'], stock: 10, gift: 1000 },
@@ -62,6 +64,25 @@ describe.each([
     expect((await shop.reload(order)).version).toBe(order.version + 1);
     expect(await shop.stockOf(loaf)).toBe(stock);
     expect((await shop.read(`gift-cards/${card.id}`)).balance).toBe(gift);
+  });
+
+  // An accepted order for 3 of 10, with 1000 paid in cash. These can be repeated, so with no key only the version stops a second one.
+  test.each([
+    { action: 'payment', body: { method: 'transfer', amount: 500 }, due: 1500 },
+    { action: 'refund', body: { amount: 200 }, due: 1800 },
+    { action: 'edit', body: { add: [{ name: 'Delivery', qty: 1, unitPrice: 300 }] }, due: 2300 },
+    { action: 'payments/:id/correct', body: { method: 'card' }, due: 2000 },
+  ])('happens once at one version: $action', async ({ action, body, due }) => {
+    const shop = await openTill(cluster);
+    const accepted = await shop.act(await shop.place([[await shop.addProduct(), 3]]), 'accept');
+    const { id, version, payments } = await shop.act(accepted, 'payment', { method: 'cash', amount: 1000 });
+    const [key, path] = [randomUUID(), `/orders/${id}/${action.replace(':id', payments[0].id)}`];
+    const replies = await atOnce(
+      shop.seller,
+      times(10, () => [path, { ...body, version }, { 'idempotency-key': keyFor(key) }])
+    );
+    expect(outcomesOf(replies)).toEqual(mode === 'one key' ? { 200: 10 } : { 200: 1, order_changed: 9 });
+    expect(await shop.reload(accepted)).toMatchObject({ version: version + 1, due });
   });
 
   test('never refunds more units than were bought', async () => {
@@ -102,6 +123,33 @@ describe.each([
     expect(outcomesOf(replies)).toEqual(mode === 'one key' ? { 201: 10 } : { 201: 1, 200: 9 });
     expect(await shop.stockOf(loaf)).toBe(3);
   });
+});
+
+test('of 10 edits that each add the last 2 units, one wins', async () => {
+  const shop = await openTill(cluster);
+  const [loaf, rye] = await Promise.all([shop.addProduct(), shop.addProduct({ stock: 2 })]);
+  const orders = await Promise.all(times(10, async () => shop.act(await shop.place([[loaf, 1]]), 'accept')));
+  const replies = await atOnce(
+    shop.seller,
+    orders.map(order => [`/orders/${order.id}/edit`, { add: [{ productId: rye.id, qty: 2 }] }])
+  );
+  expect(outcomesOf(replies)).toEqual({ 200: 1, short_stock: 9 });
+  expect(await shop.stockOf(rye)).toBe(0);
+});
+
+test('10 part payments at once never pass what is due, nor 10 refunds what the order is worth', async () => {
+  const shop = await openTill(cluster);
+  const order = await shop.place([[await shop.addProduct(), 1]]);
+  const tenTimes = async (action, body) =>
+    outcomesOf(
+      await atOnce(
+        shop.seller,
+        times(10, () => [`/orders/${order.id}/${action}`, body])
+      )
+    );
+  expect(await tenTimes('payment', { method: 'cash', amount: 300 })).toEqual({ 200: 3, over_payment: 7 });
+  expect(await tenTimes('refund', { amount: 400 })).toEqual({ 200: 2, over_refund: 8 });
+  expect(await shop.reload(order)).toMatchObject({ due: 0, refunds: [{ fromDue: 100, toPayment: 300 }, { toPayment: 400 }] });
 });
 
 test('a single-use coupon used 10 times at once is used once', async () => {

@@ -34,10 +34,11 @@ export const paymentOn = (order: ShopOrder, paymentId: string): OrderPayment =>
     'payment'
   );
 
-/** Refunds draw on a tender's payments oldest first. */
-function isDrawnOn({ payments, refunds }: ShopOrder, { id, tender }: OrderPayment): boolean {
-  const index = payments.findIndex(payment => payment.id === id);
-  const paidEarlier = sumOf(payments.slice(0, index), payment => (payment.tender === tender ? payment.amount : 0));
+/** Refunds draw on a tender's payments in the order in which they joined it, by being recorded or corrected. */
+function isDrawnOn({ payments, refunds, timeline }: ShopOrder, { id, tender }: OrderPayment): boolean {
+  const joinedAt = new Map(timeline.map(({ type, paymentId }, index) => [type === 'fulfilled' ? undefined : paymentId, index]));
+  const isEarlier = (other: OrderPayment): boolean => other.tender === tender && (joinedAt.get(other.id) ?? 0) < (joinedAt.get(id) ?? 0);
+  const paidEarlier = sumOf(payments.filter(isEarlier), payment => payment.amount);
   return sumOf(refunds, refund => refund.to[tender]) > paidEarlier;
 }
 

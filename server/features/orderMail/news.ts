@@ -3,31 +3,49 @@ import { isLatePayment } from '@storefront/core/rules/orders/cardSteps';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 
 export type Topic =
-  'accepted' | 'changed' | 'ready' | 'onItsWay' | 'delayed' | 'retimed' | 'waiting' | 'rejected' | 'cancelled' | 'paidLate' | 'refunded';
+  | 'accepted'
+  | 'notAccepted'
+  | 'changed'
+  | 'ready'
+  | 'notReady'
+  | 'onItsWay'
+  | 'delayed'
+  | 'retimed'
+  | 'waiting'
+  | 'rejected'
+  | 'cancelled'
+  | 'paidLate'
+  | 'refunded';
 
 /** What one action gives the buyer to read. */
 export interface News {
   topic: Topic;
   refund?: OrderRefund;
+  addedLineIds: string[];
   /** The seller returned a failed card refund some other way. */
   byHand: boolean;
 }
 
+const hasGoneBack = (refund?: OrderRefund): boolean => refund?.status === 'done' && amountReturned(refund) > 0;
+
 function refundTopic(order: ShopOrder, { type }: TimelineEntry, refund?: OrderRefund): Topic {
   if (type === 'items_refunded' && !order.fulfilledAt) return 'changed';
-  if (refund?.status === 'done' && amountReturned(refund) > 0) return 'refunded';
+  if (hasGoneBack(refund)) return 'refunded';
   return order.fulfilledAt ? 'changed' : 'cancelled';
 }
 
+// The buyer gets no mail when an order is fulfilled, so there is none to correct.
+const CORRECTIONS = { accepted: 'notAccepted', ready: 'notReady', fulfilled: null } as const;
+
 /** What each kind of timeline entry tells the buyer. Null sends no mail. */
-const TOPICS: Record<TimelineEntry['type'], Topic | typeof refundTopic | null> = {
+const TOPICS: Record<TimelineEntry['type'], Topic | ((...about: Parameters<typeof refundTopic>) => Topic | null) | null> = {
   placed: null,
   sold: null,
   paid: null,
   payment_corrected: null,
-  edited: 'changed',
-  undone: null,
-  amount_refunded: null,
+  edited: (_order, { lineIds }, refund) => (refund || lineIds?.length ? 'changed' : null),
+  undone: (_order, { step }) => (step ? CORRECTIONS[step] : null),
+  amount_refunded: (_order, _entry, refund) => (hasGoneBack(refund) ? 'refunded' : 'changed'),
   accepted: 'accepted',
   rejected: 'rejected',
   ready: 'ready',
@@ -63,10 +81,10 @@ function topicOf(order: ShopOrder, entry: TimelineEntry, refund: OrderRefund | u
 }
 
 /** An action may add several timeline entries. The last that concerns the buyer names the mail. */
-export function newsFor(before: ShopOrder, after: ShopOrder): News | undefined {
-  const entries = after.timeline.slice(before.timeline.length);
-  const refund = after.refunds.find(({ id }) => entries.some(entry => entry.refundId === id));
-  const topic = entries.map(entry => topicOf(after, entry, refund)).findLast(Boolean);
+export function newsIn(entries: TimelineEntry[], order: ShopOrder): News | undefined {
+  const refund = order.refunds.find(({ id }) => entries.some(entry => entry.refundId === id));
+  const topic = entries.map(entry => topicOf(order, entry, refund)).findLast(Boolean);
   if (!topic) return undefined;
-  return { topic, refund, byHand: entries.some(entry => entry.type === 'refund_done' && !entry.method) };
+  const byHand = entries.some(entry => entry.type === 'refund_done' && !entry.method);
+  return { topic, refund, addedLineIds: entries.flatMap(entry => entry.lineIds ?? []), byHand };
 }

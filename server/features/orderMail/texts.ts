@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { hasReachedSeller, isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
 import type { News, Topic } from './news';
@@ -17,8 +18,10 @@ interface Story extends News {
 
 const HEADLINES: Record<Topic, string> = {
   accepted: 'has been accepted',
+  notAccepted: 'has not been accepted yet',
   changed: 'has changed',
   ready: 'is ready for pickup',
+  notReady: 'is not ready yet',
   onItsWay: 'is on its way',
   delayed: 'is delayed',
   retimed: 'has a new time',
@@ -35,7 +38,13 @@ const paragraphs = (...parts: Paragraph[]): string => `${parts.filter(Boolean).j
 const itemsOf = (order: ShopOrder): string =>
   lines(...order.lines.map(line => remainingQty(line) > 0 && `${remainingQty(line)} × ${line.name}`));
 
-function removedItems(order: ShopOrder, refund: OrderRefund): string {
+function addedItems({ order, store, addedLineIds }: Story): string {
+  const added = order.lines.filter(line => addedLineIds.includes(line.id));
+  return lines('Added to the order:', ...added.map(({ qty, name, net }) => `${qty} × ${name}, ${priceText(net, store.currency)}`));
+}
+
+function takenOff({ order, store }: Story, refund: OrderRefund): string {
+  if (refund.lines.length === 0) return `Taken off the price: ${priceText(refund.amount, store.currency)}`;
   const names = new Map(order.lines.map(line => [line.id, line.name]));
   return lines('Taken off the order:', ...refund.lines.map(({ lineId, qty }) => `${qty} × ${names.get(lineId)}`));
 }
@@ -46,6 +55,9 @@ const dueTime = ({ dueAt }: ShopOrder, { timeZone }: ShopStore): string =>
 function explanation({ topic, order, store }: Story): Paragraph {
   if (topic === 'rejected') return `Reason: ${order.rejectReason}`;
   if (topic === 'cancelled' && !hasReachedSeller(order)) return 'Its card payment was not completed.';
+  if (topic === 'cancelled' && keptTotal(order) > 0)
+    return `The shop keeps ${priceText(keptTotal(order), store.currency)} of what you paid.`;
+  if (topic === 'notAccepted' || topic === 'notReady') return 'Our earlier mail about this was a mistake. Sorry! We will write again.';
   if (topic === 'paidLate')
     return `It had already been cancelled, so the shop owes you ${priceText(order.paid.gateway, store.currency)}. We will write again once that is settled.`;
   if (topic === 'delayed') return 'The delivery did not go through. The shop will write again with what happens next.';
@@ -76,10 +88,11 @@ function money({ order, store, byHand, isGiftCardVoid }: Story, refund: OrderRef
 const whereTo = (order: ShopOrder, store: ShopStore): string =>
   order.fulfilment === 'pickup' ? `Pickup at ${store.pickupAddress}` : `Delivery to ${order.deliveryAddress}`;
 
-/** Of all that the seller types on an order, only the reason for rejecting it is for the buyer. */
+/** Of all that the seller types on an order, only the names of lines and the reason for rejecting it are for the buyer. */
 export function buyerWords(story: Story): Words {
   const { topic, order, store, refund } = story;
-  const isPartial = topic === 'refunded' && (!isClosed(order) || order.refunds.some(({ status }) => status !== 'done'));
+  const isPartial =
+    topic === 'refunded' && (!isClosed(order) || keptTotal(order) > 0 || order.refunds.some(({ status }) => status !== 'done'));
   const headline = `${isPartial ? 'Part of your' : 'Your'} order #${order.number} from ${store.name} ${HEADLINES[topic]}`;
   const isUnderWay = !isClosed(order) && !order.fulfilledAt;
   return {
@@ -88,7 +101,8 @@ export function buyerWords(story: Story): Words {
       `Hello ${order.customer?.name},`,
       `${headline}.`,
       explanation(story),
-      refund && (topic === 'changed' || isPartial || !isClosed(order)) && removedItems(order, refund),
+      refund && (topic === 'changed' || isPartial || !isClosed(order)) && takenOff(story, refund),
+      story.addedLineIds.length > 0 && addedItems(story),
       refund && money(story, refund),
       isUnderWay && lines('Your order:', itemsOf(order)),
       lines(isUnderWay && whereTo(order, store), order.due > 0 && `To pay: ${priceText(order.due, store.currency)}`),

@@ -1,3 +1,4 @@
+import type { TimelineEntry } from '@storefront/core/contract/orderRecord';
 import type { Backend } from '../../backend';
 import type { Mail } from '../../gateways/mail';
 
@@ -14,7 +15,8 @@ export interface CardRefundJob {
 export interface Jobs {
   expireBooking: { bookingId: string };
   mail: Mail;
-  orderMail: { orderId: string; mail: Mail };
+  /** `entries` are those that the mail tells of. They are kept only while it waits for an undo. */
+  orderMail: { orderId: string; mail: Mail; entries?: TimelineEntry[] };
   cardExpiry: { orderId: string };
   cardRefund: CardRefundJob;
   overdueRefund: CardRefundJob;

@@ -1,14 +1,16 @@
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { reachesSeller } from '@storefront/core/rules/orders/orderFacts';
 import { loadGiftCard } from '../../giftCards/queries';
 import type { OrderEffect } from './ledgers';
 import { loadStore, ownerAddress } from '../../stores/queries';
+import type { Jobs } from '../../../store/outbox/jobs';
 import type { StoreTx } from '../../../store/storeWriter';
-import { later, MINUTE } from '../../../time';
-import { newsFor } from '../../orderMail/news';
+import { later, MINUTE, SECOND } from '../../../time';
+import { newsIn } from '../../orderMail/news';
 import { buyerWords, ownerWords } from '../../orderMail/texts';
 
 export const UNANSWERED_AFTER = 3 * MINUTE;
+const TIME_TO_UNDO = 10 * SECOND;
 
 async function mailOwner(tx: StoreTx, order: ShopOrder): Promise<void> {
   const store = await loadStore(tx);
@@ -18,19 +20,37 @@ async function mailOwner(tx: StoreTx, order: ShopOrder): Promise<void> {
   tx.enqueue('mail', { to: await ownerAddress(tx, store), replyTo, ...ownerWords(order, store, tx.backend.publicUrl) });
 }
 
-async function mailBuyer(tx: StoreTx, before: ShopOrder, order: ShopOrder): Promise<void> {
+/** Drops the mail of an undone step if it has never been tried, and returns what else that mail had to tell. */
+async function dropMailOf({ db }: StoreTx, order: ShopOrder, step: TimelineEntry['type']): Promise<TimelineEntry[] | undefined> {
+  const jobs = await db.selectFrom('outbox').select(['id', 'payload']).where('queue', '=', order.id).orderBy('turn', 'desc').execute();
+  for (const { id, payload } of jobs) {
+    const { entries = [] }: Jobs['orderMail'] = JSON.parse(payload);
+    if (entries.at(-1)?.type !== step) continue;
+    const { numDeletedRows } = await db.deleteFrom('outbox').where('id', '=', id).where('attempts', '=', 0).executeTakeFirst();
+    return numDeletedRows ? entries.slice(0, -1) : undefined;
+  }
+  return undefined;
+}
+
+async function mailBuyer(tx: StoreTx, entries: TimelineEntry[], order: ShopOrder): Promise<void> {
   const to = order.customer?.email;
-  const news = to && newsFor(before, order);
+  const news = to && newsIn(entries, order);
   if (!news) return;
   const store = await loadStore(tx);
   if (!store.notifications.buyerMail) return;
   const giftCard = news.refund?.toGiftCard && order.giftCardId ? await loadGiftCard(tx, order.giftCardId) : undefined;
   const words = buyerWords({ ...news, order, store, isGiftCardVoid: giftCard?.status === 'void' });
-  tx.enqueueInTurn(order.id, 'orderMail', { orderId: order.id, mail: { to, ...words } });
+  const job = { orderId: order.id, mail: { to, ...words } };
+  const step = entries.at(-1)?.type;
+  if (step === 'accepted' || step === 'ready') tx.enqueueInTurn(order.id, 'orderMail', { ...job, entries }, TIME_TO_UNDO);
+  else tx.enqueueInTurn(order.id, 'orderMail', job);
 }
 
 export const queueOrderMail: OrderEffect = async (tx, before, after) => {
   if (!tx.backend.mailer) return;
   if (reachesSeller(before, after) && after.status === 'new' && after.buyerId) await mailOwner(tx, after);
-  if (before) await mailBuyer(tx, before, after);
+  if (!before) return;
+  const entries = after.timeline.slice(before.timeline.length);
+  const undone = entries.at(-1)?.step;
+  await mailBuyer(tx, (undone && (await dropMailOf(tx, after, undone))) ?? entries, after);
 };
