@@ -17,6 +17,9 @@ test('the checklist gives way to live tiles, and each leads to its list @tablet'
   for (const [name, address] of [
     ['Today’s sales', /orders\?tab=done/],
     ['New orders', /orders\?tab=new/],
+    ['To prepare', /orders\?tab=in_progress&stage=toPrepare/],
+    ['Late', /orders\?filter=late/],
+    ['Awaiting pickup', /orders\?tab=in_progress&stage=awaitingPickup/],
     ['Low stock', /catalog\?.*lowStock=true/],
     ['Pending bookings', /bookings\?view=pending$/],
   ] as const) {

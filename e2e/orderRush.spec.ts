@@ -157,11 +157,13 @@ test('a slow action offers Retry after 10 seconds, and sends the same key', asyn
 test('a batch goes oldest first, and names each order held back and why @tablet', async ({ page, shop, open }) => {
   const { card, inSheet, sheet, tab, toast } = orderPages(page);
   const loaf = await shop.addProduct({ stock: 2 });
-  const [first, withdrawn, second, short] = await placeMany(shop, 4, loaf);
+  const [first, withdrawn, altered, second, short] = await placeMany(shop, 5, loaf);
   await open('orders');
   await page.getByRole('button', { name: 'Select orders' }).click();
   await page.getByRole('button', { name: 'Select all' }).click();
   await shop.buyer.post(`/buyer/orders/${withdrawn.id}/cancel`);
+  await expect(toast).toContainText(`The buyer cancelled order #${withdrawn.number}`);
+  await shop.act(altered, 'payment', { method: 'cash' });
   await page.getByRole('button', { name: 'Accept 4' }).click();
 
   await expect(sheet).toContainText(/2 orders were held back.*2 orders accepted/);

@@ -50,7 +50,7 @@ test('an order fulfilled with "Pay later" waits under Unpaid until it is collect
   await expect(card(order)).toBeHidden();
 
   await page.getByRole('checkbox', { name: 'Unpaid 1' }).click();
-  await expect(card(order)).toContainText('$10.00 due');
+  await expect(card(order)).toContainText(/\$10\.00.*Not paid/);
   await step(order, 'Collect $10.00').click();
   await inSheet('Collected on card terminal').click();
   await expect(page.getByText('Nothing is owed')).toBeVisible();

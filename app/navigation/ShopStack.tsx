@@ -7,6 +7,7 @@ import { TillProvider } from '../contexts/till';
 import { AlertBanner } from './alerts/AlertBanner';
 import { Alerts } from './alerts/Alerts';
 import { useBookingAlert } from './alerts/useBookingAlert';
+import { useCancelAlert } from './alerts/useCancelAlert';
 import { useTillSync } from './useTillSync';
 import { keepOfflineCopy } from '../services/device/offlineCopy';
 import { followOrderEvents } from '../services/orders/orderFeed';
@@ -27,6 +28,7 @@ function BackgroundWork(): null {
   useEffect(() => push.onMessage(followOrderEvents(api, cache)), [api, cache, push]);
   useTillSync();
   useBookingAlert();
+  useCancelAlert();
   useEffect(() => void preloadScreens().then(keepOfflineCopy), []);
   return null;
 }

@@ -39,6 +39,6 @@ export const due = {
   stages: { toPrepare: 'To prepare', awaitingPickup: 'Ready', forDelivery: 'Delivery' },
   pickListFor: 'Pick list for {{day}}',
 
-  buyerCancelled: '{{order}}: cancelled by the buyer',
+  buyerCancelled: 'The buyer cancelled order #{{number}}',
   buyersCancelled: '{{count}} orders were cancelled by their buyers',
 } as const;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
@@ -12,6 +13,7 @@ import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useSummary } from '../../hooks/data/useSummary';
 import { useNow } from '../../hooks/ui/useNow';
 import type { TabProps } from '../../navigation/routes';
+import { SPACE } from '../../utils/theme';
 import { Checklist } from './Checklist';
 import { RunningLow } from './RunningLow';
 import { TodayTiles } from './TodayTiles';
@@ -24,36 +26,54 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactEleme
   const publish = useStoreEdit();
 
   return (
-    <Screen top={<PauseBanner />}>
-      <Stack gap="none">
-        <Copy role="heading" variant="figure" numberOfLines={2}>
-          {store.name}
-        </Copy>
-        <Copy color="muted">{date}</Copy>
-      </Stack>
-      {!store.published && (
-        <Notice tone="warning" icon="visibility-off" message={t('home.hidden')}>
-          <Button compact label={t('home.publish')} progress={publish} onPress={() => publish.run({ body: { published: true } })} />
-        </Notice>
-      )}
-      <AwaitRead read={summary}>
-        {figures => (
-          <>
-            {figures.needsAttention > 0 && (
-              <Notice tone="warning" message={t('home.attention', { count: figures.needsAttention })}>
-                <Button
-                  compact
-                  kind="secondary"
-                  label={t('home.review')}
-                  onPress={() => navigation.navigate('Orders', { filter: 'attention' })}
-                />
-              </Notice>
-            )}
-            {figures.totalOrders + figures.totalBookings === 0 ? <Checklist summary={figures} /> : <TodayTiles summary={figures} />}
-            {figures.lowStock > 0 && <RunningLow count={figures.lowStock} />}
-          </>
+    <Screen scroll={false} top={<PauseBanner />}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Stack gap="none">
+          <Copy role="heading" variant="figure" numberOfLines={2}>
+            {store.name}
+          </Copy>
+          <Copy color="muted">{date}</Copy>
+        </Stack>
+        {!store.published && (
+          <Notice tone="warning" icon="visibility-off" message={t('home.hidden')}>
+            <Button compact label={t('home.publish')} progress={publish} onPress={() => publish.run({ body: { published: true } })} />
+          </Notice>
         )}
-      </AwaitRead>
+        <AwaitRead read={summary}>
+          {figures => (
+            <>
+              {figures.needsAttention > 0 && (
+                <Notice tone="warning" message={t('home.attention', { count: figures.needsAttention })}>
+                  <Button
+                    compact
+                    kind="secondary"
+                    label={t('home.review')}
+                    onPress={() => navigation.navigate('Orders', { filter: 'attention' })}
+                  />
+                </Notice>
+              )}
+              <Stack row wrap gap="md" style={styles.columns}>
+                <View style={styles.figures}>
+                  {figures.totalOrders + figures.totalBookings === 0 ? <Checklist summary={figures} /> : <TodayTiles summary={figures} />}
+                </View>
+                {figures.lowStock > 0 && (
+                  <View style={styles.aside}>
+                    <RunningLow count={figures.lowStock} />
+                  </View>
+                )}
+              </Stack>
+            </>
+          )}
+        </AwaitRead>
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, width: '100%', maxWidth: 1200, alignSelf: 'center', padding: SPACE.md, gap: SPACE.md },
+  // The two lie side by side where there is room for both.
+  columns: { alignItems: 'flex-start' },
+  figures: { flexGrow: 3, flexShrink: 1, flexBasis: 480 },
+  aside: { flexGrow: 2, flexShrink: 1, flexBasis: 320 },
+});

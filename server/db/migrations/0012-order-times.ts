@@ -7,14 +7,8 @@ export const addOrderTimes: SchemaChange = async (_table, db, dialect) => {
   for (const column of ['fulfilment', 'dueKey', 'lateKey', 'finishKey']) {
     await sql`alter table orders add column ${sql.id(column)} ${text}`.execute(db);
   }
-  for (const key of [
-    ['dueKey'],
-    ['tab', 'dueKey'],
-    ['tab', 'fulfilment', 'dueKey'],
-    ['status', 'dueKey'],
-    ['tab', 'finishKey'],
-    ['lateKey'],
-  ]) {
+  // None is on `dueKey` alone: SQLite would prefer it for a day's accepted orders, and read every finished one.
+  for (const key of [['tab', 'dueKey'], ['tab', 'fulfilment', 'dueKey'], ['status', 'dueKey'], ['tab', 'finishKey'], ['lateKey']]) {
     await db.schema
       .createIndex(['orders', 'storeId', ...key].join('_'))
       .on('orders')

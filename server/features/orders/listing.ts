@@ -1,5 +1,6 @@
 import type { Expression } from 'kysely';
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
+import { orderTab, type OrderStage, type OrderTab } from '@storefront/core/contract/orderRecord';
 import { listOrderOf, type ListOrder } from '@storefront/core/rules/orders/orderLists';
 import { searchTermsOf } from '@storefront/core/rules/text/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
@@ -13,9 +14,30 @@ import { candidateRuns } from './wordIndex';
 type OrderQuery = QueryOf<'GET /stores/:id/orders'>;
 
 const SORT_COLUMNS = { arrival: 'position', due: 'dueKey', finish: 'finishKey' } as const;
+const TABS_OF: Record<OrderStage, OrderTab[]> = {
+  new: ['new'],
+  accepted: ['in_progress'],
+  ready: ['in_progress'],
+  out_for_delivery: ['in_progress'],
+  fulfilled: ['done'],
+  rejected: ['cancelled'],
+  cancelled: ['cancelled'],
+  refunded: ['done', 'cancelled'],
+};
+
+/** Most indexes start with the tab, so a query that names none is given those that its orders can be in. */
+function tabsFor({ tab, status, day, sort, late }: OrderQuery): OrderTab[] | undefined {
+  if (tab) return [tab];
+  if (late) return undefined;
+  const isByDue = Boolean(day ?? sort);
+  if (!status) return isByDue ? orderTab.options : undefined;
+  // By due time, a status has an index of its own.
+  return isByDue ? undefined : TABS_OF[status];
+}
 
 function filtered(rows: OrderRows, query: OrderQuery, now: string): OrderRows {
-  if (query.tab) rows = rows.where('tab', '=', query.tab);
+  const tabs = tabsFor(query);
+  if (tabs) rows = rows.where('tab', 'in', tabs);
   if (query.status) rows = rows.where('status', '=', query.status);
   if (query.fulfilment) rows = rows.where('fulfilment', '=', query.fulfilment);
   if (query.late) rows = rows.where('lateKey', '<', now);
@@ -63,7 +85,10 @@ export async function listOrders(
   const column = query.late ? 'lateKey' : SORT_COLUMNS[by];
   const all = db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId);
 
-  let rows = dueIn(filtered(all, query, now), await dueSpan(scope, query.day, now));
+  const span = await dueSpan(scope, query.day, now);
+  let rows = dueIn(filtered(all, query, now), span);
+  // A single day has few orders, so finding and then sorting them beats a walk through all orders as they arrived.
+  if (span?.[0] && by === 'arrival') rows = all.where('position', 'in', rows.clearSelect().select('position'));
   if (query.q && searchTermsOf(query.q).length > 0) {
     rows =
       by === 'arrival'

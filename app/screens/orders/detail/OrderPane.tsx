@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { EmptyState } from '../../../components/EmptyState';
-import { PackingSlipButton } from './PackingSlipButton';
 import { Screen } from '../../../components/Screen';
 import { TapShield } from '../../../components/TapShield';
 import { useOrder } from '../../../hooks/data/useOrder';
@@ -36,7 +35,6 @@ function OrderBody({ order, ask }: AboutOrder): ReactElement {
         <DeliveryPanel order={order} />
         <ItemsCard order={order} ask={ask} />
         <PaymentCard order={order} ask={ask} />
-        {order.channel === 'online' && <PackingSlipButton order={order} />}
         <TimelineCard order={order} ask={ask} />
       </TapShield>
     </Screen>

@@ -18,7 +18,7 @@ interface Printing {
   sheet: ReactElement | null;
 }
 
-export function usePrinting(title: string, makePage: (store: ShopStore, formats: StoreFormats) => string): Printing {
+export function usePrinting(title: string, makePage: (store: ShopStore, formats: StoreFormats) => string, onDone?: () => void): Printing {
   const { t } = useTranslation();
   const store = useShop();
   const formats = useFormats();
@@ -31,6 +31,7 @@ export function usePrinting(title: string, makePage: (store: ShopStore, formats:
       await output(makePage(store, formats));
       // Not sooner: iOS cannot show its dialog while a sheet is closing.
       setChoosing(false);
+      onDone?.();
     } catch (error) {
       log.warn('Printing failed', error);
       showToast({ tone: 'danger', title: t('packing.failed') });

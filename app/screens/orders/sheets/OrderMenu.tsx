@@ -5,6 +5,7 @@ import { ActionSheet } from '../../../components/ActionSheet';
 import type { IconName } from '../../../components/Icon';
 import { MenuItem } from '../../../components/MenuItem';
 import { orderName } from '../../../utils/orderWords';
+import { PackingSlipItem } from '../printing/PackingSlipItem';
 import { mayRefund, onlyRemoves } from './RefundSheet';
 import { applies, type OrderSheetProps, type SheetKind } from './sheetKinds';
 
@@ -20,6 +21,7 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
       <View>
         {opens('payment', 'payments', t('orders.actions.payment'))}
         {opens('pickup', 'storefront', t('orders.actions.pickup'))}
+        <PackingSlipItem order={order} onDone={onClose} />
         {opens('note', 'edit-note', t('orders.actions.note'))}
         {isAnswered &&
           mayRefund(order) &&

@@ -3,7 +3,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { onEachPhone } from '../../../testing/phones';
 import { renderScreen } from '../../../testing/renderScreen';
-import { PackingSlipButton } from './PackingSlipButton';
+import { PackingSlipItem } from './PackingSlipItem';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn(async () => ({ uri: 'file:///slip.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -20,7 +20,7 @@ const ORDER = {
 };
 
 async function choose(name) {
-  await renderScreen(<PackingSlipButton order={ORDER} />);
+  await renderScreen(<PackingSlipItem order={ORDER} />);
   fireEvent.press(screen.getByRole('button', { name: 'Packing slip' }));
   fireEvent.press(screen.getByRole('button', { name }));
 }

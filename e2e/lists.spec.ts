@@ -1,0 +1,90 @@
+import { button } from './controls';
+import { expect, test } from './fixtures';
+import { orderPages } from './orderPages';
+
+test('a list whose last row went while it was covered shows the next one', async ({ page, shop, open }) => {
+  const { card, inDetail, openDetail } = orderPages(page);
+  const errors = [];
+  page.on('pageerror', error => errors.push(error));
+  const loaf = await shop.addProduct();
+  await shop.addCoupon();
+  const order = await shop.place([[loaf, 1]]);
+  await open('orders');
+  await openDetail(order);
+  await inDetail('Accept').click();
+  await expect(inDetail('Mark ready')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('No new orders')).toBeVisible();
+  await expect(card(await shop.place([[loaf, 1]]))).toBeInViewport();
+
+  for (const [screen, row, kind, addAnother] of [
+    ['coupons', /SAVE/, 'coupon', () => shop.addCoupon({ code: 'ANOTHER' })],
+    ['catalog', /Sourdough/, 'product', () => shop.addProduct({ name: 'ANOTHER' })],
+  ] as const) {
+    await page.goto(new URL(screen, page.url()).href);
+    await button(page, row).click();
+    await button(page, `Delete ${kind}`).click();
+    await button(page, 'Delete').click();
+    await expect(page.getByText(`No ${kind}s yet`)).toBeVisible();
+    await addAnother();
+    await expect(button(page, /ANOTHER/)).toBeInViewport();
+  }
+  expect(errors).toEqual([]);
+});
+
+test('each list keeps its place while one of its rows is open', async ({ page, shop, open }) => {
+  for (let number = 10; number < 40; number++) {
+    const name = `Row${number}`;
+    const [product] = await Promise.all([shop.addProduct({ name }), shop.addCoupon({ code: name })]);
+    await shop.seller.post(`${shop.path}/orders`, shop.orderBody([[product, 1]], { customer: { name } }));
+  }
+  await open('orders');
+
+  for (const screen of ['orders', 'catalog', 'coupons', 'customers']) {
+    await page.goto(new URL(screen, page.url()).href);
+    await expect(button(page, /Row\d\d/i).first()).toBeVisible();
+    const row = button(page, screen === 'coupons' && !(await button(page, /ROW10/).count()) ? /ROW15/ : /Row33/i);
+    await page.mouse.move(195, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, 300);
+      await expect(row).toBeInViewport({ ratio: 1, timeout: 200 });
+    }).toPass({ intervals: [0] });
+    // A trial click waits until the row has stopped moving.
+    await row.click({ trial: true });
+    const { y } = await row.boundingBox();
+    const address = page.url();
+    await row.click();
+    await expect(page).not.toHaveURL(address);
+    await expect(row).toBeHidden();
+    await page.goBack();
+    await expect.poll(async () => (await row.boundingBox())?.y, screen).toBeCloseTo(y, -1);
+  }
+});
+
+test('a card shows the whole note, the street and the first items, and an order that another phone takes leaves the selection', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const { card } = orderPages(page);
+  const loaf = await shop.addProduct({ stock: 100 });
+  const note = `${'Please ring twice and leave it with the neighbour if nobody is in. '.repeat(2)}NUT ALLERGY`;
+  const lines = [1, 2, 3, 4, 5, 6].map(qty => [loaf, qty]);
+  const long = await shop.place(lines, { note, fulfilment: 'delivery', deliveryAddress: '9 Elm Street' });
+  const others = [await shop.place([[loaf, 1]]), await shop.place([[loaf, 1]])];
+  await open('orders');
+  await expect(card(long)).toContainText(/9 Elm Street.*3\s×\sSourdough loaf\+3 more/);
+  const isWhole = await card(long)
+    .getByText(note)
+    .evaluate(text => text.scrollHeight <= text.clientHeight && text.scrollWidth <= text.clientWidth);
+  expect(isWhole).toBe(true);
+
+  await button(page, 'Select orders').click();
+  await button(page, 'Select all').click();
+  await expect(button(page, 'Accept 3')).toBeVisible();
+  await shop.act(others[0], 'accept');
+  await expect(button(page, 'Accept 2')).toBeVisible();
+  await shop.act(others[0], 'undo');
+  await expect(card(others[0]).getByRole('checkbox')).not.toBeChecked();
+  await expect(button(page, 'Accept 2')).toBeVisible();
+});
