@@ -79,3 +79,44 @@ test('a deleted product cannot be recounted, and the ways on are named', async (
   await page.keyboard.press('Enter');
   await expect(toast).toContainText('A deleted product cannot be recounted');
 });
+
+test('cancelling for missing stock asks what becomes of the units', async ({ page, shop, open }) => {
+  const { fromMenu, inSheet, sheet, toast } = orderPages(page);
+  const loaf = await shop.addProduct();
+  const order = await walk(shop, shop.place([[loaf, 3]]), 'accept');
+  await open(`orders/${order.id}`);
+  await fromMenu('Cancel order');
+  await sheet.getByRole('radio', { name: 'Out of stock' }).click();
+  await expect(inSheet('Cancel order')).toBeDisabled();
+  await sheet.getByRole('radio', { name: 'No, write them off' }).click();
+  await inSheet('Cancel order').click();
+  await expect(toast).toContainText('cancelled');
+  expect(await shop.stockOf(loaf)).toBe(7);
+});
+
+test('a half-typed note waits under a new order that is opened, and an order that its buyer cancels says so @tablet', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const { detail, fromMenu, openDetail, sheet } = orderPages(page);
+  const loaf = await shop.addProduct();
+  const first = await shop.place([[loaf, 1]]);
+  await open('orders');
+  await openDetail(first);
+  await fromMenu('Add a private note');
+  await sheet.getByLabel('Note', { exact: true }).fill('Ring twi');
+
+  const second = await shop.place([[loaf, 2]]);
+  await page
+    .getByTestId('alert')
+    .last()
+    .getByRole('button', { name: `New order #${second.number}` })
+    .click();
+  await expect(detail).toContainText(`#${second.number}`);
+  await expect(sheet).toBeHidden();
+  await shop.buyer.post(`/buyer/orders/${first.id}/cancel`);
+  await page.goBack();
+  await expect(sheet.getByLabel('Note', { exact: true })).toHaveValue('Ring twi');
+  await expect(detail).toContainText('The buyer cancelled this order at');
+});

@@ -1,6 +1,6 @@
 import { placePaid } from '../server/testing/cards';
 import { expect, test } from './fixtures';
-import { orderPages } from './orderPages';
+import { holdEvents, orderPages } from './orderPages';
 
 const setStock = (shop, product, stock) =>
   shop.seller.patch(`${shop.path}/products/${product.id}`, { stock, expectedStock: product.stock });
@@ -86,4 +86,54 @@ test('an order with nothing in stock can only be recounted or rejected', async (
   await inSheet('Reject order').click();
   await expect(tab('Cancelled 1')).toBeVisible();
   expect(await shop.reload(order)).toMatchObject({ status: 'rejected', rejectReason: 'Out of stock' });
+});
+
+test('the sheet says so when another phone brings stock up to the order', async ({ page, shop, open }) => {
+  const { inSheet, sheet, step, toast } = orderPages(page);
+  const loaf = await shop.addProduct({ stock: 2 });
+  const order = await placePaid(shop, [[loaf, 4]]);
+  await open('orders');
+  await step(order, 'Accept').click();
+  await expect(inSheet('Accept what is in stock, refund $20.00')).toBeVisible();
+  await setStock(shop, loaf, 4);
+  await expect(sheet).toContainText('Stock now covers this order');
+  await inSheet('Accept').click();
+  await expect(toast).toContainText('accepted');
+  expect(await shop.reload(order)).toMatchObject({ status: 'accepted', refunds: [] });
+});
+
+test('a phone that has not heard of the new stock has its offer refused, and then says so', async ({ page, shop, open }) => {
+  const { inSheet, sheet, step } = orderPages(page);
+  const loaf = await shop.addProduct({ stock: 2 });
+  const order = await placePaid(shop, [[loaf, 4]]);
+  await holdEvents(page);
+  await open('orders');
+  await step(order, 'Accept').click();
+  await inSheet('Accept what is in stock, refund $20.00').click({ trial: true });
+  await setStock(shop, loaf, 4);
+  await inSheet('Accept what is in stock, refund $20.00').click();
+  await expect(sheet).toContainText('Stock now covers this order');
+  expect(await shop.reload(order)).toMatchObject({ status: 'new', refunds: [] });
+});
+
+test('a substitute takes four taps from the list, and moves no money @tablet', async ({ page, shop, open }) => {
+  const { card, inSheet, preview, sheet, step, tab } = orderPages(page);
+  const [loaf, rye, coupon] = await Promise.all([
+    shop.addProduct({ stock: 1 }),
+    shop.addProduct({ name: 'Rye', price: 1200 }),
+    shop.addCoupon(),
+  ]);
+  const order = await placePaid(shop, [[loaf, 3]], { couponCode: coupon.code });
+  await open('orders');
+
+  await step(order, 'Accept').click();
+  await inSheet('Replace with… Sourdough loaf').click();
+  await sheet.getByRole('button', { name: /Rye/ }).click();
+  await expect(preview).toContainText(/comes to\$27\.00.*nothing goes back.*Taken from stock: 2\s×\sRye/);
+  await inSheet('Replace and accept').click();
+
+  await tab('In progress 1').click();
+  await expect(card(order)).toContainText(/\$27\.00.*1\s×\sSourdough loaf.*2\s×\sRye/);
+  expect(await shop.reload(order)).toMatchObject({ status: 'accepted', due: 0, refunds: [{ toPayment: 0 }] });
+  expect([await shop.stockOf(loaf), await shop.stockOf(rye)]).toEqual([0, 8]);
 });

@@ -10,6 +10,7 @@ import { due } from './en/due';
 import { giftCards } from './en/giftCards';
 import { home } from './en/home';
 import { newOrder } from './en/newOrder';
+import { orderChanges } from './en/orderChanges';
 import { orders } from './en/orders';
 import { packing } from './en/packing';
 import { pause } from './en/pause';
@@ -34,6 +35,7 @@ export const english = {
   giftCards,
   home,
   newOrder,
+  orderChanges,
   orders,
   packing,
   pause,

@@ -11,6 +11,7 @@ import CustomerListScreen from '../screens/customers/CustomerListScreen';
 import DeliveryRequestScreen from '../screens/delivery/DeliveryRequestScreen';
 import GiftCardsScreen from '../screens/giftCards/GiftCardsScreen';
 import NewBookingScreen from '../screens/bookings/NewBookingScreen';
+import EditOrderScreen from '../screens/orders/entry/EditOrderScreen';
 import NewOrderScreen from '../screens/orders/entry/NewOrderScreen';
 import OrderDetailScreen from '../screens/orders/detail/OrderDetailScreen';
 import OrdersScreen from '../screens/orders/list/OrdersScreen';
@@ -31,6 +32,7 @@ export const LATER_SCREENS = {
   Pos: PosScreen,
   OrderDetail: OrderDetailScreen,
   NewOrder: NewOrderScreen,
+  EditOrder: EditOrderScreen,
   PickList: PickListScreen,
   DeliveryRequest: DeliveryRequestScreen,
   SendRun: SendRunScreen,

@@ -21,6 +21,7 @@ export const LINKS: LinkingOptions<StackRoutes> = {
       },
       OrderDetail: 'orders/:orderId',
       NewOrder: 'orders/new',
+      EditOrder: 'orders/:orderId/edit',
       PickList: 'orders/pick-list',
       DeliveryRequest: 'orders/:orderId/delivery',
       SendRun: 'runs/new',

@@ -21,7 +21,9 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   OrderDetail: { orderId: string };
-  NewOrder: undefined;
+  /** `again` is the id of an order to repeat. */
+  NewOrder: { customerId?: string; again?: string } | undefined;
+  EditOrder: { orderId: string };
   PickList: { day?: string } | undefined;
   DeliveryRequest: { orderId: string };
   /** `orders` holds ids, parted by commas. */

@@ -13,6 +13,7 @@ export const TAB_SCREENS = {
 export const STACK_SCREENS = {
   OrderDetail: onDemand('OrderDetail'),
   NewOrder: onDemand('NewOrder'),
+  EditOrder: onDemand('EditOrder'),
   PickList: onDemand('PickList'),
   DeliveryRequest: onDemand('DeliveryRequest'),
   SendRun: onDemand('SendRun'),

@@ -1,6 +1,7 @@
-import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
-import { isClosed, owedOn, remainingQty } from '@storefront/core/rules/orders/orderFacts';
-import { keptTotal, remainingValue, TENDERS } from '@storefront/core/rules/orders/orderMoney';
+import type { OrderLine, OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { isClosed, owedOn } from '@storefront/core/rules/orders/orderFacts';
+import { keptTotal, TENDERS } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
 import type { StoreFormats } from './formats';
@@ -11,6 +12,14 @@ const BETWEEN_ITEMS = ' · ';
 
 export const WAY_ICONS = { pickup: 'shopping-bag', delivery: 'local-shipping', inStore: 'storefront' } as const;
 
+export const TENDER_ICONS = {
+  cash: 'payments',
+  terminal: 'point-of-sale',
+  transfer: 'account-balance',
+  gateway: 'credit-card',
+  giftCard: 'card-giftcard',
+} as const;
+
 /** How the goods reach the buyer. */
 export const wayOf = (order: ShopOrder): keyof typeof WAY_ICONS => (order.channel === 'pos' ? 'inStore' : order.fulfilment);
 
@@ -18,16 +27,41 @@ export const wayOf = (order: ShopOrder): keyof typeof WAY_ICONS => (order.channe
 export const orderName = ({ number, customer }: ShopOrder): string =>
   t('orders.name', { number, customer: customer?.name ?? t('orders.walkIn') });
 
-/** An open order shows what is left of it. A closed one has nothing left, so it shows what it was. */
-export const shownValue = (order: ShopOrder): number => (isClosed(order) ? order.subtotal - order.discount : remainingValue(order));
+type Fate = 'qty' | 'restocked' | 'writtenOff';
 
-const unitsOf = (qty: number, name: string): string => t('orders.units', { qty, name });
-
-/** The units of a refund that have the given fate, such as going back in stock. */
-export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>, fate: 'qty' | 'restocked' | 'writtenOff'): string {
+function unitsByLine(lines: OrderRefund['lines'], fate: Fate): Map<string, number> {
   const units = new Map<string, number>();
   for (const line of lines) units.set(line.lineId, (units.get(line.lineId) ?? 0) + line[fate]);
-  return order.lines.flatMap(({ id, name }) => (units.get(id) ? unitsOf(units.get(id) ?? 0, name) : [])).join(BETWEEN_ITEMS);
+  return units;
+}
+
+export const isPartOfEdit = ({ timeline }: ShopOrder, { id }: OrderRefund): boolean =>
+  timeline.some(entry => entry.type === 'edited' && entry.refundId === id);
+
+/** An open order is shown less all that left it. That would leave nothing of a closed one, so it is shown less its edits alone. */
+const refundsLeftOut = (order: ShopOrder): OrderRefund[] =>
+  isClosed(order) ? order.refunds.filter(refund => isPartOfEdit(order, refund)) : order.refunds;
+
+export const shownValue = (order: ShopOrder): number =>
+  order.subtotal - order.discount - sumOf(refundsLeftOut(order), ({ amount }) => amount);
+
+/** The lines that have units to show, each with that number as its `qty`. */
+export function shownUnits(order: ShopOrder): OrderLine[] {
+  const gone = unitsByLine(
+    refundsLeftOut(order).flatMap(refund => refund.lines),
+    'qty'
+  );
+  return order.lines.map(line => ({ ...line, qty: line.qty - (gone.get(line.id) ?? 0) })).filter(line => line.qty > 0);
+}
+
+/** "2 × Sourdough loaf · 1 × Honey" */
+export const listOfUnits = (units: readonly { qty: number; name: string }[]): string =>
+  units.map(({ qty, name }) => t('orders.units', { qty, name })).join(BETWEEN_ITEMS);
+
+/** The units of a refund that have the given fate, such as going back in stock. */
+export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>, fate: Fate): string {
+  const units = unitsByLine(lines, fate);
+  return listOfUnits(order.lines.map(({ id, name }) => ({ name, qty: units.get(id) ?? 0 })).filter(({ qty }) => qty > 0));
 }
 
 export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDERS.filter(tender => amounts[tender] > 0);
@@ -48,6 +82,7 @@ export function unfinishedRefund(refunds: readonly OrderRefund[]): Standing | un
 
 export function entryTitle(order: ShopOrder, entry: TimelineEntry): string {
   if (isReturnByHand(entry)) return t('orders.refund.byHand');
+  if (entry.type === 'undone' && entry.step) return t(`orderChanges.undo.entry.${entry.step}`);
   const refund = order.refunds.find(({ id }) => id === entry.refundId);
   if (refund && (entry.type === 'refunded' || entry.type === 'items_refunded' || entry.type === 'amount_refunded')) {
     if (amountReturned(refund) === 0) return t(`orders.unpaidTimeline.${entry.type}`);
@@ -59,7 +94,8 @@ export function entryTitle(order: ShopOrder, entry: TimelineEntry): string {
 export function paymentStanding(order: ShopOrder, money: StoreFormats['money']): Standing {
   const unfinished = unfinishedRefund(order.refunds);
   if (unfinished && (unfinished.tone === 'danger' || order.due === 0)) return unfinished;
-  if (order.due === 0) return { label: t(`orders.payment.${order.paymentStatus}`), tone: order.paymentStatus === 'paid' ? 'success' : 'neutral' };
+  if (order.due === 0)
+    return { label: t(`orders.payment.${order.paymentStatus}`), tone: order.paymentStatus === 'paid' ? 'success' : 'neutral' };
   // Money that is due is a worry only once the buyer has the goods.
   const label = t(keptTotal(order) > 0 ? 'orders.payment.partPaid' : 'orders.payment.due', { amount: money(order.due) });
   return { label, tone: owedOn(order) > 0 ? 'warning' : 'neutral' };
@@ -74,7 +110,8 @@ export function whatHappened(seen: ShopOrder, present: ShopOrder, formats: Store
   const missed = present.timeline.slice(seen.timeline.length);
   const move = present.status === seen.status ? undefined : missed.find(entry => entry.status === present.status);
   if (move?.type === 'cancelled_by_buyer') return t('orders.withdrawn', { time: clockTime(move.at, formats) });
-  if (move && !(present.status === 'refunded' && unfinishedRefund(present.refunds))) return t(`orders.already.${present.status}`, { time: clockTime(move.at, formats) });
+  if (move && !(present.status === 'refunded' && unfinishedRefund(present.refunds)))
+    return t(`orders.already.${present.status}`, { time: clockTime(move.at, formats) });
   const last = missed.findLast(entry => entry.type !== 'note') ?? missed.at(-1);
   return last && t('orders.changedAt', { change: entryTitle(present, last), time: clockTime(last.at, formats) });
 }

@@ -90,7 +90,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'POST /stores/{id}/orders/batch': { action: 'accept', orders: [{ id: order.id }] },
     'POST /orders/{id}/accept': { remove: units, add },
     'POST /orders/{id}/edit': { remove: units, add, note: 'No nuts', fulfilment: 'delivery', deliveryAddress: '3 Hill Road' },
-    'POST /orders/{id}/cancel': { keep: 0 },
+    'POST /orders/{id}/cancel': { keep: 0, lines: shop.order.lines.map(({ id, qty }) => ({ lineId: id, qty })) },
     'POST /orders/{id}/payments/{paymentId}/correct': { method: 'transfer' },
     'POST /orders/{id}/reject': { reason: 'Closed' },
     'POST /orders/{id}/payment': { method: 'cash', amount: 1 },

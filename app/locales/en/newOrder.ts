@@ -18,6 +18,8 @@ export const newOrder = {
   handover: 'Pickup or delivery',
   address: 'Delivery address',
   addressHint: 'Street, number and town.',
+  lastAddress: 'Last time: {{address}}',
+  leftOut: 'Left out, since they are not on sale as products: {{items}}',
   payment: 'Payment',
   paysBy: 'Pays by',
   paysLater: 'The total stays due until you record the payment.',

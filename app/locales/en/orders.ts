@@ -68,7 +68,6 @@ export const orders = {
     reject: 'Reject',
     cancel: 'Cancel order',
     refund: 'Refund',
-    remove: 'Remove items',
     payment: 'Record payment',
     pickup: 'Switch to pickup',
     note: 'Add a private note',
@@ -83,6 +82,10 @@ export const orders = {
     cancel: 'Order #{{number}} cancelled',
     pickup: 'Order #{{number}} is now for pickup',
     payment: 'Order #{{number}} is paid',
+    partPayment: 'Order #{{number}} is part paid',
+    correction: 'Payment corrected',
+    discount: 'Price of order #{{number}} lowered',
+    edit: 'Order #{{number}} changed',
     note: 'Note added',
     refund: '{{amount}} refunded',
     remove: 'Items removed from order #{{number}}',
@@ -118,9 +121,7 @@ export const orders = {
     coupon: 'Coupon {{code}}',
     giftCard: 'Gift card ··{{ending}}',
     total: 'Total',
-    lessRefunds: 'Refunded or removed',
-    valueNow: 'Value now',
-    beforeGift: 'Before the gift card',
+    lowered: 'Price lowered',
     refundOf: 'Refund of {{amount}}',
     offDue: '{{amount}} taken off what was due',
     call: 'Call {{name}}',
@@ -156,6 +157,7 @@ export const orders = {
     paymentTitle: 'How was it paid?',
     cash: 'Collected in cash',
     card: 'Collected on card terminal',
+    transfer: 'Received by transfer',
     later: 'Pay later',
   },
 
@@ -165,12 +167,11 @@ export const orders = {
 
   short: {
     title: 'Not enough stock for #{{number}}',
-    fix: 'Sort out the shortage',
     recount: 'Correct the count',
     acceptRest: 'Accept what is in stock',
     acceptAndRefund: 'Accept what is in stock, refund {{amount}}',
     leftOut: 'Accepting what is in stock leaves out {{items}}.',
-    nothingLeft: 'None of this order is in stock. Correct the count if it is wrong, or reject the order.',
+    nothingLeft: 'None of this order is in stock. Replace it, correct the count, or reject the order.',
     coveredTitle: 'Accept order #{{number}}',
     covered: 'Stock now covers this order.',
     countTitle: 'How many do you have?',
@@ -218,7 +219,6 @@ export const orders = {
 
   refund: {
     title: 'Refund order #{{number}}',
-    removeTitle: 'Remove items from #{{number}}',
     whole: 'The whole order',
     part: 'Part of the order',
     ofUnits: 'Up to {{count}} · {{amount}} each',
@@ -232,7 +232,7 @@ export const orders = {
     choose: 'Choose the items',
     confirm: 'Refund {{amount}}',
     confirmRemove: 'Take {{amount}} off',
-    cancelInstead: 'That is the whole order, and it is not paid yet. Cancel it instead.',
+    cancelInstead: 'That is the whole order, and it is not fully paid yet. Cancel it instead.',
     fromDue: 'Taken off what is due',
     willGo: {
       cash: 'Hand back in cash',

@@ -7,6 +7,7 @@ export const titles = {
   More: 'More',
   OrderDetail: 'Order',
   NewOrder: 'New order',
+  EditOrder: 'Edit order',
   PickList: 'Pick list',
   DeliveryRequest: 'Delivery',
   SendRun: 'Send with driver',

@@ -16,8 +16,12 @@ export default function CustomerDetailScreen({ navigation, route }: StackProps<'
   const { customerId } = route.params;
   const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId } });
   const orders = usePagedList('GET /stores/:id/orders', { query: { customerId } });
-  useHeaderButtons([{ icon: 'edit', label: t('customers.edit'), onPress: () => navigation.navigate('CustomerEditor', { customerId }) }]);
-  const newOrder = { label: t('titles.NewOrder'), onPress: () => navigation.navigate('NewOrder') };
+  const newOrder = { label: t('titles.NewOrder'), onPress: () => navigation.navigate('NewOrder', { customerId }) };
+  // With no orders yet, the empty list has that button.
+  useHeaderButtons([
+    ...(orders.data?.length ? [{ icon: 'add-shopping-cart', ...newOrder } as const] : []),
+    { icon: 'edit', label: t('customers.edit'), onPress: () => navigation.navigate('CustomerEditor', { customerId }) },
+  ]);
 
   return (
     <Screen scroll={false}>

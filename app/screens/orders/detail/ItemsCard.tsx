@@ -1,8 +1,6 @@
 import type { ShortLine } from '@storefront/core/contract/common';
 import type { OrderLine } from '@storefront/core/contract/orderRecord';
-import { sumOf } from '@storefront/core/rules/money/amounts';
-import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
-import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
+import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,18 +9,19 @@ import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
-import { ValueRow } from '../../../components/ValueRow';
 import { useFormats } from '../../../contexts/shop';
+import { shownUnits } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from '../picking/PackBox';
 import type { AboutOrder } from '../sheets/sheetKinds';
+import { shortProducts } from '../sheets/shortProducts';
+import { OrderTotals } from './OrderTotals';
 
 /** The number in front is what to pack, so on an open order it leaves out units that were refunded. */
-function ItemRow({ line, short, closed }: { line: OrderLine; short?: ShortLine; closed: boolean }): ReactElement {
+function ItemRow({ line, qty, short }: { line: OrderLine; qty: number; short?: ShortLine }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const styles = useStyles();
-  const qty = closed ? line.qty : remainingQty(line);
   return (
     <View testID={short ? 'short-line' : 'order-line'} style={[styles.item, short && styles.short]}>
       <Copy bold color={qty === 0 ? 'muted' : 'text'} style={styles.qty}>
@@ -39,8 +38,8 @@ function ItemRow({ line, short, closed }: { line: OrderLine; short?: ShortLine; 
             </Copy>
           )}
           {qty < line.qty && (
-            <Copy variant="small" color="warning">
-              {t('orders.detail.takenOff', { ordered: line.qty, count: line.refundedQty })}
+            <Copy variant="small" color="muted">
+              {t('orders.detail.takenOff', { ordered: line.qty, count: line.qty - qty })}
             </Copy>
           )}
           {short && (
@@ -64,15 +63,14 @@ function ItemRow({ line, short, closed }: { line: OrderLine; short?: ShortLine; 
 
 export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormats();
+  const counts = new Map(shownUnits(order).map(line => [line.id, line.qty]));
   const shortages = new Map(order.shortages?.map(short => [short.lineId, short]));
-  const less = (amount: number): string => t('orders.minus', { amount: money(amount) });
 
   return (
     <Card title={t('orders.detail.items')}>
       <Stack gap="xs">
         {order.lines.map(line => {
-          const row = <ItemRow key={line.id} line={line} short={shortages.get(line.id)} closed={isClosed(order)} />;
+          const row = <ItemRow key={line.id} line={line} short={shortages.get(line.id)} qty={counts.get(line.id) ?? 0} />;
           if (!canTake(order, 'pack') || remainingQty(line) === 0) return row;
           const label = t('orders.units', { qty: remainingQty(line), name: line.name });
           return (
@@ -82,31 +80,18 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
           );
         })}
       </Stack>
-      {shortages.size > 0 && <Button compact kind="secondary" label={t('orders.short.fix')} onPress={() => ask('shortage', order)} />}
-      <Divider />
-      {order.total !== order.subtotal && <ValueRow label={t('orders.detail.subtotal')} value={money(order.subtotal)} />}
-      {order.discount > 0 && (
-        <ValueRow
-          label={order.couponCode ? t('orders.detail.coupon', { code: order.couponCode }) : t('orders.detail.discount')}
-          value={less(order.discount)}
+      {shortProducts(order).map(({ productId, name }, _, { length }) => (
+        <Button
+          key={productId}
+          compact
+          kind="secondary"
+          icon="swap-horiz"
+          label={length > 1 ? t('orderChanges.replace.named', { name }) : t('orderChanges.replace.action')}
+          onPress={() => ask('shortage', order, { replacing: productId })}
         />
-      )}
-      {order.giftCardApplied > 0 && (
-        <ValueRow label={t('orders.detail.giftCard', { ending: order.giftCardEnding ?? '' })} value={less(order.giftCardApplied)} />
-      )}
-      <ValueRow strong label={t('orders.detail.total')} value={money(order.total)} />
-      {order.refunds.length > 0 && !isClosed(order) && (
-        <>
-          {order.giftCardApplied > 0 && (
-            <>
-              <Divider />
-              <ValueRow label={t('orders.detail.beforeGift')} value={money(order.subtotal - order.discount)} />
-            </>
-          )}
-          <ValueRow label={t('orders.detail.lessRefunds')} value={less(sumOf(order.refunds, refund => refund.amount))} />
-          <ValueRow strong label={t('orders.detail.valueNow')} value={money(remainingValue(order))} />
-        </>
-      )}
+      ))}
+      <Divider />
+      <OrderTotals order={order} />
     </Card>
   );
 }

@@ -1,4 +1,6 @@
-import { nextStep } from '@storefront/core/rules/orders/transitions';
+import { useNavigation } from '@react-navigation/native';
+import { isClosed } from '@storefront/core/rules/orders/orderFacts';
+import { canTake, nextStep } from '@storefront/core/rules/orders/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,12 +14,21 @@ import type { AboutOrder } from '../sheets/sheetKinds';
 export function OrderActions({ order, ask }: AboutOrder): ReactElement {
   const { t } = useTranslation();
   const hasStep = nextStep(order) !== null;
-  const beside = order.status === 'new' ? 'reject' : order.status === 'fulfilled' && 'refund';
+  const navigation = useNavigation();
+
+  function likeliest(): { label: string; onPress: () => void } | undefined {
+    if (order.status === 'new') return { label: t('orders.actions.reject'), onPress: () => ask('reject', order) };
+    if (order.status === 'fulfilled') return { label: t('orders.actions.refund'), onPress: () => ask('refund', order) };
+    if (isClosed(order)) return { label: t('orderChanges.again'), onPress: () => navigation.navigate('NewOrder', { again: order.id }) };
+    const edit = (): void => navigation.navigate('EditOrder', { orderId: order.id });
+    return canTake(order, 'edit') ? { label: t('orderChanges.edit.action'), onPress: edit } : undefined;
+  }
+  const beside = likeliest();
 
   return (
     <Stack row wrap>
       <IconButton tinted icon="more-horiz" label={t('orders.actions.more')} onPress={() => ask('menu', order)} />
-      {beside && <Button kind="secondary" grow={!hasStep} label={t(`orders.actions.${beside}`)} onPress={() => ask(beside, order)} />}
+      {beside && <Button kind="secondary" grow={!hasStep} {...beside} />}
       {hasStep && (
         <View style={styles.step}>
           <NextStepButton order={order} ask={ask} />

@@ -1,4 +1,6 @@
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { correctionProblem } from '@storefront/core/rules/orders/paymentSteps';
+import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { canTake, nextStep } from '@storefront/core/rules/orders/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,16 +11,20 @@ import { Stack } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
 import { ValueRow } from '../../../components/ValueRow';
 import { useFormats } from '../../../contexts/shop';
-import { clockTime, isReturnByHand, refundedItems, tendersUsed } from '../../../utils/orderWords';
+import { clockTime, isPartOfEdit, isReturnByHand, refundedItems, TENDER_ICONS, tendersUsed } from '../../../utils/orderWords';
 import type { AboutOrder } from '../sheets/sheetKinds';
+import { FactRow } from './FactRow';
 
 const REFUND_TONES = { pending: 'info', done: 'success', failed: 'danger' } as const;
+
+/** An edit that sent no money back shows in the items alone. */
+const isWorthShowing = (order: ShopOrder, refund: OrderRefund): boolean => amountReturned(refund) > 0 || !isPartOfEdit(order, refund);
 
 function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const less = (amount: number): string => t('orders.minus', { amount: formats.money(amount) });
-  const returnsMoney = refund.amount > refund.fromDue;
+  const returnsMoney = amountReturned(refund) > 0;
   const byHand = order.timeline.some(entry => entry.refundId === refund.id && isReturnByHand(entry));
   const restocked = refundedItems(order, refund, 'restocked');
   const writtenOff = refundedItems(order, refund, 'writtenOff');
@@ -32,7 +38,11 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
     <Stack testID="refund-record" gap="xs">
       <Divider />
       <Stack row spread wrap>
-        <Copy bold>{t(returnsMoney ? 'orders.refund.record' : 'orders.refund.removal', { time: clockTime(refund.at, formats) })}</Copy>
+        <Copy bold>
+          {t(returnsMoney ? 'orders.refund.record' : refund.lines.length > 0 ? 'orders.refund.removal' : 'orderChanges.refund.lowered', {
+            time: clockTime(refund.at, formats),
+          })}
+        </Copy>
         {returnsMoney && <StatusPill label={t(`orders.refund.status.${refund.status}`)} tone={REFUND_TONES[refund.status]} />}
       </Stack>
       {tendersUsed(refund.to).map(tender => (
@@ -52,22 +62,40 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
 
 export function PaymentCard({ order, ask }: AboutOrder): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormats();
-  const tenders = tendersUsed(order.paid);
+  const formats = useFormats();
+  const { money } = formats;
+  const { giftCard } = order.paid;
 
   return (
     <Card title={t('orders.payment.title')}>
-      {tenders.map(tender => (
-        <ValueRow key={tender} label={t(`orders.payment.paidBy.${tender}`)} value={money(order.paid[tender])} />
+      {giftCard > 0 && <FactRow icon={TENDER_ICONS.giftCard} title={t('orders.payment.paidBy.giftCard')} amount={money(giftCard)} />}
+      {order.payments.map(payment => (
+        <FactRow
+          key={payment.id}
+          icon={TENDER_ICONS[payment.tender]}
+          title={t(`orders.payment.paidBy.${payment.tender}`)}
+          detail={clockTime(payment.at, formats)}
+          amount={money(payment.amount)}
+          change={
+            !correctionProblem(order, payment) && {
+              label: t('orderChanges.correction.title'),
+              onPress: () => ask('correction', order, { paymentId: payment.id }),
+            }
+          }
+        />
       ))}
-      {tenders.length === 0 && order.due === 0 && <Copy color="muted">{t('orders.payment.nothing')}</Copy>}
-      {order.due > 0 && <ValueRow color="warning" label={t(`orders.payment.toCollect.${order.paymentMethod}`)} value={money(order.due)} />}
+      {order.payments.length + giftCard + order.due === 0 && <Copy color="muted">{t('orders.payment.nothing')}</Copy>}
+      {order.due > 0 && (
+        <FactRow icon="hourglass-empty" title={t(`orders.payment.toCollect.${order.paymentMethod}`)} amount={money(order.due)} />
+      )}
       {canTake(order, 'recordPayment') && nextStep(order) !== 'recordPayment' && (
         <Button compact kind="secondary" icon="payments" label={t('orders.actions.payment')} onPress={() => ask('payment', order)} />
       )}
-      {order.refunds.map(refund => (
-        <RefundRecord key={refund.id} order={order} refund={refund} />
-      ))}
+      {order.refunds
+        .filter(refund => isWorthShowing(order, refund))
+        .map(refund => (
+          <RefundRecord key={refund.id} order={order} refund={refund} />
+        ))}
     </Card>
   );
 }

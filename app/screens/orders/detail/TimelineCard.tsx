@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
-import { clockTime, entryTitle } from '../../../utils/orderWords';
+import { clockTime, entryTitle, listOfUnits, refundedItems } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import type { AboutOrder } from '../sheets/sheetKinds';
 
@@ -22,16 +22,26 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
   const amounts = made
     ? [
         amountReturned(made) > 0 && t('orders.detail.refundOf', { amount: formats.money(amountReturned(made)) }),
-        made.fromDue > 0 && t('orders.detail.offDue', { amount: formats.money(made.fromDue) }),
+        made.fromDue > 0 && entry.type !== 'edited' && t('orders.detail.offDue', { amount: formats.money(made.fromDue) }),
       ]
     : [entry.amount && formats.money(entry.amount)];
+  const was = entry.type === 'payment_corrected' && entry.formerMethod && t(`orderChanges.correction.was.${entry.formerMethod}`);
   const facts = [
     ...amounts,
-    entry.method && t(`orders.payment.method.${entry.method}`),
+    entry.method ? t(`orders.payment.method.${entry.method}`) : was && t('orderChanges.correction.neverMade'),
+    was,
     entry.reason,
     entry.readyBy && t('due.readyBy', { time: formats.dateTime(entry.readyBy) }),
   ];
-  const detail = facts.filter(Boolean).join(' · ');
+  const removed = entry.type === 'edited' && made && refundedItems(order, made, 'qty');
+  const added = entry.type === 'edited' && listOfUnits(order.lines.filter(line => entry.lineIds?.includes(line.id)));
+  const detail = [
+    removed && t('orderChanges.edit.removed', { items: removed }),
+    added && t('orderChanges.edit.added', { items: added }),
+    facts.filter(Boolean).join(' · '),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <View role="listitem" style={styles.entry}>

@@ -1,16 +1,39 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
-import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
-import { ChipChoices } from '../../../components/Chip';
-import { DayTimeField } from '../../../components/form/DayTimeField';
+import { Chip, ChipChoices } from '../../../components/Chip';
 import { TextField } from '../../../components/form/TextField';
-import type { NewOrderValues } from './useNewOrder';
+import { usePagedList } from '../../../hooks/data/usePagedList';
 
 const WAYS = ['pickup', 'delivery'] as const;
 
-export function HandoverCard({ control }: { control: Control<NewOrderValues> }): ReactElement {
+export interface HandoverValues extends Record<'deliveryAddress' | 'note', string> {
+  fulfilment: ShopOrder['fulfilment'];
+}
+
+/** Offers the address of the customer's latest delivery while the field is blank. */
+function LastAddress({ customerId }: { customerId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<HandoverValues>();
+  const typed = useWatch({ control, name: 'deliveryAddress' });
+  const latest = usePagedList('GET /stores/:id/orders', { query: { customerId, fulfilment: 'delivery', limit: 1 } }).data?.[0];
+  const address = latest?.deliveryAddress;
+  if (!address || typed !== '') return null;
+  return (
+    <Chip
+      icon="history"
+      label={t('newOrder.lastAddress', { address })}
+      onPress={() => setValue('deliveryAddress', address, { shouldDirty: true, shouldValidate: true })}
+    />
+  );
+}
+
+/** It needs a `FormProvider` whose values hold `HandoverValues`. */
+export function HandoverCard({ customerId, children }: { customerId: string | null | undefined; children?: ReactNode }): ReactElement {
+  const { control } = useFormContext<HandoverValues>();
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'fulfilment' });
   return (
@@ -30,7 +53,8 @@ export function HandoverCard({ control }: { control: Control<NewOrderValues> }):
           most={LIMITS.address}
         />
       )}
-      <DayTimeField control={control} name="wanted" label={t('due.wantedFor')} optional />
+      {field.value === 'delivery' && !!customerId && <LastAddress customerId={customerId} />}
+      {children}
       <TextField control={control} name="note" label={t('newOrder.note')} hint={t('newOrder.noteHint')} kind="note" optional />
     </Card>
   );

@@ -1,71 +1,99 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation, StackActions } from '@react-navigation/native';
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopProduct } from '@storefront/core/contract/products';
+import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { CustomerEntry } from '../../../components/customers/CustomerEntry';
-import { Screen } from '../../../components/Screen';
-import { Sheet } from '../../../components/Sheet';
+import { DayTimeField } from '../../../components/form/DayTimeField';
+import { Notice } from '../../../components/Notice';
 import { useFormats } from '../../../contexts/shop';
+import { useOrder } from '../../../hooks/data/useOrder';
+import { useRead } from '../../../hooks/data/useRead';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
-import { useNewOrder } from './useNewOrder';
-import { useTwoPane } from '../../../hooks/ui/useTwoPane';
 import type { StackProps } from '../../../navigation/routes';
-import { themedStyles } from '../../../utils/theme';
+import { NO_CUSTOMER } from '../../../utils/customerValues';
+import { listOfUnits, shownUnits } from '../../../utils/orderWords';
+import { EntryPanes } from './EntryPanes';
 import { HandoverCard } from './HandoverCard';
 import { PaymentTermsCard } from './PaymentTermsCard';
-import { ProductChooser } from './ProductChooser';
+import { useNewOrder, type NewOrderValues } from './useNewOrder';
+import { withQty, type WantedLine } from './usePricedCart';
 import { WantedItemsCard } from './WantedItemsCard';
 
-export default function NewOrderScreen({ navigation }: StackProps<'NewOrder'>): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { money } = useFormats();
-  const twoPane = useTwoPane();
-  const [choosing, setChoosing] = useState(false);
-  const order = useNewOrder(({ id }) => {
-    guard.release();
-    if (navigation.isFocused()) navigation.replace('OrderDetail', { orderId: id });
-  });
-  const { form, cart, setQty } = order;
-  const guard = useLeaveGuard(form.formState.isDirty);
+interface Start {
+  preset?: Partial<NewOrderValues>;
+  /** What an earlier order had that cannot be ordered again. */
+  leftOut?: string;
+}
 
-  const hasItems = cart.lines.length > 0;
-  const label = hasItems ? t('newOrder.createFor', { amount: money(cart.total) }) : t('newOrder.create');
-  const doneLabel = hasItems ? t('newOrder.itemsDone', { amount: money(cart.subtotal) }) : t('common.done');
-  const stopChoosing = (): void => setChoosing(false);
+function NewOrderForm({ preset, leftOut }: Start): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const navigation = useNavigation();
+  const order = useNewOrder(preset, ({ id }) => {
+    guard.release();
+    if (navigation.isFocused()) navigation.dispatch(StackActions.replace('OrderDetail', { orderId: id }));
+  });
+  const { form, cart, setQty, customerId } = order;
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const label = cart.lines.length > 0 ? t('newOrder.createFor', { amount: money(cart.total) }) : t('newOrder.create');
 
   return (
-    <View style={styles.panes}>
-      {twoPane && (
-        <View style={styles.products}>
-          <ProductChooser cart={cart} setQty={setQty} />
-        </View>
-      )}
-      <Screen footer={<Button label={label} progress={order.progress} onPress={order.submit} />}>
+    <EntryPanes cart={cart} setQty={setQty} footer={<Button label={label} progress={order.progress} onPress={order.submit} />}>
+      {showProducts => (
         <FormProvider {...form}>
+          {!!leftOut && <Notice tone="warning" message={t('newOrder.leftOut', { items: leftOut })} />}
           <CustomerEntry />
+          <WantedItemsCard order={order} onAdd={showProducts} />
+          <HandoverCard customerId={customerId}>
+            <DayTimeField control={form.control} name="wanted" label={t('due.wantedFor')} optional />
+          </HandoverCard>
+          <PaymentTermsCard control={form.control} cart={cart} />
+          {guard.dialog}
         </FormProvider>
-        <WantedItemsCard order={order} onAdd={twoPane ? undefined : () => setChoosing(true)} />
-        <HandoverCard control={form.control} />
-        <PaymentTermsCard control={form.control} cart={cart} />
-      </Screen>
-      {choosing && !twoPane && (
-        <Sheet
-          title={t('newOrder.addProducts')}
-          scroll={false}
-          onClose={stopChoosing}
-          footer={<Button label={doneLabel} onPress={stopChoosing} />}
-        >
-          <ProductChooser cart={cart} setQty={setQty} onLeave={stopChoosing} />
-        </Sheet>
       )}
-      {guard.dialog}
-    </View>
+    </EntryPanes>
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  products: { flex: 1, borderEndWidth: 1, borderEndColor: colors.divider },
-}));
+function ForCustomer({ customerId, preset, leftOut }: Start & { customerId: string | null | undefined }): ReactElement {
+  const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId: customerId ?? '' }, enabled: !!customerId });
+  const form = (saved: ShopCustomer | null): ReactElement => (
+    <NewOrderForm preset={{ ...preset, customer: { ...NO_CUSTOMER, saved } }} leftOut={leftOut} />
+  );
+  return customerId ? <AwaitRead read={read}>{form}</AwaitRead> : form(null);
+}
+
+/** The same products, at today's prices. Codes and the note belonged to that order alone. */
+function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
+  const onSale = new Map<string | null, ShopProduct>(products.filter(({ active }) => active).map(product => [product.id, product]));
+  const units = shownUnits(order);
+  const lines = units.reduce<WantedLine[]>((wanted, { productId, qty }) => {
+    const product = onSale.get(productId);
+    return product ? withQty(wanted, product, qty + (wanted.find(line => line.product === product)?.qty ?? 0)) : wanted;
+  }, []);
+  const { fulfilment, deliveryAddress, paymentMethod } = order;
+  return {
+    preset: { lines, fulfilment, deliveryAddress: deliveryAddress ?? '', paymentMethod: paymentMethod === 'card' ? 'card' : 'cash' },
+    leftOut: listOfUnits(units.filter(({ productId }) => !onSale.has(productId))),
+  };
+}
+
+function OrderAgain({ orderId }: { orderId: string }): ReactElement {
+  const products = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId }, fresh: true });
+  return (
+    <AwaitRead read={useOrder(orderId)}>
+      {order => (
+        <AwaitRead read={products}>{({ items }) => <ForCustomer customerId={order.customerId} {...repeatOf(order, items)} />}</AwaitRead>
+      )}
+    </AwaitRead>
+  );
+}
+
+export default function NewOrderScreen({ route: { params } }: StackProps<'NewOrder'>): ReactElement {
+  return params?.again ? <OrderAgain orderId={params.again} /> : <ForCustomer customerId={params?.customerId} />;
+}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ShopProduct } from '@storefront/core/contract/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,12 +7,18 @@ import { Card } from '../../../components/Card';
 import { PagedList } from '../../../components/PagedList';
 import { Toolbar } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
-import type { NewOrder } from './useNewOrder';
 import { usePagedList } from '../../../hooks/data/usePagedList';
 import { themedStyles } from '../../../utils/theme';
+import type { PricedProducts } from './usePricedCart';
 import { WantedRow } from './WantedRow';
 
-interface Props extends Pick<NewOrder, 'cart' | 'setQty'> {
+export interface ProductChoice {
+  cart: PricedProducts;
+  /** 0 removes the product. */
+  setQty: (product: ShopProduct, qty: number) => void;
+}
+
+interface Props extends ProductChoice {
   /** Called before another screen opens. */
   onLeave?: () => void;
 }

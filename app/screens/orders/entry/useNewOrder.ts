@@ -11,12 +11,12 @@ import { refreshReads } from '../../../services/api/reads';
 import { showToast } from '../../../services/toasts';
 import { namedCustomer, NO_CUSTOMER, type CustomerValues } from '../../../utils/customerValues';
 import { showFieldErrors } from '../../../utils/formErrors';
-import { usePricedCart, type PricedCart, type WantedLine } from './usePricedCart';
+import type { HandoverValues } from './HandoverCard';
+import { usePricedCart, withQty, type PricedCart, type WantedLine } from './usePricedCart';
 import { useWrite, type WriteProgress } from '../../../hooks/data/useWrite';
 
-export interface NewOrderValues extends CustomerValues, Record<'deliveryAddress' | 'couponCode' | 'giftCardCode' | 'note', string> {
+export interface NewOrderValues extends CustomerValues, HandoverValues, Record<'couponCode' | 'giftCardCode', string> {
   lines: WantedLine[];
-  fulfilment: ShopOrder['fulfilment'];
   wanted: DayTime;
   paymentMethod: CollectMethod;
 }
@@ -24,6 +24,7 @@ export interface NewOrderValues extends CustomerValues, Record<'deliveryAddress'
 export interface NewOrder {
   form: UseFormReturn<NewOrderValues>;
   cart: PricedCart;
+  customerId: string | undefined;
   /** 0 removes the product. */
   setQty: (product: ShopProduct, qty: number) => void;
   linesError: string | undefined;
@@ -48,10 +49,10 @@ function checkLines({ length }: WantedLine[]): string | undefined {
   return length > LIMITS.orderLines ? t('newOrder.tooManyItems', { most: LIMITS.orderLines }) : undefined;
 }
 
-export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
+export function useNewOrder(preset: Partial<NewOrderValues> | undefined, onCreated: (order: ShopOrder) => void): NewOrder {
   const { cache } = useServices();
   const formats = useFormats();
-  const form = useForm({ defaultValues: BLANK });
+  const form = useForm({ defaultValues: { ...BLANK, ...preset } });
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'lines', rules: { validate: checkLines } });
   const [customer, couponCode, giftCardCode] = useWatch({ control, name: ['customer.saved', 'couponCode', 'giftCardCode'] });
@@ -72,11 +73,7 @@ export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
     },
   });
 
-  function setQty(product: ShopProduct, qty: number): void {
-    const before = form.getValues('lines');
-    const lines = before.some(line => line.product.id === product.id) ? before : [...before, { product, qty }];
-    field.onChange(lines.map(line => (line.product.id === product.id ? { ...line, qty } : line)).filter(line => line.qty > 0));
-  }
+  const setQty: NewOrder['setQty'] = (product, qty) => field.onChange(withQty(form.getValues('lines'), product, qty));
 
   const submit = form.handleSubmit(
     ({ customer, lines, deliveryAddress, wanted, ...rest }) =>
@@ -93,5 +90,5 @@ export function useNewOrder(onCreated: (order: ShopOrder) => void): NewOrder {
     ({ lines }) => lines?.message && showToast({ tone: 'danger', title: lines.message })
   );
 
-  return { form, cart, setQty, linesError: fieldState.error?.message, submit, progress: create };
+  return { form, cart, customerId: customer?.id, setQty, linesError: fieldState.error?.message, submit, progress: create };
 }

@@ -26,9 +26,12 @@ export interface PricedLine extends WantedLine {
   withdrawn: boolean;
 }
 
-export interface PricedCart extends Totals {
+export interface PricedProducts {
   lines: PricedLine[];
   priceOf: (product: ShopProduct) => number;
+}
+
+export interface PricedCart extends Totals, PricedProducts {
   couponProblem: CouponProblem | null;
   couponMinimum: number;
   /** Null if there is no such card, and undefined while no code has been looked up. */
@@ -55,13 +58,16 @@ function useByCode<R extends keyof Coded>(route: R, typed: string): Coded[R] | n
   return data && code === typed ? (data.items[0] ?? null) : undefined;
 }
 
-/** What the server will charge, by the rules that it runs. It follows prices and stock that change while the form is open. */
-export function usePricedCart(wanted: WantedLine[], customer: ShopCustomer | null, couponCode: string, giftCardCode: string): PricedCart {
+/** The lines with a product's count changed. 0 removes it. */
+export function withQty(lines: WantedLine[], product: ShopProduct, qty: number): WantedLine[] {
+  const all = lines.some(line => line.product.id === product.id) ? lines : [...lines, { product, qty }];
+  return all.map(line => (line.product.id === product.id ? { ...line, qty } : line)).filter(line => line.qty > 0);
+}
+
+/** Products at a customer's prices. It follows prices and stock that change while the form is open. */
+export function usePricedProducts(wanted: WantedLine[], customer: ShopCustomer | null | undefined): PricedProducts {
   const { api } = useServices();
   const { audience } = useShop();
-  const { today } = useStoreDay();
-  const coupon = useByCode('GET /stores/:id/coupons', cleanCouponCode(couponCode));
-  const giftCard = useByCode('GET /stores/:id/gift-cards', cleanGiftCardCode(giftCardCode));
   const products = useQueries({
     queries: wanted.map(({ product }) => {
       const [route, params] = ['GET /stores/:id/products/:productId', { productId: product.id }] as const;
@@ -75,6 +81,15 @@ export function usePricedCart(wanted: WantedLine[], customer: ShopCustomer | nul
     const product = data && data.updatedAt >= added.updatedAt ? data : added;
     return { product, qty, unitPrice: priceOf(product), withdrawn: !product.active || (error instanceof Refusal && error.status === 404) };
   });
+  return { lines, priceOf };
+}
+
+/** What the server will charge for a new order, by the rules that it runs. */
+export function usePricedCart(wanted: WantedLine[], customer: ShopCustomer | null, couponCode: string, giftCardCode: string): PricedCart {
+  const { today } = useStoreDay();
+  const coupon = useByCode('GET /stores/:id/coupons', cleanCouponCode(couponCode));
+  const giftCard = useByCode('GET /stores/:id/gift-cards', cleanGiftCardCode(giftCardCode));
+  const { lines, priceOf } = usePricedProducts(wanted, customer);
   const subtotal = subtotalOf(lines);
   const problem = coupon === undefined ? null : couponProblem(coupon ?? undefined, subtotal, today);
   const totals = totalsOf(subtotal, problem ? null : coupon, giftCard?.status === 'active' ? giftCard.balance : 0);

@@ -55,12 +55,22 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
     );
   }
 
+  const undo = useWrite('POST /stores/:id/orders/batch', {
+    onDone({ done, heldBack }) {
+      keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
+      const title = t('orderChanges.undo.batch', { count: done.length });
+      const changed = heldBack.map(held => `#${held.order.number}`).join(', ');
+      showToast(changed ? { tone: 'danger', title, detail: t('orderChanges.undo.heldBack', { orders: changed }) } : { title });
+    },
+  });
   const batch = useWrite('POST /stores/:id/orders/batch', {
     onDone({ done, heldBack }) {
       keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
       selection.stop();
       const summary = t(`orders.batch.${action}Done`, { count: done.length });
-      if (heldBack.length === 0) return showToast({ title: summary });
+      const takeBack = (): void => void undo.run({ body: { action: 'undo', orders: done.map(({ id, version }) => ({ id, version })) } });
+      if (done.length > 0) showToast({ title: summary, action: { label: t('orderChanges.undo.action'), onPress: takeBack } });
+      if (heldBack.length === 0) return;
       onHeldBack({
         summary: done.length > 0 ? summary : undefined,
         heldBack: heldBack.map(held => ({ ...held, reason: reasonFor(held) })),

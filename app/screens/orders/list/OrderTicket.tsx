@@ -1,5 +1,5 @@
-import type { OrderLine, ShopOrder } from '@storefront/core/contract/orderRecord';
-import { isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { nextStep } from '@storefront/core/rules/orders/transitions';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
 import { dueStanding } from '../../../utils/dueWords';
-import { clockTime, orderName, paymentStanding, shownValue, wayOf, WAY_ICONS } from '../../../utils/orderWords';
+import { clockTime, orderName, paymentStanding, shownUnits, shownValue, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
 import { RemindButton } from '../detail/RemindButton';
@@ -38,15 +38,14 @@ const MOST_LINES = 4;
 /** One to a line. A closed order has nothing left, so it shows what it was. */
 function Items({ order }: { order: ShopOrder }): ReactElement {
   const { t } = useTranslation();
-  const qtyOf = (line: OrderLine): number => (isClosed(order) ? line.qty : remainingQty(line));
-  const lines = order.lines.filter(line => qtyOf(line) > 0);
+  const lines = shownUnits(order);
   // "+1 more" would take the room of the line that it stands for.
   const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
   return (
     <View>
       {shown.map((line, index) => (
         <Copy key={index} variant="small" numberOfLines={1}>
-          {t('orders.units', { qty: qtyOf(line), name: line.name })}
+          {t('orders.units', { qty: line.qty, name: line.name })}
         </Copy>
       ))}
       {lines.length > shown.length && (

@@ -1,15 +1,18 @@
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
+import { AmountField } from '../../../components/form/AmountField';
+import { FieldFrame } from '../../../components/form/FieldFrame';
 import { TextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { useRead } from '../../../hooks/data/useRead';
+import { useMailsBuyer } from '../../../hooks/data/useMailsBuyer';
 import type { orders } from '../../../locales/en/orders';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';
@@ -17,8 +20,15 @@ import { GoodsQuestion, holdsGoods, RestockSwitch, useGoodsFate, wentWithDriver 
 import { RefundPreview } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
+const KEEPS = ['nothing', 'part', 'all'] as const;
+
+interface ClosingValues {
+  reason: string;
+  keep: number | null;
+}
+
 interface Reason {
-  form: UseFormReturn<{ reason: string }>;
+  form: UseFormReturn<ClosingValues>;
   readyMade: string[];
   text: string;
   /** Only typed words are worth a question before they are dropped. */
@@ -28,7 +38,7 @@ interface Reason {
 function useReason(keys: (keyof typeof orders.close.reasons)[], isPreset = false): Reason {
   const { t } = useTranslation();
   const readyMade: string[] = keys.map(key => t(`orders.close.reasons.${key}`));
-  const form = useForm({ defaultValues: { reason: (isPreset && readyMade[0]) || '' } });
+  const form = useForm<ClosingValues>({ defaultValues: { reason: (isPreset && readyMade[0]) || '', keep: null } });
   const text = useWatch({ control: form.control, name: 'reason' }).trim();
   return { form, readyMade, text, isTyped: text !== '' && !readyMade.includes(text) };
 }
@@ -68,12 +78,10 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const isShort = (order.shortages ?? []).length > 0;
-  const reason = useReason(['stock', 'busy', 'closed', ...(order.fulfilment === 'delivery' ? (['far'] as const) : [])], isShort);
+  const reason = useReason(['stock', 'busy', 'closed', 'asked', ...(order.fulfilment === 'delivery' ? (['far'] as const) : [])], isShort);
   const reject = useOrderAction('POST /orders/:id/reject', { onDone: closeAndAnnounce('reject', onClose) });
   const plan = planRefund(order);
-  const { buyerMail } = useShop().notifications;
-  const isMailed = useRead('GET /health').data?.mail && buyerMail && order.customer?.email;
-  const told = isMailed ? 'byMail' : order.buyerId ? 'inApp' : 'never';
+  const told = useMailsBuyer(order) ? 'byMail' : order.buyerId ? 'inApp' : 'never';
   const returned = amountReturned(plan);
 
   return (
@@ -100,13 +108,18 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
 export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
+  const { currency } = useShop();
   const reason = useReason(['asked', order.status === 'ready' ? 'uncollected' : 'stock']);
   const cancel = useOrderAction('POST /orders/:id/cancel', { onDone: closeAndAnnounce('cancel', onClose) });
   const saysMissing = reason.text.toLowerCase().includes(t('orders.close.reasons.stock').toLowerCase());
   const fate = useGoodsFate(wentWithDriver(order) || (saysMissing && holdsGoods(order)), writtenOff);
   const leaving = order.lines.map(line => ({ line, qty: remainingQty(line) })).filter(({ qty }) => qty > 0);
   const lines = fate.split(leaving);
-  const plan = planRefund(order, { lines });
+  const held = keptTotal(order);
+  const [keeps, setKeeps] = useState<(typeof KEEPS)[number]>('nothing');
+  const typed = useWatch({ control: reason.form.control, name: 'keep' }) ?? 0;
+  const keep = { nothing: 0, part: typed > 0 && typed <= held ? typed : 0, all: held }[keeps];
+  const plan = planRefund(order, { lines, keep });
   const returned = amountReturned(plan);
 
   return (
@@ -121,11 +134,31 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
           label={returned > 0 ? t('orders.close.cancelAndRefund', { amount: money(returned) }) : t('orders.close.cancel')}
           disabled={!fate.answer}
           progress={cancel}
-          onPress={reason.form.handleSubmit(() => cancel.run(order, { reason: reason.text, lines }))}
+          onPress={reason.form.handleSubmit(() => cancel.run(order, { reason: reason.text, lines, keep }))}
         />
       }
     >
       <ReasonField optional reason={reason} hint={t('orders.close.privateReason')} />
+      {held > 0 && (
+        <FieldFrame label={t('orderChanges.keep.question', { amount: money(held) })}>
+          <ChipChoices
+            label={t('orderChanges.keep.question', { amount: money(held) })}
+            choices={KEEPS.map(value => ({ value, label: t(`orderChanges.keep.${value}`) }))}
+            value={keeps}
+            onChange={setKeeps}
+          />
+        </FieldFrame>
+      )}
+      {held > 0 && keeps === 'part' && (
+        <AmountField
+          autoFocus
+          control={reason.form.control}
+          name="keep"
+          currency={currency}
+          label={t('orderChanges.keep.amount')}
+          check={amount => (amount === 0 || amount > held ? t('orderChanges.upTo', { most: money(held) }) : undefined)}
+        />
+      )}
       {holdsGoods(order) && <GoodsQuestion order={order} fate={fate} />}
       {fate.answer === 'some' && (
         <Stack gap="none">
@@ -134,7 +167,7 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
           ))}
         </Stack>
       )}
-      {fate.answer && <RefundPreview order={order} plan={plan} />}
+      {fate.answer && <RefundPreview order={order} plan={plan} kept={keep} />}
     </ActionSheet>
   );
 }

@@ -10,8 +10,9 @@ import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
-import { announce } from './announce';
+import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { Ask } from './sheetKinds';
+import { useStepDone } from './undo';
 import { useAccept } from './useAccept';
 
 type Step = NonNullable<ReturnType<typeof nextStep>>;
@@ -22,6 +23,11 @@ interface Props {
   /** On a card, where the button also says which order it is for. */
   compact?: boolean;
 }
+
+type StepProps = Props & { disabled: boolean };
+
+/** Longer than a double tap: a seller who is unsure that the first tap took presses again within a second. */
+const SECOND_TAP_MS = 1000;
 
 const ICONS: Record<Step, IconName> = {
   accept: 'check',
@@ -36,7 +42,7 @@ function StepButton({
   compact,
   step,
   ...button
-}: Props & { step: Step; progress?: WriteProgress; onPress: () => void }): ReactElement {
+}: StepProps & { step: Step; progress?: WriteProgress; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const wording = step === 'requestDelivery' && order.delivery?.status === 'failed' ? 'sendAgain' : step;
@@ -54,7 +60,7 @@ function StepButton({
   );
 }
 
-function AcceptButton(props: Props): ReactElement {
+function AcceptButton(props: StepProps): ReactElement {
   const { order, ask } = props;
   const { t } = useTranslation();
   const accept = useAccept({ ask });
@@ -72,16 +78,15 @@ function AcceptButton(props: Props): ReactElement {
   );
 }
 
-function OneTapButton(props: Props & { step: 'ready' | 'fulfil' }): ReactElement {
-  const action = useOrderAction(`POST /orders/:id/${props.step}`, { onDone: order => announce(props.step, order) });
+function OneTapButton(props: StepProps & { step: 'ready' | 'fulfil' }): ReactElement {
+  const action = useOrderAction(`POST /orders/:id/${props.step}`, { onDone: useStepDone(props.step) });
   return <StepButton {...props} progress={action} onPress={() => action.run(props.order)} />;
 }
 
-/** The one step that moves an order on, or nothing once it is finished. */
-export function NextStepButton(props: Props): ReactElement | null {
-  const { order, ask } = props;
+function GuardedStep({ order, ask, compact }: Props): ReactElement | null {
   const navigation = useNavigation();
   const step = nextStep(order);
+  const props = { order, ask, compact, disabled: useTapPause(step, { ms: SECOND_TAP_MS }) };
   if (!step) return null;
 
   function button(next: Step): ReactElement {
@@ -94,10 +99,13 @@ export function NextStepButton(props: Props): ReactElement | null {
     return <OneTapButton {...props} step={next} />;
   }
 
-  // The key keeps a spinner, or the keyboard's focus, from passing to another order or the step after.
+  // The key keeps a spinner, or the keyboard's focus, from passing to the step after.
   return (
-    <Stack row key={`${order.id} ${step}`}>
+    <Stack row key={step}>
       {button(step)}
     </Stack>
   );
 }
+
+/** The one step that moves an order on, or nothing once it is finished. It is off for a moment after the step before. */
+export const NextStepButton = (props: Props): ReactElement => <GuardedStep key={props.order.id} {...props} />;

@@ -1,3 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import { keptTotal, remainingValue } from '@storefront/core/rules/orders/orderMoney';
+import { canTake } from '@storefront/core/rules/orders/transitions';
+import { planUndo } from '@storefront/core/rules/orders/undo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,26 +10,51 @@ import type { IconName } from '../../../components/Icon';
 import { MenuItem } from '../../../components/MenuItem';
 import { orderName } from '../../../utils/orderWords';
 import { PackingSlipItem } from '../printing/PackingSlipItem';
-import { mayRefund, onlyRemoves } from './RefundSheet';
 import { applies, type OrderSheetProps, type SheetKind } from './sheetKinds';
 
 /** All that can be done with an order besides its next step. A new order is rejected, so it offers no Cancel or Refund. */
 export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isAnswered = order.status !== 'new';
+  const undoable = planUndo(order)?.step;
+  const isPaidFor = keptTotal(order) > 0;
+  // Units that nothing was paid for are taken off in Edit, where there is one.
+  const refundsItems = isAnswered && (isPaidFor || !canTake(order, 'edit') || order.status === 'fulfilled');
+  const leaves = (icon: IconName, label: string, go: () => void): ReactElement => (
+    <MenuItem
+      icon={icon}
+      label={label}
+      onPress={() => {
+        onClose();
+        go();
+      }}
+    />
+  );
   const opens = (kind: SheetKind, icon: IconName, label: string, danger = false): ReactElement | false =>
     applies(kind, order) && <MenuItem icon={icon} label={label} danger={danger} onPress={() => ask(kind, order)} />;
 
   return (
     <ActionSheet title={orderName(order)} onClose={onClose}>
       <View>
+        {undoable && opens('undo', 'undo', t(`orderChanges.undo.step.${undoable}`))}
+        {canTake(order, 'edit') &&
+          leaves('edit', t(order.status === 'fulfilled' ? 'orderChanges.edit.exchange' : 'orderChanges.edit.menu'), () =>
+            navigation.navigate('EditOrder', { orderId: order.id })
+          )}
         {opens('payment', 'payments', t('orders.actions.payment'))}
         {opens('pickup', 'storefront', t('orders.actions.pickup'))}
         <PackingSlipItem order={order} onDone={onClose} />
         {opens('note', 'edit-note', t('orders.actions.note'))}
-        {isAnswered &&
-          mayRefund(order) &&
-          opens('refund', 'currency-exchange', t(onlyRemoves(order) ? 'orders.actions.remove' : 'orders.actions.refund'))}
+        {leaves('replay', t('orderChanges.again'), () => navigation.navigate('NewOrder', { again: order.id }))}
+        {refundsItems && opens('refund', 'currency-exchange', t('orders.actions.refund'))}
+        {isAnswered && applies('refund', order) && remainingValue(order) > 0 && (
+          <MenuItem
+            icon="price-change"
+            label={t(isPaidFor ? 'orderChanges.refund.amount' : 'orderChanges.refund.discount')}
+            onPress={() => ask('refund', order, { refundBy: 'amount' })}
+          />
+        )}
         {isAnswered && opens('cancel', 'block', t('orders.actions.cancel'), true)}
       </View>
     </ActionSheet>

@@ -1,6 +1,9 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopProduct } from '@storefront/core/contract/products';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import type { RefundPlan } from '@storefront/core/rules/orders/refunds';
+import type { EditPlan } from '@storefront/core/rules/orders/edits';
+import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
+import { amountReturned, type RefundPlan } from '@storefront/core/rules/orders/refunds';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,18 +12,10 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useRead } from '../../../hooks/data/useRead';
-import { refundedItems, tendersUsed } from '../../../utils/orderWords';
+import { listOfUnits, refundedItems, TENDER_ICONS, tendersUsed } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 
-const TENDER_ICONS = {
-  cash: 'payments',
-  terminal: 'point-of-sale',
-  transfer: 'account-balance',
-  gateway: 'credit-card',
-  giftCard: 'card-giftcard',
-} as const;
-
-function Effect({ icon, label, amount }: { icon: IconName; label: string; amount?: number }): ReactElement {
+export function Effect({ icon, label, amount }: { icon: IconName; label: string; amount?: number }): ReactElement {
   const { money } = useFormats();
   const styles = useStyles();
   return (
@@ -43,7 +38,7 @@ export function EffectList({ children }: { children: ReactNode }): ReactElement 
 }
 
 /** Where the money of a refund goes. */
-export function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'to'> }): ReactElement[] {
+function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'to'> }): ReactElement[] {
   const { t } = useTranslation();
   const giftCardId = (plan.to.giftCard > 0 && order.giftCardId) || '';
   const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params: { giftCardId }, enabled: !!giftCardId }).data;
@@ -58,7 +53,7 @@ export function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<Refund
 }
 
 /** What becomes of the units that leave an order. */
-export function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement {
+function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement {
   const { t } = useTranslation();
   const enabled = plan.lines.some(line => line.restocked > 0);
   const catalog = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId: order.id }, enabled }).data;
@@ -71,27 +66,63 @@ export function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<Refund
     ['remove-shopping-cart', 'deleted', returning(true)],
     ['delete-outline', 'writtenOff', refundedItems(order, plan, 'writtenOff')],
   ] as const;
-  return <>{fates.map(([icon, fate, items]) => !!items && <Effect key={fate} icon={icon} label={t(`orders.refund.${fate}`, { items })} />)}</>;
+  return (
+    <>{fates.map(([icon, fate, items]) => !!items && <Effect key={fate} icon={icon} label={t(`orders.refund.${fate}`, { items })} />)}</>
+  );
 }
 
 /** Says, before an action is sent, how much money goes where and what becomes of the stock. */
-export function RefundPreview({ order, plan }: { order: ShopOrder; plan: RefundPlan }): ReactElement {
+export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; plan: RefundPlan; kept?: number }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const prices = new Map(order.lines.map(line => [line.id, line.unitPrice]));
   const fullPrice = sumOf(plan.lines, ({ lineId, qty }) => qty * (prices.get(lineId) ?? 0));
   const discount = fullPrice - sumOf(plan.lines, line => line.amount);
+  const shortfall = fullPrice - discount - plan.amount - kept;
   const lessDiscount = { price: money(fullPrice), discount: money(discount), code: order.couponCode ?? '' };
   const movesStock = plan.lines.some(line => line.restocked + line.writtenOff > 0);
   return (
     <EffectList>
-      {discount > 0 && <Effect icon="sell" label={t(order.couponCode ? 'orders.refund.lessCoupon' : 'orders.refund.lessDiscount', lessDiscount)} />}
+      {discount > 0 && (
+        <Effect icon="sell" label={t(order.couponCode ? 'orders.refund.lessCoupon' : 'orders.refund.lessDiscount', lessDiscount)} />
+      )}
+      {kept > 0 && <Effect icon="savings" label={t('orderChanges.keep.kept')} amount={kept} />}
+      {shortfall > 0 && <Effect icon="history" label={t('orderChanges.refund.earlier', { amount: money(shortfall) })} />}
       <MoneyBack order={order} plan={plan} />
       {plan.fromDue > 0 && <Effect icon="receipt-long" label={t('orders.refund.fromDue')} amount={plan.fromDue} />}
       {plan.amount === 0 && <Effect icon="money-off" label={t('orders.refund.noMoney')} />}
       <StockBack order={order} plan={plan} />
       {!movesStock && (plan.takesAll || order.status !== 'new') && <Effect icon="inventory-2" label={t('orders.refund.stockUnchanged')} />}
       {plan.takesAll && order.status === 'out_for_delivery' && <Effect icon="local-shipping" label={t('orders.refund.endsDelivery')} />}
+    </EffectList>
+  );
+}
+
+interface EditProps {
+  order: ShopOrder;
+  plan: EditPlan;
+  /** False for a new order, which holds no stock until it is accepted. */
+  takesStock: boolean;
+  /** Those that are added, at least. */
+  products: ShopProduct[];
+}
+
+/** Says, before an edit is sent, what will be due or go back, and what stock moves. */
+export function EditPreview({ order, plan: { added, grown, refund, due }, takesStock, products }: EditProps): ReactElement {
+  const { t } = useTranslation();
+  const counted = new Set<string | null>(products.flatMap(product => (product.madeToOrder ? [] : product.id)));
+  const taken = takesStock && listOfUnits(added.filter(line => counted.has(line.productId)));
+  const discount = grown.discount - order.discount;
+  const returned = refund ? amountReturned(refund) : 0;
+  return (
+    <EffectList>
+      {discount > 0 && <Effect icon="sell" label={t('orderChanges.edit.addedDiscount')} amount={discount} />}
+      <Effect icon="functions" label={t('orderChanges.edit.newValue')} amount={remainingValue(grown) - (refund?.amount ?? 0)} />
+      {refund && <MoneyBack order={order} plan={refund} />}
+      {due > 0 && <Effect icon="receipt-long" label={t('orderChanges.edit.due')} amount={due} />}
+      {due === 0 && returned === 0 && <Effect icon="money-off" label={t('orderChanges.edit.even')} />}
+      {refund && <StockBack order={order} plan={refund} />}
+      {!!taken && <Effect icon="outbox" label={t('orderChanges.edit.taken', { items: taken })} />}
     </EffectList>
   );
 }

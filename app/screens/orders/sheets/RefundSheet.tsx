@@ -1,18 +1,21 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { sumOf } from '@storefront/core/rules/money/amounts';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
-import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
+import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
+import { FilterTabs } from '../../../components/FilterTabs';
+import { AmountField } from '../../../components/form/AmountField';
+import { TextField } from '../../../components/form/TextField';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
-import { useFormats } from '../../../contexts/shop';
+import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounceRefund } from './announce';
@@ -21,11 +24,7 @@ import { RefundLine } from './RefundLine';
 import { RefundPreview } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
-/** Before fulfilment, units of an order that nothing was paid for are removed, not refunded. */
-export const onlyRemoves = (order: ShopOrder): boolean => !canTake(order, 'refundAll') && keptTotal(order) === 0;
-
-export const mayRefund = (order: ShopOrder): boolean =>
-  canTake(order, 'refundAll') || (canTake(order, 'refundSome') && sumOf(order.lines, remainingQty) > 1);
+const WAYS = ['items', 'amount'] as const;
 
 const LEAST_FOOTER_HEIGHT = 130;
 /** On a shorter screen, or with larger text, a pinned preview would leave the lines no room. */
@@ -44,7 +43,11 @@ function Steady({ least = 0, children }: { least?: number; children: ReactNode }
   );
 }
 
-export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElement {
+export function RefundSheet({ order, ask, onClose, writtenOff, refundBy = 'items' }: OrderSheetProps): ReactElement {
+  const [by, setBy] = useState(refundBy);
+  const { currency } = useShop();
+  const form = useForm<{ amount: number | null; reason: string }>({ defaultValues: { amount: null, reason: '' } });
+  const amount = useWatch({ control: form.control, name: 'amount' }) ?? 0;
   const { t } = useTranslation();
   const { money } = useFormats();
   const { height, fontScale } = useWindowDimensions();
@@ -52,11 +55,10 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
   const mayTakeAll = canTake(order, 'refundAll');
   const [presetToAll, setPresetToAll] = useState(mayTakeAll);
   const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
-  const fate = useGoodsFate(wentWithDriver(order));
+  const fate = useGoodsFate(wentWithDriver(order), writtenOff);
 
   const refund = useOrderAction('POST /orders/:id/refund', { onDone: closeAndAnnounceRefund(onClose, money) });
 
-  const isUnanswered = fate.answer === undefined;
   const picks = order.lines
     .filter(line => remainingQty(line) > 0)
     .map(line => ({
@@ -64,7 +66,11 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
       qty: Math.min(quantities[line.id] ?? (presetToAll ? Infinity : 0), remainingQty(line)),
     }));
   const lines = fate.split(picks);
-  const plan = planRefund(order, { lines });
+  const value = remainingValue(order);
+  const isChosen = by === 'items' ? lines.length > 0 && !!fate.answer : amount > 0 && amount <= value;
+  const choice = by === 'amount' ? { amount: isChosen ? amount : 0 } : { lines };
+  const plan = planRefund(order, choice);
+  const send = (): void => void form.handleSubmit(({ reason }) => refund.run(order, by === 'amount' ? { ...choice, reason } : choice))();
   const returned = amountReturned(plan);
   const label =
     returned > 0
@@ -76,7 +82,7 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
     setQuantities({});
   };
   const mustCancel = plan.takesAll && !mayTakeAll;
-  const preview = lines.length > 0 && !isUnanswered && !mustCancel && <RefundPreview order={order} plan={plan} />;
+  const preview = isChosen && !mustCancel && <RefundPreview order={order} plan={plan} />;
   const footer = mustCancel ? (
     <>
       <Notice tone="warning" message={t('orders.refund.cancelInstead')} />
@@ -87,21 +93,18 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
       {isPinned && preview}
       <Button
         kind="danger"
-        label={lines.length > 0 ? label : t('orders.refund.choose')}
-        disabled={lines.length === 0 || isUnanswered}
+        label={
+          isChosen || (by === 'items' && lines.length > 0) ? label : t(by === 'items' ? 'orders.refund.choose' : 'orders.actions.refund')
+        }
+        disabled={by === 'items' && !isChosen}
         progress={refund}
-        onPress={() => refund.run(order, { lines })}
+        onPress={send}
       />
     </>
   );
 
-  return (
-    <ActionSheet
-      title={t(onlyRemoves(order) ? 'orders.refund.removeTitle' : 'orders.refund.title', { number: order.number })}
-      onClose={onClose}
-      sending={refund.busy}
-      footer={<Steady least={isPinned ? LEAST_FOOTER_HEIGHT : 0}>{footer}</Steady>}
-    >
+  const itemFields = (
+    <>
       {wentWithDriver(order) && <GoodsQuestion order={order} fate={fate} />}
       <Stack>
         {mayTakeAll && picks.length > 1 && (
@@ -118,15 +121,37 @@ export function RefundSheet({ order, ask, onClose }: OrderSheetProps): ReactElem
         {picks.map(({ line, qty }, index) => (
           <Fragment key={line.id}>
             {index > 0 && <Divider />}
-            <RefundLine
-              line={line}
-              qty={qty}
-              fate={fate}
-              onQty={next => setQuantities(last => ({ ...last, [line.id]: next }))}
-            />
+            <RefundLine line={line} qty={qty} fate={fate} onQty={next => setQuantities(last => ({ ...last, [line.id]: next }))} />
           </Fragment>
         ))}
       </Stack>
+    </>
+  );
+  const amountFields = (
+    <>
+      <AmountField
+        autoFocus
+        control={form.control}
+        name="amount"
+        currency={currency}
+        label={t('orderChanges.amount')}
+        hint={t('orderChanges.refund.amountHint', { most: money(value) })}
+        check={typed => (typed === 0 || typed > value ? t('orderChanges.upTo', { most: money(value) }) : undefined)}
+      />
+      <TextField optional control={form.control} name="reason" label={t('orders.close.reason')} hint={t('orders.close.privateReason')} />
+    </>
+  );
+
+  return (
+    <ActionSheet
+      title={t('orders.refund.title', { number: order.number })}
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      sending={refund.busy}
+      footer={<Steady least={isPinned ? LEAST_FOOTER_HEIGHT : 0}>{footer}</Steady>}
+    >
+      <FilterTabs tabs={WAYS.map(way => ({ value: way, label: t(`orderChanges.refund.by.${way}`) }))} value={by} onChange={setBy} />
+      {by === 'items' ? itemFields : amountFields}
       {!isPinned && <Steady>{preview}</Steady>}
     </ActionSheet>
   );

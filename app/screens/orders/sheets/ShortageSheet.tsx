@@ -1,46 +1,133 @@
-import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
+import type { ShopProduct } from '@storefront/core/contract/products';
+import { unitPriceFor } from '@storefront/core/rules/money/pricing';
+import { planEdit } from '@storefront/core/rules/orders/edits';
+import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { unitsBeyondStock } from '@storefront/core/rules/orders/shortages';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
+import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
-import { useFormats } from '../../../contexts/shop';
+import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderReload } from '../../../hooks/data/useOrder';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { useRead } from '../../../hooks/data/useRead';
 import { refundedItems } from '../../../utils/orderWords';
-import { ActionSheet } from '../../../components/ActionSheet';
-import { closeAndAnnounce } from './announce';
-import { RefundPreview } from './RefundPreview';
+import { draftOf, itemToAdd } from './addedItems';
+import { EditPreview, RefundPreview } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 import { shortProducts } from './shortProducts';
+import { SubstituteList } from './SubstituteList';
+import { useStepDone } from './undo';
 
-export function ShortageSheet({ order, readyBy, ask, onClose }: OrderSheetProps): ReactElement {
+interface Substitute {
+  product: ShopProduct;
+  atOwnPrice: boolean;
+}
+
+/** The ways to accept an order that stock cannot cover: with substitutes, or without the missing units. */
+export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
+  const { audience } = useShop();
   const reload = useOrderReload();
+  const customerId = order.customerId ?? '';
+  const customer = useRead('GET /stores/:id/customers/:customerId', { params: { customerId }, enabled: !!customerId }).data;
+  const priceOf = (product: ShopProduct): number => unitPriceFor(product, audience, customer);
+  // By the id of the short product.
+  const [substitutes, setSubstitutes] = useState<Record<string, Substitute | undefined>>({});
+  const [replacingId, setReplacingId] = useState(first);
+  const substitute = (productId: string, chosen?: Substitute): void => setSubstitutes(last => ({ ...last, [productId]: chosen }));
   const accept = useOrderAction('POST /orders/:id/accept', {
-    onDone: closeAndAnnounce('accept', onClose),
+    onDone: useStepDone('accept', onClose),
     // Stock has moved since the preview was drawn.
     onRefused: () => void reload(order.id),
   });
-  const remove = unitsBeyondStock(order.lines, order.shortages ?? []);
-  const plan = planRefund(order, { lines: remove });
-  const isShort = remove.length > 0;
-  const returned = amountReturned(plan);
-  const acceptRest = returned > 0 ? t('orders.short.acceptAndRefund', { amount: money(returned) }) : t('orders.short.acceptRest');
 
+  const shorts = shortProducts(order);
+  const lines = new Map(order.lines.map(line => [line.id, line]));
+  const remove = unitsBeyondStock(order.lines, order.shortages ?? []);
+  const add = remove.flatMap(({ lineId, qty }) => {
+    const line = lines.get(lineId);
+    const chosen = substitutes[line?.productId ?? ''];
+    return line && chosen ? draftOf(chosen.product, qty, chosen.atOwnPrice ? priceOf(chosen.product) : line.unitPrice) : [];
+  });
+  const plan = planEdit(order, { add, remove });
+  const leftOut = plan.refund?.lines.filter(({ lineId }) => !substitutes[lines.get(lineId)?.productId ?? '']) ?? [];
+
+  const replacing = shorts.find(short => short.productId === replacingId);
+  if (replacing) {
+    const qty = replacing.needed - replacing.available;
+    const pick = (product: ShopProduct): void => {
+      substitute(replacing.productId, { product, atOwnPrice: false });
+      setReplacingId(undefined);
+    };
+    return (
+      <Sheet
+        title={t('orderChanges.replace.title', { qty, name: replacing.name })}
+        scroll={false}
+        onClose={() => setReplacingId(undefined)}
+      >
+        <SubstituteList order={order} qty={qty} priceOf={priceOf} onPick={pick} />
+      </Sheet>
+    );
+  }
+
+  function shortProduct({ productId, lineId, name, needed, available }: (typeof shorts)[number]): ReactElement {
+    const chosen = substitutes[productId];
+    if (!chosen) {
+      const label = t('orderChanges.replace.action');
+      return (
+        <Notice key={productId} tone="danger" title={name} message={t('orders.shortLine', { needed, available })}>
+          <Button
+            compact
+            kind="secondary"
+            icon="swap-horiz"
+            label={label}
+            spokenLabel={`${label} ${name}`}
+            onPress={() => setReplacingId(productId)}
+          />
+        </Notice>
+      );
+    }
+    const [same, own] = [lines.get(lineId)?.unitPrice ?? 0, priceOf(chosen.product)];
+    const prices = [
+      { value: false, label: t('orderChanges.replace.samePrice', { amount: money(same) }) },
+      { value: true, label: t('orderChanges.replace.ownPrice', { amount: money(own) }) },
+    ];
+    const title = t('orders.units', { qty: needed - available, name: chosen.product.name });
+    return (
+      <Notice key={productId} icon="swap-horiz" title={title} message={t('orderChanges.replace.inPlaceOf', { name })}>
+        {own !== same && (
+          <ChipChoices
+            label={t('orderChanges.replace.price')}
+            choices={prices}
+            value={chosen.atOwnPrice}
+            onChange={atOwnPrice => substitute(productId, { ...chosen, atOwnPrice })}
+          />
+        )}
+        <Button compact kind="quiet" label={t('orderChanges.replace.drop')} onPress={() => substitute(productId)} />
+      </Notice>
+    );
+  }
+
+  const returned = plan.refund ? amountReturned(plan.refund) : 0;
+  const words = add.length > 0 ? 'orderChanges.replace' : 'orders.short';
+  const acceptLabel = returned > 0 ? t(`${words}.acceptAndRefund`, { amount: money(returned) }) : t(`${words}.acceptRest`);
   const choices = (
     <>
-      {!plan.takesAll && (
+      {!plan.leavesNothing && (
         <Button
-          label={isShort ? acceptRest : t('orders.actions.accept')}
+          label={plan.refund ? acceptLabel : t('orders.actions.accept')}
           progress={accept}
-          onPress={() => accept.run(order, { readyBy, remove, expectedStock: order.shortages })}
+          onPress={() => accept.run(order, { readyBy, add: add.map(itemToAdd), remove, expectedStock: order.shortages })}
         />
       )}
-      {isShort && (
+      {plan.refund && (
         <Button
           kind="secondary"
           label={t('orders.short.recount')}
@@ -51,23 +138,22 @@ export function ShortageSheet({ order, readyBy, ask, onClose }: OrderSheetProps)
       <Button kind="quietDanger" label={t('orders.close.reject')} disabled={accept.busy} onPress={() => ask('reject', order)} />
     </>
   );
+  const title = t(plan.refund ? 'orders.short.title' : 'orders.short.coveredTitle', { number: order.number });
+  const products = Object.values(substitutes).flatMap(chosen => chosen?.product ?? []);
   return (
-    <ActionSheet
-      title={t(isShort ? 'orders.short.title' : 'orders.short.coveredTitle', { number: order.number })}
-      onClose={onClose}
-      footer={choices}
-    >
-      <Stack>
-        {shortProducts(order).map(({ productId, name, needed, available }) => (
-          <Notice key={productId} tone="danger" title={name} message={t('orders.shortLine', { needed, available })} />
-        ))}
-        {!isShort && <Notice tone="success" message={t('orders.short.covered')} />}
-      </Stack>
-      {plan.takesAll && <Copy color="muted">{t('orders.short.nothingLeft')}</Copy>}
-      {isShort && !plan.takesAll && (
+    <ActionSheet title={title} onClose={onClose} sending={accept.busy} footer={choices}>
+      <Stack>{plan.refund ? shorts.map(shortProduct) : <Notice tone="success" message={t('orders.short.covered')} />}</Stack>
+      {plan.leavesNothing && <Copy color="muted">{t('orders.short.nothingLeft')}</Copy>}
+      {plan.refund && !plan.leavesNothing && (
         <Stack>
-          <Copy variant="small">{t('orders.short.leftOut', { items: refundedItems(order, plan, 'qty') })}</Copy>
-          <RefundPreview order={order} plan={plan} />
+          {leftOut.length > 0 && (
+            <Copy variant="small">{t('orders.short.leftOut', { items: refundedItems(order, { lines: leftOut }, 'qty') })}</Copy>
+          )}
+          {add.length > 0 ? (
+            <EditPreview takesStock order={order} plan={plan} products={products} />
+          ) : (
+            <RefundPreview order={order} plan={plan.refund} />
+          )}
         </Stack>
       )}
     </ActionSheet>

@@ -4,17 +4,31 @@ import { t } from 'i18next';
 import { showToast, type ToastNote } from '../../../services/toasts';
 import type { StoreFormats } from '../../../utils/formats';
 
-type Deed = 'accept' | 'ready' | 'fulfil' | 'reject' | 'cancel' | 'pickup' | 'payment' | 'note' | 'remove';
+type Deed =
+  | 'accept'
+  | 'ready'
+  | 'fulfil'
+  | 'reject'
+  | 'cancel'
+  | 'pickup'
+  | 'payment'
+  | 'note'
+  | 'partPayment'
+  | 'remove'
+  | 'discount'
+  | 'edit'
+  | 'correction';
 
 /** A card refund may yet be refused, so a toast about it is not green, and is withdrawn if that happens. */
 const whilePending = (refund: OrderRefund): Partial<ToastNote> => ({ tone: 'info', about: refund.id });
 
 /** Confirms an action, and says so if the card refund that came with it is not done yet. */
-export function announce(deed: Deed, order: ShopOrder): void {
+export function announce(deed: Deed, order: ShopOrder, action?: ToastNote['action']): void {
   const made = order.refunds.at(-1);
   const isPending = made?.status === 'pending' && made.at === order.timeline.at(-1)?.at;
   showToast({
     title: t(`orders.done.${deed}`, { number: order.number }),
+    action,
     ...(isPending && { ...whilePending(made), detail: t('orders.payment.refundPending') }),
   });
 }
@@ -32,7 +46,7 @@ export const closeAndAnnounceRefund =
   (order: ShopOrder): void => {
     onClose();
     const made = order.refunds.at(-1);
-    if (!made || amountReturned(made) === 0) return announce('remove', order);
+    if (!made || amountReturned(made) === 0) return announce(made?.lines.length ? 'remove' : 'discount', order);
     const amount = money(amountReturned(made));
     if (made.status === 'done') showToast({ title: t('orders.done.refund', { amount }) });
     else showToast({ ...whilePending(made), title: t('orders.done.refundPending', { amount }) });

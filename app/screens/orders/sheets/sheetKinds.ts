@@ -1,5 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
+import { planUndo } from '@storefront/core/rules/orders/undo';
 import type { WrittenOff } from './goodsFate';
 
 /** Each sheet that the app can open about an order, and when it makes sense. `seen` is the order that it last showed. */
@@ -12,11 +13,14 @@ const APPLIES = {
   reject: order => canTake(order, 'reject'),
   cancel: order => canTake(order, 'cancel'),
   fulfil: order => canTake(order, 'fulfil') && order.due > 0,
-  payment: order => canTake(order, 'recordPayment'),
+  // A payment recorded meanwhile may be this very one.
+  payment: (order, seen) => canTake(order, 'recordPayment') && order.payments.length <= seen.payments.length,
   pickup: order => canTake(order, 'switchToPickup'),
   address: order => canTake(order, 'changeAddress'),
   // A refund made meanwhile may be this very one, so the same units are not offered again.
   refund: (order, seen) => canTake(order, 'refundSome') && order.refunds.length === seen.refunds.length,
+  correction: (order, seen) => canTake(order, 'correctPayment') && JSON.stringify(order.payments) === JSON.stringify(seen.payments),
+  undo: (order, seen) => planUndo(order) !== null && order.status === seen.status,
   note: () => true,
 } satisfies Record<string, (order: ShopOrder, seen: ShopOrder) => boolean>;
 
@@ -28,6 +32,10 @@ export const applies = (kind: SheetKind, order: ShopOrder, seen = order): boolea
 export interface Carried {
   readyBy?: string;
   writtenOff?: WrittenOff;
+  /** The id of the short product that is to be replaced. */
+  replacing?: string;
+  refundBy?: 'items' | 'amount';
+  paymentId?: string;
 }
 
 /** Opens a sheet in place of the one that is open. */

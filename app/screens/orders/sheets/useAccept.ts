@@ -4,19 +4,19 @@ import { useServices } from '../../../contexts/services';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { fileOrders } from '../../../services/orders/orderCache';
-import { closeAndAnnounce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
+import { useStepDone } from './undo';
 
 type Setting = Pick<OrderSheetProps, 'ask'> & Partial<Pick<OrderSheetProps, 'onClose'>>;
 
 /** Accepts a whole order. If stock is short, it shows the short lines and the ways on from there. */
-export function useAccept({ ask, onClose = () => {} }: Setting): WriteProgress & {
+export function useAccept({ ask, onClose }: Setting): WriteProgress & {
   run: (order: ShopOrder, readyBy?: string) => Promise<void>;
 } {
   const { cache } = useServices();
   const promised = useRef<string>(undefined);
   const accept = useOrderAction('POST /orders/:id/accept', {
-    onDone: closeAndAnnounce('accept', onClose),
+    onDone: useStepDone('accept', onClose),
     onRefused({ code, details }, order) {
       if (code !== 'short_stock') return false;
       const short = { ...order, shortages: details.lines };

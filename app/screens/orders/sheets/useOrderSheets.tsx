@@ -8,14 +8,15 @@ import { showToast } from '../../../services/toasts';
 import { orderName, whatHappened } from '../../../utils/orderWords';
 import { AddressSheet } from '../../delivery/AddressSheet';
 import { CancelSheet, RejectSheet } from './ClosingSheets';
-import { FulfilSheet, PaymentSheet } from './CollectSheets';
 import { NoteSheet } from './NoteSheet';
 import { OrderMenu } from './OrderMenu';
+import { CorrectionSheet, FulfilSheet, PaymentSheet } from './PaymentSheets';
 import { PickupSheet } from './PickupSheet';
 import { RecountSheet } from './RecountSheet';
 import { RefundSheet } from './RefundSheet';
 import { applies, type Ask, type Carried, type OrderSheetProps, type SheetKind } from './sheetKinds';
 import { ShortageSheet } from './ShortageSheet';
+import { UndoSheet } from './undo';
 import { AcceptWithTimeSheet, PromiseSheet } from './TimeSheets';
 
 const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
@@ -31,6 +32,8 @@ const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
   pickup: PickupSheet,
   address: ({ order, onClose }) => <AddressSheet order={order} end="dropoff" onClose={onClose} />,
   refund: RefundSheet,
+  correction: CorrectionSheet,
+  undo: UndoSheet,
   note: NoteSheet,
 };
 

@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopProduct } from '@storefront/core/contract/products';
+import { isClosed } from '@storefront/core/rules/orders/orderFacts';
+import { amountReturned } from '@storefront/core/rules/orders/refunds';
+import { canTake } from '@storefront/core/rules/orders/transitions';
+import { useIsMutating } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../../components/AwaitRead';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { TapShield } from '../../../components/TapShield';
+import { useFormats } from '../../../contexts/shop';
+import { useOrder } from '../../../hooks/data/useOrder';
+import { useRead } from '../../../hooks/data/useRead';
+import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
+import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
+import { useTapPause } from '../../../hooks/ui/useTapPause';
+import type { StackProps } from '../../../navigation/routes';
+import { failureReason } from '../../../utils/failureReason';
+import { whatHappened } from '../../../utils/orderWords';
+import { announce } from '../sheets/announce';
+import { EditPreview } from '../sheets/RefundPreview';
+import type { AboutOrder } from '../sheets/sheetKinds';
+import { useOrderSheets } from '../sheets/useOrderSheets';
+import { EditedItemsCard } from './EditedItemsCard';
+import { EntryPanes } from './EntryPanes';
+import { HandoverCard } from './HandoverCard';
+import { useOrderEdit, type OrderEditing } from './useOrderEdit';
+
+/** Why the edit cannot be saved, with the way on. */
+function Blocker({ order, ask, edit: { plan, refusal, fate } }: AboutOrder & { edit: OrderEditing }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!refusal) return null;
+  if (!canTake(order, 'edit')) return <Notice tone="danger" message={t('orderChanges.edit.tooLate')} />;
+  if (plan?.leavesNothing) {
+    const way = order.status === 'new' ? 'reject' : order.status === 'fulfilled' ? 'refund' : 'cancel';
+    return (
+      <Notice tone="warning" message={t('orderChanges.edit.nothingLeft')}>
+        <Button
+          compact
+          kind="secondary"
+          label={t(`orders.actions.${way}`)}
+          onPress={() => ask(way, order, { writtenOff: fate.writtenOff })}
+        />
+      </Notice>
+    );
+  }
+  const nameOf = (productId: string): string => plan?.added.find(line => line.productId === productId)?.name ?? '';
+  const short = new Set(refusal.details.lines?.map(line => t('orderChanges.edit.short', { ...line, name: nameOf(line.productId) })));
+  return <Notice tone="danger" message={[...short].join('\n') || (refusal.details.fields?.add ?? failureReason(refusal))} />;
+}
+
+interface Props {
+  order: ShopOrder;
+  products: ShopProduct[];
+  customer?: ShopCustomer;
+}
+
+function EditForm({ order: present, products, customer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const { ask, sheet } = useOrderSheets();
+  const [opened] = useState(present);
+  const [isLeaving, setIsLeaving] = useState(false);
+  // The feed may tell of this edit before its reply comes, and the draft must not be drawn on top of itself.
+  const [order, setOrder] = useState(present);
+  const isSending = useIsMutating() > 0;
+  if (order !== present && !isSending && !isLeaving) setOrder(present);
+
+  const edit = useOrderEdit(order, products, customer, after => {
+    setIsLeaving(true);
+    announce('edit', after);
+  });
+  const guard = useLeaveGuard(edit.isChanged);
+  const leave = useEffectEvent(() => {
+    guard.release();
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  const isOver = isLeaving || (isClosed(order) && !sheet);
+  useEffect(() => void (isOver && leave()), [isOver]);
+
+  const isExchange = order.status === 'fulfilled';
+  useScreenTitle(t(isExchange ? 'orderChanges.edit.exchangeTitle' : 'orderChanges.edit.title', { number: order.number }));
+  const news = whatHappened(opened, order, formats);
+  const paused = useTapPause(order.version);
+
+  const { plan, refusal } = edit;
+  const returned = plan?.refund ? amountReturned(plan.refund) : 0;
+  const moved = returned > 0 ? 'refund' : plan && plan.due !== order.due ? 'due' : 'nothing';
+  const footer = (
+    <>
+      <Blocker order={order} ask={ask} edit={edit} />
+      <TapShield up={paused}>
+        <Button
+          label={t(`orderChanges.edit.save.${refusal ? 'nothing' : moved}`, { amount: formats.money(returned || (plan?.due ?? 0)) })}
+          disabled={!edit.isChanged || refusal !== null || edit.cart.lines.some(line => line.withdrawn)}
+          progress={edit.progress}
+          onPress={edit.save}
+        />
+      </TapShield>
+    </>
+  );
+  return (
+    <EntryPanes cart={edit.cart} setQty={edit.setQty} footer={footer}>
+      {showProducts => (
+        <FormProvider {...edit.form}>
+          {!!news && <Notice tone="warning" message={news} />}
+          <EditedItemsCard edit={edit} onAdd={showProducts} />
+          {plan && !plan.leavesNothing && (
+            <Card title={t('orderChanges.edit.result')}>
+              <EditPreview
+                order={order}
+                plan={plan}
+                takesStock={order.status !== 'new'}
+                products={[...products, ...edit.cart.lines.map(line => line.product)]}
+              />
+            </Card>
+          )}
+          {!isExchange && <HandoverCard customerId={order.customerId} />}
+          {guard.dialog}
+          {sheet}
+        </FormProvider>
+      )}
+    </EntryPanes>
+  );
+}
+
+/** Waits for the customer too, since a business has its own prices. */
+function WithCustomer(props: Props): ReactElement {
+  const { customerId } = props.order;
+  const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId: customerId ?? '' }, enabled: !!customerId });
+  return customerId ? (
+    <AwaitRead read={read}>{customer => <EditForm {...props} customer={customer} />}</AwaitRead>
+  ) : (
+    <EditForm {...props} />
+  );
+}
+
+export default function EditOrderScreen({ route: { params } }: StackProps<'EditOrder'>): ReactElement {
+  const products = useRead('GET /stores/:id/orders/:orderId/products', { params, fresh: true });
+  return (
+    <AwaitRead read={useOrder(params.orderId)}>
+      {order => <AwaitRead read={products}>{({ items }) => <WithCustomer order={order} products={items} />}</AwaitRead>}
+    </AwaitRead>
+  );
+}

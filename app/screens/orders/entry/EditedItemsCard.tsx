@@ -1,0 +1,144 @@
+import { LIMITS } from '@storefront/core/rules/limits';
+import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
+import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Copy } from '../../../components/Copy';
+import { AmountField } from '../../../components/form/AmountField';
+import { TextField } from '../../../components/form/TextField';
+import { Sheet } from '../../../components/Sheet';
+import { Stack } from '../../../components/Stack';
+import { Stepper } from '../../../components/Stepper';
+import { useFormats, useShop } from '../../../contexts/shop';
+import { SPACE } from '../../../utils/theme';
+import { RestockSwitch } from '../sheets/goodsFate';
+import type { EditedLine, OrderEditing } from './useOrderEdit';
+import { WantedRow } from './WantedRow';
+
+function CountedRow({
+  name,
+  facts,
+  stepper,
+  children,
+}: {
+  name: string;
+  facts: string;
+  stepper: ReactNode;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <Stack gap="none" style={styles.row}>
+      <Stack row>
+        <Stack grow gap="none">
+          <Copy bold>{name}</Copy>
+          <Copy variant="small" color="muted">
+            {facts}
+          </Copy>
+        </Stack>
+        {stepper}
+      </Stack>
+      {children}
+    </Stack>
+  );
+}
+
+function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLine; edit: OrderEditing }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const had = remainingQty(line);
+  const facts = [
+    t('orders.detail.each', { amount: money(line.unitPrice) }),
+    count !== had && t('orderChanges.edit.had', { had }),
+    count > had && priceOfMore !== line.unitPrice && t('orderChanges.edit.moreAt', { amount: money(priceOfMore ?? 0) }),
+  ];
+  const max = priceOfMore === undefined ? had : LIMITS.quantity;
+  return (
+    <CountedRow
+      name={line.name}
+      facts={facts.filter(Boolean).join(' · ')}
+      stepper={<Stepper typable name={line.name} value={count} max={max} onChange={next => edit.setCount(line.id, next)} />}
+    >
+      {count < had && <RestockSwitch line={line} qty={had - count} fate={edit.fate} />}
+    </CountedRow>
+  );
+}
+
+function FreeLineSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useShop();
+  const { control, formState, handleSubmit } = useForm<{ name: string; price: number | null }>({
+    defaultValues: { name: '', price: null },
+  });
+  const add = handleSubmit(({ name, price }) => {
+    onAdd({ productId: null, serviceId: null, name: name.trim(), unitPrice: price ?? 0, qty: 1 });
+    onClose();
+  });
+  return (
+    <Sheet
+      title={t('orderChanges.edit.addCharge')}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('orderChanges.edit.addToOrder')} onPress={add} />}
+    >
+      <TextField
+        autoFocus
+        control={control}
+        name="name"
+        label={t('orderChanges.edit.chargeName')}
+        hint={t('orderChanges.edit.chargeHint')}
+      />
+      <AmountField control={control} name="price" currency={currency} label={t('orderChanges.edit.chargePrice')} onSubmitEditing={add} />
+    </Sheet>
+  );
+}
+
+/** The order's lines, and below them those that are being added. Plus always means more. */
+export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const [charging, setCharging] = useState(false);
+  const { freeLines, setFreeLines } = edit;
+  const recount = (line: DraftLine, qty: number): void =>
+    setFreeLines(freeLines.map(other => (other === line ? { ...line, qty } : other)).filter(other => other.qty > 0));
+
+  return (
+    <>
+      <Card rows title={t('newOrder.items')} testID="edited-items">
+        {edit.kept.map(kept => (
+          <KeptRow key={kept.line.id} kept={kept} edit={edit} />
+        ))}
+        {edit.cart.lines.map(line => (
+          <WantedRow key={line.product.id} line={line} onQty={qty => edit.setQty(line.product, qty)} />
+        ))}
+        {freeLines.map((line, index) => (
+          <CountedRow
+            key={index}
+            name={line.name}
+            facts={money(line.unitPrice)}
+            stepper={
+              <Stepper typable removesAtZero name={line.name} value={line.qty} max={LIMITS.quantity} onChange={qty => recount(line, qty)} />
+            }
+          />
+        ))}
+        <Stack row wrap style={styles.row}>
+          {onAdd && <Button compact kind="secondary" icon="add" label={t('newOrder.addProducts')} style={styles.adder} onPress={onAdd} />}
+          <Button
+            compact
+            kind="secondary"
+            icon="add"
+            label={t('orderChanges.edit.addCharge')}
+            style={styles.adder}
+            onPress={() => setCharging(true)}
+          />
+        </Stack>
+      </Card>
+      {charging && <FreeLineSheet onAdd={line => setFreeLines([...freeLines, line])} onClose={() => setCharging(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.md, paddingVertical: 12 }, adder: { flexGrow: 1 } });

@@ -1,0 +1,55 @@
+import { subtotalOf } from '@storefront/core/rules/money/pricing';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { Sheet } from '../../../components/Sheet';
+import { useFormats } from '../../../contexts/shop';
+import { useTwoPane } from '../../../hooks/ui/useTwoPane';
+import { themedStyles } from '../../../utils/theme';
+import { ProductChooser, type ProductChoice } from './ProductChooser';
+
+interface Props extends ProductChoice {
+  footer: ReactNode;
+  /** The form. It is given a way to open the products, unless they stand beside it. */
+  children: (showProducts: (() => void) | undefined) => ReactNode;
+}
+
+/** An order's form with the products to add: beside it on a tablet, and in a sheet on a phone. */
+export function EntryPanes({ footer, children, ...choice }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { money } = useFormats();
+  const twoPane = useTwoPane();
+  const [choosing, setChoosing] = useState(false);
+  const { lines } = choice.cart;
+  const doneLabel = lines.length > 0 ? t('newOrder.itemsDone', { amount: money(subtotalOf(lines)) }) : t('common.done');
+  const stopChoosing = (): void => setChoosing(false);
+
+  return (
+    <View style={styles.panes}>
+      {twoPane && (
+        <View style={styles.products}>
+          <ProductChooser {...choice} />
+        </View>
+      )}
+      <Screen footer={footer}>{children(twoPane ? undefined : () => setChoosing(true))}</Screen>
+      {choosing && !twoPane && (
+        <Sheet
+          title={t('newOrder.addProducts')}
+          scroll={false}
+          onClose={stopChoosing}
+          footer={<Button label={doneLabel} onPress={stopChoosing} />}
+        >
+          <ProductChooser {...choice} onLeave={stopChoosing} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  products: { flex: 1, borderEndWidth: 1, borderEndColor: colors.divider },
+}));

@@ -1,0 +1,134 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { OrderLine, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopProduct } from '@storefront/core/contract/products';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { planEdit, type EditPlan, type LineChanges } from '@storefront/core/rules/orders/edits';
+import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
+import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { editOrder } from '@storefront/core/rules/orders/orderSteps';
+import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
+import { Refusal } from '@storefront/core/rules/refusal';
+import { useState } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { useServices } from '../../../contexts/services';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import type { WriteProgress } from '../../../hooks/data/useWrite';
+import { useRecordForm } from '../../../hooks/forms/useRecordForm';
+import { refreshReads } from '../../../services/api/reads';
+import { showFieldErrors } from '../../../utils/formErrors';
+import { useGoodsFate, type GoodsFate } from '../sheets/goodsFate';
+import { draftOf, itemToAdd } from '../sheets/addedItems';
+import type { HandoverValues } from './HandoverCard';
+import type { ProductChoice } from './ProductChooser';
+import { usePricedProducts, withQty, type WantedLine } from './usePricedCart';
+
+/** A line that the order already has, with the count that the seller wants. */
+export interface EditedLine {
+  line: OrderLine;
+  count: number;
+  /** What each unit beyond the ordered ones costs. Undefined where no more can be had. */
+  priceOfMore: number | undefined;
+}
+
+export interface OrderEditing extends ProductChoice {
+  form: UseFormReturn<HandoverValues>;
+  kept: EditedLine[];
+  setCount: (lineId: string, count: number) => void;
+  fate: GoodsFate;
+  /** Lines with only a name and a price, such as a delivery charge. */
+  freeLines: DraftLine[];
+  setFreeLines: (lines: DraftLine[]) => void;
+  isChanged: boolean;
+  /** Null while the lines are as they were, or past a limit. */
+  plan: EditPlan | null;
+  /** What the server would answer. */
+  refusal: Refusal | null;
+  save: () => void;
+  progress: WriteProgress;
+}
+
+/** Runs the server's own step, and keeps its figures and its refusal. */
+function rehearse(order: ShopOrder, changes: LineChanges, stock: StockLevels): Pick<OrderEditing, 'plan' | 'refusal'> {
+  let plan: EditPlan | null = null;
+  try {
+    if (changes.add?.length || changes.remove?.length) plan = planEdit(order, changes);
+    editOrder(order, changes, stock, { now: new Date().toISOString(), newId: uuid });
+    return { plan, refusal: null };
+  } catch (error) {
+    if (error instanceof Refusal) return { plan, refusal: error };
+    throw error;
+  }
+}
+
+/** `products` are the order's own, as the catalog has them now. */
+export function useOrderEdit(
+  order: ShopOrder,
+  products: ShopProduct[],
+  customer: ShopCustomer | undefined,
+  onSaved: (after: ShopOrder) => void
+): OrderEditing {
+  const { cache } = useServices();
+  const handover = { fulfilment: order.fulfilment, deliveryAddress: order.deliveryAddress ?? '', note: order.note ?? '' };
+  const { form, changes: handoverChanges } = useRecordForm<HandoverValues>(handover);
+  const way = useWatch({ control: form.control, name: 'fulfilment' });
+  const [counts, setCounts] = useState<Record<string, number | undefined>>({});
+  const [wanted, setWanted] = useState<WantedLine[]>([]);
+  const [freeLines, setFreeLines] = useState<DraftLine[]>([]);
+  const fate = useGoodsFate(false);
+  const cart = usePricedProducts(wanted, customer);
+
+  const catalog = new Map<string | null, ShopProduct>([...products, ...cart.lines.map(line => line.product)].map(one => [one.id, one]));
+  function priceOfMore({ productId, serviceId, unitPrice }: OrderLine): number | undefined {
+    const product = catalog.get(productId);
+    if (product?.active) return cart.priceOf(product);
+    return productId === null && serviceId === null ? unitPrice : undefined;
+  }
+  const kept = order.lines
+    .filter(line => remainingQty(line) > 0)
+    .map(line => {
+      const price = priceOfMore(line);
+      const most = price === undefined ? remainingQty(line) : LIMITS.quantity;
+      return { line, count: Math.min(counts[line.id] ?? remainingQty(line), most), priceOfMore: price };
+    });
+
+  const remove = fate.split(kept.map(({ line, count }) => ({ line, qty: Math.max(0, remainingQty(line) - count) })));
+  const add: DraftLine[] = [
+    ...kept.map(({ line, count, priceOfMore: unitPrice = 0 }) => {
+      return { productId: line.productId, serviceId: null, name: line.name, unitPrice, qty: count - remainingQty(line) };
+    }),
+    ...cart.lines.map(({ product, qty, unitPrice }) => draftOf(product, qty, unitPrice)),
+    ...freeLines,
+  ].filter(({ qty }) => qty > 0);
+  const stock = new Map([...catalog.values()].map(product => [product.id, supplyOf(product)]));
+
+  const edit = useOrderAction('POST /orders/:id/edit', {
+    onDone: onSaved,
+    onRefused(refusal) {
+      // The form then shows the reason beside the product.
+      refreshReads(cache, ['/products']);
+      return showFieldErrors(form, refusal);
+    },
+  });
+  function send(): Promise<void> {
+    const { deliveryAddress, ...rest } = handoverChanges();
+    return edit.run(order, { ...rest, ...(way === 'delivery' && { deliveryAddress }), add: add.map(itemToAdd), remove });
+  }
+
+  const { dirtyFields } = form.formState;
+  const isRerouted = dirtyFields.fulfilment || (way === 'delivery' && dirtyFields.deliveryAddress);
+  return {
+    form,
+    cart,
+    setQty: (product, qty) => setWanted(last => withQty(last, product, qty)),
+    kept,
+    setCount: (lineId, count) => setCounts(last => ({ ...last, [lineId]: count })),
+    fate,
+    freeLines,
+    setFreeLines,
+    isChanged: add.length + remove.length > 0 || !!(isRerouted || dirtyFields.note),
+    ...rehearse(order, { add, remove }, stock),
+    save: () => void form.handleSubmit(send)(),
+    progress: edit,
+  };
+}

@@ -1,0 +1,61 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { planUndo } from '@storefront/core/rules/orders/undo';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { ActionSheet } from '../../../components/ActionSheet';
+import { Button } from '../../../components/Button';
+import { useServices } from '../../../contexts/services';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { cachedOrders, newestById } from '../../../services/orders/orderCache';
+import { showToast } from '../../../services/toasts';
+import { listOfUnits } from '../../../utils/orderWords';
+import { announce } from './announce';
+import { Effect, EffectList } from './RefundPreview';
+import type { OrderSheetProps } from './sheetKinds';
+
+const announceUndone = ({ number, status }: ShopOrder): void =>
+  showToast({ title: t('orderChanges.undo.done', { number, status: t(`orders.status.${status}`) }) });
+
+/** The `onDone` of a forward step. Its toast offers Undo, which still works once the card or sheet has gone. */
+export function useStepDone(step: 'accept' | 'ready' | 'fulfil', onClose?: () => void): (order: ShopOrder) => void {
+  const { cache } = useServices();
+  const undo = useOrderAction('POST /orders/:id/undo', { onDone: announceUndone });
+  return order => {
+    function takeBack(): void {
+      // A card refund that has finished since is no reason to refuse. A later step is, or the wrong one would be undone.
+      const present = newestById(cachedOrders(cache)).get(order.id);
+      void undo.run(present?.status === order.status && present.version > order.version ? present : order);
+    }
+    onClose?.();
+    announce(step, order, { label: t('orderChanges.undo.action'), onPress: takeBack });
+  };
+}
+
+export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | null {
+  const undo = useOrderAction('POST /orders/:id/undo', {
+    onDone(after) {
+      onClose();
+      announceUndone(after);
+    },
+  });
+  const plan = planUndo(order);
+  if (!plan) return null;
+  const { step, payment, restocked } = plan;
+  const names = new Map(order.lines.map(line => [line.id, line.name]));
+  const items = listOfUnits(restocked.map(({ lineId, qty }) => ({ qty, name: names.get(lineId) ?? '' })));
+
+  return (
+    <ActionSheet
+      title={t(`orderChanges.undo.step.${step}`)}
+      onClose={onClose}
+      footer={<Button icon="undo" label={t('orderChanges.undo.action')} progress={undo} onPress={() => undo.run(order)} />}
+    >
+      <EffectList>
+        <Effect icon="undo" label={t(`orderChanges.undo.result.${step}`, { number: order.number })} />
+        {!!items && <Effect icon="inventory-2" label={t('orders.refund.restocked', { items })} />}
+        {step === 'accepted' && !!order.readyBy && <Effect icon="schedule" label={t('orderChanges.undo.promise')} />}
+        {payment && <Effect icon="payments" label={t('orderChanges.undo.dueAgain')} amount={payment.amount} />}
+      </EffectList>
+    </ActionSheet>
+  );
+}
