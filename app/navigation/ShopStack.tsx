@@ -18,6 +18,7 @@ import { preloadScreens } from './onDemand';
 import type { StackRoutes } from './routes';
 import { STACK_SCREENS } from './screens';
 import { ShopTabs } from './ShopTabs';
+import { forgetVersions } from '../services/orders/orderCache';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const BANNER = <AlertBanner />;
@@ -26,6 +27,7 @@ const BANNER = <AlertBanner />;
 function BackgroundWork(): null {
   const { api, cache, push } = useServices();
   useEffect(() => push.onMessage(followOrderEvents(api, cache)), [api, cache, push]);
+  useEffect(() => () => forgetVersions(cache), [cache]);
   useTillSync();
   useBookingAlert();
   useCancelAlert();

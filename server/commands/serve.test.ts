@@ -92,7 +92,7 @@ test('the request log holds route patterns, and no token, link, query or name', 
   for (const path of ['/driver/a-secret', '/unknown/a-secret']) await clientFor(server.url).send('GET', path);
   await until(() => server.printed.some(line => line.includes('(no route)'))).finally(server.stop);
 
-  const logged = server.printed.filter(line => !line.startsWith('SMTP_URL')).map(line => /^\S+Z (.+) \d+ms$/.exec(line)[1]);
+  const logged = server.printed.filter(line => !/^(SMTP_URL|Or open)/.test(line)).map(line => /^\S+Z (.+) \d+ms$/.exec(line)[1]);
   expect([...new Set(logged)]).toEqual([
     'POST /auth/email 204',
     'POST /auth/verify 200',

@@ -23,7 +23,7 @@ export interface Database {
   announce(db: Db, storeId: string): Promise<void>;
   /** Inside a write: true once, if this data was put back from a backup. */
   takeRestoreMark(db: Db): Promise<boolean>;
-  /** Clears deleted rows out of the files, as far as the server can. */
-  scrub(): Promise<void>;
+  /** Clears deleted rows out of the files, as far as the server can. All requests wait during a `rebuild`. */
+  scrub(options: { rebuild: boolean }): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,8 +1,10 @@
 import { chmodSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 import { useScratchPaths } from '../testing/cluster';
 import { runCommand, startCommand } from '../testing/process';
 import { openShop } from '../testing/shop';
+import { dataFileIn } from './open';
 
 const newPath = useScratchPaths();
 const serve = (folder: string) => ['serve', '--port', '0', '--data', folder, '--no-rate-limit'];
@@ -45,6 +47,8 @@ test("a deleted account's customers are gone from the bytes of the files", async
       await shop.act(await shop.seller.post(`${shop.path}/orders`, body), 'reject', { reason: 'Closed' });
     }
     for (let index = 0; index < 200; index++) await Promise.all([trade(leaving, index), trade(staying, index)]);
+    // A free page as release 0.1.0 left them, with the old row still in it.
+    new Sqlite(dataFileIn(folder)).exec(`create table old as select '${'leaving '.repeat(50_000)}' as text; drop table old`).close();
     await leaving.seller.delete('/account');
     expect([traces('leaving'), traces(leaving.seller.email)]).toEqual([0, 0]);
     expect(traces('staying')).toBeGreaterThan(200);

@@ -17,6 +17,16 @@ interface Write {
 /** Marks a copy of the data, so that a server that is started on it knows that it has gone back in time. */
 export const markAsBackup = (sqlite: Sqlite.Database): void => void sqlite.pragma('user_version = 1');
 
+/** `secure_delete` misses the stale copies that moving rows between pages leaves behind. Only a rebuild clears those. */
+function scrub(sqlite: Sqlite.Database, rebuild: boolean): void {
+  try {
+    // The copy is as large as the data, so it must not be made in memory.
+    if (rebuild) sqlite.exec('pragma temp_store = FILE; vacuum');
+  } finally {
+    sqlite.exec('pragma temp_store = MEMORY; pragma wal_checkpoint(truncate)');
+  }
+}
+
 export function openSqlite(file: string): Database {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
@@ -97,7 +107,7 @@ export function openSqlite(file: string): Database {
       if (isMarked) sqlite.pragma('user_version = 0');
       return isMarked;
     },
-    scrub: () => db.connection().execute(async () => void sqlite.pragma('wal_checkpoint(truncate)')),
+    scrub: ({ rebuild }) => db.connection().execute(async () => scrub(sqlite, rebuild)),
     close: () => db.destroy(),
   };
 }

@@ -3,6 +3,7 @@ import type { ShopService } from '@storefront/core/contract/services';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
@@ -23,7 +24,7 @@ function CountButton({ product, onCount }: Omit<ProductProps, 'onPress'>): React
   const styles = useStyles();
   const { tones } = usePalette();
   const { stock } = product;
-  const isLow = product.active && stock <= product.lowStockAt;
+  const isLow = isLowStock(product);
   const tone = !isLow ? 'info' : stock > 0 ? 'warning' : 'danger';
   const label = !isLow ? t('catalog.inStock', { count: stock }) : stock > 0 ? t('catalog.left', { count: stock }) : t('catalog.soldOut');
   return (

@@ -2,6 +2,7 @@ import type { TillItem } from '@storefront/core/contract/pos';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { Copy } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { ProductThumb } from '../../components/ProductThumb';
@@ -27,7 +28,7 @@ export const ItemTile = memo(function ItemTile({ item, price, stock, qty }: Prop
   const { counter } = useTill();
   const uncounted = item.madeToOrder ? t('catalog.madeToOrder') : t('pos.service');
   const supply = stock === null ? uncounted : stock === 0 ? t('pos.soldOut') : t('pos.left', { count: stock });
-  const isLow = stock !== null && (stock <= item.lowStockAt || qty > stock);
+  const isLow = stock !== null && (isLowStock({ stock, lowStockAt: item.lowStockAt, madeToOrder: false, active: true }) || qty > stock);
   // The minus goes with the last unit, and the tile under it would add that unit again.
   const hasShifted = useTapPause(qty > 0);
   const spoken = [item.name, money(price), supply, qty > 0 && t('pos.inCart', { count: qty })].filter(Boolean).join(', ');

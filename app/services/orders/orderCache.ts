@@ -40,6 +40,13 @@ export function versionsIn(cache: QueryClient): Versions {
   return versions;
 }
 
+/** After a restore from a backup, versions start lower. A restore also ends the sign-in. */
+export function forgetVersions(cache: QueryClient): void {
+  const { kept, heard } = versionsIn(cache);
+  kept.clear();
+  heard.clear();
+}
+
 const readsOf = (cache: QueryClient, route: string): QueryKey[] => cache.getQueriesData({ queryKey: [route] }).map(([key]) => key);
 export const listReads = (cache: QueryClient): QueryKey[] => readsOf(cache, LIST);
 export const detailReads = (cache: QueryClient): QueryKey[] => readsOf(cache, DETAIL);

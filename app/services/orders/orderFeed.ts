@@ -13,6 +13,7 @@ import {
   reviseOrders,
   versionsIn,
   viewOf,
+  forgetVersions,
   type OrderPages,
 } from './orderCache';
 import { isFetching, isPagedRead, patchRead, refreshRead } from '../api/reads';
@@ -84,8 +85,7 @@ export function followOrderEvents(api: Api, cache: QueryClient): (events: StoreE
 
   return events => {
     for (const { type, orderId, version = Infinity, packingVersion = 0, recordId } of events) {
-      // After a restore from a backup, versions start lower.
-      if (type === 'feed.reset') [kept, heard].forEach(versions => versions.clear());
+      if (type === 'feed.reset') forgetVersions(cache);
       if (type === 'product.changed' && recordId) changedProducts.add(recordId);
       if (type.startsWith('order.') && orderId) {
         changedOrders.add(orderId);

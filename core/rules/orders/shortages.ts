@@ -11,6 +11,10 @@ export type StockLevels = ReadonlyMap<string, number>;
 /** How many units can be sold. There is no end to a product that is made to order. */
 export const supplyOf = ({ stock, madeToOrder }: Pick<ShopProduct, 'stock' | 'madeToOrder'>): number => (madeToOrder ? Infinity : stock);
 
+/** Whether the seller should restock. The server's list filter is the same test in SQL. */
+export const isLowStock = (product: Pick<ShopProduct, 'stock' | 'madeToOrder' | 'lowStockAt' | 'active'>): boolean =>
+  product.active && supplyOf(product) <= product.lowStockAt;
+
 /** A line once `qty` more of its units have left stock. Only a counted product has stock to take. */
 export function withUnitsTaken({ madeToOrder, ...line }: OrderLine, qty: number, stock: StockLevels): OrderLine {
   if (line.productId === null) return line;

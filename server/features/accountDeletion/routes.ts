@@ -58,7 +58,9 @@ async function deleteAccount(backend: Backend, { id, email, storeId }: Account):
     await db.deleteFrom('signInCodes').where('email', '=', email).execute();
     await db.deleteFrom('accounts').where('id', '=', id).execute();
   });
-  await database.scrub();
+  await database.scrub({ rebuild: storeId !== null }).catch(({ code }: NodeJS.ErrnoException) => {
+    backend.print(`An account was deleted, but traces of it may remain in the data file (${code}).`);
+  });
 }
 
 export function accountDeletionRoutes({ handle, backend }: Api): void {
