@@ -7,8 +7,14 @@ import { chooseGeocoder } from './gateways/geocoder/chooseGeocoder';
 import type { Geocoder } from './gateways/geocoder/geocoder';
 import { smtpMailer, type Mailer } from './gateways/mail';
 import type { PaymentGateway } from './gateways/payment/gateway';
-import { openGateway } from './gateways/payment/choice';
 import type { Settings } from './settings';
+import { OWN_TERMINAL, testGateway } from './gateways/payment/builtIn';
+import { loadGatewayModule } from './gateways/payment/operatorModule';
+
+async function openGateway({ testPayments, paymentGateway }: Settings): Promise<PaymentGateway> {
+  if (testPayments) return testGateway();
+  return paymentGateway ? loadGatewayModule(paymentGateway) : OWN_TERMINAL;
+}
 
 /** What actions depend on. It is built once, and tests replace its parts. */
 export interface Backend {

@@ -46,7 +46,7 @@ program
   .command('check')
   .description('check that stock, money and counts add up, also while the server runs')
   .addOption(data)
-  .action(async (options: DataOption) => (await import('./commands/check')).check(options.data));
+  .action(async (options: DataOption) => (await import('./commands/check/checkData')).check(options.data));
 
 program
   .command('backup <file>')

@@ -25,7 +25,7 @@ function usingFile<T>(file: string, use: (sqlite: Sqlite.Database) => T): T {
   }
 }
 
-/** A server's own file is in WAL mode and a backup is not, which tells them apart. Null means that it is no backup. */
+/** Null if the file is not a backup. A live data file is told apart by its WAL mode. */
 function migrationsInBackup(file: string, { verify }: { verify: boolean }): string[] | null {
   try {
     return usingFile(file, sqlite => {

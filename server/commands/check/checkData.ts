@@ -1,3 +1,6 @@
+import { openExistingDatabase } from '../../db/open';
+import { OperatorError } from '../../operatorError';
+import { readDatabaseUrl } from '../environment';
 import type { Database } from '../../db/database';
 import { checkOrders } from './checkOrders';
 import { LEDGER_CHECKS, type Audit } from './ledgerChecks';
@@ -12,4 +15,15 @@ export function checkData(database: Database, onProblem: (problem: string) => vo
     for (const check of [...LEDGER_CHECKS, ...STORE_CHECKS]) await check(audit);
     return orders;
   });
+}
+
+export async function check(dataDir: string): Promise<void> {
+  const database = await openExistingDatabase({ dataDir, databaseUrl: readDatabaseUrl(process.env) });
+  let problems = 0;
+  const orders = await checkData(database, problem => {
+    problems++;
+    process.stdout.write(`${problem}\n`);
+  }).finally(() => database.close());
+  if (problems > 0) throw new OperatorError(`Problems found: ${problems}.`);
+  process.stdout.write(`All invariants hold. Orders checked: ${orders}.\n`);
 }

@@ -6,7 +6,7 @@ import { subtotalOf } from '@storefront/core/rules/money/pricing';
 import { TRANSITIONS, type OrderStep } from '@storefront/core/rules/orders/transitions';
 import { STATUS_BEFORE } from '@storefront/core/rules/orders/undo';
 
-/** Every other kind of entry leaves the status as it is. */
+/** Timeline entries that are not listed here leave the status as it is. */
 const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
   accepted: 'accept',
   rejected: 'reject',

@@ -68,7 +68,7 @@ async function issueCode(backend: Backend, email: string): Promise<void> {
   try {
     await deliver(backend, email, code, secret);
   } catch (error) {
-    // The code that was mailed before this one stands.
+    // This mail never left, so the earlier code stays valid.
     await database.write(db => db.deleteFrom('signInCodes').where('id', '=', row.id).execute());
     throw error;
   }

@@ -43,7 +43,7 @@ async function updateBooking(tx: StoreTx, id: string, changes: Partial<Row>): Pr
   return loadBooking(tx, id, tx.now);
 }
 
-/** A full slot is no reason to refuse a request, since it holds no place and the seller may move it. */
+/** A request may name a full slot: it takes no place until it is confirmed, and the seller may move it. */
 export async function requestBooking(tx: StoreTx, buyer: Account, body: BodyOf<'POST /buyer/bookings'>): Promise<ShopBooking> {
   await loadPublishedStore(tx);
   const service = await loadBookableService(tx, body.serviceId);
@@ -88,13 +88,13 @@ export async function rescheduleBooking(tx: StoreTx, id: string, start: string):
   return updateBooking(tx, id, { status, ...timeColumns(id, period) });
 }
 
-/** Records the sale that paid for a booking, in any status, since a sale that has happened is never refused. The first sale stands. */
+/** Ties a booking, in any status, to the sale that paid for it. A booking that is charged twice keeps its first sale. */
 export async function tieBookingToOrder(tx: StoreTx, bookingId: string, orderId: string): Promise<void> {
   const booking = await loadBooking(tx, bookingId, tx.now);
   if (booking.orderId === null) await updateBooking(tx, bookingId, { orderId });
 }
 
-/** Reads already show an expired booking as declined. This stores that, and tells the phones. */
+/** Reads work out by themselves that a request has expired. This job saves that status and tells the phones. */
 export const expireBooking: JobHandler<'expireBooking'> = (backend, storeId, { bookingId }) =>
   writeStore(backend, storeId, async tx => {
     const { status, expiresAt } = await loadBooking(tx, bookingId, tx.now);

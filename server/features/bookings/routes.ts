@@ -7,7 +7,7 @@ import { freeTimes, freeTimesToMove, requireBookingsStillFit } from './schedule'
 import { editService } from '../services/actions';
 import { loadService, loadBookableService } from '../services/queries';
 
-/** The seller's record of a customer is the seller's own. */
+/** Buyers never see the name and contact details that the seller keeps for them. */
 const forBuyer = ({ customerName, customerPhone, customerEmail, ...booking }: ShopBooking): BuyerBooking => booking;
 
 export function bookingRoutes({ handle, backend }: Api): void {

@@ -55,7 +55,7 @@ export function eventRoutes({ handle, backend }: Api): void {
     const { after, wait } = call.query;
     const present = await presentSeq(call.db, call.storeId);
     if (after === undefined) return { events: [], cursor: String(present) };
-    // A cursor from the future was handed out before a backup was restored.
+    // A cursor that this store has not reached comes from data that has since been replaced.
     if (after > present) return { events: [{ type: 'feed.reset' as const }], cursor: String(present) };
     return waitForEvents(backend, call, after, Math.min(wait, LONGEST_WAIT_SECONDS));
   });

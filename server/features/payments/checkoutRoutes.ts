@@ -5,9 +5,8 @@ import type { Backend } from '../../backend';
 import type { PaymentReport } from '../../gateways/payment/gateway';
 import type { Api } from '../../http/api';
 import { findOrder } from '../orders/queries';
-import { checkoutUrlOf } from './actions';
+import { checkoutUrlOf, answerOf } from './actions';
 import { endingOf, sendCheckoutPage, sendProblemPage, type CheckoutState } from './checkoutPage';
-import { answerOf } from './gatewayAnswer';
 import { recordOutcome } from './outcomes';
 import { findCheckout, type Checkout } from './queries';
 

@@ -4,7 +4,7 @@ import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { loadStore } from '../stores/queries';
 import { writeStore } from '../../store/storeWriter';
-import { answerOf } from './gatewayAnswer';
+import { answerOf } from './actions';
 
 export async function readPayout({ database, gateway }: Backend, storeId: string): Promise<Payout> {
   const account = await database.db

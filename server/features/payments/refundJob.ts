@@ -36,7 +36,7 @@ async function stillOwed(scope: StoreScope, { paymentRef, refundId, attempt }: C
 async function askGateway({ gateway }: Backend, job: CardRefundJob, { payment, amount }: OwedRefund): Promise<boolean> {
   // Queued under another gateway, it was never sent, so the seller can safely return the money by hand.
   if (job.gateway !== payment.gateway) return false;
-  // Otherwise it may have been sent with no answer, and only its own gateway can tell.
+  // Otherwise the refund may have been sent and its answer lost. Only the gateway that took it can tell.
   if (gateway.name !== payment.gateway) throw new TryLater('gateway_changed');
   const { paymentRef, refundId = paymentRef, attempt } = job;
   const { storeId, currency, chargeId } = payment;

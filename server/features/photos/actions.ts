@@ -13,7 +13,7 @@ export function releasePhotos(tx: StoreTx, paths: string[]): void {
 
 /** Returns the photo's path. */
 export async function storePhoto(tx: StoreTx, sizes: Pick<Tables['photos'], 'small' | 'large'>): Promise<string> {
-  // Wholly random, unlike other ids, because it is all that guards the photo.
+  // Random, unlike other ids, because anyone who knows it can fetch the photo.
   const id = randomUUID();
   await tx.db
     .insertInto('photos')

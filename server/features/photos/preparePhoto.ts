@@ -6,7 +6,7 @@ type Sizes = Pick<Tables['photos'], 'small' | 'large'>;
 const LARGE_SIDE = 1600;
 const SMALL_SIDE = 400;
 const LONGEST_SIDE = 20_000;
-/** Plain JPEG and PNG are read a strip at a time. The rest are held whole in memory, so they may be less large. */
+/** Plain JPEG and PNG are decoded in strips. Other formats are held whole in memory, so their limit is lower. */
 const MOST_MEGAPIXELS = { streamed: 65, heldWhole: 25 };
 // Checked first, so that an upload never reaches the SVG, TIFF or HEIF readers.
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP)/s;
@@ -41,7 +41,7 @@ export async function preparePhoto(upload: unknown): Promise<Sizes> {
   const sizes = lane.then(() => resize(upload));
   lane = sizes.catch(() => {});
   return sizes.catch((error: NodeJS.ErrnoException) => {
-    // A refusal has a code, and so has a failure to load sharp. Its complaints about a file have none.
+    // Only sharp's errors about the file itself have no `code`. Pass on the rest: our refusals, and a failure to load sharp.
     throw error.code ? error : invalid('photo_damaged', 'That photo is damaged or incomplete.');
   });
 }

@@ -17,7 +17,7 @@ async function onlyFileOf(request: FastifyRequest, body: Buffer<ArrayBuffer>): P
   return Buffer.from(await file.arrayBuffer());
 }
 
-/** In this scope a body is a file, whatever type it claims. A store's bodies in memory are capped in size and in number. */
+/** These routes read any body as a file. Size and uploads at once are capped, which bounds memory. */
 function readFileBodies(app: FastifyInstance): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('multipart/form-data', { parseAs: 'buffer' }, onlyFileOf);

@@ -10,7 +10,7 @@ import { recordedSales } from '../orders/queries';
 
 type TillRoute = 'POST /stores/:id/till';
 
-/** Past either of these, a whole copy costs about as much as the changes. */
+/** Past either limit, sending a whole copy costs about as much as sending the changes. */
 const MOST_WRITES = 5000;
 const MOST_RECORDS = 2000;
 
@@ -42,7 +42,7 @@ async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): P
 async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<TillRecords> {
   if (ids?.length === 0) return { items: [], coupons: [], giftCards: [], customers: [] };
   const { db, storeId } = scope;
-  // The ids come from this store's own feed. Naming the store too would have SQLite walk its whole index.
+  // The ids come from this store's own feed. With `storeId` in the query too, SQLite would scan that index.
   const wanted = ids ? sql<SqlBool>`id in (${sql.join(ids)})` : sql<SqlBool>`"storeId" = ${storeId}`;
   const coupons = await db
     .selectFrom('coupons')

@@ -14,7 +14,7 @@ async function mayOpenStore(db: Db, { settings, database }: Backend, { id, email
   return !(await db.selectFrom('stores').select('id').where('ownerId', '!=', id).limit(1).executeTakeFirst());
 }
 
-/** A store sends mail in the server's name, so a stranger may not open one. An owner goes on to hear that theirs exists. */
+/** A store sends mail in the server's name, so a stranger may not open one. Someone who has a store passes, and is then told so. */
 export async function requireSeller(db: Db, backend: Backend, account: Account): Promise<void> {
   if (account.storeId || (await mayOpenStore(db, backend, account))) return;
   throw new Refusal(

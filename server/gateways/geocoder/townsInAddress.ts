@@ -76,7 +76,7 @@ function townsIn({ words, number }: Phrase, isStreet: boolean, isLast: boolean, 
   const lastWord = words.at(-1) ?? '';
   const hasSuffix = TOWN_SUFFIXES.has(lastWord) || (lastWord.length === 2 && !STREET_WORDS.has(lastWord));
   const asWritten = endingIn(index.byName, words);
-  // Somewhere there is a town called "City".
+  // A bare suffix is no town, though the gazetteer has one called "City".
   const match = asWritten && !TOWN_SUFFIXES.has(asWritten.name) ? asWritten : endingIn(index.byName, hasSuffix ? words.slice(0, -1) : []);
   if (!match) return null;
   const { name, before, found: towns } = match;

@@ -13,7 +13,7 @@ export const OWN_TERMINAL: PaymentGateway = {
   },
 };
 
-/** The button that was pressed is kept as the payment's `chargeId`, which is how a refund knows what to act out. */
+/** The test page's chosen outcome is saved as the `chargeId`, so that a refund knows whether to fail. */
 export function testGateway(): PaymentGateway {
   const stalled = new Set<string>();
   return {

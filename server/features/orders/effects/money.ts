@@ -15,7 +15,7 @@ export const quarterHourOf = (instant: string): number => Math.floor(Date.parse(
 export const moveRowsOf = (order: ShopOrder): MoveRow[] =>
   moneyMovesOf(order).map(move => ({ ...move, storeId: order.storeId, orderId: order.id, giftCardId: null }));
 
-/** Two rows with the same key say the same. */
+/** Rows with the same key are the same move. */
 const moveKey = ({ id, at, kind, tender, amount }: MoveRow): string => [id, at, kind, tender, amount].join(' ');
 
 export function movesNotIn(rows: MoveRow[], others: MoveRow[]): MoveRow[] {
