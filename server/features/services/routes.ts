@@ -3,7 +3,7 @@ import { loadPublishedStore } from '../stores/queries';
 import { addService, hideService } from './actions';
 import { listServices, loadService } from './queries';
 
-export function serviceRoutes({ handle, backend }: Api): void {
+export function serviceRoutes({ handle }: Api): void {
   handle('GET /stores/:id/services', call => listServices(call, call.query));
   handle('POST /stores/:id/services', call => call.write(tx => addService(tx, call.body)));
   handle('GET /stores/:id/services/:serviceId', call => loadService(call, call.params.serviceId));
