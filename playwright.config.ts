@@ -8,7 +8,13 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions: { executablePath: chromiumPath }, locale: 'en-US', timezoneId: 'UTC', screenshot: 'only-on-failure' },
+  use: {
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: chromiumPath },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+  },
   projects: [
     { name: 'phone', use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
     // Tests whose layout differs on a tablet carry this tag, and run at both sizes.

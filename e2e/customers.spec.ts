@@ -39,3 +39,20 @@ test('a customer is found, shows their orders and total, and becomes a business'
   await page.getByRole('button', { name: new RegExp(`#${order.number}`) }).click();
   await expect(page).toHaveURL(new RegExp(`/orders/${order.id}$`));
 });
+
+test('the editor offers a customer who is already saved, and merges two', async ({ page, shop, open }) => {
+  const add = fields => shop.seller.post(`${shop.path}/customers`, fields);
+  const ada = await add({ name: 'Ada Byron', phone: '+1 503-555-0142 ext. 12' });
+  await add({ name: 'Ada Byron', email: 'ada@example.test' });
+  await open('customers');
+  await page.getByRole('button', { name: 'Add customer' }).last().click();
+  await field(page, 'Phone').fill('(503) 555 0142 x12');
+  await page.getByRole('button', { name: 'Open', exact: true }).click();
+  await expect(page).toHaveURL(new RegExp(ada.id));
+
+  await page.getByRole('button', { name: 'Edit customer' }).click();
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Merge' }).click();
+  await expect(page.getByTestId('toast')).toContainText('Customers merged');
+  expect((await shop.seller.get(`${shop.path}/customers`)).items).toMatchObject([{ id: ada.id, email: 'ada@example.test' }]);
+});

@@ -13,7 +13,9 @@ test('the profile, address, rates and switches are saved @tablet', async ({ page
   await open('settings');
   await openRow(page, 'Store profile');
   await page.getByLabel('Store name').fill('Corner Deli');
-  await page.getByLabel('Time zone').fill('new york');
+  await page.getByRole('searchbox', { name: 'Search by city or country' }).fill('new york');
+  await page.getByRole('button', { name: /America\/New_York/ }).click();
+  await expect(page.getByText('Bookings and promised times will move')).toBeInViewport();
   await save(page);
   await expect(page.getByTestId('toast')).toContainText('Saved');
   await expect(page.getByText('Corner Deli · USD · America/New_York')).toBeVisible();

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { openBackend, type Backend } from './backend';
 import { sweepExpired } from './features/accounts/sweep';
-import { upgradeOrders } from './features/orders/upgrade';
+import { upgradeRecords } from './features/upgrade';
 import { JOB_HANDLERS } from './features/jobs';
 import { startOutbox } from './store/outbox/worker';
 import { buildApp } from './app';
@@ -69,7 +69,7 @@ export async function startServer(
   replacements?: Partial<Backend>,
   { background = true, prepare }: StartOptions = {}
 ): Promise<RunningServer> {
-  const backend = await openBackend(settings, upgradeOrders, replacements);
+  const backend = await openBackend(settings, upgradeRecords, replacements);
   await noticeRestore(backend);
   // Every waiting phone listens for the shutdown.
   setMaxListeners(0, backend.stopping.signal);

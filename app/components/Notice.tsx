@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, usePalette, type Tone } from '../utils/theme';
 import { Copy } from './Copy';
+import { useRevealed } from './FormScroll';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 
@@ -25,7 +26,11 @@ interface Props {
 /** A reason, with its fix in place. */
 export function Notice({ message, title, tone = 'info', icon = ICONS[tone], children }: Props): ReactElement {
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: usePalette().tones[tone].tint }]}>
+    <View
+      ref={useRevealed(tone === 'danger' && message)}
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: usePalette().tones[tone].tint }]}
+    >
       <Icon name={icon} size={20} color={tone} />
       <Stack grow gap="xs">
         {!!title && (

@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { COLUMN, SPACE, themedStyles } from '../utils/theme';
+import { FormScroll } from './FormScroll';
 
 interface Props {
   children: ReactNode;
@@ -25,9 +26,9 @@ export function Screen({ children, top, footer, scroll = true }: Props): ReactEl
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offset} style={styles.fill}>
         {top}
         {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.scrolled, !footer && clearOfHomeBar]}>
+          <FormScroll contentContainerStyle={[styles.scrolled, !footer && clearOfHomeBar]}>
             <View style={styles.content}>{children}</View>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

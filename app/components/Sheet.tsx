@@ -1,12 +1,13 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTwoPane } from '../hooks/ui/useTwoPane';
 import { useUnloadWarning } from '../hooks/forms/useUnloadWarning';
 import { SPACE } from '../utils/theme';
 import { Copy } from './Copy';
 import { DiscardDialog } from './DiscardDialog';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
@@ -55,13 +56,7 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
         </Copy>
         <IconButton icon="close" color="muted" label={t('common.close')} onPress={close} />
       </Stack>
-      {scroll ? (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.tall}>{children}</View>
-      )}
+      {scroll ? <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll> : <View style={styles.tall}>{children}</View>}
       {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
       {question}
     </Overlay>

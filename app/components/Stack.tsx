@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../utils/theme';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof SPACE | 'none';
   /** Side by side and centred on one line, not one above the other. */
   row?: boolean;

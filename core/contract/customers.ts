@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { email, listQuery, name, optionalText, pageOf, text, timestamp, type EndpointTable } from './common';
+import { email, listQuery, name, optionalText, pageOf, recordId, text, timestamp, type EndpointTable } from './common';
 
 /** How a buyer or the seller names a customer on an order or a booking. */
 export const contact = z.object({ name, phone: optionalText(LIMITS.phone) });
@@ -36,7 +36,31 @@ const customerRecord = z
 
 export const customerEndpoints = {
   'GET /stores/:id/customers': { summary: 'List customers by name', access: 'owner', query: listQuery, response: pageOf(customerRecord) },
-  'POST /stores/:id/customers': { summary: 'Add a customer', access: 'owner', body: fields, status: 201, response: customerRecord },
+  'POST /stores/:id/customers': {
+    summary: 'Add a customer. If one has this name, phone and e-mail, that one is answered, with 200',
+    access: 'owner',
+    body: fields,
+    status: 201,
+    response: customerRecord,
+    responseWith200: customerRecord,
+  },
+  'GET /stores/:id/customers-like': {
+    summary: 'A few customers who share a phone, an e-mail or a name with these',
+    access: 'owner',
+    query: z.object({
+      name: text(LIMITS.name).default(''),
+      phone: text(LIMITS.phone).optional(),
+      email: text(LIMITS.email).optional(),
+      except: recordId.optional(),
+    }),
+    response: z.object({ items: z.array(customerRecord) }),
+  },
+  'POST /stores/:id/customers/:customerId/merge': {
+    summary: 'Give this customer the orders, bookings and gift cards of the one in the body, and delete that one',
+    access: 'owner',
+    body: z.object({ customerId: recordId }),
+    response: customerRecord,
+  },
   'GET /stores/:id/customers/:customerId': { summary: 'A customer', access: 'owner', response: customerRecord },
   'PATCH /stores/:id/customers/:customerId': {
     summary: 'Edit a customer',

@@ -30,6 +30,12 @@ export const placeEndpoints = {
     }),
     response: answer,
   },
+  'GET /places/time-zones': {
+    summary: 'A few time zones, found by their name, country or main cities',
+    access: 'account',
+    query: z.object({ q: text(LIMITS.name).default('') }),
+    response: z.object({ items: z.array(z.object({ name: z.string(), country: z.string(), cities: z.array(z.string()) })) }),
+  },
 } satisfies EndpointTable;
 
 export type Place = z.output<typeof place>;

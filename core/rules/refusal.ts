@@ -29,6 +29,7 @@ type ConflictCode =
   | 'store_exists'
   | 'store_paused'
   | 'too_many_notes'
+  | 'two_accounts'
   | 'wrong_gateway'
   | 'wrong_status';
 

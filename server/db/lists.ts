@@ -1,7 +1,7 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import { invalidField } from '@storefront/core/rules/refusal';
-import { foldText, searchTermsOf, searchTextOf } from '@storefront/core/rules/text/search';
+import { foldText, INSIDE, looksInside, searchTermsOf, searchTextOf } from '@storefront/core/rules/text/search';
 
 // Folding can make a name many times longer, and its key must fit in a cursor.
 const SORTED_LETTERS = 120;
@@ -13,16 +13,18 @@ export interface Listed {
 }
 
 /** The id makes each key unique, so that a page can end between two equal names. */
-export const listedAs = (id: string, sortBy: string, foundBy: (string | null)[]): Listed => ({
+export const listedAs = (id: string, sortBy: string, foundBy: (string | null)[], productNames: string[] = []): Listed => ({
   sortKey: `${[...foldText(sortBy)].slice(0, SORTED_LETTERS).join('')}\x01${id}`,
-  searchText: searchTextOf(foundBy),
+  searchText: searchTextOf(foundBy, productNames),
 });
 
 /** `matchesSearch` in SQL. Terms hold only letters and digits, so LIKE needs no escaping. */
 export function matching(q: string | undefined): Expression<SqlBool> {
-  const starts = (prefix: string): Expression<SqlBool> => sql`"searchText" like ${`% ${prefix}%`}`;
+  const like = (pattern: string): Expression<SqlBool> => sql`"searchText" like ${pattern}`;
+  const has = (typed: string): Expression<SqlBool> =>
+    looksInside(typed) ? sql`(${like(`% ${typed}%`)} or ${like(`%${INSIDE}%${typed}%`)})` : like(`% ${typed}%`);
   const terms = searchTermsOf(q ?? '').map(({ joined, parts }) =>
-    parts.length === 1 && parts[0] === joined ? starts(joined) : sql`(${starts(joined)} or (${sql.join(parts.map(starts), sql` and `)}))`
+    parts.length === 1 && parts[0] === joined ? has(joined) : sql`(${has(joined)} or (${sql.join(parts.map(has), sql` and `)}))`
   );
   return terms.length === 0 ? sql`true` : sql`${sql.join(terms, sql` and `)}`;
 }

@@ -83,6 +83,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'PATCH /stores/{id}/services/{serviceId}': service,
     'POST /stores/{id}/customers': { name: 'Sample Customer' },
     'POST /stores/{id}/coupons': { code: 'NEW', type: 'fixed', value: 5 },
+    'POST /stores/{id}/customers/{customerId}/merge': { customerId: order.customerId },
     'POST /stores/{id}/gift-cards': { initial: 100, customerId },
     'PATCH /stores/{id}/gift-cards/{giftCardId}': { customerId },
     'POST /buyer/orders': cart,

@@ -1,9 +1,14 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '../../contexts/shop';
+import { useRead } from '../../hooks/data/useRead';
+import { useSettled } from '../../hooks/forms/useSettled';
+import { Button } from '../Button';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
+import { Notice } from '../Notice';
 
 export interface CustomerDraft {
   name: string;
@@ -23,6 +28,37 @@ export function CustomerFields({ control }: { control: Control<CustomerDraft> })
       <TextField control={control} name="phone" kind="phone" optional label={t('customers.phone')} autoComplete="off" />
       <TextField control={control} name="email" kind="email" optional label={t('customers.email')} autoComplete="off" />
       <SwitchField control={control} name="isBusiness" label={t('customers.business')} hint={hint} />
+    </>
+  );
+}
+
+export const contactLine = ({ name, phone, email }: ShopCustomer): string => [name, phone, email].filter(Boolean).join(' · ');
+
+interface LookalikesProps {
+  control: Control<CustomerDraft>;
+  /** The record that is being edited. */
+  except?: string;
+  action: string;
+  onPick: (customer: ShopCustomer) => void;
+}
+
+/** Offers the saved customers who may be the one in the form. */
+export function Lookalikes({ control, except, action, onPick }: LookalikesProps): ReactElement {
+  const { t } = useTranslation();
+  const typed = useWatch({ control });
+  const [name, phone, email] = [useSettled(typed.name ?? ''), useSettled(typed.phone ?? ''), useSettled(typed.email ?? '')];
+  const { data } = useRead('GET /stores/:id/customers-like', {
+    query: { name, phone, email, except },
+    enabled: name + phone + email !== '',
+    fresh: true,
+  });
+  return (
+    <>
+      {data?.items.map(customer => (
+        <Notice key={customer.id} icon="person" title={t('customers.lookalike')} message={contactLine(customer)}>
+          <Button compact kind="secondary" label={action} onPress={() => onPick(customer)} />
+        </Notice>
+      ))}
     </>
   );
 }

@@ -10,9 +10,14 @@ import { PagedList } from '../PagedList';
 import { Toolbar } from '../Screen';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
-import { BLANK_CUSTOMER, CustomerFields } from './CustomerFields';
+import { BLANK_CUSTOMER, CustomerFields, Lookalikes } from './CustomerFields';
 import { CustomerRow } from './CustomerRow';
-import { draftFromSearch } from './draftFromSearch';
+
+/** What was searched for and not found is most likely the new customer's e-mail, phone or name. */
+function draftFromSearch(search: string): { email: string } | { phone: string } | { name: string } {
+  if (search.includes('@')) return { email: search };
+  return /\p{L}/u.test(search) ? { name: search } : { phone: search };
+}
 
 interface Props {
   /** Called with a customer who was found or has just been added. Close the sheet in it. */
@@ -43,6 +48,7 @@ export function CustomerPickerSheet({ onPick, onClose }: Props): ReactElement {
     return (
       <Sheet title={t('customers.new')} dirty={isDirty} onClose={onClose} footer={save}>
         <CustomerFields control={form.control} />
+        <Lookalikes control={form.control} action={t('customers.useThem')} onPick={onPick} />
       </Sheet>
     );
   }

@@ -5,10 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { NumericField, type NumericProps } from './NumericField';
 
 /** Money. The form holds minor units, or null while the field is blank. */
-export function AmountField<T extends FieldValues>({ currency, ...field }: NumericProps<T> & { currency: string }): ReactElement {
+export function AmountField<T extends FieldValues>({
+  currency,
+  aboveZero,
+  ...field
+}: NumericProps<T> & { currency: string; aboveZero?: boolean }): ReactElement {
   const { t } = useTranslation();
   const read = (text: string): number | string => {
     const { amount, problem } = readAmount(text, currency);
+    if (aboveZero && amount === 0) return t('common.amount.zero');
     return problem ? t(`common.amount.${problem}`, { currency, example: (1250).toFixed(minorDigits(currency)) }) : amount;
   };
   return <NumericField inputMode="decimal" unit={currency} {...field} read={read} write={amount => amountAsText(amount, currency)} />;

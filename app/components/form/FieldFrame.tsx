@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Copy } from '../Copy';
+import { useRevealed } from '../FormScroll';
 import { Stack } from '../Stack';
 
 export interface FieldProps<T extends FieldValues> {
@@ -25,7 +26,7 @@ interface Props {
 export function FieldFrame({ label, hint, optional, error, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack gap="xs">
+    <Stack ref={useRevealed(error)} gap="xs">
       <Copy bold variant="small">
         {optional ? t('common.optional', { label }) : label}
       </Copy>

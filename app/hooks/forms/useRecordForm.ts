@@ -11,6 +11,9 @@ interface RecordForm<T extends FieldValues> {
 
 const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
+export const changedFields = <T extends object>(before: T, after: T): Partial<T> =>
+  Object.fromEntries(Object.entries(after).filter(([field, value]) => !same(value, before[field as keyof T]))) as Partial<T>;
+
 /** A form over a live record. Fields that the seller has not changed follow the server, and the rest keep what was typed. */
 export function useRecordForm<T extends FieldValues>(record: T): RecordForm<T> {
   const form = useForm<T>({ defaultValues: record as DefaultValues<T> });
@@ -28,6 +31,6 @@ export function useRecordForm<T extends FieldValues>(record: T): RecordForm<T> {
   return {
     form,
     seen: () => seen.current,
-    changes: () => Object.fromEntries(fields.filter(isChanged).map(field => [field, form.getValues(field)])) as Partial<T>,
+    changes: () => changedFields(seen.current, form.getValues()),
   };
 }

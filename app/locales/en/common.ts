@@ -58,6 +58,7 @@ export const common = {
   amount: {
     empty: 'Enter an amount.',
     not_a_number: 'Enter an amount, such as {{example}}.',
+    zero: 'Enter an amount above zero.',
     negative: 'An amount cannot be negative.',
     ambiguous: 'That could mean two amounts. Leave out the thousands separator, as in {{example}}.',
     too_many_decimals: 'That has too many decimals for {{currency}}.',

@@ -17,6 +17,15 @@ export const customers = {
   businessHint: 'Pays wholesale prices where you have set them.',
   businessUnused: 'Wholesale prices are off while your store sells only to consumers.',
 
+  lookalike: 'Already a customer?',
+  openThem: 'Open',
+  useThem: 'Use this one',
+  merge: 'Merge',
+  mergeAnother: 'Merge with another customer',
+  mergeTitle: 'Merge into {{name}}?',
+  mergeMessage: 'The orders, bookings and gift cards of {{other}} go to {{name}}, and that second record is deleted. It cannot be undone.',
+  merged: 'Customers merged',
+
   call: 'Call',
   write: 'Write',
   totalSpent: 'Total spent',

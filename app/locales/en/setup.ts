@@ -8,6 +8,7 @@ export const setup = {
   itemIntro: 'Just the basics. Photos and the rest can follow in the Catalog.',
   finish: 'Open my store',
   skip: 'Skip for now',
+  doneElsewhere: 'Your store was already set up on another phone, so nothing from here was saved.',
   live: 'Your store is open',
 
   name: 'Store name',

@@ -14,13 +14,13 @@ import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { useWrite } from '../../hooks/data/useWrite';
 import type { StackProps } from '../../navigation/routes';
 import { showFieldErrors } from '../../utils/formErrors';
-import { blankCoupon, couponAsDraft, couponBody } from './couponDraft';
+import { blankCoupon, couponAsDraft, couponBody, couponChanges } from './couponDraft';
 import { CouponFields } from './CouponFields';
 
 function CouponForm({ coupon }: { coupon?: ShopCoupon }): ReactElement {
   const { t } = useTranslation();
   const { today } = useStoreDay();
-  const { form } = useRecordForm(coupon ? couponAsDraft(coupon) : blankCoupon(today));
+  const { form, seen } = useRecordForm(coupon ? couponAsDraft(coupon) : blankCoupon(today));
   const exit = useEditorExit(form.formState.isDirty);
   const outcome = { onDone: () => exit.finish(t('common.saved')), onRefused: (refusal: Refusal) => showFieldErrors(form, refusal) };
   const add = useWrite('POST /stores/:id/coupons', { refresh: ['/coupons'], ...outcome });
@@ -30,7 +30,9 @@ function CouponForm({ coupon }: { coupon?: ShopCoupon }): ReactElement {
     onDone: () => exit.finish(t('coupons.deleted')),
   });
   const params = { couponId: coupon?.id ?? '' };
-  const save = form.handleSubmit(draft => (coupon ? edit.run({ params, body: couponBody(draft) }) : add.run({ body: couponBody(draft) })));
+  const save = form.handleSubmit(draft =>
+    coupon ? edit.run({ params, body: couponChanges(seen(), draft) }) : add.run({ body: couponBody(draft) })
+  );
 
   return (
     <Screen footer={<Button label={t('common.save')} progress={coupon ? edit : add} onPress={save} />}>

@@ -34,7 +34,7 @@ export function CouponFields({ form }: { form: UseFormReturn<CouponDraft> }): Re
           {type.value === 'percent' ? (
             <WholeNumberField control={control} name="percent" least={1} most={100} unit="%" label={t('coupons.percent')} />
           ) : (
-            <AmountField control={control} name="amount" currency={currency} label={t('coupons.amount')} />
+            <AmountField control={control} name="amount" aboveZero currency={currency} label={t('coupons.amount')} />
           )}
           <SwitchField control={control} name="active" label={t('coupons.active')} />
         </Stack>

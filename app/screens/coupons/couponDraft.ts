@@ -1,5 +1,6 @@
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { InputOf } from '@storefront/core/contract/endpoints';
+import { changedFields } from '../../hooks/forms/useRecordForm';
 
 /** The percent and the amount are apart, so that switching kinds never turns 10% into ten cents. */
 export interface CouponDraft extends Pick<ShopCoupon, 'code' | 'type' | 'startsAt' | 'endsAt' | 'maxUses' | 'active'> {
@@ -29,4 +30,11 @@ export function couponAsDraft({ id, storeId, used, value, ...coupon }: ShopCoupo
 
 export function couponBody({ percent, amount, ...draft }: CouponDraft): InputOf<'POST /stores/:id/coupons'> {
   return { ...draft, value: (draft.type === 'percent' ? percent : amount) ?? 0, minSubtotal: draft.minSubtotal ?? 0 };
+}
+
+/** Only what the seller changed. The kind and the value go together, since 10 means nothing without its kind. */
+export function couponChanges(seen: CouponDraft, draft: CouponDraft): InputOf<'PATCH /stores/:id/coupons/:couponId'> {
+  const body = couponBody(draft);
+  const changes = changedFields(couponBody(seen), body);
+  return 'type' in changes || 'value' in changes ? { ...changes, type: body.type, value: body.value } : changes;
 }

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { BLANK_CUSTOMER, CustomerFields, type CustomerDraft } from '../../components/customers/CustomerFields';
+import { BLANK_CUSTOMER, CustomerFields, Lookalikes, type CustomerDraft } from '../../components/customers/CustomerFields';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
@@ -14,9 +15,11 @@ import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
 import { useWrite } from '../../hooks/data/useWrite';
 import type { StackProps } from '../../navigation/routes';
 import { showFieldErrors } from '../../utils/formErrors';
+import { MergeCustomer } from './MergeCustomer';
 
 function CustomerForm({ customerId, record }: { customerId?: string; record: CustomerDraft }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { form, changes } = useRecordForm(record);
   const exit = useEditorExit(form.formState.isDirty);
   const outcome = { onDone: () => exit.finish(t('common.saved')), onRefused: (refusal: Refusal) => showFieldErrors(form, refusal) };
@@ -31,6 +34,15 @@ function CustomerForm({ customerId, record }: { customerId?: string; record: Cus
           <CustomerFields control={form.control} />
         </Stack>
       </Card>
+      {customerId ? (
+        <MergeCustomer customerId={customerId} name={record.name} control={form.control} />
+      ) : (
+        <Lookalikes
+          control={form.control}
+          action={t('customers.openThem')}
+          onPick={({ id }) => navigation.navigate('CustomerDetail', { customerId: id })}
+        />
+      )}
       {exit.dialog}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { dialString } from '@storefront/core/rules/text/phones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../components/Card';
@@ -16,6 +17,7 @@ export function CustomerSummary({ customer }: { customer: ShopCustomer }): React
   const { money, day } = useFormats();
   const { dayOf } = useStoreDay();
   const { name, phone, email, isBusiness, totalSpent, createdAt } = customer;
+  const dialled = dialString(phone);
   return (
     <Stack gap="md">
       <Card>
@@ -33,7 +35,9 @@ export function CustomerSummary({ customer }: { customer: ShopCustomer }): React
       </Card>
       {!!(phone ?? email) && (
         <Card rows>
-          {!!phone && <ListRow icon="call" title={phone} subtitle={t('customers.call')} onPress={() => callNumber(phone)} />}
+          {!!phone && (
+            <ListRow icon="call" title={phone} {...(dialled && { subtitle: t('customers.call'), onPress: () => callNumber(dialled) })} />
+          )}
           {!!email && <ListRow icon="mail-outline" title={email} subtitle={t('customers.write')} onPress={() => writeTo(email)} />}
         </Card>
       )}

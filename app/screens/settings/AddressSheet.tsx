@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useShop } from '../../contexts/shop';
 import { usePickupLocator } from '../setup/usePickupLocator';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { showFieldErrors } from '../../utils/formErrors';
 import { AddressFields } from '../setup/AddressFields';
 import { FormSheet } from './FormSheet';
@@ -12,7 +12,7 @@ import { FormSheet } from './FormSheet';
 export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const store = useShop();
-  const form = useForm({ defaultValues: { pickupAddress: store.pickupAddress } });
+  const { form } = useRecordForm({ pickupAddress: store.pickupAddress });
   const locator = usePickupLocator();
   const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
 

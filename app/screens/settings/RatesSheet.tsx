@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Copy } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
 import { useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { showFieldErrors } from '../../utils/formErrors';
 import { FormSheet } from './FormSheet';
 
@@ -13,20 +13,19 @@ const RATES = ['base', 'perKm', 'perKg'] as const;
 export function RatesSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { currency, deliveryRates } = useShop();
-  const form = useForm({ defaultValues: { deliveryRates } });
+  const { form, changes } = useRecordForm(deliveryRates);
   const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
   return (
-    <FormSheet title={t('settings.rates')} form={form} progress={save} onSave={body => save.run({ body })} onClose={onClose}>
+    <FormSheet
+      title={t('settings.rates')}
+      form={form}
+      progress={save}
+      onSave={() => save.run({ body: { deliveryRates: changes() } })}
+      onClose={onClose}
+    >
       <Copy color="muted">{t('settings.ratesIntro')}</Copy>
       {RATES.map(rate => (
-        <AmountField
-          key={rate}
-          control={form.control}
-          name={`deliveryRates.${rate}`}
-          label={t(`settings.${rate}`)}
-          currency={currency}
-          selectTextOnFocus
-        />
+        <AmountField key={rate} control={form.control} name={rate} label={t(`settings.${rate}`)} currency={currency} selectTextOnFocus />
       ))}
     </FormSheet>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -59,9 +60,13 @@ export default function StoreSettingsScreen(): ReactElement {
           icon="tag"
           tone="neutral"
           title={t('settings.storeId')}
-          subtitle={store.id}
+          subtitle={t('settings.storeIdHint')}
           trailing={<IconButton icon="content-copy" label={t('settings.copyId')} onPress={copyId} />}
-        />
+        >
+          <Copy selectable variant="caption" color="muted">
+            {store.id}
+          </Copy>
+        </ListRow>
         <Stack style={styles.switch}>
           <StoreSwitch
             label={t('settings.published')}

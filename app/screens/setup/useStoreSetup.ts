@@ -1,11 +1,13 @@
+import type { InputOf } from '@storefront/core/contract/endpoints';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { amountAsText, isKnownCurrency, readAmount } from '@storefront/core/rules/money/amounts';
-import type { Refusal } from '@storefront/core/rules/refusal';
+import { Refusal } from '@storefront/core/rules/refusal';
 import { getLocales } from 'expo-localization';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../contexts/services';
+import { changedFields } from '../../hooks/forms/useRecordForm';
 import { showToast } from '../../services/toasts';
 import { showFieldErrors } from '../../utils/formErrors';
 import { phoneTimeZone } from '../../utils/timeZones';
@@ -44,7 +46,8 @@ export function useStoreSetup(): StoreSetup {
   const [step, setStep] = useState(0);
   const [finishing, setFinishing] = useState(false);
   const storeId = useRef<string>(undefined);
-  const lastSaved = useRef('');
+  /** What this form's store holds, or may hold if a reply was lost. */
+  const sent = useRef<InputOf<'POST /stores'>>(undefined);
   const pricedIn = useRef('');
 
   const showOnItsStep = (refusal: Refusal): boolean => {
@@ -77,11 +80,21 @@ export function useStoreSetup(): StoreSetup {
     const body = { ...profile, ...(await locator.pointFor(profile.pickupAddress)), timeZone: phoneTimeZone(), published: true };
     if (!storeId.current) {
       const created = await create.run({ body });
+      if (created.ok) sent.current = body;
+      else if (!(created.error instanceof Refusal)) sent.current ??= body;
       if (created.ok) return (storeId.current = created.reply.id);
-      // An earlier try may have gone through with its reply lost.
-      if ((created.error as Refusal | undefined)?.code === 'store_exists') storeId.current = await existingStore();
+      if (created.error instanceof Refusal && created.error.code === 'store_exists') storeId.current = await existingStore();
     }
-    return storeId.current && (await edit.run({ params: { id: storeId.current }, body })).ok ? storeId.current : undefined;
+    const id = storeId.current;
+    if (!id) return undefined;
+    if (!sent.current) {
+      await enter(id);
+      return void showToast({ tone: 'info', title: t('setup.doneElsewhere') });
+    }
+    const changes = changedFields(sent.current, body);
+    if (Object.keys(changes).length > 0 && !(await edit.run({ params: { id }, body: changes })).ok) return undefined;
+    sent.current = body;
+    return id;
   }
 
   async function saveItem(id: string, { kind, name, price, stock, durationMin }: SetupValues['item']): Promise<boolean> {
@@ -96,9 +109,7 @@ export function useStoreSetup(): StoreSetup {
     if (finishing) return;
     setFinishing(true);
     const values = form.getValues();
-    const profile = JSON.stringify({ ...values, item: null });
-    const id = profile === lastSaved.current ? storeId.current : await saveStore(values);
-    if (id) lastSaved.current = profile;
+    const id = await saveStore(values);
     if (id && (!withItem || (await saveItem(id, values.item)))) {
       await enter(id);
       showToast({ title: t('setup.live') });

@@ -4,8 +4,7 @@ import { showToast } from '../toasts';
 
 const open = (url: string): void => void Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('orders.detail.noApp') }));
 
-export const dialable = (phone: string): string => phone.replace(/[^\d+]/g, '');
-
-export const callNumber = (phone: string): void => open(`tel:${dialable(phone)}`);
-export const textNumber = (phone: string): void => open(`sms:${dialable(phone)}`);
+/** Both take what `dialString` gives. */
+export const callNumber = (dialled: string): void => open(`tel:${dialled}`);
+export const textNumber = (dialled: string): void => open(`sms:${dialled.split(',')[0]}`);
 export const writeTo = (email: string): void => open(`mailto:${encodeURIComponent(email).replace('%40', '@')}`);

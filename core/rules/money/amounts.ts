@@ -1,5 +1,6 @@
 import currencies from 'currency-codes';
 import { LIMITS } from '../limits';
+import { plainText } from '../text/codes';
 
 export const sumOf = <T>(items: readonly T[], value: (item: T) => number): number => items.reduce((sum, item) => sum + value(item), 0);
 
@@ -45,13 +46,8 @@ export type AmountReading = { amount: number; problem?: undefined } | { amount?:
 
 const PLAIN_OR_GROUPED = /^\d*$|^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
 
-export function plainDigits(text: string): string {
-  // Arabic and Persian keypads type their own digits, whose code points end in their value.
-  return text
-    .normalize('NFKC')
-    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
-    .replace('٫', '.');
-}
+/** Arabic keypads have a decimal mark of their own. */
+export const plainDigits = (text: string): string => plainText(text).replace('٫', '.');
 
 /** Reads a price as people type it. Text that could mean two amounts is a problem, never a guess. */
 export function readAmount(typed: string, currency: string): AmountReading {

@@ -1,25 +1,37 @@
-// Letters that Unicode does not split into a base and an accent.
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ς: 'σ' };
-// A number that was copied from an address book brings invisible direction marks and odd dashes with it.
-const PHONE_LIKE = /^[\d\s+()./\p{Pd}\p{Cf}]+$/u;
+import { plainText } from './codes';
+import { readPhone, withoutCallingCode } from './phones';
+
+// Letters that Unicode does not split into a base and an accent, and those that Arabic, Persian and Urdu keyboards type differently.
+// prettier-ignore
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ς: 'σ',
+  ی: 'ي', ى: 'ي', ک: 'ك', ة: 'ه', ہ: 'ه', ھ: 'ه', ـ: '',
+};
+const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+/** Thai, Lao, Myanmar, Hangul, Khmer, kana and Han: scripts that do not space their words or their names. */
+export const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1100-\u11ff\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff\u{20000}-\u{323af}]/u;
+const LAST_DIGITS = 4;
 const LOCAL_DIGITS = 7;
 const NATIONAL_DIGITS = 9;
 const KEY_LENGTH = 40;
 const MOST_TERMS = 8;
 
-/** A typed word. It matches where `joined` starts a key, or where each of its `parts` does. */
+/** In a search text, this stands before each word that is also found by its inside. */
+export const INSIDE = '|';
+
+/** A typed word. It matches where `joined` is found, or where each of its `parts` is. */
 export interface SearchTerm {
   joined: string;
   parts: string[];
 }
 
-/** Text without case or accents. */
+/** Text without case, accents or invisible marks. */
 export function foldText(text: string): string {
-  return text
+  return plainText(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
-    .replace(/[ßæœøłđðþıς]/g, letter => PLAIN_LETTERS[letter] ?? letter);
+    .replace(ODD_LETTER, letter => PLAIN_LETTERS[letter] ?? letter);
 }
 
 function wordsOf(text: string): string[][] {
@@ -31,36 +43,64 @@ function wordsOf(text: string): string[][] {
 
 const clip = (key: string): string => (key.length > KEY_LENGTH ? [...key].slice(0, KEY_LENGTH).join('') : key);
 
+/** The number, where the text is a phone number or a long code and nothing else. */
 function longNumberIn(text: string): string | null {
-  const digits = PHONE_LIKE.test(text) ? text.replace(/\D/g, '') : '';
-  return digits.length >= LOCAL_DIGITS ? digits : null;
+  const phone = readPhone(text);
+  return phone?.isAlone && phone.number.replace('+', '').length >= LOCAL_DIGITS ? phone.number : null;
 }
 
-function keysOf(field: string): string[] {
-  const keys = wordsOf(field).flatMap(parts => parts.map((_, start) => parts.slice(start).join('')));
-  // A phone number is typed with or without its country and area codes, so each long tail is a key.
-  const digits = longNumberIn(field) ?? '';
+/** A phone number is typed with or without its country and area codes, or by its last digits. */
+function numberKeys(number: string): string[] {
+  const digits = number.replace('+', '');
+  const keys = number === digits ? [] : [`0${withoutCallingCode(number)}`];
   for (let start = 0; start + LOCAL_DIGITS <= digits.length; start++) keys.push(digits.slice(start));
-  return keys.map(clip);
+  return [...keys, digits.slice(-LAST_DIGITS)];
 }
 
-/** What a record is found by: its keys, each after a space. */
-export function searchTextOf(fields: (string | null | undefined)[]): string {
-  const keys = new Set(fields.flatMap(field => keysOf(field ?? '')));
-  return [...keys].map(key => ` ${key}`).join('');
+/**
+ * What a record is found by: its keys, each after a space, and then the words that are found by their inside too.
+ * Those are the words of `productNames`, and all words of unspaced scripts.
+ */
+export function searchTextOf(fields: (string | null | undefined)[], productNames: string[] = []): string {
+  const keys = new Set<string>();
+  const insides = new Set<string>();
+  [...productNames, ...fields].forEach((field, index) => {
+    if (!field) return;
+    for (const parts of wordsOf(field)) {
+      parts.forEach((_, start) => keys.add(clip(parts.slice(start, start + MOST_TERMS).join(''))));
+      const word = parts.join('');
+      if (index < productNames.length || UNSPACED.test(word)) insides.add(word);
+    }
+    const number = longNumberIn(field);
+    if (number) for (const key of numberKeys(number)) keys.add(clip(key));
+  });
+  return [...keys].map(key => ` ${key}`).join('') + [...insides].map(word => INSIDE + word).join('');
 }
 
 export function searchTermsOf(query: string): SearchTerm[] {
   const words = wordsOf(query);
   const term = (joined: string, parts: string[]): SearchTerm => ({ joined: clip(joined), parts: parts.slice(0, MOST_TERMS).map(clip) });
   // Signs alone, such as "%" or an emoji, start no word. No key holds a dash, so this finds nothing rather than everything.
-  if (words.length === 0 && query.trim() !== '') return [term('-', ['-'])];
-  const digits = longNumberIn(query);
-  if (digits) return [term(digits.slice(-NATIONAL_DIGITS).replace(/^0+(?=.)/, ''), words.flat())];
+  if (words.length === 0 && plainText(query) !== '') return [term('-', ['-'])];
+  const number = longNumberIn(query);
+  if (number)
+    return [
+      term(
+        withoutCallingCode(number)
+          .slice(-NATIONAL_DIGITS)
+          .replace(/^0+(?=.)/, ''),
+        words.flat()
+      ),
+    ];
   return words.slice(0, MOST_TERMS).map(parts => term(parts.join(''), parts));
 }
 
-export function matchesSearch(searchText: string, terms: SearchTerm[]): boolean {
-  const starts = (prefix: string): boolean => searchText.includes(` ${prefix}`);
-  return terms.every(({ joined, parts }) => starts(joined) || parts.every(starts));
+/** One letter or a number inside a word would find nearly everything. */
+export const looksInside = (typed: string): boolean => UNSPACED.test(typed) || (typed.length > 1 && /\p{L}/u.test(typed));
+
+/** `insideFrom` is where in the search text a match may begin inside a word, or -1 for nowhere. */
+export function matchesSearch(searchText: string, terms: SearchTerm[], insideFrom = searchText.indexOf(INSIDE)): boolean {
+  const has = (typed: string): boolean =>
+    searchText.includes(` ${typed}`) || (insideFrom >= 0 && searchText.includes(typed, insideFrom) && looksInside(typed));
+  return terms.every(({ joined, parts }) => has(joined) || parts.every(has));
 }

@@ -8,7 +8,10 @@ export function searchItems(items: TillItem[], query: string): TillItem[] {
   const terms = searchTermsOf(query);
   if (terms.length === 0) return items;
   const code = query.length >= SHORTEST_BARCODE_PART ? barcodeKey(query) : null;
-  return items.filter(item => matchesSearch(item.searchText, terms) || (code !== null && item.barcodeKey?.includes(code)));
+  const hits = items.filter(item => matchesSearch(item.searchText, terms, 0) || (code !== null && item.barcodeKey?.includes(code)));
+  // "tea" shows Tea before Steak.
+  const byStart = new Set(hits.filter(item => matchesSearch(item.searchText, terms, -1)));
+  return [...byStart, ...hits.filter(item => !byStart.has(item))];
 }
 
 /** The items that a scanned code names: by barcode, or else by SKU. */

@@ -5,6 +5,7 @@ import type { Db } from '../../db/database';
 import { toOrder } from '../../features/orders/queries';
 import { movesNotIn, moveRowsOf } from '../../features/orders/effects/money';
 import { columnsOf, ORDER_COUNTS } from '../../features/orders/orderRow';
+import { indexedWordsOf } from '../../features/orders/wordIndex';
 import type { Tables } from '../../db/tables';
 import type { Audit } from './ledgerChecks';
 import { orderProblems } from './orderProblems';
@@ -73,7 +74,7 @@ function count({ totals }: Audit, { storeId, position, searchText }: Row, order:
   if (!columns.tab) return;
   for (const [name, share] of ORDER_COUNTS) totals.counts.add(`${storeId} ${name}`, share(columns));
   totals.counts.add(`${storeId} lastPosition`, 1);
-  totals.counts.add(`${storeId} words`, position ? searchText.split(' ').filter(Boolean).length : 0);
+  totals.counts.add(`${storeId} words`, position ? indexedWordsOf(searchText).length : 0);
 }
 
 /** Reads every order once, a page at a time, and fills the totals that the other checks need. Returns how many there are. */

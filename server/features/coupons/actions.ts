@@ -3,10 +3,12 @@ import type { BodyOf } from '@storefront/core/contract/endpoints';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { cleanCouponCode } from '@storefront/core/rules/text/codes';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
-import { listedAs } from '../../db/lists';
+import { listedAs, type Listed } from '../../db/lists';
 import { loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
 import { findCoupon, loadCoupon } from './queries';
+
+export const listedCoupon = ({ id, code }: Pick<ShopCoupon, 'id' | 'code'>): Listed => listedAs(id, code, [code]);
 
 const todayIn = async (tx: StoreTx): Promise<string> => storeDay(tx.now, (await loadStore(tx)).timeZone);
 
@@ -17,12 +19,13 @@ function requireDatesInOrder({ startsAt, endsAt }: ShopCoupon): void {
 async function saveCoupon(tx: StoreTx, coupon: ShopCoupon): Promise<ShopCoupon> {
   const { id, code, type, value } = coupon;
   if (type === 'percent' && (value < 1 || value > 100)) throw invalidField('value', 'A percent is 1 to 100.');
+  if (value === 0 && coupon.active) throw invalidField('value', 'A coupon must take something off.');
   const sameCode = await findCoupon(tx, code);
   if (sameCode && sameCode.id !== id) {
     const message = 'Another coupon has that code.';
     throw conflict('code_taken', message, { fields: { code: message } });
   }
-  const row = { ...coupon, active: Number(coupon.active), liveCode: cleanCouponCode(code), ...listedAs(id, code, [code]) };
+  const row = { ...coupon, active: Number(coupon.active), liveCode: cleanCouponCode(code), ...listedCoupon(coupon) };
   await tx.db
     .insertInto('coupons')
     .values(row)

@@ -55,3 +55,10 @@ test('a last day in the past ends a coupon whose first day is today by default',
   await expect(shop.seller.patch(path, { startsAt: '2021-01-01' })).rejects.toThrow(/422.*endsAt/);
   await expect(shop.addCoupon({ code: 'NEVER', startsAt: '2021-01-01', endsAt: '2020-01-01' })).rejects.toThrow(/422.*endsAt/);
 });
+
+test('a Turkish code is taken as typed on any keyboard, and a coupon of nothing is refused', async () => {
+  const shop = await openShop(server);
+  await shop.addCoupon({ code: 'İNDİRİM' });
+  expect(await orderWith(shop, 'indirim')).toBe(100);
+  await expect(shop.addCoupon({ code: 'NIL', type: 'fixed', value: 0 })).rejects.toThrow(/422/);
+});

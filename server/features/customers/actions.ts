@@ -1,8 +1,14 @@
 import type { Account } from '@storefront/core/contract/accounts';
 import type { CustomerContact, ShopCustomer } from '@storefront/core/contract/customers';
-import { listedAs } from '../../db/lists';
+import { invalidField } from '@storefront/core/rules/refusal';
+import { readPhone } from '@storefront/core/rules/text/phones';
+import { listedAs, type Listed } from '../../db/lists';
 import type { StoreTx } from '../../store/storeWriter';
-import { findBuyerCustomer, findByContact, loadCustomer } from './queries';
+import { sameNameAndPhone } from './lookalikes';
+import { findBuyerCustomer, loadCustomer } from './queries';
+
+export const listedCustomer = ({ id, name, email, phone }: Pick<ShopCustomer, 'id' | 'name' | 'email' | 'phone'>): Listed =>
+  listedAs(id, name, [name, email, phone]);
 
 type CustomerFields = Partial<Pick<ShopCustomer, 'name' | 'email' | 'phone' | 'isBusiness' | 'buyerUserId'>>;
 
@@ -14,7 +20,7 @@ export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise
     phone,
     buyerUserId,
     isBusiness: Number(customer.isBusiness),
-    ...listedAs(id, name, [name, email, phone]),
+    ...listedCustomer(customer),
   };
   await tx.db
     .insertInto('customers')
@@ -25,16 +31,33 @@ export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise
   return customer;
 }
 
-export function addCustomer(tx: StoreTx, fields: CustomerFields & { name: string }): Promise<ShopCustomer> {
+function addCustomer(tx: StoreTx, fields: CustomerFields & { name: string }): Promise<ShopCustomer> {
   const blank = { email: null, phone: null, isBusiness: false, buyerUserId: null, totalSpent: 0 };
   return saveCustomer(tx, { id: tx.newId(), storeId: tx.storeId, ...blank, ...fields, createdAt: tx.now });
+}
+
+export function requirePhoneNumber(phone: string | null | undefined, field = 'phone'): void {
+  if (phone && !readPhone(phone)) throw invalidField(field, 'That is not a phone number.');
+}
+
+/** Adds a customer, unless one has this name, phone and e-mail. A bare name can be two people's. */
+export async function enterCustomer(
+  tx: StoreTx,
+  fields: CustomerFields & { name: string }
+): Promise<{ customer: ShopCustomer; isNew: boolean }> {
+  const { phone, email = null, isBusiness } = fields;
+  requirePhoneNumber(phone);
+  const known = (phone ?? email) ? (await sameNameAndPhone(tx, fields)).find(other => other.email === email) : undefined;
+  if (!known) return { customer: await addCustomer(tx, fields), isNew: true };
+  return { customer: isBusiness ? await saveCustomer(tx, { ...known, isBusiness }) : known, isNew: false };
 }
 
 /** Finds or makes a buyer's record. What the buyer types fills gaps, and never replaces what the seller has stored. */
 export async function customerForBuyer(tx: StoreTx, buyer: Account, contact: CustomerContact): Promise<ShopCustomer> {
   const known = await findBuyerCustomer(tx, buyer);
-  if (!known) return addCustomer(tx, { ...contact, email: buyer.email, buyerUserId: buyer.id });
-  const phone = known.phone ?? contact.phone ?? null;
+  // Words in place of a number stay on the order, which is not refused for them.
+  const phone = known?.phone ?? (contact.phone && readPhone(contact.phone) ? contact.phone : null);
+  if (!known) return addCustomer(tx, { ...contact, phone, email: buyer.email, buyerUserId: buyer.id });
   return known.buyerUserId === buyer.id && phone === known.phone ? known : saveCustomer(tx, { ...known, phone, buyerUserId: buyer.id });
 }
 
@@ -44,7 +67,11 @@ export async function customerForSeller(
   named: { customerId?: string | null; customer?: CustomerContact }
 ): Promise<ShopCustomer> {
   if (named.customerId || !named.customer) return loadCustomer(tx, named.customerId ?? '');
-  return (await findByContact(tx, named.customer)) ?? addCustomer(tx, named.customer);
+  const { phone } = named.customer;
+  requirePhoneNumber(phone, 'customer.phone');
+  // With no phone to go by, a record that has an e-mail may be someone else's.
+  const known = (await sameNameAndPhone(tx, named.customer)).find(other => phone || other.email === null);
+  return known ?? addCustomer(tx, named.customer);
 }
 
 export async function addToTotalSpent(tx: StoreTx, customerId: string, amount: number): Promise<void> {

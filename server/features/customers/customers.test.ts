@@ -71,3 +71,69 @@ test('a buyer never sees the name that the seller keeps them under', async () =>
   expect(seen).toContain('Hello Sample Buyer');
   expect(seen).not.toContain('pays late');
 });
+
+test('one person is one record, however their phone is spelled', async () => {
+  const shop = await openShop(server);
+  const { seller, path } = shop;
+  await seller.patch(path, { timeZone: 'Europe/London' });
+  const product = await shop.addProduct();
+  const first = await phoneOrder(shop, product, { name: 'Ada Byron', phone: '07700 900142' });
+  const second = await phoneOrder(shop, product, { name: 'ada byron', phone: '+44 (0)7700 900142' });
+  const abroad = await phoneOrder(shop, product, { name: 'Ada Byron', phone: '+33 7700 900142' });
+  expect(second.customerId).toBe(first.customerId);
+
+  const again = await seller.send('POST', `${path}/customers`, { name: 'Ada Byron', phone: '٠٧٧٠٠ ٩٠٠١٤٢' });
+  expect(again).toMatchObject({ status: 200, body: { id: first.customerId } });
+  const like = await seller.get(`${path}/customers-like?${new URLSearchParams({ name: 'Countess', phone: '+447700900142' })}`);
+  expect(like.items.map(({ id }) => id)).toEqual([first.customerId]);
+  expect(abroad.customerId).not.toBe(first.customerId);
+});
+
+test("words are no phone number, though a buyer's order is not refused for them", async () => {
+  const shop = await openShop(server);
+  const customer = { name: 'Sam', phone: 'call me' };
+  expect((await shop.seller.send('POST', `${shop.path}/customers`, customer)).body.fields).toHaveProperty('phone');
+  const order = await shop.place([[await shop.addProduct(), 1]], { customer });
+  expect(order.customer.phone).toBe('call me');
+  expect((await shop.seller.get(`${shop.path}/customers`)).items).toMatchObject([{ phone: null }]);
+});
+
+test("a merge moves the second record's orders, spending, gift cards and account", async () => {
+  const shop = await openShop(server);
+  const { seller, path } = shop;
+  const product = await shop.addProduct({ price: 1000 });
+  const byPhone = await phoneOrder(shop, product, { name: 'Ada' });
+  const online = await shop.place([[product, 2]]);
+  for (const order of [byPhone, online]) await shop.act(order, 'payment', { method: 'cash' });
+  const card = await seller.post(`${path}/gift-cards`, { initial: 500, customerId: online.customerId });
+
+  const merge = () => seller.send('POST', `${path}/customers/${byPhone.customerId}/merge`, { customerId: online.customerId });
+  expect((await merge()).body).toMatchObject({ name: 'Ada', email: shop.buyer.email, totalSpent: 3000 });
+  expect((await merge()).status).toBe(404);
+  expect((await seller.get(`${path}/gift-cards/${card.id}`)).customerId).toBe(byPhone.customerId);
+  await shop.place([[product, 1]]);
+  expect((await seller.get(`${path}/orders?customerId=${byPhone.customerId}`)).items).toHaveLength(3);
+  expect((await seller.get(`${path}/customers`)).items).toHaveLength(1);
+});
+
+test('lists find the inside of product names and unspaced scripts, and phones by their ending', async () => {
+  const shop = await openShop(server);
+  const [cake, tea] = [await shop.addProduct({ name: 'Cheesecake' }), await shop.addProduct({ name: '有机绿茶' })];
+  const first = await phoneOrder(shop, cake, { name: 'علی', phone: '5035550177' });
+  const second = await phoneOrder(shop, tea, { name: '李小龙', phone: '+84 935 550 142' });
+  const found = async (list, q) => (await shop.seller.get(`${shop.path}/${list}?${new URLSearchParams({ q })}`)).items.map(({ id }) => id);
+
+  expect([await found('products', 'cake'), await found('products', '绿茶')]).toEqual([[cake.id], [tea.id]]);
+  for (const [q, order] of Object.entries({
+    cake: first,
+    علي: first,
+    '0177': first,
+    '١٠٠١': first,
+    绿茶: second,
+    小龙: second,
+    '0935': second,
+  })) {
+    expect([q, await found('orders', q)]).toEqual([q, [order.id]]);
+  }
+  expect(await found('customers', '小龙')).toEqual([second.customerId]);
+});

@@ -1,9 +1,17 @@
 import type { Api } from '../../http/api';
-import { addCustomer } from './actions';
+import { enterCustomer } from './actions';
+import { findLookalikes } from './lookalikes';
 import { listCustomers, loadCustomer } from './queries';
 
 export function customerRoutes({ handle }: Api): void {
   handle('GET /stores/:id/customers', call => listCustomers(call, call.query));
-  handle('POST /stores/:id/customers', call => call.write(tx => addCustomer(tx, call.body)));
+  handle('POST /stores/:id/customers', call =>
+    call.write(async tx => {
+      const { customer, isNew } = await enterCustomer(tx, call.body);
+      if (!isNew) call.answerWith(200);
+      return customer;
+    })
+  );
+  handle('GET /stores/:id/customers-like', async call => ({ items: await findLookalikes(call, call.query, call.query.except) }));
   handle('GET /stores/:id/customers/:customerId', call => loadCustomer(call, call.params.customerId));
 }

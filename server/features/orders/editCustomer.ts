@@ -1,9 +1,10 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
+import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { ordersOfCustomer } from './queries';
 import { saveOrder } from './saveOrder';
 import type { StoreTx } from '../../store/storeWriter';
-import { saveCustomer } from '../customers/actions';
+import { requirePhoneNumber, saveCustomer } from '../customers/actions';
 import { loadCustomer } from '../customers/queries';
 
 /** Only what the seller changed reaches an order, so the rest of what a buyer typed on it stays. */
@@ -25,7 +26,34 @@ export async function editCustomer(
   body: BodyOf<'PATCH /stores/:id/customers/:customerId'>
 ): Promise<ShopCustomer> {
   const before = await loadCustomer(tx, id);
+  if (body.phone !== before.phone) requirePhoneNumber(body.phone);
   const after = await saveCustomer(tx, { ...before, ...body });
   await refreshOpenOrders(tx, before, after);
   return after;
+}
+
+/** Gives one record all that belongs to a second record of the same person, and deletes that. Its details only fill gaps. */
+export async function mergeCustomers(tx: StoreTx, keptId: string, goneId: string): Promise<ShopCustomer> {
+  const [kept, gone] = [await loadCustomer(tx, keptId), await loadCustomer(tx, goneId)];
+  if (keptId === goneId) throw invalidField('customerId', 'Choose another customer than this one.');
+  if (kept.buyerUserId && gone.buyerUserId)
+    throw conflict('two_accounts', 'Each has a buyer account of their own, so they cannot be merged.');
+
+  for (const order of await ordersOfCustomer(tx, goneId)) await saveOrder(tx, order, { ...order, customerId: keptId });
+  for (const [table, type] of [
+    ['bookings', 'booking.changed'],
+    ['giftCards', 'gift_card.changed'],
+  ] as const) {
+    const moved = await tx.db.updateTable(table).set({ customerId: keptId }).where('customerId', '=', goneId).returning('id').execute();
+    for (const { id } of moved) tx.emit({ type, recordId: id });
+  }
+  await tx.db.deleteFrom('customers').where('id', '=', goneId).execute();
+  tx.emit({ type: 'customer.changed', recordId: goneId });
+  return saveCustomer(tx, {
+    ...(await loadCustomer(tx, keptId)),
+    phone: kept.phone ?? gone.phone,
+    email: kept.email ?? gone.email,
+    buyerUserId: kept.buyerUserId ?? gone.buyerUserId,
+    isBusiness: kept.isBusiness || gone.isBusiness,
+  });
 }

@@ -4,6 +4,7 @@ import { filingOf, owedOn } from '@storefront/core/rules/orders/orderFacts';
 import { ORDER_FORMAT } from '@storefront/core/rules/orders/orderFormat';
 import { SORT_KEYS } from '@storefront/core/rules/orders/orderLists';
 import { awaitsPickup, canRunLate } from '@storefront/core/rules/orders/orderTimes';
+import type { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Counters } from '../../store/counters';
 import type { Tables } from '../../db/tables';
 
@@ -53,13 +54,8 @@ export function countOrder(counters: Counters, columns: OrderColumns, sign: 1 | 
   for (const [name, share] of ORDER_COUNTS) counters[name] += sign * share(columns);
 }
 
-/** The texts that a search finds an order by. */
-export const searchedTexts = ({ number, customer, lines, note, deliveryAddress }: ShopOrder): (string | null | undefined)[] => [
-  String(number),
-  customer?.name,
-  customer?.phone,
-  customer?.email,
-  deliveryAddress,
-  ...lines.map(line => line.name),
-  note,
+/** The texts that a search finds an order by, as `searchTextOf` takes them. */
+export const searchedTexts = ({ number, customer, lines, note, deliveryAddress }: ShopOrder): Parameters<typeof searchTextOf> => [
+  [String(number), customer?.name, customer?.phone, customer?.email, deliveryAddress, note],
+  lines.map(line => line.name),
 ];

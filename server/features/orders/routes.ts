@@ -8,18 +8,24 @@ import { handleOrderAction } from './actionRoute';
 import { addedLines } from './addedLines';
 import { listOrders } from './listing';
 import { loadOrder, withShortages } from './queries';
-import { editCustomer } from './editCustomer';
+import { editCustomer, mergeCustomers } from './editCustomer';
 
 export function orderRoutes(api: Api): void {
   api.handle('GET /stores/:id/orders', call => listOrders(call, call.query, api.backend.now()));
   api.handle('GET /stores/:id/orders/:orderId', async call => withShortages(call, await loadOrder(call, call.params.orderId)));
   api.handle('GET /stores/:id/orders/:orderId/products', async call => {
     const { lines } = await loadOrder(call, call.params.orderId);
-    const products = await productsById(call, lines.flatMap(line => line.productId ?? []));
+    const products = await productsById(
+      call,
+      lines.flatMap(line => line.productId ?? [])
+    );
     return { items: [...products.values()].flatMap(({ deleted, ...product }) => (deleted ? [] : product)) };
   });
-  // Served here because the edit reaches the customer's open orders.
+  // Served here because they reach the customer's orders.
   api.handle('PATCH /stores/:id/customers/:customerId', call => call.write(tx => editCustomer(tx, call.params.customerId, call.body)));
+  api.handle('POST /stores/:id/customers/:customerId/merge', call =>
+    call.write(tx => mergeCustomers(tx, call.params.customerId, call.body.customerId))
+  );
 
   handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) => {
     const add = await addedLines(tx, order, body.add);

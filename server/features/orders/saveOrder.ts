@@ -37,7 +37,7 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   if (old) countOrder(tx.counters, old, -1);
   countOrder(tx.counters, columns, 1);
   const texts = searchedTexts(order);
-  const searchText = !before || arrives || !isDeepStrictEqual(texts, searchedTexts(before)) ? searchTextOf(texts) : undefined;
+  const searchText = !before || arrives || !isDeepStrictEqual(texts, searchedTexts(before)) ? searchTextOf(...texts) : undefined;
   const record = JSON.stringify(order);
   await (
     old

@@ -28,7 +28,7 @@ async function rewritePage(scope: StoreScope, page: { old: Row; order: ShopOrder
   const rows: Row[] = [];
   for (const { old, order } of page) {
     const { position } = order;
-    const searchText = searchTextOf(searchedTexts(order));
+    const searchText = searchTextOf(...searchedTexts(order));
     rows.push({ ...columnsOf(order), searchText, record: JSON.stringify(order) });
     if (!position || searchText === old.searchText) continue;
     await dropWords(scope, position);

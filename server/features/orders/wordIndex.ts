@@ -1,21 +1,36 @@
 // Orders are indexed by word within blocks of consecutive positions. A search reads blocks in list order
 // and stops once its page is full, so a common word costs one block and a rare one a seek in each.
 import { sql, type Expression } from 'kysely';
-import type { SearchTerm } from '@storefront/core/rules/text/search';
+import { INSIDE, looksInside, UNSPACED, type SearchTerm } from '@storefront/core/rules/text/search';
 import type { StoreScope } from '../../store/storeWriter';
+import { productWordsHolding } from '../products/queries';
 
 const BLOCK_SIZE = 4096;
 const WORDS_PER_INSERT = 1000;
 /** A term that is this many times commoner than the rarest is cheaper to check on the orders than to look up. */
 const COMMON_RATIO = 8;
+/** Enough of an unspaced word to find few orders, and little enough that a long note stays cheap. */
+const UNSPACED_LETTERS = 6;
+
+/** Where to look for a term: under words that start so, and under whole words. */
+interface Lookup {
+  prefixes: string[];
+  words: string[];
+}
 
 const blockOf = (position: number): number => Math.floor(position / BLOCK_SIZE);
 
+/** An order's keys, and a word for each letter of its unspaced words, since a search may start at any of them. */
+export function indexedWordsOf(searchText: string): string[] {
+  const [keys = '', ...insides] = searchText.split(INSIDE);
+  const tails = insides
+    .filter(word => UNSPACED.test(word))
+    .flatMap(word => [...word].map((_, start, letters) => letters.slice(start, start + UNSPACED_LETTERS).join('')));
+  return [...new Set([...keys.split(' ').filter(Boolean), ...tails])];
+}
+
 export async function indexWords({ db, storeId }: StoreScope, position: number, searchText: string): Promise<void> {
-  const rows = searchText
-    .split(' ')
-    .filter(Boolean)
-    .map(word => ({ storeId, block: blockOf(position), word, position }));
+  const rows = indexedWordsOf(searchText).map(word => ({ storeId, block: blockOf(position), word, position }));
   while (rows.length > 0) await db.insertInto('orderWords').values(rows.splice(0, WORDS_PER_INSERT)).execute();
 }
 
@@ -28,18 +43,26 @@ export async function dropWords({ db, storeId }: StoreScope, position: number): 
     .execute();
 }
 
-/** The positions that may match a term: every match has a word that starts with the joined form, or with its longest part. */
-function candidates({ storeId }: StoreScope, blocks: number[], { joined, parts }: SearchTerm): Expression<number> {
+/** Every match holds the term's joined form or its longest part: at the start of a word, or inside a word of a product's name. */
+async function lookupFor(scope: StoreScope, { joined, parts }: SearchTerm): Promise<Lookup> {
   const longest = parts.reduce((best, part) => (part.length >= best.length ? part : best));
-  const prefixes = joined.startsWith(longest) ? [longest] : [joined, longest];
-  const lookups = prefixes.map(
-    prefix => sql`select position from "orderWords" where "storeId" = ${storeId} and block in (${sql.join(blocks)})
-      and word >= ${prefix} and word < ${`${prefix}\u{10FFFF}`}`
+  const forms = joined.startsWith(longest) ? [longest] : [joined, longest];
+  return {
+    prefixes: forms.map(form => (UNSPACED.test(form) ? [...form].slice(0, UNSPACED_LETTERS).join('') : form)),
+    words: looksInside(longest) && !UNSPACED.test(longest) ? await productWordsHolding(scope, longest) : [],
+  };
+}
+
+function candidates({ storeId }: StoreScope, blocks: number[], { prefixes, words }: Lookup): Expression<number> {
+  const tests = prefixes.map(prefix => sql`word >= ${prefix} and word < ${`${prefix}\u{10FFFF}`}`);
+  if (words.length > 0) tests.push(sql`word in (${sql.join(words)})`);
+  const lookups = tests.map(
+    test => sql`select position from "orderWords" where "storeId" = ${storeId} and block in (${sql.join(blocks)}) and ${test}`
   );
   return sql`select position from (${sql.join(lookups, sql` union all `)}) as hits`;
 }
 
-async function rarestTerms(scope: StoreScope, terms: SearchTerm[], sampleBlock: number): Promise<SearchTerm[]> {
+async function rarestTerms(scope: StoreScope, terms: Lookup[], sampleBlock: number): Promise<Lookup[]> {
   if (terms.length === 1) return terms;
   const counted = [];
   for (const term of terms) {
@@ -57,7 +80,7 @@ export async function* candidateRuns(scope: StoreScope, terms: SearchTerm[], fro
   const [first, last] = [blockOf(from), blockOf(to)];
   const blocks = Array.from({ length: Math.abs(last - first) + 1 }, (_, index) => first + index * Math.sign(last - first));
   // The newest block may be nearly empty, so the one beside it is the fairer sample.
-  const lookedUp = await rarestTerms(scope, terms, blocks[1] ?? first);
+  const lookedUp = await rarestTerms(scope, await Promise.all(terms.map(term => lookupFor(scope, term))), blocks[1] ?? first);
   for (let length = 1; blocks.length > 0; length *= 8) {
     const run = blocks.splice(0, length);
     yield sql`(${sql.join(

@@ -3,12 +3,15 @@ import type { ShopProduct } from '@storefront/core/contract/products';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
-import { listedAs } from '../../db/lists';
+import { listedAs, type Listed } from '../../db/lists';
 import { ownPhotoPaths, releasePhotos } from '../photos/actions';
 import type { StoreTx } from '../../store/storeWriter';
 import { loadProduct } from './queries';
 import { moveStock } from './stockLedger';
 import type { Tables } from '../../db/tables';
+
+export const listedProduct = ({ id, name, sku, barcode }: Pick<ShopProduct, 'id' | 'name' | 'sku' | 'barcode'>): Listed =>
+  listedAs(id, name, [sku, barcode], [name]);
 
 const DEFAULTS = {
   stock: 0,
@@ -34,7 +37,7 @@ function columnsOf({
 }: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'held' | 'deleted'> {
   return {
     ...product,
-    ...listedAs(id, product.name, [product.name, product.sku, product.barcode]),
+    ...listedProduct({ id, ...product }),
     photos: JSON.stringify(product.photos),
     shippable: Number(product.shippable),
     active: Number(product.active),

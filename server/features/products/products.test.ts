@@ -78,9 +78,9 @@ test('search, filters and barcodes find the right products', async () => {
   await shop.addProduct({ name: 'Crème brûlée', sku: 'CB-01', barcode: '036000291452', stock: 2, lowStockAt: 2 });
   await shop.addProduct({ name: 'Baker’s 100% rye', barcode: '0012345678905', stock: 3, lowStockAt: 2 });
   await shop.addProduct({ name: 'Apple tart', stock: 0, active: false });
-  for (const q of ['CREME', 'brul', 'cb01', 'brûlée, crème']) expect(await namesFor(shop, { q })).toEqual(['Crème brûlée']);
+  for (const q of ['CREME', 'brul', 'rème', 'cb01', 'brûlée, crème']) expect(await namesFor(shop, { q })).toEqual(['Crème brûlée']);
   for (const q of ["baker's", 'bakers', '100%']) expect(await namesFor(shop, { q })).toEqual(['Baker’s 100% rye']);
-  for (const q of ['rème', '%', '_', '?!', '🍰']) expect(await namesFor(shop, { q })).toEqual([]);
+  for (const q of ['b01', '%', '_', '?!', '🍰']) expect(await namesFor(shop, { q })).toEqual([]);
   expect(await namesFor(shop, { q: '  ' })).toEqual(['Apple tart', 'Baker’s 100% rye', 'Crème brûlée']);
   expect(await namesFor(shop, { lowStock: true })).toEqual(['Crème brûlée']);
   expect(await namesFor(shop, { active: false })).toEqual(['Apple tart']);

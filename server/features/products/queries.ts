@@ -3,6 +3,7 @@ import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
+import { INSIDE } from '@storefront/core/rules/text/search';
 import { found } from '@storefront/core/rules/refusal';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import { matching, pageThrough } from '../../db/lists';
@@ -67,4 +68,18 @@ export function countProducts({ db, storeId }: StoreScope): Promise<{ all: numbe
     .where('storeId', '=', storeId)
     .where('deleted', '=', 0)
     .executeTakeFirstOrThrow();
+}
+
+const MOST_HOLDING = 1000;
+
+/** The words of product names, deleted ones too, that hold these letters after their start. */
+export async function productWordsHolding({ db, storeId }: StoreScope, letters: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('products')
+    .select('searchText')
+    .where('storeId', '=', storeId)
+    .where('searchText', 'like', `%${INSIDE}_%${letters}%`)
+    .execute();
+  const words = new Set(rows.flatMap(row => row.searchText.split(INSIDE).slice(1)));
+  return [...words].filter(word => word.indexOf(letters) > 0).slice(0, MOST_HOLDING);
 }

@@ -1,8 +1,10 @@
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopService, WeeklyHours } from '@storefront/core/contract/services';
-import { listedAs } from '../../db/lists';
+import { listedAs, type Listed } from '../../db/lists';
 import type { StoreTx } from '../../store/storeWriter';
 import { loadService } from './queries';
+
+export const listedService = ({ id, name }: Pick<ShopService, 'id' | 'name'>): Listed => listedAs(id, name, [], [name]);
 
 const DEFAULTS = { description: '', bufferMin: 0, active: true };
 
@@ -13,7 +15,7 @@ async function saveService(tx: StoreTx, service: ShopService): Promise<ShopServi
   const { id, storeId, ...fields } = service;
   const editable = {
     ...fields,
-    ...listedAs(id, service.name, [service.name]),
+    ...listedService(service),
     slots: JSON.stringify(service.slots),
     active: Number(service.active),
   };

@@ -65,6 +65,10 @@ export async function editStore(tx: StoreTx, body: BodyOf<'PATCH /stores/:id'>):
   if (store.currency !== before.currency && (await hasPrices(tx))) {
     throw conflict('currency_locked', 'The currency cannot change once something has a price.');
   }
+  const keepsARate = Object.entries(before.deliveryRates).some(([name, rate]) => rate > 0 && !(name in (body.deliveryRates ?? {})));
+  if (store.currency !== before.currency && keepsARate) {
+    throw conflict('currency_locked', `The delivery rates are in ${before.currency}. Set them to 0 before you change the currency.`);
+  }
   const { id, ownerId, ...row } = toRow(store);
   await tx.db.updateTable('stores').set(row).where('id', '=', id).execute();
   tx.emit({ type: 'store.changed' });

@@ -42,3 +42,19 @@ test("a sale counts on the store's own day, and a refund on the day it is made",
   await nextDay.post(`/orders/${order.id}/refund`);
   expect(await sales(nextDay)).toBe(-1000);
 });
+
+test('a delivery rate never changes its currency unseen', async () => {
+  const { seller, path } = await openShop(server, { currency: 'EUR', deliveryRates: { base: 500 } });
+  expect((await seller.send('PATCH', path, { currency: 'JPY' })).body.code).toBe('currency_locked');
+  expect(await seller.patch(path, { currency: 'JPY', deliveryRates: { base: 800 } })).toMatchObject({ deliveryRates: { base: 800 } });
+});
+
+test.each([
+  ['Mumbai', 'Asia/Kolkata'],
+  ['beijing', 'Asia/Shanghai'],
+  ['San Francisco', 'America/Los_Angeles'],
+  ['europe/lisbon', 'Europe/Lisbon'],
+])('the time zone of %s is offered', async (q, name) => {
+  const { seller } = await openShop(server);
+  expect((await seller.get(`/places/time-zones?${new URLSearchParams({ q })}`)).items.map(zone => zone.name)).toContain(name);
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { dialString } from '@storefront/core/rules/text/phones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
@@ -12,7 +13,7 @@ import { Stack } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
 import { useNow } from '../../../hooks/ui/useNow';
-import { callNumber, dialable, textNumber, writeTo } from '../../../services/device/contactLinks';
+import { callNumber, textNumber, writeTo } from '../../../services/device/contactLinks';
 import { paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { SIZE } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
@@ -27,7 +28,7 @@ function Contact({ order: { customer, customerId } }: { order: ShopOrder }): Rea
   if (!customer) return <Copy variant="heading">{t('orders.walkIn')}</Copy>;
 
   const { name, phone, email } = customer;
-  const dialled = dialable(phone ?? '');
+  const dialled = dialString(phone);
   return (
     <Stack row wrap>
       <Pressable

@@ -1,0 +1,51 @@
+import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { SPACE } from '../utils/theme';
+
+const RevealContext = createContext<(part: View) => void>(() => {});
+
+/** Scrolls a screen's or a sheet's content, and brings a problem into view when one appears. */
+export function FormScroll({ children, ...props }: ScrollViewProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const scrolledBy = useRef(0);
+  const [reveal] = useState(() => {
+    let isRevealing = false;
+    return (part: View): void => {
+      // Of several problems at once, the first is the one to see.
+      if (isRevealing) return;
+      isRevealing = true;
+      requestAnimationFrame(() => {
+        isRevealing = false;
+        scroller.current?.getNativeScrollRef()?.measureInWindow((_x, top, _width, height) =>
+          part.measureInWindow((_partX, partTop, _partWidth, partHeight) => {
+            const hiddenBelow = Math.max(0, partTop + partHeight + SPACE.sm - top - height);
+            const by = Math.min(hiddenBelow, partTop - SPACE.sm - top);
+            if (by !== 0) scroller.current?.scrollTo({ y: scrolledBy.current + by, animated: false });
+          })
+        );
+      });
+    };
+  });
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (scrolledBy.current = nativeEvent.contentOffset.y)}
+      {...props}
+    >
+      <RevealContext value={reveal}>{children}</RevealContext>
+    </ScrollView>
+  );
+}
+
+/** Returns a ref for a view that must be seen whenever it has a new problem to show. */
+export function useRevealed(problem: string | false | undefined): RefObject<View | null> {
+  const part = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  useEffect(() => {
+    if (problem && part.current) reveal(part.current);
+  }, [problem, reveal]);
+  return part;
+}
