@@ -8,7 +8,7 @@ import CouponsScreen from '../screens/coupons/CouponsScreen';
 import CustomerDetailScreen from '../screens/customers/CustomerDetailScreen';
 import CustomerEditorScreen from '../screens/customers/CustomerEditorScreen';
 import CustomerListScreen from '../screens/customers/CustomerListScreen';
-import DeliveryRequestScreen from '../screens/delivery/DeliveryRequestScreen';
+import DeliveryRequestScreen from '../screens/orders/deliveryRequest/DeliveryRequestScreen';
 import GiftCardsScreen from '../screens/giftCards/GiftCardsScreen';
 import NewBookingScreen from '../screens/bookings/NewBookingScreen';
 import EditOrderScreen from '../screens/orders/entry/EditOrderScreen';

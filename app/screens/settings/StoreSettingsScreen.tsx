@@ -11,7 +11,7 @@ import { useFormats, useShop } from '../../contexts/shop';
 import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
 import { copyText } from '../../services/device/clipboard';
 import { SPACE } from '../../utils/theme';
-import { AccountButtons } from './AccountButtons';
+import { AccountButtons } from '../account/AccountButtons';
 import { AddressSheet } from './AddressSheet';
 import { AlertCards } from './AlertCards';
 import { PayoutRow } from './PayoutRow';

@@ -14,7 +14,7 @@ import { SETUP_STEPS, useStoreSetup } from './useStoreSetup';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { useUnloadWarning } from '../../hooks/forms/useUnloadWarning';
 import { SPACE } from '../../utils/theme';
-import { AccountButtons } from '../settings/AccountButtons';
+import { AccountButtons } from '../account/AccountButtons';
 import { AddressFields } from './AddressFields';
 import { FirstItemFields } from './FirstItemFields';
 import { ProfileFields } from './ProfileFields';

@@ -2,14 +2,14 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AwaitRead } from '../../components/AwaitRead';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { useOrder } from '../../hooks/data/useOrder';
-import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
-import type { StackProps } from '../../navigation/routes';
+import { AwaitRead } from '../../../components/AwaitRead';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { useOrder } from '../../../hooks/data/useOrder';
+import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
+import type { StackProps } from '../../../navigation/routes';
 import { RequestView } from './RequestView';
-import { TrackingView } from './TrackingView';
+import { TrackingView } from '../../delivery/TrackingView';
 
 function whyNotSendable(order: ShopOrder): 'forPickup' | 'acceptFirst' | 'finished' {
   if (order.fulfilment === 'pickup') return 'forPickup';

@@ -2,13 +2,13 @@ import { conflict } from '@storefront/core/rules/refusal';
 import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Share } from 'react-native';
-import { onEachPhone } from '../../testing/phones';
-import { renderScreen } from '../../testing/renderScreen';
+import { onEachPhone } from '../../../testing/phones';
+import { renderScreen } from '../../../testing/renderScreen';
 import DeliveryRequestScreen from './DeliveryRequestScreen';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', PROVIDER_GOOGLE: 'google' }));
-jest.mock('../../hooks/ui/useTapPause', () => ({ useTapPause: () => false }));
+jest.mock('../../../hooks/ui/useTapPause', () => ({ useTapPause: () => false }));
 
 const ORDER = {
   id: 'order-1',
