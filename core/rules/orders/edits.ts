@@ -37,14 +37,15 @@ function discountOnAdded(order: ShopOrder, { add = [], remove = [] }: LineChange
 }
 
 /** What an edit would do to money and stock. The app's preview and the server's action both run this. */
-export function planEdit(order: ShopOrder, changes: LineChanges, newId: Moment['newId'] = () => ''): EditPlan {
+export function planEdit(order: ShopOrder, changes: LineChanges): EditPlan {
   const { add = [], remove = [] } = changes;
   const subtotal = order.subtotal + subtotalOf(add);
   if (order.lines.length + add.length > LIMITS.orderLines) throw invalidField('add', `An order holds ${LIMITS.orderLines} lines at most.`);
   if (subtotal > LIMITS.amount) throw invalidField('add', `The subtotal cannot pass ${LIMITS.amount} minor units.`);
 
   const addedDiscount = discountOnAdded(order, changes);
-  const added = openLines(add, addedDiscount, newId);
+  // The ids follow from the lines' places, so a preview and a refusal name the same lines as the saved edit.
+  const added = openLines(add, addedDiscount, index => `${order.id}-${order.lines.length + index + 1}`);
   const discount = order.discount + addedDiscount;
   const total = subtotal - discount - order.giftCardApplied;
   const grown = withMoney({ ...order, lines: [...order.lines, ...added], subtotal, discount, total });
@@ -54,7 +55,7 @@ export function planEdit(order: ShopOrder, changes: LineChanges, newId: Moment['
 
 /** Adds and removes units as one entry of the timeline. It takes no stock. */
 export function withLinesChanged(order: ShopOrder, changes: LineChanges, moment: Moment): ShopOrder {
-  const { added, grown, refund, leavesNothing } = planEdit(order, changes, moment.newId);
+  const { added, grown, refund, leavesNothing } = planEdit(order, changes);
   if (leavesNothing) throw conflict('nothing_left', 'That would remove every item. Reject, cancel or refund the order instead.');
   const entry = { type: 'edited', lineIds: added.map(line => line.id), added: sumOf(added, line => line.net) } as const;
   return refund ? withRefund(grown, refund, order.status, entry, moment) : changed(grown, {}, entry, moment);

@@ -11,10 +11,10 @@ export type OrderDraft = Pick<ShopOrder, 'storeId' | 'number' | 'paymentMethod'>
   Totals & { lines: DraftLine[] };
 
 /** Drafts as lines that share a discount and hold no stock. */
-export function openLines(drafts: readonly DraftLine[], discount: number, newId: Moment['newId']): OrderLine[] {
+export function openLines(drafts: readonly DraftLine[], discount: number, idOf: (index: number) => string): OrderLine[] {
   const nets = netsAfterDiscount(drafts, discount);
   const untouched = { refundedQty: 0, takenQty: 0, restockedQty: 0, writtenOffQty: 0 };
-  return drafts.map((line, index) => ({ id: newId(), ...line, net: nets[index] ?? 0, ...untouched }));
+  return drafts.map((line, index) => ({ id: idOf(index), ...line, net: nets[index] ?? 0, ...untouched }));
 }
 
 /** A priced draft as a new order: gift value paid, the total due, and no stock taken. */
@@ -58,7 +58,7 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     timeline: [{ type: 'placed', at: now, status: 'new' }],
     ...draft,
     paymentMethod: draft.total === 0 && draft.giftCardApplied > 0 ? 'gift_card' : draft.paymentMethod,
-    lines: openLines(draft.lines, draft.discount, newId),
+    lines: openLines(draft.lines, draft.discount, () => newId()),
   });
   return withMoney(order);
 }

@@ -10,7 +10,10 @@ export class ModelShop {
   /** Online orders whose checkout has had no outcome, and card payments at the till that have no sale yet. */
   openCheckouts: ModelOrder[] = [];
   tillPayments = [];
-  salesByDay = new Map<string, number>();
+  /** The dated takings of gift cards that were sold. */
+  books = [];
+  nextTurn = 0;
+  pausedUntil = 0;
   calendar: Intl.DateTimeFormat;
   id: string;
   path: string;
@@ -26,19 +29,25 @@ export class ModelShop {
 
   day = (at = this.clock.now) => this.calendar.format(at);
 
-  countSale(amount: number, at?: number) {
-    this.salesByDay.set(this.day(at), (this.salesByDay.get(this.day(at)) ?? 0) + amount);
+  /** Each day's figures, such as `sales` and `received cash`. */
+  takingsByDay() {
+    const days = new Map<string, Record<string, number>>([[this.day(), {}]]);
+    for (const { day, name, amount } of [...this.books, ...this.orders.flatMap(order => order.entries())]) {
+      days.set(day, { ...days.get(day), [name]: (days.get(day)?.[name] ?? 0) + amount });
+    }
+    return days;
   }
 
-  needStock(lines) {
-    for (const { product } of lines) {
-      need(sum(lines.filter(line => line.product === product).map(line => line.qty)) <= product.stock, 'short_stock');
+  needStock(lines, comingBack = _product => 0) {
+    for (const { product } of lines.filter(line => line.product && !line.product.madeToOrder)) {
+      need(sum(lines.filter(line => line.product === product).map(line => line.qty)) <= product.stock + comingBack(product), 'short_stock');
     }
   }
 
   /** Refuses what a connected order may not have. */
-  needValid({ lines, subtotal, coupon, giftCard }) {
+  needValid({ lines, subtotal, coupon, giftCard }, needValidTime = () => {}) {
     need(!lines.some(line => line.product.isDeleted), 'not_found');
+    needValidTime();
     if (coupon) {
       need(this.day() >= coupon.startsAt, 'coupon_not_started');
       need(this.day() <= coupon.endsAt, 'coupon_expired');
@@ -49,11 +58,10 @@ export class ModelShop {
   }
 }
 
+export const priceFor = (customer, product) => (customer?.isBusiness ? product.wholesalePrice : null) ?? product.price;
+
 export function priced({ wanted, customer, coupon, giftCard }, giftBalance = giftCard?.balance ?? 0) {
-  const lines = wanted.map(line => ({
-    ...line,
-    unitPrice: (customer?.isBusiness ? line.product.wholesalePrice : null) ?? line.product.price,
-  }));
+  const lines = wanted.map(line => ({ ...line, unitPrice: priceFor(customer, line.product) }));
   const subtotal = sum(lines.map(line => line.unitPrice * line.qty));
   const byPercent = () => Number((BigInt(subtotal) * BigInt(coupon.value)) / 100n);
   const discount = !coupon ? 0 : coupon.type === 'percent' ? byPercent() : Math.min(coupon.value, subtotal);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { compareOrder, reloadOrder } from './compare';
 import { need, type ModelOrder } from './modelOrder';
-import type { ModelShop } from './modelShop';
-import type { World } from './world';
+import { priceFor, type ModelShop } from './modelShop';
+import { DAY, type World } from './world';
 
 const DELIVERY_STAGES = ['requested', 'assigned', 'picked_up', 'delivered', 'failed', 'cancelled'];
 
@@ -28,10 +28,57 @@ function someUnits({ dice }: World, order: ModelOrder) {
   return { picks, lines: picks.map(({ line, ...named }) => named) };
 }
 
+/** A product at the customer's price or at one that the seller names, or a free line. */
+function someItems({ dice }: World, { shop, cart, lines }: ModelOrder) {
+  const added = Array.from({ length: dice.between(1, 2) }, () => {
+    const product = dice.chance(0.8) ? dice.recent(shop.products, 6) : undefined;
+    const named = !product || dice.chance(0.4) ? dice.pick([0, dice.between(1, 5000), dice.pick(lines).unitPrice]) : undefined;
+    return { product, qty: dice.between(1, 3), named, unitPrice: named ?? priceFor(cart.customer, product) };
+  });
+  const add = added.map(({ product, qty, named }) => ({
+    ...(product ? { productId: product.id } : { name: 'Gift wrap' }),
+    qty,
+    unitPrice: named,
+  }));
+  return { added, add };
+}
+
+const needOnSale = added => need(!added.some(line => line.product?.isDeleted), 'not_found');
+
+/** Often at or just past the most that is allowed. */
+const amountUpTo = ({ dice }: World, most: number) =>
+  Math.max(1, dice.pick([most, most + 1, dice.between(1, most), dice.between(1, most), 50]));
+
 const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown>> = {
   accept(world, order) {
     const { picks = [], lines = undefined } = world.dice.chance(0.2) ? someUnits(world, order) : {};
-    return act(world, order, 'accept', { remove: lines }, () => order.accept(picks));
+    const { added = [], add = undefined } = world.dice.chance(0.15) ? someItems(world, order) : {};
+    return act(world, order, 'accept', { remove: lines, add }, () => {
+      needOnSale(added);
+      order.accept(added, picks);
+    });
+  },
+  edit(world, order) {
+    const kind = world.dice.pick(['add', 'remove', 'swap', 'swap']);
+    const { picks = [], lines = undefined } = kind === 'add' ? {} : someUnits(world, order);
+    const { added = [], add = undefined } = kind === 'remove' ? {} : someItems(world, order);
+    return act(world, order, 'edit', { remove: lines, add }, () => {
+      needOnSale(added);
+      order.edit(added, picks);
+    });
+  },
+  undo: (world, order) => act(world, order, 'undo', {}, () => order.undo()),
+  address: (world, order) =>
+    act(world, order, 'address', { deliveryAddress: '3 Mill Lane', deliveryLat: 45.5, deliveryLng: -122.7 }, () => {
+      allowed(order.isIn('new', 'accepted', 'ready'));
+      order.fulfilment = 'delivery';
+    }),
+  time(world, order) {
+    const readyBy = world.clock.now + world.dice.between(1, 2 * DAY);
+    return act(world, order, 'time', { readyBy: new Date(readyBy).toISOString() }, () => {
+      allowed(order.isIn('new', 'accepted', 'ready'));
+      order.readyBy = readyBy;
+    });
   },
   reject: (world, order) =>
     act(world, order, 'reject', { reason: 'Sold out' }, () => {
@@ -41,7 +88,7 @@ const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown
   ready: (world, order) =>
     act(world, order, 'ready', {}, () => {
       allowed(order.isIn('accepted') && order.fulfilment === 'pickup');
-      order.status = 'ready';
+      order.moveTo('ready', () => (order.status = 'accepted'));
     }),
   pickup: (world, order) =>
     act(world, order, 'pickup', {}, () => {
@@ -49,27 +96,46 @@ const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown
       order.fulfilment = 'pickup';
     }),
   fulfil(world, order) {
-    const collect = world.dice.pick(['cash', 'card', undefined]);
+    const collect = world.dice.pick(['cash', 'card', 'transfer', undefined, undefined]);
     return act(world, order, 'fulfil', { collect }, () => {
       allowed(order.isIn('out_for_delivery') || (order.isIn('ready') && order.fulfilment === 'pickup'));
-      order.fulfil(Boolean(collect));
+      order.fulfil(collect);
     });
   },
-  payment: (world, order) =>
-    act(world, order, 'payment', { method: world.dice.pick(['cash', 'card']) }, () => {
+  payment(world, order) {
+    const method = world.dice.pick(['cash', 'card', 'transfer']);
+    const amount = world.dice.chance(0.6) ? amountUpTo(world, order.due) : undefined;
+    return act(world, order, 'payment', { method, amount }, () => {
       allowed(order.due > 0);
-      order.collect();
-    }),
+      need((amount ?? 0) <= order.due, 'over_payment');
+      order.pay(method, amount);
+    });
+  },
+  async correct(world, order) {
+    const index = world.dice.between(0, order.payments().length - 1);
+    const [payment, method] = [order.payments()[index], world.dice.pick(['cash', 'card', 'transfer', 'none'])];
+    if (payment)
+      await act(world, order, `payments/${order.shown.payments[index].id}/correct`, { method }, () => order.correct(payment, method));
+  },
   cancel(world, order) {
     const restock = world.dice.chance(0.7);
-    return act(world, order, 'cancel', { restock }, () => {
+    const keep = world.dice.chance(0.4) ? amountUpTo(world, order.kept()) : undefined;
+    return act(world, order, 'cancel', { restock, keep }, () => {
       allowed(order.isOpen());
-      order.close('cancelled', order.everything(restock));
+      order.close('cancelled', order.everything(restock), keep);
     });
   },
   refundSome(world, order) {
     const { picks, lines } = someUnits(world, order);
     return act(world, order, 'refund', { lines }, () => order.refund(picks));
+  },
+  refundAmount(world, order) {
+    const amount = amountUpTo(world, order.value());
+    return act(world, order, 'refund', { amount }, () => {
+      allowed(!order.isClosed());
+      need(amount <= order.value(), 'over_refund');
+      order.refundAmount(amount);
+    });
   },
   refundAll(world, order) {
     const restock = world.dice.chance(0.7);
@@ -79,7 +145,7 @@ const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown
     const buyer = world.dice.chance(0.7) && order.buyer ? order.buyer : world.dice.pick(world.buyers);
     const shown = await world.attempt(buyer, `/buyer/orders/${order.shown.id}/cancel`, {}, () => {
       need(buyer === order.buyer, 'not_found');
-      allowed(order.isIn('new') && !order.hasRecordedPayment);
+      allowed(order.isIn('new') && order.payments().every(payment => payment.purse === 'gateway'));
       order.close('cancelled');
     });
     if (shown) compareOrder(order, shown);
@@ -93,8 +159,8 @@ const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown
     });
     if (!quote) return;
     const delivery = await world.attempt(seller, '/deliveries', { orderId, quoteId: quote.quoteId }, () => {});
-    order.status = 'out_for_delivery';
-    order.pastDelivery = order.delivery;
+    order.moveTo('out_for_delivery');
+    order.pastDelivery = order.delivery ?? order.pastDelivery;
     order.delivery = { id: delivery.id, link: delivery.driverUrl, status: 'requested' };
     await reloadOrder(world, order);
   },
@@ -108,7 +174,7 @@ const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown
     const [from, to] = [DELIVERY_STAGES.indexOf(delivery.status), DELIVERY_STAGES.indexOf(status)];
     const isLive = from <= 2;
     const move = () => {
-      if (status === 'delivered') return order.fulfil(Boolean(collect));
+      if (status === 'delivered') return order.fulfil(collect);
       delivery.status = status;
       if (to > 2) order.status = 'ready';
     };
@@ -147,16 +213,21 @@ export async function advanceOrder(world: World, shop: ModelShop) {
 
 export async function tryAnyStep(world: World, shop: ModelShop) {
   const order = world.dice.recent(shop.orders, 25);
-  if (order) await STEPS[world.dice.pick([...Object.keys(STEPS), 'refundSome', 'refundSome', 'refundSome'])](world, order);
+  if (order)
+    await STEPS[world.dice.pick([...Object.keys(STEPS), 'refundSome', 'refundSome', 'edit', 'edit', 'undo', 'undo', 'payment'])](
+      world,
+      order
+    );
 }
 
 export async function handleFailedRefund(world: World, shop: ModelShop) {
   const order = shop.orders.find(({ refunds }) => refunds.some(refund => refund.status === 'failed'));
   if (!order) return;
   const index = world.dice.between(0, order.refunds.length - 1);
-  const [action, status] = world.dice.chance(0.7) ? ['retry', 'pending'] : ['settle', 'done'];
+  const action = world.dice.chance(0.7) ? 'retry' : 'settle';
   await act(world, order, `refunds/${order.shown.refunds[index].id}/${action}`, {}, () => {
     allowed(order.refunds[index].status === 'failed');
-    order.refunds[index].status = status;
+    if (action === 'retry') order.refunds[index].status = 'pending';
+    else order.finishRefund(order.refunds[index]);
   });
 }

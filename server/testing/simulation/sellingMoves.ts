@@ -34,11 +34,15 @@ export async function placeOrder(world: World, shop: ModelShop) {
   );
   const fulfilment = dice.pick(['pickup', 'delivery']);
   const address = { deliveryAddress: '2 Hill Road', deliveryLat: 45.53, deliveryLng: -122.66 };
-  const body = { ...bodyFor(shop, cart, dice.pick(['cash', 'card'])), fulfilment, ...address, customer: { name: 'Sample Buyer' } };
+  const wantedAt = dice.chance(0.3) ? world.clock.now + dice.between(-30 * MINUTE, 2 * DAY) : undefined;
+  const details = { fulfilment, ...address, wantedAt: wantedAt && new Date(wantedAt).toISOString(), customer: { name: 'Sample Buyer' } };
+  const body = { ...bodyFor(shop, cart, dice.pick(['cash', 'card'])), ...details };
   let order: ModelOrder;
   const shown = await world.attempt(buyer ?? shop.seller, buyer ? '/buyer/orders' : `${shop.path}/orders`, body, () => {
-    shop.needValid(cart);
-    order = Object.assign(new ModelOrder(shop, cart), { buyer, fulfilment, placedAt: world.clock.now });
+    const { now } = world.clock;
+    shop.needValid(cart, () => need((wantedAt ?? now) >= now - 15 * MINUTE, 'invalid'));
+    need(!buyer || Math.max(now, wantedAt ?? now) >= shop.pausedUntil, 'store_paused');
+    order = Object.assign(new ModelOrder(shop, cart), { buyer, fulfilment, wantedAt });
     order.isSeen = !(buyer && body.paymentMethod === 'card' && order.due > 0);
   });
   if (!shown) return;
@@ -67,11 +71,12 @@ async function recordSale(world: World, shop: ModelShop, cart, body, soldAt: num
   let order: ModelOrder;
   const shown = await world.attempt(shop.seller, '/pos/orders', body, () => {
     rule();
-    order = new ModelOrder(shop, cart);
+    order = new ModelOrder(shop, cart, soldAt);
     const total = cart.subtotal - cart.discount - cart.giftCardApplied;
-    Object.assign(order, { due: order.due - total, [body.paymentMethod === 'card' ? 'card' : 'byHand']: total });
+    order.take(body.paymentMethod === 'card' ? 'gateway' : 'cash', total, soldAt);
     order.takeStock();
-    order.fulfil(false, soldAt);
+    order.fulfil(undefined, soldAt);
+    order.steps = [];
   });
   if (!shown) return;
   compareOrder(order, shown);

@@ -14,7 +14,14 @@ const somePrice = ({ dice }: World) => dice.pick([0, 1, dice.between(2, 9999), d
 
 export async function addProduct(world: World, shop: ModelShop) {
   const wholesalePrice = world.dice.chance(0.5) ? somePrice(world) : null;
-  const fields = { name: 'Jam', price: somePrice(world), wholesalePrice, stock: world.dice.between(0, 100), lowStockAt: 5 };
+  const fields = {
+    name: 'Jam',
+    price: somePrice(world),
+    wholesalePrice,
+    stock: world.dice.between(0, 100),
+    lowStockAt: 5,
+    madeToOrder: world.dice.chance(0.15),
+  };
   const { id } = await create(world, shop, 'products', { ...fields, shippable: true, weightGrams: 300 });
   shop.products.push({ id, ...fields });
 }
@@ -29,7 +36,9 @@ export async function editProduct(world: World, shop: ModelShop) {
     await addProduct(world, shop);
     return world.must(shop.seller, 'DELETE', path);
   }
-  const edit = dice.chance(0.8) ? { stock: dice.between(0, 200) } : { price: somePrice(world) };
+  const edit = dice.chance(0.7)
+    ? { stock: dice.between(0, 200) }
+    : dice.pick([{ price: somePrice(world) }, { madeToOrder: dice.chance(0.3) }]);
   const isStale = 'stock' in edit && dice.chance(0.1);
   const { status } = await world.send(shop.seller, 'PATCH', path, { ...edit, expectedStock: product.stock + Number(isStale) });
   assert.equal(status, isStale ? 409 : 200);
@@ -61,6 +70,11 @@ export async function voidGiftCard(world: World, shop: ModelShop) {
   card.isVoid = true;
 }
 
+export async function pauseOrResume(world: World, shop: ModelShop) {
+  shop.pausedUntil = world.dice.chance(0.3) ? world.clock.now + world.dice.between(1, 30 * MINUTE) : 0;
+  await world.must(shop.seller, 'PATCH', shop.path, { pausedUntil: shop.pausedUntil ? new Date(shop.pausedUntil).toISOString() : null });
+}
+
 export async function bookService(world: World, shop: ModelShop) {
   const { dice, clock } = world;
   const start = (Math.floor(clock.now / DAY) + 2) * DAY + (40 + dice.between(0, 15)) * 15 * MINUTE;
@@ -80,21 +94,29 @@ export function jumpClock({ dice, clock }: World) {
 }
 
 /** Waits out the longest backoff, so that every waiting refund meets the gateway in whatever state it is now. */
-export async function runOutbox({ dice, clock, bank, server, shops }: World, _shop?: ModelShop, weather?: string) {
+export async function runOutbox(world: World, _shop?: ModelShop, weather?: string) {
+  const { dice, clock, bank, server, shops } = world;
   clock.now = Math.max(clock.latest, clock.now) + 5 * MINUTE + dice.between(1, MINUTE);
   bank.weather = weather ?? dice.pick(['up', 'up', 'down', 'deaf', 'refusing']);
-  for (const order of shops.flatMap(shop => shop.orders)) {
+  const orders = shops.flatMap(shop => shop.orders);
+  const mayBeOverdue = orders.filter(order => !order.isSeen && order.refunds.some(({ status }) => status === 'pending'));
+  for (const order of orders) {
     order.expireBy(clock.now);
     for (const refund of order.refunds.filter(({ status }) => status === 'pending' && bank.weather !== 'down')) {
       if (!refund.hasMoved && bank.weather !== 'refusing') {
         refund.hasMoved = true;
         order.returnedToCard += refund.card;
       }
-      if (bank.weather !== 'deaf') refund.status = refund.hasMoved ? 'done' : 'failed';
+      if (bank.weather !== 'deaf' && refund.hasMoved) order.finishRefund(refund);
+      else if (bank.weather !== 'deaf') refund.status = 'failed';
       if (refund.status === 'failed') order.isSeen = true;
     }
   }
   await server.runJobs();
+  // A refund that is overdue shows its order to the seller. That job runs beside the refund's own, and either may come first.
+  for (const order of mayBeOverdue) {
+    order.isSeen ||= (await world.send(order.shop.seller, 'GET', `${order.shop.path}/orders/${order.shown.id}`)).status === 200;
+  }
   await sweepExpired(server.backend);
 }
 
