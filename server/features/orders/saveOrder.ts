@@ -38,6 +38,7 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   countOrder(tx.counters, columns, 1);
   const texts = searchedTexts(order);
   const searchText = !before || arrives || !isDeepStrictEqual(texts, searchedTexts(before)) ? searchTextOf(...texts) : undefined;
+  if (before && searchText) await dropWords(tx, order.id);
   const record = JSON.stringify(order);
   await (
     old
@@ -47,10 +48,7 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
           .where('id', '=', order.id)
       : tx.db.insertInto('orders').values({ ...columns, record, searchText: searchText ?? '' })
   ).execute();
-  const { position } = order;
-  if (!position || !searchText) return;
-  if (!arrives) await dropWords(tx, position);
-  await indexWords(tx, position, searchText);
+  if (searchText) await indexWords(tx, [{ position: order.position, searchText }]);
 }
 
 /**

@@ -10,7 +10,7 @@ import { moveRowsOf } from './effects/money';
 import { columnsOf, countOrder, ORDER_COUNTS, searchedTexts } from './orderRow';
 import { findOrder, toOrder } from './queries';
 import type { Tables } from '../../db/tables';
-import { dropWords, indexWords } from './wordIndex';
+import { indexWords } from './wordIndex';
 
 type Row = Tables['orders'];
 
@@ -24,16 +24,13 @@ async function* pagesOfOrders({ db, storeId }: StoreScope): AsyncGenerator<Row[]
   }
 }
 
-async function rewritePage(scope: StoreScope, page: { old: Row; order: ShopOrder }[]): Promise<void> {
-  const rows: Row[] = [];
-  for (const { old, order } of page) {
-    const { position } = order;
-    const searchText = searchTextOf(...searchedTexts(order));
-    rows.push({ ...columnsOf(order), searchText, record: JSON.stringify(order) });
-    if (!position || searchText === old.searchText) continue;
-    await dropWords(scope, position);
-    await indexWords(scope, position, searchText);
-  }
+async function rewritePage(scope: StoreScope, orders: ShopOrder[]): Promise<void> {
+  const rows = orders.map(order => ({
+    ...columnsOf(order),
+    searchText: searchTextOf(...searchedTexts(order)),
+    record: JSON.stringify(order),
+  }));
+  await indexWords(scope, rows);
   // Every row exists, so this updates the whole page in one statement.
   const newValues = Object.keys(rows[0] ?? {}).flatMap(column => (column === 'id' ? [] : [[column, sql.ref(`excluded.${column}`)]]));
   await scope.db
@@ -41,7 +38,7 @@ async function rewritePage(scope: StoreScope, page: { old: Row; order: ShopOrder
     .values(rows)
     .onConflict(clash => clash.column('id').doUpdateSet(Object.fromEntries(newValues)))
     .execute();
-  const moves = page.flatMap(({ order }) => moveRowsOf(order));
+  const moves = orders.flatMap(moveRowsOf);
   while (moves.length > 0) await scope.db.insertInto('moneyMoves').values(moves.splice(0, MOVES_PER_INSERT)).execute();
 }
 
@@ -52,13 +49,14 @@ async function upgradeStore(scope: StoreScope): Promise<void> {
   const counters = { ...FIRST_COUNTERS, ...(await readCounters(db, storeId)) };
   for (const [name] of ORDER_COUNTS) counters[name] = 0;
   await db.deleteFrom('moneyMoves').where('storeId', '=', storeId).where('orderId', 'is not', null).execute();
+  await db.deleteFrom('orderWords').where('storeId', '=', storeId).execute();
 
   for await (const rows of pagesOfOrders(scope)) {
     const page = rows.map(old => {
       const stored = toOrder(old);
-      return { old, order: old.format < ORDER_FORMAT ? upgradeOrder(stored, coupons.get(stored.couponId ?? ''), old.position) : stored };
+      return old.format < ORDER_FORMAT ? upgradeOrder(stored, coupons.get(stored.couponId ?? ''), old.position) : stored;
     });
-    for (const { order } of page) countOrder(counters, columnsOf(order), 1);
+    for (const order of page) countOrder(counters, columnsOf(order), 1);
     await rewritePage(scope, page);
   }
   await db
@@ -95,7 +93,7 @@ async function upgradeSavedReplies(db: Db): Promise<void> {
   }
 }
 
-/** Runs after the migrations, in their transaction. Brings each order to today's format, and derives its row, counts and money again. */
+/** Runs after the migrations, in their transaction. Brings each order to today's format, and derives its row, words, counts and money again. */
 export async function upgradeOrders(db: Db): Promise<void> {
   for (const { id } of await db.selectFrom('stores').select('id').execute()) await upgradeStore({ db, storeId: id });
   await upgradeSavedReplies(db);
