@@ -117,7 +117,7 @@ test('a phone that has not heard of the new stock has its offer refused, and the
 });
 
 test('a substitute takes four taps from the list, and moves no money @tablet', async ({ page, shop, open }) => {
-  const { card, inSheet, preview, sheet, step, tab } = orderPages(page);
+  const { card, detail, inSheet, openDetail, preview, sheet, step, tab } = orderPages(page);
   const [loaf, rye, coupon] = await Promise.all([
     shop.addProduct({ stock: 1 }),
     shop.addProduct({ name: 'Rye', price: 1200 }),
@@ -134,6 +134,8 @@ test('a substitute takes four taps from the list, and moves no money @tablet', a
 
   await tab('In progress 1').click();
   await expect(card(order)).toContainText(/\$27\.00.*1\s×\sSourdough loaf.*2\s×\sRye/);
+  await openDetail(order);
+  await expect(detail).toContainText('3 ordered, 2 replaced');
   expect(await shop.reload(order)).toMatchObject({ status: 'accepted', due: 0, refunds: [{ toPayment: 0 }] });
   expect([await shop.stockOf(loaf), await shop.stockOf(rye)]).toEqual([0, 8]);
 });

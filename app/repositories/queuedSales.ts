@@ -15,7 +15,7 @@ export interface TillSale extends SoldCart, Pick<ShopOrder, 'storeId' | 'payment
   bookingId: string | null;
   /** The cash that was handed over. */
   tendered: number | null;
-  /** Named on the receipt, so after the sale was priced. */
+  /** Attached on the receipt, after the sale was priced. */
   laterCustomer?: TillCart['customer'];
 }
 
@@ -55,7 +55,7 @@ export async function readStoredSales(storeId: string): Promise<StoredSales> {
   };
 }
 
-/** On a full device the catalog's copy gives way, since it can be fetched again and a sale cannot. */
+/** On a full device the saved catalog is deleted to make room, since it can be fetched again and a sale cannot. */
 export async function storeQueued(sale: TillSale): Promise<void> {
   const write = (): Promise<void> => AsyncStorage.setItem(keyOf(QUEUED_SALE_PREFIX, sale), encode(sale));
   await write().catch(() => forgetSavedTill().then(write));

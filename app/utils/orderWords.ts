@@ -54,6 +54,27 @@ export function shownUnits(order: ShopOrder): OrderLine[] {
   return order.lines.map(line => ({ ...line, qty: line.qty - (gone.get(line.id) ?? 0) })).filter(line => line.qty > 0);
 }
 
+function whyUnitsLeft(order: ShopOrder, refund: OrderRefund): 'replaced' | 'refunded' | 'removed' {
+  const addedIds = order.timeline.find(entry => entry.type === 'edited' && entry.refundId === refund.id)?.lineIds ?? [];
+  if (order.lines.some(line => line.productId !== null && addedIds.includes(line.id))) return 'replaced';
+  return refund.status === 'done' && amountReturned(refund) > 0 ? 'refunded' : 'removed';
+}
+
+/** "7 ordered, 2 replaced, 1 refunded", by line id, for the lines that have lost units. */
+export function lineHistories(order: ShopOrder): Map<string, string> {
+  const refunds = refundsLeftOut(order).map(refund => ({ lines: refund.lines, why: whyUnitsLeft(order, refund) }));
+  const losses = (['replaced', 'refunded', 'removed'] as const).map(why => {
+    const lines = refunds.flatMap(refund => (refund.why === why ? refund.lines : []));
+    return { why, units: unitsByLine(lines, 'qty') };
+  });
+  return new Map(
+    order.lines.flatMap(({ id, qty }) => {
+      const lost = losses.flatMap(({ why, units }) => (units.has(id) ? t(`orders.detail.units.${why}`, { qty: units.get(id) ?? 0 }) : []));
+      return lost.length > 0 ? [[id, [t('orders.detail.units.ordered', { qty }), ...lost].join(', ')]] : [];
+    })
+  );
+}
+
 /** "2 × Sourdough loaf · 1 × Honey" */
 export const listOfUnits = (units: readonly { qty: number; name: string }[]): string =>
   units.map(({ qty, name }) => t('orders.units', { qty, name })).join(BETWEEN_ITEMS);

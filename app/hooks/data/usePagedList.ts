@@ -43,7 +43,7 @@ export function usePagedList<R extends ListRoute>(
       (await callLoosely(api, route, { params, query: { ...query, cursor: pageParam }, signal })) as Page<ItemOf<R>>,
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
-    // The rows stay while a search is typed, but never stand in for another tab's or filter's.
+    // The old rows stay on screen while a search loads, but not while another tab or filter loads.
     placeholderData: (previous, from) => (from && unsearched(from.queryKey) === unsearched(queryKey) ? previous : undefined),
     // A patch keeps the rows that it leaves alone, which matching rows up by their index would copy.
     ...(patchedLive && { staleTime: Infinity, structuralSharing: false }),

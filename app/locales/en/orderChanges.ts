@@ -11,6 +11,7 @@ export const orderChanges = {
     exchangeTitle: 'Exchange on #{{number}}',
     had: 'was {{had}}',
     moreAt: 'more at today’s {{amount}}',
+    restockHint: 'Switch off if it is damaged or cannot be found.',
     addCharge: 'Add a charge',
     chargeName: 'What for',
     chargeHint: 'Such as delivery or gift wrapping. It moves no stock.',

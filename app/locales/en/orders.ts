@@ -114,7 +114,7 @@ export const orders = {
     times: '{{qty}} ×',
     items: 'Items',
     each: '{{amount}} each',
-    takenOff: '{{ordered}} ordered, {{count}} taken off',
+    units: { ordered: '{{qty}} ordered', replaced: '{{qty}} replaced', refunded: '{{qty}} refunded', removed: '{{qty}} removed' },
     buyerNote: 'Note from the buyer',
     subtotal: 'Subtotal',
     discount: 'Discount',

@@ -9,7 +9,7 @@ import { useServices } from '../../contexts/services';
 import { useRead } from '../../hooks/data/useRead';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
-/** Store Setup gives neither: with no store there are no sales and no amounts. */
+/** Store Setup leaves both out, since there are no sales or amounts before there is a store. */
 interface Props {
   queuedSales?: number;
   money?: (amount: number) => string;

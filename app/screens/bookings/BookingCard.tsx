@@ -24,7 +24,7 @@ export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement
   const action = t('bookings.steps.confirm');
 
   const open = (): void => {
-    // The row stands in at once, and with no signal. Its age of 0 has it read again.
+    // The list's row is shown at once, also offline. Dating it 0 makes react-query fetch it again.
     cache.setQueryData(bookingKey(booking.id), booking, { updatedAt: 0 });
     navigation.navigate('BookingDetail', { bookingId: booking.id });
   };

@@ -26,7 +26,7 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
   const view = VIEWS.find(known => known === route.params?.view) ?? 'upcoming';
   const list = usePagedList('GET /stores/:id/bookings', { query: { view } });
   const pending = useRead('GET /stores/:id/summary').data?.pendingBookings;
-  // A confirmed request leaves the Pending list, and the next one's button takes its place.
+  // Guards against a double tap: a confirmed request leaves the list, and the next one's button moves under the finger.
   const paused = useTapPause(list.data?.filter(booking => booking.status === 'pending').length);
   const create = { label: t('bookings.create'), onPress: () => navigation.navigate('NewBooking') };
   useHeaderButtons([{ icon: 'add', ...create }]);

@@ -10,7 +10,7 @@ import { NewBookingForm } from './NewBookingForm';
 export default function NewBookingScreen({ navigation }: StackProps<'NewBooking'>): ReactElement {
   const { t } = useTranslation();
   const list = usePagedList('GET /stores/:id/services', { query: { active: true, limit: LIMITS.pageSize } });
-  // The dropdown holds every service.
+  // Loads all pages, since the dropdown lists every service.
   useEffect(() => void (list.error || list.loadMore()));
   const addService = { label: t('catalog.services.add'), onPress: () => navigation.navigate('ServiceEditor') };
 

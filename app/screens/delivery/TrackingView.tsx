@@ -9,7 +9,7 @@ import { useTapPause } from '../../hooks/ui/useTapPause';
 import { DeliveryPanel } from './DeliveryPanel';
 import { TripCard } from './TripCard';
 
-/** What the request turns into once it is confirmed, so that the driver's link is at hand. */
+/** Shown once the request is confirmed, with the driver's link. */
 export function TrackingView({ order, deliveryId, onDone }: { order: ShopOrder; deliveryId: string; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const { data: delivery } = useRead('GET /deliveries/:id', { params: { id: deliveryId } });

@@ -41,7 +41,7 @@ export function CardWait({ charge, checkout }: Props): ReactElement {
   );
 }
 
-/** Asks once more, and lets go of the card payment unless it was paid. */
+/** Checks the card payment once more, and abandons it unless it was paid. */
 function GiveUpButton({ charge, label, disabled }: { charge: OpenCharge; label: string; disabled?: boolean }): ReactElement {
   const { checkCharges, counter } = useTill();
   const [isAsking, setIsAsking] = useState(false);

@@ -47,7 +47,7 @@ function SavedCustomerSheet({ onPick, onClose }: Props): ReactElement {
 
 /** The usual picker, or with no signal the names that the till has saved. */
 export function TillCustomerSheet({ onPick, onClose }: Props): ReactElement {
-  // Chosen once, so that a flicker of the signal does not take away what is being typed.
+  // Decided when the sheet opens, so that a brief loss of signal does not swap the form while it is being typed in.
   const [wasOnline] = useState(useOnline());
   const Picker = wasOnline ? CustomerPickerSheet : SavedCustomerSheet;
   const pick: Props['onPick'] = ({ id, name }) => {

@@ -63,7 +63,7 @@ const slotsOf = (hours: Hours[]): WeeklyHours[] =>
     weekdays.map(weekday => ({ weekday, start: clockTimeAt(Number(start)), end: clockTimeAt(Number(end)) }))
   );
 
-/** Of a form that has passed its checks, where only the buffer can be blank. */
+/** For a form that has passed validation, so only the buffer can be blank. */
 function bodyOf({ hours, bufferMin, ...rest }: Partial<ServiceValues>): ServiceBody {
   return { ...rest, ...(hours && { slots: slotsOf(hours) }), ...(bufferMin !== undefined && { bufferMin: bufferMin ?? 0 }) } as ServiceBody;
 }

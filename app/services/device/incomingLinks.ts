@@ -4,7 +4,7 @@ import { readSignInLink, type SignInLink } from '../../utils/signInLink';
 /** True in a phone's browser, where the seller may prefer the installed app. */
 export const canHandOverToApp = (): boolean => false;
 
-// The link that launched the app stays its "initial" one, long after its code was used.
+// The system keeps reporting the link that launched the app, long after its code was used.
 let launchLinkTaken = false;
 
 /** Calls the listener with each sign-in link that opens the app. Returns a function that stops it. */

@@ -41,7 +41,7 @@ export function longPollPush(api: Api, isWriting = (): boolean => false): PushSe
   async function follow(onStarted: () => void): Promise<void> {
     let stopped = false;
     let turn = new AbortController();
-    // After a break the open request may be dead without knowing it, so start another.
+    // After a lost connection the open request may hang without failing, so start another.
     const restart = (isBack: boolean): void => void (isBack && turn.abort());
     const subscriptions = [onlineManager.subscribe(restart), focusManager.subscribe(restart)];
     stop = () => {

@@ -67,7 +67,7 @@ export function newCatalogCopy({ api, storeId, isOpen }: TillScope, queue: SaleQ
       body: { since: whole ? undefined : before?.cursor, offlineIds: [...asked] },
     });
     if (!isOpen()) return;
-    // A sale made meanwhile may or may not be in these figures, and a guess could subtract it twice.
+    // A sale made during the request may already be counted in the reply, and subtracting it again would be wrong.
     if (queue.state.getState().entries.some(({ sale }) => !asked.has(sale.offlineId))) return fetchChanges(whole);
 
     const copy = withChanges(before, changes);

@@ -39,7 +39,7 @@ export function newChargeCheck(
       await (isForCart ? sellCart(sale) : sellApart(charge, sale));
     } catch (error) {
       if (isForCart) state.setState({ chargeEnd: error as Error });
-      // The server lists a paid payment that has no sale, so letting go of it here loses nothing.
+      // Safe to forget: if it is paid later, the server lists it as a payment without a sale.
       if (error instanceof Refusal) letGo(charge);
       else log.warn('A card sale could not be saved', error);
     }

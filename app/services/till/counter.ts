@@ -121,7 +121,7 @@ export function newCounter({ storeId, isOpen }: TillScope): Counter {
       ),
     finish(receipt) {
       const sold = soldUnits(receipt.sale);
-      // A card payment can come through late, after more was put in the cart. That part stays.
+      // A card payment can come through late. Items added to the cart since then stay in it.
       const rest = state.getState().cart.lines.map(line => ({ ...line, qty: line.qty - (sold.get(line.id) ?? 0) }));
       void state.setState({ cart: withLines(EMPTY_CART, rest), typedCodes: {}, sellingAs: null, charge: null, receipt });
     },

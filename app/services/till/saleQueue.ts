@@ -33,11 +33,11 @@ export interface SaleQueue {
   /** Saves a sale, then sends it. Null if it has to wait. If this rejects, there is no sale. */
   sell(sale: TillSale): Promise<ShopOrder | null>;
   sendWaiting(): Promise<void>;
-  /** Has a sale that waits, or was refused, take a customer with it. */
+  /** Attaches a customer to a sale that is still queued or was refused. */
   nameCustomer(offlineId: string, customer: TillSale['customer']): Promise<void>;
   retry(offlineId: string): Promise<void>;
   discard(offlineId: string): Promise<void>;
-  /** Lets go of synced sales that the till's figures now include. */
+  /** Forgets synced sales once the till's stock and balances include them. */
   release(sales: TillSale[]): Promise<void>;
 }
 
@@ -49,7 +49,7 @@ export function saleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
   return { storeId, offlineId, lines, paymentMethod, paymentRef, couponCode, giftCardCode, bookingId, customerId, expectedTotal };
 }
 
-/** The server has looked at this sale and said no. Anything else leaves it open whether the sale was recorded. */
+/** True only for a definite refusal. After any other error the sale may or may not have been recorded. */
 const isFinal = (error: unknown): boolean => error instanceof Refusal && [400, 404, 409, 413, 422].includes(error.status);
 
 export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (order: ShopOrder) => void): SaleQueue {

@@ -88,7 +88,7 @@ export function newTill({ api, push, session }: Pick<AppServices, 'api' | 'push'
       counter.finish({ sale, order: await queue.sell(sale) });
     } catch (error) {
       counter.state.setState({ sellingAs: null });
-      // The copy allowed what the server did not, so it is out of date.
+      // The server refused a sale that the local catalog allowed, so that catalog is out of date.
       if (error instanceof Refusal) void catalog.refresh(true);
       throw error;
     }

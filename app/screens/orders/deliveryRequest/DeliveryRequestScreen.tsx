@@ -27,7 +27,7 @@ export default function DeliveryRequestScreen({ navigation, route }: StackProps<
 
   useScreenTitle(number ? t('delivery.titleFor', { number }) : undefined);
 
-  // Switching to pickup is the end of this screen's job.
+  // After a switch to pickup there is no delivery left to request.
   useEffect(() => {
     if (way === 'pickup' && wasForDelivery.current && navigation.isFocused()) navigation.goBack();
     wasForDelivery.current = way === 'delivery';

@@ -10,7 +10,7 @@ import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
-import { shownUnits } from '../../../utils/orderWords';
+import { lineHistories, shownUnits } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from '../picking/PackBox';
 import type { AboutOrder } from '../sheets/sheetKinds';
@@ -18,7 +18,7 @@ import { shortProducts } from '../sheets/shortProducts';
 import { OrderTotals } from './OrderTotals';
 
 /** The number in front is what to pack, so on an open order it leaves out units that were refunded. */
-function ItemRow({ line, qty, short }: { line: OrderLine; qty: number; short?: ShortLine }): ReactElement {
+function ItemRow({ line, qty, history, short }: { line: OrderLine; qty: number; history?: string; short?: ShortLine }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const styles = useStyles();
@@ -37,9 +37,9 @@ function ItemRow({ line, qty, short }: { line: OrderLine; qty: number; short?: S
               {t('orders.detail.each', { amount: money(line.unitPrice) })}
             </Copy>
           )}
-          {qty < line.qty && (
+          {!!history && (
             <Copy variant="small" color="muted">
-              {t('orders.detail.takenOff', { ordered: line.qty, count: line.qty - qty })}
+              {history}
             </Copy>
           )}
           {short && (
@@ -64,13 +64,22 @@ function ItemRow({ line, qty, short }: { line: OrderLine; qty: number; short?: S
 export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
   const { t } = useTranslation();
   const counts = new Map(shownUnits(order).map(line => [line.id, line.qty]));
+  const histories = lineHistories(order);
   const shortages = new Map(order.shortages?.map(short => [short.lineId, short]));
 
   return (
     <Card title={t('orders.detail.items')}>
       <Stack gap="xs">
         {order.lines.map(line => {
-          const row = <ItemRow key={line.id} line={line} short={shortages.get(line.id)} qty={counts.get(line.id) ?? 0} />;
+          const row = (
+            <ItemRow
+              key={line.id}
+              line={line}
+              short={shortages.get(line.id)}
+              qty={counts.get(line.id) ?? 0}
+              history={histories.get(line.id)}
+            />
+          );
           if (!canTake(order, 'pack') || remainingQty(line) === 0) return row;
           const label = t('orders.units', { qty: remainingQty(line), name: line.name });
           return (

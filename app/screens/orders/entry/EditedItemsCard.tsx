@@ -62,7 +62,7 @@ function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLin
       facts={facts.filter(Boolean).join(' · ')}
       stepper={<Stepper typable name={line.name} value={count} max={max} onChange={next => edit.setCount(line.id, next)} />}
     >
-      {count < had && <RestockSwitch line={line} qty={had - count} fate={edit.fate} />}
+      {count < had && <RestockSwitch line={line} qty={had - count} fate={edit.fate} hint={t('orderChanges.edit.restockHint')} />}
     </CountedRow>
   );
 }

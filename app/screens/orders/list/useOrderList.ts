@@ -39,7 +39,7 @@ export function useOrderList(view: OrderView, clock: StoreClock, leastRows = LEA
   const late = useLateOrders(view.sort === 'due' && list.hasMore);
   const rows = useMemo(() => {
     if (!list.data) return undefined;
-    // An order that an event added to the list comes again with its page.
+    // An order that an event added may also arrive in a later page, so duplicates are dropped.
     const once = newestById([...list.data, ...(late ?? []).filter(order => belongsIn(view, order, clock))]);
     const sorted = inListOrder(once.values(), listOrderOf(view));
     return view.sort === 'due' ? sorted.sort((a, b) => Number(isLate(b, clock.now)) - Number(isLate(a, clock.now))) : sorted;

@@ -31,7 +31,7 @@ interface Reason {
   form: UseFormReturn<ClosingValues>;
   readyMade: string[];
   text: string;
-  /** Only typed words are worth a question before they are dropped. */
+  /** True for a reason that was typed, not picked. Only then does closing ask first. */
   isTyped: boolean;
 }
 

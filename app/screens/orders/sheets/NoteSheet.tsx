@@ -10,7 +10,7 @@ import { ActionSheet } from '../../../components/ActionSheet';
 import { announce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 
-/** A note holds whatever else has happened to the order, so it names no version. */
+/** A note is valid whatever else has happened to the order, so it is sent without a version. */
 export function NoteSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { cache } = useServices();

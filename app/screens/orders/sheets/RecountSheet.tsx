@@ -45,7 +45,7 @@ function CountFields({ control, short: { productId, name, needed, available }, a
   );
 }
 
-/** The fields start blank: the number that belongs there is on the shelf, not in the app. */
+/** The fields start blank, so that the seller counts the shelf and does not confirm the app's number. */
 export function RecountSheet(props: OrderSheetProps): ReactElement {
   const { order, readyBy, onClose } = props;
   const { t } = useTranslation();

@@ -30,7 +30,7 @@ const LEAST_FOOTER_HEIGHT = 130;
 /** On a shorter screen, or with larger text, a pinned preview would leave the lines no room. */
 const ROOM_TO_PIN_PREVIEW = 700;
 
-/** Never shrinks, so that the steppers above it stay under the finger while the preview changes. */
+/** Keeps its greatest height, so that the steppers above it do not move while the preview changes. */
 function Steady({ least = 0, children }: { least?: number; children: ReactNode }): ReactElement {
   const [minHeight, setMinHeight] = useState(least);
   return (
@@ -43,7 +43,7 @@ function Steady({ least = 0, children }: { least?: number; children: ReactNode }
   );
 }
 
-export function RefundSheet({ order, ask, onClose, writtenOff, refundBy = 'items' }: OrderSheetProps): ReactElement {
+export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy = 'items' }: OrderSheetProps): ReactElement {
   const [by, setBy] = useState(refundBy);
   const { currency } = useShop();
   const form = useForm<{ amount: number | null; reason: string }>({ defaultValues: { amount: null, reason: '' } });
@@ -55,7 +55,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff, refundBy = 'items
   const mayTakeAll = canTake(order, 'refundAll');
   const [presetToAll, setPresetToAll] = useState(mayTakeAll);
   const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
-  const fate = useGoodsFate(wentWithDriver(order), writtenOff);
+  const fate = useGoodsFate(wentWithDriver(order), carried);
 
   const refund = useOrderAction('POST /orders/:id/refund', { onDone: closeAndAnnounceRefund(onClose, money) });
 
@@ -81,12 +81,13 @@ export function RefundSheet({ order, ask, onClose, writtenOff, refundBy = 'items
     setPresetToAll(toAll);
     setQuantities({});
   };
+  const writtenOff = Object.fromEntries(picks.map(units => [units.line.id, fate.writtenOffOf(units)]));
   const mustCancel = plan.takesAll && !mayTakeAll;
   const preview = isChosen && !mustCancel && <RefundPreview order={order} plan={plan} />;
   const footer = mustCancel ? (
     <>
       <Notice tone="warning" message={t('orders.refund.cancelInstead')} />
-      <Button kind="danger" label={t('orders.actions.cancel')} onPress={() => ask('cancel', order, { writtenOff: fate.writtenOff })} />
+      <Button kind="danger" label={t('orders.actions.cancel')} onPress={() => ask('cancel', order, { writtenOff })} />
     </>
   ) : (
     <>

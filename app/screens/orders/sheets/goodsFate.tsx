@@ -78,7 +78,12 @@ export function GoodsQuestion({ order, fate }: { order: ShopOrder; fate: GoodsFa
 }
 
 /** Switched off, it writes all the units off, and a stepper then brings some of them back. */
-export function RestockSwitch({ fate, label, ...units }: LeavingUnits & { fate: GoodsFate; label?: string }): ReactElement | null {
+export function RestockSwitch({
+  fate,
+  label,
+  hint,
+  ...units
+}: LeavingUnits & { fate: GoodsFate; label?: string; hint?: string }): ReactElement | null {
   const { t } = useTranslation();
   const { line, qty } = units;
   if (heldQty(line) === 0 || !fate.answer) return null;
@@ -87,6 +92,7 @@ export function RestockSwitch({ fate, label, ...units }: LeavingUnits & { fate: 
     <>
       <SwitchRow
         label={label ?? t('orders.refund.restock')}
+        hint={hint}
         spokenLabel={t('orders.refund.restockOf', { name: line.name })}
         value={qty > 0 && lost === 0}
         disabled={qty === 0}

@@ -9,7 +9,7 @@ import { useStepDone } from './undo';
 
 type Setting = Pick<OrderSheetProps, 'ask'> & Partial<Pick<OrderSheetProps, 'onClose'>>;
 
-/** Accepts a whole order. If stock is short, it shows the short lines and the ways on from there. */
+/** Accepts a whole order. If stock is short, it opens the shortage sheet. */
 export function useAccept({ ask, onClose }: Setting): WriteProgress & {
   run: (order: ShopOrder, readyBy?: string) => Promise<void>;
 } {
