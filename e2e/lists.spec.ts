@@ -43,12 +43,13 @@ test('each list keeps its place while one of its rows is open', async ({ page, s
   for (const screen of ['orders', 'catalog', 'coupons', 'customers']) {
     await page.goto(new URL(screen, page.url()).href);
     await expect(button(page, /Row\d\d/i).first()).toBeVisible();
-    const row = button(page, screen === 'coupons' && !(await button(page, /ROW10/).count()) ? /ROW15/ : /Row33/i);
+    const row = button(page, /Row38/i);
     await page.mouse.move(195, 500);
     await expect(async () => {
-      await page.mouse.wheel(0, 300);
+      await page.mouse.wheel(0, 5000);
       await expect(row).toBeInViewport({ ratio: 1, timeout: 200 });
     }).toPass({ intervals: [0] });
+    await expect(button(page, /Row10/i)).not.toBeInViewport();
     // A trial click waits until the row has stopped moving.
     await row.click({ trial: true });
     const { y } = await row.boundingBox();

@@ -167,7 +167,7 @@ test('a batch goes oldest first, and names each order held back and why @tablet'
   await page.getByRole('button', { name: 'Accept 4' }).click();
 
   await expect(sheet).toContainText(/2 orders were held back.*2 orders accepted/);
-  await expect(sheet.getByRole('button', { name: `#${withdrawn.number}` })).toContainText('The buyer cancelled this order at');
+  await expect(sheet.getByRole('button', { name: `#${altered.number}` })).toContainText('Payment received at');
   await expect(sheet.getByRole('button', { name: `#${short.number}` })).toContainText('Sourdough loaf: need 1, have 0');
   await inSheet('Done').click();
 

@@ -7,6 +7,7 @@ export const home = {
   attention_one: '{{count}} order or payment needs your attention.',
   attention_other: '{{count}} orders or payments need your attention.',
   review: 'Review',
+  upNext: 'Up next',
   runningLow: 'Running low',
   left: '{{count}} left',
   soldOut: 'Sold out',

@@ -12,17 +12,20 @@ import { useFormats, useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useSummary } from '../../hooks/data/useSummary';
 import { useNow } from '../../hooks/ui/useNow';
+import { useTwoPane } from '../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../navigation/routes';
 import { SPACE } from '../../utils/theme';
 import { Checklist } from './Checklist';
 import { RunningLow } from './RunningLow';
 import { TodayTiles } from './TodayTiles';
+import { UpNext } from './UpNext';
 
 export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const store = useShop();
   const date = useFormats().date(useNow());
   const summary = useSummary();
+  const isWide = useTwoPane();
   const publish = useStoreEdit();
 
   return (
@@ -56,10 +59,11 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactEleme
                 <View style={styles.figures}>
                   {figures.totalOrders + figures.totalBookings === 0 ? <Checklist summary={figures} /> : <TodayTiles summary={figures} />}
                 </View>
-                {figures.lowStock > 0 && (
-                  <View style={styles.aside}>
-                    <RunningLow count={figures.lowStock} />
-                  </View>
+                {(figures.lowStock > 0 || (isWide && figures.toPrepare > 0)) && (
+                  <Stack gap="md" style={styles.aside}>
+                    {isWide && figures.toPrepare > 0 && <UpNext count={figures.toPrepare} />}
+                    {figures.lowStock > 0 && <RunningLow count={figures.lowStock} />}
+                  </Stack>
                 )}
               </Stack>
             </>

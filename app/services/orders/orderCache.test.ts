@@ -46,6 +46,18 @@ test('an older copy is ignored, even when no loaded list holds the newer one', (
   expect([rows(NEW), rows(IN_PROGRESS)]).toEqual([[], []]);
 });
 
+test('a tick from another phone is read though the version stays, and an earlier tick never undoes it', async () => {
+  const order = numbered(1, { status: 'accepted' });
+  const { cache, call, hear, rows } = cacheWith([]);
+  fileOrders(cache, [order]);
+  const ticked = { ...order, packedLineIds: ['line'], packingVersion: 2 };
+  call.mockResolvedValue(ticked);
+  hear([{ ...changed(ticked), packingVersion: 2 }]);
+  await waitFor(() => expect(rows(IN_PROGRESS)).toEqual([ticked]));
+  keepOrders(cache, [{ ...order, packingVersion: 1 }]);
+  expect(rows(IN_PROGRESS)).toEqual([ticked]);
+});
+
 test('a list that was read before an action and arrives after it does not undo it', async () => {
   const order = numbered(1);
   const { cache, rows } = cacheWith([order]);

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { TapShield } from '../../../components/TapShield';
-import { useShop } from '../../../contexts/shop';
-import { useNow } from '../../../hooks/ui/useNow';
+import { useStoreClock } from '../../../hooks/ui/useStoreClock';
 import { useOrderList } from './useOrderList';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { useOrderSheets } from '../sheets/useOrderSheets';
@@ -46,7 +45,7 @@ const EMPTY_ICONS = {
 export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
+  const clock = useStoreClock();
   const { ask, sheet } = useOrderSheets();
   const [search, setSearch] = useState('');
   const [result, setResult] = useState<BatchResult>();
@@ -55,9 +54,7 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
   const shownTab = filter || search ? null : tab;
   const action = (shownTab && BATCH_ACTIONS[shownTab]) ?? undefined;
   const ticked = action && selection.ticked;
-  const zone = useShop().timeZone;
-  const clock = useMemo(() => ({ now: new Date(now).toISOString(), zone }), [now, zone]);
-  const today = storeDay(clock.now, zone);
+  const today = storeDay(clock.now, clock.zone);
   const view = useMemo(() => viewAt({ tab, filter, stage }, search, today), [tab, filter, stage, search, today]);
   const list = useOrderList(view, clock, ticked ? LIMITS.bulkOrders : undefined);
   const paused = useTapPause(list.shifts);
@@ -113,7 +110,7 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
             {headingAbove(order, index)}
             <OrderTicket
               order={order}
-              now={now}
+              now={Date.parse(clock.now)}
               ask={ask}
               onPress={ticked ? selection.toggle : onOpen}
               isOpen={!ticked && order.id === openId}

@@ -54,19 +54,22 @@ export function PackBox({ orderId, lineIds, packed, label, children }: Props): R
       {...pressOnSpace(toggle)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      {pack.busy && !pack.stalled ? (
-        <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
-      ) : (
-        <Icon name={icon} color={packed ? 'success' : 'muted'} />
-      )}
+      <View style={styles.box}>
+        {pack.busy && !pack.stalled ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Icon name={icon} color={packed ? 'success' : 'muted'} />
+        )}
+      </View>
       <View style={styles.words}>{children}</View>
     </Pressable>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  row: { minHeight: SIZE.target, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, borderRadius: RADIUS.md },
+  row: { minHeight: SIZE.target, flexDirection: 'row', gap: SPACE.sm, paddingTop: 5, borderRadius: RADIUS.md },
   pressed: { backgroundColor: colors.pressed },
-  spinner: { width: 24 },
+  // Level with the first line of the words.
+  box: { width: 24, height: 34, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
 }));

@@ -60,7 +60,7 @@ export function NeedRow({ item, need }: { item: PickItem; need: PickNeed }): Rea
     <View testID="pick-order" style={[styles.row, styles.need]}>
       <Stack grow>
         <PackBox orderId={need.id} lineIds={need.lineIds} packed={need.packed} label={t('packing.unitsFor', { units, order })}>
-          <Copy numberOfLines={1} color={need.packed ? 'muted' : 'text'}>
+          <Copy numberOfLines={1} color={need.packed ? 'muted' : 'text'} style={styles.share}>
             {t('packing.unitsFor', { units: need.qty, order })}
           </Copy>
         </PackBox>
@@ -78,6 +78,7 @@ const useStyles = themedStyles(colors => ({
   row: { ...COLUMN, flexDirection: 'row', alignItems: 'center', gap: 12, backgroundColor: colors.surface },
   product: { minHeight: 48, paddingVertical: SPACE.xs, paddingEnd: SPACE.md, borderTopWidth: 1, borderTopColor: colors.divider },
   need: { paddingStart: QTY_WIDTH + 12, paddingEnd: SPACE.xs },
+  share: { paddingVertical: 6 },
   pressed: { backgroundColor: colors.pressed },
   qty: { minWidth: QTY_WIDTH, paddingStart: SPACE.sm, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -73,7 +73,7 @@ function TimeChoices({ order: { wantedAt }, hint, confirmLabel, progress, onChoo
   );
 
   return (
-    <ActionSheet title={t('orders.readyByTitle')} onClose={onClose} footer={confirm}>
+    <ActionSheet title={t('orders.readyByTitle')} onClose={onClose} dirty={form.formState.isDirty} footer={confirm}>
       <Copy color="muted">{hint}</Copy>
       {!!wantedAt && Date.parse(wantedAt) > openedAt && button(t('due.asWanted', { time: dayAndTime(wantedAt, formats) }), wantedAt)}
       <Stack row wrap>

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { storeDay } from '@storefront/core/rules/time/calendar';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
+import { useFormats } from '../../contexts/shop';
+import { useStoreClock } from '../../hooks/ui/useStoreClock';
+import type { TabProps } from '../../navigation/routes';
+import { dueStanding } from '../../utils/dueWords';
+import { orderName } from '../../utils/orderWords';
+import { viewAt } from '../orders/list/orderPlaces';
+import { useOrderList } from '../orders/list/useOrderList';
+
+const SHOWN = 5;
+const TO_PREPARE = { tab: 'in_progress', stage: 'toPrepare' } as const;
+
+/** The head of the list of orders to prepare. */
+export function UpNext({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
+  const formats = useFormats();
+  const clock = useStoreClock();
+  const today = storeDay(clock.now, clock.zone);
+  const view = useMemo(() => viewAt(TO_PREPARE, '', today), [today]);
+  const orders = useOrderList(view, clock).data?.slice(0, SHOWN);
+  return (
+    <Card rows title={t('home.upNext')} testID="up-next">
+      {orders?.map(order => {
+        const { label, tone } = dueStanding(order, formats, Date.parse(clock.now)) ?? { label: t('due.soon'), tone: 'neutral' };
+        return (
+          <ListRow key={order.id} title={orderName(order)} onPress={() => navigate('OrderDetail', { orderId: order.id })}>
+            <Copy variant="small" color={tone}>
+              {label}
+            </Copy>
+          </ListRow>
+        );
+      })}
+      {count > SHOWN && <Button kind="quiet" label={t('home.seeAll', { count })} onPress={() => navigate('Orders', TO_PREPARE)} />}
+    </Card>
+  );
+}
