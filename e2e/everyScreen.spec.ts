@@ -13,7 +13,16 @@ async function stockShop(shop) {
   await Promise.all([shop.place([[product, 3]]), shop.addCoupon(), shop.addGiftCard(2500), offerService(shop)]);
   return [
     ...['home', 'catalog', 'orders', 'pos', 'more', 'orders/new', 'orders/pick-list', 'product', 'service', 'bookings', 'bookings/new'],
-    ...['customers', 'customer', 'coupons', 'coupon', 'gift-cards', 'settings'],
+    ...[
+      'customers',
+      'customer',
+      'coupons',
+      'coupon',
+      'gift-cards',
+      'settings',
+      'takings',
+      'takings/moves?from=2020-01-01&to=2099-01-01&kind=sale',
+    ],
     ...[`orders/${order.id}`, `orders/${order.id}/delivery`, `product/${product.id}/stock`, `customers/${order.customerId}`],
   ];
 }

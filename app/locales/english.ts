@@ -20,6 +20,7 @@ import { runs } from './en/runs';
 import { services } from './en/services';
 import { settings } from './en/settings';
 import { setup } from './en/setup';
+import { takings } from './en/takings';
 import { titles } from './en/titles';
 
 export const english = {
@@ -45,5 +46,6 @@ export const english = {
   services,
   settings,
   setup,
+  takings,
   titles,
 };

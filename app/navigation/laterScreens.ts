@@ -25,6 +25,8 @@ import ServiceEditorScreen from '../screens/service/ServiceEditorScreen';
 import StockHistoryScreen from '../screens/catalog/StockHistoryScreen';
 import StoreSettingsScreen from '../screens/settings/StoreSettingsScreen';
 import StoreSetupScreen from '../screens/setup/StoreSetupScreen';
+import TakingsMovesScreen from '../screens/takings/TakingsMovesScreen';
+import TakingsScreen from '../screens/takings/TakingsScreen';
 
 export const LATER_SCREENS = {
   Catalog: CatalogScreen,
@@ -50,6 +52,8 @@ export const LATER_SCREENS = {
   Coupons: CouponsScreen,
   CouponEditor: CouponEditorScreen,
   GiftCards: GiftCardsScreen,
+  Takings: TakingsScreen,
+  TakingsMoves: TakingsMovesScreen,
   Settings: StoreSettingsScreen,
   Setup: StoreSetupScreen,
 };

@@ -39,6 +39,8 @@ export const LINKS: LinkingOptions<StackRoutes> = {
       Coupons: 'coupons',
       CouponEditor: 'coupon/:couponId?',
       GiftCards: 'gift-cards',
+      Takings: 'takings',
+      TakingsMoves: 'takings/moves',
       Settings: 'settings',
     },
   },

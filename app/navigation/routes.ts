@@ -10,7 +10,7 @@ export type TabRoutes = {
   Orders:
     | {
         tab?: QueryOf<'GET /stores/:id/orders'>['tab'];
-        filter?: 'late' | 'attention' | 'unpaid';
+        filter?: 'late' | 'attention' | 'unpaid' | 'owed' | 'unfinished';
         stage?: 'toPrepare' | 'awaitingPickup' | 'forDelivery';
       }
     | undefined;
@@ -42,6 +42,8 @@ export type StackRoutes = {
   Coupons: undefined;
   CouponEditor: { couponId?: string } | undefined;
   GiftCards: undefined;
+  Takings: undefined;
+  TakingsMoves: Pick<QueryOf<'GET /stores/:id/takings/moves'>, 'from' | 'to' | 'kind' | 'tender'>;
   Settings: undefined;
 };
 

@@ -31,5 +31,7 @@ export const STACK_SCREENS = {
   Coupons: onDemand('Coupons'),
   CouponEditor: onDemand('CouponEditor'),
   GiftCards: onDemand('GiftCards'),
+  Takings: onDemand('Takings'),
+  TakingsMoves: onDemand('TakingsMoves'),
   Settings: onDemand('Settings'),
 };

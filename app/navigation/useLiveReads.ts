@@ -9,15 +9,15 @@ import { useStoreEvents } from '../hooks/data/useStoreEvents';
  * The products, customer, coupon and gift card that an order changes each send their own event.
  */
 const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
-  'order.placed': ['/summary', '/alerts'],
-  'order.changed': ['/summary', '/alerts', '/deliveries', '/runs', '/pick-list'],
+  'order.placed': ['/summary', '/alerts', '/takings'],
+  'order.changed': ['/summary', '/alerts', '/takings', '/deliveries', '/runs', '/pick-list'],
   'booking.placed': ['/summary', '/bookings', '/free-times'],
   'booking.changed': ['/summary', '/bookings', '/free-times'],
   'product.changed': ['/summary', '/products', '/runs/plan'],
   'service.changed': ['/summary', '/services', '/bookings'],
   'customer.changed': ['/customers', '/bookings', '/gift-cards'],
   'coupon.changed': ['/coupons'],
-  'gift_card.changed': ['/gift-cards'],
+  'gift_card.changed': ['/gift-cards', '/takings'],
   'payment.changed': ['/summary', '/alerts', '/payments'],
   'run.changed': ['/runs'],
   'store.changed': [],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { email, listQuery, name, optionalText, pageOf, recordId, text, timestamp, type EndpointTable } from './common';
+import { amount, email, listQuery, name, optionalText, pageOf, recordId, text, timestamp, type EndpointTable } from './common';
+import { payMethod } from './orderRecord';
 
 /** How a buyer or the seller names a customer on an order or a booking. */
 export const contact = z.object({ name, phone: optionalText(LIMITS.phone) });
@@ -30,6 +31,7 @@ const customerRecord = z
     isBusiness: z.boolean(),
     buyerUserId: z.string().nullable(),
     totalSpent: z.int().describe('Money and gift value paid, net of refunds'),
+    owes: z.int().describe('What is due on their fulfilled orders'),
     createdAt: timestamp,
   })
   .meta({ id: 'Customer' });
@@ -66,6 +68,12 @@ export const customerEndpoints = {
     summary: 'Edit a customer',
     access: 'owner',
     body: fields.partial(),
+    response: customerRecord,
+  },
+  'POST /stores/:id/customers/:customerId/settle': {
+    summary: "Record a payment against the customer's fulfilled orders, oldest first",
+    access: 'owner',
+    body: z.object({ method: payMethod, amount: amount.min(1) }),
     response: customerRecord,
   },
 } satisfies EndpointTable;

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { amount, listQuery, pageOf, recordId, text, timestamp, type EndpointTable } from './common';
+import { payMethod } from './orderRecord';
 
+const paidBy = payMethod.nullable().describe('How the card was paid for, which puts its price in the takings. Null for a gift');
 const status = z.enum(['active', 'depleted', 'void']);
 
 const giftCardRecord = z
@@ -13,6 +15,7 @@ const giftCardRecord = z
     balance: amount,
     customerId: z.string().nullable(),
     customerName: z.string().nullable(),
+    paidBy,
     status,
     issuedAt: timestamp,
   })
@@ -28,15 +31,19 @@ export const giftCardEndpoints = {
   'POST /stores/:id/gift-cards': {
     summary: 'Issue a gift card',
     access: 'owner',
-    body: z.object({ initial: amount.min(1), customerId: recordId.nullish() }),
+    body: z.object({ initial: amount.min(1), customerId: recordId.nullish(), paidBy: paidBy.optional() }),
     status: 201,
     response: giftCardRecord,
   },
   'GET /stores/:id/gift-cards/:giftCardId': { summary: 'A gift card', access: 'owner', response: giftCardRecord },
   'PATCH /stores/:id/gift-cards/:giftCardId': {
-    summary: 'Void a gift card, or change its customer',
+    summary: 'Void a gift card, change its customer, or correct how it was paid for',
     access: 'owner',
-    body: z.object({ status: status.optional().describe('It can only change to `void`'), customerId: recordId.nullish() }),
+    body: z.object({
+      status: status.optional().describe('It can only change to `void`'),
+      customerId: recordId.nullish(),
+      paidBy: paidBy.optional(),
+    }),
     response: giftCardRecord,
   },
 } satisfies EndpointTable;

@@ -93,6 +93,7 @@ export const orderEndpoints = {
       customerId: recordId.optional(),
       attention: flag,
       unpaid: flag,
+      owed: flag.describe('True for fulfilled orders with something due, and false for all others'),
       late: flag.describe('New or accepted, and past its `readyBy` or else its `wantedAt`. These come soonest first'),
       status: stage.optional(),
       fulfilment: fulfilment.optional(),
@@ -101,7 +102,7 @@ export const orderEndpoints = {
     }),
     response: pageOf(orderRecord).extend({
       counts: z.record(orderTab, z.int()),
-      filterCounts: z.object({ attention: z.int(), unpaid: z.int() }),
+      filterCounts: z.object({ attention: z.int(), unpaid: z.int(), owed: z.int() }),
     }),
   },
   'GET /stores/:id/orders/:orderId': { summary: 'An order', access: 'owner', response: orderRecord },

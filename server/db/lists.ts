@@ -29,6 +29,9 @@ export function matching(q: string | undefined): Expression<SqlBool> {
   return terms.length === 0 ? sql`true` : sql`${sql.join(terms, sql` and `)}`;
 }
 
+export const writeCursor = (column: string, value: unknown): string =>
+  Buffer.from(`${column}:${typeof value}=${value}`).toString('base64url');
+
 export function readCursor(cursor: string, column: string): string | number {
   const [from, value] = Buffer.from(cursor, 'base64url').toString().split(/=(.*)/s);
   if (from === `${column}:number` && Number.isSafeInteger(Number(value))) return Number(value);
@@ -52,6 +55,6 @@ export async function pageThrough<DB, Table extends keyof DB, Row, Item>(
     .limit(limit + 1)
     .execute()) as Row[];
   const last = rows.length > limit ? rows[limit - 1]?.[column] : undefined;
-  const nextCursor = last === undefined ? null : Buffer.from(`${column}:${typeof last}=${last}`).toString('base64url');
+  const nextCursor = last === undefined ? null : writeCursor(column, last);
   return { items: rows.slice(0, limit).map(toItem), nextCursor };
 }

@@ -13,7 +13,7 @@ import { createOrderSearch } from './migrations/0008-order-search';
 import { createMoneyLedger } from './migrations/0009-money';
 import { addDataSafety } from './migrations/0011-data-safety';
 import { addOrderTimes } from './migrations/0012-order-times';
-import { addAlerts } from './migrations/0014-alerts';
+import { addAlertsAndTakings } from './migrations/0014-alerts-and-takings';
 import { guardSignInsAndOutbox } from './migrations/0015-sign-ins-and-outbox';
 import { createRuns } from './migrations/0017-runs';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
@@ -31,7 +31,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0009-money': createMoneyLedger,
   '0011-data-safety': addDataSafety,
   '0012-order-times': addOrderTimes,
-  '0014-alerts': addAlerts,
+  '0014-alerts-and-takings': addAlertsAndTakings,
   '0015-sign-ins-and-outbox': guardSignInsAndOutbox,
   '0017-runs': createRuns,
   '0018-stock-and-pause': addStockAndPause,

@@ -83,7 +83,7 @@ export interface Tables {
   /** `slots` is JSON. */
   services: Omit<ShopService, 'slots' | 'active'> & Listed & { slots: string; active: number; deleted: number };
 
-  customers: Omit<ShopCustomer, 'isBusiness'> & Listed & { isBusiness: number };
+  customers: Omit<ShopCustomer, 'isBusiness' | 'owes'> & Listed & { isBusiness: number };
 
   /** `liveCode` is the code without case, and null once the coupon is deleted, which frees the code. */
   coupons: Omit<ShopCoupon, 'active'> & Listed & { active: number; liveCode: string | null };

@@ -3,7 +3,7 @@ import type { Db } from '../db/database';
 
 /** Kept as orders change, so that no count reads the orders themselves. */
 export type Counters = Record<
-  OrderTab | 'awaitingPickup' | 'forDelivery' | 'attention' | 'unpaid' | 'lastNumber' | 'lastPosition' | 'lastMove',
+  OrderTab | 'awaitingPickup' | 'forDelivery' | 'attention' | 'unpaid' | 'owed' | 'lastNumber' | 'lastPosition' | 'lastMove',
   number
 >;
 
@@ -16,6 +16,7 @@ export const FIRST_COUNTERS: Counters = {
   forDelivery: 0,
   attention: 0,
   unpaid: 0,
+  owed: 0,
   lastNumber: 1000,
   lastPosition: 0,
   lastMove: 0,

@@ -1,17 +1,20 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../contexts/shop';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { StatusPill } from '../StatusPill';
 
 export function CustomerRow({ customer, onPress }: { customer: ShopCustomer; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { name, phone, email, isBusiness } = customer;
+  const { name, phone, email, isBusiness, owes } = customer;
+  const { money } = useFormats();
   return (
     <Card rows>
       <ListRow icon={isBusiness ? 'business' : 'person'} title={name} subtitle={phone ?? email ?? undefined} onPress={onPress}>
         {isBusiness && <StatusPill tone="info" label={t('customers.business')} />}
+        {owes > 0 && <StatusPill tone="warning" label={t('takings.owesAmount', { amount: money(owes) })} />}
       </ListRow>
     </Card>
   );

@@ -15,7 +15,11 @@ export const giftCards = {
   amount: 'Amount',
   aboveZero: 'Enter an amount above zero.',
   customer: 'Customer',
-  issueHint: 'Issuing a card records no sale and takes no payment.',
+  free: 'Given free',
+  chooseWay: 'Choose how the card was paid for.',
+  issueHint: 'What was paid goes into today’s takings. It counts as a sale when the card is spent.',
+  correctHint: 'Changing this corrects the takings of the day on which the card was issued.',
+  corrected: 'Takings corrected',
   issued: 'Gift card issued',
 
   void: 'Void this card',

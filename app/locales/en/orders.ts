@@ -17,7 +17,7 @@ export const orders = {
   shortProducts: '{{count}} products are short',
 
   tabs: { new: 'New', in_progress: 'In progress', done: 'Done', cancelled: 'Cancelled' },
-  filters: { late: 'Late', attention: 'Needs attention', unpaid: 'Unpaid' },
+  filters: { late: 'Late', attention: 'Needs attention', unpaid: 'Unpaid', owed: 'Fulfilled and owed', unfinished: 'Not finished' },
   empty: {
     new: { title: 'No new orders', message: 'Orders from buyers appear here as they arrive.' },
     in_progress: { title: 'Nothing in progress', message: 'Orders that you accept wait here until they are handed over.' },
@@ -25,6 +25,8 @@ export const orders = {
     cancelled: { title: 'No cancelled orders', message: 'Rejected and cancelled orders are kept here.' },
     attention: { title: 'No order needs attention', message: 'Failed refunds, failed deliveries and offline shortfalls appear here.' },
     unpaid: { title: 'Nothing is owed', message: 'Orders with money still to collect appear here.' },
+    owed: { title: 'Nobody owes you', message: 'Orders that were handed over with money still due appear here.' },
+    unfinished: { title: 'No open order is unpaid', message: 'Orders that are still under way and not yet paid appear here.' },
     toPrepare: { title: 'Nothing to prepare today', message: 'Accepted orders appear here on the day that they are due.' },
     awaitingPickup: { title: 'Nothing awaits pickup', message: 'Orders that you mark ready wait here for their buyers.' },
     forDelivery: { title: 'Nothing to deliver', message: 'Accepted delivery orders stay here until they arrive.' },

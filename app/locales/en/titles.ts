@@ -25,5 +25,7 @@ export const titles = {
   Coupons: 'Coupons',
   CouponEditor: 'Coupon',
   GiftCards: 'Gift cards',
+  Takings: 'Takings',
+  TakingsMoves: 'Takings',
   Settings: 'Settings',
 } as const;

@@ -11,6 +11,7 @@ import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { callNumber, writeTo } from '../../services/device/contactLinks';
+import { CustomerDebt } from './CustomerDebt';
 
 export function CustomerSummary({ customer }: { customer: ShopCustomer }): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function CustomerSummary({ customer }: { customer: ShopCustomer }): React
         </Stack>
         <Divider />
         <ValueRow strong label={t('customers.totalSpent')} value={money(totalSpent)} />
+        <CustomerDebt customer={customer} />
       </Card>
       {!!(phone ?? email) && (
         <Card rows>

@@ -12,7 +12,7 @@ export function OrderHistoryRow({ order, onPress }: { order: ShopOrder; onPress:
   return (
     <ListRow
       title={t('orders.title', { number: order.number })}
-      subtitle={dateTime(order.createdAt)}
+      subtitle={[dateTime(order.createdAt), order.due > 0 && t('takings.due', { amount: money(order.due) })].filter(Boolean).join(' · ')}
       trailing={money(shownValue(order))}
       onPress={onPress}
     >

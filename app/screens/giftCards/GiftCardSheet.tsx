@@ -8,6 +8,7 @@ import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
 import { GiftCardFacts } from './GiftCardFacts';
+import { PaidByChoices } from './PaidByChoices';
 
 export function GiftCardSheet({ listed, onClose }: { listed: ShopGiftCard; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -21,10 +22,19 @@ export function GiftCardSheet({ listed, onClose }: { listed: ShopGiftCard; onClo
       onClose();
     },
   });
+  const correcting = useWrite('PATCH /stores/:id/gift-cards/:giftCardId', {
+    refresh: ['/gift-cards'],
+    onDone: () => showToast({ title: t('giftCards.corrected') }),
+  });
 
   return (
     <Sheet title={t('giftCards.title')} onClose={onClose}>
       <GiftCardFacts card={card} />
+      <PaidByChoices
+        value={card.paidBy}
+        onChange={paidBy => void correcting.run({ params, body: { paidBy } })}
+        hint={t('giftCards.correctHint')}
+      />
       {card.status !== 'void' && (
         <DeleteButton
           icon="block"

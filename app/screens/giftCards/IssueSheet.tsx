@@ -1,7 +1,7 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
@@ -14,18 +14,25 @@ import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
 import { useWrite } from '../../hooks/data/useWrite';
 import { GiftCardFacts } from './GiftCardFacts';
+import { PaidByChoices } from './PaidByChoices';
 
 /** Issues a card, and then shows its code to hand over. */
 export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useShop();
-  const form = useForm<{ initial: number | null }>({ defaultValues: { initial: null } });
+  const form = useForm<{ initial: number | null; paidBy?: ShopGiftCard['paidBy'] }>({ defaultValues: { initial: null } });
+  // There is no default, since a wrong one would go unnoticed into the takings.
+  const paidBy = useController({
+    control: form.control,
+    name: 'paidBy',
+    rules: { validate: way => way !== undefined || t('giftCards.chooseWay') },
+  });
   const { isDirty } = form.formState;
   const [customer, setCustomer] = useState<ShopCustomer>();
   const [picking, setPicking] = useState(false);
   const [issued, setIssued] = useState<ShopGiftCard>();
   const issue = useWrite('POST /stores/:id/gift-cards', { refresh: ['/gift-cards'], onDone: setIssued });
-  const submit = form.handleSubmit(({ initial }) => issue.run({ body: { initial: initial ?? 0, customerId: customer?.id } }));
+  const submit = form.handleSubmit(values => issue.run({ body: { ...values, initial: values.initial ?? 0, customerId: customer?.id } }));
   const pick = (picked: ShopCustomer): void => {
     setCustomer(picked);
     setPicking(false);
@@ -51,8 +58,13 @@ export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
         autoFocus
         currency={currency}
         label={t('giftCards.amount')}
-        hint={t('giftCards.issueHint')}
         check={amount => (amount === 0 ? t('giftCards.aboveZero') : undefined)}
+      />
+      <PaidByChoices
+        value={paidBy.field.value}
+        onChange={paidBy.field.onChange}
+        hint={t('giftCards.issueHint')}
+        error={paidBy.fieldState.error?.message}
       />
       <FieldFrame optional label={t('giftCards.customer')}>
         {customer ? (

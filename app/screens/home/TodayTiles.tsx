@@ -44,7 +44,7 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
   const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
   return (
     <Stack style={styles.grid}>
-      <Card onPress={() => navigate('Orders', { tab: 'done' })}>
+      <Card onPress={() => navigate('Takings')}>
         <Stack row gap="md">
           {iconFits && <IconSquare icon="payments" tone="success" size={48} />}
           <Stack grow gap="none">

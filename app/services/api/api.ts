@@ -11,7 +11,7 @@ export type Target<R extends Route> = { query?: Partial<QueryOf<R>> } & (keyof O
   : { params: OwnParams<R> });
 
 export type ApiRequest<R extends Route> = Target<R> &
-  Pick<Exchange, 'bytes' | 'signal' | 'timeoutMs'> &
+  Pick<Exchange, 'asFile' | 'bytes' | 'signal' | 'timeoutMs'> &
   (undefined extends InputOf<R> ? { body?: InputOf<R> } : { body: InputOf<R> });
 
 /** An argument that may be left out when nothing in it is required. */

@@ -10,6 +10,8 @@ export interface Exchange {
   body?: unknown;
   /** Sent as they are, in place of a JSON body. */
   bytes?: { data: Blob | ArrayBuffer | Uint8Array<ArrayBuffer>; type: string };
+  /** The reply is a file, and comes as an `ArrayBuffer`. */
+  asFile?: boolean;
   key?: string;
   token?: string;
   signal?: AbortSignal;
@@ -22,7 +24,7 @@ export type Transport = (exchange: Exchange) => Promise<unknown>;
 const isRefusal = (reply: unknown): reply is RefusalBody => typeof (reply as RefusalBody | undefined)?.code === 'string';
 
 export function httpTransport(serverUrl: () => string, onOutcome: (reached: boolean) => void): Transport {
-  return async ({ method, path, body, bytes, key, token, signal, timeoutMs = 60_000 }) => {
+  return async ({ method, path, body, bytes, asFile, key, token, signal, timeoutMs = 60_000 }) => {
     const request = new AbortController();
     const abort = (): void => request.abort();
     const timer = setTimeout(abort, timeoutMs);
@@ -39,7 +41,7 @@ export function httpTransport(serverUrl: () => string, onOutcome: (reached: bool
           ...(key && { 'Idempotency-Key': key }),
         },
       });
-      const reply: unknown = response.status === 204 ? undefined : await response.json();
+      const reply: unknown = response.status === 204 ? undefined : await (asFile && response.ok ? response.arrayBuffer() : response.json());
       // An error in another shape is from a proxy or a Wi-Fi login page, and says nothing of what our server did.
       if (!response.ok && !isRefusal(reply)) throw new Error(`Status ${response.status}`);
       onOutcome(true);

@@ -147,7 +147,11 @@ function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopO
       done: counts.done + inTab('done'),
       cancelled: counts.cancelled + inTab('cancelled'),
     },
-    filterCounts: { attention: filterCounts.attention + flagged, unpaid: filterCounts.unpaid + inView({ unpaid: true }) },
+    filterCounts: {
+      attention: filterCounts.attention + flagged,
+      unpaid: filterCounts.unpaid + inView({ unpaid: true }),
+      owed: filterCounts.owed + inView({ owed: true }),
+    },
   }));
   patchRead<StoreSummary>(cache, readKey('GET /stores/:id/summary'), summary => ({
     ...summary,

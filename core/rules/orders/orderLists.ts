@@ -2,7 +2,7 @@
 import type { QueryOf } from '../../contract/endpoints';
 import type { ShopOrder } from '../../contract/orderRecord';
 import { storeDay } from '../time/calendar';
-import { filingOf } from './orderFacts';
+import { filingOf, owedOn } from './orderFacts';
 import { isLate, workDayOf, type StoreClock } from './orderTimes';
 
 export type OrderView = Partial<Omit<QueryOf<'GET /stores/:id/orders'>, 'cursor' | 'limit'>>;
@@ -41,6 +41,7 @@ export function belongsIn(view: OrderView, order: ShopOrder, clock: StoreClock):
     (!view.tab || view.tab === tab) &&
     (!view.attention || attention) &&
     (!view.unpaid || unpaid) &&
+    (view.owed === undefined || view.owed === owedOn(order) > 0) &&
     (!view.status || view.status === order.status) &&
     (!view.fulfilment || view.fulfilment === order.fulfilment) &&
     (!view.late || isLate(order, clock.now)) &&

@@ -13,7 +13,8 @@ export const listedCustomer = ({ id, name, email, phone }: Pick<ShopCustomer, 'i
 type CustomerFields = Partial<Pick<ShopCustomer, 'name' | 'email' | 'phone' | 'isBusiness' | 'buyerUserId'>>;
 
 export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise<ShopCustomer> {
-  const { id, name, email, phone, buyerUserId } = customer;
+  const { owes, ...stored } = customer;
+  const { id, name, email, phone, buyerUserId } = stored;
   const editable = {
     name,
     email,
@@ -24,7 +25,7 @@ export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise
   };
   await tx.db
     .insertInto('customers')
-    .values({ ...customer, ...editable })
+    .values({ ...stored, ...editable })
     .onConflict(clash => clash.column('id').doUpdateSet(editable))
     .execute();
   tx.emit({ type: 'customer.changed', recordId: id });
@@ -32,7 +33,7 @@ export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise
 }
 
 function addCustomer(tx: StoreTx, fields: CustomerFields & { name: string }): Promise<ShopCustomer> {
-  const blank = { email: null, phone: null, isBusiness: false, buyerUserId: null, totalSpent: 0 };
+  const blank = { email: null, phone: null, isBusiness: false, buyerUserId: null, totalSpent: 0, owes: 0 };
   return saveCustomer(tx, { id: tx.newId(), storeId: tx.storeId, ...blank, ...fields, createdAt: tx.now });
 }
 

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Account } from '@storefront/core/contract/accounts';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
@@ -7,10 +7,16 @@ import { matching, pageThrough } from '../../db/lists';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
-export const customersOf = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'customers', Tables['customers']> =>
-  db.selectFrom('customers').selectAll().where('storeId', '=', storeId);
+type CustomerRow = Tables['customers'] & Pick<ShopCustomer, 'owes'>;
 
-export const toCustomer = ({ sortKey, searchText, ...row }: Tables['customers']): ShopCustomer => ({
+// The literal 0 lets both databases use the index that holds only orders with a debt.
+const OWES = sql<number>`(
+  select coalesce(sum(owed), 0) from orders where "storeId" = customers."storeId" and "customerId" = customers.id and owed > 0)`;
+
+export const customersOf = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'customers', CustomerRow> =>
+  db.selectFrom('customers').selectAll().select(OWES.as('owes')).where('storeId', '=', storeId);
+
+export const toCustomer = ({ sortKey, searchText, ...row }: CustomerRow): ShopCustomer => ({
   ...row,
   isBusiness: row.isBusiness === 1,
 });

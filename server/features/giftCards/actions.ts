@@ -26,9 +26,19 @@ export async function moveGiftValue(tx: StoreTx, giftCardId: string, change: num
   tx.emit({ type: 'gift_card.changed', recordId: giftCardId });
 }
 
+/** A card's price is in the money ledger on the day of its issue, also after a correction. */
+async function bookPrice({ db, storeId }: StoreTx, { id, issuedAt: at, initial, paidBy }: ShopGiftCard): Promise<void> {
+  await db.deleteFrom('moneyMoves').where('storeId', '=', storeId).where('at', '=', at).where('id', '=', id).execute();
+  if (!paidBy) return;
+  await db
+    .insertInto('moneyMoves')
+    .values({ storeId, at, id, kind: 'giftCardSold', tender: paidBy, amount: initial, orderId: null, giftCardId: id })
+    .execute();
+}
+
 export async function issueGiftCard(
   tx: StoreTx,
-  { initial, customerId = null }: BodyOf<'POST /stores/:id/gift-cards'>
+  { initial, customerId = null, paidBy = null }: BodyOf<'POST /stores/:id/gift-cards'>
 ): Promise<ShopGiftCard> {
   if (customerId) await loadCustomer(tx, customerId);
   const id = tx.newId();
@@ -37,10 +47,12 @@ export async function issueGiftCard(
   const listed = listedAs(id, tx.now, [code.replace(/.{4}(?!$)/g, '$&-')]);
   await tx.db
     .insertInto('giftCards')
-    .values({ id, storeId: tx.storeId, code, initial, balance: 0, customerId, voided: 0, issuedAt: tx.now, ...listed })
+    .values({ id, storeId: tx.storeId, code, initial, balance: 0, customerId, paidBy, voided: 0, issuedAt: tx.now, ...listed })
     .execute();
   await moveGiftValue(tx, id, initial, null);
-  return loadGiftCard(tx, id);
+  const card = await loadGiftCard(tx, id);
+  await bookPrice(tx, card);
+  return card;
 }
 
 export async function editGiftCard(
@@ -54,9 +66,10 @@ export async function editGiftCard(
   if (card.status !== before.status && card.status !== 'void') throw invalidField('status', 'The status can only change to void.');
   await tx.db
     .updateTable('giftCards')
-    .set({ customerId: card.customerId, voided: Number(card.status === 'void') })
+    .set({ customerId: card.customerId, paidBy: card.paidBy, voided: Number(card.status === 'void') })
     .where('id', '=', id)
     .execute();
+  if (card.paidBy !== before.paidBy) await bookPrice(tx, card);
   tx.emit({ type: 'gift_card.changed', recordId: id });
   return loadGiftCard(tx, id);
 }

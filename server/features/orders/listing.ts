@@ -44,6 +44,7 @@ function filtered(rows: OrderRows, query: OrderQuery, now: string): OrderRows {
   if (query.customerId) rows = rows.where('customerId', '=', query.customerId);
   if (query.attention) rows = rows.where('flagged', '=', 1);
   if (query.unpaid) rows = rows.where('unpaid', '=', 1);
+  if (query.owed !== undefined) rows = rows.where('owed', query.owed ? '>' : '=', 0);
   return rows;
 }
 
@@ -103,5 +104,9 @@ export async function listOrders(
   await markShortages(scope, [...waiting.values()]);
   const records = items.map(row => (waiting.has(row) ? JSON.stringify(waiting.get(row)) : row.record));
   const counts = { new: counters.new, in_progress: counters.in_progress, done: counters.done, cancelled: counters.cancelled };
-  return serializedList(records, { nextCursor, counts, filterCounts: { attention: counters.attention, unpaid: counters.unpaid } });
+  return serializedList(records, {
+    nextCursor,
+    counts,
+    filterCounts: { attention: counters.attention, unpaid: counters.unpaid, owed: counters.owed },
+  });
 }

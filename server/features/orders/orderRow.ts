@@ -48,6 +48,7 @@ export const ORDER_COUNTS = [
   ['forDelivery', ({ tab, fulfilment }) => Number(tab === 'in_progress' && fulfilment === 'delivery')],
   ['attention', ({ flagged }) => flagged],
   ['unpaid', ({ unpaid }) => unpaid],
+  ['owed', ({ owed }) => Number(owed > 0)],
 ] satisfies [keyof Counters, (columns: OrderColumns) => number][];
 
 export function countOrder(counters: Counters, columns: OrderColumns, sign: 1 | -1): void {

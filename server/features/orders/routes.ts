@@ -9,6 +9,7 @@ import { addedLines } from './addedLines';
 import { listOrders } from './listing';
 import { loadOrder, withShortages } from './queries';
 import { editCustomer, mergeCustomers } from './editCustomer';
+import { settleDebt } from './settle';
 
 export function orderRoutes(api: Api): void {
   api.handle('GET /stores/:id/orders', call => listOrders(call, call.query, api.backend.now()));
@@ -26,6 +27,7 @@ export function orderRoutes(api: Api): void {
   api.handle('POST /stores/:id/customers/:customerId/merge', call =>
     call.write(tx => mergeCustomers(tx, call.params.customerId, call.body.customerId))
   );
+  api.handle('POST /stores/:id/customers/:customerId/settle', call => call.write(tx => settleDebt(tx, call.params.customerId, call.body)));
 
   handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) => {
     const add = await addedLines(tx, order, body.add);

@@ -1,30 +1,17 @@
-import type { QueryOf } from '@storefront/core/contract/endpoints';
-import type { Takings } from '@storefront/core/contract/takings';
 import { DateTime } from 'luxon';
+import type { SalesChart, Takings, TakingsDays } from '@storefront/core/contract/takings';
 import type { StoreScope } from '../../store/storeWriter';
+import { DAY } from '../../time';
 import { owedOnFulfilled } from '../orders/queries';
 import { loadStore } from '../stores/queries';
+import { movesIn, spanOf } from './moneyMoves';
 
-type Days = QueryOf<'GET /stores/:id/takings'>;
+const MOST_DAY_BARS = 62;
+const BAR_NAMES = { hour: 'HH', day: 'yyyy-MM-dd', month: 'yyyy-MM' };
 
-// Later instants have a sign before their year, and would sort before all others.
-const LAST_INSTANT = DateTime.utc(9999).endOf('year');
-
-/** The first and last instants of some days on a store's calendar. */
-function spanOf({ from, to }: Days, zone: string): [first: string, last: string] {
-  const first = DateTime.fromISO(from, { zone });
-  const last = DateTime.min(DateTime.fromISO(to, { zone }).endOf('day'), LAST_INSTANT);
-  return [first.toJSDate().toISOString(), last.toJSDate().toISOString()];
-}
-
-export async function readTakings(scope: StoreScope, days: Days): Promise<Takings> {
-  const [first, last] = spanOf(days, (await loadStore(scope)).timeZone);
-  const sums = await scope.db
-    .selectFrom('moneyMoves')
+export async function readTakings(scope: StoreScope, days: TakingsDays): Promise<Takings> {
+  const sums = await movesIn(scope, spanOf(days, (await loadStore(scope)).timeZone))
     .select(eb => ['kind', 'tender', eb.fn.sum<number>('amount').as('amount')])
-    .where('storeId', '=', scope.storeId)
-    .where('at', '>=', first)
-    .where('at', '<=', last)
     .groupBy(['kind', 'tender'])
     .execute();
   const nothing = { cash: 0, card: 0, transfer: 0, giftCard: 0 };
@@ -35,4 +22,30 @@ export async function readTakings(scope: StoreScope, days: Days): Promise<Taking
     if (tender) takings[kind === 'returned' ? 'returned' : 'received'][tender] += amount;
   }
   return takings;
+}
+
+export async function readSalesChart(scope: StoreScope, days: TakingsDays): Promise<SalesChart> {
+  const { timeZone: zone } = await loadStore(scope);
+  const [first, last] = spanOf(days, zone);
+  const dayCount = (Date.parse(days.to) - Date.parse(days.from)) / DAY + 1;
+  const unit = dayCount === 1 ? 'hour' : dayCount <= MOST_DAY_BARS ? 'day' : 'month';
+  const quarters = await scope.db
+    .selectFrom('salesByQuarterHour')
+    .select(['startMs', 'amount'])
+    .where('storeId', '=', scope.storeId)
+    .where(eb => eb.between('startMs', Date.parse(first), Date.parse(last)))
+    .orderBy('startMs')
+    .execute();
+
+  const sales: SalesChart['sales'] = {};
+  // Working out a local time is slow, so it is done once for each bar.
+  let bar = { name: '', endMs: -Infinity };
+  for (const { startMs, amount } of quarters) {
+    if (startMs > bar.endMs) {
+      const local = DateTime.fromMillis(startMs, { zone, locale: 'en-US' });
+      bar = { name: local.toFormat(BAR_NAMES[unit]), endMs: local.endOf(unit).toMillis() };
+    }
+    sales[bar.name] = (sales[bar.name] ?? 0) + amount;
+  }
+  return { unit, sales };
 }

@@ -44,7 +44,7 @@ export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Prop
     <Chip
       label={t(`orders.filters.${name}`)}
       count={count}
-      urgent={name !== 'unpaid'}
+      urgent={name === 'late' || name === 'attention'}
       selected={filter === name}
       onPress={() => show({ filter: filter === name ? undefined : name })}
     />
@@ -88,6 +88,12 @@ export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Prop
           {filterChip('attention', summary?.needsAttention)}
           {filterChip('unpaid', tally?.filterCounts.unpaid)}
         </ScrollView>
+        {(filter === 'unpaid' || filter === 'owed' || filter === 'unfinished') && (
+          <Stack row wrap>
+            {filterChip('owed', tally?.filterCounts.owed)}
+            {filterChip('unfinished', tally && tally.filterCounts.unpaid - tally.filterCounts.owed)}
+          </Stack>
+        )}
       </Toolbar>
     </View>
   );

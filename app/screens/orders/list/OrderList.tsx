@@ -40,6 +40,8 @@ const EMPTY_ICONS = {
   late: 'schedule',
   attention: 'flag',
   unpaid: 'payments',
+  owed: 'payments',
+  unfinished: 'payments',
 } as const;
 
 export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst }: Props): ReactElement {

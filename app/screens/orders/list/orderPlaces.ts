@@ -8,7 +8,15 @@ export type OrderPlace = NonNullable<TabRoutes['Orders']> & { tab: OrderTab };
 
 export const ORDER_TABS: OrderTab[] = ['new', 'in_progress', 'done', 'cancelled'];
 export const ORDER_STAGES = ['toPrepare', 'awaitingPickup', 'forDelivery'] as const;
-const ORDER_FILTERS = ['late', 'attention', 'unpaid'] as const;
+
+const FILTER_VIEWS = {
+  late: { late: true },
+  attention: { attention: true },
+  unpaid: { unpaid: true },
+  owed: { unpaid: true, owed: true },
+  unfinished: { unpaid: true, owed: false },
+} satisfies Record<NonNullable<OrderPlace['filter']>, OrderView>;
+const ORDER_FILTERS = Object.keys(FILTER_VIEWS) as (keyof typeof FILTER_VIEWS)[];
 
 /** The params may come from an address that someone typed. */
 export function placeIn(params: TabRoutes['Orders']): OrderPlace {
@@ -18,7 +26,7 @@ export function placeIn(params: TabRoutes['Orders']): OrderPlace {
 }
 
 export function viewAt({ tab, filter, stage }: OrderPlace, q: string, today: string): OrderView {
-  if (filter || q) return { q, ...(filter && { [filter]: true }) };
+  if (filter || q) return { q, ...(filter && FILTER_VIEWS[filter]) };
   if (stage) return { ...countedViews(today)[stage], sort: 'due' };
   return { tab, ...(tab === 'in_progress' && { sort: 'due' }) };
 }

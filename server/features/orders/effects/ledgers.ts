@@ -1,6 +1,6 @@
 import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import type { StockMove } from '@storefront/core/contract/products';
-import { hasReachedSeller, holdsCouponUse } from '@storefront/core/rules/orders/orderFacts';
+import { hasReachedSeller, holdsCouponUse, owedOn } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn, keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { countCouponUse } from '../../coupons/actions';
 import { addToTotalSpent } from '../../customers/actions';
@@ -60,4 +60,9 @@ const followTotalSpent: OrderEffect = async (tx, before, after) => {
   }
 };
 
-export const LEDGER_EFFECTS = [followStock, followGiftCard, followCoupon, followTotalSpent];
+/** What a customer owes is read from their orders, so only the word of it is needed. */
+const announceDebt: OrderEffect = async (tx, before, after) => {
+  if (after.customerId && growth(before, after, owedOn) !== 0) tx.emit({ type: 'customer.changed', recordId: after.customerId });
+};
+
+export const LEDGER_EFFECTS = [followStock, followGiftCard, followCoupon, followTotalSpent, announceDebt];

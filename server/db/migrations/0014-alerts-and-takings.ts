@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { later, MINUTE } from '../../time';
 import type { SchemaChange } from '../schema';
 
-export const addAlerts: SchemaChange = async (table, db) => {
+export const addAlertsAndTakings: SchemaChange = async (table, db) => {
+  await db.schema.alterTable('giftCards').addColumn('paidBy', 'text').execute();
   await table('waitingMails', { storeId: 'ref:stores', sentAt: 'text', lastPosition: 'int' }, { primaryKey: ['storeId'] });
   await sql`update stores set notifications = '{"waitingOrdersMail":true,' || substr(notifications, 2)`.execute(db);
 

@@ -1,0 +1,95 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { PayMethod } from '@storefront/core/contract/orderRecord';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ChipChoices } from '../../components/Chip';
+import { AmountField } from '../../components/form/AmountField';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { ValueRow } from '../../components/ValueRow';
+import { useServices } from '../../contexts/services';
+import { useFormats } from '../../contexts/shop';
+import { useWrite } from '../../hooks/data/useWrite';
+import { readKey } from '../../services/api/reads';
+import { showToast } from '../../services/toasts';
+
+const METHODS: PayMethod[] = ['cash', 'card', 'transfer'];
+
+function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { customer: ShopCustomer; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { cache } = useServices();
+  const { money, currency } = useFormats();
+  const { control, handleSubmit, formState } = useForm<{ amount: number | null }>({ defaultValues: { amount: owes } });
+  const [method, setMethod] = useState<PayMethod>('cash');
+  const typed = useWatch({ control, name: 'amount' }) || 0;
+  const params = { customerId };
+  const settle = useWrite('POST /stores/:id/customers/:customerId/settle', {
+    onDone(settled) {
+      cache.setQueryData(readKey('GET /stores/:id/customers/:customerId', { params }), settled);
+      showToast({ title: t('takings.settled', { amount: money(typed), name }) });
+      onClose();
+    },
+  });
+  const problemWith = (amount: number): string | undefined => {
+    if (amount === 0) return t('takings.aboveZero');
+    return amount > owes ? t('takings.aboveOwed', { amount: money(owes) }) : undefined;
+  };
+  const submit = handleSubmit(({ amount }) => settle.run({ params, body: { method, amount: amount ?? 0 } }));
+  const title = t('takings.settleTitle', { name });
+
+  if (owes === 0 && !settle.busy) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <Notice tone="success" message={t('takings.nothingOwed')} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={<Button kind="pay" label={t('takings.settleConfirm', { amount: money(typed) })} progress={settle} onPress={submit} />}
+    >
+      <ValueRow strong label={t('takings.owes')} value={money(owes)} />
+      <AmountField
+        control={control}
+        name="amount"
+        currency={currency}
+        label={t('takings.settleAmount')}
+        hint={t('takings.settleHint')}
+        check={problemWith}
+      />
+      <FieldFrame label={t('takings.paidBy')}>
+        <ChipChoices
+          label={t('takings.paidBy')}
+          choices={METHODS.map(value => ({ value, label: t(`takings.tenders.${value}`) }))}
+          value={method}
+          onChange={setMethod}
+        />
+      </FieldFrame>
+      <ValueRow label={t('takings.stillOwed')} value={money(Math.max(0, owes - typed))} />
+    </Sheet>
+  );
+}
+
+/** What is due on the customer's fulfilled orders, with the way to record its payment. */
+export function CustomerDebt({ customer }: { customer: ShopCustomer }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const [settling, setSettling] = useState(false);
+  return (
+    <>
+      {customer.owes > 0 && (
+        <>
+          <ValueRow strong color="warning" label={t('takings.owes')} value={money(customer.owes)} />
+          <Button kind="pay" icon="payments" label={t('takings.settle')} onPress={() => setSettling(true)} />
+        </>
+      )}
+      {settling && <SettleSheet customer={customer} onClose={() => setSettling(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipChoices } from '../../components/Chip';
+import { FieldFrame } from '../../components/form/FieldFrame';
+
+type PaidBy = ShopGiftCard['paidBy'];
+
+const WAYS: PaidBy[] = ['cash', 'card', 'transfer', null];
+
+interface Props {
+  value: PaidBy | undefined;
+  onChange: (paidBy: PaidBy) => void;
+  hint: string;
+  error?: string;
+}
+
+export function PaidByChoices({ value, onChange, ...frame }: Props): ReactElement {
+  const { t } = useTranslation();
+  const label = t('takings.paidBy');
+  const choices = WAYS.map(way => ({ value: way, label: way ? t(`takings.tenders.${way}`) : t('giftCards.free') }));
+  return (
+    <FieldFrame label={label} {...frame}>
+      <ChipChoices label={label} choices={choices} value={value} onChange={onChange} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Takings, TakingsDays } from '@storefront/core/contract/takings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
+import { useFormats } from '../../contexts/shop';
+import type { StackRoutes } from '../../navigation/routes';
+import { daysName } from './periods';
+import { SalesBars } from './SalesBars';
+
+const TENDER_ICONS = { cash: 'payments', card: 'credit-card', transfer: 'account-balance', giftCard: 'card-giftcard' } as const;
+const TENDERS = Object.keys(TENDER_ICONS) as (keyof Takings['received'])[];
+
+export function TakingsCards({ takings, days }: { takings: Takings; days: TakingsDays }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { money } = formats;
+  const { received, returned } = takings;
+  const opens = (figure: Pick<StackRoutes['TakingsMoves'], 'kind' | 'tender'>) => (): void =>
+    navigation.navigate('TakingsMoves', { ...days, ...figure });
+  const tenderRow = (kind: 'received' | 'returned', tender: (typeof TENDERS)[number]): ReactElement => (
+    <ListRow
+      key={tender}
+      icon={TENDER_ICONS[tender]}
+      tone={kind === 'received' ? 'success' : 'neutral'}
+      title={t(`takings.tenders.${tender}`)}
+      subtitle={
+        kind === 'received' && returned[tender] > 0
+          ? t('takings.afterRefunds', { amount: money(received[tender] - returned[tender]) })
+          : undefined
+      }
+      trailing={money(takings[kind][tender])}
+      onPress={opens({ kind, tender })}
+    />
+  );
+  const refunded = TENDERS.filter(tender => returned[tender] > 0);
+
+  return (
+    <>
+      <Card rows>
+        <ListRow title={t('takings.kinds.sale')} subtitle={daysName(days, formats)} onPress={opens({ kind: 'sale' })}>
+          <Copy variant="display" maxFontSizeMultiplier={1.4}>
+            {money(takings.sales)}
+          </Copy>
+        </ListRow>
+        <SalesBars days={days} />
+      </Card>
+      <Card rows title={t('takings.kinds.received')} testID="received">
+        {TENDERS.filter(tender => tender === 'cash' || tender === 'card' || received[tender] > 0).map(tender =>
+          tenderRow('received', tender)
+        )}
+      </Card>
+      {refunded.length > 0 && (
+        <Card rows title={t('takings.kinds.returned')} testID="returned">
+          {refunded.map(tender => tenderRow('returned', tender))}
+        </Card>
+      )}
+      <Card rows>
+        <ListRow
+          icon="redeem"
+          title={t('takings.kinds.giftCardSold')}
+          subtitle={t('takings.giftCardsHint')}
+          trailing={money(takings.giftCardsSold)}
+          onPress={opens({ kind: 'giftCardSold' })}
+        />
+        <ListRow
+          icon="hourglass-bottom"
+          tone={takings.owed > 0 ? 'warning' : 'neutral'}
+          title={t('takings.owed')}
+          subtitle={t('takings.owedHint')}
+          trailing={money(takings.owed)}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Orders', params: { filter: 'owed' } }, { pop: true })}
+        />
+      </Card>
+    </>
+  );
+}

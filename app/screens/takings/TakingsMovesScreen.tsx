@@ -1,0 +1,59 @@
+import type { BookedMove } from '@storefront/core/contract/takings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useFormats } from '../../contexts/shop';
+import { usePagedList } from '../../hooks/data/usePagedList';
+import { useRead } from '../../hooks/data/useRead';
+import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
+import type { StackProps } from '../../navigation/routes';
+import { GiftCardSheet } from '../giftCards/GiftCardSheet';
+import { daysName } from './periods';
+
+function SoldCard({ giftCardId, onClose }: { giftCardId: string; onClose: () => void }): ReactElement | null {
+  const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params: { giftCardId } }).data;
+  return card ? <GiftCardSheet listed={card} onClose={onClose} /> : null;
+}
+
+/** The orders and gift cards behind one figure of the takings. */
+export default function TakingsMovesScreen({ navigation, route: { params } }: StackProps<'TakingsMoves'>): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const [openCardId, setOpenCardId] = useState<string | null>(null);
+  const list = usePagedList('GET /stores/:id/takings/moves', { query: params });
+  // The params may come from an address that someone typed, so they are put in words only once the server has taken them.
+  const { kind, tender } = list.data ? params : {};
+  const kindName = kind && t(`takings.kinds.${kind}`);
+  useScreenTitle(kindName && tender ? t('takings.kindByTender', { kind: kindName, tender: t(`takings.tenders.${tender}`) }) : kindName);
+
+  const rowOf = ({ at, amount, orderId, orderNumber, giftCardId, giftCardEnding, customerName }: BookedMove): ReactElement => (
+    <Card rows>
+      <ListRow
+        title={orderNumber ? t('orders.title', { number: orderNumber }) : t('giftCards.ending', { ending: giftCardEnding ?? '' })}
+        subtitle={[formats.dateTime(at), customerName].filter(Boolean).join(' · ')}
+        trailing={formats.money(amount)}
+        onPress={() => (orderId ? navigation.navigate('OrderDetail', { orderId }) : setOpenCardId(giftCardId))}
+      />
+    </Card>
+  );
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        list={list}
+        header={list.data && <Copy color="muted">{daysName(params, formats)}</Copy>}
+        renderRow={rowOf}
+        empty={{
+          icon: 'payments',
+          title: t('takings.noMoves'),
+          action: { label: t('takings.otherDays'), icon: 'arrow-back', onPress: () => navigation.popTo('Takings') },
+        }}
+      />
+      {!!openCardId && <SoldCard giftCardId={openCardId} onClose={() => setOpenCardId(null)} />}
+    </Screen>
+  );
+}

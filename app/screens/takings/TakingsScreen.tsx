@@ -1,0 +1,69 @@
+import type { TakingsDays } from '@storefront/core/contract/takings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitRead } from '../../components/AwaitRead';
+import { Button } from '../../components/Button';
+import { ChipChoices } from '../../components/Chip';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../contexts/services';
+import { useRead } from '../../hooks/data/useRead';
+import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { saveSpreadsheet } from '../../services/device/saveSpreadsheet';
+import { showToast } from '../../services/toasts';
+import { failureReason } from '../../utils/failureReason';
+import { DaysSheet } from './DaysSheet';
+import { PERIODS, type Period } from './periods';
+import { TakingsCards } from './TakingsCards';
+
+const EXPORT_TIMEOUT_MS = 10 * 60_000;
+const CHOICES: (Period | 'chosen')[] = [...(Object.keys(PERIODS) as Period[]), 'chosen'];
+
+function ExportButton({ days }: { days: TakingsDays }): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const [busy, setBusy] = useState(false);
+  async function exportDays(): Promise<void> {
+    setBusy(true);
+    try {
+      const bytes: unknown = await api.call('GET /stores/:id/takings.csv', { query: days, asFile: true, timeoutMs: EXPORT_TIMEOUT_MS });
+      await saveSpreadsheet(`takings-${days.from}-to-${days.to}.csv`, bytes as ArrayBuffer);
+    } catch (error) {
+      showToast({ tone: 'danger', title: t('takings.exportFailed'), detail: failureReason(error as Error) });
+    }
+    setBusy(false);
+  }
+  return <Button kind="secondary" icon="download" label={t('takings.export')} busy={busy} onPress={() => void exportDays()} />;
+}
+
+export default function TakingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useStoreDay();
+  const [shown, setShown] = useState<Period | TakingsDays>('today');
+  const [choosing, setChoosing] = useState(false);
+  const days = typeof shown === 'string' ? PERIODS[shown](today) : shown;
+  const read = useRead('GET /stores/:id/takings', { query: days });
+  const choose = (chosen: TakingsDays): void => {
+    setShown(chosen);
+    setChoosing(false);
+  };
+
+  return (
+    <Screen>
+      <ChipChoices<(typeof CHOICES)[number]>
+        label={t('takings.period')}
+        choices={CHOICES.map(value => ({ value, label: t(`takings.periods.${value}`) }))}
+        value={typeof shown === 'string' ? shown : 'chosen'}
+        onChange={period => (period === 'chosen' ? setChoosing(true) : setShown(period))}
+      />
+      <AwaitRead read={read}>
+        {takings => (
+          <>
+            <TakingsCards takings={takings} days={days} />
+            <ExportButton days={days} />
+          </>
+        )}
+      </AwaitRead>
+      {choosing && <DaysSheet days={days} onChoose={choose} onClose={() => setChoosing(false)} />}
+    </Screen>
+  );
+}
