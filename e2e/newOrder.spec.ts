@@ -66,7 +66,7 @@ test("the total shown is the server's, at a business customer's prices with a co
   await expect(create(page)).toContainText('$7.99');
 
   await field(page, 'Coupon code').fill(' ten');
-  await expect(page.getByTestId('payment-terms')).toContainText('minimum not met');
+  await expect(page.getByTestId('payment-terms')).toContainText('minimum not met: add $');
   await field(page, 'Quantity of Sourdough loaf').fill('3');
   await field(page, 'Gift card code').fill(card.code.toLowerCase().replace(/.{4}/g, '$& '));
   await expect(page.getByTestId('payment-terms')).toContainText(/Subtotal\$23.97.*−\$2.39.*−\$5.00.*Total\$16.58/);

@@ -24,7 +24,6 @@ export const newOrder = {
   paysBy: 'Pays by',
   paysLater: 'The total stays due until you record the payment.',
   coupon: 'Coupon code',
-  belowMinimum: 'minimum not met: add {{more}} to reach {{least}}',
   giftCard: 'Gift card code',
   giftCardBalance: 'Balance {{amount}}',
   giftCardApplied: 'Gift card',

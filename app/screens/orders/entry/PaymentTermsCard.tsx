@@ -53,7 +53,6 @@ export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderV
   const { field: method } = useController({ control, name: 'paymentMethod' });
   const { couponProblem, giftCard, discount, giftCardApplied } = cart;
   const giftStanding = giftCard === null ? 'unknown' : giftCard?.status;
-  const minimum = { least: money(cart.couponMinimum), more: money(cart.couponMinimum - cart.subtotal) };
   const less = (amount: number): string => t('orders.minus', { amount: money(amount) });
 
   return (
@@ -72,7 +71,13 @@ export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderV
         control={control}
         name="couponCode"
         label={t('newOrder.coupon')}
-        problem={couponProblem === 'coupon_minimum' ? t('newOrder.belowMinimum', minimum) : couponProblem ? t(`refusals.${couponProblem}`) : undefined}
+        problem={
+          couponProblem === 'coupon_minimum'
+            ? t('pos.problem.minimum', { amount: money(cart.couponMinimum - cart.subtotal) })
+            : couponProblem
+              ? t(`refusals.${couponProblem}`)
+              : undefined
+        }
         unknown={couponProblem === 'coupon_unknown'}
       />
       <CodeField

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { HeldUnitsField } from '../../../components/form/HeldUnitsField';
 import { WholeNumberField } from '../../../components/form/WholeNumberField';
+import { Notice } from '../../../components/Notice';
 import { useOrderReload } from '../../../hooks/data/useOrder';
 import { useRead } from '../../../hooks/data/useRead';
 import { useWrite } from '../../../hooks/data/useWrite';
@@ -78,8 +79,15 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
       title={t('orders.short.countTitle')}
       onClose={onClose}
       sending={form.formState.isSubmitting}
-      footer={<Button label={t('orders.short.saveAndAccept')} progress={save.busy ? save : accept} onPress={submit} />}
+      footer={
+        <Button
+          label={t(products.length > 0 ? 'orders.short.saveAndAccept' : 'orders.actions.accept')}
+          progress={save.busy ? save : accept}
+          onPress={submit}
+        />
+      }
     >
+      {products.length === 0 && <Notice tone="success" message={t('orders.short.covered')} />}
       {products.map((short, index) => (
         <CountFields key={short.productId} control={form.control} short={short} autoFocus={index === 0} onSubmit={() => void submit()} />
       ))}

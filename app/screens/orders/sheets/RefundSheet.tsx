@@ -1,4 +1,3 @@
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
