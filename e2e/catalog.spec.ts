@@ -166,7 +166,7 @@ test('the stock history leads to the order behind a change', async ({ page, shop
   await button(page, 'Stock history').click();
   await expect(page.getByText('Opening stock')).toBeVisible();
   await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1, restock: false }] });
-  await expect(button(page, /refunded/)).toContainText('1 written off');
+  await expect(button(page, /Taken off order/)).toContainText('1 written off');
   await expect(button(page, /accepted/)).toContainText('−37 in stock');
   await button(page, /accepted/).click();
   await expect(page).toHaveURL(new RegExp(`/orders/${order.id}$`));

@@ -65,8 +65,9 @@ test('correcting the count accepts the order, unless the count has moved meanwhi
   await sheet.getByLabel('Sourdough loaf').fill(' 5 ');
 
   await setStock(shop, loaf, 0);
-  await inSheet('Save and accept').click();
   await expect(sheet).toContainText('Stock says 0');
+  await inSheet('Save and accept').click();
+  await expect(toast).toContainText('The stock count changed');
   expect(await shop.stockOf(loaf)).toBe(0);
 
   await inSheet('Save and accept').click();

@@ -4,8 +4,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
-import { shelfAfter } from '../../screens/pos/useBill';
+import { billNow, shelfAfter } from '../../screens/pos/useBill';
 import format1 from '../../testing/queuedSales.format1.json';
+import savedBy010 from '../../testing/savedTill.0.1.0.json';
 import { localPush } from '../push/localPush';
 import { Unreachable } from '../api/transport';
 import { newTill } from './till';
@@ -21,6 +22,7 @@ function standIn(records = {}) {
   const sold = new Map();
   const replies = {
     'POST /pos/orders': ({ body }) => (sold.has(body.offlineId) || sold.set(body.offlineId, body)) && { id: 'order', ...body },
+    'GET /payments/:ref': () => server.payment,
     'POST /orders/:id/customer': ({ body }) => body,
     'POST /stores/:id/till': ({ body }) => ({
       ...{ items: [{ ...HONEY, stock: 5 - 2 * sold.size }], coupons: [], giftCards: [], customers: [], changedIds: null, ...records },
@@ -30,6 +32,7 @@ function standIn(records = {}) {
   };
   const server = {
     sold,
+    payment: { status: 'pending' } as object,
     around: (_route, answer, _request) => answer(),
     call: jest.fn(async (route, request) => server.around(route, () => replies[route](request), request)),
   };
@@ -74,6 +77,66 @@ test('sends a queue in format 1, and keeps one that it cannot read', async () =>
     body: { customerId: laterCustomer.id },
   });
   expect(till.queue.state.getState().unreadable).toEqual(['later']);
+});
+
+test('sells offline from the cart, copy and queue that release 0.1.0 saved, and then catches up', async () => {
+  await AsyncStorage.multiSet(Object.entries(savedBy010));
+  const server = standIn();
+  server.around = noAnswer;
+  const till = await startTill(server, JSON.parse(savedBy010['till-copy']).storeId);
+  const { cart, charge, earlierCharges } = till.counter.state.getState();
+  const shelf = shelfAfter(till.catalog.state.getState().copy, till.queue.state.getState().entries);
+  expect(billNow(cart, shelf, { audience: 'both', timeZone: 'UTC' }, Date.parse('2027-02-01'))).toMatchObject({ total: 900, problems: [] });
+  expect([till.stages(), till.shownStock()]).toEqual([['waiting'], 3]);
+  // Its card payment was for two teas, which had been cleared from the cart.
+  expect([charge, earlierCharges]).toMatchObject([null, [{ sale: { total: 1000 } }]]);
+
+  const cursorsSent = [];
+  server.around = (route, answer, { body }) => (route === 'POST /stores/:id/till' && cursorsSent.push(body.since), answer());
+  server.payment = { status: 'paid' };
+  await till.catalog.refresh();
+  await till.queue.sendWaiting();
+  await till.checkCharges();
+  expect(cursorsSent.slice(0, 1)).toEqual([undefined]);
+  expect([...server.sold.values()].map(sale => sale.paymentMethod)).toEqual(['cash', 'card']);
+  expect(till.counter.state.getState()).toMatchObject({ cart, receipt: null, earlierCharges: [] });
+});
+
+describe('an open card payment for two jars', () => {
+  async function charging() {
+    const server = standIn();
+    const till = await startTill(server);
+    till.counter.add(HONEY);
+    till.counter.setQty(HONEY.id, 2);
+    till.counter.state.setState({ charge: { sale: { ...saleOf('card'), paymentMethod: 'card', paymentRef: 'ref' }, checkoutUrl: '' } });
+    const answer = async payment => {
+      server.payment = payment;
+      await till.checkCharges();
+      return { ...till.counter.state.getState(), sold: [...server.sold.keys()] };
+    };
+    return { counter: till.counter, answer };
+  }
+  const ended = { charge: null, earlierCharges: [] };
+
+  test.each([null, 'completed-from-orders'])('takes only its own jars from a cart that grew, with order %s', async orderId => {
+    const { counter, answer } = await charging();
+    counter.add(HONEY);
+    const expected = { ...ended, cart: { lines: [{ qty: 1 }] }, receipt: { sale: { offlineId: 'card' } } };
+    expect(await answer({ status: 'paid', orderId })).toMatchObject(expected);
+  });
+
+  test.each([
+    [{ status: 'paid' }, ['card']],
+    [{ status: 'paid', orderId: 'completed-from-orders' }, ['card']],
+    [{ status: 'paid', refundStatus: 'done' }, []],
+    [{ status: 'failed' }, []],
+  ])('never touches a cart that lost one of them, when it ends as %j', async (payment, sold) => {
+    const { counter, answer } = await charging();
+    counter.setQty(HONEY.id, 1);
+    counter.add(HONEY);
+    expect(await answer({ status: 'pending' })).toMatchObject({ charge: null, earlierCharges: [{}] });
+    expect(await answer(payment)).toMatchObject({ ...ended, sold, cart: { lines: [{ qty: 2 }] }, receipt: null, chargeEnd: null });
+  });
 });
 
 test("leaves another store's queue alone", async () => {

@@ -26,6 +26,15 @@ export async function addProduct(world: World, shop: ModelShop) {
   shop.products.push({ id, ...fields });
 }
 
+function receiveOrWaste(world: World, shop: ModelShop, product) {
+  const [cause, qty] = [world.dice.pick(['received', 'wasted']), world.dice.between(1, 60)];
+  return world.attempt(shop.seller, `${shop.path}/products/${product.id}/stock`, { cause, qty }, () => {
+    need(!product.madeToOrder, 'wrong_status');
+    need(cause === 'received' || qty <= product.stock, 'short_stock');
+    product.stock += cause === 'received' ? qty : -qty;
+  });
+}
+
 export async function editProduct(world: World, shop: ModelShop) {
   const { dice } = world;
   const product = dice.recent(shop.products, 8);
@@ -36,6 +45,7 @@ export async function editProduct(world: World, shop: ModelShop) {
     await addProduct(world, shop);
     return world.must(shop.seller, 'DELETE', path);
   }
+  if (dice.chance(0.25)) return receiveOrWaste(world, shop, product);
   const edit = dice.chance(0.7)
     ? { stock: dice.between(0, 200) }
     : dice.pick([{ price: somePrice(world) }, { madeToOrder: dice.chance(0.3) }]);

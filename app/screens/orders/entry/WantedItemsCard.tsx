@@ -7,6 +7,8 @@ import { Card } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
+import { TapShield } from '../../../components/TapShield';
+import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { NewOrder } from './useNewOrder';
 import { SPACE } from '../../../utils/theme';
 import { WantedRow } from './WantedRow';
@@ -22,23 +24,28 @@ export function WantedItemsCard({ order: { cart, setQty, linesError }, onAdd }: 
   const short = cart.lines.some(line => line.qty > supplyOf(line.product));
   const hint = linesError ?? (!onAdd && cart.lines.length === 0 && t('newOrder.tapToAdd'));
 
+  // Removing a row moves the next one's minus under the finger.
+  const hasShifted = useTapPause(cart.lines.length);
+
   return (
-    <Card rows title={t('newOrder.items')} testID="wanted-items">
-      {cart.lines.map(line => (
-        <WantedRow key={line.product.id} line={line} onQty={qty => setQty(line.product, qty)} />
-      ))}
-      {!!(short || hint || onAdd) && (
-        <Stack style={styles.foot}>
-          {short && <Notice tone="warning" message={t('newOrder.shortHint')} />}
-          {onAdd && <Button kind="secondary" icon="add" label={t('newOrder.addProducts')} onPress={onAdd} />}
-          {!!hint && (
-            <Copy variant="small" color={linesError ? 'danger' : 'muted'}>
-              {hint}
-            </Copy>
-          )}
-        </Stack>
-      )}
-    </Card>
+    <TapShield up={hasShifted}>
+      <Card rows title={t('newOrder.items')} testID="wanted-items">
+        {cart.lines.map(line => (
+          <WantedRow key={line.product.id} line={line} onQty={qty => setQty(line.product, qty)} />
+        ))}
+        {!!(short || hint || onAdd) && (
+          <Stack style={styles.foot}>
+            {short && <Notice tone="warning" message={t('newOrder.shortHint')} />}
+            {onAdd && <Button kind="secondary" icon="add" label={t('newOrder.addProducts')} onPress={onAdd} />}
+            {!!hint && (
+              <Copy variant="small" color={linesError ? 'danger' : 'muted'}>
+                {hint}
+              </Copy>
+            )}
+          </Stack>
+        )}
+      </Card>
+    </TapShield>
   );
 }
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -62,17 +62,31 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
   const accept = useAccept(props);
   const products = shortProducts(order);
 
-  const submit = form.handleSubmit(async counts => {
+  // A count replaces the figure that was shown when it was typed, so that a sale since then is noticed.
+  const replaced = useRef(new Map<string, number>());
+  const typed = useWatch({ control: form.control });
+  useEffect(() => {
+    for (const { productId, available } of products) {
+      if (typeof typed[productId]?.count !== 'number') replaced.current.set(productId, available);
+    }
+  });
+
+  async function saveCounts(counts: Counts): Promise<unknown> {
     for (const { productId, available } of products) {
       const { count, heldInCount } = counts[productId] ?? {};
       const stock = stockFromCount(count ?? available, heldInCount);
       if (stock === available) continue;
-      const outcome = await save.run({ params: { productId }, body: { stock, expectedStock: available } });
+      const outcome = await save.run({
+        params: { productId },
+        body: { stock, expectedStock: replaced.current.get(productId) ?? available },
+      });
+      replaced.current.delete(productId);
       if (outcome.ok) continue;
       return outcome.error && reload(order.id);
     }
-    await accept.run(order, readyBy);
-  });
+    return accept.run(order, readyBy);
+  }
+  const submit = (): void => void form.handleSubmit(saveCounts)();
 
   return (
     <ActionSheet
@@ -89,7 +103,7 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
     >
       {products.length === 0 && <Notice tone="success" message={t('orders.short.covered')} />}
       {products.map((short, index) => (
-        <CountFields key={short.productId} control={form.control} short={short} autoFocus={index === 0} onSubmit={() => void submit()} />
+        <CountFields key={short.productId} control={form.control} short={short} autoFocus={index === 0} onSubmit={submit} />
       ))}
     </ActionSheet>
   );
