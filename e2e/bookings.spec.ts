@@ -69,13 +69,14 @@ for (const [action, status, confirmed] of [
   ['Decline', 'declined', false],
   ['Mark no-show', 'no_show', true],
   ['Mark completed', 'completed', true],
+  ['Cancel booking', 'cancelled', true],
 ] as const) {
   test(`${action} asks first`, async ({ page, shop, open }) => {
     const { book, request, reload } = await offerService(shop);
     const booking = await (confirmed ? book : request)(at('10:00'));
     await open(`bookings/${booking.id}`);
     await button(page, action).click();
-    await expect(page.getByRole('dialog')).toBeVisible();
+    await expect(page.getByRole('dialog')).toContainText(action.startsWith('Mark') ? 'has not started yet' : 'cannot be undone');
     expect((await reload(booking)).status).toBe(booking.status);
     await button(page.getByRole('dialog'), action).click();
     await expect(button(page, action)).toHaveCount(0);
@@ -94,6 +95,27 @@ test('a booking is charged at the POS once, and then leads to its sale', async (
   await expect(button(page, 'Charge at the POS')).toHaveCount(0);
   await page.getByText('Open the sale').click();
   await expect(page.getByRole('heading', { name: 'Order #1001' })).toBeVisible();
+});
+
+test('a booking is charged at its own price after its service is gone, and is free again once refunded @tablet', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const { book, path, reload } = await offerService(shop, { price: 3000 });
+  const booking = await book(at('10:00'));
+  await shop.seller.patch(path, { price: 4500 });
+  await shop.seller.delete(path);
+  await open(`bookings/${booking.id}`);
+  await expect(summary(page)).toContainText('$30.00');
+  await button(page, 'Charge at the POS').click();
+  await tillOn(page).sellForCash();
+
+  await open(`bookings/${booking.id}`);
+  await expect(page.getByText('Refund it first to cancel')).toBeVisible();
+  expect(await shop.act({ id: (await reload(booking)).orderId }, 'refund')).toMatchObject({ total: 3000 });
+  await expect(button(page, 'Cancel booking')).toBeVisible();
+  await expect(button(page, 'Charge at the POS')).toBeVisible();
 });
 
 test('a booking that the buyer cancels loses its buttons at once', async ({ page, shop, open }) => {

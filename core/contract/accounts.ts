@@ -18,8 +18,10 @@ const signIn = z.object({
 const deletion = z.object({
   blocked: z.boolean(),
   openOrders: z.int(),
+  bookingsToCome: z.int().describe('Confirmed bookings that have not ended'),
   unfinishedRefunds: z.int().describe('Pending or failed refunds, and card payments that have no sale'),
   giftValueOwed: z.int().describe('Still on gift cards that are not void. It does not block deletion'),
+  customersOwe: z.int().describe('Still due on fulfilled orders. It does not block deletion'),
 });
 
 export const accountEndpoints = {

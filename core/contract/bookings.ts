@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, listQuery, pageOf, recordId, timestamp, type EndpointTable } from './common';
+import { amount, instant, listQuery, pageOf, recordId, timestamp, type EndpointTable } from './common';
 import { contact, namesCustomer } from './customers';
 
 // The end of a booking must still have a four-digit year.
@@ -15,21 +15,28 @@ const buyerBookingRecord = z
     start: timestamp,
     end: timestamp,
     status: z.enum(['pending', 'confirmed', 'declined', 'completed', 'no_show', 'cancelled']),
-    orderId: z.string().nullable().describe('The sale that paid for it'),
+    price: amount.describe("The service's price when it was booked"),
+    orderId: z.string().nullable().describe('The sale that paid for it, until that is refunded'),
+    cancelledBy: z.enum(['buyer', 'seller']).nullable(),
     expiresAt: timestamp.nullable().describe('When a pending booking lapses, or when a declined one did'),
     createdAt: timestamp,
   })
   .meta({ id: 'BuyerBooking' });
 
 const bookingRecord = buyerBookingRecord
-  .extend({ customerName: z.string(), customerPhone: z.string().nullable(), customerEmail: z.string().nullable() })
+  .extend({
+    customerName: z.string(),
+    customerPhone: z.string().nullable(),
+    customerEmail: z.string().nullable(),
+    mailFailed: z.boolean().describe('The latest mail to its customer was given up'),
+  })
   .meta({ id: 'Booking' });
 
 const onBooking = { access: 'owner', response: bookingRecord } as const;
 
 export const bookingEndpoints = {
   'POST /buyer/bookings': {
-    summary: 'Ask for a booking. It holds no place until the seller confirms it, and lapses after 24 hours',
+    summary: 'Ask for a booking. It holds no place until the seller confirms it, and lapses after 24 hours or at its start',
     access: 'account',
     body: z.object({ storeId: recordId, serviceId: recordId, start, customer: contact }),
     status: 201,
@@ -58,6 +65,7 @@ export const bookingEndpoints = {
 
   'POST /bookings/:id/confirm': { ...onBooking, summary: 'Confirm a pending booking' },
   'POST /bookings/:id/decline': { ...onBooking, summary: 'Decline a pending booking' },
+  'POST /bookings/:id/cancel': { ...onBooking, summary: 'Cancel a pending or confirmed booking. If it was charged, refund its sale first' },
   'POST /bookings/:id/complete': { ...onBooking, summary: 'Mark a confirmed booking completed' },
   'POST /bookings/:id/no-show': { ...onBooking, summary: 'Mark a confirmed booking as a no-show' },
   'POST /bookings/:id/reschedule': { ...onBooking, summary: 'Move a booking. It keeps its status and length', body: z.object({ start }) },

@@ -15,6 +15,7 @@ import { addDataSafety } from './migrations/0011-data-safety';
 import { addOrderTimes } from './migrations/0012-order-times';
 import { addAlertsAndTakings } from './migrations/0014-alerts-and-takings';
 import { guardSignInsAndOutbox } from './migrations/0015-sign-ins-and-outbox';
+import { addBookingPrices } from './migrations/0016-booking-prices';
 import { createRuns } from './migrations/0017-runs';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
 
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0012-order-times': addOrderTimes,
   '0014-alerts-and-takings': addAlertsAndTakings,
   '0015-sign-ins-and-outbox': guardSignInsAndOutbox,
+  '0016-booking-prices': addBookingPrices,
   '0017-runs': createRuns,
   '0018-stock-and-pause': addStockAndPause,
 };

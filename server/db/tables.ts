@@ -147,5 +147,5 @@ export interface Tables {
   deliveryQuotes: { id: string; storeId: string; orderId: string; orderVersion: number; quote: number; trip: string; expiresAt: string };
 
   /** `startKey` is the start and then the id, which orders a list. `buyerId` is null for a booking that the seller made. */
-  bookings: Omit<BuyerBooking, 'serviceName'> & { startKey: string; buyerId: string | null };
+  bookings: Omit<BuyerBooking, 'serviceName'> & { startKey: string; buyerId: string | null; mailFailed: number };
 }

@@ -1,5 +1,5 @@
 import { mailWaitingOrders } from './alerts/waitingMail';
-import { expireBooking } from './bookings/actions';
+import { expireBooking, sendBookingMail } from './bookings/actions';
 import { sendOwnerMail } from './mail/sending';
 import { sendOrderMail } from './orders/mailJob';
 import { expireUnpaidOrder } from './payments/outcomes';
@@ -8,6 +8,7 @@ import { removeUnusedPhoto } from './photos/actions';
 import type { JobHandlers } from '../store/outbox/jobs';
 
 export const JOB_HANDLERS: JobHandlers = {
+  bookingMail: sendBookingMail,
   cardExpiry: expireUnpaidOrder,
   cardRefund: sendCardRefund,
   expireBooking,

@@ -6,7 +6,7 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 export type NumericProps<T extends FieldValues> = FieldProps<T> &
   Omit<InputBoxProps, 'value' | 'ref' | 'onChangeText'> & {
     /** Returns what is wrong with the number, if anything. */
-    check?: (value: number) => string | undefined;
+    check?: (value: number, typed: string) => string | undefined;
   };
 
 interface Notation {
@@ -35,7 +35,7 @@ export function NumericField<T extends FieldValues>(props: NumericProps<T> & Not
     const text = textOf(value, lastTyped.current);
     if (optional && (value ?? null) === null) return undefined;
     const reading = read(text);
-    return typeof reading === 'string' ? reading : check?.(reading);
+    return typeof reading === 'string' ? reading : check?.(reading, text);
   };
   const { field, fieldState } = useController({ control, name, rules: { validate } });
 

@@ -34,6 +34,6 @@ export const alerts = {
   newOrderMail: 'E-mail me each new order',
   newOrderMailHint: 'As soon as it is placed.',
   buyerMail: 'E-mail buyers',
-  buyerMailHint: 'When their order is accepted, ready or refunded.',
+  buyerMailHint: 'When their order or booking is answered, changed or refunded.',
   noMail: 'This server has no mail set up, so no e-mail is sent.',
 } as const;

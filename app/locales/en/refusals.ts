@@ -15,5 +15,4 @@ export const refusals = {
   payment_used: 'That card payment already has a sale or a refund.',
   quote_expired: 'That quote has expired. Get a new one.',
   slot_full: 'That time is fully booked.',
-  outside_hours: 'That time is outside the service’s hours.',
 } as const satisfies Partial<Record<RefusalCode, string>>;

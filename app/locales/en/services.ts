@@ -24,7 +24,9 @@ export const services = {
     remove: 'Remove hours {{number}}',
     noDays: 'Choose at least one day.',
     notATime: 'Enter a time, such as 9, 9:30 or 5pm.',
-    backwards: 'End after the start. For the afternoon, type 5pm or 17:00.',
+    noLength: 'End after the start. For a whole day, type 0:00 to 24:00.',
+    whichHalf: 'For the afternoon, type 5pm or 17:00. For the next morning, type 5am.',
+    nextDay: '{{time}} the next day',
     tooShort: 'That is too short for {{minutes}} minutes.',
   },
 

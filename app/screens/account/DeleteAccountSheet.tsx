@@ -10,7 +10,7 @@ import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
 
-const BLOCKERS = ['openOrders', 'unfinishedRefunds', 'queuedSales'] as const;
+const BLOCKERS = ['openOrders', 'bookingsToCome', 'unfinishedRefunds', 'queuedSales'] as const;
 
 interface Props {
   queuedSales: number;
@@ -30,7 +30,7 @@ export function DeleteAccountSheet({ queuedSales, money, onClose }: Props): Reac
     },
   });
 
-  const counts = { openOrders: 0, unfinishedRefunds: 0, ...standing.data, queuedSales };
+  const counts = { openOrders: 0, bookingsToCome: 0, unfinishedRefunds: 0, ...standing.data, queuedSales };
   const blockers = BLOCKERS.filter(name => counts[name] > 0).map(name => t(`settings.${name}`, { count: counts[name] }));
   const isAllowed = standing.data?.blocked === false && queuedSales === 0;
 
@@ -44,9 +44,10 @@ export function DeleteAccountSheet({ queuedSales, money, onClose }: Props): Reac
     >
       <Copy>{t('settings.deleteWarning')}</Copy>
       <AwaitRead read={standing}>
-        {({ giftValueOwed }) => (
+        {({ giftValueOwed, customersOwe }) => (
           <>
             {!isAllowed && <Notice tone="danger" title={t('settings.notYet')} message={blockers.join('\n')} />}
+            {customersOwe > 0 && <Notice tone="warning" message={t('settings.customersOwe', { amount: money(customersOwe) })} />}
             {giftValueOwed > 0 && <Notice tone="warning" message={t('settings.giftValueOwed', { amount: money(giftValueOwed) })} />}
           </>
         )}

@@ -14,11 +14,13 @@ import { useTapPause } from '../../hooks/ui/useTapPause';
 import { SPACE } from '../../utils/theme';
 
 /** The first one that a booking allows is its main action. */
-const STEPS = ['confirm', 'complete', 'charge', 'reschedule', 'decline', 'noShow'] as const;
+const STEPS = ['confirm', 'complete', 'charge', 'reschedule', 'decline', 'noShow', 'cancel'] as const;
 
 type Step = (typeof STEPS)[number];
 
-export const stepsFor = (booking: ShopBooking): Step[] => STEPS.filter(step => bookingAllows(booking, step));
+/** A request is declined, not also cancelled. */
+export const stepsFor = (booking: ShopBooking): Step[] =>
+  STEPS.filter(step => bookingAllows(booking, step) && !(step === 'cancel' && bookingAllows(booking, 'decline')));
 
 interface Props {
   booking: ShopBooking;
@@ -29,25 +31,29 @@ interface Props {
 export function BookingActions({ booking, onReschedule, onBlocked }: Props): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const [asking, setAsking] = useState<'decline' | 'complete' | 'noShow'>();
+  const [asking, setAsking] = useState<'decline' | 'complete' | 'noShow' | 'cancel'>();
   const paused = useTapPause(booking.status);
   const writes = {
     confirm: useBookingStep(booking, 'confirm', { onBlocked }),
     decline: useBookingStep(booking, 'decline'),
     complete: useBookingStep(booking, 'complete'),
     noShow: useBookingStep(booking, 'noShow'),
+    cancel: useBookingStep(booking, 'cancel'),
   };
+  const isEarly = (): boolean => Date.parse(booking.start) > Date.now();
   const buttons: Record<Step, Omit<ComponentProps<typeof Button>, 'label'>> = {
     confirm: { progress: writes.confirm, onPress: writes.confirm.run },
     complete: {
       progress: writes.complete,
-      onPress: () => (Date.parse(booking.start) > Date.now() ? setAsking('complete') : writes.complete.run()),
+      onPress: () => (isEarly() ? setAsking('complete') : writes.complete.run()),
     },
     charge: { onPress: () => navigate('Tabs', { screen: 'Pos', params: { bookingId: booking.id } }, { pop: true }) },
     reschedule: { onPress: onReschedule },
     decline: { onPress: () => setAsking('decline') },
     noShow: { onPress: () => setAsking('noShow') },
+    cancel: { onPress: () => setAsking('cancel') },
   };
+  const question = asking === 'noShow' && isEarly() ? 'earlyNoShow' : asking;
   const [main, ...others] = stepsFor(booking);
 
   return (
@@ -60,12 +66,13 @@ export function BookingActions({ booking, onReschedule, onBlocked }: Props): Rea
         </Stack>
       )}
       {main && <Button kind={main === 'charge' ? 'pay' : 'primary'} label={t(`bookings.steps.${main}`)} {...buttons[main]} />}
-      {asking && (
+      {asking && question && (
         <ConfirmDialog
           visible={bookingAllows(booking, asking)}
-          title={t(`bookings.ask.${asking}.title`)}
-          message={t(`bookings.ask.${asking}.message`)}
+          title={t(`bookings.ask.${question}.title`)}
+          message={t(`bookings.ask.${question}.message`)}
           confirmLabel={t(`bookings.steps.${asking}`)}
+          cancelLabel={asking === 'cancel' ? t('bookings.keep') : undefined}
           kind={asking === 'complete' ? 'primary' : 'danger'}
           progress={writes[asking]}
           onConfirm={() => writes[asking].run()}

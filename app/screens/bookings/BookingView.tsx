@@ -20,11 +20,11 @@ import { RescheduleSheet } from './RescheduleSheet';
 export function BookingView({ booking }: { booking: ShopBooking }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { date, time, dateTime } = useFormats();
+  const { date, time, dateTime, money } = useFormats();
   const [moving, setMoving] = useState(false);
   const [blocked, setBlocked] = useState<{ start: string; reason: string }>();
   const isPinned = !useLargeText();
-  const { status, start, expiresAt, orderId, customerId } = booking;
+  const { status, start, expiresAt, orderId, customerId, price, cancelledBy } = booking;
 
   const onBlocked = (refusal: Refusal): boolean => {
     setBlocked({ start, reason: failureReason(refusal) });
@@ -46,11 +46,13 @@ export function BookingView({ booking }: { booking: ShopBooking }): ReactElement
         <Copy role="heading" variant="title">
           {booking.serviceName}
         </Copy>
-        <Copy color="muted">{date(start)}</Copy>
+        {/* A copy that release 0.1.0 saved has no price until it is read again. */}
+        <Copy color="muted">{[date(start), price >= 0 && money(price)].filter(Boolean).join(' · ')}</Copy>
         <Copy variant="figure">{t('bookings.span', { start: time(start), end: time(booking.end) })}</Copy>
         {status === 'pending' && !!expiresAt && <Notice icon="schedule" message={t('bookings.answerBy', { time: dateTime(expiresAt) })} />}
         {status === 'declined' && !!expiresAt && <Notice tone="neutral" message={t('bookings.expired')} />}
-        {status === 'cancelled' && <Notice tone="neutral" message={t('bookings.cancelledByBuyer')} />}
+        {!!cancelledBy && <Notice tone="neutral" message={t(`bookings.cancelledBy.${cancelledBy}`)} />}
+        {booking.mailFailed && <Notice tone="warning" message={t('bookings.mailFailed')} />}
       </Card>
       <Card rows>
         <ListRow
@@ -64,7 +66,7 @@ export function BookingView({ booking }: { booking: ShopBooking }): ReactElement
             icon="receipt-long"
             tone="success"
             title={t('bookings.charged')}
-            subtitle={t('bookings.openSale')}
+            subtitle={t(status === 'confirmed' ? 'bookings.refundToCancel' : 'bookings.openSale')}
             onPress={() => navigate('OrderDetail', { orderId })}
           />
         )}

@@ -21,12 +21,15 @@ interface Props {
   onChange: (start: string | undefined) => void;
 }
 
+const weekdaysOf = ({ weekday, start, end }: WeeklyHours): number[] =>
+  end < start && end !== '00:00' ? [weekday, (weekday + 1) % 7] : [weekday];
+
 /** A day, and then one of the times that are free on it. */
 export function TimeChooser({ serviceId, slots, moving, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { calendar } = useFormats();
   const { today } = useStoreDay();
-  const isOpen = (day: string): boolean => slots?.some(slot => slot.weekday === new Date(day).getUTCDay()) ?? true;
+  const isOpen = (day: string): boolean => slots?.some(slot => weekdaysOf(slot).includes(new Date(day).getUTCDay())) ?? true;
   const [day, setDay] = useState(() => (moving && moving.day >= today ? moving.day : (weekFrom(today).find(isOpen) ?? today)));
   const read = useRead('GET /stores/:id/services/:serviceId/free-times', {
     params: { serviceId },

@@ -9,6 +9,7 @@ import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 const ROUTES = {
   confirm: 'POST /bookings/:id/confirm',
   decline: 'POST /bookings/:id/decline',
+  cancel: 'POST /bookings/:id/cancel',
   complete: 'POST /bookings/:id/complete',
   noShow: 'POST /bookings/:id/no-show',
   reschedule: 'POST /bookings/:id/reschedule',

@@ -16,9 +16,9 @@ export function BookingHandover({ bookingId, onEnd }: { bookingId: string; onEnd
 
   function fillCart(): void {
     if (!booking) return;
-    const { serviceId, serviceName, customerId, customerName } = booking;
+    const { serviceId, serviceName, customerId, customerName, price } = booking;
     const lines = [{ id: serviceId, name: serviceName, qty: 1 }];
-    counter.edit({ ...EMPTY_CART, lines, customer: { id: customerId, name: customerName }, booking: { id: bookingId, serviceId } });
+    counter.edit({ ...EMPTY_CART, lines, customer: { id: customerId, name: customerName }, booking: { id: bookingId, serviceId, price } });
     onEnd();
   }
   const arrive = useEffectEvent(() => {
@@ -27,7 +27,7 @@ export function BookingHandover({ bookingId, onEnd }: { bookingId: string; onEnd
     if (!booking || isCharged) {
       showToast({ tone: 'danger', title: booking ? t('refusals.booking_charged') : failureReason(error) });
       onEnd();
-    } else if (cart.booking?.id === bookingId) onEnd();
+    } else if (cart.booking?.id === bookingId && cart.booking.price === booking.price) onEnd();
     else if (cart.lines.length > 0) setAsking(true);
     else fillCart();
   });

@@ -15,6 +15,8 @@ import { addDays } from '../../utils/days';
 import { SPACE } from '../../utils/theme';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+const DAY = 24 * 60;
+const BARE_HOUR = /^[1-9]([:.,h]\d\d)?$/;
 const A_SUNDAY = '2023-01-01';
 
 interface Props {
@@ -39,10 +41,13 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
     return time ? minutesIntoDay(time) : t('services.hours.notATime');
   };
   const understood = (minutes: number | null): string | undefined => (Number.isFinite(minutes) ? timeOfDay(Number(minutes)) : undefined);
-  const checkEnd = (closes: number): string | undefined => {
-    const length = closes - (getValues(`hours.${index}.start`) ?? NaN);
+  const checkEnd = (closes: number, typed: string): string | undefined => {
+    const opens = getValues(`hours.${index}.start`) ?? NaN;
     const minutes = getValues('durationMin') ?? 0;
-    if (length <= 0) return t('services.hours.backwards');
+    if (closes === opens) return t('services.hours.noLength');
+    // "9 to 5" means the afternoon far more often than the next morning, so it is never guessed.
+    if (closes < opens && opens < closes + DAY / 2 && BARE_HOUR.test(typed.trim())) return t('services.hours.whichHalf');
+    const length = closes - opens + (closes < opens ? DAY : 0);
     return length < minutes ? t('services.hours.tooShort', { minutes }) : undefined;
   };
   const timeField = { control, write: clockTimeAt, autoCapitalize: 'none', autoCorrect: false, selectTextOnFocus: true } as const;
@@ -76,7 +81,7 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
             {...timeField}
             name={`hours.${index}.end`}
             label={t('services.hours.until')}
-            hint={understood(end)}
+            hint={(end ?? NaN) < (start ?? NaN) ? t('services.hours.nextDay', { time: timeOfDay(Number(end)) }) : understood(end)}
             read={minutesBy(readClosingTime)}
             check={checkEnd}
           />

@@ -61,3 +61,19 @@ test('free starts leave out the past and what is taken, and add the moment that 
   const starts = freeStarts(service, [periodFrom(at(60), 30)], { day: '2027-01-10', zone: 'UTC', now: at(1) });
   expect(starts).toEqual([15, 100, 105, 120].map(at));
 });
+
+test.each([
+  ['one slot that ends the next day', sundays('20:00', '02:00')],
+  ['two slots that meet at midnight', [...sundays('20:00', '24:00'), { weekday: 1, start: '00:00', end: '02:00' }]],
+])('hours past midnight can be booked as %s, and each start is offered on its own day', (_how, slots) => {
+  const starts = ['10T19:45', '10T23:30', '11T01:00', '11T01:01', '10T01:00', '11T20:00'];
+  expect(starts.map(start => fits(slots, `2027-01-${start}+09:00`, 60, 'Asia/Tokyo'))).toEqual([false, true, true, false, false, false]);
+  const offered = day => freeStarts({ capacity: 1, bufferMin: 0, durationMin: 60, slots }, [], { day, zone: 'UTC', now: at(0) });
+  expect([offered('2027-01-10').at(0), offered('2027-01-10').at(-1)]).toEqual([20 * 60, 23 * 60 + 45].map(at));
+  expect(offered('2027-01-11')).toEqual([0, 15, 30, 45, 60].map(minutes => at(24 * 60 + minutes)));
+});
+
+test('a booking may span slots that touch, and never a break', () => {
+  expect(fits([...sundays('12:00', '17:00'), ...sundays('09:00', '12:00')], '2027-01-10T11:30Z', 60, 'UTC')).toBe(true);
+  expect(fits([...sundays('09:00', '12:00'), ...sundays('12:01', '17:00')], '2027-01-10T11:30Z', 60, 'UTC')).toBe(false);
+});

@@ -12,6 +12,7 @@ type Terms = Pick<ShopService, 'capacity' | 'bufferMin'>;
 type Span = [from: number, to: number];
 
 const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
 const OFFER_EVERY = 15 * MINUTE;
 
 const isoOf = (milliseconds: number): string => new Date(milliseconds).toISOString();
@@ -20,22 +21,32 @@ const spanOf = ({ start, end }: Period, bufferMin = 0): Span => [Date.parse(star
 export const periodFrom = (start: string, minutes: number): Period => ({ start, end: isoOf(Date.parse(start) + minutes * MINUTE) });
 export const minutesOf = ({ start, end }: Period): number => (Date.parse(end) - Date.parse(start)) / MINUTE;
 
-/** When a day's slots open and close. Where the clocks go back and a time comes twice, a slot takes in both. */
-function openSpans(slots: readonly WeeklyHours[], day: string, zone: string): Span[] {
-  const weekday = new Date(day).getUTCDay();
-  const instantsAt = (time: string): number[] =>
-    DateTime.fromISO(`${day}T${time}`, { zone })
+const dayAfter = (day: string, days: number): string => isoOf(Date.parse(day) + days * DAY).slice(0, 10);
+
+/**
+ * When the slots of a day and of its two neighbours open and close, in order. One that ends before it starts runs past midnight.
+ * Where the clocks go back and a time comes twice, a slot takes in both.
+ */
+function slotSpans(slots: readonly WeeklyHours[], day: string, zone: string): Span[] {
+  const instantsAt = (date: string, time: string): number[] =>
+    DateTime.fromISO(`${date}T${time}`, { zone })
       .getPossibleOffsets()
       .map(reading => reading.toMillis());
-  return slots
-    .filter(slot => slot.weekday === weekday)
-    .map(slot => [Math.min(...instantsAt(slot.start)), Math.max(...instantsAt(slot.end))]);
+  const spansOn = (date: string): Span[] =>
+    slots
+      .filter(slot => slot.weekday === new Date(date).getUTCDay())
+      .map(({ start, end }) => [Math.min(...instantsAt(date, start)), Math.max(...instantsAt(dayAfter(date, Number(end < start)), end))]);
+  return [-1, 0, 1].flatMap(days => spansOn(dayAfter(day, days))).sort(([a], [b]) => a - b);
 }
 
-/** Whether a booking lies inside one weekly slot, by the store's clock. Its buffer may run past the slot. */
+/** Slots that touch or overlap are one stretch of open time. */
+function isOpenThroughout(spans: Span[], [from, to]: Span): boolean {
+  return spans.reduce((openUntil, [opens, closes]) => (opens <= openUntil ? Math.max(openUntil, closes) : openUntil), from) >= to;
+}
+
+/** Whether a booking lies inside the weekly slots, by the store's clock. Its buffer may run past them. */
 export function fitsSlot(slots: readonly WeeklyHours[], booking: Period, zone: string): boolean {
-  const [from, to] = spanOf(booking);
-  return openSpans(slots, storeDay(booking.start, zone), zone).some(([opens, closes]) => opens <= from && to <= closes);
+  return isOpenThroughout(slotSpans(slots, storeDay(booking.start, zone), zone), spanOf(booking));
 }
 
 function firstExcess(spans: Span[], most: number): number | null {
@@ -74,12 +85,11 @@ export function freeStarts(
 ): string[] {
   const length = service.durationMin * MINUTE;
   const freedAt = held.map(booking => spanOf(booking, service.bufferMin)[1]);
-  const starts = new Set<number>();
-  for (const [opens, closes] of openSpans(service.slots, day, zone)) {
-    for (let at = opens; at + length <= closes; at += OFFER_EVERY) starts.add(at);
-    for (const at of freedAt) if (opens <= at && at + length <= closes) starts.add(at);
-  }
+  const spans = slotSpans(service.slots, day, zone);
+  const starts = new Set(freedAt);
+  for (const [opens, closes] of spans) for (let at = opens; at < closes; at += OFFER_EVERY) starts.add(at);
   return [...starts]
+    .filter(at => isOpenThroughout(spans, [at, at + length]) && storeDay(isoOf(at), zone) === day)
     .sort((a, b) => a - b)
     .map(isoOf)
     .filter(start => start >= now && hasRoom(service, held, periodFrom(start, service.durationMin)));

@@ -18,7 +18,7 @@ const TABLE = {
   complete: { from: ['confirmed'], to: 'completed' },
   noShow: { from: ['confirmed'], to: 'no_show' },
   charge: { from: ['confirmed', 'completed'], onlyUncharged: true },
-  cancelAsBuyer: { from: ['pending', 'confirmed'], to: 'cancelled', onlyUncharged: true },
+  cancel: { from: ['pending', 'confirmed'], to: 'cancelled', onlyUncharged: true },
 } satisfies Record<string, Transition>;
 
 export type BookingStep = keyof typeof TABLE;

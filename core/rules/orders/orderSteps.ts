@@ -1,5 +1,6 @@
 import type { NewAddress } from '../../contract/deliveries';
 import type { AttentionCode, OrderStage, PayMethod, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import { LIMITS } from '../limits';
 import { conflict, invalidField } from '../refusal';
 import { withAddedTaken, withLinesChanged, type LineChanges } from './edits';
 import { changed, withoutFlag, type Moment } from './orderChange';
@@ -128,7 +129,12 @@ export function fulfilOrder(order: ShopOrder, collect: PayMethod | null | undefi
   return changed(settled, { status, delivery, fulfilledAt: moment.now }, { type: 'fulfilled', paymentId, deliveryId }, moment);
 }
 
-export const addNote = (order: ShopOrder, text: string, moment: Moment): ShopOrder => changed(order, {}, { type: 'note', text }, moment);
+export function addNote(order: ShopOrder, text: string, moment: Moment): ShopOrder {
+  if (order.timeline.filter(entry => entry.type === 'note').length >= LIMITS.orderNotes) {
+    throw conflict('too_many_notes', `An order holds ${LIMITS.orderNotes} notes at most.`);
+  }
+  return changed(order, {}, { type: 'note', text }, moment);
+}
 
 /** A failed refund is money still owed, so its flag goes only when the money does. */
 export const canDismiss = (code: AttentionCode): boolean => code !== 'refund_failed';

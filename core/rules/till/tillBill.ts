@@ -12,7 +12,8 @@ export interface TillCart {
   customer: { id: string; name: string } | null;
   couponCode: string | null;
   giftCardCode: string | null;
-  booking: { id: string; serviceId: string } | null;
+  /** A cart that release 0.1.0 saved has no `price`. */
+  booking: { id: string; serviceId: string; price?: number } | null;
 }
 
 /** What a sale takes from the shop. */
@@ -69,6 +70,9 @@ export function billFor(cart: TillCart, shelf: Shelf, audience: ShopStore['audie
   let isWholesale = false;
 
   const lines = cart.lines.flatMap(({ id, name, qty }): DraftLine[] => {
+    // A booking keeps its price, and outlives its service.
+    const bookedAt = id === cart.booking?.serviceId ? cart.booking.price : undefined;
+    if (bookedAt !== undefined) return [{ productId: null, serviceId: id, name, unitPrice: bookedAt, qty }];
     const item = shelf.item(id);
     if (!item) {
       problems.push({ code: 'item_gone', id, name });

@@ -39,9 +39,29 @@ test('open orders block deletion, and gift value that is still owed is named', a
   const order = await shop.place([[await shop.addProduct(), 1]]);
   await shop.addGiftCard(2500);
   await shop.seller.patch(`${shop.path}/gift-cards/${(await shop.addGiftCard(900)).id}`, { status: 'void' });
-  expect(await shop.seller.get('/account/deletion')).toEqual({ blocked: true, openOrders: 1, unfinishedRefunds: 0, giftValueOwed: 2500 });
+  expect(await shop.seller.get('/account/deletion')).toEqual({
+    blocked: true,
+    openOrders: 1,
+    bookingsToCome: 0,
+    unfinishedRefunds: 0,
+    giftValueOwed: 2500,
+    customersOwe: 0,
+  });
   expect(await shop.seller.send('DELETE', '/account')).toMatchObject({ status: 409, body: { code: 'account_in_use' } });
   await shop.act(order, 'reject', { reason: 'Closing down' });
+  expect((await shop.seller.send('DELETE', '/account')).status).toBe(204);
+});
+
+test('a confirmed booking that is to come blocks deletion, and what customers owe is named', async () => {
+  const shop = await tradingShop();
+  const { book, tryTo } = await offerService(shop);
+  const booking = await book(`${daysAhead(2)}T10:00:00Z`);
+  expect(await shop.seller.get('/account/deletion')).toMatchObject({ blocked: true, bookingsToCome: 1, customersOwe: shop.order.due });
+  expect((await shop.seller.send('DELETE', '/account')).body).toMatchObject({
+    code: 'account_in_use',
+    message: expect.stringContaining('to come: 1'),
+  });
+  await tryTo(booking, 'cancel');
   expect((await shop.seller.send('DELETE', '/account')).status).toBe(204);
 });
 

@@ -6,13 +6,14 @@ import { eraseStore } from '../../db/eraseStore';
 import type { Api } from '../../http/api';
 import { lockStore } from '../../store/counters';
 import { writeStore, type StoreTx } from '../../store/storeWriter';
-import { countUnfinished, ordersOfCustomer } from '../orders/queries';
+import { countBookingsToCome } from '../bookings/queries';
+import { countUnfinished, ordersOfCustomer, owedOnFulfilled } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { countUnmatchedPayments } from '../payments/queries';
 
 /** What stands between an account and its deletion. */
-async function deletionOutlook(db: Db, storeId: string | null): Promise<AccountDeletion> {
-  if (!storeId) return { blocked: false, openOrders: 0, unfinishedRefunds: 0, giftValueOwed: 0 };
+async function deletionOutlook(db: Db, storeId: string | null, now: string): Promise<AccountDeletion> {
+  if (!storeId) return { blocked: false, openOrders: 0, bookingsToCome: 0, unfinishedRefunds: 0, giftValueOwed: 0, customersOwe: 0 };
   const { orders: openOrders, refunds } = await countUnfinished({ db, storeId });
   const unfinishedRefunds = refunds + (await countUnmatchedPayments({ db, storeId }));
   const { owed } = await db
@@ -21,15 +22,26 @@ async function deletionOutlook(db: Db, storeId: string | null): Promise<AccountD
     .where('storeId', '=', storeId)
     .where('voided', '=', 0)
     .executeTakeFirstOrThrow();
-  return { blocked: openOrders + unfinishedRefunds > 0, openOrders, unfinishedRefunds, giftValueOwed: owed ?? 0 };
+  const bookingsToCome = await countBookingsToCome({ db, storeId }, now);
+  return {
+    blocked: openOrders + bookingsToCome + unfinishedRefunds > 0,
+    openOrders,
+    bookingsToCome,
+    unfinishedRefunds,
+    giftValueOwed: owed ?? 0,
+    customersOwe: await owedOnFulfilled({ db, storeId }),
+  };
 }
 
-function closeStore({ database }: Backend, storeId: string): Promise<void> {
+function closeStore({ database, now }: Backend, storeId: string): Promise<void> {
   return database.write(async db => {
     await lockStore(db, storeId);
-    const { blocked, openOrders, unfinishedRefunds } = await deletionOutlook(db, storeId);
+    const { blocked, openOrders, bookingsToCome, unfinishedRefunds } = await deletionOutlook(db, storeId, now());
     if (blocked) {
-      throw conflict('account_in_use', `Finish these first. Open orders: ${openOrders}. Unfinished refunds: ${unfinishedRefunds}.`);
+      throw conflict(
+        'account_in_use',
+        `Finish these first. Open orders: ${openOrders}. Bookings to come: ${bookingsToCome}. Unfinished refunds: ${unfinishedRefunds}.`
+      );
     }
     await eraseStore(db, database.dialect, storeId);
   }, storeId);
@@ -64,6 +76,6 @@ async function deleteAccount(backend: Backend, { id, email, storeId }: Account):
 }
 
 export function accountDeletionRoutes({ handle, backend }: Api): void {
-  handle('GET /account/deletion', ({ db, account }) => deletionOutlook(db, account.storeId));
+  handle('GET /account/deletion', ({ db, account }) => deletionOutlook(db, account.storeId, backend.now()));
   handle('DELETE /account', ({ account }) => deleteAccount(backend, account));
 }

@@ -9,6 +9,8 @@ import type { JobHandler } from '../../store/outbox/jobs';
 import { loadBookableService, loadServiceEvenIfDeleted } from '../services/queries';
 import { loadPublishedStore } from '../stores/queries';
 import { writeStore, type StoreTx } from '../../store/storeWriter';
+import { trySending } from '../mail/sending';
+import { queueBookingMail } from './mail';
 import { loadBooking } from './queries';
 import { requireFuture, requireSlot, requireSlotAndRoom } from './schedule';
 import type { Tables } from '../../db/tables';
@@ -16,6 +18,12 @@ import type { Tables } from '../../db/tables';
 type Row = Tables['bookings'];
 
 const TIME_TO_ANSWER = DAY;
+
+/** A request lapses at its start, if that comes before its time to answer is up. */
+function lapseOf(askedAt: string, start: string): string {
+  const deadline = later(askedAt, TIME_TO_ANSWER);
+  return start < deadline ? start : deadline;
+}
 
 const timeColumns = (id: string, period: Period): Pick<Row, 'start' | 'end' | 'startKey'> => ({
   ...period,
@@ -25,22 +33,34 @@ const timeColumns = (id: string, period: Period): Pick<Row, 'start' | 'end' | 's
 async function insertBooking(
   tx: StoreTx,
   period: Period,
-  fields: Pick<Row, 'serviceId' | 'customerId' | 'buyerId' | 'status' | 'expiresAt'>
+  fields: Pick<Row, 'serviceId' | 'customerId' | 'buyerId' | 'status' | 'price' | 'expiresAt'>
 ): Promise<ShopBooking> {
   const id = tx.newId();
   await tx.db
     .insertInto('bookings')
-    .values({ id, storeId: tx.storeId, orderId: null, createdAt: tx.now, ...fields, ...timeColumns(id, period) })
+    .values({
+      id,
+      storeId: tx.storeId,
+      orderId: null,
+      cancelledBy: null,
+      mailFailed: 0,
+      createdAt: tx.now,
+      ...fields,
+      ...timeColumns(id, period),
+    })
     .execute();
   const booking = await loadBooking(tx, id, tx.now);
   tx.emit({ type: 'booking.placed', recordId: id, customerName: booking.customerName, bySeller: fields.buyerId === null });
+  await queueBookingMail(tx, null, booking);
   return booking;
 }
 
-async function updateBooking(tx: StoreTx, id: string, changes: Partial<Row>): Promise<ShopBooking> {
-  await tx.db.updateTable('bookings').set(changes).where('storeId', '=', tx.storeId).where('id', '=', id).execute();
-  tx.emit({ type: 'booking.changed', recordId: id });
-  return loadBooking(tx, id, tx.now);
+async function updateBooking(tx: StoreTx, before: ShopBooking, changes: Partial<Row>): Promise<ShopBooking> {
+  await tx.db.updateTable('bookings').set(changes).where('storeId', '=', tx.storeId).where('id', '=', before.id).execute();
+  tx.emit({ type: 'booking.changed', recordId: before.id });
+  const booking = await loadBooking(tx, before.id, tx.now);
+  await queueBookingMail(tx, before, booking);
+  return booking;
 }
 
 /** A request may name a full slot: it takes no place until it is confirmed, and the seller may move it. */
@@ -51,12 +71,13 @@ export async function requestBooking(tx: StoreTx, buyer: Account, body: BodyOf<'
   requireFuture(tx, period);
   await requireSlot(tx, service, period);
   const customer = await customerForBuyer(tx, buyer, body.customer);
-  const expiresAt = later(tx.now, TIME_TO_ANSWER);
+  const expiresAt = lapseOf(tx.now, period.start);
   const booking = await insertBooking(tx, period, {
     serviceId: service.id,
     customerId: customer.id,
     buyerId: buyer.id,
     status: 'pending',
+    price: service.price,
     expiresAt,
   });
   tx.enqueue('expireBooking', { bookingId: booking.id }, expiresAt);
@@ -69,14 +90,30 @@ export async function bookForCustomer(tx: StoreTx, body: BodyOf<'POST /stores/:i
   const period = periodFrom(body.start, service.durationMin);
   requireFuture(tx, period);
   await requireSlotAndRoom(tx, service, period);
-  return insertBooking(tx, period, { serviceId: service.id, customerId: customer.id, buyerId: null, status: 'confirmed', expiresAt: null });
+  return insertBooking(tx, period, {
+    serviceId: service.id,
+    customerId: customer.id,
+    buyerId: null,
+    status: 'confirmed',
+    price: service.price,
+    expiresAt: null,
+  });
 }
 
-export async function stepBooking(tx: StoreTx, id: string, step: Exclude<BookingStep, 'reschedule' | 'charge'>): Promise<ShopBooking> {
+export async function stepBooking(
+  tx: StoreTx,
+  id: string,
+  step: Exclude<BookingStep, 'reschedule' | 'charge' | 'cancel'>
+): Promise<ShopBooking> {
   const booking = await loadBooking(tx, id, tx.now);
   const status = bookingStatusAfter(booking, step);
   if (step === 'confirm') await requireSlotAndRoom(tx, await loadServiceEvenIfDeleted(tx, booking.serviceId), booking);
-  return updateBooking(tx, id, { status, expiresAt: null });
+  return updateBooking(tx, booking, { status, expiresAt: null });
+}
+
+export async function cancelBooking(tx: StoreTx, id: string, cancelledBy: Row['cancelledBy']): Promise<ShopBooking> {
+  const booking = await loadBooking(tx, id, tx.now);
+  return updateBooking(tx, booking, { status: bookingStatusAfter(booking, 'cancel'), expiresAt: null, cancelledBy });
 }
 
 export async function rescheduleBooking(tx: StoreTx, id: string, start: string): Promise<ShopBooking> {
@@ -85,18 +122,37 @@ export async function rescheduleBooking(tx: StoreTx, id: string, start: string):
   const period = periodFrom(start, minutesOf(booking));
   requireFuture(tx, period);
   await requireSlotAndRoom(tx, await loadServiceEvenIfDeleted(tx, booking.serviceId), { ...period, id });
-  return updateBooking(tx, id, { status, ...timeColumns(id, period) });
+  const expiresAt = status === 'pending' ? lapseOf(booking.createdAt, start) : null;
+  if (expiresAt && expiresAt !== booking.expiresAt) tx.enqueue('expireBooking', { bookingId: id }, expiresAt);
+  return updateBooking(tx, booking, { status, expiresAt, ...timeColumns(id, period) });
 }
 
 /** Ties a booking, in any status, to the sale that paid for it. A booking that is charged twice keeps its first sale. */
 export async function tieBookingToOrder(tx: StoreTx, bookingId: string, orderId: string): Promise<void> {
   const booking = await loadBooking(tx, bookingId, tx.now);
-  if (booking.orderId === null) await updateBooking(tx, bookingId, { orderId });
+  if (booking.orderId === null) await updateBooking(tx, booking, { orderId });
 }
 
-/** Reads work out by themselves that a request has expired. This job saves that status and tells the phones. */
+/** Frees the booking that a sale paid for, to be charged again or cancelled, if `isRefunded` says so of its service. */
+export async function untieBookingFromOrder(tx: StoreTx, orderId: string, isRefunded: (serviceId: string) => boolean): Promise<void> {
+  const tied = await tx.db.selectFrom('bookings').select(['id', 'serviceId']).where('orderId', '=', orderId).executeTakeFirst();
+  if (tied && isRefunded(tied.serviceId)) await updateBooking(tx, await loadBooking(tx, tied.id, tx.now), { orderId: null });
+}
+
+/** Reads work out by themselves that a request has expired. This job saves that status, and tells the phones and the buyer. */
 export const expireBooking: JobHandler<'expireBooking'> = (backend, storeId, { bookingId }) =>
   writeStore(backend, storeId, async tx => {
-    const { status, expiresAt } = await loadBooking(tx, bookingId, tx.now);
-    if (expiresAt !== null) await updateBooking(tx, bookingId, { status });
+    const stored = await tx.db.selectFrom('bookings').select('status').where('id', '=', bookingId).executeTakeFirstOrThrow();
+    const booking = await loadBooking(tx, bookingId, tx.now);
+    if (stored.status !== booking.status) await updateBooking(tx, { ...booking, ...stored }, { status: booking.status });
   });
+
+/** A booking shows whether its latest mail was given up, so that the seller can tell the customer some other way. */
+export const sendBookingMail: JobHandler<'bookingMail'> = async (backend, storeId, { bookingId, mail }, origin) => {
+  const mailFailed = !(await trySending(backend, storeId, mail, origin));
+  const booking = await loadBooking({ db: backend.database.db, storeId }, bookingId, backend.now());
+  if (booking.mailFailed === mailFailed) return;
+  await writeStore(backend, storeId, async tx =>
+    updateBooking(tx, await loadBooking(tx, bookingId, tx.now), { mailFailed: Number(mailFailed) })
+  );
+};

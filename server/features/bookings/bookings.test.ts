@@ -18,7 +18,7 @@ test("a buyer's request reaches the seller's list, summary and feed", async () =
   const booking = await request(`${day}T12:00:00+02:00`, 'Zoë Park');
   expect(booking).toMatchObject({ serviceId: service.id, start: at('10:00'), end: at('11:00'), status: 'pending', orderId: null });
   expect((await shop.seller.get(`${shop.path}/bookings?q=zoe%20brea`)).items).toEqual([
-    { ...booking, customerName: 'Zoë Park', customerPhone: '+1 503 555 0100', customerEmail: shop.buyer.email },
+    { ...booking, customerName: 'Zoë Park', customerPhone: '+1 503 555 0100', customerEmail: shop.buyer.email, mailFailed: false },
   ]);
   expect((await shop.seller.get(`${shop.path}/bookings?q=nobody`)).items).toEqual([]);
   expect(await shop.seller.get(`${shop.path}/summary`)).toMatchObject({ pendingBookings: 1, totalBookings: 1, catalogSize: 1 });

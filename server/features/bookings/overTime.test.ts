@@ -79,3 +79,23 @@ test("upcoming and past part at the store's midnight, and page without gaps", as
   expect(await listed('upcoming')).toEqual(ids.slice(2));
   expect(await listed('past')).toEqual([ids[1], ids[0]]);
 });
+
+test('a request lapses at its start, wherever that is moved, and its buyer is told once', async () => {
+  server.setTime('2031-07-01T08:00:00Z');
+  const shop = await openShop(server);
+  const { request, tryTo } = await offerService(shop);
+  const [missed, moved] = [await request('2031-07-01T09:30:00Z'), await request('2031-07-01T09:30:00Z')];
+  expect(missed.expiresAt).toBe(missed.start);
+  expect((await tryTo(moved, 'reschedule', { start: '2031-07-01T14:00:00Z' })).body.expiresAt).toBe('2031-07-01T14:00:00.000Z');
+  const declines = async () => {
+    await server.runJobs();
+    return server.mails.filter(mail => mail.to === shop.buyer.email && mail.text.includes('did not answer in time'));
+  };
+
+  const seller = await jumpTo('2031-07-01T09:31:00Z', shop);
+  expect((await seller.send('POST', `/bookings/${missed.id}/confirm`)).body.code).toBe('wrong_status');
+  expect(await declines()).toMatchObject([{ text: expect.stringContaining('Tuesday 1 July 2031 at 9:30 AM') }]);
+  expect((await seller.get(`${shop.path}/bookings/${moved.id}`)).status).toBe('pending');
+  server.setTime('2031-07-03T00:00:00Z');
+  expect(await declines()).toHaveLength(2);
+});

@@ -10,7 +10,7 @@ import { matching, pageThrough, type Listed } from '../../db/lists';
 import type { Tables } from '../../db/tables';
 import type { StoreScope } from '../../store/storeWriter';
 
-type NamedRow = ShopBooking & Tables['bookings'] & Pick<Listed, 'searchText'>;
+type NamedRow = Omit<ShopBooking, 'mailFailed'> & Tables['bookings'] & Pick<Listed, 'searchText'>;
 
 /** A store's bookings with their service and customer, as those stand now. */
 function namedBookings({ db, storeId }: StoreScope): SelectQueryBuilder<Tables & { named: NamedRow }, 'named', NamedRow> {
@@ -31,7 +31,7 @@ function namedBookings({ db, storeId }: StoreScope): SelectQueryBuilder<Tables &
 }
 
 function toBooking({ startKey, buyerId, searchText, ...row }: NamedRow, now: string): ShopBooking {
-  return { ...row, status: bookingStatusAt(row, now) };
+  return { ...row, status: bookingStatusAt(row, now), mailFailed: row.mailFailed === 1 };
 }
 
 export async function loadBooking(scope: StoreScope, id: string, now: string): Promise<ShopBooking> {
@@ -64,4 +64,16 @@ export async function countBookings({ db, storeId }: StoreScope, now: string): P
   const all = await counted.executeTakeFirstOrThrow();
   const pending = await counted.where('status', '=', 'pending').where('expiresAt', '>', now).executeTakeFirstOrThrow();
   return { all: all.count, pending: pending.count };
+}
+
+/** Confirmed bookings that have not ended. */
+export async function countBookingsToCome({ db, storeId }: StoreScope, now: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('bookings')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('storeId', '=', storeId)
+    .where('status', '=', 'confirmed')
+    .where('end', '>', now)
+    .executeTakeFirstOrThrow();
+  return count;
 }

@@ -1,14 +1,14 @@
 import type { BuyerBooking, ShopBooking } from '@storefront/core/contract/bookings';
 import type { Api } from '../../http/api';
 import { loadStore, loadPublishedStore } from '../stores/queries';
-import { bookForCustomer, requestBooking, rescheduleBooking, stepBooking } from './actions';
+import { bookForCustomer, cancelBooking, requestBooking, rescheduleBooking, stepBooking } from './actions';
 import { listBookings, loadBooking, storeOfBuyerBooking } from './queries';
 import { freeTimes, freeTimesToMove, requireBookingsStillFit } from './schedule';
 import { editService } from '../services/actions';
 import { loadService, loadBookableService } from '../services/queries';
 
 /** Buyers never see the name and contact details that the seller keeps for them. */
-const forBuyer = ({ customerName, customerPhone, customerEmail, ...booking }: ShopBooking): BuyerBooking => booking;
+const forBuyer = ({ customerName, customerPhone, customerEmail, mailFailed, ...booking }: ShopBooking): BuyerBooking => booking;
 
 export function bookingRoutes({ handle, backend }: Api): void {
   handle('GET /stores/:id/bookings', async call =>
@@ -34,6 +34,7 @@ export function bookingRoutes({ handle, backend }: Api): void {
 
   handle('POST /bookings/:id/confirm', call => call.write(tx => stepBooking(tx, call.params.id, 'confirm')));
   handle('POST /bookings/:id/decline', call => call.write(tx => stepBooking(tx, call.params.id, 'decline')));
+  handle('POST /bookings/:id/cancel', call => call.write(tx => cancelBooking(tx, call.params.id, 'seller')));
   handle('POST /bookings/:id/complete', call => call.write(tx => stepBooking(tx, call.params.id, 'complete')));
   handle('POST /bookings/:id/no-show', call => call.write(tx => stepBooking(tx, call.params.id, 'noShow')));
   handle('POST /bookings/:id/reschedule', call => call.write(tx => rescheduleBooking(tx, call.params.id, call.body.start)));
@@ -46,6 +47,6 @@ export function bookingRoutes({ handle, backend }: Api): void {
     return forBuyer(await loadBooking({ db, storeId }, params.id, backend.now()));
   });
   handle('POST /buyer/bookings/:id/cancel', async ({ db, writeTo, account, params }) =>
-    writeTo(await storeOfBuyerBooking(db, account.id, params.id), async tx => forBuyer(await stepBooking(tx, params.id, 'cancelAsBuyer')))
+    writeTo(await storeOfBuyerBooking(db, account.id, params.id), async tx => forBuyer(await cancelBooking(tx, params.id, 'buyer')))
   );
 }

@@ -1,6 +1,6 @@
+import { DateTime } from 'luxon';
 import type { ShopService } from '@storefront/core/contract/services';
 import { firstOverbooking, fitsSlot, freeStarts, hasRoom, minutesOf, type Period } from '@storefront/core/rules/bookings/availability';
-import { storeDay } from '@storefront/core/rules/time/calendar';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
@@ -79,6 +79,6 @@ export async function overbookedAt(db: Db, service: Pick<ShopService, 'id' | 'ca
 export async function requireBookingsStillFit(tx: StoreTx, service: ShopService): Promise<void> {
   const at = await overbookedAt(tx.db, service);
   if (at === null) return;
-  const day = storeDay(at, (await loadStore(tx)).timeZone);
+  const day = DateTime.fromISO(at, { zone: (await loadStore(tx)).timeZone, locale: 'en-US' }).toFormat('cccc d LLLL');
   throw conflict('over_capacity', `The confirmed bookings on ${day} would not fit. Reschedule or complete them first.`);
 }

@@ -100,6 +100,20 @@ export async function ordersOfCustomer({ db, storeId }: StoreScope, customerId: 
   return (await (tabs ? rows.where('tab', 'in', tabs) : rows).execute()).map(toOrder);
 }
 
+/** A buyer's new orders that have something due, or that still wait for their card. */
+export async function countUnansweredUnpaid({ db, storeId }: StoreScope, customerId: string, buyerId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('orders')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('storeId', '=', storeId)
+    .where('customerId', '=', customerId)
+    .where('buyerId', '=', buyerId)
+    .where('status', '=', 'new')
+    .where(eb => eb('unpaid', '=', 1).or('tab', 'is', null))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 /** Counts orders that still wait for a card too. */
 export async function countUnfinished({ db, storeId }: StoreScope): Promise<{ orders: number; refunds: number }> {
   const { orders, refunds } = await db

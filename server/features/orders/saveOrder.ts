@@ -3,6 +3,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { withFlag } from '@storefront/core/rules/orders/orderChange';
 import { handedToSeller, hasReachedSeller, reachesSeller } from '@storefront/core/rules/orders/orderFacts';
 import { searchTextOf } from '@storefront/core/rules/text/search';
+import { followBooking } from './effects/booking';
 import { followDelivery } from './effects/delivery';
 import { followHeldStock } from './effects/heldStock';
 import { loadGiftCard } from '../giftCards/queries';
@@ -14,7 +15,15 @@ import { followMoney } from './effects/money';
 import { columnsOf, countOrder, searchedTexts, type OrderColumns } from './orderRow';
 import { dropWords, indexWords } from './wordIndex';
 
-const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, followHeldStock, followMoney, followDelivery, queueCardRefunds, queueOrderMail];
+const EFFECTS: OrderEffect[] = [
+  ...LEDGER_EFFECTS,
+  followHeldStock,
+  followMoney,
+  followDelivery,
+  followBooking,
+  queueCardRefunds,
+  queueOrderMail,
+];
 
 async function flagVoidCredit(tx: StoreTx, before: ShopOrder | null, after: ShopOrder): Promise<ShopOrder> {
   const credit = giftValueReturned(before, after);

@@ -9,7 +9,7 @@ import { keptFromSeller } from '@storefront/core/rules/orders/orderFacts';
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { requireWantable } from '@storefront/core/rules/orders/orderTimes';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
-import { conflict, missing } from '@storefront/core/rules/refusal';
+import { conflict, missing, tooOften } from '@storefront/core/rules/refusal';
 import { takesCardsOnline } from '../../gateways/payment/gateway';
 import { customerForBuyer, customerForSeller } from '../customers/actions';
 import { newPaymentRef, openPayment } from '../payments/actions';
@@ -18,7 +18,10 @@ import { productsById } from '../products/queries';
 import { loadPublishedStore, loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
 import { priceCart } from '../orders/priceCart';
+import { countUnansweredUnpaid } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
+
+const MOST_UNANSWERED_UNPAID = 20;
 
 async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustomer, cart: OrderCart): Promise<ShopOrder> {
   const products = await productsById(
@@ -59,6 +62,12 @@ async function holdForCard(tx: StoreTx, order: ShopOrder): Promise<ShopOrder> {
   return held;
 }
 
+/** An order costs its buyer nothing until it is paid, yet holds a coupon's use and the seller's attention. */
+async function requireFewUnpaid(tx: StoreTx, customerId: string, buyerId: string): Promise<void> {
+  if (!tx.backend.settings.rateLimit || (await countUnansweredUnpaid(tx, customerId, buyerId)) < MOST_UNANSWERED_UNPAID) return;
+  throw tooOften(`You have ${MOST_UNANSWERED_UNPAID} unpaid orders that this shop has not answered yet. Wait for it, or cancel one.`, 600);
+}
+
 export async function placeBuyerOrder(tx: StoreTx, buyer: Account, body: BodyOf<'POST /buyer/orders'>): Promise<ShopOrder> {
   const store = await loadPublishedStore(tx);
   const customer = await customerForBuyer(tx, buyer, body.customer);
@@ -70,6 +79,7 @@ export async function placeBuyerOrder(tx: StoreTx, buyer: Account, body: BodyOf<
       store.pauseMessage ?? 'This shop has paused its online orders. Order for a later time, or try again then.'
     );
   }
+  if (order.due > 0) await requireFewUnpaid(tx, customer.id, buyer.id);
   return order.paymentMethod === 'card' && order.due > 0 ? holdForCard(tx, order) : saveOrder(tx, null, order);
 }
 

@@ -38,10 +38,15 @@ export async function listSale(tx: StoreTx, store: ShopStore, body: NamedSale, i
   const idsOf = (field: 'productId' | 'serviceId'): string[] => body.lines.flatMap(line => line[field] ?? []);
   const products = await productsById(tx, idsOf('productId'));
   const services = await servicesById(tx, idsOf('serviceId'));
-  const lines = body.lines.map(({ productId = null, serviceId = null, qty, unitPrice, name }) => {
+  // A booking keeps its price and outlives its service. Any further line of that service is an ordinary one.
+  const ofService = body.lines.filter(line => booking && line.serviceId === booking.serviceId);
+  const bookedLine = ofService.find(line => line.unitPrice === booking?.price) ?? ofService[0];
+  const lines = body.lines.map(line => {
+    const { productId = null, serviceId = null, qty, unitPrice, name } = line;
     const item = productId ? products.get(productId) : services.get(serviceId ?? '');
     if (!item && !isOffline) throw missing(productId ? 'product' : 'service');
     if (!item) return { productId: null, serviceId: null, name: name ?? 'Unknown item', qty, unitPrice, listPrice: null };
+    if (booking && line === bookedLine) return { productId, serviceId, name: item.name, qty, unitPrice, listPrice: booking.price };
     const listPrice = item.active && !item.deleted ? unitPriceFor(item, store.audience, customer) : null;
     return { productId, serviceId, name: item.name, qty, unitPrice, listPrice };
   });

@@ -102,7 +102,11 @@ test('a store mails 250 addresses that never signed in a day, and past that its 
 
 test.each(['couponCode', 'giftCardCode'])('guesses of a %s are limited, and right codes are not', async field => {
   const shop = await openTill(direct);
-  const [loaf, coupon, card] = await Promise.all([shop.addProduct(), shop.addCoupon(), shop.addGiftCard(10 ** 6)]);
+  const [loaf, coupon, card] = await Promise.all([
+    shop.addProduct(),
+    shop.addCoupon({ type: 'percent', value: 100 }),
+    shop.addGiftCard(10 ** 6),
+  ]);
   const order = (code?: string) => shop.buyer.send('POST', '/buyer/orders', shop.orderBody([[loaf, 1]], { [field]: code }));
   const { code } = field === 'couponCode' ? coupon : card;
   for (let count = 0; count < 25; count++) expect((await order(code)).status).toBe(201);
@@ -112,7 +116,7 @@ test.each(['couponCode', 'giftCardCode'])('guesses of a %s are limited, and righ
 
 test("one buyer's orders and bookings are limited, but not a retry, another buyer or the seller", async () => {
   const shop = await openTill(direct);
-  const [loaf, service] = await Promise.all([shop.addProduct({ stock: 1000 }), offerService(shop)]);
+  const [loaf, service] = await Promise.all([shop.addProduct({ stock: 1000, price: 0 }), offerService(shop)]);
   const order = (buyer, key: string) => buyer.send('POST', '/buyer/orders', shop.orderBody([[loaf, 1]]), { 'idempotency-key': key });
   expect((await order(shop.buyer, 'first')).status).toBe(201);
   expect(await burst(64, index => order(shop.buyer, String(index)))).toEqual({ 201: 59, 429: 5 });
@@ -121,4 +125,28 @@ test("one buyer's orders and bookings are limited, but not a retry, another buye
   const booking = service.requestBody(`${daysAhead(5)}T10:00:00Z`);
   expect(await burst(32, () => shop.buyer.send('POST', '/buyer/bookings', booking))).toEqual({ 201: 30, 429: 2 });
   expect(await burst(250, () => shop.sell([[loaf, 1]]))).toEqual({ 201: 250 });
+});
+
+test('a buyer has 20 unanswered unpaid orders in a store, and an answer or a payment makes room', async () => {
+  const [shop, other] = [await openTill(direct), await openTill(direct)];
+  const [loaf, tea, coupon] = await Promise.all([shop.addProduct(), other.addProduct(), shop.addCoupon({ maxUses: 50 })]);
+  const order = (fields = {}) => shop.buyer.send('POST', '/buyer/orders', shop.orderBody([[loaf, 1]], fields));
+  for (let count = 0; count < 15; count++) await order({ couponCode: coupon.code });
+  expect(await burst(15, () => order({ couponCode: coupon.code }))).toEqual({ 201: 5, 429: 10 });
+  expect((await shop.seller.get(`${shop.path}/coupons/${coupon.id}`)).used).toBe(20);
+  expect((await order()).headers.get('retry-after')).toBe('600');
+  expect((await order({ giftCardCode: (await shop.addGiftCard(10 ** 6)).code })).status).toBe(201);
+  expect((await shop.buyer.send('POST', '/buyer/orders', other.orderBody([[tea, 1]]))).status).toBe(201);
+
+  const [first, second] = (await shop.seller.get(`${shop.path}/orders?tab=new`)).items;
+  await shop.act(first, 'accept');
+  await shop.act(second, 'payment', { method: 'cash' });
+  expect(await burst(3, () => order())).toEqual({ 201: 2, 429: 1 });
+});
+
+test('an order holds 100 notes', async () => {
+  const shop = await openTill(direct);
+  const order = await shop.place([[await shop.addProduct(), 1]]);
+  expect(await burst(102, index => shop.tryTo(order, 'notes', { text: `Note ${index}` }))).toEqual({ 200: 100, 409: 2 });
+  expect((await shop.act(order, 'accept')).status).toBe('accepted');
 });

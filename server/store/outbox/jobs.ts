@@ -14,6 +14,7 @@ export interface CardRefundJob {
 /** Each kind of outbox job, with its payload. */
 export interface Jobs {
   expireBooking: { bookingId: string };
+  bookingMail: { bookingId: string; mail: Mail };
   mail: Mail;
   /** `entries` are those that the mail tells of. They are kept only while it waits for an undo. */
   orderMail: { orderId: string; mail: Mail; entries?: TimelineEntry[] };

@@ -1,0 +1,46 @@
+import { DateTime } from 'luxon';
+import type { ShopBooking } from '@storefront/core/contract/bookings';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import type { Mail } from '../../gateways/mail';
+import { priceText } from '../../priceText';
+import type { StoreTx } from '../../store/storeWriter';
+import { loadStore } from '../stores/queries';
+
+function newsOf(before: ShopBooking | null, { status, start }: ShopBooking): string | undefined {
+  if (before && before.start !== start) return 'moved';
+  return status !== before?.status && ['confirmed', 'declined', 'cancelled'].includes(status) ? status : undefined;
+}
+
+function wordsFor(news: string, before: ShopBooking | null, booking: ShopBooking, store: ShopStore): Pick<Mail, 'subject' | 'text'> {
+  const { status, start, expiresAt, serviceName, price, orderId } = booking;
+  const when = (instant: string): string =>
+    DateTime.fromISO(instant, { zone: store.timeZone, locale: 'en-US' }).toFormat("cccc d LLLL yyyy 'at' h:mm a");
+  const subject = `Your booking at ${store.name} has been ${news}`;
+  const paragraphs = [
+    `Hello ${booking.customerName},`,
+    `${subject}.`,
+    `${serviceName}\n${when(start)}`,
+    news === 'moved' && before && `It was for ${when(before.start)}.`,
+    status === 'pending' && 'The shop has yet to confirm it.',
+    status === 'declined' && expiresAt && 'The shop did not answer in time.',
+    status === 'confirmed' && `At ${store.pickupAddress}${orderId ? '' : `\nTo pay: ${priceText(price, store.currency)}`}`,
+    store.name,
+  ];
+  return { subject, text: `${paragraphs.filter(Boolean).join('\n\n')}\n` };
+}
+
+/** The address that a buyer signed in with, which the seller's edits of the customer do not change. */
+async function buyerAddress({ db }: StoreTx, bookingId: string): Promise<string | undefined> {
+  const buyers = db.selectFrom('bookings').innerJoin('accounts', 'accounts.id', 'bookings.buyerId').select('email');
+  return (await buyers.where('bookings.id', '=', bookingId).executeTakeFirst())?.email;
+}
+
+/** Tells the customer when their booking is confirmed, declined, moved or cancelled. */
+export async function queueBookingMail(tx: StoreTx, before: ShopBooking | null, booking: ShopBooking): Promise<void> {
+  const news = newsOf(before, booking);
+  if (!news || !tx.backend.mailer) return;
+  const store = await loadStore(tx);
+  const to = (await buyerAddress(tx, booking.id)) ?? booking.customerEmail;
+  if (!to || !store.notifications.buyerMail) return;
+  tx.enqueueInTurn(booking.id, 'bookingMail', { bookingId: booking.id, mail: { to, ...wordsFor(news, before, booking, store) } });
+}
