@@ -100,6 +100,27 @@ test('orders that came while the app was closed ring, seen ones do not, and an a
   await expect.poll(sound).toBe('silent');
 });
 
+test('a failed delivery alerts until its card is tapped, though its order was open beside the list @tablet', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const { banner } = await watchDevice(page);
+  const parcel = await shop.addProduct({ shippable: true, weightGrams: 500 });
+  const address = { fulfilment: 'delivery', deliveryAddress: '5 Elm Street', deliveryLat: 45.53, deliveryLng: -122.66 };
+  const order = await shop.act(await shop.place([[parcel, 1]], address), 'accept');
+  const { quoteId } = await shop.seller.post('/deliveries', { orderId: order.id });
+  const delivery = await shop.seller.post('/deliveries', { orderId: order.id, quoteId });
+  await open('orders?tab=in_progress');
+  const card = orderPages(page).card(order);
+  await expect(card).toBeVisible();
+
+  await shop.seller.post(`/deliveries/${delivery.id}/status`, { status: 'failed', reason: 'Nobody home' });
+  await expect(banner).toContainText(`Not deliveredOrder #${order.number} · Sample Buyer`);
+  await card.getByText(`#${order.number}`).click();
+  await expect(banner).toBeEmpty();
+});
+
 test('a refused refund alerts, also when the first read of it fails', async ({ page, shop, open }) => {
   const { banner } = await watchDevice(page);
   const order = await placePaid(shop, [[await shop.addProduct(), 1]], {}, 'paid_refund_fails');

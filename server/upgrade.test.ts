@@ -89,6 +89,15 @@ test('payments are dated from the timeline, and the takings of past days follow'
   });
 });
 
+test("customers owe what their fulfilled orders lack, and the owner's mail about waiting orders is on", async () => {
+  const { items } = await seller.get(`${path}/orders?owed=true`);
+  const owedBy = ({ id }) => items.reduce((sum, debt) => sum + (debt.customerId === id ? debt.due : 0), 0);
+  const customers = (await seller.get(`${path}/customers`)).items;
+  expect(customers.map(customer => customer.owes)).toEqual(customers.map(owedBy));
+  expect(customers.some(customer => customer.owes > 0)).toBe(true);
+  expect((await seller.get(path)).notifications).toEqual({ ...JSON.parse(rows.stores[0].notifications), waitingOrdersMail: true });
+});
+
 test('a request under a saved key does nothing again, and answers by the present contract', async () => {
   const before = await order('keyed');
   const replies = [];

@@ -15,6 +15,7 @@ import { orders } from './en/orders';
 import { packing } from './en/packing';
 import { pause } from './en/pause';
 import { pos } from './en/pos';
+import { receipts } from './en/receipts';
 import { refusals } from './en/refusals';
 import { runs } from './en/runs';
 import { services } from './en/services';
@@ -41,6 +42,7 @@ export const english = {
   packing,
   pause,
   pos,
+  receipts,
   refusals,
   runs,
   services,

@@ -25,5 +25,6 @@ export async function loadAlertMemory(): Promise<AlertMemory> {
 }
 
 export function markSeen(memory: AlertMemory, keys: string[]): void {
+  if (keys.length === 0) return;
   memory.setState(({ seen }) => ({ seen: [...new Set([...keys, ...seen])].slice(0, MOST_REMEMBERED) }));
 }

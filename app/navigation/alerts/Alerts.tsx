@@ -19,17 +19,15 @@ function useMarkingSeen(): void {
   const { alertMemory } = useServices();
   const { onScreen, elsewhere } = useUnseenAlerts();
   const list = useFrontRoute(({ name, params }) => (name === 'Orders' ? (params?.filter ?? params?.tab ?? 'new') : undefined));
-  const see = useEffectEvent(
-    (alerts: typeof onScreen) =>
-      alerts.length > 0 &&
-      markSeen(
-        alertMemory,
-        alerts.map(alert => alert.key)
-      )
+  const see = useEffectEvent((alerts: typeof onScreen) =>
+    markSeen(
+      alertMemory,
+      alerts.map(alert => alert.key)
+    )
   );
   const seeList = useEffectEvent(() => see(elsewhere.filter(alert => list === (isNewOrder(alert) ? 'new' : 'attention'))));
-  useEffect(() => void see(onScreen), [onScreen]);
-  useEffect(() => void seeList(), [list]);
+  useEffect(() => see(onScreen), [onScreen]);
+  useEffect(() => seeList(), [list]);
 }
 
 function useCalling(): void {

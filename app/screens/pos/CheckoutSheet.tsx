@@ -14,6 +14,7 @@ import { useOnline } from '../../hooks/data/useOnline';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { CardWait, CardWaitButtons } from './CardWait';
 import { PayButton, PayChoice, type PayMethod } from './PayChoice';
+import { PrintReceipt } from './PrintReceipt';
 import { AttachCustomer, ReceiptView } from './ReceiptView';
 
 interface Props {
@@ -43,6 +44,7 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
       const buttons = (
         <>
           <AttachCustomer {...receipt} />
+          <PrintReceipt {...receipt} shelf={priced.shelf} />
           <Button label={t('pos.receipt.next')} onPress={close} />
         </>
       );

@@ -1,11 +1,14 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { alertsOf } from '@storefront/core/rules/orders/alerts';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PauseBanner } from '../../../components/PauseBanner';
+import { useServices } from '../../../contexts/services';
 import { useHeaderButtons } from '../../../hooks/ui/useHeaderButtons';
 import { useTwoPane } from '../../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../../navigation/routes';
+import { markSeen } from '../../../repositories/alertMemory';
 import { themedStyles } from '../../../utils/theme';
 import { OrderPane } from '../detail/OrderPane';
 import { OrderList } from './OrderList';
@@ -24,6 +27,18 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
   ]);
 
   const showBeside = useCallback((order: ShopOrder | undefined) => setOpenId(order?.id), []);
+  // The first order opens beside the list by itself, so only one that was tapped has been seen.
+  const { alertMemory } = useServices();
+  const openBeside = useCallback(
+    (order: ShopOrder) => {
+      setOpenId(order.id);
+      markSeen(
+        alertMemory,
+        alertsOf(order).map(alert => alert.key)
+      );
+    },
+    [alertMemory]
+  );
   const showAbove = useCallback((order: ShopOrder) => navigation.navigate('OrderDetail', { orderId: order.id }), [navigation]);
 
   return (
@@ -34,7 +49,7 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
           {...placeIn(params)}
           onShow={place => navigation.setParams(place)}
           openId={twoPane ? openId : undefined}
-          onOpen={twoPane ? showBeside : showAbove}
+          onOpen={twoPane ? openBeside : showAbove}
           onFirst={twoPane ? showBeside : undefined}
         />
       </View>

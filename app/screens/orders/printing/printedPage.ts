@@ -20,6 +20,10 @@ tr, section { break-inside: avoid; }
 .qty { width: 52pt; font-weight: 700; }
 .box { width: 22pt; }
 .box::before { content: ''; display: block; width: 10pt; height: 10pt; margin-top: 2pt; border: 1pt solid; }
+.amount { padding-inline-start: 12pt; text-align: end; white-space: nowrap; font-variant-numeric: tabular-nums; }
+.sums { margin-top: 0; }
+.sums td { padding: 2pt 0; border: 0; }
+.total { font-size: 14pt; font-weight: 700; }
 .typed { white-space: pre-line; }
 .due { padding: 10pt; border: 1.5pt solid; font-size: 14pt; font-weight: 700; }
 </style>`,

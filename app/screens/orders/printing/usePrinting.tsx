@@ -18,7 +18,11 @@ interface Printing {
   sheet: ReactElement | null;
 }
 
-export function usePrinting(title: string, makePage: (store: ShopStore, formats: StoreFormats) => string, onDone?: () => void): Printing {
+export function usePrinting(
+  title: string,
+  makePage: (store: ShopStore, formats: StoreFormats) => string | Promise<string>,
+  onDone?: () => void
+): Printing {
   const { t } = useTranslation();
   const store = useShop();
   const formats = useFormats();
@@ -28,7 +32,7 @@ export function usePrinting(title: string, makePage: (store: ShopStore, formats:
   async function send(output: Output): Promise<void> {
     setRunning(() => output);
     try {
-      await output(makePage(store, formats));
+      await output(await makePage(store, formats));
       // Not sooner: iOS cannot show its dialog while a sheet is closing.
       setChoosing(false);
       onDone?.();
