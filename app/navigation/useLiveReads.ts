@@ -13,7 +13,7 @@ const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
   'order.changed': ['/summary', '/alerts', '/takings', '/deliveries', '/runs', '/pick-list'],
   'booking.placed': ['/summary', '/bookings', '/free-times'],
   'booking.changed': ['/summary', '/bookings', '/free-times'],
-  'product.changed': ['/summary', '/products', '/runs/plan'],
+  'product.changed': ['/summary', '/products', '/pick-list', '/runs/plan'],
   'service.changed': ['/summary', '/services', '/bookings'],
   'customer.changed': ['/customers', '/bookings', '/gift-cards'],
   'coupon.changed': ['/coupons'],

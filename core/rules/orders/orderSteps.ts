@@ -45,7 +45,7 @@ export function acceptOrder(
     throw conflict('stock_changed', 'The stock has changed since that shortage was seen.');
   }
   const agreed = choice.add?.length ? withLinesChanged(order, choice, moment) : withoutUnits(order, choice.remove, moment);
-  const fields = { status, lines: takeStock(agreed.lines, stock), readyBy: choice.readyBy ?? order.readyBy };
+  const fields = { status, lines: takeStock(agreed.lines, stock), readyBy: choice.readyBy ?? order.readyBy, packedLineIds: [] };
   return changed(agreed, fields, { type: 'accepted' }, moment);
 }
 

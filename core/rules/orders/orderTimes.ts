@@ -5,7 +5,6 @@ import { storeDay } from '../time/calendar';
 
 const MINUTE = 60_000;
 const GRACE_MS = 15 * MINUTE;
-const YEAR_MS = 366 * 24 * 60 * MINUTE;
 
 /** The present, and the store's time zone. */
 export interface StoreClock {
@@ -18,7 +17,10 @@ export const withDueAt = (order: Omit<ShopOrder, 'dueAt'>): ShopOrder => ({
   dueAt: order.readyBy ?? order.wantedAt ?? order.createdAt,
 });
 
-export const isTooFarAhead = (instant: string, now: string): boolean => Date.parse(instant) - Date.parse(now) > YEAR_MS;
+export function isTooFarAhead(instant: string, now: string): boolean {
+  const limit = new Date(now);
+  return Date.parse(instant) > limit.setUTCFullYear(limit.getUTCFullYear() + 1);
+}
 
 export function requireWantable(wantedAt: string, now: string): void {
   if (Date.parse(now) - Date.parse(wantedAt) > GRACE_MS) throw invalidField('wantedAt', 'That time has passed.');

@@ -159,6 +159,10 @@ test("ticks from two phones add up, reach the feed and the pick list, and make n
   expect(items.map(item => item.orders)).toMatchObject([[{ packed: true, lineIds: [jamLine] }], [{ packed: false, qty: 2 }]]);
   expect(await shop.buyer.get(`/buyer/orders/${placed.id}`)).not.toHaveProperty('packedLineIds');
   expect(await shop.act(placed, 'ready', { version })).toMatchObject({ status: 'ready', version: version + 1 });
+
+  // Its stock went back on the shelf in between, so an order that is accepted again starts unpacked.
+  for (const action of ['undo', 'undo']) await shop.act(placed, action);
+  expect((await shop.act(placed, 'accept')).packedLineIds).toEqual([]);
 });
 
 test("the buyer is told of a new time on the store's clock, and reminded at most once in 12 hours", async () => {

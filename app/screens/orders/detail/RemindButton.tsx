@@ -1,5 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { recentReminder, uncollectedSince } from '@storefront/core/rules/orders/orderTimes';
+import { dialString } from '@storefront/core/rules/text/phones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -18,7 +19,7 @@ function Remind({ order }: { order: ShopOrder }): ReactElement | null {
   const remind = useOrderAction('POST /orders/:id/remind', {
     onDone: () => showToast({ title: t('due.reminderSent', { number: order.number }) }),
   });
-  const phone = order.customer?.phone ?? '';
+  const phone = dialString(order.customer?.phone ?? null);
   if (!byMail && !phone) return null;
   const label = t(byMail ? 'due.remind' : 'due.remindByText');
   return (
@@ -28,7 +29,7 @@ function Remind({ order }: { order: ShopOrder }): ReactElement | null {
       label={label}
       spokenLabel={t('orders.onOrder', { action: label, number: order.number })}
       progress={remind}
-      onPress={() => (byMail ? remind.run(order) : textNumber(phone))}
+      onPress={() => (phone && !byMail ? textNumber(phone) : remind.run(order))}
     />
   );
 }

@@ -6,7 +6,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { useServices } from '../../../contexts/services';
 import { useWrite } from '../../../hooks/data/useWrite';
-import { patchRead } from '../../../services/api/reads';
+import { patchNowAndOnArrival } from '../../../services/api/reads';
 import { keepOrders } from '../../../services/orders/orderCache';
 import { pressOnSpace } from '../../../utils/spaceKey';
 import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../../../utils/theme';
@@ -26,7 +26,7 @@ function keepTicks(cache: QueryClient, order: ShopOrder): void {
   keepOrders(cache, [order]);
   const isPacked = (lineId: string): boolean => order.packedLineIds.includes(lineId);
   for (const [read] of cache.getQueriesData({ queryKey: ['GET /stores/:id/pick-list'] })) {
-    patchRead<PickList>(cache, read, list => ({
+    patchNowAndOnArrival<PickList>(cache, read, list => ({
       ...list,
       items: list.items.map(item => ({
         ...item,
