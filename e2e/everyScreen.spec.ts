@@ -18,7 +18,7 @@ async function stockShop(shop) {
       'customer',
       'coupons',
       'coupon',
-      'gift-cards',
+      'gift-cards', 'runs', 'runs/new',
       'settings',
       'takings',
       'takings/moves?from=2020-01-01&to=2099-01-01&kind=sale',

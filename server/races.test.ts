@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { daysAhead, offerService } from './testing/bookings';
 import { placePaid } from './testing/cards';
 import { until, useCluster } from './testing/cluster';
+import { driverOf, withDeliveries } from './testing/deliveries';
 import { madeOffline, openTill } from './testing/till';
 
 const cluster = useCluster();
@@ -97,6 +98,19 @@ describe.each([
     await until(async () => (await shop.reload(order)).refunds[0].status === 'done');
     expect((await shop.reload(order)).refunds).toMatchObject([{ toPayment: 2000 }]);
     expect(await shop.stockOf(loaf)).toBe(9);
+  });
+
+  test('starts one run', async () => {
+    const shop = await openTill(cluster);
+    const parcel = [[await shop.addProduct({ shippable: true, weightGrams: 500 }), 1]];
+    const orderIds = await Promise.all(times(3, async () => (await shop.act(await shop.place(parcel, DELIVERY), 'accept')).id));
+    const key = randomUUID();
+    const replies = await atOnce(
+      shop.seller,
+      times(10, () => [`${shop.path}/runs`, { orderIds }, { 'idempotency-key': keyFor(key) }])
+    );
+    expect(outcomesOf(replies)).toEqual(mode === 'one key' ? { 201: 10 } : { 201: 1, not_deliverable: 9 });
+    expect((await shop.read('deliveries')).items).toHaveLength(3);
   });
 
   test('starts one delivery', async () => {
@@ -200,4 +214,22 @@ test('of 10 bookings confirmed at once for 2 places, 2 are', async () => {
 
 test('all invariants hold afterwards', async () => {
   expect(await cluster.check()).toEqual({ code: 0, output: expect.stringContaining('All invariants hold') });
+});
+
+test.each([
+  ['records a payment', 'payment', { method: 'cash' }],
+  ['cancels', 'cancel', {}],
+])("when the seller %s as the driver reports cash, the driver's cash is on the record once", async (_what, action, body) => {
+  const shop = await withDeliveries(await openTill(cluster));
+  for (let round = 0; round < 4; round++) {
+    const { order, delivery } = await shop.outForDelivery();
+    const press = await driverOf(delivery.driverUrl).stop(delivery.id);
+    const report = () => press({ status: 'delivered', collect: 'cash' });
+    const act = () => cluster.via(round, shop.seller).send('POST', `/orders/${order.id}/${action}`, body);
+    await Promise.all((round % 2 ? [act, report, report] : [report, report, act]).map(send => send()));
+    const { cashToHandIn, stops } = await shop.read(`runs/${delivery.runId}`);
+    const { status, paid } = await shop.reload(order);
+    expect([cashToHandIn, stops[0].overpaid]).toEqual([2000, status === 'fulfilled' ? 0 : 2000]);
+    expect(paid.cash).toBe(status === 'cancelled' ? 0 : 2000);
+  }
 });
