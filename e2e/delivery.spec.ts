@@ -45,7 +45,7 @@ test("the driver's link moves the order on, live, and never has the buyer pay tw
   await shop.act(order, 'payment', { method: 'card' });
   await button(driver, 'Collected in cash').click();
   await expect(driver.getByRole('alert')).toContainText(['Nothing is due now', 'You took $20.00 that is not due. Give it back']);
-  await expect(page.getByText('Driver took too much').filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('Driver took too much', { exact: true }).filter({ visible: true })).toBeVisible();
   await button(driver, 'I gave back $20.00').click();
   await expect(driver.getByRole('alert')).toHaveCount(0);
   await button(driver, 'Delivered').click();
@@ -61,12 +61,16 @@ test('the driver fails, and the seller sees why and sends it again', async ({ pa
   await open(`orders/${order.id}`);
   await driver.goto(delivery.driverUrl);
   await button(driver, 'Failed').click();
-  await button(driver, 'Back').click();
+  // A tap beside the question closes it, and presses nothing behind it.
+  const behind = await button(driver, 'Picked up').boundingBox();
+  await driver.mouse.click(behind.x + 10, behind.y + 10);
+  await expect(button(driver, 'Back')).toBeHidden();
   await button(driver, 'Failed').click();
   await driver.getByLabel('Another reason').fill('Dog at the gate');
   await button(driver, 'Report as failed').click();
 
   await expect(stepDone(page, 'Failed')).toContainText('Dog at the gate');
+  await expect(stepDone(page, 'Picked up')).toHaveCount(0);
   await button(page, 'Send again').click();
   await expect(page.getByText('The last delivery failed')).toBeVisible();
   await button(page, /^Confirm delivery · /).click();

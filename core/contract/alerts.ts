@@ -3,7 +3,7 @@ import type { EndpointTable } from './common';
 
 const shopAlert = z.object({
   key: z.string().describe('The same for as long as the alert lasts, and new if the same thing goes wrong again'),
-  kind: z.enum(['new_order', 'refund_failed', 'refund_overdue', 'delivery_failed']),
+  kind: z.enum(['new_order', 'refund_failed', 'refund_overdue', 'delivery_failed', 'driver_overpaid']),
   order: z
     .object({ id: z.string(), number: z.int(), customerName: z.string().nullable() })
     .nullable()

@@ -4,6 +4,7 @@ export const alerts = {
     refund_failed: 'A refund was refused',
     refund_overdue: 'A refund has no answer',
     delivery_failed: 'Not delivered',
+    driver_overpaid: 'The driver took too much',
   },
   newOrders: '{{count}} new orders',
   manyNewOrders: '{{count}}+ new orders',

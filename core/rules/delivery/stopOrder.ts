@@ -4,6 +4,7 @@ import { metersBetween } from './distance';
 /** Up to this many stops, every order is tried. */
 const MOST_FOR_BEST = 8;
 const LONGEST_MOVE = 3;
+const STARTS = 10;
 const SHOP = 0;
 
 /** Places are numbered: the shop is 0, and the stops follow. A round lists the stops. */
@@ -14,16 +15,19 @@ const lengthOf = (round: number[], meters: Meters): number =>
 
 function bestRound(stops: number[], meters: Meters): number[] {
   let best = { round: stops, length: Infinity };
-  function extend(round: number[], left: number[], soFar: number): void {
-    const last = round.at(-1);
+  const round: number[] = [];
+  function extend(last: number, soFar: number): void {
+    const closed = soFar + meters(last, SHOP);
+    if (round.length === stops.length && closed < best.length) best = { round: [...round], length: closed };
     if (soFar >= best.length) return;
-    if (left.length === 0 && soFar + meters(last, SHOP) < best.length) best = { round, length: soFar + meters(last, SHOP) };
-    for (const stop of left) {
-      const others = left.filter(other => other !== stop);
-      extend([...round, stop], others, soFar + meters(last, stop));
+    for (const stop of stops) {
+      if (round.includes(stop)) continue;
+      round.push(stop);
+      extend(stop, soFar + meters(last, stop));
+      round.pop();
     }
   }
-  extend([], stops, 0);
+  extend(SHOP, 0);
   return best.round;
 }
 
@@ -38,37 +42,42 @@ function nearestFirst(first: number, stops: number[], meters: Meters): number[] 
   return round;
 }
 
-/** The round with one stretch reversed (2-opt) or one short stretch moved (Or-opt), if that shortens it. */
-function shortened(round: number[], meters: Meters): number[] | undefined {
-  for (let start = 0; start < round.length; start++) {
-    for (let end = start + 1; end <= round.length; end++) {
-      const [before, first, last, after] = [round[start - 1], round[start], round[end - 1], round[end]];
-      const joints = meters(before, first) + meters(last, after);
-      if (meters(before, last) + meters(first, after) < joints) {
-        return [...round.slice(0, start), ...round.slice(start, end).reverse(), ...round.slice(end)];
-      }
-      if (end - start > LONGEST_MOVE) continue;
-      const rest = [...round.slice(0, start), ...round.slice(end)];
-      const saved = joints - meters(before, after);
-      for (let gap = 0; gap <= rest.length; gap++) {
-        const added = meters(rest[gap - 1], first) + meters(last, rest[gap]) - meters(rest[gap - 1], rest[gap]);
-        if (added < saved) return [...rest.slice(0, gap), ...round.slice(start, end), ...rest.slice(gap)];
-      }
-    }
+/** Reverses the stretch from `start` to before `end` (2-opt), or moves it elsewhere (Or-opt), if that shortens the round. */
+function improve(round: number[], start: number, end: number, meters: Meters): boolean {
+  const before = start > 0 ? round[start - 1] : SHOP;
+  const first = round[start];
+  const last = round[end - 1];
+  const after = round[end];
+  const joints = meters(before, first) + meters(last, after);
+  if (meters(before, last) + meters(first, after) < joints) {
+    round.splice(start, 0, ...round.splice(start, end - start).reverse());
+    return true;
   }
-  return undefined;
+  if (end - start > LONGEST_MOVE) return false;
+  const saved = joints - meters(before, after);
+  for (let gap = 0; gap <= round.length; gap++) {
+    if (gap >= start && gap <= end) continue;
+    const from = gap > 0 ? round[gap - 1] : SHOP;
+    if (meters(from, first) + meters(last, round[gap]) - meters(from, round[gap]) >= saved) continue;
+    const stretch = round.splice(start, end - start);
+    round.splice(gap > end ? gap - stretch.length : gap, 0, ...stretch);
+    return true;
+  }
+  return false;
+}
+
+function shortened(round: number[], meters: Meters): number[] {
+  let hasImproved = false;
+  for (let start = 0; start < round.length; start++) {
+    for (let end = start + 1; end <= round.length; end++) if (improve(round, start, end, meters)) hasImproved = true;
+  }
+  return hasImproved ? shortened(round, meters) : round;
 }
 
 /** Shortens several starting rounds, since any one of them can end in a poor local best. */
 function shortRound(stops: number[], meters: Meters): number[] {
-  const step = Math.ceil(stops.length / 6);
-  const rounds = stops
-    .filter(stop => stop % step === 0)
-    .map(first => {
-      let round = nearestFirst(first, stops, meters);
-      for (let next: number[] | undefined = round; next; next = shortened(round, meters)) round = next;
-      return round;
-    });
+  const step = Math.ceil(stops.length / STARTS);
+  const rounds = stops.filter(stop => stop % step === 0).map(first => shortened(nearestFirst(first, stops, meters), meters));
   return rounds.reduce((best, round) => (lengthOf(round, meters) < lengthOf(best, meters) ? round : best));
 }
 

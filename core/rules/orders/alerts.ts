@@ -20,7 +20,7 @@ export function alertsOf(order: ShopOrder): ShopAlert[] {
   });
   const troubles = order.attention.flatMap(({ code }) => {
     if (code === 'delivery_failed' && delivery) return alert(code, failedDeliveryKey(delivery.id));
-    if (code !== 'refund_failed' && code !== 'refund_overdue') return [];
+    if (code !== 'refund_failed' && code !== 'refund_overdue' && code !== 'driver_overpaid') return [];
     return alert(code, `${code} ${id} ${timeline.filter(entry => entry.type === code).length}`);
   });
   return awaitsAnswer(order) ? [alert('new_order', id), ...troubles] : troubles;

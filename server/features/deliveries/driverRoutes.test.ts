@@ -81,6 +81,8 @@ test('cash for an order that was paid meanwhile is flagged, until the driver has
   expect(await reload()).toMatchObject({ status: 'out_for_delivery', paid: { cash: 0, terminal: 2000 }, attention: [flagged] });
   expect(await run()).toMatchObject({ cashToHandIn: 2000, stops: [{ overpaid: 2000 }] });
 
+  expect((await shop.seller.get(`${shop.path}/alerts`)).alerts).toMatchObject([{ kind: 'driver_overpaid' }]);
+
   const pressAgain = await look();
   await Promise.all([pressAgain({ status: 'gave_back' }), pressAgain({ status: 'gave_back' })]);
   await press(CASH);

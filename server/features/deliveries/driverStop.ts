@@ -8,6 +8,7 @@ import { shownAtStop, takenOffOnTheWay } from '@storefront/core/rules/delivery/d
 import { LIMITS } from '@storefront/core/rules/limits';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
+import { dialString } from '@storefront/core/rules/text/phones';
 import { priceText } from '../../priceText';
 import type { Stop } from './runQueries';
 
@@ -26,12 +27,14 @@ const OUTCOMES: Partial<Record<DeliveryStage, Markup>> = {
   cancelled: html`<p class="warning">Cancelled by the shop. Do not deliver it. Take the parcel back.</p>`,
 };
 
+const degreesOf = ({ lat, lng }: Point): string[] => [lat.toFixed(6), lng.toFixed(6)];
+
 /** Opens the phone's own map app at the point or, where only the town is known, has it search for the address. */
 export function mapLink(address: string, point: Point | null, { isApple }: Setting): Markup {
-  const spot = point && `${point.lat.toFixed(6)},${point.lng.toFixed(6)}`;
+  const spot = point && degreesOf(point).join(',');
   const place = spot ?? encodeURIComponent(address);
   const url = isApple ? `https://maps.apple.com/?daddr=${place}` : `geo:${spot ?? '0,0'}?q=${place}`;
-  return html`<a href="${url}">Open in maps${spot && ` (${spot.replace(',', ', ')})`}</a>`;
+  return html`<a href="${url}">Open in maps</a>`;
 }
 
 function timeText(at: string, { store, now }: Setting): string {
@@ -85,11 +88,12 @@ function outcomeButtons(stop: Stop, due: string): Markup {
 function liveDetails(stop: Stop, setting: Setting): Markup {
   const { delivery, order } = stop;
   const { phone, name } = order.customer ?? {};
-  const dial = phone?.replace(/[^\d+]/g, '');
+  const dial = dialString(phone);
   const time = order.readyBy ?? order.wantedAt;
   const takenOff = takenOffOnTheWay(order);
   const due = priceText(order.due, setting.store.currency);
   return html`<p><strong>${name}</strong><br />${delivery.dropoffAddress}</p>
+    ${!delivery.dropoffMatch && !delivery.dropoffApproximate && html`<p class="soft">Exact spot: ${degreesOf(delivery.dropoff).join(', ')}</p>`}
     ${time && html`<p>${order.readyBy ? 'Promised' : 'Wanted'} by <strong>${timeText(time, setting)}</strong></p>`}
     <div class="links">
       ${mapLink(delivery.dropoffAddress, delivery.dropoffApproximate ? null : delivery.dropoff, setting)}
@@ -124,7 +128,7 @@ export function stopSection(stop: Stop, place: number, setting: Setting, mustChe
   const change = isOpen
     ? `The shop changed this order, so it is not marked delivered yet. ${order.due > 0 ? price(order.due) : 'Nothing'} is due now. Check it and tap Delivered again.`
     : 'This stop had already ended, so it is not marked delivered. If you handed the parcel over, tell the shop.';
-  return html`<section id="stop-${delivery.id}" aria-label="Stop ${place}">
+  return html`<section id="stop-${delivery.id}" class="stop" aria-label="Stop ${place}">
     <h2>Stop ${place} · Order #${order.number}</h2>
     ${mustCheck && delivery.status !== 'delivered' && html`<p class="warning" role="alert">${change}</p>`} ${giveBackNotice(stop, price)}
     ${isOpen ? liveDetails(stop, setting) : OUTCOMES[delivery.status]}

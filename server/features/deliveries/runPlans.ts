@@ -62,7 +62,9 @@ export async function draftRun(backend: Backend, scope: StoreScope, orders: Shop
   if (!shop || byTime.some(({ trip }) => trip.pickupApproximate || trip.dropoffApproximate)) {
     return { store, parcels: byTime, orderedBy: 'time', heldBack };
   }
-  return { store, parcels: shortestRound(shop, byTime, ({ trip }) => trip.dropoff), orderedBy: 'distance', heldBack };
+  // The round runs towards the soonest promise, which an order with no time would otherwise hide.
+  const promisedFirst = byTime.toSorted((a, b) => Number(!plannedStop(a).promisedAt) - Number(!plannedStop(b).promisedAt));
+  return { store, parcels: shortestRound(shop, promisedFirst, ({ trip }) => trip.dropoff), orderedBy: 'distance', heldBack };
 }
 
 export async function planRun(backend: Backend, scope: StoreScope, orderIds: string[] | undefined): Promise<RunPlan> {

@@ -35,6 +35,12 @@ test('a run visits its stops by the shortest round, each with its own delivery a
   }
 });
 
+test('of its two directions, the round takes the one that keeps the soonest promise', async () => {
+  const shop = await openRunShop();
+  const orders = [await shop.at(1, -3), await shop.at(4, 0), await shop.at(1, 3, { wantedAt: inHours(1) })];
+  expect(visited(await shop.plan(orders))).toEqual(idsOf(orders).reverse());
+});
+
 test('where only a town is known, the stops come by time, and the town is named', async () => {
   const shop = await openRunShop();
   const last = await shop.at(1, 0, { wantedAt: inHours(3) });

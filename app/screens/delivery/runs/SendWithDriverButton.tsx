@@ -18,5 +18,5 @@ export function SendWithDriverButton({ orders, onOpened }: { orders: ShopOrder[]
     onOpened();
   }
 
-  return <Button grow compact icon="local-shipping" label={t('runs.send', { count: ids.length })} onPress={open} />;
+  return <Button grow compact label={t('runs.send', { count: ids.length })} onPress={open} />;
 }
