@@ -74,7 +74,10 @@ export async function compareShop(world: World, shop: ModelShop) {
   await compareList(
     'customers',
     shop.customers.filter(customer => customer.id),
-    customer => ({ totalSpent: sum(seen.filter(order => order.cart.customer === customer).map(order => order.kept())) })
+    customer => {
+      const orders = seen.filter(order => order.cart.customer === customer);
+      return { totalSpent: sum(orders.map(order => order.kept())), owes: owedOn(orders) };
+    }
   );
 
   const counts = { new: 0, in_progress: 0, done: 0, cancelled: 0 };

@@ -245,6 +245,11 @@ export class ModelOrder {
     });
   }
 
+  markReady() {
+    need(this.isIn('accepted') && this.fulfilment === 'pickup', 'wrong_status');
+    this.moveTo('ready', () => (this.status = 'accepted'));
+  }
+
   moveTo(status: string, undo?: () => void) {
     this.status = status;
     this.steps.push({ undo });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { problemsIn } from '../server';
 import { compareAllOrders, compareShop } from './compare';
-import { advanceOrder, handleFailedRefund, tryAnyStep } from './orderMoves';
+import { advanceOrder, handleFailedRefund, runBatch, settleDebts, tryAnyStep } from './orderMoves';
 import * as selling from './sellingMoves';
 import * as keeping from './shopMoves';
 import { openWorld, type World } from './world';
@@ -19,6 +19,8 @@ const MOVES = (
     [55, advanceOrder],
     [70, tryAnyStep],
     [3, handleFailedRefund],
+    [3, runBatch],
+    [2, settleDebts],
     [1, keeping.addProduct],
     [8, keeping.editProduct],
     [2, keeping.addCoupon],

@@ -70,7 +70,9 @@ export async function addCoupon(world: World, shop: ModelShop) {
 
 export async function issueGiftCard(world: World, shop: ModelShop) {
   const initial = world.dice.between(1, 30_000);
-  const { id, code } = await create(world, shop, 'gift-cards', { initial });
+  const paidBy = world.dice.pick(['cash', 'card', 'transfer', undefined]);
+  const { id, code } = await create(world, shop, 'gift-cards', { initial, paidBy });
+  if (paidBy) shop.books.push(...['giftCardsSold', `received ${paidBy}`].map(name => ({ name, amount: initial, day: shop.day() })));
   shop.giftCards.push({ id, code, initial, balance: initial });
 }
 
