@@ -61,7 +61,7 @@ test('a gift card is issued to a new customer, looked up and voided @tablet', as
   await expect(field(page, 'Name')).toBeHidden();
   await button(page.getByRole('dialog'), 'Issue gift card').click();
   await expect(page.getByText('Choose how the card was paid for.')).toBeVisible();
-  await page.getByRole('radio', { name: 'Given free' }).click();
+  await page.getByRole('radio', { name: 'No payment' }).click();
   await button(page.getByRole('dialog'), 'Issue gift card').click();
   const code = await page.getByTestId('gift-card-code').innerText();
   await button(page, 'Close').click();

@@ -10,7 +10,7 @@ import { finishWebExport } from './webFiles.mjs';
 
 /** The server sends these copies to browsers that accept them. Brotli's top level would slow every build. */
 function precompress(folder) {
-  for (const name of readdirSync(folder, { recursive: true }).filter(name => /\.(js|css|html|wasm|ttf|wav)$/.test(name))) {
+  for (const name of readdirSync(folder, { recursive: true }).filter(name => /\.(js|css|html|wasm|ttf)$/.test(name))) {
     const file = resolve(folder, name);
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));

@@ -4,10 +4,11 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 const WORKER = 'service-worker.js';
 
+// The sound is left out: Safari plays only what comes in byte ranges, and a saved copy is whole.
 const filesIn = folder =>
   readdirSync(folder, { recursive: true })
     .map(file => file.replaceAll('\\', '/'))
-    .filter(file => /\.(js|css|html|ttf|png|ico|wasm|wav|webmanifest)$/.test(file))
+    .filter(file => /\.(js|css|html|ttf|png|ico|wasm|webmanifest)$/.test(file))
     .sort();
 
 /** Tells the service worker which files to keep. */

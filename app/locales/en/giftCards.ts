@@ -15,7 +15,7 @@ export const giftCards = {
   amount: 'Amount',
   aboveZero: 'Enter an amount above zero.',
   customer: 'Customer',
-  free: 'Given free',
+  free: 'No payment',
   chooseWay: 'Choose how the card was paid for.',
   issueHint: 'What was paid goes into today’s takings. It counts as a sale when the card is spent.',
   correctHint: 'Changing this corrects the takings of the day on which the card was issued.',

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import type { TabProps } from '../../navigation/routes';
 
 const MENU = [
+  { route: 'Takings', icon: 'bar-chart', tone: 'success' },
   { route: 'Bookings', icon: 'event', tone: 'info' },
   { route: 'Runs', icon: 'local-shipping', tone: 'info' },
   { route: 'Customers', icon: 'people-outline', tone: 'success' },

@@ -89,6 +89,17 @@ test('each figure is the sum of the moves behind it, page by page', async () => 
   expect(await behind('&kind=returned')).toMatchObject([{ orderId: shop.sale.id, orderNumber: shop.sale.number }]);
 });
 
+test('a long period counts each move once, even where many share an instant', async () => {
+  const shop = await lateShop();
+  const { database } = server.backend;
+  const move = { storeId: shop.store.id, kind: 'received', tender: 'cash', amount: 3, orderId: null, giftCardId: null } as const;
+  for (let minute = 10; minute < 22; minute++) {
+    const moves = Array.from({ length: 900 }, (_, index) => ({ ...move, at: `2031-03-10T12:${minute}:00.000Z`, id: String(index) }));
+    await database.write(db => db.insertInto('moneyMoves').values(moves).execute());
+  }
+  expect((await shop.read('')).received.cash).toBe(12 * 900 * 3);
+});
+
 test('the spreadsheet has major units and local times, and keeps names as text', async () => {
   const shop = await tradedShop();
   const response = await fetch(`${server.url}${shop.path}/takings.csv?${shop.days('03-10', '03-11')}`, {

@@ -1,19 +1,32 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DateTime } from 'luxon';
-import type { SalesChart, Takings, TakingsDays } from '@storefront/core/contract/takings';
+import type { BookedMove, SalesChart, Takings, TakingsDays } from '@storefront/core/contract/takings';
 import type { StoreScope } from '../../store/storeWriter';
-import { DAY } from '../../time';
+import { DAY, later } from '../../time';
 import { owedOnFulfilled } from '../orders/queries';
 import { loadStore } from '../stores/queries';
-import { movesIn, spanOf } from './moneyMoves';
+import { movesIn, spanOf, type Span } from './moneyMoves';
 
+const MOVES_AT_ONCE = 5000;
 const MOST_DAY_BARS = 62;
 const BAR_NAMES = { hour: 'HH', day: 'yyyy-MM-dd', month: 'yyyy-MM' };
 
-export async function readTakings(scope: StoreScope, days: TakingsDays): Promise<Takings> {
-  const sums = await movesIn(scope, spanOf(days, (await loadStore(scope)).timeZone))
+type MoveSum = Pick<BookedMove, 'kind' | 'tender' | 'amount'>;
+
+/** Adds up a span in slices, between which other requests get their turn. */
+async function sumsIn(scope: StoreScope, [first, last]: Span): Promise<MoveSum[]> {
+  const cut = await movesIn(scope, [first, last]).select('at').orderBy('at').limit(1).offset(MOVES_AT_ONCE).executeTakeFirst();
+  const sums = await movesIn(scope, [first, cut?.at ?? last])
     .select(eb => ['kind', 'tender', eb.fn.sum<number>('amount').as('amount')])
     .groupBy(['kind', 'tender'])
     .execute();
+  if (!cut) return sums;
+  await nextTurn();
+  return [...sums, ...(await sumsIn(scope, [later(cut.at, 1), last]))];
+}
+
+export async function readTakings(scope: StoreScope, days: TakingsDays): Promise<Takings> {
+  const sums = await sumsIn(scope, spanOf(days, (await loadStore(scope)).timeZone));
   const nothing = { cash: 0, card: 0, transfer: 0, giftCard: 0 };
   const takings = { sales: 0, received: { ...nothing }, returned: { ...nothing }, giftCardsSold: 0, owed: await owedOnFulfilled(scope) };
   for (const { kind, tender, amount } of sums) {
