@@ -65,6 +65,12 @@ export function openSqlite(file: string): Database {
     }
   }
 
+  /** A savepoint keeps a copy of each changed page in memory, which for an upgrade is the whole database. */
+  async function attemptAlone(connection: Db, write: Write): Promise<() => void> {
+    const result = await write.work(connection);
+    return () => write.resolve(result);
+  }
+
   // Writes that arrive together share one commit, so that they share its wait for the disk.
   async function commitTogether(connection: Db, batch: Write[]): Promise<(() => void)[]> {
     // SQLite would go on writing to a deleted file, and all of it would be gone at the next start.
@@ -72,7 +78,7 @@ export function openSqlite(file: string): Database {
     prepare('begin immediate').run();
     try {
       const answers = [];
-      for (const write of batch) answers.push(await attempt(connection, write));
+      for (const write of batch) answers.push(await (batch.length > 1 ? attempt : attemptAlone)(connection, write));
       prepare('commit').run();
       return answers;
     } finally {

@@ -13,7 +13,7 @@ import type { StoreTx } from '../../store/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects/ledgers';
 import { followMoney } from './effects/money';
 import { columnsOf, countOrder, searchedTexts, type OrderColumns } from './orderRow';
-import { dropWords, indexWords } from './wordIndex';
+import { indexWords } from './wordIndex';
 
 const EFFECTS: OrderEffect[] = [
   ...LEDGER_EFFECTS,
@@ -41,13 +41,17 @@ async function flagVoidCredit(tx: StoreTx, before: ShopOrder | null, after: Shop
 const changedColumns = (old: OrderColumns, columns: OrderColumns): Partial<OrderColumns> =>
   Object.fromEntries(Object.entries(columns).filter(([name, value]) => value !== old[name as keyof OrderColumns]));
 
+const storedSearchText = async ({ db }: StoreTx, { id }: ShopOrder): Promise<string> =>
+  (await db.selectFrom('orders').select('searchText').where('id', '=', id).executeTakeFirstOrThrow()).searchText;
+
 async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder, arrives: boolean): Promise<void> {
   const [old, columns] = [before && columnsOf(before), columnsOf(order)];
   if (old) countOrder(tx.counters, old, -1);
   countOrder(tx.counters, columns, 1);
   const texts = searchedTexts(order);
   const searchText = !before || arrives || !isDeepStrictEqual(texts, searchedTexts(before)) ? searchTextOf(...texts) : undefined;
-  if (before && searchText) await dropWords(tx, order.id);
+  if (searchText)
+    await indexWords(tx, [{ position: order.position, was: before?.position ? await storedSearchText(tx, order) : '', is: searchText }]);
   const record = JSON.stringify(order);
   await (
     old
@@ -57,7 +61,6 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
           .where('id', '=', order.id)
       : tx.db.insertInto('orders').values({ ...columns, record, searchText: searchText ?? '' })
   ).execute();
-  if (searchText) await indexWords(tx, [{ position: order.position, searchText }]);
 }
 
 /**

@@ -15,7 +15,8 @@ import { indexWords } from './wordIndex';
 type Row = Tables['orders'];
 
 const PAGE = 200;
-const MOVES_PER_INSERT = 1000;
+/** SQLite keeps a prepared statement for each length of insert, so there must be few lengths. */
+const MOVES_PER_INSERT = 100;
 
 async function* pagesOfOrders({ db, storeId }: StoreScope): AsyncGenerator<Row[]> {
   const all = db.selectFrom('orders').selectAll().where('storeId', '=', storeId).orderBy('number').limit(PAGE);
@@ -24,13 +25,16 @@ async function* pagesOfOrders({ db, storeId }: StoreScope): AsyncGenerator<Row[]
   }
 }
 
-async function rewritePage(scope: StoreScope, orders: ShopOrder[]): Promise<void> {
+async function rewritePage(scope: StoreScope, old: Row[], orders: ShopOrder[]): Promise<void> {
   const rows = orders.map(order => ({
     ...columnsOf(order),
     searchText: searchTextOf(...searchedTexts(order)),
     record: JSON.stringify(order),
   }));
-  await indexWords(scope, rows);
+  await indexWords(
+    scope,
+    rows.map(({ position, searchText }, index) => ({ position, was: old[index]?.searchText ?? '', is: searchText }))
+  );
   // Every row exists, so this updates the whole page in one statement.
   const newValues = Object.keys(rows[0] ?? {}).flatMap(column => (column === 'id' ? [] : [[column, sql.ref(`excluded.${column}`)]]));
   await scope.db
@@ -49,7 +53,6 @@ async function upgradeStore(scope: StoreScope): Promise<void> {
   const counters = { ...FIRST_COUNTERS, ...(await readCounters(db, storeId)) };
   for (const [name] of ORDER_COUNTS) counters[name] = 0;
   await db.deleteFrom('moneyMoves').where('storeId', '=', storeId).where('orderId', 'is not', null).execute();
-  await db.deleteFrom('orderWords').where('storeId', '=', storeId).execute();
 
   for await (const rows of pagesOfOrders(scope)) {
     const page = rows.map(old => {
@@ -57,7 +60,7 @@ async function upgradeStore(scope: StoreScope): Promise<void> {
       return old.format < ORDER_FORMAT ? upgradeOrder(stored, coupons.get(stored.couponId ?? ''), old.position) : stored;
     });
     for (const order of page) countOrder(counters, columnsOf(order), 1);
-    await rewritePage(scope, page);
+    await rewritePage(scope, rows, page);
   }
   await db
     .updateTable('storeCounters')

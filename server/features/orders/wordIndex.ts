@@ -6,7 +6,7 @@ import type { StoreScope } from '../../store/storeWriter';
 import { productWordsHolding } from '../products/queries';
 
 const BLOCK_SIZE = 4096;
-const WORDS_PER_STATEMENT = 1000;
+const WORDS_PER_STATEMENT = 100;
 /** A term that is this many times commoner than the rarest is cheaper to check on the orders than to look up. */
 const COMMON_RATIO = 8;
 /** Enough of an unspaced word to find few orders, and little enough that a long note stays cheap. */
@@ -29,28 +29,32 @@ export function indexedWordsOf(searchText: string): string[] {
   return [...new Set([...keys.split(' ').filter(Boolean), ...tails])];
 }
 
-export async function indexWords({ db, storeId }: StoreScope, orders: { position: number | null; searchText: string }[]): Promise<void> {
-  const rows = orders.flatMap(({ position, searchText }) =>
-    position ? indexedWordsOf(searchText).map(word => ({ storeId, block: blockOf(position), word, position })) : []
-  );
-  while (rows.length > 0) await db.insertInto('orderWords').values(rows.splice(0, WORDS_PER_STATEMENT)).execute();
+interface TextChange {
+  position: number | null;
+  /** The search text that the order is indexed by so far. */
+  was: string;
+  is: string;
 }
 
-/** Drops the words of an order's stored search text. Naming them spares a scan of the whole block. */
-export async function dropWords({ db, storeId }: StoreScope, orderId: string): Promise<void> {
-  const { position, searchText } = await db
-    .selectFrom('orders')
-    .select(['position', 'searchText'])
-    .where('id', '=', orderId)
-    .executeTakeFirstOrThrow();
-  if (!position) return;
-  const ofOrder = db
-    .deleteFrom('orderWords')
-    .where('storeId', '=', storeId)
-    .where('block', '=', blockOf(position))
-    .where('position', '=', position);
-  const words = indexedWordsOf(searchText);
-  while (words.length > 0) await ofOrder.where('word', 'in', words.splice(0, WORDS_PER_STATEMENT)).execute();
+/** Writes only the words that come or go. */
+export async function indexWords({ db, storeId }: StoreScope, changes: TextChange[]): Promise<void> {
+  const added = [];
+  for (const { position, was, is } of changes) {
+    if (!position) continue;
+    const block = blockOf(position);
+    const old = new Set(indexedWordsOf(was));
+    for (const word of indexedWordsOf(is)) if (!old.delete(word)) added.push({ storeId, block, word, position });
+    for (const gone = [...old]; gone.length > 0;) {
+      await db
+        .deleteFrom('orderWords')
+        .where('storeId', '=', storeId)
+        .where('block', '=', block)
+        .where('word', 'in', gone.splice(0, WORDS_PER_STATEMENT))
+        .where('position', '=', position)
+        .execute();
+    }
+  }
+  while (added.length > 0) await db.insertInto('orderWords').values(added.splice(0, WORDS_PER_STATEMENT)).execute();
 }
 
 /** Every match holds the term's joined form or its longest part: at the start of a word, or inside a word of a product's name. */
