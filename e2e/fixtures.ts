@@ -9,6 +9,8 @@ import { openShop, type Shop, type Site } from '../server/testing/shop';
 /** Signs a page in by the link that the mail carries, and then opens a screen such as `orders`. */
 export async function openApp(page: Page, site: Site, email: string, screen = '') {
   await clientFor(site.url).post('/auth/email', { email });
+  // A page that is still open asks for its own alerts, which must not be taken for the next page's.
+  await page.goto('about:blank');
   const firstAlerts = page.waitForResponse(/\/alerts$/).then(response => response.json());
   await page.goto(`${site.url}/app/sign-in#${new URLSearchParams({ email, code: await site.codeFor(email) })}`);
   await expect(page.getByRole('tab', { name: /Orders/ })).toBeVisible();

@@ -21,7 +21,7 @@ import { priceCart } from '../orders/priceCart';
 import { countUnansweredUnpaid } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 
-const MOST_UNANSWERED_UNPAID = 20;
+const MOST_UNANSWERED_UNPAID = 30;
 
 async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustomer, cart: OrderCart): Promise<ShopOrder> {
   const products = await productsById(

@@ -102,11 +102,7 @@ test('a store mails 250 addresses that never signed in a day, and past that its 
 
 test.each(['couponCode', 'giftCardCode'])('guesses of a %s are limited, and right codes are not', async field => {
   const shop = await openTill(direct);
-  const [loaf, coupon, card] = await Promise.all([
-    shop.addProduct(),
-    shop.addCoupon({ type: 'percent', value: 100 }),
-    shop.addGiftCard(10 ** 6),
-  ]);
+  const [loaf, coupon, card] = await Promise.all([shop.addProduct(), shop.addCoupon(), shop.addGiftCard(10 ** 6)]);
   const order = (code?: string) => shop.buyer.send('POST', '/buyer/orders', shop.orderBody([[loaf, 1]], { [field]: code }));
   const { code } = field === 'couponCode' ? coupon : card;
   for (let count = 0; count < 25; count++) expect((await order(code)).status).toBe(201);
@@ -127,13 +123,13 @@ test("one buyer's orders and bookings are limited, but not a retry, another buye
   expect(await burst(250, () => shop.sell([[loaf, 1]]))).toEqual({ 201: 250 });
 });
 
-test('a buyer has 20 unanswered unpaid orders in a store, and an answer or a payment makes room', async () => {
+test('a buyer has 30 unanswered unpaid orders in a store, and an answer or a payment makes room', async () => {
   const [shop, other] = [await openTill(direct), await openTill(direct)];
   const [loaf, tea, coupon] = await Promise.all([shop.addProduct(), other.addProduct(), shop.addCoupon({ maxUses: 50 })]);
   const order = (fields = {}) => shop.buyer.send('POST', '/buyer/orders', shop.orderBody([[loaf, 1]], fields));
-  for (let count = 0; count < 15; count++) await order({ couponCode: coupon.code });
+  for (let count = 0; count < 25; count++) await order({ couponCode: coupon.code });
   expect(await burst(15, () => order({ couponCode: coupon.code }))).toEqual({ 201: 5, 429: 10 });
-  expect((await shop.seller.get(`${shop.path}/coupons/${coupon.id}`)).used).toBe(20);
+  expect((await shop.seller.get(`${shop.path}/coupons/${coupon.id}`)).used).toBe(30);
   expect((await order()).headers.get('retry-after')).toBe('600');
   expect((await order({ giftCardCode: (await shop.addGiftCard(10 ** 6)).code })).status).toBe(201);
   expect((await shop.buyer.send('POST', '/buyer/orders', other.orderBody([[tea, 1]]))).status).toBe(201);
