@@ -82,9 +82,8 @@ test('lost replies and a change of currency lose nothing and double nothing', as
   const read = await startSetup(page, site);
   await typeAddress(page);
   await typeProduct(page, '20');
-  const loseReply = path => cutOffAfter(page, path);
 
-  await loseReply('**/stores');
+  const { mend } = await cutOffAfter(page, '**/stores');
   await press(page, 'Open my store');
   await expect(page.getByText('may have gone through')).toBeVisible();
   await press(page, 'Back');
@@ -94,10 +93,8 @@ test('lost replies and a change of currency lose nothing and double nothing', as
   await press(page, 'Next');
   await expect(page.getByLabel('Price')).toHaveValue('20');
 
-  await loseReply('**/products');
-  const lost = page.waitForEvent('requestfailed', request => request.url().endsWith('/products'));
-  await press(page, 'Open my store');
-  await lost;
+  await mend();
+  await page.route('**/products', route => route.fetch().then(() => route.abort()), { times: 1 });
   await press(page, 'Open my store');
 
   await expect(page.getByText('2 of 3 done')).toBeVisible();

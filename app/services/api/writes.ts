@@ -44,6 +44,7 @@ const CREATES = /^POST \/stores\/:id\/[\w-]+$/;
 
 /** The route that edits what a create made, and the name of its id. */
 const EDITS: Partial<Record<Route, [Route, string]>> = {
+  'POST /stores': ['PATCH /stores/:id', 'id'],
   'POST /stores/:id/products': ['PATCH /stores/:id/products/:productId', 'productId'],
   'POST /stores/:id/services': ['PATCH /stores/:id/services/:serviceId', 'serviceId'],
   'POST /stores/:id/customers': ['PATCH /stores/:id/customers/:customerId', 'customerId'],
