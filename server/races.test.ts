@@ -212,6 +212,20 @@ test('of 10 bookings confirmed at once for 2 places, 2 are', async () => {
   expect(outcomesOf(replies)).toEqual({ 200: 2, slot_full: 8 });
 });
 
+test('of 10 payments of 1500 at once against a debt of 4000, 2 are taken', async () => {
+  const shop = await openTill(cluster);
+  const loaf = await shop.addProduct();
+  const orders = [await shop.place([[loaf, 1]]), await shop.place([[loaf, 3]])];
+  for (const order of orders) for (const step of ['accept', 'ready', 'fulfil']) await shop.act(order, step);
+  const customer = `customers/${orders[0].customerId}`;
+  const replies = await atOnce(
+    shop.seller,
+    times(10, () => [`${shop.path}/${customer}/settle`, { method: 'cash', amount: 1500 }])
+  );
+  expect(outcomesOf(replies)).toEqual({ 200: 2, over_payment: 8 });
+  expect(await shop.read(customer)).toMatchObject({ owes: 1000, totalSpent: 3000 });
+});
+
 test('all invariants hold afterwards', async () => {
   expect(await cluster.check()).toEqual({ code: 0, output: expect.stringContaining('All invariants hold') });
 });

@@ -1,6 +1,5 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { use, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useOpenWindows } from '../../components/OverlayWindow';
@@ -12,7 +11,7 @@ import { browserTab } from '../../services/device/browserTab';
 import { ring } from '../../services/device/chime';
 import { AlertBanner } from './AlertBanner';
 import { alertNews, isNewOrder } from './alertNews';
-import { useFrontRoute, useIsAppInFront, useUnseenAlerts } from './useUnseenAlerts';
+import { useFrontRoute, useIsAppInFront, useNavigationRoot, useUnseenAlerts } from './useUnseenAlerts';
 
 /** An alert is seen when its order is open, or the seller goes to its list. A list that was already showing may have nobody at it. */
 function useMarkingSeen(): void {
@@ -53,7 +52,7 @@ function useCalling(): void {
 }
 
 function useTabTitle(): void {
-  const root = use(NavigationContainerRefContext)!;
+  const root = useNavigationRoot();
   const { name } = useShop();
   const waiting = useRead('GET /stores/:id/summary').data?.newOrders;
   useEffect(() => {

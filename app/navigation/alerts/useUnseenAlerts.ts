@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext, type Route } from '@react-navigation/native';
+import { NavigationContainerRefContext, type NavigationContainerRef, type ParamListBase, type Route } from '@react-navigation/native';
 import type { ShopAlert } from '@storefront/core/contract/alerts';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
@@ -11,11 +11,17 @@ const RETRY_MS = 5000;
 
 export const useIsAppInFront = (): boolean => useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
+export function useNavigationRoot(): NavigationContainerRef<ParamListBase> {
+  const root = use(NavigationContainerRefContext);
+  if (!root) throw new Error('Alerts need a NavigationContainer above them');
+  return root;
+}
+
 type FrontRoute = Route<string, { orderId?: string; tab?: string; filter?: string } | undefined>;
 
 /** One fact about the screen that is showing, for code that is outside every screen. */
 export function useFrontRoute<T extends string | boolean | undefined>(pick: (route: FrontRoute) => T): T | undefined {
-  const root = use(NavigationContainerRefContext)!;
+  const root = useNavigationRoot();
   const subscribe = useCallback((onChange: () => void) => root.addListener('state', onChange), [root]);
   return useSyncExternalStore(subscribe, () => {
     const route = root.getCurrentRoute();

@@ -10,7 +10,7 @@ import type { IconName } from '../../../components/Icon';
 import { MenuItem } from '../../../components/MenuItem';
 import { orderName } from '../../../utils/orderWords';
 import { PackingSlipItem } from '../printing/PackingSlipItem';
-import { ReceiptItem } from '../printing/ReceiptItem';
+import { ReceiptMenuItem } from '../printing/ReceiptMenuItem';
 import { applies, type OrderSheetProps, type SheetKind } from './sheetKinds';
 
 /** All that can be done with an order besides its next step. A new order is rejected, so it offers no Cancel or Refund. */
@@ -46,7 +46,7 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
         {opens('payment', 'payments', t('orders.actions.payment'))}
         {opens('pickup', 'storefront', t('orders.actions.pickup'))}
         <PackingSlipItem order={order} onDone={onClose} />
-        <ReceiptItem order={order} onDone={onClose} />
+        <ReceiptMenuItem order={order} onDone={onClose} />
         {opens('note', 'edit-note', t('orders.actions.note'))}
         {leaves('replay', t('orderChanges.again'), () => navigation.navigate('NewOrder', { again: order.id }))}
         {refundsItems && opens('refund', 'currency-exchange', t('orders.actions.refund'))}

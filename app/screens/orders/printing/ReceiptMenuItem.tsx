@@ -9,7 +9,7 @@ import { usePrinting } from './usePrinting';
 const BALANCE_TIMEOUT_MS = 5000;
 
 /** For an order's menu. */
-export function ReceiptItem({ order, onDone }: { order: ShopOrder; onDone: () => void }): ReactElement {
+export function ReceiptMenuItem({ order, onDone }: { order: ShopOrder; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const { api } = useServices();
 
