@@ -13,6 +13,7 @@ test('random buyers, sellers and drivers leave the server and a naive model in s
     'coupon_used_up',
     'gift_card_unusable',
     'slot_full',
+    'driver_overpaid',
   ];
   expect([...outcomes.keys()]).toEqual(expect.arrayContaining(reached));
   expect(outcomes.get('done')).toBeGreaterThan(1000);

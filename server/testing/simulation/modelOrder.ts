@@ -110,6 +110,11 @@ export class ModelOrder {
     return this.take(method === 'card' ? 'terminal' : method, amount);
   }
 
+  noteAtDoor(taken) {
+    this.delivery.payments.push(taken);
+    this.delivery.turn++;
+  }
+
   forget(taken) {
     if (!this.sums.includes(taken)) return;
     this.sums = this.sums.filter(other => other !== taken);
@@ -271,6 +276,7 @@ export class ModelOrder {
     const collected = collect && this.pay(collect);
     const wasDelivered = this.isIn('out_for_delivery');
     if (wasDelivered) this.delivery.status = 'delivered';
+    if (wasDelivered && collected) this.noteAtDoor(collected);
     this.wasSold = true;
     const sale = this.book('sales', this.value(), at);
     this.moveTo('fulfilled', () => {

@@ -3,6 +3,7 @@ import { need, sum, type ModelOrder } from './modelOrder';
 export class ModelShop {
   products = [];
   coupons = [];
+  runs = [];
   giftCards = [];
   customers = [];
   orders: ModelOrder[] = [];

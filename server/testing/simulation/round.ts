@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { problemsIn } from '../server';
 import { compareAllOrders, compareShop } from './compare';
 import { advanceOrder, handleFailedRefund, runBatch, settleDebts, tryAnyStep } from './orderMoves';
+import { driveRun, sendRun } from './runMoves';
 import * as selling from './sellingMoves';
 import * as keeping from './shopMoves';
 import { openWorld, type World } from './world';
@@ -21,6 +22,8 @@ const MOVES = (
     [3, handleFailedRefund],
     [3, runBatch],
     [2, settleDebts],
+    [5, sendRun],
+    [14, driveRun],
     [1, keeping.addProduct],
     [8, keeping.editProduct],
     [2, keeping.addCoupon],
