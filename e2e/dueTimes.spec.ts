@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { button, field } from './controls';
 import { expect, test } from './fixtures';
 import { orderPages, walk } from './orderPages';
@@ -6,7 +5,9 @@ import { orderPages, walk } from './orderPages';
 // The store's zone is chosen so that it is about noon there, far from a change of day. The phone is never in it.
 const offset = 12 - new Date().getUTCHours() || 1;
 const zone = `Etc/GMT${offset > 0 ? '-' : '+'}${Math.abs(offset)}`;
-const onDay = (days: number, hour: number) => DateTime.now().setZone(zone).startOf('day').plus({ days, hour });
+const HOUR = 3_600_000;
+const dayIn = (days: number) => new Date(Date.now() + (offset + 24 * days) * HOUR).toISOString().slice(0, 10);
+const onDay = (days: number, hour: number) => new Date(Date.parse(dayIn(days)) + (hour - offset) * HOUR).toISOString();
 const inMinutes = (minutes: number) => ({ wantedAt: new Date(Date.now() + minutes * 60_000).toISOString() });
 
 test.beforeEach(({ shop }) => shop.seller.patch(shop.path, { timeZone: zone }));
@@ -14,50 +15,51 @@ test.beforeEach(({ shop }) => shop.seller.patch(shop.path, { timeZone: zone }));
 test('an order is taken for a later day, and its promise is moved, all on the store’s clock @tablet', async ({ page, shop, open }) => {
   const { card, detail, inSheet, sheet, step, tab } = orderPages(page);
   await shop.addProduct();
-  const saturday = onDay(9, 10);
+  const day = dayIn(9);
+  const dayName = new Date(day).toLocaleDateString('en-US', { weekday: 'short', month: 'short', day: 'numeric', timeZone: 'UTC' });
   await open('orders/new');
   await field(page, 'Name').fill('Maya Chen');
   const isPhone = page.viewportSize().width < 768;
   if (isPhone) await button(page, 'Add products').click();
   await button(page, /Sourdough loaf/).click();
   if (isPhone) await button(sheet, /^Done/).click();
-  await page.getByLabel('Wanted for: day').fill(saturday.toISODate());
+  await page.getByLabel('Wanted for: day').fill(day);
   await button(page, /^Create/).click();
   await expect(page.getByText(/^Add a time, such as/)).toBeVisible();
   await field(page, 'Wanted for: time').fill('10');
   await expect(page.getByText(/10:00\sAM, on the store’s clock/)).toBeVisible();
   await button(page, /^Create/).click();
-  await expect(detail).toContainText(`Wanted ${saturday.toFormat('ccc, LLL d')}, 10:00`);
+  await expect(detail).toContainText(`Wanted ${dayName}, 10:00`);
   const [order] = (await shop.seller.get(`${shop.path}/orders`)).items;
-  expect(order.wantedAt).toBe(saturday.toUTC().toISO());
+  expect(order.wantedAt).toBe(onDay(9, 10));
 
   await page.goto(new URL('../orders', page.url()).href);
-  await expect(card(order)).toContainText(`Wanted ${saturday.toFormat('ccc, LLL d')}, 10:00`);
+  await expect(card(order)).toContainText(`Wanted ${dayName}, 10:00`);
   await step(order, 'Promise a time').click();
   await button(sheet, /^As wanted/).click();
   await tab('In progress 1').click();
-  await expect(page.getByRole('heading', { name: saturday.toFormat('ccc, LLL d') })).toBeVisible();
+  await expect(page.getByRole('heading', { name: dayName })).toBeVisible();
 
   await card(order).getByRole('button').first().click();
   await button(detail, /^Change the time/).click();
   await field(sheet, 'Another day or time: time').fill('3');
   await inSheet('Promise this time').click();
   await expect(sheet).toContainText(/Today, 3:00\sAM has passed/);
-  await sheet.getByLabel('Another day or time: day').fill(onDay(1, 0).toISODate());
+  await sheet.getByLabel('Another day or time: day').fill(dayIn(1));
   await field(sheet, 'Another day or time: time').fill('3.30pm');
   await inSheet('Promise this time').click();
   await expect(detail).toContainText(/Ready by Tomorrow, 3:30\sPM/);
-  expect((await shop.reload(order)).readyBy).toBe(onDay(1, 15.5).toUTC().toISO());
+  expect((await shop.reload(order)).readyBy).toBe(onDay(1, 15.5));
 });
 
 test('In progress runs by due time with the late first, and Select all takes only what a chip shows', async ({ page, shop, open }) => {
   const { card, tab } = orderPages(page);
   const loaf = await shop.addProduct({ stock: 1000 });
   const accepted = (fields = {}, ...more) => walk(shop, shop.place([[loaf, 1]], fields), 'accept', ...more);
-  const tomorrow = await accepted({ wantedAt: onDay(1, 0).toISO() });
-  const delivery = await accepted({ wantedAt: onDay(4, 9).toISO(), fulfilment: 'delivery', deliveryAddress: '9 Elm Street' });
+  const tomorrow = await accepted({ wantedAt: onDay(1, 0) });
+  const delivery = await accepted({ wantedAt: onDay(4, 9), fulfilment: 'delivery', deliveryAddress: '9 Elm Street' });
   // More than a page of orders is due before the late one.
-  const promised = onDay(0, 1).toISO();
+  const promised = onDay(0, 1);
   for (let count = 0; count < 52; count++) await shop.act(await accepted({}, 'ready'), 'time', { readyBy: promised });
   const late = await accepted(inMinutes(-10));
   const today = await accepted(inMinutes(120));
@@ -86,7 +88,7 @@ test('as time passes, an order turns late, tomorrow becomes today, and one that 
   const loaf = await shop.addProduct();
   const waiting = await walk(shop, shop.place([[loaf, 1]]), 'accept', 'ready');
   const soon = await walk(shop, shop.place([[loaf, 1]], inMinutes(60)), 'accept');
-  await walk(shop, shop.place([[loaf, 1]], { wantedAt: onDay(1, 20).toISO() }), 'accept');
+  await walk(shop, shop.place([[loaf, 1]], { wantedAt: onDay(1, 20) }), 'accept');
   await page.clock.install();
   await open('orders?tab=in_progress');
   await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();

@@ -56,14 +56,14 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactEleme
                 </Notice>
               )}
               <Stack row wrap gap="md" style={styles.columns}>
-                <View style={styles.figures}>
+                <Stack gap="md" style={styles.figures}>
                   {figures.totalOrders + figures.totalBookings === 0 ? <Checklist summary={figures} /> : <TodayTiles summary={figures} />}
-                </View>
-                {(figures.lowStock > 0 || (isWide && figures.toPrepare > 0)) && (
-                  <Stack gap="md" style={styles.aside}>
-                    {isWide && figures.toPrepare > 0 && <UpNext count={figures.toPrepare} />}
-                    {figures.lowStock > 0 && <RunningLow count={figures.lowStock} />}
-                  </Stack>
+                  {figures.lowStock > 0 && <RunningLow count={figures.lowStock} />}
+                </Stack>
+                {isWide && figures.toPrepare > 0 && (
+                  <View style={styles.aside}>
+                    <UpNext count={figures.toPrepare} />
+                  </View>
                 )}
               </Stack>
             </>
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, width: '100%', maxWidth: 1200, alignSelf: 'center', padding: SPACE.md, gap: SPACE.md },
   // The two lie side by side where there is room for both.
   columns: { alignItems: 'flex-start' },
-  figures: { flexGrow: 3, flexShrink: 1, flexBasis: 480 },
-  aside: { flexGrow: 2, flexShrink: 1, flexBasis: 320 },
+  figures: { flexGrow: 3, flexShrink: 1, flexBasis: 400 },
+  aside: { flexGrow: 2, flexShrink: 1, flexBasis: 300 },
 });
