@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { sharePage } from '../../services/device/printing';
 import type { SaleReceipt } from '../../services/till/counter';
-import { giftBalanceRow, receiptOfOrder, receiptOfQueuedSale, receiptPage } from '../orders/printing/receipts';
-import { usePrinting } from '../orders/printing/usePrinting';
+import { giftBalanceRow, receiptOfOrder, receiptOfQueuedSale, receiptPage } from '../printing/receipts';
+import { usePrinting } from '../printing/usePrinting';
 
 /** Only the till knows what cash was handed over, and what a gift card holds after the sales that still wait on it. */
 export function PrintReceipt({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {

@@ -19,8 +19,8 @@ import type { StackProps } from '../../../navigation/routes';
 import { addDays } from '../../../utils/days';
 import { dayName } from '../../../utils/dueWords';
 import { COLUMN, SPACE } from '../../../utils/theme';
-import { pickSheet } from '../printing/pickSheet';
-import { usePrinting } from '../printing/usePrinting';
+import { pickSheet } from '../../printing/pickSheet';
+import { usePrinting } from '../../printing/usePrinting';
 import type { PickList } from './PackBox';
 import { NeedRow, ProductRow, type PickItem, type PickNeed } from './PickRows';
 

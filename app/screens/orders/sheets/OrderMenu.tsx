@@ -9,8 +9,8 @@ import { ActionSheet } from '../../../components/ActionSheet';
 import type { IconName } from '../../../components/Icon';
 import { MenuItem } from '../../../components/MenuItem';
 import { orderName } from '../../../utils/orderWords';
-import { PackingSlipItem } from '../printing/PackingSlipItem';
-import { ReceiptMenuItem } from '../printing/ReceiptMenuItem';
+import { PackingSlipItem } from '../../printing/PackingSlipItem';
+import { ReceiptMenuItem } from '../../printing/ReceiptMenuItem';
 import { applies, type OrderSheetProps, type SheetKind } from './sheetKinds';
 
 /** All that can be done with an order besides its next step. A new order is rejected, so it offers no Cancel or Refund. */

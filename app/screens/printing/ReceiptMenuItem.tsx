@@ -1,8 +1,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuItem } from '../../../components/MenuItem';
-import { useServices } from '../../../contexts/services';
+import { MenuItem } from '../../components/MenuItem';
+import { useServices } from '../../contexts/services';
 import { giftBalanceRow, receiptOfOrder, receiptPage, type Receipt } from './receipts';
 import { usePrinting } from './usePrinting';
 

@@ -1,13 +1,13 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { useFormats, useShop } from '../../../contexts/shop';
-import { printPage, sharePage } from '../../../services/device/printing';
-import { log } from '../../../services/log';
-import { showToast } from '../../../services/toasts';
-import type { StoreFormats } from '../../../utils/formats';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useFormats, useShop } from '../../contexts/shop';
+import { printPage, sharePage } from '../../services/device/printing';
+import { log } from '../../services/log';
+import { showToast } from '../../services/toasts';
+import type { StoreFormats } from '../../utils/formats';
 
 type Output = (html: string) => Promise<void>;
 

@@ -3,7 +3,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { t } from 'i18next';
-import type { StoreFormats } from '../../../utils/formats';
+import type { StoreFormats } from '../../utils/formats';
 import { letterhead, printedPage } from './printedPage';
 
 /** A page to go in the parcel. The buyer will read it, so it holds nothing from the timeline. */

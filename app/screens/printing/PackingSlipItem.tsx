@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuItem } from '../../../components/MenuItem';
+import { MenuItem } from '../../components/MenuItem';
 import { packingSlips } from './packingSlips';
 import { usePrinting } from './usePrinting';
 

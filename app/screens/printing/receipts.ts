@@ -6,9 +6,9 @@ import { methodOf, remainingValue } from '@storefront/core/rules/orders/orderMon
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
-import type { TillSale } from '../../../repositories/queuedSales';
-import type { StoreFormats } from '../../../utils/formats';
-import { isReturnByHand, refundedItems, shownUnits, shownValue, tendersUsed } from '../../../utils/orderWords';
+import type { TillSale } from '../../repositories/queuedSales';
+import type { StoreFormats } from '../../utils/formats';
+import { isReturnByHand, refundedItems, shownUnits, shownValue, tendersUsed } from '../../utils/orderWords';
 import { letterhead, printedPage } from './printedPage';
 
 interface Row {

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { onEachPhone } from '../../../testing/phones';
-import { renderScreen } from '../../../testing/renderScreen';
+import { onEachPhone } from '../../testing/phones';
+import { renderScreen } from '../../testing/renderScreen';
 import { PackingSlipItem } from './PackingSlipItem';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn(async () => ({ uri: 'file:///slip.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('../../../services/log', () => ({ log: { warn: jest.fn() } }));
+jest.mock('../../services/log', () => ({ log: { warn: jest.fn() } }));
 
 const ORDER = {
   number: 1001,

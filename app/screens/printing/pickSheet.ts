@@ -2,7 +2,7 @@ import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { html } from '@storefront/core/rules/text/markup';
 import { t } from 'i18next';
-import type { StoreFormats } from '../../../utils/formats';
+import type { StoreFormats } from '../../utils/formats';
 import { letterhead, printedPage } from './printedPage';
 
 /** A day's pick list, with a box to tick for each product. */
