@@ -5,8 +5,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { missing } from '@storefront/core/rules/refusal';
 import type { Backend } from './backend';
 import { identify } from './features/accounts/tokens';
-import { loadNamedRecords } from './features/namedRecords';
-import { FEATURE_ROUTES } from './features/routes';
+import { FEATURE_ROUTES, RECORDS } from './features/routes';
 import { isLocalOnly } from './settings';
 import { MINUTE } from './time';
 import { guardAccess, refuseOutsiders } from './http/access';
@@ -51,7 +50,7 @@ export function buildApp(backend: Backend): FastifyInstance {
 
   app.register(compress, { global: false, encodings: ['gzip'], threshold: 2048 }).after(() => serveOpenApi(app));
   // Each feature has its own scope, so that a body parser or hook that it adds stays its own.
-  for (const addRoutes of FEATURE_ROUTES) app.register(async scope => addRoutes(createApi(scope, backend, loadNamedRecords)));
+  for (const addRoutes of FEATURE_ROUTES) app.register(async scope => addRoutes(createApi(scope, backend, RECORDS)));
   const { webDir } = settings;
   if (webDir) app.register(scope => serveWebApp(scope, webDir));
   return app;

@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { openBackend, type Backend } from './backend';
+import { finishErasing } from './db/eraseStore';
 import { sweepExpired } from './features/accounts/sweep';
 import { upgradeRecords } from './features/upgrade';
 import { JOB_HANDLERS } from './features/jobs';
@@ -71,6 +72,9 @@ export async function startServer(
 ): Promise<RunningServer> {
   const backend = await openBackend(settings, upgradeRecords, replacements);
   await noticeRestore(backend);
+  await finishErasing(backend.database).catch(({ code }: NodeJS.ErrnoException) => {
+    backend.print(`Traces of a deleted store may remain in the data (${code}).`);
+  });
   // Every waiting phone listens for the shutdown.
   setMaxListeners(0, backend.stopping.signal);
   const app = buildApp(backend);

@@ -15,7 +15,13 @@ export interface Database {
    * Writes that name the same `queue` wait for each other here, without holding a connection.
    */
   write<T>(work: (db: Db) => Promise<T>, queue?: string): Promise<T>;
-  /** Runs `work` on the data as it stood at one instant. Other processes go on writing meanwhile. */
+  /**
+   * For work that may take long, while nothing else in its `queue` runs. `part` is called until it returns true.
+   * On SQLite, where all stores wait for one writer, it should return once `isTurnOver`, and each call is a transaction.
+   * On PostgreSQL the turn never ends.
+   */
+  writeInParts(part: (db: Db, isTurnOver: () => boolean) => Promise<boolean>, queue: string): Promise<void>;
+  /** Runs `work` on the data as it stood at one instant. Writes go on meanwhile. */
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Emits a store's id, in every server process, when that store has new events. */
   changes: EventEmitter;
@@ -23,7 +29,9 @@ export interface Database {
   announce(db: Db, storeId: string): Promise<void>;
   /** Inside a write: true once, if this data was put back from a backup. */
   takeRestoreMark(db: Db): Promise<boolean>;
-  /** Clears deleted rows out of the files, as far as the server can. All requests wait during a `rebuild`. */
+  /** Clears deleted rows out of the files, as far as the server can. A `rebuild` that would hold up requests is put off. */
   scrub(options: { rebuild: boolean }): Promise<void>;
+  /** Does a rebuild that was put off. For the time before requests come. */
+  finishScrub(): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
-import type { Db, Dialect } from './database';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Database } from './database';
+import { deleteInParts } from './deleteInParts';
 
 interface Link {
   child: string;
@@ -14,18 +15,45 @@ const FOREIGN_KEYS = {
     where pg_table_is_visible(child.oid)`,
 };
 
-/** Deletes a store and all its rows. It asks the database which tables hang from `stores`, so that no new table is forgotten. */
-export async function eraseStore(db: Db, dialect: Dialect, storeId: string): Promise<void> {
-  const { rows: links } = await FOREIGN_KEYS[dialect].execute(db);
+/** These have no index on `storeId`, so their rows are found through those of another table. */
+const FOUND_THROUGH: Record<string, [column: string, table: string]> = {
+  stockMoves: ['productId', 'products'],
+  giftCardMoves: ['giftCardId', 'giftCards'],
+};
+
+function rowsOf(table: string, storeId: string): Expression<SqlBool> {
+  const [column, owner] = FOUND_THROUGH[table] ?? [];
+  if (!column || !owner) return sql`"storeId" = ${storeId}`;
+  return sql`${sql.ref(column)} in (select id from ${sql.table(owner)} where "storeId" = ${storeId})`;
+}
+
+/**
+ * Deletes a closed store, which is one that has lost its counters and so takes no more writes.
+ * It asks the database which tables hang from `stores`, so that no new table is forgotten.
+ */
+export async function eraseStore(database: Database, storeId: string): Promise<void> {
+  const { rows: links } = await FOREIGN_KEYS[database.dialect].execute(database.db);
   const seen = new Set(['stores']);
   async function emptyChildrenOf(table: string): Promise<void> {
     for (const { child, parent } of links) {
       if (parent !== table || seen.has(child)) continue;
       seen.add(child);
       await emptyChildrenOf(child);
-      await sql`delete from ${sql.table(child)} where "storeId" = ${storeId}`.execute(db);
+      await deleteInParts(database, child, rowsOf(child, storeId));
     }
   }
   await emptyChildrenOf('stores');
-  await db.deleteFrom('stores').where('id', '=', storeId).execute();
+  await database.write(db => db.deleteFrom('stores').where('id', '=', storeId).execute());
+}
+
+/** Finishes the deletions that a crash cut short, and the rebuild that one put off. */
+export async function finishErasing(database: Database): Promise<void> {
+  const closed = await database.db
+    .selectFrom('stores')
+    .select('id')
+    .where('id', 'not in', eb => eb.selectFrom('storeCounters').select('storeId'))
+    .execute();
+  for (const { id } of closed) await eraseStore(database, id);
+  if (closed.length > 0) await database.scrub({ rebuild: true });
+  await database.finishScrub();
 }

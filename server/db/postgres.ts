@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { commitQueue, type QueuedWrite, type Transact } from './commitQueue';
 import type { Database, Db } from './database';
 import type { Tables } from './tables';
 
@@ -61,26 +62,29 @@ export function openPostgres(connectionString: string): Database {
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const changes = new EventEmitter().setMaxListeners(0);
   const stopRelay = relayChanges(connectionString, changes);
-  const lastInQueue = new Map<string, Promise<unknown>>();
+  const transact: Transact = work => db.transaction().execute(tx => work(tx, statement => sql.raw(statement).execute(tx)));
+  const queues = new Map<string, QueuedWrite>();
   function write<T>(work: (db: Db) => Promise<T>, queue?: string): Promise<T> {
-    const run = (): Promise<T> => db.transaction().execute(work);
-    if (!queue) return run();
-    const turn = (lastInQueue.get(queue) ?? Promise.resolve()).then(run, run).finally(() => {
-      if (lastInQueue.get(queue) === turn) lastInQueue.delete(queue);
-    });
-    lastInQueue.set(queue, turn);
-    return turn;
+    if (!queue) return transact(work);
+    const commit = queues.get(queue) ?? commitQueue(transact, () => queues.delete(queue));
+    queues.set(queue, commit);
+    return commit(work);
   }
   return {
     dialect: 'postgres',
     db,
     write,
+    writeInParts: (part, queue) =>
+      write(async tx => {
+        while (!(await part(tx, () => false)));
+      }, queue),
     snapshot: work => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     changes,
     announce: async (tx, storeId) => void (await sql`select pg_notify(${CHANNEL}, ${storeId})`.execute(tx)),
     takeRestoreMark,
     // Autovacuum does this, in its own time.
     scrub: async () => {},
+    finishScrub: async () => {},
     close: async () => void (await Promise.all([stopRelay(), db.destroy()])),
   };
 }

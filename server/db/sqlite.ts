@@ -1,27 +1,46 @@
 import { EventEmitter } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
+import { startTurn } from '../turns';
+import { commitQueue, type Transact } from './commitQueue';
 import type { Database, Db } from './database';
 import type { Tables } from './tables';
 
 const MOST_STATEMENTS = 1000;
-const MOST_WRITES_PER_COMMIT = 64;
-
-interface Write {
-  work: (db: Db) => Promise<unknown>;
-  resolve: (result: unknown) => void;
-  reject: (error: unknown) => void;
-}
+/** All requests wait for a rebuild, which at this size takes under a tenth of a second. */
+const LARGEST_QUICK_REBUILD = 8 * 2 ** 20;
 
 /** Marks a copy of the data, so that a server that is started on it knows that it has gone back in time. */
 export const markAsBackup = (sqlite: Sqlite.Database): void => void sqlite.pragma('user_version = 1');
 
+function queriesOn(sqlite: Sqlite.Database): { db: Db; prepare: (sql: string) => Sqlite.Statement } {
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare(sql: string): Sqlite.Statement {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size >= MOST_STATEMENTS) statements.clear();
+      statements.set(sql, (statement = sqlite.prepare(sql)));
+    }
+    return statement;
+  }
+  return { prepare, db: new Kysely<Tables>({ dialect: new SqliteDialect({ database: { prepare, close: () => void sqlite.close() } }) }) };
+}
+
+/** A connection of its own, so that the reading can pause while others write. */
+function readApart<T>(file: string, work: (db: Db) => Promise<T>): Promise<T> {
+  const { db } = queriesOn(new Sqlite(file, { readonly: true }));
+  return db
+    .transaction()
+    .execute(work)
+    .finally(() => db.destroy());
+}
+
 /** `secure_delete` misses the stale copies that moving rows between pages leaves behind. Only a rebuild clears those. */
-function scrub(sqlite: Sqlite.Database, rebuild: boolean): void {
+function rebuildFile(sqlite: Sqlite.Database): void {
   try {
     // The copy is as large as the data, so it must not be made in memory.
-    if (rebuild) sqlite.exec('pragma temp_store = FILE; vacuum');
+    sqlite.exec('pragma temp_store = FILE; vacuum');
   } finally {
     sqlite.exec('pragma temp_store = MEMORY; pragma wal_checkpoint(truncate)');
   }
@@ -37,75 +56,56 @@ export function openSqlite(file: string): Database {
   // Savepoints would otherwise spill to a temporary file, and a longer log lets a checkpoint write a busy page once.
   sqlite.pragma('temp_store = MEMORY');
   sqlite.pragma('wal_autocheckpoint = 4000');
+  const { db, prepare } = queriesOn(sqlite);
+  const run = (statement: string): unknown => prepare(statement).run();
 
-  const statements = new Map<string, Sqlite.Statement>();
-  function prepare(sql: string): Sqlite.Statement {
-    let statement = statements.get(sql);
-    if (!statement) {
-      if (statements.size >= MOST_STATEMENTS) statements.clear();
-      statements.set(sql, (statement = sqlite.prepare(sql)));
-    }
-    return statement;
+  const transact: Transact = work =>
+    db.connection().execute(async connection => {
+      // SQLite would go on writing to a deleted file, and all of it would be gone at the next start.
+      if (!sqlite.memory && !existsSync(file)) throw new Sqlite.SqliteError('the database file is gone', 'SQLITE_CANTOPEN');
+      run('begin immediate');
+      try {
+        const result = await work(connection, run);
+        run('commit');
+        return result;
+      } finally {
+        if (sqlite.inTransaction) run('rollback');
+      }
+    });
+  const commit = commitQueue(transact);
+
+  const longWrites = new Map<string | undefined, Promise<unknown>>();
+  function afterLongWrites<T>(queue: string | undefined, start: () => Promise<T>): Promise<T> {
+    const again = (): Promise<T> => afterLongWrites(queue, start);
+    return longWrites.get(queue)?.then(again, again) ?? start();
   }
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: { prepare, close: () => void sqlite.close() } }) });
-
-  /** Runs one write in a savepoint, and returns how to answer it once the batch is on disk. */
-  async function attempt(connection: Db, write: Write): Promise<() => void> {
-    prepare('savepoint write').run();
-    try {
-      const result = await write.work(connection);
-      return () => write.resolve(result);
-    } catch (error) {
-      // A full disk makes SQLite undo the whole transaction, and with it the batch's earlier writes.
-      if (!sqlite.inTransaction) throw error;
-      prepare('rollback to write').run();
-      return () => write.reject(error);
-    } finally {
-      if (sqlite.inTransaction) prepare('release write').run();
-    }
-  }
-
-  /** A savepoint keeps a copy of each changed page in memory, which for an upgrade is the whole database. */
-  async function attemptAlone(connection: Db, write: Write): Promise<() => void> {
-    const result = await write.work(connection);
-    return () => write.resolve(result);
+  async function commitParts(part: Parameters<Database['writeInParts']>[0]): Promise<void> {
+    for (let isDone = false; !isDone;) isDone = await commit(connection => part(connection, startTurn()));
   }
 
-  // Writes that arrive together share one commit, so that they share its wait for the disk.
-  async function commitTogether(connection: Db, batch: Write[]): Promise<(() => void)[]> {
-    // SQLite would go on writing to a deleted file, and all of it would be gone at the next start.
-    if (!sqlite.memory && !existsSync(file)) throw new Sqlite.SqliteError('the database file is gone', 'SQLITE_CANTOPEN');
-    prepare('begin immediate').run();
-    try {
-      const answers = [];
-      for (const write of batch) answers.push(await (batch.length > 1 ? attempt : attemptAlone)(connection, write));
-      prepare('commit').run();
-      return answers;
-    } finally {
-      if (sqlite.inTransaction) prepare('rollback').run();
-    }
-  }
-
-  const waiting: Write[] = [];
-  function flush(): void {
-    const batch = waiting.splice(0, MOST_WRITES_PER_COMMIT);
-    if (waiting.length > 0) setImmediate(flush);
-    db.connection()
-      .execute(connection => commitTogether(connection, batch))
-      .then(
-        answers => answers.forEach(answer => answer()),
-        (error: unknown) => batch.forEach(write => write.reject(error))
-      );
-  }
+  const snapshots = new Set<Promise<unknown>>();
+  const rebuildMark = `${file}-rebuild`;
+  const finishRebuild = (): void => {
+    rebuildFile(sqlite);
+    rmSync(rebuildMark, { force: true });
+  };
 
   return {
     dialect: 'sqlite',
     db,
-    write: <T>(work: (db: Db) => Promise<T>) =>
-      new Promise<T>((resolve, reject) => {
-        if (waiting.push({ work, resolve: resolve as Write['resolve'], reject }) === 1) setImmediate(flush);
+    write: (work, queue) => afterLongWrites(queue, () => commit(work)),
+    writeInParts: (part, queue) =>
+      afterLongWrites(queue, () => {
+        const writing = commitParts(part).finally(() => longWrites.delete(queue));
+        longWrites.set(queue, writing);
+        return writing;
       }),
-    snapshot: work => db.transaction().execute(work),
+    snapshot(work) {
+      if (sqlite.memory) return db.transaction().execute(work);
+      const reading = readApart(file, work).finally(() => snapshots.delete(reading));
+      snapshots.add(reading);
+      return reading;
+    },
     changes: new EventEmitter().setMaxListeners(0),
     announce: async () => {},
     async takeRestoreMark() {
@@ -113,7 +113,18 @@ export function openSqlite(file: string): Database {
       if (isMarked) sqlite.pragma('user_version = 0');
       return isMarked;
     },
-    scrub: ({ rebuild }) => db.connection().execute(async () => scrub(sqlite, rebuild)),
+    async scrub({ rebuild }) {
+      if (sqlite.memory) return;
+      if (rebuild) writeFileSync(rebuildMark, '');
+      // Emptying the log waits for every reader, and would keep this process's own from ever ending.
+      while (snapshots.size > 0) await Promise.allSettled(snapshots);
+      await db.connection().execute(async () => {
+        if (snapshots.size > 0) return;
+        sqlite.pragma('wal_checkpoint(truncate)');
+        if (rebuild && statSync(file).size <= LARGEST_QUICK_REBUILD) finishRebuild();
+      });
+    },
+    finishScrub: () => db.connection().execute(async () => (existsSync(rebuildMark) ? finishRebuild() : undefined)),
     close: () => db.destroy(),
   };
 }

@@ -1,4 +1,4 @@
-import type { Api } from '../http/api';
+import type { Api, Records } from '../http/api';
 import { accountDeletionRoutes } from './accountDeletion/routes';
 import { accountRoutes } from './accounts/routes';
 import { alertRoutes } from './alerts/routes';
@@ -10,6 +10,8 @@ import { driverRoutes } from './deliveries/driverRoutes';
 import { deliveryRoutes } from './deliveries/routes';
 import { eventRoutes } from './events/routes';
 import { giftCardRoutes } from './giftCards/routes';
+import { loadNamedRecords } from './namedRecords';
+import { packReply, unpackReply } from './orders/savedReplies';
 import { orderRoutes } from './orders/routes';
 import { checkoutRoutes } from './payments/checkoutRoutes';
 import { paymentRoutes } from './payments/routes';
@@ -46,3 +48,5 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   serviceRoutes,
   storeRoutes,
 ];
+
+export const RECORDS: Records = { loadNamedRecords, packReply, unpackReply };

@@ -31,6 +31,8 @@ export interface OwnerCall<R extends Route> extends AccountCall<R> {
   /** The caller's own store. */
   storeId: string;
   write(work: (tx: StoreTx) => Promise<ReplyOf<R>>): Promise<ReplyOf<R>>;
+  /** As `writeStoreInParts`. If a try with this Idempotency-Key was cut short, `work` is given what that last yielded. */
+  writeInParts<Progress>(work: (tx: StoreTx, earlier?: Progress) => AsyncGenerator<Progress, ReplyOf<R>>): Promise<ReplyOf<R>>;
 }
 
 export type Call<R extends Route> = { open: OpenCall<R>; account: AccountCall<R>; owner: OwnerCall<R> }[AccessOf<R>];
@@ -47,8 +49,18 @@ export interface RouteOptions<R extends Route> {
   findEarlier?: (call: UncheckedCall) => Promise<ReplyOf<R> | undefined>;
 }
 
+/** What the router needs to know of the features' records. */
+export interface Records {
+  /** Refuses with 404 if a record that the call names is missing. */
+  loadNamedRecords(backend: Backend, route: Route, call: UncheckedCall): Promise<void>;
+  /** A reply as it is saved under its Idempotency-Key. */
+  packReply(reply: unknown): string;
+  unpackReply(db: Db, packed: string): Promise<unknown>;
+}
+
 export interface Api {
   backend: Backend;
+  records: Records;
   /** For pages and files, which are not in the contract. Their routes must say `config: { access }`. */
   app: FastifyInstance;
   handle<R extends Route>(

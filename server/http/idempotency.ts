@@ -1,10 +1,13 @@
 import type { FastifyRequest } from 'fastify';
 import { invalid } from '@storefront/core/rules/refusal';
 import type { Db } from '../db/database';
+import { prepared, preparedInsert } from '../db/prepared';
 import { hashOf } from '../secrets';
 import { DAY, later } from '../time';
 
 const KEY_LIFE = 2 * DAY;
+/** The status of a request that is written in parts and has not ended. Its body is how far it has come. */
+const UNFINISHED = 0;
 
 export interface Answer {
   status: number;
@@ -24,25 +27,36 @@ export function keyOf({ method, url, headers, body }: FastifyRequest, accountId:
   return { accountId, key: hashOf(String(key)), fingerprint: hashOf(`${url} ${content}`) };
 }
 
-const savedUnder = (db: Db, accountId: string, key: string): Promise<(Answer & KeyedRequest) | undefined> =>
-  db.selectFrom('idempotencyKeys').selectAll().where('accountId', '=', accountId).where('key', '=', key).executeTakeFirst();
+const savedUnder = prepared((db, accountId: string, key: string) =>
+  db.selectFrom('idempotencyKeys').select(['fingerprint', 'status', 'body']).where('accountId', '=', accountId).where('key', '=', key)
+);
+const insertKeys = preparedInsert('idempotencyKeys');
 
 export async function earlierAnswer(db: Db, { accountId, key, fingerprint }: KeyedRequest): Promise<Answer | undefined> {
-  const saved = await savedUnder(db, accountId, key);
+  const [saved] = await savedUnder(db, accountId, key);
   if (saved && saved.fingerprint !== fingerprint) throw invalid('key_reused', 'That Idempotency-Key was used for another request.');
-  return saved;
+  return saved?.status === UNFINISHED ? undefined : saved;
 }
 
 /** For a client whose reply was lost, and which must know what happened without trying again. */
-export async function outcomeOfKey(db: Db, accountId: string, key: string): Promise<{ done: boolean; reply?: unknown }> {
-  const saved = await savedUnder(db, accountId, hashOf(key));
-  return { done: saved !== undefined, reply: saved?.body ? JSON.parse(saved.body) : undefined };
+export async function answerUnderKey(db: Db, accountId: string, key: string): Promise<Answer | undefined> {
+  return (await savedUnder(db, accountId, hashOf(key))).find(saved => saved.status !== UNFINISHED);
 }
 
 /** Runs in the action's own transaction. If a twin got there first, the primary key undoes this one. */
 export async function saveAnswer(db: Db, keyed: KeyedRequest, answer: Answer, now: string): Promise<void> {
-  await db
-    .insertInto('idempotencyKeys')
-    .values({ ...keyed, ...answer, expiresAt: later(now, KEY_LIFE) })
-    .execute();
+  await insertKeys(db, [{ ...keyed, ...answer, expiresAt: later(now, KEY_LIFE) }]);
+}
+
+export const saveProgress = (db: Db, keyed: KeyedRequest, progress: unknown, now: string): Promise<void> =>
+  saveAnswer(db, keyed, { status: UNFINISHED, body: JSON.stringify(progress) }, now);
+
+/** Removes and returns how far this request has come, in its earlier parts or in a try that was cut short. */
+export async function takeProgress(db: Db, { accountId, key, fingerprint }: KeyedRequest): Promise<unknown> {
+  const saved = await db
+    .deleteFrom('idempotencyKeys')
+    .where(eb => eb.and({ accountId, key, fingerprint, status: UNFINISHED }))
+    .returning('body')
+    .executeTakeFirst();
+  return saved && JSON.parse(saved.body);
 }

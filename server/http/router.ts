@@ -6,18 +6,16 @@ import { missing } from '@storefront/core/rules/refusal';
 import type { Backend } from '../backend';
 import type { Db } from '../db/database';
 import { withinRates } from './limits/routeRates';
-import { writeStore, type StoreTx } from '../store/storeWriter';
-import type { Api, OwnerCall, RouteOptions, UncheckedCall } from './api';
+import { writeStore, writeStoreInParts, type StoreTx } from '../store/storeWriter';
+import type { Api, OwnerCall, Records, RouteOptions } from './api';
 import { validationRefusal } from './errors';
-import { earlierAnswer, keyOf, saveAnswer, type Answer } from './idempotency';
+import { earlierAnswer, keyOf, saveAnswer, saveProgress, takeProgress, type Answer } from './idempotency';
 import { sendJson, toJson } from './serialized';
-
-type RecordLoader = (backend: Backend, route: Route, call: UncheckedCall) => Promise<void>;
 
 interface Served extends RouteOptions<Route> {
   route: Route;
   handler: (call: OwnerCall<Route>) => Promise<unknown>;
-  loadNamedRecords: RecordLoader;
+  records: Records;
 }
 
 function schemaOf(url: string, { summary, access, query, body, status, response, responseWith200 }: Endpoint): FastifySchema {
@@ -41,24 +39,34 @@ function dropNulls(value: unknown, kept: readonly string[] = [], levels = 3): vo
   }
 }
 
-async function answer(
-  backend: Backend,
-  request: FastifyRequest,
-  { route, handler, findEarlier, loadNamedRecords }: Served
-): Promise<Answer> {
+async function answer(backend: Backend, request: FastifyRequest, { route, handler, findEarlier, records }: Served): Promise<Answer> {
   const endpoint: Endpoint = ENDPOINTS[route];
   const { database } = backend;
   const account = request.caller;
   // An invalid body may be nested too deeply to take a fingerprint of.
   const keyed = account && !request.validationError ? keyOf(request, account.id) : null;
   let status: number = endpoint.status ?? 200;
-  let committed: string | undefined;
+  let committed: { reply: unknown } | undefined;
 
-  async function saved<T>(db: Db, result: T): Promise<T> {
-    committed = toJson(result);
-    if (keyed) await saveAnswer(db, keyed, { status, body: committed }, backend.now());
-    return result;
+  async function saved<T>(db: Db, reply: T): Promise<T> {
+    committed = { reply };
+    if (keyed) await saveAnswer(db, keyed, { status, body: records.packReply(reply) }, backend.now());
+    return reply;
   }
+  const writeInParts = <T>(work: (tx: StoreTx, earlier: unknown) => AsyncGenerator<unknown, T>): Promise<T> =>
+    writeStoreInParts(
+      backend,
+      call.storeId,
+      async function* (tx) {
+        return yield* work(tx, keyed ? await takeProgress(tx.db, keyed) : undefined);
+      },
+      // Each part writes the key, so a twin that has ended meanwhile undoes this one's first part.
+      async (db, step) => {
+        if (keyed) await takeProgress(db, keyed);
+        if (step.done) await saved(db, step.value);
+        else if (keyed) await saveProgress(db, keyed, step.value, backend.now());
+      }
+    );
   const writeTo = <T>(storeId: string, work: (tx: StoreTx) => Promise<T>): Promise<T> =>
     writeStore(backend, storeId, async tx => saved(tx.db, await work(tx)));
   const call = {
@@ -70,6 +78,7 @@ async function answer(
     account,
     storeId: account?.storeId,
     writeTo,
+    writeInParts,
     write: work => writeTo(call.storeId, work),
     writeAccount: work => database.write(async db => saved(db, await work(db))),
     answerWith: other => void (status = other),
@@ -77,21 +86,21 @@ async function answer(
 
   async function repeated(): Promise<Answer | undefined> {
     const byKey = keyed && (await earlierAnswer(database.db, keyed));
-    if (byKey) return byKey;
+    if (byKey) return { status: byKey.status, body: await toJson(await records.unpackReply(database.db, byKey.body)) };
     const made = await findEarlier?.(call);
-    return made === undefined ? undefined : { status: 200, body: toJson(made) };
+    return made === undefined ? undefined : { status: 200, body: await toJson(made) };
   }
 
   if (Object.values<string>(call.params).some(value => value.includes('\0'))) throw missing('record');
   const earlier = await repeated();
   if (earlier) return earlier;
   if (request.validationError) {
-    if (account) await loadNamedRecords(backend, route, call);
+    if (account) await records.loadNamedRecords(backend, route, call);
     throw validationRefusal(request.validationError);
   }
   try {
     const result = await withinRates(backend, request, () => handler(call));
-    return { status, body: committed ?? toJson(result) };
+    return { status, body: await toJson(committed ? committed.reply : result) };
   } catch (error) {
     // The same request, sent twice at once, fails here on a unique key. It gets the winner's answer.
     const twin = await repeated();
@@ -100,12 +109,13 @@ async function answer(
   }
 }
 
-export function createApi(app: FastifyInstance, backend: Backend, loadNamedRecords: RecordLoader): Api {
+export function createApi(app: FastifyInstance, backend: Backend, records: Records): Api {
   return {
     app,
+    records,
     backend,
     handle(route, handler, options) {
-      const served = { route, handler, loadNamedRecords, ...options } as Served;
+      const served = { route, handler, records, ...options } as Served;
       const endpoint: Endpoint = ENDPOINTS[route];
       const [method, url] = route.split(' ') as [HTTPMethods, string];
       app.route({

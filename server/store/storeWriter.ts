@@ -4,9 +4,10 @@ import type { Moment } from '@storefront/core/rules/orders/orderChange';
 import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../backend';
 import type { Db } from '../db/database';
+import { preparedInsert } from '../db/prepared';
 import type { Jobs } from './outbox/jobs';
 import { waitOf, type Job } from './outbox/queries';
-import { lockStore, type Counters } from './counters';
+import { lockStore, saveCounters, type Counters } from './counters';
 
 /** Where a query looks: one store's rows. */
 export interface StoreScope {
@@ -28,45 +29,90 @@ export interface StoreTx extends StoreScope, Moment {
   enqueueInTurn<Kind extends keyof Jobs>(queue: string, kind: Kind, payload: Jobs[Kind], delay?: number): void;
 }
 
-export async function writeStore<T>(backend: Backend, storeId: string, work: (tx: StoreTx) => Promise<T>): Promise<T> {
-  const { database } = backend;
-  const events: StoreEvent[] = [];
+/** What the process's listeners are told once a write is on disk. */
+interface News {
+  hasEvents: boolean;
+  jobs: Job[];
+}
+
+const insertJobs = preparedInsert('outbox');
+const insertEvents = preparedInsert('storeEvents');
+
+async function asWriter<T>(
+  { backend, db, storeId }: Pick<StoreTx, 'backend' | 'db' | 'storeId'>,
+  news: News,
+  work: (tx: StoreTx) => Promise<T>
+): Promise<T> {
+  const { writes: seq, counters: before } = found(await lockStore(db, storeId), 'store');
+  const now = backend.now();
+  // As JSON, so that one that is emitted twice is kept once.
+  const events = new Set<string>();
   const jobs: Job[] = [];
+  const addJob = (kind: keyof Jobs, payload: unknown, timing: Pick<Job, 'dueAt' | 'waitingSince' | 'queue'>): void =>
+    void jobs.push({ id: newId(), storeId, kind, payload: JSON.stringify(payload), attempts: 0, createdAt: now, turn: seq, ...timing });
+  const tx: StoreTx = {
+    backend,
+    db,
+    storeId,
+    nextSeq: () => ++tx.counters.lastMove,
+    now,
+    newId,
+    counters: JSON.parse(before),
+    emit: event => events.add(JSON.stringify(event)),
+    enqueue: (kind, payload, dueAt) => addJob(kind, payload, { queue: null, ...(dueAt ? { dueAt, waitingSince: null } : waitOf(now, 0)) }),
+    enqueueInTurn: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
+  };
+  const value = await work(tx);
 
-  const result = await database.write(async db => {
-    const { writes: seq, counters: before } = found(await lockStore(db, storeId), 'store');
-    const now = backend.now();
-    const addJob = (kind: keyof Jobs, payload: unknown, timing: Pick<Job, 'dueAt' | 'waitingSince' | 'queue'>): void =>
-      void jobs.push({ id: newId(), storeId, kind, payload: JSON.stringify(payload), attempts: 0, createdAt: now, turn: seq, ...timing });
-    const tx: StoreTx = {
-      backend,
-      db,
-      storeId,
-      nextSeq: () => ++tx.counters.lastMove,
-      now,
-      newId,
-      counters: JSON.parse(before),
-      emit: event => events.push(event),
-      enqueue: (kind, payload, dueAt) =>
-        addJob(kind, payload, { queue: null, ...(dueAt ? { dueAt, waitingSince: null } : waitOf(now, 0)) }),
-      enqueueInTurn: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
-    };
-    const value = await work(tx);
+  const counters = JSON.stringify(tx.counters);
+  if (counters !== before) await saveCounters(db, storeId, counters);
+  if (jobs.length > 0) await insertJobs(db, jobs);
+  if (events.size > 0) {
+    await insertEvents(db, [{ storeId, seq, events: `[${[...events].join(',')}]` }]);
+    await backend.database.announce(db, storeId);
+  }
+  news.hasEvents ||= events.size > 0;
+  news.jobs.push(...jobs);
+  return value;
+}
 
-    const counters = JSON.stringify(tx.counters);
-    if (counters !== before) await db.updateTable('storeCounters').set({ counters }).where('storeId', '=', storeId).execute();
-    if (jobs.length > 0) await db.insertInto('outbox').values(jobs).execute();
-    if (events.length > 0) {
-      await db
-        .insertInto('storeEvents')
-        .values({ storeId, seq, events: JSON.stringify(events) })
-        .execute();
-      await database.announce(db, storeId);
-    }
-    return value;
-  }, storeId);
+function tell({ database, outbox, now }: Backend, storeId: string, { hasEvents, jobs }: News): void {
+  if (hasEvents) database.changes.emit(storeId);
+  for (const { kind, dueAt } of jobs) if (dueAt <= now()) outbox.emit('job', { kind, storeId });
+}
 
-  if (events.length > 0) database.changes.emit(storeId);
-  for (const { kind, dueAt } of jobs) if (dueAt <= backend.now()) backend.outbox.emit('job', { kind, storeId });
+export async function writeStore<T>(backend: Backend, storeId: string, work: (tx: StoreTx) => Promise<T>): Promise<T> {
+  const news = { hasEvents: false, jobs: [] };
+  const result = await backend.database.write(db => asWriter({ backend, db, storeId }, news, work), storeId);
+  tell(backend, storeId, news);
   return result;
+}
+
+/**
+ * For work over many orders. Where `work` yields, what it has done so far may be committed, so that other stores get their turn.
+ * It stays the store's only writer throughout. A failure keeps the earlier parts, so it has to refuse before its first yield.
+ * `endPart` runs last in each transaction, with what `work` last yielded or returned.
+ */
+export async function writeStoreInParts<Progress, T>(
+  backend: Backend,
+  storeId: string,
+  work: (tx: StoreTx) => AsyncGenerator<Progress, T>,
+  endPart?: (db: Db, step: IteratorResult<Progress, T>) => Promise<void>
+): Promise<T> {
+  const news = { hasEvents: false, jobs: [] };
+  // `work` holds on to this one object, which each part fills anew.
+  const shared = {} as StoreTx;
+  const steps = work(shared);
+  let step: IteratorResult<Progress, T> | undefined;
+  async function part(tx: StoreTx, isTurnOver: () => boolean): Promise<boolean> {
+    Object.assign(shared, tx);
+    do step = await steps.next();
+    while (!step.done && !isTurnOver());
+    await endPart?.(tx.db, step);
+    return step.done === true;
+  }
+  await backend.database
+    .writeInParts((db, isTurnOver) => asWriter({ backend, db, storeId }, news, tx => part(tx, isTurnOver)), storeId)
+    .finally(() => tell(backend, storeId, news));
+  return step?.value as T;
 }

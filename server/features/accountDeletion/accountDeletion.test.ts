@@ -108,8 +108,7 @@ test('a buyer is untied from the shops that they bought from, which keep their b
   const shop = await tradingShop();
   const before = await shop.reload(shop.order);
   await shop.buyer.delete('/account');
-  // The seller's saved replies expire in two days.
-  expect(Object.keys(await rowsNaming(before.buyerId))).toEqual(['idempotencyKeys']);
+  expect(await rowsNaming(before.buyerId)).toEqual({});
   expect(await shop.reload(shop.order)).toEqual({ ...before, buyerId: null, version: before.version + 1 });
   expect((await shop.act(shop.order, 'refund')).status).toBe('refunded');
 });

@@ -1,11 +1,13 @@
+import { sql } from 'kysely';
 import type { Account, AccountDeletion } from '@storefront/core/contract/accounts';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import type { Db } from '../../db/database';
+import { deleteInParts } from '../../db/deleteInParts';
 import { eraseStore } from '../../db/eraseStore';
 import type { Api } from '../../http/api';
 import { lockStore } from '../../store/counters';
-import { writeStore, type StoreTx } from '../../store/storeWriter';
+import { writeStoreInParts, type StoreTx } from '../../store/storeWriter';
 import { countBookingsToCome } from '../bookings/queries';
 import { countUnfinished, ordersOfCustomer, owedOnFulfilled } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
@@ -33,8 +35,8 @@ async function deletionOutlook(db: Db, storeId: string | null, now: string): Pro
   };
 }
 
-function closeStore({ database, now }: Backend, storeId: string): Promise<void> {
-  return database.write(async db => {
+async function closeStore({ database, now }: Backend, storeId: string): Promise<void> {
+  await database.write(async db => {
     await lockStore(db, storeId);
     const { blocked, openOrders, bookingsToCome, unfinishedRefunds } = await deletionOutlook(db, storeId, now());
     if (blocked) {
@@ -43,16 +45,19 @@ function closeStore({ database, now }: Backend, storeId: string): Promise<void> 
         `Finish these first. Open orders: ${openOrders}. Bookings to come: ${bookingsToCome}. Unfinished refunds: ${unfinishedRefunds}.`
       );
     }
-    await eraseStore(db, database.dialect, storeId);
+    await db.deleteFrom('storeCounters').where('storeId', '=', storeId).execute();
+    await db.updateTable('stores').set({ published: 0 }).where('id', '=', storeId).execute();
   }, storeId);
+  await eraseStore(database, storeId);
 }
 
 /** A shop keeps its own books, but they no longer point to the account. */
-async function untieBuyer(tx: StoreTx, customerId: string, buyerId: string): Promise<void> {
-  const { db, storeId } = tx;
-  for (const order of await ordersOfCustomer(tx, customerId)) {
+async function* untieBuyer(tx: StoreTx, customerId: string, buyerId: string): AsyncGenerator<null, void> {
+  for await (const order of ordersOfCustomer(tx, customerId)) {
     if (order.buyerId === buyerId) await saveOrder(tx, order, { ...order, buyerId: null });
+    yield null;
   }
+  const { db, storeId } = tx;
   await db.updateTable('bookings').set({ buyerId: null }).where('storeId', '=', storeId).where('buyerId', '=', buyerId).execute();
   await db.updateTable('customers').set({ buyerUserId: null }).where('id', '=', customerId).execute();
   tx.emit({ type: 'customer.changed', recordId: customerId });
@@ -63,7 +68,8 @@ async function deleteAccount(backend: Backend, { id, email, storeId }: Account):
   const { database } = backend;
   if (storeId) await closeStore(backend, storeId);
   const customers = await database.db.selectFrom('customers').select(['id', 'storeId']).where('buyerUserId', '=', id).execute();
-  for (const customer of customers) await writeStore(backend, customer.storeId, tx => untieBuyer(tx, customer.id, id));
+  for (const customer of customers) await writeStoreInParts(backend, customer.storeId, tx => untieBuyer(tx, customer.id, id));
+  await deleteInParts(database, 'idempotencyKeys', sql`"accountId" = ${id}`);
   await database.write(async db => {
     await db.deleteFrom('idempotencyKeys').where('accountId', '=', id).execute();
     await db.deleteFrom('tokens').where('accountId', '=', id).execute();

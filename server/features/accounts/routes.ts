@@ -1,10 +1,10 @@
 import type { Api } from '../../http/api';
-import { outcomeOfKey } from '../../http/idempotency';
+import { answerUnderKey } from '../../http/idempotency';
 import { endSignIns, listSignIns } from './devices';
 import { sendSignInCode, verifyCode } from './signIn';
 import { rotateTokens } from './tokens';
 
-export function accountRoutes({ handle, backend }: Api): void {
+export function accountRoutes({ handle, backend, records }: Api): void {
   handle('GET /health', async ({ db }) => {
     await db.selectFrom('accounts').select('id').limit(1).execute();
     return { demo: backend.settings.demo, mail: backend.mailer !== null };
@@ -12,7 +12,10 @@ export function accountRoutes({ handle, backend }: Api): void {
   handle('POST /auth/email', ({ body }) => sendSignInCode(backend, body.email));
   handle('POST /auth/verify', ({ body, request }) => verifyCode(backend, body, request.headers['user-agent']));
   handle('POST /auth/refresh', ({ body }) => backend.database.write(db => rotateTokens(db, body.refreshToken, backend.now())));
-  handle('GET /account/writes', ({ db, account, query }) => outcomeOfKey(db, account.id, query.key));
+  handle('GET /account/writes', async ({ db, account, query }) => {
+    const saved = await answerUnderKey(db, account.id, query.key);
+    return { done: saved !== undefined, reply: saved && (await records.unpackReply(db, saved.body)) };
+  });
   handle('POST /auth/sign-out', call => call.writeAccount(db => endSignIns(db, call.account, 'this')));
   handle('POST /auth/sign-out-others', call => call.writeAccount(db => endSignIns(db, call.account, 'others')));
   handle('GET /account/sign-ins', ({ db, account }) => listSignIns(db, account, backend.now()));

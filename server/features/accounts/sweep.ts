@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import type { Backend } from '../../backend';
+import { deleteInParts } from '../../db/deleteInParts';
 
 const EXPIRING_TABLES = ['signInCodes', 'tokens', 'idempotencyKeys', 'rateCounts'] as const;
 
 export async function sweepExpired({ database, now }: Backend): Promise<void> {
-  for (const table of EXPIRING_TABLES) await database.write(db => db.deleteFrom(table).where('expiresAt', '<', now()).execute());
+  for (const table of EXPIRING_TABLES) await deleteInParts(database, table, sql`"expiresAt" < ${now()}`);
 }

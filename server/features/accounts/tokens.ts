@@ -3,6 +3,7 @@ import type { SignInTokens } from '@storefront/core/contract/accounts';
 import { Refusal } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { hashOf, newSecret } from '../../secrets';
 import { DAY, HOUR, later } from '../../time';
 import type { Tables } from '../../db/tables';
@@ -61,16 +62,19 @@ export async function rotateTokens(db: Db, refreshToken: string, now: string): P
   return issueTokens(db, { accountId: pair.accountId, signInId: pair.signInId, replacesId: pair.id, userAgent: pair.userAgent }, now);
 }
 
-export async function identify({ database, now }: Backend, authorization: string | undefined): Promise<Caller> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-  if (!token) throw signedOut();
-  const pair = await database.db
+const pairWithOwner = prepared((db, accessHash: string) =>
+  db
     .selectFrom('tokens')
     .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
     .leftJoin('stores', 'stores.ownerId', 'tokens.accountId')
     .select(['tokens.id', 'accountId', 'signInId', 'replacesId', 'accessExpiresAt', 'email', 'stores.id as storeId'])
-    .where('accessHash', '=', hashOf(token))
-    .executeTakeFirst();
+    .where('accessHash', '=', accessHash)
+);
+
+export async function identify({ database, now }: Backend, authorization: string | undefined): Promise<Caller> {
+  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  if (!token) throw signedOut();
+  const [pair] = await pairWithOwner(database.db, hashOf(token));
   if (!pair || pair.accessExpiresAt <= now()) throw signedOut();
   if (pair.replacesId) await database.write(db => retireReplaced(db, pair));
   return { id: pair.accountId, email: pair.email, storeId: pair.storeId, signInId: pair.signInId };

@@ -8,7 +8,7 @@ import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { pageThrough } from '../../db/lists';
 import { requireVersion } from '../orders/changeOrder';
 import { dueIn, dueSpan } from '../orders/dueOrders';
-import { ordersIn, toOrder, withShortages, ordersById } from '../orders/queries';
+import { loadOrder, ordersIn, visibleOrderIds, withShortages } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
 import type { StoreTx } from '../../store/storeWriter';
@@ -16,21 +16,28 @@ import type { StoreTx } from '../../store/storeWriter';
 type Batch = BodyOf<'POST /stores/:id/orders/batch'>;
 type Outcome = ReplyOf<'POST /stores/:id/orders/batch'>;
 
-async function oldestFirst(tx: StoreTx, { action, orders, day, cursor }: Batch): Promise<Page<ShopOrder>> {
+async function oldestFirst(tx: StoreTx, { action, orders, day, cursor }: Batch): Promise<Page<string>> {
   if (!orders) {
     const waiting = dueIn(ordersIn(tx, action === 'accept' ? 'new' : 'accepted'), await dueSpan(tx, day, tx.now));
-    return pageThrough(waiting, ['position', 'asc'], { cursor, limit: LIMITS.bulkOrders }, toOrder);
+    return pageThrough(
+      waiting.clearSelect().select(['id', 'position']),
+      ['position', 'asc'],
+      { cursor, limit: LIMITS.bulkOrders },
+      row => row.id
+    );
   }
   const ids = [...new Set(orders.map(order => order.id))];
-  const items = await ordersById(tx, ids);
+  const items = await visibleOrderIds(tx, ids);
   if (items.length < ids.length) throw missing('order');
   return { items, nextCursor: null };
 }
 
-export async function runBatch(tx: StoreTx, batch: Batch): Promise<Outcome> {
+/** Yields the orders that are done. Given those of a try that was cut short, it does not take them a second time. */
+export async function* runBatch(tx: StoreTx, batch: Batch, doneEarlier: string[] = []): AsyncGenerator<string[], Outcome> {
   const { items, nextCursor } = await oldestFirst(tx, batch);
   const versions = new Map(batch.orders?.map(({ id, version }) => [id, version]));
   const outcome: Outcome = { done: [], heldBack: [], nextCursor };
+  const doneIds = new Set(doneEarlier);
 
   // The rules refuse before anything is written, so a held-back order leaves nothing to undo.
   async function decide(order: ShopOrder): Promise<ShopOrder | Refusal> {
@@ -44,10 +51,15 @@ export async function runBatch(tx: StoreTx, batch: Batch): Promise<Outcome> {
     }
   }
 
-  for (const order of items) {
-    const decision = await decide(order);
+  for (const id of new Set([...doneEarlier, ...items])) {
+    const order = await loadOrder(tx, id);
+    const decision = doneIds.has(id) ? order : await decide(order);
     if (decision instanceof Refusal) outcome.heldBack.push({ order: await withShortages(tx, order), refusal: decision.body });
-    else outcome.done.push(await saveOrder(tx, order, decision));
+    else {
+      outcome.done.push(doneIds.has(id) ? order : await saveOrder(tx, order, decision));
+      doneIds.add(id);
+    }
+    yield [...doneIds];
   }
   return outcome;
 }

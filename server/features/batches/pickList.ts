@@ -2,17 +2,19 @@ import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { dueIn, dueSpan } from '../orders/dueOrders';
-import { ordersIn, toOrder } from '../orders/queries';
+import { loadOrder, ordersIn } from '../orders/queries';
 import { productsById } from '../products/queries';
 import type { StoreScope } from '../../store/storeWriter';
+import { mapInTurns } from '../../turns';
 
 type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
 
 export async function readPickList(scope: StoreScope, day: string | undefined, now: string): Promise<PickList> {
   const rows = dueIn(ordersIn(scope, 'accepted'), await dueSpan(scope, day, now));
-  const orders = (await rows.where('dueKey', 'is not', null).orderBy('dueKey').execute()).map(toOrder);
+  const orders = await rows.clearSelect().select('id').where('dueKey', 'is not', null).orderBy('dueKey').execute();
   const needs = new Map<string, PickList['items'][number]['orders']>();
-  for (const { id, number, customer, lines, packedLineIds } of orders) {
+  await mapInTurns(orders, async ({ id }) => {
+    const { number, customer, lines, packedLineIds } = await loadOrder(scope, id);
     const ticked = new Set(packedLineIds);
     for (const line of lines) {
       const qty = remainingQty(line);
@@ -26,7 +28,7 @@ export async function readPickList(scope: StoreScope, day: string | undefined, n
       if (need !== last) wanting.push(need);
       needs.set(line.productId, wanting);
     }
-  }
+  });
   const products = await productsById(scope, [...needs.keys()]);
   const items = [...products.values()].map(({ id, name, sku }) => {
     const wanting = needs.get(id) ?? [];

@@ -3,6 +3,7 @@ import type { CustomerContact, ShopCustomer } from '@storefront/core/contract/cu
 import { invalidField } from '@storefront/core/rules/refusal';
 import { readPhone } from '@storefront/core/rules/text/phones';
 import { listedAs, type Listed } from '../../db/lists';
+import { prepared } from '../../db/prepared';
 import type { StoreTx } from '../../store/storeWriter';
 import { sameNameAndPhone } from './lookalikes';
 import { findBuyerCustomer, loadCustomer } from './queries';
@@ -75,11 +76,14 @@ export async function customerForSeller(
   return known ?? addCustomer(tx, named.customer);
 }
 
-export async function addToTotalSpent(tx: StoreTx, customerId: string, amount: number): Promise<void> {
-  await tx.db
+const raiseTotalSpent = prepared((db, id: string, amount: number) =>
+  db
     .updateTable('customers')
     .set(eb => ({ totalSpent: eb('totalSpent', '+', amount) }))
-    .where('id', '=', customerId)
-    .execute();
+    .where('id', '=', id)
+);
+
+export async function addToTotalSpent(tx: StoreTx, customerId: string, amount: number): Promise<void> {
+  await raiseTotalSpent(tx.db, customerId, amount);
   tx.emit({ type: 'customer.changed', recordId: customerId });
 }

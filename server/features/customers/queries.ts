@@ -4,6 +4,7 @@ import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import { found } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
+import { prepared } from '../../db/prepared';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -26,12 +27,13 @@ export async function loadCustomer(scope: StoreScope, id: string): Promise<ShopC
   return toCustomer(found(row, 'customer'));
 }
 
+const tiedTo = prepared((db, storeId: string, buyerId: string) => customersOf({ db, storeId }).where('buyerUserId', '=', buyerId));
+
 /** A buyer's record in a store: the one tied to their account, or else an untied one with their verified e-mail. */
 export async function findBuyerCustomer(scope: StoreScope, buyer: Account): Promise<ShopCustomer | undefined> {
-  const inStore = customersOf(scope);
   const row =
-    (await inStore.where('buyerUserId', '=', buyer.id).executeTakeFirst()) ??
-    (await inStore.where('email', '=', buyer.email).orderBy('id').execute()).find(customer => customer.buyerUserId === null);
+    (await tiedTo(scope.db, scope.storeId, buyer.id))[0] ??
+    (await customersOf(scope).where('email', '=', buyer.email).orderBy('id').execute()).find(customer => customer.buyerUserId === null);
   return row && toCustomer(row);
 }
 

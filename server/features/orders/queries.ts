@@ -5,6 +5,7 @@ import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
 import { shortLines } from '@storefront/core/rules/orders/shortages';
 import { TRANSITIONS } from '@storefront/core/rules/orders/transitions';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { stockFor } from '../products/queries';
 import type { StoreScope } from '../../store/storeWriter';
@@ -13,10 +14,15 @@ export type OrderRows = SelectQueryBuilder<Tables, 'orders', Pick<Tables['orders
 
 export const toOrder = (row: { record: string }): ShopOrder => JSON.parse(row.record);
 
+const recordById = prepared((db, id: string) => db.selectFrom('orders').select('record').where('id', '=', id));
+
+/** Looks in every store, so the id must not be a caller's. */
+export const findAnyOrder = async (db: Db, id: string): Promise<ShopOrder | undefined> => (await recordById(db, id)).map(toOrder)[0];
+
 /** Any order of the store, even one that has not reached the seller. */
 export async function findOrder({ db, storeId }: StoreScope, id: string): Promise<ShopOrder | undefined> {
-  const row = await db.selectFrom('orders').select('record').where('id', '=', id).where('storeId', '=', storeId).executeTakeFirst();
-  return row && toOrder(row);
+  const order = await findAnyOrder(db, id);
+  return order?.storeId === storeId ? order : undefined;
 }
 
 /** An order that the seller can see. */
@@ -55,15 +61,12 @@ export const awaitingDriver = ({ db, storeId }: StoreScope): OrderRows =>
     .where('status', 'in', TRANSITIONS.requestDelivery.from)
     .where('fulfilment', '=', 'delivery');
 
-export async function findSale({ db, storeId }: StoreScope, offlineId: string): Promise<ShopOrder | undefined> {
-  const row = await db
-    .selectFrom('orders')
-    .select('record')
-    .where('storeId', '=', storeId)
-    .where('offlineId', '=', offlineId)
-    .executeTakeFirst();
-  return row && toOrder(row);
-}
+const saleRecord = prepared((db, storeId: string, offlineId: string) =>
+  db.selectFrom('orders').select('record').where('storeId', '=', storeId).where('offlineId', '=', offlineId)
+);
+
+export const findSale = async ({ db, storeId }: StoreScope, offlineId: string): Promise<ShopOrder | undefined> =>
+  (await saleRecord(db, storeId, offlineId)).map(toOrder)[0];
 
 /** Which of these till sales have an order. */
 export async function recordedSales({ db, storeId }: StoreScope, offlineIds: string[]): Promise<string[]> {
@@ -78,9 +81,13 @@ export async function recordedSales({ db, storeId }: StoreScope, offlineIds: str
 }
 
 /** Those of the orders that the seller can see, oldest first. */
-export async function ordersById({ db, storeId }: StoreScope, ids: string[]): Promise<ShopOrder[]> {
-  const rows = await db.selectFrom('orders').select('record').where('id', 'in', ids).orderBy('position').execute();
-  return rows.map(toOrder).filter(order => order.storeId === storeId && hasReachedSeller(order));
+export async function visibleOrderIds({ db, storeId }: StoreScope, ids: string[]): Promise<string[]> {
+  const rows = await db.selectFrom('orders').select(['id', 'storeId', 'tab']).where('id', 'in', ids).orderBy('position').execute();
+  return rows.filter(row => row.storeId === storeId && row.tab !== null).map(row => row.id);
+}
+
+export async function ordersById(scope: StoreScope, ids: string[]): Promise<ShopOrder[]> {
+  return Promise.all((await visibleOrderIds(scope, ids)).map(id => loadOrder(scope, id)));
 }
 
 /** What is due on all of a store's fulfilled orders. */
@@ -94,10 +101,10 @@ export async function owedOnFulfilled({ db, storeId }: StoreScope): Promise<numb
   return owed ?? 0;
 }
 
-/** A customer's orders, for a change that has to reach them. Read them in the transaction that saves them. */
-export async function ordersOfCustomer({ db, storeId }: StoreScope, customerId: string, tabs?: OrderTab[]): Promise<ShopOrder[]> {
-  const rows = db.selectFrom('orders').select('record').where('storeId', '=', storeId).where('customerId', '=', customerId);
-  return (await (tabs ? rows.where('tab', 'in', tabs) : rows).execute()).map(toOrder);
+/** A customer's orders, for a change that has to reach them. Each is read when its turn comes, in the write that saves it. */
+export async function* ordersOfCustomer(scope: StoreScope, customerId: string, tabs?: OrderTab[]): AsyncGenerator<ShopOrder> {
+  const rows = scope.db.selectFrom('orders').select('id').where('storeId', '=', scope.storeId).where('customerId', '=', customerId);
+  for (const { id } of await (tabs ? rows.where('tab', 'in', tabs) : rows).execute()) yield found(await findOrder(scope, id), 'order');
 }
 
 /** A buyer's new orders that have something due, or that still wait for their card. */

@@ -23,11 +23,15 @@ export function orderRoutes(api: Api): void {
     return { items: [...products.values()].flatMap(({ deleted, ...product }) => (deleted ? [] : product)) };
   });
   // Served here because they reach the customer's orders.
-  api.handle('PATCH /stores/:id/customers/:customerId', call => call.write(tx => editCustomer(tx, call.params.customerId, call.body)));
-  api.handle('POST /stores/:id/customers/:customerId/merge', call =>
-    call.write(tx => mergeCustomers(tx, call.params.customerId, call.body.customerId))
+  api.handle('PATCH /stores/:id/customers/:customerId', call =>
+    call.writeInParts(tx => editCustomer(tx, call.params.customerId, call.body))
   );
-  api.handle('POST /stores/:id/customers/:customerId/settle', call => call.write(tx => settleDebt(tx, call.params.customerId, call.body)));
+  api.handle('POST /stores/:id/customers/:customerId/merge', call =>
+    call.writeInParts(tx => mergeCustomers(tx, call.params.customerId, call.body.customerId))
+  );
+  api.handle('POST /stores/:id/customers/:customerId/settle', call =>
+    call.writeInParts<number>((tx, left = call.body.amount) => settleDebt(tx, call.params.customerId, { ...call.body, amount: left }))
+  );
 
   handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) => {
     const add = await addedLines(tx, order, body.add);

@@ -6,6 +6,8 @@ import { searchTextOf } from '@storefront/core/rules/text/search';
 import { followBooking } from './effects/booking';
 import { followDelivery } from './effects/delivery';
 import { followHeldStock } from './effects/heldStock';
+import { prepared, preparedInsert } from '../../db/prepared';
+import type { Tables } from '../../db/tables';
 import { loadGiftCard } from '../giftCards/queries';
 import { queueOrderMail } from './effects/mail';
 import { queueCardRefunds } from './effects/cardRefunds';
@@ -44,6 +46,11 @@ const changedColumns = (old: OrderColumns, columns: OrderColumns): Partial<Order
 const storedSearchText = async ({ db }: StoreTx, { id }: ShopOrder): Promise<string> =>
   (await db.selectFrom('orders').select('searchText').where('id', '=', id).executeTakeFirstOrThrow()).searchText;
 
+const insertOrders = preparedInsert('orders');
+const updateOrder = prepared((db, id: string, columns: Partial<Tables['orders']>) =>
+  db.updateTable('orders').set(columns).where('id', '=', id)
+);
+
 async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder, arrives: boolean): Promise<void> {
   const [old, columns] = [before && columnsOf(before), columnsOf(order)];
   if (old) countOrder(tx.counters, old, -1);
@@ -53,14 +60,8 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   if (searchText)
     await indexWords(tx, [{ position: order.position, was: before?.position ? await storedSearchText(tx, order) : '', is: searchText }]);
   const record = JSON.stringify(order);
-  await (
-    old
-      ? tx.db
-          .updateTable('orders')
-          .set({ ...changedColumns(old, columns), record, searchText })
-          .where('id', '=', order.id)
-      : tx.db.insertInto('orders').values({ ...columns, record, searchText: searchText ?? '' })
-  ).execute();
+  if (old) await updateOrder(tx.db, order.id, { ...changedColumns(old, columns), record, searchText });
+  else await insertOrders(tx.db, [{ ...columns, record, searchText: searchText ?? '' }]);
 }
 
 /**

@@ -4,32 +4,37 @@ import { recordPayment } from '@storefront/core/rules/orders/paymentSteps';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { StoreTx } from '../../store/storeWriter';
 import { loadCustomer } from '../customers/queries';
-import { toOrder } from './queries';
+import { loadOrder } from './queries';
 import { saveOrder } from './saveOrder';
 
-/** Spreads one payment over what a customer owes on fulfilled orders, oldest first. */
-export async function settleDebt(
+/** Spreads one payment over what a customer owes on fulfilled orders, oldest first. Yields what is left to spread. */
+export async function* settleDebt(
   tx: StoreTx,
   customerId: string,
   { method, amount }: BodyOf<'POST /stores/:id/customers/:customerId/settle'>
-): Promise<ShopCustomer> {
+): AsyncGenerator<number, ShopCustomer> {
   if (amount > (await loadCustomer(tx, customerId)).owes) throw conflict('over_payment', 'That is more than this customer owes.');
-  const rows = await tx.db
+  const debts = await tx.db
     .selectFrom('orders')
-    .select('record')
+    .select('id')
     .where('storeId', '=', tx.storeId)
     .where('customerId', '=', customerId)
     .where('owed', '>', 0)
     .orderBy('position')
     .execute();
   // An offline sale is older than its place in the list.
-  const debts = rows.map(toOrder).sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  const dated = [];
+  for (const { id } of debts) {
+    dated.push({ id, madeAt: Date.parse((await loadOrder(tx, id)).createdAt) });
+    yield amount;
+  }
   let left = amount;
-  for (const order of debts) {
+  for (const { id } of dated.sort((a, b) => a.madeAt - b.madeAt)) {
     if (left === 0) break;
+    const order = await loadOrder(tx, id);
     const share = Math.min(left, order.due);
     await saveOrder(tx, order, recordPayment(order, { method, amount: share }, tx));
-    left -= share;
+    yield (left -= share);
   }
   return loadCustomer(tx, customerId);
 }

@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
-import type { BuyerOrder, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { ORDER_FORMAT, upgradeOrder } from '@storefront/core/rules/orders/orderFormat';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Db } from '../../db/database';
 import { FIRST_COUNTERS, readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
-import { buyerView } from './buyerView';
 import { moveRowsOf } from './effects/money';
 import { columnsOf, countOrder, ORDER_COUNTS, searchedTexts } from './orderRow';
-import { findOrder, toOrder } from './queries';
+import { toOrder } from './queries';
+import { packReply } from './savedReplies';
 import type { Tables } from '../../db/tables';
 import { indexWords } from './wordIndex';
 
@@ -69,27 +69,13 @@ async function upgradeStore(scope: StoreScope): Promise<void> {
     .execute();
 }
 
-const isOrder = (value: object): value is ShopOrder | BuyerOrder => 'timeline' in value && 'lines' in value;
-
-/** A reply with each order in it as it stands now, in the view that the reply had: the seller's or the buyer's. */
-async function withPresentOrders(db: Db, value: unknown): Promise<unknown> {
-  if (typeof value !== 'object' || value === null) return value;
-  if (isOrder(value)) {
-    const order = await findOrder({ db, storeId: value.storeId }, value.id);
-    if (!order) return value;
-    return 'paid' in value ? order : buyerView(order, value.checkoutUrl);
-  }
-  for (const [name, part] of Object.entries(value)) Reflect.set(value, name, await withPresentOrders(db, part));
-  return value;
-}
-
 async function upgradeSavedReplies(db: Db): Promise<void> {
   const saved = db.selectFrom('idempotencyKeys');
   for (const { accountId, key } of await saved.select(['accountId', 'key']).where('body', 'like', '%"timeline":%').execute()) {
     const { body } = await saved.select('body').where('accountId', '=', accountId).where('key', '=', key).executeTakeFirstOrThrow();
     await db
       .updateTable('idempotencyKeys')
-      .set({ body: JSON.stringify(await withPresentOrders(db, JSON.parse(body))) })
+      .set({ body: packReply(JSON.parse(body)) })
       .where('accountId', '=', accountId)
       .where('key', '=', key)
       .execute();
@@ -98,6 +84,6 @@ async function upgradeSavedReplies(db: Db): Promise<void> {
 
 /** Runs after the migrations, in their transaction. Brings each order to today's format, and derives its row, words, counts and money again. */
 export async function upgradeOrders(db: Db): Promise<void> {
-  for (const { id } of await db.selectFrom('stores').select('id').execute()) await upgradeStore({ db, storeId: id });
+  for (const { storeId } of await db.selectFrom('storeCounters').select('storeId').execute()) await upgradeStore({ db, storeId });
   await upgradeSavedReplies(db);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ChargedCart } from '@storefront/core/contract/payments';
 import type { Backend } from '../../backend';
+import { preparedInsert } from '../../db/prepared';
 import type { StoreTx } from '../../store/storeWriter';
 import type { PaymentRow } from './queries';
 import { Refusal } from '@storefront/core/rules/refusal';
@@ -19,14 +20,15 @@ export const newPaymentRef = (): string => randomUUID();
 
 export const checkoutUrlOf = ({ publicUrl }: Backend, paymentRef: string): string => `${publicUrl}/checkout/${paymentRef}`;
 
+const insertPayments = preparedInsert('payments');
+
 /** Saves the intent to take an amount. The gateway is not asked until someone opens the link. */
 export async function openPayment(tx: StoreTx, purpose: Purpose): Promise<{ paymentRef: string; checkoutUrl: string }> {
   const { amount, paymentRef = newPaymentRef() } = purpose;
   const { name: gateway, tender } = tx.backend.gateway;
   const paysFor = 'sale' in purpose ? { sale: JSON.stringify(purpose.sale) } : { orderId: purpose.orderId };
-  await tx.db
-    .insertInto('payments')
-    .values({
+  await insertPayments(tx.db, [
+    {
       id: paymentRef,
       storeId: tx.storeId,
       gateway,
@@ -36,8 +38,8 @@ export async function openPayment(tx: StoreTx, purpose: Purpose): Promise<{ paym
       refundAttempt: 0,
       createdAt: tx.now,
       ...paysFor,
-    })
-    .execute();
+    },
+  ]);
   return { paymentRef, checkoutUrl: checkoutUrlOf(tx.backend, paymentRef) };
 }
 

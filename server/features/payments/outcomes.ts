@@ -3,6 +3,7 @@ import { awaitsCard, payByCard } from '@storefront/core/rules/orders/cardSteps';
 import { cancelOrder } from '@storefront/core/rules/orders/orderSteps';
 import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
+import { prepared } from '../../db/prepared';
 import { later, MINUTE } from '../../time';
 import { findOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
@@ -34,6 +35,10 @@ async function applyToOrder(tx: StoreTx, orderId: string, status: Outcome['statu
   return saveOrder(tx, current, payByCard(current, tx));
 }
 
+const replaceOutcome = prepared((db, id: string, replaces: Outcome['replaces'], fields: Partial<PaymentRow>) =>
+  db.updateTable('payments').set(fields).where('id', '=', id).where('status', 'in', replaces).returning('id')
+);
+
 /** Saves what became of a payment, with all that follows for its order. Returns null if an earlier outcome stands. */
 export function recordOutcome(
   backend: Backend,
@@ -44,8 +49,7 @@ export function recordOutcome(
   return writeStore(backend, storeId, async tx => {
     const paid = status === 'paid' && { chargeId: chargeId ?? null, paidAt: tx.now, unmatchedKey: orderId ? null : `${tx.now} ${id}` };
     const fields = { status, ...paid };
-    const update = await tx.db.updateTable('payments').set(fields).where('id', '=', id).where('status', 'in', replaces).executeTakeFirst();
-    if (!update.numUpdatedRows) return null;
+    if ((await replaceOutcome(tx.db, id, replaces, fields)).length === 0) return null;
     if (!orderId) tx.emit({ type: 'payment.changed' });
     return { checkout: { ...checkout, ...fields }, order: orderId ? await applyToOrder(tx, orderId, status) : undefined };
   });

@@ -3,6 +3,7 @@ import type { CardPayment } from '@storefront/core/contract/payments';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { pageThrough } from '../../db/lists';
+import { prepared } from '../../db/prepared';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -23,16 +24,19 @@ export async function findPayment({ db, storeId }: StoreScope, ref: string): Pro
 
 export const loadPayment = async (scope: StoreScope, ref: string): Promise<Payment> => found(await findPayment(scope, ref), 'payment');
 
-/** Looks in every store, because whoever holds a checkout link has no account. */
-export async function findCheckout(db: Db, ref: string): Promise<Checkout | undefined> {
-  if (ref.includes('\0')) return undefined;
-  return db
+const checkoutRow = prepared((db, ref: string) =>
+  db
     .selectFrom('payments')
     .innerJoin('stores', 'stores.id', 'payments.storeId')
     .selectAll('payments')
     .select(['stores.name as storeName', 'stores.currency'])
     .where('payments.id', '=', ref)
-    .executeTakeFirst();
+);
+
+/** Looks in every store, because whoever holds a checkout link has no account. */
+export async function findCheckout(db: Db, ref: string): Promise<Checkout | undefined> {
+  if (ref.includes('\0')) return undefined;
+  return (await checkoutRow(db, ref))[0];
 }
 
 export function listUnmatchedPayments({ db, storeId }: StoreScope, query: ListQuery): Promise<Page<CardPayment>> {

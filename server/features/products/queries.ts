@@ -7,6 +7,7 @@ import { INSIDE } from '@storefront/core/rules/text/search';
 import { found } from '@storefront/core/rules/refusal';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import { matching, pageThrough } from '../../db/lists';
+import { prepared } from '../../db/prepared';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -33,10 +34,13 @@ export async function loadProduct({ db, storeId }: StoreScope, id: string): Prom
   return toProduct(found(row, 'product'));
 }
 
+const productRows = prepared((db, ids: string[]) => db.selectFrom('products').selectAll().where('id', 'in', ids));
+const stockRows = prepared((db, ids: string[]) => db.selectFrom('products').select(['id', 'stock', 'madeToOrder']).where('id', 'in', ids));
+
 /** Deleted products are among them, because their orders can still be processed. */
 export async function productsById({ db, storeId }: StoreScope, ids: string[]): Promise<Map<string, ShopProduct & { deleted: boolean }>> {
   if (ids.length === 0) return new Map();
-  const rows = await db.selectFrom('products').selectAll().where('id', 'in', ids).execute();
+  const rows = await productRows(db, ids);
   // Filtered here, since SQLite would walk the store's whole index for a condition on it.
   return new Map(rows.filter(row => row.storeId === storeId).map(row => [row.id, { ...toProduct(row), deleted: row.deleted === 1 }]));
 }
@@ -44,8 +48,7 @@ export async function productsById({ db, storeId }: StoreScope, ids: string[]): 
 /** The stock of the products on a store's own order lines. */
 export async function stockFor({ db }: StoreScope, lines: readonly { productId: string | null }[]): Promise<StockLevels> {
   const ids = [...new Set(lines.flatMap(line => line.productId ?? []))];
-  const rows =
-    ids.length === 0 ? [] : await db.selectFrom('products').select(['id', 'stock', 'madeToOrder']).where('id', 'in', ids).execute();
+  const rows = ids.length === 0 ? [] : await stockRows(db, ids);
   return new Map(rows.map(row => [row.id, supplyOf({ stock: row.stock, madeToOrder: row.madeToOrder === 1 })]));
 }
 

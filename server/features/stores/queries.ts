@@ -1,10 +1,13 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { found, missing } from '@storefront/core/rules/refusal';
+import { prepared } from '../../db/prepared';
 import type { StoreScope } from '../../store/storeWriter';
 
+const storeRow = prepared((db, id: string) => db.selectFrom('stores').selectAll().where('id', '=', id));
+
 export async function loadStore({ db, storeId }: StoreScope): Promise<ShopStore> {
-  const row = found(await db.selectFrom('stores').selectAll().where('id', '=', storeId).executeTakeFirst(), 'store');
+  const row = found((await storeRow(db, storeId))[0], 'store');
   return {
     ...row,
     published: row.published === 1,

@@ -3,6 +3,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { moneyMovesOf } from '@storefront/core/rules/orders/moneyMoves';
 import type { StoreTx } from '../../../store/storeWriter';
 import { MINUTE } from '../../../time';
+import { prepared, preparedInsert } from '../../../db/prepared';
 import type { Tables } from '../../../db/tables';
 import type { OrderEffect } from './ledgers';
 
@@ -23,15 +24,17 @@ export function movesNotIn(rows: MoveRow[], others: MoveRow[]): MoveRow[] {
   return rows.filter(row => !known.has(moveKey(row)));
 }
 
+const insertMoves = preparedInsert('moneyMoves');
+const addToQuarterHour = prepared((db, row: Tables['salesByQuarterHour']) =>
+  db
+    .insertInto('salesByQuarterHour')
+    .values(row)
+    .onConflict(clash => clash.columns(['storeId', 'startMs']).doUpdateSet({ amount: sql`"salesByQuarterHour".amount + excluded.amount` }))
+);
+
 async function addToSales({ db, storeId }: StoreTx, rows: MoveRow[], sign: 1 | -1): Promise<void> {
   for (const { at, amount } of rows.filter(row => row.kind === 'sale')) {
-    await db
-      .insertInto('salesByQuarterHour')
-      .values({ storeId, startMs: quarterHourOf(at), amount: sign * amount })
-      .onConflict(clash =>
-        clash.columns(['storeId', 'startMs']).doUpdateSet({ amount: sql`"salesByQuarterHour".amount + excluded.amount` })
-      )
-      .execute();
+    await addToQuarterHour(db, { storeId, startMs: quarterHourOf(at), amount: sign * amount });
   }
 }
 
@@ -42,7 +45,7 @@ export const followMoney: OrderEffect = async (tx, before, after) => {
   for (const { storeId, at, id } of gone) {
     await tx.db.deleteFrom('moneyMoves').where('storeId', '=', storeId).where('at', '=', at).where('id', '=', id).execute();
   }
-  if (added.length > 0) await tx.db.insertInto('moneyMoves').values(added).execute();
+  if (added.length > 0) await insertMoves(tx.db, added);
   await addToSales(tx, gone, -1);
   await addToSales(tx, added, 1);
 };

@@ -1,0 +1,77 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { startTurn } from '../turns';
+import type { Db } from './database';
+
+/** PostgreSQL slows down past 64 savepoints in a transaction. */
+const MOST_WRITES_PER_COMMIT = 60;
+
+interface Write {
+  work: (db: Db) => Promise<unknown>;
+  resolve: (result: unknown) => void;
+  reject: (error: unknown) => void;
+}
+
+type Answer = () => void;
+type RunStatement = (statement: string) => unknown;
+
+/** Opens a transaction, and commits it unless `work` throws. */
+export type Transact = <T>(work: (db: Db, run: RunStatement) => Promise<T>) => Promise<T>;
+export type QueuedWrite = <T>(work: (db: Db) => Promise<T>) => Promise<T>;
+
+async function attempt(db: Db, { work, resolve }: Write): Promise<Answer> {
+  const result = await work(db);
+  return () => resolve(result);
+}
+
+async function attemptInSavepoint(db: Db, run: RunStatement, write: Write): Promise<Answer> {
+  await run('savepoint write');
+  const answer = await attempt(db, write).catch(async (error: unknown) => {
+    try {
+      await run('rollback to write');
+    } catch {
+      // A full disk or a lost connection undoes the whole transaction, and with it the earlier writes.
+      throw error;
+    }
+    return () => write.reject(error);
+  });
+  await run('release write');
+  return answer;
+}
+
+/** Runs writes one after another. Those that wait together share one commit, and so its wait for the disk. */
+export function commitQueue(transact: Transact, onEmpty?: () => void): QueuedWrite {
+  const waiting: Write[] = [];
+  let isDraining = false;
+
+  async function attemptAll(db: Db, run: RunStatement, batch: Write[]): Promise<Answer[]> {
+    // A savepoint keeps a copy of each changed page in memory, which for an upgrade is the whole database.
+    if (batch.length === 1) return Promise.all(batch.map(write => attempt(db, write)));
+    const isTurnOver = startTurn();
+    const answers = [];
+    for (const write of batch) {
+      answers.push(await attemptInSavepoint(db, run, write));
+      if (isTurnOver()) waiting.unshift(...batch.splice(answers.length));
+    }
+    return answers;
+  }
+
+  async function drain(): Promise<void> {
+    isDraining = true;
+    while (waiting.length > 0) {
+      await nextTurn();
+      const batch = waiting.splice(0, MOST_WRITES_PER_COMMIT);
+      await transact((db, run) => attemptAll(db, run, batch)).then(
+        answers => answers.forEach(answer => answer()),
+        (error: unknown) => batch.forEach(write => write.reject(error))
+      );
+    }
+    isDraining = false;
+    onEmpty?.();
+  }
+
+  return <T>(work: (db: Db) => Promise<T>) =>
+    new Promise<T>((resolve, reject) => {
+      waiting.push({ work, resolve: resolve as Write['resolve'], reject });
+      if (!isDraining) void drain();
+    });
+}
