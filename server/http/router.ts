@@ -85,9 +85,10 @@ async function answer(backend: Backend, request: FastifyRequest, { route, handle
   } as OwnerCall<Route>;
 
   async function repeated(): Promise<Answer | undefined> {
+    // The key is read last, so that a twin that commits between the two reads still gives its own answer.
+    const made = await findEarlier?.(call);
     const byKey = keyed && (await earlierAnswer(database.db, keyed));
     if (byKey) return { status: byKey.status, body: await toJson(await records.unpackReply(database.db, byKey.body)) };
-    const made = await findEarlier?.(call);
     return made === undefined ? undefined : { status: 200, body: await toJson(made) };
   }
 

@@ -4,7 +4,7 @@ import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
 import type { Db } from '../../db/database';
 import { toOrder } from '../../features/orders/queries';
 import { movesNotIn, moveRowsOf } from '../../features/orders/effects/money';
-import { columnsOf, ORDER_COUNTS } from '../../features/orders/orderRow';
+import { columnsOf, ORDER_COUNTS } from '../../features/orders/orderColumns';
 import { indexedWordsOf } from '../../features/orders/wordIndex';
 import type { Tables } from '../../db/tables';
 import type { Audit } from './ledgerChecks';

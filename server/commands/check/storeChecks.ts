@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { overbookedAt } from '../../features/bookings/schedule';
-import { ORDER_COUNTS } from '../../features/orders/orderRow';
+import { ORDER_COUNTS } from '../../features/orders/orderColumns';
 import type { Counters } from '../../store/counters';
 import type { Audit } from './ledgerChecks';
 

@@ -14,7 +14,7 @@ import { queueCardRefunds } from './effects/cardRefunds';
 import type { StoreTx } from '../../store/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects/ledgers';
 import { followMoney } from './effects/money';
-import { columnsOf, countOrder, searchedTexts, type OrderColumns } from './orderRow';
+import { columnsOf, countOrder, searchedTexts, type OrderColumns } from './orderColumns';
 import { indexWords } from './wordIndex';
 
 const EFFECTS: OrderEffect[] = [

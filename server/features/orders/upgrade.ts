@@ -6,7 +6,7 @@ import type { Db } from '../../db/database';
 import { FIRST_COUNTERS, readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
 import { moveRowsOf } from './effects/money';
-import { columnsOf, countOrder, ORDER_COUNTS, searchedTexts } from './orderRow';
+import { columnsOf, countOrder, ORDER_COUNTS, searchedTexts } from './orderColumns';
 import { toOrder } from './queries';
 import { packReply } from './savedReplies';
 import type { Tables } from '../../db/tables';
