@@ -1,4 +1,5 @@
 import type { OrderStage, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { awaitsDriver } from '@storefront/core/rules/orders/orderFacts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unfinishedRefund } from '../utils/orderWords';
@@ -21,6 +22,5 @@ export function OrderStatusPill({ order }: { order: ShopOrder }): ReactElement {
   const { t } = useTranslation();
   const unfinished = order.status === 'refunded' && unfinishedRefund(order.refunds);
   if (unfinished) return <StatusPill {...unfinished} />;
-  const awaitsDriver = order.status === 'out_for_delivery' && order.delivery?.status !== 'picked_up';
-  return <StatusPill label={t(awaitsDriver ? 'orders.awaitsDriver' : `orders.status.${order.status}`)} tone={TONES[order.status]} />;
+  return <StatusPill label={t(awaitsDriver(order) ? 'orders.awaitsDriver' : `orders.status.${order.status}`)} tone={TONES[order.status]} />;
 }

@@ -25,6 +25,7 @@ const paymentRecord = z
     orderId: z.string().nullable(),
     sale: chargedCart.nullable().describe('The POS cart that it was opened for'),
     refundStatus: z.enum(['pending', 'done', 'failed']).nullable().describe('Only for a payment that was refunded with no sale'),
+    refundOverdueAt: timestamp.nullable().describe('Set while that refund has had no answer for 10 minutes'),
   })
   .meta({ id: 'Payment' });
 

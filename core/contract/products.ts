@@ -45,7 +45,7 @@ export const productRecord = z
     sku: z.string().nullable(),
     barcode: z.string().nullable(),
     stock: z.int().describe('What can still be sold'),
-    held: z.int().describe('Units that accepted and ready orders have taken from `stock`, and that are still in the shop'),
+    held: z.int().describe('Units that open orders have taken from `stock`, and that are still in the shop'),
     madeToOrder: z.boolean().describe('It is never short or low, and its sales move no stock'),
     lowStockAt: z.int(),
     shippable: z.boolean(),

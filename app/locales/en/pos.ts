@@ -132,6 +132,7 @@ export const pos = {
     byGateway: '{{amount}} goes back to the card. No sale is recorded.',
     returned: 'I have returned it',
     pending: 'The refund is on its way.',
+    overdue: 'The payment service has not confirmed the refund. It is sent again until it answers, so do not return it by hand.',
     failed: 'The refund was refused.',
     byHand: 'Returned by hand',
     byHandMessage: 'Confirm only if the buyer has had {{amount}} back some other way.',

@@ -28,7 +28,7 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
   const refund = useWrite('POST /payments/:ref/refund', { refresh, onDone: stopAsking });
   const settle = useWrite('POST /payments/:ref/settle', { refresh, onDone: stopAsking });
 
-  const { paymentRef, refundStatus, paidAt, sale } = payment;
+  const { paymentRef, refundStatus, refundOverdueAt, paidAt, sale } = payment;
   const request = { params: { ref: paymentRef } };
   const amount = money(payment.amount);
   const isByHand = asking === 'byHand';
@@ -39,7 +39,8 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
       <Copy variant="small" color="muted">
         {[paidAt && dateTime(paidAt), lineSummary(sale?.lines ?? [])].filter(Boolean).join(' · ')}
       </Copy>
-      {refundStatus === 'pending' && <Notice message={t('pos.unmatched.pending')} />}
+      {refundStatus === 'pending' &&
+        (refundOverdueAt ? <Notice tone="danger" message={t('pos.unmatched.overdue')} /> : <Notice message={t('pos.unmatched.pending')} />)}
       {refundStatus === 'failed' && (
         <Notice tone="danger" message={t('pos.unmatched.failed')}>
           <Button compact kind="secondary" label={t('common.retry')} progress={refund} onPress={() => void refund.run(request)} />

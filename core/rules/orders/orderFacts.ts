@@ -41,3 +41,7 @@ export const owedOn = (order: ShopOrder): number => (order.status === 'fulfilled
 
 /** Ticks leave `version` alone. This grows with both, and so tells which of two copies is newer. */
 export const revisionOf = ({ version, packingVersion }: Pick<ShopOrder, 'version' | 'packingVersion'>): number => version + packingVersion;
+
+/** Sent for delivery, but its goods have not left the shop. */
+export const awaitsDriver = ({ status, delivery }: Pick<ShopOrder, 'status' | 'delivery'>): boolean =>
+  status === 'out_for_delivery' && delivery?.status !== 'picked_up';

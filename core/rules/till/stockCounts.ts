@@ -1,10 +1,10 @@
 import type { ShopOrder } from '../../contract/orderRecord';
-import { heldQty } from '../orders/orderFacts';
+import { awaitsDriver, heldQty } from '../orders/orderFacts';
 
 /** By product, the units that an order has taken from stock and that are still in the shop. */
 export function unitsOnHold(order: ShopOrder | null): Map<string, number> {
   const units = new Map<string, number>();
-  if (order?.status !== 'accepted' && order?.status !== 'ready') return units;
+  if (!order || !(order.status === 'accepted' || order.status === 'ready' || awaitsDriver(order))) return units;
   for (const line of order.lines) if (line.productId) units.set(line.productId, (units.get(line.productId) ?? 0) + heldQty(line));
   return units;
 }

@@ -4,6 +4,7 @@ import type { SchemaChange } from '../schema';
 
 export const addAlertsAndTakings: SchemaChange = async (table, db) => {
   await db.schema.alterTable('giftCards').addColumn('paidBy', 'text').execute();
+  await db.schema.alterTable('payments').addColumn('refundOverdueAt', 'text').execute();
   await table('waitingMails', { storeId: 'ref:stores', sentAt: 'text', lastPosition: 'int' }, { primaryKey: ['storeId'] });
   await sql`update stores set notifications = '{"waitingOrdersMail":true,' || substr(notifications, 2)`.execute(db);
 

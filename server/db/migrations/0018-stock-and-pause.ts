@@ -8,6 +8,12 @@ interface StoredLine {
   writtenOffQty: number;
 }
 
+interface StoredOrder {
+  lines: StoredLine[];
+  delivery: { status: string } | null;
+}
+
+const OPEN = ['accepted', 'ready', 'out_for_delivery'] as const;
 const PAGE = 500;
 
 export const addStockAndPause: SchemaChange = async (_table, db, dialect) => {
@@ -17,10 +23,11 @@ export const addStockAndPause: SchemaChange = async (_table, db, dialect) => {
   await sql`alter table products add column held ${sql.raw(dialect === 'sqlite' ? 'integer' : 'bigint')} not null default 0`.execute(db);
 
   const held = new Map<string, number>();
-  const open = db.selectFrom('orders').select(['id', 'record']).where('status', 'in', ['accepted', 'ready']).orderBy('id').limit(PAGE);
+  const open = db.selectFrom('orders').select(['id', 'record']).where('status', 'in', OPEN).orderBy('id').limit(PAGE);
   for (let after: string | undefined = ''; after !== undefined;) {
     const rows: { id: string; record: string }[] = await open.where('id', '>', after).execute();
-    for (const { productId, takenQty, restockedQty, writtenOffQty } of rows.flatMap((row): StoredLine[] => JSON.parse(row.record).lines)) {
+    const inShop = rows.map((row): StoredOrder => JSON.parse(row.record)).filter(order => order.delivery?.status !== 'picked_up');
+    for (const { productId, takenQty, restockedQty, writtenOffQty } of inShop.flatMap(order => order.lines)) {
       if (productId) held.set(productId, (held.get(productId) ?? 0) + takenQty - restockedQty - writtenOffQty);
     }
     after = rows.at(-1)?.id;

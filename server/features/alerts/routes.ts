@@ -3,7 +3,7 @@ import { alertsOf, MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
 import type { Api } from '../../http/api';
 import type { StoreScope } from '../../store/storeWriter';
 import { buyersWaiting, flaggedOrders, toOrder, type OrderRows } from '../orders/queries';
-import { refusedUnmatchedRefunds } from '../payments/queries';
+import { stuckUnmatchedRefunds } from '../payments/queries';
 import { loadStore } from '../stores/queries';
 
 async function newestAlerts(rows: OrderRows): Promise<ShopAlert[]> {
@@ -14,15 +14,14 @@ async function listAlerts(scope: StoreScope): Promise<ShopAlert[]> {
   const { notifications } = await loadStore(scope);
   const waiting = notifications.newOrderAlert ? await newestAlerts(buyersWaiting(scope)) : [];
   const flagged = await newestAlerts(flaggedOrders(scope));
-  const refused = await refusedUnmatchedRefunds(scope, MOST_ALERTS);
+  const stuck = await stuckUnmatchedRefunds(scope, MOST_ALERTS);
   return [
     ...waiting.filter(alert => alert.kind === 'new_order'),
     ...flagged.filter(alert => alert.kind !== 'new_order'),
-    ...refused.map(({ id, refundAttempt }): ShopAlert => ({
-      kind: 'refund_failed',
-      key: `refund_failed ${id} ${refundAttempt}`,
-      order: null,
-    })),
+    ...stuck.map(({ id, refundStatus, refundAttempt }): ShopAlert => {
+      const kind = refundStatus === 'failed' ? 'refund_failed' : 'refund_overdue';
+      return { kind, key: `${kind} ${id} ${refundAttempt}`, order: null };
+    }),
   ];
 }
 

@@ -8,6 +8,7 @@ export type Topic =
   | 'changed'
   | 'ready'
   | 'notReady'
+  | 'awaitsDriver'
   | 'onItsWay'
   | 'delayed'
   | 'retimed'
@@ -54,9 +55,9 @@ const TOPICS: Record<TimelineEntry['type'], Topic | ((...about: Parameters<typeo
   time_promised: 'retimed',
   reminded: 'waiting',
   address_changed: 'changed',
-  delivery_requested: 'onItsWay',
+  delivery_requested: 'awaitsDriver',
   delivery_assigned: null,
-  delivery_picked_up: null,
+  delivery_picked_up: 'onItsWay',
   delivery_failed: 'delayed',
   delivery_cancelled: 'delayed',
   driver_overpaid: null,

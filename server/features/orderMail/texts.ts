@@ -22,6 +22,7 @@ const HEADLINES: Record<Topic, string> = {
   changed: 'has changed',
   ready: 'is ready for pickup',
   notReady: 'is not ready yet',
+  awaitsDriver: 'is waiting for its driver',
   onItsWay: 'is on its way',
   delayed: 'is delayed',
   retimed: 'has a new time',

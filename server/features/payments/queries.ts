@@ -13,8 +13,8 @@ export type Checkout = Omit<PaymentRow, 'sale'> & { storeName: string; currency:
 
 const toPayment = (row: PaymentRow): Payment => ({ ...row, sale: row.sale === null ? null : JSON.parse(row.sale) });
 
-export function forSeller({ id, status, amount, tender, paidAt, orderId, sale, refundStatus }: Payment): CardPayment {
-  return { paymentRef: id, status, amount, tender, paidAt, orderId, sale, refundStatus };
+export function forSeller({ id, status, amount, tender, paidAt, orderId, sale, refundStatus, refundOverdueAt }: Payment): CardPayment {
+  return { paymentRef: id, status, amount, tender, paidAt, orderId, sale, refundStatus, refundOverdueAt };
 }
 
 export async function findPayment({ db, storeId }: StoreScope, ref: string): Promise<Payment | undefined> {
@@ -44,13 +44,17 @@ export function listUnmatchedPayments({ db, storeId }: StoreScope, query: ListQu
   return pageThrough(rows, ['unmatchedKey', 'asc'], query, row => forSeller(toPayment(row)));
 }
 
-export function refusedUnmatchedRefunds({ db, storeId }: StoreScope, limit: number): Promise<Pick<Payment, 'id' | 'refundAttempt'>[]> {
+/** Refunds of payments with no sale that were refused or have had no answer. */
+export function stuckUnmatchedRefunds(
+  { db, storeId }: StoreScope,
+  limit: number
+): Promise<Pick<Payment, 'id' | 'refundStatus' | 'refundAttempt'>[]> {
   return db
     .selectFrom('payments')
-    .select(['id', 'refundAttempt'])
+    .select(['id', 'refundStatus', 'refundAttempt'])
     .where('storeId', '=', storeId)
     .where('unmatchedKey', '>', '')
-    .where('refundStatus', '=', 'failed')
+    .where(eb => eb('refundStatus', '=', 'failed').or('refundOverdueAt', 'is not', null))
     .limit(limit)
     .execute();
 }

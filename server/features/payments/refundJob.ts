@@ -22,7 +22,10 @@ async function stillOwed(scope: StoreScope, { paymentRef, refundId, attempt }: C
   if (!refundId) {
     if (payment.refundStatus !== 'pending' || payment.refundAttempt !== attempt) return null;
     const record: OwedRefund['record'] = (tx, isDone) =>
-      changePayment(tx, paymentRef, isDone ? { refundStatus: 'done', unmatchedKey: null } : { refundStatus: 'failed' });
+      changePayment(tx, paymentRef, {
+        refundOverdueAt: null,
+        ...(isDone ? { refundStatus: 'done', unmatchedKey: null } : { refundStatus: 'failed' }),
+      });
     return { payment, amount: payment.amount, record };
   }
   const order = payment.orderId && (await findOrder(scope, payment.orderId));
@@ -60,8 +63,10 @@ export const sendCardRefund: JobHandler<'cardRefund'> = async (backend, storeId,
 export const flagOverdueRefund: JobHandler<'overdueRefund'> = async (backend, storeId, job) => {
   if (!(await stillOwed({ db: backend.database.db, storeId }, job))) return;
   await writeStore(backend, storeId, async tx => {
-    const order = (await stillOwed(tx, job))?.order;
-    const flagged = order && job.refundId && markRefundOverdue(order, job.refundId, tx);
-    if (flagged && flagged !== order) await saveOrder(tx, order, flagged);
+    const owed = await stillOwed(tx, job);
+    if (!owed) return;
+    if (!owed.order || !job.refundId) return changePayment(tx, job.paymentRef, { refundOverdueAt: tx.now });
+    const flagged = markRefundOverdue(owed.order, job.refundId, tx);
+    if (flagged !== owed.order) await saveOrder(tx, owed.order, flagged);
   });
 };

@@ -1,6 +1,7 @@
 import { sendOutcome } from '../../testing/cards';
 import { useTestServer } from '../../testing/server';
 import { openTill } from '../../testing/till';
+import { MINUTE } from '../../time';
 
 const server = useTestServer();
 const ownTerminal = useTestServer({ testPayments: false });
@@ -41,6 +42,26 @@ test('a paid payment needs attention until it has its sale', async () => {
   await till.act(order, 'refund');
   await server.runJobs();
   expect(await till.reload(order)).toMatchObject({ paymentStatus: 'refunded', refunds: [{ to: { gateway: 2000 } }] });
+});
+
+test('its refund alerts after 10 minutes with no answer, or once it is refused, until it is done', async () => {
+  const till = await charge(server, 'paid');
+  const refund = jest.spyOn(server.backend.gateway, 'refund').mockRejectedValue(Object.assign(new Error('No answer'), { code: 'down' }));
+  const alertsAfter = async minutes => {
+    server.advance(minutes * MINUTE);
+    await server.runJobs();
+    return (await till.read('alerts')).alerts.map(alert => alert.kind);
+  };
+  await till.onPayment('refund');
+  expect([await alertsAfter(9), await alertsAfter(1)]).toEqual([[], ['refund_overdue']]);
+  expect(await till.payment()).toMatchObject({ refundStatus: 'pending', refundOverdueAt: expect.any(String) });
+
+  refund.mockResolvedValue('refused');
+  expect(await alertsAfter(5)).toEqual(['refund_failed']);
+  refund.mockRestore();
+  await till.onPayment('refund');
+  expect((await till.read('alerts')).alerts).toEqual([]);
+  expect(await alertsAfter(10)).toEqual([]);
 });
 
 test('its refund can fail and be tried again, and it pays for no sale afterwards', async () => {

@@ -1,3 +1,4 @@
+import { openDeliveringShop } from '../../testing/deliveries';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { madeOffline, openTill } from '../../testing/till';
 
@@ -55,6 +56,18 @@ test('held follows accepted and ready orders until their goods leave or return',
   expect(await shop.counts()).toEqual([48, 4]);
   await shop.act(second, 'cancel');
   expect(await shop.counts()).toEqual([52, 0]);
+});
+
+test('goods that wait for their driver are held, and again when the delivery fails', async () => {
+  const shop = await openDeliveringShop(server);
+  const held = async () => (await shop.seller.get(`${shop.path}/products/${shop.loaf.id}`)).held;
+  const { delivery } = await shop.outForDelivery();
+  const seen = [await held()];
+  for (const status of ['assigned', 'picked_up', 'failed']) {
+    await shop.move(delivery, status);
+    seen.push(await held());
+  }
+  expect(seen).toEqual([2, 2, 0, 2]);
 });
 
 describe('a product that is made to order', () => {

@@ -60,7 +60,8 @@ export async function compareShop(world: World, shop: ModelShop) {
     expectLike(await readAll(world, shop, list), Object.fromEntries(records.map(record => [record.id, expected(record)])), list);
   const seen = shop.orders.filter(order => order.isSeen);
   const products = shop.products.filter(product => !product.isDeleted);
-  const inShop = seen.filter(order => order.isIn('accepted', 'ready')).flatMap(order => order.lines);
+  const isInShop = order => order.isIn('accepted', 'ready') || (order.isIn('out_for_delivery') && order.delivery.status !== 'picked_up');
+  const inShop = seen.filter(isInShop).flatMap(order => order.lines);
   await compareList('products', products, product => ({
     stock: product.stock,
     price: product.price,

@@ -9,7 +9,7 @@ const OVERDUE_AFTER = 10 * MINUTE;
 export function queueRefund(tx: StoreTx, refund: Omit<CardRefundJob, 'gateway'>): void {
   const job = { ...refund, gateway: tx.backend.gateway.name };
   tx.enqueue('cardRefund', job);
-  if (job.refundId) tx.enqueue('overdueRefund', job, later(tx.now, OVERDUE_AFTER));
+  tx.enqueue('overdueRefund', job, later(tx.now, OVERDUE_AFTER));
 }
 
 /** Each refund that has just become pending leaves through the outbox. */
