@@ -8,7 +8,7 @@ import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { pageThrough } from '../../db/lists';
 import { requireVersion } from '../orders/changeOrder';
 import { dueIn, dueSpan } from '../orders/dueOrders';
-import { loadOrder, ordersIn, visibleOrderIds, withShortages } from '../orders/queries';
+import { loadOrder, markShortages, ordersIn, visibleOrderIds } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
 import type { StoreTx } from '../../store/storeWriter';
@@ -54,12 +54,14 @@ export async function* runBatch(tx: StoreTx, batch: Batch, doneEarlier: string[]
   for (const id of new Set([...doneEarlier, ...items])) {
     const order = await loadOrder(tx, id);
     const decision = doneIds.has(id) ? order : await decide(order);
-    if (decision instanceof Refusal) outcome.heldBack.push({ order: await withShortages(tx, order), refusal: decision.body });
+    if (decision instanceof Refusal) outcome.heldBack.push({ order, refusal: decision.body });
     else {
       outcome.done.push(doneIds.has(id) ? order : await saveOrder(tx, order, decision));
       doneIds.add(id);
     }
     yield [...doneIds];
   }
+  // Last, because each order of the batch may change the stock that the others can have.
+  await markShortages(tx, [...outcome.done, ...outcome.heldBack.map(({ order }) => order)]);
   return outcome;
 }

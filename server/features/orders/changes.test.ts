@@ -230,7 +230,7 @@ describe('undo', () => {
     await shop.act(orders[1], 'ready');
     expect((await batch({ action: 'undo' })).status).toBe(422);
     expect((await batch({ action: 'undo', orders: done.map(({ id, version }) => ({ id, version })) })).body).toMatchObject({
-      done: [{ id: orders[0].id, status: 'new' }],
+      done: [{ id: orders[0].id, status: 'new', shortages: [] }],
       heldBack: [{ order: { status: 'ready' }, refusal: { code: 'order_changed' } }],
     });
     expect(await shop.stockOf(loaf)).toBe(8);
