@@ -61,6 +61,8 @@ export async function storeQueued(sale: TillSale): Promise<void> {
   await write().catch(() => forgetSavedTill().then(write));
 }
 
-export const storeSynced = (sale: TillSale): Promise<void> => AsyncStorage.setItem(keyOf(SYNCED_PREFIX, sale), encode(sale));
-export const eraseQueued = (sale: SaleName): Promise<void> => AsyncStorage.removeItem(keyOf(QUEUED_SALE_PREFIX, sale));
+export const storeSynced = (sales: TillSale[]): Promise<void> =>
+  AsyncStorage.multiSet(sales.map(sale => [keyOf(SYNCED_PREFIX, sale), encode(sale)]));
+export const eraseQueued = (sales: SaleName[]): Promise<void> =>
+  AsyncStorage.multiRemove(sales.map(sale => keyOf(QUEUED_SALE_PREFIX, sale)));
 export const eraseSynced = (sales: SaleName[]): Promise<void> => AsyncStorage.multiRemove(sales.map(sale => keyOf(SYNCED_PREFIX, sale)));

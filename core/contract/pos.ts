@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { amount, instant, optionalText, quantity, recordId, type EndpointTable } from './common';
+import { amount, instant, optionalText, quantity, recordId, refusalBody, type EndpointTable } from './common';
 import { couponRecord } from './coupons';
 import { orderRecord, paymentMethod } from './orderRecord';
 import { onOrder, orderAction } from './orders';
@@ -63,6 +63,15 @@ export const posEndpoints = {
     status: 201,
     response: orderRecord,
     responseWith200: orderRecord,
+  },
+  'POST /pos/orders/batch': {
+    summary: 'Record several sales in the order given, each as `POST /pos/orders` does. One that is refused does not stop the others',
+    access: 'owner',
+    body: z.object({ sales: z.array(sale).min(1).max(LIMITS.bulkSales) }),
+    response: z.object({
+      recorded: z.array(orderRecord),
+      refused: z.array(z.object({ offlineId: z.string(), refusal: refusalBody })),
+    }),
   },
   'POST /pos/charge': {
     summary: 'Check a cart as a connected sale, and open a card payment for it',

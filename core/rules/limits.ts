@@ -21,5 +21,6 @@ export const LIMITS = {
   bufferMin: 1440,
   slots: 100,
   bulkOrders: 200,
+  bulkSales: 100,
   runStops: 50,
 } as const;

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import { invalidField } from '@storefront/core/rules/refusal';
@@ -5,6 +6,7 @@ import { foldText, INSIDE, looksInside, searchTermsOf, searchTextOf } from '@sto
 
 // Folding can make a name many times longer, and its key must fit in a cursor.
 const SORTED_LETTERS = 120;
+const ROWS_PER_TURN = 500;
 
 /** The columns that let a table be searched and paged. */
 export interface Listed {
@@ -57,4 +59,20 @@ export async function pageThrough<DB, Table extends keyof DB, Row, Item>(
   const last = rows.length > limit ? rows[limit - 1]?.[column] : undefined;
   const nextCursor = last === undefined ? null : writeCursor(column, last);
   return { items: rows.slice(0, limit).map(toItem), nextCursor };
+}
+
+/** Every row, a page at a time, so that other requests get their turn. */
+export async function allPages<DB, Table extends keyof DB, Row extends Pick<Listed, 'sortKey'>, Item>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  toItem: (row: Omit<Row, 'sortKey'>) => Item
+): Promise<Item[]> {
+  const items: Item[] = [];
+  for (let cursor: string | undefined; ; await nextTurn()) {
+    const page: Page<Item> = await pageThrough(query, ['sortKey', 'asc'], { cursor, limit: ROWS_PER_TURN }, ({ sortKey, ...row }) =>
+      toItem(row)
+    );
+    items.push(...page.items);
+    if (!page.nextCursor) return items;
+    cursor = page.nextCursor;
+  }
 }

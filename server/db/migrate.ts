@@ -18,6 +18,7 @@ import { guardSignInsAndOutbox } from './migrations/0015-sign-ins-and-outbox';
 import { addBookingPrices } from './migrations/0016-booking-prices';
 import { createRuns } from './migrations/0017-runs';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
+import { useLessDisk } from './migrations/0020-less-disk';
 
 /** Run in order of name. One that has been released never changes. */
 const MIGRATIONS: Record<string, SchemaChange> = {
@@ -37,6 +38,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0016-booking-prices': addBookingPrices,
   '0017-runs': createRuns,
   '0018-stock-and-pause': addStockAndPause,
+  '0020-less-disk': useLessDisk,
 };
 
 /** Refuses data that a newer release has written. */

@@ -51,8 +51,8 @@ export interface Tables {
   };
   /** `writes` is bumped first in each transaction, which makes it the store's only writer. `counters` is JSON. */
   storeCounters: { storeId: string; writes: number; counters: string };
-  /** The events of one transaction, as JSON, under its `writes` number. */
-  storeEvents: { storeId: string; seq: number; events: string };
+  /** The events of one transaction, as JSON, under its `writes` number. `day` counts days from 1970. */
+  storeEvents: { storeId: string; seq: number; day: number; events: string };
   outbox: {
     id: string;
     storeId: string;

@@ -47,3 +47,17 @@ test('an account is deleted by a request that carries a key, and the key goes wi
   expect((await seller.send('DELETE', '/account', undefined, KEY)).status).toBe(204);
   expect((await seller.send('GET', '/account/writes?key=one')).status).toBe(401);
 });
+
+test('a repeat gives the order as it stands, in the view that its caller had', async () => {
+  const shop = await openShop(server);
+  const body = shop.orderBody([[await shop.addProduct(), 1]]);
+  const place = () => shop.buyer.send('POST', '/buyer/orders', body, KEY);
+  const { body: order } = await place();
+  await shop.tryTo(order, 'accept', {}, KEY);
+  const noted = await shop.act(order, 'notes', { text: 'Pays late' });
+
+  expect(await shop.tryTo(order, 'accept', {}, KEY)).toMatchObject({ status: 200, body: noted });
+  const again = await place();
+  expect(again).toMatchObject({ status: 201, body: { id: order.id, status: 'accepted' } });
+  expect(JSON.stringify(again.body)).not.toContain('Pays late');
+});

@@ -1,9 +1,8 @@
 import { randomInt } from 'node:crypto';
-import type { StoreEvent } from '@storefront/core/contract/stores';
 import type { Db } from '../db/database';
 import { lockStore, type Counters } from './counters';
+import { RESET, saveEvents } from './feed';
 
-const RESET: StoreEvent[] = [{ type: 'feed.reset' }];
 const SKIPPED_NUMBERS = 10_000;
 
 async function leapAhead(db: Db, storeId: string): Promise<void> {
@@ -19,10 +18,7 @@ async function leapAhead(db: Db, storeId: string): Promise<void> {
     .set({ writes: seq, counters: JSON.stringify(counters) })
     .where('storeId', '=', storeId)
     .execute();
-  await db
-    .insertInto('storeEvents')
-    .values({ storeId, seq, events: JSON.stringify(RESET) })
-    .execute();
+  await saveEvents(db, storeId, seq, [RESET], new Date().toISOString());
 }
 
 /** Restored data knows nothing of what came after its backup: which sign-ins ended, and which cursors and order numbers were given out. */

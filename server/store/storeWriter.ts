@@ -8,6 +8,7 @@ import { preparedInsert } from '../db/prepared';
 import type { Jobs } from './outbox/jobs';
 import { waitOf, type Job } from './outbox/queries';
 import { lockStore, saveCounters, type Counters } from './counters';
+import { saveEvents } from './feed';
 
 /** Where a query looks: one store's rows. */
 export interface StoreScope {
@@ -36,7 +37,6 @@ interface News {
 }
 
 const insertJobs = preparedInsert('outbox');
-const insertEvents = preparedInsert('storeEvents');
 
 async function asWriter<T>(
   { backend, db, storeId }: Pick<StoreTx, 'backend' | 'db' | 'storeId'>,
@@ -45,8 +45,7 @@ async function asWriter<T>(
 ): Promise<T> {
   const { writes: seq, counters: before } = found(await lockStore(db, storeId), 'store');
   const now = backend.now();
-  // As JSON, so that one that is emitted twice is kept once.
-  const events = new Set<string>();
+  const events: StoreEvent[] = [];
   const jobs: Job[] = [];
   const addJob = (kind: keyof Jobs, payload: unknown, timing: Pick<Job, 'dueAt' | 'waitingSince' | 'queue'>): void =>
     void jobs.push({ id: newId(), storeId, kind, payload: JSON.stringify(payload), attempts: 0, createdAt: now, turn: seq, ...timing });
@@ -58,7 +57,7 @@ async function asWriter<T>(
     now,
     newId,
     counters: JSON.parse(before),
-    emit: event => events.add(JSON.stringify(event)),
+    emit: event => events.push(event),
     enqueue: (kind, payload, dueAt) => addJob(kind, payload, { queue: null, ...(dueAt ? { dueAt, waitingSince: null } : waitOf(now, 0)) }),
     enqueueInTurn: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
   };
@@ -67,11 +66,11 @@ async function asWriter<T>(
   const counters = JSON.stringify(tx.counters);
   if (counters !== before) await saveCounters(db, storeId, counters);
   if (jobs.length > 0) await insertJobs(db, jobs);
-  if (events.size > 0) {
-    await insertEvents(db, [{ storeId, seq, events: `[${[...events].join(',')}]` }]);
+  if (events.length > 0) {
+    await saveEvents(db, storeId, seq, events, now);
     await backend.database.announce(db, storeId);
   }
-  news.hasEvents ||= events.size > 0;
+  news.hasEvents ||= events.length > 0;
   news.jobs.push(...jobs);
   return value;
 }

@@ -110,6 +110,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'POST /stores/{id}/runs': { orderIds: [shop.quote.orderId], keepOrder: true },
     'PATCH /stores/{id}/runs/{runId}': { orderIds: [shop.delivery.orderId] },
     'POST /pos/orders': { ...sale, paymentRef },
+    'POST /pos/orders/batch': { sales: [{ ...sale, paymentRef }] },
     'POST /pos/charge': { ...sale, paymentRef, paymentMethod: 'card', giftCardCode: undefined },
     'POST /stores/{id}/till': { offlineIds: [shop.sale.offlineId] },
     'POST /checkout/{ref}': { outcome: 'paid' },

@@ -1,5 +1,6 @@
 import type { InputOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { LIMITS } from '@storefront/core/rules/limits';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -13,6 +14,8 @@ import type { TillScope } from './scope';
 const AT_COUNTER_TIMEOUT_MS = 8000;
 const SYNC_TIMEOUT_MS = 30_000;
 const TRIES_PER_TURN = 3;
+/** With the longest names, this many lines still fit in one request. */
+const LINES_PER_REQUEST = 1500;
 
 export interface QueueEntry {
   sale: TillSale;
@@ -49,15 +52,33 @@ export function saleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
   return { storeId, offlineId, lines, paymentMethod, paymentRef, couponCode, giftCardCode, bookingId, customerId, expectedTotal };
 }
 
+function pastSaleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
+  const { soldAt, discount, giftCardApplied } = sale;
+  return { ...saleRequest(sale), offline: { soldAt, discount, giftCardApplied } };
+}
+
+function* groupsOf(sales: TillSale[]): Generator<TillSale[]> {
+  let [group, lines]: [TillSale[], number] = [[], 0];
+  for (const sale of sales) {
+    if (group.length === LIMITS.bulkSales || lines + sale.lines.length > LINES_PER_REQUEST) {
+      yield group;
+      [group, lines] = [[], 0];
+    }
+    group.push(sale);
+    lines += sale.lines.length;
+  }
+  yield group;
+}
+
 /** True only for a definite refusal. After any other error the sale may or may not have been recorded. */
 const isFinal = (error: unknown): boolean => error instanceof Refusal && [400, 404, 409, 413, 422].includes(error.status);
 
 export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (order: ShopOrder) => void): SaleQueue {
   const state = createStore<QueueState>(() => ({ entries: [], unreadable: [] }));
   const entryOf = (offlineId: string): QueueEntry | undefined => state.getState().entries.find(({ sale }) => sale.offlineId === offlineId);
-  const update = (offlineId: string, fields: Partial<QueueEntry>): void =>
+  const update = (offlineIds: string[], fields: Partial<QueueEntry>): void =>
     state.setState(({ entries }) => ({
-      entries: entries.map(entry => (entry.sale.offlineId === offlineId ? { ...entry, ...fields } : entry)),
+      entries: entries.map(entry => (offlineIds.includes(entry.sale.offlineId) ? { ...entry, ...fields } : entry)),
     }));
   const drop = (offlineIds: Set<string>): void =>
     state.setState(({ entries, unreadable }) => ({
@@ -65,45 +86,73 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
       unreadable: unreadable.filter(offlineId => !offlineIds.has(offlineId)),
     }));
 
-  async function send(sale: TillSale, hasHappened: boolean): Promise<ShopOrder> {
-    const { offlineId, soldAt, discount, giftCardApplied } = sale;
-    const body = { ...saleRequest(sale), ...(hasHappened && { offline: { soldAt, discount, giftCardApplied } }) };
-    let order = await api.call('POST /pos/orders', { body, timeoutMs: hasHappened ? SYNC_TIMEOUT_MS : AT_COUNTER_TIMEOUT_MS });
+  async function withLaterCustomer(order: ShopOrder): Promise<ShopOrder> {
     // Read after the reply, since the receipt may have been given a customer meanwhile.
-    const customerId = entryOf(offlineId)?.sale.laterCustomer?.id;
-    if (customerId && !order.customerId) {
-      order = await api.call('POST /orders/:id/customer', { params: { id: order.id }, body: { customerId } }).catch(error => {
-        // The sale is recorded, even if the server no longer knows that customer.
-        if (isFinal(error)) return order;
-        throw error;
-      });
-    }
+    const customerId = entryOf(order.offlineId ?? '')?.sale.laterCustomer?.id;
+    if (!customerId || order.customerId) return order;
+    return api.call('POST /orders/:id/customer', { params: { id: order.id }, body: { customerId } }).catch(error => {
+      // The sale is recorded, even if the server no longer knows that customer.
+      if (isFinal(error)) return order;
+      throw error;
+    });
+  }
 
-    update(offlineId, { stage: 'synced', error: undefined });
-    onSynced(order);
+  async function putAway(sales: TillSale[], orders: ShopOrder[]): Promise<void> {
+    update(
+      sales.map(sale => sale.offlineId),
+      { stage: 'synced', error: undefined }
+    );
+    orders.forEach(onSynced);
     // If either fails, the sale is sent again after a restart, which the server answers with the same order.
-    await Promise.all([isOpen() && storeSynced(sale), eraseQueued(sale)]).catch(error => log.warn('A synced sale was not put away', error));
+    await Promise.all([isOpen() && storeSynced(sales), eraseQueued(sales)]).catch(error =>
+      log.warn('A synced sale was not put away', error)
+    );
+  }
+
+  async function send(sale: TillSale, hasHappened: boolean): Promise<ShopOrder> {
+    const [body, timeoutMs] = hasHappened ? [pastSaleRequest(sale), SYNC_TIMEOUT_MS] : [saleRequest(sale), AT_COUNTER_TIMEOUT_MS];
+    const order = await withLaterCustomer(await api.call('POST /pos/orders', { body, timeoutMs }));
+    await putAway([sale], [order]);
     return order;
+  }
+
+  const canSend = (): boolean => isOpen() && onlineManager.isOnline();
+  const isWaiting = ({ offlineId }: TillSale): boolean => entryOf(offlineId)?.stage === 'waiting';
+
+  /** Whatever this leaves waiting is then sent alone, which tells what is wrong with it. */
+  async function sendTogether(sales: TillSale[]): Promise<void> {
+    const { recorded } = await api.call('POST /pos/orders/batch', {
+      body: { sales: sales.map(pastSaleRequest) },
+      timeoutMs: SYNC_TIMEOUT_MS,
+    });
+    const orders = await Promise.all(recorded.map(withLaterCustomer));
+    const arrived = sales.filter(sale => recorded.some(order => order.offlineId === sale.offlineId));
+    if (arrived.length > 0) await putAway(arrived, orders);
   }
 
   const sendWaiting = oneAtATime(async () => {
     const turnOf = (entry: QueueEntry): number => Math.floor(entry.failures / TRIES_PER_TURN);
     // Oldest first, but one that keeps getting no answer goes to the back.
     const waiting = state.getState().entries.filter(({ stage }) => stage === 'waiting');
-    for (const { sale, failures } of waiting.sort((a, b) => turnOf(a) - turnOf(b))) {
-      if (!isOpen() || !onlineManager.isOnline()) return;
-      if (entryOf(sale.offlineId)?.stage !== 'waiting') continue;
-      try {
-        await send(sale, true);
-      } catch (error) {
-        update(sale.offlineId, { stage: isFinal(error) ? 'refused' : 'waiting', failures: failures + 1, error });
-        if (error instanceof Unreachable) return;
+    for (const group of groupsOf(waiting.sort((a, b) => turnOf(a) - turnOf(b)).map(entry => entry.sale))) {
+      const sales = group.filter(isWaiting);
+      if (sales.length > 1 && canSend()) await sendTogether(sales).catch(error => log.warn('Sales were not synced together', error));
+      for (const sale of sales) {
+        const entry = entryOf(sale.offlineId);
+        if (!canSend()) return;
+        if (entry?.stage !== 'waiting') continue;
+        try {
+          await send(sale, true);
+        } catch (error) {
+          update([sale.offlineId], { stage: isFinal(error) ? 'refused' : 'waiting', failures: entry.failures + 1, error });
+          if (error instanceof Unreachable) return;
+        }
       }
     }
   });
 
   async function discard(offlineId: string): Promise<void> {
-    await eraseQueued({ storeId, offlineId });
+    await eraseQueued([{ storeId, offlineId }]);
     drop(new Set([offlineId]));
   }
 
@@ -130,7 +179,7 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
           await discard(sale.offlineId);
           throw error;
         }
-        update(sale.offlineId, { stage: 'waiting' });
+        update([sale.offlineId], { stage: 'waiting' });
         void sendWaiting();
         return null;
       }
@@ -139,11 +188,11 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
       const entry = entryOf(offlineId);
       if (!entry) return;
       const sale = { ...entry.sale, laterCustomer };
-      update(offlineId, { sale });
+      update([offlineId], { sale });
       await storeQueued(sale);
     },
     retry(offlineId) {
-      update(offlineId, { stage: 'waiting', failures: 0, error: undefined });
+      update([offlineId], { stage: 'waiting', failures: 0, error: undefined });
       return sendWaiting();
     },
     async release(sales) {

@@ -22,6 +22,10 @@ function standIn(records = {}) {
   const sold = new Map();
   const replies = {
     'POST /pos/orders': ({ body }) => (sold.has(body.offlineId) || sold.set(body.offlineId, body)) && { id: 'order', ...body },
+    'POST /pos/orders/batch': ({ body }) => ({
+      recorded: body.sales.map(sale => replies['POST /pos/orders']({ body: sale })),
+      refused: [],
+    }),
     'GET /payments/:ref': () => server.payment,
     'POST /orders/:id/customer': ({ body }) => body,
     'POST /stores/:id/till': ({ body }) => ({
@@ -139,6 +143,24 @@ describe('an open card payment for two jars', () => {
   });
 });
 
+test('sends a long queue in groups, and a sale that spoils its group blocks no other', async () => {
+  const ids = Array.from({ length: 230 }, (_, index) => `sale-${index}`);
+  await AsyncStorage.multiSet(ids.map(id => [`queued-sale:store-1:${id}`, JSON.stringify({ format: 1, sale: saleOf(id) })]));
+  const server = standIn();
+  server.around = (_route, answer, { body }) =>
+    (body?.sales ?? [body]).some(sale => sale?.offlineId === 'sale-210')
+      ? Promise.reject(new Refusal(422, 'invalid', 'Damaged'))
+      : answer();
+  const till = await startTill(server);
+  await till.queue.sendWaiting();
+
+  expect([...server.sold.keys()]).toEqual(ids.filter(id => id !== 'sale-210'));
+  expect(await queuedKeys()).toEqual(['queued-sale:store-1:sale-210']);
+  expect(till.stages().filter(stage => stage !== 'synced')).toEqual(['refused']);
+  const callsTo = route => server.call.mock.calls.filter(([called]) => called === route).length;
+  expect([callsTo('POST /pos/orders/batch'), callsTo('POST /pos/orders')]).toEqual([3, 30]);
+});
+
 test("leaves another store's queue alone", async () => {
   await storeFixture();
   const server = standIn();
@@ -219,7 +241,7 @@ test.each([
   const till = await startTill(server);
   onlineManager.setOnline(false);
   for (const id of ['bad', 'good']) await till.sell(saleOf(id));
-  server.around = (_route, answer, { body }) => (body.offlineId === 'bad' ? failure() : answer());
+  server.around = (_route, answer, { body }) => ((body.sales ?? [body]).some(sale => sale.offlineId === 'bad') ? failure() : answer());
   onlineManager.setOnline(true);
   for (let pass = 0; pass < 4; pass++) await till.queue.sendWaiting();
   expect([...server.sold.keys()]).toEqual(['good']);

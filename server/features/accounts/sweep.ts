@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import type { Backend } from '../../backend';
 import { deleteInParts } from '../../db/deleteInParts';
+import { pruneEvents } from '../../store/feed';
 
 const EXPIRING_TABLES = ['signInCodes', 'tokens', 'idempotencyKeys', 'rateCounts'] as const;
 
 export async function sweepExpired({ database, now }: Backend): Promise<void> {
   for (const table of EXPIRING_TABLES) await deleteInParts(database, table, sql`"expiresAt" < ${now()}`);
+  await pruneEvents(database, now());
 }

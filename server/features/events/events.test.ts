@@ -1,3 +1,5 @@
+import { pruneEvents } from '../../store/feed';
+import { DAY, later } from '../../time';
 import { useTestServer } from '../../testing/server';
 import { openShop, type Shop } from '../../testing/shop';
 
@@ -36,4 +38,23 @@ test('a wait with no event ends empty, and a refused action is no event', async 
 
 test('a cursor from before a restored backup asks the phone to read everything again', async () => {
   expect(await feed(await openShop(server), '?after=999')).toEqual({ events: [{ type: 'feed.reset' }], cursor: '0' });
+});
+
+test('events go after a week, and a cursor or a till from before them starts afresh', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct();
+  const stale = (await feed(shop)).cursor;
+  for (const price of [1, 2, 3]) await shop.seller.patch(`${shop.path}/products/${loaf.id}`, { price });
+  const { cursor } = await feed(shop);
+  const pruneIn = days => pruneEvents(server.backend.database, later(server.backend.now(), days * DAY));
+  await pruneIn(7);
+  expect((await feed(shop, `?after=${stale}`)).events).toEqual(Array(3).fill({ type: 'product.changed', recordId: loaf.id }));
+
+  await pruneIn(9);
+  const order = await shop.place([[loaf, 1]]);
+  const [behind, inStep] = [await feed(shop, `?after=${stale}`), await feed(shop, `?after=${cursor}`)];
+  expect(behind.events).toEqual([{ type: 'feed.reset' }, ...inStep.events]);
+  expect(placedIn(inStep)).toEqual([order.id]);
+  const changedSince = async since => (await shop.seller.post(`${shop.path}/till`, { since: Number(since) })).changedIds;
+  expect([await changedSince(stale), await changedSince(cursor)]).toEqual([null, [order.customerId]]);
 });

@@ -1,26 +1,11 @@
-import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
 import { SECOND } from '../../time';
 import { presentSeq } from '../../store/counters';
+import { eventsAfter, RESET, type Feed } from '../../store/feed';
 import type { StoreScope } from '../../store/storeWriter';
 
-type Feed = ReplyOf<'GET /stores/:id/events'>;
-
 const LONGEST_WAIT_SECONDS = 25;
-const WRITES_PER_ANSWER = 200;
-
-async function eventsAfter({ db, storeId }: StoreScope, after: number): Promise<Feed> {
-  const rows = await db
-    .selectFrom('storeEvents')
-    .select(['seq', 'events'])
-    .where('storeId', '=', storeId)
-    .where('seq', '>', after)
-    .orderBy('seq')
-    .limit(WRITES_PER_ANSWER)
-    .execute();
-  return { events: rows.flatMap(row => JSON.parse(row.events)), cursor: String(rows.at(-1)?.seq ?? after) };
-}
 
 async function waitForEvents({ database, stopping }: Backend, scope: StoreScope, after: number, seconds: number): Promise<Feed> {
   let isOver = stopping.signal.aborted;
@@ -56,7 +41,7 @@ export function eventRoutes({ handle, backend }: Api): void {
     const present = await presentSeq(call.db, call.storeId);
     if (after === undefined) return { events: [], cursor: String(present) };
     // A cursor that this store has not reached comes from data that has since been replaced.
-    if (after > present) return { events: [{ type: 'feed.reset' as const }], cursor: String(present) };
+    if (after > present) return { events: [RESET], cursor: String(present) };
     return waitForEvents(backend, call, after, Math.min(wait, LONGEST_WAIT_SECONDS));
   });
 }

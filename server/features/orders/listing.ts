@@ -7,8 +7,9 @@ import { matching, pageThrough, readCursor } from '../../db/lists';
 import { serializedList, type Serialized } from '../../http/serialized';
 import { readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
+import { mapInTurns } from '../../turns';
 import { dueIn, dueSpan } from './dueOrders';
-import { markShortages, toOrder, type OrderRows } from './queries';
+import { toOrder, withShortages, type OrderRows } from './queries';
 import { candidateRuns } from './wordIndex';
 
 type OrderQuery = QueryOf<'GET /stores/:id/orders'>;
@@ -100,9 +101,9 @@ export async function listOrders(
   const sorted = rows.select(['status', 'dueKey', 'lateKey', 'finishKey']).where(column, 'is not', null);
   const { items, nextCursor } = await pageThrough(sorted, [column, direction], query, row => row);
   // Only a new order is shown with more than is stored.
-  const waiting = new Map(items.filter(row => row.status === 'new').map(row => [row, toOrder(row)]));
-  await markShortages(scope, [...waiting.values()]);
-  const records = items.map(row => (waiting.has(row) ? JSON.stringify(waiting.get(row)) : row.record));
+  const records = await mapInTurns(items, async row =>
+    row.status === 'new' ? JSON.stringify(await withShortages(scope, toOrder(row))) : row.record
+  );
   const counts = { new: counters.new, in_progress: counters.in_progress, done: counters.done, cancelled: counters.cancelled };
   return serializedList(records, {
     nextCursor,

@@ -123,29 +123,20 @@ export async function countUnansweredUnpaid({ db, storeId }: StoreScope, custome
 
 /** Counts orders that still wait for a card too. */
 export async function countUnfinished({ db, storeId }: StoreScope): Promise<{ orders: number; refunds: number }> {
-  const { orders, refunds } = await db
-    .selectFrom('orders')
-    .select(eb => [
-      eb.fn.countAll<number>().filterWhere('status', 'in', TRANSITIONS.cancel.from).as('orders'),
-      eb.fn.sum<number | null>('openRefunds').as('refunds'),
-    ])
-    .where('storeId', '=', storeId)
+  const inStore = db.selectFrom('orders').where('storeId', '=', storeId);
+  const { orders } = await inStore
+    .select(eb => eb.fn.countAll<number>().as('orders'))
+    .where(eb => eb.or([eb('tab', '=', 'new'), eb('tab', '=', 'in_progress'), eb('tab', 'is', null)]))
+    .where('status', 'in', TRANSITIONS.cancel.from)
+    .executeTakeFirstOrThrow();
+  const { refunds } = await inStore
+    .select(eb => eb.fn.sum<number | null>('openRefunds').as('refunds'))
+    .where('openRefunds', '>', sql.lit(0))
     .executeTakeFirstOrThrow();
   return { orders, refunds: refunds ?? 0 };
 }
 
-/** Adds to each new order the lines that stock cannot cover now. */
-export async function markShortages(scope: StoreScope, orders: ShopOrder[]): Promise<void> {
-  const waiting = orders.filter(order => order.status === 'new');
-  const stock = await stockFor(
-    scope,
-    waiting.flatMap(order => order.lines)
-  );
-  for (const order of waiting) order.shortages = shortLines(order.lines, stock);
-}
-
+/** Adds to a new order the lines that stock cannot cover now. */
 export async function withShortages(scope: StoreScope, order: ShopOrder): Promise<ShopOrder> {
-  const shown = { ...order };
-  await markShortages(scope, [shown]);
-  return shown;
+  return order.status === 'new' ? { ...order, shortages: shortLines(order.lines, await stockFor(scope, order.lines)) } : order;
 }

@@ -1,4 +1,5 @@
 import { useTestServer } from '../../testing/server';
+import { openShop } from '../../testing/shop';
 import { madeOffline, openTill } from '../../testing/till';
 
 const server = useTestServer();
@@ -185,4 +186,23 @@ test("the till's copy comes whole, then as changes, and names the sales that it 
   expect(changes).toMatchObject({ items: [{ id: loaf.id, stock: 3 }], coupons: [], giftCards: [], counted: ['sent'] });
   expect(changes.changedIds.sort()).toEqual([loaf.id, jam.id, card.id].sort());
   expect((await copy({ since: changes.cursor + 1 })).changedIds).toBeNull();
+});
+
+test('a batch records its sales in order and once each, and a refused one leaves no trace and stops no other', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct({ price: 100, stock: 10 });
+  const saleOf = (offlineId, discount = 0) => ({
+    storeId: shop.store.id,
+    offlineId,
+    lines: [{ productId: loaf.id, qty: 1, unitPrice: 100 }],
+    paymentMethod: 'cash',
+    offline: { soldAt: server.backend.now(), discount, giftCardApplied: 0 },
+  });
+  const known = await shop.seller.post('/pos/orders', saleOf('known'));
+  const sales = [saleOf('a'), saleOf('bad', 101), saleOf('known'), saleOf('b'), saleOf('a')];
+  const { recorded, refused } = await shop.seller.post('/pos/orders/batch', { sales });
+
+  expect(recorded.map(order => order.number - known.number)).toEqual([1, 0, 2, 1]);
+  expect(refused).toMatchObject([{ offlineId: 'bad', refusal: { code: 'invalid' } }]);
+  expect(await shop.stockOf(loaf)).toBe(7);
 });

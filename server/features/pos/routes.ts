@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import { recordId } from '@storefront/core/contract/common';
-import { missing } from '@storefront/core/rules/refusal';
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { SaleBody } from '@storefront/core/contract/pos';
+import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { attachCustomer } from '@storefront/core/rules/till/sale';
+import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
+import { writeStore, type StoreTx } from '../../store/storeWriter';
 import { loadCustomer } from '../customers/queries';
 import { handleOrderAction } from '../orders/actionRoute';
 import { completePayment, openCharge, recordCardSale } from './cardSales';
@@ -16,15 +21,35 @@ function requireOwnStore({ storeId, body }: { storeId: string; body: { storeId: 
   if (body.storeId !== storeId) throw missing('store');
 }
 
+const record = (tx: StoreTx, sale: SaleBody): Promise<ShopOrder> => (sale.paymentMethod === 'card' ? recordCardSale : recordSale)(tx, sale);
+
+/** Each sale is a write of its own, so a refusal undoes no other. Queued together, they keep their order and share commits. */
+async function recordEach(backend: Backend, storeId: string, sales: SaleBody[]): Promise<ReplyOf<'POST /pos/orders/batch'>> {
+  const refused: ReplyOf<'POST /pos/orders/batch'>['refused'] = [];
+  const orders = sales.map(sale =>
+    writeStore(backend, storeId, async tx => (await findSale(tx, sale.offlineId)) ?? record(tx, sale)).catch((error: unknown) => {
+      if (!(error instanceof Refusal)) throw error;
+      refused.push({ offlineId: sale.offlineId, refusal: error.body });
+      return [];
+    })
+  );
+  return { recorded: (await Promise.all(orders)).flat(), refused };
+}
+
 export function posRoutes(api: Api): void {
   api.handle(
     'POST /pos/orders',
     call => {
       requireOwnStore(call);
-      return call.write(tx => (call.body.paymentMethod === 'card' ? recordCardSale : recordSale)(tx, call.body));
+      return call.write(tx => record(tx, call.body));
     },
     { findEarlier: call => findSale(call, saleId.safeParse(call.body).data?.offlineId ?? '') }
   );
+  api.handle('POST /pos/orders/batch', async ({ storeId, body, write }) => {
+    for (const sale of body.sales) requireOwnStore({ storeId, body: sale });
+    const outcome = await recordEach(api.backend, storeId, body.sales);
+    return write(async () => outcome);
+  });
   api.handle('POST /pos/charge', call => {
     requireOwnStore(call);
     return call.write(tx => openCharge(tx, call.body));

@@ -1,9 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { TillItem, TillRecords } from '@storefront/core/contract/pos';
-import type { StoreEvent } from '@storefront/core/contract/stores';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Database } from '../../db/database';
+import { allPages } from '../../db/lists';
+import { eventsAfter } from '../../store/feed';
 import { presentSeq } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
 import { recordedSales } from '../orders/queries';
@@ -15,28 +17,38 @@ const MOST_WRITES = 5000;
 const MOST_RECORDS = 2000;
 
 /** The records that the feed names after `since`, or null if only a whole copy will do. */
-async function changedSince({ db, storeId }: StoreScope, since: number | undefined, present: number): Promise<string[] | null> {
+async function changedSince(scope: StoreScope, since: number | undefined, present: number): Promise<string[] | null> {
   if (since === undefined || since > present || present - since > MOST_WRITES) return null;
-  const rows = await db.selectFrom('storeEvents').select('events').where('storeId', '=', storeId).where('seq', '>', since).execute();
-  const ids = new Set(rows.flatMap((row): StoreEvent[] => JSON.parse(row.events)).flatMap(event => event.recordId ?? []));
-  return ids.size > MOST_RECORDS ? null : [...ids];
+  const ids = new Set<string>();
+  for (let after = since, page; (page = await eventsAfter(scope, after)).events.length > 0; after = Number(page.cursor)) {
+    for (const { type, recordId } of page.events) {
+      if (type === 'feed.reset' || ids.size > MOST_RECORDS) return null;
+      if (recordId) ids.add(recordId);
+    }
+    await nextTurn();
+  }
+  return [...ids];
 }
+
+const toItem = ({
+  photos,
+  ...item
+}: Omit<TillItem, 'madeToOrder' | 'photo' | 'searchText'> & { madeToOrder: number; photos: string }): TillItem => ({
+  ...item,
+  madeToOrder: item.madeToOrder === 1,
+  photo: (JSON.parse(photos) as string[])[0] ?? null,
+  searchText: searchTextOf([item.name, item.sku]),
+});
 
 async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): Promise<TillItem[]> {
   const onSale = sql<SqlBool>`${wanted} and active = 1 and deleted = 0`;
-  const products = await db
+  const products = db
     .selectFrom('products')
-    .select(['id', 'name', 'price', 'wholesalePrice', 'stock', 'madeToOrder', 'lowStockAt', 'barcodeKey', 'sku', 'photos'])
-    .where(onSale)
-    .execute();
-  const services = await db.selectFrom('services').select(['id', 'name', 'price']).where(onSale).execute();
+    .select(['sortKey', 'id', 'name', 'price', 'wholesalePrice', 'stock', 'madeToOrder', 'lowStockAt', 'barcodeKey', 'sku', 'photos'])
+    .where(onSale);
+  const services = db.selectFrom('services').select(['sortKey', 'id', 'name', 'price']).where(onSale);
   const notStocked = { wholesalePrice: null, stock: null, madeToOrder: 0, lowStockAt: 0, barcodeKey: null, sku: null, photos: '[]' };
-  return [...products, ...services.map(service => ({ ...service, ...notStocked }))].map(({ photos, ...item }) => ({
-    ...item,
-    madeToOrder: item.madeToOrder === 1,
-    photo: (JSON.parse(photos) as string[])[0] ?? null,
-    searchText: searchTextOf([item.name, item.sku]),
-  }));
+  return [...(await allPages(products, toItem)), ...(await allPages(services, service => toItem({ ...service, ...notStocked })))];
 }
 
 async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<TillRecords> {
@@ -44,19 +56,18 @@ async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<Til
   const { db, storeId } = scope;
   // The ids come from this store's own feed. With `storeId` in the query too, SQLite would scan that index.
   const wanted = ids ? sql<SqlBool>`id in (${sql.join(ids)})` : sql<SqlBool>`"storeId" = ${storeId}`;
-  const coupons = await db
+  const coupons = db
     .selectFrom('coupons')
-    .select(['id', 'code', 'type', 'value', 'minSubtotal', 'startsAt', 'endsAt', 'maxUses', 'used', 'active'])
+    .select(['sortKey', 'id', 'code', 'type', 'value', 'minSubtotal', 'startsAt', 'endsAt', 'maxUses', 'used', 'active'])
     .where(wanted)
-    .where('liveCode', 'is not', null)
-    .execute();
-  const customers = await db.selectFrom('customers').select(['id', 'name', 'isBusiness']).where(wanted).execute();
-  const cards = db.selectFrom('giftCards').select(['id', 'code', 'balance']).where(wanted);
+    .where('liveCode', 'is not', null);
+  const customers = db.selectFrom('customers').select(['sortKey', 'id', 'name', 'isBusiness']).where(wanted);
+  const cards = db.selectFrom('giftCards').select(['sortKey', 'id', 'code', 'balance']).where(wanted);
   return {
     items: await sellableItems(scope, wanted),
-    coupons: coupons.map(coupon => ({ ...coupon, active: coupon.active === 1 })),
-    giftCards: await cards.where('voided', '=', 0).where('balance', '>', 0).execute(),
-    customers: customers.map(customer => ({ ...customer, isBusiness: customer.isBusiness === 1 })),
+    coupons: await allPages(coupons, coupon => ({ ...coupon, active: coupon.active === 1 })),
+    giftCards: await allPages(cards.where('voided', '=', 0).where('balance', '>', 0), card => card),
+    customers: await allPages(customers, customer => ({ ...customer, isBusiness: customer.isBusiness === 1 })),
   };
 }
 

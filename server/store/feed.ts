@@ -1,0 +1,70 @@
+// A store's events. Each write that has any keeps them in one row, under its number, which is the feed's cursor.
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { StoreEvent } from '@storefront/core/contract/stores';
+import type { Database, Db } from '../db/database';
+import { prepared, preparedInsert } from '../db/prepared';
+import { DAY } from '../time';
+import { mapInTurns } from '../turns';
+
+export type Feed = ReplyOf<'GET /stores/:id/events'>;
+
+const KEPT_DAYS = 7;
+const WRITES_AT_ONCE = 200;
+/** An answer ends with the write that takes it past this. */
+const MOST_EVENTS = 5000;
+
+/** Stands for events that are lost, and has a phone read everything again. */
+export const RESET: StoreEvent = { type: 'feed.reset' };
+
+const dayOf = (instant: string): number => Math.floor(Date.parse(instant) / DAY);
+
+const insertEvents = preparedInsert('storeEvents');
+const writesAfter = prepared((db, storeId: string, after: number) =>
+  db
+    .selectFrom('storeEvents')
+    .select(['seq', 'events'])
+    .where('storeId', '=', storeId)
+    .where('seq', '>', after)
+    .orderBy('seq')
+    .limit(WRITES_AT_ONCE)
+);
+
+/** An event that a write emitted twice is kept once. */
+export async function saveEvents(db: Db, storeId: string, seq: number, events: StoreEvent[], now: string): Promise<void> {
+  const distinct = new Set(events.map(event => JSON.stringify(event)));
+  await insertEvents(db, [{ storeId, seq, day: dayOf(now), events: `[${[...distinct].join(',')}]` }]);
+}
+
+export async function eventsAfter({ db, storeId }: { db: Db; storeId: string }, after: number): Promise<Feed> {
+  let feed: Feed = { events: [], cursor: String(after) };
+  for (const { seq, events } of await writesAfter(db, storeId, after)) {
+    feed = { events: feed.events.concat(JSON.parse(events)), cursor: String(seq) };
+    if (feed.events.length > MOST_EVENTS) break;
+  }
+  return feed;
+}
+
+/** The last of the old writes becomes a reset, so a cursor from before it skips nothing unawares. */
+async function pruneStore(database: Database, storeId: string, firstKeptDay: number): Promise<void> {
+  const oldest = database.db.selectFrom('storeEvents').select(['seq', 'day']).where('storeId', '=', storeId).orderBy('seq');
+  for (;;) {
+    const rows = await oldest.limit(WRITES_AT_ONCE).execute();
+    const firstKept = rows.findIndex(row => row.day >= firstKeptDay);
+    const last = rows.slice(1, firstKept < 0 ? undefined : firstKept).at(-1);
+    if (!last) return;
+    await database.write(async db => {
+      await db.deleteFrom('storeEvents').where('storeId', '=', storeId).where('seq', '<', last.seq).execute();
+      await db
+        .updateTable('storeEvents')
+        .set({ events: JSON.stringify([RESET]) })
+        .where('storeId', '=', storeId)
+        .where('seq', '=', last.seq)
+        .execute();
+    }, storeId);
+  }
+}
+
+export async function pruneEvents(database: Database, now: string): Promise<void> {
+  const stores = await database.db.selectFrom('stores').select('id').execute();
+  await mapInTurns(stores, ({ id }) => pruneStore(database, id, dayOf(now) - KEPT_DAYS));
+}
