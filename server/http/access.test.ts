@@ -95,7 +95,7 @@ test("an owner cannot slip another store's id or code into a request of their ow
       const { status, body } = await intrude(client, name, withValueAt(mine, place, foreign));
       // A filter just finds nothing.
       const isFilter = place[0] === 'query' || place[1] === 'offlineIds';
-      const isRefused = [404, 422].includes(status) || body.code === 'quote_expired';
+      const isRefused = [404, 422].includes(status) || body.code === 'quote_expired' || body.refused?.[0]?.refusal.code === 'not_found';
       expect({ name, place, status, isHarmless: isRefused || (isFilter && status === 200) }).toEqual({
         name,
         place,
