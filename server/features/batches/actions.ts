@@ -8,7 +8,7 @@ import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { pageThrough } from '../../db/lists';
 import { requireVersion } from '../orders/changeOrder';
 import { dueIn, dueSpan } from '../orders/dueOrders';
-import { loadOrder, markShortages, ordersIn, visibleOrderIds } from '../orders/queries';
+import { loadOrder, ordersIn, visibleOrderIds, withShortages } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
 import type { StoreTx } from '../../store/storeWriter';
@@ -62,6 +62,9 @@ export async function* runBatch(tx: StoreTx, batch: Batch, doneEarlier: string[]
     yield [...doneIds];
   }
   // Last, because each order of the batch may change the stock that the others can have.
-  await markShortages(tx, [...outcome.done, ...outcome.heldBack.map(({ order }) => order)]);
+  for (const order of [...outcome.done, ...outcome.heldBack.map(held => held.order)]) {
+    Object.assign(order, await withShortages(tx, order));
+    yield [...doneIds];
+  }
   return outcome;
 }
