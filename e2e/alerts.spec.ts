@@ -80,6 +80,23 @@ test('an order rings on every screen until it is seen, and moves and covers noth
   await expect.poll(sound).toBe('silent');
 });
 
+test('a toast and an alert are both in reach', async ({ page, shop, open }) => {
+  const { step, toast, detail } = orderPages(page);
+  const lines = [[await shop.addProduct(), 1]];
+  const earlier = await shop.place(lines);
+  await open('orders');
+  await expect(step(earlier, 'Accept')).toBeVisible();
+  const order = await shop.place(lines);
+  const alert = page.getByTestId('alert').getByRole('button', { name: `New order #${order.number}` });
+  await expect(alert).toBeVisible();
+
+  await step(earlier, 'Accept').click();
+  await toast.getByRole('button', { name: 'Undo' }).click({ trial: true });
+  await expect(alert).toHaveText(/^\W*1$/);
+  await alert.click();
+  await expect(detail).toContainText(`#${order.number}`);
+});
+
 test('orders that came while the app was closed ring, seen ones do not, and an answer elsewhere ends it', async ({ page, shop, open }) => {
   const { banner, sound } = await watchDevice(page);
   const lines = [[await shop.addProduct(), 1]];

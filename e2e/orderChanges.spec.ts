@@ -190,7 +190,7 @@ test('a new order keeps the customer and offers their last address, and Order ag
   const { detail, fromMenu } = orderPages(page);
   const [loaf, jam] = await Promise.all([shop.addProduct(), shop.addProduct({ name: 'Jam' })]);
   const lines = [loaf, jam].map(product => [product, 2]);
-  const order = await shop.place(lines, { fulfilment: 'delivery', deliveryAddress: '8 Alder Lane' });
+  const order = await shop.place(lines, { fulfilment: 'delivery', deliveryAddress: '8 Alder Lane', note: 'NUT ALLERGY' });
   await shop.seller.send('DELETE', `${shop.path}/products/${jam.id}`);
   await open(`customers/${order.customerId}`);
   await button(page, 'New order').click();
@@ -208,6 +208,7 @@ test('a new order keeps the customer and offers their last address, and Order ag
   expect(items[0]).toMatchObject({
     customerId: order.customerId,
     deliveryAddress: '8 Alder Lane',
+    note: 'NUT ALLERGY',
     lines: [{ productId: loaf.id, qty: 2 }],
   });
 });

@@ -57,6 +57,16 @@ test('a long pick list shows ten products on a phone, and prints with no row cut
   );
 });
 
+test('a buyer’s note is on the pick list, and on its printed page', async ({ page, shop, open }) => {
+  await walk(shop, shop.place([[await shop.addProduct(), 1]], { note: '<b>NUT</b> ALLERGY' }), 'accept');
+  const printedPages = await catchPrinting(page);
+  await open('orders/pick-list');
+  await page.getByRole('button', { name: /Sourdough loaf.*1 note from a buyer/ }).click();
+  await expect(page.getByTestId('pick-order')).toContainText('<b>NUT</b> ALLERGY');
+  await button(page, 'Print the pick list').click();
+  expect(await printedPages()).toEqual([expect.stringContaining('Note on #1001: <b>NUT</b> ALLERGY')]);
+});
+
 test('the slips of a selection each start a page, and a long one names its order on every page', async ({ page, shop, open }) => {
   const { card } = orderPages(page);
   const loaf = await shop.addProduct({ stock: 100 });

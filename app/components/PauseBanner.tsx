@@ -1,4 +1,5 @@
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
+import { storeDay } from '@storefront/core/rules/time/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats, useShop } from '../contexts/shop';
@@ -9,19 +10,20 @@ import { Banner } from './Banner';
 
 export function PauseBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { dateTime } = useFormats();
+  const formats = useFormats();
   const store = useShop();
   const edit = useStoreEdit();
   const now = new Date(useNow()).toISOString();
   if (!store.pausedUntil || !isPausedAt(store, now)) return null;
 
+  const endsToday = storeDay(store.pausedUntil, store.timeZone) === storeDay(now, store.timeZone);
   async function resume(): Promise<void> {
     if ((await edit.run({ body: { pausedUntil: null } })).ok) showToast({ title: t('pause.resumed') });
   }
   return (
     <Banner
       icon="pause-circle-outline"
-      message={t('pause.banner', { time: dateTime(store.pausedUntil) })}
+      message={t('pause.banner', { time: (endsToday ? formats.time : formats.dateTime)(store.pausedUntil) })}
       action={{ label: t('pause.resume'), progress: edit, onPress: () => void resume() }}
     />
   );

@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
-import { handOverToast, headerEnds, hideToast, type ToastNote } from '../services/toasts';
+import { BELL_WIDTH, enterHeader, handOverToast, headerEnds, headerNews, hideToast, type ToastNote } from '../services/toasts';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { IconSquare } from './IconSquare';
@@ -12,9 +12,12 @@ const ICONS = { success: 'check', info: 'notifications-none', danger: 'error-out
 
 function ToastCard({ note: { title, detail, tone = 'success', onPress, action } }: { note: ToastNote }): ReactElement {
   const styles = useStyles();
+  useLayoutEffect(() => enterHeader('toast'), []);
+  const isBesideBell = useStore(headerNews, drawn => drawn.alert > 0);
+  const card = [styles.card, isBesideBell && styles.besideBell];
   const content = (
     <>
-      <IconSquare icon={ICONS[tone]} tone={tone} size={28} />
+      {!(isBesideBell && action) && <IconSquare icon={ICONS[tone]} tone={tone} size={28} />}
       <View style={styles.words}>
         <Copy bold variant="small" color="onInverse">
           {title}
@@ -32,11 +35,11 @@ function ToastCard({ note: { title, detail, tone = 'success', onPress, action } 
     act();
   };
   return onPress ? (
-    <Pressable role="button" onPress={hideAnd(onPress)} style={styles.card}>
+    <Pressable role="button" onPress={hideAnd(onPress)} style={card}>
       {content}
     </Pressable>
   ) : (
-    <View style={[styles.card, !action && styles.untouchable]}>
+    <View style={[card, !action && styles.untouchable]}>
       {content}
       {action && (
         <Pressable role="button" onPress={hideAnd(action.onPress)} style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
@@ -73,7 +76,6 @@ const useStyles = themedStyles(colors => ({
   region: { width: '100%', pointerEvents: 'box-none' },
   card: {
     minHeight: SIZE.control,
-    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -83,6 +85,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.inverse,
     boxShadow: colors.shadow,
   },
+  besideBell: { marginStart: BELL_WIDTH + SPACE.xs },
   untouchable: { pointerEvents: 'none' },
   words: { flex: 1 },
   action: { minHeight: SIZE.target, justifyContent: 'center', marginVertical: -SPACE.xs, marginEnd: -SPACE.sm, paddingHorizontal: 12 },

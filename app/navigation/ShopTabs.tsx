@@ -47,7 +47,7 @@ const BadgedTabs = memo(function BadgedTabs({ newOrders }: { newOrders?: number 
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: FONT.caption, lineHeight: 16 },
         tabBarStyle: { height: 58 + bottom },
-        tabBarBadgeStyle: { color: colors.onFill, fontSize: FONT.caption, fontWeight: '600' },
+        tabBarBadgeStyle: { color: colors.onFill, fontSize: FONT.caption, fontWeight: '600', start: 20, end: 'auto' },
         tabBarBadge: badgeFor(counts[route.name]),
       })}
     >

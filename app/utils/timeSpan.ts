@@ -10,7 +10,7 @@ export function timeSpan(milliseconds: number): string {
   return t('common.days', { count: Math.floor(minutes / (24 * 60)) });
 }
 
-/** "Just now" or "5 min ago". A phone whose clock runs behind the server's also gets "Just now". */
+/** "just now" or "5 min ago". A phone whose clock runs behind the server's also gets "just now". */
 export function timeAgo(at: string, now: number): string {
   const elapsed = now - Date.parse(at);
   return elapsed < MINUTE ? t('common.justNow') : t('common.ago', { span: timeSpan(elapsed) });

@@ -45,6 +45,7 @@ export const batchEndpoints = {
                 id: z.string(),
                 number: z.int(),
                 customerName: z.string().nullable(),
+                note: z.string().nullable().describe("The buyer's note on the order"),
                 qty: z.int(),
                 packed: z.boolean(),
                 lineIds: z.array(z.string()),

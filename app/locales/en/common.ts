@@ -38,7 +38,7 @@ export const common = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
 
-  justNow: 'Just now',
+  justNow: 'just now',
   ago: '{{span}} ago',
   minutes: '{{count}} min',
   hours: '{{count}} h',

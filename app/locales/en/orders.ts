@@ -5,6 +5,7 @@ export const orders = {
   units: '{{qty}}\u00A0×\u00A0{{name}}',
   onOrder: '{{action}}, order #{{number}}',
   wayAndTime: '{{way}} · {{when}}',
+  placed: 'placed {{ago}}',
   minus: '−{{amount}}',
   create: 'New order',
   pickList: 'Pick list',

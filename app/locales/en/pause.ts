@@ -8,7 +8,7 @@ export const pause = {
   message: 'Message for buyers',
   effect: 'Buyers still see your store, and can order for after the pause. Your own orders and the POS go on.',
   start: 'Pause orders',
-  banner: 'Online orders are paused until {{time}}.',
+  banner: 'Online orders are paused until {{time}}',
   resume: 'Resume',
   resumed: 'Online orders are back on',
 } as const;

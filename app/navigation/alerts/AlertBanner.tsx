@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { TapShield } from '../../components/TapShield';
 import { useServices } from '../../contexts/services';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { markSeen } from '../../repositories/alertMemory';
-import { headerEnds } from '../../services/toasts';
+import { BELL_WIDTH, enterHeader, headerEnds, headerNews } from '../../services/toasts';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
 import { alertNews, type AlertNews } from './alertNews';
 import { useUnseenAlerts } from './useUnseenAlerts';
@@ -21,6 +21,11 @@ function NewsCard({ news: { title, detail, isTrouble, keys, orderId } }: { news:
   const styles = useStyles();
   const navigation = useNavigation();
   const { alertMemory } = useServices();
+  useLayoutEffect(() => enterHeader('alert'), []);
+  const isBell = useStore(headerNews, drawn => drawn.toast > 0);
+  // A tap meant for the news before, or for a toast's Undo that has just gone, must not dismiss this.
+  const justChanged = useTapPause(`${isTrouble} ${isBell}`);
+  const icon = isTrouble ? 'error' : 'notifications-active';
   const ink = isTrouble ? 'onFill' : 'onAlert';
   const dismiss = (): void => markSeen(alertMemory, keys);
   const open = (): void => {
@@ -30,11 +35,21 @@ function NewsCard({ news: { title, detail, isTrouble, keys, orderId } }: { news:
     navigation.navigate('Tabs', { screen: 'Orders', params }, { pop: true });
   };
 
+  const card = [styles.card, isTrouble && styles.trouble];
+  if (isBell) {
+    return (
+      <Pressable role="button" aria-label={title} onPress={open} style={({ pressed }) => [card, styles.bell, pressed && styles.pressed]}>
+        <Icon name={icon} color={ink} />
+        <Copy bold color={ink} numberOfLines={1} maxFontSizeMultiplier={1}>
+          {keys.length}
+        </Copy>
+      </Pressable>
+    );
+  }
   return (
-    // A double tap must not also dismiss the news that takes this one's place.
-    <TapShield up={useTapPause(isTrouble)} style={[styles.card, isTrouble && styles.trouble]}>
+    <TapShield up={justChanged} style={card}>
       <Pressable role="button" onPress={open} style={({ pressed }) => [styles.opener, pressed && styles.pressed]}>
-        <Icon name={isTrouble ? 'error' : 'notifications-active'} color={ink} />
+        <Icon name={icon} color={ink} />
         <View style={styles.words}>
           <Copy live bold color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {title}
@@ -67,6 +82,7 @@ const useStyles = themedStyles(colors => ({
   region: { position: 'absolute', pointerEvents: 'box-none' },
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.md, backgroundColor: colors.alert, boxShadow: colors.shadow },
   trouble: { backgroundColor: colors.danger },
+  bell: { width: BELL_WIDTH, minHeight: SIZE.control, justifyContent: 'center', gap: 2 },
   opener: { flex: 1, minHeight: SIZE.control, flexDirection: 'row', alignItems: 'center', gap: 10, paddingStart: 12 },
   words: { flex: 1 },
   pressed: { opacity: 0.7 },

@@ -15,6 +15,7 @@ export function pickSheet({ items }: ReplyOf<'GET /stores/:id/pick-list'>, day: 
         <td>
           <p class="typed">${[name, sku].filter(Boolean).join(' · ')}</p>
           <p class="aside">${orders.map(need => t('packing.orderUnits', { number: need.number, qty: need.qty })).join(', ')}</p>
+          ${orders.map(({ number, note }) => note && html`<p class="typed aside">${t('packing.noteOf', { number, note })}</p>`)}
         </td>
       </tr>`
   );

@@ -14,14 +14,14 @@ export async function readPickList(scope: StoreScope, day: string | undefined, n
   const orders = await rows.clearSelect().select('id').where('dueKey', 'is not', null).orderBy('dueKey').execute();
   const needs = new Map<string, PickList['items'][number]['orders']>();
   await mapInTurns(orders, async ({ id }) => {
-    const { number, customer, lines, packedLineIds } = await loadOrder(scope, id);
+    const { number, customer, note, lines, packedLineIds } = await loadOrder(scope, id);
     const ticked = new Set(packedLineIds);
     for (const line of lines) {
       const qty = remainingQty(line);
       if (!line.productId || qty === 0) continue;
       const wanting = needs.get(line.productId) ?? [];
       const last = wanting.at(-1);
-      const need = last?.id === id ? last : { id, number, customerName: customer?.name ?? null, qty: 0, packed: true, lineIds: [] };
+      const need = last?.id === id ? last : { id, number, customerName: customer?.name ?? null, note, qty: 0, packed: true, lineIds: [] };
       need.qty += qty;
       need.packed &&= ticked.has(line.id);
       need.lineIds.push(line.id);

@@ -13,6 +13,7 @@ import { useFormats } from '../../../contexts/shop';
 import { lineHistories, shownUnits } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from '../picking/PackBox';
+import { PackedPill } from '../picking/PackedPill';
 import type { AboutOrder } from '../sheets/sheetKinds';
 import { shortProducts } from '../sheets/shortProducts';
 import { OrderTotals } from './OrderTotals';
@@ -63,12 +64,19 @@ function ItemRow({ line, qty, history, short }: { line: OrderLine; qty: number; 
 
 export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const counts = new Map(shownUnits(order).map(line => [line.id, line.qty]));
   const histories = lineHistories(order);
   const shortages = new Map(order.shortages?.map(short => [short.lineId, short]));
 
   return (
-    <Card title={t('orders.detail.items')}>
+    <Card>
+      <Stack row spread style={styles.title}>
+        <Copy role="heading" variant="heading">
+          {t('orders.detail.items')}
+        </Copy>
+        <PackedPill order={order} />
+      </Stack>
       <Stack gap="xs">
         {order.lines.map(line => {
           const row = (
@@ -106,6 +114,8 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
+  // As tall with the pill as without, so that the first tick moves no box.
+  title: { minHeight: 28 },
   item: { flexDirection: 'row', gap: SPACE.sm, marginHorizontal: -SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: 6 },
   short: { borderRadius: RADIUS.md, backgroundColor: colors.tones.danger.tint },
   qty: { minWidth: 34, fontVariant: ['tabular-nums'] },

@@ -17,7 +17,6 @@ import { callNumber, textNumber, writeTo } from '../../../services/device/contac
 import { paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { SIZE } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
-import { PackedPill } from '../picking/PackedPill';
 import { applies, type AboutOrder } from '../sheets/sheetKinds';
 import { DueFact } from './DueFact';
 import { FactRow } from './FactRow';
@@ -65,7 +64,6 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
       <Stack row wrap spread>
         <Stack row wrap gap="xs" style={styles.pills}>
           <OrderStatusPill order={order} />
-          <PackedPill order={order} />
           {order.status !== 'refunded' && <StatusPill {...paymentStanding(order, money)} />}
         </Stack>
         <Copy variant="small" color="muted">

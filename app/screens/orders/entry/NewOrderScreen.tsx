@@ -76,9 +76,15 @@ function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
     const product = onSale.get(productId);
     return product ? withQty(wanted, product, qty + (wanted.find(line => line.product === product)?.qty ?? 0)) : wanted;
   }, []);
-  const { fulfilment, deliveryAddress, paymentMethod } = order;
+  const { fulfilment, deliveryAddress, note, paymentMethod } = order;
   return {
-    preset: { lines, fulfilment, deliveryAddress: deliveryAddress ?? '', paymentMethod: paymentMethod === 'card' ? 'card' : 'cash' },
+    preset: {
+      lines,
+      fulfilment,
+      deliveryAddress: deliveryAddress ?? '',
+      note: note ?? '',
+      paymentMethod: paymentMethod === 'card' ? 'card' : 'cash',
+    },
     leftOut: listOfUnits(units.filter(({ productId }) => !onSale.has(productId))),
   };
 }

@@ -40,6 +40,8 @@ export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Prop
     onSearch(text);
   };
 
+  // A phone shows three chips, and trouble must not wait beyond its edge.
+  const isAttentionFirst = !!summary?.needsAttention;
   const filterChip = (name: NonNullable<OrderPlace['filter']>, count?: number): ReactElement => (
     <Chip
       label={t(`orders.filters.${name}`)}
@@ -74,6 +76,7 @@ export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Prop
           {onSelect && <IconButton tinted icon="checklist" label={t('orders.batch.select')} onPress={onSelect} />}
         </Stack>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>
+          {isAttentionFirst && filterChip('attention', summary?.needsAttention)}
           {tab === 'in_progress' &&
             ORDER_STAGES.map(name => (
               <Chip
@@ -85,7 +88,7 @@ export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Prop
               />
             ))}
           {(filter === 'late' || !!summary?.late) && filterChip('late', summary?.late)}
-          {filterChip('attention', summary?.needsAttention)}
+          {!isAttentionFirst && filterChip('attention', summary?.needsAttention)}
           {filterChip('unpaid', tally?.filterCounts.unpaid)}
         </ScrollView>
         {(filter === 'unpaid' || filter === 'owed' || filter === 'unfinished') && (

@@ -91,7 +91,9 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
   const due = dueStanding(order, formats, now);
   const way = wayOf(order);
   const isOver = isClosed(order) || order.status === 'fulfilled';
-  const when = isOver ? clockTime(order.fulfilledAt ?? order.createdAt, formats, now) : timeAgo(order.createdAt, now);
+  const when = isOver
+    ? clockTime(order.fulfilledAt ?? order.createdAt, formats, now)
+    : t('orders.placed', { ago: timeAgo(order.createdAt, now) });
   const isSelecting = checked !== undefined;
   const hasStep = !isSelecting && nextStep(order) !== null;
 

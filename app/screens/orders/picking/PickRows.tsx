@@ -7,7 +7,7 @@ import { Copy } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
-import { COLUMN, SPACE, themedStyles } from '../../../utils/theme';
+import { COLUMN, RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox, type PickList } from './PackBox';
 
 export type PickItem = PickList['items'][number];
@@ -21,6 +21,7 @@ export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: 
   const styles = useStyles();
   const packed = sumOf(item.orders, need => (need.packed ? need.qty : 0));
   const isDone = packed === item.qty;
+  const notes = item.orders.filter(need => need.note).length;
   const progress = isDone ? t('packing.packed') : packed > 0 && t('packing.partPacked', { packed, all: item.qty });
   return (
     <Pressable
@@ -41,6 +42,11 @@ export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: 
           </Copy>
         )}
       </Stack>
+      {notes > 0 && (
+        <View role="img" aria-label={t('packing.notes', { count: notes })}>
+          <Icon name="chat-bubble-outline" size={18} color="info" />
+        </View>
+      )}
       <Copy variant="small" bold={isDone} color={isDone ? 'success' : 'muted'}>
         {progress || t('packing.orders', { count: item.orders.length })}
       </Copy>
@@ -58,12 +64,17 @@ export function NeedRow({ item, need }: { item: PickItem; need: PickNeed }): Rea
   const units = t('orders.units', { qty: need.qty, name: item.name });
   return (
     <View testID="pick-order" style={[styles.row, styles.need]}>
-      <Stack grow>
+      <Stack grow gap="none">
         <PackBox orderId={need.id} lineIds={need.lineIds} packed={need.packed} label={t('packing.unitsFor', { units, order })}>
           <Copy numberOfLines={1} color={need.packed ? 'muted' : 'text'} style={styles.share}>
             {t('packing.unitsFor', { units: need.qty, order })}
           </Copy>
         </PackBox>
+        {!!need.note && (
+          <Copy variant="small" style={styles.note}>
+            {need.note}
+          </Copy>
+        )}
       </Stack>
       <IconButton
         icon="chevron-right"
@@ -77,8 +88,9 @@ export function NeedRow({ item, need }: { item: PickItem; need: PickNeed }): Rea
 const useStyles = themedStyles(colors => ({
   row: { ...COLUMN, flexDirection: 'row', alignItems: 'center', gap: 12, backgroundColor: colors.surface },
   product: { minHeight: 48, paddingVertical: SPACE.xs, paddingEnd: SPACE.md, borderTopWidth: 1, borderTopColor: colors.divider },
-  need: { paddingStart: QTY_WIDTH + 12, paddingEnd: SPACE.xs },
+  need: { alignItems: 'flex-start', paddingStart: QTY_WIDTH + 12, paddingEnd: SPACE.xs },
   share: { paddingVertical: 6 },
+  note: { marginBottom: SPACE.sm, padding: SPACE.sm, borderRadius: RADIUS.md, backgroundColor: colors.tones.info.tint },
   pressed: { backgroundColor: colors.pressed },
   qty: { minWidth: QTY_WIDTH, paddingStart: SPACE.sm, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));
