@@ -20,6 +20,11 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemT
   header?: ReactElement;
 }
 
+/** As on a phone. The web's default draws twice as far beyond the screen. */
+const DRAW_DISTANCE = 250;
+/** A screenful at once. By default rows come two at a time, with a layout after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 16 };
+
 export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, ...rest }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
@@ -53,6 +58,8 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
           list.loadMore();
         }}
         onEndReachedThreshold={1.5}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         refreshing={pulled}
         onRefresh={pull}
         // Otherwise a row that arrives at the top would land out of sight.

@@ -29,6 +29,7 @@
         visibility: hidden;
       }
     </style>
+    <script src="/app/warm-up.js" async></script>
   </head>
   <body>
     <noscript>Seller Storefront needs JavaScript.</noscript>
