@@ -56,3 +56,15 @@ test('the editor offers a customer who is already saved, and merges two', async 
   await expect(page.getByTestId('toast')).toContainText('Customers merged');
   expect((await shop.seller.get(`${shop.path}/customers`)).items).toMatchObject([{ id: ada.id, email: 'ada@example.test' }]);
 });
+
+test('a merge offers only other customers, and names the details that it would drop', async ({ page, shop, open }) => {
+  const add = fields => shop.seller.post(`${shop.path}/customers`, fields);
+  const ada = await add({ name: 'Ada Byron', phone: '503 555 0142' });
+  await add({ name: 'Countess Lovelace', phone: '503 555 0199', email: 'ada@example.test' });
+  await open(`customer/${ada.id}`);
+  await page.getByRole('button', { name: 'Merge with another customer' }).click();
+  const choices = page.getByRole('dialog').getByRole('button', { name: /555|Add customer/ });
+  await expect(choices).toHaveText([/Countess Lovelace/]);
+  await choices.click();
+  await expect(page.getByText(/^Not kept/)).toHaveText(/: 503 555 0199$/);
+});

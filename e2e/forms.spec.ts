@@ -35,3 +35,33 @@ test('a problem is scrolled into view, clear of Save', async ({ page, open }) =>
   await save(page);
   await expect(page.getByText('Enter an amount above zero.')).toBeInViewport({ ratio: 1 });
 });
+
+test('a problem that still stands comes back into view at each Save', async ({ page, open }) => {
+  await open('service');
+  await field(page, 'Name').fill('Tasting');
+  await field(page, 'Price').fill('12');
+  await page.getByRole('button', { name: 'Add hours' }).click();
+  await field(page, 'From').last().fill('18:00');
+  await field(page, 'Until').last().fill('20:00');
+  const problem = page.getByText('Choose at least one day.');
+  for (let saves = 0; saves < 2; saves++) {
+    await field(page, 'Name').scrollIntoViewIfNeeded();
+    await expect(problem).not.toBeInViewport();
+    await save(page);
+    await expect(problem).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a warning is scrolled to when it answers typing, and not when a form opens with it', async ({ page, shop, open }) => {
+  await shop.addProduct({ name: 'Tea', sku: 'T1' });
+  await shop.addProduct({ name: 'Honey', sku: 'H1' });
+  const twin = await shop.addProduct({ name: 'Green tea', sku: 'T1' });
+  await open(`product/${twin.id}`);
+  await expect(page.getByText('“Tea” has this SKU too.')).toBeAttached();
+  await page.evaluate(() => new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(drawn)))));
+  await expect(field(page, 'Name')).toBeInViewport();
+
+  await field(page, 'SKU').evaluate(input => input.scrollIntoView({ block: 'end' }));
+  await field(page, 'SKU').fill('H1');
+  await expect(page.getByText('“Honey” has this SKU too.')).toBeInViewport({ ratio: 1 });
+});

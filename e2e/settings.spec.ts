@@ -13,12 +13,13 @@ test('the profile, address, rates and switches are saved @tablet', async ({ page
   await open('settings');
   await openRow(page, 'Store profile');
   await page.getByLabel('Store name').fill('Corner Deli');
+  await openRow(page, 'Time zone: UTC');
   await page.getByRole('searchbox', { name: 'Search by city or country' }).fill('new york');
-  await page.getByRole('button', { name: /America\/New_York/ }).click();
+  await openRow(page, 'America/New York');
   await expect(page.getByText('Bookings and promised times will move')).toBeInViewport();
   await save(page);
   await expect(page.getByTestId('toast')).toContainText('Saved');
-  await expect(page.getByText('Corner Deli · USD · America/New_York')).toBeVisible();
+  await expect(page.getByText('Corner Deli · USD · America/New York')).toBeVisible();
 
   await openRow(page, 'Pickup address');
   await page.getByRole('textbox', { name: 'Pickup address' }).fill('5 Pike Street, Seattle');

@@ -1,8 +1,9 @@
-import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { SPACE } from '../utils/theme';
 
-const RevealContext = createContext<(part: View) => void>(() => {});
+const scrollNothing = (): void => {};
+const RevealContext = createContext<(part: View) => void>(scrollNothing);
 
 /** Scrolls a screen's or a sheet's content, and brings a problem into view when one appears. */
 export function FormScroll({ children, ...props }: ScrollViewProps): ReactElement {
@@ -18,6 +19,8 @@ export function FormScroll({ children, ...props }: ScrollViewProps): ReactElemen
         isRevealing = false;
         scroller.current?.getNativeScrollRef()?.measureInWindow((_x, top, _width, height) =>
           part.measureInWindow((_partX, partTop, _partWidth, partHeight) => {
+            // A part that has gone by now, or is on a covered screen, has no place to scroll to.
+            if (!partHeight) return;
             const hiddenBelow = Math.max(0, partTop + partHeight + SPACE.sm - top - height);
             const by = Math.min(hiddenBelow, partTop - SPACE.sm - top);
             if (by !== 0) scroller.current?.scrollTo({ y: scrolledBy.current + by, animated: false });
@@ -40,12 +43,17 @@ export function FormScroll({ children, ...props }: ScrollViewProps): ReactElemen
   );
 }
 
-/** Returns a ref for a view that must be seen whenever it has a new problem to show. */
-export function useRevealed(problem: string | false | undefined): RefObject<View | null> {
+/** Keeps a problem in a sheet or a dialog from scrolling the screen behind it. */
+export function AboveScroll({ children }: { children: ReactNode }): ReactElement {
+  return <RevealContext value={scrollNothing}>{children}</RevealContext>;
+}
+
+/** Returns a ref for a view that must be seen whenever it has a new problem to show, or the same one after another `attempt`. */
+export function useRevealed(problem: string | false | undefined, attempt?: unknown): RefObject<View | null> {
   const part = useRef<View>(null);
   const reveal = useContext(RevealContext);
   useEffect(() => {
     if (problem && part.current) reveal(part.current);
-  }, [problem, reveal]);
+  }, [problem, attempt, reveal]);
   return part;
 }

@@ -80,6 +80,7 @@ const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
   action: { maxWidth: '40%', marginEnd: 12 },
   words: { flex: 1, gap: 2 },
-  title: { fontWeight: '500' },
+  // A name in Arabic or Hebrew would otherwise sit at the far edge, away from its icon and the rows around it.
+  title: { fontWeight: '500', textAlign: 'left' },
   chevron: { marginHorizontal: -SPACE.xs },
 }));

@@ -19,15 +19,17 @@ interface Props {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  /** Scrolls into view when it appears. A refusal always does, and a warning should if it answers what was just typed. */
+  revealed?: boolean;
   /** The fix, as compact buttons. */
   children?: ReactNode;
 }
 
 /** A reason, with its fix in place. */
-export function Notice({ message, title, tone = 'info', icon = ICONS[tone], children }: Props): ReactElement {
+export function Notice({ message, title, tone = 'info', icon = ICONS[tone], revealed = tone === 'danger', children }: Props): ReactElement {
   return (
     <View
-      ref={useRevealed(tone === 'danger' && message)}
+      ref={useRevealed(revealed && message)}
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: usePalette().tones[tone].tint }]}
     >

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTapPause } from '../hooks/ui/useTapPause';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
+import { AboveScroll } from './FormScroll';
 import { OverlayWindow, WindowBelow, WindowLayer } from './OverlayWindow';
 
 interface Props {
@@ -25,7 +26,9 @@ function Panel({ onClose, centered, children }: Props): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <View style={[styles.stage, centered && styles.middle]}>
         <Pressable aria-hidden tabIndex={NO_TAB_INDEX} onPress={() => justOpened || onClose()} style={StyleSheet.absoluteFill} />
-        <View style={[styles.panel, belowToasts, centered ? styles.dialog : { paddingBottom: insets.bottom }]}>{children}</View>
+        <View style={[styles.panel, belowToasts, centered ? styles.dialog : { paddingBottom: insets.bottom }]}>
+          <AboveScroll>{children}</AboveScroll>
+        </View>
       </View>
     </KeyboardAvoidingView>
   );

@@ -32,7 +32,7 @@ export function CustomerFields({ control }: { control: Control<CustomerDraft> })
   );
 }
 
-export const contactLine = ({ name, phone, email }: ShopCustomer): string => [name, phone, email].filter(Boolean).join(' · ');
+const contactLine = ({ name, phone, email }: ShopCustomer): string => [name, phone, email].filter(Boolean).join(' · ');
 
 interface LookalikesProps {
   control: Control<CustomerDraft>;
@@ -55,7 +55,12 @@ export function Lookalikes({ control, except, action, onPick }: LookalikesProps)
   return (
     <>
       {data?.items.map(customer => (
-        <Notice key={customer.id} icon="person" title={t('customers.lookalike')} message={contactLine(customer)}>
+        <Notice
+          key={customer.id}
+          icon="person"
+          title={t(except ? 'customers.samePerson' : 'customers.lookalike')}
+          message={contactLine(customer)}
+        >
           <Button compact kind="secondary" label={action} onPress={() => onPick(customer)} />
         </Notice>
       ))}

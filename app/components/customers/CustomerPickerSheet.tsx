@@ -1,5 +1,5 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/data/usePagedList';
@@ -23,13 +23,16 @@ interface Props {
   /** Called with a customer who was found or has just been added. Close the sheet in it. */
   onPick: (customer: ShopCustomer) => void;
   onClose: () => void;
+  /** For a merge: this record is left out, and no new one can be added. */
+  otherThan?: string;
 }
 
-export function CustomerPickerSheet({ onPick, onClose }: Props): ReactElement {
+export function CustomerPickerSheet({ onPick, onClose, otherThan }: Props): ReactElement {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const [adding, setAdding] = useState(false);
   const list = usePagedList('GET /stores/:id/customers', { query: { q } });
+  const others = useMemo(() => list.data?.filter(({ id }) => id !== otherThan), [list.data, otherThan]);
   const form = useForm({ defaultValues: BLANK_CUSTOMER });
   const { isDirty } = form.formState;
   const add = useWrite('POST /stores/:id/customers', {
@@ -52,16 +55,16 @@ export function CustomerPickerSheet({ onPick, onClose }: Props): ReactElement {
       </Sheet>
     );
   }
-  const footer = <Button kind="secondary" icon="person-add" label={t('customers.add')} onPress={startAdding} />;
+  const footer = !otherThan && <Button kind="secondary" icon="person-add" label={t('customers.add')} onPress={startAdding} />;
   return (
     <Sheet title={t('customers.pick')} scroll={false} onClose={onClose} footer={footer}>
       <Toolbar>
         <SearchField label={t('customers.search')} onSearch={setQ} />
       </Toolbar>
       <PagedList
-        list={list}
+        list={{ ...list, data: others }}
         renderRow={customer => <CustomerRow customer={customer} onPress={() => onPick(customer)} />}
-        empty={{ icon: 'people', title: t('customers.emptyTitle') }}
+        empty={{ icon: 'people', title: t(otherThan ? 'customers.noOthers' : 'customers.emptyTitle') }}
       />
     </Sheet>
   );

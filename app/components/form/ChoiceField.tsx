@@ -13,11 +13,15 @@ interface Props<T extends FieldValues> extends FieldProps<T> {
 /** One of a list. The form holds the choice's value, or '' while there is none. */
 export function ChoiceField<T extends FieldValues>({ control, name, choices, disabled, ...frame }: Props<T>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name, rules: { required: !frame.optional && t('common.field.unchosen') } });
+  const { field, fieldState, formState } = useController({
+    control,
+    name,
+    rules: { required: !frame.optional && t('common.field.unchosen') },
+  });
   const value: string = field.value ?? '';
   const offered = value === '' || frame.optional ? [{ value: '', label: t('common.choose') }, ...choices] : choices;
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
+    <FieldFrame {...frame} error={fieldState.error?.message} attempt={formState.submitCount}>
       <Dropdown
         label={frame.label}
         choices={offered}

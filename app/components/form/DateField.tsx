@@ -20,9 +20,9 @@ export function DateField<T extends FieldValues>({ control, name, earliest, chec
     if (day === null) return frame.optional ? undefined : t('common.field.required');
     return day < FIRST_PLAUSIBLE_DAY ? t('common.field.notDate') : check?.(day);
   };
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  const { field, fieldState, formState } = useController({ control, name, rules: { validate } });
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
+    <FieldFrame {...frame} error={fieldState.error?.message} attempt={formState.submitCount}>
       <DateInput
         label={frame.label}
         value={field.value}

@@ -47,7 +47,7 @@ export function DayTimeField<T extends FieldValues>({ control, name, label, opti
     const { instant, problem } = readDayTime(typed, formats);
     return problem ?? (instant || optional ? undefined : t('common.field.required'));
   };
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  const { field, fieldState, formState } = useController({ control, name, rules: { validate } });
   const value: DayTime = field.value;
   const { instant } = readDayTime(value, formats);
 
@@ -55,7 +55,13 @@ export function DayTimeField<T extends FieldValues>({ control, name, label, opti
   const isElsewhere = Intl.DateTimeFormat().resolvedOptions().timeZone !== formats.timeZone;
   const hint = reading && isElsewhere ? t('due.field.elsewhere', { time: reading }) : reading;
   return (
-    <FieldFrame label={label} optional={optional} hint={hint ?? t('due.field.hint')} error={fieldState.error?.message}>
+    <FieldFrame
+      label={label}
+      optional={optional}
+      hint={hint ?? t('due.field.hint')}
+      error={fieldState.error?.message}
+      attempt={formState.submitCount}
+    >
       <Stack row wrap>
         <View style={styles.day}>
           <DateInput

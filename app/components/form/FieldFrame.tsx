@@ -19,14 +19,16 @@ interface Props {
   hint?: string;
   optional?: boolean;
   error?: string;
+  /** Changes with each try to save, which brings an error that still stands back into view. */
+  attempt?: unknown;
   children: ReactNode;
 }
 
 /** A label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, optional, error, children }: Props): ReactElement {
+export function FieldFrame({ label, hint, optional, error, attempt, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack ref={useRevealed(error)} gap="xs">
+    <Stack ref={useRevealed(error, attempt)} gap="xs">
       <Copy bold variant="small">
         {optional ? t('common.optional', { label }) : label}
       </Copy>

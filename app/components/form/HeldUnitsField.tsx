@@ -16,7 +16,7 @@ function Question<T extends FieldValues>({ control, name, held, count }: Props<T
   // An answer about another number of units is no answer.
   const isAnswer = (value: unknown): boolean => value === 0 || value === held;
   const validate = (value: unknown): string | undefined => (isAnswer(value) ? undefined : t('common.field.unchosen'));
-  const { field, fieldState } = useController({ control, name, shouldUnregister: true, rules: { validate } });
+  const { field, fieldState, formState } = useController({ control, name, shouldUnregister: true, rules: { validate } });
   const label = t('catalog.held.question', { count: held });
   const choices = [
     { value: held, label: t('catalog.held.included') },
@@ -29,7 +29,7 @@ function Question<T extends FieldValues>({ control, name, held, count }: Props<T
     return t('catalog.held.sellable', { count: stockFromCount(count, field.value) });
   }
   return (
-    <FieldFrame label={label} hint={outcome()} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={outcome()} error={fieldState.error?.message} attempt={formState.submitCount}>
       <ChipChoices label={label} choices={choices} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );

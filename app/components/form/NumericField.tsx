@@ -37,10 +37,10 @@ export function NumericField<T extends FieldValues>(props: NumericProps<T> & Not
     const reading = read(text);
     return typeof reading === 'string' ? reading : check?.(reading, text);
   };
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  const { field, fieldState, formState } = useController({ control, name, rules: { validate } });
 
   return (
-    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message} attempt={formState.submitCount}>
       <InputBox
         aria-label={label}
         {...input}

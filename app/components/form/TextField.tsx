@@ -32,10 +32,10 @@ export function TextField<T extends FieldValues>(props: Props<T>): ReactElement 
     if (kind === 'email' && !isEmail(text)) return t('common.field.notEmail');
     return check?.(text);
   };
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  const { field, fieldState, formState } = useController({ control, name, rules: { validate } });
 
   return (
-    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message} attempt={formState.submitCount}>
       <InputBox
         aria-label={label}
         {...KINDS[kind].input}

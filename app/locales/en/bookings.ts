@@ -49,6 +49,7 @@ export const bookings = {
     cancel: { title: 'Cancel this booking?', message: 'Its place becomes free again. This cannot be undone.' },
   },
   keep: 'Keep it',
+  notYet: 'Not yet',
   changed: 'This booking has just changed. Check it and try again.',
   blocked: 'This booking cannot be confirmed',
   findTime: 'Find another time',

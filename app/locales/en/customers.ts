@@ -18,12 +18,15 @@ export const customers = {
   businessUnused: 'Wholesale prices are off while your store sells only to consumers.',
 
   lookalike: 'Already a customer?',
+  samePerson: 'The same person?',
+  noOthers: 'No other customers',
   openThem: 'Open',
   useThem: 'Use this one',
   merge: 'Merge',
   mergeAnother: 'Merge with another customer',
   mergeTitle: 'Merge into {{name}}?',
-  mergeMessage: 'The orders, bookings and gift cards of {{other}} go to {{name}}, and that second record is deleted. It cannot be undone.',
+  mergeMessage: 'The other record, {{other}}, is deleted. Its orders, bookings and gift cards move to this one. It cannot be undone.',
+  mergeDrops: 'Not kept, since this record has its own: {{details}}',
   merged: 'Customers merged',
 
   call: 'Call',

@@ -72,7 +72,8 @@ export function BookingActions({ booking, onReschedule, onBlocked }: Props): Rea
           title={t(`bookings.ask.${question}.title`)}
           message={t(`bookings.ask.${question}.message`)}
           confirmLabel={t(`bookings.steps.${asking}`)}
-          cancelLabel={asking === 'cancel' ? t('bookings.keep') : undefined}
+          // "Cancel" would read as cancelling the booking.
+          cancelLabel={t(asking === 'complete' ? 'bookings.notYet' : 'bookings.keep')}
           kind={asking === 'complete' ? 'primary' : 'danger'}
           progress={writes[asking]}
           onConfirm={() => writes[asking].run()}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
@@ -18,9 +18,12 @@ interface Props {
 function SharedCodeWarning({ form, productId, field }: Props & { field: 'sku' | 'barcode' }): ReactElement | null {
   const { t } = useTranslation();
   const code = useSettled(useWatch({ control: form.control, name: field })?.trim() ?? '');
+  const { dirtyFields } = useFormState({ control: form.control, name: field });
   const holders = useRead('GET /stores/:id/products', { query: { [field]: code, limit: 2 }, enabled: code !== '' });
   const twin = holders.data?.items.find(product => product.id !== productId);
-  return twin ? <Notice tone="warning" message={t(`catalog.editor.${field}Taken`, { name: twin.name })} /> : null;
+  return twin ? (
+    <Notice tone="warning" revealed={!!dirtyFields[field]} message={t(`catalog.editor.${field}Taken`, { name: twin.name })} />
+  ) : null;
 }
 
 export function CodeFields(props: Props): ReactElement {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
 import type { ReactElement } from 'react';
-import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -25,6 +25,7 @@ export function ListingCard({ control }: Props): ReactElement {
   const { t } = useTranslation();
   const { currency, audience } = useShop();
   const [price, wholesalePrice] = useWatch({ control, name: ['price', 'wholesalePrice'] });
+  const { dirtyFields } = useFormState({ control, name: 'wholesalePrice' });
   return (
     <Card>
       <Stack gap="md">
@@ -40,7 +41,7 @@ export function ListingCard({ control }: Props): ReactElement {
           hint={audience === 'consumer' ? t('catalog.editor.wholesaleUnused') : t('catalog.editor.wholesaleHint')}
         />
         {price !== null && wholesalePrice !== null && wholesalePrice > price && (
-          <Notice tone="warning" message={t('catalog.editor.wholesaleAbove')} />
+          <Notice tone="warning" revealed={!!dirtyFields.wholesalePrice} message={t('catalog.editor.wholesaleAbove')} />
         )}
       </Stack>
     </Card>

@@ -35,7 +35,7 @@ function CustomerForm({ customerId, record }: { customerId?: string; record: Cus
         </Stack>
       </Card>
       {customerId ? (
-        <MergeCustomer customerId={customerId} name={record.name} control={form.control} />
+        <MergeCustomer customerId={customerId} saved={record} control={form.control} />
       ) : (
         <Lookalikes
           control={form.control}

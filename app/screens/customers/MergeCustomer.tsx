@@ -4,21 +4,26 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { contactLine, Lookalikes, type CustomerDraft } from '../../components/customers/CustomerFields';
+import { Lookalikes, type CustomerDraft } from '../../components/customers/CustomerFields';
 import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
+import { Notice } from '../../components/Notice';
 import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
 
-/** Folds a second record of one person into the record that is being edited. */
-export function MergeCustomer({
-  customerId,
-  name,
-  control,
-}: {
+interface Props {
   customerId: string;
-  name: string;
+  saved: CustomerDraft;
   control: Control<CustomerDraft>;
-}): ReactElement {
+}
+
+/** A record has one phone and one e-mail, and the other record's only fill gaps. */
+const droppedDetails = (kept: CustomerDraft, other: ShopCustomer): string =>
+  (['phone', 'email'] as const)
+    .flatMap(field => (kept[field] && other[field] && kept[field] !== other[field] ? other[field] : []))
+    .join(' · ');
+
+/** Folds a second record of one person into the record that is being edited. */
+export function MergeCustomer({ customerId, saved, control }: Props): ReactElement {
   const { t } = useTranslation();
   const [other, setOther] = useState<ShopCustomer | 'choosing'>();
   const close = (): void => setOther(undefined);
@@ -29,21 +34,24 @@ export function MergeCustomer({
       showToast({ title: t('customers.merged') });
     },
   });
+  const details = typeof other === 'object' && droppedDetails(saved, other);
   return (
     <>
       <Lookalikes control={control} except={customerId} action={t('customers.merge')} onPick={setOther} />
       <Button kind="quiet" icon="merge" label={t('customers.mergeAnother')} onPress={() => setOther('choosing')} />
-      {other === 'choosing' && <CustomerPickerSheet onPick={setOther} onClose={close} />}
+      {other === 'choosing' && <CustomerPickerSheet otherThan={customerId} onPick={setOther} onClose={close} />}
       {typeof other === 'object' && (
         <ConfirmDialog
           visible
-          title={t('customers.mergeTitle', { name })}
-          message={t('customers.mergeMessage', { other: contactLine(other), name })}
+          title={t('customers.mergeTitle', { name: saved.name })}
+          message={t('customers.mergeMessage', { other: other.name })}
           confirmLabel={t('customers.merge')}
           progress={merge}
           onConfirm={() => void merge.run({ params: { customerId }, body: { customerId: other.id } })}
           onCancel={close}
-        />
+        >
+          {!!details && <Notice tone="warning" message={t('customers.mergeDrops', { details })} />}
+        </ConfirmDialog>
       )}
     </>
   );

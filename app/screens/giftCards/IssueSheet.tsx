@@ -65,6 +65,7 @@ export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
         onChange={paidBy.field.onChange}
         hint={t('giftCards.issueHint')}
         error={paidBy.fieldState.error?.message}
+        attempt={paidBy.formState.submitCount}
       />
       <FieldFrame optional label={t('giftCards.customer')}>
         {customer ? (

@@ -13,6 +13,7 @@ interface Props {
   onChange: (paidBy: PaidBy) => void;
   hint: string;
   error?: string;
+  attempt?: number;
 }
 
 export function PaidByChoices({ value, onChange, ...frame }: Props): ReactElement {

@@ -1,13 +1,13 @@
 import { LIMITS } from '@storefront/core/rules/limits';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Copy } from '../../components/Copy';
 import { EmptyState } from '../../components/EmptyState';
+import { FormScroll } from '../../components/FormScroll';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
@@ -31,9 +31,6 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
   const [asking, setAsking] = useState<'clear' | 'customer' | null>(null);
   const { cart, bill } = priced;
   const isStacked = useLargeText();
-  const scroller = useRef<ScrollView>(null);
-  const refusals = useStore(counter.state, ({ typedCodes }) => [typedCodes.couponCode?.refusal, typedCodes.giftCardCode?.refusal].join(''));
-  useEffect(() => void (refusals && requestAnimationFrame(() => scroller.current?.scrollToEnd())), [refusals]);
   // Removing a row moves the next one's button under the finger.
   const hasShifted = useTapPause([cart.lines.length, cart.customer?.id, cart.couponCode, cart.giftCardCode].join());
 
@@ -53,7 +50,7 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
         {cart.lines.length > 0 && <Button compact kind="quietDanger" label={t('pos.clear')} onPress={() => setAsking('clear')} />}
       </Stack>
       <Divider />
-      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+      <FormScroll contentContainerStyle={styles.grow}>
         <TapShield up={hasShifted} style={styles.content}>
           {cart.lines.length === 0 && (
             <EmptyState icon="shopping-cart" tone="neutral" title={t('pos.emptyCart')} message={t('pos.emptyCartHint')} />
@@ -92,7 +89,7 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
             </>
           )}
         </TapShield>
-      </ScrollView>
+      </FormScroll>
       <ConfirmDialog
         visible={asking === 'clear'}
         title={t('pos.clearTitle')}

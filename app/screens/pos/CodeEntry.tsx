@@ -40,7 +40,7 @@ export function CodeEntry({ field, cart, shelf, bill }: PricedCart & { field: Co
   }
   const spokenLabel = t('pos.applyNamed', { name: t(label) });
   return (
-    <FieldFrame label={t(label)} error={typed?.refusal}>
+    <FieldFrame label={t(label)} error={typed?.refusal} attempt={typed}>
       <InputBox
         aria-label={t(label)}
         icon={icon}

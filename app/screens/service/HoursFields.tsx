@@ -32,7 +32,7 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
   const [start, end] = useWatch({ control, name: [`hours.${index}.start`, `hours.${index}.end`] });
   const sideBySide = !useLargeText();
   const validate = (chosen: number[]): string | undefined => (chosen.length > 0 ? undefined : t('services.hours.noDays'));
-  const { field: days, fieldState } = useController({ control, name: `hours.${index}.weekdays`, rules: { validate } });
+  const { field: days, fieldState, formState } = useController({ control, name: `hours.${index}.weekdays`, rules: { validate } });
 
   const toggle = (weekday: number): void =>
     days.onChange(days.value.includes(weekday) ? days.value.filter(other => other !== weekday) : [...days.value, weekday].sort());
@@ -54,7 +54,7 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
 
   return (
     <Stack role="group" aria-label={t('services.hours.group', { number: index + 1 })} style={styles.group}>
-      <FieldFrame label={t('services.hours.days')} error={fieldState.error?.message}>
+      <FieldFrame label={t('services.hours.days')} error={fieldState.error?.message} attempt={formState.submitCount}>
         <Stack row wrap gap="none" style={styles.days}>
           {WEEKDAYS.map(weekday => (
             <Chip

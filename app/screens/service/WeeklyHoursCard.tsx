@@ -7,6 +7,7 @@ import { Card, Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { useShop } from '../../contexts/shop';
+import { zoneLabel } from '../../utils/timeZones';
 import type { ServiceValues } from './useServiceEditor';
 import { HoursFields } from './HoursFields';
 
@@ -23,7 +24,7 @@ export function WeeklyHoursCard({ form }: { form: UseFormReturn<ServiceValues> }
   return (
     <Card title={t('services.hours.title')}>
       <Copy variant="small" color="muted">
-        {t('services.hours.zone', { zone: timeZone.replaceAll('_', ' ') })}
+        {t('services.hours.zone', { zone: zoneLabel(timeZone) })}
       </Copy>
       {fields.length === 0 && <Notice tone="warning" message={t('services.hours.none')} />}
       {fields.map((field, index) => (

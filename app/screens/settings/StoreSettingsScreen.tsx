@@ -11,6 +11,7 @@ import { useFormats, useShop } from '../../contexts/shop';
 import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
 import { copyText } from '../../services/device/clipboard';
 import { SPACE } from '../../utils/theme';
+import { zoneLabel } from '../../utils/timeZones';
 import { AccountButtons } from '../account/AccountButtons';
 import { AddressSheet } from './AddressSheet';
 import { AlertCards } from './AlertCards';
@@ -38,7 +39,7 @@ export default function StoreSettingsScreen(): ReactElement {
         <ListRow
           icon="storefront"
           title={t('settings.profile')}
-          subtitle={[store.name, store.currency, store.timeZone].join(' · ')}
+          subtitle={[store.name, store.currency, zoneLabel(store.timeZone)].join(' · ')}
           onPress={() => setEditing('profile')}
         />
         <ListRow

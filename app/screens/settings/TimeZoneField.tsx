@@ -1,61 +1,102 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
-import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
+import { EmptyState } from '../../components/EmptyState';
+import { FieldBox } from '../../components/FieldBox';
 import { FieldFrame } from '../../components/form/FieldFrame';
+import { FormScroll } from '../../components/FormScroll';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { Toolbar } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useNow } from '../../hooks/ui/useNow';
-import { phoneTimeZone } from '../../utils/timeZones';
+import { deviceLanguage } from '../../services/device/deviceLanguage';
+import { SIZE } from '../../utils/theme';
+import { phoneTimeZone, zoneLabel } from '../../utils/timeZones';
 
-function ZoneList({ q, onPick }: { q: string; onPick: (zone: string) => void }): ReactElement {
+interface Picking {
+  /** The time that it is now in a zone. */
+  clockIn: (zone: string) => string;
+  onPick: (zone: string) => void;
+}
+
+function ZoneSheet({ clockIn, onPick, onClose }: Picking & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const [q, setQ] = useState('');
+  const found = useRead('GET /places/time-zones', { query: { q }, enabled: q !== '', fresh: true });
+  const row = (zone: string, subtitle: string): ReactElement => (
+    <ListRow key={zone} title={zoneLabel(zone)} subtitle={subtitle} trailing={clockIn(zone)} onPress={() => onPick(zone)} />
+  );
   return (
-    <AwaitRead read={useRead('GET /places/time-zones', { query: { q }, fresh: true })}>
-      {({ items }) => (
-        <>
-          {items.length === 0 && <Copy color="muted">{t('settings.noTimeZone')}</Copy>}
-          {items.map(({ name, country, cities }) => (
-            <ListRow key={name} title={name} subtitle={`${country}: ${cities.join(', ')}`} onPress={() => onPick(name)} />
-          ))}
-        </>
-      )}
-    </AwaitRead>
+    <Sheet title={t('settings.timeZone')} scroll={false} onClose={onClose}>
+      <Toolbar>
+        <SearchField autoFocus label={t('settings.findTimeZone')} onSearch={setQ} />
+      </Toolbar>
+      <FormScroll>
+        {q === '' ? (
+          row(phoneTimeZone(), t('settings.phoneZone'))
+        ) : (
+          <AwaitRead read={found}>
+            {({ items }) => (
+              <>
+                {items.length === 0 && (
+                  <EmptyState icon="search-off" title={t('common.noMatches', { search: q })} message={t('settings.noTimeZone')} />
+                )}
+                {items.map(({ name, country, cities }) => row(name, `${country}: ${cities.join(', ')}`))}
+              </>
+            )}
+          </AwaitRead>
+        )}
+      </FormScroll>
+    </Sheet>
   );
 }
 
 /** The store's time zone, in the form above it, chosen by a city or a country. */
 export function TimeZoneField(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { field, fieldState } = useController<{ timeZone: string }>({ name: 'timeZone' });
-  const [q, setQ] = useState('');
-  const [saved, phones] = [useShop().timeZone, phoneTimeZone()];
+  const [isChoosing, setIsChoosing] = useState(false);
   const now = new Date(useNow());
-  const clockIn = (timeZone: string): string => now.toLocaleTimeString(i18n.language, { timeZone, hour: 'numeric', minute: '2-digit' });
-  const [before, after] = [clockIn(saved), clockIn(field.value)];
-  const pick = (zone: string): void => {
-    field.onChange(zone);
-    setQ('');
+  const clockIn = (timeZone: string): string => now.toLocaleTimeString(deviceLanguage(), { timeZone, hour: 'numeric', minute: '2-digit' });
+  const [before, after] = [clockIn(useShop().timeZone), clockIn(field.value)];
+  const zone = zoneLabel(field.value);
+  const pick = (picked: string): void => {
+    field.onChange(picked);
+    setIsChoosing(false);
   };
 
   return (
     <>
       <FieldFrame label={t('settings.timeZone')} hint={t('settings.timeZoneHint')} error={fieldState.error?.message}>
-        <Copy>{field.value}</Copy>
-        <SearchField key={field.value} label={t('settings.findTimeZone')} onSearch={setQ} />
+        <Pressable role="button" aria-label={t('settings.timeZoneIs', { zone })} onPress={() => setIsChoosing(true)}>
+          {({ pressed }) => (
+            <FieldBox focused={pressed} invalid={fieldState.invalid} style={styles.box}>
+              <Copy style={styles.zone}>{zone}</Copy>
+              <Icon name="search" size={20} />
+            </FieldBox>
+          )}
+        </Pressable>
       </FieldFrame>
-      {q !== '' && <ZoneList q={q} onPick={pick} />}
-      {phones !== field.value && (
-        <Button compact kind="quiet" icon="schedule" label={t('settings.usePhoneZone', { zone: phones })} onPress={() => pick(phones)} />
-      )}
       {before !== after && (
-        <Notice tone="danger" icon="schedule" title={t('settings.timesMove')} message={t('settings.timesMoveHow', { before, after })} />
+        <Notice
+          revealed
+          tone="warning"
+          icon="schedule"
+          title={t('settings.timesMove')}
+          message={t('settings.timesMoveHow', { before, after })}
+        />
       )}
+      {isChoosing && <ZoneSheet clockIn={clockIn} onPick={pick} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ box: { minHeight: SIZE.control, paddingHorizontal: 12 }, zone: { flex: 1 } });

@@ -4,12 +4,19 @@ import { matchesSearch, searchTermsOf, searchTextOf } from '@storefront/core/rul
 import { isTimeZone } from '@storefront/core/rules/time/calendar';
 import type { Api } from '../../http/api';
 
-const MOST_ZONES = 12;
+// Enough for every zone of any one country.
+const MOST_ZONES = 40;
+const SHORT_NAMES: Record<string, string> = { US: 'USA', GB: 'UK', AE: 'UAE' };
 
 function findTimeZones(q: string): ReplyOf<'GET /places/time-zones'>['items'] {
   const terms = searchTermsOf(q);
   return rawTimeZones
-    .filter(zone => matchesSearch(searchTextOf([...zone.group, ...zone.mainCities, zone.countryName, zone.alternativeName]), terms))
+    .filter(zone =>
+      matchesSearch(
+        searchTextOf([...zone.group, ...zone.mainCities, zone.countryName, SHORT_NAMES[zone.countryCode] ?? '', zone.alternativeName]),
+        terms
+      )
+    )
     .slice(0, MOST_ZONES)
     .filter(zone => isTimeZone(zone.name))
     .map(({ name, countryName, mainCities }) => ({ name, country: countryName, cities: mainCities }));

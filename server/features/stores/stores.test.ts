@@ -53,6 +53,9 @@ test.each([
   ['Mumbai', 'Asia/Kolkata'],
   ['beijing', 'Asia/Shanghai'],
   ['San Francisco', 'America/Los_Angeles'],
+  ['USA', 'America/New_York'],
+  ['uk', 'Europe/London'],
+  ['Russia', 'Asia/Kamchatka'],
   ['europe/lisbon', 'Europe/Lisbon'],
 ])('the time zone of %s is offered', async (q, name) => {
   const { seller } = await openShop(server);

@@ -24,11 +24,11 @@ interface CodeProps {
 }
 
 function CodeField({ control, name, label, hint, problem, unknown }: CodeProps): ReactElement {
-  const { field } = useController({ control, name });
+  const { field, formState } = useController({ control, name });
   const [typing, setTyping] = useState(false);
   const error = unknown && typing ? undefined : problem;
   return (
-    <FieldFrame optional label={label} hint={hint} error={error}>
+    <FieldFrame optional label={label} hint={hint} error={error} attempt={formState.submitCount}>
       <InputBox
         ref={field.ref}
         aria-label={label}
