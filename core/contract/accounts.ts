@@ -48,7 +48,11 @@ export const accountEndpoints = {
   },
   'POST /auth/sign-out': { summary: "End this phone's sign-in", access: 'account', status: 204 },
   'POST /auth/demo': { summary: "Sign in as the sample shop's owner. Only the demo has this route", access: 'open', response: tokens },
-  'GET /account': { summary: 'The signed-in account', access: 'account', response: account },
+  'GET /account': {
+    summary: 'The signed-in account',
+    access: 'account',
+    response: account.extend({ mayOpenStore: z.boolean().describe('False once it has one, or if the server is closed to it') }),
+  },
   'GET /account/writes': {
     summary: 'Whether the request with this `Idempotency-Key` has happened, and its reply. It repeats nothing',
     access: 'account',

@@ -9,6 +9,9 @@ export const setup = {
   finish: 'Open my store',
   skip: 'Skip for now',
   doneElsewhere: 'Your store was already set up on another phone, so nothing from here was saved.',
+  closedTitle: 'This address has no store here',
+  closed: 'If you have a store, sign out and use its address. To open a new one, ask whoever runs this server to add {{email}} to SELLERS.',
+  checkAgain: 'Check again',
   live: 'Your store is open',
 
   name: 'Store name',

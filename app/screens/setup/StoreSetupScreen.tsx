@@ -6,11 +6,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
+import { EmptyState } from '../../components/EmptyState';
 import { ProgressSteps } from '../../components/ProgressSteps';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { SETUP_STEPS, useStoreSetup } from './useStoreSetup';
+import { useRead } from '../../hooks/data/useRead';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { useUnloadWarning } from '../../hooks/forms/useUnloadWarning';
 import { SPACE } from '../../utils/theme';
@@ -22,6 +24,7 @@ import { ProfileFields } from './ProfileFields';
 export default function StoreSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { form, step, locator, progress, back, next, skip } = useStoreSetup();
+  const { data: account, retry } = useRead('GET /account');
   const name = SETUP_STEPS[step] ?? 'profile';
 
   useUnloadWarning(form.formState.isDirty);
@@ -30,6 +33,18 @@ export default function StoreSetupScreen(): ReactElement {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => (back(), true));
     return () => subscription.remove();
   }, [step, back]);
+
+  if (account?.mayOpenStore === false && !account.storeId) {
+    return (
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+        <Screen>
+          <EmptyState icon="storefront" title={t('setup.closedTitle')} message={t('setup.closed', { email: account.email })} />
+          <Button kind="secondary" label={t('setup.checkAgain')} onPress={retry} />
+          <AccountButtons />
+        </Screen>
+      </SafeAreaView>
+    );
+  }
 
   const footer = (
     <TapShield up={useTapPause(step)}>

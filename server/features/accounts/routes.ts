@@ -1,5 +1,7 @@
 import type { Api } from '../../http/api';
 import { answerUnderKey } from '../../http/idempotency';
+import { clientOf } from '../../http/limits/routeRates';
+import { mayOpenStore } from '../stores/sellers';
 import { endSignIns, listSignIns } from './devices';
 import { sendSignInCode, verifyCode } from './signIn';
 import { rotateTokens } from './tokens';
@@ -9,7 +11,7 @@ export function accountRoutes({ handle, backend, records }: Api): void {
     await db.selectFrom('accounts').select('id').limit(1).execute();
     return { demo: backend.settings.demo, mail: backend.mailer !== null };
   });
-  handle('POST /auth/email', ({ body }) => sendSignInCode(backend, body.email));
+  handle('POST /auth/email', ({ body, request }) => sendSignInCode(backend, body.email, clientOf(request)));
   handle('POST /auth/verify', ({ body, request }) => verifyCode(backend, body, request.headers['user-agent']));
   handle('POST /auth/refresh', ({ body }) => backend.database.write(db => rotateTokens(db, body.refreshToken, backend.now())));
   handle('GET /account/writes', async ({ db, account, query }) => {
@@ -19,5 +21,8 @@ export function accountRoutes({ handle, backend, records }: Api): void {
   handle('POST /auth/sign-out', call => call.writeAccount(db => endSignIns(db, call.account, 'this')));
   handle('POST /auth/sign-out-others', call => call.writeAccount(db => endSignIns(db, call.account, 'others')));
   handle('GET /account/sign-ins', ({ db, account }) => listSignIns(db, account, backend.now()));
-  handle('GET /account', async ({ account: { id, email, storeId } }) => ({ id, email, storeId }));
+  handle('GET /account', async ({ db, account }) => {
+    const { id, email, storeId } = account;
+    return { id, email, storeId, mayOpenStore: !storeId && (await mayOpenStore(db, backend, account)) };
+  });
 }

@@ -10,7 +10,10 @@ async function outcomes(settings, emails: string[], afterwards = async (_clients
   const server = await startTestServer(settings);
   try {
     const clients = await Promise.all(emails.map(email => signIn(server, email)));
+    const foretold = await Promise.all(clients.map(async client => (await client.get('/account')).mayOpenStore));
     const replies = await Promise.all(clients.map(client => client.send('POST', '/stores', STORE)));
+    if (settings.sellers) expect(foretold).toEqual(replies.map(({ status }) => status === 201));
+    for (const client of clients) expect((await client.get('/account')).mayOpenStore).toBe(false);
     await afterwards(clients, server);
     return replies.map(({ status, body }) => body.code ?? status);
   } finally {

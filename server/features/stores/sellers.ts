@@ -5,7 +5,7 @@ import type { Backend } from '../../backend';
 import type { Db } from '../../db/database';
 import { isReachable } from '../../settings';
 
-async function mayOpenStore(db: Db, { settings, database }: Backend, { id, email }: Account): Promise<boolean> {
+export async function mayOpenStore(db: Db, { settings, database }: Backend, { id, email }: Account): Promise<boolean> {
   const names = ['anyone', email, email.slice(email.indexOf('@'))];
   if (settings.sellers) return settings.sellers.some(seller => names.includes(seller));
   if (!isReachable(settings)) return true;

@@ -4,50 +4,46 @@ import type { Route } from '@storefront/core/contract/endpoints';
 import { isLinkSecret } from '@storefront/core/rules/text/codes';
 import { Refusal, type RefusalCode } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
-import type { Db } from '../../db/database';
 import { routeOf } from '../requestLog';
 import { HOUR, MINUTE } from '../../time';
 import { giveBack, spend, type Allowance } from './rateLimits';
 
 interface Rate extends Omit<Allowance, 'who'> {
   /** Whom a request counts against. Nothing means that it does not count. */
-  by: (request: FastifyRequest, db: Db) => string | undefined | Promise<string | undefined>;
+  by: (request: FastifyRequest) => string | undefined;
   /** If given, only requests that end in one of these refusals count. */
   misses?: RefusalCode[];
 }
 
 const field = (request: FastifyRequest, name: string): string | undefined => (request.body as Record<string, string | undefined>)[name];
 const account: Rate['by'] = request => request.caller?.id;
-// One IPv6 subscriber holds a whole /64.
-const client: Rate['by'] = ({ ip }) => {
+
+/** One IPv6 subscriber holds a whole /64. */
+export function clientOf({ ip }: FastifyRequest): string {
   const parsed = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
   return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
-};
+}
+
 const withCode =
   (by: Rate['by']): Rate['by'] =>
-  (request, db) =>
-    field(request, 'couponCode') || field(request, 'giftCardCode') ? by(request, db) : undefined;
+  request =>
+    field(request, 'couponCode') || field(request, 'giftCardCode') ? by(request) : undefined;
 
 // A stranger may share the owner's network or proxy, so a client's counts never stand between an owner and the mailed link.
-const clientUnlessOwner: Rate['by'] = async (request, db) => {
-  const owners = db.selectFrom('accounts').innerJoin('stores', 'stores.ownerId', 'accounts.id').select('stores.id');
-  return (await owners.where('email', '=', field(request, 'email') ?? '').executeTakeFirst()) ? undefined : client(request, db);
-};
-const clientUnlessLink: Rate['by'] = (request, db) => (isLinkSecret(field(request, 'code') ?? '') ? undefined : client(request, db));
+const clientUnlessLink: Rate['by'] = request => (isLinkSecret(field(request, 'code') ?? '') ? undefined : clientOf(request));
 
 const WRONG_CODE: RefusalCode[] = ['wrong_code'];
 const UNKNOWN_CODE: RefusalCode[] = ['coupon_unknown', 'gift_card_unusable'];
 
-/** Of what a seller does in their own store, only photos are limited, since they fill the disk. Sign-in limits each address itself. */
+/** Of what a seller does in their own store, only photos are limited, since they fill the disk. Sign-in limits its own mails. */
 const RATES: Partial<Record<Route, Rate[]>> = {
-  'POST /auth/email': [{ by: clientUnlessOwner, most: 200, per: HOUR }],
   'POST /auth/verify': [
     { by: clientUnlessLink, most: 100, per: HOUR, misses: WRONG_CODE, reason: 'Too many wrong codes. The link in the mail still works.' },
   ],
   'POST /buyer/orders': [
     { by: account, most: 60, per: 10 * MINUTE },
     { by: withCode(account), most: 20, per: HOUR, misses: UNKNOWN_CODE },
-    { by: withCode(client), most: 200, per: HOUR, misses: UNKNOWN_CODE },
+    { by: withCode(clientOf), most: 200, per: HOUR, misses: UNKNOWN_CODE },
   ],
   'POST /buyer/bookings': [{ by: account, most: 30, per: 10 * MINUTE }],
   'GET /places/reverse': [{ by: account, most: 60, per: 10 * MINUTE }],
@@ -65,7 +61,7 @@ export async function withinRates<T>(backend: Backend, request: FastifyRequest, 
   let outcome: RefusalCode | undefined;
   try {
     for (const [index, rate] of rates.entries()) {
-      const who = await rate.by(request, database.db);
+      const who = rate.by(request);
       if (who === undefined) continue;
       const allowance = { ...rate, who: `${route} ${index} ${who}` };
       await database.write(db => spend(db, now(), allowance));
