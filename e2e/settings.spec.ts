@@ -22,8 +22,16 @@ test('the profile, address, rates and switches are saved @tablet', async ({ page
   await expect(page.getByText('Corner Deli · USD · America/New York')).toBeVisible();
 
   await openRow(page, 'Pickup address');
+  await page.getByRole('textbox', { name: 'Pickup address' }).fill('1 Market Street, Suite 4, Portland');
+  await inDialog(page, 'Save').click();
+  await inDialog(page, 'Keep the pin').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await shop.seller.get(shop.path)).toMatchObject({ pickupAddress: expect.stringContaining('Suite 4'), lat: shop.store.lat });
+  await openRow(page, 'Pickup address');
   await page.getByRole('textbox', { name: 'Pickup address' }).fill('5 Pike Street, Seattle');
-  await save(page);
+  await inDialog(page, 'Save').click();
+  await inDialog(page, 'It is another place').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await openRow(page, 'Delivery rates');
   await page.getByLabel('Each delivery').fill('3,5');
   await save(page);

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
-import { Notice } from '../../components/Notice';
+import { PinQuestion } from '../../components/PinQuestion';
 import { Sheet } from '../../components/Sheet';
 import { TapShield } from '../../components/TapShield';
 import { useShop } from '../../contexts/shop';
@@ -40,15 +40,11 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
     if (!isPickup) return saveDropoff.run(order, { deliveryAddress: address, deliveryLat: lat, deliveryLng: lng });
     if ((await savePickup.run({ body: { pickupAddress: address, lat, lng } })).ok) onClose();
   }
-  // Only the seller knows whether new words mean a new place, or just "Apt 4".
   const save = handleSubmit(({ address, point }) =>
     saved.point && point === saved.point && address.trim() !== saved.address ? setAsksAboutPin(true) : send(point)
   );
   const footer = asksAboutPin ? (
-    <Notice icon="place" title={t('delivery.pin.title')} message={t('delivery.pin.message')}>
-      <Button compact label={t('delivery.pin.keep')} onPress={handleSubmit(({ point }) => send(point))} />
-      <Button compact kind="secondary" label={t('delivery.pin.drop')} onPress={handleSubmit(() => send(''))} />
-    </Notice>
+    <PinQuestion onKeep={handleSubmit(({ point }) => send(point))} onDrop={handleSubmit(() => send(''))} />
   ) : (
     <Button label={t('common.save')} progress={isPickup ? savePickup : saveDropoff} onPress={save} />
   );

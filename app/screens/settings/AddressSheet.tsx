@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { PinQuestion } from '../../components/PinQuestion';
 import { useShop } from '../../contexts/shop';
 import { usePickupLocator } from '../setup/usePickupLocator';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
@@ -9,21 +11,46 @@ import { showFieldErrors } from '../../utils/formErrors';
 import { AddressFields } from '../setup/AddressFields';
 import { FormSheet } from './FormSheet';
 
+type Values = Pick<ShopStore, 'pickupAddress'>;
+type Pin = Pick<ShopStore, 'lat' | 'lng'>;
+
 export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const store = useShop();
   const { form } = useRecordForm({ pickupAddress: store.pickupAddress });
   const locator = usePickupLocator();
   const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
+  const [asksAboutPin, setAsksAboutPin] = useState(false);
 
-  const onSave = async ({ pickupAddress }: { pickupAddress: string }): Promise<{ ok: boolean }> => {
-    // Looking up an unchanged address could lose its exact position.
-    const isPlaced = store.lat !== null && pickupAddress.trim() === store.pickupAddress && locator.status === 'unasked';
-    return save.run({ body: { pickupAddress, ...(!isPlaced && (await locator.pointFor(pickupAddress))) } });
-  };
+  function saveAt(point: Pin, { pickupAddress }: Values): Promise<{ ok: boolean }> {
+    setAsksAboutPin(false);
+    return save.run({ body: { pickupAddress, ...point } });
+  }
+  const keepPin = (values: Values): Promise<{ ok: boolean }> => saveAt({ lat: store.lat, lng: store.lng }, values);
+  async function lookUp(values: Values): Promise<{ ok: boolean }> {
+    setAsksAboutPin(false);
+    return saveAt(await locator.pointFor(values.pickupAddress), values);
+  }
+
+  async function onSave(values: Values): Promise<{ ok: boolean }> {
+    if (store.lat === null) return lookUp(values);
+    const isLocated = locator.status === 'exact' || locator.status === 'approximate';
+    const point = isLocated ? await locator.pointFor(values.pickupAddress) : undefined;
+    if (point && point.lat !== null) return saveAt(point, values);
+    if (values.pickupAddress.trim() === store.pickupAddress) return keepPin(values);
+    setAsksAboutPin(true);
+    return { ok: false };
+  }
 
   return (
-    <FormSheet title={t('setup.address')} form={form} progress={save} onSave={onSave} onClose={onClose}>
+    <FormSheet<Values>
+      title={t('setup.address')}
+      form={form}
+      progress={save}
+      onSave={onSave}
+      question={asksAboutPin && (saveBy => <PinQuestion onKeep={saveBy(keepPin)} onDrop={saveBy(lookUp)} />)}
+      onClose={onClose}
+    >
       <AddressFields locator={locator} />
       {store.lat === null && locator.status === 'unasked' && <Notice tone="neutral" message={t('settings.notOnMap')} />}
     </FormSheet>

@@ -3,34 +3,42 @@ import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { TapShield } from '../../components/TapShield';
 import type { WriteProgress } from '../../hooks/data/useWrite';
+import { useTapPause } from '../../hooks/ui/useTapPause';
 import { showToast } from '../../services/toasts';
+
+type Saver<T> = (values: T) => Promise<{ ok: boolean }>;
 
 interface Props<T extends FieldValues> {
   title: string;
   form: UseFormReturn<T>;
   progress: WriteProgress;
-  onSave: (values: T) => Promise<{ ok: boolean }>;
+  onSave: Saver<T>;
+  /** Takes the place of Save. `saveBy` turns a way to save into the handler of an answer. */
+  question?: ((saveBy: (saver: Saver<T>) => () => Promise<void>) => ReactNode) | false;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A small form in a sheet, which closes once it is saved. */
-export function FormSheet<T extends FieldValues>({ title, form, progress, onSave, onClose, children }: Props<T>): ReactElement {
+export function FormSheet<T extends FieldValues>({ title, form, progress, onSave, question, onClose, children }: Props<T>): ReactElement {
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = form.formState;
-  const save = form.handleSubmit(async values => {
-    if (!(await onSave(values)).ok) return;
-    showToast({ title: t('common.saved') });
-    onClose();
-  });
+  const saveBy = (saver: Saver<T>): (() => Promise<void>) =>
+    form.handleSubmit(async values => {
+      if (!(await saver(values)).ok) return;
+      showToast({ title: t('common.saved') });
+      onClose();
+    });
+  const paused = useTapPause(Boolean(question));
+  const footer = question ? (
+    question(saveBy)
+  ) : (
+    <Button label={t('common.save')} busy={isSubmitting} progress={progress} onPress={saveBy(onSave)} />
+  );
   return (
-    <Sheet
-      title={title}
-      dirty={isDirty}
-      onClose={onClose}
-      footer={<Button label={t('common.save')} busy={isSubmitting} progress={progress} onPress={save} />}
-    >
+    <Sheet title={title} dirty={isDirty} onClose={onClose} footer={<TapShield up={paused}>{footer}</TapShield>}>
       <FormProvider {...form}>{children}</FormProvider>
     </Sheet>
   );
