@@ -98,3 +98,20 @@ test("cards say what blocks them, one form frees today's orders, and the seller 
   await inOrder(neighbour, heavy, far);
   expect(await shop.seller.get(`${shop.path}/products/${cake.id}`)).toMatchObject({ shippable: true, weightGrams: 900 });
 });
+
+test("a stop that is left out of today's waits for the next run", async ({ page, shop, open }) => {
+  const [morning, afternoon] = [await shop.accepted(undefined, northBy(1)), await shop.accepted(undefined, northBy(2))];
+  await shop.accepted([[await shop.addProduct({ name: 'Cake' }), 1]]);
+  await open('orders?tab=in_progress');
+  await button(page, 'Delivery runs').click();
+  await button(page, 'Send today’s with driver').click();
+  await button(rowOf(page, morning), /out of this run$/).click();
+  await expect(rowOf(page, morning)).toBeHidden();
+  await button(page, 'Put back').click();
+  await expect(button(page, 'Confirm 2 of 3 stops')).toBeVisible();
+
+  await button(rowOf(page, afternoon), /out of this run$/).click();
+  await button(page, 'Confirm 1 of 2 stops').click();
+  await expect(page.getByTestId('run-summary')).toContainText('1 to go');
+  expect([(await shop.reload(morning)).status, (await shop.reload(afternoon)).status]).toEqual(['out_for_delivery', 'accepted']);
+});

@@ -14,6 +14,7 @@ export function WholeNumberField<T extends FieldValues>({ least = 0, most, ...fi
     // People type the unit too, as in "10%" or "500 g".
     const digits = field.unit && typed.endsWith(field.unit) ? typed.slice(0, -field.unit.length) : typed;
     if (digits === '') return t('common.field.required');
+    if (field.unit && /^[\d.,]+\p{L}+$/u.test(digits)) return t('common.field.otherUnit', { unit: field.unit });
     if (!/^-?\d+$/.test(digits)) return t('common.field.notWhole');
     const value = Number(digits);
     if (value < least) return t('common.field.tooSmall', { least });

@@ -7,7 +7,7 @@ import { useServices } from '../../contexts/services';
 import type { ApiRequest, LooseRequest, OptionalIfEmpty } from '../../services/api/api';
 import { refreshReads, type RoutePart } from '../../services/api/reads';
 import { contentOf, type Sender, type Written } from '../../services/api/writes';
-import { showToast } from '../../services/toasts';
+import { showToast, withdrawToast } from '../../services/toasts';
 import { failureReason } from '../../utils/failureReason';
 import { useStalled } from './useStalled';
 import { DOUBLE_TAP_MS } from '../ui/useTapPause';
@@ -81,9 +81,9 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
     return { ok: true, reply };
   }
 
-  function showFailure(error: Error): WriteOutcome<ReplyOf<R>> {
+  function showFailure(error: Error, about: string): WriteOutcome<ReplyOf<R>> {
     const shownInPlace = error instanceof Refusal && error.status < 500 && onRefused?.(error);
-    if (!shownInPlace) showToast({ tone: 'danger', title: failureReason(error) });
+    if (!shownInPlace) showToast({ tone: 'danger', title: failureReason(error), about });
     return { ok: false, error };
   }
 
@@ -93,10 +93,14 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
     if (attempt.current || justDone) return { ok: false };
     attempt.current = new AbortController();
     return mutateAsync(request)
-      .then(written => {
-        lastDone.current = { content, at: Date.now() };
-        return showDone(written);
-      }, showFailure)
+      .then(
+        written => {
+          lastDone.current = { content, at: Date.now() };
+          withdrawToast(content);
+          return showDone(written);
+        },
+        (error: Error) => showFailure(error, content)
+      )
       .finally(() => (attempt.current = null));
   }
 

@@ -51,6 +51,7 @@ export const common = {
     tooLong: 'Use at most {{most}} characters.',
     notEmail: 'Enter an e-mail address, such as name@example.com.',
     notDate: 'Enter a real date, with all four digits of its year.',
+    otherUnit: 'This is counted in {{unit}}. Enter it as a whole number of those.',
     notWhole: 'Enter a whole number with no point or comma, such as 1200.',
     tooSmall: 'Enter {{least}} or more.',
     tooLarge: 'Enter {{most}} or less.',

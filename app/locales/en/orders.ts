@@ -295,7 +295,7 @@ export const orders = {
     delivery_failed: 'Send the order again, switch it to pickup, or cancel it.',
     driver_overpaid:
       'The driver took {{amount}} that was not due, and their page asks them to give it back. Dismiss this if you return it yourself.',
-    mail_failed: 'This mail could not be sent. Tell the buyer some other way.',
+    mail_failed: 'The mail with that subject could not be sent. Tell the buyer some other way.',
     gift_card_void: '{{amount}} went back to a card that is void. Issue a new card if the buyer should have it.',
     stock_short: 'The sale was made while stock showed fewer. Count the shelf and correct the stock.',
     gift_card_short: 'The card had {{amount}} less than the receipt took from it, so that much is still due.',

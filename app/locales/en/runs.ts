@@ -20,6 +20,11 @@ export const runs = {
   quotes: 'Costs you',
   confirm_one: 'Confirm {{count}} stop',
   confirm_other: 'Confirm {{count}} stops',
+  confirmSome: 'Confirm {{count}} of {{all}} stops',
+  leaveOut: 'Leave {{name}} out of this run',
+  keptForLater_one: 'You left {{count}} order out. It waits for a later run.',
+  keptForLater_other: 'You left {{count}} orders out. They wait for a later run.',
+  putBack: 'Put back',
   changed: 'Something changed, so nothing was sent. Check the stops and confirm again.',
 
   underWay: 'Under way',

@@ -19,10 +19,15 @@ export function overpayments(order: ShopOrder, deliveryId: string): TimelineEntr
 export const overpaidAt = (order: ShopOrder, deliveryId: string): number =>
   sumOf(overpayments(order, deliveryId), entry => entry.amount ?? 0);
 
-/** The cash that the driver holds from one stop. Payments count as they stand now, so the seller's corrections apply. */
-export function cashHeldFrom(order: ShopOrder, deliveryId: string): number {
+/** The payments that were taken at one stop, as they stand now, so the seller's corrections apply. */
+export function doorPayments(order: ShopOrder, deliveryId: string): ShopOrder['payments'] {
   const taken = new Set(doorEntries(order, deliveryId).map(entry => entry.paymentId));
-  const money = [...order.payments.filter(payment => taken.has(payment.id)), ...overpayments(order, deliveryId)];
+  return order.payments.filter(payment => taken.has(payment.id));
+}
+
+/** The cash that the driver holds from one stop. */
+export function cashHeldFrom(order: ShopOrder, deliveryId: string): number {
+  const money = [...doorPayments(order, deliveryId), ...overpayments(order, deliveryId)];
   return sumOf(money, ({ method, amount = 0 }) => (method === 'cash' ? amount : 0));
 }
 

@@ -84,7 +84,8 @@ test('cash for an order that was paid meanwhile is flagged, until the driver has
   expect((await shop.seller.get(`${shop.path}/alerts`)).alerts).toMatchObject([{ kind: 'driver_overpaid' }]);
 
   const pressAgain = await look();
-  await Promise.all([pressAgain({ status: 'gave_back' }), pressAgain({ status: 'gave_back' })]);
+  const [{ page }] = await Promise.all([pressAgain({ status: 'gave_back' }), pressAgain({ status: 'gave_back' })]);
+  expect(page).toContain('not marked delivered yet');
   await press(CASH);
   await pressAgain({ status: 'delivered' });
   expect(await reload()).toMatchObject({ status: 'fulfilled', paid: { cash: 0 }, attention: [] });
@@ -97,7 +98,8 @@ test('when a unit is taken off on the way, the driver is told which, and what th
   await takeOneOff();
   const { page } = await press(CASH);
   expect(page).toContain(`take it back to the shop: 1 × ${shop.loaf.name}`);
-  expect(page).toContain('You took $10.00 that is not due');
+  expect(page).toContain('You took $10.00 that is not due. Give it back, and keep the other $10.00.');
+  expect(page).toContain('Nothing more is due now');
   await (
     await look()
   )({ status: 'delivered' });

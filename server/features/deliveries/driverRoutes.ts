@@ -1,6 +1,7 @@
 import formBody from '@fastify/formbody';
 import type { FastifyReply } from 'fastify';
 import { driverReport, type DriverReport } from '@storefront/core/contract/deliveries';
+import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import type { Api } from '../../http/api';
 import { sendPage } from '../../http/page';
 import { writeStore } from '../../store/storeWriter';
@@ -47,7 +48,10 @@ export async function driverRoutes({ app, backend }: Api): Promise<void> {
 
     const { stops } = await writeStore(backend, run.storeId, tx => reportOnRun(tx, run.id, report));
     const stop = stops.find(({ deliveryId }) => deliveryId === report.stop);
-    const check = stop && report.status === 'delivered' && stop.status !== 'delivered' ? `?check=${stop.deliveryId}` : '';
+    // Giving back follows a Delivered that did not go through, so an open stop still needs that tap.
+    const isUnfinished =
+      stop && (report.status === 'delivered' ? stop.status !== 'delivered' : report.status === 'gave_back' && isLive(stop.status));
+    const check = isUnfinished ? `?check=${stop.deliveryId}` : '';
     // A redirect, so that a reload shows the run and sends nothing again.
     return reply.redirect(`${key}${check}${stop ? `#stop-${stop.deliveryId}` : ''}`, 303);
   });

@@ -3,9 +3,10 @@ import type { Point } from '@storefront/core/contract/common';
 import type { DeliveryStage } from '@storefront/core/contract/deliveries';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
-import { cashHeldFrom, overpayments, toGiveBack } from '@storefront/core/rules/delivery/driverMoney';
+import { cashHeldFrom, doorPayments, overpayments, toGiveBack } from '@storefront/core/rules/delivery/driverMoney';
 import { shownAtStop, takenOffOnTheWay } from '@storefront/core/rules/delivery/driverReports';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { sumOf } from '@storefront/core/rules/money/amounts';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { dialString } from '@storefront/core/rules/text/phones';
@@ -113,8 +114,11 @@ function giveBackNotice(stop: Stop, price: (amount: number) => string): Markup |
   const amount = toGiveBack(order, delivery.id);
   if (amount === 0) return undefined;
   const byCard = overpayments(order, delivery.id).some(entry => entry.method === 'card');
+  const kept = sumOf(doorPayments(order, delivery.id), payment => payment.amount);
+  const rest = kept > 0 && `, and keep the other ${price(kept)}`;
   return html`<p class="warning" role="alert">
-      You took ${price(amount)} that is not due. Give it back${byCard && ' to the card'}. If you cannot, the shop knows that it is owed.
+      You took ${price(amount)} that is not due. Give it back${byCard && ' to the card'}${rest}. If you cannot, the shop knows that it is
+      owed.
     </p>
     ${report(stop, 'gave_back', html`<button>I gave back ${price(amount)}</button>`)}`;
 }
@@ -125,8 +129,9 @@ export function stopSection(stop: Stop, place: number, setting: Setting, mustChe
   const price = (amount: number): string => priceText(amount, setting.store.currency);
   const cash = cashHeldFrom(order, delivery.id);
   const isOpen = isLive(delivery.status);
+  const nothing = doorPayments(order, delivery.id).length > 0 ? 'Nothing more' : 'Nothing';
   const change = isOpen
-    ? `The shop changed this order, so it is not marked delivered yet. ${order.due > 0 ? price(order.due) : 'Nothing'} is due now. Check it and tap Delivered again.`
+    ? `The shop changed this order, so it is not marked delivered yet. ${order.due > 0 ? price(order.due) : nothing} is due now. Check it and tap Delivered again.`
     : 'This stop had already ended, so it is not marked delivered. If you handed the parcel over, tell the shop.';
   return html`<section id="stop-${delivery.id}" class="stop" aria-label="Stop ${place}">
     <h2>Stop ${place} · Order #${order.number}</h2>

@@ -28,7 +28,9 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
   const { t } = useTranslation();
   const { api, cache } = useServices();
   const { money } = useFormats();
-  const orderIds = route.params?.orders?.split(',');
+  /** The orders that remain once the seller has left some out, and how many those are. */
+  const [trimmed, setTrimmed] = useState<{ orderIds: string[]; count: number }>();
+  const orderIds = trimmed?.orderIds ?? route.params?.orders?.split(',');
   const [ownOrder, setOwnOrder] = useState<string[]>();
   const [hasChanged, setHasChanged] = useState(false);
 
@@ -50,6 +52,7 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
     data: plan,
     error,
     refetch,
+    isPlaceholderData,
   } = useQuery({
     queryKey: [PLAN, orderIds],
     queryFn: ({ signal }) => api.call(PLAN, { body: { orderIds }, signal }),
@@ -67,15 +70,21 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
   // A double tap on Send with driver must not confirm stops that nobody has read.
   const paused = useTapPause(JSON.stringify([stops.length, expected]), { atFirst: true });
 
+  const planned = [...stops, ...(plan?.heldBack ?? [])].map(order => order.orderId);
+  const leaveOut = (orderId: string): void =>
+    setTrimmed({ orderIds: planned.filter(id => id !== orderId), count: (trimmed?.count ?? 0) + 1 });
+  // Until the new plan comes, the screen shows the one before.
+  const isShielded = paused || isPlaceholderData;
+
   const footer = stops.length > 0 && plan && (
     <>
       {hasChanged && <Notice tone="warning" message={t('runs.changed')} />}
       <ValueRow label={t('runs.quotes')} value={money(plan.quote)} />
       <ValueRow strong label={t('delivery.toCollect')} value={money(plan.toCollect)} />
-      <TapShield up={paused}>
+      <TapShield up={isShielded}>
         <Button
           icon="local-shipping"
-          label={t('runs.confirm', { count: stops.length })}
+          label={t(planned.length > stops.length ? 'runs.confirmSome' : 'runs.confirm', { count: stops.length, all: planned.length })}
           progress={send}
           onPress={() => send.run({ body: { orderIds: stops.map(stop => stop.orderId), keepOrder: true, expected } })}
         />
@@ -94,21 +103,29 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
               <EmptyState icon="local-shipping" title={t('runs.nothingToSend')} message={t('runs.nothingToSendHint')} />
             )}
             {stops.length > 0 && (
-              <Card rows title={t(`runs.orderedBy.${ownOrder ? 'seller' : orderedBy}`)}>
-                {stops.map(({ orderId, due, quote }, index) => (
-                  <StopRow
-                    key={orderId}
-                    stops={stops}
-                    index={index}
-                    onOpen={id => navigation.navigate('OrderDetail', { orderId: id })}
-                    onReorder={setOwnOrder}
-                  >
-                    <Copy variant="small">
-                      {t(due > 0 ? 'runs.collectAndQuote' : 'runs.paidAndQuote', { due: money(due), quote: money(quote) })}
-                    </Copy>
-                  </StopRow>
-                ))}
-              </Card>
+              <TapShield up={isShielded}>
+                <Card rows title={t(`runs.orderedBy.${ownOrder ? 'seller' : orderedBy}`)}>
+                  {stops.map(({ orderId, due, quote }, index) => (
+                    <StopRow
+                      key={orderId}
+                      stops={stops}
+                      index={index}
+                      onOpen={id => navigation.navigate('OrderDetail', { orderId: id })}
+                      onReorder={setOwnOrder}
+                      onLeaveOut={leaveOut}
+                    >
+                      <Copy variant="small">
+                        {t(due > 0 ? 'runs.collectAndQuote' : 'runs.paidAndQuote', { due: money(due), quote: money(quote) })}
+                      </Copy>
+                    </StopRow>
+                  ))}
+                </Card>
+              </TapShield>
+            )}
+            {trimmed && (
+              <Notice message={t('runs.keptForLater', { count: trimmed.count })}>
+                <Button compact kind="secondary" label={t('runs.putBack')} onPress={() => setTrimmed(undefined)} />
+              </Notice>
             )}
             <PlaceCredits matches={stops.map(stop => stop.match)} />
           </>

@@ -15,11 +15,13 @@ interface Props {
   onOpen: (orderId: string) => void;
   /** Gets the orders as they are once this stop has moved. Left out, it cannot be moved. */
   onReorder?: (orderIds: string[]) => void;
+  /** Takes the stop off a run that is not sent yet. */
+  onLeaveOut?: (orderId: string) => void;
   /** The last line: what the stop costs, or how it went. */
   children: ReactNode;
 }
 
-export function StopRow({ stops, index, onOpen, onReorder, children }: Props): ReactElement | null {
+export function StopRow({ stops, index, onOpen, onReorder, onLeaveOut, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
@@ -57,6 +59,11 @@ export function StopRow({ stops, index, onOpen, onReorder, children }: Props): R
           {children}
         </Stack>
       </Pressable>
+      {onLeaveOut && stops.length > 1 && (
+        <View style={styles.leaveOut}>
+          <IconButton icon="remove-circle-outline" label={t('runs.leaveOut', { name })} onPress={() => onLeaveOut(stop.orderId)} />
+        </View>
+      )}
       {onReorder && stops.length > 1 && (
         <View style={styles.arrows}>
           <IconButton icon="arrow-upward" label={t('runs.earlier', { name })} disabled={index === 0} onPress={() => moveTo(index - 1)} />
@@ -76,5 +83,6 @@ const useStyles = themedStyles(colors => ({
   body: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, paddingStart: SPACE.md },
   pressed: { backgroundColor: colors.pressed },
   place: { minWidth: 24, alignItems: 'center', padding: 2, borderRadius: RADIUS.full, backgroundColor: colors.tones.info.tint },
+  leaveOut: { position: 'absolute', start: 6, bottom: 0 },
   arrows: { paddingEnd: SPACE.xs },
 }));
