@@ -43,6 +43,8 @@ test('an order is taken for a later day, and its promise is moved, all on the st
   await card(order).getByRole('button').first().click();
   await button(detail, /^Change the time/).click();
   await field(sheet, 'Another day or time: time').fill('3');
+  await expect(sheet).toContainText(`${dayName}, 3:00`);
+  await sheet.getByLabel('Another day or time: day').clear();
   await inSheet('Promise this time').click();
   await expect(sheet).toContainText(/Today, 3:00\sAM has passed/);
   await sheet.getByLabel('Another day or time: day').fill(dayIn(1));

@@ -85,7 +85,8 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.inverse,
     boxShadow: colors.shadow,
   },
-  besideBell: { marginStart: BELL_WIDTH + SPACE.xs },
+  // No gap, or a sliver of the title would show between them.
+  besideBell: { marginStart: BELL_WIDTH },
   untouchable: { pointerEvents: 'none' },
   words: { flex: 1 },
   action: { minHeight: SIZE.target, justifyContent: 'center', marginVertical: -SPACE.xs, marginEnd: -SPACE.sm, paddingHorizontal: 12 },

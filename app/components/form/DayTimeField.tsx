@@ -58,7 +58,7 @@ export function DayTimeField<T extends FieldValues>({ control, name, label, opti
     <FieldFrame
       label={label}
       optional={optional}
-      hint={hint ?? t('due.field.hint')}
+      hint={hint ?? (value.day === null ? t('due.field.hint') : undefined)}
       error={fieldState.error?.message}
       attempt={formState.submitCount}
     >

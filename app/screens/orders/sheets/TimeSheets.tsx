@@ -1,4 +1,5 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { storeDay } from '@storefront/core/rules/time/calendar';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { useFormats } from '../../../contexts/shop';
 import { useMailsBuyer } from '../../../hooks/data/useMailsBuyer';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
+import { useStoreDay } from '../../../hooks/ui/useStoreDay';
 import { showToast } from '../../../services/toasts';
 import { dayAndTime } from '../../../utils/dueWords';
 import { clockTime } from '../../../utils/orderWords';
@@ -34,10 +36,13 @@ interface Props {
 }
 
 /** The time that the buyer wanted and the next few hours in one tap, or any day and time. */
-function TimeChoices({ order: { wantedAt }, hint, confirmLabel, progress, onChoose, onClose }: Props): ReactElement {
+function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const form = useForm({ defaultValues: { other: NO_DAY_TIME } });
+  const { today } = useStoreDay();
+  const dueDay = storeDay(dueAt, formats.timeZone);
+  // A new hour for Saturday's cake must not bring it forward to today.
+  const form = useForm({ defaultValues: { other: { ...NO_DAY_TIME, day: dueDay > today ? dueDay : null } } });
   const [openedAt] = useState(Date.now);
   const [chosen, setChosen] = useState<string>();
 
