@@ -91,6 +91,7 @@ test('as time passes, an order turns late, tomorrow becomes today, and one that 
   const waiting = await walk(shop, shop.place([[loaf, 1]]), 'accept', 'ready');
   const soon = await walk(shop, shop.place([[loaf, 1]], inMinutes(60)), 'accept');
   await walk(shop, shop.place([[loaf, 1]], { wantedAt: onDay(1, 20) }), 'accept');
+  const unlisted = await walk(shop, shop.place([[loaf, 1]], { customer: { name: 'No Phone' } }), 'accept', 'ready');
   await page.clock.install();
   await open('orders?tab=in_progress');
   await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
@@ -102,4 +103,5 @@ test('as time passes, an order turns late, tomorrow becomes today, and one that 
   await expect(card(waiting)).toContainText('Not collected for 23 h');
   // This server sends no mail.
   await expect(step(waiting, 'Text buyer')).toBeVisible();
+  await expect(step(unlisted, 'E-mail buyer')).toBeVisible();
 });

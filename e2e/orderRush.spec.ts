@@ -179,6 +179,20 @@ test('a batch goes oldest first, and names each order held back and why @tablet'
   expect([(await shop.reload(first)).status, (await shop.reload(second)).status]).toEqual(['accepted', 'ready']);
 });
 
+test('a batch that held an order back is undone from its sheet', async ({ page, shop, open }) => {
+  const { inSheet, sheet, tab } = orderPages(page);
+  const loaf = await shop.addProduct({ stock: 2 });
+  await placeMany(shop, 3, loaf);
+  await open('orders');
+  await page.getByRole('button', { name: 'Select orders' }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await page.getByRole('button', { name: 'Accept 3' }).click();
+  await inSheet('Undo').click();
+  await expect(sheet).toBeHidden();
+  await expect(tab('New 3')).toBeVisible();
+  expect(await shop.stockOf(loaf)).toBe(2);
+});
+
 test('Select all reaches past the first page', async ({ page, shop, open }) => {
   const { tab } = orderPages(page);
   await placeMany(shop, 70);

@@ -35,6 +35,7 @@ export const due = {
   reminded: 'Reminded {{time}}',
   reminderSent: 'The buyer of #{{number}} is being reminded',
   remindByText: 'Text buyer',
+  remindByOwnMail: 'E-mail buyer',
 
   stages: { toPrepare: 'To prepare', awaitingPickup: 'Ready', forDelivery: 'Delivery' },
   pickListFor: 'Pick list for {{day}}',

@@ -8,11 +8,11 @@ import { Copy } from '../../../components/Copy';
 import { useFormats } from '../../../contexts/shop';
 import { useMailsBuyer } from '../../../hooks/data/useMailsBuyer';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { textNumber } from '../../../services/device/contactLinks';
+import { textNumber, writeTo } from '../../../services/device/contactLinks';
 import { showToast } from '../../../services/toasts';
 import { clockTime } from '../../../utils/orderWords';
 
-/** Mails the buyer. One whom mail cannot reach is texted from the seller's own phone. */
+/** Mails the buyer. One whom mail cannot reach is written to from the seller's own phone. */
 function Remind({ order }: { order: ShopOrder }): ReactElement | null {
   const { t } = useTranslation();
   const byMail = useMailsBuyer(order);
@@ -20,8 +20,15 @@ function Remind({ order }: { order: ShopOrder }): ReactElement | null {
     onDone: () => showToast({ title: t('due.reminderSent', { number: order.number }) }),
   });
   const phone = dialString(order.customer?.phone ?? null);
-  if (!byMail && !phone) return null;
-  const label = t(byMail ? 'due.remind' : 'due.remindByText');
+  const email = order.customer?.email;
+  const ways = [
+    byMail && { label: t('due.remind'), act: () => remind.run(order) },
+    phone && { label: t('due.remindByText'), act: () => textNumber(phone) },
+    email && { label: t('due.remindByOwnMail'), act: () => writeTo(email) },
+  ];
+  const way = ways.find(Boolean);
+  if (!way) return null;
+  const { label, act } = way;
   return (
     <Button
       compact
@@ -29,7 +36,7 @@ function Remind({ order }: { order: ShopOrder }): ReactElement | null {
       label={label}
       spokenLabel={t('orders.onOrder', { action: label, number: order.number })}
       progress={remind}
-      onPress={() => (phone && !byMail ? textNumber(phone) : remind.run(order))}
+      onPress={act}
     />
   );
 }

@@ -69,10 +69,10 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
       selection.stop();
       const summary = t(`orders.batch.${action}Done`, { count: done.length });
       const takeBack = (): void => void undo.run({ body: { action: 'undo', orders: done.map(({ id, version }) => ({ id, version })) } });
-      if (done.length > 0) showToast({ title: summary, action: { label: t('orderChanges.undo.action'), onPress: takeBack } });
-      if (heldBack.length === 0) return;
+      if (heldBack.length === 0) return showToast({ title: summary, action: { label: t('orderChanges.undo.action'), onPress: takeBack } });
+      // The sheet would cover a toast, so it has the Undo.
       onHeldBack({
-        summary: done.length > 0 ? summary : undefined,
+        summary: done.length > 0 ? { text: summary, undo: takeBack } : undefined,
         heldBack: heldBack.map(held => ({ ...held, reason: reasonFor(held) })),
       });
     },

@@ -11,7 +11,7 @@ import { ActionSheet } from '../../../components/ActionSheet';
 
 export interface BatchResult {
   /** What did go through, if anything. */
-  summary?: string;
+  summary?: { text: string; undo: () => void };
   heldBack: { order: ShopOrder; reason: string }[];
 }
 
@@ -29,7 +29,19 @@ export function BatchResultSheet({ result: { summary, heldBack }, onOpen, onClos
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      {!!summary && <Notice tone="success" message={summary} />}
+      {summary && (
+        <Notice tone="success" message={summary.text}>
+          <Button
+            compact
+            kind="secondary"
+            label={t('orderChanges.undo.action')}
+            onPress={() => {
+              onClose();
+              summary.undo();
+            }}
+          />
+        </Notice>
+      )}
       <View style={styles.rows}>
         {heldBack.map(({ order, reason }) => (
           <ListRow
