@@ -53,8 +53,32 @@ test('an edit of units, a charge, the note and the address is previewed to the c
   expect(await Promise.all([loaf, jam, tea].map(shop.stockOf))).toEqual([6, 9, 0]);
 });
 
+test('more of an ordered product reads as one row, which is packed, edited and refunded as one', async ({ page, shop, open }) => {
+  const { card, detail, fromMenu, inDetail, inSheet, openDetail, preview, sheet } = orderPages(page);
+  const [loaf] = await Promise.all([shop.addProduct(), shop.addCoupon({ type: 'fixed', value: 300 })]);
+  const order = await walk(shop, shop.place([[loaf, 3]], { couponCode: 'SAVE' }), 'accept');
+  await shop.act(order, 'pack', { lineIds: [order.lines[0].id], packed: true });
+  await shop.act(order, 'edit', { add: [{ productId: loaf.id, qty: 2 }] });
+  await shop.act(order, 'payment', { method: 'cash' });
+  await open('orders?tab=in_progress');
+  await expect(card(order)).toContainText(/5\s×\sSourdough loaf/);
+  await openDetail(order);
+  await expect(detail.getByTestId('order-line')).toContainText(/^5\s×.*3 ordered, 2 added3 of 5 packed/);
+  await detail.getByRole('checkbox').click();
+  await expect(detail.getByRole('checkbox')).toBeChecked();
+
+  await inDetail('Edit').click();
+  await button(page.getByTestId('edited-items'), 'Less of Sourdough loaf').click();
+  await button(page, 'Save and refund $10.00').click();
+  await fromMenu('Refund');
+  await button(sheet, 'Less of Sourdough loaf').click();
+  await expect(preview).toContainText(/Hand back in cash\$28\.00.*Back in stock: 3\s×\sSourdough loaf$/);
+  await inSheet('Refund $28.00').click();
+  await expect(detail.getByTestId('order-line')).toContainText(/^1\s×.*3 ordered, 2 added, 4 refunded/);
+});
+
 test('an exchange on a fulfilled order refunds the difference', async ({ page, shop, open }) => {
-  const { detail, fromMenu, preview } = orderPages(page);
+  const { detail, fromMenu, preview, toast } = orderPages(page);
   const [loaf, rye] = await Promise.all([shop.addProduct(), shop.addProduct({ name: 'Rye', price: 600 })]);
   const order = await walk(shop, shop.place([[loaf, 1]]), 'accept', 'ready');
   await shop.act(order, 'fulfil', { collect: 'cash' });
@@ -64,6 +88,8 @@ test('an exchange on a fulfilled order refunds the difference', async ({ page, s
   await addProduct(page, 'Rye');
   await expect(preview).toContainText('Hand back in cash$4.00');
   await button(page, 'Save and refund $4.00').click();
+  await expect(toast).toContainText('$4.00 refunded');
+  await expect(detail.getByTestId('refund-record')).toContainText(/In cash−\$4\.00Back in stock/);
   await expect(detail.getByRole('listitem').last()).toContainText(/Removed 1\s×\sSourdough loaf\sAdded 1\s×\sRye\sRefund of \$4\.00/);
   expect([await shop.stockOf(loaf), await shop.stockOf(rye)]).toEqual([10, 9]);
 });
@@ -111,7 +137,7 @@ test('Undo is one tap after a step or a batch, and later in the menu', async ({ 
   await fromMenu('Undo Mark fulfilled');
   await expect(preview).toContainText('due again$10.00');
   await inSheet('Undo').click();
-  await expect(toast).toContainText('back to Ready');
+  await expect(toast).toContainText(/back to Ready.*\$10\.00 is due again/);
   expect(await shop.reload(done)).toMatchObject({ status: 'ready', due: 1000, payments: [] });
 });
 
@@ -175,6 +201,7 @@ test('a deposit is recorded, corrected from its row, and partly kept on cancelli
   await expect(preview).toContainText(/You keep\$4\.00.*Send back by transfer\$6\.00/);
   await inSheet('Cancel and refund $6.00').click();
   await expect(toast).toContainText('cancelled');
+  await expect(detail).toContainText(/\$4\.00 kept.*You keep\$4\.00/);
   expect(await shop.reload(order)).toMatchObject({
     due: 0,
     payments: [{ method: 'transfer', amount: 1000 }],

@@ -33,8 +33,13 @@ test('a receipt shows a changed order as it stands, with each payment and what i
 });
 
 test('a long receipt keeps its sums together, and never calls a refused refund done', async ({ page, shop, open }) => {
-  const loaf = await shop.addProduct();
-  const order = await placePaid(shop, Array(40).fill([loaf, 1]), {}, 'paid_refund_fails');
+  const loaves = await Promise.all(Array.from({ length: 40 }, () => shop.addProduct()));
+  const order = await placePaid(
+    shop,
+    loaves.map(loaf => [loaf, 1]),
+    {},
+    'paid_refund_fails'
+  );
   await shop.act(order, 'reject', { reason: 'Closed' });
   await expect.poll(async () => (await shop.reload(order)).refunds[0].status).toBe('failed');
   const printedPages = await catchPrinting(page);

@@ -1,6 +1,7 @@
 import type { OrderLine, OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { isClosed, owedOn } from '@storefront/core/rules/orders/orderFacts';
+import { itemsOf, joinUnits, type Units } from '@storefront/core/rules/orders/orderItems';
 import { keptTotal, TENDERS } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
@@ -60,29 +61,36 @@ function whyUnitsLeft(order: ShopOrder, refund: OrderRefund): 'replaced' | 'refu
   return refund.status === 'done' && amountReturned(refund) > 0 ? 'refunded' : 'removed';
 }
 
-/** "7 ordered, 2 replaced, 1 refunded", by line id, for the lines that have lost units. */
-export function lineHistories(order: ShopOrder): Map<string, string> {
+/** By item id, for those that have gained or lost units: how many there were at first, and "7 ordered, 2 replaced, 1 refunded". */
+export function itemHistories(order: ShopOrder): Map<string, { ordered: number; words: string }> {
+  const addedIds = new Set(order.timeline.flatMap(entry => entry.lineIds ?? []));
   const refunds = refundsLeftOut(order).map(refund => ({ lines: refund.lines, why: whyUnitsLeft(order, refund) }));
   const losses = (['replaced', 'refunded', 'removed'] as const).map(why => {
     const lines = refunds.flatMap(refund => (refund.why === why ? refund.lines : []));
     return { why, units: unitsByLine(lines, 'qty') };
   });
   return new Map(
-    order.lines.flatMap(({ id, qty }) => {
-      const lost = losses.flatMap(({ why, units }) => (units.has(id) ? t(`orders.detail.units.${why}`, { qty: units.get(id) ?? 0 }) : []));
-      return lost.length > 0 ? [[id, [t('orders.detail.units.ordered', { qty }), ...lost].join(', ')]] : [];
+    itemsOf(order).flatMap(({ id, qty: all, parts }) => {
+      const added = sumOf(parts.slice(1), line => (addedIds.has(line.id) ? line.qty : 0));
+      const lost = losses.map(({ why, units }) => ({ why, qty: sumOf(parts, line => units.get(line.id) ?? 0) }));
+      const changes = [{ why: 'added', qty: added } as const, ...lost].filter(({ qty }) => qty > 0);
+      const ordered = all - added;
+      const words = [{ why: 'ordered', qty: ordered } as const, ...changes].map(({ why, qty }) => t(`orders.detail.units.${why}`, { qty }));
+      return changes.length > 0 ? [[id, { ordered, words: words.join(', ') }]] : [];
     })
   );
 }
 
 /** "2 × Sourdough loaf · 1 × Honey" */
-export const listOfUnits = (units: readonly { qty: number; name: string }[]): string =>
-  units.map(({ qty, name }) => t('orders.units', { qty, name })).join(BETWEEN_ITEMS);
+export const listOfUnits = (units: readonly Units[]): string =>
+  joinUnits(units)
+    .map(({ qty, name }) => t('orders.units', { qty, name }))
+    .join(BETWEEN_ITEMS);
 
 /** The units of a refund that have the given fate, such as going back in stock. */
 export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>, fate: Fate): string {
   const units = unitsByLine(lines, fate);
-  return listOfUnits(order.lines.map(({ id, name }) => ({ name, qty: units.get(id) ?? 0 })).filter(({ qty }) => qty > 0));
+  return listOfUnits(order.lines.map(line => ({ ...line, qty: units.get(line.id) ?? 0 })));
 }
 
 export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDERS.filter(tender => amounts[tender] > 0);
@@ -115,6 +123,8 @@ export function entryTitle(order: ShopOrder, entry: TimelineEntry): string {
 export function paymentStanding(order: ShopOrder, money: StoreFormats['money']): Standing {
   const unfinished = unfinishedRefund(order.refunds);
   if (unfinished && (unfinished.tone === 'danger' || order.due === 0)) return unfinished;
+  if (isClosed(order) && keptTotal(order) > 0)
+    return { label: t('orders.payment.kept', { amount: money(keptTotal(order)) }), tone: 'success' };
   if (order.due === 0)
     return { label: t(`orders.payment.${order.paymentStatus}`), tone: order.paymentStatus === 'paid' ? 'success' : 'neutral' };
   // Money that is due is a worry only once the buyer has the goods.

@@ -28,6 +28,8 @@ export const common = {
   inDoubt: 'No answer. That may have gone through, and you will be told once the connection is back.',
   savedAfterAll: 'The connection is back. That did go through.',
   notSavedAfterAll: 'The connection is back. That did not go through, so try again.',
+  savedBeforeRestart: 'What you were saving when the app closed did go through.',
+  notSavedBeforeRestart: 'What you were saving when the app closed did not go through.',
   firstTryStands: 'Your first try did go through',
   firstTryStandsHint: 'What you changed after it is not saved.',
   notCopied: 'That could not be copied',

@@ -54,6 +54,7 @@ export const orderChanges = {
       fulfilled: 'Order #{{number}} is ready again, and no longer counts as a sale.',
     },
     promise: 'The promised time is cleared.',
+    nowDue: '{{amount}} is due again',
     dueAgain: 'Collected in that step, and due again',
     done: 'Order #{{number}} is back to {{status}}',
     entry: { accepted: 'Accept undone', ready: 'Mark ready undone', fulfilled: 'Mark fulfilled undone' },

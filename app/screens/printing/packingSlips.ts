@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { unitsLeft } from '@storefront/core/rules/orders/orderItems';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { t } from 'i18next';
 import type { StoreFormats } from '../../utils/formats';
@@ -10,15 +10,13 @@ import { letterhead, printedPage } from './printedPage';
 function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreFormats): Markup {
   const forDelivery = order.fulfilment === 'delivery';
   const recipient = [order.customer?.name, forDelivery && order.deliveryAddress, order.customer?.phone].filter(Boolean);
-  const rows = order.lines
-    .filter(line => remainingQty(line) > 0)
-    .map(
-      line =>
-        html`<tr>
-          <td class="qty">${remainingQty(line)}</td>
-          <td class="typed">${line.name}</td>
-        </tr>`
-    );
+  const rows = unitsLeft(order).map(
+    line =>
+      html`<tr>
+        <td class="qty">${line.qty}</td>
+        <td class="typed">${line.name}</td>
+      </tr>`
+  );
   const times = [
     t('packing.placed', { time: dateTime(order.createdAt) }),
     (order.readyBy ?? order.wantedAt) && t(order.readyBy ? 'due.readyBy' : 'due.wanted', { time: dateTime(order.dueAt) }),

@@ -2,6 +2,7 @@ import type { OrderRefund, ShopOrder, Tender } from '@storefront/core/contract/o
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
+import { joinPriced } from '@storefront/core/rules/orders/orderItems';
 import { methodOf, remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { storeDay } from '@storefront/core/rules/time/calendar';
@@ -68,7 +69,7 @@ const refundRows = (order: ShopOrder): Row[] =>
 
 /** An open order is shown as it now stands, so its total is its payments less its refunds, plus what is due. */
 export function receiptOfOrder(order: ShopOrder): Receipt {
-  const lines = shownUnits(order);
+  const lines = joinPriced(shownUnits(order));
   const reduction = subtotalOf(lines) - shownValue(order);
   const lowered = isClosed(order)
     ? 0

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { invalid } from '@storefront/core/rules/refusal';
 import { Unreachable } from './transport';
 import { InDoubt, newWrites } from './writes';
@@ -33,6 +34,7 @@ async function afterLostReply(route, body) {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+afterEach(() => AsyncStorage.clear());
 
 test.each([
   ['POST /stores', 'PATCH /stores/:id', { id: 'made-0' }],
@@ -59,3 +61,25 @@ test('a gift card is not issued twice from one form, but another form can issue 
   await writes.send(route, { body: { initial: 500 } }, { onLateNews: jest.fn() });
   expect(server.saved.size).toBe(2);
 });
+
+test.each(['POST /stores/:id/gift-cards', 'POST /stores/:id/customers/:customerId/settle'])(
+  'after a restart, %s is not done twice, and the seller is told of it once',
+  async route => {
+    const body = { amount: 500 };
+    async function restarted() {
+      const { server } = await afterLostReply(route, body);
+      jest.clearAllTimers();
+      const [writes, heir] = [newWrites(server), { onLateNews: jest.fn() }];
+      await writes.resume(heir);
+      return { server, writes, heir };
+    }
+    const hasty = await restarted();
+    await hasty.writes.send(route, { body }, { onLateNews: jest.fn() });
+    expect([hasty.server.saved.size, await AsyncStorage.getAllKeys()]).toEqual([1, []]);
+
+    const { heir } = await restarted();
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(heir.onLateNews.mock.calls).toEqual([[{ reply: { id: 'made-0', ...body } }]]);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  }
+);

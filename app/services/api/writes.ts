@@ -2,6 +2,7 @@ import type { ReplyOf, Route } from '@storefront/core/contract/endpoints';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { onlineManager } from '@tanstack/react-query';
 import { v4 as uuid } from 'uuid';
+import { forgetWrite, rememberedWrites, rememberWrite, type UnansweredWrite } from '../../repositories/unansweredWrites';
 import { callLoosely, type Api, type LooseRequest } from './api';
 import { Unreachable } from './transport';
 
@@ -28,19 +29,21 @@ export interface Written<Reply> {
 export interface Writes {
   /** Acts at most once however often it is repeated. If the reply is lost, it asks the server what happened. */
   send<R extends Route>(route: R, request: LooseRequest, sender: Sender<ReplyOf<R>>): Promise<Written<ReplyOf<R>>>;
+  /** Takes up the writes that were unanswered when the app last closed. `heir` stands in for their forms. */
+  resume(heir: Sender): Promise<void>;
 }
 
 /** A write that may have happened. Its idempotency key is kept for the next try. */
-interface Doubt {
-  key: string;
-  content: string;
+interface Doubt extends UnansweredWrite {
   sender: Sender;
-  triedAt: number;
   /** The seller has been told what became of it. */
   isTold?: boolean;
 }
 
 const CREATES = /^POST \/stores\/:id\/[\w-]+$/;
+
+/** Typed again after a restart, these would act twice. An order action has its `version`, and an edit only sets values. */
+const wouldActTwice = (route: Route, { bytes }: LooseRequest): boolean => !bytes && (CREATES.test(route) || route.endsWith('/settle'));
 
 /** The route that edits what a create made, and the name of its id. */
 const EDITS: Partial<Record<Route, [Route, string]>> = {
@@ -76,8 +79,8 @@ export function newWrites(api: Api): Writes {
   }
 
   /** Only asks, and never sends the write again: an order action must not happen long after it was tapped. */
-  async function keepAsking(target: string, doubt: Doubt): Promise<void> {
-    const isOpen = (): boolean => doubts.get(target) === doubt && Date.now() - doubt.triedAt < DOUBT_MS;
+  async function keepAsking(doubt: Doubt): Promise<void> {
+    const isOpen = (): boolean => doubts.get(doubt.target) === doubt && Date.now() - doubt.triedAt < DOUBT_MS;
     while (!doubt.isTold && isOpen()) {
       await new Promise(resolve => setTimeout(resolve, ASK_AGAIN_MS));
       const outcome = onlineManager.isOnline() && isOpen() ? await outcomeOf(doubt.key) : undefined;
@@ -85,6 +88,9 @@ export function newWrites(api: Api): Writes {
       doubt.isTold = true;
       doubt.sender.onLateNews(outcome);
     }
+    // A later try with the same key has taken its place in the storage.
+    const latest = doubts.get(doubt.target);
+    if (latest === doubt || latest?.key !== doubt.key) await forgetWrite(doubt);
   }
 
   /** Brings the record that an earlier try made up to what the form holds now. */
@@ -116,18 +122,30 @@ export function newWrites(api: Api): Writes {
     const content = contentOf(request);
     const last = doubts.get(target);
     const key = last && isRetry(last, route, content, sender) ? last.key : uuid();
-    const doubt: Doubt = { key, content, sender, triedAt: Date.now() };
+    const doubt: Doubt = { target, key, content, sender, triedAt: Date.now() };
     doubts.set(target, doubt);
+    const isRemembered = wouldActTwice(route, request);
+    if (isRemembered) await rememberWrite(doubt);
     try {
       const written = await deliver(route, request, key);
       if (doubts.get(target) === doubt) doubts.delete(target);
+      if (isRemembered) await forgetWrite(doubt);
       return written;
     } catch (error) {
       // The key is kept after a refusal too. The server remembers only successes, so it is still unused.
-      if (error instanceof InDoubt) void keepAsking(target, doubt);
+      if (error instanceof InDoubt) void keepAsking(doubt);
+      else if (isRemembered) await forgetWrite(doubt);
       throw error;
     }
   }
 
-  return { send } as Writes;
+  async function resume(sender: Sender): Promise<void> {
+    for (const write of await rememberedWrites()) {
+      const doubt = { ...write, sender };
+      if (!doubts.has(doubt.target)) doubts.set(doubt.target, doubt);
+      void keepAsking(doubt);
+    }
+  }
+
+  return { send, resume } as Writes;
 }

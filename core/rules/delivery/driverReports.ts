@@ -3,6 +3,7 @@ import type { ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import type { Moment } from '../orders/orderChange';
 import { remainingQty } from '../orders/orderFacts';
+import { joinUnits, type Units } from '../orders/orderItems';
 import { canMoveDelivery, isLive, moveDelivery } from './deliverySteps';
 import { doorEntries, giveBackOverpayment, takeAtDoor } from './driverMoney';
 
@@ -14,13 +15,13 @@ export const shownAtStop = (order: ShopOrder, deliveryId: string): Record<'due' 
 });
 
 /** The units that came off the order after it was sent, and so are still in the parcel. */
-export function takenOffOnTheWay({ timeline, refunds, lines }: ShopOrder): { name: string; qty: number }[] {
+export function takenOffOnTheWay({ timeline, refunds, lines }: ShopOrder): Units[] {
   const since = new Set(timeline.slice(timeline.map(entry => entry.type).lastIndexOf('delivery_requested')).map(entry => entry.refundId));
   const removed = new Map<string, number>();
   for (const { lineId, qty } of refunds.flatMap(refund => (since.has(refund.id) ? refund.lines : []))) {
     removed.set(lineId, (removed.get(lineId) ?? 0) + qty);
   }
-  return lines.filter(line => removed.has(line.id)).map(({ id, name }) => ({ name, qty: removed.get(id) ?? 0 }));
+  return joinUnits(lines.map(line => ({ ...line, qty: removed.get(line.id) ?? 0 })));
 }
 
 /**

@@ -1,8 +1,10 @@
 // The steps between accepting an order and handing it over that leave its status alone.
 import type { ShopOrder } from '../../contract/orderRecord';
+import { sumOf } from '../money/amounts';
 import { conflict, invalid } from '../refusal';
 import { changed, type Moment } from './orderChange';
 import { remainingQty } from './orderFacts';
+import { itemsOf, type OrderItem } from './orderItems';
 import { recentReminder } from './orderTimes';
 import { statusAfter } from './transitions';
 
@@ -23,9 +25,12 @@ export function packLines(order: ShopOrder, { lineIds, packed }: { lineIds: stri
   return { ...order, status: statusAfter(order, 'pack'), packedLineIds, packingVersion: order.packingVersion + 1 };
 }
 
-/** How many of the lines that are left have been ticked. */
-export function packingOf({ lines, packedLineIds }: ShopOrder): { packed: number; all: number } {
-  const ticked = new Set(packedLineIds);
-  const left = lines.filter(line => remainingQty(line) > 0);
-  return { packed: left.filter(line => ticked.has(line.id)).length, all: left.length };
+/** Units that are added after an item was ticked are not packed yet. */
+export const packedQty = ({ parts }: OrderItem, { packedLineIds }: ShopOrder): number =>
+  sumOf(parts, line => (packedLineIds.includes(line.id) ? remainingQty(line) : 0));
+
+/** How many of the items that are left have been ticked. */
+export function packingOf(order: ShopOrder): { packed: number; all: number } {
+  const left = itemsOf(order).filter(item => remainingQty(item) > 0);
+  return { packed: left.filter(item => packedQty(item, order) === remainingQty(item)).length, all: left.length };
 }

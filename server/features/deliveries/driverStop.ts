@@ -7,7 +7,7 @@ import { cashHeldFrom, doorPayments, overpayments, toGiveBack } from '@storefron
 import { shownAtStop, takenOffOnTheWay } from '@storefront/core/rules/delivery/driverReports';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { unitsLeft } from '@storefront/core/rules/orders/orderItems';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { dialString } from '@storefront/core/rules/text/phones';
 import { priceText } from '../../priceText';
@@ -101,7 +101,7 @@ function liveDetails(stop: Stop, setting: Setting): Markup {
       ${dial ? html`<a href="tel:${dial}">Call ${phone}</a>` : phone && html`<p>Phone: ${phone}</p>`}
     </div>
     <ul>
-      ${order.lines.map(line => remainingQty(line) > 0 && html`<li>${remainingQty(line)} × ${line.name}</li>`)}
+      ${unitsLeft(order).map(({ qty, name }) => html`<li>${qty} × ${name}</li>`)}
     </ul>
     ${takenOff.length > 0 && html`<p class="warning">Taken off the order, so take it back to the shop: ${itemsText(takenOff)}</p>`}
     ${order.note && html`<p class="soft">Buyer's note: ${order.note}</p>`}

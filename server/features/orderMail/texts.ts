@@ -1,7 +1,9 @@
 import { DateTime } from 'luxon';
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { hasReachedSeller, isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { sumOf } from '@storefront/core/rules/money/amounts';
+import { hasReachedSeller, isClosed } from '@storefront/core/rules/orders/orderFacts';
+import { itemsOf, joinUnits, unitsLeft, type Units } from '@storefront/core/rules/orders/orderItems';
 import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
@@ -36,18 +38,17 @@ const HEADLINES: Record<Topic, string> = {
 const lines = (...parts: Paragraph[]): string => parts.filter(Boolean).join('\n');
 const paragraphs = (...parts: Paragraph[]): string => `${parts.filter(Boolean).join('\n\n')}\n`;
 
-const itemsOf = (order: ShopOrder): string =>
-  lines(...order.lines.map(line => remainingQty(line) > 0 && `${remainingQty(line)} × ${line.name}`));
+const listed = (units: Units[]): string => lines(...units.map(({ qty, name }) => `${qty} × ${name}`));
 
 function addedItems({ order, store, addedLineIds }: Story): string {
-  const added = order.lines.filter(line => addedLineIds.includes(line.id));
+  const added = itemsOf({ lines: order.lines.filter(line => addedLineIds.includes(line.id)) });
   return lines('Added to the order:', ...added.map(({ qty, name, net }) => `${qty} × ${name}, ${priceText(net, store.currency)}`));
 }
 
 function takenOff({ order, store }: Story, refund: OrderRefund): string {
   if (refund.lines.length === 0) return `Taken off the price: ${priceText(refund.amount, store.currency)}`;
-  const names = new Map(order.lines.map(line => [line.id, line.name]));
-  return lines('Taken off the order:', ...refund.lines.map(({ lineId, qty }) => `${qty} × ${names.get(lineId)}`));
+  const units = order.lines.map(line => ({ ...line, qty: sumOf(refund.lines, ({ lineId, qty }) => (lineId === line.id ? qty : 0)) }));
+  return lines('Taken off the order:', listed(joinUnits(units)));
 }
 
 const dueTime = ({ dueAt }: ShopOrder, { timeZone }: ShopStore): string =>
@@ -105,7 +106,7 @@ export function buyerWords(story: Story): Words {
       refund && (topic === 'changed' || isPartial || !isClosed(order)) && takenOff(story, refund),
       story.addedLineIds.length > 0 && addedItems(story),
       refund && money(story, refund),
-      isUnderWay && lines('Your order:', itemsOf(order)),
+      isUnderWay && lines('Your order:', listed(unitsLeft(order))),
       lines(isUnderWay && whereTo(order, store), order.due > 0 && `To pay: ${priceText(order.due, store.currency)}`),
       store.name
     ),
@@ -116,7 +117,7 @@ export function ownerWords(order: ShopOrder, store: ShopStore, publicUrl: string
   return {
     subject: `New order #${order.number} from ${order.customer?.name}`,
     text: paragraphs(
-      itemsOf(order),
+      listed(unitsLeft(order)),
       lines(whereTo(order, store), `Total: ${priceText(order.total, store.currency)}, ${order.due > 0 ? 'to collect' : 'paid'}`),
       order.wantedAt && `Wanted for ${dueTime(order, store)}`,
       order.note && `The buyer's note: ${order.note}`,

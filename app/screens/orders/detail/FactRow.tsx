@@ -29,6 +29,7 @@ export function FactRow({ icon, title, detail, amount, color, change }: Props): 
           </Copy>
         )}
       </Stack>
+      {change && <Icon name="edit" size={18} color="primary" />}
       {!!amount && (
         <Copy color={color} style={styles.amount}>
           {amount}
@@ -45,7 +46,6 @@ export function FactRow({ icon, title, detail, amount, color, change }: Props): 
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
-      <Icon name="edit" size={18} color="primary" />
     </Pressable>
   );
 }

@@ -1,6 +1,8 @@
 import type { ShortLine } from '@storefront/core/contract/common';
-import type { OrderLine } from '@storefront/core/contract/orderRecord';
+import { sumOf } from '@storefront/core/rules/money/amounts';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { itemsOf, type OrderItem } from '@storefront/core/rules/orders/orderItems';
+import { packedQty } from '@storefront/core/rules/orders/preparing';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +12,7 @@ import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
-import { lineHistories, shownUnits } from '../../../utils/orderWords';
+import { itemHistories, shownUnits } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from '../picking/PackBox';
 import { PackedPill } from '../picking/PackedPill';
@@ -18,8 +20,16 @@ import type { AboutOrder } from '../sheets/sheetKinds';
 import { shortProducts } from '../sheets/shortProducts';
 import { OrderTotals } from './OrderTotals';
 
+interface RowProps {
+  line: OrderItem;
+  qty: number;
+  history?: { ordered: number; words: string };
+  packed: number;
+  short?: ShortLine;
+}
+
 /** The number in front is what to pack, so on an open order it leaves out units that were refunded. */
-function ItemRow({ line, qty, history, short }: { line: OrderLine; qty: number; history?: string; short?: ShortLine }): ReactElement {
+function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
   const styles = useStyles();
@@ -38,9 +48,14 @@ function ItemRow({ line, qty, history, short }: { line: OrderLine; qty: number; 
               {t('orders.detail.each', { amount: money(line.unitPrice) })}
             </Copy>
           )}
-          {!!history && (
+          {history && (
             <Copy variant="small" color="muted">
-              {history}
+              {history.words}
+            </Copy>
+          )}
+          {packed > 0 && packed < qty && (
+            <Copy bold variant="small" color="warning">
+              {t('packing.partPacked', { packed, all: qty })}
             </Copy>
           )}
           {short && (
@@ -51,9 +66,9 @@ function ItemRow({ line, qty, history, short }: { line: OrderLine; qty: number; 
         </Stack>
         <Stack gap="none">
           <Copy style={styles.amount}>{money(line.unitPrice * qty)}</Copy>
-          {qty < line.qty && (
+          {history && qty < history.ordered && (
             <Copy variant="small" color="muted" style={[styles.amount, styles.gone]}>
-              {money(line.unitPrice * line.qty)}
+              {money(line.unitPrice * history.ordered)}
             </Copy>
           )}
         </Stack>
@@ -66,7 +81,7 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const counts = new Map(shownUnits(order).map(line => [line.id, line.qty]));
-  const histories = lineHistories(order);
+  const histories = itemHistories(order);
   const shortages = new Map(order.shortages?.map(short => [short.lineId, short]));
 
   return (
@@ -78,20 +93,24 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
         <PackedPill order={order} />
       </Stack>
       <Stack gap="xs">
-        {order.lines.map(line => {
+        {itemsOf(order).map(item => {
+          const left = remainingQty(item);
+          const isPackable = canTake(order, 'pack') && left > 0;
+          const packed = isPackable ? packedQty(item, order) : 0;
           const row = (
             <ItemRow
-              key={line.id}
-              line={line}
-              short={shortages.get(line.id)}
-              qty={counts.get(line.id) ?? 0}
-              history={histories.get(line.id)}
+              key={item.id}
+              line={item}
+              short={item.parts.map(line => shortages.get(line.id)).find(Boolean)}
+              qty={sumOf(item.parts, line => counts.get(line.id) ?? 0)}
+              history={histories.get(item.id)}
+              packed={packed}
             />
           );
-          if (!canTake(order, 'pack') || remainingQty(line) === 0) return row;
-          const label = t('orders.units', { qty: remainingQty(line), name: line.name });
+          if (!isPackable) return row;
+          const label = t('orders.units', { qty: left, name: item.name });
           return (
-            <PackBox key={line.id} orderId={order.id} lineIds={[line.id]} packed={order.packedLineIds.includes(line.id)} label={label}>
+            <PackBox key={item.id} orderId={order.id} lineIds={item.parts.map(line => line.id)} packed={packed === left} label={label}>
               {row}
             </PackBox>
           );

@@ -1,4 +1,6 @@
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isClosed } from '@storefront/core/rules/orders/orderFacts';
+import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { correctionProblem } from '@storefront/core/rules/orders/paymentSteps';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { canTake, nextStep } from '@storefront/core/rules/orders/transitions';
@@ -52,7 +54,7 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
           value={less(refund.to[tender])}
         />
       ))}
-      {refund.fromDue > 0 && <ValueRow label={t('orders.refund.fromDue')} value={less(refund.fromDue)} />}
+      {refund.fromDue > 0 && !isPartOfEdit(order, refund) && <ValueRow label={t('orders.refund.fromDue')} value={less(refund.fromDue)} />}
       <Copy variant="small" color="muted">
         {facts.filter(Boolean).join('\n')}
       </Copy>
@@ -96,6 +98,12 @@ export function PaymentCard({ order, ask }: AboutOrder): ReactElement {
         .map(refund => (
           <RefundRecord key={refund.id} order={order} refund={refund} />
         ))}
+      {isClosed(order) && keptTotal(order) > 0 && (
+        <>
+          <Divider />
+          <ValueRow strong label={t('orderChanges.keep.kept')} value={money(keptTotal(order))} />
+        </>
+      )}
     </Card>
   );
 }

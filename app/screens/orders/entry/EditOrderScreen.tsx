@@ -23,7 +23,7 @@ import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { StackProps } from '../../../navigation/routes';
 import { failureReason } from '../../../utils/failureReason';
 import { whatHappened } from '../../../utils/orderWords';
-import { announce } from '../sheets/announce';
+import { announce, announceRefund } from '../sheets/announce';
 import { EditPreview } from '../sheets/RefundPreview';
 import type { AboutOrder } from '../sheets/sheetKinds';
 import { useOrderSheets } from '../sheets/useOrderSheets';
@@ -75,7 +75,10 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
 
   const edit = useOrderEdit(order, products, customer, after => {
     setIsLeaving(true);
-    announce('edit', after);
+    const made = after.refunds[order.refunds.length];
+    // The toast repeats the sum, which the seller may still have to count out.
+    if (made && amountReturned(made) > 0) announceRefund(after, formats.money);
+    else announce('edit', after);
   });
   const guard = useLeaveGuard(edit.isChanged);
   const leave = useEffectEvent(() => {

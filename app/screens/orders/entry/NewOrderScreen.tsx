@@ -2,6 +2,7 @@ import { useNavigation, StackActions } from '@react-navigation/native';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
+import { joinUnits } from '@storefront/core/rules/orders/orderItems';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -70,11 +71,13 @@ function ForCustomer({ customerId, preset, leftOut }: Start & { customerId: stri
 
 /** The same products, at today's prices. Codes and the note belonged to that order alone. */
 function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
-  const onSale = new Map<string | null, ShopProduct>(products.filter(({ active }) => active).map(product => [product.id, product]));
-  const units = shownUnits(order);
+  const onSale = new Map<string | null | undefined, ShopProduct>(
+    products.filter(({ active }) => active).map(product => [product.id, product])
+  );
+  const units = joinUnits(shownUnits(order));
   const lines = units.reduce<WantedLine[]>((wanted, { productId, qty }) => {
     const product = onSale.get(productId);
-    return product ? withQty(wanted, product, qty + (wanted.find(line => line.product === product)?.qty ?? 0)) : wanted;
+    return product ? withQty(wanted, product, qty) : wanted;
   }, []);
   const { fulfilment, deliveryAddress, note, paymentMethod } = order;
   return {

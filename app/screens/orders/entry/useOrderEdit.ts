@@ -1,10 +1,11 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
-import type { OrderLine, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { planEdit, type EditPlan, type LineChanges } from '@storefront/core/rules/orders/edits';
 import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { itemsOf, joinPriced, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { editOrder } from '@storefront/core/rules/orders/orderSteps';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import { Refusal } from '@storefront/core/rules/refusal';
@@ -23,9 +24,9 @@ import type { HandoverValues } from './HandoverCard';
 import type { ProductChoice } from './ProductChooser';
 import { usePricedProducts, withQty, type WantedLine } from './usePricedCart';
 
-/** A line that the order already has, with the count that the seller wants. */
+/** An item that the order already has, with the count that the seller wants. */
 export interface EditedLine {
-  line: OrderLine;
+  line: OrderItem;
   count: number;
   /** What each unit beyond the ordered ones costs. Undefined where no more can be had. */
   priceOfMore: number | undefined;
@@ -79,12 +80,12 @@ export function useOrderEdit(
   const cart = usePricedProducts(wanted, customer);
 
   const catalog = new Map<string | null, ShopProduct>([...products, ...cart.lines.map(line => line.product)].map(one => [one.id, one]));
-  function priceOfMore({ productId, serviceId, unitPrice }: OrderLine): number | undefined {
+  function priceOfMore({ productId, serviceId, unitPrice }: OrderItem): number | undefined {
     const product = catalog.get(productId);
     if (product?.active) return cart.priceOf(product);
     return productId === null && serviceId === null ? unitPrice : undefined;
   }
-  const kept = order.lines
+  const kept = itemsOf(order)
     .filter(line => remainingQty(line) > 0)
     .map(line => {
       const price = priceOfMore(line);
@@ -93,13 +94,14 @@ export function useOrderEdit(
     });
 
   const remove = fate.split(kept.map(({ line, count }) => ({ line, qty: Math.max(0, remainingQty(line) - count) })));
-  const add: DraftLine[] = [
+  const gains: DraftLine[] = [
     ...kept.map(({ line, count, priceOfMore: unitPrice = 0 }) => {
       return { productId: line.productId, serviceId: null, name: line.name, unitPrice, qty: count - remainingQty(line) };
     }),
     ...cart.lines.map(({ product, qty, unitPrice }) => draftOf(product, qty, unitPrice)),
     ...freeLines,
-  ].filter(({ qty }) => qty > 0);
+  ];
+  const add = joinPriced(gains.filter(({ qty }) => qty > 0));
   const stock = new Map([...catalog.values()].map(product => [product.id, supplyOf(product)]));
 
   const edit = useOrderAction('POST /orders/:id/edit', {

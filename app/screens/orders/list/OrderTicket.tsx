@@ -1,5 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
+import { joinUnits } from '@storefront/core/rules/orders/orderItems';
 import { nextStep } from '@storefront/core/rules/orders/transitions';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ const MOST_LINES = 4;
 /** One to a line. A closed order has nothing left, so it shows what it was. */
 function Items({ order }: { order: ShopOrder }): ReactElement {
   const { t } = useTranslation();
-  const lines = shownUnits(order);
+  const lines = joinUnits(shownUnits(order));
   // "+1 more" would take the room of the line that it stands for.
   const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
   return (

@@ -1,4 +1,5 @@
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { itemsOf } from '@storefront/core/rules/orders/orderItems';
 import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
 import { useState, type ReactElement } from 'react';
@@ -113,7 +114,9 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
   const cancel = useOrderAction('POST /orders/:id/cancel', { onDone: closeAndAnnounce('cancel', onClose) });
   const saysMissing = reason.text.toLowerCase().includes(t('orders.close.reasons.stock').toLowerCase());
   const fate = useGoodsFate(wentWithDriver(order) || (saysMissing && holdsGoods(order)), writtenOff);
-  const leaving = order.lines.map(line => ({ line, qty: remainingQty(line) })).filter(({ qty }) => qty > 0);
+  const leaving = itemsOf(order)
+    .map(line => ({ line, qty: remainingQty(line) }))
+    .filter(({ qty }) => qty > 0);
   const lines = fate.split(leaving);
   const held = keptTotal(order);
   const [keeps, setKeeps] = useState<(typeof KEEPS)[number]>('nothing');

@@ -1,5 +1,5 @@
-import type { OrderLine } from '@storefront/core/contract/orderRecord';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import type { OrderItem } from '@storefront/core/rules/orders/orderItems';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Copy } from '../../../components/Copy';
@@ -12,7 +12,7 @@ import { RestockSwitch, type GoodsFate } from './goodsFate';
 const MOST_STEPS = 9;
 
 interface Props {
-  line: OrderLine;
+  line: OrderItem;
   qty: number;
   fate: GoodsFate;
   onQty: (qty: number) => void;
@@ -31,7 +31,10 @@ export function RefundLine({ line, qty, fate, onQty }: Props): ReactElement {
             {line.name}
           </Copy>
           <Copy variant="small" color="muted">
-            {t(line.net < line.unitPrice * line.qty ? 'orders.refund.ofDiscountedUnits' : 'orders.refund.ofUnits', { count: left, amount: money(line.unitPrice) })}
+            {t(line.net < line.unitPrice * line.qty ? 'orders.refund.ofDiscountedUnits' : 'orders.refund.ofUnits', {
+              count: left,
+              amount: money(line.unitPrice),
+            })}
           </Copy>
         </Stack>
         <Stepper name={line.name} value={qty} max={left} typable={left > MOST_STEPS} onChange={onQty} />

@@ -86,8 +86,8 @@ export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; pla
       {discount > 0 && (
         <Effect icon="sell" label={t(order.couponCode ? 'orders.refund.lessCoupon' : 'orders.refund.lessDiscount', lessDiscount)} />
       )}
-      {kept > 0 && <Effect icon="savings" label={t('orderChanges.keep.kept')} amount={kept} />}
       {shortfall > 0 && <Effect icon="history" label={t('orderChanges.refund.earlier', { amount: money(shortfall) })} />}
+      {kept > 0 && <Effect icon="savings" label={t('orderChanges.keep.kept')} amount={kept} />}
       <MoneyBack order={order} plan={plan} />
       {plan.fromDue > 0 && <Effect icon="receipt-long" label={t('orders.refund.fromDue')} amount={plan.fromDue} />}
       {plan.amount === 0 && <Effect icon="money-off" label={t('orders.refund.noMoney')} />}

@@ -1,4 +1,5 @@
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { itemsOf } from '@storefront/core/rules/orders/orderItems';
 import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
@@ -17,7 +18,7 @@ import { Stack } from '../../../components/Stack';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { closeAndAnnounceRefund } from './announce';
+import { announceRefund } from './announce';
 import { GoodsQuestion, useGoodsFate, wentWithDriver } from './goodsFate';
 import { RefundLine } from './RefundLine';
 import { RefundPreview } from './RefundPreview';
@@ -56,9 +57,14 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
   const fate = useGoodsFate(wentWithDriver(order), carried);
 
-  const refund = useOrderAction('POST /orders/:id/refund', { onDone: closeAndAnnounceRefund(onClose, money) });
+  const refund = useOrderAction('POST /orders/:id/refund', {
+    onDone(after) {
+      onClose();
+      announceRefund(after, money);
+    },
+  });
 
-  const picks = order.lines
+  const picks = itemsOf(order)
     .filter(line => remainingQty(line) > 0)
     .map(line => ({
       line,

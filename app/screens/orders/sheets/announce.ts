@@ -41,13 +41,11 @@ export const closeAndAnnounce =
     announce(deed, order);
   };
 
-export const closeAndAnnounceRefund =
-  (onClose: () => void, money: StoreFormats['money']) =>
-  (order: ShopOrder): void => {
-    onClose();
-    const made = order.refunds.at(-1);
-    if (!made || amountReturned(made) === 0) return announce(made?.lines.length ? 'remove' : 'discount', order);
-    const amount = money(amountReturned(made));
-    if (made.status === 'done') showToast({ title: t('orders.done.refund', { amount }) });
-    else showToast({ ...whilePending(made), title: t('orders.done.refundPending', { amount }) });
-  };
+/** Confirms the order's latest refund, with its sum. */
+export function announceRefund(order: ShopOrder, money: StoreFormats['money']): void {
+  const made = order.refunds.at(-1);
+  if (!made || amountReturned(made) === 0) return announce(made?.lines.length ? 'remove' : 'discount', order);
+  const amount = money(amountReturned(made));
+  if (made.status === 'done') showToast({ title: t('orders.done.refund', { amount }) });
+  else showToast({ ...whilePending(made), title: t('orders.done.refundPending', { amount }) });
+}

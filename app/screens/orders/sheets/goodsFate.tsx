@@ -1,6 +1,7 @@
 // What becomes of the units that leave an order: back in stock, or written off.
-import type { OrderLine, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { heldQty } from '@storefront/core/rules/orders/orderFacts';
+import { linesToRemove, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipChoices } from '../../../components/Chip';
@@ -13,11 +14,11 @@ import { SwitchRow } from '../../../components/SwitchRow';
 const ANSWERS = ['back', 'gone', 'some'] as const;
 type Answer = (typeof ANSWERS)[number];
 
-/** By line id. A number past the line's units means all of them. */
+/** By item id. A number past the item's units means all of them. */
 export type WrittenOff = Record<string, number>;
 
 export interface LeavingUnits {
-  line: OrderLine;
+  line: OrderItem;
   qty: number;
 }
 
@@ -55,13 +56,7 @@ export function useGoodsFate(inDoubt: boolean, carried: WrittenOff = {}): GoodsF
       if (next !== 'some') setWrittenOff({});
     },
     writeOff: (lineId, qty) => setWrittenOff(last => ({ ...last, [lineId]: qty })),
-    split: leaving =>
-      leaving
-        .flatMap(units => [
-          { lineId: units.line.id, qty: units.qty - writtenOffOf(units), restock: true },
-          { lineId: units.line.id, qty: writtenOffOf(units), restock: false },
-        ])
-        .filter(({ qty }) => qty > 0),
+    split: leaving => leaving.flatMap(units => linesToRemove(units.line, units.qty, writtenOffOf(units))),
   };
 }
 

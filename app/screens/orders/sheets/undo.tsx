@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { useServices } from '../../../contexts/services';
+import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { cachedOrders, newestById } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
@@ -13,13 +14,20 @@ import { announce } from './announce';
 import { Effect, EffectList } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
-const announceUndone = ({ number, status }: ShopOrder): void =>
-  showToast({ title: t('orderChanges.undo.done', { number, status: t(`orders.status.${status}`) }) });
+/** Names a payment that went with the step, since that money may be in the drawer. */
+function useAnnounceUndone(): (order: ShopOrder) => void {
+  const { money } = useFormats();
+  return ({ number, status, timeline }) => {
+    const amount = timeline.findLast(entry => entry.type === 'undone')?.amount;
+    const detail = amount ? t('orderChanges.undo.nowDue', { amount: money(amount) }) : undefined;
+    showToast({ title: t('orderChanges.undo.done', { number, status: t(`orders.status.${status}`) }), detail });
+  };
+}
 
 /** The `onDone` of a forward step. Its toast offers Undo, which still works once the card or sheet has gone. */
 export function useStepDone(step: 'accept' | 'ready' | 'fulfil', onClose?: () => void): (order: ShopOrder) => void {
   const { cache } = useServices();
-  const undo = useOrderAction('POST /orders/:id/undo', { onDone: announceUndone });
+  const undo = useOrderAction('POST /orders/:id/undo', { onDone: useAnnounceUndone() });
   return order => {
     function takeBack(): void {
       // A card refund that has finished since is no reason to refuse. A later step is, or the wrong one would be undone.
@@ -32,6 +40,7 @@ export function useStepDone(step: 'accept' | 'ready' | 'fulfil', onClose?: () =>
 }
 
 export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | null {
+  const announceUndone = useAnnounceUndone();
   const undo = useOrderAction('POST /orders/:id/undo', {
     onDone(after) {
       onClose();
@@ -41,8 +50,8 @@ export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | n
   const plan = planUndo(order);
   if (!plan) return null;
   const { step, payment, restocked } = plan;
-  const names = new Map(order.lines.map(line => [line.id, line.name]));
-  const items = listOfUnits(restocked.map(({ lineId, qty }) => ({ qty, name: names.get(lineId) ?? '' })));
+  const counts = new Map(restocked.map(({ lineId, qty }) => [lineId, qty]));
+  const items = listOfUnits(order.lines.map(line => ({ ...line, qty: counts.get(line.id) ?? 0 })));
 
   return (
     <ActionSheet

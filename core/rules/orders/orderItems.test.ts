@@ -1,0 +1,41 @@
+import { openLines } from './newOrder';
+import { itemsOf, linesToRemove, unitsLeft } from './orderItems';
+
+const draft = (productId: string | null, name: string, qty: number, unitPrice: number) => ({
+  productId,
+  serviceId: null,
+  name,
+  qty,
+  unitPrice,
+});
+const lines = openLines(
+  [
+    draft('loaf', 'Loaf', 3, 400),
+    draft('other', 'Loaf', 1, 400),
+    draft('loaf', 'Loaf', 2, 400),
+    draft('loaf', 'Big loaf', 1, 450),
+    draft(null, 'Delivery', 1, 300),
+  ],
+  0,
+  index => `line-${index}`
+);
+lines[0].refundedQty = 1;
+
+test('a packer reads one row for each product, whatever its prices and later names', () => {
+  expect(unitsLeft({ lines }).map(({ qty, name }) => `${qty} ${name}`)).toEqual(['5 Loaf', '1 Loaf', '1 Delivery']);
+});
+
+test('an item keeps to one price, and gives up its newest units first', () => {
+  const items = itemsOf({ lines });
+  expect(items.map(({ id, qty, net }) => [id, qty, net])).toEqual([
+    ['line-0', 5, 2000],
+    ['line-1', 1, 400],
+    ['line-3', 1, 450],
+    ['line-4', 1, 300],
+  ]);
+  expect(linesToRemove(items[0], 3, 1)).toEqual([
+    { lineId: 'line-2', qty: 1, restock: true },
+    { lineId: 'line-2', qty: 1, restock: false },
+    { lineId: 'line-0', qty: 1, restock: true },
+  ]);
+});

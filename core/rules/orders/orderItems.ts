@@ -1,0 +1,66 @@
+// The record gives added units a line of their own. A person reads one row for each thing.
+import type { OrderLine, ShopOrder } from '../../contract/orderRecord';
+import { sumOf } from '../money/amounts';
+import { remainingQty } from './orderFacts';
+
+export type Units = Pick<OrderLine, 'name' | 'qty'> & Partial<Pick<OrderLine, 'productId' | 'serviceId'>>;
+
+/** The lines of one thing at one price, added up under the first one's id. */
+export interface OrderItem extends OrderLine {
+  parts: OrderLine[];
+}
+
+const thingOf = ({ productId, serviceId, name }: Units): string => productId ?? serviceId ?? name;
+const thingAndPriceOf = (line: Units & { unitPrice: number }): string => `${line.unitPrice} ${thingOf(line)}`;
+
+function grouped<Line>(lines: readonly Line[], keyOf: (line: Line) => string): [Line, ...Line[]][] {
+  const groups = new Map<string, [Line, ...Line[]]>();
+  for (const line of lines) {
+    const group = groups.get(keyOf(line));
+    if (group) group.push(line);
+    else groups.set(keyOf(line), [line]);
+  }
+  return [...groups.values()];
+}
+
+const withAllUnits = <Line extends Units>(group: [Line, ...Line[]]): Line => ({ ...group[0], qty: sumOf(group, line => line.qty) });
+
+/** One row for each thing, whatever its prices. Rows with no units are left out. */
+export const joinUnits = (units: readonly Units[]): Units[] =>
+  grouped(units, thingOf)
+    .map(withAllUnits)
+    .filter(({ qty }) => qty > 0);
+
+/** One row for each thing at each price. Only `qty` is added up. */
+export const joinPriced = <Line extends Units & { unitPrice: number }>(lines: readonly Line[]): Line[] =>
+  grouped(lines, thingAndPriceOf).map(withAllUnits);
+
+/** What goes in the parcel. */
+export const unitsLeft = ({ lines }: Pick<ShopOrder, 'lines'>): Units[] =>
+  joinUnits(lines.map(line => ({ ...line, qty: remainingQty(line) })));
+
+export const itemsOf = ({ lines }: Pick<ShopOrder, 'lines'>): OrderItem[] =>
+  grouped(lines, thingAndPriceOf).map(parts => ({
+    ...withAllUnits(parts),
+    net: sumOf(parts, line => line.net),
+    refundedQty: sumOf(parts, line => line.refundedQty),
+    takenQty: sumOf(parts, line => line.takenQty),
+    restockedQty: sumOf(parts, line => line.restockedQty),
+    writtenOffQty: sumOf(parts, line => line.writtenOffQty),
+    parts,
+  }));
+
+/** The `lines` of a request that takes units off an item. The newest go first, so taking back an addition undoes its price too. */
+export function linesToRemove(item: OrderItem, qty: number, writtenOff: number): { lineId: string; qty: number; restock: boolean }[] {
+  let [toTake, toWriteOff] = [qty, writtenOff];
+  return [...item.parts].reverse().flatMap(line => {
+    const taken = Math.min(toTake, remainingQty(line));
+    const lost = Math.min(toWriteOff, taken);
+    toTake -= taken;
+    toWriteOff -= lost;
+    return [
+      { lineId: line.id, qty: taken - lost, restock: true },
+      { lineId: line.id, qty: lost, restock: false },
+    ].filter(pick => pick.qty > 0);
+  });
+}
