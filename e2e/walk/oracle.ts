@@ -18,10 +18,19 @@ const refundsOf = order =>
   order.refunds.filter(({ id }) => !isClosed(order) || order.timeline.some(entry => entry.type === 'edited' && entry.refundId === id));
 export const valueOf = order => order.subtotal - order.discount - sum(refundsOf(order).map(refund => refund.amount));
 export const heldOf = order => valueOf(order) - order.due;
-export function linesOf(order) {
+
+/** The units that are left, in a row for each product at each price, or for whatever else `rowOf` names. */
+export function linesOf(order, rowOf = line => `${line.name} ${line.unitPrice}`) {
   const gone = refundsOf(order).flatMap(refund => refund.lines);
-  const lines = order.lines.map(line => ({ ...line, qty: line.qty - sum(gone.map(part => (part.lineId === line.id ? part.qty : 0))) }));
-  return lines.filter(line => line.qty > 0);
+  const left = line => line.qty - sum(gone.map(part => (part.lineId === line.id ? part.qty : 0)));
+  const rows = [...new Set(order.lines.map(rowOf))].map(row => order.lines.filter(line => rowOf(line) === row));
+  return rows
+    .map(lines => ({
+      ...lines[0],
+      qty: sum(lines.map(left)),
+      isPacked: lines.every(line => !left(line) || order.packedLineIds.includes(line.id)),
+    }))
+    .filter(row => row.qty > 0);
 }
 
 export function shortagesOf(order, { products }: Truth) {
@@ -97,7 +106,7 @@ function checkCard(text: string, order, truth: Truth) {
   says(what, text, `|#${order.number} ${order.customer.name}|${money(valueOf(order))}|`);
   checkStanding(what, text, order, truth);
   if (order.due > 0 && heldOf(order) === 0) says(what, text, '|Not paid|');
-  for (const { qty, name } of linesOf(order).slice(0, 3)) says(what, text, `|${qty} × ${name}|`);
+  for (const { qty, name } of linesOf(order, line => line.name)) says(what, text, `|${qty} × ${name}|`);
   const shortages = shortagesOf(order, truth);
   const [short] = shortages;
   if (shortages.length === 1) says(what, text, `|${short.name}: need ${short.need}, have ${short.have}|`);
@@ -144,7 +153,7 @@ function checkDetail(sight: Sight, truth: Truth) {
     payments,
     order.payments.map(({ tender, amount }) => [ways[tender], money(amount)])
   );
-  const packed = linesOf(order).map(line => order.packedLineIds.includes(line.id));
+  const packed = linesOf(order).map(line => line.isPacked);
   agree(`${what}, its ticks`, ticks, order.status === 'accepted' ? packed : []);
 }
 
@@ -184,7 +193,7 @@ function checkOtherScreens({ path, text }: Sight, truth: Truth) {
     says('Home', text, `|Today’s sales|${money(truth.summary.salesToday)}|`);
   }
   if (path === 'orders/pick-list' && text.includes('|Today: ')) {
-    const units = sum(lists['To prepare'].flatMap(linesOf).map(line => (line.productId ? line.qty : 0)));
+    const units = sum(lists['To prepare'].flatMap(order => linesOf(order)).map(line => (line.productId ? line.qty : 0)));
     says('The pick list', text, units > 0 ? `|Today: ${units} item` : '|Today: nothing to pick|');
   }
   if (path.startsWith('customers/')) {

@@ -41,8 +41,9 @@ export function installProbe() {
     requests++;
     try {
       const response = await realFetch(address, options);
-      await response.clone().arrayBuffer();
-      return response;
+      const body = await response.text();
+      // With the body at hand, the app's next request starts before any timer can find it idle.
+      return Object.assign(response, { json: async () => JSON.parse(body) });
     } finally {
       requests--;
     }
@@ -58,7 +59,7 @@ export function installProbe() {
   }
   async function settle() {
     do {
-      await until('the answers to its requests', () => requests === 0);
+      await until('the answers to its requests', () => requests === 0 && all('[aria-busy=true]').length === 0);
       await rest().then(() => rest(5));
     } while (requests > 0);
   }
