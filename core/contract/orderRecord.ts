@@ -23,6 +23,7 @@ export const attentionCode = z.enum([
   'item_deleted',
   'customer_unknown',
   'date_doubtful',
+  'card_unconfirmed',
 ]);
 
 const byTender = z.object({

@@ -81,6 +81,34 @@ test('after a restore no sign-in, cursor or order number from the lost time is b
   expect((await clientFor(restarted.url, seller.token).send('GET', '/account')).status).toBe(200);
 }, 120_000);
 
+test('a queued card sale whose payment a restore lost is recorded and flagged, and a later unpaid one is not', async () => {
+  const [first, second, file] = [await newPlace(), await newPlace(), newPath()];
+  const before = await first.serve();
+  const till = await openTill(before);
+  const loaf = await till.addProduct();
+  async function charge(seller, item) {
+    const body = till.saleBody([[item, 2]], { paymentMethod: 'card' });
+    return { ...body, paymentRef: (await seller.post('/pos/charge', body)).paymentRef, ...madeOffline() };
+  }
+  const openedBefore = await charge(till.seller, loaf);
+  await first.backup(file);
+  const openedAfter = await charge(till.seller, await till.addProduct({ name: 'Jam' }));
+  expect((await till.seller.send('POST', '/pos/orders', { ...openedAfter, paymentRef: 'unknown' })).body.code).toBe('payment_not_paid');
+  await before.stop();
+
+  await second.restore(file);
+  const seller = await signIn(await second.serve(), till.seller.email);
+  const { recorded, refused } = await seller.post('/pos/orders/batch', { sales: [openedBefore, openedAfter, await charge(seller, loaf)] });
+  expect(recorded).toMatchObject([
+    { paymentRef: openedBefore.paymentRef, due: 0, paid: { terminal: 2000 }, attention: [{ code: 'card_unconfirmed' }] },
+    { paymentRef: null, due: 0, paid: { terminal: 2000 }, attention: [{ code: 'card_unconfirmed' }, { code: 'item_deleted' }] },
+  ]);
+  expect(refused).toMatchObject([{ refusal: { code: 'payment_not_paid' } }]);
+  expect((await seller.send('POST', '/pos/orders', { ...openedBefore, offlineId: 'again' })).body.code).toBe('payment_used');
+  for (const { id } of recorded) expect((await seller.post(`/orders/${id}/refund`)).paymentStatus).toBe('refunded');
+  await second.run('check');
+}, 120_000);
+
 test('a folder that is moved keeps its sign-ins, until the operator says that it was restored', async () => {
   const place = await newPlace();
   const server = await place.serve();

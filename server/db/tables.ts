@@ -124,7 +124,7 @@ export interface Tables {
   /** Every time zone's day starts on a quarter hour, so these add up to any store's day. */
   salesByQuarterHour: { storeId: string; startMs: number; amount: number };
 
-  /** `id` is the `paymentRef`, and the secret in the checkout link. `status` is only ever what the gateway said. */
+  /** `id` is the `paymentRef`, and the secret in the checkout link. `status` is what the gateway said, or what a till heard of that before a restore. */
   payments: Omit<CardPayment, 'paymentRef' | 'sale'> & {
     id: string;
     storeId: string;

@@ -9,6 +9,7 @@ async function leapAhead(db: Db, storeId: string): Promise<void> {
   const locked = await lockStore(db, storeId);
   if (!locked) return;
   const counters = JSON.parse(locked.counters) as Counters;
+  counters.restoredAt = new Date().toISOString();
   // Nobody knows how many orders were lost. The random part keeps two restores of one backup apart.
   counters.lastNumber += counters.lastPosition + SKIPPED_NUMBERS + randomInt(SKIPPED_NUMBERS);
   // A store writes less than once a millisecond, so the clock is past every cursor that was handed out.
@@ -18,7 +19,7 @@ async function leapAhead(db: Db, storeId: string): Promise<void> {
     .set({ writes: seq, counters: JSON.stringify(counters) })
     .where('storeId', '=', storeId)
     .execute();
-  await saveEvents(db, storeId, seq, [RESET], new Date().toISOString());
+  await saveEvents(db, storeId, seq, [RESET], counters.restoredAt);
 }
 
 /** Restored data knows nothing of what came after its backup: which sign-ins ended, and which cursors and order numbers were given out. */

@@ -7,7 +7,7 @@ import { prepared } from '../db/prepared';
 export type Counters = Record<
   OrderTab | 'awaitingPickup' | 'forDelivery' | 'attention' | 'unpaid' | 'owed' | 'lastNumber' | 'lastPosition' | 'lastMove',
   number
->;
+> & { restoredAt?: string };
 
 export const FIRST_COUNTERS: Counters = {
   new: 0,

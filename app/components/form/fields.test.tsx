@@ -21,7 +21,7 @@ async function openForm(values = {}, currency = 'EUR') {
       <>
         <TextField control={control} name="name" label="Name" />
         <AmountField control={control} name="price" label="Price" currency={currency} />
-        <WholeNumberField control={control} name="stock" label="Stock" most={99} optional />
+        <WholeNumberField control={control} name="stock" label="Stock" unit="g" most={99} optional />
         <ChoiceField control={control} name="size" label="Size" choices={SIZES} />
         <Button label="Save" onPress={handleSubmit(form => saved(form))} />
       </>
@@ -52,6 +52,7 @@ test.each([
   ['Price', '1,250', /could mean two amounts/],
   ['Price', '', /Enter an amount/],
   ['Stock', '1.5', /whole number/],
+  ['Stock', '2 kg', /counted in g/],
   ['Stock', '100', /99 or less/],
   ['Name', 'x'.repeat(121), /at most 120/],
 ])('%s "%s" is refused beside the field, and kept', async (label, typed, message) => {

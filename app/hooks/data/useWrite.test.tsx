@@ -41,6 +41,7 @@ test('a write repeated after a network failure keeps its key, and the next one g
   expect(onDone).not.toHaveBeenCalled();
   await tap('Issue');
   await wait(1000);
+  expect(screen.queryByText(/No connection to the server/)).toBeNull();
   await tap('Issue');
   const [first, second, third] = keys();
   expect(second).toBe(first);

@@ -295,6 +295,7 @@ export const orders = {
     item_deleted: 'Sold a deleted item',
     customer_unknown: 'Customer not found',
     date_doubtful: 'Sale has an old date',
+    card_unconfirmed: 'Check this card payment',
   },
   advice: {
     refund_failed: 'Retry it, or return the money by hand.',
@@ -311,6 +312,7 @@ export const orders = {
     item_deleted: 'The sale stands, though this is no longer in the catalog.',
     customer_unknown: 'The till named a customer who is not in your list, so the sale has none. Add them again if you need them.',
     date_doubtful: 'The sale counts on the day that the till gave it. Check the date on that device.',
+    card_unconfirmed: 'The till saw it paid, but the server lost that in a restore. Look it up at your terminal or processor.',
   },
 
   timeline: {

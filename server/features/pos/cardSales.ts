@@ -5,15 +5,20 @@ import type { SaleBody } from '@storefront/core/contract/pos';
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { conflict, type Refusal } from '@storefront/core/rules/refusal';
 import { catalogFlags } from '@storefront/core/rules/till/sale';
-import { claimPayment, openPayment } from '../payments/actions';
+import { changePayment, claimPayment, openPayment } from '../payments/actions';
 import { findPayment, loadPayment, type Payment } from '../payments/queries';
 import { loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
-import { saveSale } from './recordSale';
+import { recordReceipt, saveSale } from './recordSale';
 import { checkedCart, listSale, type ListedSale } from './saleCart';
 import { findSale } from '../orders/queries';
 
 const alreadySold = ({ number }: ShopOrder): Refusal => conflict('already_sold', `That sale is already recorded, as order #${number}.`);
+
+const UNCONFIRMED: ShopOrder['attention'][number] = {
+  code: 'card_unconfirmed',
+  message: "The till saw this card paid, but the server's record of that was lost in a restore.",
+};
 
 /** All of a cart that decides what it costs. */
 function fingerprintOf({ lines, couponCode, giftCardCode }: SaleBody): string {
@@ -39,14 +44,21 @@ function unspent(payment: Payment | undefined): { payment: Payment; charged: Cha
   return { payment, charged: payment.sale };
 }
 
-async function savePaid(tx: StoreTx, payment: Payment, { fingerprint, ...cart }: ChargedCart, listed: ListedSale): Promise<ShopOrder> {
+async function savePaid(
+  tx: StoreTx,
+  payment: Payment,
+  { fingerprint, ...cart }: ChargedCart,
+  listed: ListedSale,
+  flags: ShopOrder['attention'] = []
+): Promise<ShopOrder> {
   const { id: paymentRef, tender, paidAt } = payment;
+  const attention = [...flags, ...catalogFlags(listed.lines)];
   const settlement = {
     paymentMethod: 'card',
     paymentRef,
     tender,
     soldAt: paidAt ?? tx.now,
-    attention: catalogFlags(listed.lines),
+    attention,
   } as const;
   const order = await saveSale(tx, await loadStore(tx), { ...cart, ...listed, lines: cart.lines }, settlement);
   await claimPayment(tx, paymentRef, order.id);
@@ -55,10 +67,21 @@ async function savePaid(tx: StoreTx, payment: Payment, { fingerprint, ...cart }:
 
 /** The money has moved, so the sale stands at the amounts that were charged, whatever has changed since. */
 export async function recordCardSale(tx: StoreTx, body: SaleBody): Promise<ShopOrder> {
+  const { offline, paymentRef } = body;
+  const stored = await findPayment(tx, paymentRef ?? '');
+  // A till queues a card sale only once it was told that the card paid. Only a restore can make the server forget that.
+  const mayBeForgotten = offline && paymentRef && offline.soldAt < (tx.counters.restoredAt ?? '');
+  if (mayBeForgotten && !stored) {
+    // With no payment there is nothing to send a refund to, so it goes back by hand, as on the shop's terminal.
+    return recordReceipt(tx, body, offline, { paymentMethod: 'card', tender: 'terminal', attention: [UNCONFIRMED] });
+  }
+  const outcome = mayBeForgotten && stored?.status === 'pending' && ({ status: 'paid', paidAt: offline.soldAt } as const);
+  if (outcome && paymentRef) await changePayment(tx, paymentRef, outcome);
+
   const listed = await listSale(tx, await loadStore(tx), body);
-  const { payment, charged } = unspent(await findPayment(tx, body.paymentRef ?? ''));
+  const { payment, charged } = unspent(stored && { ...stored, ...outcome });
   if (charged.fingerprint !== fingerprintOf(body)) throw conflict('payment_mismatch', 'That card payment was made for another cart.');
-  return savePaid(tx, payment, charged, listed);
+  return savePaid(tx, payment, charged, listed, outcome ? [UNCONFIRMED] : []);
 }
 
 /** Records the sale of a paid payment that its till never finished. */

@@ -41,16 +41,27 @@ export async function saveSale(
   return order;
 }
 
-/** A sale for cash or a gift card. */
-export async function recordSale(tx: StoreTx, body: SaleBody): Promise<ShopOrder> {
-  const { offline, paymentMethod } = body;
+/** A sale that has already happened, at its receipt's amounts. */
+export async function recordReceipt(
+  tx: StoreTx,
+  body: SaleBody,
+  offline: NonNullable<SaleBody['offline']>,
+  paid: Omit<Settlement, 'soldAt'>
+): Promise<ShopOrder> {
   const store = await loadStore(tx);
-  const sale = await listSale(tx, store, body, Boolean(offline));
-  const paid = { paymentMethod, tender: paymentMethod === 'cash' ? 'cash' : null } as const;
-  if (!offline) return saveSale(tx, store, await checkedCart(tx, store, sale, body), { ...paid, soldAt: tx.now });
+  const sale = await listSale(tx, store, body, true);
   // A phone whose clock runs ahead would otherwise book the sale on a day that has not come.
   const soldAt = offline.soldAt < tx.now ? offline.soldAt : tx.now;
   const isCustomerLost = Boolean(body.customerId) && !sale.customerId;
-  const attention = [...catalogFlags(sale.lines), ...receiptFlags({ isCustomerLost, soldAt }, tx.now)];
+  const attention = [...(paid.attention ?? []), ...catalogFlags(sale.lines), ...receiptFlags({ isCustomerLost, soldAt }, tx.now)];
   return saveSale(tx, store, await receiptCart(tx, sale, body, offline), { ...paid, soldAt, attention });
+}
+
+/** A sale for cash or a gift card. */
+export async function recordSale(tx: StoreTx, body: SaleBody): Promise<ShopOrder> {
+  const { offline, paymentMethod } = body;
+  const paid = { paymentMethod, tender: paymentMethod === 'cash' ? 'cash' : null } as const;
+  if (offline) return recordReceipt(tx, body, offline, paid);
+  const store = await loadStore(tx);
+  return saveSale(tx, store, await checkedCart(tx, store, await listSale(tx, store, body), body), { ...paid, soldAt: tx.now });
 }
