@@ -111,3 +111,22 @@ test('deleting the account waits for open orders, and names the gift value owed'
   await expect(page.getByText('Your sign-in has ended')).toBeHidden();
   expect((await shop.seller.send('GET', '/account')).status).toBe(401);
 });
+
+test('the second half of a double tap on Delete account does not reach Delete for good', async ({ page, shop, open }) => {
+  await page.clock.install();
+  await open('settings');
+  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
+  // With the page's timers held, the moment after the first tap lasts as long as the test needs.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await openRow(page, 'Delete account');
+  const { x, y, width, height } = await inDialog(page, 'Delete for good').boundingBox();
+  const reachesButton = () =>
+    page.evaluate(([left, top]) => !!document.elementFromPoint(left, top).closest('button'), [x + width / 2, y + height / 2]);
+  expect(await reachesButton()).toBe(false);
+
+  await page.clock.resume();
+  await expect.poll(reachesButton).toBe(true);
+  await inDialog(page, 'Delete for good').click();
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  expect((await shop.seller.send('GET', '/account')).status).toBe(401);
+});

@@ -7,6 +7,7 @@ import { Button, type ButtonKind } from './Button';
 import { Copy } from './Copy';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
+import { OpeningShield } from './TapShield';
 
 interface Props {
   visible: boolean;
@@ -32,10 +33,12 @@ export function ConfirmDialog({ visible, title, message, kind = 'danger', onCanc
         </Copy>
         {!!message && <Copy color="muted">{message}</Copy>}
         {children}
-        <Stack row wrap style={styles.buttons}>
-          <Button kind="secondary" label={rest.cancelLabel ?? t('common.cancel')} onPress={onCancel} style={styles.button} />
-          <Button kind={kind} label={rest.confirmLabel} progress={rest.progress} onPress={rest.onConfirm} style={styles.button} />
-        </Stack>
+        <OpeningShield>
+          <Stack row wrap style={styles.buttons}>
+            <Button kind="secondary" label={rest.cancelLabel ?? t('common.cancel')} onPress={onCancel} style={styles.button} />
+            <Button kind={kind} label={rest.confirmLabel} progress={rest.progress} onPress={rest.onConfirm} style={styles.button} />
+          </Stack>
+        </OpeningShield>
       </ScrollView>
     </Overlay>
   );

@@ -11,6 +11,7 @@ import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
+import { OpeningShield } from './TapShield';
 
 const BACK = ['GO_BACK', 'POP', 'RESET'];
 
@@ -57,7 +58,11 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
         <IconButton icon="close" color="muted" label={t('common.close')} onPress={close} />
       </Stack>
       {scroll ? <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll> : <View style={styles.tall}>{children}</View>}
-      {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
+      {!!footer && (
+        <OpeningShield>
+          <Stack style={styles.footer}>{footer}</Stack>
+        </OpeningShield>
+      )}
       {question}
     </Overlay>
   );

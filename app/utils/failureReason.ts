@@ -11,5 +11,8 @@ export function failureReason(error: unknown): string {
   if (error instanceof InDoubt) return t('common.inDoubt');
   if (error instanceof Unreachable) return t('common.unreachable');
   if (!(error instanceof Refusal) || error.code === 'server_error') return t('common.wentWrong');
-  return isTranslated(error.code) ? t(`refusals.${error.code}`) : error.message;
+  if (isTranslated(error.code)) return t(`refusals.${error.code}`);
+  // The message about a field starts with its name in the API, which means nothing to a seller.
+  const [problem, ...others] = Object.values(error.details.fields ?? {});
+  return problem && others.length === 0 ? problem : error.message;
 }

@@ -77,7 +77,7 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
   }
   const { name, title, body, buttons } = currentStep();
   const footer = (
-    <TapShield up={useTapPause(name, { atFirst: true })}>
+    <TapShield up={useTapPause(name)}>
       <Stack>{buttons}</Stack>
     </TapShield>
   );
