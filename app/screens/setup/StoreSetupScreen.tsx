@@ -25,6 +25,7 @@ export default function StoreSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { form, step, locator, progress, back, next, skip } = useStoreSetup();
   const { data: account, retry } = useRead('GET /account');
+  const paused = useTapPause(step);
   const name = SETUP_STEPS[step] ?? 'profile';
 
   useUnloadWarning(form.formState.isDirty);
@@ -47,7 +48,7 @@ export default function StoreSetupScreen(): ReactElement {
   }
 
   const footer = (
-    <TapShield up={useTapPause(step)}>
+    <TapShield up={paused}>
       <Stack row>
         {step > 0 && <Button kind="secondary" label={t('common.back')} disabled={progress.busy} onPress={back} />}
         <Button grow label={t(name === 'item' ? 'setup.finish' : 'common.next')} progress={progress} onPress={next} />
