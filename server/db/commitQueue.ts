@@ -12,7 +12,7 @@ interface Write {
 }
 
 type Answer = () => void;
-type RunStatement = (statement: string) => unknown;
+type RunStatement = (statement: string) => Promise<unknown>;
 
 /** Opens a transaction, and commits it unless `work` throws. */
 export type Transact = <T>(work: (db: Db, run: RunStatement) => Promise<T>) => Promise<T>;
@@ -25,17 +25,16 @@ async function attempt(db: Db, { work, resolve }: Write): Promise<Answer> {
 
 async function attemptInSavepoint(db: Db, run: RunStatement, write: Write): Promise<Answer> {
   await run('savepoint write');
-  const answer = await attempt(db, write).catch(async (error: unknown) => {
-    try {
-      await run('rollback to write');
-    } catch {
-      // A full disk or a lost connection undoes the whole transaction, and with it the earlier writes.
-      throw error;
-    }
+  try {
+    const answer = await attempt(db, write);
+    await run('release write');
+    return answer;
+  } catch (error) {
+    // A full disk or a lost connection undoes the whole transaction, and with it the earlier writes.
+    await run('rollback to write').catch(() => Promise.reject(error));
+    await run('release write');
     return () => write.reject(error);
-  });
-  await run('release write');
-  return answer;
+  }
 }
 
 /** Runs writes one after another. Those that wait together share one commit, and so its wait for the disk. */

@@ -48,6 +48,8 @@ function rebuildFile(sqlite: Sqlite.Database): void {
 
 export function openSqlite(file: string): Database {
   const sqlite = new Sqlite(file);
+  // For a new file. An order fills little more than half of the usual page, and the rest would stay empty.
+  sqlite.pragma('page_size = 2048');
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('fullfsync = ON');
@@ -65,7 +67,7 @@ export function openSqlite(file: string): Database {
       if (!sqlite.memory && !existsSync(file)) throw new Sqlite.SqliteError('the database file is gone', 'SQLITE_CANTOPEN');
       run('begin immediate');
       try {
-        const result = await work(connection, run);
+        const result = await work(connection, async statement => run(statement));
         run('commit');
         return result;
       } finally {

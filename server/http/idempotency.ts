@@ -9,7 +9,7 @@ const KEY_LIFE = 2 * DAY;
 /** The status of a request that is written in parts and has not ended. Its body is how far it has come. */
 const UNFINISHED = 0;
 
-export interface Answer {
+interface Answer {
   status: number;
   body: string;
 }

@@ -27,6 +27,6 @@ export function serveOpenApi(app: FastifyInstance): void {
   let document: Promise<string> | undefined;
   app.addHook('onRoute', route => void (route.method !== 'HEAD' && routes.push(route)));
   app.get('/openapi.json', { config: { access: 'open' }, schema: { summary: 'This document', security: [] } }, async (_request, reply) =>
-    sendJson(reply, await (document ??= describe(routes)))
+    sendJson(reply, [await (document ??= describe(routes))])
   );
 }

@@ -9,8 +9,13 @@ import { withinRates } from './limits/routeRates';
 import { writeStore, writeStoreInParts, type StoreTx } from '../store/storeWriter';
 import type { Api, OwnerCall, Records, RouteOptions } from './api';
 import { validationRefusal } from './errors';
-import { earlierAnswer, keyOf, saveAnswer, saveProgress, takeProgress, type Answer } from './idempotency';
-import { sendJson, toJson } from './serialized';
+import { earlierAnswer, keyOf, saveAnswer, saveProgress, takeProgress } from './idempotency';
+import { sendJson, toJson, type Json } from './serialized';
+
+interface Outcome {
+  status: number;
+  body: Json;
+}
 
 interface Served extends RouteOptions<Route> {
   route: Route;
@@ -39,7 +44,7 @@ function dropNulls(value: unknown, kept: readonly string[] = [], levels = 3): vo
   }
 }
 
-async function answer(backend: Backend, request: FastifyRequest, { route, handler, findEarlier, records }: Served): Promise<Answer> {
+async function answer(backend: Backend, request: FastifyRequest, { route, handler, findEarlier, records }: Served): Promise<Outcome> {
   const endpoint: Endpoint = ENDPOINTS[route];
   const { database } = backend;
   const account = request.caller;
@@ -84,7 +89,7 @@ async function answer(backend: Backend, request: FastifyRequest, { route, handle
     answerWith: other => void (status = other),
   } as OwnerCall<Route>;
 
-  async function repeated(): Promise<Answer | undefined> {
+  async function repeated(): Promise<Outcome | undefined> {
     // The key is read last, so that a twin that commits between the two reads still gives its own answer.
     const made = await findEarlier?.(call);
     const byKey = keyed && (await earlierAnswer(database.db, keyed));
@@ -133,7 +138,7 @@ export function createApi(app: FastifyInstance, backend: Backend, records: Recor
         handler: async (request, reply) => {
           const { status, body } = await answer(backend, request, served);
           reply.code(status).header('cache-control', 'no-store');
-          return body === '' ? reply.send() : sendJson(reply, body);
+          return body.length === 0 ? reply.send() : sendJson(reply, body);
         },
       });
     },

@@ -1,6 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { rawGet } from '../testing/rawRequest';
 import { useTestServer } from '../testing/server';
+import { openShop } from '../testing/shop';
 
 const server = useTestServer({ rateLimit: true, testPayments: false, trustProxy: ['loopback'] });
 const REMOTE = { 'x-forwarded-for': '192.0.2.1' };
@@ -15,4 +16,17 @@ test('a large reply is compressed only for a remote client that asks', async () 
     get({ ...REMOTE, 'accept-encoding': 'gzip' }, '/health'),
   ];
   expect([plain, ...(await Promise.all(others))].map(reply => reply.headers['content-encoding'])).toEqual(Array(4).fill(undefined));
+});
+
+test('a reply of over a megabyte arrives whole, plain and compressed', async () => {
+  const shop = await openShop(server);
+  const lines = Array(500).fill({ productId: (await shop.addProduct()).id, qty: 1 });
+  const order = { lines, fulfilment: 'pickup', paymentMethod: 'cash', customer: { name: 'Zoë 🍞' } };
+  await Promise.all(Array.from({ length: 12 }, () => shop.seller.post(`${shop.path}/orders`, order)));
+
+  const path = `${shop.path}/orders`;
+  const plain = await shop.seller.get(path);
+  expect(plain.items.map(({ customer, lines }) => [customer.name, lines.length])).toEqual(Array(12).fill(['Zoë 🍞', 500]));
+  const zipped = await rawGet(server.url + path, { ...REMOTE, 'accept-encoding': 'gzip', authorization: `Bearer ${shop.seller.token}` });
+  expect(JSON.parse(gunzipSync(zipped.body).toString())).toEqual(plain);
 });

@@ -2,6 +2,7 @@
 // and stops once its page is full, so a common word costs one block and a rare one a seek in each.
 import { sql, type Expression } from 'kysely';
 import { INSIDE, looksInside, UNSPACED, type SearchTerm } from '@storefront/core/rules/text/search';
+import { preparedInsert } from '../../db/prepared';
 import type { StoreScope } from '../../store/storeWriter';
 import { productWordsHolding } from '../products/queries';
 
@@ -36,6 +37,8 @@ interface TextChange {
   is: string;
 }
 
+const insertWords = preparedInsert('orderWords');
+
 /** Writes only the words that come or go. */
 export async function indexWords({ db, storeId }: StoreScope, changes: TextChange[]): Promise<void> {
   const added = [];
@@ -54,7 +57,7 @@ export async function indexWords({ db, storeId }: StoreScope, changes: TextChang
         .execute();
     }
   }
-  while (added.length > 0) await db.insertInto('orderWords').values(added.splice(0, WORDS_PER_STATEMENT)).execute();
+  while (added.length > 0) await insertWords(db, added.splice(0, WORDS_PER_STATEMENT));
 }
 
 /** Every match holds the term's joined form or its longest part: at the start of a word, or inside a word of a product's name. */

@@ -15,6 +15,9 @@ import { recordSale } from './recordSale';
 import { readTillCopy } from './tillCopy';
 import { findSale } from '../orders/queries';
 
+/** On SQLite, another store's write waits behind those that are queued. */
+const SALES_AT_ONCE = 20;
+
 const saleId = z.object({ offlineId: recordId });
 
 function requireOwnStore({ storeId, body }: { storeId: string; body: { storeId: string } }): void {
@@ -25,15 +28,17 @@ const record = (tx: StoreTx, sale: SaleBody): Promise<ShopOrder> => (sale.paymen
 
 /** Each sale is a write of its own, so a refusal undoes no other. Queued together, they keep their order and share commits. */
 async function recordEach(backend: Backend, storeId: string, sales: SaleBody[]): Promise<ReplyOf<'POST /pos/orders/batch'>> {
-  const refused: ReplyOf<'POST /pos/orders/batch'>['refused'] = [];
-  const orders = sales.map(sale =>
+  const outcome: ReplyOf<'POST /pos/orders/batch'> = { recorded: [], refused: [] };
+  const attempt = (sale: SaleBody): Promise<ShopOrder | never[]> =>
     writeStore(backend, storeId, async tx => (await findSale(tx, sale.offlineId)) ?? record(tx, sale)).catch((error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
-      refused.push({ offlineId: sale.offlineId, refusal: error.body });
+      outcome.refused.push({ offlineId: sale.offlineId, refusal: error.body });
       return [];
-    })
-  );
-  return { recorded: (await Promise.all(orders)).flat(), refused };
+    });
+  for (let first = 0; first < sales.length; first += SALES_AT_ONCE) {
+    outcome.recorded.push(...(await Promise.all(sales.slice(first, first + SALES_AT_ONCE).map(attempt))).flat());
+  }
+  return outcome;
 }
 
 export function posRoutes(api: Api): void {
