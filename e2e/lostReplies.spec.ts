@@ -1,6 +1,6 @@
 import { button, field } from './controls';
 import { expect, test } from './fixtures';
-import { cutOffAfter, holdEvents, orderPages } from './orderPages';
+import { cutOffAfter, holdEvents, orderPages, walk } from './orderPages';
 
 test('an Accept whose reply is lost is shown as accepted, at once or when the connection is back', async ({ page, shop, open }) => {
   const { card, step, toast } = orderPages(page);
@@ -42,4 +42,18 @@ test('a new product saved again with changed fields is one product, with the cha
   await button(page, 'Save').click();
   await expect(field(page, 'Name')).toBeHidden();
   expect((await shop.seller.get(`${shop.path}/products`)).items).toMatchObject([{ name: 'Rye loaf', price: 400, stock: 5 }]);
+});
+
+test('a settlement whose reply is lost is reported after a reload', async ({ page, shop, open }) => {
+  const order = await walk(shop, shop.place([[await shop.addProduct(), 3]]), 'accept', 'ready', 'fulfil');
+  await open(`customers/${order.customerId}`);
+  const { mend } = await cutOffAfter(page, '**/settle');
+  await button(page, 'Settle').click();
+  await button(page, 'Record $30.00').click();
+  await expect(orderPages(page).toast).toContainText('No answer');
+  page.on('dialog', dialog => dialog.accept());
+  await page.goto('about:blank');
+  await mend();
+  await page.goto(`${shop.seller.url}/app/`);
+  await expect(orderPages(page).toast).toContainText('when the app closed did go through');
 });

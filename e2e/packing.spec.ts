@@ -72,7 +72,8 @@ test('the slips of a selection each start a page, and a long one names its order
   const loaf = await shop.addProduct({ stock: 100 });
   const short = await walk(shop, shop.place([[loaf, 1]], { note: 'NUT ALLERGY' }), 'accept', 'ready');
   const unticked = await walk(shop, shop.place([[loaf, 1]]), 'accept');
-  await walk(shop, shop.place(Array.from({ length: 30 }, () => [loaf, 1])), 'accept');
+  const kinds = await Promise.all(Array.from({ length: 30 }, () => shop.addProduct()));
+  await walk(shop, shop.place(kinds.map(kind => [kind, 1])), 'accept');
   await walk(shop, shop.place([[loaf, 7]], { fulfilment: 'delivery', deliveryAddress: '9 Elm Street' }), 'accept');
   const printedPages = await catchPrinting(page);
   await open('orders?tab=in_progress');

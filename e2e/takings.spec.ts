@@ -32,11 +32,12 @@ test('Takings follows the day, opens what is behind a figure, and exports chosen
   await expect(page.getByRole('img', { name: /^Sales by hour, / })).toBeVisible();
 
   await button(received, /^Cash/).click();
-  await button(page, /^Card ending/).click();
+  await expect(page.getByText('$55.00', { exact: true }).filter({ visible: true })).toBeVisible();
+  await button(page, /^Gift card ending/).click();
   await page.getByRole('radio', { name: 'Card' }).click();
   await expect(page.getByRole('radio', { name: 'Card' })).toBeChecked();
   await button(page, 'Close').click();
-  await expect(button(page, /^Card ending/)).toBeHidden();
+  await expect(button(page, /^Gift card ending/)).toBeHidden();
   await button(page, new RegExp(`^Order #${paid.number}`)).click();
   await expect(orderPages(page).detail).toContainText('Zoë');
   await page.goBack();

@@ -1,13 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { t } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 import { loadAlertMemory, type AlertMemory } from '../repositories/alertMemory';
 import { wipeDeviceStorage } from '../repositories/deviceStorage';
 import { signedApi, type Api } from './api/api';
 import { watchConnection } from './api/connection';
 import { crashReports, type CrashReports } from './device/crashReports';
-import { log } from './log';
-import { showToast } from './toasts';
 import { longPollPush } from './push/longPollPush';
 import type { PushService } from './push/pushService';
 import { newReadCache, restoreReads, watchWrites } from './api/reads';
@@ -27,11 +24,6 @@ export interface AppServices {
   writes: Writes;
 }
 
-function tellOfEarlierWrite(news: object | null): void {
-  const title = t(news ? 'common.savedBeforeRestart' : 'common.notSavedBeforeRestart');
-  showToast({ tone: news ? 'success' : 'danger', title });
-}
-
 /** Builds every service, once, from what the device has saved. It needs no connection. */
 export async function startServices(): Promise<AppServices> {
   const server = await loadServerAddress();
@@ -44,8 +36,6 @@ export async function startServices(): Promise<AppServices> {
   };
   const [session, alertMemory] = await Promise.all([loadSession(send, wipe), loadAlertMemory(), restoreReads(cache)]);
   const api = signedApi(send, session);
-  const writes = newWrites(api);
-  writes.resume({ onLateNews: tellOfEarlierWrite }).catch(error => log.warn('Unanswered writes were not read', error));
 
   return {
     alertMemory,
@@ -55,6 +45,6 @@ export async function startServices(): Promise<AppServices> {
     push: longPollPush(api, watchWrites(cache)),
     server,
     session,
-    writes,
+    writes: newWrites(api),
   };
 }

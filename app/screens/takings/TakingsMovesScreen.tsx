@@ -1,11 +1,11 @@
-import type { BookedMove } from '@storefront/core/contract/takings';
+import type { BookedMove, Takings } from '@storefront/core/contract/takings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useRead } from '../../hooks/data/useRead';
@@ -17,6 +17,21 @@ import { daysName } from './periods';
 function SoldCard({ giftCardId, onClose }: { giftCardId: string; onClose: () => void }): ReactElement | null {
   const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params: { giftCardId } }).data;
   return card ? <GiftCardSheet listed={card} onClose={onClose} /> : null;
+}
+
+type Figure = StackProps<'TakingsMoves'>['route']['params'];
+
+function amountOf(takings: Takings, { kind, tender }: Figure): number | undefined {
+  if (kind === 'received' || kind === 'returned') return tender && takings[kind][tender];
+  return kind && (kind === 'sale' ? takings.sales : takings.giftCardsSold);
+}
+
+/** The days, and what the rows add up to. */
+function Sum(figure: Figure): ReactElement {
+  const formats = useFormats();
+  const takings = useRead('GET /stores/:id/takings', { query: { from: figure.from, to: figure.to } }).data;
+  const amount = takings && amountOf(takings, figure);
+  return <ValueRow strong label={daysName(figure, formats)} value={amount === undefined ? '' : formats.money(amount)} />;
 }
 
 /** The orders and gift cards behind one figure of the takings. */
@@ -33,7 +48,7 @@ export default function TakingsMovesScreen({ navigation, route: { params } }: St
   const rowOf = ({ at, amount, orderId, orderNumber, giftCardId, giftCardEnding, customerName }: BookedMove): ReactElement => (
     <Card rows>
       <ListRow
-        title={orderNumber ? t('orders.title', { number: orderNumber }) : t('giftCards.ending', { ending: giftCardEnding ?? '' })}
+        title={orderNumber ? t('orders.title', { number: orderNumber }) : t('receipts.giftCard', { ending: giftCardEnding ?? '' })}
         subtitle={[formats.dateTime(at), customerName].filter(Boolean).join(' · ')}
         trailing={formats.money(amount)}
         onPress={() => (orderId ? navigation.navigate('OrderDetail', { orderId }) : setOpenCardId(giftCardId))}
@@ -45,7 +60,7 @@ export default function TakingsMovesScreen({ navigation, route: { params } }: St
     <Screen scroll={false}>
       <PagedList
         list={list}
-        header={list.data && <Copy color="muted">{daysName(params, formats)}</Copy>}
+        header={list.data && <Sum {...params} />}
         renderRow={rowOf}
         empty={{
           icon: 'payments',

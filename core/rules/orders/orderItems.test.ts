@@ -1,5 +1,7 @@
+import type { ShopOrder } from '../../contract/orderRecord';
 import { openLines } from './newOrder';
 import { itemsOf, linesToRemove, unitsLeft } from './orderItems';
+import { packingOf } from './preparing';
 
 const draft = (productId: string | null, name: string, qty: number, unitPrice: number) => ({
   productId,
@@ -38,4 +40,10 @@ test('an item keeps to one price, and gives up its newest units first', () => {
     { lineId: 'line-2', qty: 1, restock: false },
     { lineId: 'line-0', qty: 1, restock: true },
   ]);
+});
+
+test('an item is packed once all its lines are, and a charge needs no tick', () => {
+  const packing = (...packedLineIds: string[]) => packingOf({ lines, packedLineIds } as ShopOrder);
+  expect(packing('line-0', 'line-1')).toEqual({ packed: 1, all: 3 });
+  expect(packing('line-0', 'line-1', 'line-2', 'line-3')).toEqual({ packed: 3, all: 3 });
 });

@@ -29,8 +29,8 @@ export function packLines(order: ShopOrder, { lineIds, packed }: { lineIds: stri
 export const packedQty = ({ parts }: OrderItem, { packedLineIds }: ShopOrder): number =>
   sumOf(parts, line => (packedLineIds.includes(line.id) ? remainingQty(line) : 0));
 
-/** How many of the items that are left have been ticked. */
+/** How many of the products that are left have been ticked. A charge is on no pick list, so it holds nothing up. */
 export function packingOf(order: ShopOrder): { packed: number; all: number } {
-  const left = itemsOf(order).filter(item => remainingQty(item) > 0);
+  const left = itemsOf(order).filter(item => item.productId !== null && remainingQty(item) > 0);
   return { packed: left.filter(item => packedQty(item, order) === remainingQty(item)).length, all: left.length };
 }
