@@ -55,7 +55,7 @@ export const savedReads = (): ReturnType<typeof createAsyncStoragePersister> =>
   createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'saved-reads',
-    throttleTime: 1000,
+    throttleTime: 0,
     serialize: serializeWithinCap,
     deserialize: readSaved,
   });

@@ -98,7 +98,7 @@ export interface Tables {
     position: number | null;
     tab: OrderTab | null;
     fulfilment: ShopOrder['fulfilment'];
-    /** The `SORT_KEYS` of an order that has reached the seller. */
+    /** From `sortKeyOf`, once the order has reached the seller. */
     dueKey: string | null;
     /** `dueKey`, while the order can run late. */
     lateKey: string | null;

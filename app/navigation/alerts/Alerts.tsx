@@ -51,7 +51,8 @@ function useCalling(): void {
   }, [unseen, t]);
 }
 
-function useTabTitle(): void {
+/** A component of its own, so that each change of the figures redraws nothing else. */
+function TabTitle(): null {
   const root = useNavigationRoot();
   const { name } = useShop();
   const waiting = useRead('GET /stores/:id/summary').data?.newOrders;
@@ -61,6 +62,7 @@ function useTabTitle(): void {
     retitle(root.getCurrentOptions());
     return root.addListener('options', event => retitle(event.data.options));
   }, [root, name, waiting]);
+  return null;
 }
 
 function ScreenKeptOn(): null {
@@ -72,7 +74,6 @@ function ScreenKeptOn(): null {
 export function Alerts(): ReactElement {
   useMarkingSeen();
   useCalling();
-  useTabTitle();
   const keepsScreenOn = useStore(useServices().alertMemory, memory => memory.keepsScreenOn);
   const isAtCounter = useFrontRoute(({ name }) => name === 'Orders' || name === 'Pos');
   // A browser lets go of the screen whenever its tab is hidden, so it is asked for again on each return.
@@ -81,6 +82,7 @@ export function Alerts(): ReactElement {
   const isCovered = useOpenWindows(count => count > 0);
   return (
     <>
+      <TabTitle />
       {keepsScreenOn && isAtCounter && isInFront && <ScreenKeptOn />}
       {!isCovered && <AlertBanner />}
     </>

@@ -1,6 +1,7 @@
 import type { Route } from '@storefront/core/contract/endpoints';
-import { hashKey, notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { hashKey, notifyManager, QueryClient, type DehydrateOptions, type QueryKey } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import debounce from 'lodash.debounce';
 import { savedReads } from '../../repositories/savedReads';
 import type { LooseRequest } from './api';
 import { log } from '../log';
@@ -12,6 +13,7 @@ export type RoutePart = `/${string}`;
 
 /** Raise it when a reply's shape changes, so that a new release drops what an older one saved. */
 const SAVED_SHAPE = '1';
+const SAVE_DELAY_MS = 500;
 const DRAWING_MS = 100;
 
 /** Every cache key is `[route, params, query]`, and a paged list adds 'pages'. `[route]` alone matches all reads of a route. */
@@ -42,14 +44,15 @@ export function newReadCache(): QueryClient {
 
 /** Fills the cache from the device, and from then on saves it there. Reads with `meta.transient` are not saved. */
 export async function restoreReads(queryClient: QueryClient): Promise<void> {
-  const [, restored] = persistQueryClient({
-    queryClient,
-    persister: savedReads(),
-    maxAge: Infinity,
-    buster: SAVED_SHAPE,
-    dehydrateOptions: { shouldDehydrateQuery: query => query.state.data !== undefined && !query.meta?.transient },
-  });
-  await restored.catch(error => log.warn('The saved data could not be read', error));
+  const saved = { queryClient, persister: savedReads(), buster: SAVED_SHAPE };
+  await persistQueryClientRestore({ ...saved, maxAge: Infinity }).catch(error => log.warn('The saved data could not be read', error));
+
+  const dehydrateOptions: DehydrateOptions = { shouldDehydrateQuery: query => query.state.data !== undefined && !query.meta?.transient };
+  const save = (): void =>
+    void persistQueryClientSave({ ...saved, dehydrateOptions }).catch(error => log.warn('The data could not be saved', error));
+  // The library's own subscription saves everything at once, in the middle of the tap that began a write or a read.
+  const saveSoon = debounce(save, SAVE_DELAY_MS, { maxWait: 2 * SAVE_DELAY_MS });
+  queryClient.getQueryCache().subscribe(({ type }) => (type === 'updated' || type === 'removed') && saveSoon());
 }
 
 /** Returns a test for whether a write is under way, or its reply may still be being drawn. */

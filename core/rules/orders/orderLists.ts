@@ -8,18 +8,19 @@ import { isLate, workDayOf, type StoreClock } from './orderTimes';
 export type OrderView = Partial<Omit<QueryOf<'GET /stores/:id/orders'>, 'cursor' | 'limit'>>;
 
 export interface ListOrder {
-  by: keyof typeof SORT_KEYS;
+  by: keyof typeof SORT_TIMES;
   direction: 'asc' | 'desc';
 }
 
-const placeInQueue = ({ position }: ShopOrder): string => String(position).padStart(10, '0');
-
-/** Each is unique in a store, so that a page can end between two equal times. */
-export const SORT_KEYS = {
-  arrival: placeInQueue,
-  due: (order: ShopOrder): string => order.dueAt + placeInQueue(order),
-  finish: (order: ShopOrder): string => order.fulfilledAt + placeInQueue(order),
+const SORT_TIMES = {
+  arrival: (): string => '',
+  due: (order: ShopOrder): string => order.dueAt,
+  finish: (order: ShopOrder): string => String(order.fulfilledAt),
 };
+
+/** Unique in a store, so that a page can end between two equal times. */
+export const sortKeyOf = (order: ShopOrder, by: ListOrder['by']): string =>
+  SORT_TIMES[by](order) + String(order.position).padStart(10, '0');
 
 /** Work that waits is listed oldest first, and everything else newest first. */
 export function listOrderOf({ tab, sort, late, q }: OrderView): ListOrder {
@@ -28,10 +29,14 @@ export function listOrderOf({ tab, sort, late, q }: OrderView): ListOrder {
   return { by: tab === 'done' && !q ? 'finish' : 'arrival', direction: 'desc' };
 }
 
+/** The order of `sortKeyOf`, without building a key for each row at each tap. */
 export function inListOrder(orders: Iterable<ShopOrder>, { by, direction }: ListOrder): ShopOrder[] {
-  const keyed = Array.from(orders, order => ({ order, key: SORT_KEYS[by](order) }));
+  const timeOf = SORT_TIMES[by];
   const sign = direction === 'asc' ? 1 : -1;
-  return keyed.sort((a, b) => (a.key < b.key ? -sign : sign)).map(({ order }) => order);
+  return [...orders].sort((a, b) => {
+    if (timeOf(a) === timeOf(b)) return sign * (Number(a.position) - Number(b.position));
+    return timeOf(a) < timeOf(b) ? -sign : sign;
+  });
 }
 
 /** Whether an order passes every filter of a view but its search. */

@@ -2,7 +2,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { filingOf, owedOn } from '@storefront/core/rules/orders/orderFacts';
 import { ORDER_FORMAT } from '@storefront/core/rules/orders/orderFormat';
-import { SORT_KEYS } from '@storefront/core/rules/orders/orderLists';
+import { sortKeyOf } from '@storefront/core/rules/orders/orderLists';
 import { awaitsPickup, canRunLate } from '@storefront/core/rules/orders/orderTimes';
 import type { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Counters } from '../../store/counters';
@@ -14,12 +14,12 @@ export function columnsOf(order: ShopOrder): OrderColumns {
   const { id, storeId, number, position, status, fulfilment, customerId, buyerId, offlineId } = order;
   const { tab, attention, unpaid } = filingOf(order);
   const filed = { tab, flagged: Number(attention), unpaid: Number(unpaid), owed: owedOn(order) };
-  const dueKey = tab && SORT_KEYS.due(order);
+  const dueKey = tab && sortKeyOf(order, 'due');
   const sorted = {
     position,
     dueKey,
     lateKey: canRunLate(order) ? dueKey : null,
-    finishKey: tab === 'done' ? SORT_KEYS.finish(order) : null,
+    finishKey: tab === 'done' ? sortKeyOf(order, 'finish') : null,
   };
   const openRefunds = order.refunds.filter(refund => refund.status !== 'done').length;
   return {

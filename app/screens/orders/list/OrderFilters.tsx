@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import type { StoreSummary } from '@storefront/core/contract/stores';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
@@ -23,11 +25,22 @@ interface Props {
   onSelect?: () => void;
 }
 
-export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Props): ReactElement {
+interface Counts {
+  tally?: ReplyOf<'GET /stores/:id/orders'>;
+  summary?: StoreSummary;
+}
+
+const CountedFilters = memo(function CountedFilters({
+  place,
+  onShow,
+  search,
+  onSearch,
+  onSelect,
+  tally,
+  summary,
+}: Props & Counts): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tally = useRead('GET /stores/:id/orders', { query: COUNTS_QUERY }).data;
-  const summary = useSummary().data;
   const { filter, stage } = place;
   const tab = filter || search ? null : place.tab;
   const show = (next: Partial<OrderPlace>): void => onShow({ tab: place.tab, filter: undefined, stage: undefined, ...next });
@@ -100,6 +113,13 @@ export function OrderFilters({ place, onShow, search, onSearch, onSelect }: Prop
       </Toolbar>
     </View>
   );
+});
+
+/** New counts are drawn after the rows that a tap has changed. For that, the props must keep their identity until they change. */
+export function OrderFilters(props: Props): ReactElement {
+  const tally = useDeferredValue(useRead('GET /stores/:id/orders', { query: COUNTS_QUERY }).data);
+  const summary = useDeferredValue(useSummary().data);
+  return <CountedFilters {...props} tally={tally} summary={summary} />;
 }
 
 const styles = StyleSheet.create({

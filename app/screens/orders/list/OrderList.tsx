@@ -57,7 +57,8 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
   const action = (shownTab && BATCH_ACTIONS[shownTab]) ?? undefined;
   const ticked = action && selection.ticked;
   const today = storeDay(clock.now, clock.zone);
-  const view = useMemo(() => viewAt({ tab, filter, stage }, search, today), [tab, filter, stage, search, today]);
+  const shown = useMemo(() => ({ tab, filter, stage }), [tab, filter, stage]);
+  const view = useMemo(() => viewAt(shown, search, today), [shown, search, today]);
   const list = useOrderList(view, clock, ticked ? LIMITS.bulkOrders : undefined);
   const paused = useTapPause(list.shifts);
 
@@ -87,11 +88,11 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
       scroll={false}
       top={
         <OrderFilters
-          place={{ tab, filter, stage }}
+          place={shown}
           onShow={onShow}
           search={search}
           onSearch={setSearch}
-          onSelect={action && first ? () => (ticked ? stop() : selection.replace([])) : undefined}
+          onSelect={action && first ? selection.startOrStop : undefined}
         />
       }
       footer={ticked && <BatchBar action={action} list={list} selection={selection} onHeldBack={setResult} />}

@@ -47,7 +47,7 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
         <PauseBanner />
         <OrderList
           {...placeIn(params)}
-          onShow={place => navigation.setParams(place)}
+          onShow={navigation.setParams}
           openId={twoPane ? openId : undefined}
           onOpen={twoPane ? openBeside : showAbove}
           onFirst={twoPane ? showBeside : undefined}

@@ -15,6 +15,7 @@ export interface Selection {
   /** Unticks each order that has left the list, or that someone has moved on. */
   follow: (rows: readonly ShopOrder[]) => void;
   stop: () => void;
+  startOrStop: () => void;
 }
 
 const byId = (orders: readonly ShopOrder[]): Ticked => new Map(orders.map(order => [order.id, order]));
@@ -42,5 +43,6 @@ export function useSelection(): Selection {
     replace: orders => setTicked(byId(orders)),
     follow: useCallback(rows => setTicked(last => last && stillThere(last, rows)), []),
     stop: useCallback(() => setTicked(null), []),
+    startOrStop: useCallback(() => setTicked(last => (last ? null : new Map())), []),
   };
 }
