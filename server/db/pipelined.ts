@@ -6,11 +6,14 @@ import { nameOfStatement } from './prepared';
 const NO_ROWS = { rows: [] };
 
 /** A prepared statement gives its caller rows and nothing else, so one that has none need not be waited for. */
-const hasNoRows = (text: string): boolean => /^(insert|update|select pg_notify)/.test(text) && !text.includes(' returning ');
+const hasNoRows = (text: string): boolean => /^(insert|update|with|select pg_notify)/.test(text) && !text.includes(' returning ');
 
 function sendingAhead(client: pg.PoolClient): PostgresPoolClient {
   const sentAhead: Promise<unknown>[] = [];
   async function query(text: string, values: unknown[]): Promise<unknown> {
+    // All that is sent before the next wait leaves in one packet.
+    client.connection.stream.cork();
+    process.nextTick(() => client.connection.stream.uncork());
     const name = nameOfStatement(text);
     const reply = client.query({ name, text, values });
     if (name ? hasNoRows(text) : text.startsWith('savepoint ')) {

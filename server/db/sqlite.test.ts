@@ -1,9 +1,13 @@
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { sql } from 'kysely';
 import { useScratchPaths } from '../testing/cluster';
 import { problemsIn, useTestServer } from '../testing/server';
 import { openShop } from '../testing/shop';
+import { dataFileIn } from './open';
+import { openSqlite } from './sqlite';
 
-const server = useTestServer({ dataDir: useScratchPaths()(), databaseUrl: undefined });
+const scratchPath = useScratchPaths();
+const server = useTestServer({ dataDir: scratchPath(), databaseUrl: undefined });
 
 test('a full disk gives 503, keeps every acknowledged order and none other, and passes once there is room', async () => {
   const { database } = server.backend;
@@ -30,4 +34,19 @@ test('a full disk gives 503, keeps every acknowledged order and none other, and 
   await Promise.all(Array.from({ length: 61 }, place));
   expect(await listed()).toHaveLength(61);
   expect(await problemsIn(database)).toEqual([]);
+});
+
+test('a large file is cleared of deleted rows at once, and rebuilt at the next start', async () => {
+  const file = dataFileIn(mkdirSync(scratchPath(), { recursive: true }));
+  const running = openSqlite(file);
+  await running.write(db => sql`create table notes as select 'Alder Lane' as address, zeroblob(9000000) as photo`.execute(db));
+  await running.write(db => sql`delete from notes`.execute(db));
+  await running.scrub({ rebuild: true });
+  expect([statSync(file).size > 9_000_000, readFileSync(file).includes('Alder Lane')]).toEqual([true, false]);
+  await running.close();
+
+  const restarted = openSqlite(file);
+  await restarted.finishScrub();
+  expect(statSync(file).size).toBeLessThan(100_000);
+  await restarted.close();
 });

@@ -4,8 +4,9 @@ import type { OrderEffect } from './ledgers';
 
 export const followHeldStock: OrderEffect = async (tx, before, after) => {
   const [was, is] = [unitsOnHold(before), unitsOnHold(after)];
-  for (const productId of new Set([...was.keys(), ...is.keys()])) {
-    const change = (is.get(productId) ?? 0) - (was.get(productId) ?? 0);
-    if (change !== 0) await changeHeld(tx, productId, change);
-  }
+  const changes = [...new Set([...was.keys(), ...is.keys()])].map((id): [string, number] => [id, (is.get(id) ?? 0) - (was.get(id) ?? 0)]);
+  await changeHeld(
+    tx,
+    changes.filter(([, change]) => change !== 0)
+  );
 };
