@@ -29,7 +29,7 @@ const config: ExpoConfig = {
   name: 'Seller Storefront',
   slug: 'seller-storefront',
   scheme: 'sellerstorefront',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: GOOGLE_SERVICES_PLIST },

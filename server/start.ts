@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { openBackend, type Backend } from './backend';
 import { finishErasing } from './db/eraseStore';
-import { sweepExpired } from './features/accounts/sweep';
+import { sweepExpired } from './store/sweep';
 import { upgradeRecords } from './features/upgrade';
 import { JOB_HANDLERS } from './features/jobs';
 import { startOutbox } from './store/outbox/worker';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { sweepExpired } from '../../features/accounts/sweep';
+import { sweepExpired } from '../../store/sweep';
 import { need } from './modelOrder';
 import { ModelShop } from './modelShop';
 import { DAY, MINUTE, type World } from './world';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { useFormats } from '../../../contexts/shop';
-import { useMailsBuyer } from '../../../hooks/data/useMailsBuyer';
+import { useMailsBuyer } from '../sheets/useMailsBuyer';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { textNumber, writeTo } from '../../../services/device/contactLinks';
 import { showToast } from '../../../services/toasts';

@@ -13,7 +13,7 @@ import { TextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { useMailsBuyer } from '../../../hooks/data/useMailsBuyer';
+import { useMailsBuyer } from './useMailsBuyer';
 import type { orders } from '../../../locales/en/orders';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';

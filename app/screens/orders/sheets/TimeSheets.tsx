@@ -10,7 +10,7 @@ import { Copy } from '../../../components/Copy';
 import { DayTimeField, NO_DAY_TIME, readDayTime } from '../../../components/form/DayTimeField';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
-import { useMailsBuyer } from '../../../hooks/data/useMailsBuyer';
+import { useMailsBuyer } from './useMailsBuyer';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { useStoreDay } from '../../../hooks/ui/useStoreDay';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import type { Backend } from '../../backend';
-import { deleteInParts } from '../../db/deleteInParts';
-import { pruneEvents } from '../../store/feed';
+import type { Backend } from '../backend';
+import { deleteInParts } from '../db/deleteInParts';
+import { pruneEvents } from './feed';
 
 const EXPIRING_TABLES = ['signInCodes', 'tokens', 'idempotencyKeys', 'rateCounts'] as const;
 
