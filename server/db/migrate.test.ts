@@ -62,7 +62,7 @@ test.each(readdirSync(RELEASES))('the data of release %s opens whole, and work g
       expect([list, (await seller.get(`${path}/${list}`)).items.length]).toEqual([list, size]);
     const [product] = (await seller.get(`${path}/products`)).items;
     expect((await seller.send('GET', product.photos[0].replace(/^http:\/\/[^/]+/, ''))).status).toBe(200);
-    expect(product).toMatchObject({ madeToOrder: false, held: 2 });
+    expect(product).toMatchObject({ madeToOrder: false, held: 4 });
     expect((await seller.get(`${path}/products?q=am`)).items).toEqual([product]);
     const [waiting] = (await seller.get(`${path}/orders?tab=new&q=jam`)).items;
     await seller.post(`/orders/${waiting.id}/accept`);
