@@ -70,11 +70,11 @@ test('a card shows the whole note, the street and the first items, and an order 
   const { card } = orderPages(page);
   const loaf = await shop.addProduct({ stock: 100 });
   const note = `${'Please ring twice and leave it with the neighbour if nobody is in. '.repeat(2)}NUT ALLERGY`;
-  const lines = [1, 2, 3, 4, 5, 6].map(qty => [loaf, qty]);
+  const lines = await Promise.all([1, 2, 3, 4, 5, 6].map(async qty => [await shop.addProduct({ name: `Jam ${qty}` }), qty]));
   const long = await shop.place(lines, { note, fulfilment: 'delivery', deliveryAddress: '9 Elm Street' });
   const others = [await shop.place([[loaf, 1]]), await shop.place([[loaf, 1]])];
   await open('orders');
-  await expect(card(long)).toContainText(/9 Elm Street.*3\s×\sSourdough loaf\+3 more/);
+  await expect(card(long)).toContainText(/9 Elm Street.*3\s×\sJam 3\+3 more/);
   const isWhole = await card(long)
     .getByText(note)
     .evaluate(text => text.scrollHeight <= text.clientHeight && text.scrollWidth <= text.clientWidth);
