@@ -82,6 +82,9 @@ test.each([
   }
 });
 
+/** What a batch of sales says of one that alone would be 404 or 422. */
+const UNKNOWN = ['not_found', 'coupon_unknown', 'gift_card_unusable'];
+
 test("an owner cannot slip another store's id or code into a request of their own", async () => {
   for (const { name } of closedRoutes()) {
     const own = await furnishShop(server, 'Own');
@@ -90,12 +93,12 @@ test("an owner cannot slip another store's id or code into a request of their ow
     for (const place of placesIn(mine)) {
       const foreign = valueAt(theirs, place);
       const isBrowsing = SHOP_WINDOW.test(name) && place.join() === 'params,id';
-      if (typeof foreign !== 'string' || foreign === valueAt(mine, place) || TESTED_APART.includes(String(place[1])) || isBrowsing)
-        continue;
+      const field = String(place[1] === 'sales' ? place[3] : place[1]);
+      if (typeof foreign !== 'string' || foreign === valueAt(mine, place) || TESTED_APART.includes(field) || isBrowsing) continue;
       const { status, body } = await intrude(client, name, withValueAt(mine, place, foreign));
       // A filter just finds nothing.
       const isFilter = place[0] === 'query' || place[1] === 'offlineIds';
-      const isRefused = [404, 422].includes(status) || body.code === 'quote_expired' || body.refused?.[0]?.refusal.code === 'not_found';
+      const isRefused = [404, 422].includes(status) || body.code === 'quote_expired' || UNKNOWN.includes(body.refused?.[0]?.refusal.code);
       expect({ name, place, status, isHarmless: isRefused || (isFilter && status === 200) }).toEqual({
         name,
         place,
