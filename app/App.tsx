@@ -8,7 +8,7 @@ import { AppProviders } from './contexts/AppProviders';
 import { useServices } from './contexts/services';
 import { Entrance } from './navigation/Entrance';
 import { startServices, type AppServices } from './services/appServices';
-import { log } from './services/log';
+import { log } from './utils/log';
 import { showToast } from './services/toasts';
 import { themedStyles } from './utils/theme';
 

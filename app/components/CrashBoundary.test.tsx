@@ -12,7 +12,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   setUserId: jest.fn(),
 }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
-jest.mock('../services/log', () => ({ log: { error() {} } }));
+jest.mock('../utils/log', () => ({ log: { error() {} } }));
 
 const failure = new Error('Broken screen');
 

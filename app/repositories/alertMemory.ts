@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { log } from '../services/log';
+import { log } from '../utils/log';
 
 const KEY = 'alerts';
 const MOST_REMEMBERED = 5 * MOST_ALERTS;

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { log } from '../services/log';
+import { log } from '../utils/log';
 
 const KEY = 'awaited-code';
 const CODE_LIFE_MS = 10 * 60_000;

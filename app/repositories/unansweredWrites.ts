@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { log } from '../services/log';
+import { log } from '../utils/log';
 
 const PREFIX = 'unanswered-write:';
 

@@ -3,7 +3,7 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
-import { log } from '../../services/log';
+import { log } from '../../utils/log';
 import { photoBytes } from '../../services/device/photoBytes';
 import { pickPhotos, type PhotoSource } from '../../services/device/pickPhotos';
 import { failureReason } from '../../utils/failureReason';

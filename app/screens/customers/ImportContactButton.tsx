@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { Button } from '../../components/Button';
-import { log } from '../../services/log';
+import { log } from '../../utils/log';
 import { canImportContacts, pickContact, type PhoneContact } from '../../services/device/phoneContacts';
 import { showToast } from '../../services/toasts';
 

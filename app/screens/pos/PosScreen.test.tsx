@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
-import { useTillSync } from '../../navigation/useTillSync';
+import { useEffect } from 'react';
+import { useTill } from '../../contexts/till';
 import { onEachPhone } from '../../testing/phones';
 import { renderScreen } from '../../testing/renderScreen';
 import PosScreen from './PosScreen';
@@ -14,7 +15,8 @@ jest.mock('../../hooks/ui/useTapPause', () => ({ useTapPause: () => false }));
 const HONEY = { id: 'honey', name: 'Honey', price: 1000, stock: 5, lowStockAt: 0, barcodeKey: '00036000291452', searchText: ' honey' };
 
 function RunningTill(props) {
-  useTillSync();
+  const till = useTill();
+  useEffect(() => till.run(), [till]);
   return <PosScreen {...props} />;
 }
 

@@ -7,7 +7,7 @@ import { PackingSlipItem } from './PackingSlipItem';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn(async () => ({ uri: 'file:///slip.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('../../services/log', () => ({ log: { warn: jest.fn() } }));
+jest.mock('../../utils/log', () => ({ log: { warn: jest.fn() } }));
 
 const ORDER = {
   number: 1001,

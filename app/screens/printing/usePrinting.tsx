@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useFormats, useShop } from '../../contexts/shop';
 import { printPage, sharePage } from '../../services/device/printing';
-import { log } from '../../services/log';
+import { log } from '../../utils/log';
 import { showToast } from '../../services/toasts';
 import type { StoreFormats } from '../../utils/formats';
 

@@ -4,7 +4,7 @@ import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/rea
 import debounce from 'lodash.debounce';
 import { savedReads } from '../../repositories/savedReads';
 import type { LooseRequest } from './api';
-import { log } from '../log';
+import { log } from '../../utils/log';
 
 export type ReadRoute = Extract<Route, `GET ${string}`>;
 

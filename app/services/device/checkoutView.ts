@@ -1,6 +1,6 @@
 import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { log } from '../log';
+import { log } from '../../utils/log';
 
 /** A browser may block the window unless this comes straight from a tap. */
 export const openCheckoutView = (url: string): void =>

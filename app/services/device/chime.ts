@@ -1,7 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { Vibration } from 'react-native';
 import sound from '../../assets/chime.wav';
-import { log } from '../log';
+import { log } from '../../utils/log';
 
 /** As long as the sound, so that the two repeat together. */
 const BUZZES = [0, 300, 450, 300, 2950];

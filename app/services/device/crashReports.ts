@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { log } from '../log';
+import { log } from '../../utils/log';
 
 export interface CrashReports {
   record(error: Error): void;

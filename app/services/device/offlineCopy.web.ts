@@ -1,4 +1,4 @@
-import { log } from '../log';
+import { log } from '../../utils/log';
 
 export function keepOfflineCopy(): void {
   if (__DEV__) return;

@@ -1,5 +1,5 @@
 import type { CameraView } from 'expo-camera';
-import { log } from '../log';
+import { log } from '../../utils/log';
 import { loadCamera } from './loadCamera';
 
 export type CameraAccess = { View: typeof CameraView; problem?: undefined } | { View?: undefined; problem: 'denied' | 'unavailable' };

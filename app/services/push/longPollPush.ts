@@ -1,7 +1,7 @@
 import type { StoreEvent } from '@storefront/core/contract/stores';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Api } from '../api/api';
-import { log } from '../log';
+import { log } from '../../utils/log';
 import type { PushService } from './pushService';
 
 const WAIT_SECONDS = 25;

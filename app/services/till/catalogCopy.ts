@@ -2,7 +2,7 @@ import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { TillItem } from '@storefront/core/contract/pos';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readSavedTill, saveTill, type TillCopy } from '../../repositories/savedTill';
-import { log } from '../log';
+import { log } from '../../utils/log';
 import { oneAtATime } from './oneAtATime';
 import type { SaleQueue } from './saleQueue';
 import type { TillScope } from './scope';

@@ -2,7 +2,7 @@ import type { CardPayment } from '@storefront/core/contract/payments';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import type { TillSale } from '../../repositories/queuedSales';
-import { log } from '../log';
+import { log } from '../../utils/log';
 import { showToast } from '../toasts';
 import type { Counter, OpenCharge } from './counter';
 import { oneAtATime } from './oneAtATime';

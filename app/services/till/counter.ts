@@ -5,7 +5,7 @@ import type { TillCart } from '@storefront/core/rules/till/tillBill';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TillSale } from '../../repositories/queuedSales';
-import { log } from '../log';
+import { log } from '../../utils/log';
 import type { TillScope } from './scope';
 
 export const EMPTY_CART: TillCart = { lines: [], customer: null, couponCode: null, giftCardCode: null, booking: null };

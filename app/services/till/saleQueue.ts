@@ -5,7 +5,7 @@ import { Refusal } from '@storefront/core/rules/refusal';
 import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { eraseQueued, eraseSynced, readStoredSales, storeQueued, storeSynced, type TillSale } from '../../repositories/queuedSales';
-import { log } from '../log';
+import { log } from '../../utils/log';
 import { Unreachable } from '../api/transport';
 import { oneAtATime } from './oneAtATime';
 import type { TillScope } from './scope';

@@ -4,7 +4,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import type { TillSale } from '../../repositories/queuedSales';
 import type { AppServices } from '../appServices';
-import { log } from '../log';
+import { log } from '../../utils/log';
 import { newCatalogCopy, type CatalogCopy } from './catalogCopy';
 import { newChargeCheck, type ChargeCheck } from './chargeCheck';
 import { newCounter, type Counter } from './counter';
