@@ -33,7 +33,11 @@ export function enterHeader(kind: 'toast' | 'alert'): () => void {
 let showing: { note: ToastNote; until: number } | undefined;
 
 function present(): void {
-  if (showing && showing.until > Date.now()) Toast.show({ props: showing.note, visibilityTime: showing.until - Date.now() });
+  const shown = showing;
+  if (!shown || shown.until <= Date.now()) return;
+  // The library stops a toast's timer only once the next is drawn. If it runs out before that, it hides the next.
+  const onHide = (): void => void (showing !== shown && present());
+  Toast.show({ props: shown.note, visibilityTime: shown.until - Date.now(), onHide });
 }
 
 export function showToast(note: ToastNote): void {
