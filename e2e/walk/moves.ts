@@ -139,7 +139,7 @@ async function setOffline(phone: Phone, isOffline: boolean) {
   await phone.page.context().setOffline(isOffline);
 }
 
-const isFree = ({ phone }: Turn) => !phone.sight.sheet;
+export const isFree = ({ phone }: Turn) => !phone.sight.sheet;
 const seesList = (turn: Turn) => isFree(turn) && turn.phone.sight.list;
 const chipsOf = ({ phone, truth }: Turn) =>
   phone.sight.choices.map(withoutCount).filter(name => name in listsOf(truth) && !TABS.includes(name));

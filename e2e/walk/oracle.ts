@@ -4,7 +4,8 @@ import type { Sight } from './probe';
 import { ZONE, type Phone, type Truth } from './world';
 
 export const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
-export const money = (cents: number) => `$${(cents / 100).toLocaleString('en-US', { minimumFractionDigits: 2 })}`;
+const DOLLARS = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+export const money = (cents: number) => DOLLARS.format(cents / 100);
 const onStoreClock = (instant: string) => DateTime.fromISO(instant, { zone: ZONE, locale: 'en-US' });
 export const isIn = (order, ...statuses: string[]) => statuses.includes(order.status);
 export const isInShop = order => isIn(order, 'new', 'accepted', 'ready');

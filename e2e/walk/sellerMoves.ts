@@ -1,15 +1,15 @@
 // A seller's actions. One that needs a sheet is two moves, so that others can act while the sheet is open.
 import assert from 'node:assert/strict';
-import { goTo, named, ordersAtHand, showCard, showDetail, showTab, type Move, type Turn } from './moves';
-import { heldOf, isClosed, isIn, isInShop, linesOf, listsOf, money, numberInDetail, owedBy, shortagesOf, sum, valueOf } from './oracle';
+import { goTo, isFree, named, ordersAtHand, placeOrder, showCard, showDetail, showTab, type Move, type Turn } from './moves';
+import { isClosed, isIn, isInShop, linesOf, listsOf, money, numberInDetail, owedBy, shortagesOf, sum, valueOf } from './oracle';
 import type { Phone } from './world';
 
 const DETAIL = 'order-detail';
-const typed = (cents: number) => (cents / 100).toFixed(2);
-const present = async ({ world }: Turn, order) => (await world.readTruth()).orders.find(({ id }) => id === order.id);
+export const typed = (cents: number) => (cents / 100).toFixed(2);
+export const present = async ({ world }: Turn, order) => (await world.readTruth()).orders.find(({ id }) => id === order.id);
 
 /** Taps what sends an action. The server must take it, and move the money that the button named. */
-async function send(turn: Turn, order, name: RegExp, within?: string) {
+export async function send(turn: Turn, order, name: RegExp, within?: string) {
   const label = await turn.phone.tap(name, within);
   const after = await present(turn, order);
   assert.ok(after.version + after.packingVersion > order.version + order.packingVersion, `"${label}" did nothing to #${order.number}.`);
@@ -57,14 +57,14 @@ async function takeStep(turn: Turn, order) {
   return takesOneTap(order, turn) ? send(turn, order, named(name), within) : turn.phone.tap(named(name), within);
 }
 
-async function addProduct(phone: Phone, name: string) {
+export async function addProduct(phone: Phone, name: string) {
   if (phone.name === 'phone') await phone.tap(/^Add products$/);
   await phone.tap(new RegExp(`^Add ${name},`));
   if (phone.name === 'phone') await phone.tap(/^Done/);
 }
 
 /** Tomorrow or the day after, at a time that no change of the clocks skips or repeats. */
-async function typeLaterTime({ world, dice, phone }: Turn, label: string) {
+export async function typeLaterTime({ world, dice, phone }: Turn, label: string) {
   const time = world
     .time()
     .plus({ days: dice.between(1, 2) })
@@ -84,7 +84,6 @@ async function createOrder(turn: Turn) {
 
 const awaitsDriver = order => isIn(order, 'accepted', 'ready') && order.fulfilment === 'delivery';
 const isUndoable = order => ['accepted', 'ready', 'fulfilled'].includes(order.timeline.at(-1).type) && !order.delivery;
-const isFree = ({ phone }: Turn) => !phone.sight.sheet;
 const isSelecting = ({ phone }: Turn) => phone.sight.text.includes(' selected|');
 
 export const SELLER_MOVES: Record<string, Move> = {
@@ -93,6 +92,18 @@ export const SELLER_MOVES: Record<string, Move> = {
     12,
     (order, { phone }) => stepOf(order) && numberInDetail(phone.sight) === order.number,
     takeStep
+  ),
+  // A quiet shop's usual day. On the phone, the list empties while the detail covers it.
+  'opens the only new order, accepts it and goes back': onOrder(
+    12,
+    (order, turn) => order.status === 'new' && listsOf(turn.truth).New.length === 1 && takesOneTap(order, turn),
+    async (turn, order) => {
+      await showTab(turn, 'New');
+      await turn.phone.tap(/^#/, `order-${order.number}`);
+      await send(turn, order, /^Accept$/, DETAIL);
+      if (turn.phone.name === 'phone') await turn.phone.tap(/back$/i);
+      if (turn.dice.chance(0.5)) return `and ${await placeOrder(turn)} is placed`;
+    }
   ),
   'accepts a short order': onOrder(6, (order, { truth }) => shortagesOf(order, truth).length, takeStep),
   'takes a step and undoes it': onOrder(1.5, takesOneTap, async (turn, order) => {
@@ -210,94 +221,5 @@ export const SELLER_MOVES: Record<string, Move> = {
     weight: 20,
     when: turn => isFree(turn) && isSelecting(turn) && /\|(Accept|Mark) [1-9]/.test(turn.phone.sight.text),
     play: ({ phone }) => phone.tap(/^(Accept \d+|Mark \d+ ready)$/),
-  },
-};
-
-/** A move that finishes what the phone has open, on the order as it now stands. */
-function answer(title: RegExp, act: (turn: Turn, order) => Promise<unknown>, suits: (order, turn: Turn) => unknown = () => true): Move {
-  const orderOf = ({ phone, truth }: Turn) => truth.orders.find(({ number }) => number === phone.about);
-  return {
-    weight: 14,
-    when: turn => title.test(turn.phone.sight.sheet?.title ?? '') && suits(orderOf(turn), turn),
-    play: turn => act(turn, orderOf(turn)),
-  };
-}
-
-const SHORT = /^Not enough stock/;
-const COLLECTED = [/^Collected in cash$/, /^Collected on card/, /^Received by transfer$/];
-const offers = (words: string) => (_, turn: Turn) => turn.phone.sight.sheet.text.includes(words);
-const editedOrder = ({ phone, truth }: Turn) => truth.orders.find(({ id }) => phone.sight.path === `orders/${id}/edit`);
-
-export const ANSWERS: Record<string, Move> = {
-  'accepts what is in stock': answer(SHORT, (turn, order) => send(turn, order, /^Accept what is/), offers('|Accept what is')),
-  'accepts what stock now covers': answer(/^Accept order/, (turn, order) => send(turn, order, /^Accept$/)),
-  substitutes: answer(SHORT, async (turn, order) => {
-    await turn.phone.tap(/^Replace with…/);
-    await turn.phone.tap(turn.dice.pick([/^(L )?Loaf/, /^(R )?Rye/]));
-    if (turn.dice.chance(0.5)) await turn.phone.tap(/^Its own/);
-    return send(turn, order, /^Replace and accept/);
-  }),
-  rejects: answer(/^Reject order/, (turn, order) => turn.phone.tap(/^We are closed$/).then(() => send(turn, order, /^Reject (order|and)/))),
-  cancels: answer(/^Cancel order/, (turn, order) => send(turn, order, /^Cancel (order|and)/), offers('|Do the items go back')),
-  'cancels and keeps money': answer(
-    /^Cancel order/,
-    async (turn, order) => {
-      const keep = turn.dice.between(1, heldOf(order));
-      await turn.phone.tap(/^Keep some$/);
-      await turn.phone.type(/^Amount to keep$/, typed(keep));
-      return send(turn, order, named(keep < heldOf(order) ? `Cancel and refund ${money(heldOf(order) - keep)}` : 'Cancel order'));
-    },
-    order => heldOf(order) > 0 && isInShop(order)
-  ),
-  fulfils: answer(/^Did you collect/, (turn, order) => send(turn, order, turn.dice.pick([...COLLECTED, /^Pay later$/, /^Pay later$/]))),
-  'records a payment': answer(/^How was it paid/, async (turn, order) => {
-    const amount = turn.dice.chance(0.7) ? turn.dice.between(1, order.due) : order.due;
-    // The whole is what the field offers by itself.
-    if (amount < order.due) await turn.phone.type(/^Amount$/, typed(amount));
-    await send(turn, order, turn.dice.pick(COLLECTED));
-    assert.equal((await present(turn, order)).due, order.due - amount);
-    return money(amount);
-  }),
-  'corrects a payment': answer(/^Correct this/, (turn, order) => send(turn, order, turn.dice.pick([/^It was /, /^It was never made$/]))),
-  undoes: answer(/^Undo /, (turn, order) => send(turn, order, /^Undo$/)),
-  'refunds the items': answer(
-    /^Refund order/,
-    (turn, order) => send(turn, order, /^(Refund \$|Take \$)/),
-    (_, { phone }) => /\|(Refund|Take) \$/.test(phone.sight.sheet.text)
-  ),
-  'refunds an amount': answer(
-    /^Refund order/,
-    async (turn, order) => {
-      const amount = turn.dice.between(1, valueOf(order));
-      await turn.phone.type(/^Amount$/, typed(amount));
-      const label = await send(turn, order, /^(Refund \$|Take \$)/);
-      assert.equal(valueOf(await present(turn, order)), valueOf(order) - amount);
-      return label;
-    },
-    offers('The buyer keeps the items')
-  ),
-  'promises a time': answer(
-    /^When will/,
-    async (turn, order) => {
-      if (turn.dice.chance(0.5)) return send(turn, order, turn.dice.pick([/^In 30 min/, /^In 4 h/]));
-      const readyBy = await typeLaterTime(turn, 'Another day or time');
-      await send(turn, order, /^(Accept with|Promise) this time$/);
-      assert.equal((await present(turn, order)).readyBy, readyBy);
-    },
-    (order, { truth }) => shortagesOf(order, truth).length === 0
-  ),
-  edits: {
-    weight: 60,
-    when: turn => isFree(turn) && editedOrder(turn) && (isInShop(editedOrder(turn)) || editedOrder(turn).status === 'fulfilled'),
-    async play(turn) {
-      const order = editedOrder(turn);
-      const lines = linesOf(order);
-      const { name } = turn.dice.pick(lines);
-      const removes = turn.dice.chance(0.6);
-      if (removes) await turn.phone.tap(named(`Less of ${name}`));
-      if (!removes || sum(lines.map(line => line.qty)) === 1 || turn.dice.chance(0.5))
-        await addProduct(turn.phone, name === 'Rye' ? 'Loaf' : 'Rye');
-      return send(turn, order, /^Save/);
-    },
   },
 };

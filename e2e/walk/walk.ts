@@ -1,7 +1,8 @@
 import type { Browser } from '@playwright/test';
+import { ANSWERS } from './answers';
 import { LOOKING_MOVES, OFFLINE_MOVES, OUTSIDE_MOVES, placeOrder, showTab, type Move, type Turn } from './moves';
 import { checkScreen, listsOf, placeOf } from './oracle';
-import { ANSWERS, SELLER_MOVES } from './sellerMoves';
+import { SELLER_MOVES } from './sellerMoves';
 import { openWorld, type Phone, type Truth, type World } from './world';
 
 const PATIENCE = 30_000;
