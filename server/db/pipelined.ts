@@ -6,7 +6,7 @@ import { nameOfStatement } from './prepared';
 const NO_ROWS = { rows: [] };
 
 /** A prepared statement gives its caller rows and nothing else, so one that has none need not be waited for. */
-const hasNoRows = (text: string): boolean => /^(insert|update|with|select pg_notify)/.test(text) && !text.includes(' returning ');
+const hasNoRows = (text: string): boolean => /^(insert|update|delete|with|select pg_notify)/.test(text) && !text.includes(' returning ');
 
 function sendingAhead(client: pg.PoolClient): PostgresPoolClient {
   const sentAhead: Promise<unknown>[] = [];

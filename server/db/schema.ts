@@ -1,8 +1,11 @@
 import { sql, type CreateTableBuilder } from 'kysely';
 import type { Db, Dialect } from './database';
 
-/** `id` is a text primary key. A `?` allows null. `ref:table` points to that table's `id`. Booleans are 0 or 1, and times ISO text. */
-type ColumnKind = 'id' | `${'text' | 'int' | 'real' | `ref:${string}`}${'' | '?'}` | 'bytes';
+/**
+ * `id` is a text primary key, and `serial` a number that the database gives. `ref:table` points to a table's `id`, and `int:table`
+ * to its `serial`. A `?` allows null. Booleans are 0 or 1, and times ISO text.
+ */
+type ColumnKind = 'id' | 'serial' | `int:${string}` | `${'text' | 'int' | 'real' | `ref:${string}`}${'' | '?'}` | 'bytes';
 
 interface TableOptions {
   primaryKey?: string[];
@@ -18,8 +21,8 @@ export type SchemaChange = (table: MakeTable, db: Db, dialect: Dialect) => Promi
 
 // The C collation makes PostgreSQL compare text byte by byte, as SQLite does.
 const TYPES = {
-  sqlite: { text: 'text', int: 'integer', real: 'real', bytes: 'blob' },
-  postgres: { text: 'text collate "C"', int: 'bigint', real: 'double precision', bytes: 'bytea' },
+  sqlite: { text: 'text', int: 'integer', real: 'real', bytes: 'blob', serial: 'integer' },
+  postgres: { text: 'text collate "C"', int: 'bigint', real: 'double precision', bytes: 'bytea', serial: 'bigserial' },
 };
 
 /** Creates tables that behave alike on both databases. */
@@ -28,11 +31,11 @@ export function tableMaker(db: Db, dialect: Dialect): MakeTable {
     let table: CreateTableBuilder<string, string> = db.schema.createTable(name);
     for (const [column, kind] of Object.entries(columns)) {
       const [base, target] = kind.replace('?', '').split(':');
-      const type = TYPES[dialect][base === 'int' || base === 'real' || base === 'bytes' ? base : 'text'];
+      const type = TYPES[dialect][base === 'int' || base === 'real' || base === 'bytes' || base === 'serial' ? base : 'text'];
       table = table.addColumn(column, sql.raw(type), definition => {
         const required = kind.endsWith('?') ? definition : definition.notNull();
         if (target) return required.references(`${target}.id`);
-        return base === 'id' ? required.primaryKey() : required;
+        return base === 'id' || base === 'serial' ? required.primaryKey() : required;
       });
     }
     if (primaryKey) table = table.addPrimaryKeyConstraint(`${name}_pk`, primaryKey);

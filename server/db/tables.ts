@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { BuyerBooking } from '@storefront/core/contract/bookings';
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
@@ -41,7 +42,7 @@ export interface Tables {
     userAgent: string | null;
     expiresAt: string;
   };
-  idempotencyKeys: { accountId: string; key: string; fingerprint: string; status: number; body: string; expiresAt: string };
+  idempotencyKeys: { accountId: string; key: string; fingerprint: string; status: number; body: string; expiresMs: number };
   rateCounts: { id: string; count: number; expiresAt: string };
 
   stores: Omit<ShopStore, 'published' | 'deliveryRates' | 'notifications'> & {
@@ -51,8 +52,10 @@ export interface Tables {
   };
   /** `writes` is bumped first in each transaction, which makes it the store's only writer. `counters` is JSON. */
   storeCounters: { storeId: string; writes: number; counters: string };
+  /** Tables of many small rows name their store by this number, since its id would be most of each row. */
+  storeNumbers: { id: Generated<number>; storeId: string };
   /** The events of one transaction, as JSON, under its `writes` number. `day` counts days from 1970. */
-  storeEvents: { storeId: string; seq: number; day: number; events: string };
+  storeEvents: { storeNumber: number; seq: number; day: number; events: string };
   outbox: {
     id: string;
     storeId: string;
@@ -113,7 +116,7 @@ export interface Tables {
     searchText: string;
     record: string;
   };
-  orderWords: { storeId: string; block: number; word: string; position: number };
+  orderWords: { storeNumber: number; block: number; word: string; position: number };
   /** The dated ledger of money. A row belongs to an order, or else to a gift card that was sold. */
   moneyMoves: Omit<MoneyMove, 'kind'> & {
     storeId: string;

@@ -1,5 +1,7 @@
+import { sweepExpired } from '../store/sweep';
 import { useTestServer } from '../testing/server';
 import { openShop } from '../testing/shop';
+import { DAY, later } from '../time';
 
 const server = useTestServer();
 const KEY = { 'idempotency-key': 'one' };
@@ -60,4 +62,16 @@ test('a repeat gives the order as it stands, in the view that its caller had', a
   const again = await place();
   expect(again).toMatchObject({ status: 201, body: { id: order.id, status: 'accepted' } });
   expect(JSON.stringify(again.body)).not.toContain('Pays late');
+});
+
+test('a key is kept for two days', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct();
+  const place = async () => (await shop.buyer.send('POST', '/buyer/orders', shop.orderBody([[loaf, 1]]), KEY)).body.id;
+  const sweepIn = days => sweepExpired({ ...server.backend, now: () => later(server.backend.now(), days * DAY) });
+  const first = await place();
+  await sweepIn(1.9);
+  expect(await place()).toBe(first);
+  await sweepIn(2.1);
+  expect(await place()).not.toBe(first);
 });

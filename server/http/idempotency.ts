@@ -3,7 +3,7 @@ import { invalid } from '@storefront/core/rules/refusal';
 import type { Db } from '../db/database';
 import { prepared, preparedInsert } from '../db/prepared';
 import { hashOf } from '../secrets';
-import { DAY, later } from '../time';
+import { DAY } from '../time';
 
 const KEY_LIFE = 2 * DAY;
 /** The status of a request that is written in parts and has not ended. Its body is how far it has come. */
@@ -20,11 +20,14 @@ export interface KeyedRequest {
   fingerprint: string;
 }
 
+/** 96 bits: plenty to tell one account's requests apart. Saved keys depend on this length. */
+const digestOf = (text: string): string => hashOf(text).slice(0, 16);
+
 export function keyOf({ method, url, headers, body }: FastifyRequest, accountId: string): KeyedRequest | null {
   const key = headers['idempotency-key'];
   if (method === 'GET' || !key) return null;
   const content = Buffer.isBuffer(body) ? body.toString('base64') : JSON.stringify(body);
-  return { accountId, key: hashOf(String(key)), fingerprint: hashOf(`${url} ${content}`) };
+  return { accountId, key: digestOf(String(key)), fingerprint: digestOf(`${url} ${content}`) };
 }
 
 const savedUnder = prepared((db, accountId: string, key: string) =>
@@ -40,12 +43,12 @@ export async function earlierAnswer(db: Db, { accountId, key, fingerprint }: Key
 
 /** For a client whose reply was lost, and which must know what happened without trying again. */
 export async function answerUnderKey(db: Db, accountId: string, key: string): Promise<Answer | undefined> {
-  return (await savedUnder(db, accountId, hashOf(key))).find(saved => saved.status !== UNFINISHED);
+  return (await savedUnder(db, accountId, digestOf(key))).find(saved => saved.status !== UNFINISHED);
 }
 
 /** Runs in the action's own transaction. If a twin got there first, the primary key undoes this one. */
 export async function saveAnswer(db: Db, keyed: KeyedRequest, answer: Answer, now: string): Promise<void> {
-  await insertKeys(db, [{ ...keyed, ...answer, expiresAt: later(now, KEY_LIFE) }]);
+  await insertKeys(db, [{ ...keyed, ...answer, expiresMs: Date.parse(now) + KEY_LIFE }]);
 }
 
 export const saveProgress = (db: Db, keyed: KeyedRequest, progress: unknown, now: string): Promise<void> =>

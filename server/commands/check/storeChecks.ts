@@ -17,7 +17,12 @@ async function checkCounters({ db, totals, report }: Audit): Promise<void> {
         .select(eb.fn.max(sql.ref<number>('number')).as('n'))
         .whereRef('storeId', '=', 'storeCounters.storeId')
         .as('highest'),
-      eb.selectFrom('orderWords').select(eb.fn.countAll<number>().as('n')).whereRef('storeId', '=', 'storeCounters.storeId').as('words'),
+      eb
+        .selectFrom('orderWords')
+        .innerJoin('storeNumbers', 'storeNumbers.id', 'storeNumber')
+        .select(eb.fn.countAll<number>().as('n'))
+        .whereRef('storeNumbers.storeId', '=', 'storeCounters.storeId')
+        .as('words'),
     ])
     .execute();
   for (const { storeId, highest, words, ...row } of stores) {

@@ -1,4 +1,4 @@
-import type { Expression } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import { orderTab, type OrderStage, type OrderTab } from '@storefront/core/contract/orderRecord';
 import { listOrderOf, type ListOrder } from '@storefront/core/rules/orders/orderLists';
@@ -43,8 +43,8 @@ function filtered(rows: OrderRows, query: OrderQuery, now: string): OrderRows {
   if (query.fulfilment) rows = rows.where('fulfilment', '=', query.fulfilment);
   if (query.late) rows = rows.where('lateKey', '<', now);
   if (query.customerId) rows = rows.where('customerId', '=', query.customerId);
-  if (query.attention) rows = rows.where('flagged', '=', 1);
-  if (query.unpaid) rows = rows.where('unpaid', '=', 1);
+  if (query.attention) rows = rows.where('flagged', '=', sql.lit(1));
+  if (query.unpaid) rows = rows.where('unpaid', '=', sql.lit(1));
   if (query.owed !== undefined) rows = rows.where('owed', query.owed ? '>' : '=', 0);
   return rows;
 }

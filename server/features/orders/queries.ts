@@ -49,7 +49,7 @@ export const ordersIn = ({ db, storeId }: StoreScope, status: 'new' | 'accepted'
 export const buyersWaiting = (scope: StoreScope): OrderRows => ordersIn(scope, 'new').where('buyerId', 'is not', null);
 
 export const flaggedOrders = ({ db, storeId }: StoreScope): OrderRows =>
-  db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId).where('flagged', '=', 1);
+  db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId).where('flagged', '=', sql.lit(1));
 
 /** Delivery orders that can be sent. */
 export const awaitingDriver = ({ db, storeId }: StoreScope): OrderRows =>

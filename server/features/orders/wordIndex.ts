@@ -2,7 +2,8 @@
 // and stops once its page is full, so a common word costs one block and a rare one a seek in each.
 import { sql, type Expression } from 'kysely';
 import { INSIDE, looksInside, UNSPACED, type SearchTerm } from '@storefront/core/rules/text/search';
-import { preparedInsert } from '../../db/prepared';
+import { prepared } from '../../db/prepared';
+import { numberOfStore } from '../../store/storeNumber';
 import type { StoreScope } from '../../store/storeWriter';
 import { productWordsHolding } from '../products/queries';
 
@@ -37,27 +38,30 @@ interface TextChange {
   is: string;
 }
 
-const insertWords = preparedInsert('orderWords');
+const insertWords = prepared((db, storeId: string, block: number, position: number, words: string[]) =>
+  db.insertInto('orderWords').columns(['storeNumber', 'block', 'word', 'position']).expression(sql`
+    select ${numberOfStore(storeId)}, cast(${block} as bigint), column1, cast(${position} as bigint)
+    from (values ${sql.join(words.map(word => sql`(${word})`))}) as words`)
+);
 
 /** Writes only the words that come or go. */
 export async function indexWords({ db, storeId }: StoreScope, changes: TextChange[]): Promise<void> {
-  const added = [];
   for (const { position, was, is } of changes) {
     if (!position) continue;
     const block = blockOf(position);
     const old = new Set(indexedWordsOf(was));
-    for (const word of indexedWordsOf(is)) if (!old.delete(word)) added.push({ storeId, block, word, position });
+    const added = indexedWordsOf(is).filter(word => !old.delete(word));
+    while (added.length > 0) await insertWords(db, storeId, block, position, added.splice(0, WORDS_PER_STATEMENT));
     for (const gone = [...old]; gone.length > 0;) {
       await db
         .deleteFrom('orderWords')
-        .where('storeId', '=', storeId)
+        .where('storeNumber', '=', numberOfStore(storeId))
         .where('block', '=', block)
         .where('word', 'in', gone.splice(0, WORDS_PER_STATEMENT))
         .where('position', '=', position)
         .execute();
     }
   }
-  while (added.length > 0) await insertWords(db, added.splice(0, WORDS_PER_STATEMENT));
 }
 
 /** Every match holds the term's joined form or its longest part: at the start of a word, or inside a word of a product's name. */
@@ -74,7 +78,8 @@ function candidates({ storeId }: StoreScope, blocks: number[], { prefixes, words
   const tests = prefixes.map(prefix => sql`word >= ${prefix} and word < ${`${prefix}\u{10FFFF}`}`);
   if (words.length > 0) tests.push(sql`word in (${sql.join(words)})`);
   const lookups = tests.map(
-    test => sql`select position from "orderWords" where "storeId" = ${storeId} and block in (${sql.join(blocks)}) and ${test}`
+    test =>
+      sql`select position from "orderWords" where "storeNumber" = ${numberOfStore(storeId)} and block in (${sql.join(blocks)}) and ${test}`
   );
   return sql`select position from (${sql.join(lookups, sql` union all `)}) as hits`;
 }

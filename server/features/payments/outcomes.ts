@@ -27,8 +27,19 @@ const cancelUnpaid = async (tx: StoreTx, order: ShopOrder, reason: string): Prom
 
 const expire = (tx: StoreTx, order: ShopOrder): Promise<ShopOrder> => cancelUnpaid(tx, order, 'The card payment did not arrive in time.');
 
+const dropExpiryJob = prepared((db, storeId: string, dueAt: string, payload: string) =>
+  db
+    .deleteFrom('outbox')
+    .where('storeId', '=', storeId)
+    .where('kind', '=', 'cardExpiry')
+    .where('dueAt', '=', dueAt)
+    .where('payload', '=', payload)
+);
+
 async function applyToOrder(tx: StoreTx, orderId: string, status: Outcome['status']): Promise<ShopOrder> {
   const order = found(await findOrder(tx, orderId), 'order');
+  // Either outcome ends the wait for the card.
+  await dropExpiryJob(tx.db, tx.storeId, payBy(order), JSON.stringify({ orderId }));
   if (status === 'failed') return cancelUnpaid(tx, order, 'The card was declined.');
   // The expiry job may be late, and the result must not depend on that.
   const current = tx.now >= payBy(order) ? await expire(tx, order) : order;
@@ -56,7 +67,7 @@ export function recordOutcome(
 }
 
 export const expireUnpaidOrder: JobHandler<'cardExpiry'> = async (backend, storeId, { orderId }) => {
-  // Nearly every order was paid long ago, and needs no write.
+  // An order that was cancelled meanwhile needs no write.
   const seen = await findOrder({ db: backend.database.db, storeId }, orderId);
   if (seen && awaitsCard(seen)) await writeStore(backend, storeId, async tx => expire(tx, found(await findOrder(tx, orderId), 'order')));
 };

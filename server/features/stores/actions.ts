@@ -42,6 +42,7 @@ export async function openStore(db: Db, ownerId: string, body: BodyOf<'POST /sto
     .onConflict(clash => clash.column('ownerId').doNothing())
     .executeTakeFirst();
   if (!inserted.numInsertedOrUpdatedRows) throw conflict('store_exists', 'This account already has a store.');
+  await db.insertInto('storeNumbers').values({ storeId: store.id }).execute();
   await db
     .insertInto('storeCounters')
     .values({ storeId: store.id, writes: 0, counters: JSON.stringify(FIRST_COUNTERS) })
