@@ -25,7 +25,9 @@ export function installProbe() {
       return id;
     },
     setInterval(run, ms) {
-      const id = realInterval(run, ms);
+      if (ms < 30_000) return realInterval(run, ms);
+      // A tick redraws the screen, which would mend a stale one unnoticed. So it comes only when the walk says.
+      const id = realInterval(() => {}, ms);
       ticks.set(id, run);
       return id;
     },

@@ -29,9 +29,10 @@ async function awaitAgreement(world: World, phone: Phone, truth: Truth) {
     }
     await new Promise(resolve => setTimeout(resolve, Math.min(500, 5 * 2 ** tries)));
     if (tries % 5 > 0) continue;
-    // The clock runs on, and may have made an order late.
-    await phone.skipWaits();
+    // The clock runs on, and may have made an order late or ended a pause.
     truth = await world.readTruth();
+    const deadlines = [truth.store.pausedUntil, ...truth.orders.map(order => order.readyBy ?? order.wantedAt)];
+    if (deadlines.some(at => at > world.time().toUTC().toISO() && at <= truth.now)) await phone.skipWaits();
   }
 }
 
