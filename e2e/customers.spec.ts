@@ -53,7 +53,7 @@ test('the editor offers a customer who is already saved, and merges two', async 
   await page.getByRole('button', { name: 'Edit customer' }).click();
   await page.getByRole('button', { name: 'Merge', exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Merge' }).click();
-  await expect(page.getByTestId('toast')).toContainText('Customers merged');
+  await expect(page.getByTestId('toast').last()).toContainText('Customers merged');
   expect((await shop.seller.get(`${shop.path}/customers`)).items).toMatchObject([{ id: ada.id, email: 'ada@example.test' }]);
 });
 

@@ -33,7 +33,7 @@ test("the driver's link moves the order on, live, and never has the buyer pay tw
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await open(`orders/${order.id}`);
   await button(page, 'Copy link').click();
-  await expect(page.getByTestId('toast')).toContainText('link is copied');
+  await expect(page.getByTestId('toast').last()).toContainText('link is copied');
 
   await driver.goto(await page.evaluate(() => navigator.clipboard.readText()));
   await expect(driver.getByText('8 Alder Lane, Vancouver')).toBeVisible();
@@ -47,7 +47,7 @@ test("the driver's link moves the order on, live, and never has the buyer pay tw
   await expect(driver.getByRole('alert')).toContainText(['Nothing is due now', 'You took $20.00 that is not due. Give it back']);
   await expect(page.getByText('Driver took too much', { exact: true }).filter({ visible: true })).toBeVisible();
   await button(driver, 'I gave back $20.00').click();
-  await expect(driver.getByRole('alert')).toHaveCount(0);
+  await expect(driver.getByRole('alert')).toHaveText([/Nothing is due now\. Check it and tap Delivered again/]);
   await button(driver, 'Delivered').click();
   await expect(stepDone(page, 'Delivered')).toBeVisible();
   expect(await shop.reload(order)).toMatchObject({ status: 'fulfilled', attention: [], paid: { cash: 0, terminal: 2000 } });
@@ -179,6 +179,6 @@ test('a quote that another phone has outdated is renewed, and offline nothing is
 
   await context.setOffline(true);
   await button(page, 'Confirm delivery · $8.75').click();
-  await expect(page.getByTestId('toast')).toContainText('No connection');
+  await expect(page.getByTestId('toast').last()).toContainText('No connection');
   expect((await shop.reload(order)).status).toBe('accepted');
 });

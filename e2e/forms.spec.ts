@@ -12,7 +12,7 @@ test("a form left open keeps another phone's edits", async ({ page, site, shop, 
   await field(page, 'Code').fill('SUMMER');
   await shop.seller.patch(`${shop.path}/coupons/${coupon.id}`, { value: 25, active: false });
   await save(page);
-  await expect(page.getByTestId('toast')).toContainText('Saved');
+  await expect(page.getByTestId('toast').last()).toContainText('Saved');
   expect(await shop.seller.get(`${shop.path}/coupons/${coupon.id}`)).toMatchObject({ code: 'SUMMER', value: 25, active: false });
 
   await page.goto(`${site.url}/app/settings`);
@@ -20,7 +20,7 @@ test("a form left open keeps another phone's edits", async ({ page, site, shop, 
   await page.getByLabel('Store name').fill('Corner Deli');
   await shop.seller.patch(shop.path, { audience: 'business', timeZone: 'Asia/Tokyo' });
   await save(page);
-  await expect(page.getByTestId('toast')).toContainText('Saved');
+  await expect(page.getByTestId('toast').last()).toContainText('Saved');
   expect(await shop.seller.get(shop.path)).toMatchObject({ name: 'Corner Deli', audience: 'business', timeZone: 'Asia/Tokyo' });
 });
 

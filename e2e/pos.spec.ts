@@ -132,7 +132,7 @@ test('a barcode is found with or without its leading zero, however it is scanned
   await expect(till.tile('Jam')).toHaveAccessibleName(/1 in the cart/);
 
   await search.pressSequentially('4006381333931\n');
-  await expect(page.getByTestId('toast')).toContainText('No product has the code 4006381333931');
+  await expect(page.getByTestId('toast').last()).toContainText('No product has the code 4006381333931');
 });
 
 test('the grid scrolls to the end of a long catalog', async ({ page, shop, open }) => {

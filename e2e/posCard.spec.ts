@@ -89,7 +89,7 @@ test("a payment that comes after its cart was cleared is settled apart from the 
 
   await sendOutcome({ checkoutUrl });
   await expect(till.sheet).toBeHidden();
-  await expect(page.getByTestId('toast')).toContainText('Recorded as order #1001');
+  await expect(page.getByTestId('toast').last()).toContainText('Recorded as order #1001');
   await expect(page.getByText('has no answer yet')).toBeHidden();
   await till.sellForCash();
   expect(await ordersOf(shop)).toMatchObject([

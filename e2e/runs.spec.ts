@@ -31,7 +31,7 @@ test('a run with a delivered, a failed and a cancelled stop, as seller and drive
   const summary = page.getByTestId('run-summary');
   await expect(summary).toContainText('3 to go');
   await button(page, 'Copy link').filter({ visible: true }).click();
-  await expect(page.getByTestId('toast')).toContainText('link is copied');
+  await expect(page.getByTestId('toast').last()).toContainText('link is copied');
 
   await driver.goto(await page.evaluate(() => navigator.clipboard.readText()));
   await button(driver, 'Picked up').dblclick();

@@ -18,7 +18,7 @@ test('the profile, address, rates and switches are saved @tablet', async ({ page
   await openRow(page, 'America/New York');
   await expect(page.getByText('Bookings and promised times will move')).toBeInViewport();
   await save(page);
-  await expect(page.getByTestId('toast')).toContainText('Saved');
+  await expect(page.getByTestId('toast').last()).toContainText('Saved');
   await expect(page.getByText('Corner Deli · USD · America/New York')).toBeVisible();
 
   await openRow(page, 'Pickup address');
@@ -66,7 +66,7 @@ test('offline, a switch stays as it was and says why', async ({ page, context, o
   await expect(page.getByRole('switch', { name: 'Published' })).toBeChecked();
   await context.setOffline(true);
   await page.getByRole('switch', { name: 'Published' }).click();
-  await expect(page.getByTestId('toast')).toContainText('No connection to the server');
+  await expect(page.getByTestId('toast').last()).toContainText('No connection to the server');
   await expect(page.getByRole('switch', { name: 'Published' })).toBeChecked();
 });
 

@@ -112,7 +112,7 @@ test('finishing after another phone opened the store changes nothing in it', asy
   const store = await read();
   await press(page, 'Open my store');
 
-  await expect(page.getByTestId('toast')).toContainText('already set up on another phone');
+  await expect(page.getByTestId('toast').last()).toContainText('already set up on another phone');
   await expect(page.getByText('Corner Pantry').first()).toBeVisible();
   expect(await read()).toEqual(store);
   expect((await read('/products')).items).toEqual([]);

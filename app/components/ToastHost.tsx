@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -53,7 +53,9 @@ function ToastCard({ note: { title, detail, tone = 'success', onPress, action } 
 }
 
 // The live region is always there and the words come and go, which is what makes a screen reader speak.
-function ToastRegion({ note }: { note?: ToastNote }): ReactElement {
+function ToastRegion({ latest }: { latest?: ToastNote }): ReactElement {
+  // It slides in from out of sight, so the change that it tells of is drawn first.
+  const note = useDeferredValue(latest);
   const { start, end } = useStore(headerEnds);
   const { left, right } = useSafeAreaInsets();
   const between = { paddingStart: left + SPACE.sm + start * SIZE.target, paddingEnd: right + SPACE.sm + end * SIZE.target };
@@ -64,7 +66,7 @@ function ToastRegion({ note }: { note?: ToastNote }): ReactElement {
   );
 }
 
-const CONFIG: ToastConfig = { note: ({ isVisible, props }) => <ToastRegion note={isVisible ? props : undefined} /> };
+const CONFIG: ToastConfig = { note: ({ isVisible, props }) => <ToastRegion latest={isVisible ? props : undefined} /> };
 
 /** Draws toasts over the header's title, clear of its buttons and of the screen's own controls. */
 export function ToastHost(): ReactElement {

@@ -1,4 +1,3 @@
-import { startTransition } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { createStore } from 'zustand/vanilla';
@@ -42,8 +41,7 @@ function present(): void {
 
 export function showToast(note: ToastNote): void {
   showing = { note, until: Date.now() + (note.action ? 10_000 : note.tone === 'danger' || note.onPress ? 6000 : 3000) };
-  // It slides in from out of sight, so the change that it tells of is drawn first.
-  startTransition(present);
+  present();
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility([note.title, note.detail].join(' '));
 }
