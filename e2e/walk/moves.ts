@@ -87,7 +87,7 @@ export const OUTSIDE_MOVES: Record<string, Move> = {
   },
 };
 
-export async function closeSheet(phone: Phone) {
+async function closeSheet(phone: Phone) {
   await phone.tap(phone.sight.sheet.title.startsWith('Discard') ? /^Discard$/ : /^Close$/);
 }
 
