@@ -8,7 +8,7 @@ import { chromiumPath } from './browser.mjs';
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };
 // Orders of the sample shop.
-const [PAID, SHORT, DELIVERY, REFUND_FAILED] = [1016, 1017, 1013, 1008].map(number => ({ number }));
+const [PAID, SHORT, DELIVERY, REFUND_FAILED] = [1018, 1019, 1015, 1009].map(number => ({ number }));
 
 type Scene = (orders: ReturnType<typeof orderPages>, page: Page) => Promise<unknown>;
 
@@ -29,11 +29,26 @@ const failedRefund: Scene = async orders => {
 };
 const delivery: Scene = async (orders, page) => {
   await orders.tab('In progress').click();
+  await page.getByRole('checkbox', { name: /^Delivery/ }).click();
   await orders.step(DELIVERY, 'Request delivery').click();
   await page.getByRole('button', { name: /^Confirm/ }).waitFor();
 };
+const home: Scene = async (_, page) => {
+  await page.getByTestId('tab-Home').click();
+  await page.getByText('To prepare').first().waitFor();
+};
+const inProgress: Scene = async (orders, page) => {
+  await orders.tab('In progress').click();
+  await page.getByText('Today', { exact: true }).first().waitFor();
+};
+const takings: Scene = async (_, page) => {
+  await page.getByTestId('tab-More').click();
+  await page.getByRole('button', { name: /Takings/ }).click();
+  await page.getByText('Cash').first().waitFor();
+};
 
 const PICTURES = {
+  day: [home, inProgress, takings].map(scene => [PHONE, scene]),
   overview: [
     [PHONE, list],
     [TABLET, detail],
@@ -51,9 +66,13 @@ async function shoot(viewport: typeof PHONE, scene: Scene): Promise<Buffer> {
   try {
     await holdEvents(page);
     await page.goto(`${demo.url}/app/`);
+    // The sample shop opens with two alerts: its new orders, and a refused refund.
+    for (let left = 2; left > 0; left--) await page.getByRole('button', { name: 'Mark as seen' }).click();
     await page.getByTestId('tab-Orders').click();
     await scene(orderPages(page), page);
     await page.evaluate(() => document.fonts.ready);
+    // Rows and counts are drawn over a few frames.
+    await page.waitForTimeout(1000);
     return await page.screenshot({ animations: 'disabled' });
   } finally {
     await page.close();
