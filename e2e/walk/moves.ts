@@ -94,7 +94,9 @@ async function closeSheet(phone: Phone) {
 /** Leaves whatever covers the tab bar, and taps one of its tabs. */
 export async function goTo(phone: Phone, screen: 'Home' | 'Catalog' | 'Orders') {
   while (phone.sight.badge === undefined || phone.sight.sheet) {
-    await (phone.sight.sheet ? closeSheet(phone) : phone.tap(/back$/i));
+    const left = phone.page.url();
+    if (phone.sight.sheet) await closeSheet(phone);
+    else await phone.tap(/back$/i).then(() => phone.page.waitForURL(url => url.href !== left, { waitUntil: 'commit' }));
     phone.sight = await phone.look();
   }
   if (phone.sight.path !== screen.toLowerCase()) await phone.tap(new RegExp(`^(\\d+\\+? )*${screen}( \\d+\\+?)*$`));

@@ -27,18 +27,20 @@ export function useRead<R extends ReadRoute>(
   const { api, cache } = useServices();
   const { enabled, placeholder, fresh, ...target } = (request ?? {}) as LooseRequest & ReadOptions<ReplyOf<R>>;
   const queryKey = readKey(route, target);
-  const { data, error, refetch } = useQuery({
+  const read = useQuery({
     queryKey,
     enabled,
     ...(fresh && { gcTime: 0, staleTime: 0, meta: { transient: true } }),
     queryFn: ({ signal }) => callLoosely(api, route, { ...target, signal }),
   });
+  // Another screen may still hold an earlier answer to the same read.
+  const data = fresh && !read.isFetchedAfterMount ? undefined : read.data;
   return {
     data: data ?? placeholder,
-    error,
+    error: read.error,
     async retry() {
       await cache.cancelQueries({ queryKey, exact: true });
-      await refetch();
+      await read.refetch();
     },
   };
 }

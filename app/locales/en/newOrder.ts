@@ -17,6 +17,7 @@ export const newOrder = {
 
   handover: 'Pickup or delivery',
   address: 'Delivery address',
+  pinUnanswered: 'Say below whether this is still the same spot.',
   addressHint: 'Street, number and town.',
   lastAddress: 'Last time: {{address}}',
   leftOut: 'Left out, since they are not on sale as products: {{items}}',

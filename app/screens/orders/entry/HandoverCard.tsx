@@ -6,12 +6,60 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Chip, ChipChoices } from '../../../components/Chip';
 import { TextField } from '../../../components/form/TextField';
+import { PinQuestion } from '../../../components/PinQuestion';
 import { usePagedList } from '../../../hooks/data/usePagedList';
 
 const WAYS = ['pickup', 'delivery'] as const;
 
 export interface HandoverValues extends Record<'deliveryAddress' | 'note', string> {
   fulfilment: ShopOrder['fulfilment'];
+  /** The exact spot that came with `address`. `isKept` once the seller has said that it holds for other words too. */
+  pin: { address: string; deliveryLat: number; deliveryLng: number; isKept: boolean } | null;
+}
+
+export function addressOf({ deliveryAddress, deliveryLat, deliveryLng }: ShopOrder): Pick<HandoverValues, 'deliveryAddress' | 'pin'> {
+  const address = deliveryAddress ?? '';
+  return {
+    deliveryAddress: address,
+    pin: deliveryLat === null || deliveryLng === null ? null : { address, deliveryLat, deliveryLng, isKept: false },
+  };
+}
+
+/** The address as a request takes it. */
+export const dropoffOf = ({
+  deliveryAddress,
+  pin,
+}: Pick<HandoverValues, 'deliveryAddress' | 'pin'>): { deliveryAddress: string; deliveryLat?: number; deliveryLng?: number } => ({
+  deliveryAddress,
+  deliveryLat: pin?.deliveryLat,
+  deliveryLng: pin?.deliveryLng,
+});
+
+const isPinInDoubt = (pin: HandoverValues['pin'], typed: string): boolean => !!pin && !pin.isKept && typed.trim() !== pin.address;
+
+function AddressField(): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue, getValues, clearErrors } = useFormContext<HandoverValues>();
+  const [pin, typed] = useWatch({ control, name: ['pin', 'deliveryAddress'] });
+  const answer = (next: HandoverValues['pin']): void => {
+    setValue('pin', next);
+    clearErrors('deliveryAddress');
+  };
+  return (
+    <>
+      <TextField
+        control={control}
+        name="deliveryAddress"
+        label={t('newOrder.address')}
+        hint={t('newOrder.addressHint')}
+        most={LIMITS.address}
+        check={address => (isPinInDoubt(getValues('pin'), address) ? t('newOrder.pinUnanswered') : undefined)}
+      />
+      {pin && typed !== '' && isPinInDoubt(pin, typed) && (
+        <PinQuestion onKeep={() => answer({ ...pin, isKept: true })} onDrop={() => answer(null)} />
+      )}
+    </>
+  );
 }
 
 /** Offers the address of the customer's latest delivery while the field is blank. */
@@ -26,7 +74,10 @@ function LastAddress({ customerId }: { customerId: string }): ReactElement | nul
     <Chip
       icon="history"
       label={t('newOrder.lastAddress', { address })}
-      onPress={() => setValue('deliveryAddress', address, { shouldDirty: true, shouldValidate: true })}
+      onPress={() => {
+        setValue('pin', addressOf(latest).pin);
+        setValue('deliveryAddress', address, { shouldDirty: true, shouldValidate: true });
+      }}
     />
   );
 }
@@ -44,15 +95,7 @@ export function HandoverCard({ customerId, children }: { customerId: string | nu
         value={field.value}
         onChange={field.onChange}
       />
-      {field.value === 'delivery' && (
-        <TextField
-          control={control}
-          name="deliveryAddress"
-          label={t('newOrder.address')}
-          hint={t('newOrder.addressHint')}
-          most={LIMITS.address}
-        />
-      )}
+      {field.value === 'delivery' && <AddressField />}
       {field.value === 'delivery' && !!customerId && <LastAddress customerId={customerId} />}
       {children}
       <TextField control={control} name="note" label={t('newOrder.note')} hint={t('newOrder.noteHint')} kind="note" optional />

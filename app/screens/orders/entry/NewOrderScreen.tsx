@@ -19,7 +19,7 @@ import type { StackProps } from '../../../navigation/routes';
 import { NO_CUSTOMER } from '../../../utils/customerValues';
 import { listOfUnits, shownUnits } from '../../../utils/orderWords';
 import { EntryPanes } from './EntryPanes';
-import { HandoverCard } from './HandoverCard';
+import { addressOf, HandoverCard } from './HandoverCard';
 import { PaymentTermsCard } from './PaymentTermsCard';
 import { useNewOrder, type NewOrderValues } from './useNewOrder';
 import { withQty, type WantedLine } from './usePricedCart';
@@ -69,7 +69,7 @@ function ForCustomer({ customerId, preset, leftOut }: Start & { customerId: stri
   return customerId ? <AwaitRead read={read}>{form}</AwaitRead> : form(null);
 }
 
-/** The same products, at today's prices. Codes and the note belonged to that order alone. */
+/** The same products, at today's prices. Its codes belonged to that order alone. */
 function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
   const onSale = new Map<string | null | undefined, ShopProduct>(
     products.filter(({ active }) => active).map(product => [product.id, product])
@@ -79,12 +79,12 @@ function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
     const product = onSale.get(productId);
     return product ? withQty(wanted, product, qty) : wanted;
   }, []);
-  const { fulfilment, deliveryAddress, note, paymentMethod } = order;
+  const { fulfilment, note, paymentMethod } = order;
   return {
     preset: {
       lines,
       fulfilment,
-      deliveryAddress: deliveryAddress ?? '',
+      ...addressOf(order),
       note: note ?? '',
       paymentMethod: paymentMethod === 'card' ? 'card' : 'cash',
     },

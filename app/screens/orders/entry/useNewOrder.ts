@@ -11,7 +11,7 @@ import { refreshReads } from '../../../services/api/reads';
 import { showToast } from '../../../services/toasts';
 import { namedCustomer, NO_CUSTOMER, type CustomerValues } from '../../../utils/customerValues';
 import { showFieldErrors } from '../../../utils/formErrors';
-import type { HandoverValues } from './HandoverCard';
+import { dropoffOf, type HandoverValues } from './HandoverCard';
 import { usePricedCart, withQty, type PricedCart, type WantedLine } from './usePricedCart';
 import { useWrite, type WriteProgress } from '../../../hooks/data/useWrite';
 
@@ -37,6 +37,7 @@ const BLANK: NewOrderValues = {
   lines: [],
   fulfilment: 'pickup',
   deliveryAddress: '',
+  pin: null,
   wanted: NO_DAY_TIME,
   paymentMethod: 'cash',
   couponCode: '',
@@ -76,12 +77,12 @@ export function useNewOrder(preset: Partial<NewOrderValues> | undefined, onCreat
   const setQty: NewOrder['setQty'] = (product, qty) => field.onChange(withQty(form.getValues('lines'), product, qty));
 
   const submit = form.handleSubmit(
-    ({ customer, lines, deliveryAddress, wanted, ...rest }) =>
+    ({ customer, lines, deliveryAddress, pin, wanted, ...rest }) =>
       create.run({
         body: {
           ...rest,
           ...namedCustomer(customer),
-          ...(rest.fulfilment === 'delivery' && { deliveryAddress }),
+          ...(rest.fulfilment === 'delivery' && dropoffOf({ deliveryAddress, pin })),
           wantedAt: readDayTime(wanted, formats).instant,
           lines: lines.map(({ product, qty }) => ({ productId: product.id, qty })),
         },

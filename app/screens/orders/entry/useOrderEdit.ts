@@ -20,7 +20,7 @@ import { refreshReads } from '../../../services/api/reads';
 import { showFieldErrors } from '../../../utils/formErrors';
 import { useGoodsFate, type GoodsFate } from '../sheets/goodsFate';
 import { draftOf, itemToAdd } from '../sheets/addedItems';
-import type { HandoverValues } from './HandoverCard';
+import { addressOf, dropoffOf, type HandoverValues } from './HandoverCard';
 import type { ProductChoice } from './ProductChooser';
 import { usePricedProducts, withQty, type WantedLine } from './usePricedCart';
 
@@ -70,7 +70,7 @@ export function useOrderEdit(
   onSaved: (after: ShopOrder) => void
 ): OrderEditing {
   const { cache } = useServices();
-  const handover = { fulfilment: order.fulfilment, deliveryAddress: order.deliveryAddress ?? '', note: order.note ?? '' };
+  const handover = { fulfilment: order.fulfilment, ...addressOf(order), note: order.note ?? '' };
   const { form, changes: handoverChanges } = useRecordForm<HandoverValues>(handover);
   const way = useWatch({ control: form.control, name: 'fulfilment' });
   const [counts, setCounts] = useState<Record<string, number | undefined>>({});
@@ -113,8 +113,13 @@ export function useOrderEdit(
     },
   });
   function send(): Promise<void> {
-    const { deliveryAddress, ...rest } = handoverChanges();
-    return edit.run(order, { ...rest, ...(way === 'delivery' && { deliveryAddress }), add: add.map(itemToAdd), remove });
+    const { deliveryAddress, pin, ...rest } = handoverChanges();
+    return edit.run(order, {
+      ...rest,
+      ...(way === 'delivery' && deliveryAddress !== undefined && dropoffOf(form.getValues())),
+      add: add.map(itemToAdd),
+      remove,
+    });
   }
 
   const { dirtyFields } = form.formState;
