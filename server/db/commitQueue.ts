@@ -54,10 +54,20 @@ export function commitQueue(transact: Transact, onEmpty?: () => void): QueuedWri
     return answers;
   }
 
+  /** Lets in the requests that have arrived, for as long as they bring more writes. A lone write waits for no timer. */
+  async function gather(): Promise<void> {
+    const isTurnOver = startTurn();
+    let before;
+    do {
+      before = waiting.length;
+      await nextTurn();
+    } while (waiting.length > before && !isTurnOver());
+  }
+
   async function drain(): Promise<void> {
     isDraining = true;
     while (waiting.length > 0) {
-      await nextTurn();
+      await gather();
       const batch = waiting.splice(0, MOST_WRITES_PER_COMMIT);
       await transact((db, run) => attemptAll(db, run, batch)).then(
         answers => answers.forEach(answer => answer()),

@@ -15,6 +15,12 @@ const names = new Map<string, string>();
 /** The name under which PostgreSQL may keep a statement's plan. Only these have one, since other queries' best plans depend on their values. */
 export const nameOfStatement = (sql: string): string | undefined => names.get(sql);
 
+/** Runs a statement at once, or returns nothing if it has to wait its turn. */
+type Shortcut = (sql: string, parameters: unknown[]) => unknown[] | undefined;
+
+/** For handles on SQLite, where Kysely's chain of promises takes as long as a small query. */
+export const shortcuts = new WeakMap<Db, Shortcut>();
+
 /** Stands for the value at this place among the arguments, while a query is built. */
 class Slot {
   constructor(readonly place: number) {}
@@ -67,7 +73,8 @@ export function prepared<Args extends unknown[], Row>(
       if (names.size < MOST_NAMES && sql.length <= LONGEST_NAMED && !names.has(sql)) names.set(sql, `s${names.size}`);
     }
     const parameters = query.parameters.map(value => (value instanceof Slot ? values[value.place] : value));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const rows = shortcuts.get(db)?.(query.sql, parameters) as Row[] | undefined;
+    return rows ?? (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
 
