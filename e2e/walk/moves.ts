@@ -22,9 +22,12 @@ const BUYERS = [
   { name: 'Ada', phone: '+1 503 555 0101' },
   { name: 'Ben', phone: '+1 503 555 0102' },
 ];
+const DELIVERY = { fulfilment: 'delivery', deliveryAddress: '8 Alder Lane', deliveryLat: 45.6, deliveryLng: -122.67 };
 
 export async function placeOrder({ world, dice, truth }: Omit<Turn, 'phone'>) {
-  const products = new Set([dice.pick(truth.products), dice.pick(truth.products)]);
+  // Half are one product to pick up now, which makes the shortest card. Whether a list goes blank can depend on its cards' height.
+  const isPlain = dice.chance(0.5);
+  const products = new Set(Array.from({ length: isPlain ? 1 : 2 }, () => dice.pick(truth.products)));
   const wantedAt = world
     .time()
     .startOf('hour')
@@ -36,8 +39,8 @@ export async function placeOrder({ world, dice, truth }: Omit<Turn, 'phone'>) {
       customer: dice.pick(BUYERS),
       ...(byCard && { paymentMethod: 'card' }),
       ...(dice.chance(0.25) && { couponCode: 'SAVE' }),
-      ...(dice.chance(0.4) && { wantedAt: wantedAt.toUTC().toISO() }),
-      ...(dice.chance(0.25) && { fulfilment: 'delivery', deliveryAddress: '8 Alder Lane', deliveryLat: 45.6, deliveryLng: -122.67 }),
+      ...(!isPlain && dice.chance(0.7) && { wantedAt: wantedAt.toUTC().toISO() }),
+      ...(!isPlain && dice.chance(0.5) && DELIVERY),
     }
   );
   const { status, body: reply } = await world.as('buyer').send('POST', '/buyer/orders', body);
