@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Read } from '../hooks/data/useRead';
 import { useStalled } from '../hooks/data/useStalled';
@@ -11,7 +11,6 @@ import { EmptyState } from './EmptyState';
 
 /** A read with no data yet: a spinner, Retry after 10 seconds, or why it failed. */
 export function ReadPending({ error, retry }: { error?: Error | null; retry: () => unknown }): ReactElement {
-  const { t } = useTranslation();
   const colors = usePalette();
   const [stalled, restartCount] = useStalled(!error);
   const onPress = (): void => {

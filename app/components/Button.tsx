@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import type { WriteProgress } from '../hooks/data/useWrite';
 import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
@@ -36,7 +36,6 @@ interface Props {
 }
 
 export function Button({ label, onPress, kind = 'primary', icon, progress, disabled, compact, grow, ...rest }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = usePalette();
   const stalled = progress?.stalled ?? false;

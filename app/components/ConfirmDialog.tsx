@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { WriteProgress } from '../hooks/data/useWrite';
 import { SPACE } from '../utils/theme';
@@ -23,7 +23,6 @@ interface Props {
 }
 
 export function ConfirmDialog({ visible, title, message, kind = 'danger', onCancel, children, ...rest }: Props): ReactElement | null {
-  const { t } = useTranslation();
   if (!visible) return null;
   return (
     <Overlay centered label={title} onClose={onCancel}>

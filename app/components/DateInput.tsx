@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { useFormats } from '../contexts/shop';
 import { SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
@@ -28,7 +28,6 @@ const dayOf = (date: Date): string => new Date(Date.UTC(date.getFullYear(), date
 
 /** A calendar day, from the platform's own picker. */
 export function DateInput({ label, value, onChange, earliest, clearable, invalid }: DateInputProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = usePalette();
   const formats = useFormats();

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WriteProgress } from '../hooks/data/useWrite';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -25,7 +25,6 @@ export function DeleteButton({
   icon = 'delete-outline',
   confirmLabel,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export function DiscardDialog({
@@ -11,7 +11,6 @@ export function DiscardDialog({
   onKeep: () => void;
   onDiscard: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <ConfirmDialog
       visible={visible}

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Pressable } from 'react-native';
 import { FONT, RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Button } from './Button';
@@ -21,7 +21,6 @@ interface Props {
 
 /** The platform's own picker. On iOS that is a tall wheel, so there it opens in a sheet. */
 export function Dropdown({ label, choices, value, onChange, invalid, disabled }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = usePalette();
   const [open, setOpen] = useState(false);

@@ -1,7 +1,7 @@
 import type { OrderStage, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { awaitsDriver } from '@storefront/core/rules/orders/orderFacts';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { unfinishedRefund } from '../utils/orderWords';
 import type { Tone } from '../utils/theme';
 import { StatusPill } from './StatusPill';
@@ -19,7 +19,6 @@ const TONES: Record<OrderStage, Tone> = {
 
 /** The order's status, unless that alone would claim more than has happened. */
 export function OrderStatusPill({ order }: { order: ShopOrder }): ReactElement {
-  const { t } = useTranslation();
   const unfinished = order.status === 'refunded' && unfinishedRefund(order.refunds);
   if (unfinished) return <StatusPill {...unfinished} />;
   return <StatusPill label={t(awaitsDriver(order) ? 'orders.awaitsDriver' : `orders.status.${order.status}`)} tone={TONES[order.status]} />;

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useOnline } from '../hooks/data/useOnline';
@@ -26,7 +26,6 @@ const DRAW_DISTANCE = 250;
 const FIRST_DRAW = { initialDrawBatchSize: 16 };
 
 export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, ...rest }: Props<Item>): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const padding = { paddingTop: SPACE.sm, paddingBottom: SPACE.md + useBottomInset() };
   const [pulled, setPulled] = useState(false);

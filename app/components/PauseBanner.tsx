@@ -1,7 +1,7 @@
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { storeDay } from '@storefront/core/rules/time/calendar';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats, useShop } from '../contexts/shop';
 import { useStoreEdit } from '../hooks/data/useStoreEdit';
 import { useNow } from '../hooks/ui/useNow';
@@ -9,7 +9,6 @@ import { showToast } from '../services/toasts';
 import { Banner } from './Banner';
 
 export function PauseBanner(): ReactElement | null {
-  const { t } = useTranslation();
   const formats = useFormats();
   const store = useShop();
   const edit = useStoreEdit();

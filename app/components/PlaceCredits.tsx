@@ -1,6 +1,6 @@
 import type { Place } from '@storefront/core/contract/places';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Pressable, StyleSheet } from 'react-native';
 import { Copy } from './Copy';
 
@@ -8,7 +8,6 @@ const LICENCES = { openstreetmap: 'https://www.openstreetmap.org/copyright', geo
 
 /** The credit that a geocoder's data needs wherever it shows, once for each source. */
 export function PlaceCredits({ matches }: { matches: (Partial<Pick<Place, 'source'>> | null | undefined)[] }): ReactElement[] {
-  const { t } = useTranslation();
   return [...new Set(matches.flatMap(match => match?.source ?? []))].map(source => (
     <Pressable
       key={source}

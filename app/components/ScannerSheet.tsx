@@ -1,7 +1,7 @@
 import type { BarcodeSettings } from 'expo-camera';
+import { t } from 'i18next';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, Platform, StyleSheet, View } from 'react-native';
 import { openCamera, type CameraAccess } from '../services/device/openCamera';
 import { RADIUS, themedStyles, usePalette } from '../utils/theme';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function ScannerSheet({ onCode, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = usePalette();
   const [camera, setCamera] = useState<CameraAccess>();

@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export function SearchField({ label, onSearch, onSubmit, delayMs = 200, autoFocus }: Props): ReactElement {
-  const { t } = useTranslation();
   const [text, setText] = useState('');
   const latest = useRef(onSearch);
   const search = useMemo(() => debounce((typed: string) => latest.current(typed.trim()), delayMs), [delayMs]);

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTwoPane } from '../hooks/ui/useTwoPane';
 import { useUnloadWarning } from '../hooks/forms/useUnloadWarning';
@@ -38,7 +38,6 @@ function LeaveGuard({ onLeave }: { onLeave: (resume: () => void) => void }): nul
 
 /** A bottom sheet on a phone, and a dialog on a tablet. It is open for as long as it is rendered, and its screen is in front. */
 export function Sheet({ title, onClose, children, footer, dirty, scroll = true }: Props): ReactElement {
-  const { t } = useTranslation();
   const isInFront = useIsFocused();
   const centered = useTwoPane();
   const [asking, setAsking] = useState<{ resume?: () => void }>();

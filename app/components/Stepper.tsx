@@ -1,6 +1,6 @@
 import { plainDigits } from '@storefront/core/rules/money/amounts';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { FONT, RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
@@ -22,7 +22,6 @@ interface Props {
 
 /** What the field shows is what counts: blank is 0, and a number past `max` becomes `max`. */
 function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   // Blank or 0, typed on the way to another number, with the count that stood then.
   const [pending, setPending] = useState<{ text: string; at: number }>();
@@ -58,7 +57,6 @@ function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onCha
 
 export function Stepper(props: Props): ReactElement {
   const { name, value, onChange, min = 0, max = Infinity, typable } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Stack row gap={typable ? 'none' : 'xs'}>

@@ -1,5 +1,4 @@
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { deviceLanguage } from '../services/device/deviceLanguage';
 import { english } from './english';
 
@@ -9,7 +8,8 @@ declare module 'i18next' {
   }
 }
 
-void i18next.use(initReactI18next).init({
+// The language is the device's at start and never changes, so screens call `t` with no hook.
+void i18next.init({
   resources: { en: { translation: english } },
   lng: deviceLanguage().split('-')[0],
   fallbackLng: 'en',

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AboveWindows } from '../components/OverlayWindow';
 import { useServices } from '../contexts/services';
 import { TillProvider, useTill } from '../contexts/till';
@@ -36,7 +36,6 @@ function BackgroundWork(): null {
 }
 
 export function ShopStack(): ReactElement {
-  const { t } = useTranslation();
   const colors = usePalette();
   return (
     <TillProvider>

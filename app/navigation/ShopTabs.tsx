@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import { t } from 'i18next';
 import { memo, useDeferredValue, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
@@ -27,7 +27,6 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 const badgeFor = (count = 0): string | number | undefined => (count > 99 ? '99+' : count || undefined);
 
 const BadgedTabs = memo(function BadgedTabs({ newOrders }: { newOrders?: number }): ReactElement {
-  const { t } = useTranslation();
   const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
   const counts: Partial<Record<keyof TabRoutes, number>> = { Orders: newOrders, Pos: useQueuedSaleCount(100) };

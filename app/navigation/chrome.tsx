@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigationState, type Theme } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '../components/Banner';
@@ -42,13 +42,11 @@ export const headerLook = (colors: Palette): HeaderLook => ({
 });
 
 function DemoMark(): ReactNode {
-  const { t } = useTranslation();
   return useRead('GET /health').data?.demo && <Banner icon="science" tone="info" message={t('account.demoMark')} />;
 }
 
 /** What every screen has between its header and its content. */
 export function ScreenChrome({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const focused = useIsFocused();
   const hasBack = useNavigationState(state => state.type === 'stack');

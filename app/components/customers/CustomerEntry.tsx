@@ -1,7 +1,7 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useSettled } from '../../hooks/forms/useSettled';
 import { NO_CUSTOMER, type CustomerValues } from '../../utils/customerValues';
@@ -20,7 +20,6 @@ const reachedBy = ({ phone, email }: ShopCustomer): string | undefined => phone 
 
 /** Offers the saved customers that match what is typed, so that a regular is not entered twice. */
 function Suggestions({ typed, onPick }: { typed: string; onPick: (customer: ShopCustomer) => void }): ReactElement | null {
-  const { t } = useTranslation();
   const q = useSettled(typed.trim().slice(0, 60));
   const enabled = q.length >= 2;
   const { data } = usePagedList('GET /stores/:id/customers', { query: { q, limit: SUGGESTIONS }, enabled });
@@ -41,7 +40,6 @@ function Suggestions({ typed, onPick }: { typed: string; onPick: (customer: Shop
 
 /** A saved customer, or a new one's name and phone. It needs a `FormProvider` whose values hold `CustomerValues`. */
 export function CustomerEntry(): ReactElement {
-  const { t } = useTranslation();
   const { control, setValue, clearErrors } = useFormContext<CustomerValues>();
   const { saved, name, phone } = useWatch({ control, name: 'customer' });
   const [browsing, setBrowsing] = useState(false);

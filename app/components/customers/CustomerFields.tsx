@@ -1,7 +1,7 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useSettled } from '../../hooks/forms/useSettled';
@@ -20,7 +20,6 @@ export interface CustomerDraft {
 export const BLANK_CUSTOMER: CustomerDraft = { name: '', phone: '', email: '', isBusiness: false };
 
 export function CustomerFields({ control }: { control: Control<CustomerDraft> }): ReactElement {
-  const { t } = useTranslation();
   const hint = useShop().audience === 'consumer' ? t('customers.businessUnused') : t('customers.businessHint');
   return (
     <>
@@ -44,7 +43,6 @@ interface LookalikesProps {
 
 /** Offers the saved customers who may be the one in the form. */
 export function Lookalikes({ control, except, action, onPick }: LookalikesProps): ReactElement {
-  const { t } = useTranslation();
   const typed = useWatch({ control });
   const [name, phone, email] = [useSettled(typed.name ?? ''), useSettled(typed.phone ?? ''), useSettled(typed.email ?? '')];
   const { data } = useRead('GET /stores/:id/customers-like', {

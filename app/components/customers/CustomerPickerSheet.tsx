@@ -1,7 +1,7 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { t } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useWrite } from '../../hooks/data/useWrite';
 import { showFieldErrors } from '../../utils/formErrors';
@@ -28,7 +28,6 @@ interface Props {
 }
 
 export function CustomerPickerSheet({ onPick, onClose, otherThan }: Props): ReactElement {
-  const { t } = useTranslation();
   const [q, setQ] = useState('');
   const [adding, setAdding] = useState(false);
   const list = usePagedList('GET /stores/:id/customers', { query: { q } });

@@ -1,13 +1,12 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../contexts/shop';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { StatusPill } from '../StatusPill';
 
 export function CustomerRow({ customer, onPress }: { customer: ShopCustomer; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { name, phone, email, isBusiness, owes } = customer;
   const { money } = useFormats();
   return (

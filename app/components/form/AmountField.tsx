@@ -1,7 +1,7 @@
 import { amountAsText, minorDigits, readAmount } from '@storefront/core/rules/money/amounts';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { NumericField, type NumericProps } from './NumericField';
 
 /** Money. The form holds minor units, or null while the field is blank. */
@@ -10,7 +10,6 @@ export function AmountField<T extends FieldValues>({
   aboveZero,
   ...field
 }: NumericProps<T> & { currency: string; aboveZero?: boolean }): ReactElement {
-  const { t } = useTranslation();
   const read = (text: string): number | string => {
     const { amount, problem } = readAmount(text, currency);
     if (aboveZero && amount === 0) return t('common.amount.zero');

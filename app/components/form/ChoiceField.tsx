@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Choice } from '../Chip';
 import { Dropdown } from '../Dropdown';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -12,7 +12,6 @@ interface Props<T extends FieldValues> extends FieldProps<T> {
 
 /** One of a list. The form holds the choice's value, or '' while there is none. */
 export function ChoiceField<T extends FieldValues>({ control, name, choices, disabled, ...frame }: Props<T>): ReactElement {
-  const { t } = useTranslation();
   const { field, fieldState, formState } = useController({
     control,
     name,

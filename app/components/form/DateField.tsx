@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DateInput } from '../DateInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -15,7 +15,6 @@ interface Props<T extends FieldValues> extends FieldProps<T> {
 
 /** The form holds YYYY-MM-DD, or null while the field is blank. */
 export function DateField<T extends FieldValues>({ control, name, earliest, check, ...frame }: Props<T>): ReactElement {
-  const { t } = useTranslation();
   const validate = (day: string | null): string | undefined => {
     if (day === null) return frame.optional ? undefined : t('common.field.required');
     return day < FIRST_PLAUSIBLE_DAY ? t('common.field.notDate') : check?.(day);

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '../Copy';
 import { useRevealed } from '../FormScroll';
 import { Stack } from '../Stack';
@@ -26,7 +26,6 @@ interface Props {
 
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, optional, error, attempt, children }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <Stack ref={useRevealed(error, attempt)} gap="xs">
       <Copy bold variant="small">

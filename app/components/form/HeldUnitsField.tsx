@@ -1,7 +1,7 @@
 import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChipChoices } from '../Chip';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -12,7 +12,6 @@ interface Props<T extends FieldValues> extends Pick<FieldProps<T>, 'control' | '
 }
 
 function Question<T extends FieldValues>({ control, name, held, count }: Props<T>): ReactElement {
-  const { t } = useTranslation();
   // An answer about another number of units is no answer.
   const isAnswer = (value: unknown): boolean => value === 0 || value === held;
   const validate = (value: unknown): string | undefined => (isAnswer(value) ? undefined : t('common.field.unchosen'));

@@ -1,8 +1,8 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { isEmail } from '@storefront/core/rules/text/email';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { InputBox, type InputBoxProps } from '../InputBox';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -24,7 +24,6 @@ interface Props<T extends FieldValues> extends FieldProps<T>, Omit<InputBoxProps
 
 export function TextField<T extends FieldValues>(props: Props<T>): ReactElement {
   const { control, name, label, hint, optional, kind = 'text', most = KINDS[kind].most, check, ...input } = props;
-  const { t } = useTranslation();
   const validate = (value: string | null | undefined): string | undefined => {
     const text = value?.trim() ?? '';
     if (text === '') return optional ? undefined : t('common.field.required');

@@ -1,14 +1,13 @@
 import { plainDigits } from '@storefront/core/rules/money/amounts';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { NumericField, type NumericProps } from './NumericField';
 
 type Props<T extends FieldValues> = NumericProps<T> & { least?: number; most: number };
 
 /** The form holds a number, or null while the field is blank. */
 export function WholeNumberField<T extends FieldValues>({ least = 0, most, ...field }: Props<T>): ReactElement {
-  const { t } = useTranslation();
   const read = (text: string): number | string => {
     const typed = plainDigits(text).replace(/\s/g, '').toLowerCase();
     // People type the unit too, as in "10%" or "500 g".

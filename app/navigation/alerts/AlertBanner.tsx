@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -17,7 +17,6 @@ import { alertNews, type AlertNews } from './alertNews';
 import { useUnseenAlerts } from './useUnseenAlerts';
 
 function NewsCard({ news: { title, detail, isTrouble, keys, orderId } }: { news: AlertNews }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { alertMemory } = useServices();
@@ -66,8 +65,7 @@ function NewsCard({ news: { title, detail, isTrouble, keys, orderId } }: { news:
 
 /** Lies over the header's title, between its buttons, so that it moves nothing and covers no control. */
 export function AlertBanner(): ReactElement {
-  const { t } = useTranslation();
-  const news = alertNews(useUnseenAlerts().elsewhere, t);
+  const news = alertNews(useUnseenAlerts().elsewhere);
   const { start, end } = useStore(headerEnds);
   const { top, left, right } = useSafeAreaInsets();
   const place = { top: top + SPACE.xs, start: left + SPACE.sm + start * SIZE.target, end: right + SPACE.sm + end * SIZE.target };

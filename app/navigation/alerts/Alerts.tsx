@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useOpenWindows } from '../../components/OverlayWindow';
 import { useServices } from '../../contexts/services';
@@ -30,7 +30,6 @@ function useMarkingSeen(): void {
 }
 
 function useCalling(): void {
-  const { t } = useTranslation();
   const unseen = useUnseenAlerts().elsewhere;
   const isCalling = unseen.length > 0;
   useEffect(() => {
@@ -46,9 +45,9 @@ function useCalling(): void {
   useEffect(() => {
     const arrivals = unseen.filter(alert => !told.current.has(alert.key));
     told.current = new Set(unseen.map(alert => alert.key));
-    const news = arrivals.length > 0 && alertNews(arrivals.some(isNewOrder) ? unseen : arrivals, t);
+    const news = arrivals.length > 0 && alertNews(arrivals.some(isNewOrder) ? unseen : arrivals);
     if (news) void browserTab?.notify(news.title, news.detail);
-  }, [unseen, t]);
+  }, [unseen]);
 }
 
 /** A component of its own, so that each change of the figures redraws nothing else. */

@@ -1,6 +1,6 @@
 import type { ShopAlert } from '@storefront/core/contract/alerts';
 import { MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
-import type { TFunction } from 'i18next';
+import { t } from 'i18next';
 
 export interface AlertNews {
   title: string;
@@ -15,7 +15,7 @@ export interface AlertNews {
 export const isNewOrder = (alert: ShopAlert): boolean => alert.kind === 'new_order';
 
 /** What the banner and the system notification say. New orders go first, and troubles follow once those are seen. */
-export function alertNews(unseen: ShopAlert[], t: TFunction): AlertNews | undefined {
+export function alertNews(unseen: ShopAlert[]): AlertNews | undefined {
   const isTrouble = !unseen.some(isNewOrder);
   const told = isTrouble ? unseen : unseen.filter(isNewOrder);
   const [first] = told;

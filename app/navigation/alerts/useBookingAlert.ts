@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShop } from '../../contexts/shop';
 import { chime } from '../../services/device/chime';
 import { showToast } from '../../services/toasts';
@@ -8,7 +8,6 @@ import { useStoreEvents } from '../../hooks/data/useStoreEvents';
 
 /** Announces each buyer's request once, whichever screen is open. */
 export function useBookingAlert(): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { notifications } = useShop();
   const announced = useRef(new Set<string>());

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useStoreEvents } from '../../hooks/data/useStoreEvents';
 import { showToast } from '../../services/toasts';
 
 /** Says why an order has left the list of new ones, when nobody in the shop moved it. */
 export function useCancelAlert(): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   useStoreEvents(events => {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Copy } from '../../components/Copy';
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function AccountButtons({ queuedSales = 0, money = String }: Props): ReactElement {
-  const { t } = useTranslation();
   const { api, session } = useServices();
   const email = useRead('GET /account').data?.email;
   const [asking, setAsking] = useState<'signOut' | 'delete'>();

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function DeleteAccountSheet({ queuedSales, money, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const { session } = useServices();
   const standing = useRead('GET /account/deletion', { fresh: true });
   const remove = useWrite('DELETE /account', {

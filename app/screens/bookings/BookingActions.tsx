@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
 import { bookingAllows } from '@storefront/core/rules/bookings/bookingSteps';
 import type { Refusal } from '@storefront/core/rules/refusal';
+import { t } from 'i18next';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -29,7 +29,6 @@ interface Props {
 }
 
 export function BookingActions({ booking, onReschedule, onBlocked }: Props): ReactElement {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const [asking, setAsking] = useState<'decline' | 'complete' | 'noShow' | 'cancel'>();
   const paused = useTapPause(booking.status);

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
 import { bookingAllows } from '@storefront/core/rules/bookings/bookingSteps';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,7 +15,6 @@ import { useLargeText } from '../../hooks/ui/useLargeText';
 import { BookingStatusPill } from './BookingStatusPill';
 
 export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { cache } = useServices();
   const { time } = useFormats();

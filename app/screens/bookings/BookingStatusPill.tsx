@@ -1,6 +1,6 @@
 import type { ShopBooking } from '@storefront/core/contract/bookings';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../components/StatusPill';
 import type { Tone } from '../../utils/theme';
 
@@ -14,6 +14,5 @@ const TONES: Record<ShopBooking['status'], Tone> = {
 };
 
 export function BookingStatusPill({ status }: Pick<ShopBooking, 'status'>): ReactElement {
-  const { t } = useTranslation();
   return <StatusPill label={t(`bookings.status.${status}`)} tone={TONES[status]} />;
 }

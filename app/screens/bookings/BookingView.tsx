@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
 import { bookingAllows } from '@storefront/core/rules/bookings/bookingSteps';
 import type { Refusal } from '@storefront/core/rules/refusal';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -18,7 +18,6 @@ import { BookingStatusPill } from './BookingStatusPill';
 import { RescheduleSheet } from './RescheduleSheet';
 
 export function BookingView({ booking }: { booking: ShopBooking }): ReactElement {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { date, time, dateTime, money } = useFormats();
   const [moving, setMoving] = useState(false);

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Copy } from '../../components/Copy';
 import { FilterTabs } from '../../components/FilterTabs';
@@ -20,7 +20,6 @@ import { BookingCard } from './BookingCard';
 const VIEWS = ['upcoming', 'pending', 'past'] as const;
 
 export default function BookingsScreen({ navigation, route }: StackProps<'Bookings'>): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const { today, dayOf } = useStoreDay();
   const view = VIEWS.find(known => known === route.params?.view) ?? 'upcoming';

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ShopService } from '@storefront/core/contract/services';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -21,7 +21,6 @@ import { showFieldErrors } from '../../utils/formErrors';
 import { TimeChooser } from './TimeChooser';
 
 export function NewBookingForm({ services }: { services: ShopService[] }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { cache } = useServices();
   const { money, dateTime } = useFormats();

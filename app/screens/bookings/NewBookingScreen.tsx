@@ -1,6 +1,6 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { EmptyState } from '../../components/EmptyState';
 import { usePagedList } from '../../hooks/data/usePagedList';
@@ -8,7 +8,6 @@ import type { StackProps } from '../../navigation/routes';
 import { NewBookingForm } from './NewBookingForm';
 
 export default function NewBookingScreen({ navigation }: StackProps<'NewBooking'>): ReactElement {
-  const { t } = useTranslation();
   const list = usePagedList('GET /stores/:id/services', { query: { active: true, limit: LIMITS.pageSize } });
   // Loads all pages, since the dropdown lists every service.
   useEffect(() => void (list.error || list.loadMore()));

@@ -1,6 +1,6 @@
 import type { ShopBooking } from '@storefront/core/contract/bookings';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useFormats } from '../../contexts/shop';
@@ -10,7 +10,6 @@ import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { TimeChooser } from './TimeChooser';
 
 export function RescheduleSheet({ booking, onClose }: { booking: ShopBooking; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { dateTime } = useFormats();
   const { dayOf } = useStoreDay();
   const [start, setStart] = useState<string>();

@@ -1,6 +1,6 @@
 import type { WeeklyHours } from '@storefront/core/contract/services';
+import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Notice } from '../../components/Notice';
@@ -26,7 +26,6 @@ const weekdaysOf = ({ weekday, start, end }: WeeklyHours): number[] =>
 
 /** A day, and then one of the times that are free on it. */
 export function TimeChooser({ serviceId, slots, moving, value, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   const { calendar } = useFormats();
   const { today } = useStoreDay();
   const isOpen = (day: string): boolean => slots?.some(slot => weekdaysOf(slot).includes(new Date(day).getUTCDay())) ?? true;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useFormats } from '../../contexts/shop';
@@ -15,7 +15,6 @@ interface Props {
 
 /** Times in even columns, which are quicker to scan than a ragged row. */
 export function TimeGrid({ starts, value, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   const { time } = useFormats();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(3 * NARROWEST_COLUMN);

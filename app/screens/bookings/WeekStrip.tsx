@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Copy } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
@@ -18,7 +18,6 @@ interface Props {
 
 /** Seven days at a time, counted from today. The arrows keep the weekday. */
 export function WeekStrip({ today, value, isOpen, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { calendar } = useFormats();
   const weeksAhead = Math.floor(daysBetween(today, value) / 7);

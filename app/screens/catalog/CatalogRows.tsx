@@ -1,7 +1,7 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
 import type { ShopService } from '@storefront/core/contract/services';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { Card } from '../../components/Card';
@@ -20,7 +20,6 @@ interface ProductProps {
 }
 
 function CountButton({ product, onCount }: Omit<ProductProps, 'onPress'>): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = usePalette();
   const { stock } = product;
@@ -43,7 +42,6 @@ function CountButton({ product, onCount }: Omit<ProductProps, 'onPress'>): React
 }
 
 export function ProductRow({ product, onPress, onCount }: ProductProps): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { name, photos, price, held, madeToOrder, active } = product;
   const notes = [money(price), madeToOrder && t('catalog.madeToOrder'), held > 0 && t('catalog.held.short', { count: held })];
@@ -63,7 +61,6 @@ export function ProductRow({ product, onPress, onCount }: ProductProps): ReactEl
 }
 
 export function ServiceRow({ service, onPress }: { service: ShopService; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { name, price, durationMin, active } = service;
   return (

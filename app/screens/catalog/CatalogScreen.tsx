@@ -1,6 +1,6 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipChoices } from '../../components/Chip';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import { FilterTabs } from '../../components/FilterTabs';
@@ -20,7 +20,6 @@ const QUERIES = { all: {}, lowStock: { lowStock: true }, active: { active: true 
 type Filter = keyof typeof QUERIES;
 
 function Segment({ navigation, route }: TabProps<'Catalog'>): ReactElement {
-  const { t } = useTranslation();
   const segment = route.params?.segment ?? 'products';
   const isProducts = segment === 'products';
   const [q, setQ] = useState('');
@@ -80,7 +79,6 @@ function Segment({ navigation, route }: TabProps<'Catalog'>): ReactElement {
 }
 
 export default function CatalogScreen(props: TabProps<'Catalog'>): ReactElement {
-  const { t } = useTranslation();
   const segment = props.route.params?.segment ?? 'products';
   const tabs = SEGMENTS.map(value => ({ value, label: t(`catalog.${value}.title`) }));
   const top = (

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -16,7 +16,6 @@ interface Props {
 
 /** Sharing a code is allowed, but a scan at the POS cannot tell the two apart. */
 function SharedCodeWarning({ form, productId, field }: Props & { field: 'sku' | 'barcode' }): ReactElement | null {
-  const { t } = useTranslation();
   const code = useSettled(useWatch({ control: form.control, name: field })?.trim() ?? '');
   const { dirtyFields } = useFormState({ control: form.control, name: field });
   const holders = useRead('GET /stores/:id/products', { query: { [field]: code, limit: 2 }, enabled: code !== '' });
@@ -28,7 +27,6 @@ function SharedCodeWarning({ form, productId, field }: Props & { field: 'sku' | 
 
 export function CodeFields(props: Props): ReactElement {
   const { form } = props;
-  const { t } = useTranslation();
   const [scanning, setScanning] = useState(false);
   const fill = (code: string): void => {
     form.setValue('barcode', code, { shouldDirty: true, shouldValidate: true });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -19,7 +19,6 @@ import type { ProductDraft } from './useProductEditor';
 const TILE = 100;
 
 export function PhotosField({ control, onBusy }: { control: Control<ProductDraft>; onBusy: (busy: boolean) => void }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = usePalette();
   const { field, fieldState } = useController({ control, name: 'photos' });

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { AmountField } from '../../components/form/AmountField';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 export function ListingCard({ control }: Props): ReactElement {
-  const { t } = useTranslation();
   const { currency, audience } = useShop();
   const [price, wholesalePrice] = useWatch({ control, name: ['price', 'wholesalePrice'] });
   const { dirtyFields } = useFormState({ control, name: 'wholesalePrice' });
@@ -56,7 +55,6 @@ interface InventoryProps {
 }
 
 export function InventoryCard({ form, product, isRecounted }: InventoryProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { control } = form;
   const [madeToOrder, count] = useWatch({ control, name: ['madeToOrder', 'stock'] });
@@ -101,7 +99,6 @@ export function InventoryCard({ form, product, isRecounted }: InventoryProps): R
 }
 
 export function SellingCard({ control }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card title={t('catalog.editor.selling')}>
       <Stack gap="md">

@@ -1,6 +1,6 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -14,7 +14,6 @@ import { PhotosField } from './PhotosField';
 import { useProductEditor } from './useProductEditor';
 
 function ProductForm({ product, reread }: { product?: ShopProduct; reread: () => Promise<void> }): ReactElement {
-  const { t } = useTranslation();
   const [uploading, setUploading] = useState(false);
   const { form, leaveDialog, saving, save, typedStock, staleCount, saveOverStale, deleting, remove } = useProductEditor(
     product,
@@ -67,7 +66,6 @@ function ProductForm({ product, reread }: { product?: ShopProduct; reread: () =>
 }
 
 export default function ProductEditorScreen({ route }: StackProps<'ProductEditor'>): ReactElement {
-  const { t } = useTranslation();
   const productId = route.params?.productId ?? '';
   const read = useRead('GET /stores/:id/products/:productId', { params: { productId }, enabled: productId !== '' });
   useScreenTitle(productId ? undefined : t('catalog.editor.new'));

@@ -1,6 +1,6 @@
 import type { StockMove } from '@storefront/core/contract/products';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -32,7 +32,6 @@ const ICONS: Record<StockMove['cause'], IconName> = {
 const signed = (change: number): string => (change > 0 ? `+${change}` : String(change).replace('-', '−'));
 
 function MoveRow({ move, onOpenOrder }: { move: StockMove; onOpenOrder: (orderId: string) => void }): ReactElement {
-  const { t } = useTranslation();
   const { dateTime } = useFormats();
   const { cause, change, writtenOff, stockAfter, orderId, orderNumber } = move;
   const figures = (
@@ -62,7 +61,6 @@ function MoveRow({ move, onOpenOrder }: { move: StockMove; onOpenOrder: (orderId
 }
 
 export default function StockHistoryScreen({ navigation, route }: StackProps<'StockHistory'>): ReactElement {
-  const { t } = useTranslation();
   const params = { productId: route.params.productId };
   const product = useRead('GET /stores/:id/products/:productId', { params }).data;
   const moves = usePagedList('GET /stores/:id/products/:productId/stock-history', { params });

@@ -1,9 +1,9 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { FilterTabs } from '../../components/FilterTabs';
@@ -21,7 +21,6 @@ const refresh: RoutePart[] = ['/products', '/summary'];
 
 /** Received and Wasted move the stock as it then stands. Counted replaces the figure that was shown when typing began. */
 export function StockSheet({ listed, onClose }: { listed: ShopProduct; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const params = { productId: listed.id };
   const read = useRead('GET /stores/:id/products/:productId', { params, placeholder: listed, fresh: true });
   const { name, stock, held } = read.data ?? listed;

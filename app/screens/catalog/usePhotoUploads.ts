@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import type { ImagePickerAsset } from 'expo-image-picker';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 import { log } from '../../utils/log';
 import { photoBytes } from '../../services/device/photoBytes';
@@ -20,7 +20,6 @@ interface PhotoUploads {
 
 /** Sends chosen photos one after another. One that fails leaves the others alone. */
 export function usePhotoUploads(onUploaded: (url: string) => void): PhotoUploads {
-  const { t } = useTranslation();
   const [waiting, setWaiting] = useState(0);
   const [problem, setProblem] = useState<string>();
   const upload = useWrite('POST /uploads', { onRefused: () => true });

@@ -1,9 +1,9 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
@@ -58,7 +58,6 @@ interface ProductEditor {
 }
 
 export function useProductEditor(product: ShopProduct | undefined, reread: () => Promise<void>, uploading: boolean): ProductEditor {
-  const { t } = useTranslation();
   const { form, seen, changes } = useRecordForm(product ? draftOf(product) : BLANK);
   const exit = useEditorExit(form.formState.isDirty || uploading);
   const [staleCount, setStaleCount] = useState<number | null>(null);

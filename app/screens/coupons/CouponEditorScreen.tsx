@@ -1,7 +1,7 @@
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { Refusal } from '@storefront/core/rules/refusal';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -18,7 +18,6 @@ import { blankCoupon, couponAsDraft, couponBody, couponChanges } from './couponD
 import { CouponFields } from './CouponFields';
 
 function CouponForm({ coupon }: { coupon?: ShopCoupon }): ReactElement {
-  const { t } = useTranslation();
   const { today } = useStoreDay();
   const { form, seen } = useRecordForm(coupon ? couponAsDraft(coupon) : blankCoupon(today));
   const exit = useEditorExit(form.formState.isDirty);
@@ -52,7 +51,6 @@ function CouponForm({ coupon }: { coupon?: ShopCoupon }): ReactElement {
 }
 
 export default function CouponEditorScreen({ route }: StackProps<'CouponEditor'>): ReactElement {
-  const { t } = useTranslation();
   const couponId = route.params?.couponId ?? '';
   const read = useRead('GET /stores/:id/coupons/:couponId', { params: { couponId }, enabled: couponId !== '' });
   useScreenTitle(couponId ? undefined : t('coupons.new'));

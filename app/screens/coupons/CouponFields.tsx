@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ChipChoices } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
@@ -17,7 +17,6 @@ import type { CouponDraft } from './couponDraft';
 const TYPES = ['percent', 'fixed'] as const;
 
 export function CouponFields({ form }: { form: UseFormReturn<CouponDraft> }): ReactElement {
-  const { t } = useTranslation();
   const { currency } = useShop();
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });

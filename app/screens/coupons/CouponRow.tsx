@@ -1,7 +1,7 @@
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import { couponProblem } from '@storefront/core/rules/money/pricing';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
@@ -10,7 +10,6 @@ import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../contexts/shop';
 
 function Standing({ coupon, today }: { coupon: ShopCoupon; today: string }): ReactElement {
-  const { t } = useTranslation();
   const { day } = useFormats();
   const problem = couponProblem(coupon, Infinity, today);
   switch (problem) {
@@ -31,7 +30,6 @@ function Standing({ coupon, today }: { coupon: ShopCoupon; today: string }): Rea
 }
 
 export function CouponRow({ coupon, today, onPress }: { coupon: ShopCoupon; today: string; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { code, type, value, minSubtotal, used, maxUses } = coupon;
   const offer = type === 'percent' ? t('coupons.percentOff', { value }) : t('coupons.amountOff', { amount: money(value) });

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/PagedList';
 import { Screen, Toolbar } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -10,7 +10,6 @@ import type { StackProps } from '../../navigation/routes';
 import { CouponRow } from './CouponRow';
 
 export default function CouponsScreen({ navigation }: StackProps<'Coupons'>): ReactElement {
-  const { t } = useTranslation();
   const [q, setQ] = useState('');
   const list = usePagedList('GET /stores/:id/coupons', { query: { q } });
   const { today } = useStoreDay();

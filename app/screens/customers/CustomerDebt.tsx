@@ -1,8 +1,8 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { PayMethod } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
@@ -19,7 +19,6 @@ import { showToast } from '../../services/toasts';
 const METHODS: PayMethod[] = ['cash', 'card', 'transfer'];
 
 function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { customer: ShopCustomer; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { cache } = useServices();
   const { money, currency } = useFormats();
   const { control, handleSubmit, formState } = useForm<{ amount: number | null }>({ defaultValues: { amount: owes } });
@@ -78,7 +77,6 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
 
 /** What is due on the customer's fulfilled orders, with the way to record its payment. */
 export function CustomerDebt({ customer }: { customer: ShopCustomer }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const [settling, setSettling] = useState(false);
   return (

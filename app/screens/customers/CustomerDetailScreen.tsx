@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Card } from '../../components/Card';
 import { OrderHistoryRow } from './OrderHistoryRow';
@@ -12,7 +12,6 @@ import type { StackProps } from '../../navigation/routes';
 import { CustomerSummary } from './CustomerSummary';
 
 export default function CustomerDetailScreen({ navigation, route }: StackProps<'CustomerDetail'>): ReactElement {
-  const { t } = useTranslation();
   const { customerId } = route.params;
   const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId } });
   const orders = usePagedList('GET /stores/:id/orders', { query: { customerId } });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Refusal } from '@storefront/core/rules/refusal';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,7 +18,6 @@ import { showFieldErrors } from '../../utils/formErrors';
 import { MergeCustomer } from './MergeCustomer';
 
 function CustomerForm({ customerId, record }: { customerId?: string; record: CustomerDraft }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, changes } = useRecordForm(record);
   const exit = useEditorExit(form.formState.isDirty);
@@ -49,7 +48,6 @@ function CustomerForm({ customerId, record }: { customerId?: string; record: Cus
 }
 
 export default function CustomerEditorScreen({ route }: StackProps<'CustomerEditor'>): ReactElement {
-  const { t } = useTranslation();
   const { customerId = '', contact } = route.params ?? {};
   const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId }, enabled: customerId !== '' });
   useScreenTitle(customerId ? t('customers.edit') : t('customers.new'));

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CustomerRow } from '../../components/customers/CustomerRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen, Toolbar } from '../../components/Screen';
@@ -10,7 +10,6 @@ import type { StackProps } from '../../navigation/routes';
 import { ImportContactButton } from './ImportContactButton';
 
 export default function CustomerListScreen({ navigation }: StackProps<'Customers'>): ReactElement {
-  const { t } = useTranslation();
   const [q, setQ] = useState('');
   const list = usePagedList('GET /stores/:id/customers', { query: { q } });
   const add = { label: t('customers.add'), onPress: () => navigation.navigate('CustomerEditor') };

@@ -1,7 +1,7 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import { dialString } from '@storefront/core/rules/text/phones';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
@@ -14,7 +14,6 @@ import { callNumber, writeTo } from '../../services/device/contactLinks';
 import { CustomerDebt } from './CustomerDebt';
 
 export function CustomerSummary({ customer }: { customer: ShopCustomer }): ReactElement {
-  const { t } = useTranslation();
   const { money, day } = useFormats();
   const { dayOf } = useStoreDay();
   const { name, phone, email, isBusiness, totalSpent, createdAt } = customer;

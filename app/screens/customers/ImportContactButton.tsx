@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { Button } from '../../components/Button';
 import { log } from '../../utils/log';
@@ -8,7 +8,6 @@ import { showToast } from '../../services/toasts';
 
 /** Hidden where contacts are denied, and on the web. */
 export function ImportContactButton({ onPick }: { onPick: (contact: PhoneContact) => void }): ReactElement | null {
-  const { t } = useTranslation();
   const [offered, setOffered] = useState(false);
   const [picking, setPicking] = useState(false);
 

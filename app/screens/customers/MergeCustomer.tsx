@@ -1,7 +1,7 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Lookalikes, type CustomerDraft } from '../../components/customers/CustomerFields';
@@ -24,7 +24,6 @@ const droppedDetails = (kept: CustomerDraft, other: ShopCustomer): string =>
 
 /** Folds a second record of one person into the record that is being edited. */
 export function MergeCustomer({ customerId, saved, control }: Props): ReactElement {
-  const { t } = useTranslation();
   const [other, setOther] = useState<ShopCustomer | 'choosing'>();
   const close = (): void => setOther(undefined);
   const merge = useWrite('POST /stores/:id/customers/:customerId/merge', {

@@ -1,13 +1,12 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../contexts/shop';
 import { shownValue } from '../../utils/orderWords';
 import { ListRow } from '../../components/ListRow';
 import { OrderStatusPill } from '../../components/OrderStatusPill';
 
 export function OrderHistoryRow({ order, onPress }: { order: ShopOrder; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money, dateTime } = useFormats();
   return (
     <ListRow

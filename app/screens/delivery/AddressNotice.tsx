@@ -1,7 +1,7 @@
 import type { DeliveryBlocker } from '@storefront/core/contract/common';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
@@ -9,7 +9,6 @@ import { AddressSheet } from './AddressSheet';
 
 /** An address that was not found, with its fixes. */
 export function AddressNotice({ order, blocker, title }: { order: ShopOrder; blocker: DeliveryBlocker; title?: string }): ReactElement {
-  const { t } = useTranslation();
   const { problem, name, inTown } = blocker;
   const end = problem === 'pickup_not_found' ? 'pickup' : 'dropoff';
   const [isEditing, setEditing] = useState(false);

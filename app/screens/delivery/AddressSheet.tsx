@@ -1,8 +1,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { PinQuestion } from '../../components/PinQuestion';
@@ -22,7 +22,6 @@ const formValues = (address: string | null, lat: number | null, lng: number | nu
 
 /** Corrects one end of a trip: the order's drop-off, or the store's own address. */
 export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: TripEnd; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const store = useShop();
   const saveDropoff = useOrderAction('POST /orders/:id/address', { onDone: onClose });
   const savePickup = useStoreEdit();

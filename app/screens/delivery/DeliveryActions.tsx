@@ -1,8 +1,8 @@
 import type { DeliveryStage, DeliveryUpdate } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canMoveDelivery } from '@storefront/core/rules/delivery/deliverySteps';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
@@ -13,7 +13,6 @@ import { FailureSheet } from './FailureSheet';
 
 /** What the seller can report in the driver's place. Delivered is the order's own Mark fulfilled. */
 export function DeliveryActions({ order, id, status }: { order: ShopOrder; id: string; status: DeliveryStage }): ReactElement {
-  const { t } = useTranslation();
   const keep = useKeepDelivery(order.id);
   const [asking, setAsking] = useState<'failed' | 'cancelled' | null>(null);
   const close = (): void => setAsking(null);

@@ -2,8 +2,8 @@ import type { DeliveryCheck } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Copy } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
@@ -39,7 +39,6 @@ function useDeliveryCheck(order: ShopOrder): DeliveryCheck | undefined {
 
 /** Where an order goes and, until it is sent, what is wrong with that. It stays one line, so that no button moves when the answer comes. */
 export function DeliveryLine({ order }: { order: ShopOrder }): ReactElement {
-  const { t } = useTranslation();
   const check = useDeliveryCheck(order);
   const problem = check?.blockers.at(-1)?.problem;
   const meters = check?.distanceMeters ?? 0;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -18,7 +18,6 @@ import { distanceOf, weightOf } from './tripWords';
 
 /** The order's latest delivery, if it has had one. Its status comes from the order, so it is as live as the order is. */
 export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useFormats();
   const {

@@ -1,8 +1,8 @@
 import type { DeliveryStage } from '@storefront/core/contract/deliveries';
 import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { canMoveDelivery, isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Copy, type Ink } from '../../components/Copy';
 import { Icon, type IconName } from '../../components/Icon';
@@ -35,7 +35,6 @@ function stepsOf(timeline: TimelineEntry[], status: DeliveryStage): Step[] {
 }
 
 export function DeliverySteps({ order, status }: { order: ShopOrder; status: DeliveryStage }): ReactElement {
-  const { t } = useTranslation();
   const { dateTime } = useFormats();
   const styles = useStyles();
   const steps = stepsOf(order.timeline, status);

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -7,7 +7,6 @@ import { useShop } from '../../contexts/shop';
 import { copyText } from '../../services/device/clipboard';
 
 export function DriverLink({ url }: { url: string }): ReactElement {
-  const { t } = useTranslation();
   const store = useShop();
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
 

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function FailureSheet({ progress, onFail, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { reason: '' } });
   const reason = useWatch({ control, name: 'reason' });
   const usual: string[] = (['nobody', 'lost', 'refused'] as const).map(key => t(`delivery.reasons.${key}`));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DeliveryQuote } from '@storefront/core/contract/deliveries';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -11,7 +11,6 @@ import { useFormats, useShop } from '../../contexts/shop';
 import { distanceOf, weightOf } from './tripWords';
 
 export function QuoteCard({ quote, due }: { quote: DeliveryQuote; due: number }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useFormats();
   const hasRates = Object.values(useShop().deliveryRates).some(rate => rate > 0);

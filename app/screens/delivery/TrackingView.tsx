@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TapShield } from '../../components/TapShield';
@@ -11,7 +11,6 @@ import { TripCard } from './TripCard';
 
 /** Shown once the request is confirmed, with the driver's link. */
 export function TrackingView({ order, deliveryId, onDone }: { order: ShopOrder; deliveryId: string; onDone: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { data: delivery } = useRead('GET /deliveries/:id', { params: { id: deliveryId } });
   const paused = useTapPause(order.version, { atFirst: true });
   return (

@@ -1,6 +1,6 @@
 import type { Trip } from '@storefront/core/contract/deliveries';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -14,7 +14,6 @@ import { TripMap } from './TripMap';
 import { TRIP_ENDS, type TripEnd } from './tripWords';
 
 export function TripCard({ trip, onEdit }: { trip: Trip; onEdit?: (end: TripEnd) => void }): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <Card rows>

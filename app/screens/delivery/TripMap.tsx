@@ -1,8 +1,8 @@
 import type { Point } from '@storefront/core/contract/common';
 import type { Trip } from '@storefront/core/contract/deliveries';
 import Constants from 'expo-constants';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import { PALETTES } from '../../utils/theme';
@@ -27,7 +27,6 @@ function regionAround({ pickup, dropoff }: Trip): Region {
 
 /** Two markers on Google Maps. A build with no key would crash or show a blank map, so it gets the sketch. */
 export function TripMap({ trip }: { trip: Trip }): ReactElement {
-  const { t } = useTranslation();
   if (!Constants.expoConfig?.extra?.maps[Platform.OS]) return <TripSketch trip={trip} />;
   const region = regionAround(trip);
   return (

@@ -1,6 +1,6 @@
 import type { Trip } from '@storefront/core/contract/deliveries';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Copy } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
@@ -27,7 +27,6 @@ function offsetOf({ pickup, dropoff }: Trip): { x: number; y: number } {
 
 /** The two ends of a trip where there is no map. */
 export function TripSketch({ trip }: { trip: Trip }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const distance = distanceOf(trip);
   const { x, y } = offsetOf(trip);

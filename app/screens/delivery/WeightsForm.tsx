@@ -1,8 +1,8 @@
 import type { DeliveryBlocker } from '@storefront/core/contract/common';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -16,7 +16,6 @@ interface Props {
 
 /** One row for each product that holds a delivery back, however many orders or reasons name it. */
 export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const products = new Map(blockers.flatMap(blocker => (blocker.productId ? [[blocker.productId, blocker] as const] : [])));
   const { control, handleSubmit, setError } = useForm<Record<string, number | null>>({
     values: Object.fromEntries([...products].map(([id, { weightGrams }]) => [id, weightGrams ?? null])),

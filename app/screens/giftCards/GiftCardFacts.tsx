@@ -1,6 +1,6 @@
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
@@ -14,12 +14,10 @@ import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
 const TONES = { active: 'success', depleted: 'neutral', void: 'danger' } as const;
 
 export function GiftCardStatus({ card }: { card: ShopGiftCard }): ReactElement {
-  const { t } = useTranslation();
   return <StatusPill tone={TONES[card.status]} label={t(`giftCards.status.${card.status}`)} />;
 }
 
 export function GiftCardFacts({ card }: { card: ShopGiftCard }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { money, day } = useFormats();
   const { dayOf } = useStoreDay();

@@ -1,6 +1,6 @@
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/DeleteButton';
 import { Sheet } from '../../components/Sheet';
 import { useFormats } from '../../contexts/shop';
@@ -11,7 +11,6 @@ import { GiftCardFacts } from './GiftCardFacts';
 import { PaidByChoices } from './PaidByChoices';
 
 export function GiftCardSheet({ listed, onClose }: { listed: ShopGiftCard; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const params = { giftCardId: listed.id };
   const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params }).data ?? listed;

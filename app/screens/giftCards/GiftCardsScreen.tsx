@@ -1,6 +1,6 @@
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -14,7 +14,6 @@ import { GiftCardSheet } from './GiftCardSheet';
 import { IssueSheet } from './IssueSheet';
 
 export default function GiftCardsScreen(): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const [q, setQ] = useState('');
   const [sheet, setSheet] = useState<ShopGiftCard | 'issue' | null>(null);

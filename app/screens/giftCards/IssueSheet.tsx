@@ -1,8 +1,8 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
@@ -18,7 +18,6 @@ import { PaidByChoices } from './PaidByChoices';
 
 /** Issues a card, and then shows its code to hand over. */
 export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { currency } = useShop();
   const form = useForm<{ initial: number | null; paidBy?: ShopGiftCard['paidBy'] }>({ defaultValues: { initial: null } });
   // There is no default, since a wrong one would go unnoticed into the takings.

@@ -1,6 +1,6 @@
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipChoices } from '../../components/Chip';
 import { FieldFrame } from '../../components/form/FieldFrame';
 
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export function PaidByChoices({ value, onChange, ...frame }: Props): ReactElement {
-  const { t } = useTranslation();
   const label = t('takings.paidBy');
   const choices = WAYS.map(way => ({ value: way, label: way ? t(`takings.tenders.${way}`) : t('giftCards.free') }));
   return (

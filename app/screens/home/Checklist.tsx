@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StoreSummary } from '@storefront/core/contract/stores';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
@@ -21,7 +21,6 @@ import { TodayTiles } from './TodayTiles';
 import { UpNext } from './UpNext';
 
 export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
-  const { t } = useTranslation();
   const store = useShop();
   const date = useFormats().date(useNow());
   const summary = useSummary();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -12,7 +12,6 @@ import type { TabProps } from '../../navigation/routes';
 const SHOWN = 5;
 
 export function RunningLow({ count }: { count: number }): ReactElement {
-  const { t } = useTranslation();
   const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
   const products = useRead('GET /stores/:id/products', { query: { lowStock: true, limit: SHOWN } });
   return (

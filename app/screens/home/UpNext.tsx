@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { storeDay } from '@storefront/core/rules/time/calendar';
+import { t } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -19,7 +19,6 @@ const TO_PREPARE = { tab: 'in_progress', stage: 'toPrepare' } as const;
 
 /** The head of the list of orders to prepare. */
 export function UpNext({ count }: { count: number }): ReactElement {
-  const { t } = useTranslation();
   const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
   const formats = useFormats();
   const clock = useStoreClock();

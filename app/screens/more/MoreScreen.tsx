@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -16,7 +16,6 @@ const MENU = [
 ] as const;
 
 export default function MoreScreen({ navigation }: TabProps<'More'>): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <Card rows>

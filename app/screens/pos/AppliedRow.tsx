@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '../../components/Copy';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function CartCustomer({ cart, bill }: PricedCart): ReactElement | null {
-  const { t } = useTranslation();
   const { counter } = useTill();
   if (!cart.customer) return null;
   const detail = bill.isWholesale ? t('pos.wholesale') : undefined;
@@ -25,7 +24,6 @@ export function CartCustomer({ cart, bill }: PricedCart): ReactElement | null {
 
 /** The cart's customer, coupon or gift card. */
 export function AppliedRow({ icon, title, detail, onRemove }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <Stack row>
       <IconSquare icon={icon} />

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useTill } from '../../contexts/till';
 import { useRead } from '../../hooks/data/useRead';
@@ -9,7 +9,6 @@ import { failureReason } from '../../utils/failureReason';
 
 /** Puts a booking's service and customer in the cart. It asks first if that would clear another sale. */
 export function BookingHandover({ bookingId, onEnd }: { bookingId: string; onEnd: () => void }): ReactElement | null {
-  const { t } = useTranslation();
   const { counter, queue } = useTill();
   const { data: booking, error } = useRead('GET /stores/:id/bookings/:bookingId', { params: { bookingId } });
   const [asking, setAsking] = useState(false);

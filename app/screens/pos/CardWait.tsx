@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function CardWait({ charge, checkout }: Props): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const colors = usePalette();
   return (
@@ -56,7 +55,6 @@ function GiveUpButton({ charge, label, disabled }: { charge: OpenCharge; label: 
 
 /** A card payment with no answer, whose goods are no longer in the cart. */
 export function EarlierChargeSheet({ charge, onClose }: { charge: OpenCharge; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money, dateTime } = useFormats();
   const { total, soldAt, lines } = charge.sale;
   const buttons = (
@@ -79,7 +77,6 @@ export function EarlierChargeSheet({ charge, onClose }: { charge: OpenCharge; on
 }
 
 export function CardWaitButtons({ charge, checkout }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <Button icon="open-in-new" label={t('pos.card.open')} disabled={checkout.busy} onPress={() => openCheckoutView(charge.checkoutUrl)} />

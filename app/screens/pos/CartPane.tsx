@@ -1,6 +1,6 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
@@ -25,7 +25,6 @@ import { SaleTotals } from './SaleTotals';
 import { TillCustomerSheet } from './TillCustomerSheet';
 
 export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { counter } = useTill();
   const [asking, setAsking] = useState<'clear' | 'customer' | null>(null);

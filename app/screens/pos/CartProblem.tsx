@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { blocksCharge, type BillProblem, type TillCart } from '@storefront/core/rules/till/tillBill';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useFormats } from '../../contexts/shop';
@@ -10,7 +10,6 @@ import { useOnline } from '../../hooks/data/useOnline';
 
 /** What stands in the way of charging, with its fix. */
 export function CartProblem({ problem, cart }: { problem: BillProblem; cart: TillCart }): ReactElement {
-  const { t } = useTranslation();
   const { counter } = useTill();
   const { money } = useFormats();
   const navigation = useNavigation();

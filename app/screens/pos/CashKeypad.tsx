@@ -1,7 +1,7 @@
 import { amountAsText, minorDigits } from '@storefront/core/rules/money/amounts';
 import { afterKey, keyedAmount, roundTenders } from '@storefront/core/rules/till/cashKeys';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ChipChoices } from '../../components/Chip';
 import { Copy } from '../../components/Copy';
@@ -25,7 +25,6 @@ const decimalMark = (): string => (1.5).toLocaleString(deviceLanguage()).replace
 
 /** Keys and no text field, so that a scanner cannot type here and no separator can be misread. */
 export function CashKeypad({ total, keyed, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { money, currency } = useFormats();
   const [mark] = useState(decimalMark);

@@ -1,7 +1,7 @@
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { blocksCharge, type BillProblem } from '@storefront/core/rules/till/tillBill';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
@@ -26,7 +26,6 @@ interface Props extends PricedCart {
 
 export function ChargeBar({ problem, disabled, busy, onCharge, onViewCart, ...priced }: Props): ReactElement {
   const { cart, bill } = priced;
-  const { t } = useTranslation();
   const { money } = useFormats();
   const isStacked = useLargeText();
   const count = sumOf(cart.lines, line => line.qty);

@@ -1,6 +1,6 @@
 import { blocksCharge } from '@storefront/core/rules/till/tillBill';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -25,7 +25,6 @@ interface Props {
 
 /** Paying, waiting for a card, and the receipt. They share one sheet, since iOS cannot swap two while the checkout is open above. */
 export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const { counter } = useTill();
   const { charge, receipt } = useStore(counter.state);

@@ -1,6 +1,6 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/form/FieldFrame';
@@ -19,7 +19,6 @@ const KINDS = {
 
 /** The field for a coupon or a gift card. A code that does not apply stays in the field, with the reason. */
 export function CodeEntry({ field, cart, shelf, bill }: PricedCart & { field: CodeField }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { counter } = useTill();
   const codes = useTypedCodes();

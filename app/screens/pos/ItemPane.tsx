@@ -3,8 +3,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { TillItem } from '@storefront/core/contract/pos';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { searchItems } from '@storefront/core/rules/till/tillSearch';
+import { t } from 'i18next';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
@@ -30,7 +30,6 @@ interface Props extends PricedCart {
 }
 
 export function ItemPane({ items, cart, shelf, scanning, footer }: Props): ReactElement {
-  const { t } = useTranslation();
   const { audience } = useShop();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();

@@ -1,6 +1,6 @@
 import type { TillItem } from '@storefront/core/contract/pos';
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { Copy } from '../../components/Copy';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 export const ItemTile = memo(function ItemTile({ item, price, stock, qty }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { money } = useFormats();
   const { counter } = useTill();

@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { FilterTabs } from '../../components/FilterTabs';
@@ -32,7 +32,6 @@ interface ChoiceProps extends Props {
 const METHODS = ['cash', 'card', 'gift_card'] as const;
 
 export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoiceProps): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const online = useOnline();
   const { total, discount, giftCardApplied } = checkout.bill;
@@ -85,7 +84,6 @@ export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoicePr
 }
 
 export function PayButton({ checkout, cash, method }: Props): ReactElement {
-  const { t } = useTranslation();
   const { money, currency } = useFormats();
   const online = useOnline();
   const { bill, busy, take } = checkout;

@@ -1,6 +1,6 @@
 import type { Shelf } from '@storefront/core/rules/till/tillBill';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { sharePage } from '../../services/device/printing';
 import type { SaleReceipt } from '../../services/till/counter';
@@ -9,7 +9,6 @@ import { usePrinting } from '../printing/usePrinting';
 
 /** Only the till knows what cash was handed over, and what a gift card holds after the sales that still wait on it. */
 export function PrintReceipt({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {
-  const { t } = useTranslation();
   const printing = usePrinting(t('receipts.title'), (store, formats) => {
     const { tendered, giftCardCode } = sale;
     const change = tendered === null ? 0 : tendered - (order ?? sale).total;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
@@ -18,7 +18,6 @@ import { lineSummary } from './lineSummary';
 const MOST_SHOWN = 50;
 
 export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money, dateTime } = useFormats();
   const { queue } = useTill();
   const { entries, unreadable } = useStore(queue.state);

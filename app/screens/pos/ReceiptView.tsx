@@ -1,6 +1,6 @@
 import type { Shelf } from '@storefront/core/rules/till/tillBill';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
@@ -20,7 +20,6 @@ import { TillCustomerSheet } from './TillCustomerSheet';
 const customerOn = ({ sale, order }: SaleReceipt): string | undefined => (order?.customer ?? sale.customer ?? sale.laterCustomer)?.name;
 
 export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {
-  const { t } = useTranslation();
   const { money, dateTime } = useFormats();
   const { name } = useShop();
   const totals = order ?? sale;
@@ -67,7 +66,6 @@ export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf
 }
 
 export function AttachCustomer(receipt: SaleReceipt): ReactElement | null {
-  const { t } = useTranslation();
   const { counter, queue } = useTill();
   const [picking, setPicking] = useState(false);
   const amend = (fields: Partial<SaleReceipt>): void =>

@@ -1,12 +1,11 @@
 import type { Totals } from '@storefront/core/rules/money/pricing';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Stack } from '../../components/Stack';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
 
 export function SaleTotals({ subtotal, discount, giftCardApplied, total }: Totals): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   return (
     <Stack gap="xs" testID="sale-totals">

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { useFormats } from '../../contexts/shop';
@@ -10,7 +10,6 @@ import { EarlierChargeSheet } from './CardWait';
 import { QueueSheet } from './QueueSheet';
 
 export function TillBanners({ onCheckCharge }: { onCheckCharge?: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { queue, catalog, counter } = useTill();
   const [listing, setListing] = useState(false);

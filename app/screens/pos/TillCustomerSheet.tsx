@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { matchesSearch, searchTermsOf, searchTextOf } from '@storefront/core/rules/text/search';
 import type { TillCart } from '@storefront/core/rules/till/tillBill';
+import { t } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -18,7 +18,6 @@ interface Props {
 }
 
 function SavedCustomerSheet({ onPick, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const { catalog } = useTill();
   const [search, setSearch] = useState('');
   const everyone = useMemo(() => {

@@ -1,6 +1,6 @@
 import type { CardPayment } from '@storefront/core/contract/payments';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -17,7 +17,6 @@ import { lineSummary } from './lineSummary';
 const refresh: RoutePart[] = ['/payments', '/summary'];
 
 function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
-  const { t } = useTranslation();
   const { money, dateTime } = useFormats();
   const [asking, setAsking] = useState<'refund' | 'byHand' | null>(null);
   const stopAsking = (): void => setAsking(null);

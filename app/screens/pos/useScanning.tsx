@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { TillItem } from '@storefront/core/contract/pos';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { itemsWithCode } from '@storefront/core/rules/till/tillSearch';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ScannerSheet } from '../../components/ScannerSheet';
@@ -26,7 +26,6 @@ export interface Scanning {
 
 /** Puts scanned items in the cart, whatever the till shows. `onItem` is called first, so that a receipt can make way. */
 export function useScanning(items: TillItem[], { cart, shelf }: PricedCart, onItem: () => void): Scanning {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { audience } = useShop();
   const { counter } = useTill();

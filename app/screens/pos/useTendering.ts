@@ -1,6 +1,6 @@
 import { Refusal } from '@storefront/core/rules/refusal';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/services';
@@ -30,7 +30,6 @@ export interface Checkout extends PricedCart {
 }
 
 export function useTendering(live: PricedCart): Checkout {
-  const { t } = useTranslation();
   const till = useTill();
   const { server } = useServices();
   const storeId = useShop().id;

@@ -1,6 +1,6 @@
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
@@ -18,7 +18,6 @@ interface TypedCodes {
 }
 
 export function useTypedCodes(): TypedCodes {
-  const { t } = useTranslation();
   const store = useShop();
   const { money } = useFormats();
   const online = useOnline();

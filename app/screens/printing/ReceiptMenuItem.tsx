@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuItem } from '../../components/MenuItem';
 import { useServices } from '../../contexts/services';
 import { giftBalanceRow, receiptOfOrder, receiptPage, type Receipt } from './receipts';
@@ -10,7 +10,6 @@ const BALANCE_TIMEOUT_MS = 5000;
 
 /** For an order's menu. */
 export function ReceiptMenuItem({ order, onDone }: { order: ShopOrder; onDone: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
 
   /** With no connection the receipt still prints, without a balance that may be out of date. */

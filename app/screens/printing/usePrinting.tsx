@@ -1,6 +1,6 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useFormats, useShop } from '../../contexts/shop';
@@ -23,7 +23,6 @@ export function usePrinting(
   makePage: (store: ShopStore, formats: StoreFormats) => string | Promise<string>,
   onDone?: () => void
 ): Printing {
-  const { t } = useTranslation();
   const store = useShop();
   const formats = useFormats();
   const [choosing, setChoosing] = useState(false);

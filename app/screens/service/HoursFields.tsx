@@ -1,7 +1,7 @@
 import { clockTimeAt, minutesIntoDay, readClockTime, readClosingTime } from '@storefront/core/rules/time/clockTime';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { FieldFrame } from '../../components/form/FieldFrame';
@@ -27,7 +27,6 @@ interface Props {
 
 /** Some weekdays, and the times that they share. Each time is said back as it was understood. */
 export function HoursFields({ form: { control, getValues }, index, onRemove }: Props): ReactElement {
-  const { t } = useTranslation();
   const { calendar, timeOfDay } = useFormats();
   const [start, end] = useWatch({ control, name: [`hours.${index}.start`, `hours.${index}.end`] });
   const sideBySide = !useLargeText();

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { useRead } from '../../hooks/data/useRead';
 import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
@@ -7,7 +7,6 @@ import type { StackProps } from '../../navigation/routes';
 import { ServiceForm } from './ServiceForm';
 
 export default function ServiceEditorScreen({ route }: StackProps<'ServiceEditor'>): ReactElement {
-  const { t } = useTranslation();
   const serviceId = route.params?.serviceId ?? '';
   const read = useRead('GET /stores/:id/services/:serviceId', { params: { serviceId }, enabled: serviceId !== '' });
   useScreenTitle(serviceId ? undefined : t('services.newTitle'));

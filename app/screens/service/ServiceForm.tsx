@@ -1,7 +1,7 @@
 import type { ShopService } from '@storefront/core/contract/services';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -16,7 +16,6 @@ import { useServiceEditor } from './useServiceEditor';
 import { WeeklyHoursCard } from './WeeklyHoursCard';
 
 export function ServiceForm({ service }: { service?: ShopService }): ReactElement {
-  const { t } = useTranslation();
   const { currency } = useShop();
   const { form, leaveDialog, save, saving, remove, removing } = useServiceEditor(service);
   const { control } = form;

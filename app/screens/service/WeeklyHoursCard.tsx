@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import { Fragment, type ReactElement } from 'react';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -15,7 +15,6 @@ import { HoursFields } from './HoursFields';
 const MOST_GROUPS = Math.floor(LIMITS.slots / 7);
 
 export function WeeklyHoursCard({ form }: { form: UseFormReturn<ServiceValues> }): ReactElement {
-  const { t } = useTranslation();
   const { timeZone } = useShop();
   // `rules` registers the list itself, so that it follows the server even while it is empty.
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'hours', rules: {} });

@@ -1,6 +1,6 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { PinQuestion } from '../../components/PinQuestion';
 import { useShop } from '../../contexts/shop';
@@ -15,7 +15,6 @@ type Values = Pick<ShopStore, 'pickupAddress'>;
 type Pin = Pick<ShopStore, 'lat' | 'lng'>;
 
 export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const store = useShop();
   const { form } = useRecordForm({ pickupAddress: store.pickupAddress });
   const locator = usePickupLocator();

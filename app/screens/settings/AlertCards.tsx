@@ -1,6 +1,6 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
@@ -15,7 +15,6 @@ import { chime } from '../../services/device/chime';
 import { StoreSwitch } from './StoreSwitch';
 
 function NotificationSwitch({ name }: { name: keyof ShopStore['notifications'] }): ReactElement {
-  const { t } = useTranslation();
   return (
     <StoreSwitch
       label={t(`alerts.${name}`)}
@@ -27,7 +26,6 @@ function NotificationSwitch({ name }: { name: keyof ShopStore['notifications'] }
 }
 
 function BrowserPermission({ tab }: { tab: BrowserTab }): ReactElement {
-  const { t } = useTranslation();
   const [permission, setPermission] = useState(tab.notificationPermission);
   return (
     <>
@@ -48,7 +46,6 @@ function BrowserPermission({ tab }: { tab: BrowserTab }): ReactElement {
 }
 
 export function AlertCards(): ReactElement {
-  const { t } = useTranslation();
   const { alertMemory } = useServices();
   const sendsMail = useRead('GET /health').data?.mail;
   return (

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { TapShield } from '../../components/TapShield';
@@ -23,7 +23,6 @@ interface Props<T extends FieldValues> {
 
 /** A small form in a sheet, which closes once it is saved. */
 export function FormSheet<T extends FieldValues>({ title, form, progress, onSave, question, onClose, children }: Props<T>): ReactElement {
-  const { t } = useTranslation();
   const { isDirty, isSubmitting } = form.formState;
   const saveBy = (saver: Saver<T>): (() => Promise<void>) =>
     form.handleSubmit(async values => {

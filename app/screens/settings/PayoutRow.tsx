@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '../../components/Copy';
 import { TextField } from '../../components/form/TextField';
 import { ListRow } from '../../components/ListRow';
@@ -11,7 +11,6 @@ import { showFieldErrors } from '../../utils/formErrors';
 import { FormSheet } from './FormSheet';
 
 function PayoutSheet({ holder = '', onClose }: { holder?: string; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const form = useForm({ defaultValues: { holder, number: '' } });
   const save = useWrite('PUT /stores/:id/payout', { refresh: ['/payout'], onRefused: refusal => showFieldErrors(form, refusal) });
   return (
@@ -24,7 +23,6 @@ function PayoutSheet({ holder = '', onClose }: { holder?: string; onClose: () =>
 }
 
 export function PayoutRow(): ReactElement {
-  const { t } = useTranslation();
   const { data, error, retry } = useRead('GET /stores/:id/payout');
   const [editing, setEditing] = useState(false);
   const row = { icon: 'account-balance', tone: 'success', title: t('settings.payout') } as const;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
@@ -10,7 +10,6 @@ import { FormSheet } from './FormSheet';
 import { TimeZoneField } from './TimeZoneField';
 
 export function ProfileSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { name, category, currency, audience, timeZone } = useShop();
   const { form, changes } = useRecordForm({ name, category, currency, audience, timeZone });
   const save = useStoreEdit(refusal => {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
 import { useShop } from '../../contexts/shop';
@@ -11,7 +11,6 @@ import { FormSheet } from './FormSheet';
 const RATES = ['base', 'perKm', 'perKg'] as const;
 
 export function RatesSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { currency, deliveryRates } = useShop();
   const { form, changes } = useRecordForm(deliveryRates);
   const save = useStoreEdit(refusal => showFieldErrors(form, refusal));

@@ -1,6 +1,6 @@
 import type { SignIn } from '@storefront/core/contract/accounts';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,7 +14,6 @@ import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
 
 function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn): ReactElement {
-  const { t } = useTranslation();
   const { dateTime } = useFormats();
   const times = [
     t('account.signIns.since', { when: dateTime(signedInAt) }),
@@ -38,7 +37,6 @@ function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn)
 }
 
 function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const read = useRead('GET /account/sign-ins', { fresh: true });
   const end = useWrite('POST /auth/sign-out-others', {
     refresh: ['/sign-ins'],
@@ -70,7 +68,6 @@ function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 export function SignInsRow(): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
     <>

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -24,7 +24,6 @@ import { StoreSwitch } from './StoreSwitch';
 const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet };
 
 export default function StoreSettingsScreen(): ReactElement {
-  const { t } = useTranslation();
   const store = useShop();
   const { money } = useFormats();
   const queuedSales = useQueuedSaleCount();

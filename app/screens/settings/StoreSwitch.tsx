@@ -1,6 +1,6 @@
 import type { InputOf } from '@storefront/core/contract/endpoints';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -15,7 +15,6 @@ interface Props {
 
 /** A setting that is saved as soon as it is switched. It moves when the server has answered. */
 export function StoreSwitch({ edit, ...row }: Props): ReactElement {
-  const { t } = useTranslation();
   const save = useStoreEdit();
   return (
     <>

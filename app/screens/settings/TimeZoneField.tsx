@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Copy } from '../../components/Copy';
@@ -28,7 +28,6 @@ interface Picking {
 }
 
 function ZoneSheet({ clockIn, onPick, onClose }: Picking & { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const [q, setQ] = useState('');
   const found = useRead('GET /places/time-zones', { query: { q }, enabled: q !== '', fresh: true });
   const row = (zone: string, subtitle: string): ReactElement => (
@@ -61,7 +60,6 @@ function ZoneSheet({ clockIn, onPick, onClose }: Picking & { onClose: () => void
 
 /** The store's time zone, in the form above it, chosen by a city or a country. */
 export function TimeZoneField(): ReactElement {
-  const { t } = useTranslation();
   const { field, fieldState } = useController<{ timeZone: string }>({ name: 'timeZone' });
   const [isChoosing, setIsChoosing] = useState(false);
   const now = new Date(useNow());

@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
@@ -10,7 +10,6 @@ import type { PickupLocator } from './usePickupLocator';
 
 /** The pickup address, in the form above it. An empty one is filled in from the phone's position, if that is allowed. */
 export function AddressFields({ locator: { status, source, locate } }: { locator: PickupLocator }): ReactElement {
-  const { t } = useTranslation();
   const { control, getValues, setValue } = useFormContext<{ pickupAddress: string }>();
 
   const fillIn = async (): Promise<void> => {

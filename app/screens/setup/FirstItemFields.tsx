@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChipChoices } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
@@ -11,7 +11,6 @@ import type { SetupValues } from './useStoreSetup';
 const KINDS = ['product', 'service'] as const;
 
 export function FirstItemFields(): ReactElement {
-  const { t } = useTranslation();
   const { control, setValue } = useFormContext<SetupValues>();
   const [kind, currency] = useWatch({ control, name: ['item.kind', 'currency'] });
   return (

@@ -1,7 +1,7 @@
 import { currencyChoices } from '@storefront/core/rules/money/amounts';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 
@@ -9,7 +9,6 @@ const AUDIENCES = ['consumer', 'business', 'both'] as const;
 
 /** The store's name, category, currency and audience, in the form above it. */
 export function ProfileFields(): ReactElement {
-  const { t } = useTranslation();
   const { control, formState } = useFormContext<Record<'name' | 'category' | 'currency' | 'audience', string>>();
   const offered: string[] = Object.values(t('setup.categories', { returnObjects: true }));
   // A category is free text in the API, so a store may have one that the list lacks.

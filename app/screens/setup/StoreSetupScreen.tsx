@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
@@ -22,7 +22,6 @@ import { FirstItemFields } from './FirstItemFields';
 import { ProfileFields } from './ProfileFields';
 
 export default function StoreSetupScreen(): ReactElement {
-  const { t } = useTranslation();
   const { form, step, locator, progress, back, next, skip } = useStoreSetup();
   const { data: account, retry } = useRead('GET /account');
   const paused = useTapPause(step);

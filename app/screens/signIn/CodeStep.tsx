@@ -1,6 +1,6 @@
 import { cleanSignInCode } from '@storefront/core/rules/text/codes';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
@@ -13,7 +13,6 @@ import { FONT } from '../../utils/theme';
 const isCode = (typed: string): boolean => /^\d{6}$/.test(cleanSignInCode(typed));
 
 export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
-  const { t } = useTranslation();
   const { control, handleSubmit, getValues } = flow.form;
   const email = getValues('email').trim();
   const printed = flow.health?.mail === false;

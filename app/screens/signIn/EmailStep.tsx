@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
@@ -8,7 +8,6 @@ import type { SignInFlow } from './useSignIn';
 import { readServerUrl } from './serverUrl';
 
 export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
-  const { t } = useTranslation();
   const server = useStore(useServices().server);
   const [editsServer, setEditsServer] = useState(server.url === '');
   const { control, handleSubmit } = flow.form;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
@@ -9,7 +9,6 @@ import { linkIntoApp, type SignInLink } from '../../utils/signInLink';
 
 /** A link works once, so a phone's browser lets the seller choose where to use it. Anywhere else it is used at once. */
 export function LinkStep({ flow, link }: { flow: SignInFlow; link: SignInLink }): ReactElement {
-  const { t } = useTranslation();
   const offersApp = canHandOverToApp();
   const signIn = (): void => flow.verify(link);
   const onOpened = useEffectEvent(signIn);

@@ -1,6 +1,6 @@
 import { cleanEmail } from '@storefront/core/rules/text/email';
+import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useServices } from '../../contexts/services';
 import { useWrite } from '../../hooks/data/useWrite';
@@ -12,7 +12,6 @@ import type { SignInLink } from '../../utils/signInLink';
 import { dropSignInLink, useSignInLink } from './useSignInLink';
 
 function SwitchDialog({ link }: { link: SignInLink }): ReactElement {
-  const { t } = useTranslation();
   const { api, session } = useServices();
   const [current, setCurrent] = useState('');
   // Asked anew, since this device's sign-in may have ended. The link is then kept for the sign-in screen.

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
@@ -17,7 +17,6 @@ import { LinkStep } from './LinkStep';
 const STEPS = { email: EmailStep, code: CodeStep };
 
 export default function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
   const flow = useSignIn();
   const Step = STEPS[flow.step];
   return (

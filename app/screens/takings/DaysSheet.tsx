@@ -1,7 +1,7 @@
 import type { TakingsDays } from '@storefront/core/contract/takings';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/form/DateField';
 import { Sheet } from '../../components/Sheet';
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function DaysSheet({ days, onChoose, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const { today } = useStoreDay();
   const { control, getValues, handleSubmit } = useForm({ defaultValues: days });
   // Days to come have no takings, so a period that runs on, such as this year, ends today.

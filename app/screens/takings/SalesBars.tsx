@@ -1,6 +1,6 @@
 import type { SalesChart, TakingsDays } from '@storefront/core/contract/takings';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Copy } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
@@ -34,7 +34,6 @@ function barsOf({ unit, sales }: SalesChart, { from, to }: TakingsDays, formats:
 
 /** It keeps its height while it loads, so that the figures below it stay put. */
 export function SalesBars({ days }: { days: TakingsDays }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
   const chart = useRead('GET /stores/:id/takings/chart', { query: days }).data;

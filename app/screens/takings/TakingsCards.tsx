@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Takings, TakingsDays } from '@storefront/core/contract/takings';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
@@ -14,7 +14,6 @@ const TENDER_ICONS = { cash: 'payments', card: 'credit-card', transfer: 'account
 const TENDERS = Object.keys(TENDER_ICONS) as (keyof Takings['received'])[];
 
 export function TakingsCards({ takings, days }: { takings: Takings; days: TakingsDays }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const formats = useFormats();
   const { money } = formats;

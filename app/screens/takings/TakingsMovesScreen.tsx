@@ -1,6 +1,6 @@
 import type { BookedMove, Takings } from '@storefront/core/contract/takings';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -36,7 +36,6 @@ function Sum(figure: Figure): ReactElement {
 
 /** The orders and gift cards behind one figure of the takings. */
 export default function TakingsMovesScreen({ navigation, route: { params } }: StackProps<'TakingsMoves'>): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const [openCardId, setOpenCardId] = useState<string | null>(null);
   const list = usePagedList('GET /stores/:id/takings/moves', { query: params });

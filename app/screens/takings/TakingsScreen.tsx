@@ -1,6 +1,6 @@
 import type { TakingsDays } from '@storefront/core/contract/takings';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
@@ -19,7 +19,6 @@ const EXPORT_TIMEOUT_MS = 10 * 60_000;
 const CHOICES: (Period | 'chosen')[] = [...(Object.keys(PERIODS) as Period[]), 'chosen'];
 
 function ExportButton({ days }: { days: TakingsDays }): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
   const [busy, setBusy] = useState(false);
   async function exportDays(): Promise<void> {
@@ -36,7 +35,6 @@ function ExportButton({ days }: { days: TakingsDays }): ReactElement {
 }
 
 export default function TakingsScreen(): ReactElement {
-  const { t } = useTranslation();
   const { today } = useStoreDay();
   const [shown, setShown] = useState<Period | TakingsDays>('today');
   const [choosing, setChoosing] = useState(false);

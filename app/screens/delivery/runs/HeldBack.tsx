@@ -1,7 +1,7 @@
 import type { HeldBackOrder } from '@storefront/core/contract/runs';
 import type { DeliveryBlocker } from '@storefront/core/contract/common';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useOrder } from '../../../hooks/data/useOrder';
 import { AddressNotice } from '../AddressNotice';
@@ -14,7 +14,6 @@ function LostAddress({ orderId, ...notice }: { orderId: string; blocker: Deliver
 
 /** The orders that cannot go as they stand. What several of them share is asked for once. */
 export function HeldBack({ orders, onFixed }: { orders: HeldBackOrder[]; onFixed: () => Promise<void> }): ReactElement | null {
-  const { t } = useTranslation();
   if (orders.length === 0) return null;
   const blockers = orders.flatMap(order => order.blockers ?? []);
   const pickup = orders.flatMap(({ orderId, blockers: own = [] }) =>

@@ -1,8 +1,8 @@
 import type { DeliveryStage } from '@storefront/core/contract/deliveries';
 import type { RunStop } from '@storefront/core/contract/runs';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
@@ -32,7 +32,6 @@ const TONES: Record<DeliveryStage, Tone> = {
 };
 
 function Outcome({ stop: { status, reason, due, cash, overpaid } }: { stop: RunStop }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const facts = [reason, due > 0 && t('runs.collect', { amount: money(due) }), cash > 0 && t('runs.tookCash', { amount: money(cash) })];
   return (
@@ -46,7 +45,6 @@ function Outcome({ stop: { status, reason, due, cash, overpaid } }: { stop: RunS
 
 /** A run as it goes, and at its end the cash that the driver must hand in. */
 export default function RunScreen({ navigation, route: { params } }: StackProps<'Run'>): ReactElement {
-  const { t } = useTranslation();
   const { cache } = useServices();
   const { money } = useFormats();
   const read = useRead('GET /stores/:id/runs/:runId', { params });

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
@@ -12,7 +12,6 @@ import type { StackProps } from '../../../navigation/routes';
 import { progressOf } from './runWords';
 
 export default function RunsScreen({ navigation }: StackProps<'Runs'>): ReactElement {
-  const { t } = useTranslation();
   const { money, dateTime } = useFormats();
   const list = usePagedList('GET /stores/:id/runs', { query: { limit: 20 } });
   return (

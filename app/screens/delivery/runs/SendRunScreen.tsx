@@ -1,7 +1,7 @@
 import type { ShopRun } from '@storefront/core/contract/runs';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -25,7 +25,6 @@ const PLAN = 'POST /stores/:id/runs/plan';
 
 /** A run before it is sent. With no orders named, it is all of today's. */
 export default function SendRunScreen({ navigation, route }: StackProps<'SendRun'>): ReactElement {
-  const { t } = useTranslation();
   const { api, cache } = useServices();
   const { money } = useFormats();
   /** The orders that remain once the seller has left some out, and how many those are. */

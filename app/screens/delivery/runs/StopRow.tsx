@@ -1,6 +1,6 @@
 import type { PlannedStop } from '@storefront/core/contract/runs';
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Copy } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 export function StopRow({ stops, index, onOpen, onReorder, onLeaveOut, children }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
   const stop = stops[index];

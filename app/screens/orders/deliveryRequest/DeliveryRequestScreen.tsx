@@ -1,7 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
+import { t } from 'i18next';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
@@ -17,7 +17,6 @@ function whyNotSendable(order: ShopOrder): 'forPickup' | 'acceptFirst' | 'finish
 }
 
 export default function DeliveryRequestScreen({ navigation, route }: StackProps<'DeliveryRequest'>): ReactElement {
-  const { t } = useTranslation();
   const { orderId } = route.params;
   const read = useOrder(orderId);
   const number = read.data?.number;

@@ -1,7 +1,7 @@
 import type { ShopDelivery } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
@@ -22,7 +22,6 @@ import type { TripEnd } from '../../delivery/tripWords';
 import { WeightsForm } from '../../delivery/WeightsForm';
 
 export function RequestView({ order }: { order: ShopOrder }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const answer = useDeliveryQuote(order);
   const keep = useKeepDelivery(order.id);

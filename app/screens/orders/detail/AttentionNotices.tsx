@@ -1,7 +1,7 @@
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canDismiss } from '@storefront/core/rules/orders/orderSteps';
+import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
@@ -12,7 +12,6 @@ import { clockTime } from '../../../utils/orderWords';
 import { ActionSheet } from '../../../components/ActionSheet';
 
 function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
-  const { t } = useTranslation();
   const amount = useFormats().money(refund.to.gateway);
   const [asking, setAsking] = useState(false);
   const retry = useOrderAction('POST /orders/:id/refunds/:refundId/retry', {
@@ -51,7 +50,6 @@ function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund
 }
 
 function Flag({ order, flag: { code, amount, detail } }: { order: ShopOrder; flag: ShopOrder['attention'][number] }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const dismiss = useOrderAction('POST /orders/:id/dismiss');
   const advice = t(`orders.advice.${code}`, { amount: money(amount ?? 0) });
@@ -64,7 +62,6 @@ function Flag({ order, flag: { code, amount, detail } }: { order: ShopOrder; fla
 
 /** What the seller must look at, each with its fix. */
 export function AttentionNotices({ order }: { order: ShopOrder }): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const withdrawal = order.timeline.find(entry => entry.type === 'cancelled_by_buyer');
   return (

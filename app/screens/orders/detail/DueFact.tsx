@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../contexts/shop';
 import { dayAndTime, dueStanding } from '../../../utils/dueWords';
 import { applies, type AboutOrder } from '../sheets/sheetKinds';
@@ -8,7 +8,6 @@ import { RemindButton } from './RemindButton';
 
 /** When the order is for, while it is in the shop. */
 export function DueFact({ order, ask, now }: AboutOrder & { now: number }): ReactElement | null {
-  const { t } = useTranslation();
   const formats = useFormats();
   if (!applies('time', order)) return null;
   const { label, tone } = dueStanding(order, formats, now) ?? { label: t('due.soon'), tone: 'info' };

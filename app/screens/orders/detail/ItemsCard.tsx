@@ -4,8 +4,8 @@ import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { itemsOf, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { packedQty } from '@storefront/core/rules/orders/preparing';
 import { canTake } from '@storefront/core/rules/orders/transitions';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
@@ -30,7 +30,6 @@ interface RowProps {
 
 /** The number in front is what to pack, so on an open order it leaves out units that were refunded. */
 function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const styles = useStyles();
   return (
@@ -78,7 +77,6 @@ function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement 
 }
 
 export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const counts = new Map(shownUnits(order).map(line => [line.id, line.qty]));
   const histories = itemHistories(order);

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { canTake, nextStep } from '@storefront/core/rules/orders/transitions';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -12,7 +12,6 @@ import type { AboutOrder } from '../sheets/sheetKinds';
 
 /** The next step, the likeliest other action beside it, and the menu for the rest. */
 export function OrderActions({ order, ask }: AboutOrder): ReactElement {
-  const { t } = useTranslation();
   const hasStep = nextStep(order) !== null;
   const navigation = useNavigation();
 

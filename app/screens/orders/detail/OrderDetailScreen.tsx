@@ -1,12 +1,11 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../../hooks/data/useOrder';
 import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
 import type { StackProps } from '../../../navigation/routes';
 import { OrderPane } from './OrderPane';
 
 export default function OrderDetailScreen({ route: { params } }: StackProps<'OrderDetail'>): ReactElement {
-  const { t } = useTranslation();
   const number = useOrder(params.orderId).data?.number;
   useScreenTitle(number ? t('orders.title', { number }) : undefined);
   return <OrderPane orderId={params.orderId} />;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { EmptyState } from '../../../components/EmptyState';
@@ -51,7 +51,6 @@ function LoadedOrder({ orderId, ask }: { orderId: string; ask: Ask }): ReactElem
 
 /** An order in full: a screen of its own on a phone, and the pane beside the list on a tablet. */
 export const OrderPane = memo(function OrderPane({ orderId }: { orderId: string | undefined }): ReactElement {
-  const { t } = useTranslation();
   const { ask, sheet, askedId } = useOrderSheets();
   // The pane moves on only once its sheet has closed, so that no sheet lies over another order or loses what was typed.
   const shownId = askedId ?? orderId;

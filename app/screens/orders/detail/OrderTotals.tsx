@@ -4,8 +4,8 @@ import { subtotalOf } from '@storefront/core/rules/money/pricing';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn } from '@storefront/core/rules/orders/orderMoney';
 import { planRefund } from '@storefront/core/rules/orders/refunds';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ValueRow } from '../../../components/ValueRow';
 import { useFormats } from '../../../contexts/shop';
 import { shownUnits, shownValue } from '../../../utils/orderWords';
@@ -22,7 +22,6 @@ function figuresOf(order: ShopOrder): Figures {
 }
 
 export function OrderTotals({ order }: { order: ShopOrder }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { subtotal, discount, lowered, giftCardApplied, total } = figuresOf(order);
   const less = (label: string, amount: number): ReactElement | false =>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { dialString } from '@storefront/core/rules/text/phones';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
@@ -22,7 +22,6 @@ import { DueFact } from './DueFact';
 import { FactRow } from './FactRow';
 
 function Contact({ order: { customer, customerId } }: { order: ShopOrder }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   if (!customer) return <Copy variant="heading">{t('orders.walkIn')}</Copy>;
 
@@ -54,7 +53,6 @@ function Contact({ order: { customer, customerId } }: { order: ShopOrder }): Rea
 
 /** Where the order stands, who it is for, and how it reaches them. */
 export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const now = useNow();
   const way = wayOf(order);

@@ -4,8 +4,8 @@ import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { correctionProblem } from '@storefront/core/rules/orders/paymentSteps';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { canTake, nextStep } from '@storefront/core/rules/orders/transitions';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
@@ -23,7 +23,6 @@ const REFUND_TONES = { pending: 'info', done: 'success', failed: 'danger' } as c
 const isWorthShowing = (order: ShopOrder, refund: OrderRefund): boolean => amountReturned(refund) > 0 || !isPartOfEdit(order, refund);
 
 function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const less = (amount: number): string => t('orders.minus', { amount: formats.money(amount) });
   const returnsMoney = amountReturned(refund) > 0;
@@ -63,7 +62,6 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
 }
 
 export function PaymentCard({ order, ask }: AboutOrder): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const { money } = formats;
   const { giftCard } = order.paid;

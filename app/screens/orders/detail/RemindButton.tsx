@@ -1,8 +1,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { recentReminder, uncollectedSince } from '@storefront/core/rules/orders/orderTimes';
 import { dialString } from '@storefront/core/rules/text/phones';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { useFormats } from '../../../contexts/shop';
@@ -14,7 +14,6 @@ import { clockTime } from '../../../utils/orderWords';
 
 /** Mails the buyer. One whom mail cannot reach is written to from the seller's own phone. */
 function Remind({ order }: { order: ShopOrder }): ReactElement | null {
-  const { t } = useTranslation();
   const byMail = useMailsBuyer(order);
   const remind = useOrderAction('POST /orders/:id/remind', {
     onDone: () => showToast({ title: t('due.reminderSent', { number: order.number }) }),
@@ -43,7 +42,6 @@ function Remind({ order }: { order: ShopOrder }): ReactElement | null {
 
 /** Shows only on an order that nobody has collected. */
 export function RemindButton({ order, now }: { order: ShopOrder; now: number }): ReactElement | null {
-  const { t } = useTranslation();
   const formats = useFormats();
   const clock = { now: new Date(now).toISOString(), zone: formats.timeZone };
   if (!uncollectedSince(order, clock)) return null;

@@ -1,7 +1,7 @@
 import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -13,7 +13,6 @@ import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import type { AboutOrder } from '../sheets/sheetKinds';
 
 function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
   const isLast = entry === order.timeline.at(-1);
@@ -74,7 +73,6 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
 }
 
 export function TimelineCard({ order, ask }: AboutOrder): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card title={t('orders.detail.timeline')}>
       <View role="list">

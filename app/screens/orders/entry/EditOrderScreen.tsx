@@ -6,9 +6,9 @@ import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { useIsMutating } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -34,7 +34,6 @@ import { useOrderEdit, type OrderEditing } from './useOrderEdit';
 
 /** Why the edit cannot be saved, with the way on. */
 function Blocker({ order, ask, edit: { plan, refusal, fate } }: AboutOrder & { edit: OrderEditing }): ReactElement | null {
-  const { t } = useTranslation();
   if (!refusal) return null;
   if (!canTake(order, 'edit')) return <Notice tone="danger" message={t('orderChanges.edit.tooLate')} />;
   if (plan?.leavesNothing) {
@@ -62,7 +61,6 @@ interface Props {
 }
 
 function EditForm({ order: present, products, customer }: Props): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
   const { ask, sheet } = useOrderSheets();

@@ -1,9 +1,9 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -47,7 +47,6 @@ function CountedRow({
 }
 
 function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLine; edit: OrderEditing }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const had = remainingQty(line);
   const facts = [
@@ -68,7 +67,6 @@ function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLin
 }
 
 function FreeLineSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { currency } = useShop();
   const { control, formState, handleSubmit } = useForm<{ name: string; price: number | null }>({
     defaultValues: { name: '', price: null },
@@ -98,7 +96,6 @@ function FreeLineSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; o
 
 /** The order's lines, and below them those that are being added. Plus always means more. */
 export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const [charging, setCharging] = useState(false);
   const { freeLines, setFreeLines } = edit;

@@ -1,6 +1,6 @@
 import { subtotalOf } from '@storefront/core/rules/money/pricing';
+import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
@@ -18,7 +18,6 @@ interface Props extends ProductChoice {
 
 /** An order's form with the products to add: beside it on a tablet, and in a sheet on a phone. */
 export function EntryPanes({ footer, children, ...choice }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { money } = useFormats();
   const twoPane = useTwoPane();

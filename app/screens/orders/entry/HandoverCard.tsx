@@ -1,8 +1,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Chip, ChipChoices } from '../../../components/Chip';
 import { TextField } from '../../../components/form/TextField';
@@ -38,7 +38,6 @@ export const dropoffOf = ({
 const isPinInDoubt = (pin: HandoverValues['pin'], typed: string): boolean => !!pin && !pin.isKept && typed.trim() !== pin.address;
 
 function AddressField(): ReactElement {
-  const { t } = useTranslation();
   const { control, setValue, getValues, clearErrors } = useFormContext<HandoverValues>();
   const [pin, typed] = useWatch({ control, name: ['pin', 'deliveryAddress'] });
   const answer = (next: HandoverValues['pin']): void => {
@@ -64,7 +63,6 @@ function AddressField(): ReactElement {
 
 /** Offers the address of the customer's latest delivery while the field is blank. */
 function LastAddress({ customerId }: { customerId: string }): ReactElement | null {
-  const { t } = useTranslation();
   const { control, setValue } = useFormContext<HandoverValues>();
   const typed = useWatch({ control, name: 'deliveryAddress' });
   const latest = usePagedList('GET /stores/:id/orders', { query: { customerId, fulfilment: 'delivery', limit: 1 } }).data?.[0];
@@ -85,7 +83,6 @@ function LastAddress({ customerId }: { customerId: string }): ReactElement | nul
 /** It needs a `FormProvider` whose values hold `HandoverValues`. */
 export function HandoverCard({ customerId, children }: { customerId: string | null | undefined; children?: ReactNode }): ReactElement {
   const { control } = useFormContext<HandoverValues>();
-  const { t } = useTranslation();
   const { field } = useController({ control, name: 'fulfilment' });
   return (
     <Card title={t('newOrder.handover')}>

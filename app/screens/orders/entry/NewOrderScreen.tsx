@@ -3,9 +3,9 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { joinUnits } from '@storefront/core/rules/orders/orderItems';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { CustomerEntry } from '../../../components/customers/CustomerEntry';
@@ -32,7 +32,6 @@ interface Start {
 }
 
 function NewOrderForm({ preset, leftOut }: Start): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const navigation = useNavigation();
   const order = useNewOrder(preset, ({ id }) => {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../../components/Card';
 import { ChipChoices } from '../../../components/Chip';
 import { FieldFrame } from '../../../components/form/FieldFrame';
@@ -48,7 +48,6 @@ function CodeField({ control, name, label, hint, problem, unknown }: CodeProps):
 }
 
 export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderValues>; cart: PricedCart }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { field: method } = useController({ control, name: 'paymentMethod' });
   const { couponProblem, giftCard, discount, giftCardApplied } = cart;

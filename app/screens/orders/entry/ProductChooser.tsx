@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopProduct } from '@storefront/core/contract/products';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { PagedList } from '../../../components/PagedList';
@@ -24,7 +24,6 @@ interface Props extends ProductChoice {
 }
 
 export function ProductChooser({ cart, setQty, onLeave }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const [q, setQ] = useState('');

@@ -1,6 +1,6 @@
 import { supplyOf } from '@storefront/core/rules/orders/shortages';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function WantedItemsCard({ order: { cart, setQty, linesError }, onAdd }: Props): ReactElement {
-  const { t } = useTranslation();
   const short = cart.lines.some(line => line.qty > supplyOf(line.product));
   const hint = linesError ?? (!onAdd && cart.lines.length === 0 && t('newOrder.tapToAdd'));
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { supplyOf } from '@storefront/core/rules/orders/shortages';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Copy } from '../../../components/Copy';
 import { IconSquare } from '../../../components/IconSquare';
@@ -17,7 +17,6 @@ const ROOM_FOR_PHOTO = 380;
 
 /** A product with its price and stock. One tap adds it, and from then on it has a stepper. */
 export function WantedRow({ line, onQty }: { line: PricedLine; onQty: (qty: number) => void }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { money } = useFormats();
   const { width, fontScale } = useWindowDimensions();

@@ -3,8 +3,8 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { Refusal } from '@storefront/core/rules/refusal';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
@@ -36,7 +36,6 @@ interface Props {
 }
 
 export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactElement {
-  const { t } = useTranslation();
   const { cache } = useServices();
   const formats = useFormats();
   const rows = list.data ?? [];

@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 export function BatchResultSheet({ result: { summary, heldBack }, onOpen, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <ActionSheet
       title={t('orders.batch.heldBack', { count: heldBack.length })}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isLate, workDayOf, type StoreClock } from '@storefront/core/rules/orders/orderTimes';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
@@ -15,7 +15,6 @@ import { SIZE } from '../../../utils/theme';
 export const dueGroupOf = (order: ShopOrder, clock: StoreClock): string => (isLate(order, clock.now) ? 'late' : workDayOf(order, clock));
 
 export function DueHeading({ group, today }: { group: string; today: string }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const formats = useFormats();
   const name = group === 'late' ? t('due.late') : dayName(group, today, formats);

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { StoreSummary } from '@storefront/core/contract/stores';
+import { t } from 'i18next';
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { FilterTabs } from '../../../components/FilterTabs';
@@ -39,7 +39,6 @@ const CountedFilters = memo(function CountedFilters({
   tally,
   summary,
 }: Props & Counts): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { filter, stage } = place;
   const tab = filter || search ? null : place.tab;

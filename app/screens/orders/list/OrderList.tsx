@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { storeDay } from '@storefront/core/rules/time/calendar';
+import { t } from 'i18next';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { TapShield } from '../../../components/TapShield';
@@ -45,7 +45,6 @@ const EMPTY_ICONS = {
 } as const;
 
 export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst }: Props): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const clock = useStoreClock();
   const { ask, sheet } = useOrderSheets();

@@ -2,8 +2,8 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { joinUnits } from '@storefront/core/rules/orders/orderItems';
 import { nextStep } from '@storefront/core/rules/orders/transitions';
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Copy } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
@@ -38,7 +38,6 @@ const MOST_LINES = 4;
 
 /** One to a line. A closed order has nothing left, so it shows what it was. */
 function Items({ order }: { order: ShopOrder }): ReactElement {
-  const { t } = useTranslation();
   const lines = joinUnits(shownUnits(order));
   // "+1 more" would take the room of the line that it stands for.
   const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
@@ -59,7 +58,6 @@ function Items({ order }: { order: ShopOrder }): ReactElement {
 }
 
 function Pills({ order, showsStatus }: Pick<Props, 'order' | 'showsStatus'>): ReactElement | null {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [short, ...alsoShort] = shortProducts(order);
   // The payment line already says that a refund failed.
@@ -84,7 +82,6 @@ function Pills({ order, showsStatus }: Pick<Props, 'order' | 'showsStatus'>): Re
 }
 
 export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress, isOpen, showsStatus, checked }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
   const isUnpaid = order.due > 0 && order.due === shownValue(order);

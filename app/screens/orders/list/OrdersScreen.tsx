@@ -1,7 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { alertsOf } from '@storefront/core/rules/orders/alerts';
+import { t } from 'i18next';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PauseBanner } from '../../../components/PauseBanner';
 import { useServices } from '../../../contexts/services';
@@ -16,7 +16,6 @@ import { PauseSheet } from './PauseSheet';
 import { placeIn } from './orderPlaces';
 
 export default function OrdersScreen({ navigation, route: { params } }: TabProps<'Orders'>): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const twoPane = useTwoPane();
   const [openId, setOpenId] = useState<string>();

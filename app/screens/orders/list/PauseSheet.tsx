@@ -1,8 +1,8 @@
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { storeDay, storeInstant } from '@storefront/core/rules/time/calendar';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
@@ -23,7 +23,6 @@ const LENGTHS = ['asItIs', 'halfHour', 'today', 'untilDay'] as const;
 const startOf = (day: string, zone: string): string | null => storeInstant(day, '00:00', zone) ?? storeInstant(day, '01:00', zone);
 
 export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const store = useShop();
   const { today } = useStoreDay();

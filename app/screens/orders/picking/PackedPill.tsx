@@ -1,13 +1,12 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { packingOf } from '@storefront/core/rules/orders/preparing';
 import { canTake } from '@storefront/core/rules/orders/transitions';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../../components/StatusPill';
 
 /** How far the packing has come, once it has begun. */
 export function PackedPill({ order }: { order: ShopOrder }): ReactElement | null {
-  const { t } = useTranslation();
   const { packed, all } = packingOf(order);
   if (!canTake(order, 'pack') || packed === 0) return null;
   if (packed === all) return <StatusPill tone="success" icon="inventory-2" label={t('packing.packed')} />;

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { sumOf } from '@storefront/core/rules/money/amounts';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Copy } from '../../../components/Copy';
@@ -27,7 +27,6 @@ import { NeedRow, ProductRow, type PickItem, type PickNeed } from './PickRows';
 const isDay = (text: string): boolean => /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 
 function DayBar({ day, today, onChange }: { day: string; today: string; onChange: (day: string) => void }): ReactElement {
-  const { t } = useTranslation();
   // A browser's field passes through blank and long-gone dates while one is typed.
   const [typed, setTyped] = useState<{ over: string; day: string | null }>();
   const type = (next: string | null): void => {
@@ -55,7 +54,6 @@ function DayBar({ day, today, onChange }: { day: string; today: string; onChange
 }
 
 function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; dayLabel: string }): ReactElement {
-  const { t } = useTranslation();
   const [openId, setOpenId] = useState<string>();
   const padding = { paddingBottom: SPACE.md + useBottomInset() };
   const rows = items.flatMap((item): { item: PickItem; need?: PickNeed }[] => [
@@ -91,7 +89,6 @@ function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; d
 }
 
 export default function PickListScreen({ navigation, route }: StackProps<'PickList'>): ReactElement {
-  const { t } = useTranslation();
   const { today } = useStoreDay();
   // Today's list takes in what is left from earlier days.
   const asked = route.params?.day ?? '';

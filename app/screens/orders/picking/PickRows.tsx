@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumOf } from '@storefront/core/rules/money/amounts';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Copy } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
@@ -17,7 +17,6 @@ const QTY_WIDTH = 44;
 
 /** One product, and how many to gather. */
 export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: boolean; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const packed = sumOf(item.orders, need => (need.packed ? need.qty : 0));
   const isDone = packed === item.qty;
@@ -57,7 +56,6 @@ export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: 
 
 /** One order's share of a product. */
 export function NeedRow({ item, need }: { item: PickItem; need: PickNeed }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const order = t('orders.name', { number: need.number, customer: need.customerName ?? t('orders.walkIn') });

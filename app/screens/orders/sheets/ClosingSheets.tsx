@@ -2,9 +2,9 @@ import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { itemsOf } from '@storefront/core/rules/orders/orderItems';
 import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
 import { AmountField } from '../../../components/form/AmountField';
@@ -37,7 +37,6 @@ interface Reason {
 }
 
 function useReason(keys: (keyof typeof orders.close.reasons)[], isPreset = false): Reason {
-  const { t } = useTranslation();
   const readyMade: string[] = keys.map(key => t(`orders.close.reasons.${key}`));
   const form = useForm<ClosingValues>({ defaultValues: { reason: (isPreset && readyMade[0]) || '', keep: null } });
   const text = useWatch({ control: form.control, name: 'reason' }).trim();
@@ -53,7 +52,6 @@ function ReasonField({
   hint: string;
   optional?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <ChipChoices
@@ -76,7 +74,6 @@ function ReasonField({
 }
 
 export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const isShort = (order.shortages ?? []).length > 0;
   const reason = useReason(['stock', 'busy', 'closed', 'asked', ...(order.fulfilment === 'delivery' ? (['far'] as const) : [])], isShort);
@@ -107,7 +104,6 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
 }
 
 export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { currency } = useShop();
   const reason = useReason(['asked', order.status === 'ready' ? 'uncollected' : 'stock']);

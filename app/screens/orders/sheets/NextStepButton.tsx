@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { nextStep } from '@storefront/core/rules/orders/transitions';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -43,7 +43,6 @@ function StepButton({
   step,
   ...button
 }: StepProps & { step: Step; progress?: WriteProgress; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const wording = step === 'requestDelivery' && order.delivery?.status === 'failed' ? 'sendAgain' : step;
   const label = t(`orders.actions.${wording}`, { amount: money(order.due) });
@@ -62,7 +61,6 @@ function StepButton({
 
 function AcceptButton(props: StepProps): ReactElement {
   const { order, ask } = props;
-  const { t } = useTranslation();
   const accept = useAccept({ ask });
   return (
     <>

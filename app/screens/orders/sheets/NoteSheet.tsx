@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
 import { useServices } from '../../../contexts/services';
@@ -12,7 +12,6 @@ import type { OrderSheetProps } from './sheetKinds';
 
 /** A note is valid whatever else has happened to the order, so it is sent without a version. */
 export function NoteSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { cache } = useServices();
   const form = useForm({ defaultValues: { text: '' } });
   const add = useWrite('POST /orders/:id/notes', {

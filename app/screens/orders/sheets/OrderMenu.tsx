@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { keptTotal, remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { planUndo } from '@storefront/core/rules/orders/undo';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
 import type { IconName } from '../../../components/Icon';
@@ -15,7 +15,6 @@ import { applies, type OrderSheetProps, type SheetKind } from './sheetKinds';
 
 /** All that can be done with an order besides its next step. A new order is rejected, so it offers no Cancel or Refund. */
 export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isAnswered = order.status !== 'new';
   const undoable = planUndo(order)?.step;

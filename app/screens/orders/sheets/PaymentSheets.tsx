@@ -1,6 +1,6 @@
 import type { PayMethod, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button, type ButtonKind } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
@@ -45,7 +45,6 @@ function Answers({ answers, progress }: { answers: Answer[]; progress: WriteProg
 
 /** The way that the buyer meant to pay stands out. */
 function useCollectAnswers(order: ShopOrder, onCollected: (method: PayMethod) => void): Answer[] {
-  const { t } = useTranslation();
   const planned = order.paymentMethod === 'card' ? 'card' : 'cash';
   return METHODS.map(method => ({
     label: t(`orders.collect.${method}`),
@@ -70,7 +69,6 @@ function Figure({ amount, caption }: { amount: number; caption: string }): React
 }
 
 export function FulfilSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const fulfil = useOrderAction('POST /orders/:id/fulfil', { onDone: useStepDone('fulfil', onClose) });
   const collected = useCollectAnswers(order, collect => void fulfil.run(order, { collect }));
   const later: Answer = { label: t('orders.collect.later'), kind: 'quiet', onPress: () => void fulfil.run(order) };
@@ -86,7 +84,6 @@ export function FulfilSheet({ order, onClose }: OrderSheetProps): ReactElement {
 }
 
 export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { currency } = useShop();
   const due = useFormats().money(order.due);
   const { form } = useRecordForm<{ amount: number | null }>({ amount: order.due });
@@ -121,7 +118,6 @@ export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement 
 }
 
 export function CorrectionSheet({ order, paymentId, onClose }: OrderSheetProps): ReactElement | null {
-  const { t } = useTranslation();
   const correct = useOrderAction('POST /orders/:id/payments/:paymentId/correct', { onDone: closeAndAnnounce('correction', onClose) });
   const payment = order.payments.find(({ id }) => id === paymentId);
   if (!payment) return null;

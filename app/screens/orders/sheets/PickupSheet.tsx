@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
@@ -8,7 +8,6 @@ import { closeAndAnnounce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 
 export function PickupSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const pickup = useOrderAction('POST /orders/:id/pickup', { onDone: closeAndAnnounce('pickup', onClose) });
   return (
     <ActionSheet

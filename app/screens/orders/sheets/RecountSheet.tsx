@@ -1,8 +1,8 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
+import { t } from 'i18next';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { HeldUnitsField } from '../../../components/form/HeldUnitsField';
 import { WholeNumberField } from '../../../components/form/WholeNumberField';
@@ -26,7 +26,6 @@ interface CountProps {
 }
 
 function CountFields({ control, short: { productId, name, needed, available }, autoFocus, onSubmit }: CountProps): ReactElement {
-  const { t } = useTranslation();
   const { data: product, error } = useRead('GET /stores/:id/products/:productId', { params: { productId }, fresh: true });
   const count = useWatch({ control, name: `${productId}.count` });
   return (
@@ -49,7 +48,6 @@ function CountFields({ control, short: { productId, name, needed, available }, a
 /** The fields start blank, so that the seller counts the shelf and does not confirm the app's number. */
 export function RecountSheet(props: OrderSheetProps): ReactElement {
   const { order, readyBy, onClose } = props;
-  const { t } = useTranslation();
   const reload = useOrderReload();
   const form = useForm<Counts>();
   const save = useWrite('PATCH /stores/:id/products/:productId', {

@@ -1,7 +1,7 @@
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import type { OrderItem } from '@storefront/core/rules/orders/orderItems';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function RefundLine({ line, qty, fate, onQty }: Props): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const left = remainingQty(line);
 

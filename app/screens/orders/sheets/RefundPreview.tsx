@@ -4,8 +4,8 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import type { EditPlan } from '@storefront/core/rules/orders/edits';
 import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, type RefundPlan } from '@storefront/core/rules/orders/refunds';
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Copy } from '../../../components/Copy';
 import { Icon, type IconName } from '../../../components/Icon';
@@ -39,7 +39,6 @@ export function EffectList({ children }: { children: ReactNode }): ReactElement 
 
 /** Where the money of a refund goes. */
 function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'to'> }): ReactElement[] {
-  const { t } = useTranslation();
   const giftCardId = (plan.to.giftCard > 0 && order.giftCardId) || '';
   const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params: { giftCardId }, enabled: !!giftCardId }).data;
   return tendersUsed(plan.to).map(tender => (
@@ -54,7 +53,6 @@ function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, '
 
 /** What becomes of the units that leave an order. */
 function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement {
-  const { t } = useTranslation();
   const enabled = plan.lines.some(line => line.restocked > 0);
   const catalog = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId: order.id }, enabled }).data;
   const listed = new Set(catalog?.items.map(product => product.id));
@@ -73,7 +71,6 @@ function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, '
 
 /** Says, before an action is sent, how much money goes where and what becomes of the stock. */
 export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; plan: RefundPlan; kept?: number }): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const prices = new Map(order.lines.map(line => [line.id, line.unitPrice]));
   const fullPrice = sumOf(plan.lines, ({ lineId, qty }) => qty * (prices.get(lineId) ?? 0));
@@ -109,7 +106,6 @@ interface EditProps {
 
 /** Says, before an edit is sent, what will be due or go back, and what stock moves. */
 export function EditPreview({ order, plan: { added, grown, refund, due }, takesStock, products }: EditProps): ReactElement {
-  const { t } = useTranslation();
   const counted = new Set<string | null>(products.flatMap(product => (product.madeToOrder ? [] : product.id)));
   const taken = takesStock && listOfUnits(added.filter(line => counted.has(line.productId)));
   const discount = grown.discount - order.discount;

@@ -3,9 +3,9 @@ import { itemsOf } from '@storefront/core/rules/orders/orderItems';
 import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
+import { t } from 'i18next';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
@@ -48,7 +48,6 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const { currency } = useShop();
   const form = useForm<{ amount: number | null; reason: string }>({ defaultValues: { amount: null, reason: '' } });
   const amount = useWatch({ control: form.control, name: 'amount' }) ?? 0;
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { height, fontScale } = useWindowDimensions();
   const isPinned = height / fontScale >= ROOM_TO_PIN_PREVIEW;

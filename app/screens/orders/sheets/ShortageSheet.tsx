@@ -3,8 +3,8 @@ import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { planEdit } from '@storefront/core/rules/orders/edits';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { unitsBeyondStock } from '@storefront/core/rules/orders/shortages';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
@@ -31,7 +31,6 @@ interface Substitute {
 
 /** The ways to accept an order that stock cannot cover: with substitutes, or without the missing units. */
 export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { money } = useFormats();
   const { audience } = useShop();
   const reload = useOrderReload();

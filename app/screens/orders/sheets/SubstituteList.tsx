@@ -3,8 +3,8 @@ import type { ShopProduct } from '@storefront/core/contract/products';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { supplyOf } from '@storefront/core/rules/orders/shortages';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
@@ -26,7 +26,6 @@ interface Props {
 
 /** The products that could stand in for missing units. One without enough stock cannot be picked. */
 export function SubstituteList({ order, qty, priceOf, onPick }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { money } = useFormats();
   const [q, setQ] = useState('');

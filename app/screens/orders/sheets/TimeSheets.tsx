@@ -1,8 +1,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { storeDay } from '@storefront/core/rules/time/calendar';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
@@ -37,7 +37,6 @@ interface Props {
 
 /** The time that the buyer wanted and the next few hours in one tap, or any day and time. */
 function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress, onChoose, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const { today } = useStoreDay();
   const dueDay = storeDay(dueAt, formats.timeZone);
@@ -91,7 +90,6 @@ function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress,
 
 export function AcceptWithTimeSheet(props: OrderSheetProps): ReactElement {
   const { order, onClose } = props;
-  const { t } = useTranslation();
   const accept = useAccept(props);
   return (
     <TimeChoices
@@ -106,7 +104,6 @@ export function AcceptWithTimeSheet(props: OrderSheetProps): ReactElement {
 }
 
 export function PromiseSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation();
   const formats = useFormats();
   const promise = useOrderAction('POST /orders/:id/time', {
     onDone({ number, dueAt }) {

@@ -2,8 +2,8 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { heldQty } from '@storefront/core/rules/orders/orderFacts';
 import { linesToRemove, type OrderItem } from '@storefront/core/rules/orders/orderItems';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
 import { FieldFrame } from '../../../components/form/FieldFrame';
@@ -61,7 +61,6 @@ export function useGoodsFate(inDoubt: boolean, carried: WrittenOff = {}): GoodsF
 }
 
 export function GoodsQuestion({ order, fate }: { order: ShopOrder; fate: GoodsFate }): ReactElement {
-  const { t } = useTranslation();
   const words = wentWithDriver(order) ? 'driver' : 'shop';
   const label = t(`orders.goods.${words}.question`);
   const choices = ANSWERS.map(value => ({ value, label: t(`orders.goods.${words}.${value}`) }));
@@ -79,7 +78,6 @@ export function RestockSwitch({
   hint,
   ...units
 }: LeavingUnits & { fate: GoodsFate; label?: string; hint?: string }): ReactElement | null {
-  const { t } = useTranslation();
   const { line, qty } = units;
   if (heldQty(line) === 0 || !fate.answer) return null;
   const lost = fate.writtenOffOf(units);
