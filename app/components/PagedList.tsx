@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useOnline } from '../hooks/data/useOnline';
 import type { PagedRead } from '../hooks/data/usePagedList';
@@ -9,6 +9,7 @@ import { COLUMN, SPACE } from '../utils/theme';
 import { ReadPending } from './AwaitRead';
 import { Banner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { TapCover } from './TapShield';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemType' | 'keyExtractor' | 'testID'> {
   list: PagedRead<Item>;
@@ -18,14 +19,25 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemT
   empty: EmptyStateProps;
   /** Scrolls with the rows. */
   header?: ReactElement;
+  /** Lets no tap through to the rows, which still scroll. See `useTapPause`. */
+  isShielded?: boolean;
 }
 
 /** As on a phone. The web's default draws twice as far beyond the screen. */
 const DRAW_DISTANCE = 250;
 /** A screenful at once. By default rows come two at a time, with a layout after each pair. */
-const FIRST_DRAW = { initialDrawBatchSize: 16 };
+const FIRST_ROWS = 16;
 
-export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, ...rest }: Props<Item>): ReactElement {
+function Scroller({ children, isShielded, ...props }: ScrollViewProps & { isShielded?: boolean }): ReactElement {
+  return (
+    <ScrollView {...props}>
+      {children}
+      {isShielded && <TapCover />}
+    </ScrollView>
+  );
+}
+
+export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, isShielded, ...rest }: Props<Item>): ReactElement {
   const online = useOnline();
   const padding = { paddingTop: SPACE.sm, paddingBottom: SPACE.md + useBottomInset() };
   const [pulled, setPulled] = useState(false);
@@ -58,7 +70,8 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
         }}
         onEndReachedThreshold={1.5}
         drawDistance={DRAW_DISTANCE}
-        overrideProps={FIRST_DRAW}
+        renderScrollComponent={Scroller}
+        overrideProps={{ initialDrawBatchSize: FIRST_ROWS, isShielded }}
         refreshing={pulled}
         onRefresh={pull}
         // Otherwise a row that arrives at the top would land out of sight.

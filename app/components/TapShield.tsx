@@ -2,13 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTapPause } from '../hooks/ui/useTapPause';
 
+/** Takes the taps on its parent. `pointerEvents` would have a browser restyle and repaint every child. */
+export const TapCover = (): ReactElement => <View collapsable={false} style={StyleSheet.absoluteFill} />;
+
 /** Lets no tap through to its children while it is up, and changes nothing in their look. See `useTapPause`. */
 export function TapShield({ up, style, children }: { up: boolean; style?: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
   return (
     <View collapsable={false} style={style}>
       {children}
-      {/* A cover, since `pointerEvents` would have a browser restyle and repaint every child. */}
-      {up && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {up && <TapCover />}
     </View>
   );
 }

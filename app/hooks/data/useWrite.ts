@@ -1,6 +1,6 @@
 import type { ReplyOf, Route } from '@storefront/core/contract/endpoints';
 import { Refusal } from '@storefront/core/rules/refusal';
-import { useMutation } from '@tanstack/react-query';
+import { MutationObserver } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useServices } from '../../contexts/services';
@@ -11,6 +11,9 @@ import { showToast, withdrawToast } from '../../services/toasts';
 import { failureReason } from '../../utils/failureReason';
 import { useStalled } from './useStalled';
 import { DOUBLE_TAP_MS } from '../ui/useTapPause';
+
+/** A quicker reply is drawn with no spinner before it, which would only flash and hold it up. */
+const SHOW_BUSY_MS = 100;
 
 /** What a button needs to show a write: a spinner, then Retry. */
 export interface WriteProgress {
@@ -54,20 +57,31 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
   useLayoutEffect(() => void (latestHear.current = hear));
   const [sender] = useState<Sender<ReplyOf<R>>>(() => ({ onLateNews: news => latestHear.current(news) }));
 
-  const { mutateAsync, isPending } = useMutation({
-    async mutationFn(request: LooseRequest): Promise<Written<ReplyOf<R>>> {
-      for (;;) {
-        const { signal } = (attempt.current = new AbortController());
-        try {
-          return await writes.send(route, { ...request, signal }, sender);
-        } catch (error) {
-          // Only Retry aborts an attempt, and it sends the same request with the same key.
-          if (!signal.aborted) throw error;
-        }
+  const [busy, setBusy] = useState(false);
+  const [stalled, restartCount] = useStalled(busy);
+
+  async function sendUntilAnswered(request: LooseRequest): Promise<Written<ReplyOf<R>>> {
+    for (;;) {
+      const { signal } = (attempt.current = new AbortController());
+      try {
+        return await writes.send(route, { ...request, signal }, sender);
+      } catch (error) {
+        // Only Retry aborts an attempt, and it sends the same request with the same key.
+        if (!signal.aborted) throw error;
       }
-    },
-  });
-  const [stalled, restartCount] = useStalled(isPending);
+    }
+  }
+
+  function send(request: LooseRequest): Promise<Written<ReplyOf<R>>> {
+    // As a mutation, so that the rest of the app can tell that a write is under way.
+    const mutation = new MutationObserver(cache, { mutationFn: sendUntilAnswered });
+    const timer = setTimeout(() => setBusy(true), SHOW_BUSY_MS);
+    return mutation.mutate(request).finally(() => {
+      clearTimeout(timer);
+      setBusy(false);
+      mutation.reset();
+    });
+  }
 
   async function showDone({ reply, isOutdated }: Written<ReplyOf<R>>): Promise<WriteOutcome<ReplyOf<R>>> {
     try {
@@ -92,7 +106,7 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
     const justDone = lastDone.current.content === content && Date.now() - lastDone.current.at < DOUBLE_TAP_MS;
     if (attempt.current || justDone) return { ok: false };
     attempt.current = new AbortController();
-    return mutateAsync(request)
+    return send(request)
       .then(
         written => {
           lastDone.current = { content, at: Date.now() };
@@ -106,7 +120,7 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
 
   return {
     run: run as Write<R>['run'],
-    busy: isPending,
+    busy,
     stalled,
     retry() {
       restartCount();

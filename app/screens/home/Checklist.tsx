@@ -14,19 +14,18 @@ import type { TabProps } from '../../navigation/routes';
 import { SPACE } from '../../utils/theme';
 
 export function Checklist({ summary }: { summary: StoreSummary }): ReactElement {
-  const { t } = useTranslation(undefined, { keyPrefix: 'home.checklist' });
   const { published } = useShop();
   const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
   const steps = [
     {
       icon: 'storefront',
       done: published,
-      title: t(published ? 'published' : 'publish'),
-      hint: t('publishedHint'),
+      title: t(published ? 'home.checklist.published' : 'home.checklist.publish'),
+      hint: t('home.checklist.publishedHint'),
       open: () => navigate('Settings'),
     },
-    { icon: 'inventory-2', done: summary.catalogSize > 0, title: t('catalog'), hint: t('catalogHint'), open: () => navigate('Catalog') },
-    { icon: 'point-of-sale', done: false, title: t('sale'), hint: t('saleHint'), open: () => navigate('Pos') },
+    { icon: 'inventory-2', done: summary.catalogSize > 0, title: t('home.checklist.catalog'), hint: t('home.checklist.catalogHint'), open: () => navigate('Catalog') },
+    { icon: 'point-of-sale', done: false, title: t('home.checklist.sale'), hint: t('home.checklist.saleHint'), open: () => navigate('Pos') },
   ] as const;
   const count = { done: steps.filter(step => step.done).length, all: steps.length };
 
@@ -34,13 +33,13 @@ export function Checklist({ summary }: { summary: StoreSummary }): ReactElement 
     <Card rows>
       <Stack style={styles.header}>
         <Copy role="heading" variant="heading">
-          {t('title')}
+          {t('home.checklist.title')}
         </Copy>
-        <ProgressSteps {...count} label={t('progress', count)} />
+        <ProgressSteps {...count} label={t('home.checklist.progress', count)} />
       </Stack>
       {steps.map(({ icon, done, title, hint, open }) =>
         done ? (
-          <ListRow key={icon} icon="check" tone="success" title={title} trailing={<StatusPill tone="success" label={t('done')} />} />
+          <ListRow key={icon} icon="check" tone="success" title={title} trailing={<StatusPill tone="success" label={t('home.checklist.done')} />} />
         ) : (
           <ListRow key={icon} icon={icon} title={title} subtitle={hint} onPress={open} />
         )

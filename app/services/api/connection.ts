@@ -13,6 +13,7 @@ const PATIENCE_MS = 10_000;
 export function watchConnection(serverUrl: () => string): (reached: boolean) => void {
   const send = httpTransport(serverUrl, () => {});
   let hasNetwork = true;
+  let network: string | undefined;
   let latest = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -33,7 +34,10 @@ export function watchConnection(serverUrl: () => string): (reached: boolean) => 
   // On Android `isInternetReachable` is the system's verdict on the internet, which a server in the shop does not need.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(() =>
-    NetInfo.addEventListener(({ isConnected }) => {
+    NetInfo.addEventListener(({ isConnected, type }) => {
+      // NetInfo tells of the same network several times at start.
+      if (network === `${type} ${isConnected}`) return;
+      network = `${type} ${isConnected}`;
       hasNetwork = isConnected !== false;
       void askServer();
     })

@@ -6,7 +6,6 @@ import { t } from 'i18next';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
-import { TapShield } from '../../../components/TapShield';
 import { useStoreClock } from '../../../hooks/ui/useStoreClock';
 import { useOrderList } from './useOrderList';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
@@ -100,6 +99,7 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
         key={`${place} ${search}`}
         testID="order-list"
         list={list}
+        isShielded={paused}
         header={filter === 'attention' ? <UnmatchedPayments /> : undefined}
         empty={{
           icon: EMPTY_ICONS[place],
@@ -108,7 +108,7 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
           action: { label: t('orders.create'), onPress: () => navigation.navigate('NewOrder') },
         }}
         renderRow={(order, index) => (
-          <TapShield up={paused}>
+          <>
             {headingAbove(order, index)}
             <OrderTicket
               order={order}
@@ -119,7 +119,7 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
               showsStatus={shownTab !== 'new'}
               checked={ticked?.has(order.id)}
             />
-          </TapShield>
+          </>
         )}
       />
       {sheet}
