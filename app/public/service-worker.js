@@ -14,7 +14,14 @@ async function page(request) {
   return response && response.status < 500 ? response : ((await saved(PAGE)) ?? fresh);
 }
 
+// Otherwise each call to the server first waits for this worker to wake. Not every browser has such routes.
+const ROUTES = [
+  { condition: { urlPattern: '/app/*' }, source: 'fetch-event' },
+  { condition: { urlPattern: '/*' }, source: 'network' },
+];
+
 self.addEventListener('install', event => {
+  event.addRoutes?.(ROUTES);
   event.waitUntil(
     caches
       .open(BUILD.name)
