@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -36,15 +36,15 @@ export function useHeaderButtons(buttons: HeaderButton[]): void {
   );
   useLayoutEffect(() => void (latest.current = buttons));
   useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <ButtonRow>
-          {latest.current.map(({ icon, label }, index) => (
-            <IconButton key={icon} icon={icon} label={label} color="onHeader" onPress={() => latest.current[index]?.onPress()} />
-          ))}
-        </ButtonRow>
-      ),
-    });
+    const headerRight = (): ReactElement => (
+      <ButtonRow>
+        {latest.current.map(({ icon, label }, index) => (
+          <IconButton key={icon} icon={icon} label={label} color="onHeader" onPress={() => latest.current[index]?.onPress()} />
+        ))}
+      </ButtonRow>
+    );
+    // A new option redraws the whole navigator, so the screen's own content is drawn first.
+    startTransition(() => navigation.setOptions({ headerRight }));
   }, [navigation, looks]);
 }
 
