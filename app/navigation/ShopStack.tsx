@@ -22,7 +22,12 @@ import { forgetVersions } from '../services/orders/orderCache';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const BANNER = <AlertBanner />;
-const PLAIN_LISTS = ['GET /stores/:id/products', 'GET /stores/:id/customers', 'GET /stores/:id/coupons', 'GET /stores/:id/gift-cards'] as const;
+const PLAIN_LISTS = [
+  'GET /stores/:id/products',
+  'GET /stores/:id/customers',
+  'GET /stores/:id/coupons',
+  'GET /stores/:id/gift-cards',
+] as const;
 
 /** Work that goes on whichever screen is open. It has a component of its own so that it never re-renders the screens. */
 function BackgroundWork(): null {

@@ -67,7 +67,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View role="tablist" style={[useStyles().bar, clearOfEdges]}>
       {state.routes.map(({ key, name, params }, index) => (
-        <Tab key={key} navigation={navigation} name={name as TabName} params={params} selected={index === state.index} count={counts[name]} />
+        <Tab
+          key={key}
+          navigation={navigation}
+          name={name as TabName}
+          params={params}
+          selected={index === state.index}
+          count={counts[name]}
+        />
       ))}
     </View>
   );

@@ -46,8 +46,8 @@ export function useListsAhead(routes: readonly ListRoute[], ready: () => Promise
   useEffect(() => {
     let isWanted = !isRestoring;
     void ready().then(() => {
- if (isWanted) for (const route of routes) void cache.prefetchInfiniteQuery(pageReading(api, route));
-});
+      if (isWanted) for (const route of routes) void cache.prefetchInfiniteQuery(pageReading(api, route));
+    });
     return () => void (isWanted = false);
   }, [api, cache, isRestoring, routes, ready]);
 }

@@ -24,8 +24,20 @@ export function Checklist({ summary }: { summary: StoreSummary }): ReactElement 
       hint: t('home.checklist.publishedHint'),
       open: () => navigate('Settings'),
     },
-    { icon: 'inventory-2', done: summary.catalogSize > 0, title: t('home.checklist.catalog'), hint: t('home.checklist.catalogHint'), open: () => navigate('Catalog') },
-    { icon: 'point-of-sale', done: false, title: t('home.checklist.sale'), hint: t('home.checklist.saleHint'), open: () => navigate('Pos') },
+    {
+      icon: 'inventory-2',
+      done: summary.catalogSize > 0,
+      title: t('home.checklist.catalog'),
+      hint: t('home.checklist.catalogHint'),
+      open: () => navigate('Catalog'),
+    },
+    {
+      icon: 'point-of-sale',
+      done: false,
+      title: t('home.checklist.sale'),
+      hint: t('home.checklist.saleHint'),
+      open: () => navigate('Pos'),
+    },
   ] as const;
   const count = { done: steps.filter(step => step.done).length, all: steps.length };
 
@@ -39,7 +51,13 @@ export function Checklist({ summary }: { summary: StoreSummary }): ReactElement 
       </Stack>
       {steps.map(({ icon, done, title, hint, open }) =>
         done ? (
-          <ListRow key={icon} icon="check" tone="success" title={title} trailing={<StatusPill tone="success" label={t('home.checklist.done')} />} />
+          <ListRow
+            key={icon}
+            icon="check"
+            tone="success"
+            title={title}
+            trailing={<StatusPill tone="success" label={t('home.checklist.done')} />}
+          />
         ) : (
           <ListRow key={icon} icon={icon} title={title} subtitle={hint} onPress={open} />
         )

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StoreSummary } from '@storefront/core/contract/stores';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
@@ -20,11 +22,46 @@ import { RunningLow } from './RunningLow';
 import { TodayTiles } from './TodayTiles';
 import { UpNext } from './UpNext';
 
-export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
+const Figures = memo(function Figures({ figures }: { figures: StoreSummary }): ReactElement {
+  const navigation = useNavigation<TabProps<'Home'>['navigation']>();
+  const isWide = useTwoPane();
+  return (
+    <>
+      {figures.needsAttention > 0 && (
+        <Notice tone="warning" message={t('home.attention', { count: figures.needsAttention })}>
+          <Button
+            compact
+            kind="secondary"
+            label={t('home.review')}
+            onPress={() => navigation.navigate('Orders', { filter: 'attention' })}
+          />
+        </Notice>
+      )}
+      <Stack row wrap gap="md" style={styles.columns}>
+        <Stack gap="md" style={styles.figures}>
+          {figures.totalOrders + figures.totalBookings === 0 ? <Checklist summary={figures} /> : <TodayTiles summary={figures} />}
+          {figures.lowStock > 0 && <RunningLow count={figures.lowStock} />}
+        </Stack>
+        {isWide && figures.toPrepare > 0 && (
+          <View style={styles.aside}>
+            <UpNext count={figures.toPrepare} />
+          </View>
+        )}
+      </Stack>
+    </>
+  );
+});
+
+/** Home stays behind the other tabs, so its new figures are drawn after whatever the seller tapped there. */
+function Today(): ReactElement {
+  const summary = useSummary();
+  const data = useDeferredValue(summary.data);
+  return <AwaitRead read={{ ...summary, data }}>{figures => <Figures figures={figures} />}</AwaitRead>;
+}
+
+export default function HomeScreen(): ReactElement {
   const store = useShop();
   const date = useFormats().date(useNow());
-  const summary = useSummary();
-  const isWide = useTwoPane();
   const publish = useStoreEdit();
 
   return (
@@ -41,33 +78,7 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>): ReactEleme
             <Button compact label={t('home.publish')} progress={publish} onPress={() => publish.run({ body: { published: true } })} />
           </Notice>
         )}
-        <AwaitRead read={summary}>
-          {figures => (
-            <>
-              {figures.needsAttention > 0 && (
-                <Notice tone="warning" message={t('home.attention', { count: figures.needsAttention })}>
-                  <Button
-                    compact
-                    kind="secondary"
-                    label={t('home.review')}
-                    onPress={() => navigation.navigate('Orders', { filter: 'attention' })}
-                  />
-                </Notice>
-              )}
-              <Stack row wrap gap="md" style={styles.columns}>
-                <Stack gap="md" style={styles.figures}>
-                  {figures.totalOrders + figures.totalBookings === 0 ? <Checklist summary={figures} /> : <TodayTiles summary={figures} />}
-                  {figures.lowStock > 0 && <RunningLow count={figures.lowStock} />}
-                </Stack>
-                {isWide && figures.toPrepare > 0 && (
-                  <View style={styles.aside}>
-                    <UpNext count={figures.toPrepare} />
-                  </View>
-                )}
-              </Stack>
-            </>
-          )}
-        </AwaitRead>
+        <Today />
       </ScrollView>
     </Screen>
   );
