@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useOnline } from '../hooks/data/useOnline';
 import type { PagedRead } from '../hooks/data/usePagedList';
@@ -84,7 +84,10 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
   );
 }
 
+/** A browser then moves a row without painting it again. */
+const PAINTED_APART: object | undefined = Platform.select({ web: { contain: 'content' } });
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { ...COLUMN, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  row: { ...COLUMN, ...PAINTED_APART, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });
