@@ -4,8 +4,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 const TURN_MS = 15;
 
 /** Starts a turn, and returns a way to ask whether it is over. */
-export function startTurn(): () => boolean {
-  const end = performance.now() + TURN_MS;
+export function startTurn(ms = TURN_MS): () => boolean {
+  const end = performance.now() + ms;
   return () => performance.now() > end;
 }
 
@@ -14,7 +14,7 @@ export async function mapInTurns<Item, Result>(items: readonly Item[], map: (ite
   const results: Result[] = [];
   let isOver = startTurn();
   for (const item of items) {
-    if (isOver()) isOver = await nextTurn().then(startTurn);
+    if (isOver()) isOver = await nextTurn().then(() => startTurn());
     results.push(await map(item));
   }
   return results;

@@ -37,15 +37,21 @@ async function attemptInSavepoint(db: Db, run: RunStatement, write: Write): Prom
   }
 }
 
+interface QueueOptions {
+  /** A commit takes no further write after this long. */
+  turnMs?: number;
+  onEmpty?: () => void;
+}
+
 /** Runs writes one after another. Those that wait together share one commit, and so its wait for the disk. */
-export function commitQueue(transact: Transact, onEmpty?: () => void): QueuedWrite {
+export function commitQueue(transact: Transact, { turnMs, onEmpty }: QueueOptions = {}): QueuedWrite {
   const waiting: Write[] = [];
   let isDraining = false;
 
   async function attemptAll(db: Db, run: RunStatement, batch: Write[]): Promise<Answer[]> {
     // A savepoint keeps a copy of each changed page in memory, which for an upgrade is the whole database.
     if (batch.length === 1) return Promise.all(batch.map(write => attempt(db, write)));
-    const isTurnOver = startTurn();
+    const isTurnOver = startTurn(turnMs);
     const answers = [];
     for (const write of batch) {
       answers.push(await attemptInSavepoint(db, run, write));

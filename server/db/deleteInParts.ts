@@ -1,14 +1,19 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { startTurn } from '../turns';
 import type { Database } from './database';
 
 /** Rows range from a word to a photo, so each turn starts with few and doubles that while it has time. */
 const FIRST_ROWS = 8;
 
+/** Overwriting the freed pages at the commit takes several times as long as deleting their rows. */
+const DELETING_MS = 4;
+
 /** Deletes any number of rows without holding up other stores. A failure keeps what was deleted until then. */
 export function deleteInParts({ dialect, writeInParts }: Database, table: string, which: Expression<SqlBool>): Promise<void> {
   const statement = sql`delete from ${sql.table(table)} where ${which}`;
-  return writeInParts(async (db, isTurnOver) => {
+  return writeInParts(async db => {
     if (dialect === 'postgres') return statement.execute(db).then(() => true);
+    const isTurnOver = startTurn(DELETING_MS);
     for (let rows = FIRST_ROWS; ; rows *= 2) {
       const { numAffectedRows = 0n } = await sql`${statement} limit ${rows}`.execute(db);
       if (numAffectedRows < rows) return true;

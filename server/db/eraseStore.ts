@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from './database';
 import { deleteInParts } from './deleteInParts';
 
@@ -23,10 +23,17 @@ const FOUND_THROUGH: Record<string, [column: string, table: string]> = {
   storeEvents: ['storeNumber', 'storeNumbers'],
 };
 
-function rowsOf(table: string, storeId: string): Expression<SqlBool> {
+/** Naming them all would cost each part of the deletion a pass over every owner. */
+const OWNERS_AT_ONCE = 200;
+
+async function emptyTable(database: Database, table: string, storeId: string): Promise<void> {
   const [column, owner] = FOUND_THROUGH[table] ?? [];
-  if (!column || !owner) return sql`"storeId" = ${storeId}`;
-  return sql`${sql.ref(column)} in (select id from ${sql.table(owner)} where "storeId" = ${storeId})`;
+  if (!column || !owner) return deleteInParts(database, table, sql`"storeId" = ${storeId}`);
+  const { rows } = await sql<{ id: unknown }>`select id from ${sql.table(owner)} where "storeId" = ${storeId}`.execute(database.db);
+  while (rows.length > 0) {
+    const ids = rows.splice(-OWNERS_AT_ONCE).map(row => row.id);
+    await deleteInParts(database, table, sql`${sql.ref(column)} in (${sql.join(ids)})`);
+  }
 }
 
 /**
@@ -41,7 +48,7 @@ export async function eraseStore(database: Database, storeId: string): Promise<v
       if (parent !== table || seen.has(child)) continue;
       seen.add(child);
       await emptyChildrenOf(child);
-      await deleteInParts(database, child, rowsOf(child, storeId));
+      await emptyTable(database, child, storeId);
     }
   }
   await emptyChildrenOf('stores');

@@ -16,7 +16,7 @@ function sendingAhead(client: pg.PoolClient): PostgresPoolClient {
     process.nextTick(() => client.connection.stream.uncork());
     const name = nameOfStatement(text);
     const reply = client.query({ name, text, values });
-    if (name ? hasNoRows(text) : text.startsWith('savepoint ')) {
+    if (name ? hasNoRows(text) : /^(begin$|savepoint )/.test(text)) {
       // Its failure is thrown by the next statement that is waited for, which is the commit at the latest.
       reply.catch(() => {});
       sentAhead.push(reply);

@@ -9,6 +9,8 @@ import type { Tables } from './tables';
 
 const CHANNEL = 'store_changes';
 const RECONNECT_MS = 1000;
+/** Longer than on SQLite, since only the store's own writes wait meanwhile. */
+const TURN_MS = 60;
 const CONNECTION = { connectionTimeoutMillis: 8000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 // Amounts stay under 2^53, so 64-bit columns and their sums are exact as numbers.
@@ -71,7 +73,7 @@ export function openPostgres(connectionString: string): Database {
   const queues = new Map<string, QueuedWrite>();
   function write<T>(work: (db: Db) => Promise<T>, queue?: string): Promise<T> {
     if (!queue) return transact(work);
-    const commit = queues.get(queue) ?? commitQueue(transact, () => queues.delete(queue));
+    const commit = queues.get(queue) ?? commitQueue(transact, { turnMs: TURN_MS, onEmpty: () => queues.delete(queue) });
     queues.set(queue, commit);
     return commit(work);
   }

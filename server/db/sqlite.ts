@@ -92,7 +92,8 @@ export function openSqlite(file: string): Database {
     return longWrites.get(queue)?.then(again, again) ?? start();
   }
   async function commitParts(part: Parameters<Database['writeInParts']>[0]): Promise<void> {
-    for (let isDone = false; !isDone;) isDone = await commit(connection => part(connection, startTurn()));
+    // The empty write lets those that came during a part commit before the next one, and not with it.
+    while (!(await commit(connection => part(connection, startTurn())))) await commit(async () => {});
   }
 
   const snapshots = new Set<Promise<unknown>>();

@@ -56,7 +56,8 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   if (old) countOrder(tx.counters, old, -1);
   countOrder(tx.counters, columns, 1);
   const texts = searchedTexts(order);
-  const searchText = !before || arrives || !isDeepStrictEqual(texts, searchedTexts(before)) ? searchTextOf(...texts) : undefined;
+  const isReworded = before ? arrives || !isDeepStrictEqual(texts, searchedTexts(before)) : hasReachedSeller(order);
+  const searchText = isReworded ? searchTextOf(...texts) : undefined;
   if (searchText)
     await indexWords(tx, [{ position: order.position, was: before?.position ? await storedSearchText(tx, order) : '', is: searchText }]);
   const record = JSON.stringify(order);
