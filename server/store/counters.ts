@@ -1,5 +1,6 @@
 import type { OrderTab } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
+import { notesOfCommit } from '../db/commitQueue';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 
@@ -45,11 +46,25 @@ const countWrite = prepared((db, storeId: string) =>
     .returning(['writes', 'counters'])
 );
 
-/** Makes this transaction the store's only writer, and numbers it. Finds nothing if the store is gone. */
-export async function lockStore(db: Db, storeId: string): Promise<{ writes: number; counters: string } | undefined> {
-  return (await countWrite(db, storeId))[0];
+interface Tally {
+  /** The number of a write. */
+  writes: number;
+  counters: string;
 }
 
-export const saveCounters = prepared((db, storeId: string, counters: string) =>
-  db.updateTable('storeCounters').set({ counters }).where('storeId', '=', storeId)
-);
+/** Makes this transaction the store's only writer, and numbers the write. Finds nothing if the store is gone. */
+export async function lockStore(db: Db, storeId: string): Promise<Tally | undefined> {
+  const notes = notesOfCommit(db);
+  // An earlier write of this commit took the lock, which spares PostgreSQL a round trip.
+  const last = notes.get(storeId) as Tally | undefined;
+  notes.delete(storeId);
+  return last ? { ...last, writes: last.writes + 1 } : (await countWrite(db, storeId))[0];
+}
+
+const setTally = prepared((db, storeId: string, tally: Tally) => db.updateTable('storeCounters').set(tally).where('storeId', '=', storeId));
+
+/** Ends what `lockStore` began. */
+export async function saveCounters(db: Db, storeId: string, tally: Tally): Promise<void> {
+  await setTally(db, storeId, tally);
+  notesOfCommit(db).set(storeId, tally);
+}

@@ -43,7 +43,7 @@ async function asWriter<T>(
   news: News,
   work: (tx: StoreTx) => Promise<T>
 ): Promise<T> {
-  const { writes: seq, counters: before } = found(await lockStore(db, storeId), 'store');
+  const { writes: seq, counters } = found(await lockStore(db, storeId), 'store');
   const now = backend.now();
   const events: StoreEvent[] = [];
   const jobs: Job[] = [];
@@ -56,15 +56,14 @@ async function asWriter<T>(
     nextSeq: () => ++tx.counters.lastMove,
     now,
     newId,
-    counters: JSON.parse(before),
+    counters: JSON.parse(counters),
     emit: event => events.push(event),
     enqueue: (kind, payload, dueAt) => addJob(kind, payload, { queue: null, ...(dueAt ? { dueAt, waitingSince: null } : waitOf(now, 0)) }),
     enqueueInTurn: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
   };
   const value = await work(tx);
 
-  const counters = JSON.stringify(tx.counters);
-  if (counters !== before) await saveCounters(db, storeId, counters);
+  await saveCounters(db, storeId, { writes: seq, counters: JSON.stringify(tx.counters) });
   if (jobs.length > 0) await insertJobs(db, jobs);
   if (events.length > 0) {
     await saveEvents(db, storeId, seq, events, now);
