@@ -30,7 +30,7 @@ function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onCha
   const width = Math.max(SIZE.target, SPACE.md + text.length * 11);
 
   const type = (typed: string): void => {
-    const digits = plainDigits(typed).trim();
+    const digits = plainDigits(typed);
     if (!/^\d*$/.test(digits)) return;
     const count = Math.min(Math.max(Number(digits), min), max);
     const waits = count === 0 && removesAtZero;

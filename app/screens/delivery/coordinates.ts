@@ -14,7 +14,7 @@ function degrees(number = '', side = ''): number {
 
 /** Reads a latitude and longitude as map apps copy them, or gives null. */
 export function readPoint(typed: string): Point | null {
-  const text = plainDigits(typed).trim().replaceAll('−', '-');
+  const text = plainDigits(typed).replaceAll('−', '-');
   const parts = SPELLINGS.map(spelling => spelling.exec(text)).find(Boolean);
   if (!parts) return null;
   const point = { lat: degrees(parts[1], parts[2]), lng: degrees(parts[3], parts[4]) };

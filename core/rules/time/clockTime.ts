@@ -8,7 +8,7 @@ const NAMED_TIMES = new Map([
 
 /** Reads a time of day as people type it (9, 9.30, 0930, 17h30, 5pm) and gives HH:MM, or null if it is none. */
 export function readClockTime(typed: string): string | null {
-  const text = plainDigits(typed).trim().toLowerCase();
+  const text = plainDigits(typed).toLowerCase();
   const [, hours, minutes = '00', half] = TYPED_TIME.exec(text) ?? [];
   if (hours === undefined) return NAMED_TIMES.get(text) ?? null;
   if (half && Number(hours) > 12) return null;
