@@ -12,9 +12,6 @@ import { failureReason } from '../../utils/failureReason';
 import { useStalled } from './useStalled';
 import { DOUBLE_TAP_MS } from '../ui/useTapPause';
 
-/** A quicker reply is drawn with no spinner before it, which would only flash and hold it up. */
-const SHOW_BUSY_MS = 100;
-
 /** What a button needs to show a write: a spinner, then Retry. */
 export interface WriteProgress {
   busy: boolean;
@@ -31,6 +28,8 @@ export interface Write<R extends Route> extends WriteProgress {
 }
 
 interface WriteOptions<R extends Route> {
+  /** Spares a quick write its spinner. Not for one whose `busy` must keep other buttons off. */
+  busyAfterMs?: number;
   /** Reads that a success makes out of date. */
   refresh?: RoutePart[];
   onDone?: (reply: ReplyOf<R>) => void | Promise<void>;
@@ -42,7 +41,7 @@ interface WriteOptions<R extends Route> {
 
 /** Sends a write once, however often it is tapped or retried, and shows nothing as done before the server says so. */
 export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {}): Write<R> {
-  const { refresh = [], onDone, onDoneLate, onRefused } = options;
+  const { busyAfterMs = 0, refresh = [], onDone, onDoneLate, onRefused } = options;
   const { cache, crashes, writes } = useServices();
   const attempt = useRef<AbortController>(null);
   const lastDone = useRef({ content: '', at: 0 });
@@ -75,7 +74,7 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
   function send(request: LooseRequest): Promise<Written<ReplyOf<R>>> {
     // As a mutation, so that the rest of the app can tell that a write is under way.
     const mutation = new MutationObserver(cache, { mutationFn: sendUntilAnswered });
-    const timer = setTimeout(() => setBusy(true), SHOW_BUSY_MS);
+    const timer = setTimeout(() => setBusy(true), busyAfterMs);
     return mutation.mutate(request).finally(() => {
       clearTimeout(timer);
       setBusy(false);

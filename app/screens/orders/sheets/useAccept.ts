@@ -1,21 +1,22 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { useRef } from 'react';
 import { useServices } from '../../../contexts/services';
-import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { useOrderAction, type OrderActionOptions } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { fileOrders } from '../../../services/orders/orderCache';
 import type { OrderSheetProps } from './sheetKinds';
 import { useStepDone } from './undo';
 
-type Setting = Pick<OrderSheetProps, 'ask'> & Partial<Pick<OrderSheetProps, 'onClose'>>;
+type Setting = Pick<OrderSheetProps, 'ask'> & Partial<Pick<OrderSheetProps, 'onClose'>> & Pick<OrderActionOptions, 'busyAfterMs'>;
 
 /** Accepts a whole order. If stock is short, it opens the shortage sheet. */
-export function useAccept({ ask, onClose }: Setting): WriteProgress & {
+export function useAccept({ ask, onClose, busyAfterMs }: Setting): WriteProgress & {
   run: (order: ShopOrder, readyBy?: string) => Promise<void>;
 } {
   const { cache } = useServices();
   const promised = useRef<string>(undefined);
   const accept = useOrderAction('POST /orders/:id/accept', {
+    busyAfterMs,
     onDone: useStepDone('accept', onClose),
     onRefused({ code, details }, order) {
       if (code !== 'short_stock') return false;
