@@ -74,7 +74,16 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, action
 }
 
 const useStyles = themedStyles(colors => ({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 12 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 12,
+    // The card around a row would clip the keyboard's focus ring.
+    outlineOffset: -6,
+  },
   pressed: { backgroundColor: colors.pressed },
   pair: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
