@@ -79,7 +79,7 @@ export async function restore(file: string, dataDir: string): Promise<void> {
   const target = dataFileIn(dataDir);
   // A log left from other data would be replayed into the restored file.
   if (existsSync(target) || existsSync(`${target}-wal`))
-    throw new OperatorError(`${dataDir} already holds data. Restore into a new folder.`);
+    throw new OperatorError(`The folder ${dataDir} already holds data. Restore into a new folder.`);
   if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
   const applied = migrationsInBackup(file, { verify: true });
   if (!applied) throw new OperatorError(`${file} is damaged or is not a backup. Nothing was restored.`);

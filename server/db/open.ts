@@ -44,7 +44,7 @@ function lockFolder(dataDir: string): Sqlite.Database {
   } catch (error) {
     lock.close();
     if ((error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') throw error;
-    throw new OperatorError(`Another server is using ${dataDir}. Stop it first, or use PostgreSQL for several processes.`);
+    throw new OperatorError(`Another server is using the folder ${dataDir}. Stop it first, or use PostgreSQL for several processes.`);
   }
 }
 
