@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { expect, test } from './fixtures';
 import { holdEvents, orderPages, walk } from './orderPages';
 
@@ -241,4 +242,17 @@ test('search finds orders in every tab, as people type them', async ({ page, sho
     await expect(card(waiting)).toBeVisible();
     await expect(page.getByRole('searchbox')).toHaveValue('');
   }
+});
+
+test('a finger that also brushes the clock beside Accept opens nothing', async ({ page, shop, open }) => {
+  const { step, sheet, toast } = orderPages(page);
+  const order = await shop.place([[await shop.addProduct(), 1]]);
+  await open('orders');
+  const held = new Promise<Route>(resolve => void page.route('**/accept', resolve));
+  const clock = await step(order, 'Promise a time').elementHandle();
+  await step(order, 'Accept').evaluate((accept: HTMLElement, beside: HTMLElement) => [accept, beside].forEach(one => one.click()), clock);
+  await expect(step(order, 'Accept')).toBeDisabled();
+  await expect(sheet).toBeHidden();
+  await (await held).continue();
+  await expect(toast.getByRole('button', { name: 'Undo' })).toBeVisible();
 });

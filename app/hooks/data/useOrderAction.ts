@@ -9,7 +9,7 @@ import { showToast } from '../../services/toasts';
 import { failureReason } from '../../utils/failureReason';
 import { orderName, whatHappened } from '../../utils/orderWords';
 import { useOrderReload } from './useOrder';
-import { useWrite, type WriteProgress } from './useWrite';
+import { useWrite, type Write } from './useWrite';
 
 type ActionRoute = Extract<Route, `POST /orders/:id/${string}`>;
 
@@ -23,7 +23,7 @@ export interface OrderActionOptions {
   onRefused?: (refusal: Refusal, order: ShopOrder) => boolean | void;
 }
 
-interface OrderAction<R extends ActionRoute> extends WriteProgress {
+export interface OrderAction<R extends ActionRoute> extends Omit<Write<R>, 'run'> {
   run: (order: ShopOrder, body?: Omit<InputOf<R>, 'version'>, params?: Record<string, string>) => Promise<void>;
 }
 
@@ -62,7 +62,7 @@ export function useOrderAction<R extends ActionRoute>(route: R, options: OrderAc
   return {
     ...progress,
     async run(order, body, params) {
-      if (!progress.busy) sent.current = order;
+      if (!progress.isUnderWay()) sent.current = order;
       await run({ params: { id: order.id, ...params }, body: { ...body, version: order.version } });
     },
   };

@@ -23,12 +23,14 @@ export interface WriteProgress {
 type WriteOutcome<T> = { ok: true; reply: T } | { ok: false; error?: Error };
 
 export interface Write<R extends Route> extends WriteProgress {
+  /** For a tap, since `busy` follows only with the next render. */
+  isUnderWay: () => boolean;
   /** Never rejects: a failure has been shown by the time it resolves. */
   run: (...request: OptionalIfEmpty<ApiRequest<R>>) => Promise<WriteOutcome<ReplyOf<R>>>;
 }
 
 interface WriteOptions<R extends Route> {
-  /** Spares a quick write its spinner. Not for one whose `busy` must keep other buttons off. */
+  /** Spares a quick write its spinner. Buttons that `busy` keeps off must then ask `isUnderWay` too. */
   busyAfterMs?: number;
   /** Reads that a success makes out of date. */
   refresh?: RoutePart[];
@@ -119,6 +121,7 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
 
   return {
     run: run as Write<R>['run'],
+    isUnderWay: () => attempt.current !== null,
     busy,
     stalled,
     retry() {

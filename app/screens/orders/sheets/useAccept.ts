@@ -1,8 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { useRef } from 'react';
 import { useServices } from '../../../contexts/services';
-import { useOrderAction, type OrderActionOptions } from '../../../hooks/data/useOrderAction';
-import type { WriteProgress } from '../../../hooks/data/useWrite';
+import { useOrderAction, type OrderAction, type OrderActionOptions } from '../../../hooks/data/useOrderAction';
 import { fileOrders } from '../../../services/orders/orderCache';
 import type { OrderSheetProps } from './sheetKinds';
 import { useStepDone } from './undo';
@@ -10,7 +9,7 @@ import { useStepDone } from './undo';
 type Setting = Pick<OrderSheetProps, 'ask'> & Partial<Pick<OrderSheetProps, 'onClose'>> & Pick<OrderActionOptions, 'busyAfterMs'>;
 
 /** Accepts a whole order. If stock is short, it opens the shortage sheet. */
-export function useAccept({ ask, onClose, busyAfterMs }: Setting): WriteProgress & {
+export function useAccept({ ask, onClose, busyAfterMs }: Setting): Omit<OrderAction<'POST /orders/:id/accept'>, 'run'> & {
   run: (order: ShopOrder, readyBy?: string) => Promise<void>;
 } {
   const { cache } = useServices();
