@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { t } from 'i18next';
-import { type ComponentType, type ReactElement, type ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useOpenWindows } from '../components/OverlayWindow';
 import { TapCover } from '../components/TapShield';
 import { useTapPause } from '../hooks/ui/useTapPause';

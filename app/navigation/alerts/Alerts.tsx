@@ -1,5 +1,4 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useOpenWindows } from '../../components/OverlayWindow';
