@@ -89,3 +89,23 @@ test('a card shows the whole note, the street and the first items, and an order 
   await expect(card(others[0]).getByRole('checkbox')).not.toBeChecked();
   await expect(button(page, 'Accept 2')).toBeVisible();
 });
+
+test('a list draws its rows while it is still being scrolled', async ({ page, shop, open }) => {
+  const loaf = await shop.addProduct();
+  const orders = [];
+  while (orders.length < 20) orders.push(await shop.place([[loaf, 1]]));
+  await open('orders');
+  const { card } = orderPages(page);
+
+  // It keeps moving, with never a pause that counts as the end of the scroll.
+  await card(orders[0]).evaluate((list: HTMLElement) => {
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    let frames = 0;
+    const move = () => {
+      list.scrollTop = frames < 50 ? 40 * ++frames : 2000 - 20 * (++frames % 2);
+      requestAnimationFrame(move);
+    };
+    move();
+  });
+  await expect(card(orders[14])).toBeInViewport();
+});

@@ -30,7 +30,8 @@ const FIRST_ROWS = 16;
 
 function Scroller({ children, isShielded, ...props }: ScrollViewProps & { isShielded?: boolean }): ReactElement {
   return (
-    <ScrollView {...props}>
+    // With no throttle set, the web tells only of a scroll's start and end.
+    <ScrollView scrollEventThrottle={1} {...props}>
       {children}
       {isShielded && <TapCover />}
     </ScrollView>
