@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { Db } from '../db/database';
-import { lockStore, type Counters } from './counters';
+import { lockStore, saveCounters, type Counters } from './counters';
 import { RESET, saveEvents } from './feed';
 
 const SKIPPED_NUMBERS = 10_000;
@@ -14,11 +14,7 @@ async function leapAhead(db: Db, storeId: string): Promise<void> {
   counters.lastNumber += counters.lastPosition + SKIPPED_NUMBERS + randomInt(SKIPPED_NUMBERS);
   // A store writes less than once a millisecond, so the clock is past every cursor that was handed out.
   const seq = Math.max(locked.writes, Date.now());
-  await db
-    .updateTable('storeCounters')
-    .set({ writes: seq, counters: JSON.stringify(counters) })
-    .where('storeId', '=', storeId)
-    .execute();
+  await saveCounters(db, storeId, { writes: seq, counters: JSON.stringify(counters) });
   await saveEvents(db, storeId, seq, [RESET], counters.restoredAt);
 }
 
