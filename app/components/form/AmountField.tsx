@@ -17,3 +17,9 @@ export function AmountField<T extends FieldValues>({
   };
   return <NumericField inputMode="decimal" unit={currency} {...field} read={read} write={amount => amountAsText(amount, currency)} />;
 }
+
+/** The `check` of a field that takes some or all of a sum. */
+export const partOf =
+  (most: number, money: (amount: number) => string) =>
+  (amount: number): string | undefined =>
+    amount === 0 || amount > most ? t('orderChanges.upTo', { most: money(most) }) : undefined;

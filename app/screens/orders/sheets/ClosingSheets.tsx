@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
-import { AmountField } from '../../../components/form/AmountField';
+import { AmountField, partOf } from '../../../components/form/AmountField';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { TextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
@@ -155,7 +155,7 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
           name="keep"
           currency={currency}
           label={t('orderChanges.keep.amount')}
-          check={amount => (amount === 0 || amount > held ? t('orderChanges.upTo', { most: money(held) }) : undefined)}
+          check={partOf(held, money)}
         />
       )}
       {holdsGoods(order) && <GoodsQuestion order={order} fate={fate} />}

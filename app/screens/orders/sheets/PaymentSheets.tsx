@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button, type ButtonKind } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
-import { AmountField } from '../../../components/form/AmountField';
+import { AmountField, partOf } from '../../../components/form/AmountField';
 import type { IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { useFormats, useShop } from '../../../contexts/shop';
@@ -85,7 +85,8 @@ export function FulfilSheet({ order, onClose }: OrderSheetProps): ReactElement {
 
 export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { currency } = useShop();
-  const due = useFormats().money(order.due);
+  const { money } = useFormats();
+  const due = money(order.due);
   const { form } = useRecordForm<{ amount: number | null }>({ amount: order.due });
   const pay = useOrderAction('POST /orders/:id/payment', {
     onDone(after) {
@@ -111,7 +112,7 @@ export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement 
         currency={currency}
         label={t('orderChanges.amount')}
         hint={t('orderChanges.payment.hint', { due, order: orderName(order) })}
-        check={amount => (amount === 0 || amount > order.due ? t('orderChanges.upTo', { most: due }) : undefined)}
+        check={partOf(order.due, money)}
       />
     </ActionSheet>
   );

@@ -11,7 +11,7 @@ import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { FilterTabs } from '../../../components/FilterTabs';
-import { AmountField } from '../../../components/form/AmountField';
+import { AmountField, partOf } from '../../../components/form/AmountField';
 import { TextField } from '../../../components/form/TextField';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
@@ -141,7 +141,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
         currency={currency}
         label={t('orderChanges.amount')}
         hint={t('orderChanges.refund.amountHint', { most: money(value) })}
-        check={typed => (typed === 0 || typed > value ? t('orderChanges.upTo', { most: money(value) }) : undefined)}
+        check={partOf(value, money)}
       />
       <TextField optional control={form.control} name="reason" label={t('orders.close.reason')} hint={t('orders.close.privateReason')} />
     </>
