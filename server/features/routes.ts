@@ -10,7 +10,6 @@ import { driverRoutes } from './deliveries/driverRoutes';
 import { deliveryRoutes } from './deliveries/routes';
 import { eventRoutes } from './events/routes';
 import { giftCardRoutes } from './giftCards/routes';
-import { loadNamedRecords } from './namedRecords';
 import { packReply, unpackReply } from './orders/savedReplies';
 import { orderRoutes } from './orders/routes';
 import { checkoutRoutes } from './payments/checkoutRoutes';
@@ -49,4 +48,4 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   storeRoutes,
 ];
 
-export const RECORDS: Records = { loadNamedRecords, packReply, unpackReply };
+export const RECORDS: Records = { packReply, unpackReply };

@@ -51,8 +51,6 @@ export interface RouteOptions<R extends Route> {
 
 /** What the router needs to know of the features' records. */
 export interface Records {
-  /** Refuses with 404 if a record that the call names is missing. */
-  loadNamedRecords(backend: Backend, route: Route, call: UncheckedCall): Promise<void>;
   /** A reply as it is saved under its Idempotency-Key. */
   packReply(reply: unknown): string;
   unpackReply(db: Db, packed: string): Promise<unknown>;

@@ -45,7 +45,7 @@ test('a limit above 200 gives a page of 200', async () => {
   expect([items.length, nextCursor]).toEqual([200, expect.any(String)]);
 }, 60_000);
 
-test('what an invalid body names is looked up first, since 404 comes before 422', async () => {
+test('an invalid body is 422 whatever it names, so it tells nothing of other stores', async () => {
   const [shop, other] = [await openTill(server), await openTill(server)];
   const { seller, buyer, path } = shop;
   const cart = product => shop.saleBody([[product, 0]]);
@@ -64,9 +64,9 @@ test('what an invalid body names is looked up first, since 404 comes before 422'
     [seller, '/deliveries', orders.map(({ id }) => ({ orderId: id, quoteId: 1 }))],
   ] as const) {
     const replies = await Promise.all(bodies.map(body => client.send('POST', route, body)));
-    expect([route, replies.map(reply => reply.status)]).toEqual([route, [422, 404, 404]]);
+    expect([route, replies.map(reply => reply.status)]).toEqual([route, [422, 422, 422]]);
   }
   expect((await shop.sell([[inactive, 0]], madeOffline())).status).toBe(422);
   await seller.patch(path, { published: false });
-  expect((await buyer.send('POST', '/buyer/orders', cart(own))).status).toBe(404);
+  expect((await buyer.send('POST', '/buyer/orders', cart(own))).status).toBe(422);
 });

@@ -100,10 +100,7 @@ async function answer(backend: Backend, request: FastifyRequest, { route, handle
   if (Object.values<string>(call.params).some(value => value.includes('\0'))) throw missing('record');
   const earlier = await repeated();
   if (earlier) return earlier;
-  if (request.validationError) {
-    if (account) await records.loadNamedRecords(backend, route, call);
-    throw validationRefusal(request.validationError);
-  }
+  if (request.validationError) throw validationRefusal(request.validationError);
   try {
     const result = await withinRates(backend, request, () => handler(call));
     return { status, body: await toJson(committed ? committed.reply : result) };

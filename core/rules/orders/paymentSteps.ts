@@ -28,7 +28,7 @@ export function recordPayment(
   return changed(order, paymentFields(order, [...order.payments, payment]), entry, moment);
 }
 
-export const paymentOn = (order: ShopOrder, paymentId: string): OrderPayment =>
+const paymentOn = (order: ShopOrder, paymentId: string): OrderPayment =>
   found(
     order.payments.find(payment => payment.id === paymentId),
     'payment'

@@ -161,7 +161,7 @@ test('a stale version is refused', async () => {
   expect((await shop.tryMove(delivery, 'delivered', { version: order.version })).body.code).toBe('order_changed');
 });
 
-test("another store's delivery is missing, even to an invalid request", async () => {
+test("another store's delivery is missing, and an invalid request cannot tell it from one's own", async () => {
   const [shop, rival] = await Promise.all([openDeliveringShop(server), openDeliveringShop(server)]);
   const { order, delivery } = await shop.outForDelivery();
   const replies = await Promise.all([
@@ -172,7 +172,7 @@ test("another store's delivery is missing, even to an invalid request", async ()
     rival.tryRequest(order),
     shop.tryMove(delivery, 'lost'),
   ]);
-  expect(replies.map(reply => reply.status)).toEqual([404, 404, 404, 404, 404, 422]);
+  expect(replies.map(reply => reply.status)).toEqual([404, 404, 404, 422, 404, 422]);
   expect((await rival.seller.get(`${rival.path}/deliveries?orderId=${order.id}`)).items).toEqual([]);
 });
 
