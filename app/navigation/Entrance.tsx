@@ -17,7 +17,7 @@ import { LINKS } from './links';
 import { onDemand } from './onDemand';
 import { ShopStack } from './ShopStack';
 
-const StoreSetupScreen = onDemand('Setup');
+const StoreSetupScreen = onDemand('setup/StoreSetupScreen');
 
 function ShopNavigation(): ReactElement {
   const colors = usePalette();

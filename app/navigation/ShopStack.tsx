@@ -14,13 +14,13 @@ import { followOrderEvents } from '../services/orders/orderFeed';
 import { usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
 import { keepOpenRecords } from './keepOpenRecords';
-import { preloadScreens } from './onDemand';
-import type { StackRoutes } from './routes';
-import { STACK_SCREENS } from './screens';
+import { componentsOf, preloadScreens } from './onDemand';
+import { STACK_SCREENS, type StackRoutes } from './routes';
 import { ShopTabs } from './ShopTabs';
 import { forgetVersions } from '../services/orders/orderCache';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+const SCREENS = componentsOf(STACK_SCREENS);
 const BANNER = <AlertBanner />;
 const PLAIN_LISTS = [
   'GET /stores/:id/products',
@@ -54,8 +54,8 @@ export function ShopStack(): ReactElement {
         >
           <Stack.Screen name="Tabs" component={ShopTabs} options={{ headerShown: false, title: t('common.back') }} />
           <Stack.Group screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}>
-            {(Object.keys(STACK_SCREENS) as (keyof typeof STACK_SCREENS)[]).map(name => (
-              <Stack.Screen key={name} name={name} component={STACK_SCREENS[name]} options={{ title: t(`titles.${name}`) }} />
+            {SCREENS.map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} options={{ title: t(`titles.${name}`) }} />
             ))}
           </Stack.Group>
         </Stack.Navigator>

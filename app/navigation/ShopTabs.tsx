@@ -1,17 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { t } from 'i18next';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useOpenWindows } from '../components/OverlayWindow';
 import { TapCover } from '../components/TapShield';
 import { useTapPause } from '../hooks/ui/useTapPause';
 import { usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
-import type { TabRoutes } from './routes';
-import { TAB_SCREENS } from './screens';
+import { componentsOf } from './onDemand';
+import { TAB_SCREENS, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+const SCREENS = componentsOf(TAB_SCREENS);
 
 /** The second half of a double tap on a sheet's or an editor's last button must not land on the tab that was under it. */
 function ReturnShield(): ReactNode {
@@ -30,8 +31,8 @@ export function ShopTabs(): ReactElement {
         screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}
         screenOptions={({ route }) => ({ ...headerLook(colors), title: t(`titles.${route.name}`) })}
       >
-        {Object.entries(TAB_SCREENS).map(([name, screen]) => (
-          <Tabs.Screen key={name} name={name as keyof TabRoutes} component={screen as ComponentType} />
+        {SCREENS.map(([name, component]) => (
+          <Tabs.Screen key={name} name={name} component={component} />
         ))}
       </Tabs.Navigator>
       <ReturnShield />
