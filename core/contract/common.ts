@@ -99,6 +99,7 @@ export const refusalBody = z
     message: z.string(),
     lines: z.array(shortLine).optional(),
     blockers: z.array(deliveryBlocker).optional().describe('For `not_deliverable`: all that is missing'),
+    earliestAt: timestamp.nullish().describe('For `store_closed` and `too_soon`: the first minute from then that would be taken'),
     retryAfter: z.int().optional().describe('For a 429: the seconds to wait, as in the `Retry-After` header'),
     fields: z.record(z.string(), z.string()).optional().describe('For a 422: what is wrong with each field, by its dotted path'),
   })

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { amount, flag, listQuery, name, optionalText, pageOf, requiredText, text, timestamp, type EndpointTable } from './common';
+import { noticeMinutes } from './terms';
 
 const count = z.int().min(0).max(LIMITS.stock);
 
@@ -9,6 +10,7 @@ const fields = z.object({
   price: amount,
   stock: count.optional().describe('Needed for a new product, unless it is made to order'),
   madeToOrder: z.boolean().optional(),
+  noticeMinutes: noticeMinutes.nullish(),
   description: text(LIMITS.note).optional(),
   photos: z.array(requiredText(500)).max(LIMITS.photos).optional().describe('Addresses that `POST /uploads` gave this store'),
   wholesalePrice: amount.nullish(),
@@ -46,6 +48,8 @@ export const productRecord = z
     barcode: z.string().nullable(),
     stock: z.int().describe('What can still be sold'),
     held: z.int().describe('Units that open orders have taken from `stock`, and that are still in the shop'),
+    promised: z.int().optional().describe('Units of orders that are confirmed for a later day, and hold no stock yet'),
+    noticeMinutes: z.int().nullish().describe("How far ahead a buyer must order it. The store's own notice applies if it is longer"),
     madeToOrder: z.boolean().describe('It is never short or low, and its sales move no stock'),
     lowStockAt: z.int(),
     shippable: z.boolean(),
@@ -102,6 +106,7 @@ export const productEndpoints = {
       productRecord
         .pick({ id: true, storeId: true, name: true, description: true, photos: true, price: true, shippable: true, madeToOrder: true })
         .extend({
+          noticeMinutes: productRecord.shape.noticeMinutes,
           inStock: z.boolean(),
         })
     ),

@@ -6,19 +6,20 @@ const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a 
 
 const weeklyHours = z.object({ weekday: z.int().min(0).max(6).describe('0 is Sunday'), start: clockTime, end: clockTime });
 
+export const weeklySlots = z
+  .array(
+    weeklyHours
+      .refine(slot => slot.start !== '24:00', { path: ['start'], error: 'Start at 00:00 on the next day.' })
+      .refine(slot => slot.start !== slot.end, { path: ['end'], error: 'A slot must end after it starts.' })
+  )
+  .max(LIMITS.slots);
+
 const fields = z.object({
   name,
   price: amount,
   durationMin: z.int().min(LIMITS.minDuration).max(LIMITS.maxDuration),
   capacity: z.int().min(1).max(LIMITS.quantity),
-  slots: z
-    .array(
-      weeklyHours
-        .refine(slot => slot.start !== '24:00', { path: ['start'], error: 'Start at 00:00 on the next day.' })
-        .refine(slot => slot.start !== slot.end, { path: ['end'], error: 'A slot must end after it starts.' })
-    )
-    .max(LIMITS.slots)
-    .describe("In the store's time zone. An `end` before its `start` is on the next day. An edit replaces them all"),
+  slots: weeklySlots.describe("In the store's time zone. An `end` before its `start` is on the next day. An edit replaces them all"),
   description: text(LIMITS.note).optional(),
   bufferMin: z.int().min(0).max(LIMITS.bufferMin).optional(),
   active: z.boolean().optional(),

@@ -2,7 +2,21 @@ import { z } from 'zod';
 import { isKnownCurrency } from '../rules/money/amounts';
 import { isTimeZone } from '../rules/time/calendar';
 import { LIMITS } from '../rules/limits';
-import { amount, instant, latitude, longitude, name, optionalText, requiredText, text, timestamp, type EndpointTable } from './common';
+import {
+  amount,
+  instant,
+  latitude,
+  listQuery,
+  longitude,
+  name,
+  optionalText,
+  pageOf,
+  requiredText,
+  text,
+  timestamp,
+  type EndpointTable,
+} from './common';
+import { closedDays, ordering, orderingEdit } from './terms';
 
 const deliveryRates = z.object({ base: amount, perKm: amount, perKg: amount });
 
@@ -30,6 +44,8 @@ const settings = z
     published: z.boolean(),
     deliveryRates: deliveryRates.partial(),
     notifications: notifications.partial(),
+    ordering: orderingEdit,
+    closedDays,
     pausedUntil: instant.nullable().describe('Pauses online orders. Null resumes'),
     pauseMessage: optionalText(LIMITS.note),
   })
@@ -51,10 +67,24 @@ const storeRecord = profile
     published: z.boolean(),
     deliveryRates,
     notifications,
+    ordering,
+    closedDays,
     ...pause,
     createdAt: timestamp,
   })
   .meta({ id: 'Store' });
+
+export const buyerStoreRecord = profile
+  .extend({
+    id: z.string(),
+    lat: latitude.nullable(),
+    lng: longitude.nullable(),
+    takesCardsOnline: z.boolean(),
+    ordering,
+    closedDays,
+    ...pause,
+  })
+  .meta({ id: 'BuyerStore' });
 
 const summary = z.object({
   salesToday: z.int(),
@@ -120,19 +150,16 @@ export const storeEndpoints = {
     query: z.object({ after: z.coerce.number().int().min(0).optional(), wait: z.coerce.number().min(0).default(0) }),
     response: z.object({ events: z.array(storeEvent), cursor: z.string() }),
   },
-  'GET /buyer/stores/:id': {
-    summary: 'A published store',
+  'GET /buyer/stores': {
+    summary: 'List the published stores by name. `q` searches name, category and address',
     access: 'account',
-    response: profile.extend({
-      id: z.string(),
-      lat: latitude.nullable(),
-      lng: longitude.nullable(),
-      takesCardsOnline: z.boolean(),
-      ...pause,
-    }),
+    query: listQuery,
+    response: pageOf(buyerStoreRecord),
   },
+  'GET /buyer/stores/:id': { summary: 'A published store', access: 'account', response: buyerStoreRecord },
 } satisfies EndpointTable;
 
 export type ShopStore = z.output<typeof storeRecord>;
+export type BuyerStore = z.output<typeof buyerStoreRecord>;
 export type StoreSummary = z.output<typeof summary>;
 export type StoreEvent = z.output<typeof storeEvent>;

@@ -19,6 +19,7 @@ import { addBookingPrices } from './migrations/0016-booking-prices';
 import { createRuns } from './migrations/0017-runs';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
 import { useLessDisk } from './migrations/0020-less-disk';
+import { addTerms } from './migrations/0028-terms';
 
 /** Run in order of name. One that has been released never changes. */
 const MIGRATIONS: Record<string, SchemaChange> = {
@@ -39,6 +40,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0017-runs': createRuns,
   '0018-stock-and-pause': addStockAndPause,
   '0020-less-disk': useLessDisk,
+  '0028-terms': addTerms,
 };
 
 /** Refuses data that a newer release has written. */

@@ -45,11 +45,14 @@ export interface Tables {
   idempotencyKeys: { accountId: string; key: string; fingerprint: string; status: number; body: string; expiresMs: number };
   rateCounts: { id: string; count: number; expiresAt: string };
 
-  stores: Omit<ShopStore, 'published' | 'deliveryRates' | 'notifications'> & {
-    published: number;
-    deliveryRates: string;
-    notifications: string;
-  };
+  stores: Omit<ShopStore, 'published' | 'deliveryRates' | 'notifications' | 'ordering' | 'closedDays'> &
+    Listed & {
+      published: number;
+      deliveryRates: string;
+      notifications: string;
+      ordering: string;
+      closedDays: string;
+    };
   /** `writes` is bumped first in each transaction, which makes it the store's only writer. `counters` is JSON. */
   storeCounters: { storeId: string; writes: number; counters: string };
   /** Tables of many small rows name their store by this number, since its id would be most of each row. */

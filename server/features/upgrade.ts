@@ -6,10 +6,11 @@ import { listedCustomer } from './customers/actions';
 import { upgradeOrders } from './orders/upgrade';
 import { listedProduct } from './products/actions';
 import { listedService } from './services/actions';
+import { listedStore } from './stores/actions';
 
 async function relist<Row extends Listed & { id: string }>(
   db: Db,
-  table: 'products' | 'services' | 'customers' | 'coupons',
+  table: 'products' | 'services' | 'customers' | 'coupons' | 'stores',
   rows: Row[],
   listed: (row: Row) => Listed
 ): Promise<void> {
@@ -38,6 +39,7 @@ export async function upgradeRecords(db: Db): Promise<void> {
   await relist(db, 'services', await db.selectFrom('services').selectAll().execute(), listedService);
   await relist(db, 'customers', await db.selectFrom('customers').selectAll().execute(), listedCustomer);
   await relist(db, 'coupons', await db.selectFrom('coupons').selectAll().execute(), listedCoupon);
+  await relist(db, 'stores', await db.selectFrom('stores').selectAll().execute(), listedStore);
   await rekeyCoupons(db);
   await upgradeOrders(db);
 }

@@ -16,6 +16,8 @@ export const listedProduct = ({ id, name, sku, barcode }: Pick<ShopProduct, 'id'
 const DEFAULTS = {
   stock: 0,
   held: 0,
+  promised: 0,
+  noticeMinutes: null,
   madeToOrder: false,
   description: '',
   wholesalePrice: null,
@@ -33,8 +35,9 @@ function columnsOf({
   storeId,
   stock,
   held,
+  promised,
   ...product
-}: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'held' | 'deleted'> {
+}: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'held' | 'promised' | 'deleted'> {
   return {
     ...product,
     ...listedProduct({ id, ...product }),
@@ -51,7 +54,7 @@ export async function addProduct(tx: StoreTx, body: BodyOf<'POST /stores/:id/pro
   const product = { ...ids, ...DEFAULTS, ...body, photos: await ownPhotoPaths(tx, body.photos ?? []), updatedAt: tx.now };
   await tx.db
     .insertInto('products')
-    .values({ ...ids, ...columnsOf(product), stock: 0, held: 0, deleted: 0 })
+    .values({ ...ids, ...columnsOf(product), stock: 0, held: 0, promised: 0, deleted: 0 })
     .execute();
   await moveStock(tx, [{ productId: product.id, cause: 'opening', change: product.stock, writtenOff: 0, orderId: null }]);
   return product;

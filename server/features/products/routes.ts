@@ -28,9 +28,9 @@ export function productRoutes({ handle, backend }: Api): void {
     const customer = await findBuyerCustomer(scope, account);
     const page = await listProducts(scope, { ...query, active: true });
     const items = page.items.map(product => {
-      const { id, storeId, name, description, photos, shippable, madeToOrder } = shown(product);
+      const { id, storeId, name, description, photos, shippable, madeToOrder, noticeMinutes } = shown(product);
       const price = unitPriceFor(product, audience, customer);
-      return { id, storeId, name, description, photos, shippable, madeToOrder, price, inStock: supplyOf(product) > 0 };
+      return { id, storeId, name, description, photos, shippable, madeToOrder, noticeMinutes, price, inStock: supplyOf(product) > 0 };
     });
     return { ...page, items };
   });

@@ -1,8 +1,10 @@
 import { v7 as newId } from 'uuid';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { conflict } from '@storefront/core/rules/refusal';
+import type { OrderingTerms } from '@storefront/core/contract/terms';
+import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
+import { listedAs, type Listed } from '../../db/lists';
 import { FIRST_COUNTERS } from '../../store/counters';
 import { loadStore, withoutEndedPause } from './queries';
 import type { StoreTx } from '../../store/storeWriter';
@@ -16,22 +18,48 @@ const DEFAULTS = {
   pauseMessage: null,
   deliveryRates: { base: 0, perKm: 0, perKg: 0 },
   notifications: { newOrderAlert: true, newBookingAlert: true, waitingOrdersMail: true, newOrderMail: false, buyerMail: true },
+  ordering: {
+    pickup: true,
+    delivery: true,
+    deliveryFee: 0,
+    deliveryTaxRateId: null,
+    freeDeliveryFrom: null,
+    deliveryMinimum: null,
+    deliveryRadiusKm: null,
+    hours: [],
+    noticeMinutes: 0,
+  },
+  closedDays: [],
 };
 
+const PRICED_TERMS = ['deliveryFee', 'freeDeliveryFrom', 'deliveryMinimum'] as const;
 const PRICED_TABLES = ['products', 'services', 'coupons', 'giftCards', 'orders'] as const;
+
+export const listedStore = (store: Pick<ShopStore, 'id' | 'name' | 'category' | 'pickupAddress'>): Listed =>
+  listedAs(store.id, store.name, [store.name, store.category, store.pickupAddress]);
 
 const toRow = (store: ShopStore): Tables['stores'] => ({
   ...store,
+  ...listedStore(store),
   published: Number(store.published),
   deliveryRates: JSON.stringify(store.deliveryRates),
   notifications: JSON.stringify(store.notifications),
+  ordering: JSON.stringify(store.ordering),
+  closedDays: JSON.stringify(store.closedDays),
 });
+
+function editedTerms(before: OrderingTerms, edit: Partial<OrderingTerms> | undefined): OrderingTerms {
+  const terms = { ...before, ...edit };
+  if (!terms.pickup && !terms.delivery) throw invalidField('ordering.pickup', 'Offer pickup, delivery or both.');
+  return terms;
+}
 
 const edited = (store: ShopStore, body: BodyOf<'PATCH /stores/:id'>): ShopStore => ({
   ...store,
   ...body,
   deliveryRates: { ...store.deliveryRates, ...body.deliveryRates },
   notifications: { ...store.notifications, ...body.notifications },
+  ordering: editedTerms(store.ordering, body.ordering),
 });
 
 export async function openStore(db: Db, ownerId: string, body: BodyOf<'POST /stores'>, now: string): Promise<ShopStore> {
@@ -69,6 +97,9 @@ export async function editStore(tx: StoreTx, body: BodyOf<'PATCH /stores/:id'>):
   const keepsARate = Object.entries(before.deliveryRates).some(([name, rate]) => rate > 0 && !(name in (body.deliveryRates ?? {})));
   if (store.currency !== before.currency && keepsARate) {
     throw conflict('currency_locked', `The delivery rates are in ${before.currency}. Set them to 0 before you change the currency.`);
+  }
+  if (store.currency !== before.currency && PRICED_TERMS.some(name => before.ordering[name] && !(name in (body.ordering ?? {})))) {
+    throw conflict('currency_locked', `The amounts under Ordering are in ${before.currency}. Clear them before you change the currency.`);
   }
   const { id, ownerId, ...row } = toRow(store);
   await tx.db.updateTable('stores').set(row).where('id', '=', id).execute();

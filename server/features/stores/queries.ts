@@ -1,20 +1,31 @@
+import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { found, missing } from '@storefront/core/rules/refusal';
+import type { Db } from '../../db/database';
+import { matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
+import type { Tables } from '../../db/tables';
 import type { StoreScope } from '../../store/storeWriter';
 
 const storeRow = prepared((db, id: string) => db.selectFrom('stores').selectAll().where('id', '=', id));
 
-export async function loadStore({ db, storeId }: StoreScope): Promise<ShopStore> {
-  const row = found((await storeRow(db, storeId))[0], 'store');
+function toStore({ sortKey, searchText, ...row }: Tables['stores']): ShopStore {
   return {
     ...row,
     published: row.published === 1,
     deliveryRates: JSON.parse(row.deliveryRates),
     notifications: JSON.parse(row.notifications),
+    ordering: JSON.parse(row.ordering),
+    closedDays: JSON.parse(row.closedDays),
   };
 }
+
+export const loadStore = async ({ db, storeId }: StoreScope): Promise<ShopStore> =>
+  toStore(found((await storeRow(db, storeId))[0], 'store'));
+
+export const listPublishedStores = (db: Db, query: ListQuery): Promise<Page<ShopStore>> =>
+  pageThrough(db.selectFrom('stores').selectAll().where('published', '=', 1).where(matching(query.q)), ['sortKey', 'asc'], query, toStore);
 
 export const withoutEndedPause = (store: ShopStore, now: string): ShopStore =>
   store.pausedUntil && !isPausedAt(store, now) ? { ...store, pausedUntil: null, pauseMessage: null } : store;

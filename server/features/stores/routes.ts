@@ -1,7 +1,8 @@
+import { buyerStoreRecord, type BuyerStore, type ShopStore } from '@storefront/core/contract/stores';
 import { takesCardsOnline } from '../../gateways/payment/gateway';
 import type { Api } from '../../http/api';
 import { editStore, openStore } from './actions';
-import { loadPublishedStore, loadStore, withoutEndedPause } from './queries';
+import { listPublishedStores, loadPublishedStore, loadStore, withoutEndedPause } from './queries';
 import { requireSeller } from './sellers';
 
 export function storeRoutes({ handle, backend }: Api): void {
@@ -13,22 +14,14 @@ export function storeRoutes({ handle, backend }: Api): void {
   );
   handle('GET /stores/:id', async call => withoutEndedPause(await loadStore(call), backend.now()));
   handle('PATCH /stores/:id', call => call.write(tx => editStore(tx, call.body)));
-  handle('GET /buyer/stores/:id', async ({ db, params }) => {
-    const store = withoutEndedPause(await loadPublishedStore({ db, storeId: params.id }), backend.now());
-    const { id, name, category, currency, audience, pickupAddress, timeZone, lat, lng, pausedUntil, pauseMessage } = store;
-    return {
-      id,
-      name,
-      category,
-      currency,
-      audience,
-      pickupAddress,
-      timeZone,
-      lat,
-      lng,
-      pausedUntil,
-      pauseMessage,
-      takesCardsOnline: takesCardsOnline(backend.gateway),
-    };
+
+  const forBuyer = (store: ShopStore): BuyerStore => {
+    const all = { ...withoutEndedPause(store, backend.now()), takesCardsOnline: takesCardsOnline(backend.gateway) };
+    return Object.fromEntries(Object.entries(all).filter(([field]) => field in buyerStoreRecord.shape)) as BuyerStore;
+  };
+  handle('GET /buyer/stores', async ({ db, query }) => {
+    const page = await listPublishedStores(db, query);
+    return { ...page, items: page.items.map(forBuyer) };
   });
+  handle('GET /buyer/stores/:id', ({ db, params }) => loadPublishedStore({ db, storeId: params.id }).then(forBuyer));
 }
