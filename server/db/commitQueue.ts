@@ -18,15 +18,6 @@ type RunStatement = (statement: string) => Promise<unknown>;
 export type Transact = <T>(work: (db: Db, run: RunStatement) => Promise<T>) => Promise<T>;
 export type QueuedWrite = <T>(work: (db: Db) => Promise<T>) => Promise<T>;
 
-const notes = new WeakMap<Db, Map<string, unknown>>();
-
-/** Where a write leaves what it knows for the later ones of its commit. A write that fails wipes it. */
-export function notesOfCommit(db: Db): Map<string, unknown> {
-  const held = notes.get(db) ?? new Map<string, unknown>();
-  notes.set(db, held);
-  return held;
-}
-
 async function attempt(db: Db, { work, resolve }: Write): Promise<Answer> {
   const result = await work(db);
   return () => resolve(result);
@@ -39,7 +30,6 @@ async function attemptInSavepoint(db: Db, run: RunStatement, write: Write): Prom
     await run('release write');
     return answer;
   } catch (error) {
-    notes.delete(db);
     // A full disk or a lost connection undoes the whole transaction, and with it the earlier writes.
     await run('rollback to write').catch(() => Promise.reject(error));
     await run('release write');

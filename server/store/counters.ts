@@ -1,6 +1,5 @@
 import type { OrderTab } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
-import { notesOfCommit } from '../db/commitQueue';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 
@@ -54,11 +53,7 @@ interface Tally {
 
 /** Makes this transaction the store's only writer, and numbers the write. Finds nothing if the store is gone. */
 export async function lockStore(db: Db, storeId: string): Promise<Tally | undefined> {
-  const notes = notesOfCommit(db);
-  // An earlier write of this commit took the lock, which spares PostgreSQL a round trip.
-  const last = notes.get(storeId) as Tally | undefined;
-  notes.delete(storeId);
-  return last ? { ...last, writes: last.writes + 1 } : (await countWrite(db, storeId))[0];
+  return (await countWrite(db, storeId))[0];
 }
 
 const setTally = prepared((db, storeId: string, tally: Tally) => db.updateTable('storeCounters').set(tally).where('storeId', '=', storeId));
@@ -66,5 +61,4 @@ const setTally = prepared((db, storeId: string, tally: Tally) => db.updateTable(
 /** Ends what `lockStore` began. */
 export async function saveCounters(db: Db, storeId: string, tally: Tally): Promise<void> {
   await setTally(db, storeId, tally);
-  notesOfCommit(db).set(storeId, tally);
 }
