@@ -6,12 +6,6 @@ import type { Tables } from './tables';
 /** Each length of a list is another statement, and long ones are large. */
 const MOST_KEPT_VALUES = 20_000;
 
-/** Runs a statement at once, or returns nothing if it has to wait its turn. */
-type Shortcut = (sql: string, parameters: unknown[]) => unknown[] | undefined;
-
-/** For handles on SQLite, where Kysely's chain of promises takes as long as a small query. */
-export const shortcuts = new WeakMap<Db, Shortcut>();
-
 /** Stands for the value at this place among the arguments, while a query is built. */
 class Slot {
   constructor(readonly place: number) {}
@@ -61,8 +55,7 @@ export function prepared<Args extends unknown[], Row>(
       keptValues += values.length;
     }
     const parameters = query.parameters.map(value => (value instanceof Slot ? values[value.place] : value));
-    const rows = shortcuts.get(db)?.(query.sql, parameters) as Row[] | undefined;
-    return rows ?? (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
 

@@ -5,7 +5,6 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { startTurn } from '../turns';
 import { commitQueue, type Transact } from './commitQueue';
 import type { Database, Db } from './database';
-import { shortcuts } from './prepared';
 import type { Tables } from './tables';
 
 const MOST_STATEMENTS = 1000;
@@ -61,21 +60,12 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('wal_autocheckpoint = 4000');
   const { db, prepare } = queriesOn(sqlite);
   const run = (statement: string): unknown => prepare(statement).run();
-  function rowsOf(sql: string, parameters: unknown[]): unknown[] {
-    const statement = prepare(sql);
-    if (statement.reader) return statement.all(parameters);
-    statement.run(parameters);
-    return [];
-  }
-  // A read must not see a write that is not yet on disk.
-  shortcuts.set(db, (sql, parameters) => (sqlite.inTransaction ? undefined : rowsOf(sql, parameters)));
 
   const transact: Transact = work =>
     db.connection().execute(async connection => {
       // SQLite would go on writing to a deleted file, and all of it would be gone at the next start.
       if (!sqlite.memory && !existsSync(file)) throw new Sqlite.SqliteError('the database file is gone', 'SQLITE_CANTOPEN');
       run('begin immediate');
-      shortcuts.set(connection, rowsOf);
       try {
         const result = await work(connection, async statement => run(statement));
         run('commit');
