@@ -4,7 +4,6 @@ import type { Account } from '@storefront/core/contract/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../db/database';
 import type { StoreScope, StoreTx } from '../store/storeWriter';
-import type { Serialized } from './serialized';
 
 export interface Caller extends Account {
   signInId: string;
@@ -63,7 +62,7 @@ export interface Api {
   app: FastifyInstance;
   handle<R extends Route>(
     route: R,
-    handler: (call: Call<R>) => Promise<ReplyOf<R> | Serialized<ReplyOf<R>>>,
+    handler: (call: Call<R>) => Promise<ReplyOf<R>>,
     options?: RouteOptions<R>
   ): void;
 }

@@ -1,6 +1,6 @@
 import Fastify, { type FastifyInstance, type RouteOptions } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
-import { sendJson } from './serialized';
+import { sendJson } from './sendJson';
 
 /** The swagger plugin has to be there before the routes are, so it gets an instance of its own that serves nothing. */
 async function describe(routes: RouteOptions[]): Promise<string> {
@@ -27,6 +27,6 @@ export function serveOpenApi(app: FastifyInstance): void {
   let document: Promise<string> | undefined;
   app.addHook('onRoute', route => void (route.method !== 'HEAD' && routes.push(route)));
   app.get('/openapi.json', { config: { access: 'open' }, schema: { summary: 'This document', security: [] } }, async (_request, reply) =>
-    sendJson(reply, [await (document ??= describe(routes))])
+    sendJson(reply, await (document ??= describe(routes)))
   );
 }

@@ -10,11 +10,11 @@ import { writeStore, writeStoreInParts, type StoreTx } from '../store/storeWrite
 import type { Api, OwnerCall, Records, RouteOptions } from './api';
 import { validationRefusal } from './errors';
 import { earlierAnswer, keyOf, saveAnswer, saveProgress, takeProgress } from './idempotency';
-import { sendJson, toJson, type Json } from './serialized';
+import { sendJson } from './sendJson';
 
 interface Outcome {
   status: number;
-  body: Json;
+  body: unknown;
 }
 
 interface Served extends RouteOptions<Route> {
@@ -93,8 +93,8 @@ async function answer(backend: Backend, request: FastifyRequest, { route, handle
     // The key is read last, so that a twin that commits between the two reads still gives its own answer.
     const made = await findEarlier?.(call);
     const byKey = keyed && (await earlierAnswer(database.db, keyed));
-    if (byKey) return { status: byKey.status, body: await toJson(await records.unpackReply(database.db, byKey.body)) };
-    return made === undefined ? undefined : { status: 200, body: await toJson(made) };
+    if (byKey) return { status: byKey.status, body: await records.unpackReply(database.db, byKey.body) };
+    return made === undefined ? undefined : { status: 200, body: made };
   }
 
   if (Object.values<string>(call.params).some(value => value.includes('\0'))) throw missing('record');
@@ -103,7 +103,7 @@ async function answer(backend: Backend, request: FastifyRequest, { route, handle
   if (request.validationError) throw validationRefusal(request.validationError);
   try {
     const result = await withinRates(backend, request, () => handler(call));
-    return { status, body: await toJson(committed ? committed.reply : result) };
+    return { status, body: committed ? committed.reply : result };
   } catch (error) {
     // The same request, sent twice at once, fails here on a unique key. It gets the winner's answer.
     const twin = await repeated();
@@ -135,7 +135,7 @@ export function createApi(app: FastifyInstance, backend: Backend, records: Recor
         handler: async (request, reply) => {
           const { status, body } = await answer(backend, request, served);
           reply.code(status).header('cache-control', 'no-store');
-          return body.length === 0 ? reply.send() : sendJson(reply, body);
+          return body === undefined ? reply.send() : sendJson(reply, JSON.stringify(body));
         },
       });
     },

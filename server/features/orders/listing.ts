@@ -4,7 +4,6 @@ import { orderTab, type OrderStage, type OrderTab } from '@storefront/core/contr
 import { listOrderOf, type ListOrder } from '@storefront/core/rules/orders/orderLists';
 import { searchTermsOf } from '@storefront/core/rules/text/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
-import { serializedList, type Serialized } from '../../http/serialized';
 import { readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
 import { mapInTurns } from '../../turns';
@@ -80,7 +79,7 @@ export async function listOrders(
   scope: StoreScope,
   query: OrderQuery,
   now: string
-): Promise<Serialized<ReplyOf<'GET /stores/:id/orders'>>> {
+): Promise<ReplyOf<'GET /stores/:id/orders'>> {
   const { db, storeId } = scope;
   const counters = await readCounters(db, storeId);
   const { by, direction } = listOrderOf(query);
@@ -98,16 +97,13 @@ export async function listOrders(
           all.where('position', 'in', [0, ...(await searchPositions(scope, rows, query, direction, counters.lastPosition))])
         : await allMatches(scope, rows, query.q, counters.lastPosition);
   }
-  const sorted = rows.select(['status', 'dueKey', 'lateKey', 'finishKey']).where(column, 'is not', null);
+  const sorted = rows.select(['dueKey', 'lateKey', 'finishKey']).where(column, 'is not', null);
   const { items, nextCursor } = await pageThrough(sorted, [column, direction], query, row => row);
-  // Only a new order is shown with more than is stored.
-  const records = await mapInTurns(items, async row =>
-    row.status === 'new' ? JSON.stringify(await withShortages(scope, toOrder(row))) : row.record
-  );
   const counts = { new: counters.new, in_progress: counters.in_progress, done: counters.done, cancelled: counters.cancelled };
-  return serializedList(records, {
+  return {
+    items: await mapInTurns(items, row => withShortages(scope, toOrder(row))),
     nextCursor,
     counts,
     filterCounts: { attention: counters.attention, unpaid: counters.unpaid, owed: counters.owed },
-  });
+  };
 }
