@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import type { Control, FieldValues, Path } from 'react-hook-form';
+import type { Control, FieldError, FieldValues, Path } from 'react-hook-form';
 import { Copy } from '../Copy';
 import { useRevealed } from '../FormScroll';
 import { Stack } from '../Stack';
@@ -12,6 +12,12 @@ export interface FieldProps<T extends FieldValues> {
   hint?: string;
   /** A field must be filled in unless it is marked optional. */
   optional?: boolean;
+}
+
+/** A field's error. Where another device changed the field too, it names that value, as `write` words it. */
+export function errorText(error: FieldError | undefined, write: (value: string) => string = String): string | undefined {
+  const theirs = error?.types?.theirs;
+  return theirs ? t('common.clash.fieldTo', { value: write(String(theirs)) }) : error?.message;
 }
 
 interface Props {

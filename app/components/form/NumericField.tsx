@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { InputBox, type InputBoxProps } from '../InputBox';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { errorText, FieldFrame, type FieldProps } from './FieldFrame';
 
 export type NumericProps<T extends FieldValues> = FieldProps<T> &
   Omit<InputBoxProps, 'value' | 'ref' | 'onChangeText'> & {
@@ -38,9 +38,10 @@ export function NumericField<T extends FieldValues>(props: NumericProps<T> & Not
     return typeof reading === 'string' ? reading : check?.(reading, text);
   };
   const { field, fieldState, formState } = useController({ control, name, rules: { validate } });
+  const error = errorText(fieldState.error, value => write(Number(value)));
 
   return (
-    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message} attempt={formState.submitCount}>
+    <FieldFrame label={label} hint={hint} optional={optional} error={error} attempt={formState.submitCount}>
       <InputBox
         aria-label={label}
         {...input}

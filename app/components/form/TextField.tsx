@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { InputBox, type InputBoxProps } from '../InputBox';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { errorText, FieldFrame, type FieldProps } from './FieldFrame';
 
 const KINDS = {
   text: { most: LIMITS.name, input: {} },
@@ -34,7 +34,7 @@ export function TextField<T extends FieldValues>(props: Props<T>): ReactElement 
   const { field, fieldState, formState } = useController({ control, name, rules: { validate } });
 
   return (
-    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message} attempt={formState.submitCount}>
+    <FieldFrame label={label} hint={hint} optional={optional} error={errorText(fieldState.error)} attempt={formState.submitCount}>
       <InputBox
         aria-label={label}
         {...KINDS[kind].input}

@@ -44,3 +44,15 @@ export function useRead<R extends ReadRoute>(
     },
   };
 }
+
+const LATEST_TIMEOUT_MS = 3000;
+
+/** A form's `latest`: asks the server for its record. A new record has no `target`. */
+export function useLatest<R extends ReadRoute, T>(
+  route: R,
+  target: Target<R> | undefined,
+  valuesOf: (record: ReplyOf<R>) => T
+): (() => Promise<T>) | undefined {
+  const { api } = useServices();
+  return target && (() => callLoosely(api, route, { ...(target as LooseRequest), timeoutMs: LATEST_TIMEOUT_MS }).then(valuesOf));
+}

@@ -95,6 +95,7 @@ export const catalog = {
     take: 'Take photo',
     uploading: 'Uploading a photo',
     remove: 'Remove photo {{number}}',
+    removeSome: 'Another device added photos too. Remove some, to leave {{most}} at most.',
     tooMany: 'A product has {{most}} photos at most, so the rest were left out.',
     tooLarge: 'That photo is larger than {{megabytes}} MB.',
     unreadable: 'That file could not be read as a photo.',

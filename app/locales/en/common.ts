@@ -39,6 +39,14 @@ export const common = {
   discardMessage: 'What you typed has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  clash: {
+    title: 'Also changed on another device',
+    message: 'Nothing is saved yet. Choose whose changes to keep in the marked fields, then save.',
+    field: 'This was changed on another device too.',
+    fieldTo: 'Another device changed this to “{{value}}”.',
+    keepMine: 'Keep mine',
+    takeTheirs: 'Use theirs',
+  },
 
   justNow: 'just now',
   ago: '{{span}} ago',

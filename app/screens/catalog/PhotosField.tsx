@@ -21,7 +21,10 @@ const TILE = 100;
 export function PhotosField({ control, onBusy }: { control: Control<ProductDraft>; onBusy: (busy: boolean) => void }): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
-  const { field, fieldState } = useController({ control, name: 'photos' });
+  // Photos added here and on another device can be too many together.
+  const validate = (photos: string[]): string | undefined =>
+    photos.length > LIMITS.photos ? t('catalog.photos.removeSome', { most: LIMITS.photos }) : undefined;
+  const { field, fieldState } = useController({ control, name: 'photos', rules: { validate } });
   // An upload ends long after it began, and the list may have changed meanwhile.
   const latest = useRef(field.value);
   useEffect(() => void (latest.current = field.value), [field.value]);
@@ -32,7 +35,7 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
   // Removing a photo moves the next one's button under the finger.
   const hasShifted = useTapPause(field.value.length);
   const room = LIMITS.photos - field.value.length;
-  const error = problem ?? fieldState.error?.message;
+  const error = fieldState.error?.message ?? problem;
   return (
     <Card title={t('catalog.photos.label')}>
       <Copy variant="small" color="muted">

@@ -42,11 +42,11 @@ function ProductForm({ product, reread }: { product?: ShopProduct; reread: () =>
       ))}
     </Notice>
   ) : (
-    <Button label={t('common.save')} progress={saving} disabled={uploading} onPress={save} />
+    <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={saving} disabled={uploading} onPress={save} />
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={form.clash ?? footer}>
       <ListingCard control={control} />
       <InventoryCard form={form} product={product} isRecounted={typedStock !== null} />
       <PhotosField control={control} onBusy={setUploading} />

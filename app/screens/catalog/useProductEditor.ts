@@ -3,9 +3,10 @@ import type { Refusal } from '@storefront/core/rules/refusal';
 import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
-import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useRecordForm, type RecordForm } from '../../hooks/forms/useRecordForm';
+import { useLatest } from '../../hooks/data/useRead';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 import type { RoutePart } from '../../services/api/reads';
 import { showFieldErrors } from '../../utils/formErrors';
@@ -44,7 +45,7 @@ const numbersOf = ({ price, stock, heldInCount, lowStockAt }: ProductDraft): Pic
 });
 
 interface ProductEditor {
-  form: UseFormReturn<ProductDraft>;
+  form: RecordForm<ProductDraft>['form'];
   leaveDialog: ReactElement;
   saving: WriteProgress;
   save: () => void;
@@ -58,7 +59,9 @@ interface ProductEditor {
 }
 
 export function useProductEditor(product: ShopProduct | undefined, reread: () => Promise<void>, uploading: boolean): ProductEditor {
-  const { form, seen, changes } = useRecordForm(product ? draftOf(product) : BLANK);
+  const params = { productId: product?.id ?? '' };
+  const latest = useLatest('GET /stores/:id/products/:productId', product && { params }, draftOf);
+  const { form, seen, changes } = useRecordForm(product ? draftOf(product) : BLANK, { latest, unasked: ['stock'] });
   const exit = useEditorExit(form.formState.isDirty || uploading);
   const [staleCount, setStaleCount] = useState<number | null>(null);
 
@@ -73,7 +76,6 @@ export function useProductEditor(product: ShopProduct | undefined, reread: () =>
   const add = useWrite('POST /stores/:id/products', { refresh, onDone, onRefused });
   const edit = useWrite('PATCH /stores/:id/products/:productId', { refresh, onDone, onRefused });
   const deleting = useWrite('DELETE /stores/:id/products/:productId', { refresh, onDone: () => exit.finish(t('catalog.editor.deleted')) });
-  const params = { productId: product?.id ?? '' };
 
   function send(draft: ProductDraft, expectedStock: number | null): Promise<unknown> {
     const numbers = numbersOf(draft);

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
 import { Screen } from '../../components/Screen';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
-import { useRead } from '../../hooks/data/useRead';
+import { useLatest, useRead } from '../../hooks/data/useRead';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
@@ -19,7 +19,11 @@ import { CouponFields } from './CouponFields';
 
 function CouponForm({ coupon }: { coupon?: ShopCoupon }): ReactElement {
   const { today } = useStoreDay();
-  const { form, seen } = useRecordForm(coupon ? couponAsDraft(coupon) : blankCoupon(today));
+  const params = { couponId: coupon?.id ?? '' };
+  const { form, seen } = useRecordForm(coupon ? couponAsDraft(coupon) : blankCoupon(today), {
+    latest: useLatest('GET /stores/:id/coupons/:couponId', coupon && { params }, couponAsDraft),
+    together: [['type', 'percent', 'amount']],
+  });
   const exit = useEditorExit(form.formState.isDirty);
   const outcome = { onDone: () => exit.finish(t('common.saved')), onRefused: (refusal: Refusal) => showFieldErrors(form, refusal) };
   const add = useWrite('POST /stores/:id/coupons', { refresh: ['/coupons'], ...outcome });
@@ -28,13 +32,16 @@ function CouponForm({ coupon }: { coupon?: ShopCoupon }): ReactElement {
     refresh: ['/coupons'],
     onDone: () => exit.finish(t('coupons.deleted')),
   });
-  const params = { couponId: coupon?.id ?? '' };
   const save = form.handleSubmit(draft =>
     coupon ? edit.run({ params, body: couponChanges(seen(), draft) }) : add.run({ body: couponBody(draft) })
   );
 
   return (
-    <Screen footer={<Button label={t('common.save')} progress={coupon ? edit : add} onPress={save} />}>
+    <Screen
+      footer={
+        form.clash ?? <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={coupon ? edit : add} onPress={save} />
+      }
+    >
       <CouponFields form={form} />
       {coupon && (
         <DeleteButton

@@ -1,6 +1,6 @@
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { InputOf } from '@storefront/core/contract/endpoints';
-import { changedFields } from '../../hooks/forms/useRecordForm';
+import { changedFields } from '../../utils/mergeEdits';
 
 /** The percent and the amount are separate fields, so that switching kinds never turns 10% into ten cents. */
 export interface CouponDraft extends Pick<ShopCoupon, 'code' | 'type' | 'startsAt' | 'endsAt' | 'maxUses' | 'active'> {

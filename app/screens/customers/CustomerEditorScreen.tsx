@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { BLANK_CUSTOMER, CustomerFields, Lookalikes, type CustomerDraft } from '
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
-import { useRead } from '../../hooks/data/useRead';
+import { useLatest, useRead } from '../../hooks/data/useRead';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
 import { useWrite } from '../../hooks/data/useWrite';
@@ -17,9 +18,17 @@ import type { StackProps } from '../../navigation/routes';
 import { showFieldErrors } from '../../utils/formErrors';
 import { MergeCustomer } from './MergeCustomer';
 
+const draftOf = ({ name, phone, email, isBusiness }: ShopCustomer): CustomerDraft => ({
+  name,
+  phone: phone ?? '',
+  email: email ?? '',
+  isBusiness,
+});
+
 function CustomerForm({ customerId, record }: { customerId?: string; record: CustomerDraft }): ReactElement {
   const navigation = useNavigation();
-  const { form, changes } = useRecordForm(record);
+  const latest = useLatest('GET /stores/:id/customers/:customerId', customerId ? { params: { customerId } } : undefined, draftOf);
+  const { form, changes } = useRecordForm(record, { latest });
   const exit = useEditorExit(form.formState.isDirty);
   const outcome = { onDone: () => exit.finish(t('common.saved')), onRefused: (refusal: Refusal) => showFieldErrors(form, refusal) };
   const add = useWrite('POST /stores/:id/customers', { refresh: ['/customers'], ...outcome });
@@ -27,7 +36,13 @@ function CustomerForm({ customerId, record }: { customerId?: string; record: Cus
   const save = form.handleSubmit(body => (customerId ? edit.run({ params: { customerId }, body: changes() }) : add.run({ body })));
 
   return (
-    <Screen footer={<Button label={t('common.save')} progress={customerId ? edit : add} onPress={save} />}>
+    <Screen
+      footer={
+        form.clash ?? (
+          <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={customerId ? edit : add} onPress={save} />
+        )
+      }
+    >
       <Card>
         <Stack gap="md">
           <CustomerFields control={form.control} />
@@ -54,10 +69,6 @@ export default function CustomerEditorScreen({ route }: StackProps<'CustomerEdit
 
   if (!customerId) return <CustomerForm record={{ ...BLANK_CUSTOMER, ...contact }} />;
   return (
-    <AwaitRead read={read}>
-      {({ id, name, phone, email, isBusiness }) => (
-        <CustomerForm key={id} customerId={id} record={{ name, phone: phone ?? '', email: email ?? '', isBusiness }} />
-      )}
-    </AwaitRead>
+    <AwaitRead read={read}>{customer => <CustomerForm key={customer.id} customerId={customer.id} record={draftOf(customer)} />}</AwaitRead>
   );
 }

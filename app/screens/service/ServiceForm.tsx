@@ -22,7 +22,7 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
   const inMinutes = { control, unit: t('services.minutesUnit') };
 
   return (
-    <Screen footer={<Button label={t('common.save')} progress={saving} onPress={save} />}>
+    <Screen footer={form.clash ?? <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={saving} onPress={save} />}>
       <Card>
         <Stack gap="md">
           <TextField control={control} name="name" label={t('services.name')} />

@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import { Fragment, type ReactElement } from 'react';
-import { useFieldArray, type UseFormReturn } from 'react-hook-form';
+import { useFieldArray, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -18,6 +18,7 @@ export function WeeklyHoursCard({ form }: { form: UseFormReturn<ServiceValues> }
   const { timeZone } = useShop();
   // `rules` registers the list itself, so that it follows the server even while it is empty.
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'hours', rules: {} });
+  const problem = useFormState({ control: form.control, name: 'hours' }).errors.hours?.message;
   const add = (): void => append({ weekdays: [], start: null, end: null }, { shouldFocus: false });
 
   return (
@@ -25,6 +26,7 @@ export function WeeklyHoursCard({ form }: { form: UseFormReturn<ServiceValues> }
       <Copy variant="small" color="muted">
         {t('services.hours.zone', { zone: zoneLabel(timeZone) })}
       </Copy>
+      {!!problem && <Notice tone="danger" message={problem} />}
       {fields.length === 0 && <Notice tone="warning" message={t('services.hours.none')} />}
       {fields.map((field, index) => (
         <Fragment key={field.id}>

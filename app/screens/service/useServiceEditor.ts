@@ -1,25 +1,18 @@
 import type { InputOf } from '@storefront/core/contract/endpoints';
-import type { ShopService, WeeklyHours } from '@storefront/core/contract/services';
-import { clockTimeAt, minutesIntoDay } from '@storefront/core/rules/time/clockTime';
+import type { ShopService } from '@storefront/core/contract/services';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import type { RoutePart } from '../../services/api/reads';
 import { failureReason } from '../../utils/failureReason';
 import { showFieldErrors } from '../../utils/formErrors';
+import { hoursOf, mergeHours, slotsOf, type Hours } from '../../utils/weeklyHours';
+import { useLatest } from '../../hooks/data/useRead';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
-import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useRecordForm, type RecordForm } from '../../hooks/forms/useRecordForm';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 
 type ServiceBody = InputOf<'POST /stores/:id/services'>;
-
-/** The slots that share their times, which is how a seller thinks of them. Times are minutes after midnight. */
-interface Hours {
-  weekdays: number[];
-  start: number | null;
-  end: number | null;
-}
 
 export interface ServiceValues extends Pick<ShopService, 'name' | 'description' | 'active'> {
   price: number | null;
@@ -30,7 +23,7 @@ export interface ServiceValues extends Pick<ShopService, 'name' | 'description' 
 }
 
 interface ServiceEditor {
-  form: UseFormReturn<ServiceValues>;
+  form: RecordForm<ServiceValues>['form'];
   leaveDialog: ReactElement;
   save: () => void;
   saving: WriteProgress;
@@ -50,18 +43,8 @@ const NEW_SERVICE: ServiceValues = {
 };
 
 function valuesOf({ name, description, price, durationMin, bufferMin, capacity, active, slots }: ShopService): ServiceValues {
-  const hours = new Map<string, Hours>();
-  for (const { weekday, start, end } of slots) {
-    const weekdays = [...new Set([...(hours.get(start + end)?.weekdays ?? []), weekday])].sort();
-    hours.set(start + end, { weekdays, start: minutesIntoDay(start), end: minutesIntoDay(end) });
-  }
-  return { name, description, price, durationMin, bufferMin, capacity, active, hours: [...hours.values()] };
+  return { name, description, price, durationMin, bufferMin, capacity, active, hours: hoursOf(slots) };
 }
-
-const slotsOf = (hours: Hours[]): WeeklyHours[] =>
-  hours.flatMap(({ weekdays, start, end }) =>
-    weekdays.map(weekday => ({ weekday, start: clockTimeAt(Number(start)), end: clockTimeAt(Number(end)) }))
-  );
 
 /** For a form that has passed validation, so only the buffer can be blank. */
 function bodyOf({ hours, bufferMin, ...rest }: Partial<ServiceValues>): ServiceBody {
@@ -70,7 +53,9 @@ function bodyOf({ hours, bufferMin, ...rest }: Partial<ServiceValues>): ServiceB
 
 /** With no service, it adds one. */
 export function useServiceEditor(service: ShopService | undefined): ServiceEditor {
-  const { form, changes } = useRecordForm(service ? valuesOf(service) : NEW_SERVICE);
+  const params = { serviceId: service?.id ?? '' };
+  const latest = useLatest('GET /stores/:id/services/:serviceId', service && { params }, valuesOf);
+  const { form, changes } = useRecordForm(service ? valuesOf(service) : NEW_SERVICE, { latest, merge: { hours: mergeHours } });
   const exit = useEditorExit(form.formState.isDirty);
 
   const onRefused = (refusal: Refusal): boolean => {
@@ -85,7 +70,6 @@ export function useServiceEditor(service: ShopService | undefined): ServiceEdito
   const edit = useWrite('PATCH /stores/:id/services/:serviceId', saving);
   const removing = useWrite('DELETE /stores/:id/services/:serviceId', { refresh, onDone: () => exit.finish(t('services.deleted')) });
 
-  const params = { serviceId: service?.id ?? '' };
   return {
     form,
     leaveDialog: exit.dialog,

@@ -6,17 +6,17 @@ import { PinQuestion } from '../../components/PinQuestion';
 import { useShop } from '../../contexts/shop';
 import { usePickupLocator } from '../setup/usePickupLocator';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
-import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { showFieldErrors } from '../../utils/formErrors';
 import { AddressFields } from '../setup/AddressFields';
 import { FormSheet } from './FormSheet';
 
-type Values = Pick<ShopStore, 'pickupAddress'>;
 type Pin = Pick<ShopStore, 'lat' | 'lng'>;
+type Values = Pin & Pick<ShopStore, 'pickupAddress'>;
 
 export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
   const store = useShop();
-  const { form } = useRecordForm({ pickupAddress: store.pickupAddress });
+  const { form, seen } = useStoreForm<Values>(({ pickupAddress, lat, lng }) => ({ pickupAddress, lat, lng }));
   const locator = usePickupLocator();
   const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
   const [asksAboutPin, setAsksAboutPin] = useState(false);
@@ -25,18 +25,18 @@ export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement
     setAsksAboutPin(false);
     return save.run({ body: { pickupAddress, ...point } });
   }
-  const keepPin = (values: Values): Promise<{ ok: boolean }> => saveAt({ lat: store.lat, lng: store.lng }, values);
+  const keepPin = (values: Values): Promise<{ ok: boolean }> => saveAt({ lat: values.lat, lng: values.lng }, values);
   async function lookUp(values: Values): Promise<{ ok: boolean }> {
     setAsksAboutPin(false);
     return saveAt(await locator.pointFor(values.pickupAddress), values);
   }
 
   async function onSave(values: Values): Promise<{ ok: boolean }> {
-    if (store.lat === null) return lookUp(values);
+    if (values.lat === null) return lookUp(values);
     const isLocated = locator.status === 'exact' || locator.status === 'approximate';
     const point = isLocated ? await locator.pointFor(values.pickupAddress) : undefined;
     if (point && point.lat !== null) return saveAt(point, values);
-    if (values.pickupAddress.trim() === store.pickupAddress) return keepPin(values);
+    if (values.pickupAddress.trim() === seen().pickupAddress) return keepPin(values);
     setAsksAboutPin(true);
     return { ok: false };
   }

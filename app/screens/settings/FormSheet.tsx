@@ -12,7 +12,7 @@ type Saver<T> = (values: T) => Promise<{ ok: boolean }>;
 
 interface Props<T extends FieldValues> {
   title: string;
-  form: UseFormReturn<T>;
+  form: UseFormReturn<T> & { clash?: ReactElement };
   progress: WriteProgress;
   onSave: Saver<T>;
   /** Takes the place of Save. `saveBy` turns a way to save into the handler of an answer. */
@@ -37,7 +37,7 @@ export function FormSheet<T extends FieldValues>({ title, form, progress, onSave
     <Button label={t('common.save')} busy={isSubmitting} progress={progress} onPress={saveBy(onSave)} />
   );
   return (
-    <Sheet title={title} dirty={isDirty} onClose={onClose} footer={<TapShield up={paused}>{footer}</TapShield>}>
+    <Sheet title={title} dirty={isDirty} onClose={onClose} footer={form.clash ?? <TapShield up={paused}>{footer}</TapShield>}>
       <FormProvider {...form}>{children}</FormProvider>
     </Sheet>
   );

@@ -1,8 +1,7 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
-import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { failureReason } from '../../utils/failureReason';
 import { showFieldErrors } from '../../utils/formErrors';
 import { ProfileFields } from '../setup/ProfileFields';
@@ -10,8 +9,13 @@ import { FormSheet } from './FormSheet';
 import { TimeZoneField } from './TimeZoneField';
 
 export function ProfileSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { name, category, currency, audience, timeZone } = useShop();
-  const { form, changes } = useRecordForm({ name, category, currency, audience, timeZone });
+  const { form, changes } = useStoreForm(({ name, category, currency, audience, timeZone }) => ({
+    name,
+    category,
+    currency,
+    audience,
+    timeZone,
+  }));
   const save = useStoreEdit(refusal => {
     if (refusal.code !== 'currency_locked') return showFieldErrors(form, refusal);
     form.setError('currency', { message: failureReason(refusal) });

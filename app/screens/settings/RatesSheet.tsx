@@ -4,15 +4,15 @@ import { Copy } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
 import { useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
-import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { showFieldErrors } from '../../utils/formErrors';
 import { FormSheet } from './FormSheet';
 
 const RATES = ['base', 'perKm', 'perKg'] as const;
 
 export function RatesSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { currency, deliveryRates } = useShop();
-  const { form, changes } = useRecordForm(deliveryRates);
+  const { currency } = useShop();
+  const { form, changes } = useStoreForm(store => store.deliveryRates);
   const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
   return (
     <FormSheet

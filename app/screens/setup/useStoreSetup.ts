@@ -7,7 +7,7 @@ import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../contexts/services';
-import { changedFields } from '../../hooks/forms/useRecordForm';
+import { changedFields } from '../../utils/mergeEdits';
 import { showToast } from '../../services/toasts';
 import { showFieldErrors } from '../../utils/formErrors';
 import { phoneTimeZone } from '../../utils/timeZones';

@@ -108,7 +108,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
     </>
   );
   return (
-    <EntryPanes cart={edit.cart} setQty={edit.setQty} footer={footer}>
+    <EntryPanes cart={edit.cart} setQty={edit.setQty} footer={edit.form.clash ?? footer}>
       {showProducts => (
         <FormProvider {...edit.form}>
           {!!news && <Notice tone="warning" message={news} />}

@@ -10,12 +10,12 @@ import { editOrder } from '@storefront/core/rules/orders/orderSteps';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { useState } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { useServices } from '../../../contexts/services';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
-import { useRecordForm } from '../../../hooks/forms/useRecordForm';
+import { useRecordForm, type RecordForm } from '../../../hooks/forms/useRecordForm';
 import { refreshReads } from '../../../services/api/reads';
 import { showFieldErrors } from '../../../utils/formErrors';
 import { useGoodsFate, type GoodsFate } from '../sheets/goodsFate';
@@ -33,7 +33,7 @@ export interface EditedLine {
 }
 
 export interface OrderEditing extends ProductChoice {
-  form: UseFormReturn<HandoverValues>;
+  form: RecordForm<HandoverValues>['form'];
   kept: EditedLine[];
   setCount: (lineId: string, count: number) => void;
   fate: GoodsFate;
@@ -71,7 +71,7 @@ export function useOrderEdit(
 ): OrderEditing {
   const { cache } = useServices();
   const handover = { fulfilment: order.fulfilment, ...addressOf(order), note: order.note ?? '' };
-  const { form, changes: handoverChanges } = useRecordForm<HandoverValues>(handover);
+  const { form, changes: handoverChanges } = useRecordForm<HandoverValues>(handover, { together: [['deliveryAddress', 'pin']] });
   const way = useWatch({ control: form.control, name: 'fulfilment' });
   const [counts, setCounts] = useState<Record<string, number | undefined>>({});
   const [wanted, setWanted] = useState<WantedLine[]>([]);

@@ -87,7 +87,7 @@ export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement 
   const { currency } = useShop();
   const { money } = useFormats();
   const due = money(order.due);
-  const { form } = useRecordForm<{ amount: number | null }>({ amount: order.due });
+  const { form } = useRecordForm<{ amount: number | null }>({ amount: order.due }, { unasked: ['amount'] });
   const pay = useOrderAction('POST /orders/:id/payment', {
     onDone(after) {
       onClose();
