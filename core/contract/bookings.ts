@@ -5,7 +5,7 @@ import { contact, namesCustomer } from './customers';
 // The end of a booking must still have a four-digit year.
 const start = instant.refine(value => value < '9999', 'That time is out of range.');
 
-const buyerBookingRecord = z
+export const buyerBookingRecord = z
   .object({
     id: z.string(),
     storeId: z.string(),
@@ -41,6 +41,12 @@ export const bookingEndpoints = {
     body: z.object({ storeId: recordId, serviceId: recordId, start, customer: contact }),
     status: 201,
     response: buyerBookingRecord,
+  },
+  'GET /buyer/bookings': {
+    summary: "The account's bookings in every store, the last one made first",
+    access: 'account',
+    query: listQuery,
+    response: pageOf(buyerBookingRecord),
   },
   'GET /buyer/bookings/:id': { summary: "The buyer's own booking", access: 'account', response: buyerBookingRecord },
   'POST /buyer/bookings/:id/cancel': {

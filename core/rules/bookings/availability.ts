@@ -1,6 +1,6 @@
-import { DateTime } from 'luxon';
 import type { ShopService, WeeklyHours } from '../../contract/services';
 import { storeDay } from '../time/calendar';
+import { slotSpans, type Span } from '../time/weeklySlots';
 
 /** From `start` up to, but not including, `end`. */
 export interface Period {
@@ -9,10 +9,8 @@ export interface Period {
 }
 
 type Terms = Pick<ShopService, 'capacity' | 'bufferMin'>;
-type Span = [from: number, to: number];
 
 const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
 const OFFER_EVERY = 15 * MINUTE;
 
 const isoOf = (milliseconds: number): string => new Date(milliseconds).toISOString();
@@ -20,24 +18,6 @@ const spanOf = ({ start, end }: Period, bufferMin = 0): Span => [Date.parse(star
 
 export const periodFrom = (start: string, minutes: number): Period => ({ start, end: isoOf(Date.parse(start) + minutes * MINUTE) });
 export const minutesOf = ({ start, end }: Period): number => (Date.parse(end) - Date.parse(start)) / MINUTE;
-
-const dayAfter = (day: string, days: number): string => isoOf(Date.parse(day) + days * DAY).slice(0, 10);
-
-/**
- * When the slots of a day and of its two neighbours open and close, in order. One that ends before it starts runs past midnight.
- * Where the clocks go back and a time comes twice, a slot takes in both.
- */
-function slotSpans(slots: readonly WeeklyHours[], day: string, zone: string): Span[] {
-  const instantsAt = (date: string, time: string): number[] =>
-    DateTime.fromISO(`${date}T${time}`, { zone })
-      .getPossibleOffsets()
-      .map(reading => reading.toMillis());
-  const spansOn = (date: string): Span[] =>
-    slots
-      .filter(slot => slot.weekday === new Date(date).getUTCDay())
-      .map(({ start, end }) => [Math.min(...instantsAt(date, start)), Math.max(...instantsAt(dayAfter(date, Number(end < start)), end))]);
-  return [-1, 0, 1].flatMap(days => spansOn(dayAfter(day, days))).sort(([a], [b]) => a - b);
-}
 
 /** Slots that touch or overlap are one stretch of open time. */
 function isOpenThroughout(spans: Span[], [from, to]: Span): boolean {

@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { ShopBooking } from '@storefront/core/contract/bookings';
-import type { Page } from '@storefront/core/contract/common';
+import { buyerBookingRecord, type BuyerBooking, type ShopBooking } from '@storefront/core/contract/bookings';
+import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import { bookingStatusAt } from '@storefront/core/rules/bookings/bookingSteps';
 import { dayBounds } from '@storefront/core/rules/time/dayBounds';
@@ -54,6 +54,19 @@ export function listBookings(
   if (query.view === 'pending') rows = rows.where('status', '=', 'pending').where('expiresAt', '>', now);
   else if (query.view) rows = rows.where('startKey', query.view === 'past' ? '<' : '>=', today);
   return pageThrough(rows, ['startKey', query.view === 'past' ? 'desc' : 'asc'], query, row => toBooking(row, now));
+}
+
+/** An id starts with the time at which it was made. */
+export function listBuyerBookings(db: Db, buyerId: string, query: ListQuery, now: string): Promise<Page<BuyerBooking>> {
+  const own = db
+    .selectFrom('bookings')
+    .innerJoin('services', 'services.id', 'bookings.serviceId')
+    .selectAll('bookings')
+    .select(['services.name as serviceName', 'services.searchText', 'bookings.id as madeKey'])
+    .where('buyerId', '=', buyerId);
+  const rows = db.selectFrom(own.as('own')).selectAll().where(matching(query.q));
+  // Parsing drops every field that the buyer's schema does not name.
+  return pageThrough(rows, ['madeKey', 'desc'], query, row => buyerBookingRecord.parse({ ...row, status: bookingStatusAt(row, now) }));
 }
 
 export async function countBookings({ db, storeId }: StoreScope, now: string): Promise<{ all: number; pending: number }> {

@@ -2,7 +2,7 @@ import type { BuyerBooking, ShopBooking } from '@storefront/core/contract/bookin
 import type { Api } from '../../http/api';
 import { loadStore, loadPublishedStore } from '../stores/queries';
 import { bookForCustomer, cancelBooking, requestBooking, rescheduleBooking, stepBooking } from './actions';
-import { listBookings, loadBooking, storeOfBuyerBooking } from './queries';
+import { listBookings, listBuyerBookings, loadBooking, storeOfBuyerBooking } from './queries';
 import { freeTimes, freeTimesToMove, requireBookingsStillFit } from './schedule';
 import { editService } from '../services/actions';
 import { loadService, loadBookableService } from '../services/queries';
@@ -42,6 +42,7 @@ export function bookingRoutes({ handle, backend }: Api): void {
   handle('POST /buyer/bookings', ({ writeTo, account, body }) =>
     writeTo(body.storeId, async tx => forBuyer(await requestBooking(tx, account, body)))
   );
+  handle('GET /buyer/bookings', ({ db, account, query }) => listBuyerBookings(db, account.id, query, backend.now()));
   handle('GET /buyer/bookings/:id', async ({ db, account, params }) => {
     const storeId = await storeOfBuyerBooking(db, account.id, params.id);
     return forBuyer(await loadBooking({ db, storeId }, params.id, backend.now()));
