@@ -1,7 +1,16 @@
 import { DateTime } from 'luxon';
 
-/** When a store's day starts and when the next one does, in epoch milliseconds. */
-export function dayBounds(instant: string, zone: string): [start: number, end: number] {
-  const local = DateTime.fromISO(instant, { zone });
-  return [local.startOf('day').toMillis(), local.plus({ days: 1 }).startOf('day').toMillis()];
+/** Where the clocks go back to midnight, as in Havana, the day starts at the first of its two midnights. */
+const firstInstantOf = (local: DateTime): number =>
+  Math.min(
+    ...local
+      .startOf('day')
+      .getPossibleOffsets()
+      .map(midnight => midnight.toMillis())
+  );
+
+/** When a store's day starts and when the next one does, in epoch milliseconds. It takes a date, or any instant of the day. */
+export function dayBounds(day: string, zone: string): [start: number, end: number] {
+  const local = DateTime.fromISO(day, { zone }).startOf('day');
+  return [firstInstantOf(local), firstInstantOf(local.plus({ days: 1 }))];
 }
