@@ -1,10 +1,10 @@
-import { pipeline, type Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { stringify } from 'csv-stringify';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import type { BookedMove, TakingsDays } from '@storefront/core/contract/takings';
 import { minorDigits } from '@storefront/core/rules/money/amounts';
 import { storeDay, storeTime } from '@storefront/core/rules/time/calendar';
+import { spreadsheetOf } from '../../spreadsheet';
 import type { StoreScope } from '../../store/storeWriter';
 import { pageOfMoves, spanOf } from './moneyMoves';
 
@@ -35,7 +35,7 @@ const COLUMNS: Record<string, (move: BookedMove, store: ShopStore) => string | n
   Currency: (_move, { currency }) => currency,
 };
 
-async function* rowsOf(scope: StoreScope, store: ShopStore, days: TakingsDays): AsyncGenerator<unknown[]> {
+async function* rowsOf(scope: StoreScope, store: ShopStore, days: TakingsDays): AsyncGenerator<(string | number | null)[]> {
   const span = spanOf(days, store.timeZone);
   const cells = Object.values(COLUMNS);
   yield Object.keys(COLUMNS);
@@ -51,15 +51,5 @@ async function* rowsOf(scope: StoreScope, store: ShopStore, days: TakingsDays): 
 
 /** Reads no faster than the client takes it, and holds no connection between pages. */
 export function takingsCsv(scope: StoreScope, store: ShopStore, days: TakingsDays): Readable {
-  const digits = minorDigits(store.currency);
-  const csv = stringify({
-    // Without it, Excel garbles accents.
-    bom: true,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    quoted_match: /[\r\n]/,
-    cast: { number: amount => (amount / 10 ** digits).toFixed(digits) },
-  });
-  // A failure destroys `csv`, which cuts off the reply.
-  return pipeline(rowsOf(scope, store, days), csv, () => undefined);
+  return spreadsheetOf(rowsOf(scope, store, days), minorDigits(store.currency));
 }
