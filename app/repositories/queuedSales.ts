@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { FORMAT, upgradeTillSale } from '@storefront/core/rules/formats/upgrade';
 import type { SoldCart, TillCart } from '@storefront/core/rules/till/tillBill';
 import { QUEUED_SALE_PREFIX } from './deviceStorage';
 import { forgetSavedTill } from './savedTill';
 
-/** A later release must still read this format: a phone can be updated while sales wait. */
-const FORMAT = 1;
 /** A sale that the server has, kept until the till's figures include it. Sign-out wipes these. */
 const SYNCED_PREFIX = 'synced-sale';
 
@@ -31,10 +30,11 @@ export interface StoredSales {
 const keyOf = (prefix: string, { storeId, offlineId }: SaleName): string => `${prefix}:${storeId}:${offlineId}`;
 const encode = (sale: TillSale): string => JSON.stringify({ format: FORMAT, sale });
 
+/** A phone can be updated while sales wait, so every earlier format is read. */
 function decode(text: string | null): TillSale | null {
   try {
     const { format, sale } = JSON.parse(text ?? '') as { format: number; sale: TillSale };
-    return format === FORMAT && sale.lines.every(line => line.name) && Date.parse(sale.soldAt) ? sale : null;
+    return format <= FORMAT && sale.lines.every(line => line.name) && Date.parse(sale.soldAt) ? upgradeTillSale(sale, format) : null;
   } catch {
     return null;
   }

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { upgradeOrder } from '@storefront/core/rules/orders/orderFormat';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, type InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
@@ -36,26 +35,5 @@ export function serializeWithinCap(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** Release 0.1.0 read In progress with no `sort`. The screen sorts the rows itself. */
-function underTodaysKey(query: SavedQuery): SavedQuery {
-  const [route, params, view, pages] = query.queryKey as [string, object, { tab?: string; sort?: string }, string?];
-  if (route !== 'GET /stores/:id/orders' || view.tab !== 'in_progress') return query;
-  const queryKey = [route, params, { ...view, sort: 'due' }, pages];
-  return { ...query, queryKey, queryHash: hashKey(queryKey) };
-}
-
-/** Orders that release 0.1.0 saved have no `payments`. They are upgraded, so that they still open with no signal. */
-function readSaved(text: string): PersistedClient {
-  if (text.includes('"payments":')) return JSON.parse(text);
-  const client: PersistedClient = JSON.parse(text, (_name, value) => (value?.timeline && value.paid ? upgradeOrder(value) : value));
-  return { ...client, clientState: { ...client.clientState, queries: client.clientState.queries.map(underTodaysKey) } };
-}
-
 export const savedReads = (): ReturnType<typeof createAsyncStoragePersister> =>
-  createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'saved-reads',
-    throttleTime: 0,
-    serialize: serializeWithinCap,
-    deserialize: readSaved,
-  });
+  createAsyncStoragePersister({ storage: AsyncStorage, key: 'saved-reads', throttleTime: 0, serialize: serializeWithinCap });

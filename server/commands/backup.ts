@@ -9,7 +9,7 @@ import { markAsBackup } from '../db/sqlite';
 import { OperatorError } from '../operatorError';
 import { readDatabaseUrl } from './environment';
 import type { Db } from '../db/database';
-import { upgradeOrders } from '../features/orders/upgrade';
+import { upgradeRecords } from '../features/upgrade';
 import { RESTORE_NOTICE, settleRestoredData } from '../store/afterRestore';
 
 function requireSqlite(tool: string): void {
@@ -97,7 +97,7 @@ export async function restore(file: string, dataDir: string): Promise<void> {
 export async function restored(dataDir: string): Promise<void> {
   const databaseUrl = readDatabaseUrl(process.env);
   if (!databaseUrl) existingDataFile(dataDir);
-  const database = await openDatabase({ dataDir, databaseUrl }, upgradeOrders);
+  const database = await openDatabase({ dataDir, databaseUrl }, upgradeRecords);
   const settle = async (db: Db): Promise<void> => {
     await database.takeRestoreMark(db);
     await settleRestoredData(db);

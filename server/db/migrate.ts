@@ -19,6 +19,7 @@ import { addBookingPrices } from './migrations/0016-booking-prices';
 import { createRuns } from './migrations/0017-runs';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
 import { useLessDisk } from './migrations/0020-less-disk';
+import { keepBooks } from './migrations/0021-books';
 import { addTerms } from './migrations/0028-terms';
 
 /** Run in order of name. One that has been released never changes. */
@@ -40,8 +41,12 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0017-runs': createRuns,
   '0018-stock-and-pause': addStockAndPause,
   '0020-less-disk': useLessDisk,
+  '0021-books': keepBooks,
   '0028-terms': addTerms,
 };
+
+/** The migrations that came with formats 2, 3 and so on of the stored records. Those that have run tell the data's format. */
+const NEW_FORMATS = ['0009-money', '0021-books'];
 
 /** Refuses data that a newer release has written. */
 export function pendingMigrations(applied: string[]): [name: string, change: SchemaChange][] {
@@ -57,19 +62,20 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
   return (await sql<{ name: string }>`select name from migrations`.execute(db)).rows.map(row => row.name);
 }
 
-/** Rewrites stored records with today's rules. It runs once after new migrations, when every table is as today's code expects. */
-export type RecordUpgrade = (db: Db) => Promise<void>;
+/** Brings stored records from `format` to today's. It runs once after new migrations, when every table is as today's code expects. */
+export type RecordUpgrade = (db: Db, format: number) => Promise<void>;
 
 /** One transaction, under one lock. Kysely's migrator has neither on SQLite. */
 export function migrate({ write, dialect }: Database, upgradeRecords?: RecordUpgrade): Promise<void> {
   return write(async db => {
     if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext('seller-storefront migrations'))`.execute(db);
     await sql`create table if not exists migrations (name text primary key)`.execute(db);
-    const pending = pendingMigrations(await appliedMigrations(db));
+    const applied = await appliedMigrations(db);
+    const pending = pendingMigrations(applied);
     for (const [name, change] of pending) {
       await change(tableMaker(db, dialect), db, dialect);
       await sql`insert into migrations (name) values (${name})`.execute(db);
     }
-    if (pending.length > 0) await upgradeRecords?.(db);
+    if (pending.length > 0) await upgradeRecords?.(db, 1 + NEW_FORMATS.filter(name => applied.includes(name)).length);
   });
 }

@@ -113,7 +113,6 @@ export interface Tables {
     unpaid: number;
     /** What is due, once the order is fulfilled. */
     owed: number;
-    format: number;
     /** Refunds that are pending or have failed. */
     openRefunds: number;
     searchText: string;

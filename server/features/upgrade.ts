@@ -34,12 +34,12 @@ async function rekeyCoupons(db: Db): Promise<void> {
 }
 
 /** Derives again, by today's rules, all that stored records are found and counted by. */
-export async function upgradeRecords(db: Db): Promise<void> {
+export async function upgradeRecords(db: Db, format: number): Promise<void> {
   await relist(db, 'products', await db.selectFrom('products').selectAll().execute(), listedProduct);
   await relist(db, 'services', await db.selectFrom('services').selectAll().execute(), listedService);
   await relist(db, 'customers', await db.selectFrom('customers').selectAll().execute(), listedCustomer);
   await relist(db, 'coupons', await db.selectFrom('coupons').selectAll().execute(), listedCoupon);
   await relist(db, 'stores', await db.selectFrom('stores').selectAll().execute(), listedStore);
   await rekeyCoupons(db);
-  await upgradeOrders(db);
+  await upgradeOrders(db, format);
 }

@@ -12,7 +12,7 @@ export type ReadRoute = Extract<Route, `GET ${string}`>;
 export type RoutePart = `/${string}`;
 
 /** Raise it when a reply's shape changes, so that a new release drops what an older one saved. */
-const SAVED_SHAPE = '1';
+const SAVED_SHAPE = '3';
 const SAVE_DELAY_MS = 500;
 const DRAWING_MS = 100;
 const READ_AHEAD_MS = 400;

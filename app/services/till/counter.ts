@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { FORMAT, upgradeTillCart, upgradeTillSale } from '@storefront/core/rules/formats/upgrade';
 import { LIMITS } from '@storefront/core/rules/limits';
 import type { TillCart } from '@storefront/core/rules/till/tillBill';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -82,6 +83,14 @@ const BARE_COUNTER: CounterState = {
   receipt: null,
 };
 
+function upgraded({ cart, charge, earlierCharges, ...rest }: CounterState, format: number): CounterState {
+  const upgrade = (open: OpenCharge): OpenCharge => ({
+    ...open,
+    sale: { ...upgradeTillSale(open.sale, format), paymentRef: open.sale.paymentRef },
+  });
+  return { ...rest, cart: upgradeTillCart(cart, format), charge: charge && upgrade(charge), earlierCharges: earlierCharges.map(upgrade) };
+}
+
 export function newCounter({ storeId, isOpen }: TillScope): Counter {
   const setItem = async (key: string, text: string): Promise<void> => {
     if (isOpen()) await AsyncStorage.setItem(key, text).catch(error => log.warn('The cart could not be saved', error));
@@ -89,7 +98,8 @@ export function newCounter({ storeId, isOpen }: TillScope): Counter {
   const state = createStore<CounterState>()(
     persist(() => BARE_COUNTER, {
       name: `till-cart:${storeId}`,
-      version: 1,
+      version: FORMAT,
+      migrate: (saved, format) => upgraded({ ...BARE_COUNTER, ...(saved as object) }, format),
       skipHydration: true,
       storage: createJSONStorage(() => ({ getItem: AsyncStorage.getItem, removeItem: AsyncStorage.removeItem, setItem })),
       partialize: ({ receipt, typedCodes, chargeEnd, ...kept }) => kept,

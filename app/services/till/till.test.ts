@@ -63,7 +63,7 @@ const noAnswer = () => Promise.reject(new Unreachable());
 
 test('sends a queue in format 1, and keeps one that it cannot read', async () => {
   await storeFixture();
-  await AsyncStorage.setItem('queued-sale:store-1:later', JSON.stringify({ format: 2 }));
+  await AsyncStorage.setItem('queued-sale:store-1:later', JSON.stringify({ format: 99, sale: SALE }));
   const server = standIn();
   const till = await startTill(server);
   await waitFor(async () => expect(await queuedKeys()).toEqual(['queued-sale:store-1:later']));

@@ -1,7 +1,6 @@
 // All that is derived from an order to find and count it. Saving, upgrading and `check` share it, so a new column or count goes here alone.
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { filingOf, owedOn } from '@storefront/core/rules/orders/orderFacts';
-import { ORDER_FORMAT } from '@storefront/core/rules/orders/orderFormat';
 import { sortKeyOf } from '@storefront/core/rules/orders/orderLists';
 import { awaitsPickup, canRunLate } from '@storefront/core/rules/orders/orderTimes';
 import type { searchTextOf } from '@storefront/core/rules/text/search';
@@ -34,7 +33,6 @@ export function columnsOf(order: ShopOrder): OrderColumns {
     ...filed,
     ...sorted,
     openRefunds,
-    format: ORDER_FORMAT,
   };
 }
 

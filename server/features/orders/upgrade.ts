@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { ORDER_FORMAT, upgradeOrder } from '@storefront/core/rules/orders/orderFormat';
+import { upgradeChargedCart, upgradeEntry, upgradeOrder } from '@storefront/core/rules/formats/upgrade';
+import { withMoney } from '@storefront/core/rules/orders/orderMoney';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Db } from '../../db/database';
 import { FIRST_COUNTERS, readCounters } from '../../store/counters';
+import type { Jobs } from '../../store/outbox/jobs';
 import type { StoreScope } from '../../store/storeWriter';
 import { moveRowsOf } from './effects/money';
 import { columnsOf, countOrder, ORDER_COUNTS, searchedTexts } from './orderColumns';
@@ -42,25 +44,29 @@ async function rewritePage(scope: StoreScope, old: Row[], orders: ShopOrder[]): 
     .values(rows)
     .onConflict(clash => clash.column('id').doUpdateSet(Object.fromEntries(newValues)))
     .execute();
+}
+
+async function openLedger(scope: StoreScope, orders: ShopOrder[]): Promise<void> {
   const moves = orders.flatMap(moveRowsOf);
   while (moves.length > 0) await scope.db.insertInto('moneyMoves').values(moves.splice(0, MOVES_PER_INSERT)).execute();
 }
 
-async function upgradeStore(scope: StoreScope): Promise<void> {
+async function upgradeStore(scope: StoreScope, format: number): Promise<void> {
   const { db, storeId } = scope;
   const rates = await db.selectFrom('coupons').select(['id', 'type', 'value']).where('storeId', '=', storeId).execute();
   const coupons = new Map(rates.map(coupon => [coupon.id, coupon]));
   const counters = { ...FIRST_COUNTERS, ...(await readCounters(db, storeId)) };
   for (const [name] of ORDER_COUNTS) counters[name] = 0;
-  await db.deleteFrom('moneyMoves').where('storeId', '=', storeId).where('orderId', 'is not', null).execute();
 
   for await (const rows of pagesOfOrders(scope)) {
     const page = rows.map(old => {
       const stored = toOrder(old);
-      return old.format < ORDER_FORMAT ? upgradeOrder(stored, coupons.get(stored.couponId ?? ''), old.position) : stored;
+      return withMoney(upgradeOrder(stored, format, { position: old.position, coupon: coupons.get(stored.couponId ?? '') }));
     });
     for (const order of page) countOrder(counters, columnsOf(order), 1);
     await rewritePage(scope, rows, page);
+    // Format 1 had no money ledger. One that exists is never derived again.
+    if (format === 1) await openLedger(scope, page);
   }
   await db
     .updateTable('storeCounters')
@@ -69,7 +75,8 @@ async function upgradeStore(scope: StoreScope): Promise<void> {
     .execute();
 }
 
-async function upgradeSavedReplies(db: Db): Promise<void> {
+/** Format 1 saved whole orders in its replies. Since then a reply only names them, and so follows their upgrades. */
+async function packSavedReplies(db: Db): Promise<void> {
   const saved = db.selectFrom('idempotencyKeys');
   for (const { accountId, key } of await saved.select(['accountId', 'key']).where('body', 'like', '%"timeline":%').execute()) {
     const { body } = await saved.select('body').where('accountId', '=', accountId).where('key', '=', key).executeTakeFirstOrThrow();
@@ -82,8 +89,29 @@ async function upgradeSavedReplies(db: Db): Promise<void> {
   }
 }
 
-/** Runs after the migrations, in their transaction. Brings each order to today's format, and derives its row, words, counts and money again. */
-export async function upgradeOrders(db: Db): Promise<void> {
-  for (const { storeId } of await db.selectFrom('storeCounters').select('storeId').execute()) await upgradeStore({ db, storeId });
-  await upgradeSavedReplies(db);
+async function upgradeChargedCarts(db: Db, format: number): Promise<void> {
+  const all = db.selectFrom('payments').select(['id', 'sale']).where('sale', 'is not', null).orderBy('id').limit(PAGE);
+  for (let rows = await all.execute(); rows.length > 0; rows = await all.where('id', '>', rows.at(-1)?.id ?? '').execute()) {
+    for (const { id, sale } of rows) {
+      const cart = upgradeChargedCart(JSON.parse(sale ?? ''), format);
+      await db.updateTable('payments').set('sale', JSON.stringify(cart)).where('id', '=', id).execute();
+    }
+  }
+}
+
+/** Other jobs hold only ids and finished mails. */
+async function upgradeMailJobs(db: Db, format: number): Promise<void> {
+  for (const { id, payload } of await db.selectFrom('outbox').select(['id', 'payload']).where('kind', '=', 'orderMail').execute()) {
+    const job: Jobs['orderMail'] = JSON.parse(payload);
+    job.entries &&= job.entries.map(entry => upgradeEntry(entry, format));
+    await db.updateTable('outbox').set('payload', JSON.stringify(job)).where('id', '=', id).execute();
+  }
+}
+
+/** Brings orders, and all that holds a part of one, from `format` to today's. Their columns, words and counts are derived again. */
+export async function upgradeOrders(db: Db, format: number): Promise<void> {
+  for (const { storeId } of await db.selectFrom('storeCounters').select('storeId').execute()) await upgradeStore({ db, storeId }, format);
+  if (format === 1) await packSavedReplies(db);
+  await upgradeChargedCarts(db, format);
+  await upgradeMailJobs(db, format);
 }

@@ -11,4 +11,4 @@ const killer: KyselyPlugin = {
   transformResult: async ({ result }) => result,
 };
 
-void openDatabase(JSON.parse(process.argv[2]), db => upgradeOrders(db.withPlugin(killer)));
+void openDatabase(JSON.parse(process.argv[2]), (db, format) => upgradeOrders(db.withPlugin(killer), format));
