@@ -82,6 +82,7 @@ test('the slips of a selection each start a page, and a long one names its order
   await button(page, 'Select all').click();
   await card(unticked).getByRole('checkbox').click();
   await button(page, 'Print packing slips').click();
+  await button(page, 'Print on one side').click();
 
   const pages = await printedPages();
   expect(pages.map(text => [...new Set(text.match(/#\d+/g))])).toEqual([['#1001'], ['#1003'], ['#1003'], ['#1004']]);
@@ -89,6 +90,12 @@ test('the slips of a selection each start a page, and a long one names its order
   expect(pages[0]).toMatch(/For pickup.*NUT ALLERGY.*Collect \$10\.00/);
   expect(pages[2]).toContain('Collect $300.00');
   expect(pages[3]).toMatch(/Deliver to.*9 Elm Street.*7 Sourdough loaf/);
+  expect((await printedPages({ width: '58mm', height: '297mm' }))[0]).toMatch(/^Corner Pantry 1 Market Street, Portland Order #1001/);
+
+  await button(page, 'Print packing slips').click();
+  await button(page, 'Print on both sides').click();
+  await expect(button(page, 'Print on both sides')).toBeHidden();
+  expect((await printedPages()).map(text => text.match(/#\d+/)?.[0])).toEqual(['#1001', undefined, '#1003', '#1003', '#1004']);
 });
 
 test('the packing slip prints what is left and what is due, with names as text and no private note', async ({ page, shop, open }) => {

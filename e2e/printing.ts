@@ -12,12 +12,12 @@ export async function catchPrinting(page: Page) {
       },
     });
   });
-  return async () => {
+  return async (size: Parameters<Page['pdf']>[0] = { format: 'A4' }) => {
     const frame = page.locator('iframe[data-printed]');
     await expect(frame).toBeAttached();
     const paper = await page.context().newPage();
     await paper.setContent(await frame.getAttribute('srcdoc'));
-    const { text } = await extractText(new Uint8Array(await paper.pdf({ format: 'A4' })));
+    const { text } = await extractText(new Uint8Array(await paper.pdf(size)));
     await paper.close();
     return text.map(words => words.replace(/\s+/g, ' '));
   };

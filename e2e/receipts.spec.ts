@@ -23,11 +23,11 @@ test('a receipt shows a changed order as it stands, with each payment and what i
   const ending = gift.code.slice(-4);
   expect((await printedPages()).map(undated)).toEqual([
     [
-      'Corner Pantry 1 Market Street, Portland Receipt Order #1001 Customer Sample Buyer Qty Items of order #1001 Amount',
+      'Corner Pantry 1 Market Street, Portland Receipt Order #1001 Customer Sample Buyer Qty Item Amount',
       '2 <b>Rye</b> & co $10.00 each $20.00 1 Wild honey $6.00',
       'Subtotal $26.00 Coupon SAVE -$2.60 Price lowered -$1.00 Total $22.40',
       `Payments Gift card ending ${ending} $5.00 Transfer $22.00 Refunded by transfer 1 × <b>Rye</b> & co -$9.00`,
-      `Left on gift card ending ${ending} $0.00 Still to pay: $4.40`,
+      `Left on gift card ending ${ending} $0.00 Still to pay: $4.40 Order #1001`,
     ].join(' '),
   ]);
 });
@@ -48,6 +48,7 @@ test('a long receipt keeps its sums together, and never calls a refused refund d
 
   const pages = (await printedPages()).map(undated);
   expect(pages.length).toBeGreaterThan(1);
+  expect(pages.filter(text => !text.includes('Order #1001'))).toEqual([]);
   expect(pages.flatMap(text => text.match(/1 Sourdough loaf \$10\.00/g) ?? [])).toHaveLength(40);
   expect(pages.at(-1)).toMatch(/Payments Card \$400\.00 Card refund still to come .*-\$400\.00 This order was cancelled\./);
   expect(pages.join()).not.toContain('Refunded');
@@ -83,3 +84,21 @@ for (const isOffline of [false, true]) {
     expect(text.includes('Order #1001')).toBe(!isOffline);
   });
 }
+
+test('a name that mixes scripts is printed in the direction of its first letter', async ({ page, shop, open }) => {
+  await shop.seller.patch(shop.path, { name: 'מאפיית ABC בע"מ' });
+  const order = await shop.place([[await shop.addProduct(), 1]]);
+  await catchPrinting(page);
+  await open(`orders/${order.id}`);
+  await orderPages(page).fromMenu('Receipt');
+  await page.setContent(await page.locator('iframe[data-printed]').getAttribute('srcdoc'));
+  const [first, last] = await page.locator('.shop').evaluate(({ firstChild: name }) =>
+    [0, name.length - 1].map(at => {
+      const letter = new Range();
+      letter.setStart(name, at);
+      letter.setEnd(name, at + 1);
+      return letter.getBoundingClientRect().x;
+    })
+  );
+  expect(first).toBeGreaterThan(last);
+});

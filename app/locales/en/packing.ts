@@ -1,6 +1,9 @@
 export const packing = {
   slip: 'Packing slip',
   print: 'Print',
+  printOneSide: 'Print on one side',
+  printBothSides: 'Print on both sides',
+  sidesHint: 'Choose the same in the print dialog. Either way, no two orders share a sheet.',
   share: 'Share as PDF',
   slips: 'Packing slips',
   printSlips: 'Print packing slips',
@@ -12,7 +15,6 @@ export const packing = {
   delivery: 'Deliver to',
   qty: 'Qty',
   item: 'Item',
-  itemOf: 'Items of order #{{number}}',
   note: 'Customer’s note',
   collect: 'Collect {{amount}}',
   nothingDue: 'Paid. Nothing to collect.',

@@ -36,6 +36,16 @@ onEachPhone('the packing slip', () => {
     expect(shareAsync).toHaveBeenCalledWith('file:///slip.pdf', expect.objectContaining({ mimeType: 'application/pdf' }));
   });
 
+  test.each([
+    ['DE', { width: 595, height: 842 }],
+    ['US', { width: 612, height: 792 }],
+  ])('is laid out for the paper used in %s', async (regionCode, size) => {
+    jest.spyOn(require('expo-localization'), 'getLocales').mockReturnValue([{ languageTag: 'en-US', regionCode }]);
+    await choose('Share as PDF');
+    await sheetCloses();
+    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining(size));
+  });
+
   test('takes a closed print dialog as no failure', async () => {
     printAsync.mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });
     await choose('Print');

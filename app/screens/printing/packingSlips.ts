@@ -4,7 +4,7 @@ import { unitsLeft } from '@storefront/core/rules/orders/orderItems';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { t } from 'i18next';
 import type { StoreFormats } from '../../utils/formats';
-import { letterhead, printedPage } from './printedPage';
+import { letterhead, onEveryPage, printedPage } from './printedPage';
 
 /** A page to go in the parcel. The buyer will read it, so it holds nothing from the timeline. */
 function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreFormats): Markup {
@@ -31,7 +31,7 @@ function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreForm
       <thead>
         <tr>
           <th class="qty">${t('packing.qty')}</th>
-          <th>${t('packing.itemOf', { number: order.number })}</th>
+          <th>${t('packing.item')}</th>
         </tr>
       </thead>
       <tbody>
@@ -48,8 +48,8 @@ function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreForm
     <section class="due">${order.due > 0 ? t('packing.collect', { amount: money(order.due) }) : t('packing.nothingDue')}</section>`;
 }
 
-export function packingSlips(orders: readonly ShopOrder[], store: ShopStore, formats: StoreFormats): string {
+export function packingSlips(orders: readonly ShopOrder[], store: ShopStore, formats: StoreFormats, isTwoSided = false): string {
   const only = orders.length === 1 && orders[0];
-  const slips = orders.map(order => slip(order, store, formats));
-  return printedPage(only ? t('packing.order', { number: only.number }) : t('packing.slips'), slips);
+  const slips = orders.map(order => onEveryPage(t('packing.order', { number: order.number }), slip(order, store, formats)));
+  return printedPage(only ? t('packing.order', { number: only.number }) : t('packing.slips'), slips, isTwoSided);
 }

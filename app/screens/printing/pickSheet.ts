@@ -3,7 +3,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { html } from '@storefront/core/rules/text/markup';
 import { t } from 'i18next';
 import type { StoreFormats } from '../../utils/formats';
-import { letterhead, printedPage } from './printedPage';
+import { isolated, letterhead, printedPage } from './printedPage';
 
 /** A day's pick list, with a box to tick for each product. */
 export function pickSheet({ items }: ReplyOf<'GET /stores/:id/pick-list'>, day: string, store: ShopStore, formats: StoreFormats): string {
@@ -13,9 +13,9 @@ export function pickSheet({ items }: ReplyOf<'GET /stores/:id/pick-list'>, day: 
         <td class="box"></td>
         <td class="qty">${qty}</td>
         <td>
-          <p class="typed">${[name, sku].filter(Boolean).join(' · ')}</p>
+          <p class="typed">${[isolated(name), sku].filter(Boolean).join(' · ')}</p>
           <p class="aside">${orders.map(need => t('packing.orderUnits', { number: need.number, qty: need.qty })).join(', ')}</p>
-          ${orders.map(({ number, note }) => note && html`<p class="typed aside">${t('packing.noteOf', { number, note })}</p>`)}
+          ${orders.map(({ number, note }) => note && html`<p class="typed aside">${t('packing.noteOf', { number, note: isolated(note) })}</p>`)}
         </td>
       </tr>`
   );

@@ -7,10 +7,13 @@ const STYLE: Markup = {
 @page { margin: 16mm; }
 body { margin: 0; color: #000; font: 12pt/1.4 system-ui, sans-serif; overflow-wrap: anywhere; }
 article + article { break-before: page; }
+/* Each part is stretched onto the back of its last sheet. Without calc-size, as in Safari, that holds for parts of up to two pages. */
+.two-sided > article:not(:last-child) { min-height: 150vh; height: calc-size(auto, max(size, round(up, size, 200vh) - 50vh)); }
 header { display: flex; justify-content: space-between; gap: 24pt; padding-bottom: 12pt; border-bottom: 2pt solid; }
-header > :last-child { flex: none; text-align: end; }
+header > :last-child { flex: none; max-width: 50%; text-align: end; }
 h1, .shop { font-size: 18pt; font-weight: 700; }
-h1, h2, p { margin: 0; }
+/* Each paragraph runs in the direction of its own first letter, and still lines up with the page. */
+h1, h2, p, .typed { margin: 0; unicode-bidi: plaintext; text-align: -webkit-match-parent; text-align: match-parent; }
 h2, th, .aside { color: #555; font-size: 10pt; }
 h2, th { font-weight: 600; }
 section, table { margin-top: 16pt; }
@@ -26,6 +29,23 @@ tr, section { break-inside: avoid; }
 .total { font-size: 14pt; font-weight: 700; }
 .typed { white-space: pre-line; }
 .due { padding: 10pt; border: 1.5pt solid; font-size: 14pt; font-weight: 700; }
+.frame, .frame > * > tr, .frame > * > tr > td { margin: 0; padding: 0; border: 0; break-inside: auto; table-layout: fixed; }
+.frame > tfoot p { padding-top: 8pt; }
+/* Till rolls, which are 58 or 80 mm wide. */
+@media (max-width: 90mm) {
+  @page { margin: 4mm 5mm; }
+  body { font-size: 9pt; }
+  header { flex-direction: column; gap: 6pt; padding-bottom: 6pt; }
+  header > :last-child { max-width: none; text-align: start; }
+  h1, .shop, .total, .due { font-size: 11pt; }
+  h2, th, .aside { color: #000; font-size: 8pt; }
+  section, table { margin-top: 8pt; }
+  th, td { padding: 3pt 0; }
+  .qty { width: 1%; padding-inline-end: 5pt; white-space: nowrap; }
+  .box { width: 15pt; }
+  .amount { padding-inline-start: 4pt; }
+  .due { padding: 5pt; }
+}
 </style>`,
 };
 
@@ -42,8 +62,26 @@ export const letterhead = (store: ShopStore, title: string, facts: (string | nul
     </div>
   </header>`;
 
+/** Users' words within a longer line, kept from swapping places with the rest when they run from right to left. */
+export const isolated = (words: string): string => `\u2068${words}\u2069`;
+
+/** Puts a name, such as the order's number, at the foot of each page that the content takes. */
+export const onEveryPage = (name: string, content: Markup): Markup =>
+  html`<table class="frame" role="presentation">
+    <tbody>
+      <tr>
+        <td>${content}</td>
+      </tr>
+    </tbody>
+    <tfoot>
+      <tr>
+        <td><p class="aside">${name}</p></td>
+      </tr>
+    </tfoot>
+  </table>`;
+
 /** A document in which each part starts on a new sheet of paper. */
-export const printedPage = (title: string, parts: Markup[]): string =>
+export const printedPage = (title: string, parts: Markup[], isTwoSided = false): string =>
   html`<!doctype html>
     <html lang="${i18next.resolvedLanguage}">
       <head>
@@ -52,7 +90,7 @@ export const printedPage = (title: string, parts: Markup[]): string =>
         <title>${title}</title>
         ${STYLE}
       </head>
-      <body>
+      <body class="${isTwoSided && 'two-sided'}">
         ${parts.map(part => html`<article>${part}</article>`)}
       </body>
     </html>`.html;

@@ -10,7 +10,7 @@ import { t } from 'i18next';
 import type { TillSale } from '../../repositories/queuedSales';
 import type { StoreFormats } from '../../utils/formats';
 import { isReturnByHand, refundedItems, shownUnits, shownValue, tendersUsed } from '../../utils/orderWords';
-import { letterhead, printedPage } from './printedPage';
+import { letterhead, onEveryPage, printedPage } from './printedPage';
 
 interface Row {
   label: string;
@@ -156,7 +156,7 @@ export function receiptPage(receipt: Receipt, store: ShopStore, { money, day, ti
       <thead>
         <tr>
           <th class="qty">${t('packing.qty')}</th>
-          <th>${number ? t('packing.itemOf', { number }) : t('packing.item')}</th>
+          <th>${t('packing.item')}</th>
           <th class="amount">${t('receipts.amount')}</th>
         </tr>
       </thead>
@@ -176,5 +176,5 @@ export function receiptPage(receipt: Receipt, store: ShopStore, { money, day, ti
     )}
     ${block(receipt.footnotes)}
     <section class="due">${standing ?? (due > 0 ? t('receipts.due', { amount: money(due) }) : t('receipts.paid'))}</section>`;
-  return printedPage([t('receipts.title'), orderName].filter(Boolean).join(' · '), [page]);
+  return printedPage([t('receipts.title'), orderName].filter(Boolean).join(' · '), [orderName ? onEveryPage(orderName, page) : page]);
 }

@@ -2,6 +2,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Copy } from '../../components/Copy';
 import { Sheet } from '../../components/Sheet';
 import { useFormats, useShop } from '../../contexts/shop';
 import { printPage, sharePage } from '../../services/device/printing';
@@ -9,7 +10,7 @@ import { log } from '../../utils/log';
 import { showToast } from '../../services/toasts';
 import type { StoreFormats } from '../../utils/formats';
 
-type Output = (html: string) => Promise<void>;
+type Way = 'print' | 'printOneSide' | 'printBothSides' | 'share';
 
 interface Printing {
   start: () => void;
@@ -20,18 +21,21 @@ interface Printing {
 
 export function usePrinting(
   title: string,
-  makePage: (store: ShopStore, formats: StoreFormats) => string | Promise<string>,
-  onDone?: () => void
+  makePage: (store: ShopStore, formats: StoreFormats, isTwoSided: boolean) => string | Promise<string>,
+  onDone?: () => void,
+  /** For a batch. A page cannot tell whether the printer uses both sides, and needs blank backs only if it does. */
+  asksSides = false
 ): Printing {
   const store = useShop();
   const formats = useFormats();
   const [choosing, setChoosing] = useState(false);
-  const [running, setRunning] = useState<Output>();
+  const [running, setRunning] = useState<Way>();
 
-  async function send(output: Output): Promise<void> {
-    setRunning(() => output);
+  async function send(way: Way): Promise<void> {
+    setRunning(way);
     try {
-      await output(await makePage(store, formats));
+      const page = await makePage(store, formats, way === 'printBothSides');
+      await (way === 'share' ? sharePage?.(page) : printPage(page));
       // Not sooner: iOS cannot show its dialog while a sheet is closing.
       setChoosing(false);
       onDone?.();
@@ -41,19 +45,22 @@ export function usePrinting(
     }
     setRunning(undefined);
   }
-  const sending = (output: Output): { busy: boolean; onPress: () => void } => ({
-    busy: running === output,
-    onPress: () => void send(output),
+  const sending = (way: Way): { label: string; busy: boolean; onPress: () => void } => ({
+    label: t(`packing.${way}`),
+    busy: running === way,
+    onPress: () => void send(way),
   });
 
-  if (!sharePage) return { start: () => void send(printPage), busy: running !== undefined, sheet: null };
+  if (!sharePage && !asksSides) return { start: () => void send('print'), busy: running !== undefined, sheet: null };
   return {
     start: () => setChoosing(true),
     busy: false,
     sheet: choosing ? (
       <Sheet title={title} onClose={() => setChoosing(false)}>
-        <Button icon="print" label={t('packing.print')} {...sending(printPage)} />
-        <Button kind="secondary" icon="share" label={t('packing.share')} {...sending(sharePage)} />
+        {asksSides && <Copy color="muted">{t('packing.sidesHint')}</Copy>}
+        <Button icon="print" {...sending(asksSides ? 'printOneSide' : 'print')} />
+        {asksSides && <Button kind="secondary" icon="print" {...sending('printBothSides')} />}
+        {sharePage && <Button kind="secondary" icon="share" {...sending('share')} />}
       </Sheet>
     ) : null,
   };

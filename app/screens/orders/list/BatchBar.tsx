@@ -44,7 +44,12 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
   const offered = rows.slice(0, LIMITS.bulkOrders);
   const hasAll = offered.every(order => selection.ticked?.has(order.id));
   const isCapped = list.hasMore || rows.length > offered.length;
-  const printing = usePrinting(t('packing.slips'), store => packingSlips(chosen, store, formats));
+  const printing = usePrinting(
+    t('packing.slips'),
+    (store, _, isTwoSided) => packingSlips(chosen, store, formats, isTwoSided),
+    undefined,
+    chosen.length > 1
+  );
 
   function reasonFor({ order, refusal }: HeldBack): string {
     const seen = selection.ticked?.get(order.id);
