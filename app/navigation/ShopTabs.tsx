@@ -1,18 +1,41 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarButtonProps, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
 import { useOpenWindows } from '../components/OverlayWindow';
 import { TapCover } from '../components/TapShield';
+import { useQueuedSaleCount } from '../hooks/data/useQueuedSaleCount';
+import { useRead } from '../hooks/data/useRead';
 import { useTapPause } from '../hooks/ui/useTapPause';
-import { usePalette } from '../utils/theme';
+import { pressOnSpace } from '../utils/spaceKey';
+import { FONT, themedStyles, usePalette } from '../utils/theme';
 import { headerLook, ScreenChrome } from './chrome';
 import { componentsOf } from './onDemand';
 import { TAB_SCREENS, type TabRoutes } from './routes';
-import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const SCREENS = componentsOf(TAB_SCREENS);
+
+const BAR_HEIGHT = 58;
+const MOST_COUNTED = 99;
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Catalog: 'inventory-2',
+  Orders: 'receipt-long',
+  Pos: 'point-of-sale',
+  More: 'more-horiz',
+};
+
+/** The library's button does not show that it is pressed, and ignores the space bar. */
+function TabButton({ href, ref, style, ...props }: BottomTabBarButtonProps): ReactElement {
+  const styles = useStyles();
+  const onSpace = pressOnSpace(() => props.onPress?.({} as GestureResponderEvent));
+  return <Pressable {...props} {...onSpace} style={({ pressed }) => [style, pressed && styles.pressed]} />;
+}
 
 /** The second half of a double tap on a sheet's or an editor's last button must not land on the tab that was under it. */
 function ReturnShield(): ReactNode {
@@ -23,13 +46,38 @@ function ReturnShield(): ReactNode {
 
 export function ShopTabs(): ReactElement {
   const colors = usePalette();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const counts: Partial<Record<keyof TabRoutes, number>> = {
+    Orders: useRead('GET /stores/:id/summary').data?.newOrders,
+    Pos: useQueuedSaleCount(MOST_COUNTED + 1),
+  };
+
+  function optionsOf(name: keyof TabRoutes): BottomTabNavigationOptions {
+    const [title, count = 0] = [t(`titles.${name}`), counts[name]];
+    const badge = count > MOST_COUNTED ? `${MOST_COUNTED}+` : count || undefined;
+    return {
+      ...headerLook(colors),
+      title,
+      tabBarBadge: badge,
+      tabBarAccessibilityLabel: badge ? `${title} ${badge}` : title,
+      tabBarButtonTestID: `tab-${name}`,
+      tabBarButton: props => <TabButton {...props} />,
+      tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} color={focused ? 'primary' : 'muted'} />,
+      tabBarInactiveTintColor: colors.muted,
+      tabBarAllowFontScaling: false,
+      tabBarLabelPosition: 'below-icon',
+      tabBarLabelStyle: styles.label,
+      tabBarStyle: { height: BAR_HEIGHT + bottom },
+    };
+  }
+
   return (
     <>
       <Tabs.Navigator
         backBehavior="history"
-        tabBar={props => <TabBar {...props} />}
         screenLayout={({ children }) => <ScreenChrome>{children}</ScreenChrome>}
-        screenOptions={({ route }) => ({ ...headerLook(colors), title: t(`titles.${route.name}`) })}
+        screenOptions={({ route }) => optionsOf(route.name)}
       >
         {SCREENS.map(([name, component]) => (
           <Tabs.Screen key={name} name={name} component={component} />
@@ -39,3 +87,5 @@ export function ShopTabs(): ReactElement {
     </>
   );
 }
+
+const useStyles = themedStyles(colors => ({ label: { fontSize: FONT.caption }, pressed: { backgroundColor: colors.pressed } }));
