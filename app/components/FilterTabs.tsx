@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { pressOnSpace } from '../utils/spaceKey';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import type { Choice } from './Chip';
@@ -11,6 +11,9 @@ interface Props<T> {
   value: T | null;
   onChange: (value: T) => void;
 }
+
+/** React Native gives `tab` no trait on iOS, so VoiceOver would not say that it can be tapped. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Underlined tabs across the top of a list. They scroll sideways when they do not fit. */
 export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>): ReactElement {
@@ -24,7 +27,7 @@ export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>
             return (
               <Pressable
                 key={tab.value}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={selected}
                 aria-label={[tab.label, tab.count].join(' ').trim()}
                 onPress={() => onChange(tab.value)}
