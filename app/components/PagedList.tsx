@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useOnline } from '../hooks/data/useOnline';
 import type { PagedRead } from '../hooks/data/usePagedList';
@@ -9,7 +9,6 @@ import { COLUMN, SPACE } from '../utils/theme';
 import { ReadPending } from './AwaitRead';
 import { Banner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { TapCover } from './TapShield';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemType' | 'keyExtractor' | 'testID'> {
   list: PagedRead<Item>;
@@ -27,16 +26,6 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemT
 const DRAW_DISTANCE = 250;
 /** A screenful at once. By default rows come two at a time, with a layout after each pair. */
 const FIRST_ROWS = 16;
-
-function Scroller({ children, isShielded, ...props }: ScrollViewProps & { isShielded?: boolean }): ReactElement {
-  return (
-    // With no throttle set, the web tells only of a scroll's start and end.
-    <ScrollView scrollEventThrottle={1} {...props}>
-      {children}
-      {isShielded && <TapCover />}
-    </ScrollView>
-  );
-}
 
 export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, isShielded, ...rest }: Props<Item>): ReactElement {
   const online = useOnline();
@@ -71,14 +60,13 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
         }}
         onEndReachedThreshold={1.5}
         drawDistance={DRAW_DISTANCE}
-        renderScrollComponent={Scroller}
-        overrideProps={{ initialDrawBatchSize: FIRST_ROWS, isShielded }}
+        overrideProps={{ initialDrawBatchSize: FIRST_ROWS }}
         refreshing={pulled}
         onRefresh={pull}
         // Otherwise a row that arrives at the top would land out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
+        contentContainerStyle={[padding, isShielded && styles.shielded]}
         {...rest}
       />
     </View>
@@ -90,5 +78,6 @@ const PAINTED_APART: object | undefined = Platform.select({ web: { contain: 'con
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shielded: { pointerEvents: 'none' },
   row: { ...COLUMN, ...PAINTED_APART, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });
