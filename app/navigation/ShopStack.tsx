@@ -4,7 +4,6 @@ import { useEffect, type ReactElement } from 'react';
 import { AboveWindows } from '../components/OverlayWindow';
 import { useServices } from '../contexts/services';
 import { TillProvider, useTill } from '../contexts/till';
-import { useListsAhead } from '../hooks/data/usePagedList';
 import { AlertBanner } from './alerts/AlertBanner';
 import { Alerts } from './alerts/Alerts';
 import { useBookingAlert } from './alerts/useBookingAlert';
@@ -22,12 +21,6 @@ import { forgetVersions } from '../services/orders/orderCache';
 const Stack = createNativeStackNavigator<StackRoutes>();
 const SCREENS = componentsOf(STACK_SCREENS);
 const BANNER = <AlertBanner />;
-const PLAIN_LISTS = [
-  'GET /stores/:id/products',
-  'GET /stores/:id/customers',
-  'GET /stores/:id/coupons',
-  'GET /stores/:id/gift-cards',
-] as const;
 
 /** Work that goes on whichever screen is open. It has a component of its own so that it never re-renders the screens. */
 function BackgroundWork(): null {
@@ -39,7 +32,6 @@ function BackgroundWork(): null {
   useBookingAlert();
   useCancelAlert();
   useEffect(() => void preloadScreens().then(keepOfflineCopy), []);
-  useListsAhead(PLAIN_LISTS, preloadScreens);
   return null;
 }
 

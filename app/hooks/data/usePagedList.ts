@@ -1,9 +1,9 @@
 import type { Page } from '@storefront/core/contract/common';
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
-import { hashKey, useInfiniteQuery, useIsRestoring, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useServices } from '../../contexts/services';
-import { callLoosely, type Api, type LooseRequest, type OptionalIfEmpty, type Target } from '../../services/api/api';
+import { callLoosely, type LooseRequest, type OptionalIfEmpty, type Target } from '../../services/api/api';
 import { readKey, type ReadRoute } from '../../services/api/reads';
 import type { Read } from './useRead';
 
@@ -24,34 +24,6 @@ interface ListOptions {
   patchedLive?: boolean;
 }
 
-interface PageReading<Item> {
-  queryKey: QueryKey;
-  queryFn: (turn: { pageParam: string; signal: AbortSignal }) => Promise<Page<Item>>;
-  initialPageParam: string;
-  getNextPageParam: (page: Page<Item>) => string | null;
-}
-
-const pageReading = <R extends ListRoute>(api: Api, route: R, { params, query }: LooseRequest = {}): PageReading<ItemOf<R>> => ({
-  queryKey: [...readKey(route, { params, query }), 'pages'],
-  queryFn: async ({ pageParam, signal }) =>
-    (await callLoosely(api, route, { params, query: { ...query, cursor: pageParam }, signal })) as Page<ItemOf<R>>,
-  initialPageParam: '',
-  getNextPageParam: page => page.nextCursor,
-});
-
-/** Reads the first page of each list once `ready` resolves, so that its screen opens with rows. Both must keep their identity. */
-export function useListsAhead(routes: readonly ListRoute[], ready: () => Promise<unknown>): void {
-  const { api, cache } = useServices();
-  const isRestoring = useIsRestoring();
-  useEffect(() => {
-    let isWanted = !isRestoring;
-    void ready().then(() => {
-      if (isWanted) for (const route of routes) void cache.prefetchInfiniteQuery(pageReading(api, route));
-    });
-    return () => void (isWanted = false);
-  }, [api, cache, isRestoring, routes, ready]);
-}
-
 const unsearched = ([route, params, query]: readonly unknown[]): string => hashKey([route, params, { ...(query as object), q: undefined }]);
 
 export function usePagedList<R extends ListRoute>(
@@ -61,11 +33,15 @@ export function usePagedList<R extends ListRoute>(
   const { api, cache } = useServices();
   const { enabled, patchedLive, params, query: asked } = (request ?? {}) as LooseRequest & ListOptions;
   const search = String(asked?.q ?? '').trim();
-  const reading = pageReading(api, route, { params, query: { ...asked, q: search || undefined } });
-  const { queryKey } = reading;
+  const query = { ...asked, q: search || undefined };
+  const queryKey = [...readKey(route, { params, query }), 'pages'];
 
   const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    ...reading,
+    queryKey,
+    queryFn: async ({ pageParam, signal }) =>
+      (await callLoosely(api, route, { params, query: { ...query, cursor: pageParam }, signal })) as Page<ItemOf<R>>,
+    initialPageParam: '',
+    getNextPageParam: page => page.nextCursor,
     enabled,
     // The old rows stay on screen while a search loads, but not while another tab or filter loads.
     placeholderData: (previous, from) => (from && unsearched(from.queryKey) === unsearched(queryKey) ? previous : undefined),
