@@ -28,8 +28,6 @@ type StepProps = Props & { disabled: boolean };
 
 /** Longer than a double tap: a seller who is unsure that the first tap took presses again within a second. */
 const SECOND_TAP_MS = 1000;
-/** Before a quicker reply, a spinner would only flash and hold it up. */
-const BUSY_AFTER_MS = 150;
 
 const ICONS: Record<Step, IconName> = {
   accept: 'check',
@@ -63,7 +61,7 @@ function StepButton({
 
 function AcceptButton(props: StepProps): ReactElement {
   const { order, ask } = props;
-  const accept = useAccept({ ask, busyAfterMs: BUSY_AFTER_MS });
+  const accept = useAccept({ ask });
   return (
     <>
       <StepButton {...props} step="accept" progress={accept} onPress={() => accept.run(order)} />
@@ -72,14 +70,14 @@ function AcceptButton(props: StepProps): ReactElement {
         icon="schedule"
         label={t('orders.onOrder', { action: t('orders.actions.readyBy'), number: order.number })}
         disabled={accept.busy}
-        onPress={() => accept.isUnderWay() || ask('readyBy', order)}
+        onPress={() => ask('readyBy', order)}
       />
     </>
   );
 }
 
 function OneTapButton(props: StepProps & { step: 'ready' | 'fulfil' }): ReactElement {
-  const action = useOrderAction(`POST /orders/:id/${props.step}`, { busyAfterMs: BUSY_AFTER_MS, onDone: useStepDone(props.step) });
+  const action = useOrderAction(`POST /orders/:id/${props.step}`, { onDone: useStepDone(props.step) });
   return <StepButton {...props} progress={action} onPress={() => action.run(props.order)} />;
 }
 
