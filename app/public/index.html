@@ -29,7 +29,6 @@
         visibility: hidden;
       }
     </style>
-    <script src="/app/warm-up.js" async></script>
   </head>
   <body>
     <noscript>Seller Storefront needs JavaScript.</noscript>
