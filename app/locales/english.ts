@@ -21,7 +21,9 @@ import { runs } from './en/runs';
 import { services } from './en/services';
 import { settings } from './en/settings';
 import { setup } from './en/setup';
+import { sums } from './en/sums';
 import { takings } from './en/takings';
+import { tax } from './en/tax';
 import { titles } from './en/titles';
 
 export const english = {
@@ -48,6 +50,8 @@ export const english = {
   services,
   settings,
   setup,
+  sums,
   takings,
+  tax,
   titles,
 };

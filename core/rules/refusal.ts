@@ -26,6 +26,7 @@ type ConflictCode =
   | 'price_changed'
   | 'quote_expired'
   | 'quote_too_large'
+  | 'rate_in_use'
   | 'short_stock'
   | 'slot_full'
   | 'stock_changed'

@@ -1,0 +1,3 @@
+export const tax = {
+  title: 'Tax',
+} as const;
