@@ -8,12 +8,13 @@ import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
+import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
 import { useServiceEditor } from './useServiceEditor';
-import { WeeklyHoursCard } from './WeeklyHoursCard';
 
 export function ServiceForm({ service }: { service?: ShopService }): ReactElement {
   const { currency } = useShop();
@@ -58,7 +59,11 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
           />
         </Stack>
       </Card>
-      <WeeklyHoursCard form={form} />
+      <WeeklyHoursCard
+        form={form}
+        title={t('services.hours.title')}
+        whenEmpty={<Notice tone="warning" message={t('services.hours.none')} />}
+      />
       {service && (
         <DeleteButton
           label={t('services.delete')}

@@ -3,24 +3,30 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { FieldFrame } from '../../components/form/FieldFrame';
-import { NumericField } from '../../components/form/NumericField';
-import { IconButton } from '../../components/IconButton';
-import { Stack } from '../../components/Stack';
+import { Chip } from '../Chip';
+import { FieldFrame } from './FieldFrame';
+import { NumericField } from './NumericField';
+import { IconButton } from '../IconButton';
+import { Stack } from '../Stack';
 import { useFormats } from '../../contexts/shop';
 import { useLargeText } from '../../hooks/ui/useLargeText';
-import type { ServiceValues } from './useServiceEditor';
 import { addDays } from '../../utils/days';
 import { SPACE } from '../../utils/theme';
+import type { Hours } from '../../utils/weeklyHours';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 const DAY = 24 * 60;
 const BARE_HOUR = /^[1-9]([:.,h]\d\d)?$/;
 const A_SUNDAY = '2023-01-01';
 
+export interface HoursValues {
+  hours: Hours[];
+  /** A service's length, which each stretch of hours must hold. */
+  durationMin?: number | null;
+}
+
 interface Props {
-  form: UseFormReturn<ServiceValues>;
+  form: UseFormReturn<HoursValues>;
   index: number;
   onRemove: () => void;
 }

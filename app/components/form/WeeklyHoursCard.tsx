@@ -2,19 +2,27 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import { Fragment, type ReactElement } from 'react';
 import { useFieldArray, useFormState, type UseFormReturn } from 'react-hook-form';
-import { Button } from '../../components/Button';
-import { Card, Divider } from '../../components/Card';
-import { Copy } from '../../components/Copy';
-import { Notice } from '../../components/Notice';
+import { Button } from '../Button';
+import { Card, Divider } from '../Card';
+import { Copy } from '../Copy';
+import { Notice } from '../Notice';
 import { useShop } from '../../contexts/shop';
 import { zoneLabel } from '../../utils/timeZones';
-import type { ServiceValues } from './useServiceEditor';
-import { HoursFields } from './HoursFields';
+import { HoursFields, type HoursValues } from './HoursFields';
 
 /** Each group of hours can hold a slot for every weekday. */
 const MOST_GROUPS = Math.floor(LIMITS.slots / 7);
 
-export function WeeklyHoursCard({ form }: { form: UseFormReturn<ServiceValues> }): ReactElement {
+interface Props<T extends HoursValues> {
+  form: UseFormReturn<T>;
+  title: string;
+  /** Says what having no hours means. */
+  whenEmpty: ReactElement;
+}
+
+export function WeeklyHoursCard<T extends HoursValues>({ form: wholeForm, title, whenEmpty }: Props<T>): ReactElement {
+  // react-hook-form cannot type a part of a form.
+  const form = wholeForm as unknown as UseFormReturn<HoursValues>;
   const { timeZone } = useShop();
   // `rules` registers the list itself, so that it follows the server even while it is empty.
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'hours', rules: {} });
@@ -22,12 +30,12 @@ export function WeeklyHoursCard({ form }: { form: UseFormReturn<ServiceValues> }
   const add = (): void => append({ weekdays: [], start: null, end: null }, { shouldFocus: false });
 
   return (
-    <Card title={t('services.hours.title')}>
+    <Card title={title}>
       <Copy variant="small" color="muted">
         {t('services.hours.zone', { zone: zoneLabel(timeZone) })}
       </Copy>
       {!!problem && <Notice tone="danger" message={problem} />}
-      {fields.length === 0 && <Notice tone="warning" message={t('services.hours.none')} />}
+      {fields.length === 0 && whenEmpty}
       {fields.map((field, index) => (
         <Fragment key={field.id}>
           <HoursFields form={form} index={index} onRemove={() => remove(index)} />
