@@ -14,7 +14,6 @@ export type RoutePart = `/${string}`;
 /** Raise it when a reply's shape changes, so that a new release drops what an older one saved. */
 const SAVED_SHAPE = '3';
 const SAVE_DELAY_MS = 500;
-const DRAWING_MS = 100;
 
 /** Every cache key is `[route, params, query]`, and a paged list adds 'pages'. `[route]` alone matches all reads of a route. */
 export const readKey = (route: ReadRoute, { params = {}, query = {} }: Pick<LooseRequest, 'params' | 'query'> = {}): QueryKey => [
@@ -53,15 +52,6 @@ export async function restoreReads(queryClient: QueryClient): Promise<void> {
   // The library's own subscription saves everything at once, in the middle of the tap that began a write or a read.
   const saveSoon = debounce(save, SAVE_DELAY_MS, { maxWait: 2 * SAVE_DELAY_MS });
   queryClient.getQueryCache().subscribe(({ type }) => (type === 'updated' || type === 'removed') && saveSoon());
-}
-
-/** Returns a test for whether a write is under way, or its reply may still be being drawn. */
-export function watchWrites(cache: QueryClient): () => boolean {
-  let changedAt = 0;
-  cache.getMutationCache().subscribe(({ type }) => {
-    if (type === 'updated') changedAt = Date.now();
-  });
-  return () => cache.isMutating() > 0 || Date.now() - changedAt < DRAWING_MS;
 }
 
 export const isFetching = (cache: QueryClient, queryKey: QueryKey): boolean => cache.getQueryState(queryKey)?.fetchStatus === 'fetching';
