@@ -14,6 +14,9 @@ const fields = z.object({
   description: text(LIMITS.note).optional(),
   photos: z.array(requiredText(500)).max(LIMITS.photos).optional().describe('Addresses that `POST /uploads` gave this store'),
   wholesalePrice: amount.nullish(),
+  category: optionalText(LIMITS.name),
+  family: optionalText(LIMITS.name),
+  variant: optionalText(LIMITS.name),
   sku: optionalText(LIMITS.code),
   barcode: optionalText(LIMITS.code),
   lowStockAt: count.optional(),
@@ -44,6 +47,9 @@ export const productRecord = z
     photos: z.array(z.string()),
     price: amount,
     wholesalePrice: amount.nullable(),
+    category: z.string().nullable(),
+    family: z.string().nullable().describe('What its variants share, such as "Linen shirt"'),
+    variant: z.string().nullable().describe('What tells it from the rest of its family, such as "Red / M"'),
     sku: z.string().nullable(),
     barcode: z.string().nullable(),
     stock: z.int().describe('What can still be sold'),
@@ -70,12 +76,25 @@ const stockMove = z.object({
   orderNumber: z.int().nullable(),
 });
 
+const inCategory = listQuery.extend({ category: text(LIMITS.name).optional() });
+
 export const productEndpoints = {
   'GET /stores/:id/products': {
-    summary: 'List products by name',
+    summary: "List products by name. A family's variants stand together under its name, oldest first",
     access: 'owner',
-    query: listQuery.extend({ barcode: text(LIMITS.code).optional(), sku: text(LIMITS.code).optional(), active: flag, lowStock: flag }),
+    query: inCategory.extend({
+      barcode: text(LIMITS.code).optional(),
+      sku: text(LIMITS.code).optional(),
+      family: text(LIMITS.name).optional(),
+      active: flag,
+      lowStock: flag,
+    }),
     response: pageOf(productRecord),
+  },
+  'GET /stores/:id/products/categories': {
+    summary: 'The categories that products have. Those that differ only in case are one',
+    access: 'owner',
+    response: z.object({ items: z.array(z.string()) }),
   },
   'GET /stores/:id/orders/:orderId/products': {
     summary: "An order's products as the catalog has them now. Deleted ones are left out",
@@ -101,12 +120,13 @@ export const productEndpoints = {
   'GET /buyer/stores/:id/products': {
     summary: "What a store sells, at this buyer's prices",
     access: 'account',
-    query: listQuery,
+    query: inCategory,
     response: pageOf(
       productRecord
         .pick({ id: true, storeId: true, name: true, description: true, photos: true, price: true, shippable: true, madeToOrder: true })
         .extend({
           noticeMinutes: productRecord.shape.noticeMinutes,
+          ...productRecord.pick({ category: true, family: true, variant: true }).shape,
           inStock: z.boolean(),
         })
     ),

@@ -14,6 +14,8 @@ export const LIMITS = {
   orderNotes: 100,
   photos: 5,
   photoBytes: 20 * 2 ** 20,
+  importBytes: 20 * 2 ** 20,
+  importRows: 50_000,
   jsonBytes: 2 ** 20,
   pageSize: 200,
   minDuration: 5,

@@ -76,7 +76,17 @@ export interface Tables {
 
   /** `photos` is a JSON list of paths. The routes put the server's address before them. */
   products: Omit<ShopProduct, 'photos' | 'shippable' | 'active' | 'madeToOrder'> &
-    Listed & { photos: string; shippable: number; active: number; madeToOrder: number; deleted: number; barcodeKey: string | null };
+    Listed & {
+      photos: string;
+      shippable: number;
+      active: number;
+      madeToOrder: number;
+      deleted: number;
+      barcodeKey: string | null;
+      categoryKey: string | null;
+      /** When the shelf was last counted. */
+      countedAt: string | null;
+    };
   /** The stock ledger. */
   stockMoves: Omit<StockMove, 'id' | 'orderNumber'> & { storeId: string; productId: string; seq: number };
 

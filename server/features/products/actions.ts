@@ -1,5 +1,6 @@
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
+import { groupKey } from '@storefront/core/rules/catalog/families';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
@@ -10,8 +11,9 @@ import { loadProduct } from './queries';
 import { moveStock } from './stockLedger';
 import type { Tables } from '../../db/tables';
 
-export const listedProduct = ({ id, name, sku, barcode }: Pick<ShopProduct, 'id' | 'name' | 'sku' | 'barcode'>): Listed =>
-  listedAs(id, name, [sku, barcode], [name]);
+/** A family's variants sort together, in the order in which they were made: S, M, L. */
+export const listedProduct = (product: Pick<ShopProduct, 'id' | 'name' | 'sku' | 'barcode' | 'family'>): Listed =>
+  listedAs(product.id, product.family ?? product.name, [product.sku, product.barcode, product.family], [product.name]);
 
 const DEFAULTS = {
   stock: 0,
@@ -21,6 +23,9 @@ const DEFAULTS = {
   madeToOrder: false,
   description: '',
   wholesalePrice: null,
+  category: null,
+  family: null,
+  variant: null,
   sku: null,
   barcode: null,
   lowStockAt: 0,
@@ -37,7 +42,7 @@ function columnsOf({
   held,
   promised,
   ...product
-}: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'held' | 'promised' | 'deleted'> {
+}: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'held' | 'promised' | 'deleted' | 'countedAt'> {
   return {
     ...product,
     ...listedProduct({ id, ...product }),
@@ -45,6 +50,7 @@ function columnsOf({
     shippable: Number(product.shippable),
     active: Number(product.active),
     madeToOrder: Number(product.madeToOrder),
+    categoryKey: product.category && groupKey(product.category),
     barcodeKey: product.barcode && barcodeKey(product.barcode),
   };
 }

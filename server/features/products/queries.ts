@@ -2,18 +2,19 @@ import { sql } from 'kysely';
 import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
+import { groupKey } from '@storefront/core/rules/catalog/families';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { INSIDE } from '@storefront/core/rules/text/search';
 import { found } from '@storefront/core/rules/refusal';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
-import { matching, pageThrough } from '../../db/lists';
+import { listedAs, matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
 const IS_LOW = sql<boolean>`(active = 1 and "madeToOrder" = 0 and stock <= "lowStockAt")`;
 
-function toProduct({ sortKey, searchText, barcodeKey, deleted, ...row }: Tables['products']): ShopProduct {
+function toProduct({ sortKey, searchText, barcodeKey, categoryKey, countedAt, deleted, ...row }: Tables['products']): ShopProduct {
   return {
     ...row,
     photos: JSON.parse(row.photos),
@@ -59,9 +60,27 @@ export function listProducts({ db, storeId }: StoreScope, query: QueryOf<'GET /s
   // Both databases lower only A to Z in this column.
   if (sku !== undefined) rows = rows.where(sql<boolean>`lower(sku) = ${sku.replace(/[A-Z]/g, letter => letter.toLowerCase())}`);
   if (query.barcode !== undefined) rows = rows.where('barcodeKey', '=', barcodeKey(query.barcode));
+  if (query.category) rows = rows.where('categoryKey', '=', groupKey(query.category));
+  if (query.family) {
+    const { sortKey: start } = listedAs('', query.family, []);
+    rows = rows.where('family', 'is not', null).where(eb => eb.between('sortKey', start, `${start}~`));
+  }
   if (query.active !== undefined) rows = rows.where('active', '=', Number(query.active));
   if (query.lowStock) rows = rows.where(IS_LOW);
   return pageThrough(rows, ['sortKey', 'asc'], query, toProduct);
+}
+
+export async function listCategories({ db, storeId }: StoreScope): Promise<string[]> {
+  const rows = await db
+    .selectFrom('products')
+    .select(eb => eb.fn.min<string>('category').as('name'))
+    .where('storeId', '=', storeId)
+    .where('categoryKey', 'is not', null)
+    .where('deleted', '=', 0)
+    .groupBy('categoryKey')
+    .orderBy('categoryKey')
+    .execute();
+  return rows.map(row => row.name);
 }
 
 export function countProducts({ db, storeId }: StoreScope): Promise<{ all: number; low: number }> {

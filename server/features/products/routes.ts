@@ -5,7 +5,7 @@ import type { Api } from '../../http/api';
 import { findBuyerCustomer } from '../customers/queries';
 import { loadPublishedStore } from '../stores/queries';
 import { addProduct, adjustStock, editProduct, hideProduct } from './actions';
-import { listProducts, loadProduct } from './queries';
+import { listCategories, listProducts, loadProduct } from './queries';
 
 export function productRoutes({ handle, backend }: Api): void {
   const shown = (product: ShopProduct): ShopProduct => ({ ...product, photos: product.photos.map(path => backend.publicUrl + path) });
@@ -14,6 +14,7 @@ export function productRoutes({ handle, backend }: Api): void {
     const page = await listProducts(call, call.query);
     return { ...page, items: page.items.map(shown) };
   });
+  handle('GET /stores/:id/products/categories', async call => ({ items: await listCategories(call) }));
   handle('POST /stores/:id/products', call => call.write(tx => addProduct(tx, call.body).then(shown)));
   handle('GET /stores/:id/products/:productId', call => loadProduct(call, call.params.productId).then(shown));
   handle('PATCH /stores/:id/products/:productId', call => call.write(tx => editProduct(tx, call.params.productId, call.body).then(shown)));
@@ -29,8 +30,21 @@ export function productRoutes({ handle, backend }: Api): void {
     const page = await listProducts(scope, { ...query, active: true });
     const items = page.items.map(product => {
       const { id, storeId, name, description, photos, shippable, madeToOrder, noticeMinutes } = shown(product);
+      const grouping = { category: product.category, family: product.family, variant: product.variant };
       const price = unitPriceFor(product, audience, customer);
-      return { id, storeId, name, description, photos, shippable, madeToOrder, noticeMinutes, price, inStock: supplyOf(product) > 0 };
+      return {
+        id,
+        storeId,
+        name,
+        description,
+        photos,
+        shippable,
+        madeToOrder,
+        noticeMinutes,
+        ...grouping,
+        price,
+        inStock: supplyOf(product) > 0,
+      };
     });
     return { ...page, items };
   });
