@@ -21,6 +21,9 @@ const BLANK: ProductDraft = {
   photos: [],
   price: null,
   wholesalePrice: null,
+  category: '',
+  family: '',
+  variant: '',
   sku: '',
   barcode: '',
   stock: null,
@@ -34,7 +37,14 @@ const BLANK: ProductDraft = {
 const refresh: RoutePart[] = ['/products', '/summary'];
 
 function draftOf({ id, storeId, updatedAt, held, ...product }: ShopProduct): ProductDraft {
-  return { ...product, sku: product.sku ?? '', barcode: product.barcode ?? '' };
+  return {
+    ...product,
+    category: product.category ?? '',
+    family: product.family ?? '',
+    variant: product.variant ?? '',
+    sku: product.sku ?? '',
+    barcode: product.barcode ?? '',
+  };
 }
 
 /** The server takes no null for these. Once the form is valid, only `lowStockAt` and a hidden field can be blank or unreadable. */
