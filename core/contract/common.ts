@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import type { RefusalCode } from '../rules/refusal';
 import { cleanEmail, isEmail } from '../rules/text/email';
+import type { RefusalCode } from './refusalCodes';
 
 /** One route of the API. Its key in an endpoint table is the method and the path, such as `POST /orders/:id/accept`. */
 export interface Endpoint {

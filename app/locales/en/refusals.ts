@@ -1,5 +1,5 @@
 import { COUPON_PROBLEMS } from '@storefront/core/rules/money/pricing';
-import type { RefusalCode } from '@storefront/core/rules/refusal';
+import type { RefusalCode } from '@storefront/core/contract/refusalCodes';
 
 /** Reasons by the server's refusal code. A code that is not here shows the server's own message. */
 export const refusals = {

@@ -1,8 +1,9 @@
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import type { Route } from '@storefront/core/contract/endpoints';
+import type { RefusalCode } from '@storefront/core/contract/refusalCodes';
 import { isLinkSecret } from '@storefront/core/rules/text/codes';
-import { Refusal, type RefusalCode } from '@storefront/core/rules/refusal';
+import { Refusal } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import { routeOf } from '../requestLog';
 import { HOUR, MINUTE } from '../../time';
