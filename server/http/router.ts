@@ -9,7 +9,7 @@ import { withinRates } from './limits/routeRates';
 import { writeStore, writeStoreInParts, type StoreTx } from '../store/storeWriter';
 import type { Api, OwnerCall, Records, RouteOptions } from './api';
 import { validationRefusal } from './errors';
-import { earlierAnswer, keyOf, saveAnswer, saveProgress, takeProgress } from './idempotency';
+import { earlierAnswer, keyOf, saveAnswer, saveProgress, takeProgress, type KeyedRequest } from './idempotency';
 import { sendJson } from './sendJson';
 
 interface Outcome {
@@ -17,10 +17,21 @@ interface Outcome {
   body: unknown;
 }
 
+/** A route with its handler. */
 interface Served extends RouteOptions<Route> {
-  route: Route;
-  handler: (call: OwnerCall<Route>) => Promise<unknown>;
+  backend: Backend;
   records: Records;
+  handler: (call: OwnerCall<Route>) => Promise<unknown>;
+  status: number;
+}
+
+/** One request to a route, while it is being answered. */
+interface Exchange extends Served {
+  request: FastifyRequest;
+  /** Null if it has no Idempotency-Key. */
+  keyed: KeyedRequest | null;
+  /** What its write returned. */
+  written?: { reply: unknown };
 }
 
 function schemaOf(url: string, { summary, access, query, body, status, response, responseWith200 }: Endpoint): FastifySchema {
@@ -44,72 +55,88 @@ function dropNulls(value: unknown, kept: readonly string[] = [], levels = 3): vo
   }
 }
 
-async function answer(backend: Backend, request: FastifyRequest, { route, handler, findEarlier, records }: Served): Promise<Outcome> {
-  const endpoint: Endpoint = ENDPOINTS[route];
-  const { database } = backend;
-  const account = request.caller;
-  // An invalid body may be nested too deeply to take a fingerprint of.
-  const keyed = account && !request.validationError ? keyOf(request, account.id) : null;
-  let status: number = endpoint.status ?? 200;
-  let committed: { reply: unknown } | undefined;
+/** Work in parts saves under the Idempotency-Key how far it has come, so that a retry goes on from there. */
+function writeInParts(
+  exchange: Exchange,
+  storeId: string,
+  work: (tx: StoreTx, earlier: unknown) => AsyncGenerator<unknown, unknown>
+): Promise<unknown> {
+  const { backend, keyed } = exchange;
+  return writeStoreInParts(
+    backend,
+    storeId,
+    async function* (tx) {
+      return yield* work(tx, keyed ? await takeProgress(tx.db, keyed) : undefined);
+    },
+    // Each part writes the key. If a copy of this request has ended meanwhile, that fails and undoes the part.
+    async (db, step) => {
+      if (keyed) await takeProgress(db, keyed);
+      if (step.done) await keepReply(exchange, db, step.value);
+      else if (keyed) await saveProgress(db, keyed, step.value, backend.now());
+    }
+  );
+}
 
-  async function saved<T>(db: Db, reply: T): Promise<T> {
-    committed = { reply };
-    if (keyed) await saveAnswer(db, keyed, { status, body: records.packReply(reply) }, backend.now());
-    return reply;
-  }
-  const writeInParts = <T>(work: (tx: StoreTx, earlier: unknown) => AsyncGenerator<unknown, T>): Promise<T> =>
-    writeStoreInParts(
-      backend,
-      call.storeId,
-      async function* (tx) {
-        return yield* work(tx, keyed ? await takeProgress(tx.db, keyed) : undefined);
-      },
-      // Each part writes the key, so a twin that has ended meanwhile undoes this one's first part.
-      async (db, step) => {
-        if (keyed) await takeProgress(db, keyed);
-        if (step.done) await saved(db, step.value);
-        else if (keyed) await saveProgress(db, keyed, step.value, backend.now());
-      }
-    );
-  const writeTo = <T>(storeId: string, work: (tx: StoreTx) => Promise<T>): Promise<T> =>
-    writeStore(backend, storeId, async tx => saved(tx.db, await work(tx)));
+/** Takes a write's result as the reply, and saves it under the Idempotency-Key in that same transaction. */
+async function keepReply<T>(exchange: Exchange, db: Db, reply: T): Promise<T> {
+  const { backend, records, keyed, status } = exchange;
+  exchange.written = { reply };
+  if (keyed) await saveAnswer(db, keyed, { status, body: records.packReply(reply) }, backend.now());
+  return reply;
+}
+
+/** What a route's handler is given. */
+function callOf(exchange: Exchange): OwnerCall<Route> {
+  const { backend, request } = exchange;
   const call = {
-    db: database.db,
+    db: backend.database.db,
     request,
     params: request.params,
     query: request.query,
     body: request.body,
-    account,
-    storeId: account?.storeId,
-    writeTo,
-    writeInParts,
-    write: work => writeTo(call.storeId, work),
-    writeAccount: work => database.write(async db => saved(db, await work(db))),
-    answerWith: other => void (status = other),
+    account: request.caller,
+    storeId: request.caller?.storeId,
+    write: work => call.writeTo(call.storeId, work),
+    writeTo: (storeId, work) => writeStore(backend, storeId, async tx => keepReply(exchange, tx.db, await work(tx))),
+    writeInParts: (work: Parameters<typeof writeInParts>[2]) => writeInParts(exchange, call.storeId, work),
+    writeAccount: work => backend.database.write(async db => keepReply(exchange, db, await work(db))),
+    answerWith: status => void (exchange.status = status),
   } as OwnerCall<Route>;
+  return call;
+}
 
-  async function repeated(): Promise<Outcome | undefined> {
-    // The key is read last, so that a twin that commits between the two reads still gives its own answer.
-    const made = await findEarlier?.(call);
-    const byKey = keyed && (await earlierAnswer(database.db, keyed));
-    if (byKey) return { status: byKey.status, body: await records.unpackReply(database.db, byKey.body) };
-    return made === undefined ? undefined : { status: 200, body: made };
-  }
+/** The answer that an earlier try of this request got, if there was one. */
+async function earlierOutcome({ keyed, records, findEarlier }: Exchange, call: OwnerCall<Route>): Promise<Outcome | undefined> {
+  // The key is read last, so that a try that commits between the two reads is still answered with its own status.
+  const made = await findEarlier?.(call);
+  const byKey = keyed && (await earlierAnswer(call.db, keyed));
+  if (byKey) return { status: byKey.status, body: await records.unpackReply(call.db, byKey.body) };
+  return made === undefined ? undefined : { status: 200, body: made };
+}
 
-  if (Object.values<string>(call.params).some(value => value.includes('\0'))) throw missing('record');
-  const earlier = await repeated();
-  if (earlier) return earlier;
-  if (request.validationError) throw validationRefusal(request.validationError);
+async function runHandler(exchange: Exchange, call: OwnerCall<Route>): Promise<Outcome> {
   try {
-    const result = await withinRates(backend, request, () => handler(call));
-    return { status, body: committed ? committed.reply : result };
+    const result = await withinRates(exchange.backend, exchange.request, () => exchange.handler(call));
+    return { status: exchange.status, body: exchange.written ? exchange.written.reply : result };
   } catch (error) {
     // The same request, sent twice at once, fails here on a unique key. It gets the winner's answer.
-    const twin = await repeated();
-    if (twin) return twin;
+    const winner = await earlierOutcome(exchange, call);
+    if (winner) return winner;
     throw error;
   }
+}
+
+async function answer(served: Served, request: FastifyRequest): Promise<Outcome> {
+  const { caller, validationError } = request;
+  // No id holds a NUL, and PostgreSQL fails on one.
+  if (Object.values(request.params as Record<string, string>).some(value => value.includes('\0'))) throw missing('record');
+  // An invalid body may be nested too deeply to take a fingerprint of.
+  const exchange = { ...served, request, keyed: caller && !validationError ? keyOf(request, caller.id) : null };
+  const call = callOf(exchange);
+  const earlier = await earlierOutcome(exchange, call);
+  if (earlier) return earlier;
+  if (validationError) throw validationRefusal(validationError);
+  return runHandler(exchange, call);
 }
 
 export function createApi(app: FastifyInstance, backend: Backend, records: Records): Api {
@@ -118,8 +145,8 @@ export function createApi(app: FastifyInstance, backend: Backend, records: Recor
     records,
     backend,
     handle(route, handler, options) {
-      const served = { route, handler, records, ...options } as Served;
       const endpoint: Endpoint = ENDPOINTS[route];
+      const served = { backend, records, handler, status: endpoint.status ?? 200, ...options } as Served;
       const [method, url] = route.split(' ') as [HTTPMethods, string];
       app.route({
         method,
@@ -133,7 +160,7 @@ export function createApi(app: FastifyInstance, backend: Backend, records: Recor
           done();
         },
         handler: async (request, reply) => {
-          const { status, body } = await answer(backend, request, served);
+          const { status, body } = await answer(served, request);
           reply.code(status).header('cache-control', 'no-store');
           return body === undefined ? reply.send() : sendJson(reply, JSON.stringify(body));
         },
