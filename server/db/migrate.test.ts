@@ -60,6 +60,8 @@ test.each(readdirSync(RELEASES))('the data of release %s opens whole, and work g
     };
     for (const [list, size] of Object.entries(sizes))
       expect([list, (await seller.get(`${path}/${list}`)).items.length]).toEqual([list, size]);
+    const { events } = await seller.get(`${path}/events?after=0`);
+    expect(events).toContainEqual(expect.objectContaining({ type: 'order.placed', number: 1002, customerName: 'Sample Buyer' }));
     const [product] = (await seller.get(`${path}/products`)).items;
     expect((await seller.send('GET', product.photos[0].replace(/^http:\/\/[^/]+/, ''))).status).toBe(200);
     expect(product).toMatchObject({ madeToOrder: false, held: 4 });

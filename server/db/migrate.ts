@@ -22,6 +22,7 @@ import { useLessDisk } from './migrations/0020-less-disk';
 import { keepBooks } from './migrations/0021-books';
 import { addFamiliesAndCategories } from './migrations/0026-catalog';
 import { addTerms } from './migrations/0028-terms';
+import { spellOutEvents } from './migrations/0030-feed';
 
 /** Run in order of name. One that has been released never changes. */
 const MIGRATIONS: Record<string, SchemaChange> = {
@@ -45,6 +46,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0021-books': keepBooks,
   '0026-catalog': addFamiliesAndCategories,
   '0028-terms': addTerms,
+  '0030-feed': spellOutEvents,
 };
 
 /** The migrations that came with formats 2, 3 and so on of the stored records. Those that have run tell the data's format. */

@@ -60,9 +60,5 @@ export interface Api {
   records: Records;
   /** For pages and files, which are not in the contract. Their routes must say `config: { access }`. */
   app: FastifyInstance;
-  handle<R extends Route>(
-    route: R,
-    handler: (call: Call<R>) => Promise<ReplyOf<R>>,
-    options?: RouteOptions<R>
-  ): void;
+  handle<R extends Route>(route: R, handler: (call: Call<R>) => Promise<ReplyOf<R>>, options?: RouteOptions<R>): void;
 }

@@ -75,11 +75,7 @@ async function allMatches(scope: StoreScope, rows: OrderRows, q: string, newest:
   return rows.where(eb => eb.or(runs.map(run => eb('position', 'in', run)))).where(matching(q));
 }
 
-export async function listOrders(
-  scope: StoreScope,
-  query: OrderQuery,
-  now: string
-): Promise<ReplyOf<'GET /stores/:id/orders'>> {
+export async function listOrders(scope: StoreScope, query: OrderQuery, now: string): Promise<ReplyOf<'GET /stores/:id/orders'>> {
   const { db, storeId } = scope;
   const counters = await readCounters(db, storeId);
   const { by, direction } = listOrderOf(query);
