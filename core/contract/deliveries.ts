@@ -65,6 +65,11 @@ const deliveryUpdate = z.object({ status: deliveryStage, collect: collectMethod.
 const deliveryCheck = z.object({
   blockers: z.array(deliveryBlocker),
   distanceMeters: z.int().nullable().describe('Null while either end is not found'),
+  farMatch: deliveryBlocker
+    .pick({ inTown: true })
+    .extend({ name: z.string() })
+    .optional()
+    .describe('The place that the address was matched to, if that is 50 km away or more'),
 });
 
 const shown = z.coerce.number().int().min(0).optional();

@@ -11,6 +11,7 @@ const named = z.object({ orderId: z.string(), number: z.int(), customerName: z.s
 const plannedStop = named.extend({
   address: z.string(),
   match: placeMatch,
+  distanceMeters: z.int().describe('From the shop, in a straight line'),
   promisedAt: timestamp.nullable().describe('The time that was promised, else the one that the buyer asked for'),
   quote: amount,
   due: amount.describe('What the driver is to collect. 0 once the stop has ended'),
@@ -22,7 +23,9 @@ const totals = { quote: total.describe("The seller's cost for all stops"), toCol
 const runPlan = z
   .object({
     stops: z.array(plannedStop),
-    orderedBy: z.enum(['distance', 'time']).describe('By time where only the town of some address is known'),
+    orderedBy: z
+      .enum(['distance', 'time'])
+      .describe('`distance` keeps the promised times too. `time` is where only the town of some address is known'),
     ...totals,
     heldBack,
     leftOut: z.int().describe("How many more of today's orders wait for another run"),

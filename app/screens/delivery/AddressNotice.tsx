@@ -4,19 +4,31 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useOrder } from '../../hooks/data/useOrder';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
 import { AddressSheet } from './AddressSheet';
+import type { TripEnd } from './tripWords';
+import { useDeliveryCheck } from './useDeliveryCheck';
 
-/** An address that was not found, with its fixes. */
-export function AddressNotice({ order, blocker, title }: { order: ShopOrder; blocker: DeliveryBlocker; title?: string }): ReactElement {
-  const { problem, name, inTown } = blocker;
-  const end = problem === 'pickup_not_found' ? 'pickup' : 'dropoff';
+interface Props {
+  orderId: string;
+  title?: string;
+}
+
+interface FixProps extends Pick<DeliveryBlocker, 'name' | 'inTown'> {
+  order: ShopOrder;
+  end: TripEnd;
+  title?: string;
+  message: string;
+}
+
+function AddressFixes({ order, end, name, inTown, title, message }: FixProps): ReactElement {
   const [isEditing, setEditing] = useState(false);
   const addTown = useOrderAction('POST /orders/:id/address');
   const isPresent = name === order.deliveryAddress;
   return (
     <>
-      <Notice tone="warning" title={title} message={t(`delivery.notFound.${end}`, { name })}>
+      <Notice tone="warning" title={title} message={message}>
         {inTown && (
           <Button
             compact
@@ -37,4 +49,25 @@ export function AddressNotice({ order, blocker, title }: { order: ShopOrder; blo
       {isEditing && <AddressSheet order={order} end={end} onClose={() => setEditing(false)} />}
     </>
   );
+}
+
+/** An address that was not found, with its fixes. */
+export function LostAddressNotice({ orderId, title, blocker }: Props & { blocker: DeliveryBlocker }): ReactElement | null {
+  const { data: order } = useOrder(orderId);
+  const { problem, name, inTown } = blocker;
+  const end = problem === 'pickup_not_found' ? 'pickup' : 'dropoff';
+  return order ? <AddressFixes {...{ order, end, name, inTown, title }} message={t(`delivery.notFound.${end}`, { name })} /> : null;
+}
+
+function FarAddress({ order, title }: { order: ShopOrder; title?: string }): ReactElement | null {
+  const { farMatch, distanceMeters } = useDeliveryCheck(order) ?? {};
+  if (!farMatch || !distanceMeters) return null;
+  const message = t('delivery.isItFar', { name: farMatch.name, value: distanceMeters / 1000 });
+  return <AddressFixes {...{ order, title, message }} end="dropoff" name={order.deliveryAddress ?? ''} inTown={farMatch.inTown} />;
+}
+
+/** Asks about an address that was matched to a place far away, which may only share its name with a district. */
+export function FarAddressNotice({ orderId, title }: Props): ReactElement | null {
+  const { data: order } = useOrder(orderId);
+  return order ? <FarAddress order={order} title={title} /> : null;
 }

@@ -33,7 +33,9 @@ export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | n
       <Stack gap="md">
         {record && (
           <Copy variant="small" color="muted">
-            {t('delivery.summary', { distance: distanceOf(record), weight: weightOf(record), amount: money(record.quote) })}
+            {record.quote > 0
+              ? t('delivery.summary', { distance: distanceOf(record), weight: weightOf(record), amount: money(record.quote) })
+              : distanceOf(record)}
           </Copy>
         )}
         <DeliverySteps order={order} status={status} />

@@ -1,9 +1,13 @@
 import type { Trip } from '@storefront/core/contract/deliveries';
+import type { ShopStore } from '@storefront/core/contract/stores';
 import { t } from 'i18next';
 
 export type TripEnd = 'pickup' | 'dropoff';
 
 export const TRIP_ENDS: TripEnd[] = ['pickup', 'dropoff'];
+
+/** With no rates, every quote is zero, so neither it nor the weight behind it is shown. */
+export const hasRates = ({ deliveryRates }: ShopStore): boolean => Object.values(deliveryRates).some(rate => rate > 0);
 
 export function distanceOf({ distanceMeters, pickupApproximate, dropoffApproximate }: Trip): string {
   const distance = t('delivery.km', { value: distanceMeters / 1000 });

@@ -6,6 +6,7 @@ import type { ShopProduct } from '../../contract/products';
 import type { ShopStore } from '../../contract/stores';
 import { sumOf } from '../money/amounts';
 import { metersBetween } from './distance';
+import { isFarMatch } from './farMatch';
 import { LIMITS } from '../limits';
 import { remainingQty } from '../orders/orderFacts';
 import { conflict, type Refusal } from '../refusal';
@@ -55,12 +56,21 @@ export function requireShippable(order: ShopOrder, catalog: Catalog): void {
 const isTownOnly = (spot: Spot): boolean => 'source' in spot && spot.approximate;
 const matchOf = (spot: Spot): Trip['dropoffMatch'] => ('source' in spot ? { name: spot.address, source: spot.source } : null);
 
+/** The place that a drop-off address was matched to, if it is so far away that the match may be wrong. */
+export const farMatchOf = (pickup: Spot | null, dropoff: Spot | null): Trip['dropoffMatch'] =>
+  pickup && dropoff && isFarMatch(matchOf(dropoff), metersBetween(pickup, dropoff)) ? matchOf(dropoff) : null;
+
 /** All that stands in the way of delivering an order, and how far it would go. */
 export function checkTrip(order: ShopOrder, catalog: Catalog, { pickupAddress, pickup, dropoff, inTown }: TripEnds): DeliveryCheck {
   const blockers = productBlockers(order, catalog);
   if (!dropoff) blockers.push({ problem: 'dropoff_not_found', name: order.deliveryAddress ?? '', ...(inTown && { inTown }) });
   if (!pickup) blockers.push({ problem: 'pickup_not_found', name: pickupAddress });
-  return { blockers, distanceMeters: pickup && dropoff && metersBetween(pickup, dropoff) };
+  const far = farMatchOf(pickup, dropoff);
+  return {
+    blockers,
+    distanceMeters: pickup && dropoff && metersBetween(pickup, dropoff),
+    ...(far && { farMatch: { name: far.name, inTown } }),
+  };
 }
 
 /** What a courier would carry, and where. Refuses with all that is missing, so that the seller can fix it in one go. */

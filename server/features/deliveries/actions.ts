@@ -13,20 +13,20 @@ import { loadOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { loadStore } from '../stores/queries';
 import { loadDelivery } from './queries';
-import { loadValidQuote, productsOn, quoteExpired, type Parcel } from './quotes';
+import { loadValidQuote, productsOn, quoteExpired, type QuotedOrder } from './quotes';
 import { heldBackBy, loadOrders, totalsOf, type Draft } from './runPlans';
 import { loadRun, toRun } from './runQueries';
 
 /** Makes a run of these stops, in this order. */
-async function dispatch(tx: StoreTx, parcels: Parcel[]): Promise<{ runId: string; deliveryIds: string[] }> {
+async function dispatch(tx: StoreTx, quotedOrders: QuotedOrder[]): Promise<{ runId: string; deliveryIds: string[] }> {
   const { db, storeId, now } = tx;
   const runId = tx.newId();
-  const { courierRef, driverKey } = tx.backend.courier.dispatch(parcels.map(parcel => parcel.trip));
+  const { courierRef, driverKey } = tx.backend.courier.dispatch(quotedOrders.map(quoted => quoted.trip));
   const { sortKey } = listedAs(runId, now, []);
   await db.insertInto('runs').values({ id: runId, storeId, driverKey, createdAt: now, sortKey }).execute();
 
   const shared = { storeId, runId, courierRef, status: 'requested', reason: null, createdAt: now, updatedAt: now } as const;
-  const stops = parcels.map(parcel => ({ ...parcel, id: tx.newId() }));
+  const stops = quotedOrders.map(quoted => ({ ...quoted, id: tx.newId() }));
   const rows = stops.map(({ id, order, trip, quote }, place) => {
     const listed = listedAs(id, now, [String(order.number), order.customer?.name ?? null, trip.dropoffAddress]);
     return { ...shared, ...listed, id, orderId: order.id, place, quote, trip: JSON.stringify(trip) };
@@ -53,7 +53,7 @@ export async function startRun(
   const orders = new Map((await loadOrders(tx, orderIds)).map(order => [order.id, order]));
   const catalog = await productsOn(tx, [...orders.values()]);
   const heldBack = [...draft.heldBack];
-  const going = draft.parcels.filter(({ order: drafted }) => {
+  const going = draft.quotedOrders.filter(({ order: drafted }) => {
     const order = orders.get(drafted.id) ?? drafted;
     try {
       statusAfter(order, 'requestDelivery');

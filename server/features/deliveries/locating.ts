@@ -1,7 +1,7 @@
 import type { DeliveryBlocker } from '@storefront/core/contract/common';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import type { Spot, TripEnds } from '@storefront/core/rules/delivery/deliveryQuote';
+import { farMatchOf, type Spot, type TripEnds } from '@storefront/core/rules/delivery/deliveryQuote';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { gazetteer } from '../../gateways/geocoder/gazetteer';
 import type { Geocoder } from '../../gateways/geocoder/geocoder';
@@ -14,17 +14,21 @@ export async function locatorFor(geocoder: Geocoder, store: ShopStore): Promise<
   const pickup = givenPoint(store.lat, store.lng) ?? (await geocoder.search(pickupAddress, { timeZone }));
   const vicinity = { near: pickup, timeZone };
 
-  /** A neighbour leaves the town out. It is offered only if adding it helps. */
+  const isNearby = (spot: Spot | null): boolean => spot !== null && !farMatchOf(pickup, spot);
+
+  /** A buyer nearby often leaves out the town, or names only a district. The shop's town is offered if adding it helps. */
   async function inOwnTown(typed: string): Promise<DeliveryBlocker['inTown']> {
     const home = pickup && ((await gazetteer.search(pickupAddress, vicinity)) ?? (await gazetteer.reverse(pickup)));
     if (!home) return undefined;
     const address = `${typed.replace(/,$/, '')}, ${home.address}`;
-    return address.length <= LIMITS.address && (await geocoder.search(address, vicinity)) ? { town: home.address, address } : undefined;
+    return address.length <= LIMITS.address && isNearby(await geocoder.search(address, vicinity))
+      ? { town: home.address, address }
+      : undefined;
   }
 
   return async ({ deliveryAddress, deliveryLat, deliveryLng }) => {
     const address = deliveryAddress ?? '';
     const dropoff = givenPoint(deliveryLat, deliveryLng) ?? (await geocoder.search(address, vicinity));
-    return { pickupAddress, pickup, dropoff, inTown: dropoff ? undefined : await inOwnTown(address) };
+    return { pickupAddress, pickup, dropoff, inTown: isNearby(dropoff) ? undefined : await inOwnTown(address) };
   };
 }

@@ -15,7 +15,7 @@ import { readTrip } from './queries';
 const QUOTE_LIFE = 15 * MINUTE;
 
 /** An order with its trip and what that costs the seller. */
-export interface Parcel {
+export interface QuotedOrder {
   order: ShopOrder;
   trip: Trip;
   quote: number;
@@ -32,7 +32,7 @@ export async function pricerFor(
   scope: StoreScope,
   store: ShopStore,
   orders: ShopOrder[]
-): Promise<(order: ShopOrder) => Promise<Parcel>> {
+): Promise<(order: ShopOrder) => Promise<QuotedOrder>> {
   const locate = await locatorFor(geocoder, store);
   const catalog = await productsOn(scope, orders);
   return async order => {
@@ -48,7 +48,7 @@ export async function checkDelivery({ geocoder }: Backend, scope: StoreScope, or
   return checkTrip(order, await productsOn(scope, [order]), await locate(order));
 }
 
-export async function saveQuote(tx: StoreTx, { order, trip, quote }: Parcel): Promise<DeliveryQuote> {
+export async function saveQuote(tx: StoreTx, { order, trip, quote }: QuotedOrder): Promise<DeliveryQuote> {
   const { db, storeId, now } = tx;
   const id = tx.newId();
   const expiresAt = later(now, QUOTE_LIFE);
@@ -61,7 +61,7 @@ export async function saveQuote(tx: StoreTx, { order, trip, quote }: Parcel): Pr
 }
 
 /** A quote that still holds: in time, for this order as it stands, and from where the store still is. */
-export async function loadValidQuote(tx: StoreTx, order: ShopOrder, quoteId: string): Promise<Parcel> {
+export async function loadValidQuote(tx: StoreTx, order: ShopOrder, quoteId: string): Promise<QuotedOrder> {
   const row = await tx.db
     .selectFrom('deliveryQuotes')
     .select(['quote', 'trip'])

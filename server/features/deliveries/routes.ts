@@ -20,9 +20,9 @@ export function deliveryRoutes(api: Api): void {
     const order = await loadOrder(call, orderId);
     requireVersion(order, version);
     const price = await pricerFor(backend, call, await loadStore(call), [order]);
-    const parcel = await price(order);
+    const quoted = await price(order);
     call.answerWith(200);
-    return call.write(tx => saveQuote(tx, parcel));
+    return call.write(tx => saveQuote(tx, quoted));
   });
   handle('GET /deliveries/:id', call => loadDelivery(call, call.params.id, backend.publicUrl));
   handle('POST /deliveries/:id/status', call => call.write(tx => updateDelivery(tx, call.params.id, call.body, call.body.version)));

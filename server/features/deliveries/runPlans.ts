@@ -1,7 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { HeldBackOrder, RunPlan } from '@storefront/core/contract/runs';
 import type { ShopStore } from '@storefront/core/contract/stores';
-import { shortestRound } from '@storefront/core/rules/delivery/stopOrder';
+import { inVisitingOrder } from '@storefront/core/rules/delivery/stopOrder';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { missing, Refusal } from '@storefront/core/rules/refusal';
@@ -11,13 +11,13 @@ import type { StoreScope } from '../../store/storeWriter';
 import { dueIn, dueSpan } from '../orders/dueOrders';
 import { awaitingDriver, ordersById, toOrder } from '../orders/queries';
 import { loadStore } from '../stores/queries';
-import { pricerFor, type Parcel } from './quotes';
+import { pricerFor, type QuotedOrder } from './quotes';
 import { orderNamed, plannedStop } from './runQueries';
 
 /** The orders that can go, in the order of their stops, and those that cannot. */
 export interface Draft {
   store: ShopStore;
-  parcels: Parcel[];
+  quotedOrders: QuotedOrder[];
   orderedBy: RunPlan['orderedBy'];
   heldBack: HeldBackOrder[];
 }
@@ -27,9 +27,9 @@ export function heldBackBy(order: ShopOrder, error: unknown): HeldBackOrder {
   return { ...orderNamed(order), ...error.body };
 }
 
-export const totalsOf = (parcels: Parcel[]): Pick<RunPlan, 'quote' | 'toCollect'> => ({
-  quote: sumOf(parcels, parcel => parcel.quote),
-  toCollect: sumOf(parcels, parcel => parcel.order.due),
+export const totalsOf = (quotedOrders: QuotedOrder[]): Pick<RunPlan, 'quote' | 'toCollect'> => ({
+  quote: sumOf(quotedOrders, quoted => quoted.quote),
+  toCollect: sumOf(quotedOrders, quoted => quoted.order.due),
 });
 
 /** Oldest first, each once. */
@@ -60,15 +60,19 @@ export async function draftRun(backend: Backend, scope: StoreScope, orders: Shop
   const shop = byTime[0]?.trip.pickup;
   // Every address in a town has the town's centre, so distances between them would mean nothing.
   if (!shop || byTime.some(({ trip }) => trip.pickupApproximate || trip.dropoffApproximate)) {
-    return { store, parcels: byTime, orderedBy: 'time', heldBack };
+    return { store, quotedOrders: byTime, orderedBy: 'time', heldBack };
   }
-  // The round runs towards the soonest promise, which an order with no time would otherwise hide.
+  // A round that can run either way starts towards the first stop given, so that must be the soonest promise.
   const promisedFirst = byTime.toSorted((a, b) => Number(!plannedStop(a).promisedAt) - Number(!plannedStop(b).promisedAt));
-  return { store, parcels: shortestRound(shop, promisedFirst, ({ trip }) => trip.dropoff), orderedBy: 'distance', heldBack };
+  const quotedOrders = inVisitingOrder(shop, promisedFirst, quoted => ({
+    ...quoted.trip.dropoff,
+    promisedAt: plannedStop(quoted).promisedAt,
+  }));
+  return { store, quotedOrders, orderedBy: 'distance', heldBack };
 }
 
 export async function planRun(backend: Backend, scope: StoreScope, orderIds: string[] | undefined): Promise<RunPlan> {
   const { orders, leftOut } = orderIds ? { orders: await loadOrders(scope, orderIds), leftOut: 0 } : await dueToGoOut(scope, backend.now());
-  const { parcels, orderedBy, heldBack } = await draftRun(backend, scope, orders);
-  return { stops: parcels.map(plannedStop), orderedBy, ...totalsOf(parcels), heldBack, leftOut };
+  const { quotedOrders, orderedBy, heldBack } = await draftRun(backend, scope, orders);
+  return { stops: quotedOrders.map(plannedStop), orderedBy, ...totalsOf(quotedOrders), heldBack, leftOut };
 }

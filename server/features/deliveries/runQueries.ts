@@ -14,7 +14,7 @@ import type { StoreScope } from '../../store/storeWriter';
 import { HOUR, later } from '../../time';
 import { ordersById } from '../orders/queries';
 import { deliveriesOf, driverUrlOf, toDelivery } from './queries';
-import type { Parcel } from './quotes';
+import type { QuotedOrder } from './quotes';
 
 const LINK_OUTLIVES_RUN = 24 * HOUR;
 
@@ -64,10 +64,11 @@ export const orderNamed = ({ id, number, customer }: ShopOrder): Pick<PlannedSto
   customerName: customer?.name ?? '',
 });
 
-export const plannedStop = ({ order, trip, quote }: Parcel): PlannedStop => ({
+export const plannedStop = ({ order, trip, quote }: QuotedOrder): PlannedStop => ({
   ...orderNamed(order),
   address: trip.dropoffAddress,
   match: trip.dropoffMatch,
+  distanceMeters: trip.distanceMeters,
   promisedAt: order.readyBy ?? order.wantedAt,
   quote,
   due: order.due,

@@ -41,6 +41,26 @@ test('of its two directions, the round takes the one that keeps the soonest prom
   expect(visited(await shop.plan(orders))).toEqual(idsOf(orders).reverse());
 });
 
+test('a stop that is due hours sooner comes first, however far it is', async () => {
+  const shop = await openRunShop();
+  const evening = { wantedAt: inHours(7) };
+  const orders = [await shop.at(1, -3, evening), await shop.at(9, 0, { wantedAt: inHours(1) }), await shop.at(1, 3, evening)];
+  expect(visited((await shop.tryRun(orders)).body)[0]).toBe(orders[1].id);
+});
+
+test("a match far away is questioned, with the shop's own town on offer", async () => {
+  const shop = await openRunShop();
+  const check = async fields =>
+    shop.seller.get(`${shop.path}/orders/${(await shop.placeForDelivery(undefined, fields)).id}/delivery-check`);
+  const inTown = { town: 'Portland, OR', address: '2 Oak St, Albany, Portland, OR' };
+  expect(await check({ ...BY_ADDRESS, deliveryAddress: '2 Oak St, Albany' })).toMatchObject({
+    blockers: [],
+    farMatch: { name: 'Albany, OR', inTown },
+  });
+  expect(await check({ ...BY_ADDRESS, deliveryAddress: inTown.address })).not.toHaveProperty('farMatch');
+  expect(await check({ deliveryLat: 47 })).not.toHaveProperty('farMatch');
+});
+
 test('where only a town is known, the stops come by time, and the town is named', async () => {
   const shop = await openRunShop();
   const last = await shop.at(1, 0, { wantedAt: inHours(3) });

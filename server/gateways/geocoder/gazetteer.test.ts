@@ -60,6 +60,10 @@ test.each([
   ['H-1051 Budapest Példa u. 9. 2. em. 4', BUDAPEST, 'Budapest, Hungary'],
   ['Budapest V., Váci út 9', BUDAPEST, 'Budapest, Hungary'],
   ['2000 Szentendre, Fő tér 1', BUDAPEST, 'Szentendre, Hungary'],
+  ['8 Alder Lane, Vancouver', { lat: 47.606, lng: -122.332 }, 'Vancouver, WA'],
+  ['8 Alder Lane, Vancouver', { lat: 48.994, lng: -122.747 }, 'Vancouver, Canada'],
+  ['6551 No. 3 Road, Richmond, BC', PORTLAND, 'Richmond, Canada'],
+  ['Hauptstr. 5, Kehl', { lat: 48.573, lng: 7.752 }, 'Kehl, Germany'],
   ['1010 Wien, Graben 21/4', BUDAPEST, 'Vienna, Austria'],
 ])('%j is placed in its town', async (address, near, town) => {
   expect(await gazetteer.search(address, { near })).toMatchObject({ address: town, approximate: true });
@@ -86,12 +90,15 @@ test.each([
   expect(await gazetteer.search(address, { near: PORTLAND })).toBeNull();
 });
 
-test.each(['1200 NW Glisan, Pearl', '1200 NW Glisan, Pearl, OR 97209', '4 Sandy Blvd, Hollywood 97212', '3 Elm St, London'])(
-  '%j names only a town far away, so it is not found',
-  async address => {
-    expect(await gazetteer.search(address, { near: PORTLAND })).toBeNull();
-  }
-);
+test.each([
+  '3500 SE Hawthorne Blvd, Richmond',
+  '1200 NW Glisan, Pearl',
+  '1200 NW Glisan, Pearl, OR 97209',
+  '4 Sandy Blvd, Hollywood 97212',
+  '3 Elm St, London',
+])('%j names only a town far away, so it is not found', async address => {
+  expect(await gazetteer.search(address, { near: PORTLAND })).toBeNull();
+});
 
 test.each([
   ['Cambridge', 'Europe/London', 'Cambridge, United Kingdom'],

@@ -1,16 +1,9 @@
 import type { HeldBackOrder } from '@storefront/core/contract/runs';
-import type { DeliveryBlocker } from '@storefront/core/contract/common';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
-import { useOrder } from '../../../hooks/data/useOrder';
-import { AddressNotice } from '../AddressNotice';
+import { LostAddressNotice } from '../AddressNotice';
 import { WeightsForm } from '../WeightsForm';
-
-function LostAddress({ orderId, ...notice }: { orderId: string; blocker: DeliveryBlocker; title?: string }): ReactElement | null {
-  const { data: order } = useOrder(orderId);
-  return order ? <AddressNotice order={order} {...notice} /> : null;
-}
 
 /** The orders that cannot go as they stand. What several of them share is asked for once. */
 export function HeldBack({ orders, onFixed }: { orders: HeldBackOrder[]; onFixed: () => Promise<void> }): ReactElement | null {
@@ -27,10 +20,10 @@ export function HeldBack({ orders, onFixed }: { orders: HeldBackOrder[]; onFixed
     <>
       <Notice tone="warning" title={t('runs.heldBack', { count: orders.length })} message={orders.map(lineOf).join(' · ')} />
       <WeightsForm blockers={blockers} onSaved={onFixed} />
-      {pickup && <LostAddress {...pickup} />}
+      {pickup && <LostAddressNotice {...pickup} />}
       {orders.map(order => {
         const blocker = order.blockers?.find(({ problem }) => problem === 'dropoff_not_found');
-        return blocker && <LostAddress key={order.orderId} orderId={order.orderId} blocker={blocker} title={nameOf(order)} />;
+        return blocker && <LostAddressNotice key={order.orderId} orderId={order.orderId} blocker={blocker} title={nameOf(order)} />;
       })}
     </>
   );

@@ -62,7 +62,7 @@ export default function RunScreen({ navigation, route: { params } }: StackProps<
               {progressOf(run)}
             </Copy>
             <Divider />
-            <ValueRow label={t('runs.quotes')} value={money(run.quote)} />
+            {run.quote > 0 && <ValueRow label={t('runs.quotes')} value={money(run.quote)} />}
             {!run.endedAt && <ValueRow label={t('runs.stillToCollect')} value={money(run.toCollect)} />}
             <ValueRow strong label={t('runs.cashToHandIn')} value={money(run.cashToHandIn)} />
           </Card>

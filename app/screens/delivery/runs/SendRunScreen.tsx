@@ -1,4 +1,5 @@
 import type { ShopRun } from '@storefront/core/contract/runs';
+import { isFarMatch } from '@storefront/core/rules/delivery/farMatch';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
@@ -18,6 +19,7 @@ import { useWrite } from '../../../hooks/data/useWrite';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { StackProps } from '../../../navigation/routes';
 import { readKey } from '../../../services/api/reads';
+import { FarAddressNotice } from '../AddressNotice';
 import { HeldBack } from './HeldBack';
 import { StopRow } from './StopRow';
 
@@ -78,8 +80,8 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
   const footer = stops.length > 0 && plan && (
     <>
       {hasChanged && <Notice tone="warning" message={t('runs.changed')} />}
-      <ValueRow label={t('runs.quotes')} value={money(plan.quote)} />
-      <ValueRow strong label={t('delivery.toCollect')} value={money(plan.toCollect)} />
+      {plan.quote > 0 && <ValueRow label={t('runs.quotes')} value={money(plan.quote)} />}
+      <ValueRow strong label={t('delivery.toCollect')} value={plan.toCollect > 0 ? money(plan.toCollect) : t('delivery.nothingDue')} />
       <TapShield up={isShielded}>
         <Button
           icon="local-shipping"
@@ -97,6 +99,12 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
         {({ heldBack, leftOut, orderedBy }) => (
           <>
             <HeldBack orders={heldBack} onFixed={retry} />
+            {stops.map(
+              ({ orderId, number, customerName, match, distanceMeters }) =>
+                isFarMatch(match, distanceMeters) && (
+                  <FarAddressNotice key={orderId} orderId={orderId} title={t('orders.name', { number, customer: customerName })} />
+                )
+            )}
             {leftOut > 0 && <Notice message={t('runs.leftOut', { count: leftOut })} />}
             {stops.length + heldBack.length === 0 && (
               <EmptyState icon="local-shipping" title={t('runs.nothingToSend')} message={t('runs.nothingToSendHint')} />
@@ -114,7 +122,12 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
                       onLeaveOut={leaveOut}
                     >
                       <Copy variant="small">
-                        {t(due > 0 ? 'runs.collectAndQuote' : 'runs.paidAndQuote', { due: money(due), quote: money(quote) })}
+                        {[
+                          due > 0 ? t('runs.collect', { amount: money(due) }) : t('runs.paid'),
+                          quote > 0 && t('runs.quote', { amount: money(quote) }),
+                        ]
+                          .filter(Boolean)
+                          .join(' · ')}
                       </Copy>
                     </StopRow>
                   ))}

@@ -1,5 +1,6 @@
 import type { ShopDelivery } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isFarMatch } from '@storefront/core/rules/delivery/farMatch';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../../components/AwaitRead';
@@ -14,7 +15,7 @@ import { useStalled } from '../../../hooks/data/useStalled';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { useOrderSheets } from '../sheets/useOrderSheets';
-import { AddressNotice } from '../../delivery/AddressNotice';
+import { FarAddressNotice, LostAddressNotice } from '../../delivery/AddressNotice';
 import { AddressSheet } from '../../delivery/AddressSheet';
 import { QuoteCard } from '../../delivery/QuoteCard';
 import { TripCard } from '../../delivery/TripCard';
@@ -51,7 +52,7 @@ export function RequestView({ order }: { order: ShopOrder }): ReactElement {
       <TapShield up={paused}>
         <Button
           icon="local-shipping"
-          label={quote ? t('delivery.confirm', { amount: money(quote.quote) }) : t('delivery.confirmLater')}
+          label={quote?.quote ? t('delivery.confirmAt', { amount: money(quote.quote) }) : t('delivery.confirm')}
           disabled={!quote}
           progress={quote && answer.asking && !confirm.busy ? renewing : confirm}
           onPress={() => confirm.run({ body: { orderId: order.id, quoteId: quote?.quoteId, version: order.version } })}
@@ -67,13 +68,16 @@ export function RequestView({ order }: { order: ShopOrder }): ReactElement {
         {data =>
           data.quote ? (
             <>
+              {isFarMatch(data.quote.dropoffMatch, data.quote.distanceMeters) && <FarAddressNotice orderId={order.id} />}
               <TripCard trip={data.quote} onEdit={setEditing} />
               <QuoteCard quote={data.quote} due={order.due} />
             </>
           ) : (
             <>
               <WeightsForm blockers={data.blockers} onSaved={answer.retry} />
-              {data.blockers.map(blocker => !blocker.productId && <AddressNotice key={blocker.problem} order={order} blocker={blocker} />)}
+              {data.blockers.map(
+                blocker => !blocker.productId && <LostAddressNotice key={blocker.problem} orderId={order.id} blocker={blocker} />
+              )}
             </>
           )
         }
