@@ -3,7 +3,7 @@ export const onNode = name => ({
   rootDir: name,
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }] },
   // These ship as ES modules only.
-  transformIgnorePatterns: ['node_modules/(?!(uuid|fastify-type-provider-zod)/)'],
+  transformIgnorePatterns: ['node_modules/(?!(uuid|@exodus|fastify-type-provider-zod)/)'],
 });
 
 export default { testTimeout: 60_000, projects: [onNode('core'), onNode('server'), '<rootDir>/app'] };

@@ -49,13 +49,15 @@ const PLAIN_OR_GROUPED = /^\d*$|^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
 /** Arabic keypads have a decimal mark of their own. */
 export const plainDigits = (text: string): string => plainText(text).replace('٫', '.');
 
-/** Reads a price as people type it. Text that could mean two amounts is a problem, never a guess. */
+/** Reads a price as people type it, with or without its currency. */
 export function readAmount(typed: string, currency: string): AmountReading {
-  const digits = minorDigits(currency);
   const sign = `(?:${currency}|[A-Z]{0,2}\\p{Sc})`;
-  const text = plainDigits(typed)
-    .trim()
-    .replace(new RegExp(`^${sign}\\s*|\\s*${sign}$`, 'giu'), '');
+  return readNumber(plainDigits(typed).replace(new RegExp(`^${sign}|${sign}$`, 'giu'), ''), minorDigits(currency));
+}
+
+/** Reads a number with up to `digits` decimals, in units of the last. Text that could mean two numbers is a problem, never a guess. */
+export function readNumber(typed: string, digits: number): AmountReading {
+  const text = plainDigits(typed);
   if (text === '') return { problem: 'empty' };
   if (/^[-−]/.test(text)) return { problem: 'negative' };
   if (!/^[\d., '’]+$/.test(text) || !/\d/.test(text)) return { problem: 'not_a_number' };

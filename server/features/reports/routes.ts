@@ -1,8 +1,8 @@
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { StockMove } from '@storefront/core/contract/products';
-import { takingsEndpoints, type TakingsDays } from '@storefront/core/contract/takings';
 import { pageThrough } from '../../db/lists';
 import type { Api } from '../../http/api';
+import { serveSpreadsheet } from '../../http/files';
 import type { StoreScope } from '../../store/storeWriter';
 import { loadProduct } from '../products/queries';
 import { loadStore } from '../stores/queries';
@@ -21,23 +21,6 @@ async function listStockMoves(scope: StoreScope, productId: string, query: ListQ
   return pageThrough(rows, ['seq', 'desc'], query, ({ seq, ...move }) => ({ id: String(seq), ...move }));
 }
 
-/** The router sends only JSON, so this route is added by hand. */
-function serveTakingsCsv({ app, backend }: Api): void {
-  const { summary, access, query } = takingsEndpoints['GET /stores/:id/takings.csv'];
-  const schema = { summary, tags: ['seller'], security: [{ bearer: [] }], querystring: query };
-  app.get<{ Params: { id: string }; Querystring: TakingsDays }>(
-    '/stores/:id/takings.csv',
-    { config: { access }, schema },
-    async (request, reply) => {
-      const scope = { db: backend.database.db, storeId: request.params.id };
-      const { from, to } = request.query;
-      const csv = takingsCsv(scope, await loadStore(scope), request.query);
-      const headers = { 'cache-control': 'no-store', 'content-disposition': `attachment; filename="takings-${from}-to-${to}.csv"` };
-      return reply.type('text/csv; charset=utf-8').headers(headers).send(csv);
-    }
-  );
-}
-
 export function reportRoutes(api: Api): void {
   const { handle, backend } = api;
   handle('GET /stores/:id/summary', call => readSummary(call, backend.now()));
@@ -46,6 +29,9 @@ export function reportRoutes(api: Api): void {
   handle('GET /stores/:id/takings/moves', async call =>
     pageOfMoves(call, spanOf(call.query, (await loadStore(call)).timeZone), call.query, 'desc')
   );
-  serveTakingsCsv(api);
+  serveSpreadsheet(api, 'GET /stores/:id/takings.csv', async (scope, days) => ({
+    name: `takings-${days.from}-to-${days.to}`,
+    csv: takingsCsv(scope, await loadStore(scope), days),
+  }));
   handle('GET /stores/:id/products/:productId/stock-history', call => listStockMoves(call, call.params.productId, call.query));
 }
