@@ -11,6 +11,7 @@ import { giftCards } from './en/giftCards';
 import { home } from './en/home';
 import { newOrder } from './en/newOrder';
 import { orderChanges } from './en/orderChanges';
+import { ordering } from './en/ordering';
 import { orders } from './en/orders';
 import { packing } from './en/packing';
 import { pause } from './en/pause';
@@ -40,6 +41,7 @@ export const english = {
   home,
   newOrder,
   orderChanges,
+  ordering,
   orders,
   packing,
   pause,

@@ -62,6 +62,7 @@ export const STACK_SCREENS = {
     'takings/TakingsMovesScreen'
   ),
   Settings: screen('settings', 'settings/StoreSettingsScreen'),
+  Ordering: screen('settings/ordering', 'settings/OrderingScreen'),
 };
 
 type ParamsIn<Table> = { [Name in keyof Table]: Table[Name] extends ScreenRow<infer Params> ? Params : never };

@@ -28,4 +28,5 @@ export const titles = {
   Takings: 'Takings',
   TakingsMoves: 'Takings',
   Settings: 'Settings',
+  Ordering: 'Ordering',
 } as const;

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
+import type { StackProps } from '../../navigation/routes';
 import { copyText } from '../../services/device/clipboard';
 import { SPACE } from '../../utils/theme';
 import { zoneLabel } from '../../utils/timeZones';
@@ -23,7 +24,7 @@ import { StoreSwitch } from './StoreSwitch';
 
 const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet };
 
-export default function StoreSettingsScreen(): ReactElement {
+export default function StoreSettingsScreen({ navigation }: StackProps<'Settings'>): ReactElement {
   const store = useShop();
   const { money } = useFormats();
   const queuedSales = useQueuedSaleCount();
@@ -47,6 +48,13 @@ export default function StoreSettingsScreen(): ReactElement {
           title={t('setup.address')}
           subtitle={store.pickupAddress}
           onPress={() => setEditing('address')}
+        />
+        <ListRow
+          icon="schedule"
+          tone="success"
+          title={t('titles.Ordering')}
+          subtitle={t('ordering.summary')}
+          onPress={() => navigation.navigate('Ordering')}
         />
         <ListRow
           icon="local-shipping"

@@ -1,0 +1,113 @@
+import type { OrderingTerms } from '@storefront/core/contract/terms';
+import { LIMITS } from '@storefront/core/rules/limits';
+import { plainDigits } from '@storefront/core/rules/money/amounts';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Copy } from '../../components/Copy';
+import { AmountField } from '../../components/form/AmountField';
+import { NoticeField } from '../../components/form/NoticeField';
+import { NumericField } from '../../components/form/NumericField';
+import { SwitchField } from '../../components/form/SwitchField';
+import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { useShop } from '../../contexts/shop';
+import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { useEditorExit } from '../../hooks/forms/useEditorExit';
+import { useStoreForm } from '../../hooks/forms/useStoreForm';
+import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { showFieldErrors } from '../../utils/formErrors';
+import { hoursOf, mergeHours, slotsOf, type Hours } from '../../utils/weeklyHours';
+import { allClosedDays, ClosedDaysCard, type ClosedDaysValues } from './ClosedDaysCard';
+
+const AMOUNTS = ['deliveryFee', 'freeDeliveryFrom', 'deliveryMinimum'] as const;
+
+type OrderingValues = Omit<OrderingTerms, 'hours' | 'deliveryFee'> & ClosedDaysValues & { hours: Hours[]; deliveryFee: number | null };
+
+function readKilometres(typed: string): number | string {
+  const [, number] = /^(\d*[.,]?\d{1,2})\s*(km)?$/i.exec(plainDigits(typed).trim()) ?? [];
+  const km = Number(number?.replace(',', '.'));
+  return km > 0 && km <= LIMITS.radiusKm ? km : t('ordering.notDistance');
+}
+
+export default function OrderingScreen(): ReactElement {
+  const { currency } = useShop();
+  const { today } = useStoreDay();
+  const { form, changes } = useStoreForm<OrderingValues>(
+    ({ ordering, closedDays }) => ({
+      ...ordering,
+      deliveryFee: ordering.deliveryFee || null,
+      hours: hoursOf(ordering.hours),
+      closedDays: closedDays.filter(day => day >= today),
+      closedFrom: null,
+      closedUntil: null,
+    }),
+    { merge: { hours: mergeHours }, together: [['pickup', 'delivery']] }
+  );
+  const { control } = form;
+  const exit = useEditorExit(form.formState.isDirty);
+  const edit = useStoreEdit(refusal => showFieldErrors(form, refusal));
+  const offersNothing = !useWatch({ control, name: ['pickup', 'delivery'] }).includes(true);
+
+  const save = form.handleSubmit(async values => {
+    const { hours, closedDays, closedFrom, closedUntil, ...terms } = changes();
+    const body = {
+      ordering: { ...terms, hours: hours && slotsOf(hours) },
+      closedDays: closedDays || closedFrom ? allClosedDays(values) : undefined,
+    };
+    if ((await edit.run({ body })).ok) exit.finish(t('common.saved'));
+  });
+  const footer = offersNothing ? (
+    <Notice tone="danger" message={t('ordering.neither')} />
+  ) : (
+    <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={edit} onPress={save} />
+  );
+
+  return (
+    <Screen footer={form.clash ?? footer}>
+      <Card>
+        <Copy variant="small" color="muted">
+          {t('ordering.intro')}
+        </Copy>
+        <SwitchField control={control} name="pickup" label={t('ordering.pickup')} />
+        <SwitchField control={control} name="delivery" label={t('ordering.delivery')} />
+        <NoticeField control={control} name="noticeMinutes" hint={t('ordering.noticeHint')} />
+      </Card>
+      <Card title={t('ordering.deliveryTerms')}>
+        <Stack gap="md">
+          {AMOUNTS.map(name => (
+            <AmountField
+              optional
+              key={name}
+              control={control}
+              name={name}
+              currency={currency}
+              label={t(`ordering.${name}`)}
+              hint={t(`ordering.hints.${name}`)}
+            />
+          ))}
+          <NumericField
+            optional
+            control={control}
+            name="deliveryRadiusKm"
+            label={t('ordering.radius')}
+            hint={t('ordering.radiusHint')}
+            inputMode="decimal"
+            unit={t('ordering.km')}
+            read={readKilometres}
+            write={String}
+          />
+        </Stack>
+      </Card>
+      <WeeklyHoursCard form={form} title={t('ordering.hours')} whenEmpty={<Copy>{t('ordering.noHours')}</Copy>} />
+      <FormProvider {...form}>
+        <ClosedDaysCard />
+      </FormProvider>
+      {exit.dialog}
+    </Screen>
+  );
+}
