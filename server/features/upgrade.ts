@@ -1,4 +1,4 @@
-import { cleanCouponCode } from '@storefront/core/rules/text/codes';
+import { barcodeKey, cleanCouponCode } from '@storefront/core/rules/text/codes';
 import type { Db } from '../db/database';
 import type { Listed } from '../db/lists';
 import { listedCoupon } from './coupons/actions';
@@ -21,7 +21,7 @@ async function relist<Row extends Listed & { id: string }>(
   }
 }
 
-/** Two codes that used to differ by the dot on an i may now be one. The later one then keeps its old key. */
+/** Two codes that used to differ by the dot on an i, or by an invisible mark, may now be one. The later one then keeps its old key. */
 async function rekeyCoupons(db: Db): Promise<void> {
   const live = await db.selectFrom('coupons').select(['id', 'storeId', 'code', 'liveCode']).where('liveCode', 'is not', null).execute();
   const taken = new Set(live.map(({ storeId, liveCode }) => storeId + liveCode));
@@ -33,6 +33,13 @@ async function rekeyCoupons(db: Db): Promise<void> {
   }
 }
 
+async function rekeyBarcodes(db: Db): Promise<void> {
+  for (const product of await db.selectFrom('products').select(['id', 'barcode', 'barcodeKey']).execute()) {
+    const key = product.barcode && barcodeKey(product.barcode);
+    if (key !== product.barcodeKey) await db.updateTable('products').set({ barcodeKey: key }).where('id', '=', product.id).execute();
+  }
+}
+
 /** Derives again, by today's rules, all that stored records are found and counted by. */
 export async function upgradeRecords(db: Db, format: number): Promise<void> {
   await relist(db, 'products', await db.selectFrom('products').selectAll().execute(), listedProduct);
@@ -41,5 +48,6 @@ export async function upgradeRecords(db: Db, format: number): Promise<void> {
   await relist(db, 'coupons', await db.selectFrom('coupons').selectAll().execute(), listedCoupon);
   await relist(db, 'stores', await db.selectFrom('stores').selectAll().execute(), listedStore);
   await rekeyCoupons(db);
+  await rekeyBarcodes(db);
   await upgradeOrders(db, format);
 }

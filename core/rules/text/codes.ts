@@ -1,4 +1,5 @@
 const DIGIT = /\p{Nd}/u;
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
 
 /** Unicode keeps each script's digits in a run from 0 to 9. */
 function digitValue(digit: string): string {
@@ -10,8 +11,8 @@ function digitValue(digit: string): string {
 /** With the digits 0 to 9, and without full-width forms or the invisible marks that come along when text is pasted. */
 export const plainText = (typed: string): string =>
   typed
+    .replace(INVISIBLE, '')
     .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
     .replace(/(?![0-9])\p{Nd}/gu, digitValue)
     .trim();
 

@@ -1,3 +1,4 @@
+import { barcodeKey, cleanCouponCode, cleanGiftCardCode, cleanSignInCode } from './codes';
 import { dialString } from './phones';
 
 test.each([
@@ -15,3 +16,12 @@ test.each([
   ['after 5', null],
   [null, null],
 ])('%j dials %j', (typed, dialled) => expect(dialString(typed)).toBe(dialled));
+
+test.each([0xad, 0x34f, 0x115f, 0x17b4, 0x180b, 0x200b, 0x2065, 0x3164, 0xfe0f, 0xffa0, 0xe0100])(
+  'the invisible character %d is dropped from a number and from codes',
+  point => {
+    const pasted = `503555${String.fromCodePoint(point)}0142`;
+    for (const clean of [dialString, barcodeKey, cleanCouponCode, cleanGiftCardCode, cleanSignInCode])
+      expect(clean(pasted)).toBe('5035550142');
+  }
+);

@@ -1,6 +1,7 @@
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { Payout } from '@storefront/core/contract/payments';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
+import { isSoundIban, looksLikeIban } from '@storefront/core/rules/text/iban';
 import type { Backend } from '../../backend';
 import { loadStore } from '../stores/queries';
 import { writeStore } from '../../store/storeWriter';
@@ -20,6 +21,7 @@ export async function readPayout({ database, gateway }: Backend, storeId: string
 export async function setPayout(backend: Backend, storeId: string, { holder, number }: BodyOf<'PUT /stores/:id/payout'>): Promise<Payout> {
   const { database, gateway } = backend;
   if (!gateway.setPayoutAccount) throw conflict('payout_not_needed', 'Your own card terminal pays you directly, so no payout is needed.');
+  if (looksLikeIban(number) && !isSoundIban(number)) throw invalidField('number', 'That IBAN has a mistake in it. Check each character.');
   const { currency } = await loadStore({ db: database.db, storeId });
   const verdict = await answerOf(backend, gateway.setPayoutAccount({ storeId, currency, holder, number }));
   if (verdict !== 'done') throw invalidField('number', 'The payment service did not accept this account.');

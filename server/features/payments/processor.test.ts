@@ -121,6 +121,8 @@ test('a payout account goes to the processor, and only its ending is kept', asyn
   expect(JSON.stringify(await server.backend.database.db.selectFrom('payoutAccounts').selectAll().execute())).not.toContain('37040044');
 
   processor.setPayoutAccount.mockResolvedValueOnce('refused').mockRejectedValueOnce(new Error('down'));
+  for (const mistyped of ['DE88 3704 0044 0532 0130 00', 'DE89 3704 0044 0532 0130 0', 'GB82 WSET 1234 5698 7654 32'])
+    expect((await put(mistyped)).body.fields.number).toContain('IBAN has a mistake');
   expect((await put('1234')).body.fields.number).toContain('6 to 34');
   expect((await put('12345678')).body.fields.number).toContain('did not accept');
   expect((await put('12345678')).status).toBe(503);

@@ -19,6 +19,19 @@ describe('with no set-up', () => {
     expect(await get('/places/search?q=the+old+mill')).toEqual({ place: null });
   });
 
+  test('the time zone that a search names comes first', async () => {
+    const { get } = await signIn(server);
+    const zones = {
+      India: 'Asia/Kolkata',
+      utc: 'UTC',
+      UK: 'Europe/London',
+      Georgia: 'Asia/Tbilisi',
+      Niger: 'Africa/Niamey',
+      Kiev: 'Europe/Kyiv',
+    };
+    for (const [q, name] of Object.entries(zones)) expect((await get(`/places/time-zones?q=${q}`)).items[0].name).toBe(name);
+  });
+
   test('a look-up needs a token and a real point', async () => {
     expect((await clientFor(server.url).send('GET', '/places/search?q=Paris')).status).toBe(401);
     const { send } = await signIn(server);
