@@ -14,6 +14,9 @@ const REASONS = {
   photos: 'Choose photos for your products.',
   contacts: 'Add a contact that you pick as a customer.',
   location: 'Fill in your store’s pickup address.',
+  localNetwork: 'Reach your store’s own server on this network.',
+  // Never asked for. The App Store wants a reason all the same, since expo-location links CoreMotion.
+  motion: 'The location service that fills in your pickup address can use motion data. This app does not read it.',
 };
 
 // Libraries and the project template ask for these, and the app uses none of them.
@@ -32,7 +35,12 @@ const config: ExpoConfig = {
   version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: GOOGLE_SERVICES_PLIST },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    infoPlist: { NSLocalNetworkUsageDescription: REASONS.localNetwork },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', monochromeImage: './assets/mark.png', backgroundColor: BLUE },
@@ -59,7 +67,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: REASONS.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: REASONS.motion,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

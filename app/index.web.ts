@@ -1,4 +1,6 @@
 import './locales/i18n';
+// It listens for the tap that unlocks sound. Metro would otherwise not run it until the first alert.
+import './services/device/chime';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 

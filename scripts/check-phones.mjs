@@ -1,7 +1,7 @@
 // Checks what can be checked of the phone app without Xcode or the Android SDK: its bundles and its generated projects.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -18,7 +18,7 @@ const ANDROID_PERMISSIONS = [
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
-const IOS_PERMISSIONS = ['Camera', 'Contacts', 'LocationWhenInUse', 'PhotoLibrary'];
+const IOS_PERMISSIONS = ['Camera', 'Contacts', 'LocalNetwork', 'LocationWhenInUse', 'Motion', 'PhotoLibrary'];
 
 const fromApp = createRequire(resolve('app/package.json'));
 const scratch = mkdtempSync(join(tmpdir(), 'storefront-phones-'));
@@ -39,7 +39,9 @@ function checkBundles() {
   expo('app', ['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output, ...(compiles ? [] : ['--no-bytecode'])]);
   for (const platform of ['ios', 'android']) {
     const folder = join(output, '_expo/static/js', platform);
-    const { size } = statSync(join(folder, readdirSync(folder)[0]));
+    const bundle = readFileSync(join(folder, readdirSync(folder)[0]));
+    const size = bundle.length;
+    assert.ok(!bundle.includes('EXPO_PUBLIC_USE_RN_FETCH'), `The choice of fetch did not reach the ${platform} bundle`);
     console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of ${compiles ? 'Hermes bytecode' : 'JavaScript (no Hermes compiler here)'}`);
     assert.ok(size < MOST_BUNDLE_BYTES, `The ${platform} bundle is over ${MOST_BUNDLE_BYTES} bytes`);
   }
@@ -78,10 +80,11 @@ function checkProjects(name, env) {
   const kept = asked.filter(([, , rest]) => !rest.includes('tools:node="remove"')).map(([, permission]) => permission);
   assert.deepEqual(kept.sort(), ANDROID_PERMISSIONS);
 
-  // The development client adds the local network's, and takes it out again in a release build.
-  const reasons = [...plist.matchAll(/<key>NS(?!LocalNetwork)(\w+)UsageDescription<\/key>\s*<string>([^<]*)/g)];
+  const reasons = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>([^<]*)/g)];
   assert.deepEqual(reasons.map(([, permission]) => permission).sort(), IOS_PERMISSIONS);
-  for (const [, permission, reason] of reasons) assert.doesNotMatch(reason, /PRODUCT_NAME/, `${permission} has no reason of our own`);
+  // A release build drops the development client's own reason.
+  for (const [, permission, reason] of reasons)
+    assert.doesNotMatch(reason, /PRODUCT_NAME|Dev Launcher/, `${permission} has no reason of our own`);
 
   const hasKeys = Boolean(env);
   assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/, 'Without scenes the app crashes at launch on iOS 27');

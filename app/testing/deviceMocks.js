@@ -32,5 +32,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
-  manipulate: uri => ({ renderAsync: async () => ({ saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }) }) }),
+  manipulate(uri) {
+    const sized = (width, height) => ({
+      resize: size => sized(size.width ?? (size.height * width) / height, size.height ?? (size.width * height) / width),
+      renderAsync: async () => ({ width, height, saveAsync: async ({ format }) => ({ uri: `${uri}.${width}x${height}.${format}` }) }),
+    });
+    return sized(3000, 4000);
+  },
 }));

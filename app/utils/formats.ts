@@ -1,4 +1,5 @@
 import { amountFormatter } from '@storefront/core/rules/money/amounts';
+import { zonedFormat } from '@storefront/core/rules/time/calendar';
 
 type Instant = string | number | Date;
 
@@ -26,7 +27,7 @@ export function storeFormats(currency: string, timeZone: string, locale: string)
   const formatter = (options: Intl.DateTimeFormatOptions): ((at: Instant) => string) => {
     // Building one takes milliseconds, so it waits for its first use.
     let format: Intl.DateTimeFormat | undefined;
-    return at => (format ??= new Intl.DateTimeFormat(locale, { timeZone, ...options })).format(new Date(at));
+    return at => (format ??= zonedFormat(locale, { timeZone, ...options })).format(new Date(at));
   };
   const timeInUtc = formatter({ hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
   return {

@@ -12,6 +12,7 @@ export const settings = {
   timeZoneIs: 'Time zone: {{zone}}',
   findTimeZone: 'Search by city or country',
   noTimeZone: 'Try your country, or a large city near you.',
+  unknownZone: 'This device does not know that time zone, so it shows times on its own clock. A system update may add the zone.',
   timesMove: 'Bookings and promised times will move',
   timesMoveHow: 'One that shows {{before}} now will show {{after}}. Opening hours stay as they are, so check your bookings afterwards.',
   phoneZone: 'This phone’s time zone',

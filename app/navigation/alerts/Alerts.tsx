@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useOpenWindows } from '../../components/OverlayWindow';
@@ -8,6 +7,7 @@ import { useRead } from '../../hooks/data/useRead';
 import { markSeen } from '../../repositories/alertMemory';
 import { browserTab } from '../../services/device/browserTab';
 import { ring } from '../../services/device/chime';
+import { keepScreenOn } from '../../services/device/keepScreenOn';
 import { AlertBanner } from './AlertBanner';
 import { alertNews, isNewOrder } from './alertNews';
 import { useFrontRoute, useIsAppInFront, useNavigationRoot, useUnseenAlerts } from './useUnseenAlerts';
@@ -64,7 +64,7 @@ function TabTitle(): null {
 }
 
 function ScreenKeptOn(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => keepScreenOn(), []);
   return null;
 }
 

@@ -19,7 +19,7 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-file-system', () => ({
   File: class {
     constructor(mockUri) {
-      this.arrayBuffer = async () => new ArrayBuffer(mockUri.endsWith('.jpeg') ? 64 : 0);
+      this.arrayBuffer = async () => new ArrayBuffer(mockUri.endsWith('.1200x1600.jpeg') ? 64 : 0);
     }
   },
 }));
@@ -47,7 +47,7 @@ onEachPhone('the camera', () => {
     expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('036000291452');
   });
 
-  test('granted, a HEIC photo is sent as the bytes of a JPEG', async () => {
+  test('granted, a HEIC photo is sent as the bytes of a smaller JPEG', async () => {
     requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
     launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/loaf.heic', mimeType: 'image/heic' }] });
     const url = 'https://shop.test/photos/0f8fad5b-d9cb-469f-a165-70867728950e.jpg';

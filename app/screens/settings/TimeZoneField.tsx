@@ -1,3 +1,4 @@
+import { nameOnDevice, zonedFormat } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -48,7 +49,7 @@ function ZoneSheet({ clockIn, onPick, onClose }: Picking & { onClose: () => void
                 {items.length === 0 && (
                   <EmptyState icon="search-off" title={t('common.noMatches', { search: q })} message={t('settings.noTimeZone')} />
                 )}
-                {items.map(({ name, country, cities }) => row(name, `${country}: ${cities.join(', ')}`))}
+                {items.map(({ name, country, cities }) => row(name, cities.length > 0 ? `${country}: ${cities.join(', ')}` : country))}
               </>
             )}
           </AwaitRead>
@@ -63,7 +64,7 @@ export function TimeZoneField(): ReactElement {
   const { field, fieldState } = useController<{ timeZone: string }>({ name: 'timeZone' });
   const [isChoosing, setIsChoosing] = useState(false);
   const now = new Date(useNow());
-  const clockIn = (timeZone: string): string => now.toLocaleTimeString(deviceLanguage(), { timeZone, hour: 'numeric', minute: '2-digit' });
+  const clockIn = (timeZone: string): string => zonedFormat(deviceLanguage(), { timeZone, hour: 'numeric', minute: '2-digit' }).format(now);
   const [before, after] = [clockIn(useShop().timeZone), clockIn(field.value)];
   const zone = zoneLabel(field.value);
   const pick = (picked: string): void => {
@@ -83,6 +84,7 @@ export function TimeZoneField(): ReactElement {
           )}
         </Pressable>
       </FieldFrame>
+      {!nameOnDevice(field.value) && <Notice tone="warning" message={t('settings.unknownZone')} />}
       {before !== after && (
         <Notice
           revealed

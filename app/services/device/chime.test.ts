@@ -7,6 +7,8 @@ const player = {
   playing: false,
   seekTo: async () => {},
   play: () => void (player.playing = true),
+  remove: jest.fn(),
+  release: () => {},
   pause: () => void (player.playing = false),
 };
 const settled = () => new Promise(resolve => setTimeout(resolve));
@@ -26,10 +28,13 @@ test('a ring repeats on a silenced phone until it is stopped, and a chime does n
   expect(vibrate.mock.calls).toEqual([[expect.any(Array), true]]);
   stop();
   expect([player.playing, cancel.mock.calls.length]).toEqual([false, 1]);
+  // Only a player that was removed is not resumed when the app comes back to the front.
+  expect(player.remove).toHaveBeenCalledTimes(1);
 
   chime();
   await settled();
   expect(player).toMatchObject({ playing: true, loop: false });
+  expect(createAudioPlayer).toHaveBeenCalledTimes(2);
 });
 
 test('a ring that is stopped before its sound has loaded never starts', async () => {

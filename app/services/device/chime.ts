@@ -40,5 +40,9 @@ export function ring(): () => void {
     isRinging = false;
     Vibration.cancel();
     player?.pause();
+    // expo-audio resumes a player that it paused in the background, even if the app has paused it since. So the player goes.
+    player?.remove();
+    player?.release();
+    player = undefined;
   };
 }

@@ -21,3 +21,18 @@ test.each(['Europe/Berlin', 'Australia/Lord_Howe', 'Pacific/Kiritimati', 'Americ
     }
   }
 );
+
+test('a phone that lacks a zone uses its older name, or else its own clock', () => {
+  const { DateTimeFormat } = Intl;
+  const oldPhone = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
+    return new DateTimeFormat(locale, { ...options, timeZone: options.timeZone ?? 'Asia/Tokyo' });
+  });
+  jest.isolateModules(() => {
+    const calendar = require('./calendar');
+    const shown = zone => [calendar.storeDay, calendar.storeTime].map(read => read('2027-07-01T21:30:00Z', zone));
+    expect(shown('Europe/Kyiv')).toEqual(['2027-07-02', '00:30']);
+    expect(shown('Asia/Not_Yet_Named')).toEqual(['2027-07-02', '06:30']);
+  });
+  oldPhone.mockRestore();
+});

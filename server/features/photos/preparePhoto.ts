@@ -1,9 +1,9 @@
 import { invalid } from '@storefront/core/rules/refusal';
+import { PHOTO_SIDE } from '@storefront/core/rules/text/photoPaths';
 import type { Tables } from '../../db/tables';
 
 type Sizes = Pick<Tables['photos'], 'small' | 'large'>;
 
-const LARGE_SIDE = 1600;
 const SMALL_SIDE = 400;
 const LONGEST_SIDE = 20_000;
 /** Plain JPEG and PNG are decoded in strips. Other formats are held whole in memory, so their limit is lower. */
@@ -27,7 +27,7 @@ async function resize(upload: Buffer): Promise<Sizes> {
       .flatten({ background: 'white' })
       .jpeg()
       .toBuffer();
-  const large = await fitted(upload, LARGE_SIDE);
+  const large = await fitted(upload, PHOTO_SIDE);
   return { large, small: await fitted(large, SMALL_SIDE) };
 }
 
