@@ -9,7 +9,7 @@ export interface TillCopy extends TillRecords {
 }
 
 /** Raise it when a record gains a field, so that a new release fetches a whole copy. The till must do without that field until then. */
-const SHAPE = 2;
+const SHAPE = 3;
 const HEAD = 'till-copy';
 // Records are spread by id over parts, so that a sale rewrites a sixteenth of them. In all 3.5 MB at most, of Android's 6.
 const PARTS = Array.from({ length: 16 }, (_, part) => `${HEAD}:${part}`);

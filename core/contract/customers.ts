@@ -19,6 +19,7 @@ const fields = contact.extend({
     .transform(value => value || null)
     .optional(),
   isBusiness: z.boolean().optional(),
+  taxExempt: z.boolean().optional(),
 });
 
 const customerRecord = z
@@ -29,6 +30,7 @@ const customerRecord = z
     email: z.string().nullable(),
     phone: z.string().nullable(),
     isBusiness: z.boolean(),
+    taxExempt: z.boolean().describe('Pays no tax where it is added on top'),
     buyerUserId: z.string().nullable(),
     totalSpent: z.int().describe('Money and gift value paid, net of refunds'),
     owes: z.int().describe('What is due on their fulfilled orders'),

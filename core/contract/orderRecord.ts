@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { amount, shortLine, timestamp } from './common';
+import { taxMode, taxRow } from './tax';
 
 export const stage = z.enum(['new', 'accepted', 'ready', 'out_for_delivery', 'fulfilled', 'rejected', 'cancelled', 'refunded']);
 export const orderTab = z.enum(['new', 'in_progress', 'done', 'cancelled']);
@@ -44,13 +45,17 @@ const payment = z.object({
 
 const line = z.object({
   id: z.string(),
+  kind: z.enum(['product', 'service', 'charge', 'delivery']).describe('The first two are the goods. The others are never discounted'),
   productId: z.string().nullable(),
   serviceId: z.string().nullable(),
   name: z.string(),
   unitPrice: amount,
   qty: z.int(),
+  note: z.string().optional().describe('What the buyer asks of this line, such as the words on a cake'),
   refundedQty: z.int(),
   net: amount.describe("The line's total less its share of the discount"),
+  taxPercent: z.number(),
+  tax: amount.describe("Inside `net` or on top of it, as the order's `taxMode` says"),
   takenQty: z.int().describe('Units taken from stock'),
   madeToOrder: z.literal(true).optional().describe('It took no stock, since its product was made to order then'),
   restockedQty: z.int(),
@@ -65,6 +70,7 @@ const refund = z.object({
   toPayment: amount,
   toGiftCard: amount,
   to: byTender,
+  taxes: z.array(taxRow).describe('`base + tax` sums to `amount`. Empty with no tax'),
   status: z.enum(['pending', 'done', 'failed']),
   lines: z.array(z.object({ lineId: z.string(), qty: z.int(), amount, restocked: z.int(), writtenOff: z.int() })),
 });
@@ -137,6 +143,9 @@ export const orderRecord = z
     lines: z.array(line),
     subtotal: amount,
     discount: amount,
+    taxMode,
+    taxAdded: amount.describe('The tax of all lines if it is added, else 0. It is part of `total`'),
+    taxes: z.array(taxRow).describe('The order as it stands now: `base + tax` sums to its value. Empty with no tax'),
     giftCardApplied: amount,
     total: amount,
     couponId: z.string().nullable(),
@@ -171,23 +180,11 @@ export const orderRecord = z
   })
   .meta({ id: 'Order' });
 
-export const buyerOrderRecord = orderRecord
-  .omit({ unseen: true, buyerId: true, couponId: true, giftCardId: true, paid: true, attention: true, shortages: true })
-  .omit({ position: true, packedLineIds: true, packingVersion: true })
-  .extend({
-    lines: z.array(line.omit({ takenQty: true, madeToOrder: true, restockedQty: true, writtenOffQty: true })),
-    payments: z.array(payment.omit({ tender: true })),
-    refunds: z.array(refund.omit({ to: true, lines: true })),
-    timeline: z.array(timelineEntry.pick({ type: true, at: true, status: true, amount: true, step: true })),
-    checkoutUrl: z.string().optional().describe('Where the buyer pays, while a card payment is open'),
-  })
-  .meta({ id: 'BuyerOrder' });
-
 export type ShopOrder = z.output<typeof orderRecord>;
-export type BuyerOrder = z.output<typeof buyerOrderRecord>;
 export type OrderStage = z.output<typeof stage>;
 export type OrderTab = z.output<typeof orderTab>;
 export type OrderLine = z.output<typeof line>;
+export type LineKind = OrderLine['kind'];
 export type OrderRefund = z.output<typeof refund>;
 export type TimelineEntry = z.output<typeof timelineEntry>;
 export type AttentionCode = z.output<typeof attentionCode>;

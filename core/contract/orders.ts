@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
+import { buyerOrderRecord } from './buyerOrder';
 import {
   day,
   amount,
@@ -18,7 +19,8 @@ import {
   type EndpointTable,
 } from './common';
 import { contact, namesCustomer } from './customers';
-import { attentionCode, buyerOrderRecord, fulfilment, orderRecord, orderTab, paymentMethod, payMethod, stage } from './orderRecord';
+import { attentionCode, fulfilment, orderRecord, orderTab, paymentMethod, payMethod, stage } from './orderRecord';
+import { taxRateId } from './tax';
 
 const cart = z
   .object({
@@ -47,12 +49,18 @@ const takenOrder = cart.safeExtend({ customer: contact.optional(), customerId: r
 const units = z.object({ lineId: recordId, qty: quantity });
 const removedUnits = z.array(units.extend({ restock: z.boolean().optional() })).max(2 * LIMITS.orderLines);
 const addedItem = z
-  .object({ productId: recordId.optional(), name: name.optional(), qty: quantity, unitPrice: amount.optional() })
+  .object({
+    productId: recordId.optional(),
+    name: name.optional(),
+    qty: quantity,
+    unitPrice: amount.optional(),
+    taxRateId: taxRateId.optional(),
+  })
   .refine(item => item.productId || (item.name && item.unitPrice !== undefined), {
     path: ['productId'],
     error: 'Name a product, or give a name and a price.',
   })
-  .describe("A product, at this customer's price today unless `unitPrice` is given, or a free line such as a delivery charge");
+  .describe("A product, at this customer's price today unless `unitPrice` is given, or a charge. Only a charge takes `taxRateId`");
 const addedItems = z.array(addedItem).max(LIMITS.orderLines);
 const reason = optionalText(LIMITS.note);
 

@@ -9,7 +9,12 @@ const chargedCart = orderRecord
   .extend({
     ...orderRecord.pick({ couponId: true, couponCode: true, giftCardId: true, giftCardEnding: true }).shape,
     couponPercent: orderRecord.shape.couponPercent.optional(),
-    lines: z.array(orderRecord.shape.lines.element.pick({ productId: true, serviceId: true, name: true, unitPrice: true, qty: true })),
+    taxMode: orderRecord.shape.taxMode.optional(),
+    lines: z.array(
+      orderRecord.shape.lines.element
+        .pick({ kind: true, productId: true, serviceId: true, name: true, unitPrice: true, qty: true, taxPercent: true })
+        .partial({ kind: true, taxPercent: true })
+    ),
     offlineId: z.string(),
     bookingId: z.string().nullable(),
     fingerprint: z.string().describe('All of the cart that decides what it costs'),

@@ -4,6 +4,7 @@ import { amount, instant, optionalText, quantity, recordId, refusalBody, type En
 import { couponRecord } from './coupons';
 import { orderRecord, paymentMethod } from './orderRecord';
 import { onOrder, orderAction } from './orders';
+import { taxMode, taxPercent, taxRateId } from './tax';
 
 const MOST_QUEUED_SALES = 20_000;
 
@@ -13,9 +14,14 @@ const soldLine = z
     serviceId: recordId.nullish(),
     qty: quantity,
     unitPrice: amount,
-    name: optionalText(LIMITS.name).describe('As on the receipt. Used only if an offline sale names an unknown item'),
+    name: optionalText(LIMITS.name).describe('Names a charge, or an item of an offline sale that the server does not know'),
+    taxRateId: taxRateId.optional().describe("For a charge. Null means the store's first rate"),
+    taxPercent: taxPercent.optional().describe('As on the receipt. Used only with `offline.taxMode`'),
   })
-  .refine(line => !line.productId !== !line.serviceId, { path: ['productId'], error: 'Name a product or a service, not both.' });
+  .refine(({ productId, serviceId, name }) => (productId ? !serviceId : serviceId || name), {
+    path: ['productId'],
+    error: 'Name a product or a service, not both, or give a charge a name.',
+  });
 
 const sale = z.object({
   storeId: recordId,
@@ -29,7 +35,7 @@ const sale = z.object({
   paymentRef: recordId.nullish(),
   expectedTotal: amount.optional().describe('What the till asks of the buyer. A connected sale at another total is 409 `price_changed`'),
   offline: z
-    .object({ soldAt: instant, discount: amount, giftCardApplied: amount })
+    .object({ soldAt: instant, discount: amount, giftCardApplied: amount, taxMode: taxMode.optional() })
     .nullish()
     .describe("Marks a sale that has already happened, with its receipt's amounts"),
 });
@@ -39,6 +45,7 @@ const tillItem = z.object({
   name: z.string(),
   price: amount,
   wholesalePrice: amount.nullable(),
+  taxRateId,
   stock: z.int().nullable().describe('Null for a service'),
   madeToOrder: z.boolean(),
   lowStockAt: z.int(),
@@ -52,7 +59,7 @@ const tillRecords = z.object({
   items: z.array(tillItem).describe('Active products and services'),
   coupons: z.array(couponRecord.omit({ storeId: true })),
   giftCards: z.array(z.object({ id: z.string(), code: z.string(), balance: amount })).describe('Cards that can be spent'),
-  customers: z.array(z.object({ id: z.string(), name: z.string(), isBusiness: z.boolean() })),
+  customers: z.array(z.object({ id: z.string(), name: z.string(), isBusiness: z.boolean(), taxExempt: z.boolean() })),
 });
 
 export const posEndpoints = {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { amount, flag, listQuery, name, optionalText, pageOf, requiredText, text, timestamp, type EndpointTable } from './common';
+import { taxRateId } from './tax';
 import { noticeMinutes } from './terms';
 
 const count = z.int().min(0).max(LIMITS.stock);
@@ -14,6 +15,7 @@ const fields = z.object({
   description: text(LIMITS.note).optional(),
   photos: z.array(requiredText(500)).max(LIMITS.photos).optional().describe('Addresses that `POST /uploads` gave this store'),
   wholesalePrice: amount.nullish(),
+  taxRateId: taxRateId.optional(),
   category: optionalText(LIMITS.name),
   family: optionalText(LIMITS.name),
   variant: optionalText(LIMITS.name),
@@ -47,6 +49,7 @@ export const productRecord = z
     photos: z.array(z.string()),
     price: amount,
     wholesalePrice: amount.nullable(),
+    taxRateId,
     category: z.string().nullable(),
     family: z.string().nullable().describe('What its variants share, such as "Linen shirt"'),
     variant: z.string().nullable().describe('What tells it from the rest of its family, such as "Red / M"'),

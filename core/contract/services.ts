@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { amount, day, flag, listQuery, name, pageOf, recordId, text, timestamp, type EndpointTable } from './common';
+import { taxRateId } from './tax';
 
 const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time as HH:MM, from 00:00 to 24:00.');
 
@@ -22,6 +23,7 @@ const fields = z.object({
   slots: weeklySlots.describe("In the store's time zone. An `end` before its `start` is on the next day. An edit replaces them all"),
   description: text(LIMITS.note).optional(),
   bufferMin: z.int().min(0).max(LIMITS.bufferMin).optional(),
+  taxRateId: taxRateId.optional(),
   active: z.boolean().optional(),
 });
 
@@ -32,6 +34,7 @@ const serviceRecord = z
     name: z.string(),
     description: z.string(),
     price: amount,
+    taxRateId,
     durationMin: z.int(),
     bufferMin: z.int(),
     capacity: z.int(),

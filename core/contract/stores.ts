@@ -16,6 +16,7 @@ import {
   timestamp,
   type EndpointTable,
 } from './common';
+import { storeTax, storeTaxEdit, taxMode } from './tax';
 import { closedDays, ordering, orderingEdit } from './terms';
 
 const deliveryRates = z.object({ base: amount, perKm: amount, perKg: amount });
@@ -44,6 +45,7 @@ const settings = z
     published: z.boolean(),
     deliveryRates: deliveryRates.partial(),
     notifications: notifications.partial(),
+    tax: storeTaxEdit,
     ordering: orderingEdit,
     closedDays,
     pausedUntil: instant.nullable().describe('Pauses online orders. Null resumes'),
@@ -67,6 +69,7 @@ const storeRecord = profile
     published: z.boolean(),
     deliveryRates,
     notifications,
+    tax: storeTax,
     ordering,
     closedDays,
     ...pause,
@@ -80,6 +83,7 @@ export const buyerStoreRecord = profile
     lat: latitude.nullable(),
     lng: longitude.nullable(),
     takesCardsOnline: z.boolean(),
+    taxMode,
     ordering,
     closedDays,
     ...pause,

@@ -28,4 +28,6 @@ export const LIMITS = {
   bulkOrders: 200,
   bulkSales: 100,
   runStops: 50,
+  taxRates: 10,
+  taxDecimals: 4,
 } as const;

@@ -20,6 +20,7 @@ import { createRuns } from './migrations/0017-runs';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
 import { useLessDisk } from './migrations/0020-less-disk';
 import { keepBooks } from './migrations/0021-books';
+import { addTax } from './migrations/0022-tax';
 import { addFamiliesAndCategories } from './migrations/0026-catalog';
 import { addTerms } from './migrations/0028-terms';
 import { spellOutEvents } from './migrations/0030-feed';
@@ -44,6 +45,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0018-stock-and-pause': addStockAndPause,
   '0020-less-disk': useLessDisk,
   '0021-books': keepBooks,
+  '0022-tax': addTax,
   '0026-catalog': addFamiliesAndCategories,
   '0028-terms': addTerms,
   '0030-feed': spellOutEvents,

@@ -45,11 +45,12 @@ export interface Tables {
   idempotencyKeys: { accountId: string; key: string; fingerprint: string; status: number; body: string; expiresMs: number };
   rateCounts: { id: string; count: number; expiresAt: string };
 
-  stores: Omit<ShopStore, 'published' | 'deliveryRates' | 'notifications' | 'ordering' | 'closedDays'> &
+  stores: Omit<ShopStore, 'published' | 'deliveryRates' | 'notifications' | 'tax' | 'ordering' | 'closedDays'> &
     Listed & {
       published: number;
       deliveryRates: string;
       notifications: string;
+      tax: string;
       ordering: string;
       closedDays: string;
     };
@@ -99,7 +100,7 @@ export interface Tables {
   /** `slots` is JSON. */
   services: Omit<ShopService, 'slots' | 'active'> & Listed & { slots: string; active: number; deleted: number };
 
-  customers: Omit<ShopCustomer, 'isBusiness' | 'owes'> & Listed & { isBusiness: number };
+  customers: Omit<ShopCustomer, 'isBusiness' | 'taxExempt' | 'owes'> & Listed & { isBusiness: number; taxExempt: number };
 
   /** `liveCode` is the code without case, and null once the coupon is deleted, which frees the code. */
   coupons: Omit<ShopCoupon, 'active'> & Listed & { active: number; liveCode: string | null };

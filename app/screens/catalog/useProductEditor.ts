@@ -21,6 +21,7 @@ const BLANK: ProductDraft = {
   photos: [],
   price: null,
   wholesalePrice: null,
+  taxRateId: null,
   category: '',
   family: '',
   variant: '',

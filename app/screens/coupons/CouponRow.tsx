@@ -11,7 +11,7 @@ import { useFormats } from '../../contexts/shop';
 
 function Standing({ coupon, today }: { coupon: ShopCoupon; today: string }): ReactElement {
   const { day } = useFormats();
-  const problem = couponProblem(coupon, Infinity, today);
+  const problem = couponProblem({ ...coupon, minSubtotal: 0 }, [], today);
   switch (problem) {
     case 'coupon_not_started':
       return <StatusPill tone="info" label={t('coupons.standing.coupon_not_started', { day: day(coupon.startsAt) })} />;

@@ -48,7 +48,7 @@ export function ItemPane({ items, cart, shelf, scanning, footer }: Props): React
   const shown = useMemo(() => found.slice(0, pages * TILES_PER_PAGE), [found, pages]);
   const columns = Math.max(useLargeText() ? 1 : 2, Math.floor(width / (LEAST_TILE_WIDTH * fontScale)));
   const inCart = new Map(cart.lines.map(line => [line.id, line.qty]));
-  const customer = cart.customer && { isBusiness: shelf.isBusiness(cart.customer.id) };
+  const customer = cart.customer && shelf.customer(cart.customer.id);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
   const empty = search ? (

@@ -44,7 +44,7 @@ export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
       {listed.slice(0, MOST_SHOWN).map(({ sale, stage, error }) => (
         <Stack key={sale.offlineId}>
           <Divider />
-          <ValueRow label={dateTime(sale.soldAt)} value={<Copy bold>{money(sale.subtotal - sale.discount)}</Copy>} />
+          <ValueRow label={dateTime(sale.soldAt)} value={<Copy bold>{money(sale.total + sale.giftCardApplied)}</Copy>} />
           <Copy variant="small">{lineSummary(sale.lines)}</Copy>
           {error !== undefined && (
             <Notice tone={stage === 'refused' ? 'danger' : 'warning'} message={failureReason(error)}>

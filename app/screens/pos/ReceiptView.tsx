@@ -1,3 +1,4 @@
+import { priceReceipt } from '@storefront/core/rules/money/pricing';
 import type { Shelf } from '@storefront/core/rules/till/tillBill';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
@@ -21,8 +22,8 @@ const customerOn = ({ sale, order }: SaleReceipt): string | undefined => (order?
 
 export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {
   const { money, dateTime } = useFormats();
-  const { name } = useShop();
-  const totals = order ?? sale;
+  const { name, tax } = useShop();
+  const totals = order ?? priceReceipt(sale, tax);
   const change = sale.tendered === null ? 0 : sale.tendered - totals.total;
   const customer = customerOn({ sale, order });
   const paid = t('pos.receipt.paid', { amount: money(totals.total || totals.giftCardApplied) });

@@ -24,7 +24,7 @@ function uncountedSales(copy: IndexedCopy, entries: QueueEntry[]): SoldCart[] {
 export const shelfAfter = (copy: IndexedCopy, entries: QueueEntry[]): Shelf => shelfOf(copy, copy.itemsById, uncountedSales(copy, entries));
 
 export const billNow = (cart: TillCart, shelf: Shelf, store: ShopStore, now = Date.now()): Bill =>
-  billFor(cart, shelf, store.audience, storeDay(new Date(now).toISOString(), store.timeZone));
+  billFor(cart, shelf, store, storeDay(new Date(now).toISOString(), store.timeZone));
 
 export function useBill(copy: IndexedCopy): PricedCart {
   const { queue, counter } = useTill();

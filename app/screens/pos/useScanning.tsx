@@ -31,7 +31,7 @@ export function useScanning(items: TillItem[], { cart, shelf }: PricedCart, onIt
   const { counter } = useTill();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [choices, setChoices] = useState<TillItem[] | null>(null);
-  const customer = cart.customer && { isBusiness: shelf.isBusiness(cart.customer.id) };
+  const customer = cart.customer && shelf.customer(cart.customer.id);
 
   function add(item: TillItem): void {
     onItem();

@@ -1,3 +1,4 @@
+import { asReceipt } from '@storefront/core/rules/money/pricing';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
@@ -56,7 +57,7 @@ export function useTendering(live: PricedCart): Checkout {
   if (failure && priced !== live && !isSelling) setPriced(live);
 
   function saleBy(paymentMethod: TillSale['paymentMethod'], tendered: number | null): TillSale {
-    const { problems, isWholesale, ...sold } = priced.bill;
+    const { problems, isWholesale, ...sold } = asReceipt(priced.bill);
     const { customer, booking } = priced.cart;
     const names = { storeId, offlineId: uuid(), bookingId: booking?.id ?? null, paymentRef: null };
     setError(null);

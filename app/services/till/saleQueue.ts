@@ -53,8 +53,8 @@ export function saleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
 }
 
 function pastSaleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
-  const { soldAt, discount, giftCardApplied } = sale;
-  return { ...saleRequest(sale), offline: { soldAt, discount, giftCardApplied } };
+  const { soldAt, discount, giftCardApplied, taxMode } = sale;
+  return { ...saleRequest(sale), offline: { soldAt, discount, giftCardApplied, taxMode } };
 }
 
 function* groupsOf(sales: TillSale[]): Generator<TillSale[]> {

@@ -1,9 +1,33 @@
-import { couponProblem, netsAfterDiscount, totalsOf, unitPriceFor } from './pricing';
+import { couponProblem, priceCart, unitPriceFor } from './pricing';
+import { NO_TAX } from './tax';
+
+const goods = (...prices) => prices.map(unitPrice => ({ productId: 'product', unitPrice, qty: 1 }));
+const charge = unitPrice => ({ productId: null, serviceId: null, unitPrice, qty: 1 });
+const price = (lines, type, value, more = {}) => priceCart({ lines, tax: NO_TAX, coupon: { type, value }, ...more });
 
 test('a percent rounds down, a fixed discount stops at the subtotal, and a gift card takes what is left', () => {
-  expect(totalsOf(999, { type: 'percent', value: 15 })).toEqual({ subtotal: 999, discount: 149, giftCardApplied: 0, total: 850 });
-  expect(totalsOf(500, { type: 'fixed', value: 800 }, 100)).toEqual({ subtotal: 500, discount: 500, giftCardApplied: 0, total: 0 });
-  expect(totalsOf(9000, { type: 'fixed', value: 2500 }, 6500)).toEqual({ subtotal: 9000, discount: 2500, giftCardApplied: 6500, total: 0 });
+  expect(price(goods(999), 'percent', 15)).toMatchObject({ subtotal: 999, discount: 149, giftCardApplied: 0, total: 850 });
+  expect(price(goods(500), 'fixed', 800, { giftBalance: 100 })).toMatchObject({ discount: 500, giftCardApplied: 0, total: 0 });
+  expect(price(goods(9000), 'fixed', 2500, { giftBalance: 6500 })).toMatchObject({ discount: 2500, giftCardApplied: 6500, total: 0 });
+});
+
+test('a coupon sees only the goods', () => {
+  const lines = [charge(1000), ...goods(600)];
+  expect(price(lines, 'percent', 15).lines).toMatchObject([
+    { kind: 'charge', net: 1000 },
+    { kind: 'product', net: 510 },
+  ]);
+  expect(price(lines, 'fixed', 800)).toMatchObject({ discount: 600, total: 1000 });
+  expect(couponProblem({ active: true, startsAt: '', endsAt: null, maxUses: null, minSubtotal: 601 }, lines, '2027-01-06')).toBe(
+    'coupon_minimum'
+  );
+});
+
+test('a delivery fee is a last line, unless the goods after their discount reach the amount for free delivery', () => {
+  const withFee = freeFrom => price(goods(5000), 'percent', 10, { delivery: { fee: 400, freeFrom } });
+  expect(withFee(4501)).toMatchObject({ total: 4900, lines: [{ net: 4500 }, { kind: 'delivery', net: 400 }] });
+  expect(withFee(null).total).toBe(4900);
+  expect(withFee(4500).lines).toHaveLength(1);
 });
 
 test.each([
@@ -16,7 +40,7 @@ test.each([
   [{ minSubtotal: 5001 }, 'coupon_minimum'],
 ])('a coupon at the edge of every limit, with %j, has the problem %s', (change, problem) => {
   const coupon = { active: true, startsAt: '2027-01-06', endsAt: '2027-01-06', maxUses: 2, used: 1, minSubtotal: 5000, ...change };
-  expect(couponProblem(coupon, 5000, '2027-01-06')).toBe(problem);
+  expect(couponProblem(coupon, goods(5000), '2027-01-06')).toBe(problem);
 });
 
 test.each([
@@ -30,8 +54,8 @@ test.each([
 });
 
 test('leftover units of a discount go to the largest remainders, earlier line first', () => {
-  const lines = prices => prices.map(unitPrice => ({ unitPrice, qty: 1 }));
-  expect(netsAfterDiscount(lines([100, 100, 100]), 100)).toEqual([66, 67, 67]);
-  expect(netsAfterDiscount(lines([100, 0, 200]), 1)).toEqual([100, 0, 199]);
-  expect(netsAfterDiscount(lines([333_333_333_333, 666_666_666_667]), 999_999_999_999)).toEqual([0, 1]);
+  const nets = (prices, discount) => price(goods(...prices), 'fixed', discount).lines.map(line => line.net);
+  expect(nets([100, 100, 100], 100)).toEqual([66, 67, 67]);
+  expect(nets([100, 0, 200], 1)).toEqual([100, 0, 199]);
+  expect(nets([333_333_333_333, 666_666_666_667], 999_999_999_999)).toEqual([0, 1]);
 });

@@ -2,20 +2,19 @@ import type { OrderLine, ShopOrder } from '../../contract/orderRecord';
 import type { Moment } from './orderChange';
 import { byTender, withMoney } from './orderMoney';
 import { withDueAt } from './orderTimes';
-import { netsAfterDiscount, type Totals } from '../money/pricing';
+import type { CartPrice, PricedLine } from '../money/pricing';
 
-export type DraftLine = Pick<OrderLine, 'productId' | 'serviceId' | 'name' | 'unitPrice' | 'qty'>;
+export type OrderDraft = Pick<ShopOrder, 'storeId' | 'number' | 'paymentMethod'> & Partial<Omit<ShopOrder, 'lines'>> & CartPrice;
 
-export type OrderDraft = Pick<ShopOrder, 'storeId' | 'number' | 'paymentMethod'> &
-  Partial<Omit<ShopOrder, 'lines'>> &
-  Totals & { lines: DraftLine[] };
-
-/** Drafts as lines that share a discount and hold no stock. */
-export function openLines(drafts: readonly DraftLine[], discount: number, idOf: (index: number) => string): OrderLine[] {
-  const nets = netsAfterDiscount(drafts, discount);
-  const untouched = { refundedQty: 0, takenQty: 0, restockedQty: 0, writtenOffQty: 0 };
-  return drafts.map((line, index) => ({ id: idOf(index), ...line, net: nets[index] ?? 0, ...untouched }));
-}
+/** A priced line as part of an order, holding no stock yet. */
+export const openLine = (line: PricedLine, id: string): OrderLine => ({
+  id,
+  ...line,
+  refundedQty: 0,
+  takenQty: 0,
+  restockedQty: 0,
+  writtenOffQty: 0,
+});
 
 /** A priced draft as a new order: gift value paid, the total due, and no stock taken. */
 export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder {
@@ -58,7 +57,7 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     timeline: [{ type: 'placed', at: now, status: 'new' }],
     ...draft,
     paymentMethod: draft.total === 0 && draft.giftCardApplied > 0 ? 'gift_card' : draft.paymentMethod,
-    lines: openLines(draft.lines, draft.discount, () => newId()),
+    lines: draft.lines.map(line => openLine(line, newId())),
   });
   return withMoney(order);
 }

@@ -1,16 +1,18 @@
 // The record gives added units a line of their own. A person reads one row for each thing.
 import type { OrderLine, ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
+import { isGoods } from '../money/pricing';
 import { remainingQty } from './orderFacts';
 
-export type Units = Pick<OrderLine, 'name' | 'qty'> & Partial<Pick<OrderLine, 'productId' | 'serviceId'>>;
+export type Units = Pick<OrderLine, 'name' | 'qty'> & Partial<Pick<OrderLine, 'kind' | 'productId' | 'serviceId' | 'note'>>;
 
 /** The lines of one thing at one price, added up under the first one's id. */
 export interface OrderItem extends OrderLine {
   parts: OrderLine[];
 }
 
-const thingOf = ({ productId, serviceId, name }: Units): string => productId ?? serviceId ?? name;
+/** Two cakes with different words on them are two things. */
+const thingOf = ({ productId, serviceId, name, note = '' }: Units): string => `${productId ?? serviceId ?? name}\n${note}`;
 const thingAndPriceOf = (line: Units & { unitPrice: number }): string => `${line.unitPrice} ${thingOf(line)}`;
 
 function grouped<Line>(lines: readonly Line[], keyOf: (line: Line) => string): [Line, ...Line[]][] {
@@ -37,12 +39,13 @@ export const joinPriced = <Line extends Units & { unitPrice: number }>(lines: re
 
 /** What goes in the parcel. */
 export const unitsLeft = ({ lines }: Pick<ShopOrder, 'lines'>): Units[] =>
-  joinUnits(lines.map(line => ({ ...line, qty: remainingQty(line) })));
+  joinUnits(lines.filter(isGoods).map(line => ({ ...line, qty: remainingQty(line) })));
 
 export const itemsOf = ({ lines }: Pick<ShopOrder, 'lines'>): OrderItem[] =>
   grouped(lines, thingAndPriceOf).map(parts => ({
     ...withAllUnits(parts),
     net: sumOf(parts, line => line.net),
+    tax: sumOf(parts, line => line.tax),
     refundedQty: sumOf(parts, line => line.refundedQty),
     takenQty: sumOf(parts, line => line.takenQty),
     restockedQty: sumOf(parts, line => line.restockedQty),

@@ -25,8 +25,9 @@ export const keptIn = (order: ShopOrder, tender: Tender): number => order.paid[t
 /** All that the buyer paid and has not had back, gift value included. */
 export const keptTotal = (order: ShopOrder): number => sumOf(TENDERS, tender => keptIn(order, tender));
 
-/** What the order is worth now: its lines at their discounted prices, less its refunds. */
-export const remainingValue = (order: ShopOrder): number => order.subtotal - order.discount - sumOf(order.refunds, refund => refund.amount);
+/** What the order is worth now: its lines at their discounted prices with any tax on top, less its refunds. */
+export const remainingValue = (order: ShopOrder): number =>
+  order.subtotal - order.discount + order.taxAdded - sumOf(order.refunds, refund => refund.amount);
 
 function paymentStatusOf(order: ShopOrder): ShopOrder['paymentStatus'] {
   if (!isClosed(order)) return order.due > 0 ? 'unpaid' : 'paid';

@@ -5,7 +5,7 @@ import { conflict, invalidField } from '../refusal';
 import { withAddedTaken, withLinesChanged, type LineChanges } from './edits';
 import { changed, withoutFlag, type Moment } from './orderChange';
 import { recordPayment } from './paymentSteps';
-import { planRefund, withRefund, type RefundChoice, type RefundPlan } from './refunds';
+import { lacksGoods, planRefund, withRefund, type RefundChoice, type RefundPlan } from './refunds';
 import { takeStock, type StockLevels } from './shortages';
 import { statusAfter } from './transitions';
 
@@ -28,9 +28,7 @@ function closed(
 
 function withoutUnits(order: ShopOrder, lines: RefundChoice['lines'], moment: Moment): ShopOrder {
   if (!lines?.length) return order;
-  const plan = planRefund(order, { lines });
-  if (plan.takesAll) throw conflict('nothing_left', 'That would remove every item. Reject the order instead.');
-  return withRefund(order, plan, order.status, { type: 'items_refunded' }, moment);
+  return withRefund(order, planRefund(order, { lines }), order.status, { type: 'items_refunded' }, moment);
 }
 
 /** `stock` covers the added products too. */
@@ -45,6 +43,7 @@ export function acceptOrder(
     throw conflict('stock_changed', 'The stock has changed since that shortage was seen.');
   }
   const agreed = choice.add?.length ? withLinesChanged(order, choice, moment) : withoutUnits(order, choice.remove, moment);
+  if (lacksGoods(order, agreed.lines)) throw conflict('nothing_left', 'That would remove every item. Reject the order instead.');
   const fields = { status, lines: takeStock(agreed.lines, stock), readyBy: choice.readyBy ?? order.readyBy, packedLineIds: [] };
   return changed(agreed, fields, { type: 'accepted' }, moment);
 }
@@ -71,6 +70,9 @@ export function refundOrder(order: ShopOrder, choice: Omit<RefundChoice, 'keep'>
   const plan = planRefund(order, choice);
   const reason = choice.reason ?? undefined;
   if (plan.takesAll) return closed(order, plan, statusAfter(order, 'refundAll'), { type: 'refunded', reason }, moment);
+  if (choice.lines && lacksGoods(order, plan.linesAfter)) {
+    throw conflict('nothing_left', 'That would leave only charges. Refund or cancel the whole order instead.');
+  }
   return withRefund(order, plan, status, { type: choice.amount === undefined ? 'items_refunded' : 'amount_refunded', reason }, moment);
 }
 

@@ -1,8 +1,12 @@
 import type { OrderLine, OrderRefund, OrderStage, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
+import { isGoods } from '../money/pricing';
+import { unitsShare } from '../money/shares';
+import { addedTax, lessTaxes, refundedTaxes } from '../money/tax';
 import { changed, type Moment } from './orderChange';
 import { heldQty, remainingQty } from './orderFacts';
 import { byTender, keptIn, keptTotal, remainingValue } from './orderMoney';
+import { taxesOfLines } from './orderTaxes';
 import { conflict, invalid } from '../refusal';
 
 export interface RefundChoice {
@@ -15,7 +19,9 @@ export interface RefundChoice {
   keep?: number;
 }
 
-export interface RefundPlan extends Pick<OrderRefund, 'amount' | 'fromDue' | 'toPayment' | 'toGiftCard' | 'to' | 'lines'> {
+export interface RefundPlan extends Pick<OrderRefund, 'amount' | 'fromDue' | 'toPayment' | 'toGiftCard' | 'to' | 'taxes' | 'lines'> {
+  /** The refunded units, each as `unitsOf` gives them. */
+  units: OrderLine[];
   linesAfter: OrderLine[];
   /** True when no unit is left afterwards. */
   takesAll: boolean;
@@ -24,13 +30,23 @@ export interface RefundPlan extends Pick<OrderRefund, 'amount' | 'fromDue' | 'to
 /** What a refund gives back to the buyer, as against what it only takes off what is due. */
 export const amountReturned = ({ amount, fromDue }: Pick<OrderRefund, 'amount' | 'fromDue'>): number => amount - fromDue;
 
-/** The worth of a line's first `units`. Refunds are differences of this, so any series of them sums to `net`. */
-const worthOf = (line: OrderLine, units: number): number => Number((BigInt(line.net) * BigInt(units)) / BigInt(line.qty));
+/** Some units of a line, as a line of their own with the net and tax that they carry once `before` others have gone. */
+export const unitsOf = (line: OrderLine, qty: number, before = line.refundedQty): OrderLine => ({
+  ...line,
+  qty,
+  refundedQty: 0,
+  net: unitsShare(line.net, line.qty, before, qty),
+  tax: unitsShare(line.tax, line.qty, before, qty),
+});
+
+/** Until it is fulfilled, an order needs goods: a charge alone leaves nothing to hand over. */
+export const lacksGoods = ({ fulfilledAt }: ShopOrder, lines: readonly OrderLine[]): boolean =>
+  fulfilledAt === null && !lines.some(line => isGoods(line) && remainingQty(line) > 0);
 
 function refundUnits(line: OrderLine, qty: number, restock: boolean): OrderRefund['lines'][number] {
   const left = remainingQty(line);
   if (qty > left) throw conflict('over_refund', `Only ${left} of ${line.name} can still be refunded.`);
-  const amount = worthOf(line, line.refundedQty + qty) - worthOf(line, line.refundedQty);
+  const amount = unitsOf(line, qty).net;
   // An offline sale may hold fewer units than it sold, and only what was taken comes back.
   const held = heldQty(line);
   const restocked = restock ? Math.min(qty, held) : 0;
@@ -39,7 +55,7 @@ function refundUnits(line: OrderLine, qty: number, restock: boolean): OrderRefun
 }
 
 /** Takes an amount from what is due, and then from each tender in turn. */
-function splitByTender(order: ShopOrder, amount: number): Omit<RefundPlan, 'lines' | 'linesAfter' | 'takesAll'> {
+function splitByTender(order: ShopOrder, amount: number): Pick<RefundPlan, 'amount' | 'fromDue' | 'toPayment' | 'toGiftCard' | 'to'> {
   const fromDue = Math.min(amount, order.due);
   let rest = amount - fromDue;
   const to = byTender(tender => {
@@ -52,7 +68,8 @@ function splitByTender(order: ShopOrder, amount: number): Omit<RefundPlan, 'line
 
 function planAmount(order: ShopOrder, amount: number): RefundPlan {
   if (amount > remainingValue(order)) throw conflict('over_refund', 'That is more than the order is still worth.');
-  return { ...splitByTender(order, amount), lines: [], linesAfter: order.lines, takesAll: false };
+  const taxes = refundedTaxes(order.taxes, amount);
+  return { ...splitByTender(order, amount), taxes, lines: [], units: [], linesAfter: order.lines, takesAll: false };
 }
 
 /** What a refund would do to money and stock. The app's preview and the server's action both run this. */
@@ -68,8 +85,10 @@ export function planRefund(order: ShopOrder, choice: RefundChoice = {}): RefundP
     if (!line) throw invalid('unknown_line', 'That line is not on this order.');
     return { line, qty, restock: restock ?? choice.restock ?? true };
   });
+  const units: OrderLine[] = [];
   const lines = picks.map(({ line, qty, restock }) => {
     const refunded = refundUnits(line, qty, restock);
+    units.push(unitsOf(line, qty));
     line.refundedQty += qty;
     line.restockedQty += refunded.restocked;
     line.writtenOffQty += refunded.writtenOff;
@@ -77,22 +96,20 @@ export function planRefund(order: ShopOrder, choice: RefundChoice = {}): RefundP
   });
   const linesAfter = [...after.values()];
   // After a refund of an amount, the units may be worth more than the order is.
-  const amount = Math.min(
-    sumOf(lines, line => line.amount),
-    remainingValue(order) - keep
-  );
-  return { ...splitByTender(order, amount), lines, linesAfter, takesAll: linesAfter.every(line => remainingQty(line) === 0) };
+  const amount = Math.min(sumOf(units, line => line.net) + addedTax(units, order.taxMode), remainingValue(order) - keep);
+  const taxes = refundedTaxes(order.taxes, amount, keep > 0 ? [] : taxesOfLines(order, units));
+  return { ...splitByTender(order, amount), taxes, lines, units, linesAfter, takesAll: linesAfter.every(line => remainingQty(line) === 0) };
 }
 
 /** The order once a planned refund is made, with `entry` on its timeline. */
 export function withRefund(
   order: ShopOrder,
-  { linesAfter, takesAll, ...amounts }: RefundPlan,
+  { units, linesAfter, takesAll, ...amounts }: RefundPlan,
   status: OrderStage,
   entry: Omit<TimelineEntry, 'at' | 'status'>,
   moment: Moment
 ): ShopOrder {
   const refund = { id: moment.newId(), at: moment.now, ...amounts, status: amounts.to.gateway > 0 ? 'pending' : 'done' } as const;
-  const fields = { status, lines: linesAfter, refunds: [...order.refunds, refund] };
+  const fields = { status, lines: linesAfter, taxes: lessTaxes(order.taxes, refund.taxes), refunds: [...order.refunds, refund] };
   return changed(order, fields, { ...entry, refundId: refund.id, amount: refund.amount }, moment);
 }

@@ -1,9 +1,9 @@
 import type { ShopCoupon } from '../../contract/coupons';
 import type { PaymentTender, ShopOrder } from '../../contract/orderRecord';
-import { openOrder, type DraftLine, type OrderDraft } from '../orders/newOrder';
+import { openOrder, type OrderDraft } from '../orders/newOrder';
 import { changed, type Moment } from '../orders/orderChange';
 import { paymentOf } from '../orders/orderMoney';
-import { couponProblem, totalsOf, type Totals } from '../money/pricing';
+import { couponProblem, discountOn, type DraftLine, type Receipt } from '../money/pricing';
 import { conflict } from '../refusal';
 import { coveredUnits, withUnitsTaken, type StockLevels } from '../orders/shortages';
 
@@ -46,7 +46,7 @@ export function closeSale(draft: OrderDraft, { soldAt, tender, stock, giftBalanc
 }
 
 export interface ListedLine extends DraftLine {
-  /** What the catalog asks of this customer now, or null if the item is no longer on sale. */
+  /** What the catalog asks of this customer now, or null if the item is no longer on sale. A charge has its own. */
   listPrice: number | null;
 }
 
@@ -70,10 +70,10 @@ export function receiptFlags({ isCustomerLost, soldAt }: { isCustomerLost: boole
 }
 
 /** Flags a discount that the coupon, as it stands, would not have given on the store's day of the sale. */
-export function couponFlags(receipt: Totals & { couponCode: string | null }, coupon: ShopCoupon | undefined, day: string): Flag[] {
-  const { subtotal, discount, couponCode } = receipt;
-  const applies = couponCode === null || couponProblem(coupon, subtotal, day) === null;
-  if (applies && discount === totalsOf(subtotal, coupon).discount) return [];
+export function couponFlags(receipt: Receipt & { couponCode: string | null }, coupon: ShopCoupon | undefined, day: string): Flag[] {
+  const { lines, discount, couponCode } = receipt;
+  const applies = couponCode === null || couponProblem(coupon, lines, day) === null;
+  if (applies && discount === discountOn(lines, coupon)) return [];
   const message = 'The discount was given, but its coupon does not allow it.';
   return [{ code: 'coupon_invalid', amount: discount, detail: couponCode ?? undefined, message }];
 }

@@ -1,3 +1,4 @@
+import { NO_TAX } from '../money/tax';
 import { billFor, shelfOf } from './tillBill';
 import { itemsWithCode, searchItems } from './tillSearch';
 
@@ -33,7 +34,12 @@ const records = {
 function billOf(counts, fields = {}, queued = [], audience = 'both') {
   const lines = Object.entries(counts).map(([id, qty]) => ({ id, name: id, qty }));
   const cart = { lines, customer: null, couponCode: null, giftCardCode: null, booking: null, ...fields };
-  return billFor(cart, shelfOf(records, new Map(records.items.map(item => [item.id, item])), queued), audience, '2027-01-06');
+  return billFor(
+    cart,
+    shelfOf(records, new Map(records.items.map(item => [item.id, item])), queued),
+    { audience, tax: NO_TAX },
+    '2027-01-06'
+  );
 }
 
 test('a queued sale uses up stock, gift value and a coupon for the next one', () => {

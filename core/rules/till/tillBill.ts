@@ -3,23 +3,22 @@ import type { ShopStore } from '../../contract/stores';
 import { sumOf } from '../money/amounts';
 import { cleanCouponCode, cleanGiftCardCode } from '../text/codes';
 import { LIMITS } from '../limits';
-import type { DraftLine } from '../orders/newOrder';
-import { couponProblem, subtotalOf, totalsOf, unitPriceFor, type CouponProblem, type Totals } from '../money/pricing';
+import { couponProblem, goodsSubtotal, passesAmountLimit, priceCart, unitPriceFor } from '../money/pricing';
+import type { CartPrice, CouponProblem, DraftLine, Receipt } from '../money/pricing';
+import { taxTermsFor } from '../money/tax';
 
 export interface TillCart {
-  /** A line keeps its name, so that it can still be shown once its item is gone. */
-  lines: { id: string; name: string; qty: number }[];
+  /** A line keeps its name, so that it can still be shown once its item is gone. A `charge` is in no catalog, and has any id. */
+  lines: { id: string; name: string; qty: number; charge?: Pick<DraftLine, 'unitPrice' | 'taxRateId'> }[];
   customer: { id: string; name: string } | null;
   couponCode: string | null;
   giftCardCode: string | null;
   /** A cart that release 0.1.0 saved has no `price`. */
-  booking: { id: string; serviceId: string; price?: number } | null;
+  booking: { id: string; serviceId: string; price?: number; taxRateId?: string | null } | null;
 }
 
 /** What a sale takes from the shop. */
-export interface SoldCart extends Totals, Pick<TillCart, 'couponCode' | 'giftCardCode'> {
-  lines: DraftLine[];
-}
+export type SoldCart = Receipt & Pick<TillCart, 'couponCode' | 'giftCardCode'>;
 
 /** The till's records, less the sales that they do not include yet. */
 export interface Shelf {
@@ -28,7 +27,7 @@ export interface Shelf {
   stockOf(item: TillItem): number | null;
   coupon(code: string): TillRecords['coupons'][number] | undefined;
   giftBalance(code: string): number;
-  isBusiness(customerId: string): boolean;
+  customer(id: string): TillRecords['customers'][number] | undefined;
 }
 
 export type BillProblem =
@@ -37,7 +36,7 @@ export type BillProblem =
   | { code: 'coupon_minimum'; missing: number }
   | { code: Exclude<CouponProblem, 'coupon_minimum'> | 'gift_card_unusable' | 'too_large' };
 
-export interface Bill extends SoldCart {
+export interface Bill extends CartPrice, Pick<TillCart, 'couponCode' | 'giftCardCode'> {
   isWholesale: boolean;
   problems: BillProblem[];
 }
@@ -58,22 +57,24 @@ export function shelfOf(records: TillRecords, itemsById: ReadonlyMap<string, Til
       const spent = sumOf(uncounted, sale => (cleanGiftCardCode(sale.giftCardCode ?? '') === code ? sale.giftCardApplied : 0));
       return Math.max(0, (records.giftCards.find(card => card.code === code)?.balance ?? 0) - spent);
     },
-    isBusiness: customerId => records.customers.some(({ id, isBusiness }) => isBusiness && id === customerId),
+    customer: id => records.customers.find(customer => customer.id === id),
   };
 }
 
 /** Prices a cart as the server will, and lists what stands in the way of charging it. `today` is the store's date. */
-export function billFor(cart: TillCart, shelf: Shelf, audience: ShopStore['audience'], today: string): Bill {
+export function billFor(cart: TillCart, shelf: Shelf, { audience, tax }: Pick<ShopStore, 'audience' | 'tax'>, today: string): Bill {
   const { couponCode, giftCardCode } = cart;
-  const customer = cart.customer && { isBusiness: shelf.isBusiness(cart.customer.id) };
+  const customer = cart.customer && shelf.customer(cart.customer.id);
   const problems: BillProblem[] = [];
   let isWholesale = false;
 
-  const lines = cart.lines.flatMap(({ id, name, qty }): DraftLine[] => {
+  const lines = cart.lines.flatMap(({ id, name, qty, charge }): DraftLine[] => {
+    if (charge) return [{ productId: null, serviceId: null, name, qty, ...charge }];
+    const item = shelf.item(id);
+    const { taxRateId } = item ?? cart.booking ?? {};
     // A booking keeps its price, and outlives its service.
     const bookedAt = id === cart.booking?.serviceId ? cart.booking.price : undefined;
-    if (bookedAt !== undefined) return [{ productId: null, serviceId: id, name, unitPrice: bookedAt, qty }];
-    const item = shelf.item(id);
+    if (bookedAt !== undefined) return [{ productId: null, serviceId: id, name, unitPrice: bookedAt, qty, taxRateId }];
     if (!item) {
       problems.push({ code: 'item_gone', id, name });
       return [];
@@ -83,19 +84,21 @@ export function billFor(cart: TillCart, shelf: Shelf, audience: ShopStore['audie
     const unitPrice = unitPriceFor(item, audience, customer);
     isWholesale ||= unitPrice !== item.price;
     const isService = item.stock === null;
-    return [{ productId: isService ? null : id, serviceId: isService ? id : null, name: item.name, unitPrice, qty }];
+    return [{ productId: isService ? null : id, serviceId: isService ? id : null, name: item.name, unitPrice, qty, taxRateId }];
   });
 
-  const subtotal = subtotalOf(lines);
-  if (subtotal > LIMITS.amount || lines.length > LIMITS.orderLines) problems.push({ code: 'too_large' });
   const coupon = couponCode === null ? undefined : shelf.coupon(couponCode);
-  const refusal = couponCode === null ? null : couponProblem(coupon, subtotal, today);
-  if (refusal === 'coupon_minimum') problems.push({ code: refusal, missing: (coupon?.minSubtotal ?? 0) - subtotal });
+  const refusal = couponCode === null ? null : couponProblem(coupon, lines, today);
+  if (refusal === 'coupon_minimum') problems.push({ code: refusal, missing: (coupon?.minSubtotal ?? 0) - goodsSubtotal(lines) });
   else if (refusal) problems.push({ code: refusal });
   const giftBalance = giftCardCode === null ? 0 : shelf.giftBalance(giftCardCode);
   if (giftCardCode !== null && giftBalance === 0) problems.push({ code: 'gift_card_unusable' });
 
-  return { ...totalsOf(subtotal, refusal ? null : coupon, giftBalance), lines, couponCode, giftCardCode, isWholesale, problems };
+  const price = priceCart({ lines, tax: taxTermsFor(tax, customer), coupon: refusal ? null : coupon, giftBalance });
+  if (passesAmountLimit(price) || lines.length > LIMITS.orderLines) problems.push({ code: 'too_large' });
+  // The server knows the rate of an item, but must be told that of a charge.
+  const billed = price.lines.map((line, index) => (line.kind === 'charge' ? { ...line, taxRateId: lines[index]?.taxRateId } : line));
+  return { ...price, lines: billed, couponCode, giftCardCode, isWholesale, problems };
 }
 
 /** Offline, the goods on the counter count for more than the last stock figure. */

@@ -3,6 +3,8 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import { heldQty, isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn, keptTotal, remainingValue, TENDERS, withMoney } from '@storefront/core/rules/orders/orderMoney';
 import { subtotalOf } from '@storefront/core/rules/money/pricing';
+import { addedTax, grossOf, lessTaxes } from '@storefront/core/rules/money/tax';
+import { taxesOfLines } from '@storefront/core/rules/orders/orderTaxes';
 import { TRANSITIONS, type OrderStep } from '@storefront/core/rules/orders/transitions';
 import { STATUS_BEFORE } from '@storefront/core/rules/orders/undo';
 
@@ -62,9 +64,9 @@ function* unitProblems(order: ShopOrder): Generator<string> {
 }
 
 function* moneyProblems(order: ShopOrder): Generator<string> {
-  const { subtotal, discount, giftCardApplied, total, due, lines, refunds, paymentStatus } = order;
+  const { subtotal, discount, taxAdded, giftCardApplied, total, due, lines, refunds, paymentStatus } = order;
   const addsUp = subtotalOf(lines) === subtotal && sumOf(lines, line => line.net) === subtotal - discount;
-  if (!addsUp || total !== subtotal - discount - giftCardApplied) yield 'its lines, discount and total do not add up';
+  if (!addsUp || total !== subtotal - discount + taxAdded - giftCardApplied) yield 'its lines, discount and total do not add up';
   const worth = remainingValue(order);
   if (due < 0 || due + keptTotal(order) !== worth) yield `${due} is due and ${keptTotal(order)} is kept, but it is worth ${worth}`;
   // Only a cancel can keep what was paid.
@@ -83,5 +85,27 @@ function* moneyProblems(order: ShopOrder): Generator<string> {
   if (paymentStatus !== derived.paymentStatus) yield `its payment status is ${paymentStatus}, not ${derived.paymentStatus}`;
 }
 
+function* taxProblems(order: ShopOrder): Generator<string> {
+  const { taxMode, taxAdded, taxes, lines, refunds } = order;
+  if (taxAdded !== addedTax(lines, taxMode)) yield `its added tax of ${taxAdded} is not that of its lines`;
+  const parts = [{ taxes, amount: remainingValue(order) }, ...refunds];
+  for (const part of taxMode === 'none' ? [] : parts) {
+    if (sumOf(part.taxes, grossOf) !== part.amount) yield `its bases and taxes do not add up to ${part.amount}`;
+    if (part.taxes.some(({ base, tax }) => base < 0 || tax < 0)) yield 'it has a base or a tax below 0';
+  }
+  if (
+    lessTaxes(
+      taxesOfLines(order, lines),
+      parts.flatMap(part => part.taxes)
+    ).length > 0
+  )
+    yield 'the tax that it kept and gave back is not that of its lines';
+}
+
 /** What is wrong with one order's record, taken alone. */
-export const orderProblems = (order: ShopOrder): string[] => [...unitProblems(order), ...moneyProblems(order), ...timelineProblems(order)];
+export const orderProblems = (order: ShopOrder): string[] => [
+  ...unitProblems(order),
+  ...moneyProblems(order),
+  ...taxProblems(order),
+  ...timelineProblems(order),
+];

@@ -11,7 +11,7 @@ import { findBuyerCustomer, loadCustomer } from './queries';
 export const listedCustomer = ({ id, name, email, phone }: Pick<ShopCustomer, 'id' | 'name' | 'email' | 'phone'>): Listed =>
   listedAs(id, name, [name, email, phone]);
 
-type CustomerFields = Partial<Pick<ShopCustomer, 'name' | 'email' | 'phone' | 'isBusiness' | 'buyerUserId'>>;
+type CustomerFields = Partial<Pick<ShopCustomer, 'name' | 'email' | 'phone' | 'isBusiness' | 'taxExempt' | 'buyerUserId'>>;
 
 export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise<ShopCustomer> {
   const { owes, ...stored } = customer;
@@ -22,6 +22,7 @@ export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise
     phone,
     buyerUserId,
     isBusiness: Number(customer.isBusiness),
+    taxExempt: Number(customer.taxExempt),
     ...listedCustomer(customer),
   };
   await tx.db
@@ -34,7 +35,7 @@ export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise
 }
 
 function addCustomer(tx: StoreTx, fields: CustomerFields & { name: string }): Promise<ShopCustomer> {
-  const blank = { email: null, phone: null, isBusiness: false, buyerUserId: null, totalSpent: 0, owes: 0 };
+  const blank = { email: null, phone: null, isBusiness: false, taxExempt: false, buyerUserId: null, totalSpent: 0, owes: 0 };
   return saveCustomer(tx, { id: tx.newId(), storeId: tx.storeId, ...blank, ...fields, createdAt: tx.now });
 }
 
@@ -47,11 +48,12 @@ export async function enterCustomer(
   tx: StoreTx,
   fields: CustomerFields & { name: string }
 ): Promise<{ customer: ShopCustomer; isNew: boolean }> {
-  const { phone, email = null, isBusiness } = fields;
+  const { phone, email = null, isBusiness, taxExempt } = fields;
   requirePhoneNumber(phone);
   const known = (phone ?? email) ? (await sameNameAndPhone(tx, fields)).find(other => other.email === email) : undefined;
   if (!known) return { customer: await addCustomer(tx, fields), isNew: true };
-  return { customer: isBusiness ? await saveCustomer(tx, { ...known, isBusiness }) : known, isNew: false };
+  const marked = { ...known, ...(isBusiness && { isBusiness }), ...(taxExempt && { taxExempt }) };
+  return { customer: isBusiness || taxExempt ? await saveCustomer(tx, marked) : known, isNew: false };
 }
 
 /** Finds or makes a buyer's record. What the buyer types fills gaps, and never replaces what the seller has stored. */

@@ -20,6 +20,7 @@ export const customersOf = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tab
 export const toCustomer = ({ sortKey, searchText, ...row }: CustomerRow): ShopCustomer => ({
   ...row,
   isBusiness: row.isBusiness === 1,
+  taxExempt: row.taxExempt === 1,
 });
 
 export async function loadCustomer(scope: StoreScope, id: string): Promise<ShopCustomer> {

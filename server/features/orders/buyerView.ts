@@ -1,10 +1,12 @@
-import { buyerOrderRecord, type BuyerOrder, type ShopOrder, type TimelineEntry } from '@storefront/core/contract/orderRecord';
+import { buyerEntryType, buyerOrderRecord, type BuyerOrder } from '@storefront/core/contract/buyerOrder';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { awaitsCard } from '@storefront/core/rules/orders/cardSteps';
+import { statementOf } from '@storefront/core/rules/orders/statement';
 
-const SELLER_ONLY: TimelineEntry['type'][] = ['note', 'refund_failed', 'refund_retried', 'refund_overdue'];
+const SHOWN_TYPES = new Set<string>(buyerEntryType.options);
 
 /** Parsing drops every field that the buyer's schema does not name. */
 export function buyerView(order: ShopOrder, checkoutUrl: string | undefined): BuyerOrder {
-  const timeline = order.timeline.filter(entry => !SELLER_ONLY.includes(entry.type));
-  return buyerOrderRecord.parse({ ...order, timeline, ...(awaitsCard(order) && { checkoutUrl }) });
+  const timeline = order.timeline.filter(entry => SHOWN_TYPES.has(entry.type));
+  return buyerOrderRecord.parse({ ...order, timeline, statement: statementOf(order), ...(awaitsCard(order) && { checkoutUrl }) });
 }

@@ -60,5 +60,6 @@ export async function* mergeCustomers(tx: StoreTx, keptId: string, goneId: strin
     email: kept.email ?? gone.email,
     buyerUserId: kept.buyerUserId ?? gone.buyerUserId,
     isBusiness: kept.isBusiness || gone.isBusiness,
+    taxExempt: kept.taxExempt || gone.taxExempt,
   });
 }

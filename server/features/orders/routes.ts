@@ -34,12 +34,12 @@ export function orderRoutes(api: Api): void {
   );
 
   handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) => {
-    const add = await addedLines(tx, order, body.add);
-    return steps.acceptOrder(order, { ...body, add }, await stockFor(tx, [...order.lines, ...add]), tx);
+    const { add, tax } = await addedLines(tx, order, body.add);
+    return steps.acceptOrder(order, { ...body, add, tax }, await stockFor(tx, [...order.lines, ...add]), tx);
   });
   handleOrderAction(api, 'POST /orders/:id/edit', async (order, body, tx) => {
-    const add = await addedLines(tx, order, body.add);
-    return steps.editOrder(order, { ...body, add }, await stockFor(tx, add), tx);
+    const { add, tax } = await addedLines(tx, order, body.add);
+    return steps.editOrder(order, { ...body, add, tax }, await stockFor(tx, add), tx);
   });
   handleOrderAction(api, 'POST /orders/:id/undo', (order, _body, tx) => undoStep(order, tx));
   handleOrderAction(api, 'POST /orders/:id/reject', (order, body, tx) => steps.rejectOrder(order, body.reason, tx));

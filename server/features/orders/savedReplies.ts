@@ -1,5 +1,6 @@
 // A saved reply names its orders, and a repeat shows them as they stand. Whole, each reply would store its order once more.
-import type { BuyerOrder, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { BuyerOrder } from '@storefront/core/contract/buyerOrder';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { mapInTurns } from '../../turns';

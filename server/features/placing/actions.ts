@@ -8,7 +8,8 @@ import { openOrder } from '@storefront/core/rules/orders/newOrder';
 import { keptFromSeller } from '@storefront/core/rules/orders/orderFacts';
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { requireWantable } from '@storefront/core/rules/orders/orderTimes';
-import { unitPriceFor } from '@storefront/core/rules/money/pricing';
+import { productLine, unitPriceFor } from '@storefront/core/rules/money/pricing';
+import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import { conflict, missing, tooOften } from '@storefront/core/rules/refusal';
 import { takesCardsOnline } from '../../gateways/payment/gateway';
 import { customerForBuyer, customerForSeller } from '../customers/actions';
@@ -17,7 +18,7 @@ import { payBy } from '../payments/outcomes';
 import { productsById } from '../products/queries';
 import { loadPublishedStore, loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
-import { priceCart } from '../orders/priceCart';
+import { checkedPrice } from '../orders/checkedPrice';
 import { countUnansweredUnpaid } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 
@@ -31,18 +32,17 @@ async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustom
   const lines = cart.lines.map(({ productId, qty }) => {
     const product = products.get(productId);
     if (!product?.active || product.deleted) throw missing('product');
-    return { productId, serviceId: null, name: product.name, unitPrice: unitPriceFor(product, store.audience, customer), qty };
+    return productLine(product, qty, unitPriceFor(product, store.audience, customer));
   });
   const { fulfilment, paymentMethod, deliveryAddress = null, deliveryLat = null, deliveryLng = null, note = null, wantedAt = null } = cart;
   if (wantedAt) requireWantable(wantedAt, tx.now);
   const draft = {
-    ...(await priceCart(tx, store, lines, cart)),
+    ...(await checkedPrice(tx, store, { lines, tax: taxTermsFor(store.tax, customer) }, cart)),
     ...(fulfilment === 'delivery' && { deliveryAddress, deliveryLat, deliveryLng }),
     storeId: store.id,
     number: ++tx.counters.lastNumber,
     customerId: customer.id,
     customer: { name: customer.name, email: customer.email, phone: customer.phone },
-    lines,
     fulfilment,
     paymentMethod,
     note,

@@ -1,4 +1,5 @@
-import type { BuyerOrder, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { BuyerOrder } from '@storefront/core/contract/buyerOrder';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { cancelAsBuyer } from '@storefront/core/rules/orders/orderSteps';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';

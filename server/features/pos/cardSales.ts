@@ -2,6 +2,7 @@ import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ChargedCart } from '@storefront/core/contract/payments';
 import type { SaleBody } from '@storefront/core/contract/pos';
+import { asReceipt, priceReceipt } from '@storefront/core/rules/money/pricing';
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { conflict, type Refusal } from '@storefront/core/rules/refusal';
 import { catalogFlags } from '@storefront/core/rules/till/sale';
@@ -22,7 +23,9 @@ const UNCONFIRMED: ShopOrder['attention'][number] = {
 
 /** All of a cart that decides what it costs. */
 function fingerprintOf({ lines, couponCode, giftCardCode }: SaleBody): string {
-  const units = lines.map(({ productId, serviceId, qty, unitPrice }) => `${productId ?? serviceId} ${qty} ${unitPrice}`).sort();
+  const units = lines
+    .map(({ productId, serviceId, taxRateId, qty, unitPrice }) => `${productId ?? serviceId ?? taxRateId ?? ''} ${qty} ${unitPrice}`)
+    .sort();
   return JSON.stringify([units, cleanCouponCode(couponCode ?? ''), cleanGiftCardCode(giftCardCode ?? '')]);
 }
 
@@ -33,7 +36,7 @@ export async function openCharge(tx: StoreTx, body: SaleBody): Promise<ReplyOf<'
   const sold = await findSale(tx, body.offlineId);
   if (sold) throw alreadySold(sold);
   if (cart.total === 0) throw conflict('nothing_due', 'Nothing is left to pay by card.');
-  const sale: ChargedCart = { ...cart, fingerprint: fingerprintOf(body) };
+  const sale: ChargedCart = { ...asReceipt(cart), fingerprint: fingerprintOf(body) };
   return openPayment(tx, { amount: cart.total, sale });
 }
 
@@ -60,7 +63,7 @@ async function savePaid(
     soldAt: paidAt ?? tx.now,
     attention,
   } as const;
-  const order = await saveSale(tx, await loadStore(tx), { ...cart, ...listed, lines: cart.lines }, settlement);
+  const order = await saveSale(tx, await loadStore(tx), { ...cart, ...listed.names, ...priceReceipt(cart, listed.tax) }, settlement);
   await claimPayment(tx, paymentRef, order.id);
   return order;
 }

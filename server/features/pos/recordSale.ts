@@ -52,7 +52,7 @@ export async function recordReceipt(
   const sale = await listSale(tx, store, body, true);
   // A phone whose clock runs ahead would otherwise book the sale on a day that has not come.
   const soldAt = offline.soldAt < tx.now ? offline.soldAt : tx.now;
-  const isCustomerLost = Boolean(body.customerId) && !sale.customerId;
+  const isCustomerLost = Boolean(body.customerId) && !sale.names.customerId;
   const attention = [...(paid.attention ?? []), ...catalogFlags(sale.lines), ...receiptFlags({ isCustomerLost, soldAt }, tx.now)];
   return saveSale(tx, store, await receiptCart(tx, sale, body, offline), { ...paid, soldAt, attention });
 }

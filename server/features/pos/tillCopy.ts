@@ -44,9 +44,22 @@ async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): P
   const onSale = sql<SqlBool>`${wanted} and active = 1 and deleted = 0`;
   const products = db
     .selectFrom('products')
-    .select(['sortKey', 'id', 'name', 'price', 'wholesalePrice', 'stock', 'madeToOrder', 'lowStockAt', 'barcodeKey', 'sku', 'photos'])
+    .select([
+      'sortKey',
+      'id',
+      'name',
+      'price',
+      'wholesalePrice',
+      'taxRateId',
+      'stock',
+      'madeToOrder',
+      'lowStockAt',
+      'barcodeKey',
+      'sku',
+      'photos',
+    ])
     .where(onSale);
-  const services = db.selectFrom('services').select(['sortKey', 'id', 'name', 'price']).where(onSale);
+  const services = db.selectFrom('services').select(['sortKey', 'id', 'name', 'price', 'taxRateId']).where(onSale);
   const notStocked = { wholesalePrice: null, stock: null, madeToOrder: 0, lowStockAt: 0, barcodeKey: null, sku: null, photos: '[]' };
   return [...(await allPages(products, toItem)), ...(await allPages(services, service => toItem({ ...service, ...notStocked })))];
 }
@@ -61,13 +74,17 @@ async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<Til
     .select(['sortKey', 'id', 'code', 'type', 'value', 'minSubtotal', 'startsAt', 'endsAt', 'maxUses', 'used', 'active'])
     .where(wanted)
     .where('liveCode', 'is not', null);
-  const customers = db.selectFrom('customers').select(['sortKey', 'id', 'name', 'isBusiness']).where(wanted);
+  const customers = db.selectFrom('customers').select(['sortKey', 'id', 'name', 'isBusiness', 'taxExempt']).where(wanted);
   const cards = db.selectFrom('giftCards').select(['sortKey', 'id', 'code', 'balance']).where(wanted);
   return {
     items: await sellableItems(scope, wanted),
     coupons: await allPages(coupons, coupon => ({ ...coupon, active: coupon.active === 1 })),
     giftCards: await allPages(cards.where('voided', '=', 0).where('balance', '>', 0), card => card),
-    customers: await allPages(customers, customer => ({ ...customer, isBusiness: customer.isBusiness === 1 })),
+    customers: await allPages(customers, customer => ({
+      ...customer,
+      isBusiness: customer.isBusiness === 1,
+      taxExempt: customer.taxExempt === 1,
+    })),
   };
 }
 

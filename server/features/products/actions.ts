@@ -7,6 +7,7 @@ import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs, type Listed } from '../../db/lists';
 import { ownPhotoPaths, releasePhotos } from '../photos/actions';
 import type { StoreTx } from '../../store/storeWriter';
+import { requireStoreRate } from '../stores/queries';
 import { loadProduct } from './queries';
 import { moveStock } from './stockLedger';
 import type { Tables } from '../../db/tables';
@@ -23,6 +24,7 @@ const DEFAULTS = {
   madeToOrder: false,
   description: '',
   wholesalePrice: null,
+  taxRateId: null,
   category: null,
   family: null,
   variant: null,
@@ -56,6 +58,7 @@ function columnsOf({
 }
 
 export async function addProduct(tx: StoreTx, body: BodyOf<'POST /stores/:id/products'>): Promise<ShopProduct> {
+  await requireStoreRate(tx, body.taxRateId);
   const ids = { id: tx.newId(), storeId: tx.storeId };
   const product = { ...ids, ...DEFAULTS, ...body, photos: await ownPhotoPaths(tx, body.photos ?? []), updatedAt: tx.now };
   await tx.db
@@ -72,6 +75,7 @@ export async function editProduct(
   { expectedStock, ...body }: BodyOf<'PATCH /stores/:id/products/:productId'>
 ): Promise<ShopProduct> {
   const before = await loadProduct(tx, id);
+  await requireStoreRate(tx, body.taxRateId);
   const photos = body.photos ? await ownPhotoPaths(tx, body.photos) : before.photos;
   if (body.stock !== undefined && expectedStock !== before.stock) {
     throw conflict('stock_changed', `The stock has changed meanwhile. It is now ${before.stock}.`);

@@ -2,16 +2,18 @@ import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopService, WeeklyHours } from '@storefront/core/contract/services';
 import { listedAs, type Listed } from '../../db/lists';
 import type { StoreTx } from '../../store/storeWriter';
+import { requireStoreRate } from '../stores/queries';
 import { loadService } from './queries';
 
 export const listedService = ({ id, name }: Pick<ShopService, 'id' | 'name'>): Listed => listedAs(id, name, [], [name]);
 
-const DEFAULTS = { description: '', bufferMin: 0, active: true };
+const DEFAULTS = { description: '', bufferMin: 0, taxRateId: null, active: true };
 
 const withIds = (tx: StoreTx, serviceId: string, slots: WeeklyHours[]): ShopService['slots'] =>
   slots.map(slot => ({ id: tx.newId(), serviceId, ...slot }));
 
 async function saveService(tx: StoreTx, service: ShopService): Promise<ShopService> {
+  await requireStoreRate(tx, service.taxRateId);
   const { id, storeId, ...fields } = service;
   const editable = {
     ...fields,

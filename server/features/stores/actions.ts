@@ -2,11 +2,13 @@ import { v7 as newId } from 'uuid';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import type { OrderingTerms } from '@storefront/core/contract/terms';
+import { requireRate } from '@storefront/core/rules/money/tax';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { listedAs, type Listed } from '../../db/lists';
 import { FIRST_COUNTERS } from '../../store/counters';
 import { loadStore, withoutEndedPause } from './queries';
+import { editedTax, requireRatesKept } from './tax';
 import type { StoreTx } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -18,6 +20,7 @@ const DEFAULTS = {
   pauseMessage: null,
   deliveryRates: { base: 0, perKm: 0, perKg: 0 },
   notifications: { newOrderAlert: true, newBookingAlert: true, waitingOrdersMail: true, newOrderMail: false, buyerMail: true },
+  tax: { mode: 'none' as const, number: null, rates: [] },
   ordering: {
     pickup: true,
     delivery: true,
@@ -44,6 +47,7 @@ const toRow = (store: ShopStore): Tables['stores'] => ({
   published: Number(store.published),
   deliveryRates: JSON.stringify(store.deliveryRates),
   notifications: JSON.stringify(store.notifications),
+  tax: JSON.stringify(store.tax),
   ordering: JSON.stringify(store.ordering),
   closedDays: JSON.stringify(store.closedDays),
 });
@@ -59,11 +63,13 @@ const edited = (store: ShopStore, body: BodyOf<'PATCH /stores/:id'>): ShopStore 
   ...body,
   deliveryRates: { ...store.deliveryRates, ...body.deliveryRates },
   notifications: { ...store.notifications, ...body.notifications },
+  tax: editedTax(store.tax, body.tax),
   ordering: editedTerms(store.ordering, body.ordering),
 });
 
 export async function openStore(db: Db, ownerId: string, body: BodyOf<'POST /stores'>, now: string): Promise<ShopStore> {
   const store = edited({ ...body, ...DEFAULTS, id: newId(), ownerId, createdAt: now }, body);
+  requireRate(store.tax, store.ordering.deliveryTaxRateId, 'ordering.deliveryTaxRateId');
   const inserted = await db
     .insertInto('stores')
     .values(toRow(store))
@@ -101,6 +107,8 @@ export async function editStore(tx: StoreTx, body: BodyOf<'PATCH /stores/:id'>):
   if (store.currency !== before.currency && PRICED_TERMS.some(name => before.ordering[name] && !(name in (body.ordering ?? {})))) {
     throw conflict('currency_locked', `The amounts under Ordering are in ${before.currency}. Clear them before you change the currency.`);
   }
+  await requireRatesKept(tx, before.tax, store);
+  requireRate(store.tax, store.ordering.deliveryTaxRateId, 'ordering.deliveryTaxRateId');
   const { id, ownerId, ...row } = toRow(store);
   await tx.db.updateTable('stores').set(row).where('id', '=', id).execute();
   tx.emit({ type: 'store.changed' });

@@ -1,5 +1,6 @@
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { requireRate } from '@storefront/core/rules/money/tax';
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { found, missing } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
@@ -16,6 +17,7 @@ function toStore({ sortKey, searchText, ...row }: Tables['stores']): ShopStore {
     published: row.published === 1,
     deliveryRates: JSON.parse(row.deliveryRates),
     notifications: JSON.parse(row.notifications),
+    tax: JSON.parse(row.tax),
     ordering: JSON.parse(row.ordering),
     closedDays: JSON.parse(row.closedDays),
   };
@@ -23,6 +25,10 @@ function toStore({ sortKey, searchText, ...row }: Tables['stores']): ShopStore {
 
 export const loadStore = async ({ db, storeId }: StoreScope): Promise<ShopStore> =>
   toStore(found((await storeRow(db, storeId))[0], 'store'));
+
+export async function requireStoreRate(scope: StoreScope, taxRateId: string | null | undefined): Promise<void> {
+  if (taxRateId) requireRate((await loadStore(scope)).tax, taxRateId);
+}
 
 export const listPublishedStores = (db: Db, query: ListQuery): Promise<Page<ShopStore>> =>
   pageThrough(db.selectFrom('stores').selectAll().where('published', '=', 1).where(matching(query.q)), ['sortKey', 'asc'], query, toStore);

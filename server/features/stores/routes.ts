@@ -16,7 +16,11 @@ export function storeRoutes({ handle, backend }: Api): void {
   handle('PATCH /stores/:id', call => call.write(tx => editStore(tx, call.body)));
 
   const forBuyer = (store: ShopStore): BuyerStore => {
-    const all = { ...withoutEndedPause(store, backend.now()), takesCardsOnline: takesCardsOnline(backend.gateway) };
+    const all = {
+      ...withoutEndedPause(store, backend.now()),
+      taxMode: store.tax.mode,
+      takesCardsOnline: takesCardsOnline(backend.gateway),
+    };
     return Object.fromEntries(Object.entries(all).filter(([field]) => field in buyerStoreRecord.shape)) as BuyerStore;
   };
   handle('GET /buyer/stores', async ({ db, query }) => {

@@ -8,12 +8,15 @@ export function need(condition: unknown, code: string) {
 
 export const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 
+const isGoods = line => Boolean(line.product);
+
 /** What each unit is worth after the discount, line by line. */
 function unitWorths(lines, discount: number): number[][] {
   const totals = lines.map(line => BigInt(line.unitPrice * line.qty));
-  const subtotal = totals.reduce((a, b) => a + b, 0n) || 1n;
-  const shares = totals.map(total => (BigInt(discount) * total) / subtotal);
-  const remainders = totals.map(total => (BigInt(discount) * total) % subtotal);
+  const weights = totals.map((total, index) => (isGoods(lines[index]) ? total : 0n));
+  const subtotal = weights.reduce((a, b) => a + b, 0n) || 1n;
+  const shares = weights.map(total => (BigInt(discount) * total) / subtotal);
+  const remainders = weights.map(total => (BigInt(discount) * total) % subtotal);
   for (let left = discount - sum(shares.map(Number)); left > 0; left--) {
     const largest = remainders.findIndex(remainder => remainders.every(other => other <= remainder));
     shares[largest]++;
@@ -201,13 +204,27 @@ export class ModelOrder {
     return sum(left) === 0;
   }
 
+  /** Until it is fulfilled, what is left must hold goods. */
+  needSomethingLeft(added, removed) {
+    const counts = line => this.isIn('fulfilled') || isGoods(line);
+    const keepsSome = !this.takesAll(removed) && this.lines.some(line => counts(line) && this.leftAfter(removed, line) > 0);
+    need(keepsSome || added.some(counts), 'nothing_left');
+  }
+
   /** Adds lines and then removes units. Returns the new lines. */
   swap(added, removed) {
-    const out = sum(removed.map(({ line, qty }) => line.unitPrice * qty));
-    const worth = sum(this.lines.flatMap(line => line.units.slice(0, line.units.length - this.leftAfter(removed, line))));
-    const full = fullPrice(added);
-    const percent = this.cart.coupon?.type === 'percent' ? this.cart.coupon.value : 0;
-    const discount = Math.max(0, Math.min(full, out - worth + Math.floor((percent * (full - out)) / 100)));
+    const goods = this.lines.filter(isGoods);
+    const leaving = line => line.units.length - this.leftAfter(removed, line);
+    const out = sum(goods.map(line => line.unitPrice * leaving(line)));
+    const worth = sum(goods.flatMap(line => line.units.slice(0, leaving(line))));
+    const carried = sum(goods.flatMap(line => line.units.slice(leaving(line)).map(unit => line.unitPrice - unit)));
+    const [full, goodsIn] = [fullPrice(added), fullPrice(added.filter(isGoods))];
+    const { coupon } = this.cart;
+    const offered =
+      coupon?.type === 'percent'
+        ? out - worth + Math.floor((coupon.value * (goodsIn - out)) / 100)
+        : Math.min(this.cart.discount - carried, out - worth + Math.max(0, goodsIn - out));
+    const discount = Math.max(0, Math.min(goodsIn, offered));
     const lines = linesOf(added, discount);
     this.lines.push(...lines);
     this.subtotal += full;
@@ -220,7 +237,7 @@ export class ModelOrder {
 
   edit(added, removed) {
     need(this.isIn('new', 'accepted', 'ready', 'fulfilled'), 'wrong_status');
-    need(!this.takesAll(removed) || added.length > 0, 'nothing_left');
+    this.needSomethingLeft(added, removed);
     if (this.isIn('new')) return void this.swap(added, removed);
     this.shop.needStock(added, product => this.comingBack(removed, product));
     this.takeStock(this.swap(added, removed));
@@ -240,7 +257,7 @@ export class ModelOrder {
 
   accept(added, removed) {
     need(this.isIn('new'), 'wrong_status');
-    need(!this.takesAll(removed) || added.length > 0, 'nothing_left');
+    this.needSomethingLeft(added, removed);
     this.shop.needStock([...this.lines.map(line => ({ product: line.product, qty: this.leftAfter(removed, line) })), ...added]);
     this.swap(added, removed);
     this.takeStock();
@@ -267,7 +284,10 @@ export class ModelOrder {
 
   refund(picks) {
     need(!this.isClosed(), 'wrong_status');
-    if (!this.takesAll(picks)) return this.giveBack(picks);
+    if (!this.takesAll(picks)) {
+      this.needSomethingLeft([], picks);
+      return this.giveBack(picks);
+    }
     need(this.due === 0 || this.isIn('fulfilled'), 'wrong_status');
     this.close('refunded', picks);
   }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@storefront/core/rules/limits';
-import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
+import type { DraftLine } from '@storefront/core/rules/money/pricing';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';

@@ -6,7 +6,7 @@ import { Card, Divider } from '../../../components/Card';
 import { ChipChoices } from '../../../components/Chip';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { InputBox } from '../../../components/InputBox';
-import { ValueRow } from '../../../components/ValueRow';
+import { SumRows } from '../../../components/SumRows';
 import { useFormats } from '../../../contexts/shop';
 import type { NewOrderValues } from './useNewOrder';
 import type { PricedCart } from './usePricedCart';
@@ -50,9 +50,8 @@ function CodeField({ control, name, label, hint, problem, unknown }: CodeProps):
 export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderValues>; cart: PricedCart }): ReactElement {
   const { money } = useFormats();
   const { field: method } = useController({ control, name: 'paymentMethod' });
-  const { couponProblem, giftCard, discount, giftCardApplied } = cart;
+  const { couponProblem, giftCard } = cart;
   const giftStanding = giftCard === null ? 'unknown' : giftCard?.status;
-  const less = (amount: number): string => t('orders.minus', { amount: money(amount) });
 
   return (
     <Card title={t('newOrder.payment')} testID="payment-terms">
@@ -72,7 +71,7 @@ export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderV
         label={t('newOrder.coupon')}
         problem={
           couponProblem === 'coupon_minimum'
-            ? t('pos.problem.minimum', { amount: money(cart.couponMinimum - cart.subtotal) })
+            ? t('pos.problem.minimum', { amount: money(cart.couponShortfall) })
             : couponProblem
               ? t(`refusals.${couponProblem}`)
               : undefined
@@ -88,10 +87,7 @@ export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderV
         unknown={giftStanding === 'unknown'}
       />
       <Divider />
-      <ValueRow label={t('orders.detail.subtotal')} value={money(cart.subtotal)} />
-      {discount > 0 && <ValueRow label={t('orders.detail.discount')} value={less(discount)} color="success" />}
-      {giftCardApplied > 0 && <ValueRow label={t('newOrder.giftCardApplied')} value={less(giftCardApplied)} color="success" />}
-      <ValueRow strong label={t('orders.detail.total')} value={money(cart.total)} />
+      <SumRows sums={cart.sums} />
     </Card>
   );
 }

@@ -2,8 +2,9 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { productLine, type DraftLine } from '@storefront/core/rules/money/pricing';
+import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import { planEdit, type EditPlan, type LineChanges } from '@storefront/core/rules/orders/edits';
-import type { DraftLine } from '@storefront/core/rules/orders/newOrder';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { itemsOf, joinPriced, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { editOrder } from '@storefront/core/rules/orders/orderSteps';
@@ -13,13 +14,14 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { useServices } from '../../../contexts/services';
+import { useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { useRecordForm, type RecordForm } from '../../../hooks/forms/useRecordForm';
 import { refreshReads } from '../../../services/api/reads';
 import { showFieldErrors } from '../../../utils/formErrors';
 import { useGoodsFate, type GoodsFate } from '../sheets/goodsFate';
-import { draftOf, itemToAdd } from '../sheets/addedItems';
+import { itemToAdd } from '../sheets/addedItems';
 import { addressOf, dropoffOf, type HandoverValues } from './HandoverCard';
 import type { ProductChoice } from './ProductChooser';
 import { usePricedProducts, withQty, type WantedLine } from './usePricedCart';
@@ -70,6 +72,7 @@ export function useOrderEdit(
   onSaved: (after: ShopOrder) => void
 ): OrderEditing {
   const { cache } = useServices();
+  const { tax } = useShop();
   const handover = { fulfilment: order.fulfilment, ...addressOf(order), note: order.note ?? '' };
   const { form, changes: handoverChanges } = useRecordForm<HandoverValues>(handover, { together: [['deliveryAddress', 'pin']] });
   const way = useWatch({ control: form.control, name: 'fulfilment' });
@@ -80,10 +83,10 @@ export function useOrderEdit(
   const cart = usePricedProducts(wanted, customer);
 
   const catalog = new Map<string | null, ShopProduct>([...products, ...cart.lines.map(line => line.product)].map(one => [one.id, one]));
-  function priceOfMore({ productId, serviceId, unitPrice }: OrderItem): number | undefined {
+  function priceOfMore({ kind, productId, unitPrice }: OrderItem): number | undefined {
     const product = catalog.get(productId);
     if (product?.active) return cart.priceOf(product);
-    return productId === null && serviceId === null ? unitPrice : undefined;
+    return kind === 'charge' ? unitPrice : undefined;
   }
   const kept = itemsOf(order)
     .filter(line => remainingQty(line) > 0)
@@ -96,9 +99,12 @@ export function useOrderEdit(
   const remove = fate.split(kept.map(({ line, count }) => ({ line, qty: Math.max(0, remainingQty(line) - count) })));
   const gains: DraftLine[] = [
     ...kept.map(({ line, count, priceOfMore: unitPrice = 0 }) => {
-      return { productId: line.productId, serviceId: null, name: line.name, unitPrice, qty: count - remainingQty(line) };
+      const { productId, name, taxPercent } = line;
+      // A charge keeps no rate, so more of it takes the rate that has its percent.
+      const taxRateId = productId ? catalog.get(productId)?.taxRateId : tax.rates.find(rate => rate.percent === taxPercent)?.id;
+      return { productId, serviceId: null, name, unitPrice, qty: count - remainingQty(line), taxRateId };
     }),
-    ...cart.lines.map(({ product, qty, unitPrice }) => draftOf(product, qty, unitPrice)),
+    ...cart.lines.map(({ product, qty, unitPrice }) => productLine(product, qty, unitPrice)),
     ...freeLines,
   ];
   const add = joinPriced(gains.filter(({ qty }) => qty > 0));
@@ -134,7 +140,7 @@ export function useOrderEdit(
     freeLines,
     setFreeLines,
     isChanged: add.length + remove.length > 0 || !!(isRerouted || dirtyFields.note),
-    ...rehearse(order, { add, remove }, stock),
+    ...rehearse(order, { add, remove, tax: taxTermsFor(tax, customer) }, stock),
     save: () => void form.handleSubmit(send)(),
     progress: edit,
   };

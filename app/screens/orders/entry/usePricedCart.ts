@@ -5,7 +5,16 @@ import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { couponProblem, subtotalOf, totalsOf, unitPriceFor, type CouponProblem, type Totals } from '@storefront/core/rules/money/pricing';
+import {
+  couponProblem,
+  goodsSubtotal,
+  priceCart,
+  productLine,
+  unitPriceFor,
+  type CouponProblem,
+} from '@storefront/core/rules/money/pricing';
+import { taxTermsFor } from '@storefront/core/rules/money/tax';
+import { sumsOfCart, type Sums } from '@storefront/core/rules/orders/statement';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useServices } from '../../../contexts/services';
@@ -31,9 +40,12 @@ export interface PricedProducts {
   priceOf: (product: ShopProduct) => number;
 }
 
-export interface PricedCart extends Totals, PricedProducts {
+export interface PricedCart extends PricedProducts {
+  sums: Sums;
+  total: number;
   couponProblem: CouponProblem | null;
-  couponMinimum: number;
+  /** How much more the goods must come to for the coupon to apply. */
+  couponShortfall: number;
   /** Null if there is no such card, and undefined while no code has been looked up. */
   giftCard: ShopGiftCard | null | undefined;
 }
@@ -86,12 +98,15 @@ export function usePricedProducts(wanted: WantedLine[], customer: ShopCustomer |
 
 /** What the server will charge for a new order, by the rules that it runs. */
 export function usePricedCart(wanted: WantedLine[], customer: ShopCustomer | null, couponCode: string, giftCardCode: string): PricedCart {
+  const { tax } = useShop();
   const { today } = useStoreDay();
   const coupon = useByCode('GET /stores/:id/coupons', cleanCouponCode(couponCode));
   const giftCard = useByCode('GET /stores/:id/gift-cards', cleanGiftCardCode(giftCardCode));
   const { lines, priceOf } = usePricedProducts(wanted, customer);
-  const subtotal = subtotalOf(lines);
-  const problem = coupon === undefined ? null : couponProblem(coupon ?? undefined, subtotal, today);
-  const totals = totalsOf(subtotal, problem ? null : coupon, giftCard?.status === 'active' ? giftCard.balance : 0);
-  return { ...totals, lines, priceOf, couponProblem: problem, couponMinimum: coupon?.minSubtotal ?? 0, giftCard };
+  const drafts = lines.map(({ product, qty, unitPrice }) => productLine(product, qty, unitPrice));
+  const problem = coupon === undefined ? null : couponProblem(coupon ?? undefined, drafts, today);
+  const giftBalance = giftCard?.status === 'active' ? giftCard.balance : 0;
+  const price = priceCart({ lines: drafts, tax: taxTermsFor(tax, customer), coupon: problem ? null : coupon, giftBalance });
+  const couponShortfall = (coupon?.minSubtotal ?? 0) - goodsSubtotal(drafts);
+  return { sums: sumsOfCart(price), total: price.total, lines, priceOf, couponProblem: problem, couponShortfall, giftCard };
 }

@@ -1,5 +1,6 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
-import { unitPriceFor } from '@storefront/core/rules/money/pricing';
+import { productLine, unitPriceFor } from '@storefront/core/rules/money/pricing';
+import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import { planEdit } from '@storefront/core/rules/orders/edits';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { unitsBeyondStock } from '@storefront/core/rules/orders/shortages';
@@ -17,7 +18,7 @@ import { useOrderReload } from '../../../hooks/data/useOrder';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { useRead } from '../../../hooks/data/useRead';
 import { refundedItems } from '../../../utils/orderWords';
-import { draftOf, itemToAdd } from './addedItems';
+import { itemToAdd } from './addedItems';
 import { EditPreview, RefundPreview } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 import { shortProducts } from './shortProducts';
@@ -32,7 +33,7 @@ interface Substitute {
 /** The ways to accept an order that stock cannot cover: with substitutes, or without the missing units. */
 export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }: OrderSheetProps): ReactElement {
   const { money } = useFormats();
-  const { audience } = useShop();
+  const { audience, tax } = useShop();
   const reload = useOrderReload();
   const customerId = order.customerId ?? '';
   const customer = useRead('GET /stores/:id/customers/:customerId', { params: { customerId }, enabled: !!customerId }).data;
@@ -53,9 +54,9 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
   const add = remove.flatMap(({ lineId, qty }) => {
     const line = lines.get(lineId);
     const chosen = substitutes[line?.productId ?? ''];
-    return line && chosen ? draftOf(chosen.product, qty, chosen.atOwnPrice ? priceOf(chosen.product) : line.unitPrice) : [];
+    return line && chosen ? productLine(chosen.product, qty, chosen.atOwnPrice ? priceOf(chosen.product) : line.unitPrice) : [];
   });
-  const plan = planEdit(order, { add, remove });
+  const plan = planEdit(order, { add, remove, tax: taxTermsFor(tax, customer) });
   const leftOut = plan.refund?.lines.filter(({ lineId }) => !substitutes[lines.get(lineId)?.productId ?? '']) ?? [];
 
   const replacing = shorts.find(short => short.productId === replacingId);

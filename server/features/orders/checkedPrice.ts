@@ -4,15 +4,8 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { LIMITS } from '@storefront/core/rules/limits';
-import {
-  COUPON_PROBLEMS,
-  couponProblem,
-  percentBehind,
-  subtotalOf,
-  totalsOf,
-  type PricedUnits,
-  type Totals,
-} from '@storefront/core/rules/money/pricing';
+import { COUPON_PROBLEMS, couponProblem, passesAmountLimit, percentBehind, priceCart } from '@storefront/core/rules/money/pricing';
+import type { Cart, CartPrice } from '@storefront/core/rules/money/pricing';
 import { invalid, invalidField } from '@storefront/core/rules/refusal';
 import { findCoupon } from '../coupons/queries';
 import { findGiftCard } from '../giftCards/queries';
@@ -25,7 +18,7 @@ interface Payment {
 }
 
 type CartCodes = Pick<ShopOrder, 'couponId' | 'couponCode' | 'giftCardId' | 'giftCardEnding'>;
-type CartPrice = Totals & CartCodes & Pick<ShopOrder, 'couponPercent'>;
+type CheckedPrice = CartPrice & CartCodes & Pick<ShopOrder, 'couponPercent'>;
 
 /** What an order keeps of its coupon and its gift card. */
 export const codesOf = (coupon: ShopCoupon | undefined, card: ShopGiftCard | undefined): CartCodes => ({
@@ -35,27 +28,29 @@ export const codesOf = (coupon: ShopCoupon | undefined, card: ShopGiftCard | und
   giftCardEnding: card?.code.slice(-4) ?? null,
 });
 
-export function checkedSubtotal(lines: PricedUnits[]): number {
-  const subtotal = subtotalOf(lines);
-  if (subtotal > LIMITS.amount) throw invalidField('lines', `The subtotal cannot pass ${LIMITS.amount} minor units.`);
-  return subtotal;
+export function requireAmountLimit(price: CartPrice): void {
+  if (passesAmountLimit(price)) throw invalidField('lines', `An order cannot come to more than ${LIMITS.amount} minor units.`);
 }
 
 /** Prices a connected order or sale, and refuses a coupon or gift card that does not apply. */
-export async function priceCart(tx: StoreTx, store: ShopStore, lines: PricedUnits[], payment: Payment): Promise<CartPrice> {
+export async function checkedPrice(
+  tx: StoreTx,
+  store: ShopStore,
+  cart: Pick<Cart, 'lines' | 'tax' | 'delivery'>,
+  payment: Payment
+): Promise<CheckedPrice> {
   const { couponCode, giftCardCode, paymentMethod } = payment;
-  const subtotal = checkedSubtotal(lines);
-
   const coupon = couponCode ? await findCoupon(tx, couponCode) : undefined;
-  const problem = couponCode ? couponProblem(coupon, subtotal, storeDay(tx.now, store.timeZone)) : null;
+  const problem = couponCode ? couponProblem(coupon, cart.lines, storeDay(tx.now, store.timeZone)) : null;
   if (problem) throw invalid(problem, COUPON_PROBLEMS[problem]);
 
   const card = giftCardCode ? await findGiftCard(tx, giftCardCode) : undefined;
   if (giftCardCode && card?.status !== 'active') throw invalid('gift_card_unusable', 'That gift card is unknown, empty or void.');
 
-  const totals = totalsOf(subtotal, coupon, card?.balance);
-  if (paymentMethod === 'gift_card' && totals.total > 0) {
+  const price = priceCart({ ...cart, coupon, giftBalance: card?.balance });
+  requireAmountLimit(price);
+  if (paymentMethod === 'gift_card' && price.total > 0) {
     throw invalid('gift_card_unusable', 'A gift card does not cover the total. Choose cash or card for the rest.');
   }
-  return { ...totals, ...codesOf(coupon, card), couponPercent: percentBehind(totals, coupon) };
+  return { ...price, ...codesOf(coupon, card), couponPercent: percentBehind(price, coupon) };
 }
