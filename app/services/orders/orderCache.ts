@@ -1,9 +1,9 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
-import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore, StoreSummary } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { revisionOf } from '@storefront/core/rules/orders/orderFacts';
-import { belongsIn, listOrderOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
+import { belongsIn, countedViews, listOrderOf, type CountName, type OrderView } from '@storefront/core/rules/orders/orderLists';
 import type { StoreClock } from '@storefront/core/rules/orders/orderTimes';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
@@ -17,14 +17,6 @@ const DETAIL = 'GET /stores/:id/orders/:orderId';
 
 /** The shortest page, which is read for the counts that come with it. */
 export const COUNTS_QUERY = { limit: 1 };
-
-/** The lists whose lengths are in the summary, by their names there. */
-export const countedViews = (today: string): Record<'toPrepare' | 'late' | 'awaitingPickup' | 'forDelivery', OrderView> => ({
-  toPrepare: { status: 'accepted', day: today },
-  late: { late: true },
-  awaitingPickup: { status: 'ready', fulfilment: 'pickup' },
-  forDelivery: { tab: 'in_progress', fulfilment: 'delivery' },
-});
 
 /** For each order, the last revision that was put in the cache and the last that the feed told of. */
 interface Versions {
@@ -131,36 +123,25 @@ export function fileOrders(cache: QueryClient, orders: readonly ShopOrder[]): vo
 }
 
 function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopOrder][]): void {
-  const growth = (counted: (order: ShopOrder) => boolean): number =>
-    sumOf(moves, ([before, after]) => Number(counted(after)) - Number(counted(before)));
   const clock = clockOf(cache);
-  const inView = (view: OrderView): number => growth(order => belongsIn(view, order, clock));
-  const inTab = (tab: OrderTab): number => inView({ tab });
-  const flagged = inView({ attention: true });
-  const counted = countedViews(storeDay(clock.now, clock.zone));
+  const views = countedViews(storeDay(clock.now, clock.zone));
+  const growth = (name: CountName): number =>
+    sumOf(moves, ([before, after]) => Number(belongsIn(views[name], after, clock)) - Number(belongsIn(views[name], before, clock)));
+  /** Moves each field that bears the name of a count. */
+  const shifted = <Counts extends object>(counts: Counts): Counts =>
+    Object.fromEntries(
+      Object.entries(counts).map(([name, value]) => [name, name in views ? value + growth(name as CountName) : value])
+    ) as Counts;
 
-  patchRead<OrderPage>(cache, readKey(LIST, { query: COUNTS_QUERY }), ({ counts, filterCounts, ...page }) => ({
+  patchRead<OrderPage>(cache, readKey(LIST, { query: COUNTS_QUERY }), page => ({
     ...page,
-    counts: {
-      new: counts.new + inTab('new'),
-      in_progress: counts.in_progress + inTab('in_progress'),
-      done: counts.done + inTab('done'),
-      cancelled: counts.cancelled + inTab('cancelled'),
-    },
-    filterCounts: {
-      attention: filterCounts.attention + flagged,
-      unpaid: filterCounts.unpaid + inView({ unpaid: true }),
-      owed: filterCounts.owed + inView({ owed: true }),
-    },
+    counts: shifted(page.counts),
+    filterCounts: shifted(page.filterCounts),
   }));
   patchRead<StoreSummary>(cache, readKey('GET /stores/:id/summary'), summary => ({
-    ...summary,
-    newOrders: summary.newOrders + inTab('new'),
-    toPrepare: summary.toPrepare + inView(counted.toPrepare),
-    late: summary.late + inView(counted.late),
-    awaitingPickup: summary.awaitingPickup + inView(counted.awaitingPickup),
-    forDelivery: summary.forDelivery + inView(counted.forDelivery),
-    needsAttention: summary.needsAttention + flagged,
+    ...shifted(summary),
+    newOrders: summary.newOrders + growth('new'),
+    needsAttention: summary.needsAttention + growth('attention'),
   }));
 }
 

@@ -39,8 +39,30 @@ export function inListOrder(orders: Iterable<ShopOrder>, { by, direction }: List
   });
 }
 
-/** Whether an order passes every filter of a view but its search. */
-export function belongsIn(view: OrderView, order: ShopOrder, clock: StoreClock): boolean {
+/** The lists whose lengths the server keeps as counters. */
+export const COUNTER_VIEWS = {
+  new: { tab: 'new' },
+  in_progress: { tab: 'in_progress' },
+  done: { tab: 'done' },
+  cancelled: { tab: 'cancelled' },
+  awaitingPickup: { status: 'ready', fulfilment: 'pickup' },
+  forDelivery: { tab: 'in_progress', fulfilment: 'delivery' },
+  attention: { attention: true },
+  unpaid: { unpaid: true },
+  owed: { owed: true },
+} satisfies Record<string, OrderView>;
+
+export type CountName = keyof typeof COUNTER_VIEWS | 'toPrepare' | 'late';
+
+/** Every count is the length of one of these lists. Time alone changes the last two, so the server counts those when asked. */
+export const countedViews = (today: string): Record<CountName, OrderView> => ({
+  ...COUNTER_VIEWS,
+  toPrepare: { status: 'accepted', day: today },
+  late: { late: true },
+});
+
+/** Whether an order passes those filters of a view that do not depend on the time. */
+export function passesFixedFilters(view: OrderView, order: ShopOrder): boolean {
   const { tab, attention, unpaid } = filingOf(order);
   return (
     (!view.tab || view.tab === tab) &&
@@ -48,8 +70,12 @@ export function belongsIn(view: OrderView, order: ShopOrder, clock: StoreClock):
     (!view.unpaid || unpaid) &&
     (view.owed === undefined || view.owed === owedOn(order) > 0) &&
     (!view.status || view.status === order.status) &&
-    (!view.fulfilment || view.fulfilment === order.fulfilment) &&
-    (!view.late || isLate(order, clock.now)) &&
-    (!view.day || view.day === workDayOf(order, clock) || view.day === storeDay(order.dueAt, clock.zone))
+    (!view.fulfilment || view.fulfilment === order.fulfilment)
   );
 }
+
+/** Whether an order passes every filter of a view but its search. SQL repeats this, and `listRules.test.ts` holds the two equal. */
+export const belongsIn = (view: OrderView, order: ShopOrder, clock: StoreClock): boolean =>
+  passesFixedFilters(view, order) &&
+  (!view.late || isLate(order, clock.now)) &&
+  (!view.day || view.day === workDayOf(order, clock) || view.day === storeDay(order.dueAt, clock.zone));

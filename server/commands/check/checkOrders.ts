@@ -2,6 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
 import type { Db } from '../../db/database';
+import { passesFixedFilters } from '@storefront/core/rules/orders/orderLists';
 import { toOrder } from '../../features/orders/queries';
 import { movesNotIn, moveRowsOf } from '../../features/orders/effects/money';
 import { columnsOf, ORDER_COUNTS } from '../../features/orders/orderColumns';
@@ -72,7 +73,7 @@ function count({ totals }: Audit, { storeId, position, searchText }: Row, order:
   totals.add(order);
   const columns = columnsOf(order);
   if (!columns.tab) return;
-  for (const [name, share] of ORDER_COUNTS) totals.counts.add(`${storeId} ${name}`, share(columns));
+  for (const [name, view] of ORDER_COUNTS) totals.counts.add(`${storeId} ${name}`, Number(passesFixedFilters(view, order)));
   totals.counts.add(`${storeId} lastPosition`, 1);
   totals.counts.add(`${storeId} words`, position ? indexedWordsOf(searchText).length : 0);
 }

@@ -1,8 +1,8 @@
 // All that is derived from an order to find and count it. Saving, upgrading and `check` share it, so a new column or count goes here alone.
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { filingOf, owedOn } from '@storefront/core/rules/orders/orderFacts';
-import { sortKeyOf } from '@storefront/core/rules/orders/orderLists';
-import { awaitsPickup, canRunLate } from '@storefront/core/rules/orders/orderTimes';
+import { COUNTER_VIEWS, passesFixedFilters, sortKeyOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
+import { canRunLate } from '@storefront/core/rules/orders/orderTimes';
 import type { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Counters } from '../../store/counters';
 import type { Tables } from '../../db/tables';
@@ -36,21 +36,11 @@ export function columnsOf(order: ShopOrder): OrderColumns {
   };
 }
 
-/** What one order adds to each of the store's counters. */
-export const ORDER_COUNTS = [
-  ['new', ({ tab }) => Number(tab === 'new')],
-  ['in_progress', ({ tab }) => Number(tab === 'in_progress')],
-  ['done', ({ tab }) => Number(tab === 'done')],
-  ['cancelled', ({ tab }) => Number(tab === 'cancelled')],
-  ['awaitingPickup', columns => Number(awaitsPickup(columns))],
-  ['forDelivery', ({ tab, fulfilment }) => Number(tab === 'in_progress' && fulfilment === 'delivery')],
-  ['attention', ({ flagged }) => flagged],
-  ['unpaid', ({ unpaid }) => unpaid],
-  ['owed', ({ owed }) => Number(owed > 0)],
-] satisfies [keyof Counters, (columns: OrderColumns) => number][];
+/** The store's counters of orders, each with the list that it counts. */
+export const ORDER_COUNTS = Object.entries(COUNTER_VIEWS) as [keyof typeof COUNTER_VIEWS, OrderView][];
 
-export function countOrder(counters: Counters, columns: OrderColumns, sign: 1 | -1): void {
-  for (const [name, share] of ORDER_COUNTS) counters[name] += sign * share(columns);
+export function countOrder(counters: Counters, order: ShopOrder, sign: 1 | -1): void {
+  for (const [name, view] of ORDER_COUNTS) if (passesFixedFilters(view, order)) counters[name] += sign;
 }
 
 /** The texts that a search finds an order by, as `searchTextOf` takes them. */

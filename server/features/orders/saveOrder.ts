@@ -53,8 +53,8 @@ const updateOrder = prepared((db, id: string, columns: Partial<Tables['orders']>
 
 async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder, arrives: boolean): Promise<void> {
   const [old, columns] = [before && columnsOf(before), columnsOf(order)];
-  if (old) countOrder(tx.counters, old, -1);
-  countOrder(tx.counters, columns, 1);
+  if (before) countOrder(tx.counters, before, -1);
+  countOrder(tx.counters, order, 1);
   const texts = searchedTexts(order);
   const isReworded = before ? arrives || !isDeepStrictEqual(texts, searchedTexts(before)) : hasReachedSeller(order);
   const searchText = isReworded ? searchTextOf(...texts) : undefined;

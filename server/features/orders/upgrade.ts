@@ -63,7 +63,7 @@ async function upgradeStore(scope: StoreScope, format: number): Promise<void> {
       const stored = toOrder(old);
       return withMoney(upgradeOrder(stored, format, { position: old.position, coupon: coupons.get(stored.couponId ?? '') }));
     });
-    for (const order of page) countOrder(counters, columnsOf(order), 1);
+    for (const order of page) countOrder(counters, order, 1);
     await rewritePage(scope, rows, page);
     // Format 1 had no money ledger. One that exists is never derived again.
     if (format === 1) await openLedger(scope, page);

@@ -1,7 +1,6 @@
 import type { OrderTab } from '@storefront/core/contract/orderRecord';
-import type { OrderView } from '@storefront/core/rules/orders/orderLists';
+import { countedViews, type OrderView } from '@storefront/core/rules/orders/orderLists';
 import type { TabRoutes } from '../../../navigation/routes';
-import { countedViews } from '../../../services/orders/orderCache';
 
 /** What the Orders tab shows. A filter spans the tabs, and a stage is a part of In progress. */
 export type OrderPlace = NonNullable<TabRoutes['Orders']> & { tab: OrderTab };
