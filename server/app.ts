@@ -9,7 +9,8 @@ import { FEATURE_ROUTES, RECORDS } from './features/routes';
 import { isLocalOnly } from './settings';
 import { MINUTE } from './time';
 import { guardAccess, refuseOutsiders } from './http/access';
-import { sendError } from './http/errors';
+import { refusalFor, sendError } from './http/errors';
+import { invalidRequests, type InvalidRequests } from './http/limits/invalidRequests';
 import { serveOpenApi } from './http/openApi';
 import { logOptions } from './http/requestLog';
 import { createApi } from './http/router';
@@ -17,12 +18,16 @@ import { sendSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 
 /** Whatever type a body claims: many clients label JSON as text, and an empty body as a form. */
-function readJsonBodies(app: FastifyInstance): void {
+function readJsonBodies(app: FastifyInstance, invalid: InvalidRequests): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parse(request, body, done)
-  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+    // Asked again here, since a burst of requests is let in before the first of them is counted.
+    const refusal = invalid.refusalOf(request);
+    if (refusal || body === '') return done(refusal ?? null, undefined);
+    invalid.noteJson(request, body.length);
+    return parse(request, body, done);
+  });
 }
 
 export function buildApp(backend: Backend): FastifyInstance {
@@ -42,11 +47,14 @@ export function buildApp(backend: Backend): FastifyInstance {
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => Promise.reject(missing('route')));
-  readJsonBodies(app);
+  const invalid = invalidRequests(backend);
+  readJsonBodies(app, invalid);
 
   sendSecurityHeaders(app);
   if (isLocalOnly(settings)) refuseOutsiders(app);
   guardAccess(app, authorization => identify(backend, authorization));
+  app.addHook('onRequest', (request, _reply, done) => done(invalid.refusalOf(request)));
+  app.addHook('onError', async (request, _reply, error) => invalid.count(request, refusalFor(error)));
 
   app.register(compress, { global: false, encodings: ['gzip'], threshold: 2048 }).after(() => serveOpenApi(app));
   // Each feature has its own scope, so that a body parser or hook that it adds stays its own.

@@ -16,7 +16,7 @@ export function validationRefusal({ validation = [] }: { validation?: FastifySch
   return invalid('invalid', message, { fields: Object.fromEntries(problems.reverse()) });
 }
 
-function refusalFor(error: FastifyError): Refusal {
+export function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validation) return validationRefusal(error);
   if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That request is too large.');

@@ -1,5 +1,6 @@
 import { daysAhead, offerService } from '../../testing/bookings';
 import { clientFor } from '../../testing/client';
+import { startRequest } from '../../testing/rawRequest';
 import { useTestServer } from '../../testing/server';
 import { signIn } from '../../testing/shop';
 import { openTill } from '../../testing/till';
@@ -165,4 +166,36 @@ test('an order holds 100 notes', async () => {
   const order = await shop.place([[await shop.addProduct(), 1]]);
   expect(await burst(102, index => shop.tryTo(order, 'notes', { text: `Note ${index}` }))).toEqual({ 200: 100, 409: 2 });
   expect((await shop.act(order, 'accept')).status).toBe('accepted');
+});
+
+describe('invalid requests', () => {
+  test('a burst of large ones is cut off after four, and the next is refused before its body is sent', async () => {
+    const shop = await openTill(direct);
+    const headers = { authorization: `Bearer ${shop.buyer.token}` };
+    const body = `{"lines":[${Array(330_000).fill('{}')}]}`;
+    expect(await burst(8, () => fetch(`${direct.url}/buyer/orders`, { method: 'POST', headers, body }))).toEqual({ 422: 4, 429: 4 });
+
+    const { sending, reply } = startRequest(`${direct.url}/stores`, { method: 'POST', headers: { ...headers, 'content-length': 10 ** 6 } });
+    sending.flushHeaders();
+    expect(await reply).toMatchObject({ status: 429, headers: { 'retry-after': expect.any(String) } });
+    sending.destroy();
+
+    const loaf = await shop.addProduct();
+    direct.advance(MINUTE);
+    expect((await shop.place([[loaf, 1]])).status).toBe('new');
+  });
+
+  test("a seller's count too, and their reads go on", async () => {
+    const shop = await openTill(direct);
+    const statuses = [];
+    for (let count = 0; count < 61; count++) statuses.push((await shop.seller.send('POST', `${shop.path}/products`, {})).status);
+    expect(statuses).toEqual([...Array(60).fill(422), 429]);
+    expect((await shop.read('orders')).items).toEqual([]);
+  });
+
+  test("a stranger's do not stop anyone on that network from signing in", async () => {
+    const send = () => fetch(`${direct.url}/auth/email`, { method: 'POST', body: 'x'.repeat(10 ** 6) });
+    expect(await burst(6, send)).toEqual({ 400: 4, 429: 2 });
+    expect((await signIn(direct)).token).toEqual(expect.any(String));
+  });
 });
