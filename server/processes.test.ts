@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 import { dataFileIn } from './db/open';
 import { startCluster, until, useCluster, usesPostgres } from './testing/cluster';
 import { uploadPhoto } from './testing/furnishedShop';
-import { openShop } from './testing/shop';
+import { openShop, signIn } from './testing/shop';
 
 const cluster = useCluster([]);
 
@@ -25,6 +25,19 @@ async function expectWakeAcross() {
 }
 
 test('an order wakes a phone that waits on another process', expectWakeAcross);
+
+test('a waiting phone that is signed out from another process is told at once', async () => {
+  const [shop, quiet] = await Promise.all([openShop(cluster), openShop(cluster)]);
+  const kept = await signIn(cluster, shop.seller.email);
+  const lost = cluster.via(1, shop.seller);
+  const { cursor } = await lost.get(`${shop.path}/events`);
+  const waiting = lost.send('GET', `${shop.path}/events?after=${cursor}&wait=25`);
+  const timedOut = quiet.seller.get(`${quiet.path}/events?after=0&wait=20`);
+  await lost.get(shop.path);
+  await kept.post('/auth/sign-out-others');
+  expect(await Promise.race([waiting, timedOut])).toMatchObject({ status: 401 });
+  expect((await lost.send('GET', shop.path)).status).toBe(401);
+});
 
 test('the limit on sign-in mail holds across processes', async () => {
   const ask = (_, turn: number) => cluster.via(turn).send('POST', '/auth/email', { email: 'eager@example.test' });

@@ -62,6 +62,22 @@ export async function rotateTokens(db: Db, refreshToken: string, now: string): P
   return issueTokens(db, { accountId: pair.accountId, signInId: pair.signInId, replacesId: pair.id, userAgent: pair.userAgent }, now);
 }
 
+const pairsOfSignIn = prepared((db, accountId: string, signInId: string) =>
+  db.selectFrom('tokens').select('id').where('accountId', '=', accountId).where('signInId', '=', signInId).limit(1)
+);
+
+/** For a request that has waited, whose sign-in may have ended meanwhile. */
+export async function requireStillSignedIn(db: Db, { id, signInId }: Caller): Promise<void> {
+  if ((await pairsOfSignIn(db, id, signInId)).length === 0) throw signedOut();
+}
+
+/** Has the phones that wait for events, in every process, find out now whether they are still signed in. */
+export async function wakePhones({ database }: Backend, { storeId }: Pick<Caller, 'storeId'>): Promise<void> {
+  if (!storeId) return;
+  await database.write(db => database.announce(db, storeId));
+  database.changes.emit(storeId);
+}
+
 const pairWithOwner = prepared((db, accessHash: string) =>
   db
     .selectFrom('tokens')

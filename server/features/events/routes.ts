@@ -1,13 +1,19 @@
 import type { Backend } from '../../backend';
-import type { Api } from '../../http/api';
+import type { Api, Caller } from '../../http/api';
 import { SECOND } from '../../time';
 import { presentSeq } from '../../store/counters';
 import { eventsAfter, RESET, type Feed } from '../../store/feed';
 import type { StoreScope } from '../../store/storeWriter';
+import { requireStillSignedIn } from '../accounts/tokens';
 
 const LONGEST_WAIT_SECONDS = 25;
 
-async function waitForEvents({ database, stopping }: Backend, scope: StoreScope, after: number, seconds: number): Promise<Feed> {
+async function waitForEvents(
+  { database, stopping }: Backend,
+  scope: StoreScope & { account: Caller },
+  after: number,
+  seconds: number
+): Promise<Feed> {
   let isOver = stopping.signal.aborted;
   let wake = (): void => {};
   const onChange = (): void => wake();
@@ -23,6 +29,7 @@ async function waitForEvents({ database, stopping }: Backend, scope: StoreScope,
       // Listening starts before the read, so that an event between the two still wakes this.
       const woken = new Promise<void>(resolve => (wake = resolve));
       const feed = await eventsAfter(scope, after);
+      await requireStillSignedIn(scope.db, scope.account);
       if (feed.events.length > 0 || isOver) return feed;
       await woken;
       // A server that is stopping may have closed its database by now.
