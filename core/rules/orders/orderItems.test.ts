@@ -1,5 +1,7 @@
 import type { ShopOrder } from '../../contract/orderRecord';
-import { openLines } from './newOrder';
+import { priceCart } from '../money/pricing';
+import { NO_TAX } from '../money/tax';
+import { openLine } from './newOrder';
 import { itemsOf, linesToRemove, unitsLeft } from './orderItems';
 import { packingOf } from './preparing';
 
@@ -10,17 +12,14 @@ const draft = (productId: string | null, name: string, qty: number, unitPrice: n
   qty,
   unitPrice,
 });
-const lines = openLines(
-  [
-    draft('loaf', 'Loaf', 3, 400),
-    draft('other', 'Loaf', 1, 400),
-    draft('loaf', 'Loaf', 2, 400),
-    draft('loaf', 'Big loaf', 1, 450),
-    draft(null, 'Delivery', 1, 300),
-  ],
-  0,
-  index => `line-${index}`
-);
+const drafts = [
+  draft('loaf', 'Loaf', 3, 400),
+  draft('other', 'Loaf', 1, 400),
+  draft('loaf', 'Loaf', 2, 400),
+  draft('loaf', 'Big loaf', 1, 450),
+  draft(null, 'Delivery', 1, 300),
+];
+const lines = priceCart({ lines: drafts, tax: NO_TAX }).lines.map((line, index) => openLine(line, `line-${index}`));
 lines[0].refundedQty = 1;
 
 test('a packer reads one row for each product, whatever its prices and later names', () => {

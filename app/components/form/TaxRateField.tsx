@@ -1,0 +1,26 @@
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useShop } from '../../contexts/shop';
+import { rateLabel } from '../../utils/sumWords';
+import { ChipChoices } from '../Chip';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+/** Shows only where the store has rates to choose from. The form holds null for the first. */
+export function TaxRateField<T extends FieldValues>({
+  control,
+  name,
+  label = t('tax.rate'),
+}: Pick<FieldProps<T>, 'control' | 'name'> & { label?: string }): ReactElement | null {
+  const { mode, rates } = useShop().tax;
+  const { field, fieldState, formState } = useController({ control, name });
+  // An error keeps it in view: the chosen rate may just have been removed on another phone.
+  if ((mode === 'none' || rates.length < 2) && !fieldState.error) return null;
+  const choices = rates.map((rate, index) => ({ value: index === 0 ? null : rate.id, label: rateLabel(rate) }));
+  const value: string | null = field.value === rates[0]?.id ? null : (field.value ?? null);
+  return (
+    <FieldFrame label={label} error={fieldState.error?.message} attempt={formState.submitCount}>
+      <ChipChoices label={label} choices={choices} value={value} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}
