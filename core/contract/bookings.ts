@@ -57,8 +57,9 @@ export const bookingEndpoints = {
 
   'GET /stores/:id/bookings': {
     ...onBooking,
-    summary: "List bookings by start time. `upcoming` begins with the store's today, and `past` comes latest first",
-    query: listQuery.extend({ view: z.enum(['upcoming', 'pending', 'past']).optional() }),
+    summary:
+      "List bookings by start time. `upcoming` begins with the store's today, less the declined and cancelled ones, which `cancelled` lists. That and `past` come latest first",
+    query: listQuery.extend({ view: z.enum(['upcoming', 'pending', 'past', 'cancelled']).optional() }),
     response: pageOf(bookingRecord),
   },
   'POST /stores/:id/bookings': {

@@ -6,11 +6,12 @@ export const bookings = {
   onBooking: '{{action}}: {{name}}, {{time}}',
   alert: { one: 'New booking request', many: '{{count}} new booking requests' },
 
-  views: { upcoming: 'Upcoming', pending: 'Pending', past: 'Past' },
+  views: { upcoming: 'Upcoming', pending: 'Pending', past: 'Past', cancelled: 'Cancelled' },
   empty: {
     upcoming: { title: 'No upcoming bookings', message: 'Requests from buyers appear here as they arrive.' },
     pending: { title: 'No requests waiting', message: 'A buyer’s request waits here for your answer, for up to 24 hours.' },
     past: { title: 'No past bookings', message: 'Bookings from before today are kept here.' },
+    cancelled: { title: 'No cancelled bookings', message: 'Bookings that were declined or cancelled are kept here.' },
   },
   status: {
     pending: 'Pending',
@@ -58,8 +59,28 @@ export const bookings = {
   cancelledBy: { buyer: 'The buyer cancelled this booking.', seller: 'You cancelled this booking.' },
   mailFailed: 'The last mail about this booking could not be sent. Tell the customer some other way.',
   charged: 'Charged at the POS',
+  lapsed: {
+    title: 'This booking can no longer be charged',
+    message: '{{service}} for {{customer}} is in the cart, and the booking is now marked “{{status}}”.',
+    remove: 'Remove from the cart',
+    sell: 'Sell with no booking',
+  },
   openSale: 'Open the sale',
   refundToCancel: 'Open the sale. Refund it first to cancel this booking',
+
+  capacity: {
+    title: 'Bookings at the same time',
+    field: 'Most bookings at once',
+    hint: 'Over all your services, with their buffers. Leave it empty for no limit. Bookings that are confirmed already stay.',
+    none: 'No limit beyond each service’s own',
+    most_one: 'One at a time, over all services',
+    most_other: '{{count}} at most, over all services',
+    question: 'Can your services run at the same time?',
+    explanation:
+      'With “One at a time”, a booking blocks its time for every other, whatever a service’s capacity. You can change this in Settings.',
+    oneAtATime: 'One at a time',
+    together: 'Yes, they can',
+  },
 
   service: 'Service',
   serviceTerms: '{{minutes}} min · {{price}}',

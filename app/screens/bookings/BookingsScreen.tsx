@@ -17,7 +17,7 @@ import { daysBetween } from '../../utils/days';
 import { SPACE } from '../../utils/theme';
 import { BookingCard } from './BookingCard';
 
-const VIEWS = ['upcoming', 'pending', 'past'] as const;
+const VIEWS = ['upcoming', 'pending', 'past', 'cancelled'] as const;
 
 export default function BookingsScreen({ navigation, route }: StackProps<'Bookings'>): ReactElement {
   const formats = useFormats();

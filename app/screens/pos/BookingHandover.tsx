@@ -1,5 +1,7 @@
+import { bookingAllows } from '@storefront/core/rules/bookings/bookingSteps';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useTill } from '../../contexts/till';
 import { useRead } from '../../hooks/data/useRead';
@@ -43,6 +45,27 @@ export function BookingHandover({ bookingId, onEnd }: { bookingId: string; onEnd
       confirmLabel={t('pos.booking.replace')}
       onConfirm={fillCart}
       onCancel={onEnd}
+    />
+  );
+}
+
+/** Speaks up when the booking in the cart is called off before it is charged. */
+export function LapsedBooking(): ReactElement | null {
+  const { counter } = useTill();
+  const bookingId = useStore(counter.state, ({ cart }) => cart.booking?.id ?? '');
+  const booking = useRead('GET /stores/:id/bookings/:bookingId', { params: { bookingId }, enabled: bookingId !== '' }).data;
+  if (!booking || bookingAllows({ ...booking, orderId: null }, 'charge')) return null;
+  const facts = { service: booking.serviceName, customer: booking.customerName, status: t(`bookings.status.${booking.status}`) };
+  return (
+    <ConfirmDialog
+      visible
+      kind="secondary"
+      title={t('bookings.lapsed.title')}
+      message={t('bookings.lapsed.message', facts)}
+      cancelLabel={t('bookings.lapsed.remove')}
+      confirmLabel={t('bookings.lapsed.sell')}
+      onCancel={() => counter.setQty(booking.serviceId, 0)}
+      onConfirm={() => counter.edit({ booking: null })}
     />
   );
 }

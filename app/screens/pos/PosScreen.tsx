@@ -12,7 +12,7 @@ import { useTwoPane } from '../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../navigation/routes';
 import type { IndexedCopy } from '../../services/till/catalogCopy';
 import { themedStyles } from '../../utils/theme';
-import { BookingHandover } from './BookingHandover';
+import { BookingHandover, LapsedBooking } from './BookingHandover';
 import { CartPane } from './CartPane';
 import { ChargeBar } from './ChargeBar';
 import { CheckoutSheet } from './CheckoutSheet';
@@ -86,6 +86,7 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
       </View>
       {focused && (checkingOut || isClosingSale) && <CheckoutSheet priced={priced} onClose={closeCheckout} />}
       {scanning.sheets}
+      {focused && !(checkingOut || isClosingSale || hasCharge || bookingId) && <LapsedBooking />}
       {!!bookingId && (
         <BookingHandover
           key={bookingId}

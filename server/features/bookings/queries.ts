@@ -52,8 +52,13 @@ export function listBookings(
   const today = new Date(dayBounds(now, zone)[0]).toISOString();
   let rows = namedBookings(scope).where(matching(query.q));
   if (query.view === 'pending') rows = rows.where('status', '=', 'pending').where('expiresAt', '>', now);
-  else if (query.view) rows = rows.where('startKey', query.view === 'past' ? '<' : '>=', today);
-  return pageThrough(rows, ['startKey', query.view === 'past' ? 'desc' : 'asc'], query, row => toBooking(row, now));
+  const isCalledOff = sql<boolean>`(status in ('declined', 'cancelled') or (status = 'pending' and "expiresAt" <= ${now}))`;
+  if (query.view === 'upcoming') rows = rows.where('startKey', '>=', today).where(eb => eb.not(isCalledOff));
+  if (query.view === 'past') rows = rows.where('startKey', '<', today);
+  if (query.view === 'cancelled') rows = rows.where(isCalledOff);
+  return pageThrough(rows, ['startKey', query.view === 'past' || query.view === 'cancelled' ? 'desc' : 'asc'], query, row =>
+    toBooking(row, now)
+  );
 }
 
 /** An id starts with the time at which it was made. */
