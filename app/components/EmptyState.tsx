@@ -12,9 +12,10 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void; icon?: IconName };
+  otherAction?: EmptyStateProps['action'];
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, tone, action, otherAction }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.box}>
       <IconSquare icon={icon} tone={tone} size={64} />
@@ -27,6 +28,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         </Copy>
       )}
       {action && <Button icon="add" {...action} style={styles.spaced} />}
+      {otherAction && <Button kind="quiet" {...otherAction} />}
     </View>
   );
 }

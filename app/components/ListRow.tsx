@@ -19,11 +19,14 @@ interface Props {
   action?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;
+  /** For a row that opens others below it. */
+  expanded?: boolean;
   onPress?: () => void;
   testID?: string;
 }
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, action, children, onPress, testID }: Props): ReactElement {
+export function ListRow(props: Props): ReactElement {
+  const { title, subtitle, icon, tone, leading, trailing, action, children, expanded, onPress, testID } = props;
   const styles = useStyles();
   const isStacked = useLargeText();
   const figure = typeof trailing === 'string' ? <Copy bold>{trailing}</Copy> : trailing;
@@ -48,6 +51,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, action
   const row = onPress ? (
     <Pressable
       role="button"
+      aria-expanded={expanded}
       onPress={() => onPress()}
       testID={testID}
       style={({ pressed }) => [styles.row, !!action && styles.fill, pressed && styles.pressed]}
@@ -55,7 +59,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, action
       {content}
       {!action && (
         <View style={styles.chevron}>
-          <Icon name="chevron-right" size={20} />
+          <Icon name={expanded === undefined ? 'chevron-right' : expanded ? 'expand-less' : 'expand-more'} size={20} />
         </View>
       )}
     </Pressable>

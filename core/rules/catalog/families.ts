@@ -3,3 +3,41 @@
 export const groupKey = (words: string): string => words.toLowerCase();
 
 export const variantName = (family: string, variant: string): string => `${family} - ${variant}`;
+
+/** A till that an earlier release saved has neither field. */
+interface Grouped {
+  id: string;
+  category?: string | null;
+  family?: string | null;
+}
+
+export interface Family<Item> {
+  id: string;
+  name: string;
+  /** Two or more, oldest first. */
+  variants: Item[];
+}
+
+/** The items, with each family as one entry where its first variant stood. A variant that is alone stays as it is. */
+export function byFamily<Item extends Grouped>(items: readonly Item[]): (Item | Family<Item>)[] {
+  const families = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = item.family && groupKey(item.family);
+    if (key && !families.get(key)?.push(item)) families.set(key, [item]);
+  }
+  return items.flatMap((item): (Item | Family<Item>)[] => {
+    const variants = item.family ? families.get(groupKey(item.family)) : undefined;
+    if (!item.family || !variants || variants.length === 1) return [item];
+    if (variants[0] !== item) return [];
+    return [{ id: `family ${groupKey(item.family)}`, name: item.family, variants: [...variants].sort((a, b) => (a.id < b.id ? -1 : 1)) }];
+  });
+}
+
+export function categoriesOf(items: readonly Grouped[]): string[] {
+  const names = new Map(items.flatMap(({ category }) => (category ? [[groupKey(category), category]] : [])));
+  return [...names].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, name]) => name);
+}
+
+/** With no category, all of them. */
+export const inCategory = <Item extends Grouped>(items: Item[], category: string | undefined): Item[] =>
+  category ? items.filter(item => item.category && groupKey(item.category) === groupKey(category)) : items;
