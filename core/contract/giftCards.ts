@@ -16,6 +16,7 @@ const giftCardRecord = z
     customerId: z.string().nullable(),
     customerName: z.string().nullable(),
     paidBy,
+    refund: z.object({ at: timestamp, amount, via: payMethod }).nullable().describe('The money that went back for a void card'),
     status,
     issuedAt: timestamp,
   })
@@ -39,11 +40,15 @@ export const giftCardEndpoints = {
   'PATCH /stores/:id/gift-cards/:giftCardId': {
     summary: 'Void a gift card, change its customer, or correct how it was paid for',
     access: 'owner',
-    body: z.object({
-      status: status.optional().describe('It can only change to `void`'),
-      customerId: recordId.nullish(),
-      paidBy: paidBy.optional(),
-    }),
+    body: z
+      .object({
+        status: status.optional().describe('It can only change to `void`'),
+        customerId: recordId.nullish(),
+        paidBy: paidBy.optional(),
+        via: payMethod.optional().describe('For a sold card that is void: how its money went back. Left out, none did'),
+        amount: amount.min(1).optional().describe('With `via`: how much went back, which is the balance unless it is less'),
+      })
+      .refine(body => body.amount === undefined || body.via, { path: ['via'], error: 'Say how the money went back.' }),
     response: giftCardRecord,
   },
 } satisfies EndpointTable;

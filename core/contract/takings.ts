@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { day, listQuery, pageOf, timestamp, type EndpointTable } from './common';
+import { day, flag, listQuery, pageOf, timestamp, type EndpointTable } from './common';
 
 const byTender = z.object({ cash: z.int(), card: z.int(), transfer: z.int(), giftCard: z.int() });
 const tender = byTender.keyof();
 const kind = z.enum(['sale', 'received', 'returned', 'giftCardSold']);
+
+const taxes = z.array(z.object({ percent: z.number(), base: z.int(), tax: z.int() }));
 
 const days = z
   .object({ from: day, to: day })
@@ -16,6 +18,8 @@ const takings = z
     returned: byTender,
     giftCardsSold: z.int(),
     owed: z.int().describe('What is due on fulfilled orders now, whatever the days'),
+    taxes: taxes.describe('The part of `sales` at each percent, highest first. Sales made with no tax are in none'),
+    bookedLater: z.int().describe('How many of the moves were written after the last day had ended'),
   })
   .meta({ id: 'Takings' });
 
@@ -27,9 +31,15 @@ const salesChart = z.object({
 const bookedMove = z.object({
   id: z.string(),
   at: timestamp,
+  day: day.describe('The day that it counts on, fixed when it was written'),
+  time: z.string().describe("`at` on the store's clock of then, as HH:MM"),
+  bookedAt: timestamp.describe('When it was written'),
+  bookedLocal: z.string().describe("`bookedAt` on the store's clock of then, as YYYY-MM-DD HH:MM"),
+  isReversal: z.boolean().describe('It takes back an earlier move with the same `at`, after an undo or a correction'),
   kind,
-  tender: tender.nullable().describe('Null for a sale'),
-  amount: z.int().describe('Negative where a sale was reduced'),
+  tender: tender.nullable().describe('Null where no money moved: a sale, or what a refund takes off a gift card that was sold'),
+  amount: z.int().describe('Negative where a sale was reduced, or a move is reversed'),
+  taxes,
   orderId: z.string().nullable(),
   orderNumber: z.int().nullable(),
   giftCardId: z.string().nullable().describe('The card that was sold'),
@@ -57,6 +67,7 @@ export const takingsEndpoints = {
       ...listQuery.omit({ q: true }).shape,
       kind: kind.optional().describe('`received` includes gift cards sold'),
       tender: tender.optional(),
+      bookedLater: flag.describe('Written after the day `to` had ended'),
     }),
     response: pageOf(bookedMove),
   },

@@ -19,6 +19,8 @@ const FOREIGN_KEYS = {
 const FOUND_THROUGH: Record<string, [column: string, table: string]> = {
   stockMoves: ['productId', 'products'],
   giftCardMoves: ['giftCardId', 'giftCards'],
+  moneyLedger: ['storeNumber', 'storeNumbers'],
+  dayTotals: ['storeNumber', 'storeNumbers'],
   orderWords: ['storeNumber', 'storeNumbers'],
   storeEvents: ['storeNumber', 'storeNumbers'],
 };

@@ -9,8 +9,8 @@ import type { CardPayment } from '@storefront/core/contract/payments';
 import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
 import type { ShopService } from '@storefront/core/contract/services';
 import type { ShopStore } from '@storefront/core/contract/stores';
+import type { BookedMove } from '@storefront/core/contract/takings';
 import type { Listed } from './lists';
-import type { MoneyMove } from '@storefront/core/rules/orders/moneyMoves';
 
 /** The rows of every table. */
 export interface Tables {
@@ -105,7 +105,8 @@ export interface Tables {
   /** `liveCode` is the code without case, and null once the coupon is deleted, which frees the code. */
   coupons: Omit<ShopCoupon, 'active'> & Listed & { active: number; liveCode: string | null };
 
-  giftCards: Omit<ShopGiftCard, 'status' | 'customerName'> & Listed & { voided: number };
+  /** `refund` is JSON. */
+  giftCards: Omit<ShopGiftCard, 'status' | 'customerName' | 'refund'> & Listed & { voided: number; refund: string | null };
   /** The gift card ledger. The row that issues a card has no order. */
   giftCardMoves: { storeId: string; giftCardId: string; seq: number; at: string; change: number; orderId: string | null };
 
@@ -130,15 +131,20 @@ export interface Tables {
     record: string;
   };
   orderWords: { storeNumber: number; block: number; word: string; position: number };
-  /** The dated ledger of money. A row belongs to an order, or else to a gift card that was sold. */
-  moneyMoves: Omit<MoneyMove, 'kind'> & {
-    storeId: string;
-    kind: MoneyMove['kind'] | 'giftCardSold';
-    orderId: string | null;
-    giftCardId: string | null;
+  /** Every move of money, of an order or a gift card. A row is never changed: a later one reverses it. */
+  moneyLedger: Pick<BookedMove, 'day' | 'time' | 'kind' | 'tender' | 'amount' | 'orderNumber' | 'giftCardId'> & {
+    storeNumber: number;
+    atMs: number;
+    seq: number;
+    bookedMs: number;
+    /** Null where it is the row's own day and time. */
+    bookedLocal: string | null;
+    /** JSON: a list of `[percent, base, tax]`. */
+    taxes: string | null;
+    isReversal: number;
   };
-  /** Every time zone's day starts on a quarter hour, so these add up to any store's day. */
-  salesByQuarterHour: { storeId: string; startMs: number; amount: number };
+  /** The ledger's sums for each day. `part` is the tender or the percent. `bookedOn` counts the rows written on the later day `part`. */
+  dayTotals: { storeNumber: number; day: string; figure: BookedMove['kind'] | 'base' | 'tax' | 'bookedOn'; part: string; amount: number };
 
   /** `id` is the `paymentRef`, and the secret in the checkout link. `status` is what the gateway said, or what a till heard of that before a restore. */
   payments: Omit<CardPayment, 'paymentRef' | 'sale'> & {

@@ -1,52 +1,102 @@
-import type { PayMethod, ShopOrder } from '../../contract/orderRecord';
+import type { ShopGiftCard } from '../../contract/giftCards';
+import type { ShopOrder } from '../../contract/orderRecord';
+import type { BookedMove } from '../../contract/takings';
 import { sumOf } from '../money/amounts';
+import { lessTaxes } from '../money/tax';
 import { changesValue, hasReachedSeller, isClosed } from './orderFacts';
 import { methodOf, remainingValue, TENDERS } from './orderMoney';
+import { taxChangeOf } from './orderTaxes';
 
-/** One dated line of a store's books. Only a `sale` has no tender, and only a `sale` can be negative. */
-export interface MoneyMove {
-  /** The same move has the same id in every version of its order. */
-  id: string;
-  at: string;
-  kind: 'sale' | 'received' | 'returned';
-  tender: PayMethod | 'giftCard' | null;
-  amount: number;
-}
+/** One dated line of a store's books. */
+export type MoneyMove = Pick<BookedMove, 'at' | 'kind' | 'tender' | 'amount' | 'taxes'>;
 
-function received({ id, createdAt, paid, payments }: ShopOrder): MoneyMove[] {
-  return [
-    { id: `${id} giftCard`, at: createdAt, kind: 'received', tender: 'giftCard', amount: paid.giftCard },
-    ...payments.map(({ id, at, method, amount }): MoneyMove => ({ id, at, kind: 'received', tender: method, amount })),
-  ];
-}
+export const moneyMove = (at: string, kind: MoneyMove['kind'], tender: MoneyMove['tender'], amount: number): MoneyMove => ({
+  at,
+  kind,
+  tender,
+  amount,
+  taxes: [],
+});
 
-/** A gateway's part of a refund moves when the gateway has done it, and the other parts at once. */
+const received = ({ createdAt, paid, payments }: ShopOrder): MoneyMove[] => [
+  moneyMove(createdAt, 'received', 'giftCard', paid.giftCard),
+  ...payments.map(({ at, method, amount }) => moneyMove(at, 'received', method, amount)),
+];
+
+/** A gateway's part of a refund moves when it is done, and the other parts at once. */
 function returned({ refunds, timeline }: ShopOrder): MoneyMove[] {
   const doneAt = new Map(timeline.filter(entry => entry.type === 'refund_done').map(entry => [entry.refundId, entry.at]));
   return refunds.flatMap(refund =>
-    TENDERS.flatMap((tender): MoneyMove | [] => {
+    TENDERS.flatMap(tender => {
       const at = tender === 'gateway' ? doneAt.get(refund.id) : refund.at;
-      const books = tender === 'giftCard' ? tender : methodOf(tender);
-      return at ? { id: `${refund.id} ${tender}`, at, kind: 'returned', tender: books, amount: refund.to[tender] } : [];
+      return at ? moneyMove(at, 'returned', tender === 'giftCard' ? tender : methodOf(tender), refund.to[tender]) : [];
     })
   );
 }
 
-/** An order counts when it is fulfilled, and each later change of its value on its own day. What a cancel keeps counts then. */
+/** An order counts when it is fulfilled, or when a cancel keeps some of it. Each later change of its value counts on its own day. */
 function sales(order: ShopOrder): MoneyMove[] {
-  const sale = (id: string, at: string, amount: number): MoneyMove => ({ id: `${id} sale`, at, kind: 'sale', tender: null, amount });
-  const { id, timeline, refunds, fulfilledAt } = order;
-  const soldAt = fulfilledAt ?? (isClosed(order) && refunds.at(-1)?.at);
+  const { timeline, fulfilledAt } = order;
+  const soldIndex = fulfilledAt
+    ? timeline.findLastIndex(({ type }) => type === 'fulfilled' || type === 'sold')
+    : timeline.findIndex(isClosed);
+  const soldAt = fulfilledAt ?? timeline[soldIndex]?.at;
   if (!soldAt) return [];
-  const soldIndex = fulfilledAt ? timeline.findLastIndex(({ type }) => type === 'fulfilled' || type === 'sold') : timeline.length;
-  const refunded = new Map(refunds.map(refund => [refund.id, refund.amount]));
-  const since = timeline.flatMap((entry, index) => {
-    const { at, refundId = '', added = 0 } = entry;
-    return index > soldIndex && changesValue(entry) ? sale(`${id} ${index}`, at, added - (refunded.get(refundId) ?? 0)) : [];
-  });
-  return [sale(id, soldAt, remainingValue(order) - sumOf(since, move => move.amount)), ...since];
+  const refunded = new Map(order.refunds.map(refund => [refund.id, refund.amount]));
+  const changes = timeline.slice(soldIndex + 1).filter(changesValue);
+  const since = changes.map(entry => ({
+    at: entry.at,
+    amount: (entry.added ?? 0) - (refunded.get(entry.refundId ?? '') ?? 0),
+    taxes: taxChangeOf(order, entry),
+  }));
+  const laterTaxes = since.flatMap(change => change.taxes);
+  const first = {
+    at: soldAt,
+    amount: remainingValue(order) - sumOf(since, change => change.amount),
+    taxes: lessTaxes(order.taxes, laterTaxes),
+  };
+  return [first, ...since].map(({ at, amount, taxes }) => ({
+    ...moneyMove(at, 'sale', null, amount),
+    taxes: taxes.map(({ name, ...row }) => row),
+  }));
 }
 
-/** All that an order, as it now stands, puts in the books. A step that is undone or corrected leaves no move behind. */
+// An exchange between two rates at one price moves tax and no money.
+const movesSomething = ({ amount, taxes }: MoneyMove): boolean => amount !== 0 || taxes.length > 0;
+
+/** What the books should come to for an order as it stands. */
 export const moneyMovesOf = (order: ShopOrder): MoneyMove[] =>
-  hasReachedSeller(order) ? [...sales(order), ...received(order), ...returned(order)].filter(move => move.amount !== 0) : [];
+  hasReachedSeller(order) ? [...sales(order), ...received(order), ...returned(order)].filter(movesSomething) : [];
+
+/** A card's price counts on the day of its issue, and what went back for it on the day that it did. */
+export function giftCardMovesOf({
+  issuedAt,
+  initial,
+  paidBy,
+  refund,
+}: Pick<ShopGiftCard, 'issuedAt' | 'initial' | 'paidBy' | 'refund'>): MoneyMove[] {
+  const sold = paidBy ? [moneyMove(issuedAt, 'giftCardSold', paidBy, initial)] : [];
+  if (!refund) return sold;
+  return [...sold, moneyMove(refund.at, 'giftCardSold', null, -refund.amount), moneyMove(refund.at, 'returned', refund.via, refund.amount)];
+}
+
+export const reversalOf = <Move extends MoneyMove>(move: Move): Move => ({
+  ...move,
+  amount: 0 - move.amount,
+  taxes: move.taxes.map(({ percent, base, tax }) => ({ percent, base: 0 - base, tax: 0 - tax })),
+});
+
+export const moveInWords = ({ at, kind, tender, amount, taxes }: MoneyMove): string =>
+  `${kind} ${amount}${tender ? ` by ${tender}` : ''} at ${at}${taxes.map(row => `, ${row.base} + ${row.tax} at ${row.percent}%`).join('')}`;
+
+/** Those of `moves` that have no twin in `others`. Each of `others` is the twin of one move at most. */
+export function movesNotIn<Move extends MoneyMove>(moves: Move[], others: Move[], nameOf: (move: Move) => string = moveInWords): Move[] {
+  const twins = new Map<string, number>();
+  for (const name of others.map(nameOf)) twins.set(name, (twins.get(name) ?? 0) + 1);
+  return moves.filter(move => {
+    const name = nameOf(move);
+    const left = twins.get(name) ?? 0;
+    twins.set(name, left - 1);
+    return left <= 0;
+  });
+}

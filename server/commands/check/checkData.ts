@@ -2,6 +2,7 @@ import { openExistingDatabase } from '../../db/open';
 import { OperatorError } from '../../operatorError';
 import { readDatabaseUrl } from '../environment';
 import type { Database } from '../../db/database';
+import { checkBooks } from './checkBooks';
 import { checkOrders } from './checkOrders';
 import { LEDGER_CHECKS, type Audit } from './ledgerChecks';
 import { STORE_CHECKS } from './storeChecks';
@@ -12,7 +13,7 @@ export function checkData(database: Database, onProblem: (problem: string) => vo
   return database.snapshot(async db => {
     const audit: Audit = { db, totals: new OrderTotals(), report: (subject, problem) => onProblem(`${subject}: ${problem}.`) };
     const orders = await checkOrders(audit);
-    for (const check of [...LEDGER_CHECKS, ...STORE_CHECKS]) await check(audit);
+    for (const check of [...LEDGER_CHECKS, checkBooks, ...STORE_CHECKS]) await check(audit);
     return orders;
   });
 }

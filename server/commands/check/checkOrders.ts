@@ -4,10 +4,10 @@ import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
 import type { Db } from '../../db/database';
 import { passesFixedFilters } from '@storefront/core/rules/orders/orderLists';
 import { toOrder } from '../../features/orders/queries';
-import { movesNotIn, moveRowsOf } from '../../features/orders/effects/money';
 import { columnsOf, ORDER_COUNTS } from '../../features/orders/orderColumns';
 import { indexedWordsOf } from '../../features/orders/wordIndex';
 import type { Tables } from '../../db/tables';
+import { moneyCheckFor } from './checkBooks';
 import type { Audit } from './ledgerChecks';
 import { orderProblems } from './orderProblems';
 
@@ -53,19 +53,6 @@ async function deliveryCheckFor(db: Db, rows: Row[]): Promise<(order: ShopOrder)
     if (live.length !== Number(order.status === 'out_for_delivery')) yield `it is ${order.status} with ${live.length} live deliveries`;
     const latest = deliveries.find(({ id }) => id === order.delivery?.id);
     if (latest?.status !== order.delivery?.status) yield `it shows its delivery as ${order.delivery?.status}, not ${latest?.status}`;
-  };
-}
-
-/** Reads the money moves of a page of orders, and returns a check for each of those orders. */
-async function moneyCheckFor(db: Db, rows: Row[]): Promise<(order: ShopOrder) => Generator<string>> {
-  const ids = rows.map(row => row.id);
-  const moves = await db.selectFrom('moneyMoves').selectAll().where('orderId', 'in', ids).execute();
-  const named = ({ kind, amount, tender, at }: Tables['moneyMoves']): string =>
-    `${kind} ${amount}${tender ? ` by ${tender}` : ''} at ${at}`;
-  return function* (order) {
-    const [stored, expected] = [moves.filter(move => move.orderId === order.id), moveRowsOf(order)];
-    for (const move of movesNotIn(expected, stored)) yield `the money ledger lacks its move: ${named(move)}`;
-    for (const move of movesNotIn(stored, expected)) yield `the money ledger has a move that it never made: ${named(move)}`;
   };
 }
 

@@ -48,18 +48,6 @@ async function checkGiftCards({ db, totals, report }: Audit): Promise<void> {
   }
 }
 
-async function checkGiftCardSales({ db, report }: Audit): Promise<void> {
-  const moves = await db.selectFrom('moneyMoves').selectAll().where('kind', '=', 'giftCardSold').execute();
-  const booked = new Map(moves.map(({ giftCardId, amount, tender, at }) => [giftCardId, `${amount} by ${tender} at ${at}`]));
-  for (const { id, initial, paidBy, issuedAt } of await db
-    .selectFrom('giftCards')
-    .select(['id', 'initial', 'paidBy', 'issuedAt'])
-    .execute()) {
-    const [price, inLedger] = [paidBy ? `${initial} by ${paidBy} at ${issuedAt}` : 'nothing', booked.get(id) ?? 'nothing'];
-    if (price !== inLedger) report(`Gift card ${id}`, `it was sold for ${price}, but the money ledger has ${inLedger}`);
-  }
-}
-
 async function checkCoupons({ db, totals, report }: Audit): Promise<void> {
   for (const { id, code, used, maxUses } of await db.selectFrom('coupons').select(['id', 'code', 'used', 'maxUses']).execute()) {
     const subject = `Coupon ${code} (${id})`;
@@ -85,15 +73,4 @@ async function checkCustomers({ db, totals, report }: Audit): Promise<void> {
   }
 }
 
-async function checkSales({ db, totals, report }: Audit): Promise<void> {
-  const rows = await db.selectFrom('salesByQuarterHour').selectAll().execute();
-  const stored = new Map(rows.map(({ storeId, startMs, amount }) => [`${storeId} ${startMs}`, amount]));
-  for (const key of new Set([...stored.keys(), ...totals.sales.keys()])) {
-    const [amount, expected] = [stored.get(key) ?? 0, totals.sales.of(key)];
-    if (amount === expected) continue;
-    const [storeId, startMs] = key.split(' ');
-    report(`Store ${storeId}`, `sales at ${new Date(Number(startMs)).toISOString()} are ${amount}, but orders sum to ${expected}`);
-  }
-}
-
-export const LEDGER_CHECKS = [checkStock, checkGiftCards, checkGiftCardSales, checkCoupons, checkCardPayments, checkCustomers, checkSales];
+export const LEDGER_CHECKS = [checkStock, checkGiftCards, checkCoupons, checkCardPayments, checkCustomers];

@@ -1,12 +1,10 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { moneyMovesOf } from '@storefront/core/rules/orders/moneyMoves';
 import { hasReachedSeller, holdsCouponUse } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn, keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { unitsOnHold } from '@storefront/core/rules/till/stockCounts';
-import { quarterHourOf } from '../../features/orders/effects/money';
 
 /** Sums by key. A key that was never added to is 0. */
-class Tally extends Map<string, number> {
+export class Tally extends Map<string, number> {
   of(key: string): number {
     return this.get(key) ?? 0;
   }
@@ -26,8 +24,6 @@ export class OrderTotals {
   /** By payment. */
   paidByCard = new Tally();
   spent = new Tally();
-  /** By store and start of the quarter hour. */
-  sales = new Tally();
   /** By store and name of the counter. */
   counts = new Tally();
 
@@ -39,8 +35,5 @@ export class OrderTotals {
     if (order.channel === 'online') this.onlineCouponUses.add(order.couponId, Number(holdsCouponUse(order)));
     this.paidByCard.add(order.paymentRef, order.paid.gateway);
     if (hasReachedSeller(order)) this.spent.add(order.customerId, keptTotal(order));
-    for (const { kind, at, amount } of moneyMovesOf(order)) {
-      if (kind === 'sale') this.sales.add(`${order.storeId} ${quarterHourOf(at)}`, amount);
-    }
   }
 }

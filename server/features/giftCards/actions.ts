@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
-import { invalidField } from '@storefront/core/rules/refusal';
+import { giftCardMovesOf } from '@storefront/core/rules/orders/moneyMoves';
+import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs } from '../../db/lists';
+import { bookChange } from '../books/ledger';
 import { loadCustomer } from '../customers/queries';
 import type { StoreTx } from '../../store/storeWriter';
 import { loadGiftCard } from './queries';
@@ -26,16 +28,6 @@ export async function moveGiftValue(tx: StoreTx, giftCardId: string, change: num
   tx.emit({ type: 'gift_card.changed', recordId: giftCardId });
 }
 
-/** A card's price is in the money ledger on the day of its issue, also after a correction. */
-async function bookPrice({ db, storeId }: StoreTx, { id, issuedAt: at, initial, paidBy }: ShopGiftCard): Promise<void> {
-  await db.deleteFrom('moneyMoves').where('storeId', '=', storeId).where('at', '=', at).where('id', '=', id).execute();
-  if (!paidBy) return;
-  await db
-    .insertInto('moneyMoves')
-    .values({ storeId, at, id, kind: 'giftCardSold', tender: paidBy, amount: initial, orderId: null, giftCardId: id })
-    .execute();
-}
-
 export async function issueGiftCard(
   tx: StoreTx,
   { initial, customerId = null, paidBy = null }: BodyOf<'POST /stores/:id/gift-cards'>
@@ -51,25 +43,43 @@ export async function issueGiftCard(
     .execute();
   await moveGiftValue(tx, id, initial, null);
   const card = await loadGiftCard(tx, id);
-  await bookPrice(tx, card);
+  await bookChange(tx, { giftCardId: id }, [], giftCardMovesOf(card));
   return card;
 }
 
-export async function editGiftCard(
-  tx: StoreTx,
-  id: string,
-  body: BodyOf<'PATCH /stores/:id/gift-cards/:giftCardId'>
-): Promise<ShopGiftCard> {
+type CardEdit = BodyOf<'PATCH /stores/:id/gift-cards/:giftCardId'>;
+
+/** Money goes back once, for what is left on a void card that was paid for. */
+function refundAfter(
+  { status, paidBy, balance, refund }: ShopGiftCard,
+  { via, amount = balance }: CardEdit,
+  now: string
+): ShopGiftCard['refund'] {
+  if ((via || refund) && !paidBy) throw conflict('wrong_status', 'Money can only go back for a card that was paid for.');
+  if (!via) return refund;
+  if (status !== 'void') throw conflict('wrong_status', 'Void the card to give its money back.');
+  if (refund) throw conflict('wrong_status', 'Money has already gone back for this card.');
+  if (amount > balance) throw conflict('over_refund', 'That is more than is left on the card.');
+  return amount > 0 ? { at: now, amount, via } : null;
+}
+
+export async function editGiftCard(tx: StoreTx, id: string, body: CardEdit): Promise<ShopGiftCard> {
   const before = await loadGiftCard(tx, id);
   const card = { ...before, ...body };
   if (body.customerId) await loadCustomer(tx, body.customerId);
   if (card.status !== before.status && card.status !== 'void') throw invalidField('status', 'The status can only change to void.');
+  const refund = refundAfter(card, body, tx.now);
   await tx.db
     .updateTable('giftCards')
-    .set({ customerId: card.customerId, paidBy: card.paidBy, voided: Number(card.status === 'void') })
+    .set({
+      customerId: card.customerId,
+      paidBy: card.paidBy,
+      voided: Number(card.status === 'void'),
+      refund: refund && JSON.stringify(refund),
+    })
     .where('id', '=', id)
     .execute();
-  if (card.paidBy !== before.paidBy) await bookPrice(tx, card);
+  await bookChange(tx, { giftCardId: id }, giftCardMovesOf(before), giftCardMovesOf({ ...card, refund }));
   tx.emit({ type: 'gift_card.changed', recordId: id });
   return loadGiftCard(tx, id);
 }

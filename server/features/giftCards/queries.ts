@@ -10,9 +10,8 @@ import type { StoreScope } from '../../store/storeWriter';
 
 type CardRow = Tables['giftCards'] & Pick<ShopGiftCard, 'customerName'>;
 
-function toGiftCard({ sortKey, searchText, voided, ...row }: CardRow): ShopGiftCard {
-  if (voided) return { ...row, status: 'void' };
-  return { ...row, status: row.balance === 0 ? 'depleted' : 'active' };
+function toGiftCard({ sortKey, searchText, voided, refund, ...row }: CardRow): ShopGiftCard {
+  return { ...row, refund: JSON.parse(refund ?? 'null'), status: voided ? 'void' : row.balance === 0 ? 'depleted' : 'active' };
 }
 
 const storeCards = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'giftCards', CardRow> =>

@@ -1,13 +1,15 @@
 import { sql } from 'kysely';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { upgradeChargedCart, upgradeEntry, upgradeOrder } from '@storefront/core/rules/formats/upgrade';
+import { moneyMovesOf } from '@storefront/core/rules/orders/moneyMoves';
 import { withMoney } from '@storefront/core/rules/orders/orderMoney';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Db } from '../../db/database';
-import { FIRST_COUNTERS, readCounters } from '../../store/counters';
+import { FIRST_COUNTERS, readCounters, type Counters } from '../../store/counters';
 import type { Jobs } from '../../store/outbox/jobs';
 import type { StoreScope } from '../../store/storeWriter';
-import { moveRowsOf } from './effects/money';
+import { addRows, toRow } from '../books/ledger';
+import { loadStore } from '../stores/queries';
 import { columnsOf, countOrder, ORDER_COUNTS, searchedTexts } from './orderColumns';
 import { toOrder } from './queries';
 import { packReply } from './savedReplies';
@@ -46,9 +48,12 @@ async function rewritePage(scope: StoreScope, old: Row[], orders: ShopOrder[]): 
     .execute();
 }
 
-async function openLedger(scope: StoreScope, orders: ShopOrder[]): Promise<void> {
-  const moves = orders.flatMap(moveRowsOf);
-  while (moves.length > 0) await scope.db.insertInto('moneyMoves').values(moves.splice(0, MOVES_PER_INSERT)).execute();
+async function openLedger(scope: StoreScope, orders: ShopOrder[], counters: Counters): Promise<void> {
+  const { timeZone } = await loadStore(scope);
+  const rows = orders.flatMap(order =>
+    moneyMovesOf(order).map(move => toRow(move, { orderNumber: order.number }, ++counters.lastMove, timeZone))
+  );
+  while (rows.length > 0) await addRows(scope, rows.splice(0, MOVES_PER_INSERT));
 }
 
 async function upgradeStore(scope: StoreScope, format: number): Promise<void> {
@@ -66,7 +71,7 @@ async function upgradeStore(scope: StoreScope, format: number): Promise<void> {
     for (const order of page) countOrder(counters, order, 1);
     await rewritePage(scope, rows, page);
     // Format 1 had no money ledger. One that exists is never derived again.
-    if (format === 1) await openLedger(scope, page);
+    if (format === 1) await openLedger(scope, page, counters);
   }
   await db
     .updateTable('storeCounters')

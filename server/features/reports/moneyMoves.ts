@@ -1,63 +1,57 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { DateTime } from 'luxon';
+import { sql } from 'kysely';
 import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
-import type { BookedMove, TakingsDays } from '@storefront/core/contract/takings';
+import type { BookedMove } from '@storefront/core/contract/takings';
 import { readCursor, writeCursor } from '../../db/lists';
-import type { Tables } from '../../db/tables';
+import { numberOfStore } from '../../store/storeNumber';
 import type { StoreScope } from '../../store/storeWriter';
-
-/** Both ends are included. */
-export type Span = [first: string, last: string];
-
-// Later instants have a sign before their year, and would sort before all others.
-const LAST_INSTANT = DateTime.utc(9999).endOf('year');
-
-/** The first and last instants of some days on a store's calendar. */
-export function spanOf({ from, to }: TakingsDays, zone: string): Span {
-  const first = DateTime.fromISO(from, { zone });
-  const last = DateTime.min(DateTime.fromISO(to, { zone }).endOf('day'), LAST_INSTANT);
-  return [first.toJSDate().toISOString(), last.toJSDate().toISOString()];
-}
-
-export const movesIn = ({ db, storeId }: StoreScope, [first, last]: Span): SelectQueryBuilder<Tables, 'moneyMoves', object> =>
-  db.selectFrom('moneyMoves').where('moneyMoves.storeId', '=', storeId).where('at', '>=', first).where('at', '<=', last);
-
-type MoveQuery = Omit<QueryOf<'GET /stores/:id/takings/moves'>, 'from' | 'to'>;
+import { toMove } from '../books/ledger';
+import { totalsIn } from './takings';
 
 /** One page of the ledger, in the order of its key, with what each move was for. */
-export async function pageOfMoves(scope: StoreScope, span: Span, query: MoveQuery, direction: 'asc' | 'desc'): Promise<Page<BookedMove>> {
-  const { kind, tender, cursor, limit } = query;
-  const [, at, id] = (cursor && /^(\S*) (.*)$/s.exec(String(readCursor(cursor, 'moveKey')))) || [];
-  // The cursor narrows the span too, so that no page reads the ones before it.
-  let moves = movesIn(scope, direction === 'asc' ? [at ?? span[0], span[1]] : [span[0], at && at < span[1] ? at : span[1]]);
-  if (at) moves = moves.where(sql`(at, "moneyMoves".id)`, direction === 'asc' ? '>' : '<', sql`(${at}, ${id})`);
-  if (kind) moves = moves.where('kind', 'in', kind === 'received' ? ['received', 'giftCardSold'] : [kind]);
+export async function pageOfMoves(
+  scope: StoreScope,
+  { kind, tender, bookedLater, cursor, limit, ...days }: QueryOf<'GET /stores/:id/takings/moves'>,
+  direction: 'asc' | 'desc'
+): Promise<Page<BookedMove>> {
+  const [, day, atMs, seq] = (cursor && /^(\S*) (-?\d{1,15}) (\d{1,15})$/.exec(String(readCursor(cursor, 'moveKey')))) || [];
+  const [key, last] = [sql`(day, "atMs", seq)`, sql`(${day}, ${Number(atMs)}, ${Number(seq)})`];
+  let moves = scope.db.selectFrom('moneyLedger').where('storeNumber', '=', numberOfStore(scope.storeId));
+  // The cursor takes the place of one end of the days, so that no page reads the ones before it.
+  moves = day && direction === 'asc' ? moves.where(key, '>', last) : moves.where('day', '>=', days.from);
+  moves = day && direction === 'desc' && day <= days.to ? moves.where(key, '<', last) : moves.where('day', '<=', days.to);
+  if (kind === 'received') moves = moves.where('kind', '!=', 'returned').where('tender', 'is not', null);
+  else if (kind) moves = moves.where('kind', '=', kind);
   if (tender) moves = moves.where('tender', '=', tender);
+  if (bookedLater !== undefined) moves = moves.where(sql`coalesce(substr("bookedLocal", 1, 10), day)`, bookedLater ? '>' : '<=', days.to);
+  if (bookedLater)
+    moves = moves.where('day', 'in', totalsIn(scope, days).select('day').where('figure', '=', 'bookedOn').where('part', '>', days.to));
 
   const rows = await moves
-    .leftJoin('orders', 'orders.id', 'orderId')
+    .leftJoin('orders', join => join.on('orders.storeId', '=', scope.storeId).onRef('number', '=', 'orderNumber'))
     .leftJoin('giftCards', 'giftCards.id', 'giftCardId')
     .leftJoin('customers', join => join.on('customers.id', '=', eb => eb.fn.coalesce('orders.customerId', 'giftCards.customerId')))
-    .select([
-      'moneyMoves.id',
-      'at',
-      'kind',
-      'tender',
-      'amount',
-      'orderId',
-      'number as orderNumber',
-      'giftCardId',
-      'code',
-      'name as customerName',
-    ])
-    .orderBy('at', direction)
-    .orderBy('moneyMoves.id', direction)
+    .selectAll('moneyLedger')
+    .select(['orders.id as orderId', 'code', 'name'])
+    .orderBy('day', direction)
+    .orderBy('atMs', direction)
+    .orderBy('seq', direction)
     .limit(limit + 1)
     .execute();
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map(({ code, ...move }) => ({ ...move, giftCardEnding: code?.slice(-4) ?? null })),
-    nextCursor: last ? writeCursor('moveKey', `${last.at} ${last.id}`) : null,
-  };
+  const end = rows.length > limit ? rows[limit - 1] : undefined;
+  const items = rows.slice(0, limit).map(row => ({
+    id: String(row.seq),
+    ...toMove(row),
+    day: row.day,
+    time: row.time,
+    bookedAt: new Date(row.bookedMs).toISOString(),
+    bookedLocal: row.bookedLocal ?? `${row.day} ${row.time}`,
+    isReversal: row.isReversal === 1,
+    orderId: row.orderId,
+    orderNumber: row.orderNumber,
+    giftCardId: row.giftCardId,
+    giftCardEnding: row.code?.slice(-4) ?? null,
+    customerName: row.name,
+  }));
+  return { items, nextCursor: end ? writeCursor('moveKey', `${end.day} ${end.atMs} ${end.seq}`) : null };
 }

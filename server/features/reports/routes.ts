@@ -6,7 +6,7 @@ import { serveSpreadsheet } from '../../http/files';
 import type { StoreScope } from '../../store/storeWriter';
 import { loadProduct } from '../products/queries';
 import { loadStore } from '../stores/queries';
-import { pageOfMoves, spanOf } from './moneyMoves';
+import { pageOfMoves } from './moneyMoves';
 import { readSummary } from './summary';
 import { readSalesChart, readTakings } from './takings';
 import { takingsCsv } from './takingsCsv';
@@ -26,9 +26,7 @@ export function reportRoutes(api: Api): void {
   handle('GET /stores/:id/summary', call => readSummary(call, backend.now()));
   handle('GET /stores/:id/takings', call => readTakings(call, call.query));
   handle('GET /stores/:id/takings/chart', call => readSalesChart(call, call.query));
-  handle('GET /stores/:id/takings/moves', async call =>
-    pageOfMoves(call, spanOf(call.query, (await loadStore(call)).timeZone), call.query, 'desc')
-  );
+  handle('GET /stores/:id/takings/moves', call => pageOfMoves(call, call.query, 'desc'));
   serveSpreadsheet(api, 'GET /stores/:id/takings.csv', async (scope, days) => ({
     name: `takings-${days.from}-to-${days.to}`,
     csv: takingsCsv(scope, await loadStore(scope), days),

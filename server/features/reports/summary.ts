@@ -1,5 +1,5 @@
 import type { StoreSummary } from '@storefront/core/contract/stores';
-import { dayBounds } from '@storefront/core/rules/time/dayBounds';
+import { storeDay } from '@storefront/core/rules/time/calendar';
 import { countBookings } from '../bookings/queries';
 import { countDue } from '../orders/dueOrders';
 import { countUnmatchedPayments } from '../payments/queries';
@@ -8,23 +8,16 @@ import { countServices } from '../services/queries';
 import { readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
 import { loadStore } from '../stores/queries';
+import { salesOn } from './takings';
 
 export async function readSummary(scope: StoreScope, now: string): Promise<StoreSummary> {
   const { db, storeId } = scope;
   const zone = (await loadStore(scope)).timeZone;
-  const [start, end] = dayBounds(now, zone);
-  const sales = await db
-    .selectFrom('salesByQuarterHour')
-    .select(eb => eb.fn.sum<number | null>('amount').as('amount'))
-    .where('storeId', '=', storeId)
-    .where('startMs', '>=', start)
-    .where('startMs', '<', end)
-    .executeTakeFirstOrThrow();
   const counters = await readCounters(db, storeId);
   const products = await countProducts(scope);
   const bookings = await countBookings(scope, now);
   return {
-    salesToday: sales.amount ?? 0,
+    salesToday: await salesOn(scope, storeDay(now, zone)),
     newOrders: counters.new,
     ...(await countDue(scope, { now, zone })),
     awaitingPickup: counters.awaitingPickup,

@@ -1,11 +1,11 @@
-// Starts an upgrade as the server does, and is killed as soon as it has rewritten orders and is about to write their money.
+// Starts an upgrade as the server does, and is killed once it has rewritten the orders and their money.
 import type { KyselyPlugin } from 'kysely';
 import { openDatabase } from '../../db/open';
 import { upgradeOrders } from '../../features/orders/upgrade';
 
 const killer: KyselyPlugin = {
   transformQuery({ node }) {
-    if (node.kind === 'InsertQueryNode' && node.into.table.identifier.name === 'moneyMoves') process.kill(process.pid, 'SIGKILL');
+    if (node.kind === 'UpdateQueryNode' && node.table.table.identifier.name === 'payments') process.kill(process.pid, 'SIGKILL');
     return node;
   },
   transformResult: async ({ result }) => result,
