@@ -169,6 +169,7 @@ export const orderRecord = z
     dueAt: timestamp.describe('`readyBy`, else `wantedAt`, else `createdAt`'),
     packedLineIds: z.array(z.string()),
     packingVersion: z.int().describe('Grows with each tick. `version` does not, so a tick makes no other action stale'),
+    invoiceNumber: z.int().optional().describe('Its first invoice, once it has one'),
     rejectReason: z.string().nullable(),
     offlineId: z.string().nullable(),
     createdAt: timestamp,

@@ -59,7 +59,15 @@ const tillRecords = z.object({
   items: z.array(tillItem).describe('Active products and services'),
   coupons: z.array(couponRecord.omit({ storeId: true })),
   giftCards: z.array(z.object({ id: z.string(), code: z.string(), balance: amount })).describe('Cards that can be spent'),
-  customers: z.array(z.object({ id: z.string(), name: z.string(), isBusiness: z.boolean(), taxExempt: z.boolean() })),
+  customers: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      isBusiness: z.boolean(),
+      taxExempt: z.boolean(),
+      mergedIds: z.array(z.string()).optional().describe('The ids of the records that were merged into this one'),
+    })
+  ),
 });
 
 export const posEndpoints = {

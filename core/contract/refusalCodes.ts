@@ -11,6 +11,7 @@ export type ConflictCode =
   | 'due_today'
   | 'fulfilment_unavailable'
   | 'no_customer'
+  | 'no_email'
   | 'not_deliverable'
   | 'nothing_due'
   | 'nothing_left'

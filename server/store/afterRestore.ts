@@ -12,17 +12,21 @@ async function leapAhead(db: Db, storeId: string): Promise<void> {
   counters.restoredAt = new Date().toISOString();
   // Nobody knows how many orders were lost. The random part keeps two restores of one backup apart.
   counters.lastNumber += counters.lastPosition + SKIPPED_NUMBERS + randomInt(SKIPPED_NUMBERS);
+  const skipped = counters.lastPosition + SKIPPED_NUMBERS + randomInt(SKIPPED_NUMBERS);
+  counters.lastInvoice = (counters.lastInvoice ?? 0) + skipped;
+  counters.skippedInvoices = (counters.skippedInvoices ?? 0) + skipped;
   // A store writes less than once a millisecond, so the clock is past every cursor that was handed out.
   const seq = Math.max(locked.writes, Date.now());
   await saveCounters(db, storeId, { writes: seq, counters: JSON.stringify(counters) });
   await saveEvents(db, storeId, seq, [RESET], counters.restoredAt);
 }
 
-/** Restored data knows nothing of what came after its backup: which sign-ins ended, and which cursors and order numbers were given out. */
+/** Restored data knows nothing of what came after its backup: which sign-ins ended, and which cursors and numbers were given out. */
 export async function settleRestoredData(db: Db): Promise<void> {
   await db.deleteFrom('tokens').execute();
   await db.deleteFrom('signInCodes').execute();
   for (const { id } of await db.selectFrom('stores').select('id').orderBy('id').execute()) await leapAhead(db, id);
 }
 
-export const RESTORE_NOTICE = 'This data was restored from a backup. Everyone has to sign in again, and order numbers skip ahead.';
+export const RESTORE_NOTICE =
+  'This data was restored from a backup. Everyone has to sign in again, and invoice and order numbers skip ahead.';

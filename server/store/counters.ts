@@ -7,7 +7,12 @@ import { prepared } from '../db/prepared';
 export type Counters = Record<
   OrderTab | 'awaitingPickup' | 'forDelivery' | 'attention' | 'unpaid' | 'owed' | 'lastNumber' | 'lastPosition' | 'lastMove',
   number
-> & { restoredAt?: string };
+> & {
+  restoredAt?: string;
+  lastInvoice?: number;
+  /** How many invoice numbers restores have skipped. */
+  skippedInvoices?: number;
+};
 
 export const FIRST_COUNTERS: Counters = {
   new: 0,

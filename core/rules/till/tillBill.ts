@@ -57,7 +57,7 @@ export function shelfOf(records: TillRecords, itemsById: ReadonlyMap<string, Til
       const spent = sumOf(uncounted, sale => (cleanGiftCardCode(sale.giftCardCode ?? '') === code ? sale.giftCardApplied : 0));
       return Math.max(0, (records.giftCards.find(card => card.code === code)?.balance ?? 0) - spent);
     },
-    customer: id => records.customers.find(customer => customer.id === id),
+    customer: id => records.customers.find(customer => customer.id === id || customer.mergedIds?.includes(id)),
   };
 }
 

@@ -62,8 +62,8 @@ export function posRoutes(api: Api): void {
   api.handle('POST /payments/:ref/complete', call => call.write(tx => completePayment(tx, call.params.ref)));
   api.handle('POST /stores/:id/till', call => readTillCopy(api.backend.database, call.storeId, call.body));
 
-  handleOrderAction(api, 'POST /orders/:id/customer', async (order, { customerId }, tx) => {
-    const { name, email, phone } = await loadCustomer(tx, customerId);
+  handleOrderAction(api, 'POST /orders/:id/customer', async (order, body, tx) => {
+    const { id: customerId, name, email, phone } = await loadCustomer(tx, body.customerId);
     return attachCustomer(order, { customerId, customer: { name, email, phone } }, tx);
   });
 }
