@@ -2,7 +2,7 @@ import type { OrderStage, ShopOrder } from '@storefront/core/contract/orderRecor
 import { awaitsDriver } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { unfinishedRefund } from '../utils/orderWords';
+import { statusWord, unfinishedRefund } from '../utils/orderWords';
 import type { Tone } from '../utils/theme';
 import { StatusPill } from './StatusPill';
 
@@ -21,5 +21,7 @@ const TONES: Record<OrderStage, Tone> = {
 export function OrderStatusPill({ order }: { order: ShopOrder }): ReactElement {
   const unfinished = order.status === 'refunded' && unfinishedRefund(order.refunds);
   if (unfinished) return <StatusPill {...unfinished} />;
-  return <StatusPill label={t(awaitsDriver(order) ? 'orders.awaitsDriver' : `orders.status.${order.status}`)} tone={TONES[order.status]} />;
+  return (
+    <StatusPill label={t(awaitsDriver(order) ? 'orders.awaitsDriver' : `orders.status.${statusWord(order)}`)} tone={TONES[order.status]} />
+  );
 }

@@ -10,7 +10,7 @@ export function SumRows({ sums, giftCardEnding }: { sums: Sums; giftCardEnding?:
   const formats = useFormats();
   const { rows, giftCard, total, included } = sums;
   const signed = (amount: number): string => (amount < 0 ? t('orders.minus', { amount: formats.money(-amount) }) : formats.money(amount));
-  const listed = (shown: Sums['rows'], labelOf = rowLabel): ReactElement[] =>
+  const listed = (shown: Sums['rows'], labelOf: typeof includedLabel = rowLabel): ReactElement[] =>
     shown.map((row, index) => <ValueRow key={index} label={labelOf(row)} value={signed(row.amount)} />);
   return (
     <>

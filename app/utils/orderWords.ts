@@ -1,11 +1,14 @@
-import type { OrderLine, OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
+import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
+import { isGoods } from '@storefront/core/rules/money/pricing';
 import { isClosed, owedOn } from '@storefront/core/rules/orders/orderFacts';
 import { itemsOf, joinUnits, type Units } from '@storefront/core/rules/orders/orderItems';
 import { keptTotal, TENDERS } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
+import { refundsLeftOut } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import type { StoreFormats } from './formats';
+import { rowLabel } from './sumWords';
 import type { Tone } from './theme';
 
 // Not a comma, since names such as "Cheddar, 8 oz" have their own.
@@ -39,22 +42,6 @@ function unitsByLine(lines: OrderRefund['lines'], fate: Fate): Map<string, numbe
 export const isPartOfEdit = ({ timeline }: ShopOrder, { id }: OrderRefund): boolean =>
   timeline.some(entry => entry.type === 'edited' && entry.refundId === id);
 
-/** An open order is shown less all that left it. That would leave nothing of a closed one, so it is shown less its edits alone. */
-const refundsLeftOut = (order: ShopOrder): OrderRefund[] =>
-  isClosed(order) ? order.refunds.filter(refund => isPartOfEdit(order, refund)) : order.refunds;
-
-export const shownValue = (order: ShopOrder): number =>
-  order.subtotal - order.discount - sumOf(refundsLeftOut(order), ({ amount }) => amount);
-
-/** The lines that have units to show, each with that number as its `qty`. */
-export function shownUnits(order: ShopOrder): OrderLine[] {
-  const gone = unitsByLine(
-    refundsLeftOut(order).flatMap(refund => refund.lines),
-    'qty'
-  );
-  return order.lines.map(line => ({ ...line, qty: line.qty - (gone.get(line.id) ?? 0) })).filter(line => line.qty > 0);
-}
-
 function whyUnitsLeft(order: ShopOrder, refund: OrderRefund): 'replaced' | 'refunded' | 'removed' {
   const addedIds = order.timeline.find(entry => entry.type === 'edited' && entry.refundId === refund.id)?.lineIds ?? [];
   if (order.lines.some(line => line.productId !== null && addedIds.includes(line.id))) return 'replaced';
@@ -81,11 +68,13 @@ export function itemHistories(order: ShopOrder): Map<string, { ordered: number; 
   );
 }
 
-/** "2 × Sourdough loaf · 1 × Honey" */
-export const listOfUnits = (units: readonly Units[]): string =>
-  joinUnits(units)
-    .map(({ qty, name }) => t('orders.units', { qty, name }))
-    .join(BETWEEN_ITEMS);
+/** "2 × Sourdough loaf". A charge is not counted out like goods: "Gift wrap". */
+const unitsLabel = (units: Units): string =>
+  isGoods(units)
+    ? t('orders.units', { qty: units.qty, name: units.name })
+    : rowLabel({ ...units, kind: units.kind === 'delivery' ? 'delivery' : 'charge' });
+
+export const listOfUnits = (units: readonly Units[]): string => joinUnits(units).map(unitsLabel).join(BETWEEN_ITEMS);
 
 /** The units of a refund that have the given fate, such as going back in stock. */
 export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>, fate: Fate): string {
@@ -96,7 +85,7 @@ export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'li
 export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDERS.filter(tender => amounts[tender] > 0);
 
 /** The end of a failed card refund whose money the seller returned in another way. */
-export const isReturnByHand = (entry: TimelineEntry): boolean => entry.type === 'refund_done' && !entry.method;
+const isReturnByHand = (entry: TimelineEntry): boolean => entry.type === 'refund_done' && !entry.method;
 
 interface Standing {
   label: string;
@@ -108,6 +97,12 @@ export function unfinishedRefund(refunds: readonly OrderRefund[]): Standing | un
   if (refunds.some(refund => refund.status === 'failed')) return { label: t('orders.payment.refundFailed'), tone: 'danger' };
   return refunds.some(refund => refund.status === 'pending') ? { label: t('orders.payment.refundPending'), tone: 'info' } : undefined;
 }
+
+const gaveMoneyBack = (order: ShopOrder): boolean => order.refunds.some(refund => amountReturned(refund) > 0);
+
+/** The record says `refunded` also where the goods came back and no money had been paid. */
+export const statusWord = (order: ShopOrder): ShopOrder['status'] | 'returned' =>
+  order.status === 'refunded' && !gaveMoneyBack(order) ? 'returned' : order.status;
 
 export function entryTitle(order: ShopOrder, entry: TimelineEntry): string {
   if (isReturnByHand(entry)) return t('orders.refund.byHand');
@@ -125,6 +120,7 @@ export function paymentStanding(order: ShopOrder, money: StoreFormats['money']):
   if (unfinished && (unfinished.tone === 'danger' || order.due === 0)) return unfinished;
   if (isClosed(order) && keptTotal(order) > 0)
     return { label: t('orders.payment.kept', { amount: money(keptTotal(order)) }), tone: 'success' };
+  if (isClosed(order) && !gaveMoneyBack(order)) return { label: t('orders.payment.unpaid'), tone: 'neutral' };
   if (order.due === 0)
     return { label: t(`orders.payment.${order.paymentStatus}`), tone: order.paymentStatus === 'paid' ? 'success' : 'neutral' };
   // Money that is due is a worry only once the buyer has the goods.
@@ -142,7 +138,7 @@ export function whatHappened(seen: ShopOrder, present: ShopOrder, formats: Store
   const move = present.status === seen.status ? undefined : missed.find(entry => entry.status === present.status);
   if (move?.type === 'cancelled_by_buyer') return t('orders.withdrawn', { time: clockTime(move.at, formats) });
   if (move && !(present.status === 'refunded' && unfinishedRefund(present.refunds)))
-    return t(`orders.already.${present.status}`, { time: clockTime(move.at, formats) });
+    return t(`orders.already.${statusWord(present)}`, { time: clockTime(move.at, formats) });
   const last = missed.findLast(entry => entry.type !== 'note') ?? missed.at(-1);
   return last && t('orders.changedAt', { change: entryTitle(present, last), time: clockTime(last.at, formats) });
 }

@@ -47,6 +47,7 @@ export const orders = {
     rejected: 'Rejected',
     cancelled: 'Cancelled',
     refunded: 'Refunded',
+    returned: 'Returned',
   },
   already: {
     new: 'Placed at {{time}}',
@@ -57,6 +58,7 @@ export const orders = {
     rejected: 'Already rejected at {{time}}',
     cancelled: 'Already cancelled at {{time}}',
     refunded: 'Already refunded at {{time}}',
+    returned: 'Already returned at {{time}}',
   },
   changedAt: '{{change}} at {{time}}. Check the order before you go on.',
   withdrawn: 'The buyer cancelled this order at {{time}}',

@@ -10,4 +10,8 @@ export const sums = {
   giftCard: 'Gift card',
   giftCardEnding: 'Gift card ··{{ending}}',
   total: 'Total',
+  withTax: 'with {{amount}} of tax',
+  includesTax: 'That includes {{amount}} of tax',
+  earlierTakesAll: '{{amount}} was already refunded or taken off, so only what is left can go back.',
+  onlyCharges: 'That would leave only charges on the order. Refund them too, or keep an item.',
 } as const;

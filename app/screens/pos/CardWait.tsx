@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { lineSummary } from './lineSummary';
+import { listOfUnits } from '../../utils/orderWords';
 import type { Checkout } from './useTendering';
 import { openCheckoutView } from '../../services/device/checkoutView';
 import type { OpenCharge } from '../../services/till/counter';
@@ -69,7 +69,7 @@ export function EarlierChargeSheet({ charge, onClose }: { charge: OpenCharge; on
         {money(total)}
       </Copy>
       <Copy center variant="small" color="muted">
-        {[dateTime(soldAt), lineSummary(lines)].join(' · ')}
+        {[dateTime(soldAt), listOfUnits(lines)].join(' · ')}
       </Copy>
       <Notice tone="warning" title={t('pos.card.unknownTitle')} message={t('pos.card.earlierHint')} />
     </Sheet>

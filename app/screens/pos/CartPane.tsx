@@ -1,4 +1,5 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { sumsOfCart } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
 import { TapShield } from '../../components/TapShield';
+import { SumRows } from '../../components/SumRows';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import type { PricedCart } from './useBill';
@@ -21,7 +23,6 @@ import { EMPTY_CART } from '../../services/till/counter';
 import { SIZE, SPACE } from '../../utils/theme';
 import { CartCustomer } from './AppliedRow';
 import { CodeEntry } from './CodeEntry';
-import { SaleTotals } from './SaleTotals';
 import { TillCustomerSheet } from './TillCustomerSheet';
 
 export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => void }): ReactElement {
@@ -83,7 +84,9 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
               <CodeEntry field="couponCode" {...priced} />
               <CodeEntry field="giftCardCode" {...priced} />
               <View style={styles.totals}>
-                <SaleTotals {...bill} />
+                <Stack gap="xs" testID="sale-totals">
+                  <SumRows sums={sumsOfCart(bill)} />
+                </Stack>
               </View>
             </>
           )}

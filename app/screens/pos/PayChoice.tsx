@@ -34,10 +34,11 @@ const METHODS = ['cash', 'card', 'gift_card'] as const;
 export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoiceProps): ReactElement {
   const { money } = useFormats();
   const online = useOnline();
-  const { total, discount, giftCardApplied } = checkout.bill;
+  const { total, discount, taxAdded, giftCardApplied } = checkout.bill;
   const notes = [
     checkout.cart.customer?.name,
     discount > 0 && t('pos.afterDiscount', { amount: money(discount) }),
+    taxAdded > 0 && t('sums.withTax', { amount: money(taxAdded) }),
     giftCardApplied > 0 && t('pos.afterGiftCard', { amount: money(giftCardApplied) }),
   ].filter(Boolean);
   const showsGiftCard = total === 0 ? giftCardApplied > 0 : method === 'gift_card';

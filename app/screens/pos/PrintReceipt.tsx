@@ -21,7 +21,7 @@ export function PrintReceipt({ sale, order, shelf }: SaleReceipt & { shelf: Shel
         : []),
       ...(giftCardCode ? [giftBalanceRow(shelf.giftBalance(giftCardCode), giftCardCode.slice(-4))] : []),
     ];
-    return receiptPage({ ...(order ? receiptOfOrder(order) : receiptOfQueuedSale(sale)), footnotes }, store, formats);
+    return receiptPage({ ...(order ? receiptOfOrder(order) : receiptOfQueuedSale(sale, store)), footnotes }, store, formats);
   });
   return (
     <>

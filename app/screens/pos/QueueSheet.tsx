@@ -13,7 +13,7 @@ import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { failureReason } from '../../utils/failureReason';
-import { lineSummary } from './lineSummary';
+import { listOfUnits } from '../../utils/orderWords';
 
 const MOST_SHOWN = 50;
 
@@ -45,7 +45,7 @@ export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
         <Stack key={sale.offlineId}>
           <Divider />
           <ValueRow label={dateTime(sale.soldAt)} value={<Copy bold>{money(sale.total + sale.giftCardApplied)}</Copy>} />
-          <Copy variant="small">{lineSummary(sale.lines)}</Copy>
+          <Copy variant="small">{listOfUnits(sale.lines)}</Copy>
           {error !== undefined && (
             <Notice tone={stage === 'refused' ? 'danger' : 'warning'} message={failureReason(error)}>
               <Button compact kind="secondary" label={t('common.retry')} onPress={() => void queue.retry(sale.offlineId)} />

@@ -1,4 +1,5 @@
 import { priceReceipt } from '@storefront/core/rules/money/pricing';
+import { sumsOfCart } from '@storefront/core/rules/orders/statement';
 import type { Shelf } from '@storefront/core/rules/till/tillBill';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
@@ -9,13 +10,13 @@ import { Copy } from '../../components/Copy';
 import { IconSquare } from '../../components/IconSquare';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
+import { SumRows } from '../../components/SumRows';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
 import type { SaleReceipt } from '../../services/till/counter';
 import { showToast } from '../../services/toasts';
-import { SaleTotals } from './SaleTotals';
 import { TillCustomerSheet } from './TillCustomerSheet';
 
 const customerOn = ({ sale, order }: SaleReceipt): string | undefined => (order?.customer ?? sale.customer ?? sale.laterCustomer)?.name;
@@ -24,6 +25,7 @@ export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf
   const { money, dateTime } = useFormats();
   const { name, tax } = useShop();
   const totals = order ?? priceReceipt(sale, tax);
+  const sums = sumsOfCart(totals);
   const change = sale.tendered === null ? 0 : sale.tendered - totals.total;
   const customer = customerOn({ sale, order });
   const paid = t('pos.receipt.paid', { amount: money(totals.total || totals.giftCardApplied) });
@@ -41,17 +43,15 @@ export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf
       </Stack>
       {!order && <Notice icon="cloud-upload" message={t('pos.receipt.waits')} />}
       <Stack gap="xs">
-        {sale.lines.map((line, index) => (
-          <ValueRow
-            key={index}
-            label={t('pos.receipt.line', { qty: line.qty, name: line.name })}
-            value={money(line.unitPrice * line.qty)}
-          />
+        {sums.goods.map((line, index) => (
+          <ValueRow key={index} label={t('pos.receipt.line', { qty: line.qty, name: line.name })} value={money(line.amount)} />
         ))}
       </Stack>
       <Divider />
       <Stack gap="xs">
-        <SaleTotals {...totals} />
+        <Stack gap="xs" testID="sale-totals">
+          <SumRows sums={sums} />
+        </Stack>
         {totals.total > 0 && <ValueRow label={t(`pos.method.${sale.paymentMethod}`)} value={money(sale.tendered ?? totals.total)} />}
         {change > 0 && <ValueRow label={t('pos.change')} value={money(change)} />}
         {!!sale.giftCardCode && (

@@ -12,7 +12,7 @@ import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
 import type { RoutePart } from '../../services/api/reads';
 import { showToast } from '../../services/toasts';
-import { lineSummary } from './lineSummary';
+import { listOfUnits } from '../../utils/orderWords';
 
 const refresh: RoutePart[] = ['/payments', '/summary'];
 
@@ -36,7 +36,7 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
   return (
     <Card title={t('pos.unmatched.title', { amount })}>
       <Copy variant="small" color="muted">
-        {[paidAt && dateTime(paidAt), lineSummary(sale?.lines ?? [])].filter(Boolean).join(' · ')}
+        {[paidAt && dateTime(paidAt), listOfUnits(sale?.lines ?? [])].filter(Boolean).join(' · ')}
       </Copy>
       {refundStatus === 'pending' &&
         (refundOverdueAt ? <Notice tone="danger" message={t('pos.unmatched.overdue')} /> : <Notice message={t('pos.unmatched.pending')} />)}

@@ -1,7 +1,7 @@
 import type { StoreTax, TaxMode, TaxRow } from '../../contract/tax';
 import { LIMITS } from '../limits';
 import { invalidField } from '../refusal';
-import { sumOf } from './amounts';
+import { plainDigits, sumOf } from './amounts';
 import { roundedShare, spread } from './shares';
 
 /** The tax that one buyer pays at a store. */
@@ -40,6 +40,13 @@ export function rateName({ taxRateId }: Taxable, percent: number, { rates }: Tax
 }
 
 const PERCENT_SCALE = 10 ** LIMITS.taxDecimals;
+
+/** Reads a percent as people type it: "8,875" or "8.875 %". Null if it is no rate. */
+export function readPercent(typed: string): number | null {
+  const [, whole, decimals = ''] = /^%?\s*(\d*)(?:[.,](\d*))?\s*[%٪]?$/.exec(plainDigits(typed).trim()) ?? [];
+  const percent = Number(`${whole}.${decimals}`);
+  return percent <= 100 && decimals.replace(/0+$/, '').length <= LIMITS.taxDecimals ? percent : null;
+}
 
 /** The tax on top of a net amount, or inside it, rounded half up. */
 export function taxOn(net: number, percent: number, mode: TaxMode): number {

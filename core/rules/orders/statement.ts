@@ -96,14 +96,20 @@ export function partsOf(order: ShopOrder, { id, status, to }: OrderRefund): Retu
   }));
 }
 
+/** The refunds in which money went back to the buyer, or goods came back from them, as in an exchange. */
 function returnsOf(order: ShopOrder): Return[] {
   const lines = new Map(order.lines.map(line => [line.id, line]));
-  return order.refunds.map(refund => {
+  const afterHandover = new Set(
+    order.timeline.map(entry => order.fulfilledAt && (entry.status === 'fulfilled' || isClosed(entry)) && entry.refundId)
+  );
+  return order.refunds.flatMap(refund => {
+    const parts = partsOf(order, refund);
+    if (parts.length === 0 && !(afterHandover.has(refund.id) && refund.lines.length > 0)) return [];
     const units = refund.lines.flatMap(({ lineId, qty }) => {
       const line = lines.get(lineId);
       return line ? { ...line, qty } : [];
     });
-    return { id: refund.id, at: refund.at, units: joinUnits(units), parts: partsOf(order, refund) };
+    return { id: refund.id, at: refund.at, units: joinUnits(units), parts };
   });
 }
 

@@ -1,9 +1,11 @@
 import type { ShortLine } from '@storefront/core/contract/common';
 import { sumOf } from '@storefront/core/rules/money/amounts';
+import { isGoods } from '@storefront/core/rules/money/pricing';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { itemsOf, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { packedQty } from '@storefront/core/rules/orders/preparing';
 import { canTake } from '@storefront/core/rules/orders/transitions';
+import { shownLines, statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,14 +13,14 @@ import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
+import { SumRows } from '../../../components/SumRows';
 import { useFormats } from '../../../contexts/shop';
-import { itemHistories, shownUnits } from '../../../utils/orderWords';
+import { itemHistories } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from '../picking/PackBox';
 import { PackedPill } from '../picking/PackedPill';
 import type { AboutOrder } from '../sheets/sheetKinds';
 import { shortProducts } from '../sheets/shortProducts';
-import { OrderTotals } from './OrderTotals';
 
 interface RowProps {
   line: OrderItem;
@@ -78,7 +80,7 @@ function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement 
 
 export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
   const styles = useStyles();
-  const counts = new Map(shownUnits(order).map(line => [line.id, line.qty]));
+  const counts = new Map(shownLines(order).map(line => [line.id, line.qty]));
   const histories = itemHistories(order);
   const shortages = new Map(order.shortages?.map(short => [short.lineId, short]));
 
@@ -91,28 +93,30 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
         <PackedPill order={order} />
       </Stack>
       <Stack gap="xs">
-        {itemsOf(order).map(item => {
-          const left = remainingQty(item);
-          const isPackable = canTake(order, 'pack') && left > 0;
-          const packed = isPackable ? packedQty(item, order) : 0;
-          const row = (
-            <ItemRow
-              key={item.id}
-              line={item}
-              short={item.parts.map(line => shortages.get(line.id)).find(Boolean)}
-              qty={sumOf(item.parts, line => counts.get(line.id) ?? 0)}
-              history={histories.get(item.id)}
-              packed={packed}
-            />
-          );
-          if (!isPackable) return row;
-          const label = t('orders.units', { qty: left, name: item.name });
-          return (
-            <PackBox key={item.id} orderId={order.id} lineIds={item.parts.map(line => line.id)} packed={packed === left} label={label}>
-              {row}
-            </PackBox>
-          );
-        })}
+        {itemsOf(order)
+          .filter(isGoods)
+          .map(item => {
+            const left = remainingQty(item);
+            const isPackable = canTake(order, 'pack') && left > 0;
+            const packed = isPackable ? packedQty(item, order) : 0;
+            const row = (
+              <ItemRow
+                key={item.id}
+                line={item}
+                short={item.parts.map(line => shortages.get(line.id)).find(Boolean)}
+                qty={sumOf(item.parts, line => counts.get(line.id) ?? 0)}
+                history={histories.get(item.id)}
+                packed={packed}
+              />
+            );
+            if (!isPackable) return row;
+            const label = t('orders.units', { qty: left, name: item.name });
+            return (
+              <PackBox key={item.id} orderId={order.id} lineIds={item.parts.map(line => line.id)} packed={packed === left} label={label}>
+                {row}
+              </PackBox>
+            );
+          })}
       </Stack>
       {shortProducts(order).map(({ productId, name }, _, { length }) => (
         <Button
@@ -125,7 +129,7 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
         />
       ))}
       <Divider />
-      <OrderTotals order={order} />
+      <SumRows sums={statementOf(order)} giftCardEnding={order.giftCardEnding} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { correctionProblem } from '@storefront/core/rules/orders/paymentSteps';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
+import { partsOf } from '@storefront/core/rules/orders/statement';
 import { canTake, nextStep } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -13,8 +14,9 @@ import { Stack } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
 import { ValueRow } from '../../../components/ValueRow';
 import { useFormats } from '../../../contexts/shop';
-import { clockTime, isPartOfEdit, isReturnByHand, refundedItems, TENDER_ICONS, tendersUsed } from '../../../utils/orderWords';
+import { clockTime, isPartOfEdit, refundedItems, TENDER_ICONS } from '../../../utils/orderWords';
 import type { AboutOrder } from '../sheets/sheetKinds';
+import { useStockFates } from '../sheets/stockFates';
 import { FactRow } from './FactRow';
 
 const REFUND_TONES = { pending: 'info', done: 'success', failed: 'danger' } as const;
@@ -26,13 +28,9 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
   const formats = useFormats();
   const less = (amount: number): string => t('orders.minus', { amount: formats.money(amount) });
   const returnsMoney = amountReturned(refund) > 0;
-  const byHand = order.timeline.some(entry => entry.refundId === refund.id && isReturnByHand(entry));
-  const restocked = refundedItems(order, refund, 'restocked');
-  const writtenOff = refundedItems(order, refund, 'writtenOff');
   const facts = [
     refund.lines.some(line => line.qty > line.restocked + line.writtenOff) && refundedItems(order, refund, 'qty'),
-    restocked && t('orders.refund.restocked', { items: restocked }),
-    writtenOff && t('orders.refund.writtenOff', { items: writtenOff }),
+    ...useStockFates(order, refund).map(fate => fate.label),
   ];
 
   return (
@@ -46,11 +44,11 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
         </Copy>
         {returnsMoney && <StatusPill label={t(`orders.refund.status.${refund.status}`)} tone={REFUND_TONES[refund.status]} />}
       </Stack>
-      {tendersUsed(refund.to).map(tender => (
+      {partsOf(order, refund).map(({ way, amount }) => (
         <ValueRow
-          key={tender}
-          label={byHand && tender === 'gateway' ? t('orders.refund.byHand') : t(`orders.refund.went.${tender}`)}
-          value={less(refund.to[tender])}
+          key={way}
+          label={t(way === 'byHand' ? 'orders.refund.byHand' : `orders.refund.went.${way === 'owed' ? 'gateway' : way}`)}
+          value={less(amount)}
         />
       ))}
       {refund.fromDue > 0 && !isPartOfEdit(order, refund) && <ValueRow label={t('orders.refund.fromDue')} value={less(refund.fromDue)} />}

@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { AmountField } from '../../../components/form/AmountField';
+import { TaxRateField } from '../../../components/form/TaxRateField';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
@@ -66,13 +67,13 @@ function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLin
   );
 }
 
-function FreeLineSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; onClose: () => void }): ReactElement {
+function ChargeSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; onClose: () => void }): ReactElement {
   const { currency } = useShop();
-  const { control, formState, handleSubmit } = useForm<{ name: string; price: number | null }>({
-    defaultValues: { name: '', price: null },
+  const { control, formState, handleSubmit } = useForm<{ name: string; price: number | null; taxRateId: string | null }>({
+    defaultValues: { name: '', price: null, taxRateId: null },
   });
-  const add = handleSubmit(({ name, price }) => {
-    onAdd({ productId: null, serviceId: null, name: name.trim(), unitPrice: price ?? 0, qty: 1 });
+  const add = handleSubmit(({ name, price, taxRateId }) => {
+    onAdd({ productId: null, serviceId: null, name: name.trim(), unitPrice: price ?? 0, qty: 1, taxRateId });
     onClose();
   });
   return (
@@ -90,6 +91,7 @@ function FreeLineSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; o
         hint={t('orderChanges.edit.chargeHint')}
       />
       <AmountField control={control} name="price" currency={currency} label={t('orderChanges.edit.chargePrice')} onSubmitEditing={add} />
+      <TaxRateField control={control} name="taxRateId" />
     </Sheet>
   );
 }
@@ -98,9 +100,9 @@ function FreeLineSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; o
 export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: () => void }): ReactElement {
   const { money } = useFormats();
   const [charging, setCharging] = useState(false);
-  const { freeLines, setFreeLines } = edit;
+  const { charges, setCharges } = edit;
   const recount = (line: DraftLine, qty: number): void =>
-    setFreeLines(freeLines.map(other => (other === line ? { ...line, qty } : other)).filter(other => other.qty > 0));
+    setCharges(charges.map(other => (other === line ? { ...line, qty } : other)).filter(other => other.qty > 0));
 
   return (
     <>
@@ -111,7 +113,7 @@ export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: (
         {edit.cart.lines.map(line => (
           <WantedRow key={line.product.id} line={line} onQty={qty => edit.setQty(line.product, qty)} />
         ))}
-        {freeLines.map((line, index) => (
+        {charges.map((line, index) => (
           <CountedRow
             key={index}
             name={line.name}
@@ -133,7 +135,7 @@ export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: (
           />
         </Stack>
       </Card>
-      {charging && <FreeLineSheet onAdd={line => setFreeLines([...freeLines, line])} onClose={() => setCharging(false)} />}
+      {charging && <ChargeSheet onAdd={line => setCharges([...charges, line])} onClose={() => setCharging(false)} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { joinUnits } from '@storefront/core/rules/orders/orderItems';
+import { statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -17,7 +18,7 @@ import { useRead } from '../../../hooks/data/useRead';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
 import type { StackProps } from '../../../navigation/routes';
 import { NO_CUSTOMER } from '../../../utils/customerValues';
-import { listOfUnits, shownUnits } from '../../../utils/orderWords';
+import { listOfUnits } from '../../../utils/orderWords';
 import { EntryPanes } from './EntryPanes';
 import { addressOf, HandoverCard } from './HandoverCard';
 import { PaymentTermsCard } from './PaymentTermsCard';
@@ -73,7 +74,7 @@ function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
   const onSale = new Map<string | null | undefined, ShopProduct>(
     products.filter(({ active }) => active).map(product => [product.id, product])
   );
-  const units = joinUnits(shownUnits(order));
+  const units = joinUnits(statementOf(order).goods);
   const lines = units.reduce<WantedLine[]>((wanted, { productId, qty }) => {
     const product = onSale.get(productId);
     return product ? withQty(wanted, product, qty) : wanted;

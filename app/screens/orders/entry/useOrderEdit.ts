@@ -40,8 +40,8 @@ export interface OrderEditing extends ProductChoice {
   setCount: (lineId: string, count: number) => void;
   fate: GoodsFate;
   /** Lines with only a name and a price, such as a delivery charge. */
-  freeLines: DraftLine[];
-  setFreeLines: (lines: DraftLine[]) => void;
+  charges: DraftLine[];
+  setCharges: (lines: DraftLine[]) => void;
   isChanged: boolean;
   /** Null while the lines are as they were, or past a limit. */
   plan: EditPlan | null;
@@ -78,8 +78,8 @@ export function useOrderEdit(
   const way = useWatch({ control: form.control, name: 'fulfilment' });
   const [counts, setCounts] = useState<Record<string, number | undefined>>({});
   const [wanted, setWanted] = useState<WantedLine[]>([]);
-  const [freeLines, setFreeLines] = useState<DraftLine[]>([]);
-  const fate = useGoodsFate(false);
+  const [charges, setCharges] = useState<DraftLine[]>([]);
+  const fate = useGoodsFate(order, false);
   const cart = usePricedProducts(wanted, customer);
 
   const catalog = new Map<string | null, ShopProduct>([...products, ...cart.lines.map(line => line.product)].map(one => [one.id, one]));
@@ -105,7 +105,7 @@ export function useOrderEdit(
       return { productId, serviceId: null, name, unitPrice, qty: count - remainingQty(line), taxRateId };
     }),
     ...cart.lines.map(({ product, qty, unitPrice }) => productLine(product, qty, unitPrice)),
-    ...freeLines,
+    ...charges,
   ];
   const add = joinPriced(gains.filter(({ qty }) => qty > 0));
   const stock = new Map([...catalog.values()].map(product => [product.id, supplyOf(product)]));
@@ -137,8 +137,8 @@ export function useOrderEdit(
     kept,
     setCount: (lineId, count) => setCounts(last => ({ ...last, [lineId]: count })),
     fate,
-    freeLines,
-    setFreeLines,
+    charges,
+    setCharges,
     isChanged: add.length + remove.length > 0 || !!(isRerouted || dirtyFields.note),
     ...rehearse(order, { add, remove, tax: taxTermsFor(tax, customer) }, stock),
     save: () => void form.handleSubmit(send)(),

@@ -2,6 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { joinUnits } from '@storefront/core/rules/orders/orderItems';
 import { nextStep } from '@storefront/core/rules/orders/transitions';
+import { statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -11,7 +12,7 @@ import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
 import { dueStanding } from '../../../utils/dueWords';
-import { clockTime, orderName, paymentStanding, shownUnits, shownValue, wayOf, WAY_ICONS } from '../../../utils/orderWords';
+import { clockTime, orderName, paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
 import { RemindButton } from '../detail/RemindButton';
@@ -38,7 +39,7 @@ const MOST_LINES = 4;
 
 /** One to a line. A closed order has nothing left, so it shows what it was. */
 function Items({ order }: { order: ShopOrder }): ReactElement {
-  const lines = joinUnits(shownUnits(order));
+  const lines = joinUnits(statementOf(order).goods);
   // "+1 more" would take the room of the line that it stands for.
   const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
   return (
@@ -84,7 +85,8 @@ function Pills({ order, showsStatus }: Pick<Props, 'order' | 'showsStatus'>): Re
 export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress, isOpen, showsStatus, checked }: Props): ReactElement {
   const styles = useStyles();
   const formats = useFormats();
-  const isUnpaid = order.due > 0 && order.due === shownValue(order);
+  const { value } = statementOf(order);
+  const isUnpaid = order.due > 0 && order.due === value;
   const payment = isUnpaid ? ({ label: t('orders.payment.unpaid'), tone: 'neutral' } as const) : paymentStanding(order, formats.money);
   const due = dueStanding(order, formats, now);
   const way = wayOf(order);
@@ -109,7 +111,7 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
             {orderName(order)}
           </Copy>
           <Copy bold style={styles.amount}>
-            {formats.money(shownValue(order))}
+            {formats.money(value)}
           </Copy>
         </View>
         {due && (

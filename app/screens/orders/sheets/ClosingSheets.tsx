@@ -109,7 +109,7 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
   const reason = useReason(['asked', order.status === 'ready' ? 'uncollected' : 'stock']);
   const cancel = useOrderAction('POST /orders/:id/cancel', { onDone: closeAndAnnounce('cancel', onClose) });
   const saysMissing = reason.text.toLowerCase().includes(t('orders.close.reasons.stock').toLowerCase());
-  const fate = useGoodsFate(wentWithDriver(order) || (saysMissing && holdsGoods(order)), writtenOff);
+  const fate = useGoodsFate(order, wentWithDriver(order) || (saysMissing && holdsGoods(order)), writtenOff);
   const leaving = itemsOf(order)
     .map(line => ({ line, qty: remainingQty(line) }))
     .filter(({ qty }) => qty > 0);

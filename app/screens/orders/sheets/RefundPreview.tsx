@@ -1,9 +1,11 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { sumOf } from '@storefront/core/rules/money/amounts';
+import { subtotalOf } from '@storefront/core/rules/money/pricing';
+import { addedTax } from '@storefront/core/rules/money/tax';
 import type { EditPlan } from '@storefront/core/rules/orders/edits';
 import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
-import { amountReturned, type RefundPlan } from '@storefront/core/rules/orders/refunds';
+import { amountReturned, planRefund, type RefundPlan } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,8 +14,9 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useRead } from '../../../hooks/data/useRead';
-import { listOfUnits, refundedItems, TENDER_ICONS, tendersUsed } from '../../../utils/orderWords';
+import { listOfUnits, TENDER_ICONS, tendersUsed } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
+import { useStockFates } from './stockFates';
 
 export function Effect({ icon, label, amount }: { icon: IconName; label: string; amount?: number }): ReactElement {
   const { money } = useFormats();
@@ -52,30 +55,21 @@ function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, '
 }
 
 /** What becomes of the units that leave an order. */
-function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement {
-  const enabled = plan.lines.some(line => line.restocked > 0);
-  const catalog = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId: order.id }, enabled }).data;
-  const listed = new Set(catalog?.items.map(product => product.id));
-  const deleted = new Set(order.lines.flatMap(({ id, productId }) => (catalog && productId && !listed.has(productId) ? id : [])));
-  const returning = (isDeleted: boolean): string =>
-    refundedItems(order, { lines: plan.lines.filter(line => deleted.has(line.lineId) === isDeleted) }, 'restocked');
-  const fates = [
-    ['inventory-2', 'restocked', returning(false)],
-    ['remove-shopping-cart', 'deleted', returning(true)],
-    ['delete-outline', 'writtenOff', refundedItems(order, plan, 'writtenOff')],
-  ] as const;
-  return (
-    <>{fates.map(([icon, fate, items]) => !!items && <Effect key={fate} icon={icon} label={t(`orders.refund.${fate}`, { items })} />)}</>
-  );
+function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement[] {
+  return useStockFates(order, plan).map(fate => <Effect key={fate.icon} {...fate} />);
 }
+
+/** How much less these units bring back than they cost, since a refund of an amount has taken it. */
+const takenEarlier = ({ taxMode }: ShopOrder, { units, amount }: RefundPlan): number =>
+  sumOf(units, line => line.net) + addedTax(units, taxMode) - amount;
 
 /** Says, before an action is sent, how much money goes where and what becomes of the stock. */
 export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; plan: RefundPlan; kept?: number }): ReactElement {
   const { money } = useFormats();
-  const prices = new Map(order.lines.map(line => [line.id, line.unitPrice]));
-  const fullPrice = sumOf(plan.lines, ({ lineId, qty }) => qty * (prices.get(lineId) ?? 0));
-  const discount = fullPrice - sumOf(plan.lines, line => line.amount);
-  const shortfall = fullPrice - discount - plan.amount - kept;
+  const fullPrice = subtotalOf(plan.units);
+  const discount = fullPrice - sumOf(plan.units, line => line.net);
+  const tax = sumOf(plan.taxes, row => row.tax);
+  const earlier = takenEarlier(order, plan) - kept;
   const lessDiscount = { price: money(fullPrice), discount: money(discount), code: order.couponCode ?? '' };
   const movesStock = plan.lines.some(line => line.restocked + line.writtenOff > 0);
   return (
@@ -83,10 +77,11 @@ export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; pla
       {discount > 0 && (
         <Effect icon="sell" label={t(order.couponCode ? 'orders.refund.lessCoupon' : 'orders.refund.lessDiscount', lessDiscount)} />
       )}
-      {shortfall > 0 && <Effect icon="history" label={t('orderChanges.refund.earlier', { amount: money(shortfall) })} />}
+      {earlier > 0 && <Effect icon="history" label={t('orderChanges.refund.earlier', { amount: money(earlier) })} />}
       {kept > 0 && <Effect icon="savings" label={t('orderChanges.keep.kept')} amount={kept} />}
       <MoneyBack order={order} plan={plan} />
       {plan.fromDue > 0 && <Effect icon="receipt-long" label={t('orders.refund.fromDue')} amount={plan.fromDue} />}
+      {tax > 0 && <Effect icon="percent" label={t('sums.includesTax', { amount: money(tax) })} />}
       {plan.amount === 0 && <Effect icon="money-off" label={t('orders.refund.noMoney')} />}
       <StockBack order={order} plan={plan} />
       {!movesStock && (plan.takesAll || order.status !== 'new') && <Effect icon="inventory-2" label={t('orders.refund.stockUnchanged')} />}
@@ -109,11 +104,22 @@ export function EditPreview({ order, plan: { added, grown, refund, due }, takesS
   const counted = new Set<string | null>(products.flatMap(product => (product.madeToOrder ? [] : product.id)));
   const taken = takesStock && listOfUnits(added.filter(line => counted.has(line.productId)));
   const discount = grown.discount - order.discount;
+  const { money } = useFormats();
+  const tax = sumOf(grown.taxes, row => row.tax) - sumOf(refund?.taxes ?? [], row => row.tax);
+  const value = remainingValue(grown) - (refund?.amount ?? 0);
+  const earlier = takenEarlier(order, planRefund(order));
   const returned = refund ? amountReturned(refund) : 0;
   return (
     <EffectList>
       {discount > 0 && <Effect icon="sell" label={t('orderChanges.edit.addedDiscount')} amount={discount} />}
-      <Effect icon="functions" label={t('orderChanges.edit.newValue')} amount={remainingValue(grown) - (refund?.amount ?? 0)} />
+      {earlier > 0 && (
+        <Effect
+          icon="history"
+          label={t(value === 0 ? 'sums.earlierTakesAll' : 'orderChanges.refund.earlier', { amount: money(earlier) })}
+        />
+      )}
+      <Effect icon="functions" label={t('orderChanges.edit.newValue')} amount={value} />
+      {tax > 0 && <Effect icon="percent" label={t('sums.includesTax', { amount: money(tax) })} />}
       {refund && <MoneyBack order={order} plan={refund} />}
       {due > 0 && <Effect icon="receipt-long" label={t('orderChanges.edit.due')} amount={due} />}
       {due === 0 && returned === 0 && <Effect icon="money-off" label={t('orderChanges.edit.even')} />}

@@ -1,7 +1,7 @@
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { itemsOf } from '@storefront/core/rules/orders/orderItems';
 import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
-import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
+import { amountReturned, lacksGoods, planRefund } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
@@ -54,7 +54,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const mayTakeAll = canTake(order, 'refundAll');
   const [presetToAll, setPresetToAll] = useState(mayTakeAll);
   const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
-  const fate = useGoodsFate(wentWithDriver(order), carried);
+  const fate = useGoodsFate(order, wentWithDriver(order), carried);
 
   const refund = useOrderAction('POST /orders/:id/refund', {
     onDone(after) {
@@ -86,8 +86,10 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
     setQuantities({});
   };
   const writtenOff = Object.fromEntries(picks.map(units => [units.line.id, fate.writtenOffOf(units)]));
-  const mustCancel = plan.takesAll && !mayTakeAll;
-  const preview = isChosen && !mustCancel && <RefundPreview order={order} plan={plan} />;
+  const leavesCharges = by === 'items' && !plan.takesAll && lacksGoods(order, plan.linesAfter);
+  const mustCancel = (plan.takesAll || leavesCharges) && !mayTakeAll;
+  const result = leavesCharges ? <Notice tone="warning" message={t('sums.onlyCharges')} /> : <RefundPreview order={order} plan={plan} />;
+  const preview = isChosen && !mustCancel && result;
   const footer = mustCancel ? (
     <>
       <Notice tone="warning" message={t('orders.refund.cancelInstead')} />
@@ -101,7 +103,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
         label={
           isChosen || (by === 'items' && lines.length > 0) ? label : t(by === 'items' ? 'orders.refund.choose' : 'orders.actions.refund')
         }
-        disabled={by === 'items' && !isChosen}
+        disabled={leavesCharges || (by === 'items' && !isChosen)}
         progress={refund}
         onPress={send}
       />

@@ -10,6 +10,7 @@ import { FieldFrame } from '../../../components/form/FieldFrame';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useDeletedLines } from './stockFates';
 
 const ANSWERS = ['back', 'gone', 'some'] as const;
 type Answer = (typeof ANSWERS)[number];
@@ -28,6 +29,7 @@ export interface GoodsFate {
   setAnswer: (answer: Answer) => void;
   writtenOff: WrittenOff;
   writtenOffOf: (units: LeavingUnits) => number;
+  canRestock: (line: OrderItem) => boolean;
   writeOff: (lineId: string, qty: number) => void;
   /** The `lines` of a request. A line that is split is named twice. */
   split: (leaving: LeavingUnits[]) => { lineId: string; qty: number; restock: boolean }[];
@@ -40,7 +42,8 @@ export const wentWithDriver = (order: ShopOrder): boolean =>
   !order.fulfilledAt && holdsGoods(order) && order.timeline.some(({ type }) => type === 'delivery_picked_up' || type === 'delivery_failed');
 
 /** `carried` is what the seller chose in the sheet or screen before this one. */
-export function useGoodsFate(inDoubt: boolean, carried: WrittenOff = {}): GoodsFate {
+export function useGoodsFate(order: ShopOrder, inDoubt: boolean, carried: WrittenOff = {}): GoodsFate {
+  const deleted = useDeletedLines(order, holdsGoods(order));
   const [writtenOff, setWrittenOff] = useState(carried);
   const [given, setGiven] = useState<Answer | undefined>(Object.values(carried).some(qty => qty > 0) ? 'some' : undefined);
   const answer = given ?? (inDoubt ? undefined : 'back');
@@ -51,6 +54,7 @@ export function useGoodsFate(inDoubt: boolean, carried: WrittenOff = {}): GoodsF
     answer,
     writtenOff,
     writtenOffOf,
+    canRestock: line => heldQty(line) > 0 && !deleted.has(line.id),
     setAnswer(next) {
       setGiven(next);
       if (next !== 'some') setWrittenOff({});
@@ -79,7 +83,7 @@ export function RestockSwitch({
   ...units
 }: LeavingUnits & { fate: GoodsFate; label?: string; hint?: string }): ReactElement | null {
   const { line, qty } = units;
-  if (heldQty(line) === 0 || !fate.answer) return null;
+  if (!fate.canRestock(line) || !fate.answer) return null;
   const lost = fate.writtenOffOf(units);
   return (
     <>

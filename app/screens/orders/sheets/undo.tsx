@@ -9,10 +9,10 @@ import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { cachedOrders, newestById } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
-import { listOfUnits } from '../../../utils/orderWords';
 import { announce } from './announce';
 import { Effect, EffectList } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
+import { useStockFates } from './stockFates';
 
 /** Names a payment that went with the step, since that money may be in the drawer. */
 function useAnnounceUndone(): (order: ShopOrder) => void {
@@ -48,10 +48,10 @@ export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | n
     },
   });
   const plan = planUndo(order);
+  const lines = plan?.restocked.map(units => ({ ...units, amount: 0, restocked: units.qty, writtenOff: 0 })) ?? [];
+  const fates = useStockFates(order, { lines });
   if (!plan) return null;
-  const { step, payment, restocked } = plan;
-  const counts = new Map(restocked.map(({ lineId, qty }) => [lineId, qty]));
-  const items = listOfUnits(order.lines.map(line => ({ ...line, qty: counts.get(line.id) ?? 0 })));
+  const { step, payment } = plan;
 
   return (
     <ActionSheet
@@ -61,7 +61,9 @@ export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | n
     >
       <EffectList>
         <Effect icon="undo" label={t(`orderChanges.undo.result.${step}`, { number: order.number })} />
-        {!!items && <Effect icon="inventory-2" label={t('orders.refund.restocked', { items })} />}
+        {fates.map(fate => (
+          <Effect key={fate.icon} {...fate} />
+        ))}
         {step === 'accepted' && !!order.readyBy && <Effect icon="schedule" label={t('orderChanges.undo.promise')} />}
         {payment && <Effect icon="payments" label={t('orderChanges.undo.dueAgain')} amount={payment.amount} />}
       </EffectList>
