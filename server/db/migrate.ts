@@ -23,6 +23,7 @@ import { keepBooks } from './migrations/0021-books';
 import { addTax } from './migrations/0022-tax';
 import { addFamiliesAndCategories } from './migrations/0026-catalog';
 import { addTerms } from './migrations/0028-terms';
+import { keepBuyerCancels } from './migrations/0029-alerts';
 import { spellOutEvents } from './migrations/0030-feed';
 
 /** Run in order of name. One that has been released never changes. */
@@ -48,6 +49,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0022-tax': addTax,
   '0026-catalog': addFamiliesAndCategories,
   '0028-terms': addTerms,
+  '0029-alerts': keepBuyerCancels,
   '0030-feed': spellOutEvents,
 };
 

@@ -93,6 +93,8 @@ export interface Tables {
 
   /** The owner's last mail about waiting orders, which told of all those up to `lastPosition`. */
   waitingMails: { storeId: string; sentAt: string; lastPosition: number };
+  /** `alert` is a `ShopAlert`, as JSON. */
+  buyerCancels: { storeId: string; at: string; alert: string };
 
   /** Both sizes are JPEG. They are rows, not files, so that every process and every backup has them. */
   photos: { id: string; storeId: string; small: Buffer; large: Buffer };

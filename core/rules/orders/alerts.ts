@@ -1,4 +1,5 @@
 import type { ShopAlert } from '../../contract/alerts';
+import type { ShopBooking } from '../../contract/bookings';
 import type { ShopOrder } from '../../contract/orderRecord';
 import { hasReachedSeller } from './orderFacts';
 
@@ -11,14 +12,23 @@ export const awaitsAnswer = (order: ShopOrder): boolean =>
 
 export const failedDeliveryKey = (deliveryId: string): string => `delivery_failed ${deliveryId}`;
 
+export const orderAlert = ({ id, number, customer }: ShopOrder, kind: ShopAlert['kind'], key = `${kind} ${id}`): ShopAlert => ({
+  kind,
+  key,
+  order: { id, number, customerName: customer?.name ?? null },
+});
+
+export const bookingAlert = ({ id, customerName, serviceName, start }: ShopBooking, kind: ShopAlert['kind']): ShopAlert => ({
+  kind,
+  key: `${kind} ${id}`,
+  order: null,
+  booking: { id, customerName, serviceName, start },
+});
+
 /** Why the order should call the seller over, if it should. */
 export function alertsOf(order: ShopOrder): ShopAlert[] {
-  const { id, number, customer, timeline, delivery } = order;
-  const alert = (kind: ShopAlert['kind'], key: string): ShopAlert => ({
-    kind,
-    key,
-    order: { id, number, customerName: customer?.name ?? null },
-  });
+  const { id, timeline, delivery } = order;
+  const alert = (kind: ShopAlert['kind'], key: string): ShopAlert => orderAlert(order, kind, key);
   const troubles = order.attention.flatMap(({ code }) => {
     if (code === 'delivery_failed' && delivery) return alert(code, failedDeliveryKey(delivery.id));
     if (code !== 'refund_failed' && code !== 'refund_overdue' && code !== 'driver_overpaid') return [];

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { orderAlert } from '@storefront/core/rules/orders/alerts';
 import { withFlag } from '@storefront/core/rules/orders/orderChange';
 import { handedToSeller, hasReachedSeller, reachesSeller } from '@storefront/core/rules/orders/orderFacts';
 import { searchTextOf } from '@storefront/core/rules/text/search';
@@ -11,6 +12,7 @@ import type { Tables } from '../../db/tables';
 import { loadGiftCard } from '../giftCards/queries';
 import { queueOrderMail } from './effects/mail';
 import { queueCardRefunds } from './effects/cardRefunds';
+import { keepCancelAlert } from '../../store/alerts';
 import type { StoreTx } from '../../store/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects/ledgers';
 import { followMoney } from './effects/money';
@@ -81,8 +83,9 @@ export async function saveOrder(tx: StoreTx, before: ShopOrder | null, changed: 
   const about = { orderId: order.id, version: order.version, packingVersion: order.packingVersion, number: order.number };
   if (arrives && order.status === 'new')
     tx.emit({ type: 'order.placed', ...about, customerName: order.customer?.name, bySeller: !order.buyerId });
-  else if (before?.status === 'new' && hasReachedSeller(before) && order.timeline.at(-1)?.type === 'cancelled_by_buyer')
+  else if (before?.status === 'new' && hasReachedSeller(before) && order.timeline.at(-1)?.type === 'cancelled_by_buyer') {
+    await keepCancelAlert(tx, orderAlert(order, 'order_cancelled'));
     tx.emit({ type: 'order.changed', ...about, customerName: order.customer?.name, cancelledByBuyer: true });
-  else if (hasReachedSeller(order)) tx.emit({ type: 'order.changed', ...about });
+  } else if (hasReachedSeller(order)) tx.emit({ type: 'order.changed', ...about });
   return order;
 }
