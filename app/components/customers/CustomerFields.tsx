@@ -15,18 +15,21 @@ export interface CustomerDraft {
   phone: string | null;
   email: string | null;
   isBusiness: boolean;
+  taxExempt: boolean;
 }
 
-export const BLANK_CUSTOMER: CustomerDraft = { name: '', phone: '', email: '', isBusiness: false };
+export const BLANK_CUSTOMER: CustomerDraft = { name: '', phone: '', email: '', isBusiness: false, taxExempt: false };
 
 export function CustomerFields({ control }: { control: Control<CustomerDraft> }): ReactElement {
-  const hint = useShop().audience === 'consumer' ? t('customers.businessUnused') : t('customers.businessHint');
+  const { audience, tax } = useShop();
+  const hint = audience === 'consumer' ? t('customers.businessUnused') : t('customers.businessHint');
   return (
     <>
       <TextField control={control} name="name" label={t('customers.name')} autoCapitalize="words" autoComplete="off" />
       <TextField control={control} name="phone" kind="phone" optional label={t('customers.phone')} autoComplete="off" />
       <TextField control={control} name="email" kind="email" optional label={t('customers.email')} autoComplete="off" />
       <SwitchField control={control} name="isBusiness" label={t('customers.business')} hint={hint} />
+      {tax.mode === 'added' && <SwitchField control={control} name="taxExempt" label={t('tax.exempt')} hint={t('tax.exemptHint')} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { AmountField } from '../../components/form/AmountField';
 import { HeldUnitsField } from '../../components/form/HeldUnitsField';
 import { SwitchField } from '../../components/form/SwitchField';
+import { TaxRateField } from '../../components/form/TaxRateField';
 import { TextField } from '../../components/form/TextField';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Notice } from '../../components/Notice';
@@ -42,6 +43,7 @@ export function ListingCard({ control }: Props): ReactElement {
         {price !== null && wholesalePrice !== null && wholesalePrice > price && (
           <Notice tone="warning" revealed={!!dirtyFields.wholesalePrice} message={t('catalog.editor.wholesaleAbove')} />
         )}
+        <TaxRateField control={control} name="taxRateId" />
       </Stack>
     </Card>
   );

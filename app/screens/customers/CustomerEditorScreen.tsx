@@ -18,11 +18,12 @@ import type { StackProps } from '../../navigation/routes';
 import { showFieldErrors } from '../../utils/formErrors';
 import { MergeCustomer } from './MergeCustomer';
 
-const draftOf = ({ name, phone, email, isBusiness }: ShopCustomer): CustomerDraft => ({
+const draftOf = ({ name, phone, email, isBusiness, taxExempt }: ShopCustomer): CustomerDraft => ({
   name,
   phone: phone ?? '',
   email: email ?? '',
   isBusiness,
+  taxExempt,
 });
 
 function CustomerForm({ customerId, record }: { customerId?: string; record: CustomerDraft }): ReactElement {

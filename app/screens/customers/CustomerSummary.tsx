@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
-import { useFormats } from '../../contexts/shop';
+import { useFormats, useShop } from '../../contexts/shop';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { callNumber, writeTo } from '../../services/device/contactLinks';
 import { CustomerDebt } from './CustomerDebt';
@@ -16,6 +16,7 @@ import { CustomerDebt } from './CustomerDebt';
 export function CustomerSummary({ customer }: { customer: ShopCustomer }): ReactElement {
   const { money, day } = useFormats();
   const { dayOf } = useStoreDay();
+  const isExempt = useShop().tax.mode === 'added' && customer.taxExempt;
   const { name, phone, email, isBusiness, totalSpent, createdAt } = customer;
   const dialled = dialString(phone);
   return (
@@ -26,6 +27,7 @@ export function CustomerSummary({ customer }: { customer: ShopCustomer }): React
         </Copy>
         <Stack row wrap>
           {isBusiness && <StatusPill tone="info" label={t('customers.business')} />}
+          {isExempt && <StatusPill tone="neutral" label={t('tax.exempt')} />}
           <Copy variant="small" color="muted">
             {t('customers.since', { day: day(dayOf(createdAt)) })}
           </Copy>

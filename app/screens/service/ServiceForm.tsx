@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
 import { SwitchField } from '../../components/form/SwitchField';
+import { TaxRateField } from '../../components/form/TaxRateField';
 import { TextField } from '../../components/form/TextField';
 import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
@@ -29,6 +30,7 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
           <TextField control={control} name="name" label={t('services.name')} />
           <TextField control={control} name="description" label={t('services.description')} kind="note" optional />
           <AmountField control={control} name="price" label={t('services.price')} currency={currency} />
+          <TaxRateField control={control} name="taxRateId" />
           <SwitchField control={control} name="active" label={t('services.active')} hint={t('services.activeHint')} />
         </Stack>
       </Card>

@@ -14,7 +14,7 @@ import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 
 type ServiceBody = InputOf<'POST /stores/:id/services'>;
 
-export interface ServiceValues extends Pick<ShopService, 'name' | 'description' | 'active'> {
+export interface ServiceValues extends Pick<ShopService, 'name' | 'description' | 'taxRateId' | 'active'> {
   price: number | null;
   durationMin: number | null;
   bufferMin: number | null;
@@ -35,6 +35,7 @@ const NEW_SERVICE: ServiceValues = {
   name: '',
   description: '',
   price: null,
+  taxRateId: null,
   durationMin: 60,
   bufferMin: 0,
   capacity: 1,
@@ -42,8 +43,8 @@ const NEW_SERVICE: ServiceValues = {
   hours: [{ weekdays: [1, 2, 3, 4, 5], start: 9 * 60, end: 17 * 60 }],
 };
 
-function valuesOf({ name, description, price, durationMin, bufferMin, capacity, active, slots }: ShopService): ServiceValues {
-  return { name, description, price, durationMin, bufferMin, capacity, active, hours: hoursOf(slots) };
+function valuesOf({ name, description, price, taxRateId, durationMin, bufferMin, capacity, active, slots }: ShopService): ServiceValues {
+  return { name, description, price, taxRateId, durationMin, bufferMin, capacity, active, hours: hoursOf(slots) };
 }
 
 /** For a form that has passed validation, so only the buffer can be blank. */

@@ -11,6 +11,7 @@ import { useFormats, useShop } from '../../contexts/shop';
 import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
 import type { StackProps } from '../../navigation/routes';
 import { copyText } from '../../services/device/clipboard';
+import { rateLabel } from '../../utils/sumWords';
 import { SPACE } from '../../utils/theme';
 import { zoneLabel } from '../../utils/timeZones';
 import { AccountButtons } from '../account/AccountButtons';
@@ -21,8 +22,9 @@ import { ProfileSheet } from './ProfileSheet';
 import { RatesSheet } from './RatesSheet';
 import { SignInsRow } from './SignInsRow';
 import { StoreSwitch } from './StoreSwitch';
+import { TaxSheet } from './TaxSheet';
 
-const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet };
+const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet, tax: TaxSheet };
 
 export default function StoreSettingsScreen({ navigation }: StackProps<'Settings'>): ReactElement {
   const store = useShop();
@@ -31,6 +33,7 @@ export default function StoreSettingsScreen({ navigation }: StackProps<'Settings
   const [editing, setEditing] = useState<keyof typeof SHEETS>();
   const OpenSheet = editing && SHEETS[editing];
   const { base, perKm, perKg } = store.deliveryRates;
+  const { tax } = store;
   const copyId = (): Promise<void> => copyText(store.id, t('settings.idCopied'));
 
   return (
@@ -62,6 +65,12 @@ export default function StoreSettingsScreen({ navigation }: StackProps<'Settings
           title={t('settings.rates')}
           subtitle={t('settings.ratesSummary', { base: money(base), perKm: money(perKm), perKg: money(perKg) })}
           onPress={() => setEditing('rates')}
+        />
+        <ListRow
+          icon="percent"
+          title={t('tax.title')}
+          subtitle={[t(`tax.modes.${tax.mode}`), ...(tax.mode === 'none' ? [] : tax.rates.map(rateLabel))].join(' · ')}
+          onPress={() => setEditing('tax')}
         />
         <PayoutRow />
         <ListRow
