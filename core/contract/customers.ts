@@ -20,6 +20,8 @@ const fields = contact.extend({
     .optional(),
   isBusiness: z.boolean().optional(),
   taxExempt: z.boolean().optional(),
+  address: optionalText(LIMITS.address),
+  taxNumber: optionalText(LIMITS.code),
 });
 
 const customerRecord = z
@@ -31,6 +33,8 @@ const customerRecord = z
     phone: z.string().nullable(),
     isBusiness: z.boolean(),
     taxExempt: z.boolean().describe('Pays no tax where it is added on top'),
+    address: z.string().nullable().describe('For invoices'),
+    taxNumber: z.string().nullable(),
     buyerUserId: z.string().nullable(),
     totalSpent: z.int().describe('Money and gift value paid, net of refunds'),
     owes: z.int().describe('What is due on their fulfilled orders'),
@@ -60,7 +64,7 @@ export const customerEndpoints = {
     response: z.object({ items: z.array(customerRecord) }),
   },
   'POST /stores/:id/customers/:customerId/merge': {
-    summary: 'Give this customer the orders, bookings and gift cards of the one in the body, and delete that one',
+    summary: 'Give this customer the orders, bookings, gift cards and invoices of the one in the body, whose id then means this one',
     access: 'owner',
     body: z.object({ customerId: recordId }),
     response: customerRecord,

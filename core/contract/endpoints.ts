@@ -7,6 +7,7 @@ import { couponEndpoints } from './coupons';
 import { customerEndpoints } from './customers';
 import { deliveryEndpoints } from './deliveries';
 import { giftCardEndpoints } from './giftCards';
+import { invoiceEndpoints } from './invoices';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
@@ -29,6 +30,7 @@ export const ENDPOINTS = {
   ...customerEndpoints,
   ...deliveryEndpoints,
   ...giftCardEndpoints,
+  ...invoiceEndpoints,
   ...orderEndpoints,
   ...paymentEndpoints,
   ...placeEndpoints,

@@ -50,6 +50,8 @@ const settings = z
     closedDays,
     pausedUntil: instant.nullable().describe('Pauses online orders. Null resumes'),
     pauseMessage: optionalText(LIMITS.note),
+    legalName: optionalText(LIMITS.name),
+    invoiceNote: optionalText(LIMITS.note),
   })
   .partial();
 
@@ -73,6 +75,8 @@ const storeRecord = profile
     ordering,
     closedDays,
     ...pause,
+    legalName: z.string().nullable().describe('The name on invoices. Null means `name`'),
+    invoiceNote: z.string().nullable().describe('Printed on invoices, such as bank details and terms'),
     createdAt: timestamp,
   })
   .meta({ id: 'Store' });

@@ -21,6 +21,8 @@ import { addStockAndPause } from './migrations/0018-stock-and-pause';
 import { useLessDisk } from './migrations/0020-less-disk';
 import { keepBooks } from './migrations/0021-books';
 import { addTax } from './migrations/0022-tax';
+import { rememberMergedCustomers } from './migrations/0023-customers';
+import { createInvoices } from './migrations/0024-invoices';
 import { addFamiliesAndCategories } from './migrations/0026-catalog';
 import { addTerms } from './migrations/0028-terms';
 import { keepBuyerCancels } from './migrations/0029-alerts';
@@ -47,6 +49,8 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0020-less-disk': useLessDisk,
   '0021-books': keepBooks,
   '0022-tax': addTax,
+  '0023-customers': rememberMergedCustomers,
+  '0024-invoices': createInvoices,
   '0026-catalog': addFamiliesAndCategories,
   '0028-terms': addTerms,
   '0029-alerts': keepBuyerCancels,

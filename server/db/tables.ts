@@ -103,6 +103,8 @@ export interface Tables {
   services: Omit<ShopService, 'slots' | 'active'> & Listed & { slots: string; active: number; deleted: number };
 
   customers: Omit<ShopCustomer, 'isBusiness' | 'taxExempt' | 'owes'> & Listed & { isBusiness: number; taxExempt: number };
+  /** `id` is that of a customer who was merged into `customerId`. */
+  mergedCustomers: { id: string; storeId: string; customerId: string };
 
   /** `liveCode` is the code without case, and null once the coupon is deleted, which frees the code. */
   coupons: Omit<ShopCoupon, 'active'> & Listed & { active: number; liveCode: string | null };
@@ -132,6 +134,8 @@ export interface Tables {
     searchText: string;
     record: string;
   };
+  /** `record` is the whole invoice or credit note as JSON. It never changes. */
+  invoices: { id: string; storeId: string; number: number; orderId: string; customerId: string; searchText: string; record: string };
   orderWords: { storeNumber: number; block: number; word: string; position: number };
   /** Every move of money, of an order or a gift card. A row is never changed: a later one reverses it. */
   moneyLedger: Pick<BookedMove, 'day' | 'time' | 'kind' | 'tender' | 'amount' | 'orderNumber' | 'giftCardId'> & {

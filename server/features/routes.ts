@@ -10,6 +10,7 @@ import { driverRoutes } from './deliveries/driverRoutes';
 import { deliveryRoutes } from './deliveries/routes';
 import { eventRoutes } from './events/routes';
 import { giftCardRoutes } from './giftCards/routes';
+import { invoiceRoutes } from './invoices/routes';
 import { packReply, unpackReply } from './orders/savedReplies';
 import { orderRoutes } from './orders/routes';
 import { checkoutRoutes } from './payments/checkoutRoutes';
@@ -36,6 +37,7 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   driverRoutes,
   eventRoutes,
   giftCardRoutes,
+  invoiceRoutes,
   orderRoutes,
   paymentRoutes,
   placeRoutes,

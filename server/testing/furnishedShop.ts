@@ -51,7 +51,8 @@ export async function furnishShop(server: TestServer, word: string) {
   ]);
   await sendOutcome(payment);
   const partPaid = await shop.act({ id: delivery.orderId }, 'payment', { method: 'cash', amount: 100 });
+  const invoice = await shop.act(partPaid, 'invoice');
   await server.runJobs();
   const records = { product, customer, coupon, giftCard, service: offer.service, order, quote, delivery, refunded, sale, payment };
-  return { ...shop, ...records, partPaid, booking, confirmedBooking, cardSale, photo, start };
+  return { ...shop, ...records, partPaid, invoice, booking, confirmedBooking, cardSale, photo, start };
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { overbookedAt } from '../../features/bookings/schedule';
 import { ORDER_COUNTS } from '../../features/orders/orderColumns';
 import type { Counters } from '../../store/counters';
+import { checkInvoiceNumbers } from './invoiceChecks';
 import type { Audit } from './ledgerChecks';
 
 const COUNTED = [...ORDER_COUNTS.map(([name]) => name), 'lastPosition'] as const;
@@ -73,4 +74,4 @@ async function checkPointers({ db, report }: Audit): Promise<void> {
   }
 }
 
-export const STORE_CHECKS = [checkCounters, checkOfflineIds, checkBookings, checkPointers];
+export const STORE_CHECKS = [checkCounters, checkInvoiceNumbers, checkOfflineIds, checkBookings, checkPointers];

@@ -11,15 +11,17 @@ import { findBuyerCustomer, loadCustomer } from './queries';
 export const listedCustomer = ({ id, name, email, phone }: Pick<ShopCustomer, 'id' | 'name' | 'email' | 'phone'>): Listed =>
   listedAs(id, name, [name, email, phone]);
 
-type CustomerFields = Partial<Pick<ShopCustomer, 'name' | 'email' | 'phone' | 'isBusiness' | 'taxExempt' | 'buyerUserId'>>;
+type CustomerFields = Partial<Omit<ShopCustomer, 'id' | 'storeId' | 'totalSpent' | 'owes' | 'createdAt'>>;
 
 export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise<ShopCustomer> {
   const { owes, ...stored } = customer;
-  const { id, name, email, phone, buyerUserId } = stored;
+  const { id, name, email, phone, address, taxNumber, buyerUserId } = stored;
   const editable = {
     name,
     email,
     phone,
+    address,
+    taxNumber,
     buyerUserId,
     isBusiness: Number(customer.isBusiness),
     taxExempt: Number(customer.taxExempt),
@@ -35,8 +37,8 @@ export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise
 }
 
 function addCustomer(tx: StoreTx, fields: CustomerFields & { name: string }): Promise<ShopCustomer> {
-  const blank = { email: null, phone: null, isBusiness: false, taxExempt: false, buyerUserId: null, totalSpent: 0, owes: 0 };
-  return saveCustomer(tx, { id: tx.newId(), storeId: tx.storeId, ...blank, ...fields, createdAt: tx.now });
+  const blank = { email: null, phone: null, address: null, taxNumber: null, isBusiness: false, taxExempt: false, buyerUserId: null };
+  return saveCustomer(tx, { id: tx.newId(), storeId: tx.storeId, ...blank, ...fields, totalSpent: 0, owes: 0, createdAt: tx.now });
 }
 
 export function requirePhoneNumber(phone: string | null | undefined, field = 'phone'): void {
@@ -48,12 +50,12 @@ export async function enterCustomer(
   tx: StoreTx,
   fields: CustomerFields & { name: string }
 ): Promise<{ customer: ShopCustomer; isNew: boolean }> {
-  const { phone, email = null, isBusiness, taxExempt } = fields;
+  const { phone, email = null, isBusiness, taxExempt, address, taxNumber } = fields;
   requirePhoneNumber(phone);
   const known = (phone ?? email) ? (await sameNameAndPhone(tx, fields)).find(other => other.email === email) : undefined;
   if (!known) return { customer: await addCustomer(tx, fields), isNew: true };
-  const marked = { ...known, ...(isBusiness && { isBusiness }), ...(taxExempt && { taxExempt }) };
-  return { customer: isBusiness || taxExempt ? await saveCustomer(tx, marked) : known, isNew: false };
+  const given = Object.entries({ isBusiness, taxExempt, address, taxNumber }).filter(([, value]) => value);
+  return { customer: given.length > 0 ? await saveCustomer(tx, { ...known, ...Object.fromEntries(given) }) : known, isNew: false };
 }
 
 /** Finds or makes a buyer's record. What the buyer types fills gaps, and never replaces what the seller has stored. */

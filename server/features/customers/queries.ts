@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Account } from '@storefront/core/contract/accounts';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
@@ -23,8 +23,13 @@ export const toCustomer = ({ sortKey, searchText, ...row }: CustomerRow): ShopCu
   taxExempt: row.taxExempt === 1,
 });
 
+/** The id itself, or for a customer who was merged into another, that of the record that stayed. */
+export const keptCustomerId = (id: string): RawBuilder<string> =>
+  sql`coalesce((select "customerId" from "mergedCustomers" where id = ${id}), ${id})`;
+
+/** The record's own id differs from `id` after a merge, so callers go on with the record's. */
 export async function loadCustomer(scope: StoreScope, id: string): Promise<ShopCustomer> {
-  const row = await customersOf(scope).where('id', '=', id).executeTakeFirst();
+  const row = await customersOf(scope).where('id', '=', keptCustomerId(id)).executeTakeFirst();
   return toCustomer(found(row, 'customer'));
 }
 

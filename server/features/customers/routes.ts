@@ -1,7 +1,7 @@
 import type { Api } from '../../http/api';
 import { enterCustomer } from './actions';
 import { findLookalikes } from './lookalikes';
-import { listCustomers, loadCustomer } from './queries';
+import { customersOf, keptCustomerId, listCustomers, loadCustomer } from './queries';
 
 export function customerRoutes({ handle }: Api): void {
   handle('GET /stores/:id/customers', call => listCustomers(call, call.query));
@@ -12,6 +12,11 @@ export function customerRoutes({ handle }: Api): void {
       return customer;
     })
   );
-  handle('GET /stores/:id/customers-like', async call => ({ items: await findLookalikes(call, call.query, call.query.except) }));
+  handle('GET /stores/:id/customers-like', async call => {
+    const except = await customersOf(call)
+      .where('id', '=', keptCustomerId(call.query.except ?? ''))
+      .executeTakeFirst();
+    return { items: await findLookalikes(call, call.query, except?.id) };
+  });
   handle('GET /stores/:id/customers/:customerId', call => loadCustomer(call, call.params.customerId));
 }

@@ -7,6 +7,7 @@ import { matching, pageThrough, readCursor } from '../../db/lists';
 import { readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
 import { mapInTurns } from '../../turns';
+import { keptCustomerId } from '../customers/queries';
 import { dueIn, dueSpan } from './dueOrders';
 import { toOrder, withShortages, type OrderRows } from './queries';
 import { candidateRuns } from './wordIndex';
@@ -41,7 +42,7 @@ function filtered(rows: OrderRows, query: OrderQuery, now: string): OrderRows {
   if (query.status) rows = rows.where('status', '=', query.status);
   if (query.fulfilment) rows = rows.where('fulfilment', '=', query.fulfilment);
   if (query.late) rows = rows.where('lateKey', '<', now);
-  if (query.customerId) rows = rows.where('customerId', '=', query.customerId);
+  if (query.customerId) rows = rows.where('customerId', '=', keptCustomerId(query.customerId));
   if (query.attention) rows = rows.where('flagged', '=', sql.lit(1));
   if (query.unpaid) rows = rows.where('unpaid', '=', sql.lit(1));
   if (query.owed !== undefined) rows = rows.where('owed', query.owed ? '>' : '=', 0);

@@ -6,6 +6,7 @@ import { handedToSeller, hasReachedSeller, reachesSeller } from '@storefront/cor
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import { followBooking } from './effects/booking';
 import { followDelivery } from './effects/delivery';
+import { followInvoices } from './effects/invoices';
 import { followHeldStock } from './effects/heldStock';
 import { prepared, preparedInsert } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
@@ -72,7 +73,7 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
  * all follow from the difference between `before` and `changed`, so no action can forget one.
  */
 export async function saveOrder(tx: StoreTx, before: ShopOrder | null, changed: ShopOrder): Promise<ShopOrder> {
-  const flagged = await flagVoidCredit(tx, before, changed);
+  const flagged = await flagVoidCredit(tx, before, await followInvoices(tx, before, changed));
   const arrives = reachesSeller(before, flagged);
   const isTick = changed.packingVersion > (before?.packingVersion ?? 0);
   const position = arrives ? ++tx.counters.lastPosition : changed.position;

@@ -3,7 +3,7 @@ import type { BodyOf } from '@storefront/core/contract/endpoints';
 import { recordPayment } from '@storefront/core/rules/orders/paymentSteps';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { StoreTx } from '../../store/storeWriter';
-import { loadCustomer } from '../customers/queries';
+import { keptCustomerId, loadCustomer } from '../customers/queries';
 import { loadOrder } from './queries';
 import { saveOrder } from './saveOrder';
 
@@ -18,7 +18,7 @@ export async function* settleDebt(
     .selectFrom('orders')
     .select('id')
     .where('storeId', '=', tx.storeId)
-    .where('customerId', '=', customerId)
+    .where('customerId', '=', keptCustomerId(customerId))
     .where('owed', '>', 0)
     .orderBy('position')
     .execute();

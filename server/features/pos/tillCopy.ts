@@ -75,6 +75,10 @@ async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<Til
     .where(wanted)
     .where('liveCode', 'is not', null);
   const customers = db.selectFrom('customers').select(['sortKey', 'id', 'name', 'isBusiness', 'taxExempt']).where(wanted);
+  const mergedInto = new Map<string, string[]>();
+  for (const { id, customerId } of await db.selectFrom('mergedCustomers').selectAll().where('storeId', '=', storeId).execute()) {
+    mergedInto.set(customerId, [...(mergedInto.get(customerId) ?? []), id]);
+  }
   const cards = db.selectFrom('giftCards').select(['sortKey', 'id', 'code', 'balance']).where(wanted);
   return {
     items: await sellableItems(scope, wanted),
@@ -84,6 +88,7 @@ async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<Til
       ...customer,
       isBusiness: customer.isBusiness === 1,
       taxExempt: customer.taxExempt === 1,
+      mergedIds: mergedInto.get(customer.id),
     })),
   };
 }

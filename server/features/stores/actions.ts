@@ -18,6 +18,8 @@ const DEFAULTS = {
   published: false,
   pausedUntil: null,
   pauseMessage: null,
+  legalName: null,
+  invoiceNote: null,
   deliveryRates: { base: 0, perKm: 0, perKg: 0 },
   notifications: { newOrderAlert: true, newBookingAlert: true, waitingOrdersMail: true, newOrderMail: false, buyerMail: true },
   tax: { mode: 'none' as const, number: null, rates: [] },

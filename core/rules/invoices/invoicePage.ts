@@ -1,0 +1,157 @@
+// An invoice as the app prints it and the server mails it. Each of them brings its own style sheet.
+import type { InvoiceLine, InvoiceParty, ShopInvoice } from '../../contract/invoices';
+import type { ShopOrder } from '../../contract/orderRecord';
+import { sumOf } from '../money/amounts';
+import { subtotalOf } from '../money/pricing';
+import { addedTax, taxOn } from '../money/tax';
+import { keptTotal, remainingValue } from '../orders/orderMoney';
+import { html, type Markup } from '../text/markup';
+
+export const INVOICE_WORDS = {
+  invoice: 'Invoice',
+  credit_note: 'Credit note',
+  issuedOn: 'Date',
+  suppliedOn: 'Supplied on',
+  order: 'Order',
+  corrects: 'Corrects invoice',
+  buyer: 'Billed to',
+  taxNumber: 'Tax number',
+  qty: 'Qty',
+  item: 'Item',
+  unitPrice: 'Unit price',
+  beforeTax: 'Before tax',
+  rate: 'Tax rate',
+  amount: 'Amount',
+  subtotal: 'Subtotal',
+  discount: 'Discount',
+  tax: 'Tax',
+  total: 'Total',
+  credited: 'Total credited',
+  asOf: 'The order as of',
+  value: 'Value',
+  paid: 'Paid',
+  due: 'Due',
+  replacedBy: 'Replaced by invoice',
+};
+
+export interface InvoiceLanguage {
+  words: typeof INVOICE_WORDS;
+  money: (amount: number) => string;
+  day: (day: string) => string;
+}
+
+/** What is printed as of today, since the invoice itself never changes. */
+export interface InvoiceToday {
+  order: ShopOrder;
+  today: string;
+  note: string | null;
+}
+
+export const invoiceTitle = ({ kind, number }: ShopInvoice, words = INVOICE_WORDS): string => `${words[kind]} ${number}`;
+
+/** True once the order has been invoiced anew. */
+export const isReplaced = (invoice: ShopInvoice, order: ShopOrder): boolean => invoice.number < (order.invoiceNumber ?? 0);
+
+const fact = (label: string, value: string | number | null): Markup | false => value !== null && html`<p>${label}: ${value}</p>`;
+
+const partyLines = ({ name, address, taxNumber }: InvoiceParty, { words }: InvoiceLanguage, nameLook = ''): Markup =>
+  html`<p class="${nameLook}">${name}</p>
+    ${address?.split('\n').map(part => html`<p>${part}</p>`)} ${fact(words.taxNumber, taxNumber)}`;
+
+const sumRow = (label: string, amount: string, look = ''): Markup =>
+  html`<tr class="${look}">
+    <td>${label}</td>
+    <td class="amount">${amount}</td>
+  </tr>`;
+
+function lineTable({ lines, taxMode }: ShopInvoice, { words, money }: InvoiceLanguage): Markup {
+  const hasTax = taxMode !== 'none';
+  const aside = (label: string, amount: number): Markup => html`<p class="aside">${label}: ${money(amount)}</p>`;
+  const row = ({ name, qty, unitPrice, net, taxPercent }: InvoiceLine): Markup => {
+    const taxInside = taxMode === 'included' ? taxOn(Math.abs(unitPrice), taxPercent, taxMode) * Math.sign(unitPrice) : 0;
+    return html`<tr>
+      <td class="qty">${qty}</td>
+      <td>
+        <p class="typed">${name}</p>
+        ${net !== qty * unitPrice && aside(words.discount, qty * unitPrice - net)}
+      </td>
+      ${hasTax && html`<td class="amount">${taxPercent}%</td>`}
+      <td class="amount">${money(unitPrice)}${taxInside !== 0 && aside(words.beforeTax, unitPrice - taxInside)}</td>
+      <td class="amount">${money(qty * unitPrice)}</td>
+    </tr>`;
+  };
+  const figures = [...(hasTax ? [words.rate] : []), words.unitPrice, words.amount];
+  return html`<table>
+    <thead>
+      <tr>
+        <th class="qty">${words.qty}</th>
+        <th>${words.item}</th>
+        ${figures.map(label => html`<th class="amount">${label}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${lines.map(row)}
+    </tbody>
+  </table>`;
+}
+
+function totals({ kind, lines, taxes, taxMode, total }: ShopInvoice, { words, money }: InvoiceLanguage): Markup {
+  const subtotal = subtotalOf(lines);
+  const [discount, tax] = [sumOf(lines, line => line.net) - subtotal, addedTax(taxes, taxMode)];
+  const rates = taxes.map(
+    row =>
+      html`<tr>
+        <td><bdi>${row.name}</bdi> ${row.percent}%</td>
+        <td class="amount">${money(row.base)}</td>
+        <td class="amount">${money(row.tax)}</td>
+      </tr>`
+  );
+  return html`<section>
+    <table class="sums">
+      ${(discount !== 0 || tax !== 0) && sumRow(words.subtotal, money(subtotal))}
+      ${discount !== 0 && sumRow(words.discount, money(discount))} ${tax !== 0 && sumRow(words.tax, money(tax))}
+      ${sumRow(kind === 'invoice' ? words.total : words.credited, money(total), 'total')}
+    </table>
+    ${
+      rates.length > 0 &&
+      html`<table>
+        <tr>
+          <th>${words.rate}</th>
+          <th class="amount">${words.beforeTax}</th>
+          <th class="amount">${words.tax}</th>
+        </tr>
+        ${rates}
+      </table>`
+    }
+  </section>`;
+}
+
+function standing(invoice: ShopInvoice, { words, money, day }: InvoiceLanguage, { order, today, note }: InvoiceToday): Markup {
+  if (isReplaced(invoice, order)) return html`<section class="due">${words.replacedBy} ${order.invoiceNumber}</section>`;
+  return html`<section>
+      <h2>${words.asOf} ${day(today)}</h2>
+      <table class="sums">
+        ${sumRow(words.value, money(remainingValue(order)))} ${sumRow(words.paid, money(keptTotal(order)))}
+        ${sumRow(words.due, money(order.due), 'total')}
+      </table>
+    </section>
+    <section>${note?.split('\n').map(part => html`<p>${part}</p>`)}</section>`;
+}
+
+export function invoicePage(invoice: ShopInvoice, language: InvoiceLanguage, today?: InvoiceToday): Markup {
+  const { words, day } = language;
+  const { seller, buyer, issuedOn, suppliedOn, orderNumber, corrects } = invoice;
+  return html`<header>
+      <div>${partyLines(seller, language, 'shop')}</div>
+      <div>
+        <h1>${invoiceTitle(invoice, words)}</h1>
+        ${fact(words.issuedOn, day(issuedOn))} ${fact(words.suppliedOn, suppliedOn && day(suppliedOn))}
+        ${fact(words.order, `#${orderNumber}`)} ${fact(words.corrects, corrects)}
+      </div>
+    </header>
+    <section>
+      <h2>${words.buyer}</h2>
+      ${partyLines(buyer, language)}
+    </section>
+    ${lineTable(invoice, language)} ${totals(invoice, language)} ${today && standing(invoice, language, today)}`;
+}

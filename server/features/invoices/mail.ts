@@ -1,0 +1,50 @@
+import { convert, type HtmlToTextOptions } from 'html-to-text';
+import type { ShopInvoice } from '@storefront/core/contract/invoices';
+import { INVOICE_WORDS, invoicePage, invoiceTitle } from '@storefront/core/rules/invoices/invoicePage';
+import { conflict, Refusal } from '@storefront/core/rules/refusal';
+import { storeDay } from '@storefront/core/rules/time/calendar';
+import { priceText } from '../../priceText';
+import type { StoreTx } from '../../store/storeWriter';
+import { loadCustomer } from '../customers/queries';
+import { loadOrder } from '../orders/queries';
+import { loadStore } from '../stores/queries';
+
+const STYLE = `<style>
+body { max-width: 720px; font: 15px/1.4 sans-serif; }
+h1, h2, p { margin: 0; }
+h1, .shop, .total, .due { font-size: 18px; font-weight: 700; }
+h2, th, .aside { color: #555; font-size: 13px; }
+h1, h2, table { margin-top: 16px; }
+table { width: 100%; margin-bottom: 16px; border-collapse: collapse; }
+th, td { padding: 4px; border-bottom: 1px solid #ddd; text-align: left; vertical-align: top; }
+.amount { text-align: right; white-space: nowrap; }
+</style>`;
+
+const ONE_LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1, uppercase: false };
+const AS_TEXT: HtmlToTextOptions = {
+  wordwrap: false,
+  selectors: [
+    ...['p', 'h1', 'h2'].map(selector => ({ selector, options: ONE_LINE })),
+    ...['section', 'div'].map(selector => ({ selector, options: { leadingLineBreaks: 2 } })),
+    { selector: 'table', format: 'dataTable', options: { uppercaseHeaderCells: false } },
+  ],
+};
+
+/** The seller asks for this mail, so it goes even if the store's other mail to buyers is off. */
+export async function queueInvoiceMail(tx: StoreTx, invoice: ShopInvoice, customerId: string): Promise<void> {
+  const [store, order, customer] = [await loadStore(tx), await loadOrder(tx, invoice.orderId), await loadCustomer(tx, customerId)];
+  if (!customer.email) throw conflict('no_email', 'This customer has no e-mail address.');
+  if (!tx.backend.mailer) throw new Refusal(503, 'mail_unavailable', 'This server sends no mail. Print the invoice, or share it as a PDF.');
+  const page = invoicePage(
+    invoice,
+    { words: INVOICE_WORDS, money: amount => priceText(amount, store.currency), day: day => day },
+    { order, today: storeDay(tx.now, store.timeZone), note: store.invoiceNote }
+  ).html;
+  const mail = {
+    to: customer.email,
+    subject: `${invoiceTitle(invoice)} from ${store.name}`,
+    text: convert(page, AS_TEXT),
+    html: `<!doctype html><html lang="en"><head>${STYLE}</head><body>${page}</body></html>`,
+  };
+  tx.enqueueInTurn(order.id, 'orderMail', { orderId: order.id, mail });
+}
