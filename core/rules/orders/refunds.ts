@@ -43,14 +43,15 @@ export const unitsOf = (line: OrderLine, qty: number, before = line.refundedQty)
 export const lacksGoods = ({ fulfilledAt }: ShopOrder, lines: readonly OrderLine[]): boolean =>
   fulfilledAt === null && !lines.some(line => isGoods(line) && remainingQty(line) > 0);
 
-function refundUnits(line: OrderLine, qty: number, restock: boolean): OrderRefund['lines'][number] {
+function refundUnits(order: ShopOrder, line: OrderLine, qty: number, restock: boolean): OrderRefund['lines'][number] {
   const left = remainingQty(line);
   if (qty > left) throw conflict('over_refund', `Only ${left} of ${line.name} can still be refunded.`);
   const amount = unitsOf(line, qty).net;
-  // An offline sale may hold fewer units than it sold, and only what was taken comes back.
+  // A line may hold fewer units than it has, and only what was taken comes back. Before handover, the missing units leave first.
   const held = heldQty(line);
-  const restocked = restock ? Math.min(qty, held) : 0;
-  const writtenOff = restock ? 0 : Math.max(0, held - (left - qty));
+  const spare = Math.max(0, held - (left - qty));
+  const restocked = !restock ? 0 : order.fulfilledAt ? Math.min(qty, held) : spare;
+  const writtenOff = restock ? 0 : spare;
   return { lineId: line.id, qty, amount, restocked, writtenOff };
 }
 
@@ -87,7 +88,7 @@ export function planRefund(order: ShopOrder, choice: RefundChoice = {}): RefundP
   });
   const units: OrderLine[] = [];
   const lines = picks.map(({ line, qty, restock }) => {
-    const refunded = refundUnits(line, qty, restock);
+    const refunded = refundUnits(order, line, qty, restock);
     units.push(unitsOf(line, qty));
     line.refundedQty += qty;
     line.restockedQty += refunded.restocked;
