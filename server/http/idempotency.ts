@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import { invalid } from '@storefront/core/rules/refusal';
 import type { Db } from '../db/database';
@@ -26,7 +27,7 @@ const digestOf = (text: string): string => hashOf(text).slice(0, 16);
 export function keyOf({ method, url, headers, body }: FastifyRequest, accountId: string): KeyedRequest | null {
   const key = headers['idempotency-key'];
   if (method === 'GET' || !key) return null;
-  const content = Buffer.isBuffer(body) ? body.toString('base64') : JSON.stringify(body);
+  const content = Buffer.isBuffer(body) ? hash('sha256', body) : JSON.stringify(body);
   return { accountId, key: digestOf(String(key)), fingerprint: digestOf(`${url} ${content}`) };
 }
 
