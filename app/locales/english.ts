@@ -14,6 +14,7 @@ import { orderChanges } from './en/orderChanges';
 import { ordering } from './en/ordering';
 import { orders } from './en/orders';
 import { packing } from './en/packing';
+import { parcels } from './en/parcels';
 import { pause } from './en/pause';
 import { pos } from './en/pos';
 import { receipts } from './en/receipts';
@@ -44,6 +45,7 @@ export const english = {
   ordering,
   orders,
   packing,
+  parcels,
   pause,
   pos,
   receipts,

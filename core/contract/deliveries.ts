@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isTrackingLink } from '../rules/delivery/carriers';
 import { LIMITS } from '../rules/limits';
 import {
   amount,
@@ -6,6 +7,7 @@ import {
   latitude,
   listQuery,
   longitude,
+  name,
   optionalText,
   pageOf,
   point,
@@ -16,7 +18,7 @@ import {
   wholeDropoffPoint,
   type EndpointTable,
 } from './common';
-import { collectMethod, deliveryStage } from './orderRecord';
+import { collectMethod, deliveryStatus } from './orderRecord';
 import { onOrder, orderAction } from './orders';
 import { placeSource } from './places';
 import { productRecord } from './products';
@@ -51,7 +53,7 @@ const deliveryRecord = trip
     orderId: z.string(),
     runId: z.string(),
     quote,
-    status: deliveryStage,
+    status: deliveryStatus,
     courierRef: z.string().nullable(),
     driverUrl: z.string().nullable().describe("Its run's link. Null once the delivery has ended"),
     reason: z.string().nullable().describe('Why it failed or was called off'),
@@ -60,7 +62,7 @@ const deliveryRecord = trip
   })
   .meta({ id: 'Delivery' });
 
-const deliveryUpdate = z.object({ status: deliveryStage, collect: collectMethod.nullish(), reason: optionalText(LIMITS.note) });
+const deliveryUpdate = z.object({ status: deliveryStatus, collect: collectMethod.nullish(), reason: optionalText(LIMITS.note) });
 
 const deliveryCheck = z.object({
   blockers: z.array(deliveryBlocker),
@@ -74,20 +76,28 @@ const deliveryCheck = z.object({
 
 const shown = z.coerce.number().int().min(0).optional();
 
-/** A form on the driver's page. `due`, `units` and `turn` are what the page showed. */
+/** A form on the driver's page. `due`, `units` and `moneyReports` are how the stop stood when the page was loaded. */
 export const driverReport = z.object({
-  status: z.enum(['picked_up', 'delivered', 'failed', 'gave_back']),
+  status: z.enum(['picked_up', 'delivered', 'failed', 'gave_back', 'undo']),
   stop: recordId.optional(),
   collect: z.enum(['cash', 'card', 'none']).optional(),
   reason: text(LIMITS.note).optional(),
   due: shown,
   units: shown,
-  turn: shown,
+  moneyReports: shown,
 });
 
 const newAddress = orderAction
   .extend({ deliveryAddress: requiredText(LIMITS.address), deliveryLat: latitude.nullish(), deliveryLng: longitude.nullish() })
   .check(wholeDropoffPoint);
+
+const newParcel = z.object({
+  carrier: name,
+  trackingNumber: optionalText(LIMITS.code),
+  trackingUrl: optionalText(LIMITS.link)
+    .refine(link => !link || isTrackingLink(link), 'Give a link that starts with https://.')
+    .describe('Left out, it is made for the common carriers'),
+});
 
 export const deliveryEndpoints = {
   'POST /deliveries': {
@@ -108,10 +118,15 @@ export const deliveryEndpoints = {
   'GET /stores/:id/deliveries': {
     summary: 'List deliveries, newest first',
     access: 'owner',
-    query: listQuery.extend({ orderId: recordId.optional(), status: deliveryStage.optional() }),
+    query: listQuery.extend({ orderId: recordId.optional(), status: deliveryStatus.optional() }),
     response: pageOf(deliveryRecord),
   },
   'GET /stores/:id/deliveries/:deliveryId': { summary: 'A delivery', access: 'owner', response: deliveryRecord },
+  'POST /orders/:id/post': {
+    ...onOrder,
+    summary: 'Hand a delivery order to a postal carrier, which fulfils it. Posting again replaces its parcels',
+    body: orderAction.extend({ parcels: z.array(newParcel).min(1).max(LIMITS.parcels) }),
+  },
   'POST /orders/:id/address': {
     ...onOrder,
     summary: 'Set the drop-off address, in place of any old one and its coordinates. A pickup order becomes a delivery order',
@@ -138,7 +153,7 @@ export const deliveryEndpoints = {
 export type Trip = z.output<typeof trip>;
 export type DeliveryQuote = z.output<typeof deliveryQuote>;
 export type ShopDelivery = z.output<typeof deliveryRecord>;
-export type DeliveryStage = z.output<typeof deliveryStage>;
+export type DeliveryStatus = z.output<typeof deliveryStatus>;
 export type DeliveryUpdate = z.output<typeof deliveryUpdate>;
 export type DeliveryCheck = z.output<typeof deliveryCheck>;
 export type DriverReport = z.output<typeof driverReport>;

@@ -8,7 +8,7 @@ export const paymentMethod = z.enum(['card', 'cash', 'gift_card']);
 export const collectMethod = z.enum(['cash', 'card']);
 export const payMethod = z.enum(['cash', 'card', 'transfer']);
 export const fulfilment = z.enum(['pickup', 'delivery']);
-export const deliveryStage = z.enum(['requested', 'assigned', 'picked_up', 'delivered', 'failed', 'cancelled']);
+export const deliveryStatus = z.enum(['requested', 'assigned', 'picked_up', 'delivered', 'failed', 'cancelled']);
 
 export const attentionCode = z.enum([
   'refund_failed',
@@ -75,6 +75,8 @@ const refund = z.object({
   lines: z.array(z.object({ lineId: z.string(), qty: z.int(), amount, restocked: z.int(), writtenOff: z.int() })),
 });
 
+const parcel = z.object({ carrier: z.string(), trackingNumber: z.string().nullable(), trackingUrl: z.string().nullable() });
+
 const timelineEntry = z.object({
   type: z.enum([
     'placed',
@@ -97,6 +99,11 @@ const timelineEntry = z.object({
     'delivery_cancelled',
     'driver_overpaid',
     'driver_gave_back',
+    'driver_collected',
+    'driver_delivered',
+    'driver_undone',
+    'posted',
+    'parcels_replaced',
     'fulfilled',
     'cancelled',
     'cancelled_by_buyer',
@@ -118,7 +125,12 @@ const timelineEntry = z.object({
   text: z.string().optional(),
   readyBy: timestamp.optional(),
   refundId: z.string().optional(),
-  deliveryId: z.string().optional().describe('The delivery at whose door this money changed hands'),
+  deliveryId: z.string().optional().describe('The delivery that it started, or that it happened on'),
+  reportVersion: z
+    .int()
+    .optional()
+    .describe("On a driver's report, and on the entry that undoes it: the order's version after that report"),
+  due: amount.optional().describe('While the order is out for delivery: what is due afterwards'),
   paymentId: z.string().optional().describe('The payment that the step recorded, corrected or took back'),
   formerMethod: z.union([paymentMethod, payMethod]).optional().describe("On `payment_corrected`, the payment's. On `paid`, the order's"),
   lineIds: z.array(z.string()).optional().describe('On `edited`: the lines that it added'),
@@ -163,7 +175,8 @@ export const orderRecord = z
     deliveryAddress: z.string().nullable(),
     deliveryLat: z.number().nullable(),
     deliveryLng: z.number().nullable(),
-    delivery: z.object({ id: z.string(), status: deliveryStage }).nullable().describe('The latest delivery'),
+    delivery: z.object({ id: z.string(), status: deliveryStatus }).nullable().describe('The latest delivery'),
+    parcels: z.array(parcel).describe('Empty unless it was sent by post'),
     wantedAt: timestamp.nullable().describe('The time that the buyer asked for'),
     readyBy: timestamp.nullable().describe('The time that the seller promised'),
     dueAt: timestamp.describe('`readyBy`, else `wantedAt`, else `createdAt`'),
@@ -186,6 +199,7 @@ export type OrderStage = z.output<typeof stage>;
 export type OrderTab = z.output<typeof orderTab>;
 export type OrderLine = z.output<typeof line>;
 export type LineKind = OrderLine['kind'];
+export type Parcel = z.output<typeof parcel>;
 export type OrderRefund = z.output<typeof refund>;
 export type TimelineEntry = z.output<typeof timelineEntry>;
 export type AttentionCode = z.output<typeof attentionCode>;

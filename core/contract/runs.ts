@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { amount, listQuery, pageOf, recordId, refusalBody, timestamp, type EndpointTable } from './common';
 import { placeMatch } from './deliveries';
-import { deliveryStage } from './orderRecord';
+import { deliveryStatus } from './orderRecord';
 
 const orderIds = z.array(recordId).min(1).max(LIMITS.runStops);
 const total = z.int().min(0);
@@ -34,10 +34,12 @@ const runPlan = z
 
 const runStop = plannedStop.extend({
   deliveryId: z.string(),
-  status: deliveryStage,
+  status: deliveryStatus,
   reason: z.string().nullable(),
   cash: total.describe('What the driver holds from this stop'),
   overpaid: total.describe('What the driver took above what was due, and has not given back'),
+  notCollected: amount.describe('What the buyer still owes for goods that the driver handed over'),
+  toReturn: z.array(z.object({ name: z.string(), qty: z.int() })).describe('The goods that the driver must bring back'),
 });
 
 const runRecord = z
@@ -49,6 +51,7 @@ const runRecord = z
     stops: z.array(runStop),
     ...totals,
     cashToHandIn: total,
+    notCollected: total,
   })
   .meta({ id: 'Run' });
 

@@ -28,6 +28,8 @@ export const LIMITS = {
   bulkOrders: 200,
   bulkSales: 100,
   runStops: 50,
+  parcels: 10,
+  link: 2000,
   taxRates: 10,
   taxDecimals: 4,
 } as const;

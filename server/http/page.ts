@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 
-// A stop's buttons ignore taps for a moment after they appear, since those were aimed at what was there before.
+// A second tap must never reach another stop. So the stop just reported fills the screen, and its buttons ignore taps for a moment.
 const STYLE = `
 :root { color-scheme: light dark; --ground: #f5f5f5; --card: #fff; --ink: #212121; --soft: #616161; --on: #fff;
   --primary: #1565c0; --pay: #2e7d32; --danger: #b00020; }
@@ -22,12 +22,16 @@ p { margin: 0; }
 a { display: inline-flex; align-items: center; min-height: 44px; color: var(--primary); }
 .amount { font-size: 30px; font-weight: 700; }
 .links { display: flex; flex-wrap: wrap; align-items: center; column-gap: 24px; }
-.pair { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
+.pair { display: grid; grid-template-columns: 1fr 1fr; align-items: center; gap: 8px; min-height: 48px; }
 :popover-open { display: grid; gap: 8px; inset: auto 0 0; width: min(100%, 480px); max-height: 100%; margin: 0 auto; padding: 16px;
   border: 0; border-radius: 16px 16px 0 0; background: var(--card); color: inherit; }
 main:has(:popover-open) { pointer-events: none; }
 :popover-open { pointer-events: auto; }
 .stop form { animation: settle 0.5s; }
+.stop:target > * { animation: settle 1.5s; }
+.alone:target { min-height: 100vh; align-content: start; }
+.onward { justify-self: start; font-size: 20px; font-weight: 600; }
+.stop:not(:target) .onward { display: none; }
 @keyframes settle { from, to { pointer-events: none; } }
 ::backdrop { background: #0009; }
 .done { color: var(--pay); font-weight: 600; }

@@ -64,7 +64,7 @@ export const delivery = {
   pointHint: 'For the exact spot, paste them from a map app.',
   notAPoint: 'Enter the latitude and then the longitude, such as 45.52, -122.68.',
 
-  stages: {
+  statuses: {
     requested: 'Requested',
     assigned: 'Driver assigned',
     picked_up: 'Picked up',
@@ -74,6 +74,7 @@ export const delivery = {
   },
   stepToCome: '{{step}}: not yet',
   summary: '{{distance}} · {{weight}} · costs you {{amount}}',
+  deliveredAnyway: 'The driver says that they delivered it after all. Mark it fulfilled if that is right.',
   noLink: 'The driver’s link could not be loaded',
   linkHint: 'Send your driver the link. It shows this run alone, until a day after its last stop.',
   share: 'Share link',

@@ -1,4 +1,4 @@
-import type { DeliveryStage, DeliveryUpdate } from '@storefront/core/contract/deliveries';
+import type { DeliveryStatus, DeliveryUpdate } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canMoveDelivery } from '@storefront/core/rules/delivery/deliverySteps';
 import { t } from 'i18next';
@@ -12,7 +12,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { FailureSheet } from './FailureSheet';
 
 /** What the seller can report in the driver's place. Delivered is the order's own Mark fulfilled. */
-export function DeliveryActions({ order, id, status }: { order: ShopOrder; id: string; status: DeliveryStage }): ReactElement {
+export function DeliveryActions({ order, id, status }: { order: ShopOrder; id: string; status: DeliveryStatus }): ReactElement {
   const keep = useKeepDelivery(order.id);
   const [asking, setAsking] = useState<'failed' | 'cancelled' | null>(null);
   const close = (): void => setAsking(null);

@@ -1,6 +1,7 @@
-import type { DeliveryStage } from '@storefront/core/contract/deliveries';
+import type { DeliveryStatus } from '@storefront/core/contract/deliveries';
 import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { canMoveDelivery, isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { standingEntries } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,47 +12,47 @@ import { useFormats } from '../../contexts/shop';
 import { SPACE, themedStyles } from '../../utils/theme';
 
 interface Step {
-  stage: DeliveryStage;
+  reached: DeliveryStatus;
   /** Left out for a step that is still to come. */
   entry?: TimelineEntry;
 }
 
 const TO_COME = { name: 'radio-button-unchecked', color: 'muted' } as const;
 const DONE = { name: 'check-circle', color: 'success' } as const;
-const ENDINGS: Partial<Record<DeliveryStage, { name: IconName; color: Ink }>> = {
+const ENDINGS: Partial<Record<DeliveryStatus, { name: IconName; color: Ink }>> = {
   failed: { name: 'error', color: 'danger' },
   cancelled: { name: 'cancel', color: 'muted' },
 };
 
 /** What has happened to the latest delivery, and what is still ahead. A step that was skipped is left out. */
-function stepsOf(timeline: TimelineEntry[], status: DeliveryStage): Step[] {
+function stepsOf(timeline: TimelineEntry[], status: DeliveryStatus): Step[] {
   const entries = timeline.slice(timeline.map(entry => entry.type).lastIndexOf('delivery_requested'));
   const past = (['requested', 'assigned', 'picked_up'] as const)
-    .map(stage => ({ stage, entry: entries.find(entry => entry.type === `delivery_${stage}`) }))
+    .map(reached => ({ reached, entry: entries.find(entry => entry.type === `delivery_${reached}`) }))
     .filter(step => step.entry);
-  if (!isLive(status)) return [...past, { stage: status, entry: entries.find(entry => entry.status !== 'out_for_delivery') }];
-  const ahead = (['picked_up', 'delivered'] as const).filter(stage => canMoveDelivery(status, stage));
-  return [...past, ...ahead.map(stage => ({ stage }))];
+  if (!isLive(status)) return [...past, { reached: status, entry: entries.find(entry => entry.status !== 'out_for_delivery') }];
+  const ahead = (['picked_up', 'delivered'] as const).filter(reached => canMoveDelivery(status, reached));
+  return [...past, ...ahead.map(reached => ({ reached }))];
 }
 
-export function DeliverySteps({ order, status }: { order: ShopOrder; status: DeliveryStage }): ReactElement {
+export function DeliverySteps({ order, status }: { order: ShopOrder; status: DeliveryStatus }): ReactElement {
   const { dateTime } = useFormats();
   const styles = useStyles();
-  const steps = stepsOf(order.timeline, status);
+  const steps = stepsOf(standingEntries(order), status);
   return (
     <View role="list" aria-live="polite">
-      {steps.map(({ stage, entry }, index) => {
-        const name = t(`delivery.stages.${stage}`);
+      {steps.map(({ reached, entry }, index) => {
+        const name = t(`delivery.statuses.${reached}`);
         const isLast = index === steps.length - 1;
         return (
-          <View key={stage} role="listitem" aria-label={entry ? undefined : t('delivery.stepToCome', { step: name })} style={styles.step}>
+          <View key={reached} role="listitem" aria-label={entry ? undefined : t('delivery.stepToCome', { step: name })} style={styles.step}>
             <View style={styles.rail}>
-              <Icon size={22} {...(entry ? (ENDINGS[stage] ?? DONE) : TO_COME)} />
+              <Icon size={22} {...(entry ? (ENDINGS[reached] ?? DONE) : TO_COME)} />
               {!isLast && <View style={styles.link} />}
             </View>
             <Stack grow gap="none" style={!isLast && styles.spaced}>
               <Stack row wrap spread gap="none">
-                <Copy bold={stage === status} color={entry ? 'text' : 'muted'}>
+                <Copy bold={reached === status} color={entry ? 'text' : 'muted'}>
                   {name}
                 </Copy>
                 {entry && (

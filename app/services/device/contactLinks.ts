@@ -2,9 +2,10 @@ import { t } from 'i18next';
 import { Linking } from 'react-native';
 import { showToast } from '../toasts';
 
-const open = (url: string): void => void Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('orders.detail.noApp') }));
+export const openLink = (url: string): void =>
+  void Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('orders.detail.noApp') }));
 
 /** Both take what `dialString` gives. */
-export const callNumber = (dialled: string): void => open(`tel:${dialled}`);
-export const textNumber = (dialled: string): void => open(`sms:${dialled.split(',')[0]}`);
-export const writeTo = (email: string): void => open(`mailto:${encodeURIComponent(email).replace('%40', '@')}`);
+export const callNumber = (dialled: string): void => openLink(`tel:${dialled}`);
+export const textNumber = (dialled: string): void => openLink(`sms:${dialled.split(',')[0]}`);
+export const writeTo = (email: string): void => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`);

@@ -1,22 +1,29 @@
-import type { DeliveryStage, DeliveryUpdate } from '../../contract/deliveries';
-import type { ShopOrder } from '../../contract/orderRecord';
+import type { DeliveryStatus, DeliveryUpdate } from '../../contract/deliveries';
+import type { ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { changed, withFlag, withoutFlag, type Moment } from '../orders/orderChange';
 import { fulfilOrder } from '../orders/orderSteps';
 import { conflict } from '../refusal';
 import { statusAfter } from '../orders/transitions';
 
 /** In order. Every other status ends a delivery. */
-const LIVE_STAGES: readonly DeliveryStage[] = ['requested', 'assigned', 'picked_up'];
+export const LIVE_STATUSES: readonly DeliveryStatus[] = ['requested', 'assigned', 'picked_up'];
 
-export const isLive = (status: DeliveryStage): boolean => LIVE_STAGES.includes(status);
+export const isLive = (status: DeliveryStatus): boolean => LIVE_STATUSES.includes(status);
 
 /** Statuses only move forward, and may skip. */
-export const canMoveDelivery = (from: DeliveryStage, to: DeliveryStage): boolean =>
-  isLive(from) && (!isLive(to) || LIVE_STAGES.indexOf(to) > LIVE_STAGES.indexOf(from));
+export const canMoveDelivery = (from: DeliveryStatus, to: DeliveryStatus): boolean =>
+  isLive(from) && (!isLive(to) || LIVE_STATUSES.indexOf(to) > LIVE_STATUSES.indexOf(from));
+
+/** The timeline from a delivery's start until the next one's. Before release 0.3.0, a start did not name its delivery. */
+export function entriesDuring(timeline: TimelineEntry[], id: string): TimelineEntry[] {
+  const start = timeline.findLastIndex(({ type, deliveryId = id }) => type === 'delivery_requested' && deliveryId === id);
+  const next = timeline.findIndex(({ type }, index) => index > start && (type === 'delivery_requested' || type === 'posted'));
+  return timeline.slice(start, next < 0 ? undefined : next);
+}
 
 export function startDelivery(order: ShopOrder, id: string, moment: Moment): ShopOrder {
   const fields = { status: statusAfter(order, 'requestDelivery'), delivery: { id, status: 'requested' } } as const;
-  return changed(withoutFlag(order, 'delivery_failed'), fields, { type: 'delivery_requested' }, moment);
+  return changed(withoutFlag(order, 'delivery_failed'), fields, { type: 'delivery_requested', deliveryId: id }, moment);
 }
 
 /** Applies word about one delivery. Word about one that has ended is refused, even if the order is out again. */

@@ -1,28 +1,57 @@
 import type { CollectMethod, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { changed, withFlag, withoutFlag, type Moment } from '../orders/orderChange';
+import { standingEntries } from '../orders/orderFacts';
 import { recordPayment } from '../orders/paymentSteps';
-import { canTake } from '../orders/transitions';
+import { entriesDuring } from './deliverySteps';
 
-/** Each time that money changed hands at a delivery's door. */
-export const doorEntries = ({ timeline }: ShopOrder, deliveryId: string): TimelineEntry[] =>
-  timeline.filter(entry => entry.deliveryId === deliveryId);
+const MONEY_REPORTS: readonly TimelineEntry['type'][] = ['paid', 'driver_collected', 'driver_overpaid', 'driver_gave_back'];
+
+const isMoneyReport = (entry: TimelineEntry, deliveryId: string): boolean =>
+  entry.deliveryId === deliveryId && MONEY_REPORTS.includes(entry.type);
+
+/** It only grows, so a form that carries a lower count has been sent before. */
+export const countMoneyReports = ({ timeline }: ShopOrder, deliveryId: string): number =>
+  timeline.filter(entry => isMoneyReport(entry, deliveryId)).length;
+
+/** Whether the driver's page can have asked for this amount since they last reported money at that stop. */
+export function wasAskedFor(order: ShopOrder, deliveryId: string, amount: number): boolean {
+  const entries = entriesDuring(order.timeline, deliveryId);
+  const lastReport = entries.findLastIndex(entry => isMoneyReport(entry, deliveryId));
+  return entries.slice(Math.max(0, lastReport)).some(entry => {
+    const due = entry === order.timeline.at(-1) ? order.due : entry.due;
+    // Entries from before release 0.3.0 do not say what was due.
+    return entry.status === 'out_for_delivery' && (due === undefined ? amount <= order.total : amount === due);
+  });
+}
+
+const doorEntries = (order: ShopOrder, deliveryId: string): TimelineEntry[] =>
+  standingEntries(order).filter(entry => entry.deliveryId === deliveryId);
 
 /** What the driver took above what was due, and has not given back. Giving back returns all of it. */
 export function overpayments(order: ShopOrder, deliveryId: string): TimelineEntry[] {
   const entries = doorEntries(order, deliveryId);
   return entries
-    .slice(entries.map(entry => entry.type).lastIndexOf('driver_gave_back') + 1)
+    .slice(entries.findLastIndex(({ type }) => type === 'driver_gave_back') + 1)
     .filter(({ type }) => type === 'driver_overpaid');
 }
 
 export const overpaidAt = (order: ShopOrder, deliveryId: string): number =>
   sumOf(overpayments(order, deliveryId), entry => entry.amount ?? 0);
 
+/** What the shop recorded in the driver's place, by fulfilling the order, unless the driver has since reported other money. */
+function paymentForDriver(order: ShopOrder, deliveryId: string): ShopOrder['payments'][number] | undefined {
+  const entries = doorEntries(order, deliveryId);
+  const index = entries.findIndex(({ type }) => type === 'fulfilled');
+  const answer = entries.slice(index).find(entry => isMoneyReport(entry, deliveryId));
+  return !answer || answer.type === 'driver_collected' ? order.payments.find(({ id }) => id === entries[index]?.paymentId) : undefined;
+}
+
 /** The payments that were taken at one stop, as they stand now, so the seller's corrections apply. */
 export function doorPayments(order: ShopOrder, deliveryId: string): ShopOrder['payments'] {
-  const taken = new Set(doorEntries(order, deliveryId).map(entry => entry.paymentId));
-  return order.payments.filter(payment => taken.has(payment.id));
+  const reported = new Set(doorEntries(order, deliveryId).map(({ type, paymentId }) => type === 'paid' && paymentId));
+  const recorded = paymentForDriver(order, deliveryId);
+  return order.payments.filter(payment => payment === recorded || reported.has(payment.id));
 }
 
 /** The cash that the driver holds from one stop. */
@@ -37,32 +66,26 @@ const flaggedOverpayment = ({ attention }: ShopOrder): number => attention.find(
 export const toGiveBack = (order: ShopOrder, deliveryId: string): number =>
   Math.min(overpaidAt(order, deliveryId), flaggedOverpayment(order));
 
-function flagOverpayment(order: ShopOrder, change: number): ShopOrder {
-  const amount = flaggedOverpayment(order) + change;
-  if (amount <= 0) return withoutFlag(order, 'driver_overpaid');
-  return withFlag(order, { code: 'driver_overpaid', amount, message: 'The driver took more than was due. The buyer must have it back.' });
+/** Moves the order's flag by as much as a report changed what the driver holds too much. */
+export function withOverpaymentFlagged(before: ShopOrder, after: ShopOrder, deliveryId: string): ShopOrder {
+  const amount = flaggedOverpayment(before) + overpaidAt(after, deliveryId) - overpaidAt(before, deliveryId);
+  if (amount <= 0) return withoutFlag(after, 'driver_overpaid');
+  return withFlag(after, { code: 'driver_overpaid', amount, message: 'The driver took more than was due. The buyer must have it back.' });
 }
 
-const atDoor = (order: ShopOrder, deliveryId: string): ShopOrder => ({
-  ...order,
-  timeline: order.timeline.map(entry => (entry === order.timeline.at(-1) ? { ...entry, deliveryId } : entry)),
-});
-
-/** Money that a driver took by a page that was out of date. It pays what is due at that stop, and the rest is flagged as the buyer's. */
+/** Takes note of money that a driver took, whatever became of the delivery. It pays what is due, and the rest is the buyer's. */
 export function takeAtDoor(order: ShopOrder, deliveryId: string, method: CollectMethod, amount: number, moment: Moment): ShopOrder {
-  const { delivery } = order;
-  const stands = delivery?.id === deliveryId && delivery.status !== 'failed' && delivery.status !== 'cancelled';
-  const paid = stands && canTake(order, 'recordPayment') ? Math.min(amount, order.due) : 0;
-  const settled = paid > 0 ? atDoor(recordPayment(order, { method, amount: paid }, moment), deliveryId) : order;
-  if (paid === amount) return settled;
-  return flagOverpayment(
-    changed(settled, {}, { type: 'driver_overpaid', amount: amount - paid, method, deliveryId }, moment),
-    amount - paid
-  );
+  const recorded = paymentForDriver(order, deliveryId);
+  const known = recorded?.method === method ? Math.min(amount, recorded.amount) : 0;
+  const paid = Math.min(amount - known, order.due);
+  const tooMuch = amount - known - paid;
+  let next = order;
+  if (known > 0) next = changed(next, {}, { type: 'driver_collected', amount: known, method }, moment);
+  if (paid > 0) next = recordPayment(next, { method, amount: paid }, moment);
+  return tooMuch > 0 ? changed(next, {}, { type: 'driver_overpaid', amount: tooMuch, method }, moment) : next;
 }
 
 export function giveBackOverpayment(order: ShopOrder, deliveryId: string, moment: Moment): ShopOrder {
   const amount = overpaidAt(order, deliveryId);
-  if (amount === 0) return order;
-  return flagOverpayment(changed(order, {}, { type: 'driver_gave_back', amount, deliveryId }, moment), -amount);
+  return amount > 0 ? changed(order, {}, { type: 'driver_gave_back', amount }, moment) : order;
 }

@@ -44,6 +44,7 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     deliveryLat: null,
     deliveryLng: null,
     delivery: null,
+    parcels: [],
     wantedAt: null,
     readyBy: null,
     packedLineIds: [],

@@ -22,7 +22,8 @@ export function changed(
   { now }: Moment
 ): ShopOrder {
   const next = withDueAt(withMoney({ ...order, ...fields }));
-  return { ...next, attention: flagsAfter(next), timeline: [...order.timeline, { ...entry, at: now, status: next.status }] };
+  const forDriver = next.status === 'out_for_delivery' && { due: next.due };
+  return { ...next, attention: flagsAfter(next), timeline: [...order.timeline, { ...entry, ...forDriver, at: now, status: next.status }] };
 }
 
 export const withoutFlag = (order: ShopOrder, code: AttentionCode): ShopOrder => ({

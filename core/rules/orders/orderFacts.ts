@@ -45,3 +45,17 @@ export const revisionOf = ({ version, packingVersion }: Pick<ShopOrder, 'version
 /** Sent for delivery, but its goods have not left the shop. */
 export const awaitsDriver = ({ status, delivery }: Pick<ShopOrder, 'status' | 'delivery'>): boolean =>
   status === 'out_for_delivery' && delivery?.status !== 'picked_up';
+
+/** The timeline without the reports that a driver undid. */
+export function standingEntries({ timeline }: Pick<ShopOrder, 'timeline'>): TimelineEntry[] {
+  const undone = new Set(timeline.flatMap(({ type, reportVersion }) => (type === 'driver_undone' ? reportVersion : [])));
+  return undone.size > 0 ? timeline.filter(entry => !undone.has(entry.reportVersion)) : timeline;
+}
+
+/** A driver handed the goods over after their delivery had ended, and the order has not been sent since. */
+export const wasDeliveredAnyway = (order: Pick<ShopOrder, 'timeline'>): boolean =>
+  standingEntries(order).findLast(({ type }) => type === 'driver_delivered' || type === 'delivery_requested')?.type === 'driver_delivered';
+
+/** Whether the order's last handover was to a postal carrier. */
+export const wasLastPosted = ({ timeline }: ShopOrder): boolean =>
+  timeline[timeline.findLastIndex(({ type }) => type === 'fulfilled') - 1]?.type === 'posted';

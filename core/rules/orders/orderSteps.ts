@@ -128,7 +128,12 @@ export function fulfilOrder(order: ShopOrder, collect: PayMethod | null | undefi
   const paymentId = settled.payments[order.payments.length]?.id;
   const delivery = deliveryEndedAs(order, 'delivered');
   const deliveryId = paymentId && order.status === 'out_for_delivery' ? delivery?.id : undefined;
-  return changed(settled, { status, delivery, fulfilledAt: moment.now }, { type: 'fulfilled', paymentId, deliveryId }, moment);
+  return changed(
+    withoutFlag(settled, 'delivery_failed'),
+    { status, delivery, fulfilledAt: moment.now },
+    { type: 'fulfilled', paymentId, deliveryId },
+    moment
+  );
 }
 
 export function addNote(order: ShopOrder, text: string, moment: Moment): ShopOrder {

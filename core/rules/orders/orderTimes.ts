@@ -27,9 +27,11 @@ export function requireWantable(wantedAt: string, now: string): void {
   if (isTooFarAhead(wantedAt, now)) throw invalidField('wantedAt', 'Choose a time within a year.');
 }
 
-/** An order with no time named is due at once, but is never late. */
-export const canRunLate = ({ status, readyBy, wantedAt }: ShopOrder): boolean =>
-  (status === 'new' || status === 'accepted') && (readyBy ?? wantedAt) !== null;
+/** A pickup order can be late until it is ready, and a delivery order until the buyer has it. With no time named, neither is. */
+export function canRunLate({ status, fulfilment, readyBy, wantedAt }: ShopOrder): boolean {
+  const isUndelivered = fulfilment === 'delivery' && (status === 'ready' || status === 'out_for_delivery');
+  return (status === 'new' || status === 'accepted' || isUndelivered) && (readyBy ?? wantedAt) !== null;
+}
 
 export const isLate = (order: ShopOrder, now: string): boolean => canRunLate(order) && order.dueAt < now;
 

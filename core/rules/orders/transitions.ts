@@ -1,7 +1,8 @@
 import type { OrderStage, ShopOrder } from '../../contract/orderRecord';
 import { conflict } from '../refusal';
+import { wasDeliveredAnyway } from './orderFacts';
 
-type Standing = Pick<ShopOrder, 'status' | 'fulfilment' | 'due' | 'payments'>;
+type Standing = Pick<ShopOrder, 'status' | 'fulfilment' | 'due' | 'payments' | 'parcels' | 'timeline'>;
 
 interface Transition {
   from: readonly OrderStage[];
@@ -22,8 +23,14 @@ const TABLE = {
   reject: { from: ['new'], to: 'rejected' },
   ready: { from: ['accepted'], to: 'ready', when: forPickup },
   requestDelivery: { from: ['accepted', 'ready'], to: 'out_for_delivery', when: forDelivery },
+  post: { from: ['accepted', 'ready'], to: 'out_for_delivery', when: forDelivery },
+  replaceParcels: { from: ['fulfilled'], when: order => order.parcels.length > 0 },
   endDelivery: { from: ['out_for_delivery'], to: 'ready' },
-  fulfil: { from: ['ready', 'out_for_delivery'], to: 'fulfilled', when: order => order.status !== 'ready' || forPickup(order) },
+  fulfil: {
+    from: ['ready', 'out_for_delivery'],
+    to: 'fulfilled',
+    when: order => order.status !== 'ready' || forPickup(order) || wasDeliveredAnyway(order),
+  },
   switchToPickup: { from: ['new', 'accepted', 'ready'], when: forDelivery },
   changeAddress: { from: ['new', 'accepted', 'ready'] },
   edit: { from: ['new', 'accepted', 'ready', 'fulfilled'] },
@@ -60,7 +67,7 @@ export function statusAfter(order: Standing, step: OrderStep): OrderStage {
   throw conflict('wrong_status', TRANSITIONS[step].refusal ?? `That step is not possible for this order: it is ${standing}.`);
 }
 
-const FORWARD_STEPS = ['accept', 'ready', 'requestDelivery', 'fulfil', 'recordPayment'] as const;
+const FORWARD_STEPS = ['accept', 'ready', 'fulfil', 'requestDelivery', 'recordPayment'] as const;
 
 /** The one step that moves an order on, or null once it is finished. */
 export const nextStep = (order: Standing): (typeof FORWARD_STEPS)[number] | null =>

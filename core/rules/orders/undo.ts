@@ -1,7 +1,7 @@
 import type { OrderPayment, OrderStage, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { conflict } from '../refusal';
 import { changed, type Moment } from './orderChange';
-import { changesValue, heldQty } from './orderFacts';
+import { changesValue, heldQty, standingEntries } from './orderFacts';
 import { paymentFields } from './paymentSteps';
 
 export type UndoableStep = NonNullable<TimelineEntry['step']>;
@@ -28,7 +28,12 @@ export function planUndo({ status: step, channel, lines, timeline, payments }: S
   }
   if (step !== 'fulfilled' || channel === 'pos') return null;
   const last = timeline.findLast(entry => entry.type === 'fulfilled' || changesValue(entry));
-  return last?.type === 'fulfilled' ? { step, restocked: [], payment: payments.find(({ id }) => id === last.paymentId) } : null;
+  if (last?.type !== 'fulfilled') return null;
+  // Money that the driver has reported too was really paid.
+  const isWithDriver = standingEntries({ timeline }).some(
+    ({ type, deliveryId }) => type === 'driver_collected' && deliveryId === last.deliveryId
+  );
+  return { step, restocked: [], payment: isWithDriver ? undefined : payments.find(({ id }) => id === last.paymentId) };
 }
 
 function fieldsBefore(order: ShopOrder, { step, payment }: UndoPlan): Partial<ShopOrder> {
@@ -39,7 +44,7 @@ function fieldsBefore(order: ShopOrder, { step, payment }: UndoPlan): Partial<Sh
   const payments = order.payments.filter(other => other !== payment);
   // A delivery never moves back, so one that was marked delivered by mistake is no longer this order's.
   const delivery = order.delivery?.status === 'delivered' ? null : order.delivery;
-  return { ...paymentFields(order, payments), fulfilledAt: null, delivery };
+  return { ...paymentFields(order, payments), fulfilledAt: null, delivery, parcels: [] };
 }
 
 /** Takes back the last forward step. */

@@ -92,6 +92,9 @@ export function searchTermsOf(query: string): SearchTerm[] {
         words.flat()
       ),
     ];
+  // A tracking number is printed in groups, and stored whole.
+  const isSpacedCode = words.every(parts => parts.length === 1) && query.replace(/\D/g, '').length >= LOCAL_DIGITS;
+  if (isSpacedCode) return [term(words.flat().join(''), words.flat())];
   return words.slice(0, MOST_TERMS).map(parts => term(parts.join(''), parts));
 }
 

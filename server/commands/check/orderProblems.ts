@@ -1,6 +1,6 @@
 import type { OrderStage, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { heldQty, isClosed, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { heldQty, isClosed, remainingQty, standingEntries, wasLastPosted } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn, keptTotal, remainingValue, TENDERS, withMoney } from '@storefront/core/rules/orders/orderMoney';
 import { subtotalOf } from '@storefront/core/rules/money/pricing';
 import { addedTax, grossOf, lessTaxes } from '@storefront/core/rules/money/tax';
@@ -15,6 +15,8 @@ const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
   ready: 'ready',
   switched_to_pickup: 'switchToPickup',
   delivery_requested: 'requestDelivery',
+  posted: 'post',
+  parcels_replaced: 'replaceParcels',
   delivery_failed: 'endDelivery',
   delivery_cancelled: 'endDelivery',
   fulfilled: 'fulfil',
@@ -36,7 +38,9 @@ function statusAfterEntry(before: OrderStage | undefined, { type, step: undone }
   return from.includes(before) ? to : undefined;
 }
 
-function* timelineProblems({ timeline, status, fulfilledAt }: ShopOrder): Generator<string> {
+function* timelineProblems(order: ShopOrder): Generator<string> {
+  const { status, fulfilledAt, parcels } = order;
+  const timeline = standingEntries(order);
   let reached: OrderStage | undefined;
   for (const entry of timeline) {
     if (statusAfterEntry(reached, entry) !== entry.status) yield `its timeline goes from ${reached} to ${entry.status} by "${entry.type}"`;
@@ -45,6 +49,7 @@ function* timelineProblems({ timeline, status, fulfilledAt }: ShopOrder): Genera
   if (reached !== status) yield `it is ${status}, but its timeline leads to ${reached}`;
   const wasFulfilled = timeline.findLast(entry => entry.status !== 'refunded')?.status === 'fulfilled';
   if (wasFulfilled !== (fulfilledAt !== null)) yield 'its timeline and `fulfilledAt` disagree';
+  if ((wasFulfilled && wasLastPosted(order)) !== parcels.length > 0) yield 'its timeline and its parcels disagree';
 }
 
 function* unitProblems(order: ShopOrder): Generator<string> {

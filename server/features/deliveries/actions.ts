@@ -15,7 +15,7 @@ import { loadStore } from '../stores/queries';
 import { loadDelivery } from './queries';
 import { loadValidQuote, productsOn, quoteExpired, type QuotedOrder } from './quotes';
 import { heldBackBy, loadOrders, totalsOf, type Draft } from './runPlans';
-import { loadRun, toRun } from './runQueries';
+import { canUndoPickup, loadRun, toRun, type Stop } from './runQueries';
 
 /** Makes a run of these stops, in this order. */
 async function dispatch(tx: StoreTx, quotedOrders: QuotedOrder[]): Promise<{ runId: string; deliveryIds: string[] }> {
@@ -95,10 +95,13 @@ export async function updateDelivery(tx: StoreTx, id: string, update: DeliveryUp
   return loadDelivery(tx, id, tx.backend.publicUrl);
 }
 
-/** Applies a report to the stop that it names, or else to every stop. It is never refused: the run as it then stands is the answer. */
+/** Applies a report to the stop that it names. Picked up, and the undoing of it, name none and are for the whole run. */
 export async function reportOnRun(tx: StoreTx, runId: string, report: DriverReport): Promise<ShopRun> {
-  for (const { delivery, order } of (await loadRun(tx, runId, tx.backend)).stops) {
-    const next = report.stop && report.stop !== delivery.id ? order : applyReport(order, delivery.id, report, tx);
+  const { stops } = await loadRun(tx, runId, tx.backend);
+  const isMeant = (stop: Stop): boolean =>
+    report.stop ? report.stop === stop.delivery.id : report.status !== 'undo' || canUndoPickup(stop, tx.now);
+  for (const { delivery, order } of stops.filter(isMeant)) {
+    const next = applyReport(order, delivery.id, report, tx);
     if (next !== order) await saveOrder(tx, order, next);
   }
   return toRun(await loadRun(tx, runId, tx.backend));

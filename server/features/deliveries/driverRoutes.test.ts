@@ -1,6 +1,6 @@
 import { driverOf, openDeliveringShop } from '../../testing/deliveries';
 import { problemsIn, useTestServer } from '../../testing/server';
-import { HOUR } from '../../time';
+import { HOUR, SECOND } from '../../time';
 
 const server = useTestServer();
 afterEach(async () => expect(await problemsIn(server.backend.database)).toEqual([]));
@@ -147,11 +147,121 @@ test("cash that the seller reported in the driver's place counts once, and follo
   const { shop, order, look, run, reload } = await startJob();
   const press = await look();
   const fulfilled = await shop.act(order, 'fulfil', { collect: 'cash' });
-  await press(CASH);
-  expect(await reload()).toEqual(fulfilled);
+  await Promise.all([press(CASH), press(CASH)]);
+  expect(await reload()).toMatchObject({ payments: fulfilled.payments, attention: [], version: fulfilled.version + 1 });
+  expect(await shop.act(order, 'undo')).toMatchObject({ status: 'ready', due: 0 });
   expect(await run()).toMatchObject({ cashToHandIn: 2000 });
   await shop.act(order, `payments/${fulfilled.payments[0].id}/correct`, { method: 'card' });
   expect(await run()).toMatchObject({ cashToHandIn: 0 });
+});
+
+test('cash for an order that the shop fulfilled by card is counted and flagged, and only once if the card was the mistake', async () => {
+  const { shop, order, look, run, reload } = await startJob();
+  const press = await look();
+  const { payments } = await shop.act(order, 'fulfil', { collect: 'card' });
+  await Promise.all([press(CASH), press(CASH)]);
+  expect(await reload()).toMatchObject({ payments, attention: [{ code: 'driver_overpaid', amount: 2000 }] });
+  expect(await run()).toMatchObject({ cashToHandIn: 2000 });
+  await shop.act(order, `payments/${payments[0].id}/correct`, { method: 'cash' });
+  expect(await run()).toMatchObject({ cashToHandIn: 2000 });
+});
+
+test.each([
+  ['fulfilled by card and undone', ({ shop, order }) => shop.act(order, 'fulfil', { collect: 'card' }).then(() => shop.act(order, 'undo'))],
+  ['fulfilled in cash and undone', ({ shop, order }) => shop.act(order, 'fulfil', { collect: 'cash' }).then(() => shop.act(order, 'undo'))],
+  ['called off', ({ shop, delivery }) => shop.move(delivery, 'cancelled')],
+  ['marked failed', ({ shop, delivery }) => shop.move(delivery, 'failed')],
+])('cash at a stop that the shop had %s pays the order, which can then be fulfilled', async (_what, end) => {
+  const job = await startJob();
+  const { shop, order, run, reload } = job;
+  const press = await job.look();
+  await end(job);
+  expect((await shop.tryTo(order, 'fulfil')).status).toBe(409);
+  for (const { page } of await Promise.all([press(CASH), press(CASH)])) expect(page).not.toMatch(/Give it back|Do not deliver/);
+  expect(await reload()).toMatchObject({ status: 'ready', due: 0, payments: [{ method: 'cash', amount: 2000 }] });
+  expect(await run()).toMatchObject({ cashToHandIn: 2000, stops: [{ overpaid: 0, toReturn: [] }] });
+  expect(await shop.act(order, 'fulfil')).toMatchObject({ status: 'fulfilled', attention: [] });
+});
+
+test("the first driver's cash pays an order that has gone out again, and the second is told", async () => {
+  const { shop, order, delivery, look, run, reload } = await startJob();
+  const press = await look();
+  await shop.move(delivery, 'cancelled');
+  const second = await shop.send(order);
+  const pressSecond = await driverOf(second.driverUrl).stop(second.id);
+  await press(CASH);
+  expect(await reload()).toMatchObject({ status: 'out_for_delivery', due: 0, attention: [] });
+  expect((await pressSecond(CASH)).page).toContain('You took $20.00 that is not due');
+  expect(await run()).toMatchObject({ cashToHandIn: 2000 });
+});
+
+test("the shop's undo leaves the cash that the driver reported", async () => {
+  const { shop, order, look, run } = await startJob();
+  const press = await look();
+  await press(CASH);
+  expect(await shop.act(order, 'undo')).toMatchObject({ status: 'ready', due: 0 });
+  expect(await run()).toMatchObject({ cashToHandIn: 2000 });
+});
+
+test('an amount that the page never asked for is refused, and one that it did counts once', async () => {
+  const shop = await openDeliveringShop(server);
+  const order = await shop.act(await shop.accepted([[shop.loaf, 5]]), 'payment', { method: 'card', amount: 4000 });
+  const { id, runId, driverUrl } = await shop.send(order);
+  const report = async due => (await (await driverOf(driverUrl).stop(id))({ ...CASH, due })).status;
+  expect([await report('5000'), await report('1000'), await report('5000'), await report('1000')]).toEqual([422, 200, 422, 422]);
+  expect(await shop.seller.get(`${shop.path}/runs/${runId}`)).toMatchObject({ cashToHandIn: 1000 });
+  expect(await shop.reload(order)).toMatchObject({ status: 'fulfilled', attention: [] });
+});
+
+test.each([CASH, { status: 'delivered', collect: 'none' }, { status: 'failed', reason: 'Away' }])(
+  'the driver undoes %j, once, and can then report afresh',
+  async form => {
+    const { shop, delivery, driver, look, run, reload } = await startJob();
+    await driver.send({ status: 'picked_up' });
+    const press = await look();
+    expect((await press(form)).page).toContain('>Undo<');
+    for (const { status } of await Promise.all([press({ status: 'undo' }), press({ status: 'undo' })])) expect(status).toBe(200);
+    expect(await reload()).toMatchObject({ status: 'out_for_delivery', due: 2000, fulfilledAt: null, attention: [] });
+    expect(await shop.seller.get(`/deliveries/${delivery.id}`)).toMatchObject({ status: 'picked_up', reason: null });
+    expect(await run()).toMatchObject({ endedAt: null, cashToHandIn: 0 });
+    expect((await shop.seller.get(`${shop.path}/summary`)).salesToday).toBe(0);
+    const pressAgain = await look();
+    await pressAgain(CASH);
+    expect(await run()).toMatchObject({ cashToHandIn: 2000, stops: [{ status: 'delivered' }] });
+  }
+);
+
+test('undo takes back Picked up, too much cash and giving it back', async () => {
+  const { shop, order, driver, look, run, reload } = await startJob();
+  const pressNow = async form => (await look())(form);
+  await driver.send({ status: 'picked_up' });
+  await driver.send({ status: 'undo' });
+  expect((await reload()).delivery.status).toBe('requested');
+  for (const [steps, cash] of [
+    [['undo'], 0],
+    [['gave_back', 'undo'], 2000],
+  ]) {
+    const press = await look();
+    const { payments } = await shop.act(order, 'payment', { method: 'card' });
+    await press(CASH);
+    for (const status of steps) await pressNow({ status });
+    expect(await run()).toMatchObject({ cashToHandIn: cash });
+    expect((await reload()).attention).toMatchObject(cash ? [{ amount: cash }] : []);
+    await shop.act(order, `payments/${payments[0].id}/correct`, { method: 'none' });
+  }
+});
+
+test.each([
+  ['a minute has passed', () => server.advance(61 * SECOND)],
+  ['the shop has acted', ({ shop, order }) => shop.act(order, 'notes', { text: 'Thanks' })],
+])('a report stands once %s, and the driver is told', async (_why, pass) => {
+  const job = await startJob();
+  const press = await job.look();
+  await press(CASH);
+  await pass(job);
+  const { status, page } = await press({ status: 'undo' });
+  expect([status, page.includes('can no longer be undone'), page.includes('>Undo<')]).toEqual([409, true, false]);
+  expect(await job.reload()).toMatchObject({ status: 'fulfilled', due: 0 });
 });
 
 test('Not collected leaves the order fulfilled and unpaid, and cash reported afterwards pays it', async () => {

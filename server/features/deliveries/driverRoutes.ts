@@ -2,6 +2,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyReply } from 'fastify';
 import { driverReport, type DriverReport } from '@storefront/core/contract/deliveries';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { Refusal } from '@storefront/core/rules/refusal';
 import type { Api } from '../../http/api';
 import { sendPage } from '../../http/page';
 import { writeStore } from '../../store/storeWriter';
@@ -19,9 +20,9 @@ interface Link {
 /** A report that the run's page could have sent. The page of a single delivery need not name its stop. */
 function readReport({ stops }: RunInFull, body: unknown): DriverReport | undefined {
   const { data: report } = driverReport.safeParse(body);
-  if (!report || report.status === 'picked_up') return report;
+  if (!report || report.status === 'picked_up' || (report.status === 'undo' && !report.stop)) return report;
   const stop = stops.find(({ delivery }) => (report.stop ? delivery.id === report.stop : stops.length === 1));
-  return stop && (report.due ?? 0) <= stop.order.subtotal ? { ...report, stop: stop.delivery.id } : undefined;
+  return stop && { ...report, stop: stop.delivery.id };
 }
 
 export async function driverRoutes({ app, backend }: Api): Promise<void> {
@@ -46,8 +47,12 @@ export async function driverRoutes({ app, backend }: Api): Promise<void> {
     if (!run || !report) return show(reply.code(422), run, { problem: 'That could not be read. Try again.' });
     if (report.status === 'failed' && !report.reason) return show(reply.code(422), run, { problem: 'Say what went wrong, and try again.' });
 
-    const { stops } = await writeStore(backend, run.storeId, tx => reportOnRun(tx, run.id, report));
-    const stop = stops.find(({ deliveryId }) => deliveryId === report.stop);
+    const outcome = await writeStore(backend, run.storeId, tx => reportOnRun(tx, run.id, report)).catch((error: unknown) => {
+      if (error instanceof Refusal) return error;
+      throw error;
+    });
+    if (outcome instanceof Refusal) return show(reply.code(outcome.status), run, { problem: outcome.message });
+    const stop = outcome.stops.find(({ deliveryId }) => deliveryId === report.stop);
     // Giving back follows a Delivered that did not go through, so an open stop still needs that tap.
     const isUnfinished =
       stop && (report.status === 'delivered' ? stop.status !== 'delivered' : report.status === 'gave_back' && isLive(stop.status));

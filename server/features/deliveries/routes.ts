@@ -1,3 +1,4 @@
+import { postOrder } from '@storefront/core/rules/delivery/posting';
 import { changeAddress } from '@storefront/core/rules/orders/orderSteps';
 import type { Api } from '../../http/api';
 import { handleOrderAction } from '../orders/actionRoute';
@@ -29,6 +30,7 @@ export function deliveryRoutes(api: Api): void {
   handle('GET /stores/:id/deliveries', call => listDeliveries(call, call.query, backend.publicUrl));
   handle('GET /stores/:id/deliveries/:deliveryId', call => loadDelivery(call, call.params.deliveryId, backend.publicUrl));
   handleOrderAction(api, 'POST /orders/:id/address', changeAddress);
+  handleOrderAction(api, 'POST /orders/:id/post', postOrder);
   handle('GET /stores/:id/orders/:orderId/delivery-check', async call =>
     checkDelivery(backend, call, await loadOrder(call, call.params.orderId))
   );

@@ -4,6 +4,8 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { PlannedStop, RunStop, ShopRun } from '@storefront/core/contract/runs';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { cashHeldFrom, overpaidAt } from '@storefront/core/rules/delivery/driverMoney';
+import { undoableReport } from '@storefront/core/rules/delivery/driverReports';
+import { goodsToReturn, notCollectedAt } from '@storefront/core/rules/delivery/stopOutcome';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
@@ -22,6 +24,9 @@ export interface Stop {
   delivery: ShopDelivery;
   order: ShopOrder;
 }
+
+export const canUndoPickup = ({ delivery, order }: Stop, now: string): boolean =>
+  undoableReport(order, delivery.id, now)[0]?.type === 'delivery_picked_up';
 
 /** A run with each of its orders as it stands. */
 export interface RunInFull extends Pick<ShopRun, 'id' | 'driverUrl' | 'createdAt' | 'endedAt'> {
@@ -82,12 +87,14 @@ const toStop = ({ delivery, order }: Stop): RunStop => ({
   reason: delivery.reason,
   cash: cashHeldFrom(order, delivery.id),
   overpaid: overpaidAt(order, delivery.id),
+  notCollected: notCollectedAt(order, delivery),
+  toReturn: goodsToReturn(order, delivery),
 });
 
 export function toRun({ storeId, ...run }: RunInFull): ShopRun {
   const stops = run.stops.map(toStop);
-  const all = (field: 'quote' | 'due' | 'cash'): number => sumOf(stops, stop => stop[field]);
-  return { ...run, stops, quote: all('quote'), toCollect: all('due'), cashToHandIn: all('cash') };
+  const all = (field: 'quote' | 'due' | 'cash' | 'notCollected'): number => sumOf(stops, stop => stop[field]);
+  return { ...run, stops, quote: all('quote'), toCollect: all('due'), cashToHandIn: all('cash'), notCollected: all('notCollected') };
 }
 
 export async function listRuns(scope: StoreScope, query: ListQuery, backend: Backend): Promise<Page<ShopRun>> {

@@ -165,6 +165,35 @@ test('one tap picks up the whole run, and it ends with the cash to hand in', asy
   expect(await problemsIn(server.backend.database)).toEqual([]);
 });
 
+test('a run says what was not collected and which goods are still in the van', async () => {
+  const shop = await openRunShop();
+  const orders = await Promise.all([1, 2, 3, 4].map(() => shop.accepted()));
+  const { id, driverUrl, stops } = (await shop.tryRun(orders, { keepOrder: true })).body;
+  const report = async (index: number, form) => (await driverOf(driverUrl).stop(stops[index].deliveryId))(form);
+  await shop.act(orders[3], 'cancel');
+  await driverOf(driverUrl).send({ status: 'picked_up' });
+  await shop.act(orders[2], 'cancel');
+  await shop.act(orders[0], 'refund', { lines: [{ lineId: orders[0].lines[0].id, qty: 1 }] });
+  await report(0, { status: 'delivered', collect: 'none' });
+  const { page } = await report(1, { status: 'failed', reason: 'Nobody home' });
+  expect(page).toContain(`Not collected for #${orders[0].number}: <strong>$10.00`);
+  expect(page).toContain(`Bring back from #${orders[1].number}: <strong>2 × ${shop.loaf.name}`);
+
+  await shop.act(orders[1], 'edit', { add: [{ productId: shop.loaf.id, qty: 1 }] });
+  const toReturn = [[{ qty: 1 }], [{ qty: 2 }], [{ qty: 2 }], []].map(units => ({ toReturn: units }));
+  expect(await shop.seller.get(`${shop.path}/runs/${id}`)).toMatchObject({ notCollected: 1000, cashToHandIn: 0, stops: toReturn });
+});
+
+test('a delivery order is late until the buyer has it', async () => {
+  const shop = await openRunShop();
+  const [out, failed, delivered] = await Promise.all([1, 2, 3].map(hours => shop.outForDelivery({ wantedAt: inHours(hours) })));
+  await shop.move(failed.delivery, 'failed');
+  await shop.move(delivered.delivery, 'delivered');
+  server.advance(4 * HOUR);
+  expect(idsOf((await shop.seller.get(`${shop.path}/orders?late=true`)).items)).toEqual(idsOf([out.order, failed.order]));
+  expect((await shop.seller.get(`${shop.path}/summary`)).late).toBe(2);
+});
+
 test('a new order says what would block it, and a neighbour is offered the town of the shop', async () => {
   const shop = await openRunShop();
   const check = order => shop.seller.get(`${shop.path}/orders/${order.id}/delivery-check`);

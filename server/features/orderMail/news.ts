@@ -1,5 +1,6 @@
 import type { OrderRefund, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { isLatePayment } from '@storefront/core/rules/orders/cardSteps';
+import { wasLastPosted } from '@storefront/core/rules/orders/orderFacts';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 
 export type Topic =
@@ -11,6 +12,9 @@ export type Topic =
   | 'awaitsDriver'
   | 'onItsWay'
   | 'delayed'
+  | 'posted'
+  | 'notPosted'
+  | 'newTracking'
   | 'retimed'
   | 'waiting'
   | 'rejected'
@@ -35,8 +39,14 @@ function refundTopic(order: ShopOrder, { type }: TimelineEntry, refund?: OrderRe
   return order.fulfilledAt ? 'changed' : 'cancelled';
 }
 
-// The buyer gets no mail when an order is fulfilled, so there is none to correct.
+// The buyer gets no mail when an order is handed to them, so there is none to correct.
 const CORRECTIONS = { accepted: 'notAccepted', ready: 'notReady', fulfilled: null } as const;
+
+/** Of a driver's reports, the buyer heard only of Picked up and Failed. */
+function driverCorrection({ timeline, delivery }: ShopOrder): Topic | null {
+  if (!timeline.at(-2)?.type.startsWith('delivery_')) return null;
+  return delivery?.status === 'picked_up' ? 'onItsWay' : 'awaitsDriver';
+}
 
 /** What each kind of timeline entry tells the buyer. Null sends no mail. */
 const TOPICS: Record<TimelineEntry['type'], Topic | ((...about: Parameters<typeof refundTopic>) => Topic | null) | null> = {
@@ -45,7 +55,7 @@ const TOPICS: Record<TimelineEntry['type'], Topic | ((...about: Parameters<typeo
   paid: null,
   payment_corrected: null,
   edited: (_order, { lineIds }, refund) => (refund || lineIds?.length ? 'changed' : null),
-  undone: (_order, { step }) => (step ? CORRECTIONS[step] : null),
+  undone: (order, { step }) => (step === 'fulfilled' && wasLastPosted(order) ? 'notPosted' : step ? CORRECTIONS[step] : null),
   amount_refunded: (_order, _entry, refund) => (hasGoneBack(refund) ? 'refunded' : 'changed'),
   accepted: 'accepted',
   rejected: 'rejected',
@@ -62,6 +72,11 @@ const TOPICS: Record<TimelineEntry['type'], Topic | ((...about: Parameters<typeo
   delivery_cancelled: 'delayed',
   driver_overpaid: null,
   driver_gave_back: null,
+  driver_collected: null,
+  driver_delivered: null,
+  driver_undone: driverCorrection,
+  posted: order => (order.parcels.length > 0 ? 'posted' : null),
+  parcels_replaced: 'newTracking',
   fulfilled: null,
   cancelled: 'cancelled',
   cancelled_by_buyer: 'cancelled',

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { OrderRefund, Parcel, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { hasReachedSeller, isClosed } from '@storefront/core/rules/orders/orderFacts';
@@ -27,6 +27,9 @@ const HEADLINES: Record<Topic, string> = {
   awaitsDriver: 'is waiting for its driver',
   onItsWay: 'is on its way',
   delayed: 'is delayed',
+  posted: 'has been posted',
+  notPosted: 'has not been posted yet',
+  newTracking: 'has new tracking details',
   retimed: 'has a new time',
   waiting: 'is still waiting for you',
   rejected: 'has been rejected',
@@ -54,15 +57,20 @@ function takenOff({ order, store }: Story, refund: OrderRefund): string {
 const dueTime = ({ dueAt }: ShopOrder, { timeZone }: ShopStore): string =>
   DateTime.fromISO(dueAt, { zone: timeZone, locale: 'en-US' }).toFormat("h:mm a 'on' cccc d LLLL");
 
+const tracking = ({ carrier, trackingNumber, trackingUrl }: Parcel): string =>
+  lines(`Sent with ${carrier}`, trackingNumber && `Tracking number: ${trackingNumber}`, trackingUrl);
+
 function explanation({ topic, order, store }: Story): Paragraph {
   if (topic === 'rejected') return `Reason: ${order.rejectReason}`;
   if (topic === 'cancelled' && !hasReachedSeller(order)) return 'Its card payment was not completed.';
   if (topic === 'cancelled' && keptTotal(order) > 0)
     return `The shop keeps ${priceText(keptTotal(order), store.currency)} of what you paid.`;
-  if (topic === 'notAccepted' || topic === 'notReady') return 'Our earlier mail about this was a mistake. Sorry! We will write again.';
+  if (topic === 'notAccepted' || topic === 'notReady' || topic === 'notPosted')
+    return 'Our earlier mail about this was a mistake. Sorry! We will write again.';
   if (topic === 'paidLate')
     return `It had already been cancelled, so the shop owes you ${priceText(order.paid.gateway, store.currency)}. We will write again once that is settled.`;
-  if (topic === 'delayed') return 'The delivery did not go through. The shop will write again with what happens next.';
+  if (topic === 'delayed') return 'The delivery did not go through. Contact the shop if you do not hear what happens next.';
+  if (topic === 'posted' || topic === 'newTracking') return order.parcels.map(tracking).join('\n\n');
   if (topic !== 'accepted' && topic !== 'retimed') return null;
   return (order.readyBy ?? order.wantedAt) && `It should be ready by ${dueTime(order, store)}.`;
 }
@@ -96,7 +104,7 @@ export function buyerWords(story: Story): Words {
   const isPartial =
     topic === 'refunded' && (!isClosed(order) || keptTotal(order) > 0 || order.refunds.some(({ status }) => status !== 'done'));
   const headline = `${isPartial ? 'Part of your' : 'Your'} order #${order.number} from ${store.name} ${HEADLINES[topic]}`;
-  const isUnderWay = !isClosed(order) && !order.fulfilledAt;
+  const isUnderWay = !isClosed(order) && (!order.fulfilledAt || topic === 'posted');
   return {
     subject: headline,
     text: paragraphs(

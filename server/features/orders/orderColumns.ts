@@ -44,7 +44,15 @@ export function countOrder(counters: Counters, order: ShopOrder, sign: 1 | -1): 
 }
 
 /** The texts that a search finds an order by, as `searchTextOf` takes them. */
-export const searchedTexts = ({ number, customer, lines, note, deliveryAddress }: ShopOrder): Parameters<typeof searchTextOf> => [
-  [String(number), customer?.name, customer?.phone, customer?.email, deliveryAddress, note],
+export const searchedTexts = ({ number, customer, lines, note, deliveryAddress, parcels }: ShopOrder): Parameters<typeof searchTextOf> => [
+  [
+    String(number),
+    customer?.name,
+    customer?.phone,
+    customer?.email,
+    deliveryAddress,
+    note,
+    ...parcels.map(parcel => parcel.trackingNumber),
+  ],
   lines.map(line => line.name),
 ];

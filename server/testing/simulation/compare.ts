@@ -89,7 +89,9 @@ export async function compareShop(world: World, shop: ModelShop) {
     newOrders: counts.new,
     lowStock: products.filter(product => !product.madeToOrder && product.stock <= product.lowStockAt).length,
     toPrepare: seen.filter(order => order.isIn('accepted') && shop.day(order.dueAt()) <= shop.day()).length,
-    late: seen.filter(order => order.isIn('new', 'accepted') && (order.readyBy ?? order.wantedAt ?? Infinity) < shop.clock.now).length,
+    late: seen.filter(
+      order => (order.isIn('new', 'accepted') || order.isUndelivered()) && (order.readyBy ?? order.wantedAt ?? Infinity) < shop.clock.now
+    ).length,
     awaitingPickup: seen.filter(order => order.isIn('ready') && order.fulfilment === 'pickup').length,
   };
   expectLike(await world.must(shop.seller, 'GET', `${shop.path}/summary`), summary, 'summary');

@@ -63,6 +63,8 @@ export class ModelOrder {
   readyBy: number | undefined;
   delivery;
   pastDelivery;
+  /** A driver handed it over after their delivery had ended. */
+  isWithBuyer = false;
   checkoutUrl: string;
 
   constructor(
@@ -82,6 +84,7 @@ export class ModelOrder {
   isIn = (...statuses: string[]) => statuses.includes(this.status);
   isOpen = () => this.isIn(...OPEN);
   isClosed = () => !this.isIn(...OPEN, 'fulfilled');
+  isUndelivered = () => this.isOpen() && this.fulfilment === 'delivery';
   kept = () => sum(this.sums.map(taken => taken.left));
   value = () => this.due + this.kept();
   dueAt = () => this.readyBy ?? this.wantedAt ?? this.placedAt;
@@ -111,11 +114,6 @@ export class ModelOrder {
 
   pay(method: string, amount = this.due) {
     return this.take(method === 'card' ? 'terminal' : method, amount);
-  }
-
-  noteAtDoor(taken) {
-    this.delivery.payments.push(taken);
-    this.delivery.turn++;
   }
 
   forget(taken) {
@@ -296,11 +294,11 @@ export class ModelOrder {
     const collected = collect && this.pay(collect);
     const wasDelivered = this.isIn('out_for_delivery');
     if (wasDelivered) this.delivery.status = 'delivered';
-    if (wasDelivered && collected) this.noteAtDoor(collected);
+    if (wasDelivered) this.delivery.recordedByShop = collected;
     this.wasSold = true;
     const sale = this.book('sales', this.value(), at);
     this.moveTo('fulfilled', () => {
-      this.forget(collected);
+      if (!this.delivery?.payments.includes(collected)) this.forget(collected);
       this.books = this.books.filter(entry => entry !== sale);
       Object.assign(this, { status: 'ready', wasSold: false }, wasDelivered && { pastDelivery: this.delivery, delivery: undefined });
     });

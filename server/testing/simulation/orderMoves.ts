@@ -94,7 +94,7 @@ const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown
   fulfil(world, order) {
     const collect = world.dice.pick(['cash', 'card', 'transfer', undefined, undefined]);
     return act(world, order, 'fulfil', { collect }, () => {
-      allowed(order.isIn('out_for_delivery') || (order.isIn('ready') && order.fulfilment === 'pickup'));
+      allowed(order.isIn('out_for_delivery') || (order.isIn('ready') && (order.fulfilment === 'pickup' || order.isWithBuyer)));
       order.fulfil(collect);
     });
   },

@@ -7,15 +7,20 @@ import { expectLike, type World } from './world';
 const isLive = ({ status }) => ['requested', 'assigned', 'picked_up'].includes(status);
 export const canGoOut = (order: ModelOrder) => order.isIn('accepted', 'ready') && order.fulfilment === 'delivery';
 
-/** What the driver's page shows of a stop now. `turn` counts the times that money changed hands there. */
-const lookAt = ({ order, turn }) => ({ due: order.due, units: sum(order.lines.map(line => line.units.length)), turn });
+/** What the driver's page shows of a stop now. One that has ended asks for no money. */
+const lookAt = stop => ({
+  due: isLive(stop) ? stop.order.due : 0,
+  units: sum(stop.order.lines.map(line => line.units.length)),
+  moneyReports: stop.moneyReports,
+});
 
 /** Notes that orders went out together. Each stop is its order's delivery. */
 export function startRun(shop: ModelShop, id: string, link: string, sent: [order: ModelOrder, deliveryId: string][]) {
   const stops = sent.map(([order, deliveryId]) => {
     order.moveTo('out_for_delivery');
+    order.isWithBuyer = false;
     order.pastDelivery = order.delivery ?? order.pastDelivery;
-    const stop = { id: deliveryId, order, status: 'requested', turn: 0, payments: [], tooMuch: [] };
+    const stop = { id: deliveryId, order, status: 'requested', moneyReports: 0, payments: [], tooMuch: [] };
     return (order.delivery = Object.assign(stop, { page: lookAt(stop) }));
   });
   shop.runs.push({ id, link, stops });
@@ -24,7 +29,7 @@ export function startRun(shop: ModelShop, id: string, link: string, sent: [order
 async function compareRun(world: World, shop: ModelShop, run) {
   const cashOf = (sums, kind: string) => sum(sums.map(taken => (taken[kind] === 'cash' ? taken.amount : 0)));
   const stops = run.stops.map(stop => {
-    const standing = stop.payments.filter(taken => stop.order.sums.includes(taken));
+    const standing = [...stop.payments, stop.recordedByShop].filter(taken => stop.order.sums.includes(taken));
     return {
       deliveryId: stop.id,
       status: stop.status,
@@ -60,18 +65,25 @@ export async function sendRun(world: World, shop: ModelShop) {
   await compareRun(world, shop, shop.runs.at(-1));
 }
 
+function takeMoney(stop, method: string, amount: number) {
+  const { order, recordedByShop } = stop;
+  const isSameMoney = order.sums.includes(recordedByShop) && recordedByShop.purse === (method === 'card' ? 'terminal' : method);
+  if (isSameMoney) stop.payments.push(recordedByShop);
+  const rest = Math.max(0, amount - (isSameMoney ? recordedByShop.amount : 0));
+  const paid = Math.min(rest, order.due);
+  if (paid > 0) stop.payments.push(order.pay(method, paid));
+  if (rest > paid) stop.tooMuch.push({ method, amount: rest - paid });
+  Object.assign(stop, { recordedByShop: undefined, moneyReports: stop.moneyReports + 1 });
+}
+
 function deliver(stop, collect: string) {
   const { order, page } = stop;
   const now = lookAt(stop);
   const took = collect === 'none' ? 0 : page.due;
-  if (took > 0 && page.turn !== now.turn) return;
-  if (isLive(stop) && page.due === now.due && page.units === now.units) return order.fulfil(took > 0 ? collect : undefined);
-  const mayPay = order.delivery === stop && (isLive(stop) || stop.status === 'delivered');
-  const paid = mayPay ? Math.min(took, order.due) : 0;
-  if (paid > 0) order.noteAtDoor(order.pay(collect, paid));
-  if (took === paid) return;
-  stop.tooMuch.push({ method: collect, amount: took - paid });
-  stop.turn++;
+  if (took > 0 && page.moneyReports !== now.moneyReports) return;
+  if (took > 0) takeMoney(stop, collect, took);
+  if (!isLive(stop)) order.isWithBuyer ||= canGoOut(order) || (took > 0 && order.isIn('out_for_delivery'));
+  else if (page.due === now.due && page.units === now.units) order.fulfil();
 }
 
 const REPORTS = {
@@ -83,7 +95,8 @@ const REPORTS = {
     if (isLive(stop)) [stop.status, stop.order.status] = ['failed', 'ready'];
   },
   gave_back(stop) {
-    if (stop.tooMuch.length > 0 && stop.page.turn === stop.turn) Object.assign(stop, { tooMuch: [], turn: stop.turn + 1 });
+    if (stop.tooMuch.length > 0 && stop.page.moneyReports === stop.moneyReports)
+      Object.assign(stop, { tooMuch: [], moneyReports: stop.moneyReports + 1 });
   },
 };
 

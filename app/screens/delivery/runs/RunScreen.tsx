@@ -1,4 +1,4 @@
-import type { DeliveryStage } from '@storefront/core/contract/deliveries';
+import type { DeliveryStatus } from '@storefront/core/contract/deliveries';
 import type { RunStop } from '@storefront/core/contract/runs';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { t } from 'i18next';
@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
+import { Notice } from '../../../components/Notice';
 import { PlaceCredits } from '../../../components/PlaceCredits';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
@@ -17,12 +18,13 @@ import { useRead } from '../../../hooks/data/useRead';
 import { useWrite } from '../../../hooks/data/useWrite';
 import type { StackProps } from '../../../navigation/routes';
 import { readKey } from '../../../services/api/reads';
+import { listOfUnits } from '../../../utils/orderWords';
 import type { Tone } from '../../../utils/theme';
 import { DriverLink } from '../DriverLink';
 import { progressOf } from './runWords';
 import { StopRow } from './StopRow';
 
-const TONES: Record<DeliveryStage, Tone> = {
+const TONES: Record<DeliveryStatus, Tone> = {
   requested: 'neutral',
   assigned: 'neutral',
   picked_up: 'info',
@@ -31,16 +33,25 @@ const TONES: Record<DeliveryStage, Tone> = {
   cancelled: 'neutral',
 };
 
-function Outcome({ stop: { status, reason, due, cash, overpaid } }: { stop: RunStop }): ReactElement {
+function Outcome({ stop: { status, reason, due, cash, overpaid, notCollected } }: { stop: RunStop }): ReactElement {
   const { money } = useFormats();
   const facts = [reason, due > 0 && t('runs.collect', { amount: money(due) }), cash > 0 && t('runs.tookCash', { amount: money(cash) })];
   return (
     <Stack row wrap>
-      <StatusPill tone={TONES[status]} label={t(`delivery.stages.${status}`)} />
+      <StatusPill tone={TONES[status]} label={t(`delivery.statuses.${status}`)} />
       <Copy variant="small">{facts.filter(Boolean).join(' · ')}</Copy>
+      {notCollected > 0 && <StatusPill tone="warning" label={t('runs.owes', { amount: money(notCollected) })} />}
       {overpaid > 0 && <StatusPill tone="danger" icon="flag" label={t('runs.overpaid', { amount: money(overpaid) })} />}
     </Stack>
   );
+}
+
+function GoodsToReturn({ stops }: { stops: RunStop[] }): ReactElement | null {
+  // A run that release 0.2.0 saved on the phone has no such list.
+  const lines = stops.flatMap(({ number, toReturn = [] }) =>
+    toReturn.length > 0 ? t('runs.goodsOf', { number, items: listOfUnits(toReturn) }) : []
+  );
+  return lines.length > 0 ? <Notice tone="warning" icon="inventory-2" title={t('runs.toReturn')} message={lines.join('\n')} /> : null;
 }
 
 /** A run as it goes, and at its end the cash that the driver must hand in. */
@@ -64,7 +75,9 @@ export default function RunScreen({ navigation, route: { params } }: StackProps<
             <Divider />
             {run.quote > 0 && <ValueRow label={t('runs.quotes')} value={money(run.quote)} />}
             {!run.endedAt && <ValueRow label={t('runs.stillToCollect')} value={money(run.toCollect)} />}
+            {run.notCollected > 0 && <ValueRow label={t('runs.notCollected')} value={money(run.notCollected)} />}
             <ValueRow strong label={t('runs.cashToHandIn')} value={money(run.cashToHandIn)} />
+            <GoodsToReturn stops={run.stops} />
           </Card>
           <Card rows>
             {run.stops.map((stop, index) => (

@@ -1,10 +1,10 @@
-import type { DeliveryStage } from '@storefront/core/contract/deliveries';
+import type { DeliveryStatus } from '@storefront/core/contract/deliveries';
 import type { ShopRun } from '@storefront/core/contract/runs';
 import { t } from 'i18next';
 
 /** "4 delivered · 1 failed · 1 to go" */
 export function progressOf({ stops }: ShopRun): string {
-  const kinds: Record<'delivered' | 'failed' | 'cancelled' | 'toGo', DeliveryStage[]> = {
+  const kinds: Record<'delivered' | 'failed' | 'cancelled' | 'toGo', DeliveryStatus[]> = {
     delivered: ['delivered'],
     failed: ['failed'],
     cancelled: ['cancelled'],

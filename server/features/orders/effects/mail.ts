@@ -25,6 +25,8 @@ async function dropMailOf({ db }: StoreTx, order: ShopOrder, step: TimelineEntry
   const jobs = await db.selectFrom('outbox').select(['id', 'payload']).where('queue', '=', order.id).orderBy('turn', 'desc').execute();
   for (const { id, payload } of jobs) {
     const { entries = [] }: Jobs['orderMail'] = JSON.parse(payload);
+    // Later news of a posted order will reach the buyer, so they need the correction too.
+    if (step === 'fulfilled' && entries.length === 0) break;
     if (entries.at(-1)?.type !== step) continue;
     const { numDeletedRows } = await db.deleteFrom('outbox').where('id', '=', id).where('attempts', '=', 0).executeTakeFirst();
     return numDeletedRows ? entries.slice(0, -1) : undefined;
@@ -42,7 +44,8 @@ async function mailBuyer(tx: StoreTx, entries: TimelineEntry[], order: ShopOrder
   const words = buyerWords({ ...news, order, store, isGiftCardVoid: giftCard?.status === 'void' });
   const job = { orderId: order.id, mail: { to, ...words } };
   const step = entries.at(-1)?.type;
-  if (step === 'accepted' || step === 'ready') tx.enqueueInTurn(order.id, 'orderMail', { ...job, entries }, TIME_TO_UNDO);
+  if (step === 'accepted' || step === 'ready' || news.topic === 'posted')
+    tx.enqueueInTurn(order.id, 'orderMail', { ...job, entries }, TIME_TO_UNDO);
   else tx.enqueueInTurn(order.id, 'orderMail', job);
 }
 
