@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { WriteProgress } from '../hooks/data/useWrite';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -13,6 +13,8 @@ interface Props {
   onConfirm: () => void;
   icon?: IconName;
   confirmLabel?: string;
+  /** A further question. */
+  children?: ReactNode;
 }
 
 /** A button for what cannot be undone. It asks first. */
@@ -24,6 +26,7 @@ export function DeleteButton({
   onConfirm,
   icon = 'delete-outline',
   confirmLabel,
+  children,
 }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
@@ -37,7 +40,9 @@ export function DeleteButton({
         progress={progress}
         onConfirm={onConfirm}
         onCancel={() => setAsking(false)}
-      />
+      >
+        {children}
+      </ConfirmDialog>
     </>
   );
 }

@@ -57,7 +57,7 @@ export const STACK_SCREENS = {
   CouponEditor: screen<{ couponId?: string } | undefined>('coupon/:couponId?', 'coupons/CouponEditorScreen'),
   GiftCards: screen('gift-cards', 'giftCards/GiftCardsScreen'),
   Takings: screen('takings', 'takings/TakingsScreen'),
-  TakingsMoves: screen<Pick<QueryOf<'GET /stores/:id/takings/moves'>, 'from' | 'to' | 'kind' | 'tender'>>(
+  TakingsMoves: screen<Pick<QueryOf<'GET /stores/:id/takings/moves'>, 'from' | 'to' | 'kind' | 'tender' | 'bookedLater'>>(
     'takings/moves',
     'takings/TakingsMovesScreen'
   ),

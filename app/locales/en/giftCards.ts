@@ -25,6 +25,10 @@ export const giftCards = {
   void: 'Void this card',
   voidTitle: 'Void the card ending {{ending}}?',
   voidMessage: 'Its balance of {{amount}} can never be spent. This cannot be undone.',
+  wentBack: 'Did the {{amount}} go back to the buyer, and how?',
+  nothingBack: 'No money went back',
+  chooseBack: 'Choose what became of the money.',
+  refunded: { cash: 'Refunded in cash', card: 'Refunded by card', transfer: 'Refunded by transfer' },
   voidConfirm: 'Void',
   voided: 'Gift card voided',
 } as const;

@@ -39,6 +39,7 @@ export function GiftCardFacts({ card }: { card: ShopGiftCard }): ReactElement {
       <Stack>
         <ValueRow label={t('giftCards.initial')} value={money(card.initial)} />
         <ValueRow label={t('giftCards.issuedAt')} value={day(dayOf(card.issuedAt))} />
+        {card.refund && <ValueRow label={t(`giftCards.refunded.${card.refund.via}`)} value={money(card.refund.amount)} />}
         {!!card.customerName && <ValueRow label={t('giftCards.customer')} value={card.customerName} />}
       </Stack>
       {card.status === 'active' && <Button kind="secondary" icon="content-copy" label={t('giftCards.copy')} onPress={() => void copy()} />}

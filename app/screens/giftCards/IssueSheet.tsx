@@ -9,12 +9,12 @@ import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSh
 import { AmountField } from '../../components/form/AmountField';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { IconButton } from '../../components/IconButton';
+import { MethodChoices } from '../../components/MethodChoices';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
 import { useWrite } from '../../hooks/data/useWrite';
 import { GiftCardFacts } from './GiftCardFacts';
-import { PaidByChoices } from './PaidByChoices';
 
 /** Issues a card, and then shows its code to hand over. */
 export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -59,7 +59,9 @@ export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
         label={t('giftCards.amount')}
         check={amount => (amount === 0 ? t('giftCards.aboveZero') : undefined)}
       />
-      <PaidByChoices
+      <MethodChoices
+        label={t('takings.paidBy')}
+        none={t('giftCards.free')}
         value={paidBy.field.value}
         onChange={paidBy.field.onChange}
         hint={t('giftCards.issueHint')}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Takings, TakingsDays } from '@storefront/core/contract/takings';
+import { sumOf } from '@storefront/core/rules/money/amounts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
@@ -17,8 +18,8 @@ export function TakingsCards({ takings, days }: { takings: Takings; days: Taking
   const navigation = useNavigation();
   const formats = useFormats();
   const { money } = formats;
-  const { received, returned } = takings;
-  const opens = (figure: Pick<StackRoutes['TakingsMoves'], 'kind' | 'tender'>) => (): void =>
+  const { received, returned, taxes, bookedLater } = takings;
+  const opens = (figure: Omit<StackRoutes['TakingsMoves'], keyof TakingsDays>) => (): void =>
     navigation.navigate('TakingsMoves', { ...days, ...figure });
   const tenderRow = (kind: 'received' | 'returned', tender: (typeof TENDERS)[number]): ReactElement => (
     <ListRow
@@ -39,6 +40,18 @@ export function TakingsCards({ takings, days }: { takings: Takings; days: Taking
 
   return (
     <>
+      {bookedLater > 0 && (
+        <Card rows>
+          <ListRow
+            icon="history"
+            tone="warning"
+            title={t('takings.bookedLater')}
+            subtitle={t('takings.changedSince', { day: formats.day(days.to) })}
+            trailing={t('takings.entries', { count: bookedLater })}
+            onPress={opens({ bookedLater: true })}
+          />
+        </Card>
+      )}
       <Card rows>
         <ListRow title={t('takings.kinds.sale')} subtitle={daysName(days, formats)} onPress={opens({ kind: 'sale' })}>
           <Copy variant="display" maxFontSizeMultiplier={1.4}>
@@ -47,6 +60,19 @@ export function TakingsCards({ takings, days }: { takings: Takings; days: Taking
         </ListRow>
         <SalesBars days={days} />
       </Card>
+      {taxes.length > 0 && (
+        <Card rows title={t('takings.tax')} testID="taxes">
+          {taxes.map(({ percent, base, tax }) => (
+            <ListRow
+              key={percent}
+              title={t('takings.taxAt', { percent })}
+              subtitle={t('takings.taxBase', { amount: money(base) })}
+              trailing={money(tax)}
+            />
+          ))}
+          {taxes.length > 1 && <ListRow title={t('takings.allTax')} trailing={money(sumOf(taxes, ({ tax }) => tax))} />}
+        </Card>
+      )}
       <Card rows title={t('takings.kinds.received')} testID="received">
         {TENDERS.filter(tender => tender === 'cash' || tender === 'card' || received[tender] > 0).map(tender =>
           tenderRow('received', tender)

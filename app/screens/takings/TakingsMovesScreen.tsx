@@ -34,25 +34,46 @@ function Sum(figure: Figure): ReactElement {
   return <ValueRow strong label={daysName(figure, formats)} value={amount === undefined ? '' : formats.money(amount)} />;
 }
 
+function MoveRow({ move, onPress }: { move: BookedMove; onPress: () => void }): ReactElement {
+  const { dateTime, money } = useFormats();
+  const { at, bookedAt, kind, tender, amount, isReversal, orderNumber, giftCardEnding } = move;
+  const name = t(`takings.moves.${kind}`);
+  const what = isReversal || amount < 0 ? t(isReversal ? 'takings.reversed' : 'takings.reduced', { move: name }) : name;
+  const facts = [
+    [what, tender && t(`takings.tenders.${tender}`)],
+    [dateTime(at), move.customerName],
+    [dateTime(bookedAt) !== dateTime(at) && t('takings.bookedAt', { time: dateTime(bookedAt) })],
+  ];
+  const title = orderNumber
+    ? t('orders.title', { number: orderNumber })
+    : giftCardEnding && t('giftCards.ending', { ending: giftCardEnding });
+  const lines = facts.map(parts => parts.filter(Boolean).join(' · '));
+  return (
+    <Card rows>
+      <ListRow
+        title={title ?? t('takings.noSale')}
+        subtitle={lines.join('\n').trim()}
+        trailing={money(amount)}
+        onPress={title ? onPress : undefined}
+      />
+    </Card>
+  );
+}
+
 /** The orders and gift cards behind one figure of the takings. */
 export default function TakingsMovesScreen({ navigation, route: { params } }: StackProps<'TakingsMoves'>): ReactElement {
-  const formats = useFormats();
   const [openCardId, setOpenCardId] = useState<string | null>(null);
   const list = usePagedList('GET /stores/:id/takings/moves', { query: params });
   // The params may come from an address that someone typed, so they are put in words only once the server has taken them.
-  const { kind, tender } = list.data ? params : {};
-  const kindName = kind && t(`takings.kinds.${kind}`);
+  const { kind, tender, bookedLater } = list.data ? params : {};
+  const kindName = bookedLater ? t('takings.bookedLater') : kind && t(`takings.kinds.${kind}`);
   useScreenTitle(kindName && tender ? t('takings.kindByTender', { kind: kindName, tender: t(`takings.tenders.${tender}`) }) : kindName);
 
-  const rowOf = ({ at, amount, orderId, orderNumber, giftCardId, giftCardEnding, customerName }: BookedMove): ReactElement => (
-    <Card rows>
-      <ListRow
-        title={orderNumber ? t('orders.title', { number: orderNumber }) : t('receipts.giftCard', { ending: giftCardEnding ?? '' })}
-        subtitle={[formats.dateTime(at), customerName].filter(Boolean).join(' · ')}
-        trailing={formats.money(amount)}
-        onPress={() => (orderId ? navigation.navigate('OrderDetail', { orderId }) : setOpenCardId(giftCardId))}
-      />
-    </Card>
+  const rowOf = (move: BookedMove): ReactElement => (
+    <MoveRow
+      move={move}
+      onPress={() => (move.orderId ? navigation.navigate('OrderDetail', { orderId: move.orderId }) : setOpenCardId(move.giftCardId))}
+    />
   );
 
   return (
