@@ -16,8 +16,8 @@ export interface StoreFormats {
   dateTime: (at: Instant) => string;
   /** A calendar date such as 2027-01-06, which has no time zone: "Jan 6, 2027". */
   day: (day: string) => string;
-  /** Parts of a calendar date: "Wed", "6", "January 2027" and "Wed, Jan 6". */
-  calendar: Record<'weekday' | 'dayOfMonth' | 'month' | 'date', (day: string) => string>;
+  /** Parts of a calendar date: "Wed", "Wednesday", "6", "January 2027" and "Wed, Jan 6". */
+  calendar: Record<'weekday' | 'fullWeekday' | 'dayOfMonth' | 'month' | 'date', (day: string) => string>;
   /** Minutes after midnight, on no day in particular: "2:05 PM". */
   timeOfDay: (minutes: number) => string;
 }
@@ -40,6 +40,7 @@ export function storeFormats(currency: string, timeZone: string, locale: string)
     day: formatter({ year: 'numeric', month: 'short', day: 'numeric', timeZone: 'UTC' }),
     calendar: {
       weekday: formatter({ weekday: 'short', timeZone: 'UTC' }),
+      fullWeekday: formatter({ weekday: 'long', timeZone: 'UTC' }),
       dayOfMonth: formatter({ day: 'numeric', timeZone: 'UTC' }),
       month: formatter({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
       date: formatter({ weekday: 'short', month: 'short', day: 'numeric', timeZone: 'UTC' }),

@@ -31,6 +31,19 @@ export const due = {
   promise: 'Promise this time',
   promised: 'Order #{{number}} has a new time',
 
+  later: {
+    confirm: 'Confirm for {{day}}',
+    confirmTomorrow: 'Confirm for tomorrow',
+    confirmWithTime: 'Confirm with this time',
+    timeHint: 'For a later day, order #{{number}} is confirmed and takes no stock yet. For today, it is accepted.',
+    acceptNow: 'Accept and hold stock now',
+    confirmed: 'Confirmed',
+    waits: 'It holds no stock yet, and comes back to New on its day.',
+    promised: '{{count}} promised',
+    promisedHint_one: '{{count}} is promised for a later day, and not yet taken from stock.',
+    promisedHint_other: '{{count}} are promised for later days, and not yet taken from stock.',
+  },
+
   remind: 'Remind',
   reminded: 'Reminded {{time}}',
   reminderSent: 'The buyer of #{{number}} is being reminded',

@@ -2,6 +2,7 @@ export const newOrder = {
   customer: 'Customer',
   findCustomer: 'Choose a saved customer',
   savedCustomers: 'Saved customers that match',
+  isKnown: 'This is your saved customer {{name}}, so their prices apply.',
   otherCustomer: 'Choose someone else',
 
   items: 'Items',
@@ -13,6 +14,9 @@ export const newOrder = {
   noProducts: 'No products on sale',
   itemsDone: 'Done · {{amount}}',
   shortHint: 'You can take the order now. Stock is checked when you accept it.',
+  addLineNotes: 'Add a note to an item',
+  lineNote: 'Note for {{name}}',
+  lineNoteExample: 'A note, such as the words on a cake',
   withdrawn: 'No longer on sale. Remove it.',
 
   handover: 'Pickup or delivery',
@@ -20,6 +24,8 @@ export const newOrder = {
   pinUnanswered: 'Say below whether this is still the same spot.',
   addressHint: 'Street, number and town.',
   lastAddress: 'Last time: {{address}}',
+  feeHint: 'Leave it blank for your usual fee, or type 0 for none.',
+  addFee: 'Add the delivery fee of {{amount}}',
   leftOut: 'Left out, since they are not on sale as products: {{items}}',
   payment: 'Payment',
   paysBy: 'Pays by',
@@ -38,5 +44,7 @@ export const newOrder = {
 
   create: 'Create order',
   createFor: 'Create order · {{amount}}',
+  priceChanged: 'The total has changed, so no order was made. Check it and create the order again.',
+  accepted: 'Order #{{number}} created and accepted',
   created: 'Order #{{number}} created',
 } as const;

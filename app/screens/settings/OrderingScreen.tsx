@@ -11,6 +11,7 @@ import { AmountField } from '../../components/form/AmountField';
 import { NoticeField } from '../../components/form/NoticeField';
 import { NumericField } from '../../components/form/NumericField';
 import { SwitchField } from '../../components/form/SwitchField';
+import { TaxRateField } from '../../components/form/TaxRateField';
 import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -90,6 +91,7 @@ export default function OrderingScreen(): ReactElement {
               hint={t(`ordering.hints.${name}`)}
             />
           ))}
+          <TaxRateField control={control} name="deliveryTaxRateId" label={t('ordering.feeTaxRate')} />
           <NumericField
             optional
             control={control}
