@@ -70,6 +70,8 @@ const storeRecord = profile
     lng: longitude.nullable(),
     published: z.boolean(),
     deliveryRates,
+    lastSentBy: z.enum(['driver', 'post']).describe('How the last delivery order was sent'),
+    lastCarrier: z.string().nullable(),
     notifications,
     tax: storeTax,
     ordering,

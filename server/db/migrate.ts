@@ -23,6 +23,7 @@ import { keepBooks } from './migrations/0021-books';
 import { addTax } from './migrations/0022-tax';
 import { rememberMergedCustomers } from './migrations/0023-customers';
 import { createInvoices } from './migrations/0024-invoices';
+import { addLastSending } from './migrations/0025-deliveries';
 import { addFamiliesAndCategories } from './migrations/0026-catalog';
 import { addTerms } from './migrations/0028-terms';
 import { keepBuyerCancels } from './migrations/0029-alerts';
@@ -51,6 +52,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0022-tax': addTax,
   '0023-customers': rememberMergedCustomers,
   '0024-invoices': createInvoices,
+  '0025-deliveries': addLastSending,
   '0026-catalog': addFamiliesAndCategories,
   '0028-terms': addTerms,
   '0029-alerts': keepBuyerCancels,

@@ -1,6 +1,7 @@
 import type { DeliveryUpdate, DriverReport, ShopDelivery } from '@storefront/core/contract/deliveries';
 import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopRun } from '@storefront/core/contract/runs';
+import type { ShopStore } from '@storefront/core/contract/stores';
 import { requireShippable } from '@storefront/core/rules/delivery/deliveryQuote';
 import { moveDelivery, startDelivery } from '@storefront/core/rules/delivery/deliverySteps';
 import { applyReport } from '@storefront/core/rules/delivery/driverReports';
@@ -16,6 +17,15 @@ import { loadDelivery } from './queries';
 import { loadValidQuote, productsOn, quoteExpired, type QuotedOrder } from './quotes';
 import { heldBackBy, loadOrders, totalsOf, type Draft } from './runPlans';
 import { canUndoPickup, loadRun, toRun, type Stop } from './runQueries';
+
+/** Every phone of the shop then offers the same way and carrier first. */
+export async function rememberSending(tx: StoreTx, lastSentBy: ShopStore['lastSentBy'], carrier?: string): Promise<void> {
+  const store = await loadStore(tx);
+  const lastCarrier = carrier ?? store.lastCarrier;
+  if (store.lastSentBy === lastSentBy && store.lastCarrier === lastCarrier) return;
+  await tx.db.updateTable('stores').set({ lastSentBy, lastCarrier }).where('id', '=', store.id).execute();
+  tx.emit({ type: 'store.changed' });
+}
 
 /** Makes a run of these stops, in this order. */
 async function dispatch(tx: StoreTx, quotedOrders: QuotedOrder[]): Promise<{ runId: string; deliveryIds: string[] }> {
@@ -33,6 +43,7 @@ async function dispatch(tx: StoreTx, quotedOrders: QuotedOrder[]): Promise<{ run
   });
   await db.insertInto('deliveries').values(rows).execute();
   for (const { id, order } of stops) await saveOrder(tx, order, startDelivery(order, id, tx));
+  await rememberSending(tx, 'driver');
   return { runId, deliveryIds: stops.map(stop => stop.id) };
 }
 

@@ -6,7 +6,7 @@ import { requireVersion } from '../orders/changeOrder';
 import { loadOrder } from '../orders/queries';
 import { editProduct } from '../products/actions';
 import { loadStore } from '../stores/queries';
-import { confirmDelivery, reorderRun, startRun, updateDelivery } from './actions';
+import { confirmDelivery, rememberSending, reorderRun, startRun, updateDelivery } from './actions';
 import { listDeliveries, loadDelivery } from './queries';
 import { checkDelivery, pricerFor, saveQuote } from './quotes';
 import { draftRun, loadOrders, planRun } from './runPlans';
@@ -30,7 +30,11 @@ export function deliveryRoutes(api: Api): void {
   handle('GET /stores/:id/deliveries', call => listDeliveries(call, call.query, backend.publicUrl));
   handle('GET /stores/:id/deliveries/:deliveryId', call => loadDelivery(call, call.params.deliveryId, backend.publicUrl));
   handleOrderAction(api, 'POST /orders/:id/address', changeAddress);
-  handleOrderAction(api, 'POST /orders/:id/post', postOrder);
+  handleOrderAction(api, 'POST /orders/:id/post', async (order, body, tx) => {
+    const posted = postOrder(order, body, tx);
+    await rememberSending(tx, 'post', posted.parcels[0]?.carrier);
+    return posted;
+  });
   handle('GET /stores/:id/orders/:orderId/delivery-check', async call =>
     checkDelivery(backend, call, await loadOrder(call, call.params.orderId))
   );

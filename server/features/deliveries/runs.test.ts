@@ -186,10 +186,10 @@ test('a run says what was not collected and which goods are still in the van', a
 
 test('a delivery order is late until the buyer has it', async () => {
   const shop = await openRunShop();
-  const [out, failed, delivered] = await Promise.all([1, 2, 3].map(hours => shop.outForDelivery({ wantedAt: inHours(hours) })));
+  const [out, failed, delivered] = await Promise.all([1, 2, 3].map(minutes => shop.outForDelivery({ wantedAt: inHours(minutes / 60) })));
   await shop.move(failed.delivery, 'failed');
   await shop.move(delivered.delivery, 'delivered');
-  server.advance(4 * HOUR);
+  server.advance(HOUR / 10);
   expect(idsOf((await shop.seller.get(`${shop.path}/orders?late=true`)).items)).toEqual(idsOf([out.order, failed.order]));
   expect((await shop.seller.get(`${shop.path}/summary`)).late).toBe(2);
 });

@@ -20,6 +20,8 @@ const DEFAULTS = {
   pauseMessage: null,
   legalName: null,
   invoiceNote: null,
+  lastSentBy: 'driver' as const,
+  lastCarrier: null,
   deliveryRates: { base: 0, perKm: 0, perKg: 0 },
   notifications: { newOrderAlert: true, newBookingAlert: true, waitingOrdersMail: true, newOrderMail: false, buyerMail: true },
   tax: { mode: 'none' as const, number: null, rates: [] },

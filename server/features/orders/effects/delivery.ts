@@ -4,10 +4,6 @@ import type { OrderEffect } from './ledgers';
 /** A delivery's status is its order's to set, so closing or fulfilling the order ends the delivery too. */
 export const followDelivery: OrderEffect = async (tx, before, { delivery, timeline }) => {
   if (!delivery || before?.delivery?.id !== delivery.id || before.delivery.status === delivery.status) return;
-  const ending = isLive(delivery.status) ? {} : { reason: timeline.at(-1)?.reason ?? null };
-  await tx.db
-    .updateTable('deliveries')
-    .set({ status: delivery.status, updatedAt: tx.now, ...ending })
-    .where('id', '=', delivery.id)
-    .execute();
+  const reason = isLive(delivery.status) ? null : (timeline.at(-1)?.reason ?? null);
+  await tx.db.updateTable('deliveries').set({ status: delivery.status, updatedAt: tx.now, reason }).where('id', '=', delivery.id).execute();
 };
