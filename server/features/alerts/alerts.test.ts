@@ -1,7 +1,8 @@
+import { daysAhead, offerService } from '../../testing/bookings';
 import { placePaid, sendOutcome } from '../../testing/cards';
 import { problemsIn, useTestServer } from '../../testing/server';
-import { openShop } from '../../testing/shop';
-import { MINUTE, SECOND } from '../../time';
+import { openShop, signIn } from '../../testing/shop';
+import { DAY, MINUTE, SECOND } from '../../time';
 
 const server = useTestServer();
 afterEach(async () => {
@@ -109,4 +110,47 @@ test('a card order waits from its payment, and no mail leaves for an answered or
   expect(await shop.mailsAfter(2 * MINUTE)).toEqual([]);
   expect(await shop.mailsAfter(MINUTE)).toMatchObject([{ subject: `Order #${card.number} is waiting at Corner Pantry` }]);
   expect(await quiet.mailsAfter(0)).toEqual([]);
+});
+
+test('a booking request alerts until it is answered, and shares the waiting mail with orders', async () => {
+  const shop = await alertingShop();
+  const classes = await offerService(shop);
+  await classes.book(`${daysAhead(3)}T09:00:00Z`);
+  const request = await classes.request(`${daysAhead(3)}T10:00:00Z`);
+  expect(await shop.alerts()).toMatchObject([
+    { kind: 'new_booking', order: null, booking: { id: request.id, serviceName: 'Bread class' } },
+  ]);
+  expect(await shop.mailsAfter(2 * MINUTE)).toEqual([]);
+  const [mail] = await shop.mailsAfter(MINUTE);
+  expect(mail.subject).toBe('1 booking request is waiting at Corner Pantry');
+  expect(mail.text).toMatch(new RegExp(`Bread class for Sample Buyer, .* at 10:00 AM\\n\\n.*/app/bookings/${request.id}`));
+
+  await classes.request(`${daysAhead(3)}T12:00:00Z`);
+  const order = await shop.order();
+  expect(await shop.mailsAfter(14 * MINUTE)).toHaveLength(1);
+  expect((await shop.mailsAfter(2 * MINUTE))[1].subject).toBe(`Order #${order.number} and 2 booking requests are waiting at Corner Pantry`);
+  expect(await shop.mailsAfter(20 * MINUTE)).toHaveLength(2);
+
+  await classes.tryTo(request, 'confirm');
+  expect(await shop.alerts()).toMatchObject([{ kind: 'new_order' }, { kind: 'new_booking' }]);
+  await shop.seller.patch(shop.path, { notifications: { newBookingAlert: false } });
+  expect(await shop.alerts()).toMatchObject([{ kind: 'new_order' }]);
+});
+
+test('a buyer’s cancel alerts for a week, unless the order never reached the seller', async () => {
+  const shop = await alertingShop();
+  const classes = await offerService(shop);
+  const [order, unpaid] = [await shop.order(), await shop.order({ paymentMethod: 'card' })];
+  const booking = await classes.request(`${daysAhead(3)}T10:00:00Z`);
+  await shop.act(await shop.order(), 'cancel');
+  await classes.tryTo(await classes.request(`${daysAhead(3)}T12:00:00Z`), 'cancel');
+  for (const { id } of [order, unpaid]) await shop.buyer.post(`/buyer/orders/${id}/cancel`);
+  server.advance(MINUTE);
+  await shop.buyer.post(`/buyer/bookings/${booking.id}/cancel`);
+  expect(await shop.alerts()).toMatchObject([
+    { kind: 'booking_cancelled', booking: { id: booking.id } },
+    { kind: 'order_cancelled', order: { id: order.id } },
+  ]);
+  server.advance(8 * DAY);
+  expect(await (await signIn(server, shop.seller.email)).get(`${shop.path}/alerts`)).toEqual({ alerts: [] });
 });

@@ -3,6 +3,8 @@ import type { ShopBooking } from '@storefront/core/contract/bookings';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import { minutesOf, periodFrom, type Period } from '@storefront/core/rules/bookings/availability';
 import { bookingStatusAfter, type BookingStep } from '@storefront/core/rules/bookings/bookingSteps';
+import { bookingAlert } from '@storefront/core/rules/orders/alerts';
+import { keepCancelAlert, UNANSWERED_AFTER } from '../../store/alerts';
 import { DAY, later } from '../../time';
 import { customerForBuyer, customerForSeller } from '../customers/actions';
 import type { JobHandler } from '../../store/outbox/jobs';
@@ -81,6 +83,7 @@ export async function requestBooking(tx: StoreTx, buyer: Account, body: BodyOf<'
     expiresAt,
   });
   tx.enqueue('expireBooking', { bookingId: booking.id }, expiresAt);
+  if (tx.backend.mailer) tx.enqueue('waitingOrders', {}, later(tx.now, UNANSWERED_AFTER));
   return booking;
 }
 
@@ -113,7 +116,9 @@ export async function stepBooking(
 
 export async function cancelBooking(tx: StoreTx, id: string, cancelledBy: Row['cancelledBy']): Promise<ShopBooking> {
   const booking = await loadBooking(tx, id, tx.now);
-  return updateBooking(tx, booking, { status: bookingStatusAfter(booking, 'cancel'), expiresAt: null, cancelledBy });
+  const status = bookingStatusAfter(booking, 'cancel');
+  if (cancelledBy === 'buyer') await keepCancelAlert(tx, bookingAlert(booking, 'booking_cancelled'));
+  return updateBooking(tx, booking, { status, expiresAt: null, cancelledBy });
 }
 
 export async function rescheduleBooking(tx: StoreTx, id: string, start: string): Promise<ShopBooking> {

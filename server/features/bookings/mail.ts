@@ -11,10 +11,12 @@ function newsOf(before: ShopBooking | null, { status, start }: ShopBooking): str
   return status !== before?.status && ['confirmed', 'declined', 'cancelled'].includes(status) ? status : undefined;
 }
 
+export const startText = (start: string, { timeZone }: ShopStore): string =>
+  DateTime.fromISO(start, { zone: timeZone, locale: 'en-US' }).toFormat("cccc d LLLL yyyy 'at' h:mm a");
+
 function wordsFor(news: string, before: ShopBooking | null, booking: ShopBooking, store: ShopStore): Pick<Mail, 'subject' | 'text'> {
   const { status, start, expiresAt, serviceName, price, orderId } = booking;
-  const when = (instant: string): string =>
-    DateTime.fromISO(instant, { zone: store.timeZone, locale: 'en-US' }).toFormat("cccc d LLLL yyyy 'at' h:mm a");
+  const when = (instant: string): string => startText(instant, store);
   const subject = `Your booking at ${store.name} has been ${news}`;
   const paragraphs = [
     `Hello ${booking.customerName},`,

@@ -3,6 +3,7 @@ import { buyerBookingRecord, type BuyerBooking, type ShopBooking } from '@storef
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import { bookingStatusAt } from '@storefront/core/rules/bookings/bookingSteps';
+import { MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
 import { dayBounds } from '@storefront/core/rules/time/dayBounds';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
@@ -72,6 +73,12 @@ export function listBuyerBookings(db: Db, buyerId: string, query: ListQuery, now
   const rows = db.selectFrom(own.as('own')).selectAll().where(matching(query.q));
   // Parsing drops every field that the buyer's schema does not name.
   return pageThrough(rows, ['madeKey', 'desc'], query, row => buyerBookingRecord.parse({ ...row, status: bookingStatusAt(row, now) }));
+}
+
+/** The newest requests that nobody has answered. */
+export async function waitingRequests(scope: StoreScope, now: string): Promise<ShopBooking[]> {
+  const waiting = namedBookings(scope).where('status', '=', 'pending').where('expiresAt', '>', now);
+  return (await waiting.orderBy('createdAt', 'desc').limit(MOST_ALERTS).execute()).map(row => toBooking(row, now));
 }
 
 export async function countBookings({ db, storeId }: StoreScope, now: string): Promise<{ all: number; pending: number }> {

@@ -3,13 +3,13 @@ import { reachesSeller } from '@storefront/core/rules/orders/orderFacts';
 import { loadGiftCard } from '../../giftCards/queries';
 import type { OrderEffect } from './ledgers';
 import { loadStore, ownerAddress } from '../../stores/queries';
+import { UNANSWERED_AFTER } from '../../../store/alerts';
 import type { Jobs } from '../../../store/outbox/jobs';
 import type { StoreTx } from '../../../store/storeWriter';
-import { later, MINUTE, SECOND } from '../../../time';
+import { later, SECOND } from '../../../time';
 import { newsIn } from '../../orderMail/news';
 import { buyerWords, ownerWords } from '../../orderMail/texts';
 
-export const UNANSWERED_AFTER = 3 * MINUTE;
 const TIME_TO_UNDO = 10 * SECOND;
 
 async function mailOwner(tx: StoreTx, order: ShopOrder): Promise<void> {
