@@ -3,11 +3,12 @@ import type { OrderRefund, Parcel, ShopOrder } from '@storefront/core/contract/o
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { hasReachedSeller, isClosed } from '@storefront/core/rules/orders/orderFacts';
-import { itemsOf, joinUnits, unitsLeft, type Units } from '@storefront/core/rules/orders/orderItems';
+import { itemsOf, joinUnits } from '@storefront/core/rules/orders/orderItems';
 import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
 import type { News, Topic } from './news';
+import { statementText, unitsText } from './statementText';
 
 type Paragraph = string | false | null | undefined;
 type Words = Pick<Mail, 'subject' | 'text'>;
@@ -41,17 +42,15 @@ const HEADLINES: Record<Topic, string> = {
 const lines = (...parts: Paragraph[]): string => parts.filter(Boolean).join('\n');
 const paragraphs = (...parts: Paragraph[]): string => `${parts.filter(Boolean).join('\n\n')}\n`;
 
-const listed = (units: Units[]): string => lines(...units.map(({ qty, name }) => `${qty} × ${name}`));
-
 function addedItems({ order, store, addedLineIds }: Story): string {
   const added = itemsOf({ lines: order.lines.filter(line => addedLineIds.includes(line.id)) });
-  return lines('Added to the order:', ...added.map(({ qty, name, net }) => `${qty} × ${name}, ${priceText(net, store.currency)}`));
+  return lines('Added to the order:', ...added.map(item => `${unitsText(item)}, ${priceText(item.net, store.currency)}`));
 }
 
 function takenOff({ order, store }: Story, refund: OrderRefund): string {
   if (refund.lines.length === 0) return `Taken off the price: ${priceText(refund.amount, store.currency)}`;
   const units = order.lines.map(line => ({ ...line, qty: sumOf(refund.lines, ({ lineId, qty }) => (lineId === line.id ? qty : 0)) }));
-  return lines('Taken off the order:', listed(joinUnits(units)));
+  return lines('Taken off the order:', ...joinUnits(units).map(unitsText));
 }
 
 const dueTime = ({ dueAt }: ShopOrder, { timeZone }: ShopStore): string =>
@@ -114,7 +113,7 @@ export function buyerWords(story: Story): Words {
       refund && (topic === 'changed' || isPartial || !isClosed(order)) && takenOff(story, refund),
       story.addedLineIds.length > 0 && addedItems(story),
       refund && money(story, refund),
-      isUnderWay && lines('Your order:', listed(unitsLeft(order))),
+      (isUnderWay || story.addedLineIds.length > 0) && lines('Your order:', statementText(order, store.currency)),
       lines(isUnderWay && whereTo(order, store), order.due > 0 && `To pay: ${priceText(order.due, store.currency)}`),
       store.name
     ),
@@ -125,8 +124,8 @@ export function ownerWords(order: ShopOrder, store: ShopStore, publicUrl: string
   return {
     subject: `New order #${order.number} from ${order.customer?.name}`,
     text: paragraphs(
-      listed(unitsLeft(order)),
-      lines(whereTo(order, store), `Total: ${priceText(order.total, store.currency)}, ${order.due > 0 ? 'to collect' : 'paid'}`),
+      statementText(order, store.currency),
+      lines(whereTo(order, store), order.due > 0 ? `To collect: ${priceText(order.due, store.currency)}` : 'It is paid.'),
       order.wantedAt && `Wanted for ${dueTime(order, store)}`,
       order.note && `The buyer's note: ${order.note}`,
       `Accept or reject it at ${publicUrl}/app/orders/${order.id}`
