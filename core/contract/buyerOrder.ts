@@ -60,5 +60,10 @@ export const buyerOrderRecord = z
   })
   .meta({ id: 'BuyerOrder' });
 
+export const orderQuote = z.object({
+  lines: z.array(buyerOrderRecord.shape.lines.element.omit({ id: true, refundedQty: true })),
+  ...only(buyerOrderRecord, ['subtotal', 'discount', 'taxMode', 'taxAdded', 'taxes', 'giftCardApplied', 'total', 'statement']),
+});
+
 export type BuyerOrder = z.output<typeof buyerOrderRecord>;
 export type StatementRow = BuyerOrder['statement']['rows'][number];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { buyerOrderRecord } from './buyerOrder';
+import { buyerOrderRecord, orderQuote } from './buyerOrder';
 import {
   day,
   amount,
@@ -22,10 +22,12 @@ import { contact, namesCustomer } from './customers';
 import { attentionCode, fulfilment, orderRecord, orderTab, paymentMethod, payMethod, stage } from './orderRecord';
 import { taxRateId } from './tax';
 
+const lineNote = optionalText(LIMITS.lineNote).describe('Such as the words on a cake');
+
 const cart = z
   .object({
     lines: z
-      .array(z.object({ productId: recordId, qty: quantity }))
+      .array(z.object({ productId: recordId, qty: quantity, note: lineNote }))
       .min(1)
       .max(LIMITS.orderLines),
     fulfilment,
@@ -37,6 +39,7 @@ const cart = z
     giftCardCode: optionalText(LIMITS.code),
     note: optionalText(LIMITS.note),
     wantedAt: instant.nullish().describe('From 15 minutes ago to a year ahead'),
+    expectedTotal: amount.optional().describe('The total that was shown. At any other, the answer is 409 `price_changed`'),
   })
   .refine(body => body.fulfilment === 'pickup' || body.deliveryAddress, {
     path: ['deliveryAddress'],
@@ -44,7 +47,13 @@ const cart = z
   })
   .check(wholeDropoffPoint);
 
-const takenOrder = cart.safeExtend({ customer: contact.optional(), customerId: recordId.nullish() }).check(namesCustomer);
+const takenOrder = cart
+  .safeExtend({
+    customer: contact.optional(),
+    customerId: recordId.nullish(),
+    deliveryFee: amount.optional().describe("In place of the store's own fee. 0 means none"),
+  })
+  .check(namesCustomer);
 
 const units = z.object({ lineId: recordId, qty: quantity });
 const removedUnits = z.array(units.extend({ restock: z.boolean().optional() })).max(2 * LIMITS.orderLines);
@@ -54,6 +63,7 @@ const addedItem = z
     name: name.optional(),
     qty: quantity,
     unitPrice: amount.optional(),
+    note: lineNote,
     taxRateId: taxRateId.optional(),
   })
   .refine(item => item.productId || (item.name && item.unitPrice !== undefined), {
@@ -77,6 +87,18 @@ export const orderEndpoints = {
     body: cart.safeExtend({ storeId: recordId, customer: contact }),
     status: 201,
     response: buyerOrderRecord,
+  },
+  'POST /buyer/orders/quote': {
+    summary: 'What an order would cost, or the refusal that placing it would get. It changes nothing',
+    access: 'account',
+    body: cart.safeExtend({ storeId: recordId, customer: contact.optional() }),
+    response: orderQuote,
+  },
+  'GET /buyer/orders': {
+    summary: "The account's orders in every store, newest first",
+    access: 'account',
+    query: listQuery,
+    response: pageOf(buyerOrderRecord),
   },
   'GET /buyer/orders/:id': { summary: "The buyer's own order", access: 'account', response: buyerOrderRecord },
   'POST /buyer/orders/:id/cancel': {
@@ -131,7 +153,7 @@ export const orderEndpoints = {
   },
   'POST /orders/:id/reject': { ...onOrder, summary: 'Reject a new order', body: orderAction.extend({ reason: requiredText(LIMITS.note) }) },
   'POST /orders/:id/ready': { ...onOrder, summary: 'Mark ready for pickup' },
-  'POST /orders/:id/pickup': { ...onOrder, summary: 'Switch a delivery order to pickup' },
+  'POST /orders/:id/pickup': { ...onOrder, summary: 'Switch a delivery order to pickup, and refund its delivery fee' },
   'POST /orders/:id/fulfil': {
     ...onOrder,
     summary: 'Mark fulfilled. `collect` records what is due as paid',
@@ -146,15 +168,20 @@ export const orderEndpoints = {
         add: addedItems.optional(),
         remove: removedUnits.optional(),
         note: optionalText(LIMITS.note).describe("The order's own note. An empty text clears it"),
+        deliveryFee: amount.optional().describe('Adds a fee to an order that is, or becomes, a delivery'),
         fulfilment: fulfilment.optional(),
         deliveryAddress: optionalText(LIMITS.address),
         deliveryLat: latitude.nullish(),
         deliveryLng: longitude.nullish(),
       })
-      .refine(body => body.add?.length || body.remove?.length || body.note !== undefined || body.fulfilment || body.deliveryAddress, {
-        path: ['add'],
-        error: 'Name something to change.',
-      })
+      .refine(
+        body =>
+          body.add?.length || body.remove?.length || body.deliveryFee || body.note !== undefined || body.fulfilment || body.deliveryAddress,
+        {
+          path: ['add'],
+          error: 'Name something to change.',
+        }
+      )
       .check(wholeDropoffPoint),
   },
   'POST /orders/:id/payment': {

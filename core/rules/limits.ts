@@ -11,6 +11,7 @@ export const LIMITS = {
   email: 254,
   address: 500,
   note: 2000,
+  lineNote: 200,
   orderNotes: 100,
   photos: 5,
   photoBytes: 20 * 2 ** 20,

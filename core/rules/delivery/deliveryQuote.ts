@@ -53,7 +53,7 @@ export function requireShippable(order: ShopOrder, catalog: Catalog): void {
   if (blockers.length > 0) throw notDeliverable(blockers);
 }
 
-const isTownOnly = (spot: Spot): boolean => 'source' in spot && spot.approximate;
+export const isTownOnly = (spot: Spot): boolean => 'source' in spot && spot.approximate;
 const matchOf = (spot: Spot): Trip['dropoffMatch'] => ('source' in spot ? { name: spot.address, source: spot.source } : null);
 
 /** The place that a drop-off address was matched to, if it is so far away that the match may be wrong. */

@@ -2,8 +2,10 @@ import type { NewAddress } from '../../contract/deliveries';
 import type { AttentionCode, OrderStage, PayMethod, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { LIMITS } from '../limits';
 import { conflict, invalidField } from '../refusal';
+import { feeUnits } from './deliveryFee';
 import { withAddedTaken, withLinesChanged, type LineChanges } from './edits';
 import { changed, withoutFlag, type Moment } from './orderChange';
+import { requireComingTime } from './orderTimes';
 import { recordPayment } from './paymentSteps';
 import { lacksGoods, planRefund, withRefund, type RefundChoice, type RefundPlan } from './refunds';
 import { takeStock, type StockLevels } from './shortages';
@@ -39,6 +41,7 @@ export function acceptOrder(
   moment: Moment
 ): ShopOrder {
   const status = statusAfter(order, 'accept');
+  requireComingTime('readyBy', choice.readyBy, moment.now);
   if (choice.expectedStock?.some(({ productId, available }) => stock.get(productId) !== available)) {
     throw conflict('stock_changed', 'The stock has changed since that shortage was seen.');
   }
@@ -79,9 +82,13 @@ export function refundOrder(order: ShopOrder, choice: Omit<RefundChoice, 'keep'>
 export const markReady = (order: ShopOrder, moment: Moment): ShopOrder =>
   changed(order, { status: statusAfter(order, 'ready') }, { type: 'ready' }, moment);
 
-export function switchToPickup(order: ShopOrder, moment: Moment): ShopOrder {
-  const fields = { status: statusAfter(order, 'switchToPickup'), fulfilment: 'pickup' } as const;
-  return changed(withoutFlag(order, 'delivery_failed'), fields, { type: 'switched_to_pickup' }, moment);
+export function switchToPickup(order: ShopOrder, moment: Moment, fee = feeUnits(order)): ShopOrder {
+  const status = statusAfter(order, 'switchToPickup');
+  const switched = withoutFlag({ ...order, fulfilment: 'pickup' }, 'delivery_failed');
+  const entry = { type: 'switched_to_pickup' } as const;
+  return fee.length > 0
+    ? withRefund(switched, planRefund(order, { lines: fee }), status, entry, moment)
+    : changed(switched, {}, entry, moment);
 }
 
 /** A pickup order becomes a delivery order. */
@@ -101,7 +108,7 @@ export type OrderEdit = LineChanges & Partial<Pick<ShopOrder, 'note' | 'fulfilme
 
 function rerouted(order: ShopOrder, edit: OrderEdit, moment: Moment): ShopOrder {
   const { fulfilment = edit.deliveryAddress ? 'delivery' : order.fulfilment } = edit;
-  if (fulfilment === 'pickup') return order.fulfilment === 'pickup' ? order : switchToPickup(order, moment);
+  if (fulfilment === 'pickup') return order.fulfilment === 'pickup' ? order : switchToPickup(order, moment, []);
   const deliveryAddress = edit.deliveryAddress ?? order.deliveryAddress;
   if (!deliveryAddress) throw invalidField('deliveryAddress', 'A delivery needs an address.');
   const isSameAddress = deliveryAddress === order.deliveryAddress;
@@ -112,13 +119,22 @@ function rerouted(order: ShopOrder, edit: OrderEdit, moment: Moment): ShopOrder 
     : changeAddress(order, { deliveryAddress, deliveryLat, deliveryLng }, moment);
 }
 
+/** An edit that switches to pickup removes the delivery fee along with its other units, in one refund. */
+export function removedByEdit(order: ShopOrder, { fulfilment, remove = [] }: OrderEdit): NonNullable<LineChanges['remove']> {
+  const fee = fulfilment === 'pickup' ? feeUnits(order) : [];
+  return [...remove, ...fee.filter(({ lineId }) => !remove.some(named => named.lineId === lineId))];
+}
+
 /** Changes lines, note and destination in one step. What is left out, or already so, stays. `stock` covers the added products. */
 export function editOrder(order: ShopOrder, edit: OrderEdit, stock: StockLevels, moment: Moment): ShopOrder {
   const status = statusAfter(order, 'edit');
-  const { add = [], remove = [], note = order.note } = edit;
+  const { add = [], note = order.note } = edit;
+  const remove = removedByEdit(order, edit);
   const routed = rerouted(order, edit, moment);
+  if (routed.fulfilment === 'pickup' && add.some(line => line.kind === 'delivery'))
+    throw invalidField('deliveryFee', 'A pickup order has no delivery fee.');
   if (add.length + remove.length === 0 && note === order.note) return routed;
-  const edited = withLinesChanged({ ...routed, note }, edit, moment);
+  const edited = withLinesChanged({ ...routed, note }, { ...edit, remove }, moment);
   return status === 'new' ? edited : withAddedTaken(order, edited, stock);
 }
 

@@ -22,10 +22,14 @@ export function isTooFarAhead(instant: string, now: string): boolean {
   return Date.parse(instant) > limit.setUTCFullYear(limit.getUTCFullYear() + 1);
 }
 
-export function requireWantable(wantedAt: string, now: string): void {
-  if (Date.parse(now) - Date.parse(wantedAt) > GRACE_MS) throw invalidField('wantedAt', 'That time has passed.');
-  if (isTooFarAhead(wantedAt, now)) throw invalidField('wantedAt', 'Choose a time within a year.');
+export function requireComingTime(field: 'wantedAt' | 'readyBy', time: string | null | undefined, now: string): void {
+  if (!time) return;
+  if (Date.parse(now) - Date.parse(time) > GRACE_MS) throw invalidField(field, 'That time has passed.');
+  if (isTooFarAhead(time, now)) throw invalidField(field, 'Choose a time within a year.');
 }
+
+export const isAfterToday = (instant: string, { now, zone }: StoreClock): boolean =>
+  instant > now && storeDay(instant, zone) > storeDay(now, zone);
 
 /** A pickup order can be late until it is ready, and a delivery order until the buyer has it. With no time named, neither is. */
 export function canRunLate({ status, fulfilment, readyBy, wantedAt }: ShopOrder): boolean {

@@ -5,11 +5,14 @@ import { conflict, invalid } from '../refusal';
 import { changed, type Moment } from './orderChange';
 import { remainingQty } from './orderFacts';
 import { itemsOf, type OrderItem } from './orderItems';
-import { recentReminder } from './orderTimes';
+import { recentReminder, requireComingTime } from './orderTimes';
 import { statusAfter } from './transitions';
 
-export const promiseTime = (order: ShopOrder, { readyBy }: { readyBy: string }, moment: Moment): ShopOrder =>
-  changed(order, { status: statusAfter(order, 'setTime'), readyBy }, { type: 'time_promised', readyBy }, moment);
+export function promiseTime(order: ShopOrder, { readyBy }: { readyBy: string }, moment: Moment): ShopOrder {
+  const status = statusAfter(order, 'setTime');
+  requireComingTime('readyBy', readyBy, moment.now);
+  return changed(order, { status, readyBy }, { type: 'time_promised', readyBy }, moment);
+}
 
 export function remindBuyer(order: ShopOrder, moment: Moment): ShopOrder {
   const status = statusAfter(order, 'remind');

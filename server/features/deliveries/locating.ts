@@ -6,7 +6,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { gazetteer } from '../../gateways/geocoder/gazetteer';
 import type { Geocoder } from '../../gateways/geocoder/geocoder';
 
-const givenPoint = (lat: number | null, lng: number | null): Spot | null => (lat === null || lng === null ? null : { lat, lng });
+export const givenPoint = (lat: number | null, lng: number | null): Spot | null => (lat === null || lng === null ? null : { lat, lng });
 
 /** Returns a function that finds both ends of an order's trip. It may wait on other servers, so it runs outside any transaction. */
 export async function locatorFor(geocoder: Geocoder, store: ShopStore): Promise<(order: ShopOrder) => Promise<TripEnds>> {

@@ -1,6 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { AddedItem } from '@storefront/core/contract/orders';
-import { productLine, unitPriceFor, type DraftLine } from '@storefront/core/rules/money/pricing';
+import { deliveryLine, productLine, unitPriceFor, type DraftLine } from '@storefront/core/rules/money/pricing';
 import { NO_TAX, requireRate, taxTermsFor, type TaxTerms } from '@storefront/core/rules/money/tax';
 import { missing } from '@storefront/core/rules/refusal';
 import type { StoreScope } from '../../store/storeWriter';
@@ -12,23 +12,25 @@ import { loadStore } from '../stores/queries';
 export async function addedLines(
   scope: StoreScope,
   order: ShopOrder,
-  items: AddedItem[] = []
+  items: AddedItem[] = [],
+  deliveryFee = 0
 ): Promise<{ add: DraftLine[]; tax: TaxTerms }> {
-  if (items.length === 0) return { add: [], tax: NO_TAX };
-  const { audience, tax } = await loadStore(scope);
+  if (items.length + deliveryFee === 0) return { add: [], tax: NO_TAX };
+  const { audience, tax, ordering } = await loadStore(scope);
   const customer = order.customerId ? await loadCustomer(scope, order.customerId) : null;
   const products = await productsById(
     scope,
     items.flatMap(item => item.productId ?? [])
   );
-  const add = items.map(({ productId = null, name = '', qty, unitPrice, taxRateId }, index) => {
+  const add = items.map(({ productId = null, name = '', qty, unitPrice, taxRateId, note }, index): DraftLine => {
     if (productId === null) {
       requireRate(tax, taxRateId, `add.${index}.taxRateId`);
-      return { productId, serviceId: null, name, unitPrice: unitPrice ?? 0, qty, taxRateId };
+      return { productId, serviceId: null, name, unitPrice: unitPrice ?? 0, qty, taxRateId, note: note ?? undefined };
     }
     const product = products.get(productId);
     if (!product?.active || product.deleted) throw missing('product');
-    return productLine(product, qty, unitPrice ?? unitPriceFor(product, audience, customer));
+    return { ...productLine(product, qty, unitPrice ?? unitPriceFor(product, audience, customer)), note: note ?? undefined };
   });
+  if (deliveryFee > 0) add.push(deliveryLine(deliveryFee, ordering.deliveryTaxRateId));
   return { add, tax: taxTermsFor(tax, customer) };
 }

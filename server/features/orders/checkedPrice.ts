@@ -34,7 +34,7 @@ export function requireAmountLimit(price: CartPrice): void {
 
 /** Prices a connected order or sale, and refuses a coupon or gift card that does not apply. */
 export async function checkedPrice(
-  tx: StoreTx,
+  tx: Pick<StoreTx, 'db' | 'storeId' | 'now'>,
   store: ShopStore,
   cart: Pick<Cart, 'lines' | 'tax' | 'delivery'>,
   payment: Payment

@@ -1,10 +1,12 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { ShopOrder, OrderTab } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
 import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
 import { shortLines } from '@storefront/core/rules/orders/shortages';
 import { TRANSITIONS } from '@storefront/core/rules/orders/transitions';
 import type { Db } from '../../db/database';
+import { matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { stockFor } from '../products/queries';
@@ -35,6 +37,12 @@ export async function loadBuyerOrder(db: Db, buyerId: string, id: string): Promi
   return toOrder(
     found(await db.selectFrom('orders').select('record').where('id', '=', id).where('buyerId', '=', buyerId).executeTakeFirst(), 'order')
   );
+}
+
+/** Newest first, since an id starts with the time at which it was made. */
+export function listBuyerOrders(db: Db, buyerId: string, query: ListQuery): Promise<Page<{ record: string }>> {
+  const own = db.selectFrom('orders').select(['id as madeKey', 'record']).where('buyerId', '=', buyerId).where(matching(query.q));
+  return pageThrough(db.selectFrom(own.as('own')).selectAll(), ['madeKey', 'desc'], query, row => row);
 }
 
 export const ordersIn = ({ db, storeId }: StoreScope, status: 'new' | 'accepted'): OrderRows =>

@@ -38,7 +38,7 @@ export function orderRoutes(api: Api): void {
     return steps.acceptOrder(order, { ...body, add, tax }, await stockFor(tx, [...order.lines, ...add]), tx);
   });
   handleOrderAction(api, 'POST /orders/:id/edit', async (order, body, tx) => {
-    const { add, tax } = await addedLines(tx, order, body.add);
+    const { add, tax } = await addedLines(tx, order, body.add, body.deliveryFee);
     return steps.editOrder(order, { ...body, add, tax }, await stockFor(tx, add), tx);
   });
   handleOrderAction(api, 'POST /orders/:id/undo', (order, _body, tx) => undoStep(order, tx));

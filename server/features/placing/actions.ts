@@ -3,16 +3,20 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { OrderCart } from '@storefront/core/contract/orders';
+import type { ShopProduct } from '@storefront/core/contract/products';
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { deliveryFeeOf } from '@storefront/core/rules/orders/deliveryFee';
 import { openOrder } from '@storefront/core/rules/orders/newOrder';
 import { keptFromSeller } from '@storefront/core/rules/orders/orderFacts';
-import { isPausedAt } from '@storefront/core/rules/orders/pause';
-import { requireWantable } from '@storefront/core/rules/orders/orderTimes';
-import { productLine, unitPriceFor } from '@storefront/core/rules/money/pricing';
+import { requireWithinTerms } from '@storefront/core/rules/orders/shopTerms';
+import { requireComingTime } from '@storefront/core/rules/orders/orderTimes';
+import { goodsSubtotal, productLine, unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import { conflict, missing, tooOften } from '@storefront/core/rules/refusal';
 import { takesCardsOnline } from '../../gateways/payment/gateway';
 import { customerForBuyer, customerForSeller } from '../customers/actions';
+import { findBuyerCustomer } from '../customers/queries';
+import { priceText } from '../../priceText';
 import { newPaymentRef, openPayment } from '../payments/actions';
 import { payBy } from '../payments/outcomes';
 import { productsById } from '../products/queries';
@@ -24,37 +28,56 @@ import { saveOrder } from '../orders/saveOrder';
 
 const MOST_UNANSWERED_UNPAID = 30;
 
-async function orderFromCart(tx: StoreTx, store: ShopStore, customer: ShopCustomer, cart: OrderCart): Promise<ShopOrder> {
+/** All that drafting an order needs. It writes nothing, so a quote runs it outside a transaction. */
+type Reader = Pick<StoreTx, 'backend' | 'db' | 'storeId' | 'now' | 'newId'>;
+
+/** `meters` is the way from the shop to the door, where that is known exactly. */
+type BuyerCart = OrderCart & { meters: number | undefined };
+
+/** The order that a cart makes, still without its number and its customer. */
+async function draftOrder(
+  reader: Reader,
+  store: ShopStore,
+  customer: ShopCustomer | undefined,
+  cart: OrderCart & { deliveryFee?: number }
+): Promise<{ order: ShopOrder; products: ShopProduct[] }> {
   const products = await productsById(
-    tx,
+    reader,
     cart.lines.map(line => line.productId)
   );
-  const lines = cart.lines.map(({ productId, qty }) => {
+  const lines = cart.lines.map(({ productId, qty, note }) => {
     const product = products.get(productId);
     if (!product?.active || product.deleted) throw missing('product');
-    return productLine(product, qty, unitPriceFor(product, store.audience, customer));
+    return { ...productLine(product, qty, unitPriceFor(product, store.audience, customer)), note: note ?? undefined };
   });
   const { fulfilment, paymentMethod, deliveryAddress = null, deliveryLat = null, deliveryLng = null, note = null, wantedAt = null } = cart;
-  if (wantedAt) requireWantable(wantedAt, tx.now);
-  const draft = {
-    ...(await checkedPrice(tx, store, { lines, tax: taxTermsFor(store.tax, customer) }, cart)),
-    ...(fulfilment === 'delivery' && { deliveryAddress, deliveryLat, deliveryLng }),
-    storeId: store.id,
-    number: ++tx.counters.lastNumber,
-    customerId: customer.id,
-    customer: { name: customer.name, email: customer.email, phone: customer.phone },
-    fulfilment,
-    paymentMethod,
-    note,
-    wantedAt,
-  };
-  return openOrder(draft, tx);
+  requireComingTime('wantedAt', wantedAt, reader.now);
+  const price = await checkedPrice(
+    reader,
+    store,
+    { lines, tax: taxTermsFor(store.tax, customer), delivery: deliveryFeeOf(store.ordering, cart) },
+    cart
+  );
+  const address = fulfilment === 'delivery' && { deliveryAddress, deliveryLat, deliveryLng };
+  const order = openOrder({ ...price, ...address, storeId: store.id, number: 0, fulfilment, paymentMethod, note, wantedAt }, reader);
+  return { order, products: [...products.values()] };
 }
+
+function requireExpectedTotal({ total }: ShopOrder, { expectedTotal = total }: OrderCart, { currency }: ShopStore): void {
+  if (total !== expectedTotal) throw conflict('price_changed', `The total is now ${priceText(total, currency)}.`);
+}
+
+const numbered = (tx: StoreTx, order: ShopOrder, { id, name, email, phone }: ShopCustomer): ShopOrder => ({
+  ...order,
+  number: ++tx.counters.lastNumber,
+  customerId: id,
+  customer: { name, email, phone },
+});
+
+const paysOnline = (order: ShopOrder): boolean => order.paymentMethod === 'card' && order.due > 0;
 
 /** Keeps an order from the seller until its card has paid. */
 async function holdForCard(tx: StoreTx, order: ShopOrder): Promise<ShopOrder> {
-  if (!takesCardsOnline(tx.backend.gateway))
-    throw conflict('card_unavailable', 'This shop does not take cards online. Pay on pickup or delivery.');
   const paymentRef = newPaymentRef();
   const held = await saveOrder(tx, null, keptFromSeller({ ...order, paymentRef }));
   await openPayment(tx, { paymentRef, amount: order.due, orderId: order.id });
@@ -63,27 +86,45 @@ async function holdForCard(tx: StoreTx, order: ShopOrder): Promise<ShopOrder> {
 }
 
 /** An order costs its buyer nothing until it is paid, yet holds a coupon's use and the seller's attention. */
-async function requireFewUnpaid(tx: StoreTx, customerId: string, buyerId: string): Promise<void> {
-  if (!tx.backend.settings.rateLimit || (await countUnansweredUnpaid(tx, customerId, buyerId)) < MOST_UNANSWERED_UNPAID) return;
+async function requireFewUnpaid(reader: Reader, customerId: string, buyerId: string): Promise<void> {
+  if (!reader.backend.settings.rateLimit || (await countUnansweredUnpaid(reader, customerId, buyerId)) < MOST_UNANSWERED_UNPAID) return;
   throw tooOften(`You have ${MOST_UNANSWERED_UNPAID} unpaid orders that this shop has not answered yet. Wait for it, or cancel one.`, 600);
 }
 
-export async function placeBuyerOrder(tx: StoreTx, buyer: Account, body: BodyOf<'POST /buyer/orders'>): Promise<ShopOrder> {
-  const store = await loadPublishedStore(tx);
-  const customer = await customerForBuyer(tx, buyer, body.customer);
-  const contact = { name: body.customer.name, phone: body.customer.phone ?? null, email: buyer.email };
-  const order = { ...(await orderFromCart(tx, store, { ...customer, ...contact }, body)), buyerId: buyer.id };
-  if (isPausedAt(store, tx.now) && isPausedAt(store, order.wantedAt ?? tx.now)) {
-    throw conflict(
-      'store_paused',
-      store.pauseMessage ?? 'This shop has paused its online orders. Order for a later time, or try again then.'
-    );
+/** Every refusal that a buyer can get is raised here, so a quote and the order that follows it agree. */
+async function draftForBuyer(
+  reader: Reader,
+  store: ShopStore,
+  buyer: Account,
+  customer: ShopCustomer | undefined,
+  cart: BuyerCart
+): Promise<ShopOrder> {
+  const { order, products } = await draftOrder(reader, store, customer, cart);
+  const wish = { ...order, products, goodsPrice: goodsSubtotal(order.lines), meters: cart.meters };
+  requireWithinTerms(store, wish, reader.now, amount => priceText(amount, store.currency));
+  requireExpectedTotal(order, cart, store);
+  if (customer && order.due > 0) await requireFewUnpaid(reader, customer.id, buyer.id);
+  if (paysOnline(order) && !takesCardsOnline(reader.backend.gateway)) {
+    throw conflict('card_unavailable', 'This shop does not take cards online. Pay on pickup or delivery.');
   }
-  if (order.due > 0) await requireFewUnpaid(tx, customer.id, buyer.id);
-  return order.paymentMethod === 'card' && order.due > 0 ? holdForCard(tx, order) : saveOrder(tx, null, order);
+  return { ...order, buyerId: buyer.id };
+}
+
+export async function quoteOrder(reader: Reader, buyer: Account, cart: BuyerCart): Promise<ShopOrder> {
+  return draftForBuyer(reader, await loadPublishedStore(reader), buyer, await findBuyerCustomer(reader, buyer), cart);
+}
+
+export async function placeBuyerOrder(tx: StoreTx, buyer: Account, cart: BodyOf<'POST /buyer/orders'> & BuyerCart): Promise<ShopOrder> {
+  const store = await loadPublishedStore(tx);
+  const customer = await customerForBuyer(tx, buyer, cart.customer);
+  const contact = { name: cart.customer.name, phone: cart.customer.phone ?? null, email: buyer.email };
+  const order = numbered(tx, await draftForBuyer(tx, store, buyer, customer, cart), { ...customer, ...contact });
+  return paysOnline(order) ? holdForCard(tx, order) : saveOrder(tx, null, order);
 }
 
 export async function enterOrder(tx: StoreTx, body: BodyOf<'POST /stores/:id/orders'>): Promise<ShopOrder> {
-  const customer = await customerForSeller(tx, body);
-  return saveOrder(tx, null, await orderFromCart(tx, await loadStore(tx), customer, body));
+  const [store, customer] = [await loadStore(tx), await customerForSeller(tx, body)];
+  const { order } = await draftOrder(tx, store, customer, body);
+  requireExpectedTotal(order, body, store);
+  return saveOrder(tx, null, numbered(tx, order, customer));
 }

@@ -1,13 +1,16 @@
-import type { BuyerOrder } from '@storefront/core/contract/buyerOrder';
+import { randomUUID } from 'node:crypto';
+import { orderQuote, type BuyerOrder } from '@storefront/core/contract/buyerOrder';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { cancelAsBuyer } from '@storefront/core/rules/orders/orderSteps';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
+import { mapInTurns } from '../../turns';
 import { checkoutUrlOf } from '../payments/actions';
 import { buyerView } from '../orders/buyerView';
 import { requireVersion } from '../orders/changeOrder';
-import { enterOrder, placeBuyerOrder } from './actions';
-import { loadBuyerOrder, withShortages } from '../orders/queries';
+import { enterOrder, placeBuyerOrder, quoteOrder } from './actions';
+import { metersToDoor } from './distance';
+import { listBuyerOrders, loadBuyerOrder, toOrder, withShortages } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 
 const forBuyer = (backend: Backend, order: ShopOrder): BuyerOrder =>
@@ -15,9 +18,19 @@ const forBuyer = (backend: Backend, order: ShopOrder): BuyerOrder =>
 
 export function placingRoutes({ handle, backend }: Api): void {
   handle('POST /stores/:id/orders', call => call.write(async tx => withShortages(tx, await enterOrder(tx, call.body))));
-  handle('POST /buyer/orders', ({ writeTo, account, body }) =>
-    writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, body)))
-  );
+  handle('POST /buyer/orders', async ({ writeTo, account, body }) => {
+    const cart = { ...body, meters: await metersToDoor(backend, body) };
+    return writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, cart)));
+  });
+  handle('POST /buyer/orders/quote', async ({ db, account, body }) => {
+    const cart = { ...body, meters: await metersToDoor(backend, body) };
+    const reader = { backend, db, storeId: body.storeId, now: backend.now(), newId: randomUUID };
+    return orderQuote.parse(forBuyer(backend, await quoteOrder(reader, account, cart)));
+  });
+  handle('GET /buyer/orders', async ({ db, account, query }) => {
+    const { items, nextCursor } = await listBuyerOrders(db, account.id, query);
+    return { items: await mapInTurns(items, async row => forBuyer(backend, toOrder(row))), nextCursor };
+  });
   handle('GET /buyer/orders/:id', async ({ db, account, params }) => forBuyer(backend, await loadBuyerOrder(db, account.id, params.id)));
   handle('POST /buyer/orders/:id/cancel', async ({ db, writeTo, account, params, body }) => {
     const { storeId } = await loadBuyerOrder(db, account.id, params.id);

@@ -14,6 +14,8 @@ interface Rate extends Omit<Allowance, 'who'> {
   by: (request: FastifyRequest) => string | undefined;
   /** If given, only requests that end in one of these refusals count. */
   misses?: RefusalCode[];
+  /** For a count that several routes share. */
+  countsAs?: Route;
 }
 
 const field = (request: FastifyRequest, name: string): string | undefined => (request.body as Record<string, string | undefined>)[name];
@@ -36,16 +38,19 @@ const clientUnlessLink: Rate['by'] = request => (isLinkSecret(field(request, 'co
 const WRONG_CODE: RefusalCode[] = ['wrong_code'];
 const UNKNOWN_CODE: RefusalCode[] = ['coupon_unknown', 'gift_card_unusable'];
 
+const ORDERING: Rate[] = [
+  { by: account, most: 60, per: 10 * MINUTE },
+  { by: withCode(account), most: 20, per: HOUR, misses: UNKNOWN_CODE, countsAs: 'POST /buyer/orders' },
+  { by: withCode(clientOf), most: 200, per: HOUR, misses: UNKNOWN_CODE, countsAs: 'POST /buyer/orders' },
+];
+
 /** Of what a seller does in their own store, only photos are limited, since they fill the disk. Sign-in limits its own mails. */
 const RATES: Partial<Record<Route, Rate[]>> = {
   'POST /auth/verify': [
     { by: clientUnlessLink, most: 100, per: HOUR, misses: WRONG_CODE, reason: 'Too many wrong codes. The link in the mail still works.' },
   ],
-  'POST /buyer/orders': [
-    { by: account, most: 60, per: 10 * MINUTE },
-    { by: withCode(account), most: 20, per: HOUR, misses: UNKNOWN_CODE },
-    { by: withCode(clientOf), most: 200, per: HOUR, misses: UNKNOWN_CODE },
-  ],
+  'POST /buyer/orders': ORDERING,
+  'POST /buyer/orders/quote': ORDERING,
   'POST /buyer/bookings': [{ by: account, most: 30, per: 10 * MINUTE }],
   'GET /places/reverse': [{ by: account, most: 60, per: 10 * MINUTE }],
   'GET /places/search': [{ by: account, most: 60, per: 10 * MINUTE }],
@@ -64,7 +69,7 @@ export async function withinRates<T>(backend: Backend, request: FastifyRequest, 
     for (const [index, rate] of rates.entries()) {
       const who = rate.by(request);
       if (who === undefined) continue;
-      const allowance = { ...rate, who: `${route} ${index} ${who}` };
+      const allowance = { ...rate, who: `${rate.countsAs ?? route} ${index} ${who}` };
       await database.write(db => spend(db, now(), allowance));
       spent.push(allowance);
     }
