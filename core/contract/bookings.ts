@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { amount, instant, listQuery, pageOf, recordId, timestamp, type EndpointTable } from './common';
 import { contact, namesCustomer } from './customers';
+import { taxRateId } from './tax';
 
 // The end of a booking must still have a four-digit year.
 const start = instant.refine(value => value < '9999', 'That time is out of range.');
@@ -25,6 +26,7 @@ export const buyerBookingRecord = z
 
 const bookingRecord = buyerBookingRecord
   .extend({
+    taxRateId: taxRateId.describe("Its service's, also once that is no longer on sale"),
     customerName: z.string(),
     customerPhone: z.string().nullable(),
     customerEmail: z.string().nullable(),

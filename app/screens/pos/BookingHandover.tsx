@@ -17,9 +17,14 @@ export function BookingHandover({ bookingId, onEnd }: { bookingId: string; onEnd
 
   function fillCart(): void {
     if (!booking) return;
-    const { serviceId, serviceName, customerId, customerName, price } = booking;
+    const { serviceId, serviceName, customerId, customerName, price, taxRateId } = booking;
     const lines = [{ id: serviceId, name: serviceName, qty: 1 }];
-    counter.edit({ ...EMPTY_CART, lines, customer: { id: customerId, name: customerName }, booking: { id: bookingId, serviceId, price } });
+    counter.edit({
+      ...EMPTY_CART,
+      lines,
+      customer: { id: customerId, name: customerName },
+      booking: { id: bookingId, serviceId, price, taxRateId },
+    });
     onEnd();
   }
   const arrive = useEffectEvent(() => {

@@ -25,7 +25,8 @@ function wordsFor(news: string, before: ShopBooking | null, booking: ShopBooking
     news === 'moved' && before && `It was for ${when(before.start)}.`,
     status === 'pending' && 'The shop has yet to confirm it.',
     status === 'declined' && expiresAt && 'The shop did not answer in time.',
-    status === 'confirmed' && `At ${store.pickupAddress}${orderId ? '' : `\nTo pay: ${priceText(price, store.currency)}`}`,
+    status === 'confirmed' &&
+      `At ${store.pickupAddress}${orderId ? '' : `\nTo pay: ${priceText(price, store.currency)}${store.tax.mode === 'added' ? ', plus any tax' : ''}`}`,
     store.name,
   ];
   return { subject, text: `${paragraphs.filter(Boolean).join('\n\n')}\n` };

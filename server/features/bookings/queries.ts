@@ -22,6 +22,7 @@ function namedBookings({ db, storeId }: StoreScope): SelectQueryBuilder<Tables &
     .selectAll('bookings')
     .select([
       'services.name as serviceName',
+      'services.taxRateId',
       'customers.name as customerName',
       'customers.phone as customerPhone',
       'customers.email as customerEmail',

@@ -8,7 +8,7 @@ import { editService } from '../services/actions';
 import { loadService, loadBookableService } from '../services/queries';
 
 /** Buyers never see the name and contact details that the seller keeps for them. */
-const forBuyer = ({ customerName, customerPhone, customerEmail, mailFailed, ...booking }: ShopBooking): BuyerBooking => booking;
+const forBuyer = ({ customerName, customerPhone, customerEmail, taxRateId, mailFailed, ...booking }: ShopBooking): BuyerBooking => booking;
 
 export function bookingRoutes({ handle, backend }: Api): void {
   handle('GET /stores/:id/bookings', async call =>
