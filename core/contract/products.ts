@@ -34,7 +34,12 @@ const addition = fields.refine(body => body.stock !== undefined || body.madeToOr
 
 const edit = fields
   .partial()
-  .extend({ expectedStock: z.int().min(0).optional().describe('The count that `stock` replaces') })
+  .extend({
+    expectedStock: z.int().min(0).optional().describe('The count that `stock` replaces'),
+    heldInCount: count
+      .optional()
+      .describe('How many held units `stock` includes. If `stock` is less, the orders that are due last lose the rest, and are flagged'),
+  })
   .refine(body => body.stock === undefined || body.expectedStock !== undefined, {
     path: ['expectedStock'],
     error: 'Name the count that the new stock replaces.',
@@ -71,12 +76,49 @@ export const productRecord = z
 const stockMove = z.object({
   id: z.string(),
   at: timestamp,
-  cause: z.enum(['opening', 'count', 'received', 'wasted', 'accept', 'sale', 'refund', 'cancel', 'edit', 'undo']),
+  cause: z.enum([
+    'opening',
+    'imported',
+    'count',
+    'found',
+    'sold_before_count',
+    'received',
+    'wasted',
+    'accept',
+    'handover',
+    'sale',
+    'refund',
+    'cancel',
+    'edit',
+    'undo',
+  ]),
   change: z.int(),
   writtenOff: z.int().describe('Units that an order held and that did not come back'),
   stockAfter: z.int(),
   orderId: z.string().nullable(),
   orderNumber: z.int().nullable(),
+});
+
+const variant = fields
+  .pick({ price: true, stock: true, sku: true, barcode: true })
+  .partial()
+  .extend({
+    variant: name,
+    originalVariant: optionalText(LIMITS.name).describe('For the product that is copied, if it has no `variant` yet'),
+  });
+
+const importReport = z.object({
+  created: z.int(),
+  updated: z.int(),
+  unchanged: z.int(),
+  skipped: z.int(),
+  counted: z.int().describe('The products whose stock `stock=replace` replaces'),
+  problems: z.array(z.object({ row: z.int(), message: z.string() })).describe('Rows that are skipped, and cells that are left out'),
+  preview: z
+    .array(
+      productRecord.pick({ name: true, price: true, category: true, stock: true, madeToOrder: true, active: true }).extend({ row: z.int() })
+    )
+    .describe('The first few that are new or changed'),
 });
 
 const inCategory = listQuery.extend({ category: text(LIMITS.name).optional() });
@@ -105,13 +147,40 @@ export const productEndpoints = {
     response: z.object({ items: z.array(productRecord) }),
   },
   'POST /stores/:id/products': { summary: 'Add a product', access: 'owner', body: addition, status: 201, response: productRecord },
+  'POST /stores/:id/products/import': {
+    summary:
+      'Add and change products from a CSV file, sent as the body: ours, a hand-made one, or an export of Shopify, Square or WooCommerce',
+    access: 'owner',
+    query: z.object({
+      dryRun: flag.describe('Change nothing'),
+      stock: z
+        .enum(['keep', 'replace'])
+        .optional()
+        .describe("`replace` takes the file's stock of existing products as a count of the shelf"),
+    }),
+    response: importReport,
+  },
+  'GET /stores/:id/import-progress': {
+    summary: "How many of an import's rows are done. Both are 0 unless the process that answers is running one",
+    access: 'owner',
+    response: z.object({ done: z.int(), all: z.int() }),
+  },
+  'GET /stores/:id/products.csv': { summary: 'The catalog as a spreadsheet. Importing it changes nothing', access: 'owner' },
+  'POST /stores/:id/products/:productId/variants': {
+    summary: 'Add a copy of a product to its family, but for its stock and codes. A product with no family starts one',
+    access: 'owner',
+    body: variant,
+    status: 201,
+    response: productRecord,
+  },
   'GET /stores/:id/products/:productId': { summary: 'A product', access: 'owner', response: productRecord },
   'PATCH /stores/:id/products/:productId': { summary: 'Edit a product', access: 'owner', body: edit, response: productRecord },
   'DELETE /stores/:id/products/:productId': { summary: 'Hide a product. Its orders keep working', access: 'owner', status: 204 },
   'POST /stores/:id/products/:productId/stock': {
-    summary: 'Add goods that were received, or subtract wasted ones. 409 `short_stock` for more waste than there is stock',
+    summary:
+      'Add goods that were received or found at the till, or subtract wasted ones. 409 `short_stock` for more waste than there is stock',
     access: 'owner',
-    body: z.object({ cause: z.enum(['received', 'wasted']), qty: count.min(1) }),
+    body: z.object({ cause: z.enum(['received', 'found', 'wasted']), qty: count.min(1) }),
     response: productRecord,
   },
   'GET /stores/:id/products/:productId/stock-history': {
@@ -138,3 +207,4 @@ export const productEndpoints = {
 
 export type ShopProduct = z.output<typeof productRecord>;
 export type StockMove = z.output<typeof stockMove>;
+export type ImportReport = z.output<typeof importReport>;

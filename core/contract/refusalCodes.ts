@@ -56,6 +56,7 @@ export type InvalidCode =
   | 'photo_damaged'
   | 'photo_too_many_pixels'
   | 'unknown_line'
+  | 'unreadable_sheet'
   | 'wrong_code';
 
 export type RefusalCode =

@@ -4,6 +4,8 @@ import { accountRoutes } from './accounts/routes';
 import { alertRoutes } from './alerts/routes';
 import { batchRoutes } from './batches/routes';
 import { bookingRoutes } from './bookings/routes';
+import { catalogSheetRoutes } from './catalogSheets/routes';
+import { countRoutes } from './counts/routes';
 import { couponRoutes } from './coupons/routes';
 import { customerRoutes } from './customers/routes';
 import { driverRoutes } from './deliveries/driverRoutes';
@@ -30,7 +32,9 @@ export const FEATURE_ROUTES: ((api: Api) => void | Promise<void>)[] = [
   alertRoutes,
   batchRoutes,
   bookingRoutes,
+  catalogSheetRoutes,
   checkoutRoutes,
+  countRoutes,
   couponRoutes,
   customerRoutes,
   deliveryRoutes,

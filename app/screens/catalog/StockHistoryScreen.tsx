@@ -18,10 +18,14 @@ import { SPACE } from '../../utils/theme';
 
 const ICONS: Record<StockMove['cause'], IconName> = {
   opening: 'inventory-2',
+  imported: 'upload-file',
   count: 'edit',
+  found: 'edit',
+  sold_before_count: 'edit',
   received: 'move-to-inbox',
   wasted: 'delete-outline',
   accept: 'receipt-long',
+  handover: 'receipt-long',
   sale: 'point-of-sale',
   refund: 'undo',
   cancel: 'block',

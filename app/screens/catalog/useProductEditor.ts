@@ -49,9 +49,9 @@ function draftOf({ id, storeId, updatedAt, held, ...product }: ShopProduct): Pro
 }
 
 /** The server takes no null for these. Once the form is valid, only `lowStockAt` and a hidden field can be blank or unreadable. */
-const numbersOf = ({ price, stock, heldInCount, lowStockAt }: ProductDraft): Pick<ShopProduct, 'price' | 'stock' | 'lowStockAt'> => ({
+const numbersOf = ({ price, stock, lowStockAt }: ProductDraft): Pick<ShopProduct, 'price' | 'stock' | 'lowStockAt'> => ({
   price: price ?? 0,
-  stock: stockFromCount(stock || 0, heldInCount),
+  stock: stock || 0,
   lowStockAt: lowStockAt || 0,
 });
 
@@ -92,12 +92,12 @@ export function useProductEditor(product: ShopProduct | undefined, reread: () =>
     const numbers = numbersOf(draft);
     if (!product) return add.run({ body: { ...draft, ...numbers } });
     const { price, stock, lowStockAt, ...changed } = changes();
-    const recounted = stock !== undefined && !draft.madeToOrder && numbers.stock !== expectedStock;
+    const recounted = stock !== undefined && !draft.madeToOrder && draft.stock !== expectedStock;
     const body = {
       ...changed,
       ...(price !== undefined && { price: numbers.price }),
       ...(lowStockAt !== undefined && { lowStockAt: numbers.lowStockAt }),
-      ...(recounted && { stock: numbers.stock, expectedStock: expectedStock ?? 0 }),
+      ...(recounted && { stock: numbers.stock, heldInCount: draft.heldInCount, expectedStock: expectedStock ?? 0 }),
     };
     return edit.run({ params, body });
   }
@@ -109,7 +109,8 @@ export function useProductEditor(product: ShopProduct | undefined, reread: () =>
     save: form.handleSubmit(draft => send(draft, seen().stock)),
     typedStock: madeToOrder || count === null || count === seen().stock ? null : stockFromCount(count, heldInCount),
     staleCount,
-    saveOverStale: stock => void form.handleSubmit(draft => send({ ...draft, stock, heldInCount: 0 }, product?.stock ?? null))(),
+    saveOverStale: stock =>
+      void form.handleSubmit(draft => send(stock === product?.stock ? { ...draft, stock } : draft, product?.stock ?? null))(),
     deleting,
     remove: () => void deleting.run({ params }),
   };

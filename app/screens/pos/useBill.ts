@@ -1,13 +1,12 @@
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { storeDay } from '@storefront/core/rules/time/calendar';
-import { billFor, shelfOf, type Bill, type Shelf, type SoldCart, type TillCart } from '@storefront/core/rules/till/tillBill';
+import { billFor, shelfOf, type Bill, type Shelf, type TillCart } from '@storefront/core/rules/till/tillBill';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import type { IndexedCopy } from '../../services/till/catalogCopy';
-import type { QueueEntry } from '../../services/till/saleQueue';
+import { uncountedSales, type IndexedCopy } from '../../services/till/catalogCopy';
 import { useNow } from '../../hooks/ui/useNow';
 
 export interface PricedCart {
@@ -15,13 +14,6 @@ export interface PricedCart {
   shelf: Shelf;
   bill: Bill;
 }
-
-function uncountedSales(copy: IndexedCopy, entries: QueueEntry[]): SoldCart[] {
-  const counted = new Set(copy.counted);
-  return entries.flatMap(({ stage, sale }) => (stage === 'offered' || counted.has(sale.offlineId) ? [] : sale));
-}
-
-export const shelfAfter = (copy: IndexedCopy, entries: QueueEntry[]): Shelf => shelfOf(copy, copy.itemsById, uncountedSales(copy, entries));
 
 export const billNow = (cart: TillCart, shelf: Shelf, store: ShopStore, now = Date.now()): Bill =>
   billFor(cart, shelf, store, storeDay(new Date(now).toISOString(), store.timeZone));

@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
+import { shelfAfter } from '../../services/till/catalogCopy';
 import type { CodeField } from '../../services/till/counter';
-import { billNow, shelfAfter } from './useBill';
+import { billNow } from './useBill';
 
 const CLEANERS = { couponCode: cleanCouponCode, giftCardCode: cleanGiftCardCode };
 const REFRESH_PATIENCE_MS = 3000;

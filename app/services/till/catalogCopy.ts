@@ -1,10 +1,11 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { TillItem } from '@storefront/core/contract/pos';
+import { shelfOf, type Shelf, type SoldCart } from '@storefront/core/rules/till/tillBill';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readSavedTill, saveTill, type TillCopy } from '../../repositories/savedTill';
 import { log } from '../../utils/log';
 import { oneAtATime } from './oneAtATime';
-import type { SaleQueue } from './saleQueue';
+import type { QueueEntry, SaleQueue } from './saleQueue';
 import type { TillScope } from './scope';
 
 export interface IndexedCopy extends TillCopy {
@@ -54,6 +55,14 @@ function withChanges(before: TillCopy | null, { changedIds, ...changes }: Change
     customers: merged(before.customers, changes.customers),
   };
 }
+
+/** The queued sales that the copy's figures do not include yet. */
+export function uncountedSales(copy: IndexedCopy, entries: QueueEntry[]): SoldCart[] {
+  const counted = new Set(copy.counted);
+  return entries.flatMap(({ stage, sale }) => (stage === 'offered' || counted.has(sale.offlineId) ? [] : sale));
+}
+
+export const shelfAfter = (copy: IndexedCopy, entries: QueueEntry[]): Shelf => shelfOf(copy, copy.itemsById, uncountedSales(copy, entries));
 
 export function newCatalogCopy({ api, storeId, isOpen }: TillScope, queue: SaleQueue): CatalogCopy {
   const state = createStore<CopyState>(() => ({ copy: null, error: null, isUnsaved: false }));

@@ -1,4 +1,5 @@
 import type { AttentionCode, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import { missingQty } from './orderFacts';
 import { withMoney } from './orderMoney';
 import { withDueAt } from './orderTimes';
 
@@ -8,11 +9,14 @@ export interface Moment {
   newId: () => string;
 }
 
-/** The flag for missing gift value follows what is still due, and goes with the last of it. */
-const flagsAfter = ({ attention, due }: ShopOrder): ShopOrder['attention'] =>
-  attention.flatMap(flag =>
-    flag.code !== 'gift_card_short' ? flag : due > 0 ? { ...flag, amount: Math.min(flag.amount ?? due, due) } : []
-  );
+/** The flags for missing gift value and missing units follow what is still missing, and go with the last of it. */
+const flagsAfter = ({ attention, due, lines, status }: ShopOrder): ShopOrder['attention'] =>
+  attention.flatMap(flag => {
+    if (flag.code === 'gift_card_short') return due > 0 ? { ...flag, amount: Math.min(flag.amount ?? due, due) } : [];
+    if (flag.code !== 'stock_missing') return flag;
+    const short = status === 'new' || status === 'fulfilled' ? [] : lines.filter(line => missingQty(line) > 0);
+    return short.length > 0 ? { ...flag, detail: short.map(line => `${missingQty(line)} × ${line.name}`).join(', ') } : [];
+  });
 
 /** The order with some fields changed, its money worked out again, and the change on its timeline. Every step ends here. */
 export function changed(

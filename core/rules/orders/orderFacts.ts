@@ -8,6 +8,9 @@ export const remainingQty = (line: Pick<OrderLine, 'qty' | 'refundedQty'>): numb
 /** Units that left the shelf for this line and have neither come back nor been written off. */
 export const heldQty = (line: OrderLine): number => line.takenQty - line.restockedQty - line.writtenOffQty;
 
+/** On an accepted order: units that the line needs, and that a count of the shelf did not find. */
+export const missingQty = (line: OrderLine): number => (line.productId && !line.madeToOrder ? remainingQty(line) - heldQty(line) : 0);
+
 export const changesValue = ({ type }: TimelineEntry): boolean =>
   type === 'edited' || type === 'amount_refunded' || type === 'items_refunded' || type === 'refunded';
 

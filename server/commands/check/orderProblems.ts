@@ -57,8 +57,8 @@ function* unitProblems(order: ShopOrder): Generator<string> {
   for (const { lineId, qty } of order.refunds.flatMap(refund => refund.lines)) refunded.set(lineId, (refunded.get(lineId) ?? 0) + qty);
   for (const line of order.lines) {
     const most = order.status === 'new' || isClosed(order) || !line.productId || line.madeToOrder ? 0 : remainingQty(line);
-    // A sale at the till takes only the stock that exists.
-    const least = order.channel === 'pos' ? 0 : most;
+    // A sale at the till takes only the stock that exists, and a count may not find all that an order holds.
+    const least = order.channel === 'pos' || order.timeline.some(({ type }) => type === 'stock_missing') ? 0 : most;
     const held = heldQty(line);
     if (held < least || held > most) yield `it is ${order.status} and holds ${held} of "${line.name}" from stock, not ${most}`;
     const inRefunds = refunded.get(line.id) ?? 0;

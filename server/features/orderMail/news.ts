@@ -87,6 +87,7 @@ const TOPICS: Record<TimelineEntry['type'], Topic | ((...about: Parameters<typeo
   refund_retried: null,
   refund_overdue: null,
   customer_attached: null,
+  stock_missing: null,
   note: null,
 };
 

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { orderAlert } from '@storefront/core/rules/orders/alerts';
+import { takeMissingUnits } from '@storefront/core/rules/orders/missingUnits';
 import { withFlag } from '@storefront/core/rules/orders/orderChange';
-import { handedToSeller, hasReachedSeller, reachesSeller } from '@storefront/core/rules/orders/orderFacts';
+import { handedToSeller, hasReachedSeller, missingQty, reachesSeller } from '@storefront/core/rules/orders/orderFacts';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import { followBooking } from './effects/booking';
 import { followDelivery } from './effects/delivery';
@@ -10,6 +11,7 @@ import { followInvoices } from './effects/invoices';
 import { followHeldStock } from './effects/heldStock';
 import { prepared, preparedInsert } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
+import { stockFor } from '../products/queries';
 import { loadGiftCard } from '../giftCards/queries';
 import { queueOrderMail } from './effects/mail';
 import { queueCardRefunds } from './effects/cardRefunds';
@@ -29,6 +31,12 @@ const EFFECTS: OrderEffect[] = [
   queueCardRefunds,
   queueOrderMail,
 ];
+
+async function fillAtHandover(tx: StoreTx, before: ShopOrder | null, after: ShopOrder): Promise<ShopOrder> {
+  const isHandedOver = before?.fulfilledAt === null && after.fulfilledAt !== null;
+  if (!isHandedOver || !after.lines.some(line => missingQty(line) > 0)) return after;
+  return { ...after, lines: takeMissingUnits(after.lines, await stockFor(tx, after.lines)) };
+}
 
 async function flagVoidCredit(tx: StoreTx, before: ShopOrder | null, after: ShopOrder): Promise<ShopOrder> {
   const credit = giftValueReturned(before, after);
@@ -73,7 +81,7 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
  * all follow from the difference between `before` and `changed`, so no action can forget one.
  */
 export async function saveOrder(tx: StoreTx, before: ShopOrder | null, changed: ShopOrder): Promise<ShopOrder> {
-  const flagged = await flagVoidCredit(tx, before, await followInvoices(tx, before, changed));
+  const flagged = await flagVoidCredit(tx, before, await followInvoices(tx, before, await fillAtHandover(tx, before, changed)));
   const arrives = reachesSeller(before, flagged);
   const isTick = changed.packingVersion > (before?.packingVersion ?? 0);
   const position = arrives ? ++tx.counters.lastPosition : changed.position;

@@ -9,6 +9,7 @@ import { findCoupon } from '../coupons/queries';
 import { loadGiftCard } from '../giftCards/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
+import { putBackCounted } from '../products/stockLedger';
 import { loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
 import { checkedCart, listSale, receiptCart, type SaleCart } from './saleCart';
@@ -54,6 +55,7 @@ export async function recordReceipt(
   const soldAt = offline.soldAt < tx.now ? offline.soldAt : tx.now;
   const isCustomerLost = Boolean(body.customerId) && !sale.names.customerId;
   const attention = [...(paid.attention ?? []), ...catalogFlags(sale.lines), ...receiptFlags({ isCustomerLost, soldAt }, tx.now)];
+  await putBackCounted(tx, sale.lines, soldAt);
   return saveSale(tx, store, await receiptCart(tx, sale, body, offline), { ...paid, soldAt, attention });
 }
 

@@ -1,10 +1,11 @@
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
-import { groupKey } from '@storefront/core/rules/catalog/families';
+import { groupKey, variantName } from '@storefront/core/rules/catalog/families';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { conflict, invalidField } from '@storefront/core/rules/refusal';
+import { conflict, found, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs, type Listed } from '../../db/lists';
+import { prepared, preparedInsert } from '../../db/prepared';
 import { ownPhotoPaths, releasePhotos } from '../photos/actions';
 import type { StoreTx } from '../../store/storeWriter';
 import { requireStoreRate } from '../stores/queries';
@@ -16,7 +17,13 @@ import type { Tables } from '../../db/tables';
 export const listedProduct = (product: Pick<ShopProduct, 'id' | 'name' | 'sku' | 'barcode' | 'family'>): Listed =>
   listedAs(product.id, product.family ?? product.name, [product.sku, product.barcode, product.family], [product.name]);
 
-const DEFAULTS = {
+export const NEW_PRODUCT: ShopProduct = {
+  id: '',
+  storeId: '',
+  updatedAt: '',
+  name: '',
+  price: 0,
+  photos: [],
   stock: 0,
   held: 0,
   promised: 0,
@@ -57,36 +64,72 @@ function columnsOf({
   };
 }
 
-export async function addProduct(tx: StoreTx, body: BodyOf<'POST /stores/:id/products'>): Promise<ShopProduct> {
-  await requireStoreRate(tx, body.taxRateId);
-  const ids = { id: tx.newId(), storeId: tx.storeId };
-  const product = { ...ids, ...DEFAULTS, ...body, photos: await ownPhotoPaths(tx, body.photos ?? []), updatedAt: tx.now };
-  await tx.db
-    .insertInto('products')
-    .values({ ...ids, ...columnsOf(product), stock: 0, held: 0, promised: 0, deleted: 0 })
-    .execute();
-  await moveStock(tx, [{ productId: product.id, cause: 'opening', change: product.stock, writtenOff: 0, orderId: null }]);
-  return product;
+const insertRows = preparedInsert('products');
+const updateRow = prepared((db, id: string, columns: ReturnType<typeof columnsOf>) =>
+  db.updateTable('products').set(columns).where('id', '=', id)
+);
+
+/** Gives each its id, and its stock a first row in the ledger. */
+export async function insertProducts(tx: StoreTx, drafts: ShopProduct[], cause: 'opening' | 'imported'): Promise<ShopProduct[]> {
+  if (drafts.length === 0) return [];
+  const { storeId } = tx;
+  const products = drafts.map(draft => ({ ...draft, id: tx.newId(), storeId, updatedAt: tx.now }));
+  await insertRows(
+    tx.db,
+    products.map(product => ({ ...columnsOf(product), id: product.id, storeId, stock: 0, held: 0, promised: 0, deleted: 0 }))
+  );
+  await moveStock(
+    tx,
+    products.map(({ id, stock }) => ({ productId: id, cause, change: stock, writtenOff: 0, orderId: null }))
+  );
+  return products;
 }
 
+/** Saves all but its counts. */
+export async function saveProduct(tx: StoreTx, product: ShopProduct): Promise<void> {
+  await updateRow(tx.db, product.id, columnsOf({ ...product, updatedAt: tx.now }));
+  tx.emit({ type: 'product.changed', recordId: product.id });
+}
+
+export async function addProduct(tx: StoreTx, body: BodyOf<'POST /stores/:id/products'>): Promise<ShopProduct> {
+  await requireStoreRate(tx, body.taxRateId);
+  const [product] = await insertProducts(tx, [{ ...NEW_PRODUCT, ...body, photos: await ownPhotoPaths(tx, body.photos ?? []) }], 'opening');
+  return found(product, 'product');
+}
+
+export async function addVariant(
+  tx: StoreTx,
+  id: string,
+  { originalVariant, ...differences }: BodyOf<'POST /stores/:id/products/:productId/variants'>
+): Promise<ShopProduct> {
+  const original = await loadProduct(tx, id);
+  const family = original.family ?? original.name;
+  function named(field: string, variant: string): Pick<ShopProduct, 'name' | 'variant'> {
+    const name = variantName(family, variant);
+    if (name.length > LIMITS.name) throw invalidField(field, `With the family's name, use at most ${LIMITS.name} characters.`);
+    return { name, variant };
+  }
+  await saveProduct(tx, { ...original, family, ...(originalVariant && !original.variant && named('originalVariant', originalVariant)) });
+  const { stock, held, promised, sku, barcode, ...shared } = original;
+  return addProduct(tx, { ...shared, ...differences, family, ...named('variant', differences.variant) });
+}
+
+/** Checks that a new count is not stale, and leaves saving it to `saveCounts`. */
 export async function editProduct(
   tx: StoreTx,
   id: string,
-  { expectedStock, ...body }: BodyOf<'PATCH /stores/:id/products/:productId'>
+  { stock, expectedStock, heldInCount, ...body }: BodyOf<'PATCH /stores/:id/products/:productId'>
 ): Promise<ShopProduct> {
   const before = await loadProduct(tx, id);
   await requireStoreRate(tx, body.taxRateId);
   const photos = body.photos ? await ownPhotoPaths(tx, body.photos) : before.photos;
-  if (body.stock !== undefined && expectedStock !== before.stock) {
+  if (stock !== undefined && expectedStock !== before.stock) {
     throw conflict('stock_changed', `The stock has changed meanwhile. It is now ${before.stock}.`);
   }
-  const product = { ...before, ...body, photos, updatedAt: tx.now };
+  const product = { ...before, ...body, photos };
   const dropped = before.photos.filter(path => !photos.includes(path));
   releasePhotos(tx, dropped);
-  await tx.db.updateTable('products').set(columnsOf(product)).where('id', '=', id).execute();
-  const change = product.stock - before.stock;
-  if (change === 0) tx.emit({ type: 'product.changed', recordId: id });
-  else await moveStock(tx, [{ productId: id, cause: 'count', change, writtenOff: 0, orderId: null }]);
+  await saveProduct(tx, product);
   return product;
 }
 
@@ -97,7 +140,7 @@ export async function adjustStock(
   { cause, qty }: BodyOf<'POST /stores/:id/products/:productId/stock'>
 ): Promise<ShopProduct> {
   const { stock, madeToOrder } = await loadProduct(tx, productId);
-  const change = cause === 'received' ? qty : -qty;
+  const change = cause === 'wasted' ? -qty : qty;
   if (stock + change > LIMITS.stock) throw invalidField('qty', `The stock cannot pass ${LIMITS.stock}.`);
   if (madeToOrder) throw conflict('wrong_status', 'This product is made to order, so it has no count.');
   if (stock + change < 0) throw conflict('short_stock', `Only ${stock} are in stock.`);

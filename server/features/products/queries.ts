@@ -3,10 +3,12 @@ import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { groupKey } from '@storefront/core/rules/catalog/families';
+import { LIMITS } from '@storefront/core/rules/limits';
 import { barcodeKey } from '@storefront/core/rules/text/codes';
 import { INSIDE } from '@storefront/core/rules/text/search';
 import { found } from '@storefront/core/rules/refusal';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
+import type { Backend } from '../../backend';
 import { listedAs, matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
 import type { StoreScope } from '../../store/storeWriter';
@@ -23,6 +25,11 @@ function toProduct({ sortKey, searchText, barcodeKey, categoryKey, countedAt, de
     madeToOrder: row.madeToOrder === 1,
   };
 }
+
+export const withPhotoUrls = ({ publicUrl }: Backend, product: ShopProduct): ShopProduct => ({
+  ...product,
+  photos: product.photos.map(path => publicUrl + path),
+});
 
 export async function loadProduct({ db, storeId }: StoreScope, id: string): Promise<ShopProduct> {
   const row = await db
@@ -68,6 +75,14 @@ export function listProducts({ db, storeId }: StoreScope, query: QueryOf<'GET /s
   if (query.active !== undefined) rows = rows.where('active', '=', Number(query.active));
   if (query.lowStock) rows = rows.where(IS_LOW);
   return pageThrough(rows, ['sortKey', 'asc'], query, toProduct);
+}
+
+export async function* pagesOfProducts(scope: StoreScope): AsyncGenerator<ShopProduct[]> {
+  for (let cursor: string | null = ''; cursor !== null;) {
+    const page: Page<ShopProduct> = await listProducts(scope, { cursor, limit: LIMITS.pageSize });
+    yield page.items;
+    cursor = page.nextCursor;
+  }
 }
 
 export async function listCategories({ db, storeId }: StoreScope): Promise<string[]> {

@@ -4,11 +4,11 @@ import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import type { Api } from '../../http/api';
 import { findBuyerCustomer } from '../customers/queries';
 import { loadPublishedStore } from '../stores/queries';
-import { addProduct, adjustStock, editProduct, hideProduct } from './actions';
-import { listCategories, listProducts, loadProduct } from './queries';
+import { addProduct, addVariant, adjustStock, hideProduct } from './actions';
+import { listCategories, listProducts, loadProduct, withPhotoUrls } from './queries';
 
 export function productRoutes({ handle, backend }: Api): void {
-  const shown = (product: ShopProduct): ShopProduct => ({ ...product, photos: product.photos.map(path => backend.publicUrl + path) });
+  const shown = (product: ShopProduct): ShopProduct => withPhotoUrls(backend, product);
 
   handle('GET /stores/:id/products', async call => {
     const page = await listProducts(call, call.query);
@@ -17,7 +17,9 @@ export function productRoutes({ handle, backend }: Api): void {
   handle('GET /stores/:id/products/categories', async call => ({ items: await listCategories(call) }));
   handle('POST /stores/:id/products', call => call.write(tx => addProduct(tx, call.body).then(shown)));
   handle('GET /stores/:id/products/:productId', call => loadProduct(call, call.params.productId).then(shown));
-  handle('PATCH /stores/:id/products/:productId', call => call.write(tx => editProduct(tx, call.params.productId, call.body).then(shown)));
+  handle('POST /stores/:id/products/:productId/variants', call =>
+    call.write(tx => addVariant(tx, call.params.productId, call.body).then(shown))
+  );
   handle('POST /stores/:id/products/:productId/stock', call =>
     call.write(tx => adjustStock(tx, call.params.productId, call.body).then(shown))
   );

@@ -1,6 +1,8 @@
 import { sql, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
-import type { StockMove } from '@storefront/core/contract/products';
+import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
+import { sumOf } from '@storefront/core/rules/money/amounts';
 import { found } from '@storefront/core/rules/refusal';
+import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
 import type { Db } from '../../db/database';
 import { prepared, preparedInsert } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
@@ -58,4 +60,44 @@ export async function moveStock(tx: StoreTx, changes: StockChange[]): Promise<vo
 export async function changeHeld(tx: StoreTx, changes: Changes): Promise<void> {
   if (changes.length > 0) await addToHeld(tx.db, changes);
   for (const [productId] of changes) tx.emit({ type: 'product.changed', recordId: productId });
+}
+
+interface Count {
+  product: ShopProduct;
+  count: number;
+  heldInCount: number;
+}
+
+/** Replaces stock with counts of the shelf. Returns, by product, how many held units they did not find. */
+export async function saveCounts(tx: StoreTx, counts: Count[], cause: 'count' | 'imported'): Promise<Changes> {
+  if (counts.length === 0) return [];
+  const ids = counts.map(({ product }) => product.id);
+  await tx.db.updateTable('products').set({ countedAt: tx.now }).where('id', 'in', ids).execute();
+  const changes = counts.flatMap(({ product, count, heldInCount }) => {
+    const change = stockFromCount(count, heldInCount) - product.stock;
+    return change === 0 ? [] : { productId: product.id, cause, change, writtenOff: 0, orderId: null };
+  });
+  await moveStock(tx, changes);
+  return counts.flatMap(({ product, count, heldInCount }): Changes => (count < heldInCount ? [[product.id, heldInCount - count]] : []));
+}
+
+const countedAfter = prepared((db, ids: string[], at: string) =>
+  db.selectFrom('products').select('id').where('id', 'in', ids).where('countedAt', '>', at).where('madeToOrder', '=', 0)
+);
+
+/**
+ * A count that came after a sale has taken its units off already. They are put back for the sale to take,
+ * so that stock stays as it was counted, and a refund restocks as usual.
+ */
+export async function putBackCounted(
+  tx: StoreTx,
+  lines: readonly { productId: string | null; qty: number }[],
+  soldAt: string
+): Promise<void> {
+  const ids = lines.flatMap(line => line.productId ?? []);
+  const changes = (ids.length > 0 ? await countedAfter(tx.db, ids, soldAt) : []).map(({ id }): StockChange => {
+    const change = sumOf(lines, line => (line.productId === id ? line.qty : 0));
+    return { productId: id, cause: 'sold_before_count', change, writtenOff: 0, orderId: null };
+  });
+  await moveStock(tx, changes);
 }

@@ -74,6 +74,9 @@ async function recordSale(world: World, shop: ModelShop, cart, body, soldAt: num
     order = new ModelOrder(shop, cart, soldAt);
     const total = cart.subtotal - cart.discount - cart.giftCardApplied;
     order.take(body.paymentMethod === 'card' ? 'gateway' : 'cash', total, soldAt);
+    // A later count already lacks what was sold offline.
+    for (const { product, qty } of cart.lines)
+      if (body.offline && product?.countedAt > soldAt && !product.madeToOrder) product.stock += qty;
     order.takeStock();
     order.fulfil(undefined, soldAt);
     order.steps = [];

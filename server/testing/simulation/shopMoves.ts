@@ -52,7 +52,7 @@ export async function editProduct(world: World, shop: ModelShop) {
   const isStale = 'stock' in edit && dice.chance(0.1);
   const { status } = await world.send(shop.seller, 'PATCH', path, { ...edit, expectedStock: product.stock + Number(isStale) });
   assert.equal(status, isStale ? 409 : 200);
-  if (!isStale) Object.assign(product, edit);
+  if (!isStale) Object.assign(product, edit, 'stock' in edit && { countedAt: world.clock.now });
 }
 
 export async function addCoupon(world: World, shop: ModelShop) {

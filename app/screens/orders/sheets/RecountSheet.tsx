@@ -1,5 +1,4 @@
 import { LIMITS } from '@storefront/core/rules/limits';
-import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
 import { t } from 'i18next';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
@@ -72,11 +71,9 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
   async function saveCounts(counts: Counts): Promise<unknown> {
     for (const { productId, available } of products) {
       const { count, heldInCount } = counts[productId] ?? {};
-      const stock = stockFromCount(count ?? available, heldInCount);
-      if (stock === available) continue;
       const outcome = await save.run({
         params: { productId },
-        body: { stock, expectedStock: replaced.current.get(productId) ?? available },
+        body: { stock: count ?? available, heldInCount, expectedStock: replaced.current.get(productId) ?? available },
       });
       replaced.current.delete(productId);
       if (outcome.ok) continue;

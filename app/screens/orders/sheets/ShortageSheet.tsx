@@ -72,7 +72,7 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
         scroll={false}
         onClose={() => setReplacingId(undefined)}
       >
-        <SubstituteList order={order} qty={qty} priceOf={priceOf} onPick={pick} />
+        <SubstituteList order={order} productId={replacing.productId} qty={qty} priceOf={priceOf} onPick={pick} />
       </Sheet>
     );
   }

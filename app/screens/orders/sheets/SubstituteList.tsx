@@ -1,5 +1,6 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
+import { LIMITS } from '@storefront/core/rules/limits';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { supplyOf } from '@storefront/core/rules/orders/shortages';
@@ -14,22 +15,32 @@ import { Toolbar } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { useFormats } from '../../../contexts/shop';
 import { usePagedList } from '../../../hooks/data/usePagedList';
+import { useRead } from '../../../hooks/data/useRead';
 import { themedStyles } from '../../../utils/theme';
 
 interface Props {
   order: ShopOrder;
+  /** The product that is short. */
+  productId: string;
   /** How many units are missing. */
   qty: number;
   priceOf: (product: ShopProduct) => number;
   onPick: (product: ShopProduct) => void;
 }
 
-/** The products that could stand in for missing units. One without enough stock cannot be picked. */
-export function SubstituteList({ order, qty, priceOf, onPick }: Props): ReactElement {
+/** The products that could stand in for missing units, their own family first. One without enough stock cannot be picked. */
+export function SubstituteList({ order, productId, qty, priceOf, onPick }: Props): ReactElement {
   const styles = useStyles();
   const { money } = useFormats();
   const [q, setQ] = useState('');
   const list = usePagedList('GET /stores/:id/products', { query: { q, active: true } });
+  const short = useRead('GET /stores/:id/products/:productId', { params: { productId } });
+  const family = short.data?.family ?? undefined;
+  const kin = usePagedList('GET /stores/:id/products', { query: { q, active: true, family, limit: LIMITS.pageSize }, enabled: !!family });
+  // Rows wait for the family, or it would push them down under the finger.
+  const isSettled = family ? kin.data || kin.error : short.data || short.error;
+  const first = new Map(kin.data?.flatMap(product => (product.id === productId ? [] : [[product.id, product]])));
+  const data = isSettled && list.data ? [...first.values(), ...list.data.filter(({ id }) => !first.has(id))] : undefined;
 
   function row(product: ShopProduct): ReactElement {
     const ordered = sumOf(order.lines, line => (line.productId === product.id ? remainingQty(line) : 0));
@@ -52,7 +63,12 @@ export function SubstituteList({ order, qty, priceOf, onPick }: Props): ReactEle
       <Toolbar>
         <SearchField label={t('catalog.products.search')} onSearch={setQ} />
       </Toolbar>
-      <PagedList list={list} extraData={order} renderRow={row} empty={{ icon: 'inventory-2', title: t('newOrder.noProducts') }} />
+      <PagedList
+        list={{ ...list, data }}
+        extraData={order}
+        renderRow={row}
+        empty={{ icon: 'inventory-2', title: t('newOrder.noProducts') }}
+      />
     </View>
   );
 }

@@ -17,6 +17,8 @@ const growth = (before: ShopOrder | null, after: ShopOrder, measure: (order: Sho
 const STOCK_CAUSES: Partial<Record<TimelineEntry['type'], StockMove['cause']>> = {
   sold: 'sale',
   accepted: 'accept',
+  stock_missing: 'count',
+  fulfilled: 'handover',
   edited: 'edit',
   undone: 'undo',
   cancelled: 'cancel',
