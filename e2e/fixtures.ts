@@ -14,8 +14,8 @@ export async function openApp(page: Page, site: Site, email: string, screen = ''
   const firstAlerts = page.waitForResponse(/\/alerts$/).then(response => response.json());
   await page.goto(`${site.url}/app/sign-in#${new URLSearchParams({ email, code: await site.codeFor(email) })}`);
   await expect(page.getByRole('tab', { name: /Orders/ })).toBeVisible();
-  // What a test sets up beforehand is no news to its seller. New orders and troubles are announced in turn.
-  const kinds = new Set((await firstAlerts).alerts.map(alert => alert.kind === 'new_order'));
+  // What a test sets up beforehand is no news to its seller. Each topic is announced in turn.
+  const kinds = new Set((await firstAlerts).alerts.map(alert => alert.kind.match(/^new_.*|cancelled$/)?.[0]));
   for (let left = kinds.size; left > 0; left--) await page.getByRole('button', { name: 'Mark as seen' }).click();
   if (screen) await page.goto(`${site.url}/app/${screen}`);
 }

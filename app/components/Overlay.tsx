@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTapPause } from '../hooks/ui/useTapPause';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
+import { AlertSlot } from './AlertSlot';
 import { AboveScroll } from './FormScroll';
 import { OverlayWindow, WindowBelow, WindowLayer } from './OverlayWindow';
 
@@ -27,7 +28,10 @@ function Panel({ onClose, centered, children }: Props): ReactElement {
       <View style={[styles.stage, centered && styles.middle]}>
         <Pressable aria-hidden tabIndex={NO_TAB_INDEX} onPress={() => justOpened || onClose()} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, belowToasts, centered ? styles.dialog : { paddingBottom: insets.bottom }]}>
-          <AboveScroll>{children}</AboveScroll>
+          <View style={styles.content}>
+            <AboveScroll>{children}</AboveScroll>
+          </View>
+          <AlertSlot place="sheet" />
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -54,6 +58,16 @@ const useStyles = themedStyles(colors => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   middle: { justifyContent: 'center', paddingHorizontal: SPACE.md, paddingBottom: SIZE.control },
-  panel: { width: '100%', flexShrink: 1, backgroundColor: colors.surface, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+  // Reversed, so that the alert banner is at the top and yet does not take the first focus.
+  panel: {
+    flexDirection: 'column-reverse',
+    width: '100%',
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+  },
+  content: { flexShrink: 1 },
   dialog: { maxWidth: SIZE.dialog, borderRadius: RADIUS.lg },
 }));

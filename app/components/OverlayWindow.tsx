@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useId, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useCallback, useId, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { ToastHost } from './ToastHost';
@@ -9,9 +9,6 @@ const FADE_MS = 400;
 type PlaceLayer = (id: string, panel: ReactElement | null | undefined) => void;
 
 export const WindowBelow = createContext<PlaceLayer | null>(null);
-
-/** What stays in sight and in reach above every window. */
-export const AboveWindows = createContext<ReactNode>(null);
 
 export const useOpenWindows = create(() => 0);
 
@@ -64,7 +61,6 @@ export function OverlayWindow({ label, onClose, children }: { label: string; onC
           </View>
         ))}
       </WindowBelow>
-      {use(AboveWindows)}
       <ToastHost />
     </Modal>
   );

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useOnline } from '../hooks/data/useOnline';
@@ -10,7 +10,10 @@ import { ReadPending } from './AwaitRead';
 import { Banner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
-interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemType' | 'keyExtractor' | 'testID'> {
+type PassedOn = 'extraData' | 'getItemType' | 'keyExtractor' | 'testID' | 'onScroll' | 'onViewableItemsChanged' | 'viewabilityConfig';
+
+interface Props<Item> extends Pick<FlashListProps<Item>, PassedOn> {
+  ref?: Ref<FlashListRef<Item>>;
   list: PagedRead<Item>;
   /** Rows are recycled, so give a row that holds state a `key`. */
   renderRow: (item: Item, index: number) => ReactElement;
@@ -36,6 +39,10 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
   const [readToEnd, setReadToEnd] = useState<Item[]>();
   const awaitsMore = list.hasMore && !error && readToEnd === data;
 
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>,
+    [renderRow]
+  );
   const noMatches = { icon: 'search-off', title: t('common.noMatches', { search }), message: t('common.noMatchesHint') } as const;
   const pull = (): void => {
     setPulled(true);
@@ -50,7 +57,7 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
       <FlashList
         data={data}
         keyExtractor={item => item.id}
-        renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
+        renderItem={renderItem}
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
         ListEmptyComponent={data ? <EmptyState {...empty} {...(search && noMatches)} /> : <ReadPending error={error} retry={list.retry} />}
         ListFooterComponent={awaitsMore ? <ReadPending retry={() => list.retry().then(list.loadMore)} /> : null}

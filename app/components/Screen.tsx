@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { COLUMN, SPACE, themedStyles } from '../utils/theme';
+import { AlertSlot } from './AlertSlot';
 import { FormScroll } from './FormScroll';
 
 interface Props {
@@ -32,6 +33,7 @@ export function Screen({ children, top, footer, scroll = true }: Props): ReactEl
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {!!footer && <AlertSlot place="aboveFooter" />}
         {!!footer && (
           <View style={[styles.footer, clearOfHomeBar]}>
             <View style={styles.actions}>{footer}</View>

@@ -1,9 +1,9 @@
-import { useDeferredValue, useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
-import { BELL_WIDTH, enterHeader, handOverToast, headerEnds, headerNews, hideToast, type ToastNote } from '../services/toasts';
+import { handOverToast, headerEnds, hideToast, type ToastNote } from '../services/toasts';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { IconSquare } from './IconSquare';
@@ -12,12 +12,9 @@ const ICONS = { success: 'check', info: 'notifications-none', danger: 'error-out
 
 function ToastCard({ note: { title, detail, tone = 'success', onPress, action } }: { note: ToastNote }): ReactElement {
   const styles = useStyles();
-  useLayoutEffect(() => enterHeader('toast'), []);
-  const isBesideBell = useStore(headerNews, drawn => drawn.alert > 0);
-  const card = [styles.card, isBesideBell && styles.besideBell];
   const content = (
     <>
-      {!(isBesideBell && action) && <IconSquare icon={ICONS[tone]} tone={tone} size={28} />}
+      <IconSquare icon={ICONS[tone]} tone={tone} size={28} />
       <View style={styles.words}>
         <Copy bold variant="small" color="onInverse">
           {title}
@@ -35,11 +32,11 @@ function ToastCard({ note: { title, detail, tone = 'success', onPress, action } 
     act();
   };
   return onPress ? (
-    <Pressable role="button" onPress={hideAnd(onPress)} style={card}>
+    <Pressable role="button" onPress={hideAnd(onPress)} style={styles.card}>
       {content}
     </Pressable>
   ) : (
-    <View style={[card, !action && styles.untouchable]}>
+    <View style={[styles.card, !action && styles.untouchable]}>
       {content}
       {action && (
         <Pressable role="button" onPress={hideAnd(action.onPress)} style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
@@ -87,8 +84,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.inverse,
     boxShadow: colors.shadow,
   },
-  // No gap, or a sliver of the title would show between them.
-  besideBell: { marginStart: BELL_WIDTH },
   untouchable: { pointerEvents: 'none' },
   words: { flex: 1 },
   action: { minHeight: SIZE.target, justifyContent: 'center', marginVertical: -SPACE.xs, marginEnd: -SPACE.sm, paddingHorizontal: 12 },

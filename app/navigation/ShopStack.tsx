@@ -1,13 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
-import { AboveWindows } from '../components/OverlayWindow';
+import { AlertBannerContext } from '../components/AlertSlot';
 import { useServices } from '../contexts/services';
 import { TillProvider, useTill } from '../contexts/till';
 import { AlertBanner } from './alerts/AlertBanner';
 import { Alerts } from './alerts/Alerts';
-import { useBookingAlert } from './alerts/useBookingAlert';
-import { useCancelAlert } from './alerts/useCancelAlert';
 import { keepOfflineCopy } from '../services/device/offlineCopy';
 import { followOrderEvents } from '../services/orders/orderFeed';
 import { usePalette } from '../utils/theme';
@@ -20,7 +18,6 @@ import { forgetVersions } from '../services/orders/orderCache';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const SCREENS = componentsOf(STACK_SCREENS);
-const BANNER = <AlertBanner />;
 
 /** Work that goes on whichever screen is open. It has a component of its own so that it never re-renders the screens. */
 function BackgroundWork(): null {
@@ -29,8 +26,6 @@ function BackgroundWork(): null {
   useEffect(() => () => forgetVersions(cache), [cache]);
   const till = useTill();
   useEffect(() => till.run(), [till]);
-  useBookingAlert();
-  useCancelAlert();
   useEffect(() => void preloadScreens().then(keepOfflineCopy), []);
   return null;
 }
@@ -39,7 +34,7 @@ export function ShopStack(): ReactElement {
   const colors = usePalette();
   return (
     <TillProvider>
-      <AboveWindows value={BANNER}>
+      <AlertBannerContext value={AlertBanner}>
         <Stack.Navigator
           UNSTABLE_router={keepOpenRecords}
           screenOptions={{ ...headerLook(colors), headerBackButtonDisplayMode: 'minimal' }}
@@ -51,7 +46,7 @@ export function ShopStack(): ReactElement {
             ))}
           </Stack.Group>
         </Stack.Navigator>
-      </AboveWindows>
+      </AlertBannerContext>
       <Alerts />
       <BackgroundWork />
     </TillProvider>

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AlertSlot } from '../components/AlertSlot';
 import { Banner } from '../components/Banner';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { useOnline } from '../hooks/data/useOnline';
@@ -45,7 +46,7 @@ function DemoMark(): ReactNode {
   return useRead('GET /health').data?.demo && <Banner icon="science" tone="info" message={t('account.demoMark')} />;
 }
 
-/** What every screen has between its header and its content. */
+/** What every screen has around its content. */
 export function ScreenChrome({ children }: { children: ReactNode }): ReactElement {
   const online = useOnline();
   const focused = useIsFocused();
@@ -56,6 +57,7 @@ export function ScreenChrome({ children }: { children: ReactNode }): ReactElemen
       {focused && <DemoMark />}
       {focused && !online && <Banner icon="cloud-off" message={t('common.offline')} />}
       <CrashBoundary>{children}</CrashBoundary>
+      <AlertSlot place="screenFoot" />
     </SafeAreaView>
   );
 }

@@ -16,7 +16,12 @@ export interface ScreenRow<Params = unknown> {
 
 const screen = <Params = undefined>(path: string, file: ScreenRow['file']): ScreenRow<Params> => ({ path, file });
 
-interface OrdersParams {
+/** Set by the alert banner. The list then goes to the first row that has an alert. */
+interface ShowsAlerts {
+  show?: 'alerts';
+}
+
+interface OrdersParams extends ShowsAlerts {
   tab?: QueryOf<'GET /stores/:id/orders'>['tab'];
   filter?: 'late' | 'attention' | 'unpaid' | 'owed' | 'unfinished';
   stage?: 'toPrepare' | 'awaitingPickup' | 'forDelivery';
@@ -44,7 +49,7 @@ export const STACK_SCREENS = {
   ProductEditor: screen<{ productId?: string } | undefined>('product/:productId?', 'catalog/ProductEditorScreen'),
   StockHistory: screen<{ productId: string }>('product/:productId/stock', 'catalog/StockHistoryScreen'),
   ServiceEditor: screen<{ serviceId?: string } | undefined>('service/:serviceId?', 'service/ServiceEditorScreen'),
-  Bookings: screen<Pick<QueryOf<'GET /stores/:id/bookings'>, 'view'> | undefined>('bookings', 'bookings/BookingsScreen'),
+  Bookings: screen<(Pick<QueryOf<'GET /stores/:id/bookings'>, 'view'> & ShowsAlerts) | undefined>('bookings', 'bookings/BookingsScreen'),
   BookingDetail: screen<{ bookingId: string }>('bookings/:bookingId', 'bookings/BookingDetailScreen'),
   NewBooking: screen('bookings/new', 'bookings/NewBookingScreen'),
   Customers: screen('customers', 'customers/CustomerListScreen'),

@@ -17,18 +17,6 @@ export interface ToastNote {
 /** The buttons at either end of the header in front. A toast fills the room between them, so it hides all of the title. */
 export const headerEnds = createStore(() => ({ start: 0, end: 0 }));
 
-/** How many toasts and alert banners are drawn there. While there are both, the banner shrinks to a bell beside the toast. */
-export const headerNews = createStore(() => ({ toast: 0, alert: 0 }));
-
-export const BELL_WIDTH = 64;
-
-/** For an effect: it returns what takes the count back. */
-export function enterHeader(kind: 'toast' | 'alert'): () => void {
-  const add = (change: number): void => headerNews.setState(drawn => ({ [kind]: drawn[kind] + change }));
-  add(1);
-  return () => add(-1);
-}
-
 let showing: { note: ToastNote; until: number } | undefined;
 
 function present(): void {

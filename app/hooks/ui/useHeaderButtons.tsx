@@ -21,6 +21,9 @@ function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** The screen whose buttons `headerEnds` counts. */
+let owner: object | undefined;
+
 /** Puts icon buttons at the right of the screen's header. The list may be written inline. */
 export function useHeaderButtons(buttons: HeaderButton[]): void {
   const navigation = useNavigation();
@@ -30,8 +33,10 @@ export function useHeaderButtons(buttons: HeaderButton[]): void {
   const end = buttons.length;
   useFocusEffect(
     useCallback(() => {
+      owner = latest;
       headerEnds.setState({ end });
-      return () => headerEnds.setState({ end: 0 });
+      // The next screen may hear of its focus before this one hears of its blur.
+      return () => void (owner === latest && headerEnds.setState({ end: 0 }));
     }, [end])
   );
   useLayoutEffect(() => void (latest.current = buttons));

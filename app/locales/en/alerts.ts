@@ -9,9 +9,12 @@ export const alerts = {
     order_cancelled: 'The buyer cancelled order #{{number}}',
     booking_cancelled: 'The buyer cancelled a booking',
   },
-  newOrders: '{{count}} new orders',
-  manyNewOrders: '{{count}}+ new orders',
-  troubles: '{{count}} problems to look at',
+  many: {
+    newOrders: '{{amount}} new orders',
+    troubles: '{{amount}} problems to look at',
+    newBookings: '{{amount}} new booking requests',
+    cancels: '{{amount}} cancelled by buyers',
+  },
   tapToOpen: 'Tap to open',
   dismiss: 'Mark as seen',
 
@@ -19,7 +22,7 @@ export const alerts = {
   newOrderAlert: 'New order alerts',
   newOrderAlertHint: 'A banner and a sound that repeats until you have seen the order.',
   newBookingAlert: 'New booking alerts',
-  newBookingAlertHint: 'While the app is open.',
+  newBookingAlertHint: 'The same for a booking request.',
   keepScreenOn: 'Keep the screen on',
   keepScreenOnHint: 'On this device, while Orders or POS is showing. A locked phone cannot sound.',
   volumeHint: 'The sound follows this device’s media volume.',
@@ -34,7 +37,7 @@ export const alerts = {
 
   mail: 'E-mail',
   waitingOrdersMail: 'E-mail me when orders are waiting',
-  waitingOrdersMailHint: 'After 3 minutes with no answer, at most once in 15 minutes. It reaches a locked phone.',
+  waitingOrdersMailHint: 'For booking requests too. After 3 minutes with no answer, at most once in 15 minutes. It reaches a locked phone.',
   newOrderMail: 'E-mail me each new order',
   newOrderMailHint: 'As soon as it is placed.',
   buyerMail: 'E-mail buyers',

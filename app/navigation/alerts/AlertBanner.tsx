@@ -1,87 +1,98 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useLayoutEffect, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import { ALERT_PLACES, type AlertSlotProps } from '../../components/AlertSlot';
 import { Copy } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { TapShield } from '../../components/TapShield';
+import { TapCover } from '../../components/TapShield';
 import { useServices } from '../../contexts/services';
+import { useFormats } from '../../contexts/shop';
+import { useAlerts } from '../../hooks/data/useAlerts';
+import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { markSeen } from '../../repositories/alertMemory';
-import { BELL_WIDTH, enterHeader, headerEnds, headerNews } from '../../services/toasts';
-import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
+import { SPACE, usePalette } from '../../utils/theme';
 import { alertNews, type AlertNews } from './alertNews';
-import { useUnseenAlerts } from './useUnseenAlerts';
 
-function NewsCard({ news: { title, detail, isTrouble, keys, orderId } }: { news: AlertNews }): ReactElement {
-  const styles = useStyles();
-  const navigation = useNavigation();
+const HEIGHT = 56;
+const LOOKS = {
+  newOrders: { icon: 'notifications-active', fill: 'alert', ink: 'onAlert' },
+  troubles: { icon: 'error', fill: 'danger', ink: 'onFill' },
+  newBookings: { icon: 'event', fill: 'alert', ink: 'onAlert' },
+  cancels: { icon: 'block', fill: 'inverse', ink: 'onInverse' },
+} as const;
+
+function NewsBar({ news: { topic, title, detail, alerts }, place }: AlertSlotProps & { news: AlertNews }): ReactElement {
+  const { navigate } = useNavigation();
   const { alertMemory } = useServices();
-  useLayoutEffect(() => enterHeader('alert'), []);
-  const isBell = useStore(headerNews, drawn => drawn.toast > 0);
-  // A tap meant for the news before, or for a toast's Undo that has just gone, must not dismiss this.
-  const justChanged = useTapPause(`${isTrouble} ${isBell}`);
-  const icon = isTrouble ? 'error' : 'notifications-active';
-  const ink = isTrouble ? 'onFill' : 'onAlert';
-  const dismiss = (): void => markSeen(alertMemory, keys);
-  const open = (): void => {
-    dismiss();
-    if (orderId) return navigation.navigate('OrderDetail', { orderId });
-    const params = isTrouble ? ({ filter: 'attention' } as const) : ({ tab: 'new' } as const);
-    navigation.navigate('Tabs', { screen: 'Orders', params }, { pop: true });
-  };
+  const { icon, fill, ink } = LOOKS[topic];
+  const inset = useBottomInset();
+  const ground = { backgroundColor: usePalette()[fill], paddingBottom: place === 'screenFoot' ? inset : 0 };
+  const keys = alerts.map(alert => alert.key);
 
-  const card = [styles.card, isTrouble && styles.trouble];
-  if (isBell) {
-    return (
-      <Pressable role="button" aria-label={title} onPress={open} style={({ pressed }) => [card, styles.bell, pressed && styles.pressed]}>
-        <Icon name={icon} color={ink} />
-        <Copy bold color={ink} numberOfLines={1} maxFontSizeMultiplier={1}>
-          {keys.length}
-        </Copy>
-      </Pressable>
-    );
+  // This ends no alert, since a half-filled form may keep the seller where they are. The screen that shows the record does.
+  function open(): void {
+    // A sheet would hide the list that it lies on, and no one list holds all cancels.
+    const single = alerts.length === 1 || place === 'sheet' || topic === 'cancels' ? alerts[0] : undefined;
+    if (single?.order) return navigate('OrderDetail', { orderId: single.order.id });
+    if (single?.booking) return navigate('BookingDetail', { bookingId: single.booking.id });
+    if (topic === 'newBookings') return navigate('Bookings', { view: 'pending', show: 'alerts' });
+    const list = topic === 'troubles' ? ({ filter: 'attention' } as const) : ({ tab: 'new' } as const);
+    navigate('Tabs', { screen: 'Orders', params: { ...list, show: 'alerts' } }, { pop: true });
   }
+
   return (
-    <TapShield up={justChanged} style={card}>
+    <View style={[styles.bar, ground]}>
       <Pressable role="button" onPress={open} style={({ pressed }) => [styles.opener, pressed && styles.pressed]}>
         <Icon name={icon} color={ink} />
         <View style={styles.words}>
-          <Copy live bold color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Copy live bold color={ink} numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Copy>
-          <Copy variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Copy variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {detail}
           </Copy>
         </View>
       </Pressable>
-      <IconButton icon="close" color={ink} label={t('alerts.dismiss')} onPress={dismiss} />
-    </TapShield>
-  );
-}
-
-/** Lies over the header's title, between its buttons, so that it moves nothing and covers no control. */
-export function AlertBanner(): ReactElement {
-  const news = alertNews(useUnseenAlerts().elsewhere);
-  const { start, end } = useStore(headerEnds);
-  const { top, left, right } = useSafeAreaInsets();
-  const place = { top: top + SPACE.xs, start: left + SPACE.sm + start * SIZE.target, end: right + SPACE.sm + end * SIZE.target };
-  return (
-    <View testID="alert" aria-live="assertive" style={[useStyles().region, place]}>
-      {news && <NewsCard news={news} />}
+      <IconButton icon="close" color={ink} label={t('alerts.dismiss')} onPress={() => markSeen(alertMemory, keys)} />
     </View>
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  region: { position: 'absolute', pointerEvents: 'box-none' },
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.md, backgroundColor: colors.alert, boxShadow: colors.shadow },
-  trouble: { backgroundColor: colors.danger },
-  bell: { width: BELL_WIDTH, minHeight: SIZE.control, justifyContent: 'center', gap: 2 },
-  opener: { flex: 1, minHeight: SIZE.control, flexDirection: 'row', alignItems: 'center', gap: 10, paddingStart: 12 },
-  words: { flex: 1 },
+function AlertRegion({ place }: AlertSlotProps): ReactElement {
+  const news = alertNews(useAlerts(), useFormats());
+  // A tap meant for what was here a moment ago must land neither on the banner nor on what takes its place.
+  const justChanged = useTapPause(news?.topic);
+  return (
+    <View testID="alert" aria-live="assertive" style={justChanged && styles.kept}>
+      {news && <NewsBar news={news} place={place} />}
+      {justChanged && <TapCover />}
+    </View>
+  );
+}
+
+/** The slots on show, with the one that has the banner last. */
+const useSlots = create<{ slots: { id: string; rank: number }[] }>(() => ({ slots: [] }));
+
+/** Fills an `AlertSlot`, if no better one is on show. */
+export function AlertBanner({ place }: AlertSlotProps): ReactNode {
+  const id = useId();
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    if (!isFocused) return;
+    useSlots.setState(({ slots }) => ({ slots: [...slots, { id, rank: ALERT_PLACES.indexOf(place) }].sort((a, b) => a.rank - b.rank) }));
+    return () => useSlots.setState(({ slots }) => ({ slots: slots.filter(slot => slot.id !== id) }));
+  }, [id, place, isFocused]);
+  return useSlots(({ slots }) => slots.at(-1)?.id === id) && <AlertRegion place={place} />;
+}
+
+const styles = StyleSheet.create({
+  kept: { minHeight: HEIGHT },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACE.xs },
+  opener: { flex: 1, minHeight: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 12, paddingStart: SPACE.md },
+  words: { flex: 1, paddingVertical: SPACE.xs },
   pressed: { opacity: 0.7 },
-}));
+});

@@ -1,36 +1,32 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { NavigationContainerRefContext, type NavigationContainerRef, type ParamListBase } from '@react-navigation/native';
+import { use, useCallback, useEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useOpenWindows } from '../../components/OverlayWindow';
 import { useServices } from '../../contexts/services';
-import { useShop } from '../../contexts/shop';
+import { useFormats, useShop } from '../../contexts/shop';
+import { useAlerts, useIsAppInFront } from '../../hooks/data/useAlerts';
 import { useRead } from '../../hooks/data/useRead';
-import { markSeen } from '../../repositories/alertMemory';
 import { browserTab } from '../../services/device/browserTab';
 import { ring } from '../../services/device/chime';
 import { keepScreenOn } from '../../services/device/keepScreenOn';
-import { AlertBanner } from './AlertBanner';
-import { alertNews, isNewOrder } from './alertNews';
-import { useFrontRoute, useIsAppInFront, useNavigationRoot, useUnseenAlerts } from './useUnseenAlerts';
+import { alertNews, topicOf } from './alertNews';
 
-/** An alert is seen when its order is open, or the seller goes to its list. A list that was already showing may have nobody at it. */
-function useMarkingSeen(): void {
-  const { alertMemory } = useServices();
-  const { onScreen, elsewhere } = useUnseenAlerts();
-  const list = useFrontRoute(({ name, params }) => (name === 'Orders' ? (params?.filter ?? params?.tab ?? 'new') : undefined));
-  const see = useEffectEvent((alerts: typeof onScreen) =>
-    markSeen(
-      alertMemory,
-      alerts.map(alert => alert.key)
-    )
-  );
-  const seeList = useEffectEvent(() => see(elsewhere.filter(alert => list === (isNewOrder(alert) ? 'new' : 'attention'))));
-  useEffect(() => see(onScreen), [onScreen]);
-  useEffect(() => seeList(), [list]);
+function useNavigationRoot(): NavigationContainerRef<ParamListBase> {
+  const root = use(NavigationContainerRefContext);
+  if (!root) throw new Error('Alerts need a NavigationContainer above them');
+  return root;
+}
+
+function useIsAtCounter(): boolean {
+  const root = useNavigationRoot();
+  const subscribe = useCallback((onChange: () => void) => root.addListener('state', onChange), [root]);
+  return useSyncExternalStore(subscribe, () => ['Orders', 'Pos'].includes(root.getCurrentRoute()?.name ?? ''));
 }
 
 function useCalling(): void {
-  const unseen = useUnseenAlerts().elsewhere;
-  const isCalling = unseen.length > 0;
+  const alerts = useAlerts();
+  const formats = useFormats();
+  // A cancel needs no answer, so its banner waits in silence.
+  const isCalling = alerts.some(alert => topicOf(alert) !== 'cancels');
   useEffect(() => {
     if (!isCalling) return;
     const stopRinging = ring();
@@ -42,11 +38,12 @@ function useCalling(): void {
 
   const told = useRef(new Set<string>());
   useEffect(() => {
-    const arrivals = unseen.filter(alert => !told.current.has(alert.key));
-    told.current = new Set(unseen.map(alert => alert.key));
-    const news = arrivals.length > 0 && alertNews(arrivals.some(isNewOrder) ? unseen : arrivals);
+    const arrivedTopics = alerts.filter(alert => !told.current.has(alert.key)).map(topicOf);
+    told.current = new Set(alerts.map(alert => alert.key));
+    const ofThoseTopics = alerts.filter(alert => arrivedTopics.includes(topicOf(alert)));
+    const news = alertNews(ofThoseTopics, formats);
     if (news) void browserTab?.notify(news.title, news.detail);
-  }, [unseen]);
+  }, [alerts, formats]);
 }
 
 /** A component of its own, so that each change of the figures redraws nothing else. */
@@ -68,21 +65,17 @@ function ScreenKeptOn(): null {
   return null;
 }
 
-/** Everything that calls the seller to a new order, or to a refund or delivery that went wrong, whichever screen is open. */
+/** All that calls the seller over besides the banner: the sound, a notification, the tab's title and a screen that stays on. */
 export function Alerts(): ReactElement {
-  useMarkingSeen();
   useCalling();
   const keepsScreenOn = useStore(useServices().alertMemory, memory => memory.keepsScreenOn);
-  const isAtCounter = useFrontRoute(({ name }) => name === 'Orders' || name === 'Pos');
+  const isAtCounter = useIsAtCounter();
   // A browser lets go of the screen whenever its tab is hidden, so it is asked for again on each return.
   const isInFront = useIsAppInFront();
-  // A sheet draws the banner itself, above its scrim.
-  const isCovered = useOpenWindows(count => count > 0);
   return (
     <>
       <TabTitle />
       {keepsScreenOn && isAtCounter && isInFront && <ScreenKeptOn />}
-      {!isCovered && <AlertBanner />}
     </>
   );
 }

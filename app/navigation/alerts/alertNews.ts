@@ -1,37 +1,47 @@
 import type { ShopAlert } from '@storefront/core/contract/alerts';
 import { MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
 import { t } from 'i18next';
+import type { StoreFormats } from '../../utils/formats';
+
+/** They are told in this order, each once those before it have been seen. */
+const TOPICS = ['newOrders', 'troubles', 'newBookings', 'cancels'] as const;
+
+export type AlertTopic = (typeof TOPICS)[number];
+
+const TOPIC_OF_KIND: Partial<Record<ShopAlert['kind'], AlertTopic>> = {
+  new_order: 'newOrders',
+  new_booking: 'newBookings',
+  order_cancelled: 'cancels',
+  booking_cancelled: 'cancels',
+};
+
+export const topicOf = ({ kind }: ShopAlert): AlertTopic => TOPIC_OF_KIND[kind] ?? 'troubles';
 
 export interface AlertNews {
+  topic: AlertTopic;
   title: string;
   detail: string;
-  isTrouble: boolean;
   /** The alerts that these words stand for. */
-  keys: string[];
-  /** Set when they stand for one order. */
-  orderId?: string;
+  alerts: ShopAlert[];
 }
 
-export const isNewOrder = (alert: ShopAlert): boolean => alert.kind === 'new_order';
+function detailOf({ kind, order, booking }: ShopAlert, formats: StoreFormats): (string | null)[] {
+  if (booking) return [booking.customerName, formats.dateTime(booking.start), booking.serviceName];
+  if (!order) return [];
+  const isNumberInTitle = kind === 'new_order' || kind === 'order_cancelled';
+  return [isNumberInTitle ? null : t('orders.title', { number: order.number }), order.customerName];
+}
 
-/** What the banner and the system notification say. New orders go first, and troubles follow once those are seen. */
-export function alertNews(unseen: ShopAlert[]): AlertNews | undefined {
-  const isTrouble = !unseen.some(isNewOrder);
-  const told = isTrouble ? unseen : unseen.filter(isNewOrder);
-  const [first] = told;
-  if (!first) return undefined;
-  const about = { isTrouble, keys: told.map(alert => alert.key) };
-  const count = told.length;
-  if (count > 1) {
-    const words = isTrouble ? 'troubles' : count < MOST_ALERTS ? 'newOrders' : 'manyNewOrders';
-    return { ...about, title: t(`alerts.${words}`, { count }), detail: t('alerts.tapToOpen') };
+/** What the banner and the system notification say. */
+export function alertNews(all: ShopAlert[], formats: StoreFormats): AlertNews | undefined {
+  const topic = TOPICS.find(name => all.some(alert => topicOf(alert) === name));
+  const alerts = all.filter(alert => topicOf(alert) === topic);
+  const [first] = alerts;
+  if (!topic || !first) return undefined;
+  if (alerts.length > 1) {
+    const amount = alerts.length < MOST_ALERTS ? String(alerts.length) : `${MOST_ALERTS}+`;
+    return { topic, alerts, title: t(`alerts.many.${topic}`, { amount }), detail: t('alerts.tapToOpen') };
   }
-  const { kind, order } = first;
-  const whose = [isTrouble && order && t('orders.title', { number: order.number }), order?.customerName].filter(Boolean).join(' · ');
-  return {
-    ...about,
-    title: t(`alerts.one.${kind}`, { number: order?.number ?? '' }),
-    detail: whose || t('alerts.tapToOpen'),
-    orderId: order?.id,
-  };
+  const detail = detailOf(first, formats).filter(Boolean).join(' · ') || t('alerts.tapToOpen');
+  return { topic, alerts, title: t(`alerts.one.${first.kind}`, { number: first.order?.number ?? '' }), detail };
 }

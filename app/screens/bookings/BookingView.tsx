@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useFormats } from '../../contexts/shop';
+import { SeenWhileOpen } from '../../hooks/data/useAlerts';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import { failureReason } from '../../utils/failureReason';
 import { BookingActions, stepsFor } from './BookingActions';
@@ -35,6 +36,7 @@ export function BookingView({ booking }: { booking: ShopBooking }): ReactElement
 
   return (
     <Screen footer={isPinned && actions}>
+      <SeenWhileOpen id={booking.id} />
       {status === 'pending' && blocked?.start === start && (
         <Notice tone="danger" title={t('bookings.blocked')} message={blocked.reason}>
           <Button compact kind="secondary" label={t('bookings.findTime')} onPress={() => setMoving(true)} />

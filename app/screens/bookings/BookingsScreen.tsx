@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { useSeenInList } from '../../hooks/data/useAlerts';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useRead } from '../../hooks/data/useRead';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
@@ -27,6 +28,8 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
   const pending = useRead('GET /stores/:id/summary').data?.pendingBookings;
   // Guards against a double tap: a confirmed request leaves the list, and the next one's button moves under the finger.
   const paused = useTapPause(list.data?.filter(booking => booking.status === 'pending').length);
+  const onAlertShown = route.params?.show && ((): void => navigation.setParams({ show: undefined }));
+  const seeing = useSeenInList(list, { listKey: view, hasShifted: paused, onAlertShown });
   const create = { label: t('bookings.create'), onPress: () => navigation.navigate('NewBooking') };
   useHeaderButtons([{ icon: 'add', ...create }]);
 
@@ -43,6 +46,7 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
         <PagedList
           key={view}
           list={list}
+          {...seeing}
           extraData={today}
           empty={{ icon: 'event', title: t(`bookings.empty.${view}.title`), message: t(`bookings.empty.${view}.message`), action: create }}
           renderRow={(booking, index) => {

@@ -6,6 +6,7 @@ import { t } from 'i18next';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
+import { NO_SALE, SeenWhileOpen, useSeenInList } from '../../../hooks/data/useAlerts';
 import { useStoreClock } from '../../../hooks/ui/useStoreClock';
 import { useOrderList } from './useOrderList';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
@@ -21,6 +22,8 @@ import { useSelection } from './useSelection';
 
 interface Props extends OrderPlace {
   onShow: (place: OrderPlace) => void;
+  /** As in `useSeenInList`. */
+  onAlertShown?: () => void;
   openId?: string;
   onOpen: (order: ShopOrder) => void;
   /** Called with the first order when a tab or a filter has been opened. */
@@ -43,7 +46,7 @@ const EMPTY_ICONS = {
   unfinished: 'payments',
 } as const;
 
-export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst }: Props): ReactElement {
+export function OrderList({ tab, filter, stage, onShow, onAlertShown, openId, onOpen, onFirst }: Props): ReactElement {
   const navigation = useNavigation();
   const clock = useStoreClock();
   const { ask, sheet } = useOrderSheets();
@@ -65,6 +68,10 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
   useEffect(() => follow(list.data ?? []), [follow, list.data]);
   useEffect(() => stop, [stop, place, search]);
   useEffect(() => setSearch(''), [place]);
+
+  const listKey = `${place} ${search}`;
+  if (onAlertShown && search) setSearch('');
+  const seeing = useSeenInList(list, { listKey, hasShifted: paused, onAlertShown });
 
   const [offeredAt, setOfferedAt] = useState<string>();
   const first = list.data?.[0];
@@ -96,7 +103,8 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
       footer={ticked && <BatchBar action={action} list={list} selection={selection} onHeldBack={setResult} />}
     >
       <PagedList
-        key={`${place} ${search}`}
+        key={listKey}
+        {...seeing}
         testID="order-list"
         list={list}
         isShielded={paused}
@@ -122,6 +130,7 @@ export function OrderList({ tab, filter, stage, onShow, openId, onOpen, onFirst 
           </>
         )}
       />
+      {filter === 'attention' && <SeenWhileOpen id={NO_SALE} />}
       {sheet}
       {result && <BatchResultSheet result={result} onOpen={onOpen} onClose={() => setResult(undefined)} />}
     </Screen>

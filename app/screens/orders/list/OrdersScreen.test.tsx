@@ -1,8 +1,10 @@
+import { orderAlert } from '@storefront/core/rules/orders/alerts';
 import { conflict } from '@storefront/core/rules/refusal';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { useServices } from '../../../contexts/services';
-import { useCancelAlert } from '../../../navigation/alerts/useCancelAlert';
+import { AlertBanner } from '../../../navigation/alerts/AlertBanner';
+import { useLiveReads } from '../../../navigation/useLiveReads';
 import { followOrderEvents } from '../../../services/orders/orderFeed';
 import { numbered, pageOf, revised } from '../../../testing/orderReplies';
 import { onEachPhone } from '../../../testing/phones';
@@ -12,8 +14,13 @@ import OrdersScreen from './OrdersScreen';
 function LiveOrders(props) {
   const { api, cache, push } = useServices();
   useEffect(() => push.onMessage(followOrderEvents(api, cache)), [api, cache, push]);
-  useCancelAlert();
-  return <OrdersScreen {...props} />;
+  useLiveReads();
+  return (
+    <>
+      <OrdersScreen {...props} />
+      <AlertBanner place="screenFoot" />
+    </>
+  );
 }
 
 /** `orders` is what the server holds, and a test may change it. */
@@ -41,8 +48,10 @@ onEachPhone('the Orders tab', () => {
 
   test('an order that its buyer cancels leaves with a word', async () => {
     const orders = [numbered(7)];
-    const { services } = await showOrders(orders);
+    const alerts = [];
+    const { services } = await showOrders(orders, { replies: { 'GET /stores/:id/alerts': () => ({ alerts: [...alerts] }) } });
     await screen.findByTestId('order-7');
+    alerts.push(orderAlert(orders[0], 'order_cancelled'));
     orders[0] = revised(orders[0], { status: 'cancelled' });
     await act(async () => services.push.emit(about(orders[0], 'order.changed', { cancelledByBuyer: true })));
     expect(await screen.findByText('The buyer cancelled order #7')).toBeOnTheScreen();

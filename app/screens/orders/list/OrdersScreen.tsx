@@ -1,14 +1,13 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { alertsOf } from '@storefront/core/rules/orders/alerts';
 import { t } from 'i18next';
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PauseBanner } from '../../../components/PauseBanner';
 import { useServices } from '../../../contexts/services';
+import { endAlertsAbout } from '../../../hooks/data/useAlerts';
 import { useHeaderButtons } from '../../../hooks/ui/useHeaderButtons';
 import { useTwoPane } from '../../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../../navigation/routes';
-import { markSeen } from '../../../repositories/alertMemory';
 import { themedStyles } from '../../../utils/theme';
 import { OrderPane } from '../detail/OrderPane';
 import { OrderList } from './OrderList';
@@ -27,16 +26,13 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
 
   const showBeside = useCallback((order: ShopOrder | undefined) => setOpenId(order?.id), []);
   // The first order opens beside the list by itself, so only one that was tapped has been seen.
-  const { alertMemory } = useServices();
+  const services = useServices();
   const openBeside = useCallback(
     (order: ShopOrder) => {
       setOpenId(order.id);
-      markSeen(
-        alertMemory,
-        alertsOf(order).map(alert => alert.key)
-      );
+      endAlertsAbout(services, [order.id]);
     },
-    [alertMemory]
+    [services]
   );
   const showAbove = useCallback((order: ShopOrder) => navigation.navigate('OrderDetail', { orderId: order.id }), [navigation]);
 
@@ -47,6 +43,7 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
         <OrderList
           {...placeIn(params)}
           onShow={navigation.setParams}
+          onAlertShown={params?.show && (() => navigation.setParams({ show: undefined }))}
           openId={twoPane ? openId : undefined}
           onOpen={twoPane ? openBeside : showAbove}
           onFirst={twoPane ? showBeside : undefined}
