@@ -19,12 +19,12 @@ export function dayAndTime(at: string, formats: StoreFormats, now = Date.now()):
   return t('due.dayAndTime', { day, time: formats.time(at) });
 }
 
-/** When an order that is still in the shop is for, and for how long that has been wrong. Undefined if nobody named a time. */
+/** When an order that the buyer has yet to get is for, and for how long that has been wrong. Undefined if nobody named a time. */
 export function dueStanding(order: ShopOrder, formats: StoreFormats, now: number): { label: string; tone: Tone } | undefined {
   const clock = { now: new Date(now).toISOString(), zone: formats.timeZone };
   const since = uncollectedSince(order, clock);
   if (since) return { label: t('due.uncollected', { span: timeSpan(now - Date.parse(since)) }), tone: 'warning' };
-  if (!canTake(order, 'setTime') || !(order.readyBy ?? order.wantedAt)) return undefined;
+  if (!(canTake(order, 'setTime') || order.status === 'out_for_delivery') || !(order.readyBy ?? order.wantedAt)) return undefined;
 
   const isToday = storeDay(order.dueAt, clock.zone) === storeDay(clock.now, clock.zone);
   const time = isToday ? formats.time(order.dueAt) : dayAndTime(order.dueAt, formats, now);

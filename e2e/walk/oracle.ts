@@ -11,7 +11,9 @@ export const isIn = (order, ...statuses: string[]) => statuses.includes(order.st
 export const isInShop = order => isIn(order, 'new', 'accepted', 'ready');
 export const isClosed = order => isIn(order, 'rejected', 'cancelled', 'refunded');
 const dueAt = order => order.readyBy ?? order.wantedAt ?? order.createdAt;
-const isLate = (order, now: string) => isIn(order, 'new', 'accepted') && !!(order.readyBy ?? order.wantedAt) && dueAt(order) < now;
+const isUndelivered = order => order.fulfilment === 'delivery' && isIn(order, 'ready', 'out_for_delivery');
+const isLate = (order, now: string) =>
+  (isIn(order, 'new', 'accepted') || isUndelivered(order)) && !!(order.readyBy ?? order.wantedAt) && dueAt(order) < now;
 const isForToday = (order, now: string) => onStoreClock(dueAt(order)) <= onStoreClock(now).endOf('day');
 
 /** A closed order is shown as it was before it was closed, so only its edits count. */
@@ -90,7 +92,7 @@ const statusWords = ({ status }) => STATUSES[status] ?? `|${status[0].toUpperCas
 
 /** What a card and a detail both say. */
 function checkStanding(what: string, text: string, order, truth: Truth) {
-  if (isInShop(order) && (order.readyBy ?? order.wantedAt) && !text.includes('|Not collected for')) {
+  if ((isInShop(order) || isUndelivered(order)) && (order.readyBy ?? order.wantedAt) && !text.includes('|Not collected for')) {
     const [due, today] = [onStoreClock(dueAt(order)), onStoreClock(truth.now)];
     const tomorrow = due.hasSame(today.plus({ days: 1 }), 'day');
     const day = due.hasSame(today, 'day') ? '' : `${tomorrow ? 'Tomorrow' : due.toFormat('ccc, LLL d')}, `;

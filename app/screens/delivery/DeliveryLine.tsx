@@ -15,7 +15,8 @@ const SHOWN_FROM_METERS = 20_000;
 /** Where an order goes and, until it is sent, what is wrong with that. It stays one line, so that no button moves when the answer comes. */
 export function DeliveryLine({ order }: { order: ShopOrder }): ReactElement {
   const store = useShop();
-  const check = useDeliveryCheck(order);
+  // The post needs no weight, and goes any distance.
+  const check = useDeliveryCheck(order, store.lastSentBy !== 'post');
   const problem = check?.blockers.findLast(blocker => blocker.problem !== 'no_weight' || hasRates(store))?.problem;
   const meters = check?.distanceMeters ?? 0;
   return (

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { wasDeliveredAnyway } from '@storefront/core/rules/orders/orderFacts';
+import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -14,10 +16,11 @@ import { failureReason } from '../../utils/failureReason';
 import { DeliveryActions } from './DeliveryActions';
 import { DeliverySteps } from './DeliverySteps';
 import { DriverLink } from './DriverLink';
+import { ParcelsCard } from './parcels/ParcelsCard';
 import { distanceOf, weightOf } from './tripWords';
 
 /** The order's latest delivery, if it has had one. Its status comes from the order, so it is as live as the order is. */
-export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | null {
+function TrackingCard({ order }: { order: ShopOrder }): ReactElement | null {
   const navigation = useNavigation();
   const { money } = useFormats();
   const {
@@ -57,5 +60,26 @@ export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement | n
         )}
       </Stack>
     </Card>
+  );
+}
+
+/** How the order went out, by post or with a driver. */
+export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement {
+  const navigation = useNavigation();
+  if (order.parcels.length > 0) return <ParcelsCard order={order} />;
+  return (
+    <>
+      {canTake(order, 'requestDelivery') && wasDeliveredAnyway(order) && (
+        <Notice tone="warning" message={t('delivery.deliveredAnyway')}>
+          <Button
+            compact
+            kind="secondary"
+            label={t('orders.actions.sendAgain')}
+            onPress={() => navigation.navigate('DeliveryRequest', { orderId: order.id })}
+          />
+        </Notice>
+      )}
+      <TrackingCard order={order} />
+    </>
   );
 }

@@ -30,7 +30,9 @@ export function alertsOf(order: ShopOrder): ShopAlert[] {
   const { id, timeline, delivery } = order;
   const alert = (kind: ShopAlert['kind'], key: string): ShopAlert => orderAlert(order, kind, key);
   const troubles = order.attention.flatMap(({ code }) => {
-    if (code === 'delivery_failed' && delivery) return alert(code, failedDeliveryKey(delivery.id));
+    // A driver may undo a failure, and then fail again.
+    const undoneAt = timeline.findLast(entry => entry.type === 'driver_undone')?.at ?? '';
+    if (code === 'delivery_failed' && delivery) return alert(code, failedDeliveryKey(delivery.id) + undoneAt);
     if (code !== 'refund_failed' && code !== 'refund_overdue' && code !== 'driver_overpaid') return [];
     return alert(code, `${code} ${id} ${timeline.filter(entry => entry.type === code).length}`);
   });

@@ -21,6 +21,7 @@ const ORDER = {
   attention: [],
   timeline: [],
   delivery: null,
+  parcels: [],
 };
 const TRIP = {
   pickup: { lat: 45.5, lng: -122.7 },
@@ -45,7 +46,7 @@ function open({ maps = false, order = ORDER, replies = {} } = {}) {
 onEachPhone('the delivery request', () => {
   test('with a key, Google Maps shows two markers, both in view', async () => {
     await open({ maps: true });
-    await screen.findByText('1.5 kg');
+    await screen.findByText('19.1 km');
     const { provider, initialRegion: region } = screen.UNSAFE_getByType('MapView').props;
     const markers = screen.UNSAFE_getAllByType('Marker').map(marker => marker.props);
     expect(provider).toBe('google');
@@ -87,4 +88,11 @@ test('an expired quote is renewed, and its new price is shown before anything is
   await screen.findByText(/That quote had expired/);
   expect(await screen.findByRole('button', { name: 'Confirm delivery · $12.00' })).toBeTruthy();
   expect(requestsTo('POST /deliveries').map(request => request.body.quoteId)).toEqual([undefined, 'quote-2', undefined]);
+});
+
+test('a shop with no rates is shown no quote and no weight', async () => {
+  await open({ replies: { 'POST /deliveries': { ...TRIP, quoteId: 'quote-1', quote: 0 } } });
+  await screen.findByText(/No courier is called/);
+  expect(screen.queryByText(/\$0\.00|kg|Quote/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Confirm delivery' })).toBeEnabled();
 });

@@ -1,15 +1,20 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { EmptyState } from '../../../components/EmptyState';
+import { FilterTabs } from '../../../components/FilterTabs';
 import { Screen } from '../../../components/Screen';
+import { useShop } from '../../../contexts/shop';
 import { useOrder } from '../../../hooks/data/useOrder';
 import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
 import type { StackProps } from '../../../navigation/routes';
+import { PostView } from './PostView';
 import { RequestView } from './RequestView';
 import { TrackingView } from '../../delivery/TrackingView';
+
+const WAYS = ['driver', 'post'] as const;
 
 function whyNotSendable(order: ShopOrder): 'forPickup' | 'acceptFirst' | 'finished' {
   if (order.fulfilment === 'pickup') return 'forPickup';
@@ -22,20 +27,25 @@ export default function DeliveryRequestScreen({ navigation, route }: StackProps<
   const number = read.data?.number;
   const openOrder = (): void => navigation.popTo('OrderDetail', { orderId });
   const wasForDelivery = useRef(false);
-  const way = read.data?.fulfilment;
+  const fulfilment = read.data?.fulfilment;
+  const [way, setWay] = useState<(typeof WAYS)[number]>(useShop().lastSentBy === 'post' ? 'post' : 'driver');
+  const ways = <FilterTabs tabs={WAYS.map(value => ({ value, label: t(`parcels.ways.${value}`) }))} value={way} onChange={setWay} />;
 
   useScreenTitle(number ? t('delivery.titleFor', { number }) : undefined);
 
   // After a switch to pickup there is no delivery left to request.
   useEffect(() => {
-    if (way === 'pickup' && wasForDelivery.current && navigation.isFocused()) navigation.goBack();
-    wasForDelivery.current = way === 'delivery';
-  }, [navigation, way]);
+    if (fulfilment === 'pickup' && wasForDelivery.current && navigation.isFocused()) navigation.goBack();
+    wasForDelivery.current = fulfilment === 'delivery';
+  }, [navigation, fulfilment]);
 
   return (
     <AwaitRead read={read}>
       {order => {
-        if (canTake(order, 'requestDelivery')) return <RequestView order={order} />;
+        // The key starts the form again when another phone posts the order, so that its tracking is not replaced unseen.
+        if (canTake(order, 'replaceParcels')) return <PostView key={JSON.stringify(order.parcels)} order={order} />;
+        if (way === 'post' && canTake(order, 'post')) return <PostView order={order} ways={ways} />;
+        if (canTake(order, 'requestDelivery')) return <RequestView order={order} ways={ways} />;
         if (order.delivery && order.fulfilment === 'delivery')
           return <TrackingView order={order} deliveryId={order.delivery.id} onDone={navigation.goBack} />;
         return (

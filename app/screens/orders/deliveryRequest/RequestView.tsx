@@ -22,7 +22,7 @@ import { TripCard } from '../../delivery/TripCard';
 import type { TripEnd } from '../../delivery/tripWords';
 import { WeightsForm } from '../../delivery/WeightsForm';
 
-export function RequestView({ order }: { order: ShopOrder }): ReactElement {
+export function RequestView({ order, ways }: { order: ShopOrder; ways: ReactElement }): ReactElement {
   const { money } = useFormats();
   const answer = useDeliveryQuote(order);
   const keep = useKeepDelivery(order.id);
@@ -62,7 +62,7 @@ export function RequestView({ order }: { order: ShopOrder }): ReactElement {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen top={ways} footer={footer}>
       {failure && <Notice tone="warning" title={t('delivery.lastFailed')} message={failure.detail ?? t('delivery.noReason')} />}
       <AwaitRead read={answer}>
         {data =>

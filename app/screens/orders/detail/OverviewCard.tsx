@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { dialString } from '@storefront/core/rules/text/phones';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -11,12 +12,13 @@ import { Notice } from '../../../components/Notice';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { Stack } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
-import { useFormats } from '../../../contexts/shop';
+import { useFormats, useShop } from '../../../contexts/shop';
 import { useNow } from '../../../hooks/ui/useNow';
 import { callNumber, textNumber, writeTo } from '../../../services/device/contactLinks';
 import { paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { SIZE } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
+import { AddressButtons } from '../../delivery/parcels/Addressee';
 import { applies, type AboutOrder } from '../sheets/sheetKinds';
 import { DueFact } from './DueFact';
 import { FactRow } from './FactRow';
@@ -56,6 +58,7 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
   const { money } = useFormats();
   const now = useNow();
   const way = wayOf(order);
+  const postsParcels = !!useShop().lastCarrier;
 
   return (
     <Card>
@@ -78,6 +81,7 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
         detail={way === 'delivery' ? order.deliveryAddress : undefined}
         change={applies('address', order) && { label: t('orders.actions.address'), onPress: () => ask('address', order) }}
       />
+      {postsParcels && way === 'delivery' && !isClosed(order) && <AddressButtons order={order} />}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
@@ -19,6 +19,7 @@ import { failureReason } from '../../../utils/failureReason';
 import { whatHappened } from '../../../utils/orderWords';
 import { packingSlips } from '../../printing/packingSlips';
 import { usePrinting } from '../../printing/usePrinting';
+import { PostOrdersSheet } from '../../delivery/parcels/PostOrdersSheet';
 import { SendWithDriverButton } from '../../delivery/runs/SendWithDriverButton';
 import { shortProducts } from '../sheets/shortProducts';
 import type { BatchResult } from './BatchResultSheet';
@@ -41,6 +42,8 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
   const rows = list.data ?? [];
   const chosen = rows.filter(order => selection.ticked?.has(order.id));
   const eligible = chosen.filter(order => canTake(order, action));
+  const toSend = chosen.filter(order => canTake(order, 'post'));
+  const [isPosting, setPosting] = useState(false);
   const offered = rows.slice(0, LIMITS.bulkOrders);
   const hasAll = offered.every(order => selection.ticked?.has(order.id));
   const isCapped = list.hasMore || rows.length > offered.length;
@@ -67,12 +70,14 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
       showToast(changed ? { tone: 'danger', title, detail: t('orderChanges.undo.heldBack', { orders: changed }) } : { title });
     },
   });
+  const undoOf = (done: ShopOrder[]) => (): void =>
+    void undo.run({ body: { action: 'undo', orders: done.map(({ id, version }) => ({ id, version })) } });
   const batch = useWrite('POST /stores/:id/orders/batch', {
     onDone({ done, heldBack }) {
       keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
       selection.stop();
       const summary = t(`orders.batch.${action}Done`, { count: done.length });
-      const takeBack = (): void => void undo.run({ body: { action: 'undo', orders: done.map(({ id, version }) => ({ id, version })) } });
+      const takeBack = undoOf(done);
       if (heldBack.length === 0) return showToast({ title: summary, action: { label: t('orderChanges.undo.action'), onPress: takeBack } });
       // The sheet would cover a toast, so it has the Undo.
       onHeldBack({
@@ -81,6 +86,14 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
       });
     },
   });
+
+  function onPosted(done: ShopOrder[]): void {
+    selection.stop();
+    showToast({
+      title: t('parcels.posted', { count: done.length }),
+      action: { label: t('orderChanges.undo.action'), onPress: undoOf(done) },
+    });
+  }
 
   const allLabel = isCapped ? t('orders.batch.oldest', { count: offered.length }) : t('orders.batch.all');
   const asTicked = ({ id }: ShopOrder): { id: string; version?: number } => ({ id, version: selection.ticked?.get(id)?.version });
@@ -102,16 +115,22 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
         <IconButton icon="print" label={t('packing.printSlips')} disabled={chosen.length === 0 || printing.busy} onPress={printing.start} />
       </Stack>
       <Stack row>
-        <Button
-          grow
-          compact
-          label={t(`orders.batch.${action}`, { count: eligible.length })}
-          disabled={eligible.length === 0}
-          progress={batch}
-          onPress={() => batch.run({ body: { action, orders: eligible.map(asTicked) } })}
-        />
+        {(eligible.length > 0 || toSend.length === 0) && (
+          <Button
+            grow
+            compact
+            label={t(`orders.batch.${action}`, { count: eligible.length })}
+            disabled={eligible.length === 0}
+            progress={batch}
+            onPress={() => batch.run({ body: { action, orders: eligible.map(asTicked) } })}
+          />
+        )}
         <SendWithDriverButton orders={chosen} onOpened={selection.stop} />
+        {toSend.length > 0 && (
+          <Button grow compact label={t('parcels.sendMany', { count: toSend.length })} onPress={() => setPosting(true)} />
+        )}
       </Stack>
+      {isPosting && <PostOrdersSheet orders={toSend} onPosted={onPosted} onClose={() => setPosting(false)} />}
       {printing.sheet}
     </Stack>
   );

@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
-import { useFormats } from '../../../contexts/shop';
+import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
@@ -44,7 +44,8 @@ function StepButton({
   ...button
 }: StepProps & { step: Step; progress?: WriteProgress; onPress: () => void }): ReactElement {
   const { money } = useFormats();
-  const wording = step === 'requestDelivery' && order.delivery?.status === 'failed' ? 'sendAgain' : step;
+  const sending = useShop().lastSentBy === 'post' ? 'post' : 'requestDelivery';
+  const wording = step !== 'requestDelivery' ? step : order.delivery?.status === 'failed' ? 'sendAgain' : sending;
   const label = t(`orders.actions.${wording}`, { amount: money(order.due) });
   return (
     <Button

@@ -12,6 +12,7 @@ import { orderName } from '../../../utils/orderWords';
 import { PackingSlipItem } from '../../printing/PackingSlipItem';
 import { ReceiptMenuItem } from '../../printing/ReceiptMenuItem';
 import { applies, type OrderSheetProps, type SheetKind } from './sheetKinds';
+import { undoLabel } from './undo';
 
 /** All that can be done with an order besides its next step. A new order is rejected, so it offers no Cancel or Refund. */
 export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElement {
@@ -37,7 +38,7 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
   return (
     <ActionSheet title={orderName(order)} onClose={onClose}>
       <View>
-        {undoable && opens('undo', 'undo', t(`orderChanges.undo.step.${undoable}`))}
+        {undoable && opens('undo', 'undo', undoLabel(order, undoable))}
         {canTake(order, 'edit') &&
           leaves('edit', t(order.status === 'fulfilled' ? 'orderChanges.edit.exchange' : 'orderChanges.edit.menu'), () =>
             navigation.navigate('EditOrder', { orderId: order.id })

@@ -8,6 +8,7 @@ type Deed =
   | 'accept'
   | 'ready'
   | 'fulfil'
+  | 'post'
   | 'reject'
   | 'cancel'
   | 'pickup'

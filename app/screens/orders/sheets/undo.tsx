@@ -1,5 +1,5 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { planUndo } from '@storefront/core/rules/orders/undo';
+import { planUndo, type UndoableStep } from '@storefront/core/rules/orders/undo';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
@@ -25,7 +25,7 @@ function useAnnounceUndone(): (order: ShopOrder) => void {
 }
 
 /** The `onDone` of a forward step. Its toast offers Undo, which still works once the card or sheet has gone. */
-export function useStepDone(step: 'accept' | 'ready' | 'fulfil', onClose?: () => void): (order: ShopOrder) => void {
+export function useStepDone(step: 'accept' | 'ready' | 'fulfil' | 'post', onClose?: () => void): (order: ShopOrder) => void {
   const { cache } = useServices();
   const undo = useOrderAction('POST /orders/:id/undo', { onDone: useAnnounceUndone() });
   return order => {
@@ -38,6 +38,9 @@ export function useStepDone(step: 'accept' | 'ready' | 'fulfil', onClose?: () =>
     announce(step, order, { label: t('orderChanges.undo.action'), onPress: takeBack });
   };
 }
+
+export const undoLabel = ({ parcels }: ShopOrder, step: UndoableStep): string =>
+  parcels.length > 0 ? t('parcels.undo') : t(`orderChanges.undo.step.${step}`);
 
 export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | null {
   const announceUndone = useAnnounceUndone();
@@ -55,7 +58,7 @@ export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | n
 
   return (
     <ActionSheet
-      title={t(`orderChanges.undo.step.${step}`)}
+      title={undoLabel(order, step)}
       onClose={onClose}
       footer={<Button icon="undo" label={t('orderChanges.undo.action')} progress={undo} onPress={() => undo.run(order)} />}
     >
