@@ -163,7 +163,7 @@ test('a batch goes oldest first, and names each order held back and why @tablet'
   await page.getByRole('button', { name: 'Select orders' }).click();
   await page.getByRole('button', { name: 'Select all' }).click();
   await shop.buyer.post(`/buyer/orders/${withdrawn.id}/cancel`);
-  await expect(toast).toContainText(`The buyer cancelled order #${withdrawn.number}`);
+  await expect(page.getByTestId('alert')).toContainText(`The buyer cancelled order #${withdrawn.number}`);
   await shop.act(altered, 'payment', { method: 'cash' });
   await page.getByRole('button', { name: 'Accept 4' }).click();
 

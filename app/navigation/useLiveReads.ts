@@ -11,8 +11,8 @@ import { useStoreEvents } from '../hooks/data/useStoreEvents';
 const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
   'order.placed': ['/summary', '/alerts', '/takings'],
   'order.changed': ['/summary', '/alerts', '/takings', '/deliveries', '/runs', '/pick-list'],
-  'booking.placed': ['/summary', '/bookings', '/free-times'],
-  'booking.changed': ['/summary', '/bookings', '/free-times'],
+  'booking.placed': ['/summary', '/alerts', '/bookings', '/free-times'],
+  'booking.changed': ['/summary', '/alerts', '/bookings', '/free-times'],
   'product.changed': ['/summary', '/products', '/pick-list', '/runs/plan'],
   'service.changed': ['/summary', '/services', '/bookings'],
   'customer.changed': ['/customers', '/bookings', '/gift-cards'],

@@ -4,7 +4,6 @@ export const bookings = {
   tomorrow: 'Tomorrow · {{date}}',
   span: '{{start}} – {{end}}',
   onBooking: '{{action}}: {{name}}, {{time}}',
-  alert: { one: 'New booking request', many: '{{count}} new booking requests' },
 
   views: { upcoming: 'Upcoming', pending: 'Pending', past: 'Past', cancelled: 'Cancelled' },
   empty: {

@@ -52,7 +52,4 @@ export const due = {
 
   stages: { toPrepare: 'To prepare', awaitingPickup: 'Ready', forDelivery: 'Delivery' },
   pickListFor: 'Pick list for {{day}}',
-
-  buyerCancelled: 'The buyer cancelled order #{{number}}',
-  buyersCancelled: '{{count}} orders were cancelled by their buyers',
 } as const;

@@ -2,6 +2,7 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import { blocksCharge, type BillProblem } from '@storefront/core/rules/till/tillBill';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
+import { AlertSlot } from '../../components/AlertSlot';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
@@ -34,33 +35,36 @@ export function ChargeBar({ problem, disabled, busy, onCharge, onViewCart, ...pr
   const isShown = problem && !(onViewCart && blocksCharge(problem, online));
   const hasShifted = useTapPause(problem && 'id' in problem ? problem.id : problem?.code);
   return (
-    <Stack style={useStyles().bar}>
-      {isShown && (
-        <TapShield up={hasShifted}>
-          <CartProblem problem={problem} cart={cart} />
-        </TapShield>
-      )}
-      {onViewCart && <CartCustomer {...priced} />}
-      <Stack row={!isStacked}>
-        {onViewCart && (
-          <Button
-            kind="secondary"
-            icon={problem ? 'warning-amber' : 'shopping-cart'}
-            label={count === 0 ? t('pos.cart') : t('pos.items', { count })}
-            spokenLabel={t('pos.viewCart', { items: t('pos.items', { count }) })}
-            onPress={onViewCart}
-          />
+    <>
+      <AlertSlot place="aboveFooter" />
+      <Stack style={useStyles().bar}>
+        {isShown && (
+          <TapShield up={hasShifted}>
+            <CartProblem problem={problem} cart={cart} />
+          </TapShield>
         )}
-        <Button
-          grow={!isStacked}
-          kind="pay"
-          label={count === 0 ? t('pos.charge') : t('pos.chargeAmount', { amount: money(bill.total) })}
-          disabled={count === 0 || disabled}
-          busy={busy}
-          onPress={onCharge}
-        />
+        {onViewCart && <CartCustomer {...priced} />}
+        <Stack row={!isStacked}>
+          {onViewCart && (
+            <Button
+              kind="secondary"
+              icon={problem ? 'warning-amber' : 'shopping-cart'}
+              label={count === 0 ? t('pos.cart') : t('pos.items', { count })}
+              spokenLabel={t('pos.viewCart', { items: t('pos.items', { count }) })}
+              onPress={onViewCart}
+            />
+          )}
+          <Button
+            grow={!isStacked}
+            kind="pay"
+            label={count === 0 ? t('pos.charge') : t('pos.chargeAmount', { amount: money(bill.total) })}
+            disabled={count === 0 || disabled}
+            busy={busy}
+            onPress={onCharge}
+          />
+        </Stack>
       </Stack>
-    </Stack>
+    </>
   );
 }
 
