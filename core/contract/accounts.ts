@@ -20,6 +20,8 @@ const deletion = z.object({
   openOrders: z.int(),
   bookingsToCome: z.int().describe('Confirmed bookings that have not ended'),
   unfinishedRefunds: z.int().describe('Pending or failed refunds, and card payments that have no sale'),
+  bookingRequests: z.int().describe('Pending bookings. Deletion declines them, and their customers are told'),
+  invoices: z.int().describe('Invoices and credit notes, which go with the store'),
   giftValueOwed: z.int().describe('Still on gift cards that are not void. It does not block deletion'),
   customersOwe: z.int().describe('Still due on fulfilled orders. It does not block deletion'),
 });

@@ -60,8 +60,8 @@ export const bookingEndpoints = {
   'GET /stores/:id/bookings': {
     ...onBooking,
     summary:
-      "List bookings by start time. `upcoming` begins with the store's today, less the declined and cancelled ones, which `cancelled` lists. That and `past` come latest first",
-    query: listQuery.extend({ view: z.enum(['upcoming', 'pending', 'past', 'cancelled']).optional() }),
+      "List bookings by start time. `upcoming` begins with the store's today, less the declined and cancelled ones, which `cancelled` lists. That, `past` and all of one customer's come latest first",
+    query: listQuery.extend({ view: z.enum(['upcoming', 'pending', 'past', 'cancelled']).optional(), customerId: recordId.optional() }),
     response: pageOf(bookingRecord),
   },
   'POST /stores/:id/bookings': {

@@ -26,7 +26,7 @@ export const giftCardEndpoints = {
   'GET /stores/:id/gift-cards': {
     summary: 'List gift cards, newest first',
     access: 'owner',
-    query: listQuery.extend({ code: text(LIMITS.code).optional() }),
+    query: listQuery.extend({ code: text(LIMITS.code).optional(), customerId: recordId.optional() }),
     response: pageOf(giftCardRecord),
   },
   'POST /stores/:id/gift-cards': {

@@ -32,7 +32,7 @@ async function newPlace() {
   };
 }
 
-test('after a restore no sign-in, cursor or order number from the lost time is believed, and its sales are recorded', async () => {
+test('after a restore no sign-in, cursor, order number or invoice number from the lost time is believed, and its sales are recorded', async () => {
   const [first, second, file] = [await newPlace(), await newPlace(), newPath()];
   const before = await first.serve();
   const till = await openTill(before);
@@ -57,6 +57,8 @@ test('after a restore no sign-in, cursor or order number from the lost time is b
   const orders = [];
   for (let count = 0; count < 7; count++) orders.push(await seller.post(`${till.path}/orders`, till.orderBody([[loaf, 1]])));
   expect(orders[0].number).toBeGreaterThan(lostOrder.number + 10_000 - 1);
+  const invoice = await seller.post(`/orders/${orders[0].id}/accept`).then(({ id }) => seller.post(`/orders/${id}/invoice`));
+  expect(invoice.number).toBeGreaterThan(10_000);
   const { events } = await seller.get(`${till.path}/events?after=${cursor}`);
   expect(events[0]).toEqual({ type: 'feed.reset' });
   expect(events.filter(event => event.type === 'order.placed')).toHaveLength(7);

@@ -33,6 +33,7 @@ function paramsFor(route: string, shop: FurnishedShop) {
     deliveries: shop.delivery,
     runs: { id: shop.delivery.runId },
     bookings: shop.booking,
+    invoices: shop.invoice,
   };
   const catalog = {
     products: shop.product,
@@ -132,7 +133,9 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'GET /stores/{id}/takings/moves': { from: '2020-01-01', to: day },
     'GET /stores/{id}/deliveries': { orderId: shop.delivery.orderId },
     'GET /stores/{id}/coupons': { code: codes.couponCode },
-    'GET /stores/{id}/gift-cards': { code: codes.giftCardCode },
+    'GET /stores/{id}/gift-cards': { code: codes.giftCardCode, customerId },
+    'GET /stores/{id}/bookings': { customerId },
+    'GET /stores/{id}/invoices': { orderId: shop.invoice.orderId, customerId: order.customerId },
     'GET /stores/{id}/services/{serviceId}/free-times': { day, bookingId: shop.confirmedBooking.id },
     'GET /buyer/stores/{id}/services/{serviceId}/free-times': { day },
   };

@@ -8,6 +8,7 @@ import { columnsOf, ORDER_COUNTS } from '../../features/orders/orderColumns';
 import { indexedWordsOf } from '../../features/orders/wordIndex';
 import type { Tables } from '../../db/tables';
 import { moneyCheckFor } from './checkBooks';
+import { invoiceCheckFor } from './invoiceChecks';
 import type { Audit } from './ledgerChecks';
 import { orderProblems } from './orderProblems';
 
@@ -72,14 +73,19 @@ export async function checkOrders(audit: Audit): Promise<number> {
   for await (const rows of pagesOfOrders(audit.db)) {
     const deliveryProblems = await deliveryCheckFor(audit.db, rows);
     const ledgerProblems = await moneyCheckFor(audit.db, rows);
+    const invoiceProblems = await invoiceCheckFor(audit.db, rows);
     orders += rows.length;
     for (const row of rows) {
       const report = (problem: string): void => audit.report(`Order #${row.number} (${row.id})`, problem);
       try {
         const order = toOrder(row);
-        [...orderProblems(order), ...filingProblems(row, order, stores), ...deliveryProblems(order), ...ledgerProblems(order)].forEach(
-          report
-        );
+        [
+          ...orderProblems(order),
+          ...filingProblems(row, order, stores),
+          ...deliveryProblems(order),
+          ...ledgerProblems(order),
+          ...invoiceProblems(order),
+        ].forEach(report);
         count(audit, row, order);
       } catch (error) {
         if (!(error instanceof SyntaxError || error instanceof TypeError)) throw error;

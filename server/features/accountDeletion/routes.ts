@@ -7,15 +7,38 @@ import { deleteInParts } from '../../db/deleteInParts';
 import { eraseStore } from '../../db/eraseStore';
 import type { Api } from '../../http/api';
 import { lockStore } from '../../store/counters';
-import { writeStoreInParts, type StoreTx } from '../../store/storeWriter';
+import type { Job } from '../../store/outbox/queries';
+import { writeStoreInParts, type StoreScope, type StoreTx } from '../../store/storeWriter';
+import { stepBooking } from '../bookings/actions';
 import { countBookingsToCome } from '../bookings/queries';
+import { trySending } from '../mail/sending';
 import { countUnfinished, ordersOfCustomer, owedOnFulfilled } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { countUnmatchedPayments } from '../payments/queries';
 
+const NO_STORE = {
+  blocked: false,
+  openOrders: 0,
+  bookingsToCome: 0,
+  unfinishedRefunds: 0,
+  bookingRequests: 0,
+  invoices: 0,
+  giftValueOwed: 0,
+  customersOwe: 0,
+};
+
+const pendingRequests = ({ db, storeId }: StoreScope, now: string): Promise<{ id: string }[]> =>
+  db
+    .selectFrom('bookings')
+    .select('id')
+    .where('storeId', '=', storeId)
+    .where('status', '=', 'pending')
+    .where('expiresAt', '>', now)
+    .execute();
+
 /** What stands between an account and its deletion. */
 async function deletionOutlook(db: Db, storeId: string | null, now: string): Promise<AccountDeletion> {
-  if (!storeId) return { blocked: false, openOrders: 0, bookingsToCome: 0, unfinishedRefunds: 0, giftValueOwed: 0, customersOwe: 0 };
+  if (!storeId) return NO_STORE;
   const { orders: openOrders, refunds } = await countUnfinished({ db, storeId });
   const unfinishedRefunds = refunds + (await countUnmatchedPayments({ db, storeId }));
   const { owed } = await db
@@ -24,31 +47,66 @@ async function deletionOutlook(db: Db, storeId: string | null, now: string): Pro
     .where('storeId', '=', storeId)
     .where('voided', '=', 0)
     .executeTakeFirstOrThrow();
+  const { invoices } = await db
+    .selectFrom('invoices')
+    .select(eb => eb.fn.countAll<number>().as('invoices'))
+    .where('storeId', '=', storeId)
+    .executeTakeFirstOrThrow();
   const bookingsToCome = await countBookingsToCome({ db, storeId }, now);
   return {
     blocked: openOrders + bookingsToCome + unfinishedRefunds > 0,
     openOrders,
     bookingsToCome,
     unfinishedRefunds,
+    bookingRequests: (await pendingRequests({ db, storeId }, now)).length,
+    invoices,
     giftValueOwed: owed ?? 0,
     customersOwe: await owedOnFulfilled({ db, storeId }),
   };
 }
 
-async function closeStore({ database, now }: Backend, storeId: string): Promise<void> {
-  await database.write(async db => {
+async function requireUnblocked({ db, storeId }: StoreScope, now: string): Promise<void> {
+  const { blocked, openOrders, bookingsToCome, unfinishedRefunds } = await deletionOutlook(db, storeId, now);
+  if (!blocked) return;
+  throw conflict(
+    'account_in_use',
+    `Finish these first. Open orders: ${openOrders}. Bookings to come: ${bookingsToCome}. Unfinished refunds: ${unfinishedRefunds}.`
+  );
+}
+
+async function* turnBuyersAway(tx: StoreTx): AsyncGenerator<null, void> {
+  await requireUnblocked(tx, tx.now);
+  await tx.db.updateTable('stores').set({ published: 0 }).where('id', '=', tx.storeId).execute();
+  // One instant for them all, so that none expires between two parts and is refused.
+  const { now } = tx;
+  for (const { id } of await pendingRequests(tx, now)) {
+    await stepBooking({ ...tx, now }, id, 'decline');
+    yield null;
+  }
+}
+
+/** The outbox goes with the store, so each of these gets one try. */
+async function sendLastMails(backend: Backend, jobs: Job[]): Promise<void> {
+  for (const job of jobs) {
+    await trySending(backend, job.storeId, JSON.parse(job.payload).mail, job).catch(() =>
+      backend.print(`The mail of job ${job.id} failed, and its store has been deleted.`)
+    );
+  }
+}
+
+async function closeStore(backend: Backend, storeId: string): Promise<void> {
+  // A store has lost its counters if an earlier deletion was cut short.
+  const isOpen = await backend.database.db.selectFrom('storeCounters').select('storeId').where('storeId', '=', storeId).executeTakeFirst();
+  if (isOpen) await writeStoreInParts(backend, storeId, turnBuyersAway);
+  const unsent = await backend.database.write(async db => {
     await lockStore(db, storeId);
-    const { blocked, openOrders, bookingsToCome, unfinishedRefunds } = await deletionOutlook(db, storeId, now());
-    if (blocked) {
-      throw conflict(
-        'account_in_use',
-        `Finish these first. Open orders: ${openOrders}. Bookings to come: ${bookingsToCome}. Unfinished refunds: ${unfinishedRefunds}.`
-      );
-    }
+    await requireUnblocked({ db, storeId }, backend.now());
     await db.deleteFrom('storeCounters').where('storeId', '=', storeId).execute();
-    await db.updateTable('stores').set({ published: 0 }).where('id', '=', storeId).execute();
+    const mails = db.deleteFrom('outbox').where('storeId', '=', storeId).where('kind', 'in', ['bookingMail', 'orderMail']);
+    return mails.where('attempts', '=', 0).returningAll().execute();
   }, storeId);
-  await eraseStore(database, storeId);
+  void sendLastMails(backend, unsent);
+  await eraseStore(backend.database, storeId);
 }
 
 /** A shop keeps its own books, but they no longer point to the account. */

@@ -10,6 +10,7 @@ import type { Db } from '../../db/database';
 import { matching, pageThrough, type Listed } from '../../db/lists';
 import type { Tables } from '../../db/tables';
 import type { StoreScope } from '../../store/storeWriter';
+import { keptCustomerId } from '../customers/queries';
 
 type NamedRow = Omit<ShopBooking, 'mailFailed'> & Tables['bookings'] & Pick<Listed, 'searchText'>;
 
@@ -53,14 +54,14 @@ export function listBookings(
 ): Promise<Page<ShopBooking>> {
   const today = new Date(dayBounds(now, zone)[0]).toISOString();
   let rows = namedBookings(scope).where(matching(query.q));
+  if (query.customerId) rows = rows.where('customerId', '=', keptCustomerId(query.customerId));
   if (query.view === 'pending') rows = rows.where('status', '=', 'pending').where('expiresAt', '>', now);
   const isCalledOff = sql<boolean>`(status in ('declined', 'cancelled') or (status = 'pending' and "expiresAt" <= ${now}))`;
   if (query.view === 'upcoming') rows = rows.where('startKey', '>=', today).where(eb => eb.not(isCalledOff));
   if (query.view === 'past') rows = rows.where('startKey', '<', today);
   if (query.view === 'cancelled') rows = rows.where(isCalledOff);
-  return pageThrough(rows, ['startKey', query.view === 'past' || query.view === 'cancelled' ? 'desc' : 'asc'], query, row =>
-    toBooking(row, now)
-  );
+  const isLatestFirst = query.view ? query.view === 'past' || query.view === 'cancelled' : Boolean(query.customerId);
+  return pageThrough(rows, ['startKey', isLatestFirst ? 'desc' : 'asc'], query, row => toBooking(row, now));
 }
 
 /** An id starts with the time at which it was made. */

@@ -30,9 +30,9 @@ export async function moveGiftValue(tx: StoreTx, giftCardId: string, change: num
 
 export async function issueGiftCard(
   tx: StoreTx,
-  { initial, customerId = null, paidBy = null }: BodyOf<'POST /stores/:id/gift-cards'>
+  { initial, customerId: named, paidBy = null }: BodyOf<'POST /stores/:id/gift-cards'>
 ): Promise<ShopGiftCard> {
-  if (customerId) await loadCustomer(tx, customerId);
+  const customerId = named ? (await loadCustomer(tx, named)).id : null;
   const id = tx.newId();
   const code = newCode();
   // In groups of four, so that a card is found by its last four too.
@@ -66,7 +66,7 @@ function refundAfter(
 export async function editGiftCard(tx: StoreTx, id: string, body: CardEdit): Promise<ShopGiftCard> {
   const before = await loadGiftCard(tx, id);
   const card = { ...before, ...body };
-  if (body.customerId) await loadCustomer(tx, body.customerId);
+  if (body.customerId) card.customerId = (await loadCustomer(tx, body.customerId)).id;
   if (card.status !== before.status && card.status !== 'void') throw invalidField('status', 'The status can only change to void.');
   const refund = refundAfter(card, body, tx.now);
   await tx.db

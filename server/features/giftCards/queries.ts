@@ -7,6 +7,7 @@ import { found } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
 import type { Tables } from '../../db/tables';
 import type { StoreScope } from '../../store/storeWriter';
+import { keptCustomerId } from '../customers/queries';
 
 type CardRow = Tables['giftCards'] & Pick<ShopGiftCard, 'customerName'>;
 
@@ -33,6 +34,7 @@ export function listGiftCards(scope: StoreScope, query: QueryOf<'GET /stores/:id
   const holders = scope.db.selectFrom('customers').select('id').where('storeId', '=', scope.storeId).where(matching(query.q));
   let rows = storeCards(scope);
   if (query.q) rows = rows.where(eb => eb.or([matching(query.q), eb('customerId', 'in', holders)]));
+  if (query.customerId) rows = rows.where('customerId', '=', keptCustomerId(query.customerId));
   if (query.code !== undefined) rows = rows.where('code', '=', cleanGiftCardCode(query.code));
   return pageThrough(rows, ['sortKey', 'desc'], query, toGiftCard);
 }

@@ -46,5 +46,5 @@ export async function queueInvoiceMail(tx: StoreTx, invoice: ShopInvoice, custom
     text: convert(page, AS_TEXT),
     html: `<!doctype html><html lang="en"><head>${STYLE}</head><body>${page}</body></html>`,
   };
-  tx.enqueueInTurn(order.id, 'orderMail', { orderId: order.id, mail });
+  tx.enqueue('orderMail', { orderId: order.id, mail });
 }
