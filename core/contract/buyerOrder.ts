@@ -12,7 +12,7 @@ const { customer, delivery, lines, payments, refunds, timeline } = orderRecord.s
 
 export const buyerEntryType = timeline.element.shape.type.extract([
   ...(['placed', 'sold', 'accepted', 'rejected', 'ready', 'fulfilled', 'cancelled', 'cancelled_by_buyer', 'undone'] as const),
-  ...(['edited', 'switched_to_pickup', 'address_changed', 'time_promised', 'reminded', 'customer_attached'] as const),
+  ...(['edited', 'switched_to_pickup', 'address_changed', 'time_promised', 'scheduled', 'reminded', 'customer_attached'] as const),
   ...(['delivery_requested', 'delivery_assigned', 'delivery_picked_up', 'delivery_failed', 'delivery_cancelled'] as const),
   ...(['paid', 'payment_corrected', 'driver_overpaid', 'driver_gave_back', 'driver_undone', 'posted', 'parcels_replaced'] as const),
   ...(['amount_refunded', 'items_refunded', 'refunded', 'refund_done'] as const),
@@ -26,7 +26,7 @@ export const buyerOrderRecord = z
       ['subtotal', 'discount', 'couponCode', 'couponPercent', 'taxMode', 'taxAdded', 'taxes', 'giftCardApplied', 'giftCardEnding'],
       ['total', 'due', 'paymentStatus', 'paymentMethod', 'paymentRef'],
       ['fulfilment', 'deliveryAddress', 'deliveryLat', 'deliveryLng', 'parcels'],
-      ['wantedAt', 'readyBy', 'dueAt', 'createdAt', 'fulfilledAt']
+      ['wantedAt', 'readyBy', 'dueAt', 'confirmedAt', 'scheduled', 'createdAt', 'fulfilledAt']
     ),
     customer: z.object(only(customer.unwrap(), ['name', 'email', 'phone'])).nullable(),
     delivery: z.object(only(delivery.unwrap(), ['id', 'status'])).nullable(),

@@ -84,6 +84,7 @@ const timelineEntry = z.object({
     'sold',
     'paid',
     'payment_corrected',
+    'scheduled',
     'accepted',
     'rejected',
     'ready',
@@ -137,7 +138,7 @@ const timelineEntry = z.object({
   formerMethod: z.union([paymentMethod, payMethod]).optional().describe("On `payment_corrected`, the payment's. On `paid`, the order's"),
   lineIds: z.array(z.string()).optional().describe('On `edited`: the lines that it added'),
   added: amount.optional().describe('On `edited`: what those lines are worth'),
-  step: z.enum(['accepted', 'ready', 'fulfilled']).optional().describe('On `undone`: the step that it took back'),
+  step: z.enum(['scheduled', 'accepted', 'ready', 'fulfilled']).optional().describe('On `undone`: the step that it took back'),
 });
 
 export const orderRecord = z
@@ -182,6 +183,8 @@ export const orderRecord = z
     wantedAt: timestamp.nullable().describe('The time that the buyer asked for'),
     readyBy: timestamp.nullable().describe('The time that the seller promised'),
     dueAt: timestamp.describe('`readyBy`, else `wantedAt`, else `createdAt`'),
+    confirmedAt: timestamp.optional().describe('When the seller confirmed it for a later day. It stays once that day has come'),
+    scheduled: z.boolean().describe('It is confirmed, and waits for its day'),
     packedLineIds: z.array(z.string()),
     packingVersion: z.int().describe('Grows with each tick. `version` does not, so a tick makes no other action stale'),
     invoiceNumber: z.int().optional().describe('Its first invoice, once it has one'),
@@ -193,6 +196,7 @@ export const orderRecord = z
     attention: z.array(z.object({ code: attentionCode, message: z.string(), amount: amount.optional(), detail: z.string().optional() })),
     timeline: z.array(timelineEntry),
     shortages: z.array(shortLine).optional().describe('On a new order: the lines that stock cannot cover now'),
+    needsStock: z.boolean().optional().describe('On a new order: whether accepting it takes any stock'),
   })
   .meta({ id: 'Order' });
 

@@ -4,6 +4,11 @@ import { instant, recordId, type EndpointTable } from './common';
 import { onOrder, orderAction } from './orders';
 
 export const preparingEndpoints = {
+  'POST /orders/:id/schedule': {
+    ...onOrder,
+    summary: 'Confirm a new order for a later day, with no stock taken. 409 `due_today` unless it is due after today',
+    body: orderAction.extend({ readyBy: instant.nullish() }),
+  },
   'POST /orders/:id/time': {
     ...onOrder,
     summary: 'Promise or move the time of a new, accepted or ready order, and tell the buyer',

@@ -4,13 +4,14 @@ import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopDelivery, Trip } from '@storefront/core/contract/deliveries';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
-import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { CardPayment } from '@storefront/core/contract/payments';
 import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
 import type { ShopService } from '@storefront/core/contract/services';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import type { BookedMove } from '@storefront/core/contract/takings';
 import type { Listed } from './lists';
+import type { OrderPlace } from '@storefront/core/rules/orders/orderFacts';
 
 /** The rows of every table. */
 export interface Tables {
@@ -118,7 +119,7 @@ export interface Tables {
   orders: Pick<ShopOrder, 'id' | 'storeId' | 'number' | 'status' | 'customerId' | 'buyerId' | 'offlineId'> & {
     /** The order in which orders reached the seller. Null, like `tab`, until this one does. */
     position: number | null;
-    tab: OrderTab | null;
+    tab: OrderPlace | null;
     fulfilment: ShopOrder['fulfilment'];
     /** From `sortKeyOf`, once the order has reached the seller. */
     dueKey: string | null;

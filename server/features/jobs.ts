@@ -1,6 +1,7 @@
 import { mailWaitingOrders } from './alerts/waitingMail';
 import { expireBooking, sendBookingMail } from './bookings/actions';
 import { sendOwnerMail } from './mail/sending';
+import { bringBackConfirmed } from './orders/dayStartJob';
 import { sendOrderMail } from './orders/mailJob';
 import { expireUnpaidOrder } from './payments/outcomes';
 import { flagOverdueRefund, sendCardRefund } from './payments/refundJob';
@@ -11,6 +12,7 @@ export const JOB_HANDLERS: JobHandlers = {
   bookingMail: sendBookingMail,
   cardExpiry: expireUnpaidOrder,
   cardRefund: sendCardRefund,
+  dayStart: bringBackConfirmed,
   expireBooking,
   mail: sendOwnerMail,
   orderMail: sendOrderMail,

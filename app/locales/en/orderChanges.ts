@@ -47,17 +47,19 @@ export const orderChanges = {
 
   undo: {
     action: 'Undo',
-    step: { accepted: 'Undo Accept', ready: 'Undo Mark ready', fulfilled: 'Undo Mark fulfilled' },
+    step: { scheduled: 'Undo Confirm', accepted: 'Undo Accept', ready: 'Undo Mark ready', fulfilled: 'Undo Mark fulfilled' },
     result: {
+      scheduled: 'Order #{{number}} is no longer confirmed. It waits in New, and the buyer can cancel it.',
       accepted: 'Order #{{number}} goes back to New.',
       ready: 'Order #{{number}} is to be prepared again.',
       fulfilled: 'Order #{{number}} is ready again, and no longer counts as a sale.',
     },
+    staysConfirmed: 'Order #{{number}} stays confirmed, and is to be accepted on its day.',
     promise: 'The promised time is cleared.',
     nowDue: '{{amount}} is due again',
     dueAgain: 'Collected in that step, and due again',
     done: 'Order #{{number}} is back to {{status}}',
-    entry: { accepted: 'Accept undone', ready: 'Mark ready undone', fulfilled: 'Mark fulfilled undone' },
+    entry: { scheduled: 'Confirm undone', accepted: 'Accept undone', ready: 'Mark ready undone', fulfilled: 'Mark fulfilled undone' },
     batch_one: 'Undone for {{count}} order',
     batch_other: 'Undone for {{count}} orders',
     heldBack: 'Changed since, and left as is: {{orders}}',

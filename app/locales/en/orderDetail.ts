@@ -93,6 +93,7 @@ export const orderDetail = {
     edited: 'Order edited',
     undone: 'Step undone',
     amount_refunded: 'Amount refunded',
+    scheduled: 'Confirmed for a later day',
     accepted: 'Accepted',
     rejected: 'Rejected',
     ready: 'Marked ready',

@@ -18,6 +18,7 @@ export const entryToFormat3 = (entry: Entry2): TimelineEntry => entry;
 
 export const orderToFormat3 = (order: Order2): ShopOrder => ({
   ...order,
+  scheduled: false,
   parcels: [],
   taxMode: 'none',
   taxAdded: 0,

@@ -47,6 +47,7 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     parcels: [],
     wantedAt: null,
     readyBy: null,
+    scheduled: false,
     packedLineIds: [],
     packingVersion: 0,
     rejectReason: null,

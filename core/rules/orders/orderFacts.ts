@@ -25,16 +25,19 @@ export const handedToSeller = (order: ShopOrder): ShopOrder => ({ ...order, unse
 export const reachesSeller = (before: ShopOrder | null, after: ShopOrder): boolean =>
   hasReachedSeller(after) && !(before && hasReachedSeller(before));
 
+/** An order that waits for its day is filed apart, which keeps it out of every tab's count. */
+export type OrderPlace = OrderTab | 'scheduled';
+
 /** The tab that lists an order, or null for an online card order that has not reached the seller. */
-export function tabOf(order: Pick<ShopOrder, 'status' | 'fulfilledAt' | 'unseen'>): OrderTab | null {
+export function tabOf(order: Pick<ShopOrder, 'status' | 'fulfilledAt' | 'unseen' | 'scheduled'>): OrderPlace | null {
   if (!hasReachedSeller(order)) return null;
-  if (order.status === 'new') return 'new';
+  if (order.status === 'new') return order.scheduled ? 'scheduled' : 'new';
   if (order.fulfilledAt) return 'done';
   return isClosed(order) ? 'cancelled' : 'in_progress';
 }
 
 /** Which of the seller's lists hold an order. The server's columns and the app's cache both follow this. */
-export function filingOf(order: ShopOrder): { tab: OrderTab | null; attention: boolean; unpaid: boolean } {
+export function filingOf(order: ShopOrder): { tab: OrderPlace | null; attention: boolean; unpaid: boolean } {
   const tab = tabOf(order);
   return { tab, attention: tab !== null && order.attention.length > 0, unpaid: tab !== null && order.due > 0 };
 }

@@ -23,8 +23,8 @@ export const sortKeyOf = (order: ShopOrder, by: ListOrder['by']): string =>
   SORT_TIMES[by](order) + String(order.position).padStart(10, '0');
 
 /** Work that waits is listed oldest first, and everything else newest first. */
-export function listOrderOf({ tab, sort, late, q }: OrderView): ListOrder {
-  if (sort === 'due' || late) return { by: 'due', direction: 'asc' };
+export function listOrderOf({ tab, sort, late, scheduled, q }: OrderView): ListOrder {
+  if (sort === 'due' || late || scheduled) return { by: 'due', direction: 'asc' };
   if (tab === 'new' || tab === 'in_progress') return { by: 'arrival', direction: 'asc' };
   return { by: tab === 'done' && !q ? 'finish' : 'arrival', direction: 'desc' };
 }
@@ -65,7 +65,8 @@ export const countedViews = (today: string): Record<CountName, OrderView> => ({
 export function passesFixedFilters(view: OrderView, order: ShopOrder): boolean {
   const { tab, attention, unpaid } = filingOf(order);
   return (
-    (!view.tab || view.tab === tab) &&
+    (!view.tab || view.tab === tab || (!!view.withScheduled && order.scheduled)) &&
+    (view.scheduled === undefined || view.scheduled === order.scheduled) &&
     (!view.attention || attention) &&
     (!view.unpaid || unpaid) &&
     (view.owed === undefined || view.owed === owedOn(order) > 0) &&

@@ -2,7 +2,7 @@ import type { OrderStage, ShopOrder } from '../../contract/orderRecord';
 import { conflict } from '../refusal';
 import { wasDeliveredAnyway } from './orderFacts';
 
-type Standing = Pick<ShopOrder, 'status' | 'fulfilment' | 'due' | 'payments' | 'parcels' | 'timeline'>;
+type Standing = Pick<ShopOrder, 'status' | 'fulfilment' | 'due' | 'payments' | 'scheduled' | 'confirmedAt' | 'parcels' | 'timeline'>;
 
 interface Transition {
   from: readonly OrderStage[];
@@ -20,6 +20,7 @@ const forDelivery = (order: Standing): boolean => order.fulfilment === 'delivery
 
 const TABLE = {
   accept: { from: ['new'], to: 'accepted' },
+  schedule: { from: ['new'], when: order => !order.scheduled },
   reject: { from: ['new'], to: 'rejected' },
   ready: { from: ['accepted'], to: 'ready', when: forPickup },
   requestDelivery: { from: ['accepted', 'ready'], to: 'out_for_delivery', when: forDelivery },
@@ -41,7 +42,7 @@ const TABLE = {
   cancelAsBuyer: {
     from: ['new'],
     to: 'cancelled',
-    when: order => order.payments.every(payment => payment.tender === 'gateway'),
+    when: order => !order.confirmedAt && order.payments.every(payment => payment.tender === 'gateway'),
     refusal: 'The shop has already handled this order. Contact the shop to cancel it.',
   },
   recordPayment: { from: NOT_CLOSED, when: order => order.due > 0 },

@@ -6,10 +6,10 @@ import { paymentFields } from './paymentSteps';
 
 export type UndoableStep = NonNullable<TimelineEntry['step']>;
 
-export const STATUS_BEFORE: Record<UndoableStep, OrderStage> = { accepted: 'new', ready: 'accepted', fulfilled: 'ready' };
+export const STATUS_BEFORE: Record<UndoableStep, OrderStage> = { scheduled: 'new', accepted: 'new', ready: 'accepted', fulfilled: 'ready' };
 
 export interface UndoPlan {
-  /** The step that is taken back, which is also the order's status now. */
+  /** The step that is taken back, which is also the order's status now, unless it is a confirmation. */
   step: UndoableStep;
   /** It was collected in that same step, and will be due again. */
   payment?: OrderPayment;
@@ -18,7 +18,8 @@ export interface UndoPlan {
 }
 
 /** What Undo would take back, or null where it is not possible. */
-export function planUndo({ status: step, channel, lines, timeline, payments }: ShopOrder): UndoPlan | null {
+export function planUndo({ status: step, channel, lines, timeline, payments, confirmedAt }: ShopOrder): UndoPlan | null {
+  if (step === 'new') return confirmedAt ? { step: 'scheduled', restocked: [] } : null;
   if (step === 'accepted') {
     return { step, restocked: lines.map(line => ({ lineId: line.id, qty: heldQty(line) })).filter(({ qty }) => qty > 0) };
   }
@@ -36,9 +37,17 @@ export function planUndo({ status: step, channel, lines, timeline, payments }: S
   return { step, restocked: [], payment: isWithDriver ? undefined : payments.find(({ id }) => id === last.paymentId) };
 }
 
+const lastPromise = ({ timeline }: ShopOrder, ...types: TimelineEntry['type'][]): string | null =>
+  timeline.findLast(({ type }) => types.includes(type))?.readyBy ?? null;
+
 function fieldsBefore(order: ShopOrder, { step, payment }: UndoPlan): Partial<ShopOrder> {
+  if (step === 'scheduled') {
+    // A time that was promised by itself stays, unless undoing an accept has cleared it since.
+    return { confirmedAt: undefined, scheduled: false, readyBy: lastPromise(order, 'time_promised', 'accepted') };
+  }
   if (step === 'accepted') {
-    return { readyBy: null, lines: order.lines.map(line => ({ ...line, takenQty: line.takenQty - heldQty(line) })) };
+    const readyBy = order.confirmedAt ? lastPromise(order, 'time_promised', 'scheduled') : null;
+    return { readyBy, lines: order.lines.map(line => ({ ...line, takenQty: line.takenQty - heldQty(line) })) };
   }
   if (step === 'ready') return {};
   const payments = order.payments.filter(other => other !== payment);

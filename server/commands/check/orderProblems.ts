@@ -31,7 +31,7 @@ const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
 
 function statusAfterEntry(before: OrderStage | undefined, { type, step: undone }: TimelineEntry): OrderStage | undefined {
   if (!before) return type === 'placed' ? 'new' : type === 'sold' ? 'fulfilled' : undefined;
-  if (type === 'undone') return undone === before ? STATUS_BEFORE[undone] : undefined;
+  if (type === 'undone') return undone && (undone === 'scheduled' ? 'new' : undone) === before ? STATUS_BEFORE[undone] : undefined;
   const step = STEP_OF_ENTRY[type];
   if (!step) return before;
   const { from, to = before } = TRANSITIONS[step];

@@ -4,6 +4,9 @@ import { wasLastPosted } from '@storefront/core/rules/orders/orderFacts';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 
 export type Topic =
+  | 'arrived'
+  | 'confirmed'
+  | 'notConfirmed'
   | 'accepted'
   | 'notAccepted'
   | 'changed'
@@ -40,7 +43,13 @@ function refundTopic(order: ShopOrder, { type }: TimelineEntry, refund?: OrderRe
 }
 
 // The buyer gets no mail when an order is handed to them, so there is none to correct.
-const CORRECTIONS = { accepted: 'notAccepted', ready: 'notReady', fulfilled: null } as const;
+const CORRECTIONS = { scheduled: 'notConfirmed', accepted: 'notAccepted', ready: 'notReady', fulfilled: null } as const;
+
+function correction(order: ShopOrder, { step }: TimelineEntry): Topic | null {
+  if (step === 'fulfilled' && wasLastPosted(order)) return 'notPosted';
+  if (step === 'accepted' && order.confirmedAt) return 'confirmed';
+  return step ? CORRECTIONS[step] : null;
+}
 
 /** Of a driver's reports, the buyer heard only of Picked up and Failed. */
 function driverCorrection({ timeline, delivery }: ShopOrder): Topic | null {
@@ -55,8 +64,9 @@ const TOPICS: Record<TimelineEntry['type'], Topic | ((...about: Parameters<typeo
   paid: null,
   payment_corrected: null,
   edited: (_order, { lineIds }, refund) => (refund || lineIds?.length ? 'changed' : null),
-  undone: (order, { step }) => (step === 'fulfilled' && wasLastPosted(order) ? 'notPosted' : step ? CORRECTIONS[step] : null),
+  undone: correction,
   amount_refunded: (_order, _entry, refund) => (hasGoneBack(refund) ? 'refunded' : 'changed'),
+  scheduled: 'confirmed',
   accepted: 'accepted',
   rejected: 'rejected',
   ready: 'ready',

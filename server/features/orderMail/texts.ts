@@ -20,6 +20,9 @@ interface Story extends News {
 }
 
 const HEADLINES: Record<Topic, string> = {
+  arrived: 'has reached the shop',
+  confirmed: 'is confirmed',
+  notConfirmed: 'is not confirmed yet',
   accepted: 'has been accepted',
   notAccepted: 'has not been accepted yet',
   changed: 'has changed',
@@ -60,17 +63,23 @@ const tracking = ({ carrier, trackingNumber, trackingUrl }: Parcel): string =>
   lines(`Sent with ${carrier}`, trackingNumber && `Tracking number: ${trackingNumber}`, trackingUrl);
 
 function explanation({ topic, order, store }: Story): Paragraph {
+  if (topic === 'arrived') {
+    return lines(
+      'The shop has yet to accept it. We will write again when it answers.',
+      order.wantedAt && `You asked for ${dueTime(order, store)}.`
+    );
+  }
   if (topic === 'rejected') return `Reason: ${order.rejectReason}`;
   if (topic === 'cancelled' && !hasReachedSeller(order)) return 'Its card payment was not completed.';
   if (topic === 'cancelled' && keptTotal(order) > 0)
     return `The shop keeps ${priceText(keptTotal(order), store.currency)} of what you paid.`;
-  if (topic === 'notAccepted' || topic === 'notReady' || topic === 'notPosted')
+  if (topic === 'notConfirmed' || topic === 'notAccepted' || topic === 'notReady' || topic === 'notPosted')
     return 'Our earlier mail about this was a mistake. Sorry! We will write again.';
   if (topic === 'paidLate')
     return `It had already been cancelled, so the shop owes you ${priceText(order.paid.gateway, store.currency)}. We will write again once that is settled.`;
   if (topic === 'delayed') return 'The delivery did not go through. Contact the shop if you do not hear what happens next.';
   if (topic === 'posted' || topic === 'newTracking') return order.parcels.map(tracking).join('\n\n');
-  if (topic !== 'accepted' && topic !== 'retimed') return null;
+  if (topic !== 'confirmed' && topic !== 'accepted' && topic !== 'retimed') return null;
   return (order.readyBy ?? order.wantedAt) && `It should be ready by ${dueTime(order, store)}.`;
 }
 

@@ -33,7 +33,7 @@ async function fill(shop) {
   const lines = [[await shop.addProduct({ stock: 500, shippable: true, weightGrams: 500 }), 1]];
   const orders = [];
   for (const hours of [undefined, -0.1, 2, 30]) {
-    for (const history of HISTORIES) {
+    for (const history of [...HISTORIES, ...(hours > 24 ? ['schedule', 'payment schedule', 'schedule undo', 'schedule accept'] : [])]) {
       const isDelivered = /requested|failed|delivered/.test(history) || (!history.includes('ready') && dice.chance(0.4));
       const wantedAt = hours && inHours((hours * dice.between(10, 20)) / 10);
       const order = await shop.place(lines, { wantedAt, ...(isDelivered && DELIVERY) });
@@ -62,7 +62,7 @@ test('each list and count of the server is what the app’s rule makes of the sa
     fulfilment: ['pickup', 'delivery'],
     day: [-24, 0, 24, 48].map(hours => storeDay(inHours(hours), zone)),
     sort: ['due'],
-    ...Object.fromEntries(['attention', 'unpaid', 'owed', 'late'].map(flag => [flag, [true, false]])),
+    ...Object.fromEntries(['attention', 'unpaid', 'owed', 'late', 'scheduled', 'withScheduled'].map(flag => [flag, [true, false]])),
   };
   const filter = fc.oneof(...Object.entries(filters).map(([name, values]) => fc.tuple(fc.constant(name), fc.constantFrom(...values))));
   const agree = fc.asyncProperty(fc.array(filter, { maxLength: 4 }).map(Object.fromEntries), async view => {

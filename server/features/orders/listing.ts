@@ -1,6 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
-import { orderTab, type OrderStage, type OrderTab } from '@storefront/core/contract/orderRecord';
+import { orderTab, type OrderStage } from '@storefront/core/contract/orderRecord';
+import type { OrderPlace } from '@storefront/core/rules/orders/orderFacts';
 import { listOrderOf, type ListOrder } from '@storefront/core/rules/orders/orderLists';
 import { searchTermsOf } from '@storefront/core/rules/text/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
@@ -15,8 +16,8 @@ import { candidateRuns } from './wordIndex';
 type OrderQuery = QueryOf<'GET /stores/:id/orders'>;
 
 const SORT_COLUMNS = { arrival: 'position', due: 'dueKey', finish: 'finishKey' } as const;
-const TABS_OF: Record<OrderStage, OrderTab[]> = {
-  new: ['new'],
+const TABS_OF: Record<OrderStage, OrderPlace[]> = {
+  new: ['new', 'scheduled'],
   accepted: ['in_progress'],
   ready: ['in_progress'],
   out_for_delivery: ['in_progress'],
@@ -27,11 +28,11 @@ const TABS_OF: Record<OrderStage, OrderTab[]> = {
 };
 
 /** Most indexes start with the tab, so a query that names none is given those that its orders can be in. */
-function tabsFor({ tab, status, day, sort, late }: OrderQuery): OrderTab[] | undefined {
-  if (tab) return [tab];
-  if (late) return undefined;
+function tabsFor({ tab, status, day, sort, late, scheduled, withScheduled }: OrderQuery): OrderPlace[] | undefined {
+  if (tab) return withScheduled ? [tab, 'scheduled'] : [tab];
+  if (late || scheduled) return undefined;
   const isByDue = Boolean(day ?? sort);
-  if (!status) return isByDue ? orderTab.options : undefined;
+  if (!status) return isByDue ? [...orderTab.options, 'scheduled'] : undefined;
   // By due time, a status has an index of its own.
   return isByDue ? undefined : TABS_OF[status];
 }
@@ -39,6 +40,7 @@ function tabsFor({ tab, status, day, sort, late }: OrderQuery): OrderTab[] | und
 function filtered(rows: OrderRows, query: OrderQuery, now: string): OrderRows {
   const tabs = tabsFor(query);
   if (tabs) rows = rows.where('tab', 'in', tabs);
+  if (query.scheduled !== undefined) rows = rows.where('tab', query.scheduled ? '=' : '!=', 'scheduled');
   if (query.status) rows = rows.where('status', '=', query.status);
   if (query.fulfilment) rows = rows.where('fulfilment', '=', query.fulfilment);
   if (query.late) rows = rows.where('lateKey', '<', now);

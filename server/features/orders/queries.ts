@@ -1,8 +1,8 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
-import type { ShopOrder, OrderTab } from '@storefront/core/contract/orderRecord';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
-import { hasReachedSeller } from '@storefront/core/rules/orders/orderFacts';
+import { hasReachedSeller, remainingQty, type OrderPlace } from '@storefront/core/rules/orders/orderFacts';
 import { shortLines } from '@storefront/core/rules/orders/shortages';
 import { TRANSITIONS } from '@storefront/core/rules/orders/transitions';
 import type { Db } from '../../db/database';
@@ -55,6 +55,11 @@ export const ordersIn = ({ db, storeId }: StoreScope, status: 'new' | 'accepted'
 
 /** The new orders that buyers placed, as against those that the seller took by phone. */
 export const buyersWaiting = (scope: StoreScope): OrderRows => ordersIn(scope, 'new').where('buyerId', 'is not', null);
+
+export async function soonestScheduled({ db, storeId }: StoreScope): Promise<ShopOrder | undefined> {
+  const waiting = db.selectFrom('orders').select('record').where('storeId', '=', storeId).where('tab', '=', 'scheduled');
+  return (await waiting.where('dueKey', 'is not', null).orderBy('dueKey').limit(1).execute()).map(toOrder)[0];
+}
 
 export const flaggedOrders = ({ db, storeId }: StoreScope): OrderRows =>
   db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId).where('flagged', '=', sql.lit(1));
@@ -110,7 +115,7 @@ export async function owedOnFulfilled({ db, storeId }: StoreScope): Promise<numb
 }
 
 /** A customer's orders, for a change that has to reach them. Each is read when its turn comes, in the write that saves it. */
-export async function* ordersOfCustomer(scope: StoreScope, customerId: string, tabs?: OrderTab[]): AsyncGenerator<ShopOrder> {
+export async function* ordersOfCustomer(scope: StoreScope, customerId: string, tabs?: OrderPlace[]): AsyncGenerator<ShopOrder> {
   const rows = scope.db.selectFrom('orders').select('id').where('storeId', '=', scope.storeId).where('customerId', '=', customerId);
   for (const { id } of await (tabs ? rows.where('tab', 'in', tabs) : rows).execute()) yield found(await findOrder(scope, id), 'order');
 }
@@ -134,7 +139,7 @@ export async function countUnfinished({ db, storeId }: StoreScope): Promise<{ or
   const inStore = db.selectFrom('orders').where('storeId', '=', storeId);
   const { orders } = await inStore
     .select(eb => eb.fn.countAll<number>().as('orders'))
-    .where(eb => eb.or([eb('tab', '=', 'new'), eb('tab', '=', 'in_progress'), eb('tab', 'is', null)]))
+    .where(eb => eb.or([eb('tab', '=', 'new'), eb('tab', '=', 'scheduled'), eb('tab', '=', 'in_progress'), eb('tab', 'is', null)]))
     .where('status', 'in', TRANSITIONS.cancel.from)
     .executeTakeFirstOrThrow();
   const { refunds } = await inStore
@@ -144,7 +149,10 @@ export async function countUnfinished({ db, storeId }: StoreScope): Promise<{ or
   return { orders, refunds: refunds ?? 0 };
 }
 
-/** Adds to a new order the lines that stock cannot cover now. */
+/** Adds to a new order what accepting it now would ask of stock. */
 export async function withShortages(scope: StoreScope, order: ShopOrder): Promise<ShopOrder> {
-  return order.status === 'new' ? { ...order, shortages: shortLines(order.lines, await stockFor(scope, order.lines)) } : order;
+  if (order.status !== 'new') return order;
+  const stock = await stockFor(scope, order.lines);
+  const needsStock = order.lines.some(line => line.productId && remainingQty(line) > 0 && stock.get(line.productId) !== Infinity);
+  return { ...order, shortages: shortLines(order.lines, stock), needsStock };
 }

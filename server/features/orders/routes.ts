@@ -1,9 +1,11 @@
 import * as steps from '@storefront/core/rules/orders/orderSteps';
+import { confirmForLater } from '@storefront/core/rules/orders/laterDay';
 import { packLines, promiseTime, remindBuyer } from '@storefront/core/rules/orders/preparing';
 import { correctPayment, recordPayment } from '@storefront/core/rules/orders/paymentSteps';
 import { undoStep } from '@storefront/core/rules/orders/undo';
 import type { Api } from '../../http/api';
 import { productsById, stockFor } from '../products/queries';
+import { loadStore } from '../stores/queries';
 import { handleOrderAction } from './actionRoute';
 import { addedLines } from './addedLines';
 import { listOrders } from './listing';
@@ -43,6 +45,9 @@ export function orderRoutes(api: Api): void {
   });
   handleOrderAction(api, 'POST /orders/:id/undo', (order, _body, tx) => undoStep(order, tx));
   handleOrderAction(api, 'POST /orders/:id/reject', (order, body, tx) => steps.rejectOrder(order, body.reason, tx));
+  handleOrderAction(api, 'POST /orders/:id/schedule', async (order, body, tx) =>
+    confirmForLater(order, body, (await loadStore(tx)).timeZone, tx)
+  );
   handleOrderAction(api, 'POST /orders/:id/time', promiseTime);
   handleOrderAction(api, 'POST /orders/:id/pack', packLines);
   handleOrderAction(api, 'POST /orders/:id/remind', (order, _body, tx) => remindBuyer(order, tx));

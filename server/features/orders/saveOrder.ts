@@ -6,6 +6,7 @@ import { withFlag } from '@storefront/core/rules/orders/orderChange';
 import { handedToSeller, hasReachedSeller, missingQty, reachesSeller } from '@storefront/core/rules/orders/orderFacts';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import { followBooking } from './effects/booking';
+import { followDueDay, withScheduled } from './effects/dayTimer';
 import { followDelivery } from './effects/delivery';
 import { followInvoices } from './effects/invoices';
 import { followHeldStock } from './effects/heldStock';
@@ -25,6 +26,7 @@ import { indexWords } from './wordIndex';
 const EFFECTS: OrderEffect[] = [
   ...LEDGER_EFFECTS,
   followHeldStock,
+  followDueDay,
   followMoney,
   followDelivery,
   followBooking,
@@ -81,7 +83,11 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
  * all follow from the difference between `before` and `changed`, so no action can forget one.
  */
 export async function saveOrder(tx: StoreTx, before: ShopOrder | null, changed: ShopOrder): Promise<ShopOrder> {
-  const flagged = await flagVoidCredit(tx, before, await followInvoices(tx, before, await fillAtHandover(tx, before, changed)));
+  const flagged = await flagVoidCredit(
+    tx,
+    before,
+    await withScheduled(tx, await followInvoices(tx, before, await fillAtHandover(tx, before, changed)))
+  );
   const arrives = reachesSeller(before, flagged);
   const isTick = changed.packingVersion > (before?.packingVersion ?? 0);
   const position = arrives ? ++tx.counters.lastPosition : changed.position;

@@ -115,6 +115,8 @@ export async function editStore(tx: StoreTx, body: BodyOf<'PATCH /stores/:id'>):
   requireRate(store.tax, store.ordering.deliveryTaxRateId, 'ordering.deliveryTaxRateId');
   const { id, ownerId, ...row } = toRow(store);
   await tx.db.updateTable('stores').set(row).where('id', '=', id).execute();
+  // Days start at other instants now, and a confirmed order's may have come.
+  if (store.timeZone !== before.timeZone) tx.enqueue('dayStart', {});
   tx.emit({ type: 'store.changed' });
   return store;
 }

@@ -21,6 +21,7 @@ export interface Jobs {
   cardExpiry: { orderId: string };
   cardRefund: CardRefundJob;
   overdueRefund: CardRefundJob;
+  dayStart: Record<string, never>;
   waitingOrders: Record<string, never>;
   unusedPhoto: { path: string };
 }
