@@ -46,7 +46,7 @@ function MoveRow({ move, onPress }: { move: BookedMove; onPress: () => void }): 
   ];
   const title = orderNumber
     ? t('orders.title', { number: orderNumber })
-    : giftCardEnding && t('giftCards.ending', { ending: giftCardEnding });
+    : giftCardEnding && t('receipts.giftCard', { ending: giftCardEnding });
   const lines = facts.map(parts => parts.filter(Boolean).join(' · '));
   return (
     <Card rows>
