@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useScanGuard } from '../hooks/forms/useScanGuard';
 import { FONT, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Copy } from './Copy';
 import { FieldBox } from './FieldBox';
@@ -19,6 +20,7 @@ export interface InputBoxProps extends TextInputProps {
 export function InputBox({ icon, unit, trailing, invalid, onFocus, onBlur, style, ...input }: InputBoxProps): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const scans = useScanGuard(input.inputMode === 'numeric' || input.inputMode === 'decimal');
   return (
     <FieldBox focused={focused} invalid={invalid}>
       {icon && (
@@ -31,6 +33,19 @@ export function InputBox({ icon, unit, trailing, invalid, onFocus, onBlur, style
         maxFontSizeMultiplier={2}
         aria-invalid={invalid}
         {...input}
+        onChangeText={text => {
+          scans?.noteKey();
+          input.onChangeText?.(text);
+        }}
+        onSubmitEditing={
+          scans
+            ? event => {
+                const rest = scans.withoutScan(event.nativeEvent?.text ?? '');
+                if (rest === undefined) input.onSubmitEditing?.(event);
+                else input.onChangeText?.(rest);
+              }
+            : input.onSubmitEditing
+        }
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

@@ -2,6 +2,7 @@ import { plainDigits } from '@storefront/core/rules/money/amounts';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
+import { LOOKS_SCANNED, useScanGuard } from '../hooks/forms/useScanGuard';
 import { FONT, RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { IconButton } from './IconButton';
@@ -26,20 +27,38 @@ function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onCha
   // Blank or 0, typed on the way to another number, with the count that stood then.
   const [pending, setPending] = useState<{ text: string; at: number }>();
   const isPending = pending?.at === value;
-  const text = isPending ? pending.text : String(value);
+  const scans = useScanGuard(true);
+  // Where a scanner may be typing, every key stays in the field until Enter shows what they were.
+  const [keys, setKeys] = useState<{ text: string; at: number; before: number }>();
+  const held = keys?.at === value ? keys : undefined;
+  const text = held?.text ?? (isPending ? pending.text : String(value));
   const width = Math.max(SIZE.target, SPACE.md + text.length * 11);
 
-  const type = (typed: string): void => {
+  /** Returns the count that then stands. */
+  const type = (typed: string): number => {
     const digits = plainDigits(typed);
-    if (!/^\d*$/.test(digits)) return;
+    if (!/^\d*$/.test(digits)) return value;
     const count = Math.min(Math.max(Number(digits), min), max);
     const waits = count === 0 && removesAtZero;
     setPending(Number(digits) < Math.max(min, 1) ? { text: digits && String(Number(digits)), at: waits ? value : count } : undefined);
     if (!waits) onChange(count);
+    return waits ? value : count;
+  };
+  const holdKeys = (typed: string): void => {
+    const before = held?.before ?? value;
+    const isCount = /^\d*$/.test(plainDigits(typed)) && !LOOKS_SCANNED.test(typed);
+    scans?.noteKey();
+    setKeys({ text: typed, before, at: type(isCount ? typed : String(before)) });
+  };
+  const submit = (typed: string): void => {
+    const rest = scans?.withoutScan(typed);
+    if (rest !== undefined) type(rest || String(held?.before ?? value));
+    setKeys(undefined);
   };
   const leave = (): void => {
-    if (isPending && text === '0' && removesAtZero) onChange(0);
+    if (isPending && pending.text === '0' && removesAtZero) onChange(0);
     setPending(undefined);
+    setKeys(undefined);
   };
   return (
     <TextInput
@@ -48,7 +67,8 @@ function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onCha
       selectTextOnFocus
       maxFontSizeMultiplier={1.2}
       value={text}
-      onChangeText={type}
+      onChangeText={scans ? holdKeys : type}
+      onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
       onBlur={leave}
       style={[styles.typed, { width }]}
     />

@@ -38,6 +38,7 @@ export const batchEndpoints = {
           productId: z.string(),
           name: z.string(),
           sku: z.string().nullable(),
+          category: z.string().nullable().describe('Items come by category, and those with none last'),
           qty: z.int(),
           orders: z
             .array(

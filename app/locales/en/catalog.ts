@@ -24,6 +24,7 @@ export const catalog = {
 
   category: 'Category',
   allCategories: 'All categories',
+  noCategory: 'Other',
   menu: 'Import and export',
 
   variants: {

@@ -1,7 +1,7 @@
-import type { ShopProduct } from '@storefront/core/contract/products';
+import { useNavigation } from '@react-navigation/native';
 import type { ShopService } from '@storefront/core/contract/services';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { Card } from '../../components/Card';
@@ -12,14 +12,15 @@ import { ProductThumb } from '../../components/ProductThumb';
 import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../contexts/shop';
 import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../../utils/theme';
+import type { ListedProduct } from './useCatalog';
 
 interface ProductProps {
-  product: ShopProduct;
-  onPress: () => void;
-  onCount: () => void;
+  product: ListedProduct;
+  isVariant: boolean;
+  onCount: (product: ListedProduct) => void;
 }
 
-function CountButton({ product, onCount }: Omit<ProductProps, 'onPress'>): ReactElement {
+function CountButton({ product, onCount }: Omit<ProductProps, 'isVariant'>): ReactElement {
   const styles = useStyles();
   const { tones } = usePalette();
   const { stock } = product;
@@ -30,7 +31,7 @@ function CountButton({ product, onCount }: Omit<ProductProps, 'onPress'>): React
     <Pressable
       role="button"
       aria-label={t('catalog.change.open', { stock: label })}
-      onPress={() => onCount()}
+      onPress={() => onCount(product)}
       style={({ pressed }) => [styles.count, { backgroundColor: tones[tone].tint }, pressed && styles.pressed]}
     >
       <Copy bold variant="small" color={tone} style={styles.label}>
@@ -41,24 +42,25 @@ function CountButton({ product, onCount }: Omit<ProductProps, 'onPress'>): React
   );
 }
 
-export function ProductRow({ product, onPress, onCount }: ProductProps): ReactElement {
+export const ProductRow = memo(function ProductRow({ product, isVariant, onCount }: ProductProps): ReactElement {
+  const navigation = useNavigation();
   const { money } = useFormats();
   const { name, photos, price, held, madeToOrder, active } = product;
   const notes = [money(price), madeToOrder && t('catalog.madeToOrder'), held > 0 && t('catalog.held.short', { count: held })];
   return (
     <Card rows>
       <ListRow
-        leading={<ProductThumb name={name} photo={photos[0]} />}
-        title={name}
+        leading={!isVariant && <ProductThumb name={name} photo={photos[0]} />}
+        title={(isVariant && product.variant) || name}
         subtitle={notes.filter(Boolean).join(' · ')}
         action={madeToOrder ? undefined : <CountButton product={product} onCount={onCount} />}
-        onPress={onPress}
+        onPress={() => navigation.navigate('ProductEditor', { productId: product.id })}
       >
         {!active && <StatusPill tone="neutral" label={t('catalog.filters.inactive')} />}
       </ListRow>
     </Card>
   );
-}
+});
 
 export function ServiceRow({ service, onPress }: { service: ShopService; onPress: () => void }): ReactElement {
   const { money } = useFormats();

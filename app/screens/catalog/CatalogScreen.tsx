@@ -1,79 +1,109 @@
-import type { ShopProduct } from '@storefront/core/contract/products';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ChipChoices } from '../../components/Chip';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import { FilterTabs } from '../../components/FilterTabs';
 import { PagedList } from '../../components/PagedList';
+import { ProductList } from '../../components/products/ProductList';
+import { useCategoryChips } from '../../components/products/useCategoryChips';
 import { Screen, Toolbar } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import type { TabProps } from '../../navigation/routes';
+import { pickSpreadsheet, type PickedFile } from '../../services/device/pickSpreadsheet';
+import { CatalogMenu } from './CatalogMenu';
 import { ProductRow, ServiceRow } from './CatalogRows';
 import { StockSheet } from './StockSheet';
+import { useCatalogProducts, useCategories, type ListedProduct } from './useCatalog';
 
 const SEGMENTS = ['products', 'services'] as const;
 const FILTERS = { products: ['all', 'lowStock', 'active', 'inactive'], services: ['all', 'active', 'inactive'] } as const;
 const QUERIES = { all: {}, lowStock: { lowStock: true }, active: { active: true }, inactive: { active: false } };
 
+type Segment = (typeof SEGMENTS)[number];
 type Filter = keyof typeof QUERIES;
 
-function Segment({ navigation, route }: TabProps<'Catalog'>): ReactElement {
-  const segment = route.params?.segment ?? 'products';
-  const isProducts = segment === 'products';
+interface FinderProps {
+  segment: Segment;
+  filter: Filter;
+  onFilter: (filter: Filter) => void;
+  onSearch: (text: string) => void;
+  children?: ReactNode;
+}
+
+function Finder({ segment, filter, onFilter, onSearch, children }: FinderProps): ReactElement {
+  const choices = FILTERS[segment].map(value => ({ value, label: t(`catalog.filters.${value}`) }));
+  return (
+    <Toolbar>
+      <SearchField label={t(`catalog.${segment}.search`)} onSearch={onSearch} />
+      <ChipChoices label={t('catalog.show')} choices={choices} value={filter} onChange={onFilter} />
+      {children}
+    </Toolbar>
+  );
+}
+
+const emptyWords = (segment: Segment, filter: Filter): Pick<EmptyStateProps, 'title' | 'message'> =>
+  filter === 'all'
+    ? { title: t(`catalog.${segment}.emptyTitle`), message: t(`catalog.${segment}.emptyMessage`) }
+    : { title: t(`catalog.noneFor.${filter}`) };
+
+function Products({ navigation, route }: TabProps<'Catalog'>): ReactElement {
   const [q, setQ] = useState('');
-  const [chosen, setChosen] = useState<Exclude<Filter, 'lowStock'>>('all');
-  const [counting, setCounting] = useState<ShopProduct | null>(null);
-  // Low stock lives in the address, because Home leads to it.
-  const filter: Filter = isProducts && route.params?.lowStock ? 'lowStock' : chosen;
+  const [chosen, setChosen] = useState<Filter>('all');
+  const [category, chips] = useCategoryChips(useCategories());
+  const [counting, setCounting] = useState<ListedProduct | null>(null);
+  const [menu, setMenu] = useState<{ file?: PickedFile } | null>(null);
+  // Low stock lives in the address, because Home leads to it. It is for the whole shop, as Home's count is.
+  const filter = route.params?.lowStock ? 'lowStock' : chosen;
   const choose = (next: Filter): void => {
     navigation.setParams({ lowStock: next === 'lowStock' || undefined });
     if (next !== 'lowStock') setChosen(next);
   };
+  const list = useCatalogProducts({ q, category: filter === 'lowStock' ? undefined : category, ...QUERIES[filter] });
 
-  const query = { q, ...QUERIES[filter] };
-  const products = usePagedList('GET /stores/:id/products', { query, enabled: isProducts });
-  const services = usePagedList('GET /stores/:id/services', { query, enabled: !isProducts });
-
-  const add = { label: t(`catalog.${segment}.add`), onPress: () => navigation.navigate(isProducts ? 'ProductEditor' : 'ServiceEditor') };
-  useHeaderButtons([{ icon: 'add', ...add }]);
-  const empty: EmptyStateProps = {
-    icon: isProducts ? 'inventory-2' : 'event-available',
-    title: filter === 'all' ? t(`catalog.${segment}.emptyTitle`) : t(`catalog.noneFor.${filter}`),
-    message: filter === 'all' ? t(`catalog.${segment}.emptyMessage`) : undefined,
-    action: add,
-  };
-  const choices = FILTERS[segment].map(value => ({ value, label: t(`catalog.filters.${value}`) }));
+  const add = { label: t('catalog.products.add'), onPress: () => navigation.navigate('ProductEditor') };
+  const pickFile = (): void => void pickSpreadsheet().then(file => file && setMenu({ file }));
+  const otherAction =
+    filter === 'all' ? ({ icon: 'upload-file', label: t('catalog.import.action'), onPress: pickFile } as const) : undefined;
+  useHeaderButtons([
+    { icon: 'add', ...add },
+    { icon: 'more-vert', label: t('catalog.menu'), onPress: () => setMenu({}) },
+  ]);
 
   return (
     <>
-      <Toolbar>
-        <SearchField label={t(`catalog.${segment}.search`)} onSearch={setQ} />
-        <ChipChoices label={t('catalog.show')} choices={choices} value={filter} onChange={choose} />
-      </Toolbar>
-      {isProducts ? (
-        <PagedList
-          key={filter}
-          list={products}
-          empty={empty}
-          renderRow={item => (
-            <ProductRow
-              product={item}
-              onCount={() => setCounting(item)}
-              onPress={() => navigation.navigate('ProductEditor', { productId: item.id })}
-            />
-          )}
-        />
-      ) : (
-        <PagedList
-          key={filter}
-          list={services}
-          empty={empty}
-          renderRow={item => <ServiceRow service={item} onPress={() => navigation.navigate('ServiceEditor', { serviceId: item.id })} />}
-        />
-      )}
+      <Finder segment="products" filter={filter} onFilter={choose} onSearch={setQ}>
+        {filter !== 'lowStock' && chips}
+      </Finder>
+      <ProductList
+        key={`${filter} ${category}`}
+        list={list}
+        startsOpen={filter === 'lowStock'}
+        empty={{ icon: 'inventory-2', ...emptyWords('products', filter), action: add, otherAction }}
+        renderProduct={(product, isVariant) => <ProductRow product={product} isVariant={isVariant} onCount={setCounting} />}
+      />
       {counting && <StockSheet listed={counting} onClose={() => setCounting(null)} />}
+      {menu && <CatalogMenu file={menu.file} onPickFile={pickFile} onClose={() => setMenu(null)} />}
+    </>
+  );
+}
+
+function Services({ navigation }: TabProps<'Catalog'>): ReactElement {
+  const [q, setQ] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const list = usePagedList('GET /stores/:id/services', { query: { q, ...QUERIES[filter] } });
+  const add = { label: t('catalog.services.add'), onPress: () => navigation.navigate('ServiceEditor') };
+  useHeaderButtons([{ icon: 'add', ...add }]);
+  return (
+    <>
+      <Finder segment="services" filter={filter} onFilter={setFilter} onSearch={setQ} />
+      <PagedList
+        key={filter}
+        list={list}
+        empty={{ icon: 'event-available', ...emptyWords('services', filter), action: add }}
+        renderRow={item => <ServiceRow service={item} onPress={() => navigation.navigate('ServiceEditor', { serviceId: item.id })} />}
+      />
     </>
   );
 }
@@ -86,7 +116,7 @@ export default function CatalogScreen(props: TabProps<'Catalog'>): ReactElement 
   );
   return (
     <Screen scroll={false} top={top}>
-      <Segment key={segment} {...props} />
+      {segment === 'products' ? <Products {...props} /> : <Services {...props} />}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useRead } from '../../hooks/data/useRead';
 import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
 import type { StackProps } from '../../navigation/routes';
+import { GroupingCard } from './GroupingCard';
 import { InventoryCard, ListingCard, SellingCard } from './ProductCards';
 import { PhotosField } from './PhotosField';
 import { useProductEditor } from './useProductEditor';
@@ -49,6 +50,7 @@ function ProductForm({ product, reread }: { product?: ShopProduct; reread: () =>
     <Screen footer={form.clash ?? footer}>
       <ListingCard control={control} />
       <InventoryCard form={form} product={product} isRecounted={typedStock !== null} />
+      <GroupingCard form={form} product={product} />
       <PhotosField control={control} onBusy={setUploading} />
       <SellingCard control={control} />
       {product && (

@@ -1,6 +1,5 @@
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -15,14 +14,15 @@ import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
 import type { RoutePart } from '../../services/api/reads';
 import { showToast } from '../../services/toasts';
+import type { ListedProduct } from './useCatalog';
 
 const KINDS = ['received', 'wasted', 'counted'] as const;
 const refresh: RoutePart[] = ['/products', '/summary'];
 
 /** Received and Wasted move the stock as it then stands. Counted replaces the figure that was shown when typing began. */
-export function StockSheet({ listed, onClose }: { listed: ShopProduct; onClose: () => void }): ReactElement {
+export function StockSheet({ listed, onClose }: { listed: ListedProduct; onClose: () => void }): ReactElement {
   const params = { productId: listed.id };
-  const read = useRead('GET /stores/:id/products/:productId', { params, placeholder: listed, fresh: true });
+  const read = useRead('GET /stores/:id/products/:productId', { params, fresh: true });
   const { name, stock, held } = read.data ?? listed;
   const [kind, setKind] = useState<(typeof KINDS)[number]>('received');
   const form = useForm<{ units: number | null; heldInCount?: number }>({ defaultValues: { units: null } });
@@ -49,7 +49,7 @@ export function StockSheet({ listed, onClose }: { listed: ShopProduct; onClose: 
   const save = form.handleSubmit(({ units: typed, heldInCount }) => {
     const qty = typed ?? 0;
     if (kind !== 'counted') return move.run({ params, body: { cause: kind, qty } });
-    return recount.run({ params, body: { stock: stockFromCount(qty, heldInCount), expectedStock: isStale ? stock : seenStock } });
+    return recount.run({ params, body: { stock: qty, heldInCount, expectedStock: isStale ? stock : seenStock } });
   });
   function choose(next: typeof kind): void {
     setKind(next);

@@ -19,7 +19,7 @@ import { useTill } from '../../contexts/till';
 import type { PricedCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import { useTapPause } from '../../hooks/ui/useTapPause';
-import { EMPTY_CART } from '../../services/till/counter';
+import { cartIdOf, EMPTY_CART } from '../../services/till/counter';
 import { SIZE, SPACE } from '../../utils/theme';
 import { CartCustomer } from './AppliedRow';
 import { CodeEntry } from './CodeEntry';
@@ -55,13 +55,14 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
           {cart.lines.length === 0 && (
             <EmptyState icon="shopping-cart" tone="neutral" title={t('pos.emptyCart')} message={t('pos.emptyCartHint')} />
           )}
-          {bill.lines.map(({ productId, serviceId, name, unitPrice, qty }) => {
-            const id = productId ?? serviceId ?? '';
+          {bill.lines.map(line => {
+            const { name, unitPrice, qty } = line;
+            const id = cartIdOf(line);
             const notes = [qty > 1 && t('pos.each', { price: money(unitPrice) }), id === cart.booking?.serviceId && t('pos.forBooking')];
             return (
               <Stack row={!isStacked} key={id}>
                 <Stack grow={!isStacked} gap="none">
-                  <Copy numberOfLines={2}>{name}</Copy>
+                  <Copy>{name}</Copy>
                   <Copy variant="small" color="muted">
                     <Copy bold variant="small">
                       {money(unitPrice * qty)}

@@ -1,12 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { blocksCharge, type BillProblem, type TillCart } from '@storefront/core/rules/till/tillBill';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { useTransition, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
+import { useWrite } from '../../hooks/data/useWrite';
+
+/** The goods are in the seller's hand, so the count was wrong by at least `qty`. */
+function SellAnyway({ productId, qty }: { productId: string; qty: number }): ReactElement {
+  const { catalog } = useTill();
+  // Until the till has the new count, a second tap would add the units again.
+  const [isCatchingUp, catchUp] = useTransition();
+  const correct = useWrite('POST /stores/:id/products/:productId/stock', { onDone: () => catchUp(() => catalog.refresh()) });
+  return (
+    <Button
+      compact
+      label={t('pos.problem.sellAnyway')}
+      progress={correct}
+      busy={isCatchingUp}
+      onPress={() => correct.run({ params: { productId }, body: { cause: 'found', qty } })}
+    />
+  );
+}
 
 /** What stands in the way of charging, with its fix. */
 export function CartProblem({ problem, cart }: { problem: BillProblem; cart: TillCart }): ReactElement {
@@ -31,6 +49,7 @@ export function CartProblem({ problem, cart }: { problem: BillProblem; cart: Til
     return (
       <Notice tone="danger" message={reason}>
         {fix(count === 0 ? t('pos.remove') : t('pos.problem.sellFewer', { count }), () => counter.setQty(id, count))}
+        <SellAnyway key={id} productId={id} qty={(cart.lines.find(line => line.id === id)?.qty ?? 0) - count} />
         {fix(t('pos.problem.editStock'), () => navigation.navigate('ProductEditor', { productId: id }))}
       </Notice>
     );

@@ -18,7 +18,7 @@ const KINDS = {
 } as const;
 
 /** The field for a coupon or a gift card. A code that does not apply stays in the field, with the reason. */
-export function CodeEntry({ field, cart, shelf, bill }: PricedCart & { field: CodeField }): ReactElement {
+export function CodeEntry({ field, cart, shelf, bill, autoFocus }: PricedCart & { field: CodeField; autoFocus?: boolean }): ReactElement {
   const { money } = useFormats();
   const { counter } = useTill();
   const codes = useTypedCodes();
@@ -43,6 +43,7 @@ export function CodeEntry({ field, cart, shelf, bill }: PricedCart & { field: Co
       <InputBox
         aria-label={t(label)}
         icon={icon}
+        autoFocus={autoFocus}
         value={typed?.text ?? ''}
         invalid={!!typed?.refusal}
         maxLength={LIMITS.code}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { TillItem } from '@storefront/core/contract/pos';
+import { byFamily, categoriesOf, inCategory, type Family } from '@storefront/core/rules/catalog/families';
+import { sumOf } from '@storefront/core/rules/money/amounts';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { searchItems } from '@storefront/core/rules/till/tillSearch';
 import { t } from 'i18next';
@@ -9,6 +11,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { useCategoryChips } from '../../components/products/useCategoryChips';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
@@ -17,6 +20,8 @@ import type { Scanning } from './useScanning';
 import type { PricedCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import { SPACE } from '../../utils/theme';
+import { CustomAmountSheet } from './CustomAmountSheet';
+import { ItemChoices } from './ItemChoices';
 import { ItemTile } from './ItemTile';
 
 const LEAST_TILE_WIDTH = 180;
@@ -31,25 +36,47 @@ interface Props extends PricedCart {
 
 export function ItemPane({ items, cart, shelf, scanning, footer }: Props): ReactElement {
   const { audience } = useShop();
+  const { counter } = useTill();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const [{ search, pages }, setView] = useState({ search: '', pages: 1 });
   // Each sale starts with an empty search field.
-  const soldId = useStore(useTill().counter.state, state => state.receipt?.sale.offlineId);
+  const soldId = useStore(counter.state, state => state.receipt?.sale.offlineId);
   const [lastSoldId, setLastSoldId] = useState(soldId);
   if (soldId && soldId !== lastSoldId) {
     setLastSoldId(soldId);
     setView({ search: '', pages: 1 });
   }
-  const grid = useRef<FlashListRef<TillItem>>(null);
+  const grid = useRef<FlashListRef<TillItem | Family<TillItem>>>(null);
+  const [category, chips] = useCategoryChips(useMemo(() => categoriesOf(items), [items]));
+  const [openId, setOpenId] = useState<string>();
+  const [isCustomOpen, setIsCustomOpen] = useState(false);
 
-  const found = useMemo(() => searchItems(items, search), [items, search]);
+  const found = useMemo(() => byFamily(searchItems(inCategory(items, category), search)), [items, category, search]);
+  const open = openId && found.find(entry => entry.id === openId);
   const shown = useMemo(() => found.slice(0, pages * TILES_PER_PAGE), [found, pages]);
   const columns = Math.max(useLargeText() ? 1 : 2, Math.floor(width / (LEAST_TILE_WIDTH * fontScale)));
   const inCart = new Map(cart.lines.map(line => [line.id, line.qty]));
   const customer = cart.customer && shelf.customer(cart.customer.id);
-  useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+  useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [search, category]);
+
+  const priceOf = (item: TillItem): number => unitPriceFor(item, audience, customer);
+  const qtyOf = (item: TillItem): number => inCart.get(item.id) ?? 0;
+  function familyTile({ id, name, variants }: Family<TillItem>): ReactElement {
+    const cover = variants.reduce((first, other) => (first.photo || !other.photo ? first : other));
+    const prices = new Set(variants.map(priceOf));
+    const counts = variants.map(variant => shelf.stockOf(variant));
+    return (
+      <ItemTile
+        item={{ ...cover, name, madeToOrder: counts.includes(null) }}
+        price={Math.min(...prices)}
+        stock={counts.includes(null) ? null : sumOf(counts, Number)}
+        qty={sumOf(variants, qtyOf)}
+        family={{ size: variants.length, hasOnePrice: prices.size === 1, onOpen: () => setOpenId(id) }}
+      />
+    );
+  }
 
   const empty = search ? (
     <EmptyState icon="search-off" title={t('common.noMatches', { search })} message={t('common.noMatchesHint')} />
@@ -75,16 +102,22 @@ export function ItemPane({ items, cart, shelf, scanning, footer }: Props): React
           />
         </View>
         <IconButton tinted icon="qr-code-scanner" label={t('pos.scan')} onPress={scanning.openCamera} />
+        <IconButton tinted icon="dialpad" label={t('pos.custom.title')} onPress={() => setIsCustomOpen(true)} />
       </Stack>
+      {chips && <View style={styles.chips}>{chips}</View>}
       <FlashList
         ref={grid}
         key={columns}
         data={shown}
         numColumns={columns}
         keyExtractor={item => item.id}
-        renderItem={({ item }) => (
-          <ItemTile item={item} price={unitPriceFor(item, audience, customer)} stock={shelf.stockOf(item)} qty={inCart.get(item.id) ?? 0} />
-        )}
+        renderItem={({ item }) =>
+          'variants' in item ? (
+            familyTile(item)
+          ) : (
+            <ItemTile item={item} price={priceOf(item)} stock={shelf.stockOf(item)} qty={qtyOf(item)} />
+          )
+        }
         ListEmptyComponent={empty}
         onEndReached={() => shown.length < found.length && setView({ search, pages: pages + 1 })}
         onEndReachedThreshold={2}
@@ -93,6 +126,17 @@ export function ItemPane({ items, cart, shelf, scanning, footer }: Props): React
         contentContainerStyle={styles.grid}
       />
       {footer}
+      {!!open && 'variants' in open && (
+        <ItemChoices
+          family={open.name}
+          items={open.variants}
+          cart={cart}
+          shelf={shelf}
+          onPick={counter.add}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+      {isCustomOpen && <CustomAmountSheet onClose={() => setIsCustomOpen(false)} />}
     </View>
   );
 }
@@ -100,5 +144,6 @@ export function ItemPane({ items, cart, shelf, scanning, footer }: Props): React
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   toolbar: { paddingHorizontal: SPACE.md, paddingTop: 12, paddingBottom: SPACE.xs },
+  chips: { paddingHorizontal: SPACE.md },
   grid: { paddingHorizontal: 12, paddingTop: SPACE.xs, paddingBottom: 12 },
 });

@@ -19,48 +19,61 @@ interface Props {
   /** Null for what has no count. */
   stock: number | null;
   qty: number;
+  /** Given for a family, which `item` then stands for. `price` is its lowest. */
+  family?: { size: number; hasOnePrice: boolean; onOpen: () => void };
 }
 
-export const ItemTile = memo(function ItemTile({ item, price, stock, qty }: Props): ReactElement {
+export function supplyWords({ madeToOrder }: TillItem, stock: number | null): string {
+  if (stock === null) return madeToOrder ? t('catalog.madeToOrder') : t('pos.service');
+  return stock === 0 ? t('pos.soldOut') : t('pos.left', { count: stock });
+}
+
+export const ItemTile = memo(function ItemTile({ item, price, stock, qty, family }: Props): ReactElement {
   const styles = useStyles();
   const { money } = useFormats();
   const { counter } = useTill();
-  const uncounted = item.madeToOrder ? t('catalog.madeToOrder') : t('pos.service');
-  const supply = stock === null ? uncounted : stock === 0 ? t('pos.soldOut') : t('pos.left', { count: stock });
+  const supply = supplyWords(item, stock);
   const isLow = stock !== null && (isLowStock({ stock, lowStockAt: item.lowStockAt, madeToOrder: false, active: true }) || qty > stock);
   // The minus goes with the last unit, and the tile under it would add that unit again.
   const hasShifted = useTapPause(qty > 0);
-  const spoken = [item.name, money(price), supply, qty > 0 && t('pos.inCart', { count: qty })].filter(Boolean).join(', ');
+  const priceWords = family && !family.hasOnePrice ? t('pos.from', { price: money(price) }) : money(price);
+  const size = family && t('catalog.variants.count', { count: family.size });
+  const spoken = [item.name, size, priceWords, supply, qty > 0 && t('pos.inCart', { count: qty })].filter(Boolean).join(', ');
 
   return (
     <View style={styles.cell}>
       <Pressable
         role="button"
         aria-label={spoken}
-        onPress={() => counter.add(item)}
+        onPress={() => (family ? family.onOpen() : counter.add(item))}
         style={({ pressed }) => [styles.tile, qty > 0 && styles.chosen, pressed && styles.pressed]}
       >
         <Stack row spread>
           <ProductThumb name={item.name} photo={item.photo} />
+          {!!size && (
+            <Copy variant="caption" color="muted">
+              {size}
+            </Copy>
+          )}
           {qty > 0 && (
             <Copy bold center color="onFill" style={styles.badge}>
               {qty}
             </Copy>
           )}
         </Stack>
-        <Copy bold variant="small" numberOfLines={2} style={styles.name}>
+        <Copy bold variant="small" style={styles.name}>
           {item.name}
         </Copy>
         <Stack row wrap spread gap="none" style={styles.figures}>
           <Copy bold color="primary">
-            {money(price)}
+            {priceWords}
           </Copy>
           <Copy variant="caption" bold={isLow} color={isLow ? 'warning' : 'muted'}>
             {supply}
           </Copy>
         </Stack>
       </Pressable>
-      {(qty > 0 || hasShifted) && (
+      {!family && (qty > 0 || hasShifted) && (
         <TapShield up={hasShifted} style={styles.less}>
           {qty > 0 && (
             <IconButton

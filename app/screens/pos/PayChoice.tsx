@@ -75,7 +75,7 @@ export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoicePr
             message={t(online ? 'pos.card.hint' : 'pos.card.offline')}
           />
         )}
-        {showsGiftCard && <CodeEntry field="giftCardCode" {...checkout} />}
+        {showsGiftCard && <CodeEntry autoFocus field="giftCardCode" {...checkout} />}
         {showsGiftCard && total > 0 && giftCardApplied > 0 && (
           <Notice message={t('pos.giftPart', { part: money(giftCardApplied), rest: money(total) })} />
         )}

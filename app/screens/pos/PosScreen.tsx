@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useTill } from '../../contexts/till';
 import { useBill } from './useBill';
 import { useOnline } from '../../hooks/data/useOnline';
+import { ScanTaker } from '../../hooks/forms/useScanGuard';
 import { useTwoPane } from '../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../navigation/routes';
 import type { IndexedCopy } from '../../services/till/catalogCopy';
@@ -72,32 +73,34 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
   );
 
   return (
-    <Screen scroll={false} top={<TillBanners onCheckCharge={() => setCheckingOut(true)} />}>
-      <View style={styles.panes}>
-        {(twoPane || view === 'items') && (
-          <ItemPane items={copy.items} {...priced} scanning={scanning} footer={twoPane ? null : chargeBar} />
+    <ScanTaker value={scanning.takeFromField}>
+      <Screen scroll={false} top={<TillBanners onCheckCharge={() => setCheckingOut(true)} />}>
+        <View style={styles.panes}>
+          {(twoPane || view === 'items') && (
+            <ItemPane items={copy.items} {...priced} scanning={scanning} footer={twoPane ? null : chargeBar} />
+          )}
+          {isCartShown && (
+            <View style={twoPane ? styles.side : styles.whole}>
+              <CartPane {...priced} onBack={twoPane ? undefined : () => setView('items')} />
+              {chargeBar}
+            </View>
+          )}
+        </View>
+        {focused && (checkingOut || isClosingSale) && <CheckoutSheet priced={priced} onClose={closeCheckout} />}
+        <ScanTaker value={null}>{scanning.sheets}</ScanTaker>
+        {focused && !(checkingOut || isClosingSale || hasCharge || bookingId) && <LapsedBooking />}
+        {!!bookingId && (
+          <BookingHandover
+            key={bookingId}
+            bookingId={bookingId}
+            onEnd={() => {
+              navigation.setParams({ bookingId: undefined });
+              setView('cart');
+            }}
+          />
         )}
-        {isCartShown && (
-          <View style={twoPane ? styles.side : styles.whole}>
-            <CartPane {...priced} onBack={twoPane ? undefined : () => setView('items')} />
-            {chargeBar}
-          </View>
-        )}
-      </View>
-      {focused && (checkingOut || isClosingSale) && <CheckoutSheet priced={priced} onClose={closeCheckout} />}
-      {scanning.sheets}
-      {focused && !(checkingOut || isClosingSale || hasCharge || bookingId) && <LapsedBooking />}
-      {!!bookingId && (
-        <BookingHandover
-          key={bookingId}
-          bookingId={bookingId}
-          onEnd={() => {
-            navigation.setParams({ bookingId: undefined });
-            setView('cart');
-          }}
-        />
-      )}
-    </Screen>
+      </Screen>
+    </ScanTaker>
   );
 }
 

@@ -17,12 +17,13 @@ import { useTapPause } from '../../hooks/ui/useTapPause';
 import { useUnloadWarning } from '../../hooks/forms/useUnloadWarning';
 import { SPACE } from '../../utils/theme';
 import { AccountButtons } from '../account/AccountButtons';
+import { ImportButton, ImportPreview } from '../importing/ImportPreview';
 import { AddressFields } from './AddressFields';
 import { FirstItemFields } from './FirstItemFields';
 import { ProfileFields } from './ProfileFields';
 
 export default function StoreSetupScreen(): ReactElement {
-  const { form, step, locator, progress, back, next, skip } = useStoreSetup();
+  const { form, step, locator, progress, back, next, skip, importing, pickFile } = useStoreSetup();
   const { data: account, retry } = useRead('GET /account');
   const paused = useTapPause(step);
   const name = SETUP_STEPS[step] ?? 'profile';
@@ -41,6 +42,26 @@ export default function StoreSetupScreen(): ReactElement {
           <EmptyState icon="storefront" title={t('setup.closedTitle')} message={t('setup.closed', { email: account.email })} />
           <Button kind="secondary" label={t('setup.checkAgain')} onPress={retry} />
           <AccountButtons />
+        </Screen>
+      </SafeAreaView>
+    );
+  }
+
+  if (importing) {
+    const buttons = (
+      <Stack row>
+        {importing.progress === null && <Button kind="secondary" label={t('common.back')} onPress={back} />}
+        <Stack grow>
+          <ImportButton importing={importing} onPickFile={pickFile} />
+        </Stack>
+      </Stack>
+    );
+    return (
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+        <Screen footer={buttons}>
+          <Card title={t('catalog.import.action')} style={styles.card}>
+            <ImportPreview importing={importing} currency={form.getValues('currency')} />
+          </Card>
         </Screen>
       </SafeAreaView>
     );
@@ -73,6 +94,9 @@ export default function StoreSetupScreen(): ReactElement {
           </FormProvider>
         </Card>
         {name === 'profile' && <AccountButtons />}
+        {name === 'item' && (
+          <Button kind="secondary" icon="upload-file" label={t('catalog.import.action')} disabled={progress.busy} onPress={pickFile} />
+        )}
         {name === 'item' && <Button kind="quiet" label={t('setup.skip')} disabled={progress.busy} onPress={skip} />}
       </Screen>
     </SafeAreaView>

@@ -8,9 +8,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../contexts/services';
 import { changedFields } from '../../utils/mergeEdits';
+import { pickSpreadsheet } from '../../services/device/pickSpreadsheet';
 import { showToast } from '../../services/toasts';
 import { showFieldErrors } from '../../utils/formErrors';
 import { phoneTimeZone } from '../../utils/timeZones';
+import { useImport, type Importing, type ImportSource } from '../importing/useImport';
 import { usePickupLocator, type PickupLocator } from './usePickupLocator';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 
@@ -30,6 +32,9 @@ interface StoreSetup {
   back: () => void;
   next: () => void;
   skip: () => void;
+  /** Set once a product file has been picked. */
+  importing: Importing | undefined;
+  pickFile: () => void;
 }
 
 function startingValues(): SetupValues {
@@ -117,6 +122,15 @@ export function useStoreSetup(): StoreSetup {
     setFinishing(false);
   }
 
+  const [source, setSource] = useState<ImportSource>();
+  const importing = useImport(source, () => void (source && enter(source.storeId)));
+  async function pickFile(): Promise<void> {
+    const file = await pickSpreadsheet();
+    // The server reads prices in the store's currency, so the store comes first.
+    const id = file && (await saveStore(form.getValues()));
+    if (id) setSource({ file, storeId: id });
+  }
+
   // Minor units differ between currencies, so 20 typed in euros must not become 2000 yen.
   function keepPriceAsTyped({ currency, item: { price } }: SetupValues): void {
     if (price) form.setValue('item.price', readAmount(amountAsText(price, pricedIn.current), currency).amount ?? null);
@@ -128,7 +142,9 @@ export function useStoreSetup(): StoreSetup {
     step,
     locator,
     progress: underWay ?? { busy: finishing, stalled: false, retry() {} },
-    back: () => setStep(step - 1),
+    importing: source && importing,
+    pickFile: () => void pickFile(),
+    back: () => (source ? setSource(undefined) : setStep(step - 1)),
     skip: () => void finish(false),
     next: form.handleSubmit(values => {
       if (step === SETUP_STEPS.length - 1) return finish(true);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { FORMAT, upgradeTillCart, upgradeTillSale } from '@storefront/core/rules/formats/upgrade';
 import { LIMITS } from '@storefront/core/rules/limits';
+import type { DraftLine } from '@storefront/core/rules/money/pricing';
 import type { TillCart } from '@storefront/core/rules/till/tillBill';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -45,7 +46,7 @@ export interface Counter {
   state: StoreApi<CounterState>;
   load(): Promise<void>;
   edit(fields: Partial<TillCart>): void;
-  add(item: { id: string; name: string }): void;
+  add(item: Omit<TillCart['lines'][number], 'qty'>): void;
   setQty(id: string, qty: number): void;
   /** Stops following a card payment. If it is paid after all, the server lists it to complete or refund. */
   letGo(charge: OpenCharge): void;
@@ -60,15 +61,18 @@ function withLines(cart: TillCart, counted: TillCart['lines']): TillCart {
   return { ...cart, lines, booking: lines.some(line => line.id === cart.booking?.serviceId) ? cart.booking : null };
 }
 
-const soldUnits = (sale: TillSale): Map<string | null, number> =>
-  new Map(sale.lines.map(line => [line.productId ?? line.serviceId, line.qty]));
+/** The id of a priced line in the cart. Custom amounts that are alike are one line. */
+export const cartIdOf = ({ productId, serviceId, name, unitPrice, taxRateId }: Omit<DraftLine, 'qty'>): string =>
+  productId ?? serviceId ?? `${unitPrice} ${taxRateId ?? ''} ${name}`;
+
+const soldUnits = (sale: TillSale): Map<string, number> => new Map(sale.lines.map(line => [cartIdOf(line), line.qty]));
 
 /** A card payment stays with the cart only while the cart holds all that it is for. */
 function withCart(state: CounterState, cart: TillCart): CounterState {
   const { charge, earlierCharges } = state;
   const next = { ...state, cart, chargeEnd: null, typedCodes: cart.lines.length > 0 ? state.typedCodes : {} };
   if (!charge) return next;
-  const inCart = new Map<string | null, number>(cart.lines.map(line => [line.id, line.qty]));
+  const inCart = new Map(cart.lines.map(line => [line.id, line.qty]));
   const holdsAll = [...soldUnits(charge.sale)].every(([id, qty]) => (inCart.get(id) ?? 0) >= qty);
   return holdsAll ? next : { ...next, charge: null, earlierCharges: [...earlierCharges, charge] };
 }
@@ -123,17 +127,18 @@ export function newCounter({ storeId, isOpen }: TillScope): Counter {
       })),
     edit: fields => changeCart(cart => ({ ...cart, ...fields })),
     setQty: (id, qty) => changeLines(lines => lines.map(line => (line.id === id ? { ...line, qty } : line))),
-    add: ({ id, name }) =>
+    add: ({ id, name, charge }) =>
       changeLines(lines =>
         lines.some(line => line.id === id)
           ? lines.map(line => (line.id === id ? { ...line, qty: line.qty + 1 } : line))
-          : [...lines, { id, name, qty: 1 }]
+          : [...lines, { id, name, charge, qty: 1 }]
       ),
     finish(receipt) {
       const sold = soldUnits(receipt.sale);
-      // A card payment can come through late. Items added to the cart since then stay in it.
-      const rest = state.getState().cart.lines.map(line => ({ ...line, qty: line.qty - (sold.get(line.id) ?? 0) }));
-      void state.setState({ cart: withLines(EMPTY_CART, rest), typedCodes: {}, sellingAs: null, charge: null, receipt });
+      // A card payment can come through late. Items added to the cart since then stay in it, at this customer's prices.
+      const { lines, customer } = state.getState().cart;
+      const rest = lines.map(line => ({ ...line, qty: line.qty - (sold.get(line.id) ?? 0) }));
+      void state.setState({ cart: withLines({ ...EMPTY_CART, customer }, rest), typedCodes: {}, sellingAs: null, charge: null, receipt });
     },
   };
 }

@@ -41,3 +41,11 @@ export function categoriesOf(items: readonly Grouped[]): string[] {
 /** With no category, all of them. */
 export const inCategory = <Item extends Grouped>(items: Item[], category: string | undefined): Item[] =>
   category ? items.filter(item => item.category && groupKey(item.category) === groupKey(category)) : items;
+
+/** Sorts what has no category last. */
+export const compareCategories = ({ category: a }: Pick<Grouped, 'category'>, { category: b }: Pick<Grouped, 'category'>): number =>
+  a && b ? groupKey(a).localeCompare(groupKey(b)) : Number(!a) - Number(!b);
+
+/** Whether an item of a list that is sorted by category needs a heading. In a list with no category, none does. */
+export const startsCategory = (items: readonly Pick<Grouped, 'category'>[], place: number): boolean =>
+  compareCategories(items[place - 1] ?? {}, items[place] ?? {}) !== 0;

@@ -1,4 +1,5 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
+import { compareCategories } from '@storefront/core/rules/catalog/families';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { dueIn, dueSpan } from '../orders/dueOrders';
@@ -30,9 +31,9 @@ export async function readPickList(scope: StoreScope, day: string | undefined, n
     }
   });
   const products = await productsById(scope, [...needs.keys()]);
-  const items = [...products.values()].map(({ id, name, sku }) => {
+  const items = [...products.values()].map(({ id, name, sku, category }) => {
     const wanting = needs.get(id) ?? [];
-    return { productId: id, name, sku, qty: sumOf(wanting, order => order.qty), orders: wanting };
+    return { productId: id, name, sku, category, qty: sumOf(wanting, order => order.qty), orders: wanting };
   });
-  return { orderCount: orders.length, items: items.sort((a, b) => a.name.localeCompare(b.name)) };
+  return { orderCount: orders.length, items: items.sort((a, b) => compareCategories(a, b) || a.name.localeCompare(b.name)) };
 }

@@ -37,7 +37,7 @@ const toItem = ({
   ...item,
   madeToOrder: item.madeToOrder === 1,
   photo: (JSON.parse(photos) as string[])[0] ?? null,
-  searchText: searchTextOf([item.name, item.sku]),
+  searchText: searchTextOf([item.family, item.name, item.sku]),
 });
 
 async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): Promise<TillItem[]> {
@@ -58,10 +58,15 @@ async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): P
       'sku',
       'photos',
     ])
+    .select(['category', 'family', 'variant'])
     .where(onSale);
   const services = db.selectFrom('services').select(['sortKey', 'id', 'name', 'price', 'taxRateId']).where(onSale);
+  const ungrouped = { category: null, family: null, variant: null };
   const notStocked = { wholesalePrice: null, stock: null, madeToOrder: 0, lowStockAt: 0, barcodeKey: null, sku: null, photos: '[]' };
-  return [...(await allPages(products, toItem)), ...(await allPages(services, service => toItem({ ...service, ...notStocked })))];
+  return [
+    ...(await allPages(products, toItem)),
+    ...(await allPages(services, service => toItem({ ...service, ...notStocked, ...ungrouped }))),
+  ];
 }
 
 async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<TillRecords> {

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { PagedList } from '../../../components/PagedList';
+import { ProductList } from '../../../components/products/ProductList';
 import { Toolbar } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { usePagedList } from '../../../hooks/data/usePagedList';
@@ -38,11 +38,10 @@ export function ProductChooser({ cart, setQty, onLeave }: Props): ReactElement {
       <Toolbar>
         <SearchField label={t('catalog.products.search')} onSearch={setQ} />
       </Toolbar>
-      <PagedList
+      <ProductList
         list={list}
-        extraData={cart}
         empty={{ icon: 'inventory-2', title: t('newOrder.noProducts'), action: { label: t('catalog.products.add'), onPress: addProduct } }}
-        renderRow={product => {
+        renderProduct={product => {
           const qty = cart.lines.find(line => line.product.id === product.id)?.qty ?? 0;
           const line = { product, qty, unitPrice: cart.priceOf(product), withdrawn: false };
           return (

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { startsCategory } from '@storefront/core/rules/catalog/families';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
@@ -56,8 +57,8 @@ function DayBar({ day, today, onChange }: { day: string; today: string; onChange
 function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; dayLabel: string }): ReactElement {
   const [openId, setOpenId] = useState<string>();
   const padding = { paddingBottom: SPACE.md + useBottomInset() };
-  const rows = items.flatMap((item): { item: PickItem; need?: PickNeed }[] => [
-    { item },
+  const rows = items.flatMap((item, place): { item: PickItem; need?: PickNeed; isFirst?: boolean }[] => [
+    { item, isFirst: startsCategory(items, place) },
     ...(item.productId === openId ? item.orders.map(need => ({ item, need })) : []),
   ]);
   const units = t('packing.units', { count: sumOf(items, item => item.qty) });
@@ -73,15 +74,22 @@ function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; d
           {t('packing.summary', { day: dayLabel, count: orderCount, units })}
         </Copy>
       }
-      renderItem={({ item: { item, need } }) =>
+      renderItem={({ item: { item, need, isFirst } }) =>
         need ? (
           <NeedRow key={item.productId + need.id} item={item} need={need} />
         ) : (
-          <ProductRow
-            item={item}
-            isOpen={item.productId === openId}
-            onPress={() => setOpenId(item.productId === openId ? undefined : item.productId)}
-          />
+          <>
+            {isFirst && (
+              <Copy role="heading" variant="heading" style={styles.summary}>
+                {item.category ?? t('catalog.noCategory')}
+              </Copy>
+            )}
+            <ProductRow
+              item={item}
+              isOpen={item.productId === openId}
+              onPress={() => setOpenId(item.productId === openId ? undefined : item.productId)}
+            />
+          </>
         )
       }
     />
