@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
+import { plainText } from '../rules/text/codes';
 import { amount, listQuery, name, pageOf, text, timestamp, type EndpointTable } from './common';
 import { orderRecord } from './orderRecord';
 import { onOrder } from './orders';
@@ -42,7 +43,11 @@ const payout = z
   .meta({ id: 'Payout' });
 
 const accountNumber = text(LIMITS.code)
-  .transform(typed => typed.replace(/[\s.-]/g, '').toUpperCase())
+  .transform(typed =>
+    plainText(typed)
+      .replace(/[\s.-]/g, '')
+      .toUpperCase()
+  )
   .pipe(z.string().regex(/^[A-Z\d]{6,34}$/, 'Enter the IBAN or account number: 6 to 34 letters and digits.'));
 
 const onPayment = { access: 'owner', response: paymentRecord } as const;

@@ -29,6 +29,13 @@ const notifications = z.object({
   buyerMail: z.boolean().describe('Mail buyers when their orders change'),
 });
 
+const bookingCapacity = z
+  .int()
+  .min(1)
+  .max(LIMITS.quantity)
+  .nullable()
+  .describe('The most confirmed bookings at any instant, over all services. Null sets no limit');
+
 const profile = z.object({
   name,
   category: name,
@@ -48,6 +55,7 @@ const settings = z
     tax: storeTaxEdit,
     ordering: orderingEdit,
     closedDays,
+    bookingCapacity,
     pausedUntil: instant.nullable().describe('Pauses online orders. Null resumes'),
     pauseMessage: optionalText(LIMITS.note),
     legalName: optionalText(LIMITS.name),
@@ -76,6 +84,7 @@ const storeRecord = profile
     tax: storeTax,
     ordering,
     closedDays,
+    bookingCapacity,
     ...pause,
     legalName: z.string().nullable().describe('The name on invoices. Null means `name`'),
     invoiceNote: z.string().nullable().describe('Printed on invoices, such as bank details and terms'),

@@ -25,6 +25,7 @@ import { rememberMergedCustomers } from './migrations/0023-customers';
 import { createInvoices } from './migrations/0024-invoices';
 import { addLastSending } from './migrations/0025-deliveries';
 import { addFamiliesAndCategories } from './migrations/0026-catalog';
+import { addBookingCapacity } from './migrations/0027-bookings';
 import { addTerms } from './migrations/0028-terms';
 import { keepBuyerCancels } from './migrations/0029-alerts';
 import { spellOutEvents } from './migrations/0030-feed';
@@ -54,6 +55,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0024-invoices': createInvoices,
   '0025-deliveries': addLastSending,
   '0026-catalog': addFamiliesAndCategories,
+  '0027-bookings': addBookingCapacity,
   '0028-terms': addTerms,
   '0029-alerts': keepBuyerCancels,
   '0030-feed': spellOutEvents,

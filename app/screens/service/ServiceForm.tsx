@@ -15,11 +15,12 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
+import { SameTimeQuestion } from './SameTimeQuestion';
 import { useServiceEditor } from './useServiceEditor';
 
 export function ServiceForm({ service }: { service?: ShopService }): ReactElement {
   const { currency } = useShop();
-  const { form, leaveDialog, save, saving, remove, removing } = useServiceEditor(service);
+  const { form, leaveDialog, onSameTimeAnswered, save, saving, remove, removing } = useServiceEditor(service);
   const { control } = form;
   const inMinutes = { control, unit: t('services.minutesUnit') };
 
@@ -75,6 +76,7 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
           onConfirm={remove}
         />
       )}
+      {onSameTimeAnswered && <SameTimeQuestion onAnswered={onSameTimeAnswered} />}
       {leaveDialog}
     </Screen>
   );

@@ -2,12 +2,13 @@ import type { InputOf } from '@storefront/core/contract/endpoints';
 import type { ShopService } from '@storefront/core/contract/services';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useShop } from '../../contexts/shop';
 import type { RoutePart } from '../../services/api/reads';
 import { failureReason } from '../../utils/failureReason';
 import { showFieldErrors } from '../../utils/formErrors';
 import { hoursOf, mergeHours, slotsOf, type Hours } from '../../utils/weeklyHours';
-import { useLatest } from '../../hooks/data/useRead';
+import { useLatest, useRead } from '../../hooks/data/useRead';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
 import { useRecordForm, type RecordForm } from '../../hooks/forms/useRecordForm';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
@@ -25,6 +26,8 @@ export interface ServiceValues extends Pick<ShopService, 'name' | 'description' 
 interface ServiceEditor {
   form: RecordForm<ServiceValues>['form'];
   leaveDialog: ReactElement;
+  /** Set while the shop is to be asked whether its services can run at the same time. It ends the editor. */
+  onSameTimeAnswered?: () => void;
   save: () => void;
   saving: WriteProgress;
   remove: () => void;
@@ -66,14 +69,23 @@ export function useServiceEditor(service: ShopService | undefined): ServiceEdito
     return true;
   };
   const refresh: RoutePart[] = ['/services'];
-  const saving = { refresh, onRefused, onDone: () => exit.finish(t('common.saved')) };
-  const add = useWrite('POST /stores/:id/services', saving);
-  const edit = useWrite('PATCH /stores/:id/services/:serviceId', saving);
+  const finish = (): void => exit.finish(t('common.saved'));
+  const { bookingCapacity } = useShop();
+  const offered = useRead('GET /stores/:id/services', { query: { limit: 3 }, enabled: !service }).data?.items ?? [];
+  const [isAsking, setIsAsking] = useState(false);
+  function onAdded({ id }: ShopService): void {
+    const isSecond = offered.filter(other => other.id !== id).length === 1;
+    if (isSecond && !bookingCapacity) setIsAsking(true);
+    else finish();
+  }
+  const add = useWrite('POST /stores/:id/services', { refresh, onRefused, onDone: onAdded });
+  const edit = useWrite('PATCH /stores/:id/services/:serviceId', { refresh, onRefused, onDone: finish });
   const removing = useWrite('DELETE /stores/:id/services/:serviceId', { refresh, onDone: () => exit.finish(t('services.deleted')) });
 
   return {
     form,
     leaveDialog: exit.dialog,
+    onSameTimeAnswered: isAsking ? finish : undefined,
     save: form.handleSubmit(values => (service ? edit.run({ params, body: bodyOf(changes()) }) : add.run({ body: bodyOf(values) }))),
     saving: service ? edit : add,
     remove: () => void removing.run({ params }),

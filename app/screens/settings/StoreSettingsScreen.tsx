@@ -17,6 +17,7 @@ import { zoneLabel } from '../../utils/timeZones';
 import { AccountButtons } from '../account/AccountButtons';
 import { AddressSheet } from './AddressSheet';
 import { AlertCards } from './AlertCards';
+import { BookingCapacityRow } from './BookingCapacityRow';
 import { PayoutRow } from './PayoutRow';
 import { ProfileSheet } from './ProfileSheet';
 import { RatesSheet } from './RatesSheet';
@@ -72,6 +73,7 @@ export default function StoreSettingsScreen({ navigation }: StackProps<'Settings
           subtitle={[t(`tax.modes.${tax.mode}`), ...(tax.mode === 'none' ? [] : tax.rates.map(rateLabel))].join(' · ')}
           onPress={() => setEditing('tax')}
         />
+        <BookingCapacityRow />
         <PayoutRow />
         <ListRow
           icon="tag"

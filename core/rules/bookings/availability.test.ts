@@ -58,7 +58,7 @@ test('room agrees with a count of every minute, and what it admits is never over
 
 test('free starts leave out the past and what is taken, and add the moment that a buffer ends', () => {
   const service = { capacity: 1, bufferMin: 10, durationMin: 30, slots: sundays('00:00', '02:30') };
-  const starts = freeStarts(service, [periodFrom(at(60), 30)], { day: '2027-01-10', zone: 'UTC', now: at(1) });
+  const starts = freeStarts(service, [{ capacity: 1, held: [periodFrom(at(60), 30)] }], { day: '2027-01-10', zone: 'UTC', now: at(1) });
   expect(starts).toEqual([15, 100, 105, 120].map(at));
 });
 

@@ -10,6 +10,15 @@ export interface Period {
 
 type Terms = Pick<ShopService, 'capacity' | 'bufferMin'>;
 
+/** A confirmed or completed booking. Among those of several services, it names its own buffer. */
+type Held = Period & { bufferMin?: number };
+
+/** A number of places, a service's or the whole store's, and the bookings that hold them. */
+export interface Places {
+  capacity: number;
+  held: readonly Held[];
+}
+
 const MINUTE = 60_000;
 const OFFER_EVERY = 15 * MINUTE;
 
@@ -28,6 +37,10 @@ function isOpenThroughout(spans: Span[], [from, to]: Span): boolean {
 export function fitsSlot(slots: readonly WeeklyHours[], booking: Period, zone: string): boolean {
   return isOpenThroughout(slotSpans(slots, storeDay(booking.start, zone), zone), spanOf(booking));
 }
+
+/** Whether any part of a booking, its buffer aside, falls on one of these days. */
+export const touchesDays = (days: readonly string[], { start, end }: Period, zone: string): boolean =>
+  days.length > 0 && [start, isoOf(Date.parse(end) - 1)].some(at => days.includes(storeDay(at, zone)));
 
 function firstExcess(spans: Span[], most: number): number | null {
   const edges = spans.flatMap(([from, to]) => [
@@ -51,26 +64,29 @@ export function firstOverbooking({ capacity, bufferMin }: Terms, bookings: reado
 }
 
 /** Whether a place is free at every instant of a booking and its buffer. `held` are the confirmed and completed bookings. */
-export function hasRoom({ capacity, bufferMin }: Terms, held: readonly Period[], booking: Period): boolean {
+export function hasRoom({ capacity, bufferMin }: Terms, held: readonly Held[], booking: Period): boolean {
   const [from, to] = spanOf(booking, bufferMin);
-  const overlapping = held.map(other => spanOf(other, bufferMin)).filter(([starts, ends]) => starts < to && ends > from);
+  const overlapping = held.map(other => spanOf(other, other.bufferMin ?? bufferMin)).filter(([starts, ends]) => starts < to && ends > from);
   return firstExcess(overlapping, capacity - 1) === null;
 }
 
+export const hasRoomInAll = (places: readonly Places[], bufferMin: number, booking: Period): boolean =>
+  places.every(({ capacity, held }) => hasRoom({ capacity, bufferMin }, held, booking));
+
 /** The starts to offer on a day: every quarter of an hour from a slot's opening, and the moment that a booking's buffer ends. */
 export function freeStarts(
-  service: Terms & { durationMin: number; slots: readonly WeeklyHours[] },
-  held: readonly Period[],
+  { durationMin, bufferMin, slots }: Pick<ShopService, 'durationMin' | 'bufferMin'> & { slots: readonly WeeklyHours[] },
+  places: readonly Places[],
   { day, zone, now }: { day: string; zone: string; now: string }
 ): string[] {
-  const length = service.durationMin * MINUTE;
-  const freedAt = held.map(booking => spanOf(booking, service.bufferMin)[1]);
-  const spans = slotSpans(service.slots, day, zone);
+  const length = durationMin * MINUTE;
+  const freedAt = places.flatMap(({ held }) => held.map(booking => spanOf(booking, booking.bufferMin ?? bufferMin)[1]));
+  const spans = slotSpans(slots, day, zone);
   const starts = new Set(freedAt);
   for (const [opens, closes] of spans) for (let at = opens; at < closes; at += OFFER_EVERY) starts.add(at);
   return [...starts]
     .filter(at => isOpenThroughout(spans, [at, at + length]) && storeDay(isoOf(at), zone) === day)
     .sort((a, b) => a - b)
     .map(isoOf)
-    .filter(start => start >= now && hasRoom(service, held, periodFrom(start, service.durationMin)));
+    .filter(start => start >= now && hasRoomInAll(places, bufferMin, periodFrom(start, durationMin)));
 }

@@ -38,6 +38,11 @@ export function bookingStatusAfter(booking: Standing, step: BookingStep): Status
   throw conflict('wrong_status', `That step is not possible for this booking: it is ${standing}.`);
 }
 
+export function requireChargeable(booking: Standing): void {
+  if (booking.orderId) throw conflict('booking_charged', 'That booking has already been charged.');
+  bookingStatusAfter(booking, 'charge');
+}
+
 /** A pending booking is declined from the moment that it expires, whether or not that has been stored yet. */
 export const bookingStatusAt = ({ status, expiresAt }: Pick<ShopBooking, 'status' | 'expiresAt'>, now: string): Status =>
   status === 'pending' && expiresAt !== null && expiresAt <= now ? 'declined' : status;

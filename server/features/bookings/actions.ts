@@ -67,11 +67,11 @@ async function updateBooking(tx: StoreTx, before: ShopBooking, changes: Partial<
 
 /** A request may name a full slot: it takes no place until it is confirmed, and the seller may move it. */
 export async function requestBooking(tx: StoreTx, buyer: Account, body: BodyOf<'POST /buyer/bookings'>): Promise<ShopBooking> {
-  await loadPublishedStore(tx);
+  const store = await loadPublishedStore(tx);
   const service = await loadBookableService(tx, body.serviceId);
   const period = periodFrom(body.start, service.durationMin);
   requireFuture(tx, period);
-  await requireSlot(tx, service, period);
+  requireSlot(store, service, period);
   const customer = await customerForBuyer(tx, buyer, body.customer);
   const expiresAt = lapseOf(tx.now, period.start);
   const booking = await insertBooking(tx, period, {

@@ -1,6 +1,17 @@
 import { DateTime } from 'luxon';
 import type { ShopService } from '@storefront/core/contract/services';
-import { firstOverbooking, fitsSlot, freeStarts, hasRoom, minutesOf, type Period } from '@storefront/core/rules/bookings/availability';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import {
+  firstOverbooking,
+  fitsSlot,
+  freeStarts,
+  hasRoomInAll,
+  minutesOf,
+  periodFrom,
+  touchesDays,
+  type Period,
+  type Places,
+} from '@storefront/core/rules/bookings/availability';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
@@ -10,18 +21,27 @@ import { loadStore } from '../stores/queries';
 import type { StoreScope, StoreTx } from '../../store/storeWriter';
 import { loadBooking } from './queries';
 
-/** The bookings that hold a place and could overlap one that starts within `margin` of an instant. */
-function heldAround({ db }: StoreScope, service: ShopService, instant: string, margin: number, exceptId = ''): Promise<Period[]> {
-  const reach = margin + (LIMITS.maxDuration + service.bufferMin) * MINUTE;
-  return db
+/** The places that a booking needs one of, each with the bookings that could overlap one that starts within `margin` of an instant. */
+async function placesAround(
+  { db }: StoreScope,
+  store: ShopStore,
+  service: ShopService,
+  { instant, margin = 0, exceptId = '' }: { instant: string; margin?: number; exceptId?: string }
+): Promise<Places[]> {
+  const { bookingCapacity } = store;
+  const reach = margin + (LIMITS.maxDuration + (bookingCapacity ? LIMITS.bufferMin : service.bufferMin)) * MINUTE;
+  const held = await db
     .selectFrom('bookings')
-    .select(['start', 'end'])
-    .where('serviceId', '=', service.id)
-    .where('start', '>', later(instant, -reach))
-    .where('start', '<', later(instant, reach))
+    .innerJoin('services', 'services.id', 'bookings.serviceId')
+    .select(['start', 'end', 'serviceId', 'bufferMin'])
+    .where('bookings.storeId', '=', store.id)
+    .where('startKey', '>', later(instant, -reach))
+    .where('startKey', '<', later(instant, reach))
     .where('status', 'in', ['confirmed', 'completed'])
-    .where('id', '!=', exceptId)
+    .where('bookings.id', '!=', exceptId)
     .execute();
+  const own = { capacity: service.capacity, held: held.filter(booking => booking.serviceId === service.id) };
+  return bookingCapacity ? [own, { capacity: bookingCapacity, held }] : [own];
 }
 
 export async function freeTimes(
@@ -31,10 +51,11 @@ export async function freeTimes(
   now: string,
   movingId?: string
 ): Promise<{ starts: string[] }> {
-  const { timeZone: zone } = await loadStore(scope);
+  const store = await loadStore(scope);
   // In any zone, the store's day lies within two days of that date's midnight in UTC.
-  const held = await heldAround(scope, service, day, 2 * DAY, movingId);
-  return { starts: freeStarts(service, held, { day, zone, now }) };
+  const places = await placesAround(scope, store, service, { instant: day, margin: 2 * DAY, exceptId: movingId });
+  const isOpen = (start: string): boolean => !touchesDays(store.closedDays, periodFrom(start, service.durationMin), store.timeZone);
+  return { starts: freeStarts(service, places, { day, zone: store.timeZone, now }).filter(isOpen) };
 }
 
 /** A booking that moves keeps its length, frees its own place, and outlives its service. */
@@ -54,15 +75,16 @@ export function requireFuture(tx: StoreTx, { start }: Period): void {
   if (start < tx.now) throw conflict('outside_hours', 'That time has passed.');
 }
 
-export async function requireSlot(tx: StoreTx, service: ShopService, booking: Period): Promise<void> {
-  const { timeZone } = await loadStore(tx);
+export function requireSlot({ timeZone, closedDays }: ShopStore, service: ShopService, booking: Period): void {
+  if (touchesDays(closedDays, booking, timeZone)) throw conflict('outside_hours', 'The shop is closed on that day.');
   if (!fitsSlot(service.slots, booking, timeZone)) throw conflict('outside_hours', "That time is outside the service's hours.");
 }
 
 export async function requireSlotAndRoom(tx: StoreTx, service: ShopService, booking: Period & { id?: string }): Promise<void> {
-  await requireSlot(tx, service, booking);
-  const held = await heldAround(tx, service, booking.start, 0, booking.id);
-  if (!hasRoom(service, held, booking)) throw conflict('slot_full', 'That time is fully booked.');
+  const store = await loadStore(tx);
+  requireSlot(store, service, booking);
+  const places = await placesAround(tx, store, service, { instant: booking.start, exceptId: booking.id });
+  if (!hasRoomInAll(places, service.bufferMin, booking)) throw conflict('slot_full', 'That time is fully booked.');
 }
 
 /** The first instant at which a service's confirmed bookings exceed its capacity, or null. */

@@ -1,6 +1,7 @@
 import type { ChargedCart } from '@storefront/core/contract/payments';
 import type { SaleBody } from '@storefront/core/contract/pos';
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { requireChargeable } from '@storefront/core/rules/bookings/bookingSteps';
 import { priceReceipt, unitPriceFor, type CartPrice } from '@storefront/core/rules/money/pricing';
 import { requireRate, taxTermsFor, type TaxTerms } from '@storefront/core/rules/money/tax';
 import { conflict, invalidField, missing, Refusal } from '@storefront/core/rules/refusal';
@@ -80,9 +81,7 @@ export async function checkedCart(tx: StoreTx, store: ShopStore, sale: ListedSal
   const wanted = sale.lines.map((line, index) => ({ ...line, id: String(index), refundedQty: 0 }));
   const short = shortLines(wanted, await stockFor(tx, wanted));
   if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this sale.', { lines: short });
-  if (body.bookingId && (await loadBooking(tx, body.bookingId, tx.now)).orderId) {
-    throw conflict('booking_charged', 'That booking has already been charged.');
-  }
+  if (body.bookingId) requireChargeable(await loadBooking(tx, body.bookingId, tx.now));
   return { ...sale.names, ...price };
 }
 

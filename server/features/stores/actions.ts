@@ -37,6 +37,7 @@ const DEFAULTS = {
     noticeMinutes: 0,
   },
   closedDays: [],
+  bookingCapacity: null,
 };
 
 const PRICED_TERMS = ['deliveryFee', 'freeDeliveryFrom', 'deliveryMinimum'] as const;
