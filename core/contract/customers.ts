@@ -61,7 +61,10 @@ export const customerEndpoints = {
       email: text(LIMITS.email).optional(),
       except: recordId.optional(),
     }),
-    response: z.object({ items: z.array(customerRecord) }),
+    response: z.object({
+      items: z.array(customerRecord),
+      same: customerRecord.nullable().describe('Whom an order or a booking typed in with this name and phone would be for'),
+    }),
   },
   'POST /stores/:id/customers/:customerId/merge': {
     summary: 'Give this customer the orders, bookings, gift cards and invoices of the one in the body, whose id then means this one',

@@ -15,6 +15,7 @@ export const newOrder = {
   itemsDone: 'Done · {{amount}}',
   shortHint: 'You can take the order now. Stock is checked when you accept it.',
   addLineNotes: 'Add a note to an item',
+  quoted: '“{{note}}”',
   lineNote: 'Note for {{name}}',
   lineNoteExample: 'A note, such as the words on a cake',
   withdrawn: 'No longer on sale. Remove it.',

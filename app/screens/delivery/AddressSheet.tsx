@@ -11,6 +11,7 @@ import { TapShield } from '../../components/TapShield';
 import { useShop } from '../../contexts/shop';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { useFeeOffer } from '../../hooks/forms/useFeeOffer';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { readPoint } from './coordinates';
 import type { TripEnd } from './tripWords';
@@ -26,6 +27,8 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
   const saveDropoff = useOrderAction('POST /orders/:id/address', { onDone: onClose });
   const savePickup = useStoreEdit();
   const isPickup = end === 'pickup';
+  const { fee, offer } = useFeeOffer(order, !isPickup);
+  const saveWithFee = useOrderAction('POST /orders/:id/edit', { onDone: onClose });
   const saved = isPickup
     ? formValues(store.pickupAddress, store.lat, store.lng)
     : formValues(order.deliveryAddress, order.deliveryLat, order.deliveryLng);
@@ -36,7 +39,9 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
     const address = getValues('address');
     const { lat = null, lng = null } = readPoint(point) ?? {};
     setAsksAboutPin(false);
-    if (!isPickup) return saveDropoff.run(order, { deliveryAddress: address, deliveryLat: lat, deliveryLng: lng });
+    const dropoff = { deliveryAddress: address, deliveryLat: lat, deliveryLng: lng };
+    if (fee > 0) return saveWithFee.run(order, { ...dropoff, deliveryFee: fee });
+    if (!isPickup) return saveDropoff.run(order, dropoff);
     if ((await savePickup.run({ body: { pickupAddress: address, lat, lng } })).ok) onClose();
   }
   const save = handleSubmit(({ address, point }) =>
@@ -45,7 +50,7 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
   const footer = asksAboutPin ? (
     <PinQuestion onKeep={handleSubmit(({ point }) => send(point))} onDrop={handleSubmit(() => send(''))} />
   ) : (
-    <Button label={t('common.save')} progress={isPickup ? savePickup : saveDropoff} onPress={save} />
+    <Button label={t('common.save')} progress={isPickup ? savePickup : fee > 0 ? saveWithFee : saveDropoff} onPress={save} />
   );
   const paused = useTapPause(asksAboutPin);
 
@@ -75,6 +80,7 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
         check={text => (readPoint(text) ? undefined : t('delivery.notAPoint'))}
         onSubmitEditing={save}
       />
+      {offer}
     </Sheet>
   );
 }

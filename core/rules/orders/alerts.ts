@@ -6,9 +6,12 @@ import { hasReachedSeller } from './orderFacts';
 /** The most new orders that are announced at once. */
 export const MOST_ALERTS = 100;
 
-/** A buyer's order that nobody has answered. One that was accepted and then taken back has been looked at. */
+/** A buyer's order that nobody has answered. One that was accepted or confirmed and then taken back has been looked at. */
 export const awaitsAnswer = (order: ShopOrder): boolean =>
-  order.status === 'new' && hasReachedSeller(order) && order.buyerId !== null && !order.timeline.some(entry => entry.type === 'accepted');
+  order.status === 'new' &&
+  hasReachedSeller(order) &&
+  order.buyerId !== null &&
+  !order.timeline.some(({ type }) => type === 'accepted' || type === 'scheduled');
 
 export const failedDeliveryKey = (deliveryId: string): string => `delivery_failed ${deliveryId}`;
 

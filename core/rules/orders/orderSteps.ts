@@ -120,7 +120,7 @@ function rerouted(order: ShopOrder, edit: OrderEdit, moment: Moment): ShopOrder 
 }
 
 /** An edit that switches to pickup removes the delivery fee along with its other units, in one refund. */
-export function removedByEdit(order: ShopOrder, { fulfilment, remove = [] }: OrderEdit): NonNullable<LineChanges['remove']> {
+function removedByEdit(order: ShopOrder, { fulfilment, remove = [] }: OrderEdit): NonNullable<LineChanges['remove']> {
   const fee = fulfilment === 'pickup' ? feeUnits(order) : [];
   return [...remove, ...fee.filter(({ lineId }) => !remove.some(named => named.lineId === lineId))];
 }

@@ -17,16 +17,19 @@ async function checkStock({ db, totals, report }: Audit): Promise<void> {
       'name',
       'stock',
       'held',
+      'promised',
       eb.fn.coalesce(eb.fn.sum<number>('change'), eb.lit(0)).as('ledger'),
       eb.fn.coalesce(eb.fn.sum<number>('change').filterWhere('orderId', 'is not', null), eb.lit(0)).as('byOrders'),
     ])
     .groupBy('id')
     .execute();
-  for (const { id, name, stock, held, ledger, byOrders } of products) {
+  for (const { id, name, stock, held, promised, ledger, byOrders } of products) {
     const subject = `Product "${name}" (${id})`;
     const taken = totals.stockTaken.of(id);
     if (stock < 0 || stock !== ledger) report(subject, `its stock is ${stock}, and its ledger sums to ${ledger}`);
     if (held !== totals.stockHeld.of(id)) report(subject, `it shows ${held} as held, but open orders hold ${totals.stockHeld.of(id)}`);
+    const needed = totals.stockPromised.of(id);
+    if (promised !== needed) report(subject, `it shows ${promised} as promised, but confirmed orders need ${needed}`);
     if (taken !== -byOrders) report(subject, `orders took ${taken} from stock, but its ledger shows ${-byOrders}`);
   }
 }

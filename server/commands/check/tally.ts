@@ -1,4 +1,5 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { unitsPromised } from '@storefront/core/rules/orders/laterDay';
 import { hasReachedSeller, holdsCouponUse } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn, keptTotal } from '@storefront/core/rules/orders/orderMoney';
 import { unitsOnHold } from '@storefront/core/rules/till/stockCounts';
@@ -18,6 +19,7 @@ export class Tally extends Map<string, number> {
 export class OrderTotals {
   stockTaken = new Tally();
   stockHeld = new Tally();
+  stockPromised = new Tally();
   giftValueKept = new Tally();
   couponUses = new Tally();
   onlineCouponUses = new Tally();
@@ -30,6 +32,7 @@ export class OrderTotals {
   add(order: ShopOrder): void {
     for (const line of order.lines) this.stockTaken.add(line.productId, line.takenQty - line.restockedQty);
     for (const [productId, units] of unitsOnHold(order)) this.stockHeld.add(productId, units);
+    for (const [productId, units] of unitsPromised(order)) this.stockPromised.add(productId, units);
     this.giftValueKept.add(order.giftCardId, keptIn(order, 'giftCard'));
     this.couponUses.add(order.couponId, Number(holdsCouponUse(order)));
     if (order.channel === 'online') this.onlineCouponUses.add(order.couponId, Number(holdsCouponUse(order)));

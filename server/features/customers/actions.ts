@@ -5,7 +5,7 @@ import { readPhone } from '@storefront/core/rules/text/phones';
 import { listedAs, type Listed } from '../../db/lists';
 import { prepared } from '../../db/prepared';
 import type { StoreTx } from '../../store/storeWriter';
-import { sameNameAndPhone } from './lookalikes';
+import { findTypedCustomer, sameNameAndPhone } from './lookalikes';
 import { findBuyerCustomer, loadCustomer } from './queries';
 
 export const listedCustomer = ({ id, name, email, phone }: Pick<ShopCustomer, 'id' | 'name' | 'email' | 'phone'>): Listed =>
@@ -73,11 +73,8 @@ export async function customerForSeller(
   named: { customerId?: string | null; customer?: CustomerContact }
 ): Promise<ShopCustomer> {
   if (named.customerId || !named.customer) return loadCustomer(tx, named.customerId ?? '');
-  const { phone } = named.customer;
-  requirePhoneNumber(phone, 'customer.phone');
-  // With no phone to go by, a record that has an e-mail may be someone else's.
-  const known = (await sameNameAndPhone(tx, named.customer)).find(other => phone || other.email === null);
-  return known ?? addCustomer(tx, named.customer);
+  requirePhoneNumber(named.customer.phone, 'customer.phone');
+  return (await findTypedCustomer(tx, named.customer)) ?? addCustomer(tx, named.customer);
 }
 
 const raiseTotalSpent = prepared((db, id: string, amount: number) =>

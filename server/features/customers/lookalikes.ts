@@ -48,6 +48,10 @@ export async function sameNameAndPhone(scope: StoreScope, { name, phone }: Conta
   return withPhone(scope, await namesakes(scope, name), phone);
 }
 
+/** The record that a typed name and phone mean. With no phone to go by, one that has an e-mail may be someone else's. */
+export const findTypedCustomer = async (scope: StoreScope, typed: Contact): Promise<ShopCustomer | undefined> =>
+  (await sameNameAndPhone(scope, typed)).find(other => typed.phone || other.email === null);
+
 /** The customers who may be this person: those with the same phone or e-mail, and then those with the same name. */
 export async function findLookalikes(scope: StoreScope, { name, phone, email }: Contact, exceptId?: string): Promise<ShopCustomer[]> {
   const ending = readPhone(phone ?? '')?.number.slice(-SHARED_DIGITS);

@@ -1,6 +1,6 @@
 import type { Api } from '../../http/api';
 import { enterCustomer } from './actions';
-import { findLookalikes } from './lookalikes';
+import { findLookalikes, findTypedCustomer } from './lookalikes';
 import { customersOf, keptCustomerId, listCustomers, loadCustomer } from './queries';
 
 export function customerRoutes({ handle }: Api): void {
@@ -16,7 +16,7 @@ export function customerRoutes({ handle }: Api): void {
     const except = await customersOf(call)
       .where('id', '=', keptCustomerId(call.query.except ?? ''))
       .executeTakeFirst();
-    return { items: await findLookalikes(call, call.query, except?.id) };
+    return { items: await findLookalikes(call, call.query, except?.id), same: (await findTypedCustomer(call, call.query)) ?? null };
   });
   handle('GET /stores/:id/customers/:customerId', call => loadCustomer(call, call.params.customerId));
 }

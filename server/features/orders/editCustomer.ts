@@ -43,7 +43,7 @@ export async function* editCustomer(
   // Only what the seller changed reaches an order, so the rest of what a buyer typed on it stays.
   const edited = (['name', 'phone', 'email'] as const).filter(field => before[field] !== after[field]);
   const changes = Object.fromEntries(edited.map(field => [field, after[field]]));
-  const orders = ordersOfCustomer(tx, before.id, edited.includes('email') ? undefined : ['new', 'in_progress']);
+  const orders = ordersOfCustomer(tx, before.id, edited.includes('email') ? undefined : ['new', 'scheduled', 'in_progress']);
   if (edited.length > 0) yield* changeOrders(tx, orders, order => withContact(order, changes));
   return saveCustomer(tx, after);
 }

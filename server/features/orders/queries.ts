@@ -53,8 +53,9 @@ export const ordersIn = ({ db, storeId }: StoreScope, status: 'new' | 'accepted'
     .where('tab', '=', status === 'new' ? 'new' : 'in_progress')
     .where('status', '=', status);
 
-/** The new orders that buyers placed, as against those that the seller took by phone. */
-export const buyersWaiting = (scope: StoreScope): OrderRows => ordersIn(scope, 'new').where('buyerId', 'is not', null);
+/** The new orders that buyers placed, less those that the seller has confirmed. In a user's text the quotes would be escaped. */
+export const buyersWaiting = (scope: StoreScope): OrderRows =>
+  ordersIn(scope, 'new').where('buyerId', 'is not', null).where('record', 'not like', '%"confirmedAt":%');
 
 export async function soonestScheduled({ db, storeId }: StoreScope): Promise<ShopOrder | undefined> {
   const waiting = db.selectFrom('orders').select('record').where('storeId', '=', storeId).where('tab', '=', 'scheduled');

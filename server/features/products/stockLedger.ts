@@ -34,7 +34,10 @@ const addToStock = prepared((db, changes: Changes, now: string) =>
     .set({ stock: sql`stock + change`, updatedAt: now })
     .returning(['id', 'storeId', 'stock'])
 );
-const addToHeld = prepared((db, changes: Changes) => changing(db, changes).set({ held: sql`held + change` }));
+const ADD_TO = {
+  held: prepared((db, changes: Changes) => changing(db, changes).set({ held: sql`held + change` })),
+  promised: prepared((db, changes: Changes) => changing(db, changes).set({ promised: sql`promised + change` })),
+};
 const insertMoves = preparedInsert('stockMoves');
 
 /** The only code that writes stock. Each change becomes a ledger row, so stock always equals the sum of its rows. */
@@ -57,8 +60,9 @@ export async function moveStock(tx: StoreTx, changes: StockChange[]): Promise<vo
   for (const { productId } of changes) tx.emit({ type: 'product.changed', recordId: productId });
 }
 
-export async function changeHeld(tx: StoreTx, changes: Changes): Promise<void> {
-  if (changes.length > 0) await addToHeld(tx.db, changes);
+/** Changes a count that is kept beside the stock. */
+export async function changeCount(tx: StoreTx, count: keyof typeof ADD_TO, changes: Changes): Promise<void> {
+  if (changes.length > 0) await ADD_TO[count](tx.db, changes);
   for (const [productId] of changes) tx.emit({ type: 'product.changed', recordId: productId });
 }
 

@@ -123,7 +123,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
               />
             </Card>
           )}
-          {!isExchange && <HandoverCard customerId={order.customerId} />}
+          {!isExchange && <HandoverCard customerId={order.customerId}>{edit.feeOffer}</HandoverCard>}
           {guard.dialog}
           {sheet}
         </FormProvider>

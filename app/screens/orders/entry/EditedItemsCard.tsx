@@ -51,6 +51,7 @@ function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLin
   const { money } = useFormats();
   const had = remainingQty(line);
   const facts = [
+    line.note && t('newOrder.quoted', { note: line.note }),
     t('orders.detail.each', { amount: money(line.unitPrice) }),
     count !== had && t('orderChanges.edit.had', { had }),
     count > had && priceOfMore !== line.unitPrice && t('orderChanges.edit.moreAt', { amount: money(priceOfMore ?? 0) }),

@@ -2,17 +2,19 @@ import { useNavigation, StackActions } from '@react-navigation/native';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
+import { sumOf } from '@storefront/core/rules/money/amounts';
 import { joinUnits } from '@storefront/core/rules/orders/orderItems';
 import { statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { CustomerEntry } from '../../../components/customers/CustomerEntry';
+import { AmountField } from '../../../components/form/AmountField';
 import { DayTimeField } from '../../../components/form/DayTimeField';
 import { Notice } from '../../../components/Notice';
-import { useFormats } from '../../../contexts/shop';
+import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrder } from '../../../hooks/data/useOrder';
 import { useRead } from '../../../hooks/data/useRead';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
@@ -23,7 +25,6 @@ import { EntryPanes } from './EntryPanes';
 import { addressOf, HandoverCard } from './HandoverCard';
 import { PaymentTermsCard } from './PaymentTermsCard';
 import { useNewOrder, type NewOrderValues } from './useNewOrder';
-import { withQty, type WantedLine } from './usePricedCart';
 import { WantedItemsCard } from './WantedItemsCard';
 
 interface Start {
@@ -39,7 +40,9 @@ function NewOrderForm({ preset, leftOut }: Start): ReactElement {
     guard.release();
     if (navigation.isFocused()) navigation.dispatch(StackActions.replace('OrderDetail', { orderId: id }));
   });
-  const { form, cart, setQty, customerId } = order;
+  const { form, cart, setQty, customerId, recognised } = order;
+  const { ordering, currency } = useShop();
+  const hasFee = useWatch({ control: form.control, name: 'fulfilment' }) === 'delivery' && ordering.deliveryFee > 0;
   const guard = useLeaveGuard(form.formState.isDirty);
   const label = cart.lines.length > 0 ? t('newOrder.createFor', { amount: money(cart.total) }) : t('newOrder.create');
 
@@ -49,8 +52,21 @@ function NewOrderForm({ preset, leftOut }: Start): ReactElement {
         <FormProvider {...form}>
           {!!leftOut && <Notice tone="warning" message={t('newOrder.leftOut', { items: leftOut })} />}
           <CustomerEntry />
+          {(recognised?.isBusiness || recognised?.taxExempt) && (
+            <Notice icon="business" message={t('newOrder.isKnown', { name: recognised.name })} />
+          )}
           <WantedItemsCard order={order} onAdd={showProducts} />
           <HandoverCard customerId={customerId}>
+            {hasFee && (
+              <AmountField
+                optional
+                control={form.control}
+                name="deliveryFee"
+                currency={currency}
+                label={t('ordering.deliveryFee')}
+                hint={t('newOrder.feeHint')}
+              />
+            )}
             <DayTimeField control={form.control} name="wanted" label={t('due.wantedFor')} optional />
           </HandoverCard>
           <PaymentTermsCard control={form.control} cart={cart} />
@@ -75,10 +91,12 @@ function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
     products.filter(({ active }) => active).map(product => [product.id, product])
   );
   const units = joinUnits(statementOf(order).goods);
-  const lines = units.reduce<WantedLine[]>((wanted, { productId, qty }) => {
-    const product = onSale.get(productId);
-    return product ? withQty(wanted, product, qty) : wanted;
-  }, []);
+  const lines = [...new Set(units.map(({ productId }) => onSale.get(productId)))].flatMap(product => {
+    // The form has one line for each product, so several notes become one.
+    const own = units.filter(({ productId }) => productId === product?.id);
+    const notes = own.flatMap(({ qty, note }) => (!note ? [] : own.length > 1 ? t('orders.units', { qty, name: note }) : note));
+    return product ? { product, qty: sumOf(own, ({ qty }) => qty), note: notes.join('; ') } : [];
+  });
   const { fulfilment, note, paymentMethod } = order;
   return {
     preset: {

@@ -1,10 +1,12 @@
+import { LIMITS } from '@storefront/core/rules/limits';
 import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
+import { InputBox } from '../../../components/InputBox';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { TapShield } from '../../../components/TapShield';
@@ -19,9 +21,11 @@ interface Props {
   onAdd?: () => void;
 }
 
-export function WantedItemsCard({ order: { cart, setQty, linesError }, onAdd }: Props): ReactElement {
+export function WantedItemsCard({ order: { cart, setQty, setNote, linesError }, onAdd }: Props): ReactElement {
   const short = cart.lines.some(line => line.qty > supplyOf(line.product));
   const hint = linesError ?? (!onAdd && cart.lines.length === 0 && t('newOrder.tapToAdd'));
+  const [showsNotes, setShowsNotes] = useState(cart.lines.some(line => line.note));
+  const offersNotes = !showsNotes && cart.lines.length > 0;
 
   // Removing a row moves the next one's minus under the finger.
   const hasShifted = useTapPause(cart.lines.length);
@@ -30,12 +34,26 @@ export function WantedItemsCard({ order: { cart, setQty, linesError }, onAdd }: 
     <TapShield up={hasShifted}>
       <Card rows title={t('newOrder.items')} testID="wanted-items">
         {cart.lines.map(line => (
-          <WantedRow key={line.product.id} line={line} onQty={qty => setQty(line.product, qty)} />
+          <Fragment key={line.product.id}>
+            <WantedRow line={line} onQty={qty => setQty(line.product, qty)} />
+            {showsNotes && (
+              <Stack style={styles.note}>
+                <InputBox
+                  aria-label={t('newOrder.lineNote', { name: line.product.name })}
+                  placeholder={t('newOrder.lineNoteExample')}
+                  maxLength={LIMITS.lineNote}
+                  value={line.note ?? ''}
+                  onChangeText={note => setNote(line.product, note)}
+                />
+              </Stack>
+            )}
+          </Fragment>
         ))}
-        {!!(short || hint || onAdd) && (
+        {!!(short || hint || onAdd || offersNotes) && (
           <Stack style={styles.foot}>
             {short && <Notice tone="warning" message={t('newOrder.shortHint')} />}
             {onAdd && <Button kind="secondary" icon="add" label={t('newOrder.addProducts')} onPress={onAdd} />}
+            {offersNotes && <Button compact kind="quiet" label={t('newOrder.addLineNotes')} onPress={() => setShowsNotes(true)} />}
             {!!hint && (
               <Copy variant="small" color={linesError ? 'danger' : 'muted'}>
                 {hint}
@@ -48,4 +66,7 @@ export function WantedItemsCard({ order: { cart, setQty, linesError }, onAdd }: 
   );
 }
 
-const styles = StyleSheet.create({ foot: { padding: SPACE.md, paddingTop: 12 } });
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  foot: { padding: SPACE.md, paddingTop: 12 },
+});

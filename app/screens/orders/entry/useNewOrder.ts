@@ -1,21 +1,26 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { CollectMethod, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { isAfterToday } from '@storefront/core/rules/orders/orderTimes';
 import { t } from 'i18next';
 import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { NO_DAY_TIME, readDayTime, type DayTime } from '../../../components/form/DayTimeField';
 import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
 import { keepOrders } from '../../../services/orders/orderCache';
-import { refreshReads } from '../../../services/api/reads';
+import { readKey, refreshRead, refreshReads } from '../../../services/api/reads';
 import { showToast } from '../../../services/toasts';
 import { namedCustomer, NO_CUSTOMER, type CustomerValues } from '../../../utils/customerValues';
 import { showFieldErrors } from '../../../utils/formErrors';
 import { dropoffOf, type HandoverValues } from './HandoverCard';
-import { usePricedCart, withQty, type PricedCart, type WantedLine } from './usePricedCart';
+import { usePricedCart, withQty, type PriceChoices, type PricedCart, type WantedLine } from './usePricedCart';
 import { useWrite, type WriteProgress } from '../../../hooks/data/useWrite';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { useRead } from '../../../hooks/data/useRead';
+import { useSettled } from '../../../hooks/forms/useSettled';
 
-export interface NewOrderValues extends CustomerValues, HandoverValues, Record<'couponCode' | 'giftCardCode', string> {
+export interface NewOrderValues extends CustomerValues, HandoverValues, PriceChoices {
   lines: WantedLine[];
   wanted: DayTime;
   paymentMethod: CollectMethod;
@@ -25,8 +30,11 @@ export interface NewOrder {
   form: UseFormReturn<NewOrderValues>;
   cart: PricedCart;
   customerId: string | undefined;
+  /** The saved customer whom the typed name and phone mean. */
+  recognised: ShopCustomer | undefined;
   /** 0 removes the product. */
   setQty: (product: ShopProduct, qty: number) => void;
+  setNote: (product: ShopProduct, note: string) => void;
   linesError: string | undefined;
   submit: () => void;
   progress: WriteProgress;
@@ -38,6 +46,7 @@ const BLANK: NewOrderValues = {
   fulfilment: 'pickup',
   deliveryAddress: '',
   pin: null,
+  deliveryFee: null,
   wanted: NO_DAY_TIME,
   paymentMethod: 'cash',
   couponCode: '',
@@ -50,24 +59,54 @@ function checkLines({ length }: WantedLine[]): string | undefined {
   return length > LIMITS.orderLines ? t('newOrder.tooManyItems', { most: LIMITS.orderLines }) : undefined;
 }
 
+function useRecognised({ saved, ...typed }: CustomerValues['customer']): ShopCustomer | undefined {
+  const query = { name: useSettled(typed.name.trim()).slice(0, LIMITS.name), phone: useSettled(typed.phone.trim()).slice(0, LIMITS.phone) };
+  const enabled = !saved && query.name !== '';
+  const { data } = useRead('GET /stores/:id/customers-like', { query, enabled, fresh: true });
+  return (enabled && data?.same) || undefined;
+}
+
 export function useNewOrder(preset: Partial<NewOrderValues> | undefined, onCreated: (order: ShopOrder) => void): NewOrder {
   const { cache } = useServices();
   const formats = useFormats();
   const form = useForm({ defaultValues: { ...BLANK, ...preset } });
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'lines', rules: { validate: checkLines } });
-  const [customer, couponCode, giftCardCode] = useWatch({ control, name: ['customer.saved', 'couponCode', 'giftCardCode'] });
-  const cart = usePricedCart(field.value, customer, couponCode, giftCardCode);
+  const [named, couponCode, giftCardCode, fulfilment, deliveryFee] = useWatch({
+    control,
+    name: ['customer', 'couponCode', 'giftCardCode', 'fulfilment', 'deliveryFee'],
+  });
+  const recognised = useRecognised(named);
+  // A picked customer may become a business while the form is open.
+  const picked = useRead('GET /stores/:id/customers/:customerId', {
+    params: { customerId: named.saved?.id ?? '' },
+    enabled: !!named.saved,
+    fresh: true,
+  });
+  const customer = picked.data ?? named.saved ?? recognised ?? null;
+  const cart = usePricedCart(field.value, customer, { couponCode, giftCardCode, fulfilment, deliveryFee });
 
+  const accept = useOrderAction('POST /orders/:id/accept', {
+    onDone: ({ number }) => showToast({ title: t('newOrder.accepted', { number }) }),
+    // The order's own screen shows what is short.
+    onRefused: ({ code }) => code === 'short_stock',
+  });
   const create = useWrite('POST /stores/:id/orders', {
-    onDone(order) {
+    async onDone(order) {
       keepOrders(cache, [order]);
       showToast({ title: t('newOrder.created', { number: order.number }) });
+      // Whoever types in an order for today has agreed to it.
+      if (!order.shortages?.length && !isAfterToday(order.dueAt, { now: order.createdAt, zone: formats.timeZone })) await accept.run(order);
       onCreated(order);
     },
     onRefused(refusal) {
       // The form then shows the reason beside the product or the code.
-      refreshReads(cache, ['/products', '/coupons', '/gift-cards']);
+      refreshReads(cache, ['/products', '/coupons', '/gift-cards', '/customers']);
+      if (refusal.code === 'price_changed') {
+        refreshRead(cache, readKey('GET /stores/:id'));
+        showToast({ tone: 'danger', title: t('newOrder.priceChanged'), detail: refusal.message });
+        return true;
+      }
       if (refusal.code.startsWith('coupon_')) form.setFocus('couponCode');
       if (refusal.code === 'gift_card_unusable') form.setFocus('giftCardCode');
       return showFieldErrors(form, refusal);
@@ -75,21 +114,34 @@ export function useNewOrder(preset: Partial<NewOrderValues> | undefined, onCreat
   });
 
   const setQty: NewOrder['setQty'] = (product, qty) => field.onChange(withQty(form.getValues('lines'), product, qty));
+  const setNote: NewOrder['setNote'] = ({ id }, note) =>
+    field.onChange(form.getValues('lines').map(line => (line.product.id === id ? { ...line, note } : line)));
 
   const submit = form.handleSubmit(
-    ({ customer, lines, deliveryAddress, pin, wanted, ...rest }) =>
+    ({ customer, lines, deliveryAddress, pin, wanted, deliveryFee, ...rest }) =>
       create.run({
         body: {
           ...rest,
           ...namedCustomer(customer),
-          ...(rest.fulfilment === 'delivery' && dropoffOf({ deliveryAddress, pin })),
+          ...(rest.fulfilment === 'delivery' && { ...dropoffOf({ deliveryAddress, pin }), deliveryFee: deliveryFee ?? undefined }),
           wantedAt: readDayTime(wanted, formats).instant,
-          lines: lines.map(({ product, qty }) => ({ productId: product.id, qty })),
+          lines: lines.map(({ product, qty, note }) => ({ productId: product.id, qty, note })),
+          expectedTotal: cart.total,
         },
       }),
     // The items have no field to take the focus, and may have scrolled out of sight.
     ({ lines }) => lines?.message && showToast({ tone: 'danger', title: lines.message })
   );
 
-  return { form, cart, customerId: customer?.id, setQty, linesError: fieldState.error?.message, submit, progress: create };
+  return {
+    form,
+    cart,
+    customerId: customer?.id,
+    recognised,
+    setQty,
+    setNote,
+    linesError: fieldState.error?.message,
+    submit,
+    progress: accept.busy ? accept : create,
+  };
 }

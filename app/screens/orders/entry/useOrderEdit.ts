@@ -2,7 +2,7 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { productLine, type DraftLine } from '@storefront/core/rules/money/pricing';
+import { deliveryLine, productLine, type DraftLine } from '@storefront/core/rules/money/pricing';
 import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import { planEdit, type EditPlan, type LineChanges } from '@storefront/core/rules/orders/edits';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
@@ -10,13 +10,14 @@ import { itemsOf, joinPriced, type OrderItem } from '@storefront/core/rules/orde
 import { editOrder } from '@storefront/core/rules/orders/orderSteps';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import { Refusal } from '@storefront/core/rules/refusal';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { useServices } from '../../../contexts/services';
 import { useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
+import { useFeeOffer } from '../../../hooks/forms/useFeeOffer';
 import { useRecordForm, type RecordForm } from '../../../hooks/forms/useRecordForm';
 import { refreshReads } from '../../../services/api/reads';
 import { showFieldErrors } from '../../../utils/formErrors';
@@ -39,9 +40,10 @@ export interface OrderEditing extends ProductChoice {
   kept: EditedLine[];
   setCount: (lineId: string, count: number) => void;
   fate: GoodsFate;
-  /** Lines with only a name and a price, such as a delivery charge. */
+  /** Lines with only a name and a price, such as gift wrapping. */
   charges: DraftLine[];
   setCharges: (lines: DraftLine[]) => void;
+  feeOffer: ReactNode;
   isChanged: boolean;
   /** Null while the lines are as they were, or past a limit. */
   plan: EditPlan | null;
@@ -72,7 +74,7 @@ export function useOrderEdit(
   onSaved: (after: ShopOrder) => void
 ): OrderEditing {
   const { cache } = useServices();
-  const { tax } = useShop();
+  const { tax, ordering } = useShop();
   const handover = { fulfilment: order.fulfilment, ...addressOf(order), note: order.note ?? '' };
   const { form, changes: handoverChanges } = useRecordForm<HandoverValues>(handover, { together: [['deliveryAddress', 'pin']] });
   const way = useWatch({ control: form.control, name: 'fulfilment' });
@@ -81,6 +83,7 @@ export function useOrderEdit(
   const [charges, setCharges] = useState<DraftLine[]>([]);
   const fate = useGoodsFate(order, false);
   const cart = usePricedProducts(wanted, customer);
+  const { fee, offer: feeOffer } = useFeeOffer(order, way === 'delivery');
 
   const catalog = new Map<string | null, ShopProduct>([...products, ...cart.lines.map(line => line.product)].map(one => [one.id, one]));
   function priceOfMore({ kind, productId, unitPrice }: OrderItem): number | undefined {
@@ -92,17 +95,17 @@ export function useOrderEdit(
     .filter(line => remainingQty(line) > 0)
     .map(line => {
       const price = priceOfMore(line);
-      const most = price === undefined ? remainingQty(line) : LIMITS.quantity;
+      const most = line.kind === 'delivery' && way === 'pickup' ? 0 : price === undefined ? remainingQty(line) : LIMITS.quantity;
       return { line, count: Math.min(counts[line.id] ?? remainingQty(line), most), priceOfMore: price };
     });
 
   const remove = fate.split(kept.map(({ line, count }) => ({ line, qty: Math.max(0, remainingQty(line) - count) })));
   const gains: DraftLine[] = [
     ...kept.map(({ line, count, priceOfMore: unitPrice = 0 }) => {
-      const { productId, name, taxPercent } = line;
+      const { productId, name, note, taxPercent } = line;
       // A charge keeps no rate, so more of it takes the rate that has its percent.
       const taxRateId = productId ? catalog.get(productId)?.taxRateId : tax.rates.find(rate => rate.percent === taxPercent)?.id;
-      return { productId, serviceId: null, name, unitPrice, qty: count - remainingQty(line), taxRateId };
+      return { productId, serviceId: null, name, note, unitPrice, qty: count - remainingQty(line), taxRateId };
     }),
     ...cart.lines.map(({ product, qty, unitPrice }) => productLine(product, qty, unitPrice)),
     ...charges,
@@ -125,6 +128,7 @@ export function useOrderEdit(
       ...(way === 'delivery' && deliveryAddress !== undefined && dropoffOf(form.getValues())),
       add: add.map(itemToAdd),
       remove,
+      deliveryFee: fee || undefined,
     });
   }
 
@@ -139,8 +143,13 @@ export function useOrderEdit(
     fate,
     charges,
     setCharges,
+    feeOffer,
     isChanged: add.length + remove.length > 0 || !!(isRerouted || dirtyFields.note),
-    ...rehearse(order, { add, remove, tax: taxTermsFor(tax, customer) }, stock),
+    ...rehearse(
+      order,
+      { add: fee > 0 ? [...add, deliveryLine(fee, ordering.deliveryTaxRateId)] : add, remove, tax: taxTermsFor(tax, customer) },
+      stock
+    ),
     save: () => void form.handleSubmit(send)(),
     progress: edit,
   };

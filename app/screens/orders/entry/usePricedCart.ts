@@ -2,6 +2,7 @@ import type { Page } from '@storefront/core/contract/common';
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { LIMITS } from '@storefront/core/rules/limits';
@@ -14,6 +15,7 @@ import {
   type CouponProblem,
 } from '@storefront/core/rules/money/pricing';
 import { taxTermsFor } from '@storefront/core/rules/money/tax';
+import { deliveryFeeOf } from '@storefront/core/rules/orders/deliveryFee';
 import { sumsOfCart, type Sums } from '@storefront/core/rules/orders/statement';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { useQueries, useQuery } from '@tanstack/react-query';
@@ -27,6 +29,7 @@ import { useStoreDay } from '../../../hooks/ui/useStoreDay';
 export interface WantedLine {
   product: ShopProduct;
   qty: number;
+  note?: string;
 }
 
 export interface PricedLine extends WantedLine {
@@ -48,6 +51,12 @@ export interface PricedCart extends PricedProducts {
   couponShortfall: number;
   /** Null if there is no such card, and undefined while no code has been looked up. */
   giftCard: ShopGiftCard | null | undefined;
+}
+
+/** All of a new order's form that decides its price, beside its lines and its customer. */
+export interface PriceChoices extends Pick<ShopOrder, 'fulfilment'>, Record<'couponCode' | 'giftCardCode', string> {
+  /** Null means the store's own. */
+  deliveryFee: number | null;
 }
 
 interface Coded {
@@ -88,17 +97,26 @@ export function usePricedProducts(wanted: WantedLine[], customer: ShopCustomer |
   });
 
   const priceOf = (product: ShopProduct): number => unitPriceFor(product, audience, customer);
-  const lines = wanted.map(({ product: added, qty }, index) => {
+  const lines = wanted.map(({ product: added, ...line }, index) => {
     const { data, error } = products[index] ?? {};
     const product = data && data.updatedAt >= added.updatedAt ? data : added;
-    return { product, qty, unitPrice: priceOf(product), withdrawn: !product.active || (error instanceof Refusal && error.status === 404) };
+    return {
+      ...line,
+      product,
+      unitPrice: priceOf(product),
+      withdrawn: !product.active || (error instanceof Refusal && error.status === 404),
+    };
   });
   return { lines, priceOf };
 }
 
 /** What the server will charge for a new order, by the rules that it runs. */
-export function usePricedCart(wanted: WantedLine[], customer: ShopCustomer | null, couponCode: string, giftCardCode: string): PricedCart {
-  const { tax } = useShop();
+export function usePricedCart(
+  wanted: WantedLine[],
+  customer: ShopCustomer | null,
+  { couponCode, giftCardCode, fulfilment, deliveryFee }: PriceChoices
+): PricedCart {
+  const { tax, ordering } = useShop();
   const { today } = useStoreDay();
   const coupon = useByCode('GET /stores/:id/coupons', cleanCouponCode(couponCode));
   const giftCard = useByCode('GET /stores/:id/gift-cards', cleanGiftCardCode(giftCardCode));
@@ -106,7 +124,8 @@ export function usePricedCart(wanted: WantedLine[], customer: ShopCustomer | nul
   const drafts = lines.map(({ product, qty, unitPrice }) => productLine(product, qty, unitPrice));
   const problem = coupon === undefined ? null : couponProblem(coupon ?? undefined, drafts, today);
   const giftBalance = giftCard?.status === 'active' ? giftCard.balance : 0;
-  const price = priceCart({ lines: drafts, tax: taxTermsFor(tax, customer), coupon: problem ? null : coupon, giftBalance });
+  const delivery = deliveryFeeOf(ordering, { fulfilment, deliveryFee: deliveryFee ?? undefined });
+  const price = priceCart({ lines: drafts, tax: taxTermsFor(tax, customer), coupon: problem ? null : coupon, giftBalance, delivery });
   const couponShortfall = (coupon?.minSubtotal ?? 0) - goodsSubtotal(drafts);
   return { sums: sumsOfCart(price), total: price.total, lines, priceOf, couponProblem: problem, couponShortfall, giftCard };
 }

@@ -12,12 +12,16 @@ import { buyerWords, ownerWords } from '../../orderMail/texts';
 
 const TIME_TO_UNDO = 10 * SECOND;
 
-async function mailOwner(tx: StoreTx, order: ShopOrder): Promise<void> {
+async function mailArrival(tx: StoreTx, order: ShopOrder): Promise<void> {
   const store = await loadStore(tx);
+  const buyer = order.customer?.email ?? undefined;
+  if (buyer && store.notifications.buyerMail) {
+    const words = buyerWords({ topic: 'arrived', order, store, addedLineIds: [], byHand: false, isGiftCardVoid: false });
+    tx.enqueueInTurn(order.id, 'orderMail', { orderId: order.id, mail: { to: buyer, ...words } });
+  }
   if (store.notifications.waitingOrdersMail) tx.enqueue('waitingOrders', {}, later(tx.now, UNANSWERED_AFTER));
   if (!store.notifications.newOrderMail) return;
-  const replyTo = order.customer?.email ?? undefined;
-  tx.enqueue('mail', { to: await ownerAddress(tx, store), replyTo, ...ownerWords(order, store, tx.backend.publicUrl) });
+  tx.enqueue('mail', { to: await ownerAddress(tx, store), replyTo: buyer, ...ownerWords(order, store, tx.backend.publicUrl) });
 }
 
 /** Drops the mail of an undone step if it has never been tried, and returns what else that mail had to tell. */
@@ -44,14 +48,14 @@ async function mailBuyer(tx: StoreTx, entries: TimelineEntry[], order: ShopOrder
   const words = buyerWords({ ...news, order, store, isGiftCardVoid: giftCard?.status === 'void' });
   const job = { orderId: order.id, mail: { to, ...words } };
   const step = entries.at(-1)?.type;
-  if (step === 'accepted' || step === 'ready' || news.topic === 'posted')
+  if (step === 'scheduled' || step === 'accepted' || step === 'ready' || news.topic === 'posted')
     tx.enqueueInTurn(order.id, 'orderMail', { ...job, entries }, TIME_TO_UNDO);
   else tx.enqueueInTurn(order.id, 'orderMail', job);
 }
 
 export const queueOrderMail: OrderEffect = async (tx, before, after) => {
   if (!tx.backend.mailer) return;
-  if (reachesSeller(before, after) && after.status === 'new' && after.buyerId) await mailOwner(tx, after);
+  if (reachesSeller(before, after) && after.status === 'new' && after.buyerId) await mailArrival(tx, after);
   if (!before) return;
   const entries = after.timeline.slice(before.timeline.length);
   const undone = entries.at(-1)?.step;
