@@ -9,6 +9,7 @@ import { delivery } from './en/delivery';
 import { due } from './en/due';
 import { giftCards } from './en/giftCards';
 import { home } from './en/home';
+import { invoices } from './en/invoices';
 import { newOrder } from './en/newOrder';
 import { orderChanges } from './en/orderChanges';
 import { ordering } from './en/ordering';
@@ -40,6 +41,7 @@ export const english = {
   due,
   giftCards,
   home,
+  invoices,
   newOrder,
   orderChanges,
   ordering,

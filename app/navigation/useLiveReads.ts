@@ -10,12 +10,12 @@ import { useStoreEvents } from '../hooks/data/useStoreEvents';
  */
 const OUTDATED_BY: Record<StoreEvent['type'], RoutePart[]> = {
   'order.placed': ['/summary', '/alerts', '/takings'],
-  'order.changed': ['/summary', '/alerts', '/takings', '/deliveries', '/runs', '/pick-list'],
+  'order.changed': ['/summary', '/alerts', '/takings', '/deliveries', '/runs', '/pick-list', '/invoices'],
   'booking.placed': ['/summary', '/alerts', '/bookings', '/free-times'],
   'booking.changed': ['/summary', '/alerts', '/bookings', '/free-times'],
   'product.changed': ['/summary', '/products', '/pick-list', '/runs/plan'],
   'service.changed': ['/summary', '/services', '/bookings'],
-  'customer.changed': ['/customers', '/bookings', '/gift-cards'],
+  'customer.changed': ['/customers', '/bookings', '/gift-cards', '/invoices'],
   'coupon.changed': ['/coupons'],
   'gift_card.changed': ['/gift-cards', '/takings'],
   'payment.changed': ['/summary', '/alerts', '/payments'],

@@ -1,7 +1,8 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
+import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useSettled } from '../../hooks/forms/useSettled';
@@ -14,20 +15,39 @@ export interface CustomerDraft {
   name: string;
   phone: string | null;
   email: string | null;
+  address: string;
+  taxNumber: string;
   isBusiness: boolean;
   taxExempt: boolean;
 }
 
-export const BLANK_CUSTOMER: CustomerDraft = { name: '', phone: '', email: '', isBusiness: false, taxExempt: false };
+export const BLANK_CUSTOMER: CustomerDraft = {
+  name: '',
+  phone: '',
+  email: '',
+  address: '',
+  taxNumber: '',
+  isBusiness: false,
+  taxExempt: false,
+};
 
 export function CustomerFields({ control }: { control: Control<CustomerDraft> }): ReactElement {
-  const { audience, tax } = useShop();
+  const { audience, tax, legalName } = useShop();
+  // A shop is asked for its legal name with its first invoice, and has no use for these fields before that.
+  const saved = useFormState({ control }).defaultValues;
+  const isInvoiced = Boolean(legalName || saved?.address || saved?.taxNumber);
   const hint = audience === 'consumer' ? t('customers.businessUnused') : t('customers.businessHint');
   return (
     <>
       <TextField control={control} name="name" label={t('customers.name')} autoCapitalize="words" autoComplete="off" />
       <TextField control={control} name="phone" kind="phone" optional label={t('customers.phone')} autoComplete="off" />
       <TextField control={control} name="email" kind="email" optional label={t('customers.email')} autoComplete="off" />
+      {isInvoiced && (
+        <>
+          <TextField control={control} name="address" kind="note" most={LIMITS.address} optional label={t('invoices.buyerAddress')} />
+          <TextField control={control} name="taxNumber" kind="code" optional label={t('invoices.page.taxNumber')} />
+        </>
+      )}
       <SwitchField control={control} name="isBusiness" label={t('customers.business')} hint={hint} />
       {tax.mode === 'added' && <SwitchField control={control} name="taxExempt" label={t('tax.exempt')} hint={t('tax.exemptHint')} />}
     </>

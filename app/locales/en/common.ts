@@ -14,6 +14,8 @@ export const common = {
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches “{{search}}”',
   noMatchesHint: 'Check the spelling, or try fewer words.',
+  downloadFailed: 'The file could not be downloaded',
+  showMore: 'Show more',
   increase: 'More of {{name}}',
   decrease: 'Less of {{name}}',
   quantity: 'Quantity of {{name}}',

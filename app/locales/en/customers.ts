@@ -25,7 +25,8 @@ export const customers = {
   merge: 'Merge',
   mergeAnother: 'Merge with another customer',
   mergeTitle: 'Merge into {{name}}?',
-  mergeMessage: 'The other record, {{other}}, is deleted. Its orders, bookings and gift cards move to this one. It cannot be undone.',
+  mergeMessage:
+    'The other record, {{other}}, is deleted. Its orders, bookings, gift cards and invoices move to this one. It cannot be undone.',
   mergeDrops: 'Not kept, since this record has its own: {{details}}',
   merged: 'Customers merged',
 

@@ -13,6 +13,7 @@ export const refusals = {
   gift_card_unusable: 'That gift card is unknown, void or without enough balance.',
   booking_charged: 'That booking has already been charged.',
   payment_used: 'That card payment already has a sale or a refund.',
+  no_email: 'This customer has no e-mail address. Add one under Customers.',
   quote_expired: 'That quote has expired. Get a new one.',
   slot_full: 'That time is fully booked.',
 } as const satisfies Partial<Record<RefusalCode, string>>;

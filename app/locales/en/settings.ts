@@ -45,6 +45,8 @@ export const settings = {
   deleted: 'Your account was deleted',
   giftValueOwed: 'Your gift cards still hold {{amount}}. They will stop working, and you still owe that value to their holders.',
   customersOwe: 'Customers still owe you {{amount}}. The record of who owes it goes too.',
+  bookingRequests_one: '{{count}} booking request is still unanswered. Deleting declines it.',
+  bookingRequests_other: '{{count}} booking requests are still unanswered. Deleting declines them.',
   notYet: 'Your account cannot be deleted yet',
   openOrders_one: '{{count}} order is still open.',
   openOrders_other: '{{count}} orders are still open.',

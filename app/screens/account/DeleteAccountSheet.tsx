@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
+import { DownloadButton } from '../../components/DownloadButton';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../contexts/services';
+import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
+import { everyInvoice } from '../invoices/invoicePages';
 
 const BLOCKERS = ['openOrders', 'bookingsToCome', 'unfinishedRefunds', 'queuedSales'] as const;
 
@@ -16,6 +19,12 @@ interface Props {
   queuedSales: number;
   money: (amount: number) => string;
   onClose: () => void;
+}
+
+function DownloadInvoices(): ReactElement {
+  const { api } = useServices();
+  const formats = useFormats();
+  return <DownloadButton compact label={t('invoices.download')} name="invoices.html" read={() => everyInvoice(api, formats)} />;
 }
 
 export function DeleteAccountSheet({ queuedSales, money, onClose }: Props): ReactElement {
@@ -43,9 +52,15 @@ export function DeleteAccountSheet({ queuedSales, money, onClose }: Props): Reac
     >
       <Copy>{t('settings.deleteWarning')}</Copy>
       <AwaitRead read={standing}>
-        {({ giftValueOwed, customersOwe }) => (
+        {({ giftValueOwed, customersOwe, bookingRequests, invoices }) => (
           <>
             {!isAllowed && <Notice tone="danger" title={t('settings.notYet')} message={blockers.join('\n')} />}
+            {invoices > 0 && (
+              <Notice tone="warning" message={t('invoices.deleted', { count: invoices })}>
+                <DownloadInvoices />
+              </Notice>
+            )}
+            {bookingRequests > 0 && <Notice tone="warning" message={t('settings.bookingRequests', { count: bookingRequests })} />}
             {customersOwe > 0 && <Notice tone="warning" message={t('settings.customersOwe', { amount: money(customersOwe) })} />}
             {giftValueOwed > 0 && <Notice tone="warning" message={t('settings.giftValueOwed', { amount: money(giftValueOwed) })} />}
           </>

@@ -18,10 +18,12 @@ import type { StackProps } from '../../navigation/routes';
 import { showFieldErrors } from '../../utils/formErrors';
 import { MergeCustomer } from './MergeCustomer';
 
-const draftOf = ({ name, phone, email, isBusiness, taxExempt }: ShopCustomer): CustomerDraft => ({
+const draftOf = ({ name, phone, email, address, taxNumber, isBusiness, taxExempt }: ShopCustomer): CustomerDraft => ({
   name,
   phone: phone ?? '',
   email: email ?? '',
+  address: address ?? '',
+  taxNumber: taxNumber ?? '',
   isBusiness,
   taxExempt,
 });

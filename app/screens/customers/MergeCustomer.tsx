@@ -16,9 +16,9 @@ interface Props {
   control: Control<CustomerDraft>;
 }
 
-/** A record has one phone and one e-mail, and the other record's only fill gaps. */
+/** A record has one of each detail, and the other record's only fill gaps. */
 const droppedDetails = (kept: CustomerDraft, other: ShopCustomer): string =>
-  (['phone', 'email'] as const)
+  (['phone', 'email', 'address', 'taxNumber'] as const)
     .flatMap(field => (kept[field] && other[field] && kept[field] !== other[field] ? other[field] : []))
     .join(' · ');
 

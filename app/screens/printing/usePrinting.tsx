@@ -17,6 +17,8 @@ interface Printing {
   busy: boolean;
   /** To be rendered. On a phone it offers to print or to share a PDF. */
   sheet: ReactElement | null;
+  /** In place of `start` and `sheet`, for a caller that is a sheet itself. */
+  buttons: ReactElement;
 }
 
 export function usePrinting(
@@ -50,17 +52,23 @@ export function usePrinting(
     busy: running === way,
     onPress: () => void send(way),
   });
+  const buttons = (
+    <>
+      <Button icon="print" {...sending(asksSides ? 'printOneSide' : 'print')} />
+      {asksSides && <Button kind="secondary" icon="print" {...sending('printBothSides')} />}
+      {sharePage && <Button kind="secondary" icon="share" {...sending('share')} />}
+    </>
+  );
 
-  if (!sharePage && !asksSides) return { start: () => void send('print'), busy: running !== undefined, sheet: null };
+  if (!sharePage && !asksSides) return { start: () => void send('print'), busy: running !== undefined, sheet: null, buttons };
   return {
     start: () => setChoosing(true),
     busy: false,
+    buttons,
     sheet: choosing ? (
       <Sheet title={title} onClose={() => setChoosing(false)}>
         {asksSides && <Copy color="muted">{t('packing.sidesHint')}</Copy>}
-        <Button icon="print" {...sending(asksSides ? 'printOneSide' : 'print')} />
-        {asksSides && <Button kind="secondary" icon="print" {...sending('printBothSides')} />}
-        {sharePage && <Button kind="secondary" icon="share" {...sending('share')} />}
+        {buttons}
       </Sheet>
     ) : null,
   };

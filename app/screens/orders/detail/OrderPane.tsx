@@ -9,6 +9,7 @@ import { useOrder } from '../../../hooks/data/useOrder';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { SPACE } from '../../../utils/theme';
 import { DeliveryPanel } from '../../delivery/DeliveryPanel';
+import { InvoicesCard } from '../../invoices/InvoicesCard';
 import type { AboutOrder, Ask } from '../sheets/sheetKinds';
 import { useOrderSheets } from '../sheets/useOrderSheets';
 import { AttentionNotices } from './AttentionNotices';
@@ -35,6 +36,7 @@ function OrderBody({ order, ask }: AboutOrder): ReactElement {
         <DeliveryPanel order={order} />
         <ItemsCard order={order} ask={ask} />
         <PaymentCard order={order} ask={ask} />
+        {!!order.invoiceNumber && <InvoicesCard orderId={order.id} />}
         <TimelineCard order={order} ask={ask} />
       </TapShield>
     </Screen>

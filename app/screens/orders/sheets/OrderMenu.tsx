@@ -47,6 +47,7 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
         {opens('pickup', 'storefront', t('orders.actions.pickup'))}
         <PackingSlipItem order={order} onDone={onClose} />
         <ReceiptMenuItem order={order} onDone={onClose} />
+        {opens('invoice', 'request-quote', t('invoices.page.invoice'))}
         {opens('note', 'edit-note', t('orders.actions.note'))}
         {leaves('replay', t('orderChanges.again'), () => navigation.navigate('NewOrder', { again: order.id }))}
         {refundsItems && opens('refund', 'currency-exchange', t('orders.actions.refund'))}

@@ -54,6 +54,16 @@ function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, '
   ));
 }
 
+function InvoicesFollow({ order, addsLines, credited }: { order: ShopOrder; addsLines?: boolean; credited: number }): ReactElement | null {
+  if (!order.invoiceNumber) return null;
+  return (
+    <>
+      {addsLines && <Effect icon="request-quote" label={t('invoices.invoiceFollows')} />}
+      {credited > 0 && <Effect icon="request-quote" label={t('invoices.creditNoteFollows')} />}
+    </>
+  );
+}
+
 /** What becomes of the units that leave an order. */
 function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement[] {
   return useStockFates(order, plan).map(fate => <Effect key={fate.icon} {...fate} />);
@@ -83,6 +93,7 @@ export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; pla
       {plan.fromDue > 0 && <Effect icon="receipt-long" label={t('orders.refund.fromDue')} amount={plan.fromDue} />}
       {tax > 0 && <Effect icon="percent" label={t('sums.includesTax', { amount: money(tax) })} />}
       {plan.amount === 0 && <Effect icon="money-off" label={t('orders.refund.noMoney')} />}
+      <InvoicesFollow order={order} credited={plan.amount} />
       <StockBack order={order} plan={plan} />
       {!movesStock && (plan.takesAll || order.status !== 'new') && <Effect icon="inventory-2" label={t('orders.refund.stockUnchanged')} />}
       {plan.takesAll && order.status === 'out_for_delivery' && <Effect icon="local-shipping" label={t('orders.refund.endsDelivery')} />}
@@ -123,6 +134,7 @@ export function EditPreview({ order, plan: { added, grown, refund, due }, takesS
       {refund && <MoneyBack order={order} plan={refund} />}
       {due > 0 && <Effect icon="receipt-long" label={t('orderChanges.edit.due')} amount={due} />}
       {due === 0 && returned === 0 && <Effect icon="money-off" label={t('orderChanges.edit.even')} />}
+      <InvoicesFollow order={order} addsLines={added.length > 0} credited={refund?.amount ?? 0} />
       {refund && <StockBack order={order} plan={refund} />}
       {!!taken && <Effect icon="outbox" label={t('orderChanges.edit.taken', { items: taken })} />}
     </EffectList>

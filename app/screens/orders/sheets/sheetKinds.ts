@@ -1,4 +1,5 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { canInvoice } from '@storefront/core/rules/invoices/invoiceSums';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { planUndo } from '@storefront/core/rules/orders/undo';
 import type { WrittenOff } from './goodsFate';
@@ -21,6 +22,7 @@ const APPLIES = {
   refund: (order, seen) => canTake(order, 'refundSome') && order.refunds.length === seen.refunds.length,
   correction: (order, seen) => canTake(order, 'correctPayment') && JSON.stringify(order.payments) === JSON.stringify(seen.payments),
   undo: (order, seen) => planUndo(order) !== null && order.status === seen.status,
+  invoice: order => order.invoiceNumber !== undefined || canInvoice(order),
   note: () => true,
 } satisfies Record<string, (order: ShopOrder, seen: ShopOrder) => boolean>;
 

@@ -7,6 +7,7 @@ import { useOrder } from '../../../hooks/data/useOrder';
 import { showToast } from '../../../services/toasts';
 import { orderName, whatHappened } from '../../../utils/orderWords';
 import { AddressSheet } from '../../delivery/AddressSheet';
+import { OrderInvoiceSheet } from '../../invoices/InvoiceSheet';
 import { CancelSheet, RejectSheet } from './ClosingSheets';
 import { NoteSheet } from './NoteSheet';
 import { OrderMenu } from './OrderMenu';
@@ -34,6 +35,7 @@ const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
   refund: RefundSheet,
   correction: CorrectionSheet,
   undo: UndoSheet,
+  invoice: OrderInvoiceSheet,
   note: NoteSheet,
 };
 
