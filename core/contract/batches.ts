@@ -28,7 +28,7 @@ export const batchEndpoints = {
     }),
   },
   'GET /stores/:id/pick-list': {
-    summary: 'How many of each product the accepted orders need',
+    summary: "How many of each product the accepted orders need, by category. A day's list also has the orders confirmed for it",
     access: 'owner',
     query: z.object({ day: dueDay }),
     response: z.object({
@@ -39,7 +39,12 @@ export const batchEndpoints = {
           name: z.string(),
           sku: z.string().nullable(),
           category: z.string().nullable().describe('Items come by category, and those with none last'),
-          qty: z.int(),
+          qty: z.int().describe('What is needed'),
+          inStock: z
+            .int()
+            .nullable()
+            .describe('What these orders hold, and the stock that earlier days leave. Null if it is made to order'),
+          missing: z.int().describe('What is still to make or get, for the confirmed orders'),
           orders: z
             .array(
               z.object({
@@ -48,7 +53,10 @@ export const batchEndpoints = {
                 customerName: z.string().nullable(),
                 note: z.string().nullable().describe("The buyer's note on the order"),
                 qty: z.int(),
+                lineNotes: z.array(z.object({ qty: z.int(), note: z.string() })),
+                confirmed: z.boolean().describe('It is not accepted yet, so it holds no stock and cannot be packed'),
                 packed: z.boolean(),
+                packedQty: z.int(),
                 lineIds: z.array(z.string()),
               })
             )

@@ -45,8 +45,13 @@ function CountButton({ product, onCount }: Omit<ProductProps, 'isVariant'>): Rea
 export const ProductRow = memo(function ProductRow({ product, isVariant, onCount }: ProductProps): ReactElement {
   const navigation = useNavigation();
   const { money } = useFormats();
-  const { name, photos, price, held, madeToOrder, active } = product;
-  const notes = [money(price), madeToOrder && t('catalog.madeToOrder'), held > 0 && t('catalog.held.short', { count: held })];
+  const { name, photos, price, held, promised, madeToOrder, active } = product;
+  const notes = [
+    money(price),
+    madeToOrder && t('catalog.madeToOrder'),
+    held > 0 && t('catalog.held.short', { count: held }),
+    promised > 0 && t('due.later.promised', { count: promised }),
+  ];
   return (
     <Card rows>
       <ListRow

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { AmountField } from '../../components/form/AmountField';
 import { HeldUnitsField } from '../../components/form/HeldUnitsField';
+import { NoticeField } from '../../components/form/NoticeField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TaxRateField } from '../../components/form/TaxRateField';
 import { TextField } from '../../components/form/TextField';
@@ -59,7 +60,7 @@ interface InventoryProps {
 export function InventoryCard({ form, product, isRecounted }: InventoryProps): ReactElement {
   const navigation = useNavigation();
   const { control } = form;
-  const [madeToOrder, count] = useWatch({ control, name: ['madeToOrder', 'stock'] });
+  const [madeToOrder, count, notice] = useWatch({ control, name: ['madeToOrder', 'stock', 'noticeMinutes'] });
   const held = product?.held ?? 0;
   return (
     <Card title={t('catalog.editor.inventory')}>
@@ -85,6 +86,10 @@ export function InventoryCard({ form, product, isRecounted }: InventoryProps): R
             />
           </>
         )}
+        {(madeToOrder || !!product?.noticeMinutes || !!notice) && (
+          <NoticeField control={control} name="noticeMinutes" hint={t('ordering.productNoticeHint')} />
+        )}
+        {!!product?.promised && <Notice icon="event-available" message={t('due.later.promisedHint', { count: product.promised })} />}
         {product && (
           <Button
             compact

@@ -12,7 +12,7 @@ import type { RoutePart } from '../../services/api/reads';
 import { showFieldErrors } from '../../utils/formErrors';
 
 /** A number is null while its field is blank. */
-export type ProductDraft = Omit<ShopProduct, 'id' | 'storeId' | 'updatedAt' | 'held' | 'price' | 'stock' | 'lowStockAt'> &
+export type ProductDraft = Omit<ShopProduct, 'id' | 'storeId' | 'updatedAt' | 'held' | 'promised' | 'price' | 'stock' | 'lowStockAt'> &
   Record<'price' | 'stock' | 'lowStockAt', number | null> & { heldInCount?: number };
 
 const BLANK: ProductDraft = {
@@ -29,6 +29,7 @@ const BLANK: ProductDraft = {
   barcode: '',
   stock: null,
   madeToOrder: false,
+  noticeMinutes: null,
   lowStockAt: null,
   shippable: false,
   weightGrams: null,
@@ -37,7 +38,7 @@ const BLANK: ProductDraft = {
 
 const refresh: RoutePart[] = ['/products', '/summary'];
 
-function draftOf({ id, storeId, updatedAt, held, ...product }: ShopProduct): ProductDraft {
+function draftOf({ id, storeId, updatedAt, held, promised, ...product }: ShopProduct): ProductDraft {
   return {
     ...product,
     category: product.category ?? '',

@@ -14,7 +14,10 @@ function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreForm
     line =>
       html`<tr>
         <td class="qty">${line.qty}</td>
-        <td class="typed">${line.name}</td>
+        <td>
+          <p class="typed">${line.name}</p>
+          ${line.note && html`<p class="typed">${t('newOrder.quoted', { note: line.note })}</p>`}
+        </td>
       </tr>`
   );
   const times = [

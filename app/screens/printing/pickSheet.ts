@@ -4,6 +4,7 @@ import { startsCategory } from '@storefront/core/rules/catalog/families';
 import { html } from '@storefront/core/rules/text/markup';
 import { t } from 'i18next';
 import type { StoreFormats } from '../../utils/formats';
+import { notesOf, stockWords } from '../../utils/pickWords';
 import { isolated, letterhead, printedPage } from './printedPage';
 
 /** A day's pick list, with a box to tick for each product. */
@@ -13,15 +14,16 @@ export function pickSheet({ items }: ReplyOf<'GET /stores/:id/pick-list'>, day: 
       <th colspan="3" class="typed">${category ? isolated(category) : t('catalog.noCategory')}</th>
     </tr>`;
   const rows = items.map(
-    ({ qty, name, sku, category, orders }, place) =>
+    ({ qty, name, sku, category, orders, inStock, missing }, place) =>
       html`${startsCategory(items, place) && heading(category)}
         <tr>
           <td class="box"></td>
           <td class="qty">${qty}</td>
           <td>
             <p class="typed">${[isolated(name), sku].filter(Boolean).join(' · ')}</p>
+            <p>${stockWords({ qty, orders, inStock, missing })}</p>
             <p class="aside">${orders.map(need => t('packing.orderUnits', { number: need.number, qty: need.qty })).join(', ')}</p>
-            ${orders.map(({ number, note }) => note && html`<p class="typed aside">${t('packing.noteOf', { number, note: isolated(note) })}</p>`)}
+            ${orders.flatMap(need => notesOf(need).map(note => html`<p class="typed aside">${t('packing.noteOf', { number: need.number, note: isolated(note) })}</p>`))}
           </td>
         </tr>`
   );

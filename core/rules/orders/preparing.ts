@@ -1,4 +1,5 @@
 // The steps between accepting an order and handing it over that leave its status alone.
+import type { ReplyOf } from '../../contract/endpoints';
 import type { ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { conflict, invalid } from '../refusal';
@@ -36,4 +37,26 @@ export const packedQty = ({ parts }: OrderItem, { packedLineIds }: ShopOrder): n
 export function packingOf(order: ShopOrder): { packed: number; all: number } {
   const left = itemsOf(order).filter(item => item.productId !== null && remainingQty(item) > 0);
   return { packed: left.filter(item => packedQty(item, order) === remainingQty(item)).length, all: left.length };
+}
+
+export type PickNeed = ReplyOf<'GET /stores/:id/pick-list'>['items'][number]['orders'][number];
+
+/** An order's rows on a pick list, by product. */
+export function needsOf({ id, number, customer, note, status, lines, packedLineIds }: ShopOrder): Map<string, PickNeed> {
+  const about = { id, number, customerName: customer?.name ?? null, note, confirmed: status === 'new' };
+  // An accept that was undone leaves its ticks behind.
+  const ticked = new Set(about.confirmed ? [] : packedLineIds);
+  const needs = new Map<string, PickNeed>();
+  for (const line of lines) {
+    const qty = remainingQty(line);
+    if (!line.productId || qty === 0) continue;
+    const need: PickNeed = needs.get(line.productId) ?? { ...about, qty: 0, packedQty: 0, packed: false, lineIds: [], lineNotes: [] };
+    need.qty += qty;
+    need.packedQty += ticked.has(line.id) ? qty : 0;
+    need.packed = need.packedQty === need.qty;
+    need.lineIds.push(line.id);
+    if (line.note) need.lineNotes.push({ qty, note: line.note });
+    needs.set(line.productId, need);
+  }
+  return needs;
 }

@@ -1,39 +1,58 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import { compareCategories } from '@storefront/core/rules/catalog/families';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { isConfirmed } from '@storefront/core/rules/orders/laterDay';
+import { needsOf, type PickNeed } from '@storefront/core/rules/orders/preparing';
 import { dueIn, dueSpan } from '../orders/dueOrders';
-import { loadOrder, ordersIn } from '../orders/queries';
+import { loadOrder, type OrderRows } from '../orders/queries';
 import { productsById } from '../products/queries';
 import type { StoreScope } from '../../store/storeWriter';
 import { mapInTurns } from '../../turns';
 
 type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
+type Item = PickList['items'][number];
 
 export async function readPickList(scope: StoreScope, day: string | undefined, now: string): Promise<PickList> {
-  const rows = dueIn(ordersIn(scope, 'accepted'), await dueSpan(scope, day, now));
-  const orders = await rows.clearSelect().select('id').where('dueKey', 'is not', null).orderBy('dueKey').execute();
-  const needs = new Map<string, PickList['items'][number]['orders']>();
-  await mapInTurns(orders, async ({ id }) => {
-    const { number, customer, note, lines, packedLineIds } = await loadOrder(scope, id);
-    const ticked = new Set(packedLineIds);
-    for (const line of lines) {
-      const qty = remainingQty(line);
-      if (!line.productId || qty === 0) continue;
-      const wanting = needs.get(line.productId) ?? [];
-      const last = wanting.at(-1);
-      const need = last?.id === id ? last : { id, number, customerName: customer?.name ?? null, note, qty: 0, packed: true, lineIds: [] };
-      need.qty += qty;
-      need.packed &&= ticked.has(line.id);
-      need.lineIds.push(line.id);
-      if (need !== last) wanting.push(need);
-      needs.set(line.productId, wanting);
+  const span = await dueSpan(scope, day, now);
+  const withStatus = (status: 'new' | 'accepted'): OrderRows =>
+    scope.db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', scope.storeId).where('status', '=', status);
+  // Orders confirmed for earlier days are read too, since they will take their stock first.
+  const sources = [dueIn(withStatus('accepted'), span), ...(span ? [dueIn(withStatus('new'), ['', span[1]])] : [])];
+  const rows = await Promise.all(
+    sources.map(source => source.clearSelect().select(['id', 'dueKey']).where('dueKey', 'is not', null).execute())
+  );
+  const soonestFirst = rows.flat().sort((a, b) => (String(a.dueKey) < String(b.dueKey) ? -1 : 1));
+
+  const needs = new Map<string, PickNeed[]>();
+  const neededEarlier = new Map<string, number>();
+  let orderCount = 0;
+  await mapInTurns(soonestFirst, async ({ id }) => {
+    const order = await loadOrder(scope, id);
+    if (order.status !== 'accepted' && !isConfirmed(order)) return;
+    const isEarlier = span !== undefined && order.dueAt < span[0];
+    if (!isEarlier) orderCount++;
+    for (const [productId, need] of needsOf(order)) {
+      if (isEarlier) neededEarlier.set(productId, (neededEarlier.get(productId) ?? 0) + need.qty);
+      else if (needs.has(productId)) needs.get(productId)?.push(need);
+      else needs.set(productId, [need]);
     }
   });
+
   const products = await productsById(scope, [...needs.keys()]);
-  const items = [...products.values()].map(({ id, name, sku, category }) => {
-    const wanting = needs.get(id) ?? [];
-    return { productId: id, name, sku, category, qty: sumOf(wanting, order => order.qty), orders: wanting };
+  const items = [...products.values()].map(({ id, name, sku, category, stock, madeToOrder }): Item => {
+    const orders = needs.get(id) ?? [];
+    const [qty, toTake] = [sumOf(orders, need => need.qty), sumOf(orders, need => (need.confirmed ? need.qty : 0))];
+    const free = madeToOrder ? 0 : Math.max(0, stock - (neededEarlier.get(id) ?? 0));
+    return {
+      productId: id,
+      name,
+      sku,
+      category,
+      qty,
+      inStock: madeToOrder ? null : qty - toTake + free,
+      missing: Math.max(0, toTake - free),
+      orders,
+    };
   });
-  return { orderCount: orders.length, items: items.sort((a, b) => compareCategories(a, b) || a.name.localeCompare(b.name)) };
+  return { orderCount, items: items.sort((a, b) => compareCategories(a, b) || a.name.localeCompare(b.name)) };
 }

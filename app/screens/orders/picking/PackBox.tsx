@@ -1,5 +1,6 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { needsOf } from '@storefront/core/rules/orders/preparing';
 import type { QueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
@@ -24,13 +25,13 @@ interface Props {
 /** The pick lists are read again soon after, but a tick must show with its reply. */
 function keepTicks(cache: QueryClient, order: ShopOrder): void {
   keepOrders(cache, [order]);
-  const isPacked = (lineId: string): boolean => order.packedLineIds.includes(lineId);
+  const needs = needsOf(order);
   for (const [read] of cache.getQueriesData({ queryKey: ['GET /stores/:id/pick-list'] })) {
     patchNowAndOnArrival<PickList>(cache, read, list => ({
       ...list,
       items: list.items.map(item => ({
         ...item,
-        orders: item.orders.map(need => (need.id === order.id ? { ...need, packed: need.lineIds.every(isPacked) } : need)),
+        orders: item.orders.map(need => (need.id === order.id ? (needs.get(item.productId) ?? need) : need)),
       })),
     }));
   }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { startsCategory } from '@storefront/core/rules/catalog/families';
 import { sumOf } from '@storefront/core/rules/money/amounts';
+import type { PickNeed } from '@storefront/core/rules/orders/preparing';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,11 +20,12 @@ import { useStoreDay } from '../../../hooks/ui/useStoreDay';
 import type { StackProps } from '../../../navigation/routes';
 import { addDays } from '../../../utils/days';
 import { dayName } from '../../../utils/dueWords';
+import type { PickItem } from '../../../utils/pickWords';
 import { COLUMN, SPACE } from '../../../utils/theme';
 import { pickSheet } from '../../printing/pickSheet';
 import { usePrinting } from '../../printing/usePrinting';
 import type { PickList } from './PackBox';
-import { NeedRow, ProductRow, type PickItem, type PickNeed } from './PickRows';
+import { NeedRow, ProductRow } from './PickRows';
 
 const isDay = (text: string): boolean => /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumOf } from '@storefront/core/rules/money/amounts';
+import type { PickNeed } from '@storefront/core/rules/orders/preparing';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -7,20 +8,19 @@ import { Copy } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
+import { notesOf, stockWords, type PickItem } from '../../../utils/pickWords';
 import { COLUMN, RADIUS, SPACE, themedStyles } from '../../../utils/theme';
-import { PackBox, type PickList } from './PackBox';
-
-export type PickItem = PickList['items'][number];
-export type PickNeed = PickItem['orders'][number];
+import { PackBox } from './PackBox';
 
 const QTY_WIDTH = 44;
 
 /** One product, and how many to gather. */
 export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: boolean; onPress: () => void }): ReactElement {
   const styles = useStyles();
-  const packed = sumOf(item.orders, need => (need.packed ? need.qty : 0));
+  const packed = sumOf(item.orders, need => need.packedQty);
   const isDone = packed === item.qty;
-  const notes = item.orders.filter(need => need.note).length;
+  const notes = sumOf(item.orders, need => notesOf(need).length);
+  const stock = stockWords(item);
   const progress = isDone ? t('packing.packed') : packed > 0 && t('packing.partPacked', { packed, all: item.qty });
   return (
     <Pressable
@@ -38,6 +38,11 @@ export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: 
         {!!item.sku && (
           <Copy variant="caption" color="muted">
             {item.sku}
+          </Copy>
+        )}
+        {!!stock && (
+          <Copy variant="small" color={item.inStock !== null && item.missing > 0 ? 'warning' : 'muted'}>
+            {stock}
           </Copy>
         )}
       </Stack>
@@ -60,19 +65,36 @@ export function NeedRow({ item, need }: { item: PickItem; need: PickNeed }): Rea
   const navigation = useNavigation();
   const order = t('orders.name', { number: need.number, customer: need.customerName ?? t('orders.walkIn') });
   const units = t('orders.units', { qty: need.qty, name: item.name });
+  const standing = need.confirmed
+    ? t('packing.notAccepted')
+    : !need.packed && need.packedQty > 0 && t('packing.partPacked', { packed: need.packedQty, all: need.qty });
+  const share = (
+    <Stack gap="none" style={styles.share}>
+      <Copy numberOfLines={1} color={need.packed ? 'muted' : 'text'}>
+        {t('packing.unitsFor', { units: need.qty, order })}
+      </Copy>
+      {!!standing && (
+        <Copy variant="small" color="muted">
+          {standing}
+        </Copy>
+      )}
+    </Stack>
+  );
   return (
     <View testID="pick-order" style={[styles.row, styles.need]}>
       <Stack grow gap="none">
-        <PackBox orderId={need.id} lineIds={need.lineIds} packed={need.packed} label={t('packing.unitsFor', { units, order })}>
-          <Copy numberOfLines={1} color={need.packed ? 'muted' : 'text'} style={styles.share}>
-            {t('packing.unitsFor', { units: need.qty, order })}
-          </Copy>
-        </PackBox>
-        {!!need.note && (
-          <Copy variant="small" style={styles.note}>
-            {need.note}
-          </Copy>
+        {need.confirmed ? (
+          share
+        ) : (
+          <PackBox orderId={need.id} lineIds={need.lineIds} packed={need.packed} label={t('packing.unitsFor', { units, order })}>
+            {share}
+          </PackBox>
         )}
+        {notesOf(need).map((note, index) => (
+          <Copy key={index} variant="small" style={styles.note}>
+            {note}
+          </Copy>
+        ))}
       </Stack>
       <IconButton
         icon="chevron-right"
