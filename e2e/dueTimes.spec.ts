@@ -61,7 +61,7 @@ test('In progress runs by due time with the late first, and Select all takes onl
   const tomorrow = await accepted({ wantedAt: onDay(1, 0) });
   const delivery = await accepted({ wantedAt: onDay(4, 9), fulfilment: 'delivery', deliveryAddress: '9 Elm Street' });
   // More than a page of orders is due before the late one.
-  const promised = onDay(0, 1);
+  const promised = inMinutes(-11).wantedAt;
   for (let count = 0; count < 52; count++) await shop.act(await accepted({}, 'ready'), 'time', { readyBy: promised });
   const late = await accepted(inMinutes(-10));
   const today = await accepted(inMinutes(120));

@@ -1,8 +1,9 @@
-// A small buyer app. Usage: node buyer.mjs SERVER STORE_ID EMAIL
+// A small buyer app. Usage: node buyer.mjs SERVER EMAIL [STORE_NAME]
 import { randomUUID } from 'node:crypto';
 import { createInterface } from 'node:readline/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-const [server, storeId, email] = process.argv.slice(2);
+const [server, email, storeName = ''] = process.argv.slice(2);
 
 async function call(path, { token, body }) {
   const response = await fetch(server + path, {
@@ -13,7 +14,7 @@ async function call(path, { token, body }) {
     },
     body: JSON.stringify(body),
   });
-  if (!response.ok) throw new Error((await response.json()).message);
+  if (!response.ok) throw Object.assign(new Error(), await response.json());
   return response.status === 204 ? undefined : response.json();
 }
 
@@ -23,10 +24,40 @@ const code = await terminal.question('Sign-in code: ');
 terminal.close();
 const { accessToken: token } = await call('/auth/verify', { body: { email, code } });
 
-const { items } = await call(`/buyer/stores/${storeId}/products`, { token });
-const lines = [{ productId: items[0].id, qty: 2 }];
-const order = await call('/buyer/orders', {
-  token,
-  body: { storeId, lines, fulfilment: 'pickup', paymentMethod: 'cash', customer: { name: 'Sample Buyer' } },
+const stores = await call(`/buyer/stores?q=${encodeURIComponent(storeName)}`, { token });
+const store = stores.items.find(({ ordering }) => ordering.delivery);
+if (!store) throw new Error('No published store of that name delivers.');
+
+const products = await call(`/buyer/stores/${store.id}/products`, { token });
+const product = products.items.find(({ inStock, shippable }) => inStock && shippable) ?? products.items[0];
+if (!product) throw new Error(`${store.name} has no product on sale.`);
+
+const body = {
+  storeId: store.id,
+  lines: [{ productId: product.id, qty: 2, note: 'A present, so no price tag please' }],
+  fulfilment: 'delivery',
+  deliveryAddress: '9 Elm Street, Portland',
+  paymentMethod: 'cash',
+  customer: { name: 'Sample Buyer' },
+};
+const quote = await call('/buyer/orders/quote', { token, body }).catch(refusal => {
+  // The shop is closed now, or needs notice.
+  if (!refusal.earliestAt) throw refusal;
+  body.wantedAt = refusal.earliestAt;
+  return call('/buyer/orders/quote', { token, body });
 });
-console.log(`Order #${order.number} is ${order.status}: 2 × ${items[0].name}`);
+console.log(`${store.name} asks ${quote.total} (${store.currency}, in minor units) for 2 × ${product.name}`);
+
+let order = await call('/buyer/orders', { token, body: { ...body, expectedTotal: quote.total } });
+let shown;
+for (;;) {
+  const standing = order.status === 'new' && order.confirmedAt ? 'confirmed' : order.status;
+  if (standing !== shown) console.log(`Order #${order.number} is ${standing}`);
+  shown = standing;
+  if (['fulfilled', 'rejected', 'cancelled', 'refunded'].includes(order.status)) break;
+  await sleep(1000);
+  order = await call(`/buyer/orders/${order.id}`, { token });
+}
+for (const { carrier, trackingNumber, trackingUrl } of order.parcels) {
+  console.log(`Sent with ${carrier}: ${trackingUrl ?? trackingNumber ?? 'not tracked'}`);
+}

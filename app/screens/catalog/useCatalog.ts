@@ -15,7 +15,7 @@ import { shelfAfter } from '../../services/till/catalogCopy';
 
 const ROWS_PER_PAGE = 50;
 
-export type ListedProduct = Pick<ShopProduct, (keyof TillItem & keyof ShopProduct) | 'photos' | 'held' | 'active'>;
+export type ListedProduct = Pick<ShopProduct, (keyof TillItem & keyof ShopProduct) | 'photos' | 'held' | 'promised' | 'active'>;
 
 export function useCategories(): string[] {
   const answered = useRead('GET /stores/:id/products/categories').data?.items;
@@ -41,7 +41,8 @@ export function useCatalogProducts(query: Partial<QueryOf<'GET /stores/:id/produ
     const data: ListedProduct[] = [];
     for (const item of searchItems(inCategory(copy.items, category), q)) {
       if (data.length === most) return { data, hasMore: true };
-      const counts = { stock: shelf.stockOf(item) ?? 0, held: saved.get(item.id)?.held ?? 0 };
+      const { held = 0, promised = 0 } = saved.get(item.id) ?? {};
+      const counts = { stock: shelf.stockOf(item) ?? 0, held, promised };
       const product = { ...item, ...counts, photos: item.photo ? [item.photo] : [], active: true };
       if (item.stock !== null && (!lowStock || isLowStock(product))) data.push(product);
     }

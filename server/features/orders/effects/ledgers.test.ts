@@ -1,5 +1,6 @@
 import { useTestServer } from '../../../testing/server';
 import { openShop, type Shop } from '../../../testing/shop';
+import { daysAhead } from '../../../testing/bookings';
 
 const server = useTestServer();
 let shop: Shop;
@@ -48,8 +49,8 @@ describe('stock', () => {
     expect((await shop.tryTo(order, 'accept', { remove: units(order, 1).lines })).body.code).toBe('short_stock');
     expect((await shop.tryTo(order, 'accept', { remove: units(order, 3).lines })).body.code).toBe('nothing_left');
 
-    const accepted = await shop.act(order, 'accept', { remove: units(order, 2).lines, readyBy: '2027-01-06T12:00:00+02:00' });
-    expect(accepted).toMatchObject({ total: 2700, refunds: [{ toPayment: 1800 }], readyBy: '2027-01-06T10:00:00.000Z' });
+    const accepted = await shop.act(order, 'accept', { remove: units(order, 2).lines, readyBy: `${daysAhead(1)}T12:00:00+02:00` });
+    expect(accepted).toMatchObject({ total: 2700, refunds: [{ toPayment: 1800 }], readyBy: `${daysAhead(1)}T10:00:00.000Z` });
     expect([await shop.stockOf(loaf), (await read('coupons', coupon)).used]).toEqual([0, 1]);
   });
 
