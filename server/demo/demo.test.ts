@@ -32,10 +32,17 @@ test('the sample shop has something of everything', async () => {
     { status: 'new', fulfilment: 'pickup', paymentStatus: 'paid', shortages: [] },
     { status: 'new', paymentStatus: 'unpaid' },
     { status: 'accepted', fulfilment: 'delivery' },
+    { status: 'new', scheduled: true },
+    { status: 'fulfilled', parcels: [expect.objectContaining({ carrier: 'USPS' })] },
     { attention: [expect.objectContaining({ code: 'refund_failed' })] },
   ];
   for (const kind of kinds) expect(items).toContainEqual(expect.objectContaining(kind));
-  expect(items.filter(order => order.wantedAt > demo.backend.now()).map(order => order.status)).toEqual(['new', 'accepted', 'accepted']);
+  expect(items.filter(order => order.wantedAt > demo.backend.now()).map(order => order.status)).toEqual([
+    'new',
+    'accepted',
+    'new',
+    'accepted',
+  ]);
   const products = (await read('products')).items;
   expect(products.filter(product => product.madeToOrder)).toMatchObject([{ name: 'Carrot cake', held: 0 }]);
   expect(new Set(products.flatMap(product => product.photos)).size).toBe(products.length);
