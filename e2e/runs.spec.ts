@@ -115,3 +115,39 @@ test("a stop that is left out of today's waits for the next run", async ({ page,
   await expect(page.getByTestId('run-summary')).toContainText('1 to go');
   expect([(await shop.reload(morning)).status, (await shop.reload(afternoon)).status]).toEqual(['out_for_delivery', 'accepted']);
 });
+
+test('a second tap on Delivered reaches no other stop, and the first can be undone', async ({ driver, shop }) => {
+  const orders = [];
+  for (const steps of [1, 2, 3, 4, 5])
+    orders.push(await shop.act(await shop.accepted(undefined, northBy(steps)), 'payment', { method: 'card' }));
+  const { id, driverUrl } = (await shop.tryRun(orders, { keepOrder: true })).body;
+  const delivered = async () => (await shop.seller.get(`${shop.path}/runs/${id}`)).stops.map(stop => Number(stop.status === 'delivered'));
+  await driver.setViewportSize({ width: 390, height: 844 });
+  await driver.goto(driverUrl);
+  await button(stopOf(driver, orders[1]), 'Delivered').click();
+  await expect(stopOf(driver, orders[1])).toContainText('✓ Delivered');
+  for (const other of await button(driver, 'Delivered').all()) await expect(other).not.toBeInViewport();
+
+  await button(driver, 'Undo').click();
+  await expect(button(stopOf(driver, orders[1]), 'Delivered')).toBeInViewport();
+  expect(await delivered()).toEqual([0, 0, 0, 0, 0]);
+  await button(stopOf(driver, orders[4]), 'Delivered').click();
+  await expect(stopOf(driver, orders[4])).toContainText('✓ Delivered');
+  for (const other of await button(driver, 'Delivered').all()) await expect(other).not.toBeInViewport();
+  await driver.getByRole('link', { name: 'Next stop' }).click();
+  await expect(button(stopOf(driver, orders[0]), 'Delivered')).toBeInViewport();
+  expect(await delivered()).toEqual([0, 0, 0, 0, 1]);
+});
+
+test('a delivery that was called off at the door is paid, and the seller marks it fulfilled', async ({ page, driver, shop, open }) => {
+  const { order, delivery } = await shop.outForDelivery();
+  await driver.goto(delivery.driverUrl);
+  await shop.move(delivery, 'cancelled');
+  await open(`orders/${order.id}`);
+  await button(driver, 'Delivered').click();
+  await button(driver, 'Collected in cash').click();
+  await expect(driver.getByText('You hold $20.00 in cash')).toBeVisible();
+  await expect(page.getByText('The driver says that they delivered it')).toBeVisible();
+  await button(page, 'Mark fulfilled').click();
+  await expect.poll(() => shop.reload(order)).toMatchObject({ status: 'fulfilled', due: 0, attention: [] });
+});

@@ -72,10 +72,11 @@ describe.each([
     { action: 'payment', body: { method: 'transfer', amount: 500 }, due: 1500 },
     { action: 'refund', body: { amount: 200 }, due: 1800 },
     { action: 'edit', body: { add: [{ name: 'Delivery', qty: 1, unitPrice: 300 }] }, due: 2300 },
+    { action: 'post', body: { parcels: [{ carrier: 'UPS' }] }, due: 2000 },
     { action: 'payments/:id/correct', body: { method: 'card' }, due: 2000 },
   ])('happens once at one version: $action', async ({ action, body, due }) => {
     const shop = await openTill(cluster);
-    const accepted = await shop.act(await shop.place([[await shop.addProduct(), 3]]), 'accept');
+    const accepted = await shop.act(await shop.place([[await shop.addProduct(), 3]], DELIVERY), 'accept');
     const { id, version, payments } = await shop.act(accepted, 'payment', { method: 'cash', amount: 1000 });
     const [key, path] = [randomUUID(), `/orders/${id}/${action.replace(':id', payments[0].id)}`];
     const replies = await atOnce(
@@ -246,4 +247,16 @@ test.each([
     expect([cashToHandIn, stops[0].overpaid]).toEqual([2000, status === 'fulfilled' ? 0 : 2000]);
     expect(paid.cash).toBe(status === 'cancelled' ? 0 : 2000);
   }
+});
+
+test('an order that is posted and sent with a driver at once goes one way', async () => {
+  const shop = await withDeliveries(await openTill(cluster));
+  const order = await shop.accepted();
+  const requests = times<Request>(10, index =>
+    index % 2 ? [`${shop.path}/runs`, { orderIds: [order.id] }] : [`/orders/${order.id}/post`, { parcels: [{ carrier: 'UPS' }] }]
+  );
+  await atOnce(shop.seller, requests);
+  const { timeline, parcels } = await shop.reload(order);
+  expect(timeline.filter(entry => entry.status === 'out_for_delivery')).toHaveLength(1);
+  expect(parcels.length + (await shop.read('deliveries')).items.length).toBe(1);
 });

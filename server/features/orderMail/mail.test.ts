@@ -3,6 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { smtpMailer } from '../../gateways/mail';
 import { placePaid, sendOutcome } from '../../testing/cards';
+import { driverOf, withDeliveries } from '../../testing/deliveries';
 import { useTestServer } from '../../testing/server';
 import { findOrder } from '../orders/queries';
 import { openShop } from '../../testing/shop';
@@ -120,6 +121,32 @@ test('a late payment is explained, and then its refund', async () => {
   await sendOutcome(order);
   await server.runJobs();
   expect(headlines(await shop.buyerMails())).toEqual(['Your has been cancelled', 'Your was paid too late', 'Your has been refunded']);
+});
+
+test('a posted order mails its links, and an undo drops that mail or corrects it', async () => {
+  const shop = await withDeliveries(await mailingShop());
+  const order = await shop.accepted();
+  const earlier = (await shop.buyerMails()).length;
+  const post = trackingNumber => shop.act(order, 'post', { parcels: [{ carrier: 'UPS', trackingNumber }, { carrier: 'Island Ferry' }] });
+  await post('1Z1');
+  await shop.act(order, 'undo');
+  for (const number of ['1Z2', '1Z2', '1Z3']) await post(number);
+  await shop.act(order, 'undo');
+  const mails = (await shop.buyerMails()).slice(earlier);
+  expect(headlines(mails)).toEqual(['Your has been posted', 'Your has new tracking details', 'Your has not been posted yet']);
+  expect(mails[0].text).toContain('Tracking number: 1Z2\nhttps://www.ups.com/track?tracknum=1Z2\n\nSent with Island Ferry');
+  expect(mails[0].text).toContain('To pay: $20.00');
+  expect(mails[1].text).toContain('tracknum=1Z3');
+});
+
+test('a failure that the driver undoes is corrected', async () => {
+  const shop = await withDeliveries(await mailingShop());
+  const driver = driverOf((await shop.outForDelivery()).delivery.driverUrl);
+  await driver.send({ status: 'picked_up' });
+  const press = await driver.stop((await shop.seller.get(`${shop.path}/deliveries`)).items[0].id);
+  await press({ status: 'failed', reason: 'Away' });
+  await press({ status: 'undo' });
+  expect(headlines(await shop.buyerMails()).slice(-2)).toEqual(['Your is delayed', 'Your is on its way']);
 });
 
 test('a delivery waits for its driver, is on its way, delayed, and then switched to pickup', async () => {

@@ -11,7 +11,7 @@ beforeAll(async () => {
 
 const STATUSES = ['new', 'accepted', 'ready', 'out_for_delivery', 'fulfilled', 'rejected', 'cancelled', 'refunded'];
 const DELIVERY = { fulfilment: 'delivery', deliveryAddress: '2 Elm Street', deliveryLat: 45.52, deliveryLng: -122.6 };
-const BODY = { reason: 'Closed', method: 'cash' };
+const BODY = { reason: 'Closed', method: 'cash', parcels: [{ carrier: 'UPS' }] };
 
 async function send(order) {
   const { quoteId } = await shop.seller.post('/deliveries', { orderId: order.id });
@@ -41,6 +41,8 @@ const TABLE = [
   ['ready',   { byDelivery: true }, '-         -         -         -         -         - - -'],
   ['fulfil',  {},                   '-         -         fulfilled fulfilled -         - - -'],
   ['fulfil',  { byDelivery: true }, '-         -         -         fulfilled -         - - -'],
+  ['post',    {},                   '-         -         -         -         -         - - -'],
+  ['post',    { byDelivery: true }, '-         fulfilled fulfilled -         -         - - -'],
   ['pickup',  {},                   '-         -         -         -         -         - - -'],
   ['pickup',  { byDelivery: true }, '=         =         =         -         -         - - -'],
   ['cancel',  {},                   'cancelled cancelled cancelled cancelled -         - - -'],
