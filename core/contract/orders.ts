@@ -78,6 +78,11 @@ export const dueDay = day.optional().describe("Only orders due on that day in th
 
 /** The body that every order action starts from. */
 export const orderAction = z.object({ version: z.int().optional().describe('If it is stale, the answer is 409 `order_changed`') });
+export const via = payMethod
+  .optional()
+  .describe("How the seller handed back what is not the gateway's or the gift card's. Left out, as it came");
+/** The body of an action that can give money back. */
+export const refundingAction = orderAction.extend({ via });
 export const onOrder = { access: 'owner', body: orderAction, response: orderRecord } as const;
 
 export const orderEndpoints = {
@@ -142,7 +147,7 @@ export const orderEndpoints = {
   'POST /orders/:id/accept': {
     ...onOrder,
     summary: 'Accept and take the stock. `add` and `remove` edit the order first',
-    body: orderAction.extend({
+    body: refundingAction.extend({
       readyBy: instant.nullish(),
       add: addedItems.optional(),
       remove: z.array(units).max(LIMITS.orderLines).optional(),
@@ -153,9 +158,17 @@ export const orderEndpoints = {
         .describe('The `shortages` that `remove` was worked out from. If one is stale, the answer is 409 `stock_changed`'),
     }),
   },
-  'POST /orders/:id/reject': { ...onOrder, summary: 'Reject a new order', body: orderAction.extend({ reason: requiredText(LIMITS.note) }) },
+  'POST /orders/:id/reject': {
+    ...onOrder,
+    summary: 'Reject a new order',
+    body: refundingAction.extend({ reason: requiredText(LIMITS.note) }),
+  },
   'POST /orders/:id/ready': { ...onOrder, summary: 'Mark ready for pickup' },
-  'POST /orders/:id/pickup': { ...onOrder, summary: 'Switch a delivery order to pickup, and refund its delivery fee' },
+  'POST /orders/:id/pickup': {
+    ...onOrder,
+    body: refundingAction,
+    summary: 'Switch a delivery order to pickup, and refund its delivery fee',
+  },
   'POST /orders/:id/fulfil': {
     ...onOrder,
     summary: 'Mark fulfilled. `collect` records what is due as paid',
@@ -165,7 +178,7 @@ export const orderEndpoints = {
   'POST /orders/:id/edit': {
     ...onOrder,
     summary: 'Add and remove units, and change the note or the destination. On a fulfilled order it is an exchange',
-    body: orderAction
+    body: refundingAction
       .extend({
         add: addedItems.optional(),
         remove: removedUnits.optional(),
@@ -199,7 +212,7 @@ export const orderEndpoints = {
   'POST /orders/:id/cancel': {
     ...onOrder,
     summary: 'Cancel. `keep` is how much of what was paid the shop keeps',
-    body: orderAction.extend({
+    body: refundingAction.extend({
       reason,
       restock: z.boolean().optional(),
       keep: amount.optional(),
@@ -210,7 +223,7 @@ export const orderEndpoints = {
     ...onOrder,
     summary: 'Refund some units, an amount, or all that is left',
     refusesNull: ['lines', 'amount'],
-    body: orderAction
+    body: refundingAction
       .extend({ lines: removedUnits.min(1).optional(), restock: z.boolean().optional(), amount: amount.min(1).optional(), reason })
       .refine(body => body.amount === undefined || (body.lines === undefined && body.restock === undefined), {
         path: ['amount'],

@@ -3,7 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { plainText } from '../rules/text/codes';
 import { amount, listQuery, name, pageOf, text, timestamp, type EndpointTable } from './common';
 import { orderRecord } from './orderRecord';
-import { onOrder } from './orders';
+import { onOrder, refundingAction, via } from './orders';
 
 const chargedCart = orderRecord
   .pick({ subtotal: true, discount: true, giftCardApplied: true, total: true, customerId: true, customer: true })
@@ -54,11 +54,23 @@ const onPayment = { access: 'owner', response: paymentRecord } as const;
 
 export const paymentEndpoints = {
   'POST /orders/:id/refunds/:refundId/retry': { ...onOrder, summary: 'Send a failed card refund again' },
-  'POST /orders/:id/refunds/:refundId/settle': { ...onOrder, summary: 'Mark a failed card refund as returned by hand' },
+  'POST /orders/:id/refunds/:refundId/settle': {
+    ...onOrder,
+    summary: 'Mark a failed card refund as returned by hand',
+    body: refundingAction,
+  },
 
   'GET /payments/:ref': { ...onPayment, summary: 'A card payment' },
-  'POST /payments/:ref/refund': { ...onPayment, summary: 'Refund a card payment that has no sale, or try a failed refund of it again' },
-  'POST /payments/:ref/settle': { ...onPayment, summary: 'Mark the failed refund of a payment with no sale as returned by hand' },
+  'POST /payments/:ref/refund': {
+    ...onPayment,
+    summary: 'Refund a card payment that has no sale, or try a failed refund of it again',
+    body: z.object({ via }),
+  },
+  'POST /payments/:ref/settle': {
+    ...onPayment,
+    summary: 'Mark the failed refund of a payment with no sale as returned by hand',
+    body: z.object({ via }),
+  },
   'GET /stores/:id/payments': {
     summary: 'List paid card payments that have no sale and have not gone back, oldest first',
     access: 'owner',

@@ -28,7 +28,7 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
   const settle = useWrite('POST /payments/:ref/settle', { refresh, onDone: stopAsking });
 
   const { paymentRef, refundStatus, refundOverdueAt, paidAt, sale } = payment;
-  const request = { params: { ref: paymentRef } };
+  const request = { params: { ref: paymentRef }, body: {} };
   const amount = money(payment.amount);
   const isByHand = asking === 'byHand';
   const onTerminal = payment.tender === 'terminal';

@@ -1,4 +1,4 @@
-import type { OrderRefund, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import type { OrderRefund, PayMethod, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { changed, withFlag, withoutFlag, type Moment } from './orderChange';
 import { handedToSeller, hasReachedSeller, isClosed } from './orderFacts';
@@ -58,10 +58,10 @@ export function markRefundOverdue(order: ShopOrder, refundId: string, moment: Mo
 }
 
 function refundMove(from: OrderRefund['status'], status: OrderRefund['status'], entry: Pick<TimelineEntry, 'type' | 'method'>) {
-  return (order: ShopOrder, refundId: string, moment: Moment): ShopOrder => {
+  return (order: ShopOrder, refundId: string, moment: Moment, byHandVia?: PayMethod): ShopOrder => {
     const refund = refundOf(order, refundId);
     if (refund.status !== from) throw conflict('wrong_status', `That step is not possible for this refund: it is ${refund.status}.`);
-    const refunds = order.refunds.map(other => (other === refund ? { ...refund, status } : other));
+    const refunds = order.refunds.map(other => (other === refund ? { ...refund, status, byHandVia } : other));
     return flagOverdueRefunds(flagFailedRefunds(changed(order, { refunds }, { ...entry, refundId, amount: refund.to.gateway }, moment)));
   };
 }

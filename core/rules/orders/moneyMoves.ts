@@ -4,7 +4,7 @@ import type { BookedMove } from '../../contract/takings';
 import { sumOf } from '../money/amounts';
 import { lessTaxes } from '../money/tax';
 import { changesValue, hasReachedSeller, isClosed } from './orderFacts';
-import { methodOf, remainingValue, TENDERS } from './orderMoney';
+import { remainingValue, wentBack } from './orderMoney';
 import { taxChangeOf } from './orderTaxes';
 
 /** One dated line of a store's books. */
@@ -26,12 +26,16 @@ const received = ({ createdAt, paid, payments }: ShopOrder): MoneyMove[] => [
 /** A gateway's part of a refund moves when it is done, and the other parts at once. */
 function returned({ refunds, timeline }: ShopOrder): MoneyMove[] {
   const doneAt = new Map(timeline.filter(entry => entry.type === 'refund_done').map(entry => [entry.refundId, entry.at]));
-  return refunds.flatMap(refund =>
-    TENDERS.flatMap(tender => {
-      const at = tender === 'gateway' ? doneAt.get(refund.id) : refund.at;
-      return at ? moneyMove(at, 'returned', tender === 'giftCard' ? tender : methodOf(tender), refund.to[tender]) : [];
-    })
-  );
+  return refunds.flatMap(refund => {
+    const [{ cash, terminal, transfer, gateway, giftCard }, gatewayAt] = [wentBack(refund), doneAt.get(refund.id)];
+    return [
+      moneyMove(refund.at, 'returned', 'cash', cash),
+      moneyMove(refund.at, 'returned', 'card', terminal),
+      moneyMove(refund.at, 'returned', 'transfer', transfer),
+      moneyMove(refund.at, 'returned', 'giftCard', giftCard),
+      ...(gatewayAt ? [moneyMove(gatewayAt, 'returned', refund.byHandVia ?? 'card', gateway)] : []),
+    ];
+  });
 }
 
 /** An order counts when it is fulfilled, or when a cancel keeps some of it. Each later change of its value counts on its own day. */

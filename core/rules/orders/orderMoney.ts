@@ -1,15 +1,37 @@
 // An order's money has three sources: its payments, the gift value it took, and its refunds. All else follows from them here.
-import type { OrderPayment, PaymentTender, PayMethod, ShopOrder, Tender } from '../../contract/orderRecord';
+import type { OrderPayment, OrderRefund, PaymentTender, PayMethod, ShopOrder, Tender } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { isClosed } from './orderFacts';
 
 /** In the order in which a refund draws on them. Gift value is last, so that it never turns into cash. */
 export const TENDERS: readonly Tender[] = ['cash', 'terminal', 'transfer', 'gateway', 'giftCard'];
 
+export const PAY_METHODS: readonly PayMethod[] = ['cash', 'card', 'transfer'];
+
 export const byTender = (amountOf: (tender: Tender) => number): Record<Tender, number> =>
   Object.fromEntries(TENDERS.map(tender => [tender, amountOf(tender)])) as Record<Tender, number>;
 
 export const methodOf = (tender: PaymentTender): PayMethod => (tender === 'terminal' || tender === 'gateway' ? 'card' : tender);
+
+/** A card that the seller takes or refunds goes through the shop's own terminal, whatever the gateway. */
+export const tenderOf = (method: PayMethod): PaymentTender => (method === 'card' ? 'terminal' : method);
+
+/** The part of a refund that the seller gives back, as against the gateway and the gift card. */
+export const handedBack = ({ to }: Pick<OrderRefund, 'to'>): number => to.cash + to.terminal + to.transfer;
+
+/** How a refund's money reached the buyer, which need not be how it came. */
+export function wentBack({ to, via }: Pick<OrderRefund, 'to' | 'via'>): Record<Tender, number> {
+  return via ? { ...to, cash: 0, terminal: 0, transfer: 0, [tenderOf(via)]: handedBack({ to }) } : to;
+}
+
+/** Notes how the seller handed back the refunds that an action has just made. */
+export function withVia(before: ShopOrder, after: ShopOrder, via: PayMethod | undefined): ShopOrder {
+  if (!via) return after;
+  const refunds = after.refunds.map((refund, index) =>
+    index >= before.refunds.length && handedBack(refund) > 0 ? { ...refund, via } : refund
+  );
+  return { ...after, refunds };
+}
 
 export const paymentOf = (id: string, at: string, tender: PaymentTender, amount: number): OrderPayment => ({
   id,
@@ -32,8 +54,8 @@ export const remainingValue = (order: ShopOrder): number =>
 function paymentStatusOf(order: ShopOrder): ShopOrder['paymentStatus'] {
   if (!isClosed(order)) return order.due > 0 ? 'unpaid' : 'paid';
   if (keptTotal(order) > 0 || order.refunds.some(refund => refund.status !== 'done')) return 'paid';
-  // The last refund is the one that closed the order.
-  return order.refunds.at(-1)?.fromDue && order.payments.length === 0 ? 'unpaid' : 'refunded';
+  // The last refund of units is the one that closed the order.
+  return order.refunds.findLast(refund => refund.lines.length > 0)?.fromDue && order.payments.length === 0 ? 'unpaid' : 'refunded';
 }
 
 /** The order with `paid`, `due` and `paymentStatus` worked out. No step sets them. */

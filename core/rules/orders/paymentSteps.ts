@@ -1,12 +1,9 @@
-import type { OrderPayment, PaymentTender, PayMethod, ShopOrder } from '../../contract/orderRecord';
+import type { OrderPayment, PayMethod, ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { conflict, found } from '../refusal';
 import { changed, type Moment } from './orderChange';
-import { paymentOf } from './orderMoney';
+import { paymentOf, tenderOf } from './orderMoney';
 import { canTake, statusAfter } from './transitions';
-
-/** A card that the seller records was taken on the shop's own terminal, whatever the gateway. */
-const tenderOf = (method: PayMethod): PaymentTender => (method === 'card' ? 'terminal' : method);
 
 /** `paymentMethod` is that of the first cash or card payment. With none, it is what the order was placed with. */
 export function paymentFields(order: ShopOrder, payments: OrderPayment[]): Pick<ShopOrder, 'payments' | 'paymentMethod'> {
