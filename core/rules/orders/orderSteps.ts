@@ -69,7 +69,7 @@ export function cancelAsBuyer(order: ShopOrder, moment: Moment): ShopOrder {
 }
 
 export function refundOrder(order: ShopOrder, choice: Omit<RefundChoice, 'keep'> & Reasoned, moment: Moment): ShopOrder {
-  const status = statusAfter(order, 'refundSome');
+  const status = statusAfter(order, choice.amount === undefined ? 'refundSome' : 'refundAmount');
   const plan = planRefund(order, choice);
   const reason = choice.reason ?? undefined;
   if (plan.takesAll) return closed(order, plan, statusAfter(order, 'refundAll'), { type: 'refunded', reason }, moment);

@@ -2,6 +2,7 @@ import type { OrderPayment, PayMethod, ShopOrder } from '../../contract/orderRec
 import { sumOf } from '../money/amounts';
 import { conflict, found } from '../refusal';
 import { changed, type Moment } from './orderChange';
+import { isClosed } from './orderFacts';
 import { paymentOf, tenderOf } from './orderMoney';
 import { canTake, statusAfter } from './transitions';
 
@@ -57,6 +58,7 @@ export function correctPayment(order: ShopOrder, paymentId: string, method: PayM
   const payment = paymentOn(order, paymentId);
   const problem = correctionProblem(order, payment);
   if (problem) throw conflict('wrong_status', CORRECTION_PROBLEMS[problem]);
+  if (method === 'none' && isClosed(order)) throw conflict('wrong_status', 'Nothing can become due on a cancelled order.');
   if (method === payment.method) return order;
   const { at, amount } = payment;
   const corrected = method === 'none' ? [] : paymentOf(paymentId, at, tenderOf(method), amount);

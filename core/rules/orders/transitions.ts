@@ -1,22 +1,21 @@
 import type { OrderStage, ShopOrder } from '../../contract/orderRecord';
 import { conflict } from '../refusal';
+import { keptTotal } from './orderMoney';
 import { wasDeliveredAnyway } from './orderFacts';
-
-type Standing = Pick<ShopOrder, 'status' | 'fulfilment' | 'due' | 'payments' | 'scheduled' | 'confirmedAt' | 'parcels' | 'timeline'>;
 
 interface Transition {
   from: readonly OrderStage[];
   /** Left out where the status stays. */
   to?: OrderStage;
-  when?: (order: Standing) => boolean;
+  when?: (order: ShopOrder) => boolean;
   /** For a refusal that someone other than the seller reads. */
   refusal?: string;
 }
 
 const BEFORE_FULFILLED = ['new', 'accepted', 'ready', 'out_for_delivery'] as const;
 const NOT_CLOSED = [...BEFORE_FULFILLED, 'fulfilled'] as const;
-const forPickup = (order: Standing): boolean => order.fulfilment === 'pickup';
-const forDelivery = (order: Standing): boolean => order.fulfilment === 'delivery';
+const forPickup = (order: ShopOrder): boolean => order.fulfilment === 'pickup';
+const forDelivery = (order: ShopOrder): boolean => order.fulfilment === 'delivery';
 
 const TABLE = {
   accept: { from: ['new'], to: 'accepted' },
@@ -46,7 +45,8 @@ const TABLE = {
     refusal: 'The shop has already handled this order. Contact the shop to cancel it.',
   },
   recordPayment: { from: NOT_CLOSED, when: order => order.due > 0 },
-  correctPayment: { from: NOT_CLOSED },
+  correctPayment: { from: [...NOT_CLOSED, 'cancelled'] },
+  refundAmount: { from: [...NOT_CLOSED, 'cancelled'], when: order => order.status !== 'cancelled' || keptTotal(order) > 0 },
   refundSome: { from: NOT_CLOSED },
   refundAll: { from: NOT_CLOSED, to: 'refunded', when: order => order.due === 0 || order.status === 'fulfilled' },
 } satisfies Record<string, Transition>;
@@ -56,13 +56,13 @@ export type OrderStep = keyof typeof TABLE;
 /** Which step is allowed from which status. The server enforces it and the app draws its buttons from it. */
 export const TRANSITIONS: Record<OrderStep, Transition> = TABLE;
 
-export function canTake(order: Standing, step: OrderStep): boolean {
+export function canTake(order: ShopOrder, step: OrderStep): boolean {
   const { from, when } = TRANSITIONS[step];
   return from.includes(order.status) && (when?.(order) ?? true);
 }
 
 /** The status after a step. Refuses a step that the table does not allow. */
-export function statusAfter(order: Standing, step: OrderStep): OrderStage {
+export function statusAfter(order: ShopOrder, step: OrderStep): OrderStage {
   if (canTake(order, step)) return TRANSITIONS[step].to ?? order.status;
   const standing = `${order.status.replaceAll('_', ' ')}, ${order.due > 0 ? 'unpaid' : 'with nothing due'}, for ${order.fulfilment}`;
   throw conflict('wrong_status', TRANSITIONS[step].refusal ?? `That step is not possible for this order: it is ${standing}.`);
@@ -71,5 +71,5 @@ export function statusAfter(order: Standing, step: OrderStep): OrderStage {
 const FORWARD_STEPS = ['accept', 'ready', 'fulfil', 'requestDelivery', 'recordPayment'] as const;
 
 /** The one step that moves an order on, or null once it is finished. */
-export const nextStep = (order: Standing): (typeof FORWARD_STEPS)[number] | null =>
+export const nextStep = (order: ShopOrder): (typeof FORWARD_STEPS)[number] | null =>
   FORWARD_STEPS.find(step => canTake(order, step)) ?? null;

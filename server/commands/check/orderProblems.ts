@@ -24,7 +24,7 @@ const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
   cancelled_by_buyer: 'cancelAsBuyer',
   edited: 'edit',
   payment_corrected: 'correctPayment',
-  amount_refunded: 'refundSome',
+  amount_refunded: 'refundAmount',
   items_refunded: 'refundSome',
   refunded: 'refundAll',
 };

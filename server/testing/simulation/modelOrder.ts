@@ -123,7 +123,7 @@ export class ModelOrder {
   }
 
   correct(taken, method: string) {
-    need(!this.isClosed() && taken.purse !== 'gateway' && taken.left === taken.amount, 'wrong_status');
+    need((!this.isClosed() || method !== 'none') && taken.purse !== 'gateway' && taken.left === taken.amount, 'wrong_status');
     const purse = method === 'card' ? 'terminal' : method;
     if (method === 'none') this.forget(taken);
     else if (purse !== taken.purse) this.sums = [...this.sums.filter(other => other !== taken), Object.assign(taken, { purse })];
@@ -164,7 +164,7 @@ export class ModelOrder {
   }
 
   changeSale(amount: number) {
-    if (!this.wasSold) return;
+    if (!this.wasSold && !this.isClosed()) return;
     this.book('sales', amount);
     this.steps = [];
   }

@@ -128,7 +128,7 @@ const STEPS: Record<string, (world: World, order: ModelOrder) => Promise<unknown
   refundAmount(world, order) {
     const amount = amountUpTo(world, order.value());
     return act(world, order, 'refund', { amount }, () => {
-      allowed(!order.isClosed());
+      allowed(!order.isClosed() || order.kept() > 0);
       need(amount <= order.value(), 'over_refund');
       order.refundAmount(amount);
     });
