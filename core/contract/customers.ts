@@ -82,7 +82,11 @@ export const customerEndpoints = {
   'POST /stores/:id/customers/:customerId/settle': {
     summary: "Record a payment against the customer's fulfilled orders, oldest first",
     access: 'owner',
-    body: z.object({ method: payMethod, amount: amount.min(1) }),
+    body: z.object({
+      method: payMethod,
+      amount: amount.min(1),
+      expectedOwes: z.int().min(0).optional().describe('If it is stale, the answer is 409 `debt_changed`'),
+    }),
     response: customerRecord,
   },
 } satisfies EndpointTable;

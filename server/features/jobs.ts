@@ -3,6 +3,7 @@ import { expireBooking, sendBookingMail } from './bookings/actions';
 import { sendOwnerMail } from './mail/sending';
 import { bringBackConfirmed } from './orders/dayStartJob';
 import { sendOrderMail } from './orders/mailJob';
+import { finishSettling } from './orders/settle';
 import { expireUnpaidOrder } from './payments/outcomes';
 import { flagOverdueRefund, sendCardRefund } from './payments/refundJob';
 import { removeUnusedPhoto } from './photos/actions';
@@ -14,6 +15,7 @@ export const JOB_HANDLERS: JobHandlers = {
   cardRefund: sendCardRefund,
   dayStart: bringBackConfirmed,
   expireBooking,
+  finishSettling,
   mail: sendOwnerMail,
   orderMail: sendOrderMail,
   overdueRefund: flagOverdueRefund,

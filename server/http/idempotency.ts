@@ -15,6 +15,11 @@ interface Answer {
   body: string;
 }
 
+/** The progress of work that the server finishes by itself if it is cut short. It counts as done, with this reply. */
+export interface Promised<Reply> {
+  promised: Reply;
+}
+
 export interface KeyedRequest {
   accountId: string;
   key: string;
@@ -44,7 +49,10 @@ export async function earlierAnswer(db: Db, { accountId, key, fingerprint }: Key
 
 /** For a client whose reply was lost, and which must know what happened without trying again. */
 export async function answerUnderKey(db: Db, accountId: string, key: string): Promise<Answer | undefined> {
-  return (await savedUnder(db, accountId, digestOf(key))).find(saved => saved.status !== UNFINISHED);
+  const [saved] = await savedUnder(db, accountId, digestOf(key));
+  if (saved?.status !== UNFINISHED) return saved;
+  const promised = (JSON.parse(saved.body) as Partial<Promised<object>> | null)?.promised;
+  return promised && { status: 200, body: JSON.stringify(promised) };
 }
 
 /** Runs in the action's own transaction. If a twin got there first, the primary key undoes this one. */

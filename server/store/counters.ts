@@ -1,4 +1,4 @@
-import type { OrderTab } from '@storefront/core/contract/orderRecord';
+import type { OrderTab, PayMethod } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -9,6 +9,8 @@ export type Counters = Record<
   number
 > & {
   restoredAt?: string;
+  /** A customer's payment that is being spread over their orders, and what is left of it. */
+  settling?: { customerId: string; method: PayMethod; left: number };
   lastInvoice?: number;
   /** How many invoice numbers restores have skipped. */
   skippedInvoices?: number;

@@ -58,5 +58,6 @@ export const takings = {
   stillOwed: 'Still owed afterwards',
   settleConfirm: 'Record {{amount}}',
   settled: 'Recorded {{amount}} from {{name}}',
+  debtChanged: 'The debt has just gone from {{was}} to {{is}}. Check whether this payment is recorded before you settle again.',
   nothingOwed: 'Nothing is owed any more.',
 } as const;

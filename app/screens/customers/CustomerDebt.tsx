@@ -4,28 +4,27 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
-import { ChipChoices } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
-import { FieldFrame } from '../../components/form/FieldFrame';
+import { MethodChoices } from '../../components/MethodChoices';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { ValueRow } from '../../components/ValueRow';
 import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
 import { useWrite } from '../../hooks/data/useWrite';
-import { readKey } from '../../services/api/reads';
+import { readKey, refreshReads } from '../../services/api/reads';
 import { showToast } from '../../services/toasts';
-
-const METHODS: PayMethod[] = ['cash', 'card', 'transfer'];
 
 function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { customer: ShopCustomer; onClose: () => void }): ReactElement {
   const { cache } = useServices();
   const { money, currency } = useFormats();
   const { control, handleSubmit, formState } = useForm<{ amount: number | null }>({ defaultValues: { amount: owes } });
   const [method, setMethod] = useState<PayMethod>('cash');
+  const [expectedOwes] = useState(owes);
   const typed = useWatch({ control, name: 'amount' }) || 0;
   const params = { customerId };
   const settle = useWrite('POST /stores/:id/customers/:customerId/settle', {
+    onRefused: () => refreshReads(cache, ['/customers']),
     onDone(settled) {
       cache.setQueryData(readKey('GET /stores/:id/customers/:customerId', { params }), settled);
       showToast({ title: t('takings.settled', { amount: money(typed), name }) });
@@ -36,13 +35,18 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
     if (amount === 0) return t('takings.aboveZero');
     return amount > owes ? t('takings.aboveOwed', { amount: money(owes) }) : undefined;
   };
-  const submit = handleSubmit(({ amount }) => settle.run({ params, body: { method, amount: amount ?? 0 } }));
+  const submit = handleSubmit(({ amount }) => settle.run({ params, body: { method, amount: amount ?? 0, expectedOwes } }));
   const title = t('takings.settleTitle', { name });
 
-  if (owes === 0 && !settle.busy) {
+  // A payment recorded meanwhile may be this very one.
+  if (owes !== expectedOwes && !settle.busy) {
     return (
       <Sheet title={title} onClose={onClose}>
-        <Notice tone="success" message={t('takings.nothingOwed')} />
+        {owes === 0 ? (
+          <Notice tone="success" message={t('takings.nothingOwed')} />
+        ) : (
+          <Notice tone="warning" message={t('takings.debtChanged', { was: money(expectedOwes), is: money(owes) })} />
+        )}
       </Sheet>
     );
   }
@@ -62,14 +66,7 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
         hint={t('takings.settleHint')}
         check={problemWith}
       />
-      <FieldFrame label={t('takings.paidBy')}>
-        <ChipChoices
-          label={t('takings.paidBy')}
-          choices={METHODS.map(value => ({ value, label: t(`takings.tenders.${value}`) }))}
-          value={method}
-          onChange={setMethod}
-        />
-      </FieldFrame>
+      <MethodChoices label={t('takings.paidBy')} value={method} onChange={setMethod} />
       <ValueRow label={t('takings.stillOwed')} value={money(Math.max(0, owes - typed))} />
     </Sheet>
   );

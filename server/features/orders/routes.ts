@@ -1,9 +1,11 @@
+import type { ShopCustomer } from '@storefront/core/contract/customers';
 import * as steps from '@storefront/core/rules/orders/orderSteps';
 import { confirmForLater } from '@storefront/core/rules/orders/laterDay';
 import { packLines, promiseTime, remindBuyer } from '@storefront/core/rules/orders/preparing';
 import { correctPayment, recordPayment } from '@storefront/core/rules/orders/paymentSteps';
 import { undoStep } from '@storefront/core/rules/orders/undo';
 import type { Api } from '../../http/api';
+import type { Promised } from '../../http/idempotency';
 import { productsById, stockFor } from '../products/queries';
 import { loadStore } from '../stores/queries';
 import { handleOrderAction } from './actionRoute';
@@ -32,7 +34,7 @@ export function orderRoutes(api: Api): void {
     call.writeInParts(tx => mergeCustomers(tx, call.params.customerId, call.body.customerId))
   );
   api.handle('POST /stores/:id/customers/:customerId/settle', call =>
-    call.writeInParts<number>((tx, left = call.body.amount) => settleDebt(tx, call.params.customerId, { ...call.body, amount: left }))
+    call.writeInParts<Promised<ShopCustomer>>((tx, begun) => settleDebt(tx, call.params.customerId, call.body, begun))
   );
 
   handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) => {

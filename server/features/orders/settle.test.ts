@@ -23,7 +23,8 @@ async function shopWithDebtor() {
     ...shop,
     orders,
     owes: async () => (await shop.seller.get(customer)).owes,
-    settle: (amount, method = 'transfer') => shop.seller.send('POST', `${customer}/settle`, { method, amount }),
+    settle: (amount, method = 'transfer', expectedOwes?) =>
+      shop.seller.send('POST', `${customer}/settle`, { method, amount, expectedOwes }),
     dues: async () => (await Promise.all(orders.map(shop.reload))).map(order => order.due),
   };
 }
@@ -41,6 +42,13 @@ test('settling pays fulfilled orders oldest first, and never more than is owed',
     { method: 'transfer', amount: 500 },
     { method: 'cash', amount: 2500 },
   ]);
+});
+
+test('the same payment from two phones is recorded once', async () => {
+  const shop = await shopWithDebtor();
+  const replies = await Promise.all([shop.settle(1500, 'cash', 4000), shop.settle(1500, 'cash', 4000)]);
+  expect(replies.map(({ body }) => body.code ?? body.owes).sort()).toEqual([2500, 'debt_changed']);
+  expect(await shop.owes()).toBe(2500);
 });
 
 test('a debt follows undo and discounts, and other phones hear of it', async () => {

@@ -23,6 +23,7 @@ export interface Jobs {
   overdueRefund: CardRefundJob;
   dayStart: Record<string, never>;
   waitingOrders: Record<string, never>;
+  finishSettling: Record<string, never>;
   unusedPhoto: { path: string };
 }
 
