@@ -6,11 +6,12 @@ import { dataFileIn, type DataLocation } from '../../db/open';
 import { openPostgres } from '../../db/postgres';
 import { tableMaker } from '../../db/schema';
 import { openSqlite } from '../../db/sqlite';
-import saved from './0.1.0.json';
+import first from './0.1.0.json';
+import second from './0.2.0.json';
 
-/** The rows that release 0.1.0 left in the middle of a day's work, and the tokens, links and keys that its clients held. */
+/** The rows that each release left in the middle of a day's work, and the tokens, links and keys that its clients held. */
 // eslint-disable-next-line @typescript-eslint/no-explicit-any
-export const RELEASED: { held: any; rows: Record<string, any[]> } = saved;
+export const RELEASED: Record<string, { held: any; rows: Record<string, any[]> }> = { '0.1.0': first, '0.2.0': second };
 
 /** Opens a database without migrating it. */
 export async function openAsItIs({ databaseUrl, dataDir }: DataLocation): Promise<Database> {
@@ -29,11 +30,13 @@ export async function insertRows(db, table: string, rows: object[]) {
 }
 
 /** Fills an empty database of either kind with the release's own migrations and rows. */
-export function loadReleasedData({ write, dialect }: Database) {
-  const names = RELEASED.rows.migrations.map(({ name }) => name);
+export function loadReleasedData({ write, dialect }: Database, release: string) {
+  const names = RELEASED[release].rows.migrations.map(({ name }) => name);
   return write(async db => {
     await sql`create table migrations (name text primary key)`.execute(db);
     for (const [name, change] of pendingMigrations([])) if (names.includes(name)) await change(tableMaker(db, dialect), db, dialect);
-    for (const [table, rows] of Object.entries(RELEASED.rows)) await insertRows(db, table, rows);
+    // The tables come in the order in which they were made, but deliveries point to runs, which came later.
+    const { deliveries, ...others } = RELEASED[release].rows;
+    for (const [table, rows] of Object.entries({ ...others, deliveries })) await insertRows(db, table, rows);
   });
 }

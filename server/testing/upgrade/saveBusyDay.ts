@@ -2,6 +2,7 @@
 // Give it a checkout of that release, with its packages installed: npx tsx server/testing/upgrade/saveBusyDay.ts ../0.1.0
 import { readFileSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { tradeWithChanges } from './tradeWithChanges';
 
 const checkout = resolve(process.argv[2]);
 const fromRelease = (name: string) => import(`${checkout}/server/testing/${name}.ts`);
@@ -10,6 +11,8 @@ const [{ startTestServer }, { openTill, madeOffline }, { placePaid, sendOutcome 
 );
 
 const server = await startTestServer({ databaseUrl: undefined });
+const { version } = JSON.parse(readFileSync(`${checkout}/package.json`, 'utf8'));
+const second = version === '0.1.0' ? undefined : await tradeWithChanges(server, { openTill, madeOffline, placePaid, withDeliveries });
 server.setTime('2027-01-04T23:30:00Z');
 const shop = await withDeliveries(await openTill(server));
 const { seller, buyer, act, place } = shop;
@@ -83,8 +86,8 @@ const held = {
   driverPath: pathOf(delivery.driverUrl),
   openCharge: { path: pathOf(openCharge.checkoutUrl), body: openCharge.body },
   keyed,
+  second,
 };
 await server.stop();
 
-const { version } = JSON.parse(readFileSync(`${checkout}/package.json`, 'utf8'));
 writeFileSync(`server/testing/upgrade/${version}.json`, JSON.stringify({ held, rows }));
