@@ -6,6 +6,7 @@ export const orderSheets = {
     card: 'Collected on card terminal',
     transfer: 'Received by transfer',
     later: 'Pay later',
+    mendsRecord: 'This mends the record, and moves no money.',
   },
 
   readyByTitle: 'When will it be ready?',
@@ -81,6 +82,7 @@ export const orderSheets = {
     confirmRemove: 'Take {{amount}} off',
     cancelInstead: 'That is the whole order, and it is not fully paid yet. Cancel it instead.',
     fromDue: 'Taken off what is due',
+    via: 'How you give it back',
     willGo: {
       cash: 'Hand back in cash',
       terminal: 'Return on your card terminal',
@@ -108,7 +110,7 @@ export const orderSheets = {
     retried: 'Refund sent again',
     byHand: 'Returned by hand',
     byHandTitle: 'Did you return {{amount}} yourself?',
-    byHandMessage: 'Confirm only if the buyer has the money, in cash or by transfer. Nothing more is sent to their card.',
+    byHandMessage: 'Confirm only if the buyer has the money. Nothing more is sent to their card.',
     byHandConfirm: 'Yes, it is returned',
   },
 

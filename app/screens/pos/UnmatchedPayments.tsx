@@ -1,3 +1,4 @@
+import type { PayMethod } from '@storefront/core/contract/orderRecord';
 import type { CardPayment } from '@storefront/core/contract/payments';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Copy } from '../../components/Copy';
+import { MethodChoices } from '../../components/MethodChoices';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
@@ -19,6 +21,7 @@ const refresh: RoutePart[] = ['/payments', '/summary'];
 function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
   const { money, dateTime } = useFormats();
   const [asking, setAsking] = useState<'refund' | 'byHand' | null>(null);
+  const [via, setVia] = useState<PayMethod>(payment.tender === 'terminal' ? 'card' : 'cash');
   const stopAsking = (): void => setAsking(null);
   const complete = useWrite('POST /payments/:ref/complete', {
     refresh,
@@ -28,7 +31,7 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
   const settle = useWrite('POST /payments/:ref/settle', { refresh, onDone: stopAsking });
 
   const { paymentRef, refundStatus, refundOverdueAt, paidAt, sale } = payment;
-  const request = { params: { ref: paymentRef }, body: {} };
+  const request = { params: { ref: paymentRef } };
   const amount = money(payment.amount);
   const isByHand = asking === 'byHand';
   const onTerminal = payment.tender === 'terminal';
@@ -42,7 +45,13 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
         (refundOverdueAt ? <Notice tone="danger" message={t('pos.unmatched.overdue')} /> : <Notice message={t('pos.unmatched.pending')} />)}
       {refundStatus === 'failed' && (
         <Notice tone="danger" message={t('pos.unmatched.failed')}>
-          <Button compact kind="secondary" label={t('common.retry')} progress={refund} onPress={() => void refund.run(request)} />
+          <Button
+            compact
+            kind="secondary"
+            label={t('common.retry')}
+            progress={refund}
+            onPress={() => void refund.run({ ...request, body: {} })}
+          />
           <Button compact kind="secondary" label={t('pos.unmatched.byHand')} onPress={() => setAsking('byHand')} />
         </Notice>
       )}
@@ -58,9 +67,11 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
         message={t(`pos.unmatched.${isByHand ? 'byHandMessage' : onTerminal ? 'onTerminal' : 'byGateway'}`, { amount })}
         confirmLabel={t(isByHand || onTerminal ? 'pos.unmatched.returned' : 'pos.unmatched.refund')}
         progress={isByHand ? settle : refund}
-        onConfirm={() => void (isByHand ? settle : refund).run(request)}
+        onConfirm={() => void (isByHand ? settle : refund).run({ ...request, body: { via } })}
         onCancel={stopAsking}
-      />
+      >
+        {(isByHand || onTerminal) && <MethodChoices label={t('orders.refund.via')} value={via} onChange={setVia} />}
+      </ConfirmDialog>
     </Card>
   );
 }

@@ -1,9 +1,10 @@
-import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { OrderRefund, PayMethod, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canDismiss } from '@storefront/core/rules/orders/orderSteps';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
+import { MethodChoices } from '../../../components/MethodChoices';
 import { Notice } from '../../../components/Notice';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
@@ -14,6 +15,7 @@ import { ActionSheet } from '../../../components/ActionSheet';
 function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
   const amount = useFormats().money(refund.to.gateway);
   const [asking, setAsking] = useState(false);
+  const [via, setVia] = useState<PayMethod>('cash');
   const retry = useOrderAction('POST /orders/:id/refunds/:refundId/retry', {
     onDone: () => showToast({ tone: 'info', about: refund.id, title: t('orders.refund.retried') }),
   });
@@ -38,11 +40,12 @@ function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund
               kind="danger"
               label={t('orders.refund.byHandConfirm')}
               progress={settle}
-              onPress={() => settle.run(order, {}, params)}
+              onPress={() => settle.run(order, { via }, params)}
             />
           }
         >
           <Copy color="muted">{t('orders.refund.byHandMessage')}</Copy>
+          <MethodChoices label={t('orders.refund.via')} value={via} onChange={setVia} />
         </ActionSheet>
       )}
     </>

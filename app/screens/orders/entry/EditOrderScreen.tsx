@@ -116,6 +116,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
           {plan && !plan.leavesNothing && (
             <Card title={t('orderChanges.edit.result')}>
               <EditPreview
+                {...edit.handing}
                 order={order}
                 plan={plan}
                 takesStock={order.status !== 'new'}

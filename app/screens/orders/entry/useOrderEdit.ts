@@ -23,6 +23,7 @@ import { refreshReads } from '../../../services/api/reads';
 import { showFieldErrors } from '../../../utils/formErrors';
 import { useGoodsFate, type GoodsFate } from '../sheets/goodsFate';
 import { itemToAdd } from '../sheets/addedItems';
+import { useVia, type ViaChoice } from '../sheets/RefundPreview';
 import { addressOf, dropoffOf, type HandoverValues } from './HandoverCard';
 import type { ProductChoice } from './ProductChooser';
 import { usePricedProducts, withQty, type WantedLine } from './usePricedCart';
@@ -40,6 +41,7 @@ export interface OrderEditing extends ProductChoice {
   kept: EditedLine[];
   setCount: (lineId: string, count: number) => void;
   fate: GoodsFate;
+  handing: ViaChoice;
   /** Lines with only a name and a price, such as gift wrapping. */
   charges: DraftLine[];
   setCharges: (lines: DraftLine[]) => void;
@@ -81,6 +83,7 @@ export function useOrderEdit(
   const [counts, setCounts] = useState<Record<string, number | undefined>>({});
   const [wanted, setWanted] = useState<WantedLine[]>([]);
   const [charges, setCharges] = useState<DraftLine[]>([]);
+  const handing = useVia();
   const fate = useGoodsFate(order, false);
   const cart = usePricedProducts(wanted, customer);
   const { fee, offer: feeOffer } = useFeeOffer(order, way === 'delivery');
@@ -128,6 +131,7 @@ export function useOrderEdit(
       ...(way === 'delivery' && deliveryAddress !== undefined && dropoffOf(form.getValues())),
       add: add.map(itemToAdd),
       remove,
+      via: handing.via,
       deliveryFee: fee || undefined,
     });
   }
@@ -141,6 +145,7 @@ export function useOrderEdit(
     kept,
     setCount: (lineId, count) => setCounts(last => ({ ...last, [lineId]: count })),
     fate,
+    handing,
     charges,
     setCharges,
     feeOffer,

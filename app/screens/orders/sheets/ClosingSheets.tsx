@@ -18,7 +18,7 @@ import type { orders } from '../../../locales/en/orders';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';
 import { GoodsQuestion, holdsGoods, RestockSwitch, useGoodsFate, wentWithDriver } from './goodsFate';
-import { RefundPreview } from './RefundPreview';
+import { RefundPreview, useVia } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
 const KEEPS = ['nothing', 'part', 'all'] as const;
@@ -77,6 +77,7 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { money } = useFormats();
   const isShort = (order.shortages ?? []).length > 0;
   const reason = useReason(['stock', 'busy', 'closed', 'asked', ...(order.fulfilment === 'delivery' ? (['far'] as const) : [])], isShort);
+  const handing = useVia();
   const reject = useOrderAction('POST /orders/:id/reject', { onDone: closeAndAnnounce('reject', onClose) });
   const plan = planRefund(order);
   const told = useMailsBuyer(order) ? 'byMail' : order.buyerId ? 'inApp' : 'never';
@@ -93,12 +94,12 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
           kind="danger"
           label={returned > 0 ? t('orders.close.rejectAndRefund', { amount: money(returned) }) : t('orders.close.reject')}
           progress={reject}
-          onPress={reason.form.handleSubmit(() => reject.run(order, { reason: reason.text }))}
+          onPress={reason.form.handleSubmit(() => reject.run(order, { reason: reason.text, via: handing.via }))}
         />
       }
     >
       <ReasonField reason={reason} hint={t(`orders.close.told.${told}`)} />
-      <RefundPreview order={order} plan={plan} />
+      <RefundPreview order={order} plan={plan} {...handing} />
     </ActionSheet>
   );
 }
@@ -107,6 +108,7 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
   const { money } = useFormats();
   const { currency } = useShop();
   const reason = useReason(['asked', order.status === 'ready' ? 'uncollected' : 'stock']);
+  const handing = useVia();
   const cancel = useOrderAction('POST /orders/:id/cancel', { onDone: closeAndAnnounce('cancel', onClose) });
   const saysMissing = reason.text.toLowerCase().includes(t('orders.close.reasons.stock').toLowerCase());
   const fate = useGoodsFate(order, wentWithDriver(order) || (saysMissing && holdsGoods(order)), writtenOff);
@@ -133,7 +135,7 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
           label={returned > 0 ? t('orders.close.cancelAndRefund', { amount: money(returned) }) : t('orders.close.cancel')}
           disabled={!fate.answer}
           progress={cancel}
-          onPress={reason.form.handleSubmit(() => cancel.run(order, { reason: reason.text, lines, keep }))}
+          onPress={reason.form.handleSubmit(() => cancel.run(order, { reason: reason.text, lines, keep, via: handing.via }))}
         />
       }
     >
@@ -166,7 +168,7 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
           ))}
         </Stack>
       )}
-      {fate.answer && <RefundPreview order={order} plan={plan} kept={keep} />}
+      {fate.answer && <RefundPreview order={order} plan={plan} kept={keep} {...handing} />}
     </ActionSheet>
   );
 }

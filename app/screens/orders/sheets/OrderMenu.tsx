@@ -21,7 +21,7 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
   const undoable = planUndo(order)?.step;
   const isPaidFor = keptTotal(order) > 0;
   // Units that nothing was paid for are taken off in Edit, where there is one.
-  const refundsItems = isAnswered && (isPaidFor || !canTake(order, 'edit') || order.status === 'fulfilled');
+  const refundsItems = isAnswered && canTake(order, 'refundSome') && (isPaidFor || !canTake(order, 'edit') || order.status === 'fulfilled');
   const leaves = (icon: IconName, label: string, go: () => void): ReactElement => (
     <MenuItem
       icon={icon}

@@ -1,4 +1,6 @@
 import type { PayMethod, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isClosed } from '@storefront/core/rules/orders/orderFacts';
+import { PAY_METHODS } from '@storefront/core/rules/orders/orderMoney';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
@@ -16,7 +18,6 @@ import { announce, closeAndAnnounce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 import { useStepDone } from './undo';
 
-const METHODS = ['cash', 'card', 'transfer'] as const;
 const ICONS = { cash: 'payments', card: 'credit-card', transfer: 'account-balance' } as const;
 
 interface Answer {
@@ -46,7 +47,7 @@ function Answers({ answers, progress }: { answers: Answer[]; progress: WriteProg
 /** The way that the buyer meant to pay stands out. */
 function useCollectAnswers(order: ShopOrder, onCollected: (method: PayMethod) => void): Answer[] {
   const planned = order.paymentMethod === 'card' ? 'card' : 'cash';
-  return METHODS.map(method => ({
+  return PAY_METHODS.map(method => ({
     label: t(`orders.collect.${method}`),
     kind: method === planned ? 'pay' : 'secondary',
     icon: ICONS[method],
@@ -122,7 +123,8 @@ export function CorrectionSheet({ order, paymentId, onClose }: OrderSheetProps):
   const correct = useOrderAction('POST /orders/:id/payments/:paymentId/correct', { onDone: closeAndAnnounce('correction', onClose) });
   const payment = order.payments.find(({ id }) => id === paymentId);
   if (!payment) return null;
-  const answers = [...METHODS.filter(method => method !== payment.method), 'none' as const].map((method): Answer => ({
+  const offered = [...PAY_METHODS, 'none' as const].filter(method => (method === 'none' ? !isClosed(order) : method !== payment.method));
+  const answers = offered.map((method): Answer => ({
     label: t(`orderChanges.correction.${method}`),
     kind: method === 'none' ? 'quietDanger' : 'secondary',
     icon: method === 'none' ? undefined : ICONS[method],
@@ -132,7 +134,7 @@ export function CorrectionSheet({ order, paymentId, onClose }: OrderSheetProps):
     <ActionSheet title={t('orderChanges.correction.title')} onClose={onClose} footer={<Answers answers={answers} progress={correct} />}>
       <Figure amount={payment.amount} caption={t(`orders.payment.paidBy.${payment.tender}`)} />
       <Copy variant="small" color="muted">
-        {t('orderChanges.correction.hint')}
+        {t(isClosed(order) ? 'orders.collect.mendsRecord' : 'orderChanges.correction.hint')}
       </Copy>
     </ActionSheet>
   );

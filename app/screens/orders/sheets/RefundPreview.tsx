@@ -1,16 +1,18 @@
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { PayMethod, ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { subtotalOf } from '@storefront/core/rules/money/pricing';
 import { addedTax } from '@storefront/core/rules/money/tax';
 import type { EditPlan } from '@storefront/core/rules/orders/edits';
-import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
+import { PAY_METHODS, remainingValue, tenderOf, wentBack } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, planRefund, type RefundPlan } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
 import { Icon, type IconName } from '../../../components/Icon';
+import { methodChoices } from '../../../components/MethodChoices';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useRead } from '../../../hooks/data/useRead';
@@ -40,18 +42,43 @@ export function EffectList({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
+/** How the seller hands money back. Until they choose, it goes the way it came. */
+export interface ViaChoice {
+  via: PayMethod | undefined;
+  onVia: (via: PayMethod) => void;
+}
+
+export function useVia(): ViaChoice {
+  const [via, onVia] = useState<PayMethod>();
+  return { via, onVia };
+}
+
 /** Where the money of a refund goes. */
-function MoneyBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'to'> }): ReactElement[] {
+function MoneyBack({ order, plan, via, onVia }: ViaChoice & { order: ShopOrder; plan: Pick<RefundPlan, 'to'> }): ReactElement {
   const giftCardId = (plan.to.giftCard > 0 && order.giftCardId) || '';
   const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params: { giftCardId }, enabled: !!giftCardId }).data;
-  return tendersUsed(plan.to).map(tender => (
-    <Effect
-      key={tender}
-      icon={TENDER_ICONS[tender]}
-      label={t(tender === 'giftCard' && card?.status === 'void' ? 'orders.refund.toVoidCard' : `orders.refund.willGo.${tender}`)}
-      amount={plan.to[tender]}
-    />
-  ));
+  const parts = wentBack({ ...plan, via });
+  const [way, ...otherWays] = PAY_METHODS.filter(method => parts[tenderOf(method)] > 0);
+  return (
+    <>
+      {way && (
+        <ChipChoices
+          label={t('orders.refund.via')}
+          choices={methodChoices()}
+          value={otherWays.length === 0 ? way : null}
+          onChange={onVia}
+        />
+      )}
+      {tendersUsed(parts).map(tender => (
+        <Effect
+          key={tender}
+          icon={TENDER_ICONS[tender]}
+          label={t(tender === 'giftCard' && card?.status === 'void' ? 'orders.refund.toVoidCard' : `orders.refund.willGo.${tender}`)}
+          amount={parts[tender]}
+        />
+      ))}
+    </>
+  );
 }
 
 function InvoicesFollow({ order, addsLines, credited }: { order: ShopOrder; addsLines?: boolean; credited: number }): ReactElement | null {
@@ -74,7 +101,12 @@ const takenEarlier = ({ taxMode }: ShopOrder, { units, amount }: RefundPlan): nu
   sumOf(units, line => line.net) + addedTax(units, taxMode) - amount;
 
 /** Says, before an action is sent, how much money goes where and what becomes of the stock. */
-export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; plan: RefundPlan; kept?: number }): ReactElement {
+export function RefundPreview({
+  order,
+  plan,
+  kept = 0,
+  ...handing
+}: ViaChoice & { order: ShopOrder; plan: RefundPlan; kept?: number }): ReactElement {
   const { money } = useFormats();
   const fullPrice = subtotalOf(plan.units);
   const discount = fullPrice - sumOf(plan.units, line => line.net);
@@ -89,7 +121,7 @@ export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; pla
       )}
       {earlier > 0 && <Effect icon="history" label={t('orderChanges.refund.earlier', { amount: money(earlier) })} />}
       {kept > 0 && <Effect icon="savings" label={t('orderChanges.keep.kept')} amount={kept} />}
-      <MoneyBack order={order} plan={plan} />
+      <MoneyBack order={order} plan={plan} {...handing} />
       {plan.fromDue > 0 && <Effect icon="receipt-long" label={t('orders.refund.fromDue')} amount={plan.fromDue} />}
       {tax > 0 && <Effect icon="percent" label={t('sums.includesTax', { amount: money(tax) })} />}
       {plan.amount === 0 && <Effect icon="money-off" label={t('orders.refund.noMoney')} />}
@@ -101,7 +133,7 @@ export function RefundPreview({ order, plan, kept = 0 }: { order: ShopOrder; pla
   );
 }
 
-interface EditProps {
+interface EditProps extends ViaChoice {
   order: ShopOrder;
   plan: EditPlan;
   /** False for a new order, which holds no stock until it is accepted. */
@@ -111,7 +143,7 @@ interface EditProps {
 }
 
 /** Says, before an edit is sent, what will be due or go back, and what stock moves. */
-export function EditPreview({ order, plan: { added, grown, refund, due }, takesStock, products }: EditProps): ReactElement {
+export function EditPreview({ order, plan: { added, grown, refund, due }, takesStock, products, ...handing }: EditProps): ReactElement {
   const counted = new Set<string | null>(products.flatMap(product => (product.madeToOrder ? [] : product.id)));
   const taken = takesStock && listOfUnits(added.filter(line => counted.has(line.productId)));
   const discount = grown.discount - order.discount;
@@ -131,7 +163,7 @@ export function EditPreview({ order, plan: { added, grown, refund, due }, takesS
       )}
       <Effect icon="functions" label={t('orderChanges.edit.newValue')} amount={value} />
       {tax > 0 && <Effect icon="percent" label={t('sums.includesTax', { amount: money(tax) })} />}
-      {refund && <MoneyBack order={order} plan={refund} />}
+      {refund && <MoneyBack order={order} plan={refund} {...handing} />}
       {due > 0 && <Effect icon="receipt-long" label={t('orderChanges.edit.due')} amount={due} />}
       {due === 0 && returned === 0 && <Effect icon="money-off" label={t('orderChanges.edit.even')} />}
       <InvoicesFollow order={order} addsLines={added.length > 0} credited={refund?.amount ?? 0} />

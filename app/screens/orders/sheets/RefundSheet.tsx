@@ -21,7 +21,7 @@ import { ActionSheet } from '../../../components/ActionSheet';
 import { announceRefund } from './announce';
 import { GoodsQuestion, useGoodsFate, wentWithDriver } from './goodsFate';
 import { RefundLine } from './RefundLine';
-import { RefundPreview } from './RefundPreview';
+import { RefundPreview, useVia } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
 const WAYS = ['items', 'amount'] as const;
@@ -54,6 +54,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const mayTakeAll = canTake(order, 'refundAll');
   const [presetToAll, setPresetToAll] = useState(mayTakeAll);
   const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
+  const handing = useVia();
   const fate = useGoodsFate(order, wentWithDriver(order), carried);
 
   const refund = useOrderAction('POST /orders/:id/refund', {
@@ -74,7 +75,8 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const isChosen = by === 'items' ? lines.length > 0 && !!fate.answer : amount > 0 && amount <= value;
   const choice = by === 'amount' ? { amount: isChosen ? amount : 0 } : { lines };
   const plan = planRefund(order, choice);
-  const send = (): void => void form.handleSubmit(({ reason }) => refund.run(order, by === 'amount' ? { ...choice, reason } : choice))();
+  const send = (): void =>
+    void form.handleSubmit(({ reason }) => refund.run(order, { ...choice, via: handing.via, ...(by === 'amount' && { reason }) }))();
   const returned = amountReturned(plan);
   const label =
     returned > 0
@@ -88,7 +90,11 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const writtenOff = Object.fromEntries(picks.map(units => [units.line.id, fate.writtenOffOf(units)]));
   const leavesCharges = by === 'items' && !plan.takesAll && lacksGoods(order, plan.linesAfter);
   const mustCancel = (plan.takesAll || leavesCharges) && !mayTakeAll;
-  const result = leavesCharges ? <Notice tone="warning" message={t('sums.onlyCharges')} /> : <RefundPreview order={order} plan={plan} />;
+  const result = leavesCharges ? (
+    <Notice tone="warning" message={t('sums.onlyCharges')} />
+  ) : (
+    <RefundPreview order={order} plan={plan} {...handing} />
+  );
   const preview = isChosen && !mustCancel && result;
   const footer = mustCancel ? (
     <>
@@ -157,7 +163,9 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
       sending={refund.busy}
       footer={<Steady least={isPinned ? LEAST_FOOTER_HEIGHT : 0}>{footer}</Steady>}
     >
-      <FilterTabs tabs={WAYS.map(way => ({ value: way, label: t(`orderChanges.refund.by.${way}`) }))} value={by} onChange={setBy} />
+      {canTake(order, 'refundSome') && (
+        <FilterTabs tabs={WAYS.map(way => ({ value: way, label: t(`orderChanges.refund.by.${way}`) }))} value={by} onChange={setBy} />
+      )}
       {by === 'items' ? itemFields : amountFields}
       {!isPinned && <Steady>{preview}</Steady>}
     </ActionSheet>

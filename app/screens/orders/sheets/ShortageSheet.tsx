@@ -19,7 +19,7 @@ import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { useRead } from '../../../hooks/data/useRead';
 import { refundedItems } from '../../../utils/orderWords';
 import { itemToAdd } from './addedItems';
-import { EditPreview, RefundPreview } from './RefundPreview';
+import { EditPreview, RefundPreview, useVia } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 import { shortProducts } from './shortProducts';
 import { SubstituteList } from './SubstituteList';
@@ -42,6 +42,7 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
   const [substitutes, setSubstitutes] = useState<Record<string, Substitute | undefined>>({});
   const [replacingId, setReplacingId] = useState(first);
   const substitute = (productId: string, chosen?: Substitute): void => setSubstitutes(last => ({ ...last, [productId]: chosen }));
+  const handing = useVia();
   const accept = useOrderAction('POST /orders/:id/accept', {
     onDone: useStepDone('accept', onClose),
     // Stock has moved since the preview was drawn.
@@ -124,7 +125,7 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
         <Button
           label={plan.refund ? acceptLabel : t('orders.actions.accept')}
           progress={accept}
-          onPress={() => accept.run(order, { readyBy, add: add.map(itemToAdd), remove, expectedStock: order.shortages })}
+          onPress={() => accept.run(order, { readyBy, add: add.map(itemToAdd), remove, expectedStock: order.shortages, via: handing.via })}
         />
       )}
       {plan.refund && (
@@ -150,9 +151,9 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
             <Copy variant="small">{t('orders.short.leftOut', { items: refundedItems(order, { lines: leftOut }, 'qty') })}</Copy>
           )}
           {add.length > 0 ? (
-            <EditPreview takesStock order={order} plan={plan} products={products} />
+            <EditPreview takesStock order={order} plan={plan} products={products} {...handing} />
           ) : (
-            <RefundPreview order={order} plan={plan.refund} />
+            <RefundPreview order={order} plan={plan.refund} {...handing} />
           )}
         </Stack>
       )}

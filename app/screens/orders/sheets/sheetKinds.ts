@@ -19,7 +19,7 @@ const APPLIES = {
   pickup: order => canTake(order, 'switchToPickup'),
   address: order => canTake(order, 'changeAddress'),
   // A refund made meanwhile may be this very one, so the same units are not offered again.
-  refund: (order, seen) => canTake(order, 'refundSome') && order.refunds.length === seen.refunds.length,
+  refund: (order, seen) => canTake(order, 'refundAmount') && order.refunds.length === seen.refunds.length,
   correction: (order, seen) => canTake(order, 'correctPayment') && JSON.stringify(order.payments) === JSON.stringify(seen.payments),
   undo: (order, seen) => planUndo(order) !== null && order.status === seen.status,
   invoice: order => order.invoiceNumber !== undefined || canInvoice(order),
