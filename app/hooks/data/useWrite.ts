@@ -6,7 +6,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { useServices } from '../../contexts/services';
 import type { ApiRequest, LooseRequest, OptionalIfEmpty } from '../../services/api/api';
 import { refreshReads, type RoutePart } from '../../services/api/reads';
-import { contentOf, type Sender, type Written } from '../../services/api/writes';
+import { contentOf, isAction, type Sender, type Written } from '../../services/api/writes';
 import { showToast, withdrawToast } from '../../services/toasts';
 import { failureReason } from '../../utils/failureReason';
 import { useStalled } from './useStalled';
@@ -33,7 +33,10 @@ interface WriteOptions<R extends Route> {
   /** Reads that a success makes out of date. */
   refresh?: RoutePart[];
   onDone?: (reply: ReplyOf<R>) => void | Promise<void>;
-  /** The reply was lost, and the write later turns out to have happened. Left out, a toast says so and the form stays as it is. */
+  /**
+   * The reply was lost, and the write later turns out to have happened. Left out, an action whose button is still there
+   * ends in `onDone`. Otherwise a toast says so, and a form stays as it is.
+   */
   onDoneLate?: (reply: ReplyOf<R>) => void;
   /** Return true if the reason is now shown in place. Otherwise it is shown as a toast. */
   onRefused?: (refusal: Refusal) => boolean | void;
@@ -45,11 +48,17 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
   const { cache, crashes, writes } = useServices();
   const attempt = useRef<AbortController>(null);
   const lastDone = useRef({ content: '', at: 0 });
+  const isMounted = useRef(true);
+  useLayoutEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   const hear: Sender<ReplyOf<R>>['onLateNews'] = news => {
     if (!news) return showToast({ tone: 'danger', title: t('common.notSavedAfterAll') });
     refreshReads(cache, refresh);
     if (onDoneLate) onDoneLate(news.reply);
+    else if (onDone && isAction(route) && isMounted.current) void showDone({ reply: news.reply, isOutdated: false });
     else showToast({ title: t('common.savedAfterAll') });
   };
   const latestHear = useRef(hear);

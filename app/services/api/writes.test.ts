@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { invalid } from '@storefront/core/rules/refusal';
+import { onlineManager } from '@tanstack/react-query';
 import { Unreachable } from './transport';
 import { InDoubt, newWrites } from './writes';
 
@@ -62,24 +63,43 @@ test('a gift card is not issued twice from one form, but another form can issue 
   expect(server.saved.size).toBe(2);
 });
 
-test.each(['POST /stores/:id/gift-cards', 'POST /stores/:id/customers/:customerId/settle'])(
-  'after a restart, %s is not done twice, and the seller is told of it once',
-  async route => {
-    const body = { amount: 500 };
-    async function restarted() {
-      const { server } = await afterLostReply(route, body);
-      jest.clearAllTimers();
-      const [writes, heir] = [newWrites(server), { onLateNews: jest.fn() }];
-      await writes.resume(heir);
-      return { server, writes, heir };
-    }
-    const hasty = await restarted();
-    await hasty.writes.send(route, { body }, { onLateNews: jest.fn() });
-    expect([hasty.server.saved.size, await AsyncStorage.getAllKeys()]).toEqual([1, []]);
-
-    const { heir } = await restarted();
-    await jest.advanceTimersByTimeAsync(10_000);
-    expect(heir.onLateNews.mock.calls).toEqual([[{ reply: { id: 'made-0', ...body } }]]);
-    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+test.each([
+  'POST /stores/:id/gift-cards',
+  'POST /stores/:id/customers/:customerId/settle',
+  'POST /stores/:id/products/:productId/stock',
+  'POST /orders/:id/notes',
+])('after a restart, %s is not done twice, and the seller is told of it once', async route => {
+  const body = { amount: 500 };
+  async function restarted() {
+    const { server } = await afterLostReply(route, body);
+    jest.clearAllTimers();
+    const [writes, app] = [newWrites(server), { onLateNews: jest.fn() }];
+    await writes.resume(app);
+    return { server, writes, app };
   }
-);
+  const hasty = await restarted();
+  await hasty.writes.send(route, { body }, { onLateNews: jest.fn() });
+  expect([hasty.server.saved.size, await AsyncStorage.getAllKeys()]).toEqual([1, []]);
+
+  const { app } = await restarted();
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(app.onLateNews.mock.calls).toEqual([[{ reply: { id: 'made-0', ...body } }]]);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('a write stays in doubt through a try made offline, and through hours with the app closed', async () => {
+  const [route, body] = ['POST /stores/:id/products/:productId/stock', { cause: 'received', qty: 5 }];
+  const { server, form, writes } = await afterLostReply(route, body);
+  server.isCut = true;
+  onlineManager.setOnline(false);
+  await expect(writes.send(route, { body }, form)).rejects.toBeInstanceOf(Unreachable);
+  jest.clearAllTimers();
+  jest.setSystemTime(Date.now() + 3 * 3_600_000);
+  onlineManager.setOnline(true);
+  server.isCut = false;
+
+  const restarted = newWrites(server);
+  await restarted.resume({ onLateNews: jest.fn() });
+  await restarted.send(route, { body }, { onLateNews: jest.fn() });
+  expect(server.saved.size).toBe(1);
+});

@@ -6,8 +6,8 @@ import { forgetWrite, rememberedWrites, rememberWrite, type UnansweredWrite } fr
 import { callLoosely, type Api, type LooseRequest } from './api';
 import { Unreachable } from './transport';
 
-/** After this long, an identical write from another form is a new one, such as a second gift card of the same value. */
-const DOUBT_MS = 10 * 60_000;
+/** How long the server remembers a key. */
+const DOUBT_MS = 24 * 3_600_000;
 const ASK_AGAIN_MS = 2000;
 const ASK_TIMEOUT_MS = 5000;
 
@@ -29,8 +29,8 @@ export interface Written<Reply> {
 export interface Writes {
   /** Acts at most once however often it is repeated. If the reply is lost, it asks the server what happened. */
   send<R extends Route>(route: R, request: LooseRequest, sender: Sender<ReplyOf<R>>): Promise<Written<ReplyOf<R>>>;
-  /** Takes up the writes that were unanswered when the app last closed. `heir` stands in for their forms. */
-  resume(heir: Sender): Promise<void>;
+  /** Takes up the writes that were unanswered when the app last closed. `sender` stands in for their forms. */
+  resume(sender: Sender): Promise<void>;
 }
 
 /** A write that may have happened. Its idempotency key is kept for the next try. */
@@ -38,12 +38,18 @@ interface Doubt extends UnansweredWrite {
   sender: Sender;
   /** The seller has been told what became of it. */
   isTold?: boolean;
+  /** A try with this key got no answer. A later one that cannot be sent does not change that. */
+  wasUnanswered?: boolean;
 }
 
 const CREATES = /^POST \/stores\/:id\/[\w-]+$/;
 
-/** Typed again after a restart, these would act twice. An order action has its `version`, and an edit only sets values. */
-const wouldActTwice = (route: Route, { bytes }: LooseRequest): boolean => !bytes && (CREATES.test(route) || route.endsWith('/settle'));
+/** An action, unlike a form that creates or edits a record, has no later typing that its result could drop. */
+export const isAction = (route: Route): boolean => route.startsWith('POST') && !CREATES.test(route);
+
+/** Entered again after a restart, a POST acts twice unless it names a `version`. Sign-in, uploads and the till look after themselves. */
+const wouldActTwice = (route: Route, content: string): boolean =>
+  /^POST \/(?!auth|uploads|pos)/.test(route) && !content.includes('"version":');
 
 /** The route that edits what a create made, and the name of its id. */
 const EDITS: Partial<Record<Route, [Route, string]>> = {
@@ -80,6 +86,7 @@ export function newWrites(api: Api): Writes {
 
   /** Only asks, and never sends the write again: an order action must not happen long after it was tapped. */
   async function keepAsking(doubt: Doubt): Promise<void> {
+    doubt.wasUnanswered = true;
     const isOpen = (): boolean => doubts.get(doubt.target) === doubt && Date.now() - doubt.triedAt < DOUBT_MS;
     while (!doubt.isTold && isOpen()) {
       await new Promise(resolve => setTimeout(resolve, ASK_AGAIN_MS));
@@ -122,9 +129,16 @@ export function newWrites(api: Api): Writes {
     const content = contentOf(request);
     const last = doubts.get(target);
     const key = last && isRetry(last, route, content, sender) ? last.key : uuid();
-    const doubt: Doubt = { target, key, content, sender, triedAt: Date.now() };
+    const doubt: Doubt = {
+      target,
+      key,
+      content,
+      sender,
+      triedAt: Date.now(),
+      wasUnanswered: key === last?.key && last.wasUnanswered && !last.isTold,
+    };
     doubts.set(target, doubt);
-    const isRemembered = wouldActTwice(route, request);
+    const isRemembered = !request.bytes && wouldActTwice(route, content);
     if (isRemembered) await rememberWrite(doubt);
     try {
       const written = await deliver(route, request, key);
@@ -133,7 +147,7 @@ export function newWrites(api: Api): Writes {
       return written;
     } catch (error) {
       // The key is kept after a refusal too. The server remembers only successes, so it is still unused.
-      if (error instanceof InDoubt) void keepAsking(doubt);
+      if (error instanceof InDoubt || (doubt.wasUnanswered && error instanceof Unreachable)) void keepAsking(doubt);
       else if (isRemembered) await forgetWrite(doubt);
       throw error;
     }

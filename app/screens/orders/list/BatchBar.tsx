@@ -27,7 +27,8 @@ import type { Selection } from './useSelection';
 
 export type BatchAction = 'accept' | 'ready';
 
-type HeldBack = ReplyOf<'POST /stores/:id/orders/batch'>['heldBack'][number];
+type BatchReply = ReplyOf<'POST /stores/:id/orders/batch'>;
+type HeldBack = BatchReply['heldBack'][number];
 
 interface Props {
   action: BatchAction;
@@ -62,30 +63,29 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
     );
   }
 
-  const undo = useWrite('POST /stores/:id/orders/batch', {
-    onDone({ done, heldBack }) {
-      keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
-      const title = t('orderChanges.undo.batch', { count: done.length });
-      const changed = heldBack.map(held => `#${held.order.number}`).join(', ');
-      showToast(changed ? { tone: 'danger', title, detail: t('orderChanges.undo.heldBack', { orders: changed }) } : { title });
-    },
-  });
+  function showUndone({ done, heldBack }: BatchReply): void {
+    keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
+    const title = t('orderChanges.undo.batch', { count: done.length });
+    const changed = heldBack.map(held => `#${held.order.number}`).join(', ');
+    showToast(changed ? { tone: 'danger', title, detail: t('orderChanges.undo.heldBack', { orders: changed }) } : { title });
+  }
+  const undo = useWrite('POST /stores/:id/orders/batch', { onDone: showUndone, onDoneLate: showUndone });
+
   const undoOf = (done: ShopOrder[]) => (): void =>
     void undo.run({ body: { action: 'undo', orders: done.map(({ id, version }) => ({ id, version })) } });
-  const batch = useWrite('POST /stores/:id/orders/batch', {
-    onDone({ done, heldBack }) {
-      keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
-      selection.stop();
-      const summary = t(`orders.batch.${action}Done`, { count: done.length });
-      const takeBack = undoOf(done);
-      if (heldBack.length === 0) return showToast({ title: summary, action: { label: t('orderChanges.undo.action'), onPress: takeBack } });
-      // The sheet would cover a toast, so it has the Undo.
-      onHeldBack({
-        summary: done.length > 0 ? { text: summary, undo: takeBack } : undefined,
-        heldBack: heldBack.map(held => ({ ...held, reason: reasonFor(held) })),
-      });
-    },
-  });
+  function showResult({ done, heldBack }: BatchReply): void {
+    keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
+    selection.stop();
+    const summary = t(`orders.batch.${action}Done`, { count: done.length });
+    const takeBack = undoOf(done);
+    if (heldBack.length === 0) return showToast({ title: summary, action: { label: t('orderChanges.undo.action'), onPress: takeBack } });
+    // The sheet would cover a toast, so it has the Undo.
+    onHeldBack({
+      summary: done.length > 0 ? { text: summary, undo: takeBack } : undefined,
+      heldBack: heldBack.map(held => ({ ...held, reason: reasonFor(held) })),
+    });
+  }
+  const batch = useWrite('POST /stores/:id/orders/batch', { onDone: showResult, onDoneLate: showResult });
 
   function onPosted(done: ShopOrder[]): void {
     selection.stop();
