@@ -1,6 +1,7 @@
 import { button, field } from './controls';
 import { expect, test } from './fixtures';
 import { cutOffAfter, holdEvents, orderPages, walk } from './orderPages';
+import { ordersOf, tillOn } from './till';
 
 test('an Accept whose reply is lost is shown as accepted, at once or when the connection is back', async ({ page, shop, open }) => {
   const { card, step, toast } = orderPages(page);
@@ -56,4 +57,50 @@ test('a settlement whose reply is lost is reported after a reload', async ({ pag
   await mend();
   await page.goto(`${shop.seller.url}/app/`);
   await expect(orderPages(page).toast).toContainText('when the app closed did go through');
+});
+
+test('a batch whose reply comes late still names the order that was held back', async ({ page, shop, open }) => {
+  const lines = [[await shop.addProduct({ stock: 2 }), 1]];
+  for (let count = 0; count < 3; count++) await shop.place(lines);
+  await open('orders');
+  await button(page, 'Select orders').click();
+  await button(page, 'Select all').click();
+  const { mend } = await cutOffAfter(page, '**/orders/batch');
+  await button(page, 'Accept 3').click();
+  await expect(orderPages(page).toast).toContainText('may have gone through');
+  await mend();
+  await expect(orderPages(page).sheet).toContainText(/1 order was held back.*2 orders accepted.*#1003.*need 1, have 0/);
+});
+
+test('goods received, entered again after a lost reply and a reload, are received once', async ({ page, shop, open }) => {
+  const loaf = await shop.addProduct({ stock: 10 });
+  await open('catalog');
+  async function receive() {
+    await button(page, /in stock. Change the stock/).click();
+    await field(page, 'Units received').fill('5');
+    await button(page, 'Save').click();
+  }
+  await cutOffAfter(page, '**/products/*/stock');
+  await receive();
+  await expect(orderPages(page).toast).toContainText('may have gone through');
+  page.on('dialog', dialog => dialog.accept());
+  await page.reload();
+  await receive();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await shop.stockOf(loaf)).toBe(15);
+});
+
+test('an offline sale is sent by another tab once its own is closed', async ({ page, context, shop, open }) => {
+  await shop.addProduct({ name: 'Honey' });
+  await open('pos');
+  const other = await context.newPage();
+  await other.goto(page.url());
+  for (const tab of [page, other]) await expect(tillOn(tab).tile('Honey')).toBeVisible();
+  await context.setOffline(true);
+  await expect(other.getByText('Offline. Showing')).toBeVisible();
+  await tillOn(other).sellForCash('Honey');
+  await expect(tillOn(other).sheet).toContainText('Saved on this device');
+  await other.close();
+  await context.setOffline(false);
+  await expect.poll(() => ordersOf(shop)).toMatchObject([{ total: 1000 }]);
 });

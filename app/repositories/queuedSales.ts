@@ -16,6 +16,8 @@ export interface TillSale extends SoldCart, Pick<ShopOrder, 'storeId' | 'payment
   tendered: number | null;
   /** Attached on the receipt, after the sale was priced. */
   laterCustomer?: TillCart['customer'];
+  /** Until this time the server may still refuse it, so another browser tab must not send it as a sale that has happened. */
+  offeredUntil?: number;
 }
 
 type SaleName = Pick<TillSale, 'storeId' | 'offlineId'>;

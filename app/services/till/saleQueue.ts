@@ -80,6 +80,8 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
     state.setState(({ entries }) => ({
       entries: entries.map(entry => (offlineIds.includes(entry.sale.offlineId) ? { ...entry, ...fields } : entry)),
     }));
+  const add = (sale: TillSale, stage: QueueEntry['stage']): void =>
+    state.setState(({ entries }) => ({ entries: [...entries, { sale, stage, failures: 0 }] }));
   const drop = (offlineIds: Set<string>): void =>
     state.setState(({ entries, unreadable }) => ({
       entries: entries.filter(({ sale }) => !offlineIds.has(sale.offlineId)),
@@ -130,7 +132,17 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
     if (arrived.length > 0) await putAway(arrived, orders);
   }
 
+  /** Browser tabs share one storage, and the tab that made a sale may be closed before it can send it. */
+  async function takeUpOtherTabsSales(): Promise<void> {
+    for (const sale of (await readStoredSales(storeId)).queued) {
+      const known = entryOf(sale.offlineId)?.sale;
+      if (!known && (sale.offeredUntil ?? 0) < Date.now()) add(sale, 'waiting');
+      else if (known && sale.laterCustomer && !known.laterCustomer) update([sale.offlineId], { sale });
+    }
+  }
+
   const sendWaiting = oneAtATime(async () => {
+    await takeUpOtherTabsSales().catch(error => log.warn('The saved sales could not be read', error));
     const turnOf = (entry: QueueEntry): number => Math.floor(entry.failures / TRIES_PER_TURN);
     // Oldest first, but one that keeps getting no answer goes to the back.
     const waiting = state.getState().entries.filter(({ stage }) => stage === 'waiting');
@@ -167,10 +179,10 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
       state.setState({ entries: [...entries.values()].sort((a, b) => Date.parse(a.sale.soldAt) - Date.parse(b.sale.soldAt)), unreadable });
     },
     async sell(sale) {
-      await storeQueued(sale);
       const stage = onlineManager.isOnline() ? 'offered' : 'waiting';
+      await storeQueued(stage === 'offered' ? { ...sale, offeredUntil: Date.now() + SYNC_TIMEOUT_MS } : sale);
       drop(new Set([sale.offlineId]));
-      state.setState(({ entries }) => ({ entries: [...entries, { sale, stage, failures: 0 }] }));
+      add(sale, stage);
       if (stage === 'waiting') return null;
       try {
         return await send(sale, false);
