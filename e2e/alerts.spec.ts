@@ -173,7 +173,7 @@ test('an alert lasts while a search, a long list or a half-filled form keeps its
     if (!search) await page.evaluate(() => localStorage.removeItem('saved-reads')).then(() => page.reload());
     await expect(news).toBeVisible();
     await page.getByTestId('tab-Orders').click();
-    await expect(card({ number: 1001 })).toBeInViewport();
+    await expect(card({ number: search ? 1055 : 1001 })).toBeInViewport();
     // Longer than a row in view takes to count as seen.
     await page.waitForTimeout(600);
     await news.click();

@@ -1,6 +1,6 @@
 import { button } from './controls';
 import { expect, test } from './fixtures';
-import { orderPages } from './orderPages';
+import { orderPages, walk } from './orderPages';
 
 test('a list whose last row went while it was covered shows the next one', async ({ page, shop, open }) => {
   const { card, inDetail, openDetail } = orderPages(page);
@@ -108,4 +108,45 @@ test('a list draws its rows while it is still being scrolled', async ({ page, sh
     move();
   });
   await expect(card(orders[14])).toBeInViewport();
+});
+
+test('In progress shows three whole deliveries and one pick list, and its Undo lies over no button @tablet', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const { card, step, toast } = orderPages(page);
+  const lines = await Promise.all(
+    ['Rye', 'Jam'].map(async name => [await shop.addProduct({ name, shippable: true, weightGrams: 500 }), 1])
+  );
+  const inMinutes = minutes => ({ wantedAt: new Date(Date.now() + minutes * 60_000).toISOString() });
+  const delivery = { fulfilment: 'delivery', deliveryAddress: '5 Elm Street', deliveryLat: 45.53, deliveryLng: -122.66 };
+  const orders = await Promise.all(
+    [-9, -8, -7].map(minutes => walk(shop, shop.place(lines, { ...delivery, ...inMinutes(minutes) }), 'accept'))
+  );
+  const pickup = await walk(shop, shop.place(lines), 'accept');
+  await open('orders?tab=in_progress');
+  for (const order of orders) await expect(step(order, 'Request delivery')).toBeInViewport({ ratio: 1 });
+  await expect(card(orders[0])).not.toContainText('Accepted');
+  await expect(page.getByText('Pick list')).toHaveCount(1);
+
+  await step(pickup, 'Mark ready').click();
+  await toast.getByRole('button', { name: 'Undo' }).click({ trial: true });
+  const [{ y, height }, tabs] = [await toast.boundingBox(), await page.getByRole('tab', { name: /^In progress/ }).boundingBox()];
+  expect(y + height).toBeLessThanOrEqual(tabs.y);
+  await button(page, 'Pause online orders').click();
+  await page.getByRole('radio', { name: '1 hour' }).click();
+  await button(page, 'Pause orders').click();
+  await expect(page.getByText('Online orders are paused until').last()).toBeVisible();
+  expect((Date.parse((await shop.seller.get(shop.path)).pausedUntil) - Date.now()) / 3_600_000).toBeCloseTo(1, 1);
+});
+
+test('a note of 2,000 characters leaves Accept in view, and is whole in the order', async ({ page, shop, open }) => {
+  const { card, step, openDetail, detail } = orderPages(page);
+  const order = await shop.place([[await shop.addProduct(), 1]], { note: `${'Ring twice. '.repeat(166)}NO NUTS!` });
+  await open('orders');
+  await expect(step(order, 'Accept')).toBeInViewport({ ratio: 1 });
+  await expect(card(order)).toContainText('read the whole note');
+  await openDetail(order);
+  await expect(detail).toContainText(order.note);
 });

@@ -194,7 +194,7 @@ export const LOOKING_MOVES: Record<string, Move> = {
   'looks at Home': { weight: 1, when: isFree, play: ({ phone }) => goTo(phone, 'Home') },
   'looks at the pick list': {
     weight: 0.7,
-    when: isFree,
+    when: turn => isFree(turn) && listsOf(turn.truth)['To prepare'].length > 0,
     play: turn => showTab(turn, 'In progress').then(() => turn.phone.tap(/^Pick list$/)),
   },
 };

@@ -101,13 +101,15 @@ function checkStanding(what: string, text: string, order, truth: Truth) {
   says(what, text, ' late · ', isLate(order, truth.now));
   if (order.due > 0 && heldOf(order) > 0) says(what, text, `|Part paid · ${money(order.due)} due|`);
   if (!isClosed(order)) says(what, text, '|Paid|', order.due === 0 && order.paymentStatus === 'paid');
-  if (order.status !== 'new') says(what, text, statusWords(order));
 }
 
 function checkCard(text: string, order, truth: Truth) {
   const what = `Card #${order.number}`;
   says(what, text, `|#${order.number} ${order.customer.name}|${money(valueOf(order))}|`);
   checkStanding(what, text, order, truth);
+  if (!isInShop(order)) says(what, text, statusWords(order));
+  if (order.status !== 'accepted') says(what, text, '|Mark ready|', false);
+  if (order.status === 'accepted') says(what, text, '|Mark fulfilled|', false);
   if (order.due > 0 && heldOf(order) === 0) says(what, text, '|Not paid|');
   for (const { qty, name } of linesOf(order, line => line.name)) says(what, text, `|${qty} × ${name}|`);
   const shortages = shortagesOf(order, truth);
@@ -142,6 +144,7 @@ function checkDetail(sight: Sight, truth: Truth) {
   const what = `The detail of #${order.number}`;
   if (!sight.list) agree(what, sight.path, `orders/${order.id}`);
   checkStanding(what, text, order, truth);
+  if (order.status !== 'new') says(what, text, statusWords(order));
   says(what, text, `|Total|${money(valueOf(order))}|`);
   says(what, text, '|To collect ', order.due > 0);
   says(what, text, '|Need ', shortagesOf(order, truth).length > 0);

@@ -12,6 +12,8 @@ export const orders = {
   minus: '−{{amount}}',
   create: 'New order',
   pickList: 'Pick list',
+  runs: 'Runs',
+  wholeNote: 'Open the order to read the whole note',
   search: 'Search all orders',
   pickup: 'Pickup',
   delivery: 'Delivery',
@@ -104,6 +106,7 @@ export const orders = {
 
   batch: {
     select: 'Select orders',
+    start: 'Select',
     stop: 'Stop selecting',
     all: 'Select all',
     oldest: 'Select oldest {{count}}',

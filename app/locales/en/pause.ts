@@ -1,7 +1,7 @@
 export const pause = {
   title: 'Pause online orders',
   length: 'For how long',
-  lengths: { halfHour: '30 minutes', today: 'Rest of today', untilDay: 'Until a day', asItIs: 'As it is' },
+  lengths: { halfHour: '30 minutes', hour: '1 hour', today: 'Rest of today', untilDay: 'Until a day', asItIs: 'As it is' },
   day: 'First day with orders again',
   dayPassed: 'Choose a day after today.',
   resumes: 'Orders start again: {{time}}.',

@@ -4,9 +4,9 @@ import type { StoreSummary } from '@storefront/core/contract/stores';
 import { t } from 'i18next';
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { FilterTabs } from '../../../components/FilterTabs';
-import { IconButton } from '../../../components/IconButton';
 import { Toolbar } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Stack } from '../../../components/Stack';
@@ -79,18 +79,23 @@ const CountedFilters = memo(function CountedFilters({
           <Stack grow>
             <SearchField key={field.serial} label={t('orders.search')} onSearch={searchFor} />
           </Stack>
-          {tab === 'in_progress' && (
-            <IconButton tinted icon="list-alt" label={t('orders.pickList')} onPress={() => navigation.navigate('PickList')} />
-          )}
           {tab === 'in_progress' && !!summary?.forDelivery && (
-            <IconButton tinted icon="local-shipping" label={t('titles.Runs')} onPress={() => navigation.navigate('Runs')} />
+            <Button
+              compact
+              kind="quiet"
+              label={t('orders.runs')}
+              spokenLabel={t('titles.Runs')}
+              onPress={() => navigation.navigate('Runs')}
+            />
           )}
-          {onSelect && <IconButton tinted icon="checklist" label={t('orders.batch.select')} onPress={onSelect} />}
+          {onSelect && (
+            <Button compact kind="quiet" label={t('orders.batch.start')} spokenLabel={t('orders.batch.select')} onPress={onSelect} />
+          )}
         </Stack>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>
           {isAttentionFirst && filterChip('attention', summary?.needsAttention)}
           {tab === 'in_progress' &&
-            ORDER_STAGES.map(name => (
+            ORDER_STAGES.filter(name => name !== 'forDelivery' || stage === name || summary?.forDelivery).map(name => (
               <Chip
                 key={name}
                 label={t(`due.stages.${name}`)}

@@ -3,7 +3,7 @@ import type { OrderTab, ShopOrder } from '@storefront/core/contract/orderRecord'
 import { LIMITS } from '@storefront/core/rules/limits';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { NO_SALE, SeenWhileOpen, useSeenInList } from '../../../hooks/data/useAlerts';
@@ -14,7 +14,7 @@ import { useOrderSheets } from '../sheets/useOrderSheets';
 import { UnmatchedPayments } from '../../pos/UnmatchedPayments';
 import { BatchBar, type BatchAction } from './BatchBar';
 import { BatchResultSheet, type BatchResult } from './BatchResultSheet';
-import { DueHeading, dueGroupOf } from './DueHeading';
+import { DueHeading } from './DueHeading';
 import { OrderTicket } from './OrderTicket';
 import { OrderFilters } from './OrderFilters';
 import { viewAt, type OrderPlace } from './orderPlaces';
@@ -31,6 +31,7 @@ interface Props extends OrderPlace {
 }
 
 const BATCH_ACTIONS: Partial<Record<OrderTab, BatchAction>> = { new: 'accept', in_progress: 'ready' };
+const SAID_BY_BUTTON: ShopOrder['status'][] = ['new', 'accepted', 'ready'];
 const EMPTY_ICONS = {
   new: 'inbox',
   in_progress: 'pending-actions',
@@ -82,11 +83,26 @@ export function OrderList({ tab, filter, stage, onShow, onAlertShown, openId, on
     onFirst(first);
   }, [onFirst, isLoaded, offeredAt, place, openId, first]);
 
-  function headingAbove(order: ShopOrder, index: number): ReactElement | null {
-    if (view.sort !== 'due') return null;
-    const [group, above] = [dueGroupOf(order, clock), list.data?.[index - 1]];
-    return above && dueGroupOf(above, clock) === group ? null : <DueHeading group={group} today={today} />;
-  }
+  // While this keeps its identity, FlashList only moves the rows that stay.
+  const byDue = view.sort === 'due' ? list.data : undefined;
+  const onPress = ticked ? selection.toggle : onOpen;
+  const renderRow = useCallback(
+    (order: ShopOrder, index: number) => (
+      <>
+        {byDue && <DueHeading order={order} above={byDue[index - 1]} clock={clock} />}
+        <OrderTicket
+          order={order}
+          now={Date.parse(clock.now)}
+          ask={ask}
+          onPress={onPress}
+          isOpen={!ticked && order.id === openId}
+          showsStatus={!shownTab || !SAID_BY_BUTTON.includes(order.status)}
+          checked={ticked?.has(order.id)}
+        />
+      </>
+    ),
+    [byDue, clock, ask, onPress, ticked, openId, shownTab]
+  );
 
   return (
     <Screen
@@ -115,20 +131,7 @@ export function OrderList({ tab, filter, stage, onShow, onAlertShown, openId, on
           message: t(`orders.empty.${place}.message`),
           action: { label: t('orders.create'), onPress: () => navigation.navigate('NewOrder') },
         }}
-        renderRow={(order, index) => (
-          <>
-            {headingAbove(order, index)}
-            <OrderTicket
-              order={order}
-              now={Date.parse(clock.now)}
-              ask={ask}
-              onPress={ticked ? selection.toggle : onOpen}
-              isOpen={!ticked && order.id === openId}
-              showsStatus={shownTab !== 'new'}
-              checked={ticked?.has(order.id)}
-            />
-          </>
-        )}
+        renderRow={renderRow}
       />
       {filter === 'attention' && <SeenWhileOpen id={NO_SALE} />}
       {sheet}

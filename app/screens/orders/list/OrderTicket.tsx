@@ -4,13 +4,14 @@ import { joinUnits } from '@storefront/core/rules/orders/orderItems';
 import { nextStep } from '@storefront/core/rules/orders/transitions';
 import { statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Copy } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
+import { useLargeText } from '../../../hooks/ui/useLargeText';
 import { dueStanding } from '../../../utils/dueWords';
 import { clockTime, orderName, paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
@@ -29,13 +30,15 @@ interface Props {
   onPress: (order: ShopOrder) => void;
   /** It is the order in the pane beside the list. */
   isOpen: boolean;
-  /** False in the New tab, where the status goes without saying. */
+  /** False where the tab and the button say it already. */
   showsStatus: boolean;
   /** Set while orders are being selected. */
   checked?: boolean;
 }
 
 const MOST_LINES = 4;
+/** A longer note is cut, so that it cannot push the card's button off the screen. */
+const WHOLE_NOTE = { characters: 300, lines: 6 };
 
 /** One to a line. A closed order has nothing left, so it shows what it was. */
 function Items({ order }: { order: ShopOrder }): ReactElement {
@@ -45,7 +48,7 @@ function Items({ order }: { order: ShopOrder }): ReactElement {
   return (
     <View>
       {shown.map((line, index) => (
-        <Copy key={index} variant="small" numberOfLines={1}>
+        <Copy key={index} variant="small" numberOfLines={2}>
           {t('orders.units', { qty: line.qty, name: line.name })}
         </Copy>
       ))}
@@ -58,12 +61,34 @@ function Items({ order }: { order: ShopOrder }): ReactElement {
   );
 }
 
+function Note({ text }: { text: string }): ReactElement {
+  const styles = useStyles();
+  const isCut = text.length > WHOLE_NOTE.characters || text.split('\n').length > WHOLE_NOTE.lines;
+  return (
+    <View style={styles.note}>
+      <View style={styles.noteIcon}>
+        <Icon name="chat-bubble-outline" size={16} color="info" />
+      </View>
+      <View style={styles.fill}>
+        <Copy variant="small" numberOfLines={isCut ? WHOLE_NOTE.lines - 1 : undefined}>
+          {text}
+        </Copy>
+        {isCut && (
+          <Copy bold variant="small" color="info">
+            {t('orders.wholeNote')}
+          </Copy>
+        )}
+      </View>
+    </View>
+  );
+}
+
 function Pills({ order, showsStatus }: Pick<Props, 'order' | 'showsStatus'>): ReactElement | null {
   const styles = useStyles();
   const [short, ...alsoShort] = shortProducts(order);
   // The payment line already says that a refund failed.
   const flags = order.attention.filter(flag => flag.code !== 'refund_failed');
-  if (!showsStatus && !short && flags.length === 0) return null;
+  if (!showsStatus && !short && flags.length === 0 && !(order.status === 'accepted' && order.packedLineIds.length > 0)) return null;
   return (
     <View style={styles.pills}>
       {showsStatus && <OrderStatusPill order={order} />}
@@ -95,16 +120,17 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
     ? clockTime(order.fulfilledAt ?? order.createdAt, formats, now)
     : t('orders.placed', { ago: timeAgo(order.createdAt, now) });
   const isSelecting = checked !== undefined;
+  const [isPressed, setIsPressed] = useState(false);
+  // The card is tapped in two parts, since its button lies beside the items and cannot be inside another button.
+  const press = { onPress: () => onPress(order), onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) };
+  const note = isOver ? null : order.note;
+  // Beside the items there is room for one button only, and none for a note.
+  const isStacked = useLargeText() || order.status === 'new' || due?.tone === 'warning' || !!note;
   const hasStep = !isSelecting && nextStep(order) !== null;
 
   return (
-    <View testID={`order-${order.number}`} style={[styles.card, (isOpen || checked) && styles.marked]}>
-      <Pressable
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={checked}
-        onPress={() => onPress(order)}
-        style={({ pressed }) => [styles.body, hasStep && styles.aboveStep, pressed && styles.pressed]}
-      >
+    <View testID={`order-${order.number}`} style={[styles.card, (isOpen || checked) && styles.marked, isPressed && styles.pressed]}>
+      <Pressable role={isSelecting ? 'checkbox' : 'button'} aria-checked={checked} {...press} style={styles.facts}>
         <View style={styles.line}>
           {isSelecting && <Icon name={checked ? 'check-box' : 'check-box-outline-blank'} size={22} color={checked ? 'primary' : 'muted'} />}
           <Copy bold numberOfLines={1} style={styles.fill}>
@@ -114,45 +140,39 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
             {formats.money(value)}
           </Copy>
         </View>
-        {due && (
-          <View style={styles.line}>
-            <Icon name="schedule" size={16} color={due.tone} />
-            <Copy bold variant="small" color={due.tone} style={styles.fill}>
-              {due.label}
-            </Copy>
-          </View>
-        )}
         <View style={styles.line}>
           <Icon name={WAY_ICONS[way]} size={16} />
-          <Copy variant="small" color="muted" style={styles.fill}>
-            {t('orders.wayAndTime', { way: t(`orders.${way}`), when })}
-          </Copy>
-          <Copy bold variant="small" color={payment.tone}>
+          <View style={styles.wayAndTime}>
+            <Copy variant="small" color="muted">
+              {t('orders.wayAndTime', { way: t(`orders.${way}`), when: due ? '' : when })}
+            </Copy>
+            {due && (
+              <Copy bold variant="small" color={due.tone}>
+                {due.label}
+              </Copy>
+            )}
+          </View>
+          <Copy bold variant="small" color={payment.tone} style={styles.payment}>
             {payment.label}
           </Copy>
         </View>
         {way === 'delivery' && !isOver && <DeliveryLine order={order} />}
-        <Items order={order} />
-        {!!order.note && !isOver && (
-          <View style={styles.note}>
-            <View style={styles.noteIcon}>
-              <Icon name="chat-bubble-outline" size={16} color="info" />
-            </View>
-            <Copy variant="small" style={styles.fill}>
-              {order.note}
-            </Copy>
-          </View>
-        )}
         <Pills order={order} showsStatus={showsStatus} />
       </Pressable>
-      {hasStep && (
-        <View style={styles.step}>
-          <View style={styles.fill}>
-            <NextStepButton compact order={order} ask={ask} />
+      <View style={!isStacked && styles.beside}>
+        <Pressable accessible={false} tabIndex={-1} {...press} style={[styles.goods, !isStacked && styles.fill]}>
+          <Items order={order} />
+          {!!note && <Note text={note} />}
+        </Pressable>
+        {hasStep && (
+          <View style={[styles.step, !isStacked && styles.narrowStep]}>
+            <View style={styles.fill}>
+              <NextStepButton compact order={order} ask={ask} />
+            </View>
+            <RemindButton order={order} now={now} />
           </View>
-          <RemindButton order={order} now={now} />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 });
@@ -160,9 +180,13 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
 const useStyles = themedStyles(colors => ({
   card: { backgroundColor: colors.surface, borderRadius: RADIUS.lg, boxShadow: colors.shadow },
   marked: { boxShadow: `0 0 0 2px ${colors.primary}` },
-  body: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: 12, borderRadius: RADIUS.lg },
-  aboveStep: { paddingBottom: 10 },
-  pressed: { backgroundColor: colors.pressed },
+  facts: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingTop: 12, paddingBottom: 6, borderRadius: RADIUS.lg },
+  pressed: { backgroundColor: colors.tones.neutral.tint },
+  wayAndTime: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  payment: { maxWidth: '45%', textAlign: 'right' },
+  goods: { justifyContent: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingBottom: 12 },
+  beside: { flexDirection: 'row' },
+  narrowStep: { width: 168, alignSelf: 'flex-end', paddingStart: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
   amount: { fontVariant: ['tabular-nums'] },

@@ -16,8 +16,8 @@ import { useStoreDay } from '../../../hooks/ui/useStoreDay';
 import { addDays } from '../../../utils/days';
 import { dayAndTime } from '../../../utils/dueWords';
 
-const HALF_HOUR_MS = 30 * 60_000;
-const LENGTHS = ['asItIs', 'halfHour', 'today', 'untilDay'] as const;
+const MINUTES = { halfHour: 30, hour: 60 };
+const LENGTHS = ['asItIs', 'halfHour', 'hour', 'today', 'untilDay'] as const;
 
 // Where the clocks go forward at midnight, that day starts at one.
 const startOf = (day: string, zone: string): string | null => storeInstant(day, '00:00', zone) ?? storeInstant(day, '01:00', zone);
@@ -35,7 +35,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   function end(now = new Date()): string | null {
     if (length === 'asItIs') return store.pausedUntil;
-    if (length === 'halfHour') return new Date(now.getTime() + HALF_HOUR_MS).toISOString();
+    if (length === 'halfHour' || length === 'hour') return new Date(now.getTime() + MINUTES[length] * 60_000).toISOString();
     if (length === 'today') return startOf(addDays(storeDay(now.toISOString(), store.timeZone), 1), store.timeZone);
     return day && day > today ? startOf(day, store.timeZone) : null;
   }

@@ -42,7 +42,8 @@ export function useOrderList(view: OrderView, clock: StoreClock, leastRows = LEA
     // An order that an event added may also arrive in a later page, so duplicates are dropped.
     const once = newestById([...list.data, ...(late ?? []).filter(order => belongsIn(view, order, clock))]);
     const sorted = inListOrder(once.values(), listOrderOf(view));
-    return view.sort === 'due' ? sorted.sort((a, b) => Number(isLate(b, clock.now)) - Number(isLate(a, clock.now))) : sorted;
+    const comesFirst = (order: ShopOrder): boolean => (view.sort === 'due' ? isLate(order, clock.now) : String(order.number) === view.q);
+    return sorted.sort((a, b) => Number(comesFirst(b)) - Number(comesFirst(a)));
   }, [list.data, late, view, clock]);
 
   const [seen, setSeen] = useState({ view, rows, shifts: 0 });

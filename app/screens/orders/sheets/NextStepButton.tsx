@@ -53,7 +53,7 @@ function StepButton({
       grow
       compact={compact}
       kind={step === 'recordPayment' ? 'pay' : 'primary'}
-      icon={ICONS[step]}
+      icon={compact ? undefined : ICONS[step]}
       label={label}
       spokenLabel={compact ? t('orders.onOrder', { action: label, number: order.number }) : undefined}
     />
