@@ -43,13 +43,13 @@ test('an edit of units, a charge, the note and the address is previewed to the c
   await page.getByRole('radio', { name: 'Delivery' }).click();
   await field(page, 'Delivery address').fill('8 Alder Lane, Portland');
   await field(page, 'Customer’s note').fill('Ring twice');
-  await expect(preview).toContainText(/To collect\$11\.76.*Written off.*1\s×\sJam.*Taken from stock: 1\s×\sSourdough loaf · 1\s×\sTea/);
+  await expect(preview).toContainText(/To collect\$12\.36.*Written off.*1\s×\sJam.*Taken from stock: 1\s×\sSourdough loaf · 1\s×\sTea/);
   expect(await accessFaults(page)).toEqual([]);
-  await button(page, 'Save · $11.76 due').click();
+  await button(page, 'Save · $12.36 due').click();
 
-  await expect(detail).toContainText('Part paid · $11.76 due');
-  await expect(detail).toContainText(/Subtotal\$29\.82Coupon SAVE−\$4\.46Total\$25\.36/);
-  expect(await shop.reload(order)).toMatchObject({ due: 1176, note: 'Ring twice', deliveryAddress: '8 Alder Lane, Portland' });
+  await expect(detail).toContainText('Part paid · $12.36 due');
+  await expect(detail).toContainText(/Subtotal\$25\.82Coupon SAVE−\$3\.86Delivery\$4\.00Total\$25\.96/);
+  expect(await shop.reload(order)).toMatchObject({ due: 1236, note: 'Ring twice', deliveryAddress: '8 Alder Lane, Portland' });
   expect(await Promise.all([loaf, jam, tea].map(shop.stockOf))).toEqual([6, 9, 0]);
 });
 

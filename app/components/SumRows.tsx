@@ -8,13 +8,13 @@ import { ValueRow } from './ValueRow';
 /** What a cart or an order comes to. A total that is just the goods stands alone. */
 export function SumRows({ sums, giftCardEnding }: { sums: Sums; giftCardEnding?: string | null }): ReactElement {
   const formats = useFormats();
-  const { rows, giftCard, total, included } = sums;
+  const { rows, needsRows, giftCard, total, included } = sums;
   const signed = (amount: number): string => (amount < 0 ? t('orders.minus', { amount: formats.money(-amount) }) : formats.money(amount));
   const listed = (shown: Sums['rows'], labelOf: typeof includedLabel = rowLabel): ReactElement[] =>
     shown.map((row, index) => <ValueRow key={index} label={labelOf(row)} value={signed(row.amount)} />);
   return (
     <>
-      {(rows.length > 1 || giftCard > 0) && listed(rows.slice(sums.goods.length > 0 ? 0 : 1))}
+      {(needsRows || giftCard > 0) && listed(rows)}
       {giftCard > 0 && (
         <ValueRow
           label={giftCardEnding ? t('sums.giftCardEnding', { ending: giftCardEnding }) : t('sums.giftCard')}

@@ -37,6 +37,5 @@ export const storeTaxEdit = z
 
 export type TaxMode = z.output<typeof taxMode>;
 export type TaxRow = z.output<typeof taxRow>;
-export type TaxRate = z.output<typeof taxRate>;
 export type StoreTax = z.output<typeof storeTax>;
 export type StoreTaxEdit = z.output<typeof storeTaxEdit>;

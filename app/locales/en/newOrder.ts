@@ -34,7 +34,6 @@ export const newOrder = {
   coupon: 'Coupon code',
   giftCard: 'Gift card code',
   giftCardBalance: 'Balance {{amount}}',
-  giftCardApplied: 'Gift card',
   giftCardProblems: {
     unknown: 'There is no gift card with that code.',
     depleted: 'That gift card is used up.',

@@ -39,9 +39,6 @@ export const pos = {
   searchByName: 'Search by name',
   wholesale: 'Wholesale prices',
   forBooking: 'For a booking',
-  subtotal: 'Subtotal',
-  discount: 'Discount',
-  total: 'Total',
   charge: 'Charge',
   chargeAmount: 'Charge {{amount}}',
 

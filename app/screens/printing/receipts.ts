@@ -135,7 +135,7 @@ export function receiptPage(receipt: Receipt, store: ShopStore, { money, day, ti
     </table>
     <section>
       <table class="sums">
-        ${rows.length > 1 && rows.map(sum => row({ label: rowLabel(sum), amount: sum.amount }))}
+        ${receipt.needsRows && rows.map(sum => row({ label: rowLabel(sum), amount: sum.amount }))}
         ${row({ label: t('sums.total'), amount: receipt.value }, 'total')}
         ${included.map(sum => row({ label: includedLabel(sum), amount: sum.amount }))}
       </table>

@@ -14,13 +14,13 @@ export interface DraftLine extends Taxable, Pick<OrderLine, 'productId' | 'servi
 
 export type PricedLine = Omit<DraftLine, 'taxRateId'> & Pick<OrderLine, 'kind' | 'net' | 'taxPercent' | 'tax'>;
 
-export type Totals = Pick<ShopOrder, 'subtotal' | 'discount' | 'taxAdded' | 'giftCardApplied' | 'total'>;
+type Totals = Pick<ShopOrder, 'subtotal' | 'discount' | 'taxAdded' | 'giftCardApplied' | 'total'>;
 
 export interface CartPrice extends Totals, Pick<ShopOrder, 'taxMode' | 'taxes'> {
   lines: PricedLine[];
 }
 
-export type CouponRate = Pick<ShopCoupon, 'type' | 'value'>;
+type CouponRate = Pick<ShopCoupon, 'type' | 'value'>;
 
 export interface Cart {
   lines: readonly DraftLine[];

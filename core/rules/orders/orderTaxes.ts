@@ -4,7 +4,7 @@ import { baseOf, lessTaxes, sumTaxes } from '../money/tax';
 
 /** The base and tax, at each percent, of some of an order's lines or units. */
 export function taxesOfLines(order: ShopOrder, lines: readonly Pick<OrderLine, 'net' | 'tax' | 'taxPercent'>[]): TaxRow[] {
-  if (order.taxMode === 'none') return [];
+  if (order.taxMode === 'none' || lines.length === 0) return [];
   // A percent that has been refunded whole has its name only on those refunds.
   const names = new Map([...order.refunds.flatMap(refund => refund.taxes), ...order.taxes].map(row => [row.percent, row.name]));
   return sumTaxes(

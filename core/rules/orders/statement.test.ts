@@ -21,6 +21,11 @@ test('an order is stated as it stands, and once it is closed as it was ordered',
   expect(rowsOf(cancelOrder(lowered, {}, moment))).toEqual(asOrdered);
 });
 
+test('a sale of a charge alone names it, with no subtotal of nothing', () => {
+  const order = orderOf([[1, 500, undefined, { productId: null, name: 'Repair' }]]);
+  expect(statementOf(order)).toMatchObject({ goods: [], needsRows: true, rows: [{ kind: 'charge', name: 'Repair', amount: 500 }] });
+});
+
 test('the rows of any statement add up, and so does its money', () => {
   const property = fc.property(orderLife, versions => {
     expect(statementOf(versions[0])).toMatchObject(sumsOfCart(versions[0]));
@@ -30,7 +35,7 @@ test('the rows of any statement add up, and so does its money', () => {
       const money = total(paid) - total(returns.flatMap(({ parts }) => parts)) + due;
       const wrongSigns = rows.filter(({ kind, amount }) => amount < 0 !== (kind === 'discount' || kind === 'lowered'));
       expect([total(goods), total(rows), giftCard + rest, money, remainingValue(order), wrongSigns]).toEqual([
-        rows[0].amount,
+        total(rows.filter(row => row.kind === 'goods')),
         value,
         value,
         worth,

@@ -16,6 +16,8 @@ export interface Sums {
   goods: (Units & Pick<PricedLine, 'unitPrice'> & { amount: number })[];
   /** They add up to `value`, starting with the goods at their full price. */
   rows: StatementRow[];
+  /** False where the only row is the goods, and so would only repeat `value`. */
+  needsRows: boolean;
   value: number;
   /** Tax that is inside `value`, and so adds nothing. */
   included: StatementRow[];
@@ -50,13 +52,14 @@ function sumsOf(
   const nonZero = (row: StatementRow): StatementRow[] => (row.amount === 0 ? [] : [row]);
   const taxRows = taxes.flatMap(({ name, percent, tax }) => nonZero({ kind: 'tax', name, percent, amount: tax }));
   const rows: StatementRow[] = [
-    { kind: 'goods', amount: subtotalOf(goods) },
+    ...nonZero({ kind: 'goods', amount: subtotalOf(goods) }),
     ...nonZero({ kind: 'discount', name: couponCode ?? undefined, amount: net - subtotalOf(lines) }),
     ...items.flatMap(({ kind, name, qty, amount }) => (kind === 'charge' || kind === 'delivery' ? { kind, name, qty, amount } : [])),
     ...nonZero({ kind: 'lowered', amount: value - addedTax(taxes, taxMode) - net }),
     ...(taxMode === 'added' ? taxRows : []),
   ];
-  return { goods, rows, value, included: taxMode === 'included' ? taxRows : [], giftCard, total: value - giftCard };
+  const needsRows = rows.some(row => row.kind !== 'goods');
+  return { goods, rows, needsRows, value, included: taxMode === 'included' ? taxRows : [], giftCard, total: value - giftCard };
 }
 
 export const sumsOfCart = (price: CartPrice, couponCode?: string | null): Sums =>

@@ -20,11 +20,11 @@ function labelOf({ kind, name = '', qty = 1, percent }: StatementRow): string {
 
 /** The order's goods, and what it comes to. */
 export function statementText(order: ShopOrder, currency: string): string {
-  const { goods, rows, giftCard, total, included } = statementOf(order);
+  const { goods, rows, needsRows, giftCard, total, included } = statementOf(order);
   const priced = (label: string, amount: number): string => `${label}: ${priceText(amount, currency)}`;
   return [
     ...joinUnits(goods).map(unitsText),
-    ...(rows.length > 1 || giftCard > 0 ? rows.map(row => priced(labelOf(row), row.amount)) : []),
+    ...(needsRows || giftCard > 0 ? rows.map(row => priced(labelOf(row), row.amount)) : []),
     ...(giftCard > 0 ? [priced('Gift card', -giftCard)] : []),
     priced('Total', total),
     ...included.map(row => priced(`Includes ${labelOf(row)}`, row.amount)),
