@@ -41,7 +41,6 @@ export const takings = {
   noSale: 'Card payment with no sale',
 
   export: 'Export for a spreadsheet (CSV)',
-  exportFailed: 'The export failed',
   noMoves: 'Nothing on these days',
   otherDays: 'Back to Takings',
 

@@ -7,7 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../contexts/services';
 import { useShop } from '../../contexts/shop';
 import type { PickedFile } from '../../services/device/pickSpreadsheet';
-import { saveSpreadsheet } from '../../services/device/saveSpreadsheet';
+import { saveFile } from '../../services/device/saveFile';
 import { failureReason } from '../../utils/failureReason';
 import { ImportButton, ImportPreview } from '../importing/ImportPreview';
 import { useImport } from '../importing/useImport';
@@ -25,7 +25,7 @@ export function CatalogMenu({ file, onPickFile, onClose }: Props): ReactElement 
   const importing = useImport(file && { file, storeId }, onClose);
   const exporting = useMutation({
     mutationFn: async () =>
-      saveSpreadsheet('products.csv', (await api.call('GET /stores/:id/products.csv', { asFile: true })) as unknown as ArrayBuffer),
+      saveFile('products.csv', (await api.call('GET /stores/:id/products.csv', { asFile: true })) as unknown as ArrayBuffer),
     onSuccess: onClose,
   });
 

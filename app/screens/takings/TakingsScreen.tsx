@@ -2,15 +2,12 @@ import type { TakingsDays } from '@storefront/core/contract/takings';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
-import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
+import { DownloadButton } from '../../components/DownloadButton';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/services';
 import { useRead } from '../../hooks/data/useRead';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
-import { saveSpreadsheet } from '../../services/device/saveSpreadsheet';
-import { showToast } from '../../services/toasts';
-import { failureReason } from '../../utils/failureReason';
 import { DaysSheet } from './DaysSheet';
 import { PERIODS, type Period } from './periods';
 import { TakingsCards } from './TakingsCards';
@@ -20,18 +17,9 @@ const CHOICES: (Period | 'chosen')[] = [...(Object.keys(PERIODS) as Period[]), '
 
 function ExportButton({ days }: { days: TakingsDays }): ReactElement {
   const { api } = useServices();
-  const [busy, setBusy] = useState(false);
-  async function exportDays(): Promise<void> {
-    setBusy(true);
-    try {
-      const bytes: unknown = await api.call('GET /stores/:id/takings.csv', { query: days, asFile: true, timeoutMs: EXPORT_TIMEOUT_MS });
-      await saveSpreadsheet(`takings-${days.from}-to-${days.to}.csv`, bytes as ArrayBuffer);
-    } catch (error) {
-      showToast({ tone: 'danger', title: t('takings.exportFailed'), detail: failureReason(error as Error) });
-    }
-    setBusy(false);
-  }
-  return <Button kind="secondary" icon="download" label={t('takings.export')} busy={busy} onPress={() => void exportDays()} />;
+  const read = async (): Promise<ArrayBuffer> =>
+    (await api.call('GET /stores/:id/takings.csv', { query: days, asFile: true, timeoutMs: EXPORT_TIMEOUT_MS })) as unknown as ArrayBuffer;
+  return <DownloadButton label={t('takings.export')} name={`takings-${days.from}-to-${days.to}.csv`} read={read} />;
 }
 
 export default function TakingsScreen(): ReactElement {
