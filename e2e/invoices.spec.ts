@@ -100,7 +100,7 @@ test("a customer's page has their bookings, gift cards, invoices and statement, 
   await expect(button(page, /^(Invoice|Credit note) \d/)).toHaveCount(5);
   await button(page, 'Show more, Invoices').click();
   await button(page, /^Invoice 1/).click();
-  await expect(page.getByRole('dialog')).toContainText('Replaced by invoice 7');
+  await expect(page.getByRole('dialog')).toContainText('now billed on invoice 7');
   await button(page.getByRole('dialog'), 'Close').click();
   await button(page, new RegExp(card.code.slice(-4))).click();
   await expect(page.getByRole('dialog')).toContainText('$25.00');

@@ -31,7 +31,7 @@ export const INVOICE_WORDS = {
   value: 'Value',
   paid: 'Paid',
   due: 'Due',
-  replacedBy: 'Replaced by invoice',
+  replacedBy: 'The order is now billed on invoice',
 };
 
 export interface InvoiceLanguage {

@@ -28,7 +28,7 @@ const records = {
     { code: 'Once', type: 'fixed', value: 2500, minSubtotal: 0, startsAt: '2027-01-01', endsAt: null, maxUses: 1, used: 0, active: true },
   ],
   giftCards: [{ code: 'AAAABBBBCCCCDDDD', balance: 6500 }],
-  customers: [{ id: 'cafe', isBusiness: true }],
+  customers: [{ id: 'cafe', isBusiness: true, mergedIds: ['bistro'] }],
 };
 
 function billOf(counts, fields = {}, queued = [], audience = 'both') {
@@ -77,4 +77,8 @@ test('an item is found by each spelling of its barcode, by its SKU, and by part 
   for (const code of ['036000291452', '0036000291452', 'hn-1']) expect(itemsWithCode(records.items, code)).toEqual([honey]);
   expect(itemsWithCode(records.items, '03600029145')).toEqual([]);
   for (const query of ['HON', '291452']) expect(searchItems(records.items, query)).toEqual([honey]);
+});
+
+test('a cart that holds a merged customer is priced for the record that stayed', () => {
+  expect(billOf({ honey: 1 }, { customer: { id: 'bistro' } }).total).toBe(700);
 });

@@ -91,3 +91,12 @@ test('the refund of a fulfilled order is mailed to the corrected address, and th
   expect(await shop.mailedOn(order, 'refund')).toEqual(['right@example.test']);
   expect((await shop.reload(order)).customer.name).toBe('Ana');
 });
+
+test('a paid card sale is recorded even if nothing remembers its merged customer', async () => {
+  const shop = await shopWithTwins();
+  const sale = shop.saleBody([[shop.loaf, 1]], { customerId: shop.gone.id, paymentMethod: 'card' });
+  const charge = await shop.seller.post('/pos/charge', sale);
+  await sendOutcome(charge);
+  await server.backend.database.write(db => db.deleteFrom('customers').where('id', '=', shop.gone.id).execute());
+  expect(await shop.seller.post('/pos/orders', { ...sale, paymentRef: charge.paymentRef })).toMatchObject({ customerId: null, due: 0 });
+});

@@ -28,10 +28,13 @@ export const keptCustomerId = (id: string): RawBuilder<string> =>
   sql`coalesce((select "customerId" from "mergedCustomers" where id = ${id}), ${id})`;
 
 /** The record's own id differs from `id` after a merge, so callers go on with the record's. */
-export async function loadCustomer(scope: StoreScope, id: string): Promise<ShopCustomer> {
+export async function findCustomer(scope: StoreScope, id: string): Promise<ShopCustomer | undefined> {
   const row = await customersOf(scope).where('id', '=', keptCustomerId(id)).executeTakeFirst();
-  return toCustomer(found(row, 'customer'));
+  return row && toCustomer(row);
 }
+
+export const loadCustomer = async (scope: StoreScope, id: string): Promise<ShopCustomer> =>
+  found(await findCustomer(scope, id), 'customer');
 
 const tiedTo = prepared((db, storeId: string, buyerId: string) => customersOf({ db, storeId }).where('buyerUserId', '=', buyerId));
 

@@ -1,7 +1,7 @@
 import type { Api } from '../../http/api';
 import { enterCustomer } from './actions';
 import { findLookalikes, findTypedCustomer } from './lookalikes';
-import { customersOf, keptCustomerId, listCustomers, loadCustomer } from './queries';
+import { findCustomer, listCustomers, loadCustomer } from './queries';
 
 export function customerRoutes({ handle }: Api): void {
   handle('GET /stores/:id/customers', call => listCustomers(call, call.query));
@@ -13,9 +13,7 @@ export function customerRoutes({ handle }: Api): void {
     })
   );
   handle('GET /stores/:id/customers-like', async call => {
-    const except = await customersOf(call)
-      .where('id', '=', keptCustomerId(call.query.except ?? ''))
-      .executeTakeFirst();
+    const except = await findCustomer(call, call.query.except ?? '');
     return { items: await findLookalikes(call, call.query, except?.id), same: (await findTypedCustomer(call, call.query)) ?? null };
   });
   handle('GET /stores/:id/customers/:customerId', call => loadCustomer(call, call.params.customerId));

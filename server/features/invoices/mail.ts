@@ -1,6 +1,12 @@
-import { convert, type HtmlToTextOptions } from 'html-to-text';
 import type { ShopInvoice } from '@storefront/core/contract/invoices';
-import { INVOICE_WORDS, invoicePage, invoiceTitle } from '@storefront/core/rules/invoices/invoicePage';
+import {
+  INVOICE_WORDS,
+  invoicePage,
+  invoiceTitle,
+  isReplaced,
+  type InvoiceLanguage,
+  type InvoiceToday,
+} from '@storefront/core/rules/invoices/invoicePage';
 import { conflict, Refusal } from '@storefront/core/rules/refusal';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { priceText } from '../../priceText';
@@ -20,31 +26,32 @@ th, td { padding: 4px; border-bottom: 1px solid #ddd; text-align: left; vertical
 .amount { text-align: right; white-space: nowrap; }
 </style>`;
 
-const ONE_LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1, uppercase: false };
-const AS_TEXT: HtmlToTextOptions = {
-  wordwrap: false,
-  selectors: [
-    ...['p', 'h1', 'h2'].map(selector => ({ selector, options: ONE_LINE })),
-    ...['section', 'div'].map(selector => ({ selector, options: { leadingLineBreaks: 2 } })),
-    { selector: 'table', format: 'dataTable', options: { uppercaseHeaderCells: false } },
-  ],
-};
+/** The invoice in short, for a mail program that shows no HTML. */
+function plainText(invoice: ShopInvoice, { words, money }: InvoiceLanguage, { order, note }: InvoiceToday): string {
+  const paragraphs = [
+    [`${invoiceTitle(invoice)} from ${invoice.seller.name}, ${invoice.issuedOn}`, `${words.buyer} ${invoice.buyer.name}`],
+    invoice.lines.map(line => `${line.qty} × ${line.name}: ${money(line.net)}`),
+    [
+      ...invoice.taxes.map(row => `${row.name} ${row.percent}% of ${money(row.base)}: ${money(row.tax)}`),
+      `${words.total}: ${money(invoice.total)}`,
+    ],
+    isReplaced(invoice, order) ? [`${words.replacedBy} ${order.invoiceNumber}`] : [`${words.due}: ${money(order.due)}`, note],
+  ];
+  return paragraphs.map(lines => lines.join('\n')).join('\n\n');
+}
 
 /** The seller asks for this mail, so it goes even if the store's other mail to buyers is off. */
 export async function queueInvoiceMail(tx: StoreTx, invoice: ShopInvoice, customerId: string): Promise<void> {
   const [store, order, customer] = [await loadStore(tx), await loadOrder(tx, invoice.orderId), await loadCustomer(tx, customerId)];
   if (!customer.email) throw conflict('no_email', 'This customer has no e-mail address.');
   if (!tx.backend.mailer) throw new Refusal(503, 'mail_unavailable', 'This server sends no mail. Print the invoice, or share it as a PDF.');
-  const page = invoicePage(
-    invoice,
-    { words: INVOICE_WORDS, money: amount => priceText(amount, store.currency), day: day => day },
-    { order, today: storeDay(tx.now, store.timeZone), note: store.invoiceNote }
-  ).html;
+  const language: InvoiceLanguage = { words: INVOICE_WORDS, money: amount => priceText(amount, store.currency), day: day => day };
+  const today = { order, today: storeDay(tx.now, store.timeZone), note: store.invoiceNote };
   const mail = {
     to: customer.email,
     subject: `${invoiceTitle(invoice)} from ${store.name}`,
-    text: convert(page, AS_TEXT),
-    html: `<!doctype html><html lang="en"><head>${STYLE}</head><body>${page}</body></html>`,
+    text: plainText(invoice, language, today),
+    html: `<!doctype html><html lang="en"><head>${STYLE}</head><body>${invoicePage(invoice, language, today).html}</body></html>`,
   };
   tx.enqueue('orderMail', { orderId: order.id, mail });
 }

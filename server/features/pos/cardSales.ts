@@ -6,6 +6,7 @@ import { asReceipt, priceReceipt } from '@storefront/core/rules/money/pricing';
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { conflict, type Refusal } from '@storefront/core/rules/refusal';
 import { catalogFlags } from '@storefront/core/rules/till/sale';
+import { findCustomer } from '../customers/queries';
 import { changePayment, claimPayment, openPayment } from '../payments/actions';
 import { findPayment, loadPayment, type Payment } from '../payments/queries';
 import { loadStore } from '../stores/queries';
@@ -47,6 +48,12 @@ function unspent(payment: Payment | undefined): { payment: Payment; charged: Cha
   return { payment, charged: payment.sale };
 }
 
+/** A paid sale is never refused, so it goes on without a customer who is gone, such as one whom release 0.2.0 merged away. */
+async function listPaidSale(tx: StoreTx, sale: Parameters<typeof listSale>[2], charged?: ChargedCart | null): Promise<ListedSale> {
+  const isGone = sale.customerId && sale.customerId === charged?.customerId && !(await findCustomer(tx, sale.customerId));
+  return listSale(tx, await loadStore(tx), isGone ? { ...sale, customerId: null } : sale);
+}
+
 async function savePaid(
   tx: StoreTx,
   payment: Payment,
@@ -81,7 +88,7 @@ export async function recordCardSale(tx: StoreTx, body: SaleBody): Promise<ShopO
   const outcome = mayBeForgotten && stored?.status === 'pending' && ({ status: 'paid', paidAt: offline.soldAt } as const);
   if (outcome && paymentRef) await changePayment(tx, paymentRef, outcome);
 
-  const listed = await listSale(tx, await loadStore(tx), body);
+  const listed = await listPaidSale(tx, body, stored?.sale);
   const { payment, charged } = unspent(stored && { ...stored, ...outcome });
   if (charged.fingerprint !== fingerprintOf(body)) throw conflict('payment_mismatch', 'That card payment was made for another cart.');
   return savePaid(tx, payment, charged, listed, outcome ? [UNCONFIRMED] : []);
@@ -92,5 +99,5 @@ export async function completePayment(tx: StoreTx, ref: string): Promise<ShopOrd
   const { payment, charged } = unspent(await loadPayment(tx, ref));
   const sold = await findSale(tx, charged.offlineId);
   if (sold) throw alreadySold(sold);
-  return savePaid(tx, payment, charged, await listSale(tx, await loadStore(tx), charged));
+  return savePaid(tx, payment, charged, await listPaidSale(tx, charged, charged));
 }
