@@ -22,6 +22,7 @@ async function stockShop(shop) {
       'runs',
       'runs/new',
       'settings',
+      'settings/ordering',
       'takings',
       'takings/moves?from=2020-01-01&to=2099-01-01&kind=sale',
     ],

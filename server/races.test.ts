@@ -7,6 +7,7 @@ import { madeOffline, openTill } from './testing/till';
 
 const cluster = useCluster();
 const DELIVERY = { fulfilment: 'delivery', deliveryAddress: '2 Hill Road', deliveryLat: 45.53, deliveryLng: -122.66 };
+const FOR_LATER = { wantedAt: `${daysAhead(3)}T10:00:00Z` };
 
 type Request = [path: string, body?: unknown, headers?: Record<string, string>];
 
@@ -33,6 +34,24 @@ test('of 20 accepts for the last 5 units, 5 win', async () => {
   expect(new Set(orders.map(order => order.number)).size).toBe(20);
 });
 
+test("of a confirmation and its buyer's cancel, one wins", async () => {
+  const shop = await openTill(cluster);
+  const loaf = await shop.addProduct();
+  const confirmed = await Promise.all(
+    times(10, async turn => {
+      const { id } = await shop.place([[loaf, 1]], FOR_LATER);
+      const sends = [
+        () => cluster.via(0, shop.seller).send('POST', `/orders/${id}/schedule`),
+        () => cluster.via(1, shop.buyer).send('POST', `/buyer/orders/${id}/cancel`),
+      ];
+      const replies = await Promise.all((turn % 2 ? sends : sends.reverse()).map(send => send()));
+      expect(outcomesOf(replies)).toEqual({ 200: 1, wrong_status: 1 });
+      return replies.some(reply => reply.body.scheduled);
+    })
+  );
+  expect((await shop.read(`products/${loaf.id}`)).promised).toBe(confirmed.filter(Boolean).length);
+});
+
 describe.each([
   ['one key', (key: string) => key],
   ['different keys', () => randomUUID()],
@@ -40,6 +59,8 @@ describe.each([
   // An order for 3 of 10, with 1000 paid by gift card and 2000 due.
   test.each([
     { action: 'accept', after: [], stock: 7, gift: 0 },
+    { action: 'schedule', after: [], fields: FOR_LATER, stock: 10, gift: 0 },
+    { action: 'undo', after: ['schedule'], fields: FOR_LATER, stock: 10, gift: 0 },
     { action: 'reject', after: [], body: { reason: 'Closed' }, stock: 10, gift: 1000 },
     { action: 'pickup', after: [], fields: DELIVERY, stock: 10, gift: 0 },
     { action: 'payment', after: [], body: { method: 'cash' }, stock: 10, gift: 0 },

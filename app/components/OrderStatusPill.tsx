@@ -1,4 +1,5 @@
 import type { OrderStage, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { isConfirmed } from '@storefront/core/rules/orders/laterDay';
 import { awaitsDriver } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -20,6 +21,7 @@ const TONES: Record<OrderStage, Tone> = {
 /** The order's status, unless that alone would claim more than has happened. */
 export function OrderStatusPill({ order }: { order: ShopOrder }): ReactElement {
   const unfinished = order.status === 'refunded' && unfinishedRefund(order.refunds);
+  if (isConfirmed(order)) return <StatusPill label={t('due.later.confirmed')} tone="info" />;
   if (unfinished) return <StatusPill {...unfinished} />;
   return (
     <StatusPill label={t(awaitsDriver(order) ? 'orders.awaitsDriver' : `orders.status.${statusWord(order)}`)} tone={TONES[order.status]} />

@@ -58,6 +58,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
   const { paymentRef } = shop.payment;
   const codes = { couponCode: shop.coupon.code, giftCardCode: shop.giftCard.code };
   const cart = shop.orderBody([[product, 1]], codes);
+  const dropoff = { fulfilment: 'delivery', deliveryAddress: '3 Hill Road', deliveryLat: 45.53, deliveryLng: -122.66 };
   const units = [{ lineId: order.lines[0].id, qty: 1 }];
   const add = [
     { productId: product.id, qty: 1, unitPrice: 100 },
@@ -77,6 +78,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'POST /auth/verify': { email: 'nobody@example.test', code: '123456' },
     'POST /auth/refresh': { refreshToken: shop.buyer.tokens.refreshToken },
     'POST /stores': { name: 'New', category: 'Tea', currency: 'EUR', audience: 'both', pickupAddress: 'Here', timeZone: 'UTC' },
+    'PATCH /stores/{id}': { ordering: { ...store.ordering, hours: service.slots }, closedDays: ['2030-12-25'] },
     'PUT /stores/{id}/payout': { holder: 'Sample Holder', number: '12345678' },
     'POST /stores/{id}/products': goods,
     'PATCH /stores/{id}/products/{productId}': { ...goods, expectedStock: 0 },
@@ -90,16 +92,25 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     'POST /stores/{id}/gift-cards': { initial: 100, customerId, paidBy: 'cash' },
     'PATCH /stores/{id}/gift-cards/{giftCardId}': { customerId },
     'POST /buyer/orders': cart,
-    'POST /stores/{id}/orders': { ...cart, storeId: undefined, customerId },
+    'POST /buyer/orders/quote': { ...cart, lines: [{ ...cart.lines[0], note: 'Sliced' }], ...dropoff, wantedAt: start, expectedTotal: 0 },
+    'POST /stores/{id}/orders': { ...cart, storeId: undefined, customerId, ...dropoff, deliveryFee: 300 },
     'POST /stores/{id}/orders/batch': { action: 'accept', orders: [{ id: order.id }] },
     'POST /orders/{id}/accept': { remove: units, add },
-    'POST /orders/{id}/edit': { remove: units, add, note: 'No nuts', fulfilment: 'delivery', deliveryAddress: '3 Hill Road' },
+    'POST /orders/{id}/edit': {
+      remove: units,
+      add,
+      note: 'No nuts',
+      deliveryFee: 300,
+      fulfilment: 'delivery',
+      deliveryAddress: '3 Hill Road',
+    },
     'POST /orders/{id}/cancel': { keep: 0, lines: shop.order.lines.map(({ id, qty }) => ({ lineId: id, qty })) },
     'POST /orders/{id}/payments/{paymentId}/correct': { method: 'transfer' },
     'POST /orders/{id}/reject': { reason: 'Closed' },
     'POST /orders/{id}/payment': { method: 'cash', amount: 1 },
     'POST /orders/{id}/refund': { lines: units },
-    'POST /orders/{id}/time': { readyBy: '2030-01-31T09:00:00Z' },
+    'POST /orders/{id}/time': { readyBy: start },
+    'POST /orders/{id}/schedule': { readyBy: start },
     'POST /orders/{id}/pack': { lineIds: units.map(unit => unit.lineId) },
     'POST /orders/{id}/notes': { text: 'A note' },
     'POST /orders/{id}/dismiss': { code: 'stock_short' },

@@ -13,6 +13,7 @@ export const ordering = {
     freeDeliveryFrom: 'No fee once the goods, after any discount, reach this.',
     deliveryMinimum: 'The least that the goods must cost, before any discount.',
   },
+  feeGoesBack: 'The delivery fee comes off the order.',
   feeTaxRate: 'Tax rate of the fee',
   radius: 'Delivery radius',
   radiusHint: 'In a straight line. An address that cannot be placed exactly is left for you to judge.',

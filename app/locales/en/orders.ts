@@ -86,6 +86,7 @@ export const orders = {
     more: 'More actions',
   },
   done: {
+    schedule: 'Order #{{number}} confirmed',
     accept: 'Order #{{number}} accepted',
     ready: 'Order #{{number}} is ready',
     fulfil: 'Order #{{number}} fulfilled',

@@ -50,9 +50,15 @@ async function mailingShop(fields = {}) {
     // The mails of steps that can be undone wait this long.
     server.advance(10 * SECOND);
     await server.runJobs();
-    return inbox.filter(mail => mail.to === email);
+    return inbox.filter(mail => mail.to === email && !mail.subject.endsWith('has reached the shop'));
   };
-  return { ...shop, loaf: await shop.addProduct(), buyerMails: () => mailsTo(shop.buyer), ownerMails: () => mailsTo(shop.seller) };
+  // The mail that an order came has its own test, and is out of the way here.
+  const place = async (...order) => {
+    const placed = await shop.place(...order);
+    await server.runJobs();
+    return placed;
+  };
+  return { ...shop, place, loaf: await shop.addProduct(), buyerMails: () => mailsTo(shop.buyer), ownerMails: () => mailsTo(shop.seller) };
 }
 
 const flagsOn = async ({ id, storeId }) => (await findOrder({ db: server.backend.database.db, storeId }, id)).attention;
@@ -60,6 +66,7 @@ const waitsOf = order => server.backend.database.db.selectFrom('outbox').selectA
 const headlines = mails => mails.map(mail => mail.subject.replace(/ order #\d+ from Corner Pantry/, ''));
 
 test('the buyer hears of each step in order, and never reads a private word', async () => {
+  server.setTime('2030-01-07T20:00:00Z');
   const shop = await mailingShop({ timeZone: 'America/Los_Angeles' });
   const order = await shop.place([[shop.loaf, 3]]);
   const lineId = order.lines[0].id;

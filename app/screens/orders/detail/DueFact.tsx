@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
+import { Notice } from '../../../components/Notice';
 import { useFormats } from '../../../contexts/shop';
 import { dayAndTime, dueStanding } from '../../../utils/dueWords';
 import { applies, type AboutOrder } from '../sheets/sheetKinds';
@@ -21,6 +22,7 @@ export function DueFact({ order, ask, now }: AboutOrder & { now: number }): Reac
         detail={hasMoved && order.wantedAt ? t('due.wanted', { time: dayAndTime(order.wantedAt, formats, now) }) : undefined}
         change={{ label: t('due.change'), onPress: () => ask('time', order) }}
       />
+      {order.scheduled && <Notice icon="event-available" message={t('due.later.waits')} />}
       <RemindButton order={order} now={now} />
     </>
   );

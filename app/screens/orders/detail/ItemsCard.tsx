@@ -15,12 +15,13 @@ import { Copy } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { SumRows } from '../../../components/SumRows';
 import { useFormats } from '../../../contexts/shop';
+import { useNow } from '../../../hooks/ui/useNow';
 import { itemHistories } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from '../picking/PackBox';
 import { PackedPill } from '../picking/PackedPill';
 import type { AboutOrder } from '../sheets/sheetKinds';
-import { shortProducts } from '../sheets/shortProducts';
+import { shortProducts, withTodaysShortages } from '../sheets/shortProducts';
 
 interface RowProps {
   line: OrderItem;
@@ -44,6 +45,11 @@ function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement 
           <Copy color={qty === 0 ? 'muted' : 'text'} style={qty === 0 && styles.gone}>
             {line.name}
           </Copy>
+          {!!line.note && (
+            <Copy variant="small" color="info">
+              {t('newOrder.quoted', { note: line.note })}
+            </Copy>
+          )}
           {line.qty > 1 && (
             <Copy variant="small" color="muted">
               {t('orders.detail.each', { amount: money(line.unitPrice) })}
@@ -82,7 +88,8 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
   const styles = useStyles();
   const counts = new Map(shownLines(order).map(line => [line.id, line.qty]));
   const histories = itemHistories(order);
-  const shortages = new Map(order.shortages?.map(short => [short.lineId, short]));
+  const today = withTodaysShortages(order, useNow(), useFormats());
+  const shortages = new Map(today.shortages?.map(short => [short.lineId, short]));
 
   return (
     <Card>
@@ -118,7 +125,7 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
             );
           })}
       </Stack>
-      {shortProducts(order).map(({ productId, name }, _, { length }) => (
+      {shortProducts(today).map(({ productId, name }, _, { length }) => (
         <Button
           key={productId}
           compact

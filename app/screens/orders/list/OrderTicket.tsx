@@ -20,7 +20,7 @@ import { RemindButton } from '../detail/RemindButton';
 import { PackedPill } from '../picking/PackedPill';
 import { DeliveryLine } from '../../delivery/DeliveryLine';
 import type { Ask } from '../sheets/sheetKinds';
-import { shortProducts } from '../sheets/shortProducts';
+import { shortProducts, withTodaysShortages } from '../sheets/shortProducts';
 import { NextStepButton } from '../sheets/NextStepButton';
 
 interface Props {
@@ -48,9 +48,16 @@ function Items({ order }: { order: ShopOrder }): ReactElement {
   return (
     <View>
       {shown.map((line, index) => (
-        <Copy key={index} variant="small" numberOfLines={2}>
-          {t('orders.units', { qty: line.qty, name: line.name })}
-        </Copy>
+        <View key={index}>
+          <Copy variant="small" numberOfLines={2}>
+            {t('orders.units', { qty: line.qty, name: line.name })}
+          </Copy>
+          {!!line.note && (
+            <Copy variant="small" color="info" numberOfLines={3}>
+              {t('newOrder.quoted', { note: line.note })}
+            </Copy>
+          )}
+        </View>
       ))}
       {lines.length > shown.length && (
         <Copy variant="small" color="muted">
@@ -83,9 +90,9 @@ function Note({ text }: { text: string }): ReactElement {
   );
 }
 
-function Pills({ order, showsStatus }: Pick<Props, 'order' | 'showsStatus'>): ReactElement | null {
+function Pills({ order, now, showsStatus }: Pick<Props, 'order' | 'now' | 'showsStatus'>): ReactElement | null {
   const styles = useStyles();
-  const [short, ...alsoShort] = shortProducts(order);
+  const [short, ...alsoShort] = shortProducts(withTodaysShortages(order, now, useFormats()));
   // The payment line already says that a refund failed.
   const flags = order.attention.filter(flag => flag.code !== 'refund_failed');
   if (!showsStatus && !short && flags.length === 0 && !(order.status === 'accepted' && order.packedLineIds.length > 0)) return null;
@@ -126,7 +133,7 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
   const note = isOver ? null : order.note;
   // Beside the items there is room for one button only, and none for a note.
   const isStacked = useLargeText() || order.status === 'new' || due?.tone === 'warning' || !!note;
-  const hasStep = !isSelecting && nextStep(order) !== null;
+  const hasStep = !isSelecting && !order.scheduled && nextStep(order) !== null;
 
   return (
     <View testID={`order-${order.number}`} style={[styles.card, (isOpen || checked) && styles.marked, isPressed && styles.pressed]}>
@@ -157,7 +164,7 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
           </Copy>
         </View>
         {way === 'delivery' && !isOver && <DeliveryLine order={order} />}
-        <Pills order={order} showsStatus={showsStatus} />
+        <Pills order={order} now={now} showsStatus={showsStatus || !!order.confirmedAt} />
       </Pressable>
       <View style={!isStacked && styles.beside}>
         <Pressable accessible={false} tabIndex={-1} {...press} style={[styles.goods, !isStacked && styles.fill]}>

@@ -27,5 +27,5 @@ export function placeIn(params: TabRoutes['Orders']): OrderPlace {
 export function viewAt({ tab, filter, stage }: OrderPlace, q: string, today: string): OrderView {
   if (filter || q) return { q, ...(filter && FILTER_VIEWS[filter]) };
   if (stage) return { ...countedViews(today)[stage], sort: 'due' };
-  return { tab, ...(tab === 'in_progress' && { sort: 'due' }) };
+  return { tab, ...(tab === 'in_progress' && { sort: 'due', withScheduled: true }) };
 }

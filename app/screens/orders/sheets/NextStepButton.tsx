@@ -14,6 +14,7 @@ import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { Ask } from './sheetKinds';
 import { useStepDone } from './undo';
 import { useAccept } from './useAccept';
+import { useConfirm, useConfirmLabel } from './useConfirm';
 
 type Step = NonNullable<ReturnType<typeof nextStep>>;
 
@@ -41,18 +42,19 @@ function StepButton({
   order,
   compact,
   step,
+  words,
   ...button
-}: StepProps & { step: Step; progress?: WriteProgress; onPress: () => void }): ReactElement {
+}: StepProps & { step: Step; words?: string; progress?: WriteProgress; onPress: () => void }): ReactElement {
   const { money } = useFormats();
   const sending = useShop().lastSentBy === 'post' ? 'post' : 'requestDelivery';
   const wording = step !== 'requestDelivery' ? step : order.delivery?.status === 'failed' ? 'sendAgain' : sending;
-  const label = t(`orders.actions.${wording}`, { amount: money(order.due) });
+  const label = words ?? t(`orders.actions.${wording}`, { amount: money(order.due) });
   return (
     <Button
       {...button}
       grow
       compact={compact}
-      kind={step === 'recordPayment' ? 'pay' : 'primary'}
+      kind={step === 'recordPayment' ? 'pay' : order.scheduled ? 'secondary' : 'primary'}
       icon={compact ? undefined : ICONS[step]}
       label={label}
       spokenLabel={compact ? t('orders.onOrder', { action: label, number: order.number }) : undefined}
@@ -63,16 +65,22 @@ function StepButton({
 function AcceptButton(props: StepProps): ReactElement {
   const { order, ask } = props;
   const accept = useAccept({ ask });
+  const confirm = useConfirm();
+  const confirmLabel = useConfirmLabel(order);
+  const action = confirmLabel ? confirm : accept;
+  const words = order.scheduled ? t('due.later.acceptNow') : confirmLabel;
   return (
     <>
-      <StepButton {...props} step="accept" progress={accept} onPress={() => accept.run(order)} />
-      <IconButton
-        tinted
-        icon="schedule"
-        label={t('orders.onOrder', { action: t('orders.actions.readyBy'), number: order.number })}
-        disabled={accept.busy}
-        onPress={() => ask('readyBy', order)}
-      />
+      <StepButton {...props} step="accept" words={words} progress={action} onPress={() => action.run(order)} />
+      {!order.scheduled && (
+        <IconButton
+          tinted
+          icon="schedule"
+          label={t('orders.onOrder', { action: t('orders.actions.readyBy'), number: order.number })}
+          disabled={action.busy}
+          onPress={() => ask('readyBy', order)}
+        />
+      )}
     </>
   );
 }
@@ -85,7 +93,7 @@ function OneTapButton(props: StepProps & { step: 'ready' | 'fulfil' }): ReactEle
 function GuardedStep({ order, ask, compact }: Props): ReactElement | null {
   const navigation = useNavigation();
   const step = nextStep(order);
-  const props = { order, ask, compact, disabled: useTapPause(step, { ms: SECOND_TAP_MS }) };
+  const props = { order, ask, compact, disabled: useTapPause(order.scheduled ? 'waiting' : step, { ms: SECOND_TAP_MS }) };
   if (!step) return null;
 
   function button(next: Step): ReactElement {

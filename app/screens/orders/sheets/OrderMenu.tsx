@@ -6,6 +6,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
+import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { MenuItem } from '../../../components/MenuItem';
 import { orderName } from '../../../utils/orderWords';
@@ -13,10 +14,14 @@ import { PackingSlipItem } from '../../printing/PackingSlipItem';
 import { ReceiptMenuItem } from '../../printing/ReceiptMenuItem';
 import { applies, type OrderSheetProps, type SheetKind } from './sheetKinds';
 import { undoLabel } from './undo';
+import { useAccept } from './useAccept';
+import { useConfirmLabel } from './useConfirm';
 
 /** All that can be done with an order besides its next step. A new order is rejected, so it offers no Cancel or Refund. */
 export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElement {
   const navigation = useNavigation();
+  const isForLater = !!useConfirmLabel(order);
+  const accept = useAccept({ ask, onClose });
   const isAnswered = order.status !== 'new';
   const undoable = planUndo(order)?.step;
   const isPaidFor = keptTotal(order) > 0;
@@ -37,6 +42,9 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
 
   return (
     <ActionSheet title={orderName(order)} onClose={onClose}>
+      {isForLater && (
+        <Button kind="secondary" icon="inventory-2" label={t('due.later.acceptNow')} progress={accept} onPress={() => accept.run(order)} />
+      )}
       <View>
         {undoable && opens('undo', 'undo', undoLabel(order, undoable))}
         {canTake(order, 'edit') &&

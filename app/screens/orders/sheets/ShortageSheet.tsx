@@ -55,7 +55,9 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
   const add = remove.flatMap(({ lineId, qty }) => {
     const line = lines.get(lineId);
     const chosen = substitutes[line?.productId ?? ''];
-    return line && chosen ? productLine(chosen.product, qty, chosen.atOwnPrice ? priceOf(chosen.product) : line.unitPrice) : [];
+    return line && chosen
+      ? { ...productLine(chosen.product, qty, chosen.atOwnPrice ? priceOf(chosen.product) : line.unitPrice), note: line.note }
+      : [];
   });
   const plan = planEdit(order, { add, remove, tax: taxTermsFor(tax, customer) });
   const leftOut = plan.refund?.lines.filter(({ lineId }) => !substitutes[lines.get(lineId)?.productId ?? '']) ?? [];
@@ -73,7 +75,7 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
         scroll={false}
         onClose={() => setReplacingId(undefined)}
       >
-        <SubstituteList order={order} productId={replacing.productId} qty={qty} priceOf={priceOf} onPick={pick} />
+        <SubstituteList order={plan.grown} productId={replacing.productId} qty={qty} priceOf={priceOf} onPick={pick} />
       </Sheet>
     );
   }

@@ -19,6 +19,7 @@ import { useRead } from '../../../hooks/data/useRead';
 import { themedStyles } from '../../../utils/theme';
 
 interface Props {
+  /** With the substitutes that are chosen so far, since they need stock too. */
   order: ShopOrder;
   /** The product that is short. */
   productId: string;

@@ -20,6 +20,7 @@ import { clockTime } from '../../../utils/orderWords';
 import { timeSpan } from '../../../utils/timeSpan';
 import type { OrderSheetProps } from './sheetKinds';
 import { useAccept } from './useAccept';
+import { useConfirm, useConfirmLabel } from './useConfirm';
 
 const MINUTE = 60_000;
 const WAITS = [15, 30, 45, 60, 2 * 60, 4 * 60].map(minutes => minutes * MINUTE);
@@ -91,13 +92,16 @@ function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress,
 export function AcceptWithTimeSheet(props: OrderSheetProps): ReactElement {
   const { order, onClose } = props;
   const accept = useAccept(props);
+  const confirm = useConfirm(onClose);
+  const confirms = !!useConfirmLabel(order);
+  const { today, dayOf } = useStoreDay();
   return (
     <TimeChoices
       order={order}
-      hint={t('orders.readyByHint', { number: order.number })}
-      confirmLabel={t('due.acceptFor')}
-      progress={accept}
-      onChoose={readyBy => void accept.run(order, readyBy)}
+      hint={t(confirms ? 'due.later.timeHint' : 'orders.readyByHint', { number: order.number })}
+      confirmLabel={t(confirms ? 'due.later.confirmWithTime' : 'due.acceptFor')}
+      progress={confirm.busy ? confirm : accept}
+      onChoose={readyBy => void (confirms && dayOf(readyBy) > today ? confirm.run(order, { readyBy }) : accept.run(order, readyBy))}
       onClose={onClose}
     />
   );

@@ -5,6 +5,7 @@ import { showToast, type ToastNote } from '../../../services/toasts';
 import type { StoreFormats } from '../../../utils/formats';
 
 type Deed =
+  | 'schedule'
   | 'accept'
   | 'ready'
   | 'fulfil'

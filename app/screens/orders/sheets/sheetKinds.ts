@@ -7,7 +7,7 @@ import type { WrittenOff } from './goodsFate';
 /** Each sheet that the app can open about an order, and when it makes sense. `seen` is the order that it last showed. */
 const APPLIES = {
   menu: () => true,
-  readyBy: order => canTake(order, 'accept'),
+  readyBy: order => canTake(order, 'accept') && !order.scheduled,
   time: order => canTake(order, 'setTime'),
   shortage: order => canTake(order, 'accept'),
   recount: order => canTake(order, 'accept'),

@@ -17,15 +17,18 @@ import { useStockFates } from './stockFates';
 /** Names a payment that went with the step, since that money may be in the drawer. */
 function useAnnounceUndone(): (order: ShopOrder) => void {
   const { money } = useFormats();
-  return ({ number, status, timeline }) => {
+  return ({ number, status, timeline, scheduled }) => {
     const amount = timeline.findLast(entry => entry.type === 'undone')?.amount;
     const detail = amount ? t('orderChanges.undo.nowDue', { amount: money(amount) }) : undefined;
-    showToast({ title: t('orderChanges.undo.done', { number, status: t(`orders.status.${status}`) }), detail });
+    showToast({
+      title: t('orderChanges.undo.done', { number, status: t(scheduled ? 'due.later.confirmed' : `orders.status.${status}`) }),
+      detail,
+    });
   };
 }
 
 /** The `onDone` of a forward step. Its toast offers Undo, which still works once the card or sheet has gone. */
-export function useStepDone(step: 'accept' | 'ready' | 'fulfil' | 'post', onClose?: () => void): (order: ShopOrder) => void {
+export function useStepDone(step: 'schedule' | 'accept' | 'ready' | 'fulfil' | 'post', onClose?: () => void): (order: ShopOrder) => void {
   const { cache } = useServices();
   const undo = useOrderAction('POST /orders/:id/undo', { onDone: useAnnounceUndone() });
   return order => {
@@ -55,6 +58,7 @@ export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | n
   const fates = useStockFates(order, { lines });
   if (!plan) return null;
   const { step, payment } = plan;
+  const staysConfirmed = step === 'accepted' && !!order.confirmedAt;
 
   return (
     <ActionSheet
@@ -63,11 +67,14 @@ export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | n
       footer={<Button icon="undo" label={t('orderChanges.undo.action')} progress={undo} onPress={() => undo.run(order)} />}
     >
       <EffectList>
-        <Effect icon="undo" label={t(`orderChanges.undo.result.${step}`, { number: order.number })} />
+        <Effect
+          icon="undo"
+          label={t(staysConfirmed ? 'orderChanges.undo.staysConfirmed' : `orderChanges.undo.result.${step}`, { number: order.number })}
+        />
         {fates.map(fate => (
           <Effect key={fate.icon} {...fate} />
         ))}
-        {step === 'accepted' && !!order.readyBy && <Effect icon="schedule" label={t('orderChanges.undo.promise')} />}
+        {step === 'accepted' && !staysConfirmed && !!order.readyBy && <Effect icon="schedule" label={t('orderChanges.undo.promise')} />}
         {payment && <Effect icon="payments" label={t('orderChanges.undo.dueAgain')} amount={payment.amount} />}
       </EffectList>
     </ActionSheet>
