@@ -182,7 +182,6 @@ test('a typed business customer gets their prices, the fee and a line note, and 
   await expect(create(page)).toHaveText('Create order · $53.00');
   await field(page, 'Delivery fee').fill('1,50');
   await expect(create(page)).toHaveText('Create order · $51.50');
-  // SHOT neworder
 
   await shop.seller.patch(`${shop.path}/products/${loaf.id}`, { wholesalePrice: 5500 });
   await create(page).click();
@@ -191,5 +190,4 @@ test('a typed business customer gets their prices, the fee and a line note, and 
   await create(page).click();
   await expect(orderPages(page).detail).toContainText('“Sliced thin”');
   expect(await onlyOrder(shop)).toMatchObject({ status: 'accepted', customerId: cafe.id, total: 5650 });
-  // SHOT created
 });

@@ -18,7 +18,6 @@ test("the shop's terms are set on one screen @tablet", async ({ page, shop, open
   await button(page, 'Save').click();
   await expect(page.getByText('Enter a distance in kilometres')).toBeVisible();
   await field(page, 'Delivery radius').fill('7,5 km');
-  // SHOT terms1
 
   await button(page, 'Add hours').click();
   await page.getByRole('checkbox', { name: 'Sat' }).click();
@@ -30,7 +29,6 @@ test("the shop's terms are set on one screen @tablet", async ({ page, shop, open
   await expect(button(page, /^Open again/)).toHaveCount(1);
   await page.getByLabel('Closed on').fill(daysAhead(20));
   expect(await accessFaults(page)).toEqual([]);
-  // SHOT terms2
   await shop.seller.patch(shop.path, { ordering: { deliveryMinimum: 1500 }, closedDays: [daysAhead(30)] });
   await button(page, 'Save').click();
   await expect(orderPages(page).toast).toContainText('Saved');
@@ -64,7 +62,6 @@ test('an order for a later day is confirmed, waits under its day, and comes back
   await open('orders');
   await expect(card(order)).toContainText('“Score an M on top”');
   await expect(card(order)).not.toContainText('have 5');
-  // SHOT new
   await confirm.click();
   await button(toast, 'Undo').click();
   await confirm.click();
@@ -72,12 +69,10 @@ test('an order for a later day is confirmed, waits under its day, and comes back
 
   await tab('In progress').click();
   await expect(card(order)).toContainText('Confirmed');
-  // SHOT waiting
   await button(page, /^Pick list for/).click();
   await expect(page.getByTestId('pick-item')).toContainText('12 needed · 5 in stock · 7 missing');
   await page.getByTestId('pick-item').click();
   await expect(page.getByTestId('pick-order')).toContainText('Score an M on top');
-  // SHOT pick
   await page.goBack();
 
   await shop.seller.post(`${shop.path}/products/${loaf.id}/stock`, { cause: 'received', qty: 10 });
@@ -85,7 +80,6 @@ test('an order for a later day is confirmed, waits under its day, and comes back
   await expect(card(order)).toBeHidden();
   await tab('New').click();
   await expect(card(order)).toContainText('Confirmed');
-  // SHOT back
   await step(order, 'Accept').click();
   await expect.poll(() => shop.stockOf(loaf)).toBe(3);
 });
@@ -98,7 +92,6 @@ test('stock can be held now for a later day, and goods that are made to order ar
   await open('orders');
   await expect(step(cakes, 'Accept')).toBeVisible();
   await openDetail(loaves);
-  // SHOT detail
   await fromMenu('Accept and hold stock now');
   await expect.poll(() => shop.stockOf(loaf)).toBe(8);
 });
@@ -111,14 +104,12 @@ test('a switch to pickup gives the fee back, and a switch to delivery offers it'
   await open(`orders/${order.id}`);
   await fromMenu('Switch to pickup');
   await expect(preview).toContainText('$3.00');
-  // SHOT pickup
   await inSheet('Switch to pickup').click();
 
   await inDetail('Edit').click();
   await page.getByRole('radio', { name: 'Delivery' }).click();
   await expect(button(page, /^Save/)).not.toContainText('$');
   await page.getByRole('switch', { name: 'Add the delivery fee of $3.00' }).click();
-  // SHOT fee
   await button(page, /^Save.*\$3\.00/).click();
   await expect.poll(() => shop.reload(order)).toMatchObject({ fulfilment: 'delivery', due: 300, refunds: [{ toPayment: 300 }] });
 });
