@@ -1,6 +1,6 @@
 import type { BarcodeSettings } from 'expo-camera';
 import { t } from 'i18next';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, Linking, Platform, StyleSheet, View } from 'react-native';
 import { openCamera, type CameraAccess } from '../services/device/openCamera';
 import { RADIUS, themedStyles, usePalette } from '../utils/theme';
@@ -29,6 +29,9 @@ export function ScannerWindow({ onCode, ignores, onUnavailable, height = 240 }: 
   const [camera, setCamera] = useState<CameraAccess>();
   const seenAt = useRef(new Map<string, number>());
   const scannedAt = useRef(0);
+  // On the web, the camera keeps calling the listener that it started with.
+  const report = useRef(onCode);
+  useLayoutEffect(() => void (report.current = onCode));
   const reportProblem = useEffectEvent(() => onUnavailable?.());
   useEffect(() => void openCamera().then(setCamera), []);
   useEffect(() => void (camera?.problem && reportProblem()), [camera]);
@@ -39,7 +42,7 @@ export function ScannerWindow({ onCode, ignores, onUnavailable, height = 240 }: 
     seenAt.current.set(code, now);
     if (!isNew || ignores?.(code)) return;
     scannedAt.current = now;
-    onCode(code.trim());
+    report.current(code.trim());
   }
 
   if (camera?.problem) {

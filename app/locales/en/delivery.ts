@@ -45,6 +45,9 @@ export const delivery = {
   inMyTown: 'It is in my town: {{town}}',
   fixAddress: 'Fix address',
   fixAddressOf: 'Fix address: {{name}}',
+  notDeliverable: 'Not set up for delivery',
+  allow_one: 'This product can be delivered',
+  allow_other: 'These products can be delivered',
   weights: {
     title: 'What does one weigh?',
     hint: 'Saving keeps each weight with its product and marks it shippable. Leave blank what cannot be delivered.',

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { useState } from 'react';
 import { ScannerSheet } from '../../components/ScannerSheet';
+import { ScannerWindow } from '../../components/ScannerWindow';
 import { onEachPhone } from '../../testing/phones';
 import { renderScreen } from '../../testing/renderScreen';
 import ProductEditorScreen from './ProductEditorScreen';
@@ -34,6 +36,24 @@ onEachPhone('the camera', () => {
     const { onBarcodeScanned } = (await screen.findByTestId('camera')).props;
     act(() => [1, 2, 3].forEach(() => onBarcodeScanned({ data: '036000291452' })));
     expect(onCode.mock.calls).toEqual([['036000291452']]);
+  });
+
+  test('left on, it reports each label once, also through the listener that it started with', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    const onCodes = jest.fn();
+    function Scans() {
+      const [codes, setCodes] = useState([]);
+      return <ScannerWindow onCode={code => (setCodes([...codes, code]), onCodes([...codes, code]))} />;
+    }
+    await renderScreen(<Scans />);
+    const { onBarcodeScanned } = (await screen.findByTestId('camera')).props;
+    const clock = jest.spyOn(Date, 'now');
+    for (const [second, codes] of ['Aa', 'aA', 'A', 'A', 'B', 'B', 'A'].entries()) {
+      clock.mockReturnValue(1e12 + second * 1000);
+      for (const data of codes) act(() => onBarcodeScanned({ data }));
+    }
+    clock.mockRestore();
+    expect(onCodes).toHaveBeenLastCalledWith(['A', 'B', 'A']);
   });
 
   test('denied, the barcode is typed by hand', async () => {

@@ -7,7 +7,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { Notice } from '../../components/Notice';
+import { useShop } from '../../contexts/shop';
 import { useWrite } from '../../hooks/data/useWrite';
+import { hasRates } from './tripWords';
 
 interface Props {
   blockers: DeliveryBlocker[];
@@ -22,8 +25,24 @@ export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
     resetOptions: { keepDirtyValues: true },
   });
   const saving = useWrite('POST /stores/:id/shipping-weights', { refresh: ['/products', '/delivery-check'], onDone: onSaved });
+  const asksWeights = hasRates(useShop());
   const [firstId] = products.keys();
   if (!firstId) return null;
+
+  // A delivery needs a weight. With no rates it changes nothing, so the seller is not made to weigh anything.
+  if (!asksWeights) {
+    const lines = [...products].map(([productId, { weightGrams = 0 }]) => ({ productId, weightGrams }));
+    return (
+      <Notice tone="warning" title={t('delivery.notDeliverable')} message={[...products.values()].map(({ name }) => name).join('\n')}>
+        <Button
+          compact
+          label={t('delivery.allow', { count: lines.length })}
+          progress={saving}
+          onPress={() => saving.run({ body: { lines } })}
+        />
+      </Notice>
+    );
+  }
 
   const save = handleSubmit(async weights => {
     const lines = [...products.keys()].flatMap(productId => {

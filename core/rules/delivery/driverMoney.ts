@@ -18,10 +18,12 @@ export const countMoneyReports = ({ timeline }: ShopOrder, deliveryId: string): 
 export function wasAskedFor(order: ShopOrder, deliveryId: string, amount: number): boolean {
   const entries = entriesDuring(order.timeline, deliveryId);
   const lastReport = entries.findLastIndex(entry => isMoneyReport(entry, deliveryId));
-  return entries.slice(Math.max(0, lastReport)).some(entry => {
-    const due = entry === order.timeline.at(-1) ? order.due : entry.due;
-    // Entries from before release 0.3.0 do not say what was due.
-    return entry.status === 'out_for_delivery' && (due === undefined ? amount <= order.total : amount === due);
+  const shown = entries.slice(Math.max(0, lastReport)).filter(({ status }) => status === 'out_for_delivery');
+  return shown.some(entry => {
+    if (entry.due !== undefined) return amount === entry.due;
+    // An entry from before release 0.3.0 does not say what was due. That is known only if no amount has changed since.
+    const hasChanged = order.timeline.slice(order.timeline.indexOf(entry) + 1).some(later => later.amount ?? later.added);
+    return hasChanged ? amount <= order.total : amount === order.due;
   });
 }
 

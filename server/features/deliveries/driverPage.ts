@@ -29,7 +29,7 @@ function pickupSection({ stops }: RunInFull, context: PageContext): Markup | und
     <p><strong>${context.store.name}</strong><br />${first.pickupAddress}</p>
     <div class="pair">
       ${mapLink(first.pickupAddress, first.pickupApproximate ? null : first.pickup, context)}
-      ${canUndo && html`<form method="post"><button name="status" value="undo" class="quiet">Not picked up</button></form>`}
+      ${canUndo && html`<form method="post"><button name="status" value="undo" class="quiet">Undo pickup</button></form>`}
     </div>
     <form method="post">
       ${isPickedUp ? html`<button disabled>✓ Picked up</button>` : html`<button name="status" value="picked_up">Picked up</button>`}

@@ -49,7 +49,7 @@ function Outcome({ stop: { status, reason, due, cash, overpaid, notCollected } }
 function GoodsToReturn({ stops }: { stops: RunStop[] }): ReactElement | null {
   // A run that release 0.2.0 saved on the phone has no such list.
   const lines = stops.flatMap(({ number, toReturn = [] }) =>
-    toReturn.length > 0 ? t('runs.goodsOf', { number, items: listOfUnits(toReturn) }) : []
+    toReturn.length > 0 ? t('runs.goodsOf', { number, items: listOfUnits(toReturn.map(units => ({ ...units, kind: 'product' }))) }) : []
   );
   return lines.length > 0 ? <Notice tone="warning" icon="inventory-2" title={t('runs.toReturn')} message={lines.join('\n')} /> : null;
 }

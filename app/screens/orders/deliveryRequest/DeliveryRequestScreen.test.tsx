@@ -90,9 +90,16 @@ test('an expired quote is renewed, and its new price is shown before anything is
   expect(requestsTo('POST /deliveries').map(request => request.body.quoteId)).toEqual([undefined, 'quote-2', undefined]);
 });
 
-test('a shop with no rates is shown no quote and no weight', async () => {
-  await open({ replies: { 'POST /deliveries': { ...TRIP, quoteId: 'quote-1', quote: 0 } } });
+test('a shop with no rates is asked for no weight, and shown none and no quote', async () => {
+  const blockers = [{ problem: 'no_weight', productId: 'cake', name: 'Cake' }];
+  function deliveries() {
+    if (blockers.length > 0) throw conflict('not_deliverable', 'No weight', { blockers: blockers.splice(0) });
+    return { ...TRIP, quoteId: 'quote-1', quote: 0 };
+  }
+  const { requestsTo } = await open({ replies: { 'POST /deliveries': deliveries, 'POST /stores/:id/shipping-weights': { items: [] } } });
+  fireEvent.press(await screen.findByRole('button', { name: 'This product can be delivered' }));
   await screen.findByText(/No courier is called/);
+  expect(requestsTo('POST /stores/:id/shipping-weights')[0].body).toEqual({ lines: [{ productId: 'cake', weightGrams: 0 }] });
   expect(screen.queryByText(/\$0\.00|kg|Quote/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Confirm delivery' })).toBeEnabled();
 });
