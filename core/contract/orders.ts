@@ -129,7 +129,9 @@ export const orderEndpoints = {
       attention: flag,
       unpaid: flag,
       owed: flag.describe('True for fulfilled orders with something due, and false for all others'),
-      late: flag.describe('New or accepted, and past its `readyBy` or else its `wantedAt`. These come soonest first'),
+      late: flag.describe(
+        'Not yet ready for pickup or not yet delivered, and past its `readyBy` or else its `wantedAt`. These come soonest first'
+      ),
       scheduled: flag.describe('Confirmed orders that wait for their day, soonest first. They are in no tab'),
       withScheduled: flag.describe('Adds those orders to the `tab`'),
       status: stage.optional(),
