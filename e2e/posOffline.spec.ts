@@ -1,13 +1,5 @@
 import { expect, test } from './fixtures';
-import { ordersOf, tillOn } from './till';
-
-async function loseSignal(page) {
-  await page.waitForFunction(
-    () => navigator.serviceWorker.controller && localStorage['till-copy'] && localStorage['saved-reads']?.includes('newOrders')
-  );
-  await page.context().setOffline(true);
-  await expect(page.getByText('Offline. Showing')).toBeVisible();
-}
+import { loseSignal, ordersOf, tillOn } from './till';
 
 test('8. Offline sale and sync @tablet', async ({ page, context, shop, open }) => {
   const honey = await shop.addProduct({ name: 'Honey', stock: 5 });

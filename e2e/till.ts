@@ -38,3 +38,11 @@ export function tillOn(page: Page) {
 }
 
 export const ordersOf = async shop => (await shop.seller.get(`${shop.path}/orders`)).items;
+
+export async function loseSignal(page) {
+  await page.waitForFunction(
+    () => navigator.serviceWorker.controller && localStorage['till-copy'] && localStorage['saved-reads']?.includes('newOrders')
+  );
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline. Showing')).toBeVisible();
+}

@@ -124,8 +124,10 @@ describe('an open card payment for two jars', () => {
 
   test.each([null, 'completed-from-orders'])('takes only its own jars from a cart that grew, with order %s', async orderId => {
     const { counter, answer } = await charging();
+    const customer = { id: 'cafe', name: 'Café' };
+    counter.edit({ customer });
     counter.add(HONEY);
-    const expected = { ...ended, cart: { lines: [{ qty: 1 }] }, receipt: { sale: { offlineId: 'card' } } };
+    const expected = { ...ended, cart: { lines: [{ qty: 1 }], customer }, receipt: { sale: { offlineId: 'card' } } };
     expect(await answer({ status: 'paid', orderId })).toMatchObject(expected);
   });
 
