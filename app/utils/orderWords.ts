@@ -69,7 +69,7 @@ export function itemHistories(order: ShopOrder): Map<string, { ordered: number; 
 }
 
 /** "2 × Sourdough loaf". A charge is not counted out like goods: "Gift wrap". */
-const unitsLabel = (units: Units): string =>
+export const unitsLabel = (units: Units): string =>
   isGoods(units)
     ? t('orders.units', { qty: units.qty, name: units.name })
     : rowLabel({ ...units, kind: units.kind === 'delivery' ? 'delivery' : 'charge' });

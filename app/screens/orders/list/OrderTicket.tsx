@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { joinUnits } from '@storefront/core/rules/orders/orderItems';
 import { nextStep } from '@storefront/core/rules/orders/transitions';
-import { statementOf } from '@storefront/core/rules/orders/statement';
+import { shownLines, statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -13,7 +13,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
 import { useLargeText } from '../../../hooks/ui/useLargeText';
 import { dueStanding } from '../../../utils/dueWords';
-import { clockTime, orderName, paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
+import { clockTime, orderName, paymentStanding, unitsLabel, wayOf, WAY_ICONS } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
 import { RemindButton } from '../detail/RemindButton';
@@ -42,7 +42,9 @@ const WHOLE_NOTE = { characters: 300, lines: 6 };
 
 /** One to a line. A closed order has nothing left, so it shows what it was. */
 function Items({ order }: { order: ShopOrder }): ReactElement {
-  const lines = joinUnits(statementOf(order).goods);
+  const { goods } = statementOf(order);
+  // A sale at the till may be a charge alone.
+  const lines = joinUnits(goods.length > 0 ? goods : shownLines(order));
   // "+1 more" would take the room of the line that it stands for.
   const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
   return (
@@ -50,7 +52,7 @@ function Items({ order }: { order: ShopOrder }): ReactElement {
       {shown.map((line, index) => (
         <View key={index}>
           <Copy variant="small" numberOfLines={2}>
-            {t('orders.units', { qty: line.qty, name: line.name })}
+            {unitsLabel(line)}
           </Copy>
           {!!line.note && (
             <Copy variant="small" color="info" numberOfLines={3}>
