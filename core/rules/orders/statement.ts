@@ -6,7 +6,7 @@ import { isGoods, subtotalOf, type CartPrice, type PricedLine } from '../money/p
 import { addedTax } from '../money/tax';
 import { isClosed } from './orderFacts';
 import { joinPriced, joinUnits, type Units } from './orderItems';
-import { keptIn, remainingValue, TENDERS } from './orderMoney';
+import { keptIn, remainingValue, tenderOf, TENDERS, wentBack } from './orderMoney';
 import { taxesOfLines } from './orderTaxes';
 import { unitsOf } from './refunds';
 
@@ -91,7 +91,9 @@ export function shownLines(order: ShopOrder): OrderLine[] {
 }
 
 /** How a refund's money went back. Only the gateway's part can still be on its way, or have been returned some other way. */
-export function partsOf(order: ShopOrder, { id, status, to }: OrderRefund): Return['parts'] {
+export function partsOf(order: ShopOrder, refund: OrderRefund): Return['parts'] {
+  const [{ id, status, byHandVia }, went] = [refund, wentBack(refund)];
+  const to = byHandVia ? { ...went, gateway: 0, [tenderOf(byHandVia)]: went[tenderOf(byHandVia)] + went.gateway } : went;
   const isByHand = (): boolean => order.timeline.some(entry => entry.refundId === id && entry.type === 'refund_done' && !entry.method);
   return TENDERS.filter(tender => to[tender] > 0).map(tender => ({
     way: tender !== 'gateway' ? tender : status !== 'done' ? 'owed' : isByHand() ? 'byHand' : tender,

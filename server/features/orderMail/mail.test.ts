@@ -301,3 +301,21 @@ test('a mail keeps its Message-ID across tries, and is given up after two days',
   server.advance(DAY);
   expect(await shop.buyerMails()).toHaveLength(ids.length);
 });
+
+test('a refund to cash and a card reports each part once, by the way that it went', async () => {
+  const shop = await mailingShop();
+  const order = await placePaid(shop, [[shop.loaf, 1]]);
+  await shop.act(order, 'edit', { add: [{ productId: shop.loaf.id, qty: 2 }] });
+  await shop.act(order, 'payment', { method: 'cash' });
+  await shop.act(order, 'refund', { via: 'transfer' });
+  await shop.buyerMails();
+  const sentences = (await shop.buyerMails()).flatMap(mail => mail.text.match(/.* was refunded .*/g) ?? []);
+  expect(sentences).toEqual(['$20.00 was refunded by transfer.', '$10.00 was refunded to your card.']);
+});
+
+test('a refund of an amount is called a part only while some value is left', async () => {
+  const shop = await mailingShop();
+  const order = await shop.act(await shop.place([[shop.loaf, 1]]), 'payment', { method: 'cash' });
+  for (const amount of [400, 600]) await shop.act(order, 'refund', { amount });
+  expect(headlines(await shop.buyerMails())).toEqual(['Part of your has been refunded', 'Your has been refunded']);
+});

@@ -30,8 +30,8 @@ export interface News {
   topic: Topic;
   refund?: OrderRefund;
   addedLineIds: string[];
-  /** The seller returned a failed card refund some other way. */
-  byHand: boolean;
+  /** It is about the card's part of a refund, whose other parts an earlier mail has told of. */
+  endsCardRefund: boolean;
 }
 
 const hasGoneBack = (refund?: OrderRefund): boolean => refund?.status === 'done' && amountReturned(refund) > 0;
@@ -112,6 +112,6 @@ export function newsIn(entries: TimelineEntry[], order: ShopOrder): News | undef
   const refund = order.refunds.find(({ id }) => entries.some(entry => entry.refundId === id));
   const topic = entries.map(entry => topicOf(order, entry, refund)).findLast(Boolean);
   if (!topic) return undefined;
-  const byHand = entries.some(entry => entry.type === 'refund_done' && !entry.method);
-  return { topic, refund, addedLineIds: entries.flatMap(entry => entry.lineIds ?? []), byHand };
+  const endsCardRefund = entries.some(entry => entry.type === 'refund_done');
+  return { topic, refund, addedLineIds: entries.flatMap(entry => entry.lineIds ?? []), endsCardRefund };
 }

@@ -4,7 +4,8 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { hasReachedSeller, isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { itemsOf, joinUnits } from '@storefront/core/rules/orders/orderItems';
-import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
+import { byTender, keptTotal, remainingValue } from '@storefront/core/rules/orders/orderMoney';
+import { partsOf } from '@storefront/core/rules/orders/statement';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
 import type { News, Topic } from './news';
@@ -83,24 +84,24 @@ function explanation({ topic, order, store }: Story): Paragraph {
   return (order.readyBy ?? order.wantedAt) && `It should be ready by ${dueTime(order, store)}.`;
 }
 
-function money({ order, store, byHand, isGiftCardVoid }: Story, refund: OrderRefund): string {
-  const { status, to, toGiftCard } = refund;
-  const price = (amount: number): string => priceText(amount, store.currency);
-  // Only the gateway's part can be unfinished, and until it is done nothing may read as if it had gone back.
-  const isDone = status === 'done';
-  const toCard = to.terminal + (isDone && !byHand ? to.gateway : 0);
+function money({ order, store, endsCardRefund, isGiftCardVoid }: Story, refund: OrderRefund): string {
   const giftCard = `your gift card ending ${order.giftCardEnding}`;
-  return lines(
-    to.cash > 0 && `${price(to.cash)} was refunded in cash.`,
-    toCard > 0 && `${price(toCard)} was refunded to your card.`,
-    to.transfer > 0 && `${price(to.transfer)} was refunded by transfer.`,
-    byHand && `${price(to.gateway)} was refunded to you directly by the shop.`,
-    toGiftCard > 0 &&
-      (isGiftCardVoid
-        ? `${price(toGiftCard)} was paid with ${giftCard}, which is now void. Ask the shop about it.`
-        : `${price(toGiftCard)} is back on ${giftCard}.`),
-    !isDone && `The shop owes you ${price(to.gateway)}. We will write again once that is settled.`
-  );
+  const to = byTender(tender => (endsCardRefund && tender !== 'gateway' ? 0 : refund.to[tender]));
+  const sentences = partsOf(order, { ...refund, to }).map(({ way, amount }) => {
+    const price = priceText(amount, store.currency);
+    return {
+      cash: `${price} was refunded in cash.`,
+      terminal: `${price} was refunded to your card.`,
+      gateway: `${price} was refunded to your card.`,
+      transfer: `${price} was refunded by transfer.`,
+      byHand: `${price} was refunded to you directly by the shop.`,
+      owed: `The shop owes you ${price}. We will write again once that is settled.`,
+      giftCard: isGiftCardVoid
+        ? `${price} was paid with ${giftCard}, which is now void. Ask the shop about it.`
+        : `${price} is back on ${giftCard}.`,
+    }[way];
+  });
+  return lines(...sentences);
 }
 
 const whereTo = (order: ShopOrder, store: ShopStore): string =>
@@ -109,8 +110,7 @@ const whereTo = (order: ShopOrder, store: ShopStore): string =>
 /** Of all that the seller types on an order, only the names of lines and the reason for rejecting it are for the buyer. */
 export function buyerWords(story: Story): Words {
   const { topic, order, store, refund } = story;
-  const isPartial =
-    topic === 'refunded' && (!isClosed(order) || keptTotal(order) > 0 || order.refunds.some(({ status }) => status !== 'done'));
+  const isPartial = topic === 'refunded' && (remainingValue(order) > 0 || order.refunds.some(({ status }) => status !== 'done'));
   const headline = `${isPartial ? 'Part of your' : 'Your'} order #${order.number} from ${store.name} ${HEADLINES[topic]}`;
   const isUnderWay = !isClosed(order) && (!order.fulfilledAt || topic === 'posted');
   return {

@@ -16,7 +16,7 @@ async function mailArrival(tx: StoreTx, order: ShopOrder): Promise<void> {
   const store = await loadStore(tx);
   const buyer = order.customer?.email ?? undefined;
   if (buyer && store.notifications.buyerMail) {
-    const words = buyerWords({ topic: 'arrived', order, store, addedLineIds: [], byHand: false, isGiftCardVoid: false });
+    const words = buyerWords({ topic: 'arrived', order, store, addedLineIds: [], endsCardRefund: false, isGiftCardVoid: false });
     tx.enqueueInTurn(order.id, 'orderMail', { orderId: order.id, mail: { to: buyer, ...words } });
   }
   if (store.notifications.waitingOrdersMail) tx.enqueue('waitingOrders', {}, later(tx.now, UNANSWERED_AFTER));
