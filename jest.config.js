@@ -6,4 +6,7 @@ export const onNode = name => ({
   transformIgnorePatterns: ['node_modules/(?!(uuid|@exodus|fastify-type-provider-zod)/)'],
 });
 
-export default { testTimeout: 60_000, projects: [onNode('core'), onNode('server'), '<rootDir>/app'] };
+export default {
+  testTimeout: 60_000,
+  projects: [onNode('core'), onNode('server'), '<rootDir>/app', '<rootDir>/app/jest.android.config.js'],
+};

@@ -1,5 +1,5 @@
 import { daysAhead, offerService } from '../server/testing/bookings';
-import { button } from './controls';
+import { button, field } from './controls';
 import { expect, test } from './fixtures';
 import { tillOn } from './till';
 
@@ -173,4 +173,53 @@ test('a request is announced on any screen, unless that alert is off', async ({ 
   await expect(page.getByText('Pantry Two').first()).toBeVisible();
   await page.getByRole('button', { name: 'New booking request' }).click();
   await expect(summary(page)).toContainText(/10:00\sAM/);
+});
+
+test('a booking that is cancelled while it is in the cart is not sold, and is listed as cancelled', async ({ page, shop, open }) => {
+  const offer = await offerService(shop);
+  const booking = await offer.request(at('10:00'));
+  await offer.tryTo(booking, 'confirm');
+  await open(`bookings/${booking.id}`);
+  await button(page, 'Charge at the POS').click();
+  await expect(page.getByText('For a booking')).toBeVisible();
+  await shop.buyer.post(`/buyer/bookings/${booking.id}/cancel`);
+  await expect(page.getByText('This booking can no longer be charged')).toBeVisible();
+  await button(page, 'Remove from the cart').click();
+  await expect(page.getByText('For a booking')).toBeHidden();
+
+  await page.goto(page.url().replace(/pos.*/, 'bookings'));
+  await expect(page.getByText('No upcoming bookings')).toBeVisible();
+  await page.getByRole('tab', { name: 'Cancelled' }).click();
+  await expect(page.getByText('Bread class').first()).toBeVisible();
+});
+
+test('the second service asks whether they can run at the same time, and Settings changes the answer', async ({
+  page,
+  site,
+  shop,
+  open,
+}) => {
+  await offerService(shop);
+  await open();
+  async function addService(name) {
+    await page.goto(`${site.url}/app/service`);
+    await field(page, 'Name').fill(name);
+    await field(page, 'Price').fill('20');
+    await button(page, 'Save').click();
+  }
+  const saved = () => expect(page.getByTestId('toast').last()).toContainText('Saved');
+  await addService('Cut');
+  await expect(page.getByText('Can your services run at the same time?')).toBeVisible();
+  await button(page, 'One at a time').click();
+  await saved();
+  expect((await shop.seller.get(shop.path)).bookingCapacity).toBe(1);
+
+  await page.goto(`${site.url}/app/settings`);
+  await page.getByRole('button', { name: /Bookings at the same time/ }).click();
+  await field(page, 'Most bookings at once').fill('');
+  await button(page, 'Save').click();
+  await saved();
+  expect((await shop.seller.get(shop.path)).bookingCapacity).toBeNull();
+  await addService('Colour');
+  await saved();
 });

@@ -1,4 +1,6 @@
-import { field } from './controls';
+import sharp from 'sharp';
+import { uploadPhoto } from '../server/testing/furnishedShop';
+import { button, field } from './controls';
 import { expect, test } from './fixtures';
 
 const save = page => page.getByRole('button', { name: 'Save' }).click();
@@ -22,6 +24,67 @@ test("a form left open keeps another phone's edits", async ({ page, site, shop, 
   await save(page);
   await expect(page.getByTestId('toast').last()).toContainText('Saved');
   expect(await shop.seller.get(shop.path)).toMatchObject({ name: 'Corner Deli', audience: 'business', timeZone: 'Asia/Tokyo' });
+});
+
+test('hidden fields follow another phone, photos from both are kept, and a price that both changed is asked about', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const buffer = await sharp({ create: { width: 60, height: 40, channels: 3, background: 'tan' } })
+    .png()
+    .toBuffer();
+  const path = `${shop.path}/products/${(await shop.addProduct({ madeToOrder: true, stock: 0, price: 400 })).id}`;
+  await open(path.replace(/.*products/, 'product'));
+  await field(page, 'Name').fill('Rye loaf');
+  await field(page, 'Price').fill('4.50');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photo').click();
+  await (await chooser).setFiles({ name: 'loaf.png', mimeType: 'image/png', buffer });
+  await expect(button(page, /^Remove photo/)).toHaveCount(1);
+
+  const url = await uploadPhoto(shop.seller);
+  await shop.seller.patch(path, { madeToOrder: false, stock: 20, expectedStock: 0, lowStockAt: 3, photos: [url], price: 500 });
+  await expect(field(page, 'Stock')).toHaveValue('20');
+  await save(page);
+  await expect(page.getByText('Another device changed this to “5”.')).toBeInViewport();
+  expect(await shop.seller.get(path)).toMatchObject({ price: 500, photos: [url] });
+  await button(page, 'Keep mine').click();
+  await save(page);
+  await expect(page.getByTestId('toast').last()).toContainText('Saved');
+  expect(await shop.seller.get(path)).toMatchObject({
+    name: 'Rye loaf',
+    price: 450,
+    stock: 20,
+    lowStockAt: 3,
+    photos: [url, expect.any(String)],
+  });
+});
+
+test('a new closing time keeps the day that another phone added, also with the feed cut', async ({ page, shop, open }) => {
+  const slot = (weekday, end) => ({ weekday, start: '09:00', end });
+  const { id } = await shop.seller.post(`${shop.path}/services`, {
+    name: 'Cut',
+    price: 900,
+    durationMin: 30,
+    capacity: 1,
+    slots: [slot(1, '17:00')],
+  });
+  await page.route('**/events*', () => {});
+  await open(`service/${id}`);
+  await field(page, 'Until').fill('18:00');
+  await field(page, 'Name').fill('Trim');
+  await shop.seller.patch(`${shop.path}/services/${id}`, { name: 'Haircut', slots: [slot(1, '17:00'), slot(6, '17:00')] });
+  await save(page);
+  await button(page, 'Use theirs').click();
+  await expect(field(page, 'Name')).toHaveValue('Haircut');
+  await expect(field(page, 'Until')).toHaveCount(2);
+  await save(page);
+  await expect(page.getByTestId('toast').last()).toContainText('Saved');
+  expect(await shop.seller.get(`${shop.path}/services/${id}`)).toMatchObject({
+    name: 'Haircut',
+    slots: [slot(1, '18:00'), slot(6, '17:00')],
+  });
 });
 
 test('a problem is scrolled into view, clear of Save', async ({ page, open }) => {

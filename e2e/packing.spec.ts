@@ -115,7 +115,7 @@ test('the packing slip prints what is left and what is due, with names as text a
   await expect(page.locator('iframe')).toHaveAttribute('data-printed', 'Order #1001');
   expect(await printedPages()).toEqual([expect.stringContaining('2 <b>Rye</b> & co')]);
   const slip = page.frameLocator('iframe').locator('body');
-  await expect(slip.locator('td')).toHaveText(['2', '<b>Rye</b> & co']);
+  await expect(slip.locator('td td')).toHaveText(['2', '<b>Rye</b> & co']);
   for (const text of ['Corner Pantry', 'Sample Buyer', '9 Elm Street, Portland', note, 'Collect $20.00'])
     await expect(slip).toContainText(text);
   await expect(slip).not.toContainText('Always pays late');

@@ -18,7 +18,14 @@ test("a buyer's request reaches the seller's list, summary and feed", async () =
   const booking = await request(`${day}T12:00:00+02:00`, 'Zoë Park');
   expect(booking).toMatchObject({ serviceId: service.id, start: at('10:00'), end: at('11:00'), status: 'pending', orderId: null });
   expect((await shop.seller.get(`${shop.path}/bookings?q=zoe%20brea`)).items).toEqual([
-    { ...booking, customerName: 'Zoë Park', customerPhone: '+1 503 555 0100', customerEmail: shop.buyer.email, mailFailed: false },
+    {
+      ...booking,
+      customerName: 'Zoë Park',
+      customerPhone: '+1 503 555 0100',
+      customerEmail: shop.buyer.email,
+      mailFailed: false,
+      taxRateId: null,
+    },
   ]);
   expect((await shop.seller.get(`${shop.path}/bookings?q=nobody`)).items).toEqual([]);
   expect(await shop.seller.get(`${shop.path}/summary`)).toMatchObject({ pendingBookings: 1, totalBookings: 1, catalogSize: 1 });
@@ -89,7 +96,7 @@ test('a reschedule checks hours and room, ignores its own place, and keeps its l
   expect(outcome(await tryTo(asked, 'reschedule', { start: at('10:30') }))).toBe('slot_full');
   expect(outcome(await tryTo(first, 'reschedule', { start: at('16:30') }))).toBe('outside_hours');
   expect((await tryTo(first, 'reschedule', { start: 'soon' })).status).toBe(422);
-  expect((await tryTo({ id: 'none' }, 'reschedule', { start: 'soon' })).status).toBe(404);
+  expect((await tryTo({ id: 'none' }, 'reschedule', { start: at('10:30') })).status).toBe(404);
   expect((await tryTo(first, 'reschedule', { start: at('10:30') })).body).toMatchObject({ start: at('10:30'), end: at('11:30') });
 });
 
