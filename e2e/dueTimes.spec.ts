@@ -37,7 +37,8 @@ test('an order is taken for a later day, and its promise is moved, all on the st
   await expect(card(order)).toContainText(`Wanted ${dayName}, 10:00`);
   await step(order, 'Promise a time').click();
   await button(sheet, /^As wanted/).click();
-  await tab('In progress 1').click();
+  await tab('In progress').click();
+  await expect(card(order)).toContainText('Confirmed');
   await expect(page.getByRole('heading', { name: dayName })).toBeVisible();
 
   await card(order).getByRole('button').first().click();

@@ -72,7 +72,7 @@ export const ANSWERS: Record<string, Move> = {
     async (turn, order) => {
       if (turn.dice.chance(0.5)) return send(turn, order, turn.dice.pick([/^In 30 min/, /^In 4 h/]));
       const readyBy = await typeLaterTime(turn, 'Another day or time');
-      await send(turn, order, /^(Accept with|Promise) this time$/);
+      await send(turn, order, /^(Accept with|Confirm with|Promise) this time$/);
       assert.equal((await present(turn, order)).readyBy, readyBy);
     },
     (order, { truth }) => shortagesOf(order, truth).length === 0

@@ -14,7 +14,7 @@ const dueAt = order => order.readyBy ?? order.wantedAt ?? order.createdAt;
 const isUndelivered = order => order.fulfilment === 'delivery' && isIn(order, 'ready', 'out_for_delivery');
 const isLate = (order, now: string) =>
   (isIn(order, 'new', 'accepted') || isUndelivered(order)) && !!(order.readyBy ?? order.wantedAt) && dueAt(order) < now;
-const isForToday = (order, now: string) => onStoreClock(dueAt(order)) <= onStoreClock(now).endOf('day');
+export const isForToday = (order, now: string) => onStoreClock(dueAt(order)) <= onStoreClock(now).endOf('day');
 
 /** A closed order is shown as it was before it was closed, so only its edits count. */
 const refundsOf = order =>
@@ -52,9 +52,11 @@ export function listsOf({ orders, now }: Truth): Record<string, Truth['orders']>
   const newest = oldest.toReversed();
   const by = (time: (order) => string) => oldest.toSorted((a, b) => Date.parse(time(a)) - Date.parse(time(b)));
   const late = by(dueAt).filter(order => isLate(order, now));
-  const underWay = [...new Set([...late, ...by(dueAt)])].filter(order => isIn(order, 'accepted', 'ready', 'out_for_delivery'));
+  const underWay = [...new Set([...late, ...by(dueAt)])].filter(
+    order => order.scheduled || isIn(order, 'accepted', 'ready', 'out_for_delivery')
+  );
   return {
-    New: oldest.filter(order => order.status === 'new'),
+    New: oldest.filter(order => order.status === 'new' && (!order.confirmedAt || isForToday(order, now))),
     'In progress': underWay,
     Done: by(order => order.fulfilledAt ?? order.createdAt)
       .filter(order => order.fulfilledAt)
@@ -62,7 +64,7 @@ export function listsOf({ orders, now }: Truth): Record<string, Truth['orders']>
     Cancelled: newest.filter(order => isClosed(order) && !order.fulfilledAt),
     'To prepare': underWay.filter(order => order.status === 'accepted' && isForToday(order, now)),
     Ready: underWay.filter(order => order.status === 'ready' && order.fulfilment === 'pickup'),
-    Delivery: underWay.filter(order => order.fulfilment === 'delivery'),
+    Delivery: underWay.filter(order => order.fulfilment === 'delivery' && !order.scheduled),
     Late: late,
     'Needs attention': newest.filter(order => order.attention.length > 0),
     Unpaid: newest.filter(order => order.due > 0),
@@ -98,6 +100,7 @@ function checkStanding(what: string, text: string, order, truth: Truth) {
     const day = due.hasSame(today, 'day') ? '' : `${tomorrow ? 'Tomorrow' : due.toFormat('ccc, LLL d')}, `;
     says(what, text, `${order.readyBy ? 'Ready by' : 'Wanted'} ${day}${due.toFormat('h:mm a')}|`);
   }
+  says(what, text, '|Confirmed|', order.status === 'new' && !!order.confirmedAt);
   says(what, text, ' late · ', isLate(order, truth.now));
   if (order.due > 0 && heldOf(order) > 0) says(what, text, `|Part paid · ${money(order.due)} due|`);
   if (!isClosed(order)) says(what, text, '|Paid|', order.due === 0 && order.paymentStatus === 'paid');
@@ -112,7 +115,7 @@ function checkCard(text: string, order, truth: Truth) {
   if (order.status === 'accepted') says(what, text, '|Mark fulfilled|', false);
   if (order.due > 0 && heldOf(order) === 0) says(what, text, '|Not paid|');
   for (const { qty, name } of linesOf(order, line => line.name)) says(what, text, `|${qty} × ${name}|`);
-  const shortages = shortagesOf(order, truth);
+  const shortages = isForToday(order, truth.now) ? shortagesOf(order, truth) : [];
   const [short] = shortages;
   if (shortages.length === 1) says(what, text, `|${short.name}: need ${short.need}, have ${short.have}|`);
   else says(what, text, short ? `|${shortages.length} products are short|` : ': need ', !!short);
@@ -122,7 +125,8 @@ function checkList(sight: Sight, truth: Truth) {
   const lists = listsOf(truth);
   for (const label of sight.choices) {
     const name = withoutCount(label);
-    if (name in lists) agree(`The count of ${name}`, Number(label.slice(name.length)), lists[name].length);
+    const counted = lists[name]?.filter(order => !(order.scheduled && name === 'In progress'));
+    if (counted) agree(`The count of ${name}`, Number(label.slice(name.length)), counted.length);
   }
   const { cards, isAtTop, isFull, text } = sight.list;
   const place = placeOf(sight, truth);
@@ -147,7 +151,7 @@ function checkDetail(sight: Sight, truth: Truth) {
   if (order.status !== 'new') says(what, text, statusWords(order));
   says(what, text, `|Total|${money(valueOf(order))}|`);
   says(what, text, '|To collect ', order.due > 0);
-  says(what, text, '|Need ', shortagesOf(order, truth).length > 0);
+  says(what, text, '|Need ', isForToday(order, truth.now) && shortagesOf(order, truth).length > 0);
   if (order.due > 0) says(what, text, `${money(order.due)} due|`);
   for (const { qty, name } of linesOf(order)) says(what, text, `|${qty} ×|${name}|`);
   const ways = { cash: 'in cash', terminal: 'on your card terminal', transfer: 'by transfer', gateway: 'by card' };
@@ -184,7 +188,11 @@ function checkSheet({ sight, about }: Phone, truth: Truth) {
   if (title === 'When will it be ready?') offers(isInShop(order));
   if (title === 'Correct this payment')
     offers(!isClosed(order) && order.payments.some(({ amount }) => text.includes(`|${money(amount)}|`)));
-  if (title.startsWith('Undo')) offers(order.status === { 'Undo Accept': 'accepted' }[title] || title === `Undo Mark ${order.status}`);
+  if (title.startsWith('Undo'))
+    offers(
+      order.status === { 'Undo Accept': 'accepted', 'Undo Confirm': order.confirmedAt && 'new' }[title] ||
+        title === `Undo Mark ${order.status}`
+    );
   if (title.startsWith('Refund order')) {
     const units = linesOf(order).map(({ name, qty }) => `|${name}|Up to ${qty} · `);
     offers(!isClosed(order), ...(text.includes('The buyer keeps the items') ? [`|Up to ${money(valueOf(order))}. `] : units));
@@ -199,7 +207,8 @@ function checkOtherScreens({ path, text }: Sight, truth: Truth) {
     says('Home', text, `|Today’s sales|${money(truth.summary.salesToday)}|`);
   }
   if (path === 'orders/pick-list' && text.includes('|Today: ')) {
-    const units = sum(lists['To prepare'].flatMap(order => linesOf(order)).map(line => (line.productId ? line.qty : 0)));
+    const picked = [...lists['To prepare'], ...lists.New.filter(order => order.confirmedAt)];
+    const units = sum(picked.flatMap(order => linesOf(order)).map(line => (line.productId ? line.qty : 0)));
     says('The pick list', text, units > 0 ? `|Today: ${units} item` : '|Today: nothing to pick|');
   }
   if (path.startsWith('customers/')) {

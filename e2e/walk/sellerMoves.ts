@@ -1,8 +1,8 @@
 // A seller's actions. One that needs a sheet is two moves, so that others can act while the sheet is open.
 import assert from 'node:assert/strict';
 import { goTo, isFree, named, ordersAtHand, placeOrder, showCard, showDetail, showTab, type Move, type Turn } from './moves';
-import { isClosed, isIn, isInShop, linesOf, listsOf, money, numberInDetail, owedBy, shortagesOf, sum, valueOf } from './oracle';
-import type { Phone } from './world';
+import { isClosed, isForToday, isIn, isInShop, linesOf, listsOf, money, numberInDetail, owedBy, shortagesOf, sum, valueOf } from './oracle';
+import type { Phone, Truth } from './world';
 
 const DETAIL = 'order-detail';
 export const typed = (cents: number) => (cents / 100).toFixed(2);
@@ -40,21 +40,32 @@ const inDetail =
   };
 const fromMenu = (name: RegExp) => inDetail(/^More actions$/, name);
 
-function stepOf(order) {
-  if (order.status === 'new') return 'Accept';
+const isToConfirm = (order, { products, now }: Truth) =>
+  order.status === 'new' &&
+  !order.scheduled &&
+  !isForToday(order, now) &&
+  linesOf(order).some(line => products.some(({ id, madeToOrder }) => id === line.productId && !madeToOrder));
+
+function stepOf(order, { truth }: Turn) {
+  if (isToConfirm(order, truth)) return 'Confirm for ';
+  if (order.status === 'new') return !order.scheduled && 'Accept';
   if (order.status === 'fulfilled') return order.due > 0 && `Collect ${money(order.due)}`;
   if (order.status === 'out_for_delivery') return 'Mark fulfilled';
   return order.fulfilment === 'pickup' && { accepted: 'Mark ready', ready: 'Mark fulfilled' }[order.status];
 }
-const takesOneTap = (order, { truth }: Turn) =>
-  stepOf(order) && !shortagesOf(order, truth).length && (isIn(order, 'new', 'accepted') || !order.due);
+const takesOneTap = (order, turn: Turn) =>
+  stepOf(order, turn) &&
+  (isToConfirm(order, turn.truth) || !shortagesOf(order, turn.truth).length) &&
+  (isIn(order, 'new', 'accepted') || !order.due);
 
 /** In the detail if that is open, and otherwise on the card. */
 async function takeStep(turn: Turn, order) {
   const isOpen = numberInDetail(turn.phone.sight) === order.number;
   await (isOpen ? showDetail : showCard)(turn, order);
-  const [name, within] = isOpen ? [stepOf(order), DETAIL] : [`${stepOf(order)}, order #${order.number}`, `order-${order.number}`];
-  return takesOneTap(order, turn) ? send(turn, order, named(name), within) : turn.phone.tap(named(name), within);
+  const step = stepOf(order, turn);
+  const name = isToConfirm(order, turn.truth) ? /^Confirm for / : named(isOpen ? step : `${step}, order #${order.number}`);
+  const within = isOpen ? DETAIL : `order-${order.number}`;
+  return takesOneTap(order, turn) ? send(turn, order, name, within) : turn.phone.tap(name, within);
 }
 
 export async function addProduct(phone: Phone, name: string) {
@@ -83,14 +94,14 @@ async function createOrder(turn: Turn) {
 }
 
 const awaitsDriver = order => isIn(order, 'accepted', 'ready') && order.fulfilment === 'delivery';
-const isUndoable = order => ['accepted', 'ready', 'fulfilled'].includes(order.timeline.at(-1).type) && !order.delivery;
+const isUndoable = order => ['scheduled', 'accepted', 'ready', 'fulfilled'].includes(order.timeline.at(-1).type) && !order.delivery;
 const isSelecting = ({ phone }: Turn) => phone.sight.text.includes(' selected|');
 
 export const SELLER_MOVES: Record<string, Move> = {
   'takes the next step': onOrder(14, stepOf, takeStep),
   'takes the step of the open order': onOrder(
     12,
-    (order, { phone }) => stepOf(order) && numberInDetail(phone.sight) === order.number,
+    (order, turn) => stepOf(order, turn) && numberInDetail(turn.phone.sight) === order.number,
     takeStep
   ),
   // A quiet shop's usual day. On the phone, the list empties while the detail covers it.
@@ -100,12 +111,12 @@ export const SELLER_MOVES: Record<string, Move> = {
     async (turn, order) => {
       await showTab(turn, 'New');
       await turn.phone.tap(/^#/, `order-${order.number}`);
-      await send(turn, order, /^Accept$/, DETAIL);
+      await send(turn, order, /^Accept$|^Confirm for /, DETAIL);
       if (turn.phone.name === 'phone') await turn.phone.tap(/back$/i);
       if (turn.dice.chance(0.5)) return `and ${await placeOrder(turn)} is placed`;
     }
   ),
-  'accepts a short order': onOrder(6, (order, { truth }) => shortagesOf(order, truth).length, takeStep),
+  'accepts a short order': onOrder(6, (order, { truth }) => !order.scheduled && shortagesOf(order, truth).length, takeStep),
   'takes a step and undoes it': onOrder(1.5, takesOneTap, async (turn, order) => {
     await takeStep(turn, order);
     await send(turn, await present(turn, order), /^Undo$/);
@@ -127,7 +138,7 @@ export const SELLER_MOVES: Record<string, Move> = {
     fromMenu(/^(Refund an amount|Give a discount)$/)
   ),
   'opens the time': onOrder(1.5, isInShop, inDetail(/^Change the time/)),
-  'opens Promise a time': onOrder(1, order => order.status === 'new', inDetail(/^Promise a time/)),
+  'opens Promise a time': onOrder(1, order => order.status === 'new' && !order.scheduled, inDetail(/^Promise a time/)),
   'opens Edit': onOrder(
     2.5,
     order => isInShop(order) || (order.status === 'fulfilled' && !order.delivery),
