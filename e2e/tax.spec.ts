@@ -114,3 +114,24 @@ test('goods that come back unpaid are not called refunded, nor a deleted product
   await expect(detail).not.toContainText(/Refunded|Back in stock|×\sGift wrap/);
   //shot returned
 });
+
+test('a refund names its tax and cannot leave only a charge, and Order again is priced with tax', async ({ page, shop, open }) => {
+  await shop.seller.send('PATCH', shop.path, { tax: { mode: 'added', rates: [{ name: 'Sales tax', percent: 10 }] } });
+  const order = await walk(shop, shop.place([[await shop.addProduct(), 1]]), 'accept');
+  await shop.act(order, 'edit', { add: [{ name: 'Gift wrap', qty: 1, unitPrice: 200 }] });
+  await shop.act(order, 'payment', { method: 'cash' });
+  const { fromMenu, inDetail, inSheet, preview, sheet } = orderPages(page);
+  await open(`orders/${order.id}`);
+  await fromMenu('Refund');
+  await inSheet('Less of Gift wrap').click();
+  await expect(sheet).toContainText('That would leave only charges');
+  await expect(inSheet('Refund $11.00')).toBeDisabled();
+  await inSheet('More of Gift wrap').click();
+  await expect(preview).toContainText('That includes $1.20 of tax');
+  await inSheet('Refund $13.20').click();
+
+  await inDetail('Order again').click();
+  await expect(page.getByTestId('payment-terms')).toContainText('Subtotal$10.00Sales tax 10%$1.00Total$11.00');
+  await button(page, /^Create.*\$11\.00/).click();
+  await expect.poll(async () => (await ordersOf(shop))[0]).toMatchObject({ number: order.number + 1, total: 1100 });
+});
