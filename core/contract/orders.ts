@@ -15,6 +15,7 @@ import {
   quantity,
   recordId,
   requiredText,
+  text,
   wholeDropoffPoint,
   type EndpointTable,
 } from './common';
@@ -85,6 +86,13 @@ export const via = payMethod
 export const refundingAction = orderAction.extend({ via });
 export const onOrder = { access: 'owner', body: orderAction, response: orderRecord } as const;
 
+const orderFields = text(LIMITS.note)
+  .transform(names => names.split(/[\s,]+/).filter(Boolean))
+  .check(({ value, issues }) => {
+    const unknown = value.find(field => !Object.hasOwn(orderRecord.shape, field));
+    if (unknown) issues.push({ code: 'custom', input: value, message: `An order has no field "${unknown}".` });
+  });
+
 export const orderEndpoints = {
   'POST /buyer/orders': {
     summary: 'Place an order',
@@ -138,6 +146,9 @@ export const orderEndpoints = {
       fulfilment: fulfilment.optional(),
       day: dueDay,
       sort: z.literal('due').optional().describe('By `dueAt`, soonest first'),
+      fields: orderFields
+        .optional()
+        .describe('Names of fields, parted by commas, such as `number,status,total`. Each order then has only those and its `id`'),
     }),
     response: pageOf(orderRecord).extend({
       counts: z.record(orderTab, z.int()),

@@ -95,3 +95,28 @@ test('a cursor from elsewhere is refused', async () => {
   const shop = await openShop(server);
   expect(await shop.seller.send('GET', `${shop.path}/orders?cursor=nonsense`)).toMatchObject({ status: 422, body: { code: 'invalid' } });
 });
+
+test('a number after # finds that order, and not a newer one whose phone ends so', async () => {
+  const shop = await openShop(server);
+  const lines = [[await shop.addProduct(), 1]];
+  await shop.place(lines);
+  await shop.seller.post(`${shop.path}/orders`, shop.orderBody(lines, { customer: { name: 'Maya', phone: '+1 503 555 1001' } }));
+  for (const q of ['#1001', ' # 1001 ', '＃１００１']) expect(numbers(await list(shop, { q }))).toEqual([1001]);
+  for (const q of ['1001', '#100']) expect(numbers(await list(shop, { q }))).toEqual([1002, 1001]);
+});
+
+test('`fields` cuts each order down, and leaves the rest of the page as it is', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct({ stock: 1 });
+  for (const qty of [1, 2]) await shop.place([[loaf, qty]]);
+  const whole = await list(shop, { limit: '1' });
+  const [{ id, number, total, customer, shortages }] = whole.items;
+  expect(shortages).toHaveLength(1);
+  expect(await list(shop, { limit: '1', fields: 'number, total,customer,' })).toEqual({
+    ...whole,
+    items: [{ id, number, total, customer }],
+  });
+  expect((await list(shop, { limit: '1', fields: 'shortages' })).items).toEqual([{ id, shortages }]);
+  expect(await list(shop, { limit: '1', fields: '' })).toEqual(whole);
+  await expect(list(shop, { fields: 'number,__proto__' })).rejects.toThrow(/422.*no field ..__proto__/);
+});

@@ -1,6 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
-import { orderTab, type OrderStage } from '@storefront/core/contract/orderRecord';
+import { orderTab, type OrderStage, type ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { OrderPlace } from '@storefront/core/rules/orders/orderFacts';
 import { listOrderOf, type ListOrder } from '@storefront/core/rules/orders/orderLists';
 import { searchTermsOf } from '@storefront/core/rules/text/search';
@@ -78,6 +78,22 @@ async function allMatches(scope: StoreScope, rows: OrderRows, q: string, newest:
   return rows.where(eb => eb.or(runs.map(run => eb('position', 'in', run)))).where(matching(q));
 }
 
+/** "#1028" means that order alone, and no phone number or street. With no such order, it is searched for as any text is. */
+async function orderNamedIn(rows: OrderRows, q = ''): Promise<OrderRows | undefined> {
+  const digits = /^#\s*(\d{1,9})$/.exec(q.normalize('NFKC').trim())?.[1];
+  const named = digits ? rows.where('number', '=', Number(digits)) : undefined;
+  return (await named?.executeTakeFirst()) && named;
+}
+
+/** The contract's type is that of the whole order, which is what a caller gets who names no fields. */
+async function withFields(scope: StoreScope, stored: ShopOrder, fields: string[] = []): Promise<ShopOrder> {
+  if (fields.length === 0) return withShortages(scope, stored);
+  const order: Record<string, unknown> = fields.includes('shortages') ? await withShortages(scope, stored) : stored;
+  const chosen: Record<string, unknown> = { id: stored.id };
+  for (const field of fields) chosen[field] = order[field];
+  return chosen as ShopOrder;
+}
+
 export async function listOrders(scope: StoreScope, query: OrderQuery, now: string): Promise<ReplyOf<'GET /stores/:id/orders'>> {
   const { db, storeId } = scope;
   const counters = await readCounters(db, storeId);
@@ -89,7 +105,9 @@ export async function listOrders(scope: StoreScope, query: OrderQuery, now: stri
   let rows = dueIn(filtered(all, query, now), span);
   // A single day has few orders, so finding and then sorting them beats a walk through all orders as they arrived.
   if (span?.[0] && by === 'arrival') rows = all.where('position', 'in', rows.clearSelect().select('position'));
-  if (query.q && searchTermsOf(query.q).length > 0) {
+  const named = await orderNamedIn(rows, query.q);
+  if (named) rows = named;
+  else if (query.q && searchTermsOf(query.q).length > 0) {
     rows =
       by === 'arrival'
         ? // No order is at position 0, which keeps the list from being empty.
@@ -100,7 +118,7 @@ export async function listOrders(scope: StoreScope, query: OrderQuery, now: stri
   const { items, nextCursor } = await pageThrough(sorted, [column, direction], query, row => row);
   const counts = { new: counters.new, in_progress: counters.in_progress, done: counters.done, cancelled: counters.cancelled };
   return {
-    items: await mapInTurns(items, row => withShortages(scope, toOrder(row))),
+    items: await mapInTurns(items, row => withFields(scope, toOrder(row), query.fields)),
     nextCursor,
     counts,
     filterCounts: { attention: counters.attention, unpaid: counters.unpaid, owed: counters.owed },
