@@ -1,7 +1,7 @@
 import { createContext, createElement, use, type ComponentType, type ReactNode } from 'react';
 
 /** Where the alert banner can go. Of the slots on show, it takes the one that comes last here. */
-export const ALERT_PLACES = ['screenFoot', 'aboveFooter', 'sheet'] as const;
+export const ALERT_PLACES = ['screenFoot', 'aboveFooter', 'besideOrder', 'sheet'] as const;
 
 export interface AlertSlotProps {
   place: (typeof ALERT_PLACES)[number];

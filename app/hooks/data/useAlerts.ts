@@ -103,7 +103,9 @@ export function useSeenInList<Item extends { id: string }>(
     const subjects = new Set(alertsNow(services).map(subjectOf));
     const index = list.data.findIndex(row => subjects.has(row.id));
     if (index < 0 && list.hasMore && !list.error) return list.loadMore();
-    if (index >= 0) void ref.current?.scrollToIndex({ index });
+    const scroll = async (): Promise<void> => ref.current?.scrollToIndex({ index });
+    // The first scroll goes by sizes from before the banner took its room here, and may stop short.
+    if (index >= 0) void scroll().then(scroll).then(look);
     look();
     onAlertShown();
   });

@@ -15,7 +15,7 @@ export const alerts = {
     newBookings: '{{amount}} new booking requests',
     cancels: '{{amount}} cancelled by buyers',
   },
-  tapToOpen: 'Tap to open',
+  open: 'View',
   dismiss: 'Mark as seen',
 
   title: 'Alerts',

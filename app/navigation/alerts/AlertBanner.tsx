@@ -56,6 +56,9 @@ function NewsBar({ news: { topic, title, detail, alerts }, place }: AlertSlotPro
             {detail}
           </Copy>
         </View>
+        <Copy bold variant="small" color={ink} maxFontSizeMultiplier={1.3} style={styles.link}>
+          {t('alerts.open')}
+        </Copy>
       </Pressable>
       <IconButton icon="close" color={ink} label={t('alerts.dismiss')} onPress={() => markSeen(alertMemory, keys)} />
     </View>
@@ -94,5 +97,6 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACE.xs },
   opener: { flex: 1, minHeight: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 12, paddingStart: SPACE.md },
   words: { flex: 1, paddingVertical: SPACE.xs },
+  link: { textDecorationLine: 'underline', marginEnd: SPACE.sm },
   pressed: { opacity: 0.7 },
 });

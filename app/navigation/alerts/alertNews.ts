@@ -39,9 +39,10 @@ export function alertNews(all: ShopAlert[], formats: StoreFormats): AlertNews | 
   const [first] = alerts;
   if (!topic || !first) return undefined;
   if (alerts.length > 1) {
+    const names = new Set(alerts.flatMap(alert => (alert.order ?? alert.booking)?.customerName ?? []));
     const amount = alerts.length < MOST_ALERTS ? String(alerts.length) : `${MOST_ALERTS}+`;
-    return { topic, alerts, title: t(`alerts.many.${topic}`, { amount }), detail: t('alerts.tapToOpen') };
+    return { topic, alerts, title: t(`alerts.many.${topic}`, { amount }), detail: [...names].join(', ') };
   }
-  const detail = detailOf(first, formats).filter(Boolean).join(' · ') || t('alerts.tapToOpen');
+  const detail = detailOf(first, formats).filter(Boolean).join(' · ');
   return { topic, alerts, title: t(`alerts.one.${first.kind}`, { number: first.order?.number ?? '' }), detail };
 }

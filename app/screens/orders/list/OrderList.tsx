@@ -4,6 +4,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { AlertSlot } from '../../../components/AlertSlot';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { NO_SALE, SeenWhileOpen, useSeenInList } from '../../../hooks/data/useAlerts';
@@ -133,6 +134,8 @@ export function OrderList({ tab, filter, stage, onShow, onAlertShown, openId, on
         }}
         renderRow={renderRow}
       />
+      {/* Above the open order's buttons, the banner would seem to be about them. */}
+      {!!openId && <AlertSlot place="besideOrder" />}
       {filter === 'attention' && <SeenWhileOpen id={NO_SALE} />}
       {sheet}
       {result && <BatchResultSheet result={result} onOpen={onOpen} onClose={() => setResult(undefined)} />}

@@ -1,6 +1,6 @@
 import { orderAlert } from '@storefront/core/rules/orders/alerts';
 import { conflict } from '@storefront/core/rules/refusal';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { useServices } from '../../../contexts/services';
 import { AlertBanner } from '../../../navigation/alerts/AlertBanner';
@@ -9,7 +9,14 @@ import { followOrderEvents } from '../../../services/orders/orderFeed';
 import { numbered, pageOf, revised } from '../../../testing/orderReplies';
 import { onEachPhone } from '../../../testing/phones';
 import { renderScreen } from '../../../testing/renderScreen';
+import { dueStanding } from '../../../utils/dueWords';
 import OrdersScreen from './OrdersScreen';
+
+// A card asks for this each time it is drawn.
+jest.mock('../../../utils/dueWords', () => {
+  const actual = jest.requireActual('../../../utils/dueWords');
+  return { ...actual, dueStanding: jest.fn(actual.dueStanding) };
+});
 
 function LiveOrders(props) {
   const { api, cache, push } = useServices();
@@ -56,6 +63,18 @@ onEachPhone('the Orders tab', () => {
     await act(async () => services.push.emit(about(orders[0], 'order.changed', { cancelledByBuyer: true })));
     expect(await screen.findByText('The buyer cancelled order #7')).toBeOnTheScreen();
     expect(await screen.findByText('No new orders')).toBeOnTheScreen();
+  });
+
+  test('Accept draws no other card again', async () => {
+    const orders = [5, 6, 7, 8].map(number => numbered(number, { position: number }));
+    const accept = () => revised(orders.shift(), { status: 'accepted' });
+    await showOrders(orders, { replies: { 'POST /orders/:id/accept': accept } });
+    await screen.findByTestId('order-8');
+    expect(dueStanding).toHaveBeenCalled();
+    dueStanding.mockClear();
+    await userEvent.press(screen.getByRole('button', { name: 'Accept, order #5' }));
+    await waitFor(() => expect(screen.queryByTestId('order-5')).toBeNull());
+    expect(dueStanding.mock.calls.map(([order]) => order.number).filter(number => number !== 5)).toEqual([]);
   });
 
   test('Accept sends the version that was seen, and the loser of a race is told the time on the store’s clock', async () => {
