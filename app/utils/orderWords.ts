@@ -2,7 +2,7 @@ import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { isGoods } from '@storefront/core/rules/money/pricing';
 import { isClosed, owedOn } from '@storefront/core/rules/orders/orderFacts';
-import { itemsOf, joinUnits, type Units } from '@storefront/core/rules/orders/orderItems';
+import { itemsOf, joinUnits, type Units, unitsByLine } from '@storefront/core/rules/orders/orderItems';
 import { keptTotal, TENDERS } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { refundsLeftOut } from '@storefront/core/rules/orders/statement';
@@ -32,12 +32,6 @@ export const orderName = ({ number, customer }: ShopOrder): string =>
   t('orders.name', { number, customer: customer?.name ?? t('orders.walkIn') });
 
 type Fate = 'qty' | 'restocked' | 'writtenOff';
-
-function unitsByLine(lines: OrderRefund['lines'], fate: Fate): Map<string, number> {
-  const units = new Map<string, number>();
-  for (const line of lines) units.set(line.lineId, (units.get(line.lineId) ?? 0) + line[fate]);
-  return units;
-}
 
 export const isPartOfEdit = ({ timeline }: ShopOrder, { id }: OrderRefund): boolean =>
   timeline.some(entry => entry.type === 'edited' && entry.refundId === id);

@@ -2,7 +2,7 @@
 import type { DeliveryStatus } from '../../contract/deliveries';
 import type { ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { remainingQty, standingEntries } from '../orders/orderFacts';
-import { joinUnits } from '../orders/orderItems';
+import { joinUnits, unitsByLine } from '../orders/orderItems';
 import { entriesDuring } from './deliverySteps';
 
 type Delivery = { id: string; status: DeliveryStatus };
@@ -18,11 +18,8 @@ export const notCollectedAt = (order: ShopOrder, delivery: Delivery): number =>
 function unitsRemovedBy({ refunds }: ShopOrder, entries: TimelineEntry[]): Map<string, number> {
   // News of a card refund names it again, but removes nothing.
   const made = new Set(entries.map(({ type, refundId }) => !type.startsWith('refund_') && refundId));
-  const units = new Map<string, number>();
-  for (const { lineId, qty } of refunds.flatMap(refund => (made.has(refund.id) ? refund.lines : []))) {
-    units.set(lineId, (units.get(lineId) ?? 0) + qty);
-  }
-  return units;
+  const lines = refunds.flatMap(refund => (made.has(refund.id) ? refund.lines : []));
+  return unitsByLine(lines, 'qty');
 }
 
 /** The goods that the driver must bring back: those taken off the order on the way or, if it was not delivered, all that went out. */

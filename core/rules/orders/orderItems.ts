@@ -1,5 +1,5 @@
 // The record gives added units a line of their own. A person reads one row for each thing.
-import type { OrderLine, ShopOrder } from '../../contract/orderRecord';
+import type { OrderLine, OrderRefund, ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { isGoods } from '../money/pricing';
 import { remainingQty } from './orderFacts';
@@ -66,4 +66,11 @@ export function linesToRemove(item: OrderItem, qty: number, writtenOff: number):
       { lineId: line.id, qty: lost, restock: false },
     ].filter(pick => pick.qty > 0);
   });
+}
+
+/** By line id: how many of some refunded units have the given fate. */
+export function unitsByLine(lines: OrderRefund['lines'], fate: 'qty' | 'restocked' | 'writtenOff'): Map<string, number> {
+  const units = new Map<string, number>();
+  for (const line of lines) units.set(line.lineId, (units.get(line.lineId) ?? 0) + line[fate]);
+  return units;
 }
