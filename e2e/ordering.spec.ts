@@ -67,7 +67,7 @@ test('an order for a later day is confirmed, waits under its day, and comes back
   await confirm.click();
   await expect(card(order)).toBeHidden();
 
-  await tab('In progress').click();
+  await tab('In progress 1').click();
   await expect(card(order)).toContainText('Confirmed');
   await button(page, /^Pick list for/).click();
   await expect(page.getByTestId('pick-item')).toContainText('12 needed · 5 in stock · 7 missing');

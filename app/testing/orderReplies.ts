@@ -16,6 +16,6 @@ export function pageOf(items, nextCursor = null, all = items) {
     items,
     nextCursor,
     counts: { new: count('new'), in_progress: count('in_progress'), done: count('done'), cancelled: count('cancelled') },
-    filterCounts: { attention: 0, unpaid: 0, owed: 0 },
+    filterCounts: { attention: 0, unpaid: 0, owed: 0, scheduled: 0 },
   };
 }

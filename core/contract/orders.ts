@@ -152,7 +152,7 @@ export const orderEndpoints = {
     }),
     response: pageOf(orderRecord).extend({
       counts: z.record(orderTab, z.int()),
-      filterCounts: z.object({ attention: z.int(), unpaid: z.int(), owed: z.int() }),
+      filterCounts: z.object({ attention: z.int(), unpaid: z.int(), owed: z.int(), scheduled: z.int() }),
     }),
   },
   'GET /stores/:id/orders/:orderId': { summary: 'An order', access: 'owner', response: orderRecord },

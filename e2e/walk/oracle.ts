@@ -125,8 +125,7 @@ function checkList(sight: Sight, truth: Truth) {
   const lists = listsOf(truth);
   for (const label of sight.choices) {
     const name = withoutCount(label);
-    const counted = lists[name]?.filter(order => !(order.scheduled && name === 'In progress'));
-    if (counted) agree(`The count of ${name}`, Number(label.slice(name.length)), counted.length);
+    if (name in lists) agree(`The count of ${name}`, Number(label.slice(name.length)), lists[name].length);
   }
   const { cards, isAtTop, isFull, text } = sight.list;
   const place = placeOf(sight, truth);

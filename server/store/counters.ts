@@ -1,13 +1,11 @@
-import type { OrderTab, PayMethod } from '@storefront/core/contract/orderRecord';
+import type { PayMethod } from '@storefront/core/contract/orderRecord';
+import type { COUNTER_VIEWS } from '@storefront/core/rules/orders/orderLists';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 
 /** Kept as orders change, so that no count reads the orders themselves. */
-export type Counters = Record<
-  OrderTab | 'awaitingPickup' | 'forDelivery' | 'attention' | 'unpaid' | 'owed' | 'lastNumber' | 'lastPosition' | 'lastMove',
-  number
-> & {
+export type Counters = Record<keyof typeof COUNTER_VIEWS | 'lastNumber' | 'lastPosition' | 'lastMove', number> & {
   restoredAt?: string;
   /** A customer's payment that is being spread over their orders, and what is left of it. */
   settling?: { customerId: string; method: PayMethod; left: number };
@@ -26,6 +24,7 @@ export const FIRST_COUNTERS: Counters = {
   attention: 0,
   unpaid: 0,
   owed: 0,
+  scheduled: 0,
   lastNumber: 1000,
   lastPosition: 0,
   lastMove: 0,

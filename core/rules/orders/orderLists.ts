@@ -50,6 +50,7 @@ export const COUNTER_VIEWS = {
   attention: { attention: true },
   unpaid: { unpaid: true },
   owed: { owed: true },
+  scheduled: { scheduled: true },
 } satisfies Record<string, OrderView>;
 
 export type CountName = keyof typeof COUNTER_VIEWS | 'toPrepare' | 'late';

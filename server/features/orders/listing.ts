@@ -121,6 +121,6 @@ export async function listOrders(scope: StoreScope, query: OrderQuery, now: stri
     items: await mapInTurns(items, row => withFields(scope, toOrder(row), query.fields)),
     nextCursor,
     counts,
-    filterCounts: { attention: counters.attention, unpaid: counters.unpaid, owed: counters.owed },
+    filterCounts: { attention: counters.attention, unpaid: counters.unpaid, owed: counters.owed, scheduled: counters.scheduled },
   };
 }

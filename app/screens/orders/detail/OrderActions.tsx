@@ -27,7 +27,7 @@ export function OrderActions({ order, ask }: AboutOrder): ReactElement {
   return (
     <Stack row wrap>
       <IconButton tinted icon="more-horiz" label={t('orders.actions.more')} onPress={() => ask('menu', order)} />
-      {beside && <Button kind="secondary" grow={!hasStep} {...beside} />}
+      {beside && <Button kind="secondary" style={styles.beside} {...beside} />}
       {hasStep && (
         <View style={styles.step}>
           <NextStepButton order={order} ask={ask} />
@@ -37,5 +37,5 @@ export function OrderActions({ order, ask }: AboutOrder): ReactElement {
   );
 }
 
-// With large text or on a narrow phone, the step takes a row of its own.
-const styles = StyleSheet.create({ step: { flexGrow: 1, maxWidth: '100%', minWidth: 170 } });
+// With large text or on a narrow phone, the step takes a row of its own. Only then is there room to spare beside it.
+const styles = StyleSheet.create({ beside: { flexGrow: 1 }, step: { flexGrow: 1000, maxWidth: '100%', minWidth: 170 } });

@@ -151,7 +151,7 @@ export function useOrderEdit(
     feeOffer,
     isChanged: add.length + remove.length > 0 || !!(isRerouted || dirtyFields.note),
     ...rehearse(
-      order,
+      { ...order, fulfilment: way },
       { add: fee > 0 ? [...add, deliveryLine(fee, ordering.deliveryTaxRateId)] : add, remove, tax: taxTermsFor(tax, customer) },
       stock
     ),

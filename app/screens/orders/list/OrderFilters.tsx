@@ -54,6 +54,8 @@ const CountedFilters = memo(function CountedFilters({
 
   // A phone shows three chips, and trouble must not wait beyond its edge.
   const isAttentionFirst = !!summary?.needsAttention;
+  // Confirmed orders wait in In progress, so its number takes them in.
+  const counts = tally && { ...tally.counts, in_progress: tally.counts.in_progress + (tally.filterCounts.scheduled ?? 0) };
   const filterChip = (name: NonNullable<OrderPlace['filter']>, count?: number): ReactElement => (
     <Chip
       label={t(`orders.filters.${name}`)}
@@ -67,7 +69,7 @@ const CountedFilters = memo(function CountedFilters({
   return (
     <View>
       <FilterTabs
-        tabs={ORDER_TABS.map(value => ({ value, label: t(`orders.tabs.${value}`), count: tally?.counts[value] }))}
+        tabs={ORDER_TABS.map(value => ({ value, label: t(`orders.tabs.${value}`), count: counts?.[value] }))}
         value={tab}
         onChange={next => {
           onSearch('');
