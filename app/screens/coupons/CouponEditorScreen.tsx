@@ -3,7 +3,7 @@ import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
-import { Button } from '../../components/Button';
+import { SaveButton } from '../../components/form/SaveButton';
 import { DeleteButton } from '../../components/DeleteButton';
 import { Screen } from '../../components/Screen';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
@@ -37,11 +37,7 @@ function CouponForm({ coupon }: { coupon?: ShopCoupon }): ReactElement {
   );
 
   return (
-    <Screen
-      footer={
-        form.clash ?? <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={coupon ? edit : add} onPress={save} />
-      }
-    >
+    <Screen footer={<SaveButton form={form} progress={coupon ? edit : add} onPress={save} />}>
       <CouponFields form={form} />
       {coupon && (
         <DeleteButton

@@ -4,7 +4,7 @@ import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
-import { Button } from '../../components/Button';
+import { SaveButton } from '../../components/form/SaveButton';
 import { Card } from '../../components/Card';
 import { BLANK_CUSTOMER, CustomerFields, Lookalikes, type CustomerDraft } from '../../components/customers/CustomerFields';
 import { Screen } from '../../components/Screen';
@@ -39,13 +39,7 @@ function CustomerForm({ customerId, record }: { customerId?: string; record: Cus
   const save = form.handleSubmit(body => (customerId ? edit.run({ params: { customerId }, body: changes() }) : add.run({ body })));
 
   return (
-    <Screen
-      footer={
-        form.clash ?? (
-          <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={customerId ? edit : add} onPress={save} />
-        )
-      }
-    >
+    <Screen footer={<SaveButton form={form} progress={customerId ? edit : add} onPress={save} />}>
       <Card>
         <Stack gap="md">
           <CustomerFields control={form.control} />

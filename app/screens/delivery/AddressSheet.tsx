@@ -2,7 +2,6 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { PinQuestion } from '../../components/PinQuestion';
@@ -11,6 +10,7 @@ import { TapShield } from '../../components/TapShield';
 import { useShop } from '../../contexts/shop';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useFeeOffer } from '../../hooks/forms/useFeeOffer';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { readPoint } from './coordinates';
@@ -32,7 +32,7 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
   const saved = isPickup
     ? formValues(store.pickupAddress, store.lat, store.lng)
     : formValues(order.deliveryAddress, order.deliveryLat, order.deliveryLng);
-  const { control, handleSubmit, formState, getValues } = useForm({ defaultValues: saved });
+  const { control, handleSubmit, formState, getValues, clash } = useRecordForm(saved, { together: [['address', 'point']] }).form;
   const [asksAboutPin, setAsksAboutPin] = useState(false);
 
   async function send(point: string): Promise<void> {
@@ -59,7 +59,7 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
       title={t(`delivery.edit.${end}`)}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<TapShield up={paused}>{footer}</TapShield>}
+      footer={clash ?? <TapShield up={paused}>{footer}</TapShield>}
     >
       <TextField
         control={control}

@@ -2,7 +2,7 @@ import type { ShopService } from '@storefront/core/contract/services';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { SaveButton } from '../../components/form/SaveButton';
 import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
@@ -25,7 +25,7 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
   const inMinutes = { control, unit: t('services.minutesUnit') };
 
   return (
-    <Screen footer={form.clash ?? <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={saving} onPress={save} />}>
+    <Screen footer={<SaveButton form={form} progress={saving} onPress={save} />}>
       <Card>
         <Stack gap="md">
           <TextField control={control} name="name" label={t('services.name')} />

@@ -2,7 +2,7 @@ import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { storeDay, storeInstant } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
@@ -12,6 +12,7 @@ import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useStoreEdit } from '../../../hooks/data/useStoreEdit';
+import { useStoreForm } from '../../../hooks/forms/useStoreForm';
 import { useStoreDay } from '../../../hooks/ui/useStoreDay';
 import { addDays } from '../../../utils/days';
 import { dayAndTime } from '../../../utils/dueWords';
@@ -29,7 +30,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
   const edit = useStoreEdit();
   const [running] = useState(() => (isPausedAt(store, new Date().toISOString()) ? store : null));
   const [length, setLength] = useState<(typeof LENGTHS)[number]>(running ? 'asItIs' : 'halfHour');
-  const form = useForm({ defaultValues: { day: null as string | null, message: running?.pauseMessage ?? '' } });
+  const { form } = useStoreForm(({ pauseMessage }) => ({ day: null as string | null, message: pauseMessage ?? '' }));
   const { control } = form;
   const day = useWatch({ control, name: 'day' });
 
@@ -51,7 +52,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
       title={t('pause.title')}
       dirty={!!form.formState.dirtyFields.message}
       onClose={onClose}
-      footer={<Button label={running ? t('common.save') : t('pause.start')} progress={edit} onPress={() => void save()} />}
+      footer={form.clash ?? <Button label={running ? t('common.save') : t('pause.start')} progress={edit} onPress={() => void save()} />}
     >
       <FieldFrame label={t('pause.length')} hint={length === 'untilDay' ? undefined : resumes}>
         <ChipChoices label={t('pause.length')} choices={choices} value={length} onChange={setLength} />

@@ -1,0 +1,12 @@
+import { t } from 'i18next';
+import type { ComponentProps, ReactElement } from 'react';
+import { Button } from '../Button';
+
+interface Props extends Omit<ComponentProps<typeof Button>, 'label'> {
+  form: { clash?: ReactElement; formState: { isSubmitting: boolean } };
+}
+
+/** Save for a `useRecordForm`, or its question where another device changed the same field. */
+export function SaveButton({ form, ...button }: Props): ReactElement {
+  return form.clash ?? <Button label={t('common.save')} busy={form.formState.isSubmitting} {...button} />;
+}
