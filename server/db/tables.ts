@@ -115,7 +115,7 @@ export interface Tables {
   /** The gift card ledger. The row that issues a card has no order. */
   giftCardMoves: { storeId: string; giftCardId: string; seq: number; at: string; change: number; orderId: string | null };
 
-  /** `record` is the whole order as JSON. The other columns are derived from it, to find it by. */
+  /** `record` is the whole order, as `toRecord` writes it. The other columns are derived from it, to find it by. */
   orders: Pick<ShopOrder, 'id' | 'storeId' | 'number' | 'status' | 'customerId' | 'buyerId' | 'offlineId'> & {
     /** The order in which orders reached the seller. Null, like `tab`, until this one does. */
     position: number | null;

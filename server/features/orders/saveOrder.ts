@@ -21,6 +21,7 @@ import type { StoreTx } from '../../store/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects/ledgers';
 import { followMoney } from './effects/money';
 import { columnsOf, countOrder, searchedTexts, type OrderColumns } from './orderColumns';
+import { toRecord } from './queries';
 import { indexWords } from './wordIndex';
 
 const EFFECTS: OrderEffect[] = [
@@ -73,7 +74,7 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   const searchText = isReworded ? searchTextOf(...texts) : undefined;
   if (searchText)
     await indexWords(tx, [{ position: order.position, was: before?.position ? await storedSearchText(tx, order) : '', is: searchText }]);
-  const record = JSON.stringify(order);
+  const record = toRecord(order);
   if (old) await updateOrder(tx.db, order.id, { ...changedColumns(old, columns), record, searchText });
   else await insertOrders(tx.db, [{ ...columns, record, searchText: searchText ?? '' }]);
 }
