@@ -23,6 +23,7 @@ export type FurnishedShop = Awaited<ReturnType<typeof furnishShop>>;
 export async function furnishShop(server: TestServer, word: string) {
   const shop = await openTill(server);
   const { seller, path } = shop;
+  const { tax } = await seller.patch(path, { tax: { rates: [{ name: 'VAT', percent: 20 }] } });
   const photo = await uploadPhoto(seller);
   const [product, customer, coupon, giftCard, offer] = await Promise.all([
     shop.addProduct({ name: `${word} jam`, stock: 100, shippable: true, weightGrams: 300, photos: [photo] }),
@@ -54,5 +55,5 @@ export async function furnishShop(server: TestServer, word: string) {
   const invoice = await shop.act(partPaid, 'invoice');
   await server.runJobs();
   const records = { product, customer, coupon, giftCard, service: offer.service, order, quote, delivery, refunded, sale, payment };
-  return { ...shop, ...records, partPaid, invoice, booking, confirmedBooking, cardSale, photo, start };
+  return { ...shop, ...records, tax, partPaid, invoice, booking, confirmedBooking, cardSale, photo, start };
 }

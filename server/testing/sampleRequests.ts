@@ -55,6 +55,7 @@ function paramsFor(route: string, shop: FurnishedShop) {
 function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> {
   const { store, product, start, order } = shop;
   const [storeId, customerId, serviceId] = [store.id, shop.customer.id, shop.service.id];
+  const taxRateId = shop.tax.rates[0].id;
   const { paymentRef } = shop.payment;
   const codes = { couponCode: shop.coupon.code, giftCardCode: shop.giftCard.code };
   const cart = shop.orderBody([[product, 1]], codes);
@@ -62,7 +63,7 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
   const units = [{ lineId: order.lines[0].id, qty: 1 }];
   const add = [
     { productId: product.id, qty: 1, unitPrice: 100 },
-    { name: 'Delivery', qty: 1, unitPrice: 300 },
+    { name: 'Delivery', qty: 1, unitPrice: 300, taxRateId },
   ];
   const sale = shop.saleBody(
     [
@@ -71,18 +72,40 @@ function inputsFor(shop: FurnishedShop): Record<string, Omit<Sample, 'params'>> 
     ],
     { ...codes, customerId, bookingId: shop.confirmedBooking.id }
   );
-  const goods = { name: 'Tea', price: 100, stock: 1, photos: [shop.photo] };
-  const service = { name: 'Tasting', price: 100, durationMin: 30, capacity: 5, slots: [{ weekday: 1, start: '09:00', end: '12:00' }] };
+  sale.lines.push({ name: 'Wrapping', qty: 1, unitPrice: 100, taxRateId });
+  const goods = { name: 'Tea', price: 100, taxRateId, stock: 1, photos: [shop.photo] };
+  const service = {
+    name: 'Tasting',
+    price: 100,
+    taxRateId,
+    durationMin: 30,
+    capacity: 5,
+    slots: [{ weekday: 1, start: '09:00', end: '12:00' }],
+  };
   const bodies = {
     'POST /auth/email': { email: 'new@example.test' },
     'POST /auth/verify': { email: 'nobody@example.test', code: '123456' },
     'POST /auth/refresh': { refreshToken: shop.buyer.tokens.refreshToken },
-    'POST /stores': { name: 'New', category: 'Tea', currency: 'EUR', audience: 'both', pickupAddress: 'Here', timeZone: 'UTC' },
-    'PATCH /stores/{id}': { ordering: { ...store.ordering, hours: service.slots }, closedDays: ['2030-12-25'] },
+    'POST /stores': {
+      name: 'New',
+      category: 'Tea',
+      currency: 'EUR',
+      audience: 'both',
+      pickupAddress: 'Here',
+      timeZone: 'UTC',
+      ordering: store.ordering,
+      tax: { rates: [{ id: undefined, name: 'VAT', percent: 20 }] },
+    },
+    'PATCH /stores/{id}': {
+      ordering: { ...store.ordering, hours: service.slots, deliveryTaxRateId: taxRateId },
+      tax: shop.tax,
+      closedDays: ['2030-12-25'],
+    },
     'PUT /stores/{id}/payout': { holder: 'Sample Holder', number: '12345678' },
     'POST /stores/{id}/products': goods,
     'PATCH /stores/{id}/products/{productId}': { ...goods, expectedStock: 0 },
     'POST /stores/{id}/products/{productId}/stock': { cause: 'received', qty: 1 },
+    'POST /stores/{id}/products/{productId}/variants': { variant: 'Large' },
     'POST /stores/{id}/services': service,
     'PATCH /stores/{id}/services/{serviceId}': service,
     'POST /stores/{id}/customers': { name: 'Sample Customer' },
