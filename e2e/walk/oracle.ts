@@ -19,14 +19,15 @@ export const isForToday = (order, now: string) => onStoreClock(dueAt(order)) <= 
 /** A closed order is shown as it was before it was closed, so only its edits count. */
 const refundsOf = order =>
   order.refunds.filter(({ id }) => !isClosed(order) || order.timeline.some(entry => entry.type === 'edited' && entry.refundId === id));
-export const valueOf = order => order.subtotal - order.discount - sum(refundsOf(order).map(refund => refund.amount));
+export const valueOf = order => order.subtotal - order.discount + order.taxAdded - sum(refundsOf(order).map(refund => refund.amount));
 export const heldOf = order => valueOf(order) - order.due;
 
-/** The units that are left, in a row for each product at each price, or for whatever else `rowOf` names. */
+/** The goods that are left, in a row for each product at each price, or for whatever else `rowOf` names. */
 export function linesOf(order, rowOf = line => `${line.name} ${line.unitPrice}`) {
   const gone = refundsOf(order).flatMap(refund => refund.lines);
   const left = line => line.qty - sum(gone.map(part => (part.lineId === line.id ? part.qty : 0)));
-  const rows = [...new Set(order.lines.map(rowOf))].map(row => order.lines.filter(line => rowOf(line) === row));
+  const goods = order.lines.filter(line => line.kind === 'product');
+  const rows = [...new Set(goods.map(rowOf))].map(row => goods.filter(line => rowOf(line) === row));
   return rows
     .map(lines => ({
       ...lines[0],
@@ -89,8 +90,11 @@ function says(what: string, text: string, words: string, isRight = true) {
   if (text.includes(words) !== isRight) throw new Error(`${what} should ${isRight ? '' : 'not '}say "${words}". It says ${text}`);
 }
 
-const STATUSES = { out_for_delivery: '|Out for delivery' };
-const statusWords = ({ status }) => STATUSES[status] ?? `|${status[0].toUpperCase()}${status.slice(1)}|`;
+function statusWords({ status, refunds }) {
+  if (status === 'out_for_delivery') return '|Out for delivery';
+  if (status === 'refunded' && refunds.every(refund => refund.amount === refund.fromDue)) return '|Returned|';
+  return `|${status[0].toUpperCase()}${status.slice(1)}|`;
+}
 
 /** What a card and a detail both say. */
 function checkStanding(what: string, text: string, order, truth: Truth) {
