@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { signIn } from '../server/testing/shop';
 import { expect, test } from './fixtures';
 import { cutOffAfter } from './orderPages';
+import { pickSheet } from './sheets';
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -129,4 +130,15 @@ test.describe('with location allowed', () => {
     await expect(page.getByText('Get ready for your first order')).toBeVisible();
     expect(await read()).toMatchObject({ lat: 41.1496, lng: -8.611 });
   });
+});
+
+test('the third step imports a sheet, in the currency of the first', async ({ page, site }) => {
+  const read = await startSetup(page, site);
+  await typeAddress(page);
+  await pickSheet(page.getByRole('button', { name: 'Import products' }), 'Name;Price\nPastel de nata;1,20 €');
+  await expect(page.getByText('€1.20')).toBeVisible();
+  await press(page, 'Import 1 product');
+
+  await expect(page.getByText('Get ready for your first order')).toBeVisible();
+  expect((await read('/products')).items).toMatchObject([{ price: 120 }]);
 });

@@ -37,15 +37,7 @@ export function InputBox({ icon, unit, trailing, invalid, onFocus, onBlur, style
           scans?.noteKey();
           input.onChangeText?.(text);
         }}
-        onSubmitEditing={
-          scans
-            ? event => {
-                const rest = scans.withoutScan(event.nativeEvent?.text ?? '');
-                if (rest === undefined) input.onSubmitEditing?.(event);
-                else input.onChangeText?.(rest);
-              }
-            : input.onSubmitEditing
-        }
+        onSubmitEditing={event => scans?.passOn(event.nativeEvent.text, input.onChangeText) || input.onSubmitEditing?.(event)}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

@@ -51,8 +51,7 @@ function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onCha
     setKeys({ text: typed, before, at: type(isCount ? typed : String(before)) });
   };
   const submit = (typed: string): void => {
-    const rest = scans?.withoutScan(typed);
-    if (rest !== undefined) type(rest || String(held?.before ?? value));
+    scans?.passOn(typed, rest => type(rest || String(held?.before ?? value)));
     setKeys(undefined);
   };
   const leave = (): void => {

@@ -7,31 +7,41 @@ const SHORTEST_CODE = 3;
 /** Nobody types so many digits as a quantity or a price, so they are a scan however slowly they came. */
 export const LOOKS_SCANNED = /^\d{8,}$/;
 
-/** Takes the first of these codes that it knows, and returns it. Only a screen that listens for scans provides one. */
-export const ScanTaker = createContext<((codes: string[], isSurelyScan: boolean) => string | undefined) | null>(null);
+export interface ScanListener {
+  /** The first of these that is a code to take. */
+  find(candidates: string[]): string | undefined;
+  take(code: string): void;
+}
+
+/** Provided by a screen whose fields must keep no scan. */
+export const ScanContext = createContext<ScanListener | null>(null);
 
 interface ScanGuard {
   /** For each change of the text. */
   noteKey(): void;
-  /** For Enter. If the text ends in a scan, it passes that on and returns what stood before it. */
-  withoutScan(text: string): string | undefined;
+  /** For Enter. If the text ends in a scan, `restore` gets what stood before it, and the screen gets the scan. */
+  passOn(text: string, restore?: (rest: string) => void): boolean;
 }
 
 export function useScanGuard(isNumeric: boolean): ScanGuard | null {
-  const take = useContext(ScanTaker);
+  const listener = useContext(ScanContext);
   const keyTimes = useRef<number[]>([]);
-  if (!take) return null;
+  if (!listener) return null;
   return {
     noteKey: () => void keyTimes.current.push(performance.now()),
-    withoutScan(text) {
+    passOn(text, restore) {
       const times = keyTimes.current.splice(0);
       const cameQuickly = ({ length }: string): boolean => performance.now() - (times.at(-length) ?? -Infinity) < length * SLOWEST_KEY_MS;
       const endings = Array.from(text, (_, start) => text.slice(start));
       const codes = endings.filter(code => LOOKS_SCANNED.test(code) || (code.length >= SHORTEST_CODE && cameQuickly(code)));
-      const isSurelyScan = isNumeric && (LOOKS_SCANNED.test(text) || (codes.length > 0 && /\p{L}/u.test(text)));
+      if (codes.length === 0) return false;
+      const fitsNoNumber = isNumeric && (LOOKS_SCANNED.test(text) || /\p{L}/u.test(text));
       // The whole text is tried too, because a first key that replaces the same selected digit is not noted.
-      const code = take(codes.length > 0 ? [text, ...codes] : [], isSurelyScan);
-      return code && text.slice(0, -code.length);
+      const code = listener.find([text, ...codes]) ?? (fitsNoNumber && text);
+      if (!code) return false;
+      restore?.(text.slice(0, -code.length));
+      listener.take(code);
+      return true;
     },
   };
 }

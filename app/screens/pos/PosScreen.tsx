@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useTill } from '../../contexts/till';
 import { useBill } from './useBill';
 import { useOnline } from '../../hooks/data/useOnline';
-import { ScanTaker } from '../../hooks/forms/useScanGuard';
+import { ScanContext } from '../../hooks/forms/useScanGuard';
 import { useTwoPane } from '../../hooks/ui/useTwoPane';
 import type { TabProps } from '../../navigation/routes';
 import type { IndexedCopy } from '../../services/till/catalogCopy';
@@ -73,7 +73,7 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
   );
 
   return (
-    <ScanTaker value={scanning.takeFromField}>
+    <ScanContext value={scanning}>
       <Screen scroll={false} top={<TillBanners onCheckCharge={() => setCheckingOut(true)} />}>
         <View style={styles.panes}>
           {(twoPane || view === 'items') && (
@@ -87,7 +87,7 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
           )}
         </View>
         {focused && (checkingOut || isClosingSale) && <CheckoutSheet priced={priced} onClose={closeCheckout} />}
-        <ScanTaker value={null}>{scanning.sheets}</ScanTaker>
+        <ScanContext value={null}>{scanning.sheets}</ScanContext>
         {focused && !(checkingOut || isClosingSale || hasCharge || bookingId) && <LapsedBooking />}
         {!!bookingId && (
           <BookingHandover
@@ -100,7 +100,7 @@ function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: Indexed
           />
         )}
       </Screen>
-    </ScanTaker>
+    </ScanContext>
   );
 }
 

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { ScannerSheet } from '../../components/ScannerSheet';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { LOOKS_SCANNED } from '../../hooks/forms/useScanGuard';
+import { LOOKS_SCANNED, type ScanListener } from '../../hooks/forms/useScanGuard';
 import { showToast } from '../../services/toasts';
 import { ItemChoices } from './ItemChoices';
 import type { PricedCart } from './useBill';
@@ -15,12 +15,10 @@ import { useKeyboardScanner } from './useKeyboardScanner';
 
 const MOST_CHOICES = 20;
 
-export interface Scanning {
+export interface Scanning extends ScanListener {
   openCamera(): void;
   /** Takes what was entered in the search field, if it is a code and no search. */
   takeIfCode(text: string): boolean;
-  /** The till's `ScanTaker`. */
-  takeFromField(codes: string[], isSurelyScan: boolean): string | undefined;
   sheets: ReactElement;
 }
 
@@ -55,13 +53,11 @@ export function useScanning(items: TillItem[], { cart, shelf }: PricedCart, onIt
   return {
     openCamera: () => setIsCameraOpen(true),
     takeIfCode: text => text !== '' && (LOOKS_SCANNED.test(text) || itemsWithCode(items, text).length > 0) && addByCode(text),
-    takeFromField([whole = '', ...endings], isSurelyScan) {
-      // A coupon's own code may end in a product's.
-      if (whole === '' || (!isSurelyScan && shelf.coupon(whole))) return undefined;
-      const isKnown = (code: string): boolean => itemsWithCode(items, code).length > 0 || shelf.giftBalance(code) > 0;
-      const code = [whole, ...endings].find(isKnown) ?? (isSurelyScan ? whole : undefined);
-      if (code) addByCode(code);
-      return code;
+    take: addByCode,
+    find(candidates) {
+      const known = candidates.find(code => itemsWithCode(items, code).length > 0 || shelf.giftBalance(code) > 0 || shelf.coupon(code));
+      // A coupon stays in its field, even if its code ends in a product's.
+      return known && !shelf.coupon(known) ? known : undefined;
     },
     sheets: (
       <>

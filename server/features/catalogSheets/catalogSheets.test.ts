@@ -4,7 +4,6 @@ import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop } from '../../testing/shop';
 
 const server = useTestServer();
-afterAll(() => jest.restoreAllMocks());
 
 async function openImporter(storeFields = {}) {
   const shop = await openShop(server, storeFields);
@@ -123,13 +122,22 @@ describe('a hand-made sheet', () => {
   test('has each problem named by its row, and a dry run says the same and changes nothing', async () => {
     const shop = await openImporter();
     const file = Buffer.from(
-      'My shop\n\nName,Price,Stock,Barcode\n"Two\nlines",1,1,5.01235E+12\n\nA,"1,234",1\nB,2,many\nC,,1\n,3,1\nCaf\xe9,4,1\nD,1,50,1,2\nE,5,,0012',
+      'My shop\n\nName,Price,Stock,Barcode\n"Two\nlines",1,1,5.01235E+12\n\nA,"1,234",1\nB,2,many\nC,,1\n,3,1\nCaf\xe9,4,1\nD,1,50,1,2\nE,5,,0012\nTotal,15,5',
       'latin1'
     );
     const preview = await shop.send(file, '?dryRun=true');
     expect(await shop.products()).toEqual([]);
-    expect(preview).toMatchObject({ created: 2, skipped: 6, preview: [{ row: 4 }, { name: 'E', madeToOrder: true }] });
-    const causes = { 4: '5.01235E+12', 6: 'two numbers', 7: 'Stock "many"', 8: 'no price', 9: 'a name', 10: 'CSV UTF-8', 11: 'more cells' };
+    expect(preview).toMatchObject({ created: 2, skipped: 7, preview: [{ row: 4 }, { name: 'E', madeToOrder: true }] });
+    const causes = {
+      4: '5.01235E+12',
+      6: 'two numbers',
+      7: 'Stock "many"',
+      8: 'no price',
+      9: 'a name',
+      10: 'CSV UTF-8',
+      11: 'more cells',
+      13: 'a total',
+    };
     expect(preview.problems).toEqual(
       Object.entries(causes).map(([row, cause]) => ({ row: Number(row), message: expect.stringContaining(cause) }))
     );

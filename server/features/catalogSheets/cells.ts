@@ -52,9 +52,10 @@ export function gramsIn(cell: string, beside: string): number | Unclear {
   return grams <= LIMITS.weightGrams ? grams : new Unclear('is not a weight');
 }
 
+/** WooCommerce writes 0, -1 and 2 for private, draft and pending, and taxes `shipping` where it does not tax the goods. */
 export function yesOrNoIn(cell: string): boolean | Unclear {
-  if (/^(y|yes|true|1|x|active|published|taxable)$/i.test(cell)) return true;
-  const isNo = /^'?(n|no|false|0|-1|2|inactive|draft|archived|unlisted|private|none|shipping)$/i.test(cell);
+  if (/^(y|yes|true|1(\.0)?|x|active|published|taxable)$/i.test(cell)) return true;
+  const isNo = /^'?(n|no|false|(0|[-−]1|2)(\.0)?|inactive|draft|archived|unlisted|private|none|shipping)$/i.test(cell);
   return isNo ? false : new Unclear('is neither yes nor no');
 }
 
@@ -78,7 +79,6 @@ export const codeCell = (code: string | null): string | null =>
   code && /^'|^(?![1-9]\d{0,10}$)\d[\d\W_E]*$/i.test(code) ? `'${code}` : code;
 
 const LOOKS_LIKE_HTML = /<\/[a-z]+\d?>|<(br|p|hr|li|div|img|meta)\b|&#?\w+;/i;
-const LONGEST_HTML = 10 * LIMITS.note;
 
 const htmlToText = compile({
   wordwrap: false,
@@ -94,7 +94,7 @@ const htmlToText = compile({
 
 export const withoutHtml = (text: string): string =>
   LOOKS_LIKE_HTML.test(text)
-    ? htmlToText(text.slice(0, LONGEST_HTML))
+    ? htmlToText(text)
         .replace(/\n\s*\n/g, '\n\n')
         .trim()
     : text;

@@ -4,6 +4,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse, type Info, type Options } from 'csv-parse';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { invalid, Refusal } from '@storefront/core/rules/refusal';
+import { plainText } from '@storefront/core/rules/text/codes';
 import { columnsOf, type Columns } from './columns';
 
 export interface SheetRow {
@@ -25,6 +26,8 @@ const HEADER_WITHIN = { rows: 20, bytes: 2 ** 15 };
 const BYTES_PER_TURN = 2 ** 14;
 const MOST_COLUMNS = 1000;
 const LONGEST_HEADER = 200;
+/** Room for the HTML of the longest description. */
+const LONGEST_CELL = 10 * LIMITS.note;
 /** Spreadsheets also save rows that were once formatted and are empty. */
 const MOST_WITH_EMPTY_ROWS = 2 * LIMITS.importRows;
 /** The first bytes of .xlsx, .numbers and .ods files, and of .xls files. */
@@ -66,7 +69,7 @@ async function findHeader(text: Buffer): Promise<Header> {
   let best: Header | undefined;
   for (const delimiter of SEPARATORS) {
     for await (const { record, info } of recordsOf(start, { delimiter, to: HEADER_WITHIN.rows, skip_records_with_error: true })) {
-      const headers = record.map(header => header.slice(0, LONGEST_HEADER));
+      const headers = record.map(header => plainText(header.slice(0, LONGEST_HEADER)));
       const columns = columnsOf(headers);
       const namesProducts = columns.name ?? columns.sku ?? columns.barcode ?? columns.id ?? columns.family;
       const toBeat = best ? Object.keys(best.columns).length : 1;
@@ -90,7 +93,7 @@ export async function readSheet(bytes: Buffer): Promise<Sheet> {
   const { headers, columns, delimiter, info: header } = await findHeader(text);
   // Only the known columns are kept.
   const kept = Object.values(columns).flat();
-  const pick = (record: string[]): string[] => kept.map(place => record[place]?.trim() ?? '');
+  const pick = (record: string[]): string[] => kept.map(place => record[place]?.slice(0, LONGEST_CELL).trim() ?? '');
   const rows: SheetRow[] = [];
   try {
     for await (const { record, info } of recordsOf(text.subarray(header.bytes), { delimiter })) {

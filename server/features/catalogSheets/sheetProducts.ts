@@ -4,9 +4,10 @@ import { variantName } from '@storefront/core/rules/catalog/families';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { mapInTurns } from '../../turns';
-import { categoryIn, codeIn, gramsIn, isDay, nameIn, priceIn, textIn, Unclear, unitsIn, withoutHtml, yesOrNoIn } from './cells';
+import { categoryIn, codeIn, gramsIn, isDay, nameIn, priceIn, unitsIn } from './cells';
 import type { Field } from './columns';
-import { SAVE_AS_UTF8, UNDECODED, type Sheet, type SheetRow } from './readSheet';
+import { SAVE_AS_UTF8, UNDECODED, type Sheet } from './readSheet';
+import { cut, RowReader } from './rowReader';
 
 export interface SheetProduct {
   row: number;
@@ -27,97 +28,27 @@ interface Shop {
   today: string;
 }
 
-const WOO_KIND = /^(simple|variable|variation|grouped|external)(?=,|$)/;
-const LONGEST_QUOTE = 40;
-
-const cut = (text: string, most: number): string => (text.length > most ? `${text.slice(0, most - 1).replace(/\p{Cs}$/u, '')}…` : text);
-
-/** One row's cells, and what was wrong with those that were read. */
-class RowReader {
-  problems: string[] = [];
-  isSkipped = false;
-
-  constructor(
-    readonly sheet: Sheet,
-    readonly row: SheetRow,
-    /** The row of a variant's family, whose cells stand in for the variant's empty ones. */
-    readonly parent?: RowReader
-  ) {}
-
-  has(field: Field): boolean {
-    return field in this.sheet.columns;
-  }
-
-  all(field: Field): string[] {
-    return this.sheet.columns[field]?.map(place => this.row.cells[place] ?? '') ?? [];
-  }
-
-  own(field: Field): string {
-    return this.all(field).find(Boolean) ?? '';
-  }
-
-  inherited(field: Field): string {
-    return this.own(field) || (this.parent?.own(field) ?? '');
-  }
-
-  header(field: Field): string {
-    const places = this.sheet.columns[field] ?? [];
-    return this.sheet.headers[places.find(place => this.row.cells[place]) ?? places[0] ?? -1] ?? field;
-  }
-
-  get wooKind(): string | undefined {
-    return this.has('handle') ? undefined : WOO_KIND.exec(this.own('type'))?.[0];
-  }
-
-  skip(problem: string): void {
-    if (!this.isSkipped) this.problems = [problem];
-    this.isSkipped = true;
-  }
-
-  note(problem: string): void {
-    if (!this.isSkipped) this.problems.push(problem);
-  }
-
-  /** A cell that cannot be read is named, and is left out or has its row skipped. */
-  read<T>(field: Field, meaning: (cell: string) => T | Unclear, otherwise: 'skip' | 'note', cell = this.own(field)): T | undefined {
-    const value = cell === '' ? undefined : meaning(cell);
-    if (!(value instanceof Unclear)) return value;
-    const outcome = otherwise === 'skip' ? 'The row is skipped.' : 'It is left out.';
-    this[otherwise](`${this.header(field)} "${cut(cell, LONGEST_QUOTE)}" ${value.reason}. ${outcome}`);
-  }
-
-  answers(field: Field): boolean[] {
-    return this.all(field).flatMap(cell => this.read(field, yesOrNoIn, 'note', cell) ?? []);
-  }
-
-  /** Our own export, which alone has Counted, holds no HTML. */
-  text(cell: string): string {
-    return this.has('counted') ? textIn(cell) : withoutHtml(textIn(cell));
-  }
-}
-
 const anyYes = (answers: boolean[]): boolean | undefined => (answers.length > 0 ? answers.includes(true) : undefined);
 
-function namesOf(row: RowReader, namesWithVariants: Set<string>): Partial<ShopProduct> {
+function namesOf(row: RowReader, namesWithVariants: Set<string>): [name: string, family: string, variant: string] {
   const title = row.text(row.inherited('name'));
   const options = row.all(row.wooKind === 'variation' ? 'attributes' : 'options').filter(Boolean);
-  const option = row.text(row.own('variant') || options.join(' / ').replaceAll('\\,', ','));
-  const isPlaceholder = /^(default title|regular)$/i.test(option) || option.toLowerCase() === title.toLowerCase();
-  const variant = isPlaceholder && !row.has('family') && !namesWithVariants.has(row.inherited('name')) ? '' : option;
-  const family = row.has('family') ? row.text(row.own('family')) : variant && (row.parent ? row.text(row.parent.own('name')) : title);
-  const isNamedInFull = row.own('name') !== '' && (row.has('family') || row.wooKind !== undefined);
-  const name = variant && family && !(isNamedInFull && (title !== family || !row.parent)) ? variantName(family, variant) : title;
-  return {
-    name: row.read('name', nameIn, 'skip', name),
-    family: row.read('family', nameIn, 'note', family),
-    variant: row.read('variant', nameIn, 'note', variant),
-  };
+  const variant = row.text(row.own('variant') || options.join(' / ').replaceAll('\\,', ','));
+  if (row.has('family') || row.isOurs) {
+    const family = row.text(row.own('family'));
+    return [title || row.isOurs || !family || !variant ? title : variantName(family, variant), family, variant];
+  }
+  // Shopify and Square give a product with no variants one all the same.
+  const isPlaceholder = /^(default title|regular)$/i.test(variant) || variant.toLowerCase() === title.toLowerCase();
+  if (!variant || !title || (isPlaceholder && !namesWithVariants.has(row.inherited('name')))) return [title, '', ''];
+  const family = row.parent ? row.text(row.parent.own('name')) : title;
+  // WooCommerce has mostly put the variant in the name already.
+  if (row.wooKind && !row.parent) return [title, '', variant];
+  return [row.wooKind && title !== family ? title : variantName(family, variant), family, variant];
 }
 
 function descriptionOf(row: RowReader): string {
-  const cell = row.has('counted') ? row.own('description') : row.inherited('description').replace(/\r\n?/g, '\n');
-  // WooCommerce writes a line break as \n.
-  const text = row.wooKind ? row.text(cell).replace(/\s*(\\n\s*)+/g, '\n') : row.text(cell);
+  const text = row.description || (row.parent?.description ?? '');
   if (text.length > LIMITS.note) row.note(`The description is cut to ${LIMITS.note} characters.`);
   return cut(text, LIMITS.note).trim();
 }
@@ -128,7 +59,7 @@ function categoryOf(row: RowReader): string | undefined {
   const type = row.wooKind ? '' : row.inherited('type');
   // Shopify's Type is the shop's own word, and its category is from Shopify's list.
   const path = row.text(row.has('handle') ? type || named : named || type);
-  return row.read('category', nameIn, 'note', row.has('counted') ? path : categoryIn(path));
+  return row.read('category', nameIn, 'note', row.isOurs ? path : categoryIn(path));
 }
 
 function priceOf(row: RowReader, { currency, today }: Shop): number | undefined {
@@ -160,15 +91,20 @@ function weightOf(row: RowReader): number | undefined {
 }
 
 function activeOf(row: RowReader): boolean | undefined {
-  const answers = [...row.answers('active'), ...(row.parent?.answers('active') ?? []), ...row.answers('archived').map(yes => !yes)];
+  // Only Shopify and WooCommerce publish a family as a whole.
+  const family = row.parent !== row && !row.has('variant') ? (row.parent?.all('active') ?? []) : [];
+  const answers = [...row.answers('active', [...row.all('active'), ...family]), ...row.answers('archived').map(yes => !yes)];
   return answers.length > 0 ? !answers.includes(false) : undefined;
 }
 
 function productOf(row: RowReader, namesWithVariants: Set<string>, shop: Shop): SheetProduct {
   if (row.row.cells.some(cell => UNDECODED.test(cell))) row.skip(`It has characters that cannot be read (�). ${SAVE_AS_UTF8}`);
   if (row.row.overflows) row.skip('It has more cells than there are headers. Put quotation marks around a cell that holds a separator.');
+  const [name, family, variant] = namesOf(row, namesWithVariants);
   const fields = {
-    ...namesOf(row, namesWithVariants),
+    name: row.read('name', nameIn, 'skip', name),
+    family: row.read('family', nameIn, 'note', family),
+    variant: row.read('variant', nameIn, 'note', variant),
     description: descriptionOf(row),
     category: categoryOf(row),
     price: priceOf(row, shop),
@@ -189,7 +125,7 @@ function productOf(row: RowReader, namesWithVariants: Set<string>, shop: Shop): 
     id: row.own('id'),
     fields: Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined && value !== '')),
     stock: counted ?? stock,
-    count: row.has('counted') ? counted : stock,
+    count: row.isOurs ? counted : stock,
     isTaxFree,
     isSkipped: row.isSkipped,
     problems: row.problems,
@@ -214,7 +150,7 @@ function isProduct(row: RowReader): boolean {
 export async function productsIn(sheet: Sheet, shop: Shop): Promise<SheetProduct[]> {
   const parents = new Map<string, RowReader>();
   const namesWithVariants = new Set<string>();
-  await mapInTurns(sheet.rows, cells => {
+  const rows = await mapInTurns(sheet.rows, cells => {
     const row = new RowReader(sheet, cells);
     for (const key of keysOf(row).filter(Boolean)) {
       const first = parents.get(key) ?? row;
@@ -222,9 +158,12 @@ export async function productsIn(sheet: Sheet, shop: Shop): Promise<SheetProduct
       const differs = (field: Field): boolean => row.own(field) !== '' && row.own(field) !== first.own(field);
       if (differs('variant') || differs('options')) namesWithVariants.add(first.own('name'));
     }
+    return row;
   });
-  const products = await mapInTurns(sheet.rows, cells => {
-    const row = new RowReader(sheet, cells, parents.get(parentKeyOf(new RowReader(sheet, cells))));
+  const last = rows.at(-1);
+  if (last && /^(grand )?totals?:?$/i.test(last.own('name'))) last.skip('It looks like a total, not a product. The row is skipped.');
+  const products = await mapInTurns(rows, row => {
+    row.parent = parents.get(parentKeyOf(row));
     return isProduct(row) ? [productOf(row, namesWithVariants, shop)] : [];
   });
   return products.flat();
