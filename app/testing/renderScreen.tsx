@@ -28,6 +28,7 @@ const SAMPLE_STORE = {
   lng: -118.24,
   published: true,
   deliveryRates: { base: 0, perKm: 0, perKg: 0 },
+  tax: { mode: 'none', number: null, rates: [] },
   notifications: { newOrderAlert: true, newBookingAlert: true, waitingOrdersMail: true, newOrderMail: true, buyerMail: true },
   createdAt: '2027-01-01T00:00:00.000Z',
 };
