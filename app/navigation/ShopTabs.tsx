@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarButtonProps, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { t } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
@@ -44,14 +44,10 @@ function ReturnShield(): ReactNode {
   return useTapPause(isInFront) && isInFront && <TapCover />;
 }
 
-export function ShopTabs(): ReactElement {
+const BadgedTabs = memo(function BadgedTabs(counts: Partial<Record<keyof TabRoutes, number>>): ReactElement {
   const colors = usePalette();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const counts: Partial<Record<keyof TabRoutes, number>> = {
-    Orders: useRead('GET /stores/:id/summary').data?.newOrders,
-    Pos: useQueuedSaleCount(MOST_COUNTED + 1),
-  };
 
   function optionsOf(name: keyof TabRoutes): BottomTabNavigationOptions {
     const [title, count = 0] = [t(`titles.${name}`), counts[name]];
@@ -86,6 +82,12 @@ export function ShopTabs(): ReactElement {
       <ReturnShield />
     </>
   );
+});
+
+export function ShopTabs(): ReactElement {
+  // A new badge redraws the navigator, so the list that the seller just tapped is drawn first.
+  const newOrders = useDeferredValue(useRead('GET /stores/:id/summary').data?.newOrders);
+  return <BadgedTabs Orders={newOrders} Pos={useQueuedSaleCount(MOST_COUNTED + 1)} />;
 }
 
 const useStyles = themedStyles(colors => ({ label: { fontSize: FONT.caption }, pressed: { backgroundColor: colors.pressed } }));
