@@ -66,8 +66,8 @@ async function shoot(viewport: typeof PHONE, scene: Scene): Promise<Buffer> {
   try {
     await holdEvents(page);
     await page.goto(`${demo.url}/app/`);
-    // The sample shop opens with two alerts: its new orders, and a refused refund.
-    for (let left = 2; left > 0; left--) await page.getByRole('button', { name: 'Mark as seen' }).click();
+    // The sample shop opens with three alerts: its new orders, a refused refund and its booking requests.
+    for (let left = 3; left > 0; left--) await page.getByRole('button', { name: 'Mark as seen' }).click();
     await page.getByTestId('tab-Orders').click();
     await scene(orderPages(page), page);
     await page.evaluate(() => document.fonts.ready);

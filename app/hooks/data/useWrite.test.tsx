@@ -97,3 +97,20 @@ test.each([
   await tap('Issue');
   expect(screen.getByText(reason)).toBeOnTheScreen();
 });
+
+test('an action that turns out to have happened ends as if its reply had come', async () => {
+  const [route, onDone] = ['POST /orders/:id/notes', jest.fn()];
+  function AddNote() {
+    const add = useWrite(route, { onDone });
+    return <Button label="Add" onPress={() => add.run({ params: { id: 'order' }, body: { text: 'Ring twice' } })} />;
+  }
+  const outcome = jest
+    .fn()
+    .mockImplementationOnce(lost)
+    .mockReturnValue({ done: true, reply: { id: 'order' } });
+  await renderScreen(AddNote, { replies: { [route]: lost, 'GET /account/writes': outcome } });
+  await tap('Add');
+  expect(onDone).not.toHaveBeenCalled();
+  await wait(2100);
+  expect(onDone.mock.calls).toEqual([[{ id: 'order' }]]);
+});

@@ -27,18 +27,12 @@ function useCalling(): void {
   const formats = useFormats();
   // A cancel needs no answer, so its banner waits in silence.
   const isCalling = alerts.some(alert => topicOf(alert) !== 'cancels');
-  useEffect(() => {
-    if (!isCalling) return;
-    const stopRinging = ring();
-    return () => {
-      stopRinging();
-      void browserTab?.clearNotification();
-    };
-  }, [isCalling]);
+  useEffect(() => (isCalling ? ring() : undefined), [isCalling]);
 
   const told = useRef(new Set<string>());
   useEffect(() => {
     const arrivedTopics = alerts.filter(alert => !told.current.has(alert.key)).map(topicOf);
+    if (told.current.size > 0 && alerts.length === 0) void browserTab?.clearNotification();
     told.current = new Set(alerts.map(alert => alert.key));
     const ofThoseTopics = alerts.filter(alert => arrivedTopics.includes(topicOf(alert)));
     const news = alertNews(ofThoseTopics, formats);

@@ -267,3 +267,16 @@ test("10,000 products and customers fit Android's storage, and give way to a sal
   await till.queue.sell(saleOf('a'));
   expect((await AsyncStorage.getAllKeys()).filter(key => !key.startsWith('till-cart'))).toEqual(['queued-sale:store-1:a']);
 });
+
+test('another tab takes up an offline sale, but not a connected one that the server may still refuse', async () => {
+  const [silent, server] = [standIn(), standIn()];
+  const [selling, other] = [await startTill(silent), await startTill(server)];
+  silent.around = () => new Promise(() => {});
+  void selling.queue.sell(saleOf('connected'));
+  onlineManager.setOnline(false);
+  await selling.queue.sell(saleOf('offline'));
+  selling.stop();
+  onlineManager.setOnline(true);
+  await other.queue.sendWaiting();
+  expect([...server.sold.keys()]).toEqual(['offline']);
+});
