@@ -2,7 +2,7 @@ import type { PayMethod } from '@storefront/core/contract/orderRecord';
 import { PAY_METHODS } from '@storefront/core/rules/orders/orderMoney';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { ChipChoices, type Choice } from './Chip';
+import { ChipChoices } from './Chip';
 import { FieldFrame } from './form/FieldFrame';
 
 interface Props<Value> {
@@ -16,11 +16,9 @@ interface Props<Value> {
   attempt?: number;
 }
 
-export const methodChoices = (): Choice<PayMethod>[] => PAY_METHODS.map(value => ({ value, label: t(`takings.tenders.${value}`) }));
-
 /** Cash, card or transfer. */
 export function MethodChoices<Value extends PayMethod | null>({ value, onChange, none, ...frame }: Props<Value>): ReactElement {
-  const methods = methodChoices() as Choice<Value>[];
+  const methods = PAY_METHODS.map(method => ({ value: method as Value, label: t(`takings.tenders.${method}`) }));
   const choices = none ? [...methods, { value: null as Value, label: none }] : methods;
   return (
     <FieldFrame {...frame}>

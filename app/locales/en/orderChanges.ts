@@ -81,6 +81,7 @@ export const orderChanges = {
     all: 'Keep it all',
     amount: 'Amount to keep',
     kept: 'You keep',
+    refundHint: 'Up to the {{most}} that you kept.',
   },
 
   payment: { hint: '{{due}} is due on {{order}}. Enter less for a deposit or a part payment.' },

@@ -24,7 +24,7 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
   const typed = useWatch({ control, name: 'amount' }) || 0;
   const params = { customerId };
   const settle = useWrite('POST /stores/:id/customers/:customerId/settle', {
-    onRefused: () => refreshReads(cache, ['/customers']),
+    onRefused: () => refreshReads(cache, ['/customers', '/orders']),
     onDone(settled) {
       cache.setQueryData(readKey('GET /stores/:id/customers/:customerId', { params }), settled);
       showToast({ title: t('takings.settled', { amount: money(typed), name }) });

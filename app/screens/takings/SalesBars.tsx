@@ -26,7 +26,8 @@ function barsOf({ unit, sales }: SalesChart, { from, to }: TakingsDays, formats:
   }
   if (unit === 'day')
     return countFrom(0, daysBetween(from, to)).map(count => [addDays(from, count), formats.calendar.date(addDays(from, count))]);
-  return countFrom(monthIndex(names[0] ?? to), monthIndex(to)).map(index => {
+  // A period of years starts with its first sale.
+  return countFrom(monthIndex(daysBetween(from, to) > 366 ? (names[0] ?? to) : from), monthIndex(to)).map(index => {
     const month = `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
     return [month, formats.calendar.month(`${month}-01`)];
   });

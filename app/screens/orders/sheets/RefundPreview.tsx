@@ -9,10 +9,9 @@ import { amountReturned, planRefund, type RefundPlan } from '@storefront/core/ru
 import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
 import { Icon, type IconName } from '../../../components/Icon';
-import { methodChoices } from '../../../components/MethodChoices';
+import { MethodChoices } from '../../../components/MethodChoices';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useRead } from '../../../hooks/data/useRead';
@@ -61,14 +60,7 @@ function MoneyBack({ order, plan, via, onVia }: ViaChoice & { order: ShopOrder; 
   const [way, ...otherWays] = PAY_METHODS.filter(method => parts[tenderOf(method)] > 0);
   return (
     <>
-      {way && (
-        <ChipChoices
-          label={t('orders.refund.via')}
-          choices={methodChoices()}
-          value={otherWays.length === 0 ? way : null}
-          onChange={onVia}
-        />
-      )}
+      {way && <MethodChoices label={t('orders.refund.via')} value={otherWays.length === 0 ? way : undefined} onChange={onVia} />}
       {tendersUsed(parts).map(tender => (
         <Effect
           key={tender}

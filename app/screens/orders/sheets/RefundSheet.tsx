@@ -148,7 +148,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
         name="amount"
         currency={currency}
         label={t('orderChanges.amount')}
-        hint={t('orderChanges.refund.amountHint', { most: money(value) })}
+        hint={t(order.status === 'cancelled' ? 'orderChanges.keep.refundHint' : 'orderChanges.refund.amountHint', { most: money(value) })}
         check={partOf(value, money)}
       />
       <TextField optional control={form.control} name="reason" label={t('orders.close.reason')} hint={t('orders.close.privateReason')} />
