@@ -79,7 +79,7 @@ export function useOrderEdit(
   const { tax, ordering } = useShop();
   const handover = { fulfilment: order.fulfilment, ...addressOf(order), note: order.note ?? '' };
   const { form, changes: handoverChanges } = useRecordForm<HandoverValues>(handover, { together: [['deliveryAddress', 'pin']] });
-  const way = useWatch({ control: form.control, name: 'fulfilment' });
+  const [way, typedAddress] = useWatch({ control: form.control, name: ['fulfilment', 'deliveryAddress'] });
   const [counts, setCounts] = useState<Record<string, number | undefined>>({});
   const [wanted, setWanted] = useState<WantedLine[]>([]);
   const [charges, setCharges] = useState<DraftLine[]>([]);
@@ -151,7 +151,7 @@ export function useOrderEdit(
     feeOffer,
     isChanged: add.length + remove.length > 0 || !!(isRerouted || dirtyFields.note),
     ...rehearse(
-      { ...order, fulfilment: way },
+      { ...order, fulfilment: way, deliveryAddress: typedAddress },
       { add: fee > 0 ? [...add, deliveryLine(fee, ordering.deliveryTaxRateId)] : add, remove, tax: taxTermsFor(tax, customer) },
       stock
     ),
