@@ -1,4 +1,5 @@
 import { clockTimeAt, minutesIntoDay, readClockTime, readClosingTime } from '@storefront/core/rules/time/clockTime';
+import { addDays } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
@@ -10,7 +11,6 @@ import { IconButton } from '../IconButton';
 import { Stack } from '../Stack';
 import { useFormats } from '../../contexts/shop';
 import { useLargeText } from '../../hooks/ui/useLargeText';
-import { addDays } from '../../utils/days';
 import { SPACE } from '../../utils/theme';
 import type { Hours } from '../../utils/weeklyHours';
 

@@ -1,3 +1,4 @@
+import { daysBetween } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,7 +15,6 @@ import { useRead } from '../../hooks/data/useRead';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import type { StackProps } from '../../navigation/routes';
-import { daysBetween } from '../../utils/days';
 import { SPACE } from '../../utils/theme';
 import { BookingCard } from './BookingCard';
 

@@ -1,4 +1,5 @@
 import type { WeeklyHours } from '@storefront/core/contract/services';
+import { weekFrom } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,6 @@ import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
-import { weekFrom } from '../../utils/days';
 import { TimeGrid } from './TimeGrid';
 import { WeekStrip } from './WeekStrip';
 

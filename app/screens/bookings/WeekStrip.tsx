@@ -1,3 +1,4 @@
+import { addDays, daysBetween, weekFrom } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
@@ -5,7 +6,6 @@ import { Copy } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { addDays, daysBetween, weekFrom } from '../../utils/days';
 import { pressOnSpace } from '../../utils/spaceKey';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '@storefront/core/rules/limits';
+import { addDays, daysBetween } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
@@ -10,7 +11,6 @@ import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
-import { addDays, daysBetween } from '../../utils/days';
 
 export interface ClosedDaysValues extends Record<'closedFrom' | 'closedUntil', string | null> {
   closedDays: string[];

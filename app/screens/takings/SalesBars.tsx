@@ -1,4 +1,5 @@
 import type { SalesChart, TakingsDays } from '@storefront/core/contract/takings';
+import { addDays, daysBetween } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,6 @@ import { Copy } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
-import { addDays, daysBetween } from '../../utils/days';
 import type { StoreFormats } from '../../utils/formats';
 import { SPACE, themedStyles } from '../../utils/theme';
 

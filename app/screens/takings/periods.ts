@@ -1,6 +1,6 @@
 import type { TakingsDays } from '@storefront/core/contract/takings';
+import { addDays } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
-import { addDays } from '../../utils/days';
 import type { StoreFormats } from '../../utils/formats';
 
 const quarterTo = (day: string): TakingsDays => {

@@ -5,7 +5,8 @@ import type { ShopStore } from '../../contract/stores';
 import { conflict } from '../refusal';
 import { storeDay } from '../time/calendar';
 import { dayBounds } from '../time/dayBounds';
-import { dayAfter, slotSpans, weekdayOf } from '../time/weeklySlots';
+import { addDays } from '../time/days';
+import { slotSpans, weekdayOf } from '../time/weeklySlots';
 import { isTooFarAhead } from './orderTimes';
 import { isPausedAt } from './pause';
 
@@ -31,7 +32,7 @@ function firstOpenInstant({ ordering: { hours }, closedDays, timeZone }: Terms, 
   const closed = new Set(closedDays);
   const firstDay = storeDay(new Date(from).toISOString(), timeZone);
   for (let ahead = 0; ahead <= DAYS_AHEAD; ahead++) {
-    const day = dayAfter(firstDay, ahead);
+    const day = addDays(firstDay, ahead);
     if (closed.has(day) || (hours.length > 0 && !weekdays.has(weekdayOf(day)))) continue;
     const wholeDay = dayBounds(day, timeZone);
     for (const [opens, closes] of hours.length > 0 ? slotSpans(hours, day, timeZone) : [wholeDay]) {

@@ -1,10 +1,9 @@
 import { DateTime } from 'luxon';
 import type { WeeklyHours } from '../../contract/services';
+import { addDays } from './days';
 
 /** In epoch milliseconds, without its end. */
 export type Span = [from: number, to: number];
-
-export const dayAfter = (day: string, days: number): string => new Date(Date.parse(day) + days * 86_400_000).toISOString().slice(0, 10);
 
 export const weekdayOf = (day: string): number => new Date(day).getUTCDay();
 
@@ -20,6 +19,6 @@ export function slotSpans(slots: readonly WeeklyHours[], day: string, zone: stri
   const spansOn = (date: string): Span[] =>
     slots
       .filter(slot => slot.weekday === weekdayOf(date))
-      .map(({ start, end }) => [Math.min(...instantsAt(date, start)), Math.max(...instantsAt(dayAfter(date, Number(end < start)), end))]);
-  return [-1, 0, 1].flatMap(days => spansOn(dayAfter(day, days))).sort(([a], [b]) => a - b);
+      .map(({ start, end }) => [Math.min(...instantsAt(date, start)), Math.max(...instantsAt(addDays(date, Number(end < start)), end))]);
+  return [-1, 0, 1].flatMap(days => spansOn(addDays(day, days))).sort(([a], [b]) => a - b);
 }

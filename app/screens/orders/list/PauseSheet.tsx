@@ -1,5 +1,6 @@
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { storeDay, storeInstant } from '@storefront/core/rules/time/calendar';
+import { addDays } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,7 +15,6 @@ import { useFormats, useShop } from '../../../contexts/shop';
 import { useStoreEdit } from '../../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../../hooks/forms/useStoreForm';
 import { useStoreDay } from '../../../hooks/ui/useStoreDay';
-import { addDays } from '../../../utils/days';
 import { dayAndTime } from '../../../utils/dueWords';
 
 const MINUTES = { halfHour: 30, hour: 60 };

@@ -1,10 +1,10 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
+import { daysBetween } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction, type OrderAction } from '../../../hooks/data/useOrderAction';
 import { useStoreDay } from '../../../hooks/ui/useStoreDay';
-import { daysBetween } from '../../../utils/days';
 import { useStepDone } from './undo';
 
 /** "Confirm for Saturday", for a new order that would otherwise take today's stock for a later day. */
