@@ -4,11 +4,12 @@ import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
-import { billNow, shelfAfter } from '../../screens/pos/useBill';
+import { billNow } from '../../screens/pos/useBill';
 import format1 from '../../testing/queuedSales.format1.json';
 import savedBy010 from '../../testing/savedTill.0.1.0.json';
 import { localPush } from '../push/localPush';
 import { Unreachable } from '../api/transport';
+import { shelfAfter } from './catalogCopy';
 import { newTill } from './till';
 
 const HONEY = { id: 'honey', name: 'Honey', price: 1000, stock: 5, searchText: ' honey' };
