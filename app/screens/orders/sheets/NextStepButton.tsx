@@ -78,7 +78,7 @@ function AcceptButton(props: StepProps): ReactElement {
           icon="schedule"
           label={t('orders.onOrder', { action: t('orders.actions.readyBy'), number: order.number })}
           disabled={action.busy}
-          onPress={() => accept.isUnderWay() || ask('readyBy', order)}
+          onPress={() => action.isUnderWay() || ask('readyBy', order)}
         />
       )}
     </>
