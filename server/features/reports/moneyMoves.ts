@@ -24,8 +24,15 @@ export async function pageOfMoves(
   else if (kind) moves = moves.where('kind', '=', kind);
   if (tender) moves = moves.where('tender', '=', tender);
   if (bookedLater !== undefined) moves = moves.where(sql`coalesce(substr("bookedLocal", 1, 10), day)`, bookedLater ? '>' : '<=', days.to);
-  if (bookedLater)
-    moves = moves.where('day', 'in', totalsIn(scope, days).select('day').where('figure', '=', 'bookedOn').where('part', '>', days.to));
+  // The totals tell which days have such moves, so that looking for a rare one does not read a year's rows.
+  const totals = totalsIn(scope, days).select('day');
+  if (bookedLater) moves = moves.where('day', 'in', totals.where('figure', '=', 'bookedOn').where('part', '>', days.to));
+  else if (kind || tender)
+    moves = moves.where(
+      'day',
+      'in',
+      totals.where(eb => eb.and({ figure: kind, part: kind === 'giftCardSold' ? '' : tender }))
+    );
 
   const rows = await moves
     .leftJoin('orders', join => join.on('orders.storeId', '=', scope.storeId).onRef('number', '=', 'orderNumber'))
