@@ -24,40 +24,26 @@ interface Props {
 /** What the field shows is what counts: blank is 0, and a number past `max` becomes `max`. */
 function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onChange }: Props): ReactElement {
   const styles = useStyles();
-  // Blank or 0, typed on the way to another number, with the count that stood then.
-  const [pending, setPending] = useState<{ text: string; at: number }>();
-  const isPending = pending?.at === value;
   const scans = useScanGuard(true);
-  // Where a scanner may be typing, every key stays in the field until Enter shows what they were.
-  const [keys, setKeys] = useState<{ text: string; at: number; before: number }>();
-  const held = keys?.at === value ? keys : undefined;
-  const text = held?.text ?? (isPending ? pending.text : String(value));
+  // What is being typed, with the count that it gave and the count before its first key.
+  const [draft, setDraft] = useState<{ text: string; count: number; before: number }>();
+  const { text, before } = draft?.count === value ? draft : { text: String(value), before: value };
   const width = Math.max(SIZE.target, SPACE.md + text.length * 11);
 
-  /** Returns the count that then stands. */
-  const type = (typed: string): number => {
+  const type = (typed: string): void => {
     const digits = plainDigits(typed);
-    if (!/^\d*$/.test(digits)) return value;
-    const count = Math.min(Math.max(Number(digits), min), max);
+    const isCount = /^\d*$/.test(digits) && !(scans && LOOKS_SCANNED.test(digits));
+    if (!isCount && !scans) return;
+    const count = isCount ? Math.min(Math.max(Number(digits), min), max) : before;
     const waits = count === 0 && removesAtZero;
-    setPending(Number(digits) < Math.max(min, 1) ? { text: digits && String(Number(digits)), at: waits ? value : count } : undefined);
+    // Blank or 0 may be on the way to another number. Where a scanner may be typing, every key stays until Enter.
+    const tidied = digits && String(Math.min(Number(digits), max));
+    setDraft({ text: scans ? typed : tidied, count: waits ? value : count, before });
     if (!waits) onChange(count);
-    return waits ? value : count;
-  };
-  const holdKeys = (typed: string): void => {
-    const before = held?.before ?? value;
-    const isCount = /^\d*$/.test(plainDigits(typed)) && !LOOKS_SCANNED.test(typed);
-    scans?.noteKey();
-    setKeys({ text: typed, before, at: type(isCount ? typed : String(before)) });
-  };
-  const submit = (typed: string): void => {
-    scans?.passOn(typed, rest => type(rest || String(held?.before ?? value)));
-    setKeys(undefined);
   };
   const leave = (): void => {
-    if (isPending && pending.text === '0' && removesAtZero) onChange(0);
-    setPending(undefined);
-    setKeys(undefined);
+    if (draft && text === '0' && removesAtZero) onChange(0);
+    setDraft(undefined);
   };
   return (
     <TextInput
@@ -66,8 +52,8 @@ function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onCha
       selectTextOnFocus
       maxFontSizeMultiplier={1.2}
       value={text}
-      onChangeText={scans ? holdKeys : type}
-      onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+      onChangeText={type}
+      onSubmitEditing={({ nativeEvent }) => scans?.passOn(nativeEvent.text, rest => type(rest || String(before)))}
       onBlur={leave}
       style={[styles.typed, { width }]}
     />

@@ -91,7 +91,9 @@ test('sells offline from the cart, copy and queue that release 0.1.0 saved, and 
   const till = await startTill(server, JSON.parse(savedBy010['till-copy']).storeId);
   const { cart, charge, earlierCharges } = till.counter.state.getState();
   const shelf = shelfAfter(till.catalog.state.getState().copy, till.queue.state.getState().entries);
-  expect(billNow(cart, shelf, { audience: 'both', timeZone: 'UTC' }, Date.parse('2027-02-01'))).toMatchObject({ total: 900, problems: [] });
+  expect(
+    billNow(cart, shelf, { audience: 'both', timeZone: 'UTC', tax: { mode: 'none', rates: [] } }, Date.parse('2027-02-01'))
+  ).toMatchObject({ total: 900, problems: [] });
   expect([till.stages(), till.shownStock()]).toEqual([['waiting'], 3]);
   // Its card payment was for two teas, which had been cleared from the cart.
   expect([charge, earlierCharges]).toMatchObject([null, [{ sale: { total: 1000 } }]]);

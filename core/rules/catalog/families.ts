@@ -34,7 +34,8 @@ export function byFamily<Item extends Grouped>(items: readonly Item[]): (Item | 
 }
 
 export function categoriesOf(items: readonly Grouped[]): string[] {
-  const names = new Map(items.flatMap(({ category }) => (category ? [[groupKey(category), category]] : [])));
+  const spellings = new Set(items.map(item => item.category));
+  const names = new Map([...spellings].flatMap(category => (category ? [[groupKey(category), category]] : [])));
   return [...names].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, name]) => name);
 }
 

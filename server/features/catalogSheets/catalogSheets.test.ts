@@ -57,6 +57,13 @@ cake,Cake,,,draft,Default Title,,,0,,1,12,false`;
     expect(await shop.send(header + SHOPIFY_ROWS)).toMatchObject({ created: 0, updated: 0, unchanged: 3 });
   });
 
+  test('a family whose name is in another encoding is skipped whole', async () => {
+    const shop = await openImporter();
+    const file = Buffer.from('Handle,Title,Option1 Value,Price,Sale price\na,Caf\xe9,S,1\na,,M,2\nb,Tea,,3,0.00', 'latin1');
+    expect(rowsOf(await shop.send(file))).toEqual([2, 3]);
+    expect(await shop.table('name', 'price')).toEqual([['Tea', 300]]);
+  });
+
   test('Square', async () => {
     const shop = await openImporter();
     const file = `Token,Item Name,Variation Name,Categories,Weight (lb),Price,Online Sale Price,Archived,Current Quantity North,New Quantity North,Price North,Current Quantity South,New Quantity South

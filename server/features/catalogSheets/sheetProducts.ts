@@ -63,8 +63,9 @@ function categoryOf(row: RowReader): string | undefined {
 }
 
 function priceOf(row: RowReader, { currency, today }: Shop): number | undefined {
+  // People write 0 for no sale. Only in WooCommerce does it mean free.
   const isOnSale =
-    row.own('salePrice') !== '' &&
+    (row.wooKind ? /./ : /[^0.,\s\p{Sc}-]/u).test(row.own('salePrice')) &&
     !row.read('saleEnds', cell => isDay(cell, day => day < today), 'skip') &&
     !row.read('saleStarts', cell => isDay(cell, day => day > today), 'skip');
   return row.read(isOnSale ? 'salePrice' : 'price', cell => priceIn(cell, currency), 'skip');
@@ -86,7 +87,7 @@ function stockOf(row: RowReader): number | undefined {
 function weightOf(row: RowReader): number | undefined {
   const field = row.has('grams') ? 'grams' : 'weight';
   const unit = (field === 'weight' && row.own('weightUnit')) || row.header(field);
-  // Shopify writes 0 for no weight.
+  // A number in an unknown unit costs only the weight. Shopify writes 0 for no weight.
   return row.read(field, cell => gramsIn(cell, unit), /\d/.test(row.inherited(field)) ? 'note' : 'skip', row.inherited(field)) || undefined;
 }
 
@@ -98,7 +99,9 @@ function activeOf(row: RowReader): boolean | undefined {
 }
 
 function productOf(row: RowReader, namesWithVariants: Set<string>, shop: Shop): SheetProduct {
-  if (row.row.cells.some(cell => UNDECODED.test(cell))) row.skip(`It has characters that cannot be read (�). ${SAVE_AS_UTF8}`);
+  const garbled = [row, row.parent].find(source => source?.row.cells.some(cell => UNDECODED.test(cell)));
+  if (garbled)
+    row.skip(`${garbled === row ? 'It' : `Its family's row ${garbled.row.row}`} has characters that cannot be read (�). ${SAVE_AS_UTF8}`);
   if (row.row.overflows) row.skip('It has more cells than there are headers. Put quotation marks around a cell that holds a separator.');
   const [name, family, variant] = namesOf(row, namesWithVariants);
   const fields = {
