@@ -29,8 +29,8 @@ test('an invoice asks for missing details once, is followed by a credit note, an
       'Corner Pantry Ltd 1 Market Street, Portland Tax number: GB1 Invoice 1 Date: DAY Supplied on: DAY Order: #1001',
       'Billed to Sample Buyer 2 Hill Road Tax number: GB2',
       'Qty Item Tax rate Unit price Amount 2 Mug Discount: $2.40 20% $12.00 Before tax: $10.00 $24.00',
-      'Subtotal $24.00 Discount -$2.40 Total $21.60 Tax rate Before tax Tax VAT 20% $18.00 $3.60',
-      'The order as of DAY Value $21.60 Paid $5.00 Due $16.60 Pay to account 1234 Invoice 1',
+      'Tax rate Before tax Tax VAT 20% $18.00 $3.60 Subtotal $24.00 Discount -$2.40 Total $21.60 Of which tax $3.60',
+      'Pay to account 1234 The order as of DAY Paid $5.00 Due $16.60 Invoice 1',
     ].join(' '),
   ]);
   expect(await accessFaults(page)).toEqual([]);

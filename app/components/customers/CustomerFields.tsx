@@ -33,9 +33,9 @@ export const BLANK_CUSTOMER: CustomerDraft = {
 
 export function CustomerFields({ control }: { control: Control<CustomerDraft> }): ReactElement {
   const { audience, tax, legalName } = useShop();
-  // A shop is asked for its legal name with its first invoice, and has no use for these fields before that.
+  // A shop with no tax has no use for these fields before its first invoice, which asks for its legal name.
   const saved = useFormState({ control }).defaultValues;
-  const isInvoiced = Boolean(legalName || saved?.address || saved?.taxNumber);
+  const isInvoiced = Boolean(tax.mode !== 'none' || legalName || saved?.address || saved?.taxNumber);
   const hint = audience === 'consumer' ? t('customers.businessUnused') : t('customers.businessHint');
   return (
     <>

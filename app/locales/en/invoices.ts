@@ -24,6 +24,7 @@ export const invoices = {
   invoiceFollows: 'A further invoice is issued',
 
   statement: 'Statement',
+  value: 'Value',
   balance: 'Balance',
 
   deleted_one: '{{count}} invoice goes too. The law may require you to keep it, so download it first.',

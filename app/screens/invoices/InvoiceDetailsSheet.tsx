@@ -36,7 +36,7 @@ function DetailsForm({ order, customer, reissue = false, onIssued, onClose }: Pr
   });
   const { form, changes } = useRecordForm({
     name: customer.name,
-    address: customer.address ?? '',
+    address: customer.address ?? order.deliveryAddress ?? '',
     taxNumber: customer.taxNumber ?? '',
     legalName: store.legalName ?? store.name,
     shopTaxNumber: store.tax.number ?? '',
@@ -52,8 +52,9 @@ function DetailsForm({ order, customer, reissue = false, onIssued, onClose }: Pr
   });
   const send = (): Promise<{ ok: boolean }> => issue.run({ params: { id: order.id }, body: { reissue } });
 
-  const submit = form.handleSubmit(async ({ legalName }) => {
-    const { name, address, taxNumber, shopTaxNumber, invoiceNote } = changes();
+  // These two may start as suggestions, so they are sent even if untouched.
+  const submit = form.handleSubmit(async ({ legalName, address }) => {
+    const { name, taxNumber, shopTaxNumber, invoiceNote } = changes();
     if (asks.buyer && !(await editCustomer.run({ params: { customerId: customer.id }, body: { name, address, taxNumber } })).ok) return;
     if (asks.shop && !(await editStore.run({ body: { legalName, invoiceNote, tax: { number: shopTaxNumber } } })).ok) return;
     await send();

@@ -65,7 +65,7 @@ export async function customerStatement(api: Api, customer: ShopCustomer, store:
       <thead>
         <tr>
           ${[names.issuedOn, names.order, names.invoice].map(label => html`<th>${label}</th>`)}
-          ${[names.value, names.paid, balance].map(label => html`<th class="amount">${label}</th>`)}
+          ${[t('invoices.value'), names.paid, balance].map(label => html`<th class="amount">${label}</th>`)}
         </tr>
       </thead>
       <tbody>
@@ -73,6 +73,6 @@ export async function customerStatement(api: Api, customer: ShopCustomer, store:
       </tbody>
     </table>
     <section class="due">${balance}: ${money(sumOf(owed, order => order.due))}</section>
-    <section class="typed">${store.invoiceNote}</section>`;
+    <section><p class="typed">${store.invoiceNote}</p></section>`;
   return printedPage(`${title} · ${customer.name}`, [onEveryPage(`${title} · ${isolated(customer.name)}`, page)]);
 }

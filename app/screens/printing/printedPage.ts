@@ -24,7 +24,9 @@ tr, section { break-inside: avoid; }
 .box { width: 22pt; }
 .box::before { content: ''; display: block; width: 10pt; height: 10pt; margin-top: 2pt; border: 1pt solid; }
 .amount { padding-inline-start: 12pt; text-align: end; white-space: nowrap; font-variant-numeric: tabular-nums; }
-.sums { margin-top: 0; }
+.halves { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 8pt 32pt; }
+.halves > * { flex: 1 1 190pt; }
+.sums, .halves table { margin-top: 0; }
 .sums td { padding: 2pt 0; border: 0; }
 .total { font-size: 14pt; font-weight: 700; }
 .typed { white-space: pre-line; }

@@ -3,7 +3,7 @@ import type { InvoiceLine, InvoiceParty, ShopInvoice } from '../../contract/invo
 import type { ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { subtotalOf } from '../money/pricing';
-import { addedTax, taxOn } from '../money/tax';
+import { taxOn } from '../money/tax';
 import { keptTotal, remainingValue } from '../orders/orderMoney';
 import { html, type Markup } from '../text/markup';
 
@@ -25,10 +25,11 @@ export const INVOICE_WORDS = {
   subtotal: 'Subtotal',
   discount: 'Discount',
   tax: 'Tax',
+  taxIncluded: 'Of which tax',
   total: 'Total',
   credited: 'Total credited',
   asOf: 'The order as of',
-  value: 'Value',
+  value: 'Invoiced, less credits',
   paid: 'Paid',
   due: 'Due',
   replacedBy: 'The order is now billed on invoice',
@@ -54,9 +55,11 @@ export const isReplaced = (invoice: ShopInvoice, order: ShopOrder): boolean => i
 
 const fact = (label: string, value: string | number | null): Markup | false => value !== null && html`<p>${label}: ${value}</p>`;
 
+const paragraphs = (text: string | null): Markup[] | undefined => text?.split('\n').map(part => html`<p>${part}</p>`);
+
 const partyLines = ({ name, address, taxNumber }: InvoiceParty, { words }: InvoiceLanguage, nameLook = ''): Markup =>
   html`<p class="${nameLook}">${name}</p>
-    ${address?.split('\n').map(part => html`<p>${part}</p>`)} ${fact(words.taxNumber, taxNumber)}`;
+    ${paragraphs(address)} ${fact(words.taxNumber, taxNumber)}`;
 
 const sumRow = (label: string, amount: string, look = ''): Markup =>
   html`<tr class="${look}">
@@ -95,47 +98,54 @@ function lineTable({ lines, taxMode }: ShopInvoice, { words, money }: InvoiceLan
   </table>`;
 }
 
-function totals({ kind, lines, taxes, taxMode, total }: ShopInvoice, { words, money }: InvoiceLanguage): Markup {
+function rateTable({ taxes }: ShopInvoice, { words, money }: InvoiceLanguage): Markup {
+  const row = (label: Markup | string, rates: ShopInvoice['taxes']): Markup =>
+    html`<tr>
+      <td>${label}</td>
+      <td class="amount">${money(sumOf(rates, rate => rate.base))}</td>
+      <td class="amount">${money(sumOf(rates, rate => rate.tax))}</td>
+    </tr>`;
+  return html`<table>
+    <tr>
+      <th>${words.rate}</th>
+      <th class="amount">${words.beforeTax}</th>
+      <th class="amount">${words.tax}</th>
+    </tr>
+    ${taxes.map(rate => row(html`<bdi>${rate.name}</bdi> ${rate.percent}%`, [rate]))} ${taxes.length > 1 && row(words.total, taxes)}
+  </table>`;
+}
+
+export const totalLabel = ({ kind }: ShopInvoice, words: typeof INVOICE_WORDS): string =>
+  kind === 'invoice' ? words.total : words.credited;
+
+function totals(invoice: ShopInvoice, language: InvoiceLanguage): Markup {
+  const [{ lines, taxes, taxMode, total }, { words, money }] = [invoice, language];
   const subtotal = subtotalOf(lines);
-  const [discount, tax] = [sumOf(lines, line => line.net) - subtotal, addedTax(taxes, taxMode)];
-  const rates = taxes.map(
-    row =>
-      html`<tr>
-        <td><bdi>${row.name}</bdi> ${row.percent}%</td>
-        <td class="amount">${money(row.base)}</td>
-        <td class="amount">${money(row.tax)}</td>
-      </tr>`
-  );
-  return html`<section>
+  const [discount, tax] = [sumOf(lines, line => line.net) - subtotal, sumOf(taxes, row => row.tax)];
+  return html`<section class="halves">
+    <div>${taxes.length > 0 && rateTable(invoice, language)}</div>
     <table class="sums">
-      ${(discount !== 0 || tax !== 0) && sumRow(words.subtotal, money(subtotal))}
-      ${discount !== 0 && sumRow(words.discount, money(discount))} ${tax !== 0 && sumRow(words.tax, money(tax))}
-      ${sumRow(kind === 'invoice' ? words.total : words.credited, money(total), 'total')}
+      ${(discount !== 0 || taxMode === 'added') && sumRow(words.subtotal, money(subtotal))}
+      ${discount !== 0 && sumRow(words.discount, money(discount))} ${taxMode === 'added' && sumRow(words.tax, money(tax))}
+      ${sumRow(totalLabel(invoice, words), money(total), 'total')} ${taxMode === 'included' && sumRow(words.taxIncluded, money(tax))}
     </table>
-    ${
-      rates.length > 0 &&
-      html`<table>
-        <tr>
-          <th>${words.rate}</th>
-          <th class="amount">${words.beforeTax}</th>
-          <th class="amount">${words.tax}</th>
-        </tr>
-        ${rates}
-      </table>`
-    }
   </section>`;
 }
 
 function standing(invoice: ShopInvoice, { words, money, day }: InvoiceLanguage, { order, today, note }: InvoiceToday): Markup {
   if (isReplaced(invoice, order)) return html`<section class="due">${words.replacedBy} ${order.invoiceNumber}</section>`;
-  return html`<section>
+  const value = remainingValue(order);
+  const isWholeOrder = invoice.kind === 'invoice' && invoice.total === value;
+  return html`<section class="halves">
+    <div>${paragraphs(note)}</div>
+    <div>
       <h2>${words.asOf} ${day(today)}</h2>
       <table class="sums">
-        ${sumRow(words.value, money(remainingValue(order)))} ${sumRow(words.paid, money(keptTotal(order)))}
+        ${!isWholeOrder && sumRow(words.value, money(value))} ${sumRow(words.paid, money(keptTotal(order)))}
         ${sumRow(words.due, money(order.due), 'total')}
       </table>
-    </section>
-    <section>${note?.split('\n').map(part => html`<p>${part}</p>`)}</section>`;
+    </div>
+  </section>`;
 }
 
 export function invoicePage(invoice: ShopInvoice, language: InvoiceLanguage, today?: InvoiceToday): Markup {

@@ -152,6 +152,12 @@ test('the mail is the whole invoice, with what is due now, and a name stays text
     expect(mail.text).toContain(words);
   }
   expect(mail.html).toContain('&lt;b&gt;Café&lt;/b&gt; &amp; Co');
+
+  await shop.act(shop.order, 'refund', { amount: 200 });
+  const [credit] = (await shop.seller.get(`${shop.path}/invoices`)).items;
+  await shop.seller.post(`${shop.path}/invoices/${credit.id}/mail`);
+  await server.runJobs();
+  expect(server.mails.at(-1).text).toMatch(/^Credit note 2.*Corrects invoice 1.*Total credited: \$2\.00.*Due: \$9\.20/s);
 });
 
 test('check names a lost credit note, in the numbering and at each percent', async () => {

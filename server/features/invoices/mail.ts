@@ -4,6 +4,7 @@ import {
   invoicePage,
   invoiceTitle,
   isReplaced,
+  totalLabel,
   type InvoiceLanguage,
   type InvoiceToday,
 } from '@storefront/core/rules/invoices/invoicePage';
@@ -29,15 +30,19 @@ th, td { padding: 4px; border-bottom: 1px solid #ddd; text-align: left; vertical
 /** The invoice in short, for a mail program that shows no HTML. */
 function plainText(invoice: ShopInvoice, { words, money }: InvoiceLanguage, { order, note }: InvoiceToday): string {
   const paragraphs = [
-    [`${invoiceTitle(invoice)} from ${invoice.seller.name}, ${invoice.issuedOn}`, `${words.buyer} ${invoice.buyer.name}`],
+    [
+      `${invoiceTitle(invoice)} from ${invoice.seller.name}, ${invoice.issuedOn}`,
+      `${words.buyer} ${invoice.buyer.name}`,
+      invoice.corrects && `${words.corrects} ${invoice.corrects}`,
+    ],
     invoice.lines.map(line => `${line.qty} × ${line.name}: ${money(line.net)}`),
     [
       ...invoice.taxes.map(row => `${row.name} ${row.percent}% of ${money(row.base)}: ${money(row.tax)}`),
-      `${words.total}: ${money(invoice.total)}`,
+      `${totalLabel(invoice, words)}: ${money(invoice.total)}`,
     ],
     isReplaced(invoice, order) ? [`${words.replacedBy} ${order.invoiceNumber}`] : [`${words.due}: ${money(order.due)}`, note],
   ];
-  return paragraphs.map(lines => lines.join('\n')).join('\n\n');
+  return paragraphs.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');
 }
 
 /** The seller asks for this mail, so it goes even if the store's other mail to buyers is off. */
