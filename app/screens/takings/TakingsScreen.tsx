@@ -6,6 +6,7 @@ import { ChipChoices } from '../../components/Chip';
 import { DownloadButton } from '../../components/DownloadButton';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/services';
+import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { DaysSheet } from './DaysSheet';
@@ -24,6 +25,8 @@ function ExportButton({ days }: { days: TakingsDays }): ReactElement {
 
 export default function TakingsScreen(): ReactElement {
   const { today } = useStoreDay();
+  // Quarters are for tax returns. A store keeps its rates when it stops charging tax.
+  const periods = useShop().tax.rates.length > 0 ? CHOICES : CHOICES.filter(period => period !== 'quarter' && period !== 'lastQuarter');
   const [shown, setShown] = useState<Period | TakingsDays>('today');
   const [choosing, setChoosing] = useState(false);
   const days = typeof shown === 'string' ? PERIODS[shown](today) : shown;
@@ -37,7 +40,7 @@ export default function TakingsScreen(): ReactElement {
     <Screen>
       <ChipChoices<(typeof CHOICES)[number]>
         label={t('takings.period')}
-        choices={CHOICES.map(value => ({ value, label: t(`takings.periods.${value}`) }))}
+        choices={periods.map(value => ({ value, label: t(`takings.periods.${value}`) }))}
         value={typeof shown === 'string' ? shown : 'chosen'}
         onChange={period => (period === 'chosen' ? setChoosing(true) : setShown(period))}
       />

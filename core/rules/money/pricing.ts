@@ -165,9 +165,9 @@ export function priceCart({ lines: drafts, tax, coupon, giftBalance = 0, deliver
 /** A receipt's price, at its own discount and percents. With no `taxMode` it charged no tax, so only tax that is included can apply. */
 export function priceReceipt(
   { lines, discount, giftCardApplied, taxMode }: Omit<Receipt, 'subtotal' | 'total'>,
-  { mode, rates }: TaxTerms
+  terms: TaxTerms
 ): CartPrice {
-  const tax = { mode: taxMode ?? (mode === 'included' ? mode : 'none'), rates } as const;
+  const tax = { ...terms, mode: taxMode ?? (terms.mode === 'included' ? 'included' : 'none') } as const;
   return priceCart({ lines, tax, coupon: { type: 'fixed', value: discount }, giftBalance: giftCardApplied });
 }
 

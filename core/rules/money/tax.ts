@@ -28,15 +28,19 @@ export function requireRate({ rates }: StoreTax, id: string | null | undefined, 
   if (id && !rates.some(rate => rate.id === id)) throw invalidField(field, 'The store has no such tax rate.');
 }
 
-export function percentFor({ taxRateId, taxPercent }: Taxable, { mode, rates, isExempt }: TaxTerms): number {
-  if (mode === 'none' || (mode === 'added' && isExempt)) return 0;
-  return taxPercent ?? (rates.find(rate => rate.id === taxRateId) ?? rates[0])?.percent ?? 0;
+const waivesTax = ({ mode, isExempt = false }: TaxTerms): boolean => mode === 'added' && isExempt;
+
+export function percentFor({ taxRateId, taxPercent }: Taxable, terms: TaxTerms): number {
+  if (terms.mode === 'none') return 0;
+  const rate = waivesTax(terms) ? undefined : (terms.rates.find(({ id }) => id === taxRateId) ?? terms.rates[0]);
+  return taxPercent ?? rate?.percent ?? 0;
 }
 
-/** An exempt buyer's percent, or an old receipt's, may be that of no rate. */
-export function rateName({ taxRateId }: Taxable, percent: number, { rates }: TaxTerms): string {
-  const matches = rates.filter(rate => rate.percent === percent);
-  return (matches.find(rate => rate.id === taxRateId) ?? matches[0])?.name ?? (percent === 0 ? 'No tax' : 'Tax');
+/** An old receipt's percent may be that of no rate. */
+export function rateName({ taxRateId }: Taxable, percent: number, terms: TaxTerms): string {
+  if (percent === 0 && waivesTax(terms)) return 'Tax exempt';
+  const matches = terms.rates.filter(rate => rate.percent === percent);
+  return (matches.find(rate => rate.id === taxRateId) ?? matches[0])?.name ?? 'Tax';
 }
 
 const PERCENT_SCALE = 10 ** LIMITS.taxDecimals;

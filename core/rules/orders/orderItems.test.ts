@@ -2,7 +2,7 @@ import type { ShopOrder } from '../../contract/orderRecord';
 import { priceCart } from '../money/pricing';
 import { NO_TAX } from '../money/tax';
 import { openLine } from './newOrder';
-import { itemsOf, linesToRemove, unitsLeft } from './orderItems';
+import { itemsOf, joinPriced, linesToRemove, unitsLeft } from './orderItems';
 import { packingOf } from './preparing';
 
 const draft = (productId: string | null, name: string, qty: number, unitPrice: number) => ({
@@ -45,4 +45,9 @@ test('an item is packed once all its lines are, and a charge needs no tick', () 
   const packing = (...packedLineIds: string[]) => packingOf({ lines, packedLineIds } as ShopOrder);
   expect(packing('line-0', 'line-1')).toEqual({ packed: 1, all: 3 });
   expect(packing('line-0', 'line-1', 'line-2', 'line-3')).toEqual({ packed: 3, all: 3 });
+});
+
+test('charges that differ only in their tax rate are not joined', () => {
+  const wraps = [null, 'reduced', undefined].map(taxRateId => ({ ...draft(null, 'Wrap', 1, 200), taxRateId }));
+  expect(joinPriced(wraps)).toMatchObject([{ qty: 2 }, { qty: 1, taxRateId: 'reduced' }]);
 });

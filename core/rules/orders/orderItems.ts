@@ -2,6 +2,7 @@
 import type { OrderLine, OrderRefund, ShopOrder } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { isGoods } from '../money/pricing';
+import type { Taxable } from '../money/tax';
 import { remainingQty } from './orderFacts';
 
 export type Units = Pick<OrderLine, 'name' | 'qty'> & Partial<Pick<OrderLine, 'kind' | 'productId' | 'serviceId' | 'note'>>;
@@ -13,7 +14,8 @@ export interface OrderItem extends OrderLine {
 
 /** Two cakes with different words on them are two things. */
 const thingOf = ({ productId, serviceId, name, note = '' }: Units): string => `${productId ?? serviceId ?? name}\n${note}`;
-const thingAndPriceOf = (line: Units & { unitPrice: number }): string => `${line.unitPrice} ${thingOf(line)}`;
+const thingAndPriceOf = (line: Units & Taxable & { unitPrice: number }): string =>
+  `${line.unitPrice} ${line.taxRateId ?? ''} ${thingOf(line)}`;
 
 function grouped<Line>(lines: readonly Line[], keyOf: (line: Line) => string): [Line, ...Line[]][] {
   const groups = new Map<string, [Line, ...Line[]]>();
@@ -33,7 +35,7 @@ export const joinUnits = (units: readonly Units[]): Units[] =>
     .map(withAllUnits)
     .filter(({ qty }) => qty > 0);
 
-/** One row for each thing at each price. Only `qty` is added up. */
+/** One row for each thing at each price and chosen rate. Only `qty` is added up. */
 export const joinPriced = <Line extends Units & { unitPrice: number }>(lines: readonly Line[]): Line[] =>
   grouped(lines, thingAndPriceOf).map(withAllUnits);
 

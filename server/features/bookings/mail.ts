@@ -1,9 +1,12 @@
 import { DateTime } from 'luxon';
 import type { ShopBooking } from '@storefront/core/contract/bookings';
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { priceCart } from '@storefront/core/rules/money/pricing';
+import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
 import type { StoreTx } from '../../store/storeWriter';
+import { loadCustomer } from '../customers/queries';
 import { loadStore } from '../stores/queries';
 
 function newsOf(before: ShopBooking | null, { status, start }: ShopBooking): string | undefined {
@@ -14,8 +17,22 @@ function newsOf(before: ShopBooking | null, { status, start }: ShopBooking): str
 export const startText = (start: string, { timeZone }: ShopStore): string =>
   DateTime.fromISO(start, { zone: timeZone, locale: 'en-US' }).toFormat("cccc d LLLL yyyy 'at' h:mm a");
 
-function wordsFor(news: string, before: ShopBooking | null, booking: ShopBooking, store: ShopStore): Pick<Mail, 'subject' | 'text'> {
-  const { status, start, expiresAt, serviceName, price, orderId } = booking;
+/** What the till will charge for the booking. */
+async function toPayText(tx: StoreTx, booking: ShopBooking, { tax, currency }: ShopStore): Promise<string> {
+  const { serviceId, serviceName: name, price: unitPrice, taxRateId, customerId } = booking;
+  const lines = [{ productId: null, serviceId, name, unitPrice, qty: 1, taxRateId }];
+  const { total, taxAdded } = priceCart({ lines, tax: taxTermsFor(tax, await loadCustomer(tx, customerId)) });
+  return `To pay: ${priceText(total, currency)}${taxAdded > 0 ? `, with ${priceText(taxAdded, currency)} of tax` : ''}`;
+}
+
+function wordsFor(
+  news: string,
+  before: ShopBooking | null,
+  booking: ShopBooking,
+  store: ShopStore,
+  toPay: string
+): Pick<Mail, 'subject' | 'text'> {
+  const { status, start, expiresAt, serviceName, orderId } = booking;
   const when = (instant: string): string => startText(instant, store);
   const subject = `Your booking at ${store.name} has been ${news}`;
   const paragraphs = [
@@ -25,8 +42,7 @@ function wordsFor(news: string, before: ShopBooking | null, booking: ShopBooking
     news === 'moved' && before && `It was for ${when(before.start)}.`,
     status === 'pending' && 'The shop has yet to confirm it.',
     status === 'declined' && expiresAt && 'The shop did not answer in time.',
-    status === 'confirmed' &&
-      `At ${store.pickupAddress}${orderId ? '' : `\nTo pay: ${priceText(price, store.currency)}${store.tax.mode === 'added' ? ', plus any tax' : ''}`}`,
+    status === 'confirmed' && `At ${store.pickupAddress}${orderId ? '' : `\n${toPay}`}`,
     store.name,
   ];
   return { subject, text: `${paragraphs.filter(Boolean).join('\n\n')}\n` };
@@ -45,5 +61,6 @@ export async function queueBookingMail(tx: StoreTx, before: ShopBooking | null, 
   const store = await loadStore(tx);
   const to = (await buyerAddress(tx, booking.id)) ?? booking.customerEmail;
   if (!to || !store.notifications.buyerMail) return;
-  tx.enqueueInTurn(booking.id, 'bookingMail', { bookingId: booking.id, mail: { to, ...wordsFor(news, before, booking, store) } });
+  const words = wordsFor(news, before, booking, store, await toPayText(tx, booking, store));
+  tx.enqueueInTurn(booking.id, 'bookingMail', { bookingId: booking.id, mail: { to, ...words } });
 }

@@ -1,3 +1,4 @@
+import { daysAhead, offerService } from '../../testing/bookings';
 import { placePaid, sendOutcome } from '../../testing/cards';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { madeOffline, openTill } from '../../testing/till';
@@ -89,7 +90,21 @@ test('only the owner can make a customer exempt, who then pays no added tax onli
   expect(taxAdded).toBe(293);
   await seller.send('PATCH', `${path}/customers/${customerId}`, { taxExempt: true });
   expect(await act(await place(both), 'edit', { add: [{ productId: mug.id, qty: 1 }] })).toMatchObject({ taxAdded: 0, due: 3450 });
-  expect((await sell(both, { customerId })).body).toMatchObject({ taxAdded: 0, total: 2250 });
+  expect(figures((await sell(both, { customerId })).body)).toEqual(['Tax exempt 2250 0']);
+
+  const lines = [20, 0].map(taxPercent => ({ productId: mug.id, qty: 1, unitPrice: 1200, taxPercent }));
+  const { body } = await sell([], { lines, customerId, ...madeOffline({ taxMode: 'added' }) });
+  expect(figures(body)).toEqual(['Standard 1200 240', 'Tax exempt 1200 0']);
+});
+
+test("a booking's mail names what the till then charges", async () => {
+  const shop = await taxedShop();
+  const { request, tryTo, service } = await offerService(shop, { price: 4510, taxRateId: shop.reduced.id });
+  const booking = await request(`${daysAhead(2)}T10:00:00Z`);
+  await tryTo(booking, 'confirm');
+  await server.runJobs();
+  expect(server.mails.findLast(({ to }) => to === shop.buyer.email).text).toContain('To pay: $47.36, with $2.26 of tax');
+  expect((await shop.sell([[service, 1]], { bookingId: booking.id })).body.total).toBe(4736);
 });
 
 test("a sale that has happened keeps its receipt's tax, and one from before tax has only tax that is included", async () => {
