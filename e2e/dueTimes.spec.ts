@@ -1,3 +1,4 @@
+import { withDeliveries } from '../server/testing/deliveries';
 import { button, field } from './controls';
 import { expect, test } from './fixtures';
 import { orderPages, walk } from './orderPages';
@@ -105,4 +106,11 @@ test('as time passes, an order turns late, tomorrow becomes today, and one that 
   // This server sends no mail.
   await expect(step(waiting, 'Text buyer')).toBeVisible();
   await expect(step(unlisted, 'E-mail buyer')).toBeVisible();
+});
+
+test('an order that is out for delivery still shows its time, and that it is late', async ({ page, shop, open }) => {
+  const { order } = await (await withDeliveries(shop)).outForDelivery(inMinutes(-10));
+  await open(`orders/${order.id}`);
+  await expect(orderPages(page).detail).toContainText('min late · Wanted');
+  await expect(button(page, /^Change the time/)).toHaveCount(0);
 });

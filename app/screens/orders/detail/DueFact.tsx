@@ -7,11 +7,13 @@ import { applies, type AboutOrder } from '../sheets/sheetKinds';
 import { FactRow } from './FactRow';
 import { RemindButton } from './RemindButton';
 
-/** When the order is for, while it is in the shop. */
+/** When the order is for, until the buyer has it. */
 export function DueFact({ order, ask, now }: AboutOrder & { now: number }): ReactElement | null {
   const formats = useFormats();
-  if (!applies('time', order)) return null;
-  const { label, tone } = dueStanding(order, formats, now) ?? { label: t('due.soon'), tone: 'info' };
+  const standing = dueStanding(order, formats, now);
+  const canChange = applies('time', order);
+  if (!standing && !canChange) return null;
+  const { label, tone } = standing ?? { label: t('due.soon'), tone: 'info' };
   const hasMoved = order.readyBy && order.readyBy !== order.wantedAt;
   return (
     <>
@@ -20,7 +22,7 @@ export function DueFact({ order, ask, now }: AboutOrder & { now: number }): Reac
         title={label}
         color={tone === 'info' ? undefined : tone}
         detail={hasMoved && order.wantedAt ? t('due.wanted', { time: dayAndTime(order.wantedAt, formats, now) }) : undefined}
-        change={{ label: t('due.change'), onPress: () => ask('time', order) }}
+        change={canChange && { label: t('due.change'), onPress: () => ask('time', order) }}
       />
       {order.scheduled && <Notice icon="event-available" message={t('due.later.waits')} />}
       <RemindButton order={order} now={now} />
