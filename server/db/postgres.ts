@@ -3,6 +3,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { commitQueue, type QueuedWrite, type Transact } from './commitQueue';
 import type { Database, Db } from './database';
+import { pipelined } from './pipelined';
 import { prepared } from './prepared';
 import type { Tables } from './tables';
 
@@ -58,13 +59,14 @@ export function openPostgres(connectionString: string): Database {
   const pool = new pg.Pool({
     connectionString,
     ...CONNECTION,
+    pipeline: true,
     // A process that hangs or is cut off in mid-transaction would otherwise keep its store locked for the others.
     idle_in_transaction_session_timeout: 60_000,
   });
   // A lost connection fails the query that uses it. Unheard, its error event would end the process too.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pipelined(pool) }) });
   const changes = new EventEmitter().setMaxListeners(0);
   const stopRelay = relayChanges(connectionString, changes);
   const transact: Transact = work => db.transaction().execute(tx => work(tx, statement => sql.raw(statement).execute(tx)));

@@ -6,6 +6,15 @@ import type { Tables } from './tables';
 /** Each length of a list is another statement, and long ones are large. */
 const MOST_KEPT_VALUES = 20_000;
 
+/** Each connection to PostgreSQL keeps the plan of every named statement. */
+const MOST_NAMES = 300;
+const LONGEST_NAMED = 2000;
+
+const names = new Map<string, string>();
+
+/** The name under which PostgreSQL may keep a statement's plan. Only these have one, since other queries' best plans depend on their values. */
+export const nameOfStatement = (sql: string): string | undefined => names.get(sql);
+
 /** Stands for the value at this place among the arguments, while a query is built. */
 class Slot {
   constructor(readonly place: number) {}
@@ -36,6 +45,7 @@ function withSlots(args: unknown, next = { place: 0 }): unknown {
 /**
  * A query that is built once for each shape of its arguments: texts, numbers and nulls, in objects and lists.
  * `build` is given stand-ins for the values, so it may hand them to Kysely and do nothing else with them.
+ * One that writes is for use inside a write, which on PostgreSQL may hear of its failure only at a later statement.
  */
 export function prepared<Args extends unknown[], Row>(
   build: (db: Db, ...args: Args) => Compilable<Row>
@@ -53,9 +63,11 @@ export function prepared<Args extends unknown[], Row>(
       }
       kept.set(shape, (query = build(db, ...(withSlots(args) as Args)).compile()));
       keptValues += values.length;
+      const { sql } = query;
+      if (names.size < MOST_NAMES && sql.length <= LONGEST_NAMED && !names.has(sql)) names.set(sql, `s${names.size}`);
     }
     const parameters = query.parameters.map(value => (value instanceof Slot ? values[value.place] : value));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await db.executeQuery<Row>({ sql: query.sql, query: query.query, queryId: query.queryId, parameters })).rows;
   };
 }
 
