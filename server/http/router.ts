@@ -10,7 +10,7 @@ import { writeStore, writeStoreInParts, type StoreTx } from '../store/storeWrite
 import type { Api, OwnerCall, Records, RouteOptions } from './api';
 import { validationRefusal } from './errors';
 import { earlierAnswer, keyOf, saveAnswer, saveProgress, takeProgress, type KeyedRequest } from './idempotency';
-import { sendJson } from './sendJson';
+import { sendJson, toJson } from './sendJson';
 
 interface Outcome {
   status: number;
@@ -131,7 +131,7 @@ async function answer(served: Served, request: FastifyRequest): Promise<Outcome>
   // No id holds a NUL, and PostgreSQL fails on one.
   if (Object.values(request.params as Record<string, string>).some(value => value.includes('\0'))) throw missing('record');
   // An invalid body may be nested too deeply to take a fingerprint of.
-  const exchange = { ...served, request, keyed: caller && !validationError ? keyOf(request, caller.id) : null };
+  const exchange = { request, keyed: caller && !validationError ? keyOf(request, caller.id) : null, ...served };
   const call = callOf(exchange);
   const earlier = await earlierOutcome(exchange, call);
   if (earlier) return earlier;
@@ -162,7 +162,7 @@ export function createApi(app: FastifyInstance, backend: Backend, records: Recor
         handler: async (request, reply) => {
           const { status, body } = await answer(served, request);
           reply.code(status).header('cache-control', 'no-store');
-          return body === undefined ? reply.send() : sendJson(reply, JSON.stringify(body));
+          return body === undefined ? reply.send() : sendJson(reply, await toJson(body));
         },
       });
     },

@@ -2,6 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { rawGet } from '../testing/rawRequest';
 import { useTestServer } from '../testing/server';
 import { openShop } from '../testing/shop';
+import { toJson } from './sendJson';
 
 const server = useTestServer({ rateLimit: true, testPayments: false, trustProxy: ['loopback'] });
 const REMOTE = { 'x-forwarded-for': '192.0.2.1' };
@@ -29,4 +30,11 @@ test('a reply of over a megabyte arrives whole, plain and compressed', async () 
   expect(plain.items.map(({ customer, lines }) => [customer.name, lines.length])).toEqual(Array(12).fill(['Zoë 🍞', 500]));
   const zipped = await rawGet(server.url + path, { ...REMOTE, 'accept-encoding': 'gzip', authorization: `Bearer ${shop.seller.token}` });
   expect(JSON.parse(gunzipSync(zipped.body).toString())).toEqual(plain);
+});
+
+test('a reply that is written in turns reads as one that is written at once', async () => {
+  const long = Array.from({ length: 60 }, (_, index) => ({ name: `Zoë "${index}" 🍞`, note: undefined }));
+  for (const body of [null, long, { gone: undefined, done: long, heldBack: [], ids: long.map(String), nextCursor: null }]) {
+    expect(String(await toJson(body))).toBe(JSON.stringify(body));
+  }
 });
