@@ -29,6 +29,7 @@ import { addBookingCapacity } from './migrations/0027-bookings';
 import { addTerms } from './migrations/0028-terms';
 import { keepBuyerCancels } from './migrations/0029-alerts';
 import { spellOutEvents } from './migrations/0030-feed';
+import { addOrderColumns } from './migrations/0031-order-columns';
 
 /** Run in order of name. One that has been released never changes. */
 const MIGRATIONS: Record<string, SchemaChange> = {
@@ -59,6 +60,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0028-terms': addTerms,
   '0029-alerts': keepBuyerCancels,
   '0030-feed': spellOutEvents,
+  '0031-order-columns': addOrderColumns,
 };
 
 /** The migrations that came with formats 2, 3 and so on of the stored records. Those that have run tell the data's format. */

@@ -115,8 +115,10 @@ export interface Tables {
   /** The gift card ledger. The row that issues a card has no order. */
   giftCardMoves: { storeId: string; giftCardId: string; seq: number; at: string; change: number; orderId: string | null };
 
-  /** `record` is the whole order, as `toRecord` writes it. The other columns are derived from it, to find it by. */
-  orders: Pick<ShopOrder, 'id' | 'storeId' | 'number' | 'status' | 'customerId' | 'buyerId' | 'offlineId'> & {
+  /** `record` is the whole order as JSON. The other columns are derived from it, to find it by. */
+  orders: Pick<ShopOrder, 'id' | 'storeId' | 'number' | 'status' | 'customerId' | 'buyerId' | 'offlineId' | 'createdAt' | 'total'> & {
+    /** As JSON. */
+    customer: string;
     /** The order in which orders reached the seller. Null, like `tab`, until this one does. */
     position: number | null;
     tab: OrderPlace | null;

@@ -88,8 +88,7 @@ export async function checkOrders(audit: Audit): Promise<number> {
         ].forEach(report);
         count(audit, row, order);
       } catch (error) {
-        const failedToInflate = (error as NodeJS.ErrnoException).code?.startsWith('Z_');
-        if (!(failedToInflate || error instanceof SyntaxError || error instanceof TypeError)) throw error;
+        if (!(error instanceof SyntaxError || error instanceof TypeError)) throw error;
         report('its record cannot be read');
       }
     }

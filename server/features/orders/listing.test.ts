@@ -116,6 +116,9 @@ test('`fields` cuts each order down, and leaves the rest of the page as it is', 
     ...whole,
     items: [{ id, number, total, customer }],
   });
+  for (const field of ['id', 'status', 'createdAt', 'fulfilment', 'customerId', 'needsStock', 'due']) {
+    expect((await list(shop, { limit: '1', fields: field })).items).toEqual([{ id, [field]: whole.items[0][field] }]);
+  }
   expect((await list(shop, { limit: '1', fields: 'shortages' })).items).toEqual([{ id, shortages }]);
   expect(await list(shop, { limit: '1', fields: '' })).toEqual(whole);
   await expect(list(shop, { fields: 'number,__proto__' })).rejects.toThrow(/422.*no field ..__proto__/);

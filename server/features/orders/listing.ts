@@ -1,4 +1,5 @@
 import { sql, type Expression } from 'kysely';
+import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import { orderTab, type OrderStage, type ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { OrderPlace } from '@storefront/core/rules/orders/orderFacts';
@@ -10,6 +11,7 @@ import type { StoreScope } from '../../store/storeWriter';
 import { mapInTurns } from '../../turns';
 import { keptCustomerId } from '../customers/queries';
 import { dueIn, dueSpan } from './dueOrders';
+import { hasColumn } from './orderColumns';
 import { toOrder, withShortages, type OrderRows } from './queries';
 import { candidateRuns } from './wordIndex';
 
@@ -86,19 +88,37 @@ async function orderNamedIn(rows: OrderRows, q = ''): Promise<OrderRows | undefi
 }
 
 /** The contract's type is that of the whole order, which is what a caller gets who names no fields. */
-async function withFields(scope: StoreScope, stored: ShopOrder, fields: string[] = []): Promise<ShopOrder> {
-  if (fields.length === 0) return withShortages(scope, stored);
-  const order: Record<string, unknown> = fields.includes('shortages') ? await withShortages(scope, stored) : stored;
-  const chosen: Record<string, unknown> = { id: stored.id };
+function withOnly(fields: string[], order: Record<string, unknown>): ShopOrder {
+  const chosen: Record<string, unknown> = {};
   for (const field of fields) chosen[field] = order[field];
   return chosen as ShopOrder;
+}
+
+async function pageOf(scope: StoreScope, rows: OrderRows, query: OrderQuery): Promise<Page<ShopOrder>> {
+  const { by, direction } = listOrderOf(query);
+  const column = query.late ? 'lateKey' : SORT_COLUMNS[by];
+  const sorted = rows.clearSelect().select(column).where(column, 'is not', null);
+  const fields = query.fields?.length ? [...new Set(['id', ...query.fields])] : undefined;
+  if (fields?.every(hasColumn)) {
+    return pageThrough(sorted.select(fields), [column, direction], query, row => {
+      const order = withOnly(fields, row);
+      order.customer &&= JSON.parse(row.customer);
+      return order;
+    });
+  }
+  const { items, nextCursor } = await pageThrough(sorted.select('record'), [column, direction], query, row => row);
+  const orders = await mapInTurns(items, async row => {
+    const order =
+      !fields || fields.includes('shortages') || fields.includes('needsStock') ? await withShortages(scope, toOrder(row)) : toOrder(row);
+    return fields ? withOnly(fields, order) : order;
+  });
+  return { items: orders, nextCursor };
 }
 
 export async function listOrders(scope: StoreScope, query: OrderQuery, now: string): Promise<ReplyOf<'GET /stores/:id/orders'>> {
   const { db, storeId } = scope;
   const counters = await readCounters(db, storeId);
   const { by, direction } = listOrderOf(query);
-  const column = query.late ? 'lateKey' : SORT_COLUMNS[by];
   const all = db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId);
 
   const span = await dueSpan(scope, query.day, now);
@@ -114,11 +134,10 @@ export async function listOrders(scope: StoreScope, query: OrderQuery, now: stri
           all.where('position', 'in', [0, ...(await searchPositions(scope, rows, query, direction, counters.lastPosition))])
         : await allMatches(scope, rows, query.q, counters.lastPosition);
   }
-  const sorted = rows.select(['dueKey', 'lateKey', 'finishKey']).where(column, 'is not', null);
-  const { items, nextCursor } = await pageThrough(sorted, [column, direction], query, row => row);
+  const { items, nextCursor } = await pageOf(scope, rows, query);
   const counts = { new: counters.new, in_progress: counters.in_progress, done: counters.done, cancelled: counters.cancelled };
   return {
-    items: await mapInTurns(items, row => withFields(scope, toOrder(row), query.fields)),
+    items,
     nextCursor,
     counts,
     filterCounts: { attention: counters.attention, unpaid: counters.unpaid, owed: counters.owed, scheduled: counters.scheduled },

@@ -10,31 +10,36 @@ import type { Tables } from '../../db/tables';
 export type OrderColumns = Omit<Tables['orders'], 'searchText' | 'record'>;
 
 export function columnsOf(order: ShopOrder): OrderColumns {
-  const { id, storeId, number, position, status, fulfilment, customerId, buyerId, offlineId } = order;
   const { tab, attention, unpaid } = filingOf(order);
-  const filed = { tab, flagged: Number(attention), unpaid: Number(unpaid), owed: owedOn(order) };
   const dueKey = tab && sortKeyOf(order, 'due');
-  const sorted = {
-    position,
+  return {
+    id: order.id,
+    storeId: order.storeId,
+    number: order.number,
+    status: order.status,
+    createdAt: order.createdAt,
+    total: order.total,
+    fulfilment: order.fulfilment,
+    customerId: order.customerId,
+    customer: JSON.stringify(order.customer),
+    buyerId: order.buyerId,
+    offlineId: order.offlineId,
+    position: order.position,
+    tab,
+    flagged: Number(attention),
+    unpaid: Number(unpaid),
+    owed: owedOn(order),
+    openRefunds: order.refunds.filter(refund => refund.status !== 'done').length,
     dueKey,
     lateKey: canRunLate(order) ? dueKey : null,
     finishKey: tab === 'done' ? sortKeyOf(order, 'finish') : null,
   };
-  const openRefunds = order.refunds.filter(refund => refund.status !== 'done').length;
-  return {
-    id,
-    storeId,
-    number,
-    status,
-    fulfilment,
-    customerId,
-    buyerId,
-    offlineId,
-    ...filed,
-    ...sorted,
-    openRefunds,
-  };
 }
+
+const FIELD_COLUMNS = ['id', 'number', 'status', 'createdAt', 'total', 'fulfilment', 'customerId', 'customer'] as const;
+
+/** Whether a field of an order can be read without its record. */
+export const hasColumn = (field: string): field is (typeof FIELD_COLUMNS)[number] => FIELD_COLUMNS.some(column => column === field);
 
 /** The store's counters of orders, each with the list that it counts. */
 export const ORDER_COUNTS = Object.entries(COUNTER_VIEWS) as [keyof typeof COUNTER_VIEWS, OrderView][];

@@ -2,7 +2,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
-import { hasReachedSeller, isClosed, remainingQty, type OrderPlace } from '@storefront/core/rules/orders/orderFacts';
+import { hasReachedSeller, remainingQty, type OrderPlace } from '@storefront/core/rules/orders/orderFacts';
 import { shortLines } from '@storefront/core/rules/orders/shortages';
 import { TRANSITIONS } from '@storefront/core/rules/orders/transitions';
 import type { Db } from '../../db/database';
@@ -11,17 +11,10 @@ import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { stockFor } from '../products/queries';
 import type { StoreScope } from '../../store/storeWriter';
-import { compress, decompress } from './compressed';
 
 export type OrderRows = SelectQueryBuilder<Tables, 'orders', Pick<Tables['orders'], 'position' | 'record'>>;
 
-/** A finished order is seldom read again, so it is stored compressed. An open one stays plain JSON, which queries may look into. */
-export function toRecord(order: ShopOrder): string {
-  const json = JSON.stringify(order);
-  return order.fulfilledAt || isClosed(order) ? compress(json) : json;
-}
-
-export const toOrder = ({ record }: { record: string }): ShopOrder => JSON.parse(record.startsWith('{') ? record : decompress(record));
+export const toOrder = (row: { record: string }): ShopOrder => JSON.parse(row.record);
 
 const recordById = prepared((db, id: string) => db.selectFrom('orders').select('record').where('id', '=', id));
 

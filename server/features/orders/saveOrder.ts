@@ -20,8 +20,7 @@ import { keepCancelAlert } from '../../store/alerts';
 import type { StoreTx } from '../../store/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects/ledgers';
 import { followMoney } from './effects/money';
-import { columnsOf, countOrder, searchedTexts, type OrderColumns } from './orderColumns';
-import { toRecord } from './queries';
+import { columnsOf, countOrder, searchedTexts } from './orderColumns';
 import { indexWords } from './wordIndex';
 
 const EFFECTS: OrderEffect[] = [
@@ -54,8 +53,11 @@ async function flagVoidCredit(tx: StoreTx, before: ShopOrder | null, after: Shop
 }
 
 /** Setting a column rewrites its indexes, even to the value that it has. */
-const changedColumns = (old: OrderColumns, columns: OrderColumns): Partial<OrderColumns> =>
-  Object.fromEntries(Object.entries(columns).filter(([name, value]) => value !== old[name as keyof OrderColumns]));
+function changedColumns(old: Record<string, unknown>, row: Record<string, unknown>): Partial<Tables['orders']> {
+  const changes: Record<string, unknown> = {};
+  for (const name in row) if (row[name] !== old[name]) changes[name] = row[name];
+  return changes;
+}
 
 const storedSearchText = async ({ db }: StoreTx, { id }: ShopOrder): Promise<string> =>
   (await db.selectFrom('orders').select('searchText').where('id', '=', id).executeTakeFirstOrThrow()).searchText;
@@ -66,7 +68,6 @@ const updateOrder = prepared((db, id: string, columns: Partial<Tables['orders']>
 );
 
 async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder, arrives: boolean): Promise<void> {
-  const [old, columns] = [before && columnsOf(before), columnsOf(order)];
   if (before) countOrder(tx.counters, before, -1);
   countOrder(tx.counters, order, 1);
   const texts = searchedTexts(order);
@@ -74,9 +75,9 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   const searchText = isReworded ? searchTextOf(...texts) : undefined;
   if (searchText)
     await indexWords(tx, [{ position: order.position, was: before?.position ? await storedSearchText(tx, order) : '', is: searchText }]);
-  const record = toRecord(order);
-  if (old) await updateOrder(tx.db, order.id, { ...changedColumns(old, columns), record, searchText });
-  else await insertOrders(tx.db, [{ ...columns, record, searchText: searchText ?? '' }]);
+  const row = Object.assign(columnsOf(order), { record: JSON.stringify(order), searchText });
+  if (before) await updateOrder(tx.db, order.id, changedColumns(columnsOf(before), row));
+  else await insertOrders(tx.db, [{ ...row, searchText: searchText ?? '' }]);
 }
 
 /**

@@ -11,7 +11,7 @@ import type { StoreScope } from '../../store/storeWriter';
 import { addRows, toRow } from '../books/ledger';
 import { loadStore } from '../stores/queries';
 import { columnsOf, countOrder, ORDER_COUNTS, searchedTexts } from './orderColumns';
-import { toOrder, toRecord } from './queries';
+import { toOrder } from './queries';
 import { packReply } from './savedReplies';
 import type { Tables } from '../../db/tables';
 import { indexWords } from './wordIndex';
@@ -33,7 +33,7 @@ async function rewritePage(scope: StoreScope, old: Row[], orders: ShopOrder[]): 
   const rows = orders.map(order => ({
     ...columnsOf(order),
     searchText: searchTextOf(...searchedTexts(order)),
-    record: toRecord(order),
+    record: JSON.stringify(order),
   }));
   await indexWords(
     scope,
