@@ -1,15 +1,19 @@
 import { LogController, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 import type { Backend } from '../backend';
 
-const WARNING = 40;
-
 /** The route's pattern and never the path, which can hold a link's secret or a search for a name. */
 export const routeOf = (request: FastifyRequest): string => `${request.method} ${request.routeOptions.url ?? '(no route)'}`;
 
 class RouteLog extends LogController {
+  constructor(private readonly backend: Backend) {
+    super({ disableRequestLogging: true });
+  }
+
   override requestCompleted(_error: unknown, request: FastifyRequest, { statusCode, elapsedTime }: FastifyReply): void {
+    const { settings, print, now } = this.backend;
     const route = routeOf(request);
-    if (statusCode !== 200 || !route.endsWith(' /health')) request.log.info(`${route} ${statusCode} ${Math.round(elapsedTime)}ms`);
+    const isWanted = settings.logRequests && (statusCode !== 200 || !route.endsWith(' /health'));
+    if (isWanted) print(`${now()} ${route} ${statusCode} ${Math.round(elapsedTime)}ms`);
   }
 
   override headersAlreadySent(_error: unknown, request: FastifyRequest): void {
@@ -20,14 +24,12 @@ class RouteLog extends LogController {
 }
 
 /** Fastify's logger, in plain lines: requests on stdout, and faults on stderr. */
-export function logOptions({ settings, print, now }: Backend): Pick<FastifyServerOptions, 'logger' | 'logController'> {
-  function write(entry: string): void {
-    const { level, msg } = JSON.parse(entry) as { level: number; msg: string };
-    if (level < WARNING) print(`${now()} ${msg}`);
-    else process.stderr.write(`${now()} ${msg}\n`);
-  }
+export function logOptions(backend: Backend): Pick<FastifyServerOptions, 'logger' | 'logController' | 'childLoggerFactory'> {
+  const write = (entry: string): void => void process.stderr.write(`${backend.now()} ${JSON.parse(entry).msg}\n`);
   return {
-    logger: { level: settings.logRequests ? 'info' : 'warn', stream: { write } },
-    logController: new RouteLog({ disableRequestLogging: true }),
+    logger: { level: 'warn', stream: { write } },
+    logController: new RouteLog(backend),
+    // No line shows a request's id, so no request needs a logger of its own.
+    childLoggerFactory: logger => logger,
   };
 }

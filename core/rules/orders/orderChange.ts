@@ -27,7 +27,9 @@ export function changed(
 ): ShopOrder {
   const next = withDueAt(withMoney({ ...order, ...fields }));
   const forDriver = next.status === 'out_for_delivery' && { due: next.due };
-  return { ...next, attention: flagsAfter(next), timeline: [...order.timeline, { ...entry, ...forDriver, at: now, status: next.status }] };
+  next.attention = flagsAfter(next);
+  next.timeline = [...order.timeline, { ...entry, ...forDriver, at: now, status: next.status }];
+  return next;
 }
 
 export const withoutFlag = (order: ShopOrder, code: AttentionCode): ShopOrder => ({

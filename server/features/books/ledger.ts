@@ -6,7 +6,7 @@ import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { numberOfStore } from '../../store/storeNumber';
 import type { StoreScope, StoreTx } from '../../store/storeWriter';
-import { loadStore } from '../stores/queries';
+import { storeZone } from '../stores/queries';
 
 export type LedgerRow = Omit<Tables['moneyLedger'], 'storeNumber'>;
 type DayTotal = Omit<Tables['dayTotals'], 'storeNumber'>;
@@ -19,8 +19,10 @@ export function toMove({ atMs, kind, tender, amount, taxes }: LedgerRow): MoneyM
 }
 
 /** A move as a row that was booked when it happened. */
-export const toRow = ({ at, taxes, ...move }: MoneyMove, subject: Subject, seq: number, zone: string): LedgerRow => ({
-  ...move,
+export const toRow = ({ at, kind, tender, amount, taxes }: MoneyMove, subject: Subject, seq: number, zone: string): LedgerRow => ({
+  kind,
+  tender,
+  amount,
   day: storeDay(at, zone),
   time: storeTime(at, zone),
   atMs: Date.parse(at),
@@ -85,7 +87,7 @@ export async function bookChange(tx: StoreTx, subject: Subject, before: MoneyMov
   const reversals = movesNotIn(before, after).map(reversalOf);
   const moves = [...reversals, ...movesNotIn(after, before)];
   if (moves.length === 0) return;
-  const { timeZone } = await loadStore(tx);
+  const timeZone = await storeZone(tx);
   const earlier = reversals.length > 0 || subject.giftCardId ? await bookedTimes(tx, subject) : undefined;
   const localNow = `${storeDay(tx.now, timeZone)} ${storeTime(tx.now, timeZone)}`;
   const rows = moves.map((move, index) => {

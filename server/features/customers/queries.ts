@@ -27,9 +27,11 @@ export const toCustomer = ({ sortKey, searchText, ...row }: CustomerRow): ShopCu
 export const keptCustomerId = (id: string): RawBuilder<string> =>
   sql`coalesce((select "customerId" from "mergedCustomers" where id = ${id}), ${id})`;
 
+const customerRows = prepared((db, storeId: string, id: string) => customersOf({ db, storeId }).where('id', '=', keptCustomerId(id)));
+
 /** The record's own id differs from `id` after a merge, so callers go on with the record's. */
 export async function findCustomer(scope: StoreScope, id: string): Promise<ShopCustomer | undefined> {
-  const row = await customersOf(scope).where('id', '=', keptCustomerId(id)).executeTakeFirst();
+  const [row] = await customerRows(scope.db, scope.storeId, id);
   return row && toCustomer(row);
 }
 

@@ -58,7 +58,7 @@ export function recordOutcome(
 ): Promise<{ checkout: Checkout; order?: ShopOrder } | null> {
   const { id, storeId, orderId } = checkout;
   return writeStore(backend, storeId, async tx => {
-    const paid = status === 'paid' && { chargeId: chargeId ?? null, paidAt: tx.now, unmatchedKey: orderId ? null : `${tx.now} ${id}` };
+    const paid = status === 'paid' && { chargeId: chargeId ?? null, paidAt: tx.now, unmatchedKey: orderId ? undefined : `${tx.now} ${id}` };
     const fields = { status, ...paid };
     if ((await replaceOutcome(tx.db, id, replaces, fields)).length === 0) return null;
     if (!orderId) tx.emit({ type: 'payment.changed' });

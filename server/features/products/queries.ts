@@ -50,7 +50,7 @@ export async function productsById({ db, storeId }: StoreScope, ids: string[]): 
   if (ids.length === 0) return new Map();
   const rows = await productRows(db, ids);
   // Filtered here, since SQLite would walk the store's whole index for a condition on it.
-  return new Map(rows.filter(row => row.storeId === storeId).map(row => [row.id, { ...toProduct(row), deleted: row.deleted === 1 }]));
+  return new Map(rows.filter(row => row.storeId === storeId).map(row => [row.id, { deleted: row.deleted === 1, ...toProduct(row) }]));
 }
 
 /** The stock of the products on a store's own order lines. */

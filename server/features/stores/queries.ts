@@ -26,6 +26,10 @@ function toStore({ sortKey, searchText, ...row }: Tables['stores']): ShopStore {
 export const loadStore = async ({ db, storeId }: StoreScope): Promise<ShopStore> =>
   toStore(found((await storeRow(db, storeId))[0], 'store'));
 
+const zoneRow = prepared((db, id: string) => db.selectFrom('stores').select('timeZone').where('id', '=', id));
+
+export const storeZone = async ({ db, storeId }: StoreScope): Promise<string> => found((await zoneRow(db, storeId))[0], 'store').timeZone;
+
 export async function requireStoreRate(scope: StoreScope, taxRateId: string | null | undefined): Promise<void> {
   if (taxRateId) requireRate((await loadStore(scope)).tax, taxRateId);
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Backend } from '../../backend';
+import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { later, SECOND } from '../../time';
 
@@ -27,17 +28,22 @@ export function dueLanes({ database, now }: Backend, kinds: string[]): Promise<L
     .execute();
 }
 
-export async function claimJobs({ database, now }: Backend, { kind, storeId }: Lane, most: number): Promise<Job[]> {
-  const due = await database.db
+const dueJobs = prepared((db, { kind, storeId }: Lane, now: string, most: number) =>
+  db
     .selectFrom('outbox')
     .select('id')
     .where('storeId', '=', storeId)
     .where('kind', '=', kind)
-    .where('dueAt', '<=', now())
+    .where('dueAt', '<=', now)
     .where(IS_FIRST_IN_QUEUE)
     .orderBy('dueAt')
     .limit(most)
-    .execute();
+);
+
+export const deleteJob = prepared((db, id: string) => db.deleteFrom('outbox').where('id', '=', id));
+
+export async function claimJobs({ database, now }: Backend, { kind, storeId }: Lane, most: number): Promise<Job[]> {
+  const due = await dueJobs(database.db, { kind, storeId }, now(), most);
   if (due.length === 0) return [];
   const ids = due.map(job => job.id);
   return database.write(db =>

@@ -3,7 +3,7 @@ import type { Backend } from '../../backend';
 import { storageProblem } from '../../db/problems';
 import { MINUTE, SECOND } from '../../time';
 import { TryLater, type JobHandler, type JobHandlers, type Jobs } from './jobs';
-import { claimJobs, dueLanes, followClockBack, LEASE, postponeJob, type Job, type Lane } from './queries';
+import { claimJobs, deleteJob, dueLanes, followClockBack, LEASE, postponeJob, type Job, type Lane } from './queries';
 
 const JOBS_PER_LANE = 16;
 const LONGEST_BACKOFF = 5 * MINUTE;
@@ -27,7 +27,7 @@ async function run(backend: Backend, handlers: JobHandlers, job: Job): Promise<v
   const renewal = setInterval(renew, LEASE / 3).unref();
   try {
     await (handlers[job.kind as keyof Jobs] as JobHandler<keyof Jobs>)(backend, job.storeId, JSON.parse(job.payload), job);
-    await database.write(db => db.deleteFrom('outbox').where('id', '=', job.id).execute());
+    await database.write(db => deleteJob(db, job.id));
   } catch (error) {
     print(`${name} failed and will be tried again. ${failureOf(error as Error)}`);
     await postponeJob(backend, job.id, Math.min(2 ** (job.attempts - 1) * SECOND, LONGEST_BACKOFF));
