@@ -77,6 +77,7 @@ export const delivery = {
   },
   stepToCome: '{{step}}: not yet',
   summary: '{{distance}} · {{weight}} · costs you {{amount}}',
+  unweighedSummary: '{{distance}} · costs you {{amount}}',
   deliveredAnyway: 'The driver says that they delivered it after all. Mark it fulfilled if that is right.',
   noLink: 'The driver’s link could not be loaded',
   linkHint: 'Send your driver the link. It shows this run alone, until a day after its last stop.',

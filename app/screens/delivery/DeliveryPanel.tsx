@@ -37,7 +37,11 @@ function TrackingCard({ order }: { order: ShopOrder }): ReactElement | null {
         {record && (
           <Copy variant="small" color="muted">
             {record.quote > 0
-              ? t('delivery.summary', { distance: distanceOf(record), weight: weightOf(record), amount: money(record.quote) })
+              ? t(record.weightGrams > 0 ? 'delivery.summary' : 'delivery.unweighedSummary', {
+                  distance: distanceOf(record),
+                  weight: weightOf(record),
+                  amount: money(record.quote),
+                })
               : distanceOf(record)}
           </Copy>
         )}

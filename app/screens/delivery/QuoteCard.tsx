@@ -13,7 +13,7 @@ export function QuoteCard({ quote, due }: { quote: DeliveryQuote; due: number })
   return (
     <Card>
       <ValueRow label={t('delivery.distance')} value={distanceOf(quote)} />
-      {isPriced && <ValueRow label={t('delivery.weight')} value={weightOf(quote)} />}
+      {isPriced && quote.weightGrams > 0 && <ValueRow label={t('delivery.weight')} value={weightOf(quote)} />}
       <ValueRow label={t('delivery.toCollect')} value={due > 0 ? money(due) : t('delivery.nothingDue')} />
       <Divider />
       {isPriced && <ValueRow strong label={t('delivery.quote')} value={money(quote.quote)} />}

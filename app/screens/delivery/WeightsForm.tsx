@@ -25,12 +25,12 @@ export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
     resetOptions: { keepDirtyValues: true },
   });
   const saving = useWrite('POST /stores/:id/shipping-weights', { refresh: ['/products', '/delivery-check'], onDone: onSaved });
-  const asksWeights = hasRates(useShop());
+  const store = useShop();
   const [firstId] = products.keys();
   if (!firstId) return null;
 
-  // A delivery needs a weight. With no rates it changes nothing, so the seller is not made to weigh anything.
-  if (!asksWeights) {
+  // A delivery needs a weight. With no rates 0 g will do, and the server asks again once a kg has a price.
+  if (!hasRates(store)) {
     const lines = [...products].map(([productId, { weightGrams = 0 }]) => ({ productId, weightGrams }));
     return (
       <Notice tone="warning" title={t('delivery.notDeliverable')} message={[...products.values()].map(({ name }) => name).join('\n')}>
@@ -64,6 +64,7 @@ export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
           control={control}
           name={id}
           optional
+          least={store.deliveryRates.perKg > 0 ? 1 : 0}
           most={LIMITS.weightGrams}
           unit={t('delivery.gramsUnit')}
           label={name}

@@ -13,6 +13,8 @@ import { conflict, type Refusal } from '../refusal';
 
 type Catalog = ReadonlyMap<string, Pick<ShopProduct, 'name' | 'shippable' | 'weightGrams'> & { deleted: boolean }>;
 
+type Rates = ShopStore['deliveryRates'];
+
 /** Coordinates that came with an address, or the place that the geocoder matched it to. */
 export type Spot = Point | Place;
 
@@ -31,14 +33,16 @@ const PROBLEMS: Record<DeliveryBlocker['problem'], (name: string) => string> = {
   pickup_not_found: name => `The pickup address was not found: ${name}.`,
 };
 
-function productBlockers({ lines }: ShopOrder, catalog: Catalog): DeliveryBlocker[] {
+function productBlockers({ lines }: ShopOrder, catalog: Catalog, { perKg }: Rates): DeliveryBlocker[] {
   const remaining = new Set(lines.filter(line => remainingQty(line) > 0).flatMap(line => line.productId ?? []));
   return [...remaining].flatMap(productId => {
     const product = catalog.get(productId);
     // A deleted product can no longer be edited, so holding it to the rule would strand the order.
     if (!product || product.deleted) return [];
     const blockers: DeliveryBlocker[] = [];
-    const { name, weightGrams } = product;
+    const { name } = product;
+    // A shop with no rates ships its products unweighed, at 0 g. A rate per kg would price them too low.
+    const weightGrams = product.weightGrams === 0 && perKg > 0 ? null : product.weightGrams;
     if (!product.shippable) blockers.push({ problem: 'not_shippable', productId, name, ...(weightGrams !== null && { weightGrams }) });
     if (weightGrams === null) blockers.push({ problem: 'no_weight', productId, name });
     return blockers;
@@ -48,8 +52,8 @@ function productBlockers({ lines }: ShopOrder, catalog: Catalog): DeliveryBlocke
 const notDeliverable = (blockers: DeliveryBlocker[]): Refusal =>
   conflict('not_deliverable', blockers.map(({ problem, name }) => PROBLEMS[problem](name)).join(' '), { blockers });
 
-export function requireShippable(order: ShopOrder, catalog: Catalog): void {
-  const blockers = productBlockers(order, catalog);
+export function requireShippable(order: ShopOrder, catalog: Catalog, rates: Rates): void {
+  const blockers = productBlockers(order, catalog, rates);
   if (blockers.length > 0) throw notDeliverable(blockers);
 }
 
@@ -61,8 +65,13 @@ export const farMatchOf = (pickup: Spot | null, dropoff: Spot | null): Trip['dro
   pickup && dropoff && isFarMatch(matchOf(dropoff), metersBetween(pickup, dropoff)) ? matchOf(dropoff) : null;
 
 /** All that stands in the way of delivering an order, and how far it would go. */
-export function checkTrip(order: ShopOrder, catalog: Catalog, { pickupAddress, pickup, dropoff, inTown }: TripEnds): DeliveryCheck {
-  const blockers = productBlockers(order, catalog);
+export function checkTrip(
+  order: ShopOrder,
+  catalog: Catalog,
+  rates: Rates,
+  { pickupAddress, pickup, dropoff, inTown }: TripEnds
+): DeliveryCheck {
+  const blockers = productBlockers(order, catalog, rates);
   if (!dropoff) blockers.push({ problem: 'dropoff_not_found', name: order.deliveryAddress ?? '', ...(inTown && { inTown }) });
   if (!pickup) blockers.push({ problem: 'pickup_not_found', name: pickupAddress });
   const far = farMatchOf(pickup, dropoff);
@@ -74,9 +83,9 @@ export function checkTrip(order: ShopOrder, catalog: Catalog, { pickupAddress, p
 }
 
 /** What a courier would carry, and where. Refuses with all that is missing, so that the seller can fix it in one go. */
-export function planTrip(order: ShopOrder, catalog: Catalog, ends: TripEnds): Trip {
+export function planTrip(order: ShopOrder, catalog: Catalog, rates: Rates, ends: TripEnds): Trip {
   const { pickupAddress, pickup, dropoff } = ends;
-  const { blockers } = checkTrip(order, catalog, ends);
+  const { blockers } = checkTrip(order, catalog, rates, ends);
   if (!pickup || !dropoff || blockers.length > 0) throw notDeliverable(blockers);
   return {
     pickup: { lat: pickup.lat, lng: pickup.lng },
@@ -92,7 +101,7 @@ export function planTrip(order: ShopOrder, catalog: Catalog, ends: TripEnds): Tr
   };
 }
 
-export function priceTrip(trip: Pick<Trip, 'distanceMeters' | 'weightGrams'>, { base, perKm, perKg }: ShopStore['deliveryRates']): number {
+export function priceTrip(trip: Pick<Trip, 'distanceMeters' | 'weightGrams'>, { base, perKm, perKg }: Rates): number {
   const quote = base + Math.round((perKm * trip.distanceMeters + perKg * trip.weightGrams) / 1000);
   if (quote <= LIMITS.amount && Number.isSafeInteger(trip.weightGrams)) return quote;
   throw conflict('quote_too_large', "This parcel is too heavy or costly to quote. Check the products' weights and the delivery rates.");

@@ -69,7 +69,7 @@ export async function startRun(
     try {
       statusAfter(order, 'requestDelivery');
       requireVersion(order, drafted.version);
-      requireShippable(order, catalog);
+      requireShippable(order, catalog, draft.store.deliveryRates);
       return true;
     } catch (error) {
       heldBack.push(heldBackBy(order, error));

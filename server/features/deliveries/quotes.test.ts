@@ -117,3 +117,13 @@ test('ten confirmations at once make one delivery, and one key gets one answer',
   expect(new Set(twins.map(reply => `${reply.status} ${reply.body.id}`))).toEqual(new Set([`201 ${twins[0].body.id}`]));
   expect((await shop.seller.get(`${shop.path}/deliveries`)).items.map(item => item.orderId)).toEqual([other.id, order.id]);
 });
+
+test('a product that was shipped unweighed needs its weight once a kg has a price', async () => {
+  const shop = await openDeliveringShop(server);
+  const cake = await shop.addProduct({ shippable: true, weightGrams: 0 });
+  const order = await shop.accepted([[cake, 1]]);
+  await shop.seller.patch(shop.path, { deliveryRates: { perKg: 0 } });
+  expect(await shop.quote(order)).toMatchObject({ quote: 800 });
+  await shop.seller.patch(shop.path, { deliveryRates: { perKg: 100 } });
+  expect((await shop.tryRequest(order)).body).toMatchObject({ blockers: [{ problem: 'no_weight', productId: cake.id }] });
+});

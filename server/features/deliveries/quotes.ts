@@ -37,15 +37,16 @@ export async function pricerFor(
   const catalog = await productsOn(scope, orders);
   return async order => {
     statusAfter(order, 'requestDelivery');
-    const trip = planTrip(order, catalog, await locate(order));
+    const trip = planTrip(order, catalog, store.deliveryRates, await locate(order));
     return { order, trip, quote: await courier.quote(trip, store) };
   };
 }
 
 export async function checkDelivery({ geocoder }: Backend, scope: StoreScope, order: ShopOrder): Promise<DeliveryCheck> {
   if (order.fulfilment !== 'delivery') throw conflict('wrong_status', 'This order is for pickup.');
-  const locate = await locatorFor(geocoder, await loadStore(scope));
-  return checkTrip(order, await productsOn(scope, [order]), await locate(order));
+  const store = await loadStore(scope);
+  const locate = await locatorFor(geocoder, store);
+  return checkTrip(order, await productsOn(scope, [order]), store.deliveryRates, await locate(order));
 }
 
 export async function saveQuote(tx: StoreTx, { order, trip, quote }: QuotedOrder): Promise<DeliveryQuote> {
@@ -71,7 +72,8 @@ export async function loadValidQuote(tx: StoreTx, order: ShopOrder, quoteId: str
     .where('expiresAt', '>', tx.now)
     .executeTakeFirst();
   const trip = row && readTrip(row.trip);
-  if (!row || trip?.pickupAddress !== (await loadStore(tx)).pickupAddress) throw quoteExpired();
-  requireShippable(order, await productsOn(tx, [order]));
+  const { pickupAddress, deliveryRates } = await loadStore(tx);
+  if (!row || trip?.pickupAddress !== pickupAddress) throw quoteExpired();
+  requireShippable(order, await productsOn(tx, [order]), deliveryRates);
   return { order, trip, quote: row.quote };
 }
