@@ -176,7 +176,7 @@ test('a refused card refund can be marked as returned by hand', async ({ page, s
   await inDetail('Returned by hand').click();
   await expect(sheet).toContainText('Did you return $30.00 yourself?');
   await inSheet('Yes, it is returned').click();
-  await expect(detail.getByTestId('refund-record')).toContainText('DoneReturned by hand−$30.00');
+  await expect(detail.getByTestId('refund-record')).toContainText('DoneIn cash−$30.00');
   await expect(detail.getByRole('listitem').last()).toContainText('Returned by hand');
   expect(await shop.reload(order)).toMatchObject({ paymentStatus: 'refunded', attention: [] });
 });

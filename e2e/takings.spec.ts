@@ -37,7 +37,7 @@ test('Takings follows the day, opens what is behind a figure, and exports chosen
   await page.getByRole('radio', { name: 'Card' }).click();
   await expect(page.getByRole('radio', { name: 'Card' })).toBeChecked();
   await button(page, 'Close').click();
-  await expect(button(page, /^Gift card ending/)).toBeHidden();
+  await expect(button(page, /Gift card sale reversed/)).toContainText('-$25.00');
   await button(page, new RegExp(`^Order #${paid.number}`)).click();
   await expect(orderPages(page).detail).toContainText('Zoë');
   await page.goBack();
