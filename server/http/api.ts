@@ -37,7 +37,7 @@ export interface OwnerCall<R extends Route> extends AccountCall<R> {
 export type Call<R extends Route> = { open: OpenCall<R>; account: AccountCall<R>; owner: OwnerCall<R> }[AccessOf<R>];
 
 /** A signed-in caller's request, which may not have passed validation. */
-export interface UncheckedCall extends StoreScope {
+interface UncheckedCall extends StoreScope {
   account: Caller;
   params: Record<string, string>;
   body: unknown;

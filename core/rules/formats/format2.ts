@@ -10,7 +10,7 @@ type Buyer = TextsOrNull<'customerId' | 'couponId' | 'couponCode' | 'giftCardId'
   customer: { name: string; email: string | null; phone: string | null } | null;
 };
 
-export type SoldLine2 = TextsOrNull<'productId' | 'serviceId'> & { name: string; unitPrice: number; qty: number };
+type SoldLine2 = TextsOrNull<'productId' | 'serviceId'> & { name: string; unitPrice: number; qty: number };
 
 export type Line2 = SoldLine2 &
   Numbers<'refundedQty' | 'net' | 'takenQty' | 'restockedQty' | 'writtenOffQty'> & { id: string; madeToOrder?: true };

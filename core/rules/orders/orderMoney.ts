@@ -17,7 +17,7 @@ export const methodOf = (tender: PaymentTender): PayMethod => (tender === 'termi
 export const tenderOf = (method: PayMethod): PaymentTender => (method === 'card' ? 'terminal' : method);
 
 /** The part of a refund that the seller gives back, as against the gateway and the gift card. */
-export const handedBack = ({ to }: Pick<OrderRefund, 'to'>): number => to.cash + to.terminal + to.transfer;
+const handedBack = ({ to }: Pick<OrderRefund, 'to'>): number => to.cash + to.terminal + to.transfer;
 
 /** How a refund's money reached the buyer, which need not be how it came. */
 export function wentBack({ to, via }: Pick<OrderRefund, 'to' | 'via'>): Record<Tender, number> {

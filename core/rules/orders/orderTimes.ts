@@ -42,7 +42,7 @@ export const isLate = (order: ShopOrder, now: string): boolean => canRunLate(ord
 /** The day whose work an order belongs to. What is left from earlier days is today's. */
 export const workDayOf = ({ dueAt }: ShopOrder, { now, zone }: StoreClock): string => storeDay(dueAt > now ? dueAt : now, zone);
 
-export const awaitsPickup = ({ status, fulfilment }: Pick<ShopOrder, 'status' | 'fulfilment'>): boolean =>
+const awaitsPickup = ({ status, fulfilment }: Pick<ShopOrder, 'status' | 'fulfilment'>): boolean =>
   status === 'ready' && fulfilment === 'pickup';
 
 /** Since when a buyer could have come, once that day is over. One that was made ready early waits for its own day. */

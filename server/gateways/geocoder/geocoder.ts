@@ -2,7 +2,7 @@ import type { Point } from '@storefront/core/contract/common';
 import type { Place } from '@storefront/core/contract/places';
 
 /** Where to look first: around the store or, while its place is unknown, in its time zone. */
-export interface Vicinity {
+interface Vicinity {
   near?: Point | null;
   timeZone?: string;
 }
