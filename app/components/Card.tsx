@@ -1,7 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../utils/theme';
-import { Copy } from './Copy';
+import { Heading } from './Copy';
+import { Stack } from './Stack';
 
 interface Props {
   children: ReactNode;
@@ -20,11 +21,7 @@ export function Card({ children, title, rows, onPress, selected, style, testID }
   const look = [styles.card, rows ? styles.clipped : styles.padded, selected && styles.selected, style];
   const content = (
     <>
-      {title !== undefined && (
-        <Copy role="heading" variant="heading" style={rows && styles.rowsTitle}>
-          {title}
-        </Copy>
-      )}
+      {title !== undefined && <Heading style={rows && styles.rowsTitle}>{title}</Heading>}
       {rows
         ? Children.toArray(children).map((row, index) => (
             <Fragment key={isValidElement(row) ? row.key : index}>
@@ -43,6 +40,15 @@ export function Card({ children, title, rows, onPress, selected, style, testID }
     <View testID={testID} style={look}>
       {content}
     </View>
+  );
+}
+
+/** A card of fields, which stand further apart than lines of text. */
+export function FormCard({ title, children }: Pick<Props, 'title' | 'children'>): ReactElement {
+  return (
+    <Card title={title}>
+      <Stack gap="md">{children}</Stack>
+    </Card>
   );
 }
 

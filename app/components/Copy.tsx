@@ -36,6 +36,12 @@ export function Copy({ variant = 'body', color = 'text', bold, center, live, sty
   return <Words maxFontSizeMultiplier={2} {...rest} style={[styles[variant], ink, bold && styles.bold, center && styles.center, style]} />;
 }
 
+/** Small, quiet words that explain or add to what is beside them. */
+export const Hint = (props: Props): ReactElement => <Copy variant="small" color="muted" {...props} />;
+
+/** A title that a screen reader can jump to. */
+export const Heading = (props: Props): ReactElement => <Copy role="heading" variant="heading" {...props} />;
+
 const useInks = themedStyles(colors => {
   const inks = [...PLAIN_INKS, ...(Object.keys(colors.tones) as Tone[])];
   return Object.fromEntries(inks.map(ink => [ink, { color: inkColor(colors, ink) }]));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
-import { Copy } from './Copy';
+import { Copy, Hint } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 
@@ -22,11 +22,7 @@ export function MenuItem({ icon, label, hint, danger, onPress }: Props): ReactEl
       <Icon name={icon} color={danger ? 'danger' : 'muted'} />
       <Stack grow gap="none">
         <Copy color={danger ? 'danger' : 'text'}>{label}</Copy>
-        {!!hint && (
-          <Copy variant="small" color="muted">
-            {hint}
-          </Copy>
-        )}
+        {!!hint && <Hint>{hint}</Hint>}
       </Stack>
     </Pressable>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, themedStyles } from '../utils/theme';
-import { Copy } from './Copy';
+import { Hint } from './Copy';
 import { Stack } from './Stack';
 
 /** A bar in segments, and the same in words. */
@@ -14,9 +14,7 @@ export function ProgressSteps({ done, all, label }: { done: number; all: number;
           <View key={index} style={[styles.segment, index < done && styles.done]} />
         ))}
       </Stack>
-      <Copy variant="small" color="muted" live>
-        {label}
-      </Copy>
+      <Hint live>{label}</Hint>
     </Stack>
   );
 }

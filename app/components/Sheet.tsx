@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTwoPane } from '../hooks/ui/useTwoPane';
 import { useUnloadWarning } from '../hooks/forms/useUnloadWarning';
 import { SPACE } from '../utils/theme';
-import { Copy } from './Copy';
+import { Heading } from './Copy';
 import { DiscardDialog } from './DiscardDialog';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
@@ -51,9 +51,9 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
   const panel = (
     <Overlay label={title} onClose={close} centered={centered}>
       <Stack row style={styles.header}>
-        <Copy role="heading" variant="title" style={styles.title}>
+        <Heading variant="title" style={styles.title}>
           {title}
-        </Copy>
+        </Heading>
         <IconButton icon="close" color="muted" label={t('common.close')} onPress={close} />
       </Stack>
       {scroll ? <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll> : <View style={styles.tall}>{children}</View>}

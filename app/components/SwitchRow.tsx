@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Platform, Pressable, StyleSheet, Switch } from 'react-native';
 import { SIZE, SPACE, usePalette } from '../utils/theme';
-import { Copy } from './Copy';
+import { Copy, Hint } from './Copy';
 import { Stack } from './Stack';
 
 interface Props {
@@ -22,11 +22,7 @@ export function SwitchRow({ label, hint, spokenLabel, value, onChange, disabled,
     <Stack row gap="md">
       <Pressable accessible={false} tabIndex={-1} disabled={disabled} onPress={() => onChange(!value)} style={styles.words}>
         <Copy>{label}</Copy>
-        {!!hint && (
-          <Copy variant="small" color="muted">
-            {hint}
-          </Copy>
-        )}
+        {!!hint && <Hint>{hint}</Hint>}
       </Pressable>
       {busy && <ActivityIndicator aria-hidden color={colors.primary} />}
       <Switch

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldError, FieldValues, Path } from 'react-hook-form';
-import { Copy } from '../Copy';
+import { Copy, Hint } from '../Copy';
 import { useRevealed } from '../FormScroll';
 import { Stack } from '../Stack';
 
@@ -43,11 +43,7 @@ export function FieldFrame({ label, hint, optional, error, attempt, children }: 
           {error}
         </Copy>
       )}
-      {!error && !!hint && (
-        <Copy variant="small" color="muted">
-          {hint}
-        </Copy>
-      )}
+      {!error && !!hint && <Hint>{hint}</Hint>}
     </Stack>
   );
 }

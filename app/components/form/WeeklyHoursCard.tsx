@@ -4,7 +4,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useFieldArray, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../Button';
 import { Card, Divider } from '../Card';
-import { Copy } from '../Copy';
+import { Hint } from '../Copy';
 import { Notice } from '../Notice';
 import { useShop } from '../../contexts/shop';
 import { zoneLabel } from '../../utils/timeZones';
@@ -31,9 +31,7 @@ export function WeeklyHoursCard<T extends HoursValues>({ form: wholeForm, title,
 
   return (
     <Card title={title}>
-      <Copy variant="small" color="muted">
-        {t('services.hours.zone', { zone: zoneLabel(timeZone) })}
-      </Copy>
+      <Hint>{t('services.hours.zone', { zone: zoneLabel(timeZone) })}</Hint>
       {!!problem && <Notice tone="danger" message={problem} />}
       {fields.length === 0 && whenEmpty}
       {fields.map((field, index) => (

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useServices } from '../../contexts/services';
@@ -29,11 +29,7 @@ export function AccountButtons({ queuedSales = 0, money = String }: Props): Reac
 
   return (
     <Stack gap="xs">
-      {email !== undefined && (
-        <Copy center variant="small" color="muted">
-          {t('settings.signedInAs', { email })}
-        </Copy>
-      )}
+      {email !== undefined && <Hint center>{t('settings.signedInAs', { email })}</Hint>}
       <Stack row>
         <Button grow kind="quiet" label={t('settings.signOut')} onPress={() => setAsking('signOut')} />
         <Button grow kind="quietDanger" label={t('settings.deleteAccount')} onPress={() => setAsking('delete')} />

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
@@ -30,9 +30,7 @@ export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement
   const times = (
     <View style={styles.times}>
       <Copy bold>{time(booking.start)}</Copy>
-      <Copy variant="small" color="muted">
-        {time(booking.end)}
-      </Copy>
+      <Hint>{time(booking.end)}</Hint>
     </View>
   );
 

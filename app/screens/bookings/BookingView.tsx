@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Heading } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -44,9 +44,7 @@ export function BookingView({ booking }: { booking: ShopBooking }): ReactElement
       )}
       <Card testID="booking-summary">
         <BookingStatusPill status={status} />
-        <Copy role="heading" variant="title">
-          {booking.serviceName}
-        </Copy>
+        <Heading variant="title">{booking.serviceName}</Heading>
         {/* A copy that release 0.1.0 saved has no price until it is read again. */}
         <Copy color="muted">{[date(start), price >= 0 && money(price)].filter(Boolean).join(' · ')}</Copy>
         <Copy variant="figure">{t('bookings.span', { start: time(start), end: time(booking.end) })}</Copy>

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { CustomerEntry } from '../../components/customers/CustomerEntry';
 import { Dropdown } from '../../components/Dropdown';
 import { Screen } from '../../components/Screen';
@@ -67,9 +67,7 @@ export function NewBookingForm({ services }: { services: ShopService[] }): React
           value={serviceId}
           onChange={id => setChosen({ serviceId: id })}
         />
-        <Copy variant="small" color="muted">
-          {t('bookings.serviceTerms', { minutes: service.durationMin, price: money(service.price) })}
-        </Copy>
+        <Hint>{t('bookings.serviceTerms', { minutes: service.durationMin, price: money(service.price) })}</Hint>
       </Card>
       <Card>
         <TimeChooser

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { FormCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
 import { Stack } from '../../components/Stack';
@@ -22,29 +22,21 @@ export function GroupingCard({ form, product }: { form: UseFormReturn<ProductDra
     .filter(name => name !== typed && foldText(name).includes(foldText(typed)))
     .slice(0, MOST_SUGGESTIONS);
   return (
-    <Card title={t('catalog.variants.title')}>
-      <Stack gap="md">
-        <Stack gap="xs">
-          <TextField control={control} name="category" optional label={t('catalog.category')} />
-          <Stack row wrap gap="xs">
-            {suggestions.map(name => (
-              <Chip key={name} label={name} onPress={() => form.setValue('category', name, { shouldDirty: true, shouldValidate: true })} />
-            ))}
-          </Stack>
+    <FormCard title={t('catalog.variants.title')}>
+      <Stack gap="xs">
+        <TextField control={control} name="category" optional label={t('catalog.category')} />
+        <Stack row wrap gap="xs">
+          {suggestions.map(name => (
+            <Chip key={name} label={name} onPress={() => form.setValue('category', name, { shouldDirty: true, shouldValidate: true })} />
+          ))}
         </Stack>
-        <TextField control={control} name="family" optional label={t('catalog.variants.family')} hint={t('catalog.variants.familyHint')} />
-        <TextField
-          control={control}
-          name="variant"
-          optional
-          label={t('catalog.variants.variant')}
-          hint={t('catalog.variants.variantHint')}
-        />
-        {product && (
-          <Button compact kind="secondary" icon="library-add" label={t('catalog.variants.add')} onPress={() => setIsAdding(true)} />
-        )}
       </Stack>
+      <TextField control={control} name="family" optional label={t('catalog.variants.family')} hint={t('catalog.variants.familyHint')} />
+      <TextField control={control} name="variant" optional label={t('catalog.variants.variant')} hint={t('catalog.variants.variantHint')} />
+      {product && (
+        <Button compact kind="secondary" icon="library-add" label={t('catalog.variants.add')} onPress={() => setIsAdding(true)} />
+      )}
       {product && isAdding && <VariantSheet product={product} onClose={() => setIsAdding(false)} />}
-    </Card>
+    </FormCard>
   );
 }

@@ -5,7 +5,7 @@ import { useController, type Control } from 'react-hook-form';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ProductThumb } from '../../components/ProductThumb';
@@ -38,9 +38,7 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
   const error = fieldState.error?.message ?? problem;
   return (
     <Card title={t('catalog.photos.label')}>
-      <Copy variant="small" color="muted">
-        {t('catalog.photos.hint', { most: LIMITS.photos })}
-      </Copy>
+      <Hint>{t('catalog.photos.hint', { most: LIMITS.photos })}</Hint>
       {field.value.length + waiting > 0 && (
         <TapShield up={hasShifted}>
           <Stack row wrap>

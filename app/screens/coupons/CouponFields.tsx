@@ -2,7 +2,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { Card } from '../../components/Card';
+import { FormCard } from '../../components/Card';
 import { ChipChoices } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
 import { DateField } from '../../components/form/DateField';
@@ -10,7 +10,6 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
-import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
 import type { CouponDraft } from './couponDraft';
 
@@ -24,43 +23,39 @@ export function CouponFields({ form }: { form: UseFormReturn<CouponDraft> }): Re
 
   return (
     <>
-      <Card>
-        <Stack gap="md">
-          <TextField control={control} name="code" kind="code" label={t('coupons.code')} hint={t('coupons.codeHint')} />
-          <FieldFrame label={t('coupons.type')}>
-            <ChipChoices label={t('coupons.type')} choices={types} value={type.value} onChange={type.onChange} />
-          </FieldFrame>
-          {type.value === 'percent' ? (
-            <WholeNumberField control={control} name="percent" least={1} most={100} unit="%" label={t('coupons.percent')} />
-          ) : (
-            <AmountField control={control} name="amount" aboveZero currency={currency} label={t('coupons.amount')} />
-          )}
-          <SwitchField control={control} name="active" label={t('coupons.active')} />
-        </Stack>
-      </Card>
-      <Card title={t('coupons.limits')}>
-        <Stack gap="md">
-          <AmountField control={control} name="minSubtotal" optional currency={currency} label={t('coupons.minSubtotal')} />
-          <DateField control={control} name="startsAt" label={t('coupons.startsAt')} />
-          <DateField
-            control={control}
-            name="endsAt"
-            optional
-            label={t('coupons.endsAt')}
-            hint={t('coupons.endsHint')}
-            check={day => (day < form.getValues('startsAt') ? t('coupons.endsTooEarly') : undefined)}
-          />
-          <WholeNumberField
-            control={control}
-            name="maxUses"
-            optional
-            least={1}
-            most={LIMITS.stock}
-            label={t('coupons.maxUses')}
-            hint={t('coupons.maxUsesHint')}
-          />
-        </Stack>
-      </Card>
+      <FormCard>
+        <TextField control={control} name="code" kind="code" label={t('coupons.code')} hint={t('coupons.codeHint')} />
+        <FieldFrame label={t('coupons.type')}>
+          <ChipChoices label={t('coupons.type')} choices={types} value={type.value} onChange={type.onChange} />
+        </FieldFrame>
+        {type.value === 'percent' ? (
+          <WholeNumberField control={control} name="percent" least={1} most={100} unit="%" label={t('coupons.percent')} />
+        ) : (
+          <AmountField control={control} name="amount" aboveZero currency={currency} label={t('coupons.amount')} />
+        )}
+        <SwitchField control={control} name="active" label={t('coupons.active')} />
+      </FormCard>
+      <FormCard title={t('coupons.limits')}>
+        <AmountField control={control} name="minSubtotal" optional currency={currency} label={t('coupons.minSubtotal')} />
+        <DateField control={control} name="startsAt" label={t('coupons.startsAt')} />
+        <DateField
+          control={control}
+          name="endsAt"
+          optional
+          label={t('coupons.endsAt')}
+          hint={t('coupons.endsHint')}
+          check={day => (day < form.getValues('startsAt') ? t('coupons.endsTooEarly') : undefined)}
+        />
+        <WholeNumberField
+          control={control}
+          name="maxUses"
+          optional
+          least={1}
+          most={LIMITS.stock}
+          label={t('coupons.maxUses')}
+          hint={t('coupons.maxUsesHint')}
+        />
+      </FormCard>
     </>
   );
 }

@@ -5,10 +5,9 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
 import { SaveButton } from '../../components/form/SaveButton';
-import { Card } from '../../components/Card';
+import { FormCard } from '../../components/Card';
 import { BLANK_CUSTOMER, CustomerFields, Lookalikes, type CustomerDraft } from '../../components/customers/CustomerFields';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
 import { useLatest, useRead } from '../../hooks/data/useRead';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
@@ -40,11 +39,9 @@ function CustomerForm({ customerId, record }: { customerId?: string; record: Cus
 
   return (
     <Screen footer={<SaveButton form={form} progress={customerId ? edit : add} onPress={save} />}>
-      <Card>
-        <Stack gap="md">
-          <CustomerFields control={form.control} />
-        </Stack>
-      </Card>
+      <FormCard>
+        <CustomerFields control={form.control} />
+      </FormCard>
       {customerId ? (
         <MergeCustomer customerId={customerId} saved={record} control={form.control} />
       ) : (

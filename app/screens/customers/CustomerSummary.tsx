@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Heading, Hint } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
@@ -29,15 +29,11 @@ export function CustomerSummary({ customer }: { customer: ShopCustomer }): React
   return (
     <Stack gap="md">
       <Card>
-        <Copy role="heading" variant="title">
-          {name}
-        </Copy>
+        <Heading variant="title">{name}</Heading>
         <Stack row wrap>
           {isBusiness && <StatusPill tone="info" label={t('customers.business')} />}
           {isExempt && <StatusPill tone="neutral" label={t('tax.exempt')} />}
-          <Copy variant="small" color="muted">
-            {t('customers.since', { day: day(dayOf(createdAt)) })}
-          </Copy>
+          <Hint>{t('customers.since', { day: day(dayOf(createdAt)) })}</Hint>
         </Stack>
         <Divider />
         <ValueRow strong label={t('customers.totalSpent')} value={money(totalSpent)} />
@@ -57,9 +53,7 @@ export function CustomerSummary({ customer }: { customer: ShopCustomer }): React
         </Card>
       )}
       <CustomerRecords customerId={customer.id} />
-      <Copy role="heading" variant="heading">
-        {t('customers.orders')}
-      </Copy>
+      <Heading>{t('customers.orders')}</Heading>
     </Stack>
   );
 }

@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
@@ -22,9 +22,9 @@ export function DeliveryLine({ order }: { order: ShopOrder }): ReactElement {
   return (
     <Stack row gap="none" style={styles.line}>
       <Icon name="place" size={16} />
-      <Copy variant="small" color="muted" numberOfLines={1} style={styles.street}>
+      <Hint numberOfLines={1} style={styles.street}>
         {order.deliveryAddress}
-      </Copy>
+      </Hint>
       {meters >= SHOWN_FROM_METERS && (
         <Copy bold variant="small" color="warning">
           {t('delivery.away', { value: meters / 1000 })}

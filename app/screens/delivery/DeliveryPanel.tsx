@@ -7,7 +7,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
@@ -35,7 +35,7 @@ function TrackingCard({ order }: { order: ShopOrder }): ReactElement | null {
     <Card title={t('delivery.title')} testID="delivery-panel">
       <Stack gap="md">
         {record && (
-          <Copy variant="small" color="muted">
+          <Hint>
             {record.quote > 0
               ? t(record.weightGrams > 0 ? 'delivery.summary' : 'delivery.unweighedSummary', {
                   distance: distanceOf(record),
@@ -43,7 +43,7 @@ function TrackingCard({ order }: { order: ShopOrder }): ReactElement | null {
                   amount: money(record.quote),
                 })
               : distanceOf(record)}
-          </Copy>
+          </Hint>
         )}
         <DeliverySteps order={order} status={status} />
         {isLive(status) && record?.driverUrl && <DriverLink url={record.driverUrl} />}

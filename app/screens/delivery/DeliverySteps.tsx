@@ -5,7 +5,7 @@ import { standingEntries } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Copy, type Ink } from '../../components/Copy';
+import { Copy, Hint, type Ink } from '../../components/Copy';
 import { Icon, type IconName } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
@@ -55,11 +55,7 @@ export function DeliverySteps({ order, status }: { order: ShopOrder; status: Del
                 <Copy bold={reached === status} color={entry ? 'text' : 'muted'}>
                   {name}
                 </Copy>
-                {entry && (
-                  <Copy variant="small" color="muted">
-                    {dateTime(entry.at)}
-                  </Copy>
-                )}
+                {entry && <Hint>{dateTime(entry.at)}</Hint>}
               </Stack>
               {!!entry?.reason && <Copy variant="small">{entry.reason}</Copy>}
             </Stack>

@@ -2,7 +2,7 @@ import type { DeliveryQuote } from '@storefront/core/contract/deliveries';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Card, Divider } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats, useShop } from '../../contexts/shop';
 import { distanceOf, hasRates, weightOf } from './tripWords';
@@ -17,9 +17,7 @@ export function QuoteCard({ quote, due }: { quote: DeliveryQuote; due: number })
       <ValueRow label={t('delivery.toCollect')} value={due > 0 ? money(due) : t('delivery.nothingDue')} />
       <Divider />
       {isPriced && <ValueRow strong label={t('delivery.quote')} value={money(quote.quote)} />}
-      <Copy variant="small" color="muted">
-        {t(isPriced ? 'delivery.quoteHint' : 'delivery.ownDriverHint')}
-      </Copy>
+      <Hint>{t(isPriced ? 'delivery.quoteHint' : 'delivery.ownDriverHint')}</Hint>
     </Card>
   );
 }

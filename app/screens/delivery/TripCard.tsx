@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { PlaceCredits } from '../../components/PlaceCredits';
 import { Stack } from '../../components/Stack';
@@ -27,11 +27,7 @@ export function TripCard({ trip, onEdit }: { trip: Trip; onEdit?: (end: TripEnd)
               </Copy>
               <Stack gap="xs">
                 <Copy>{trip[`${end}Address`]}</Copy>
-                {trip[`${end}Match`] && (
-                  <Copy variant="small" color="muted">
-                    {t('delivery.matched', { name: trip[`${end}Match`]?.name ?? '' })}
-                  </Copy>
-                )}
+                {trip[`${end}Match`] && <Hint>{t('delivery.matched', { name: trip[`${end}Match`]?.name ?? '' })}</Hint>}
                 {trip[`${end}Approximate`] && <StatusPill tone="warning" icon="location-searching" label={t('delivery.approximate')} />}
               </Stack>
             </Stack>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Notice } from '../../components/Notice';
 import { useShop } from '../../contexts/shop';
@@ -55,9 +55,7 @@ export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
 
   return (
     <Card title={t('delivery.weights.title')}>
-      <Copy variant="small" color="muted">
-        {t('delivery.weights.hint')}
-      </Copy>
+      <Hint>{t('delivery.weights.hint')}</Hint>
       {[...products].map(([id, { name, weightGrams }]) => (
         <WholeNumberField
           key={id}

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Heading } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { ProgressSteps } from '../../components/ProgressSteps';
 import { Stack } from '../../components/Stack';
@@ -44,9 +44,7 @@ export function Checklist({ summary }: { summary: StoreSummary }): ReactElement 
   return (
     <Card rows>
       <Stack style={styles.header}>
-        <Copy role="heading" variant="heading">
-          {t('home.checklist.title')}
-        </Copy>
+        <Heading>{t('home.checklist.title')}</Heading>
         <ProgressSteps {...count} label={t('home.checklist.progress', count)} />
       </Stack>
       {steps.map(({ icon, done, title, hint, open }) =>

@@ -5,7 +5,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
-import { Copy } from '../../components/Copy';
+import { Copy, Heading } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { PauseBanner } from '../../components/PauseBanner';
 import { Screen } from '../../components/Screen';
@@ -68,9 +68,9 @@ export default function HomeScreen(): ReactElement {
     <Screen scroll={false} top={<PauseBanner />}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Stack gap="none">
-          <Copy role="heading" variant="figure" numberOfLines={2}>
+          <Heading variant="figure" numberOfLines={2}>
             {store.name}
-          </Copy>
+          </Heading>
           <Copy color="muted">{date}</Copy>
         </Stack>
         {!store.published && (

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { Stack } from '../../components/Stack';
@@ -29,9 +29,7 @@ function CountTile({ label, count, icon, tone, onPress }: CountProps): ReactElem
         <Copy variant="figure" color={count > 0 ? 'text' : 'muted'}>
           {count}
         </Copy>
-        <Copy variant="small" color="muted">
-          {label}
-        </Copy>
+        <Hint>{label}</Hint>
       </Stack>
     </Card>
   );
@@ -47,9 +45,7 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
         <Stack row gap="md">
           {iconFits && <IconSquare icon="payments" tone="success" size={48} />}
           <Stack grow gap="none">
-            <Copy variant="small" color="muted">
-              {t('home.salesToday')}
-            </Copy>
+            <Hint>{t('home.salesToday')}</Hint>
             <Copy variant="display" maxFontSizeMultiplier={1.4}>
               {money(summary.salesToday)}
             </Copy>

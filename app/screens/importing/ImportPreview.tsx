@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { ProgressSteps } from '../../components/ProgressSteps';
 import { Stack } from '../../components/Stack';
@@ -47,9 +47,7 @@ function FirstProducts({ preview, currency }: Pick<ImportReport, 'preview'> & { 
       <Stack row key={row}>
         <Stack grow gap="none">
           <Copy>{name}</Copy>
-          <Copy variant="small" color="muted">
-            {[category, supply, !active && t('catalog.filters.inactive')].filter(Boolean).join(' · ')}
-          </Copy>
+          <Hint>{[category, supply, !active && t('catalog.filters.inactive')].filter(Boolean).join(' · ')}</Hint>
         </Stack>
         <Copy bold>{money(price)}</Copy>
       </Stack>

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconSquare } from '../../components/IconSquare';
@@ -29,11 +29,7 @@ export function AppliedRow({ icon, title, detail, onRemove }: Props): ReactEleme
       <IconSquare icon={icon} />
       <Stack grow gap="none">
         <Copy numberOfLines={2}>{title}</Copy>
-        {!!detail && (
-          <Copy variant="small" color="muted">
-            {detail}
-          </Copy>
-        )}
+        {!!detail && <Hint>{detail}</Hint>}
       </Stack>
       <IconButton icon="close" color="muted" label={t('pos.removeNamed', { name: title })} onPress={onRemove} />
     </Stack>

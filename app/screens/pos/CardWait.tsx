@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useFormats } from '../../contexts/shop';
@@ -68,9 +68,7 @@ export function EarlierChargeSheet({ charge, onClose }: { charge: OpenCharge; on
       <Copy center variant="display">
         {money(total)}
       </Copy>
-      <Copy center variant="small" color="muted">
-        {[dateTime(soldAt), listOfUnits(lines)].join(' · ')}
-      </Copy>
+      <Hint center>{[dateTime(soldAt), listOfUnits(lines)].join(' · ')}</Hint>
       <Notice tone="warning" title={t('pos.card.unknownTitle')} message={t('pos.card.earlierHint')} />
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Copy } from '../../components/Copy';
+import { Copy, Heading } from '../../components/Copy';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScroll } from '../../components/FormScroll';
 import { IconButton } from '../../components/IconButton';
@@ -44,9 +44,7 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
     <>
       <Stack row gap="xs" style={[styles.header, !onBack && styles.inset]}>
         {onBack && <IconButton icon="arrow-back" label={t('pos.backToItems')} onPress={onBack} />}
-        <Copy role="heading" variant="heading" style={styles.fill}>
-          {t('pos.cart')}
-        </Copy>
+        <Heading style={styles.fill}>{t('pos.cart')}</Heading>
         {cart.lines.length > 0 && <Button compact kind="quietDanger" label={t('pos.clear')} onPress={() => setAsking('clear')} />}
       </Stack>
       <Divider />

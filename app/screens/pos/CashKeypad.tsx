@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ChipChoices } from '../../components/Chip';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
@@ -49,17 +49,13 @@ export function CashKeypad({ total, keyed, onChange }: Props): ReactElement {
     <Stack>
       <Stack row spread wrap testID="cash-figures">
         <Stack gap="none">
-          <Copy variant="small" color="muted">
-            {t('pos.tendered')}
-          </Copy>
+          <Hint>{t('pos.tendered')}</Hint>
           <Copy live variant="figure" color={keyed === '' ? 'muted' : 'text'}>
             {money(received)}
           </Copy>
         </Stack>
         <Stack gap="none" style={styles.outcome}>
-          <Copy variant="small" color="muted">
-            {isShort ? t('pos.tenderedShort') : t('pos.change')}
-          </Copy>
+          <Hint>{isShort ? t('pos.tenderedShort') : t('pos.change')}</Hint>
           <Copy variant="figure" color={isShort ? 'danger' : 'success'}>
             {money(Math.abs(received - total))}
           </Copy>

@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
@@ -49,17 +49,11 @@ export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoicePr
     <TapShield up={checkout.busy}>
       <Stack gap="md">
         <Stack gap="none">
-          <Copy center variant="small" color="muted">
-            {t('pos.toPay')}
-          </Copy>
+          <Hint center>{t('pos.toPay')}</Hint>
           <Copy center variant="display">
             {money(total)}
           </Copy>
-          {notes.length > 0 && (
-            <Copy center variant="small" color="muted">
-              {notes.join(' · ')}
-            </Copy>
-          )}
+          {notes.length > 0 && <Hint center>{notes.join(' · ')}</Hint>}
         </Stack>
         {checkout.bill.problems.map(problem => (
           <CartProblem key={'id' in problem ? problem.id : problem.code} problem={problem} cart={checkout.cart} />

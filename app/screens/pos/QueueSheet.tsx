@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
@@ -32,9 +32,7 @@ export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
       {listed.length + unreadable.length === 0 ? (
         <EmptyState icon="cloud-done" tone="success" title={t('pos.queue.allSent')} />
       ) : (
-        <Copy variant="small" color="muted">
-          {t('pos.queue.explain')}
-        </Copy>
+        <Hint>{t('pos.queue.explain')}</Hint>
       )}
       {unreadable.map(offlineId => (
         <Notice key={offlineId} tone="danger" message={t('pos.queue.unreadable')}>

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { IconSquare } from '../../components/IconSquare';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
@@ -37,9 +37,9 @@ export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf
         <Copy center role="alert" variant="figure">
           {change > 0 ? t('pos.receipt.changeDue', { amount: money(change) }) : paid}
         </Copy>
-        <Copy center variant="small" color="muted">
+        <Hint center>
           {[name, order && t('pos.receipt.order', { number: order.number }), dateTime(sale.soldAt)].filter(Boolean).join(' · ')}
-        </Copy>
+        </Hint>
       </Stack>
       {!order && <Notice icon="cloud-upload" message={t('pos.receipt.waits')} />}
       <Stack gap="xs">

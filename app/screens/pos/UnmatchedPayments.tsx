@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { MethodChoices } from '../../components/MethodChoices';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
@@ -38,9 +38,7 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
 
   return (
     <Card title={t('pos.unmatched.title', { amount })}>
-      <Copy variant="small" color="muted">
-        {[paidAt && dateTime(paidAt), listOfUnits(sale?.lines ?? [])].filter(Boolean).join(' · ')}
-      </Copy>
+      <Hint>{[paidAt && dateTime(paidAt), listOfUnits(sale?.lines ?? [])].filter(Boolean).join(' · ')}</Hint>
       {refundStatus === 'pending' &&
         (refundOverdueAt ? <Notice tone="danger" message={t('pos.unmatched.overdue')} /> : <Notice message={t('pos.unmatched.pending')} />)}
       {refundStatus === 'failed' && (

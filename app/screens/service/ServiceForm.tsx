@@ -3,7 +3,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { SaveButton } from '../../components/form/SaveButton';
-import { Card } from '../../components/Card';
+import { FormCard } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
 import { SwitchField } from '../../components/form/SwitchField';
@@ -13,7 +13,6 @@ import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
 import { SameTimeQuestion } from './SameTimeQuestion';
 import { useServiceEditor } from './useServiceEditor';
@@ -26,42 +25,38 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
 
   return (
     <Screen footer={<SaveButton form={form} progress={saving} onPress={save} />}>
-      <Card>
-        <Stack gap="md">
-          <TextField control={control} name="name" label={t('services.name')} />
-          <TextField control={control} name="description" label={t('services.description')} kind="note" optional />
-          <AmountField control={control} name="price" label={t('services.price')} currency={currency} />
-          <TaxRateField control={control} name="taxRateId" />
-          <SwitchField control={control} name="active" label={t('services.active')} hint={t('services.activeHint')} />
-        </Stack>
-      </Card>
-      <Card>
-        <Stack gap="md">
-          <WholeNumberField
-            {...inMinutes}
-            name="durationMin"
-            label={t('services.duration')}
-            least={LIMITS.minDuration}
-            most={LIMITS.maxDuration}
-          />
-          <WholeNumberField
-            {...inMinutes}
-            name="bufferMin"
-            label={t('services.buffer')}
-            hint={t('services.bufferHint')}
-            most={LIMITS.bufferMin}
-            optional
-          />
-          <WholeNumberField
-            control={control}
-            name="capacity"
-            label={t('services.capacity')}
-            hint={t('services.capacityHint')}
-            least={1}
-            most={LIMITS.quantity}
-          />
-        </Stack>
-      </Card>
+      <FormCard>
+        <TextField control={control} name="name" label={t('services.name')} />
+        <TextField control={control} name="description" label={t('services.description')} kind="note" optional />
+        <AmountField control={control} name="price" label={t('services.price')} currency={currency} />
+        <TaxRateField control={control} name="taxRateId" />
+        <SwitchField control={control} name="active" label={t('services.active')} hint={t('services.activeHint')} />
+      </FormCard>
+      <FormCard>
+        <WholeNumberField
+          {...inMinutes}
+          name="durationMin"
+          label={t('services.duration')}
+          least={LIMITS.minDuration}
+          most={LIMITS.maxDuration}
+        />
+        <WholeNumberField
+          {...inMinutes}
+          name="bufferMin"
+          label={t('services.buffer')}
+          hint={t('services.bufferHint')}
+          most={LIMITS.bufferMin}
+          optional
+        />
+        <WholeNumberField
+          control={control}
+          name="capacity"
+          label={t('services.capacity')}
+          hint={t('services.capacityHint')}
+          least={1}
+          most={LIMITS.quantity}
+        />
+      </FormCard>
       <WeeklyHoursCard
         form={form}
         title={t('services.hours.title')}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../contexts/services';
@@ -29,9 +29,7 @@ function BrowserPermission({ tab }: { tab: BrowserTab }): ReactElement {
   const [permission, setPermission] = useState(tab.notificationPermission);
   return (
     <>
-      <Copy variant="small" color="muted">
-        {t(`alerts.permission.${permission}`)}
-      </Copy>
+      <Hint>{t(`alerts.permission.${permission}`)}</Hint>
       {permission === 'default' && (
         <Button
           compact
@@ -60,9 +58,7 @@ export function AlertCards(): ReactElement {
           onChange={keepsScreenOn => alertMemory.setState({ keepsScreenOn })}
         />
         <Divider />
-        <Copy variant="small" color="muted">
-          {t('alerts.volumeHint')}
-        </Copy>
+        <Hint>{t('alerts.volumeHint')}</Hint>
         <Button compact kind="secondary" icon="volume-up" label={t('alerts.testVolume')} onPress={chime} />
         {browserTab && <BrowserPermission tab={browserTab} />}
       </Card>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { DateField } from '../../components/form/DateField';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
@@ -57,9 +57,7 @@ export function ClosedDaysCard(): ReactElement {
 
   return (
     <Card title={t('ordering.closedDays')}>
-      <Copy variant="small" color="muted">
-        {t('ordering.closedDaysHint')}
-      </Copy>
+      <Hint>{t('ordering.closedDaysHint')}</Hint>
       {stretchesOf(field.value).map(({ first, last }) => {
         const days = first === last ? formats.day(first) : t('ordering.dayRange', { first: formats.day(first), last: formats.day(last) });
         const reopen = (): void => field.onChange(field.value.filter(day => day < first || day > last));

@@ -5,8 +5,8 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Card, FormCard } from '../../components/Card';
+import { Copy, Hint } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
 import { NoticeField } from '../../components/form/NoticeField';
 import { NumericField } from '../../components/form/NumericField';
@@ -15,7 +15,6 @@ import { TaxRateField } from '../../components/form/TaxRateField';
 import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
@@ -71,40 +70,36 @@ export default function OrderingScreen(): ReactElement {
   return (
     <Screen footer={form.clash ?? footer}>
       <Card>
-        <Copy variant="small" color="muted">
-          {t('ordering.intro')}
-        </Copy>
+        <Hint>{t('ordering.intro')}</Hint>
         <SwitchField control={control} name="pickup" label={t('ordering.pickup')} />
         <SwitchField control={control} name="delivery" label={t('ordering.delivery')} />
         <NoticeField control={control} name="noticeMinutes" hint={t('ordering.noticeHint')} />
       </Card>
-      <Card title={t('ordering.deliveryTerms')}>
-        <Stack gap="md">
-          {AMOUNTS.map(name => (
-            <AmountField
-              optional
-              key={name}
-              control={control}
-              name={name}
-              currency={currency}
-              label={t(`ordering.${name}`)}
-              hint={t(`ordering.hints.${name}`)}
-            />
-          ))}
-          <TaxRateField control={control} name="deliveryTaxRateId" label={t('ordering.feeTaxRate')} />
-          <NumericField
+      <FormCard title={t('ordering.deliveryTerms')}>
+        {AMOUNTS.map(name => (
+          <AmountField
             optional
+            key={name}
             control={control}
-            name="deliveryRadiusKm"
-            label={t('ordering.radius')}
-            hint={t('ordering.radiusHint')}
-            inputMode="decimal"
-            unit={t('ordering.km')}
-            read={readKilometres}
-            write={String}
+            name={name}
+            currency={currency}
+            label={t(`ordering.${name}`)}
+            hint={t(`ordering.hints.${name}`)}
           />
-        </Stack>
-      </Card>
+        ))}
+        <TaxRateField control={control} name="deliveryTaxRateId" label={t('ordering.feeTaxRate')} />
+        <NumericField
+          optional
+          control={control}
+          name="deliveryRadiusKm"
+          label={t('ordering.radius')}
+          hint={t('ordering.radiusHint')}
+          inputMode="decimal"
+          unit={t('ordering.km')}
+          read={readKilometres}
+          write={String}
+        />
+      </FormCard>
       <WeeklyHoursCard form={form} title={t('ordering.hours')} whenEmpty={<Copy>{t('ordering.noHours')}</Copy>} />
       <FormProvider {...form}>
         <ClosedDaysCard />

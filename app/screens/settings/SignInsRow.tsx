@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { StatusPill } from '../../components/StatusPill';
@@ -57,9 +57,7 @@ function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement {
                 <DeviceRow key={signIn.id} {...signIn} />
               ))}
             </Card>
-            <Copy variant="small" color="muted">
-              {t(count > 0 ? 'account.signIns.warning' : 'account.signIns.onlyThis')}
-            </Copy>
+            <Hint>{t(count > 0 ? 'account.signIns.warning' : 'account.signIns.onlyThis')}</Hint>
           </>
         )}
       </AwaitRead>

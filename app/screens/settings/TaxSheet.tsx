@@ -9,7 +9,7 @@ import { useController, useFieldArray, useWatch, type Control } from 'react-hook
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { NumericField } from '../../components/form/NumericField';
 import { TextField } from '../../components/form/TextField';
@@ -81,9 +81,7 @@ function RateFields({ control }: Props): ReactElement {
       {fields.length < LIMITS.taxRates && (
         <Button compact kind="secondary" icon="add" label={t('tax.add')} onPress={() => append(blankRate(), { shouldFocus: false })} />
       )}
-      <Copy variant="small" color="muted">
-        {t('tax.firstRate')}
-      </Copy>
+      <Hint>{t('tax.firstRate')}</Hint>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Heading } from '../../components/Copy';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressSteps } from '../../components/ProgressSteps';
 import { Screen } from '../../components/Screen';
@@ -81,9 +81,7 @@ export default function StoreSetupScreen(): ReactElement {
       <Screen footer={footer}>
         <ProgressSteps done={step + 1} all={SETUP_STEPS.length} label={t('setup.step', { step: step + 1, all: SETUP_STEPS.length })} />
         <Stack gap="xs">
-          <Copy role="heading" variant="figure">
-            {t(`setup.${name}Title`)}
-          </Copy>
+          <Heading variant="figure">{t(`setup.${name}Title`)}</Heading>
           <Copy color="muted">{t(`setup.${name}Intro`)}</Copy>
         </Stack>
         <Card style={styles.card}>

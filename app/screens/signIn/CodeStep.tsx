@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Copy } from '../../components/Copy';
+import { Copy, Heading } from '../../components/Copy';
 import { TextField } from '../../components/form/TextField';
 import { Stack } from '../../components/Stack';
 import type { SignInFlow } from './useSignIn';
@@ -24,9 +24,7 @@ export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
   return (
     <>
       <Stack gap="xs">
-        <Copy role="heading" variant="heading">
-          {t(printed ? 'account.enterCode' : 'account.checkMail')}
-        </Copy>
+        <Heading>{t(printed ? 'account.enterCode' : 'account.checkMail')}</Heading>
         <Copy color="muted">{t(printed ? 'account.codePrinted' : 'account.codeSent', { email })}</Copy>
       </Stack>
       <TextField

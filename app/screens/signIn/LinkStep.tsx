@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '../../components/Button';
-import { Copy } from '../../components/Copy';
+import { Heading } from '../../components/Copy';
 import type { SignInFlow } from './useSignIn';
 import { canHandOverToApp } from '../../services/device/incomingLinks';
 import { linkIntoApp, type SignInLink } from '../../utils/signInLink';
@@ -15,9 +15,7 @@ export function LinkStep({ flow, link }: { flow: SignInFlow; link: SignInLink })
   useEffect(() => void (offersApp || onOpened()), [offersApp]);
   return (
     <>
-      <Copy role="heading" variant="heading">
-        {t('account.signingInAs', { email: link.email })}
-      </Copy>
+      <Heading>{t('account.signingInAs', { email: link.email })}</Heading>
       {offersApp && <Button label={t('account.openApp')} icon="open-in-new" onPress={() => Linking.openURL(linkIntoApp(link))} />}
       <Button
         kind={offersApp ? 'secondary' : 'primary'}

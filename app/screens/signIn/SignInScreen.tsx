@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Copy, Heading } from '../../components/Copy';
 import { IconSquare } from '../../components/IconSquare';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -25,9 +25,9 @@ export default function SignInScreen(): ReactElement {
         <Stack gap="lg" style={styles.column}>
           <Stack style={styles.brand}>
             <IconSquare icon="storefront" size={72} />
-            <Copy center role="heading" variant="figure">
+            <Heading center variant="figure">
               {t('common.appName')}
-            </Copy>
+            </Heading>
             <Copy center color="muted">
               {t('account.tagline')}
             </Copy>

@@ -3,7 +3,7 @@ import { addDays, daysBetween } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Copy } from '../../components/Copy';
+import { Copy, Hint } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
@@ -50,9 +50,7 @@ export function SalesBars({ days }: { days: TakingsDays }): ReactElement {
   return (
     <Stack gap="xs" style={styles.chart}>
       <Stack row spread wrap>
-        <Copy variant="small" color="muted">
-          {title}
-        </Copy>
+        <Hint>{title}</Hint>
         {best && <Copy variant="small">{t('takings.best', { when: best.label, amount: formats.money(best.amount) })}</Copy>}
       </Stack>
       <View accessible role="img" aria-label={[title, ...spoken].join(', ')} aria-hidden={!chart} style={styles.plot}>

@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
 import { copyText } from '../../../services/device/clipboard';
@@ -19,9 +19,7 @@ export function ParcelsCard({ order }: { order: ShopOrder }): ReactElement {
         <Stack key={index} row gap="xs">
           <Stack grow gap="none">
             <Copy>{carrier}</Copy>
-            <Copy selectable variant="small" color="muted">
-              {number ?? t('parcels.noNumber')}
-            </Copy>
+            <Hint selectable>{number ?? t('parcels.noNumber')}</Hint>
           </Stack>
           {!!number && (
             <IconButton

@@ -7,7 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
-import { Copy } from '../../../components/Copy';
+import { Hint } from '../../../components/Copy';
 import { TextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { MenuItem } from '../../../components/MenuItem';
@@ -78,11 +78,7 @@ export function PostOrdersSheet({ orders, onPosted, onClose }: Props): ReactElem
   const unnumbered = orders.filter(order => !(order === current ? typed : numberOf(order))).length;
   const footer = (
     <>
-      {unnumbered > 0 && (
-        <Copy center variant="small" color="muted">
-          {t('parcels.unnumbered', { count: unnumbered })}
-        </Copy>
-      )}
+      {unnumbered > 0 && <Hint center>{t('parcels.unnumbered', { count: unnumbered })}</Hint>}
       <Button
         icon="markunread-mailbox"
         kind={current ? 'secondary' : 'primary'}
@@ -113,9 +109,7 @@ export function PostOrdersSheet({ orders, onPosted, onClose }: Props): ReactElem
       <CarrierFields control={form.control} />
       {current ? (
         <Stack>
-          <Copy variant="small" color="muted">
-            {t('parcels.place', { place: orders.indexOf(current) + 1, count: orders.length, number: current.number })}
-          </Copy>
+          <Hint>{t('parcels.place', { place: orders.indexOf(current) + 1, count: orders.length, number: current.number })}</Hint>
           <Addressee order={current} />
           {repeat && (
             <Notice revealed tone="warning" message={t('parcels.alreadyOn', repeat)}>

@@ -2,7 +2,7 @@ import type { PlannedStop } from '@storefront/core/contract/runs';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
@@ -47,9 +47,7 @@ export function StopRow({ stops, index, onOpen, onReorder, onLeaveOut, children 
             <Copy bold>{name}</Copy>
             {stop.promisedAt && <Copy variant="small">{t('runs.by', { time: clockTime(stop.promisedAt, formats) })}</Copy>}
           </Stack>
-          <Copy variant="small" color="muted">
-            {stop.address}
-          </Copy>
+          <Hint>{stop.address}</Hint>
           {stop.match && (
             <Copy variant="caption" color="muted" numberOfLines={2}>
               {t('delivery.matched', { name: stop.match.name })}

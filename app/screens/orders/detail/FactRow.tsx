@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Copy, type Ink } from '../../../components/Copy';
+import { Copy, Hint, type Ink } from '../../../components/Copy';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../../../utils/theme';
@@ -23,11 +23,7 @@ export function FactRow({ icon, title, detail, amount, color, change }: Props): 
       <Icon name={icon} size={20} color={color} />
       <Stack grow gap="none">
         <Copy color={color}>{title}</Copy>
-        {!!detail && (
-          <Copy selectable={!change} variant="small" color="muted">
-            {detail}
-          </Copy>
-        )}
+        {!!detail && <Hint selectable={!change}>{detail}</Hint>}
       </Stack>
       {change && <Icon name="edit" size={18} color="primary" />}
       {!!amount && (

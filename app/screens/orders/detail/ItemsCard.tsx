@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
-import { Copy } from '../../../components/Copy';
+import { Copy, Heading, Hint } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { SumRows } from '../../../components/SumRows';
 import { useFormats } from '../../../contexts/shop';
@@ -50,16 +50,8 @@ function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement 
               {t('newOrder.quoted', { note: line.note })}
             </Copy>
           )}
-          {line.qty > 1 && (
-            <Copy variant="small" color="muted">
-              {t('orders.detail.each', { amount: money(line.unitPrice) })}
-            </Copy>
-          )}
-          {history && (
-            <Copy variant="small" color="muted">
-              {history.words}
-            </Copy>
-          )}
+          {line.qty > 1 && <Hint>{t('orders.detail.each', { amount: money(line.unitPrice) })}</Hint>}
+          {history && <Hint>{history.words}</Hint>}
           {packed > 0 && packed < qty && (
             <Copy bold variant="small" color="warning">
               {t('packing.partPacked', { packed, all: qty })}
@@ -73,11 +65,7 @@ function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement 
         </Stack>
         <Stack gap="none">
           <Copy style={styles.amount}>{money(line.unitPrice * qty)}</Copy>
-          {history && qty < history.ordered && (
-            <Copy variant="small" color="muted" style={[styles.amount, styles.gone]}>
-              {money(line.unitPrice * history.ordered)}
-            </Copy>
-          )}
+          {history && qty < history.ordered && <Hint style={[styles.amount, styles.gone]}>{money(line.unitPrice * history.ordered)}</Hint>}
         </Stack>
       </Stack>
     </View>
@@ -94,9 +82,7 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
   return (
     <Card>
       <Stack row spread style={styles.title}>
-        <Copy role="heading" variant="heading">
-          {t('orders.detail.items')}
-        </Copy>
+        <Heading>{t('orders.detail.items')}</Heading>
         <PackedPill order={order} />
       </Stack>
       <Stack gap="xs">

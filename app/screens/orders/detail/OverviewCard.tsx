@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
@@ -38,11 +38,7 @@ function Contact({ order: { customer, customerId } }: { order: ShopOrder }): Rea
         style={({ pressed }) => [styles.person, pressed && styles.pressed]}
       >
         <Copy variant="heading">{name}</Copy>
-        {!!(phone ?? email) && (
-          <Copy variant="small" color="muted" numberOfLines={phone ? undefined : 1}>
-            {phone ?? email}
-          </Copy>
-        )}
+        {!!(phone ?? email) && <Hint numberOfLines={phone ? undefined : 1}>{phone ?? email}</Hint>}
       </Pressable>
       <Stack row gap="xs">
         {!!dialled && <IconButton tinted icon="call" label={t('orders.detail.call', { name })} onPress={() => callNumber(dialled)} />}
@@ -67,9 +63,7 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
           <OrderStatusPill order={order} />
           {order.status !== 'refunded' && <StatusPill {...paymentStanding(order, money)} />}
         </Stack>
-        <Copy variant="small" color="muted">
-          {t('orders.detail.age', { number: order.number, when: timeAgo(order.createdAt, now) })}
-        </Copy>
+        <Hint>{t('orders.detail.age', { number: order.number, when: timeAgo(order.createdAt, now) })}</Hint>
       </Stack>
       <Contact order={order} />
       {!!order.note && <Notice icon="chat-bubble-outline" title={t('orders.detail.buyerNote')} message={order.note} />}

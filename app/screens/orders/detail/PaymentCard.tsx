@@ -9,7 +9,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
 import { ValueRow } from '../../../components/ValueRow';
@@ -52,9 +52,7 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
         />
       ))}
       {refund.fromDue > 0 && !isPartOfEdit(order, refund) && <ValueRow label={t('orders.refund.fromDue')} value={less(refund.fromDue)} />}
-      <Copy variant="small" color="muted">
-        {facts.filter(Boolean).join('\n')}
-      </Copy>
+      <Hint>{facts.filter(Boolean).join('\n')}</Hint>
     </Stack>
   );
 }

@@ -4,7 +4,7 @@ import { dialString } from '@storefront/core/rules/text/phones';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { Copy } from '../../../components/Copy';
+import { Hint } from '../../../components/Copy';
 import { useFormats } from '../../../contexts/shop';
 import { useMailsBuyer } from '../sheets/useMailsBuyer';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
@@ -47,9 +47,5 @@ export function RemindButton({ order, now }: { order: ShopOrder; now: number }):
   if (!uncollectedSince(order, clock)) return null;
   const remindedAt = recentReminder(order, clock.now);
   if (!remindedAt) return <Remind key={order.id} order={order} />;
-  return (
-    <Copy variant="small" color="muted">
-      {t('due.reminded', { time: clockTime(remindedAt, formats, now) })}
-    </Copy>
-  );
+  return <Hint>{t('due.reminded', { time: clockTime(remindedAt, formats, now) })}</Hint>;
 }

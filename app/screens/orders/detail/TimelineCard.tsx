@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { clockTime, entryTitle, listOfUnits, refundedItems } from '../../../utils/orderWords';
@@ -53,15 +53,9 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
           <Copy bold variant="small" style={styles.words}>
             {entry.type === 'note' ? t('orders.detail.private') : entryTitle(order, entry)}
           </Copy>
-          <Copy variant="small" color="muted">
-            {clockTime(entry.at, formats)}
-          </Copy>
+          <Hint>{clockTime(entry.at, formats)}</Hint>
         </Stack>
-        {!!detail && (
-          <Copy variant="small" color="muted">
-            {detail}
-          </Copy>
-        )}
+        {!!detail && <Hint>{detail}</Hint>}
         {!!entry.text && (
           <Copy selectable variant="small">
             {entry.text}

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { AmountField } from '../../../components/form/AmountField';
 import { TaxRateField } from '../../../components/form/TaxRateField';
 import { TextField } from '../../../components/form/TextField';
@@ -36,9 +36,7 @@ function CountedRow({
       <Stack row>
         <Stack grow gap="none">
           <Copy bold>{name}</Copy>
-          <Copy variant="small" color="muted">
-            {facts}
-          </Copy>
+          <Hint>{facts}</Hint>
         </Stack>
         {stepper}
       </Stack>

@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Copy } from '../../../components/Copy';
+import { Heading } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { dayName } from '../../../utils/dueWords';
@@ -31,9 +31,7 @@ export const DueHeading = memo(function DueHeading({ order, above, clock }: Prop
   const name = group === 'late' ? t('due.late') : dayName(group, today, formats);
   return (
     <Stack row spread style={styles.heading}>
-      <Copy role="heading" variant="heading" color={group === 'late' ? 'danger' : 'text'}>
-        {name}
-      </Copy>
+      <Heading color={group === 'late' ? 'danger' : 'text'}>{name}</Heading>
       {!(above && workDayOf(above, clock) === day) && (
         <Button
           compact

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
-import { Copy } from '../../../components/Copy';
+import { Hint } from '../../../components/Copy';
 import { DateField } from '../../../components/form/DateField';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { TextField } from '../../../components/form/TextField';
@@ -68,9 +68,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
         />
       )}
       <TextField control={control} name="message" kind="note" optional label={t('pause.message')} />
-      <Copy variant="small" color="muted">
-        {t('pause.effect')}
-      </Copy>
+      <Hint>{t('pause.effect')}</Hint>
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AwaitRead } from '../../../components/AwaitRead';
-import { Copy } from '../../../components/Copy';
+import { Heading, Hint } from '../../../components/Copy';
 import { DateInput } from '../../../components/DateInput';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -72,20 +72,16 @@ function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; d
       contentContainerStyle={padding}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        <Copy bold variant="small" color="muted" style={styles.summary}>
+        <Hint bold style={styles.summary}>
           {t('packing.summary', { day: dayLabel, count: orderCount, units })}
-        </Copy>
+        </Hint>
       }
       renderItem={({ item: { item, need, isFirst } }) =>
         need ? (
           <NeedRow key={item.productId + need.id} item={item} need={need} />
         ) : (
           <>
-            {isFirst && (
-              <Copy role="heading" variant="heading" style={styles.summary}>
-                {item.category ?? t('catalog.noCategory')}
-              </Copy>
-            )}
+            {isFirst && <Heading style={styles.summary}>{item.category ?? t('catalog.noCategory')}</Heading>}
             <ProductRow
               item={item}
               isOpen={item.productId === openId}

@@ -4,7 +4,7 @@ import type { PickNeed } from '@storefront/core/rules/orders/preparing';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
@@ -73,11 +73,7 @@ export function NeedRow({ item, need }: { item: PickItem; need: PickNeed }): Rea
       <Copy numberOfLines={1} color={need.packed ? 'muted' : 'text'}>
         {t('packing.unitsFor', { units: need.qty, order })}
       </Copy>
-      {!!standing && (
-        <Copy variant="small" color="muted">
-          {standing}
-        </Copy>
-      )}
+      {!!standing && <Hint>{standing}</Hint>}
     </Stack>
   );
   return (

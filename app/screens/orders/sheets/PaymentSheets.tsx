@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button, type ButtonKind } from '../../../components/Button';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { AmountField, partOf } from '../../../components/form/AmountField';
 import type { IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
@@ -133,9 +133,7 @@ export function CorrectionSheet({ order, paymentId, onClose }: OrderSheetProps):
   return (
     <ActionSheet title={t('orderChanges.correction.title')} onClose={onClose} footer={<Answers answers={answers} progress={correct} />}>
       <Figure amount={payment.amount} caption={t(`orders.payment.paidBy.${payment.tender}`)} />
-      <Copy variant="small" color="muted">
-        {t(isClosed(order) ? 'orders.collect.mendsRecord' : 'orderChanges.correction.hint')}
-      </Copy>
+      <Hint>{t(isClosed(order) ? 'orders.collect.mendsRecord' : 'orderChanges.correction.hint')}</Hint>
     </ActionSheet>
   );
 }
