@@ -1,10 +1,11 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import type { WriteProgress } from '../hooks/data/useWrite';
 import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Copy, inkColor, type Ink } from './Copy';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 const INKS = {
   primary: 'onFill',
@@ -45,20 +46,19 @@ export function Button({ label, onPress, kind = 'primary', icon, progress, disab
   const shownIcon = stalled ? 'refresh' : icon;
 
   return (
-    <Pressable
-      role="button"
+    <Tappable
+      fades
       aria-label={stalled ? t('common.retry') : (rest.spokenLabel ?? label)}
       aria-busy={busy}
       disabled={off || busy}
       onPress={() => (stalled ? progress?.retry() : onPress())}
       testID={rest.testID}
-      style={({ pressed }) => [
+      style={[
         styles.button,
         styles[kind],
         compact && styles.compact,
         grow && styles.grow,
         off && !kind.startsWith('quiet') && styles.off,
-        pressed && styles.pressed,
         rest.style,
       ]}
     >
@@ -70,7 +70,7 @@ export function Button({ label, onPress, kind = 'primary', icon, progress, disab
       <Copy bold center variant={compact ? 'small' : 'body'} color={ink} style={styles.label}>
         {stalled ? t('common.retry') : label}
       </Copy>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -95,6 +95,5 @@ const useStyles = themedStyles(colors => ({
   compact: { minHeight: SIZE.target },
   grow: { flex: 1 },
   off: { backgroundColor: colors.tones.neutral.tint, borderColor: colors.divider },
-  pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },
 }));

@@ -1,8 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../utils/theme';
 import { Heading } from './Copy';
 import { Stack } from './Stack';
+import { Tappable } from './Tappable';
 
 interface Props {
   children: ReactNode;
@@ -33,9 +34,9 @@ export function Card({ children, title, rows, onPress, selected, style, testID }
     </>
   );
   return onPress ? (
-    <Pressable role="button" onPress={() => onPress()} testID={testID} style={({ pressed }) => [look, pressed && styles.pressed]}>
+    <Tappable fades onPress={onPress} testID={testID} style={look}>
       {content}
-    </Pressable>
+    </Tappable>
   ) : (
     <View testID={testID} style={look}>
       {content}
@@ -61,7 +62,6 @@ const useStyles = themedStyles(colors => ({
   padded: { padding: SPACE.md, gap: SPACE.sm },
   clipped: { overflow: 'hidden' },
   selected: { boxShadow: `0 0 0 2px ${colors.primary}` },
-  pressed: { opacity: 0.7 },
   rowsTitle: { padding: SPACE.md, paddingBottom: SPACE.xs },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.divider },
 }));

@@ -1,15 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, Pressable } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useFormats } from '../contexts/shop';
-import { SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
+import { SIZE, SPACE, usePalette } from '../utils/theme';
 import { Button } from './Button';
 import { Copy } from './Copy';
 import { FieldBox } from './FieldBox';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
+import { Tappable } from './Tappable';
 
 export interface DateInputProps {
   label: string;
@@ -28,7 +29,6 @@ const dayOf = (date: Date): string => new Date(Date.UTC(date.getFullYear(), date
 
 /** A calendar day, from the platform's own picker. */
 export function DateInput({ label, value, onChange, earliest, clearable, invalid }: DateInputProps): ReactElement {
-  const styles = useStyles();
   const colors = usePalette();
   const formats = useFormats();
   /** The day that the iPhone's open picker shows. */
@@ -52,16 +52,10 @@ export function DateInput({ label, value, onChange, earliest, clearable, invalid
 
   return (
     <FieldBox invalid={invalid}>
-      <Pressable
-        role="button"
-        aria-label={label}
-        aria-valuetext={text}
-        onPress={open}
-        style={({ pressed }) => [styles.day, pressed && styles.pressed]}
-      >
+      <Tappable aria-label={label} aria-valuetext={text} onPress={open} style={styles.day}>
         <Icon name="event" size={20} />
         <Copy color={value ? 'text' : 'muted'}>{text}</Copy>
-      </Pressable>
+      </Tappable>
       {clearable && !!value && (
         <IconButton icon="close" color="muted" label={t('common.clear', { label })} onPress={() => onChange(null)} />
       )}
@@ -81,8 +75,7 @@ export function DateInput({ label, value, onChange, earliest, clearable, invalid
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   day: { flex: 1, minHeight: SIZE.control - 2, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: 12 },
-  pressed: { backgroundColor: colors.pressed },
   calendar: { alignSelf: 'center' },
-}));
+});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, ScrollView, View } from 'react-native';
-import { pressOnSpace } from '../utils/spaceKey';
+import { Platform, ScrollView, View } from 'react-native';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import type { Choice } from './Chip';
 import { Copy } from './Copy';
+import { Tappable } from './Tappable';
 
 interface Props<T> {
   tabs: readonly (Choice<T> & { count?: number })[];
@@ -25,14 +25,13 @@ export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>
           {tabs.map(tab => {
             const selected = tab.value === value;
             return (
-              <Pressable
+              <Tappable
                 key={tab.value}
                 role={TAB_ROLE}
                 aria-selected={selected}
                 aria-label={[tab.label, tab.count].join(' ').trim()}
                 onPress={() => onChange(tab.value)}
-                {...pressOnSpace(() => onChange(tab.value))}
-                style={({ pressed }) => [styles.tab, selected && styles.selected, pressed && styles.pressed]}
+                style={[styles.tab, selected && styles.selected]}
               >
                 <Copy bold variant="small" color={selected ? 'primary' : 'muted'}>
                   {tab.label}
@@ -44,7 +43,7 @@ export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>
                     </Copy>
                   </View>
                 )}
-              </Pressable>
+              </Tappable>
             );
           })}
         </View>
@@ -67,7 +66,6 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 6,
   },
   selected: { boxShadow: `inset 0 -3px 0 ${colors.primary}` },
-  pressed: { backgroundColor: colors.pressed },
   count: { minWidth: 20, paddingHorizontal: 5, paddingVertical: 2, borderRadius: RADIUS.full, backgroundColor: colors.tones.neutral.tint },
   selectedCount: { backgroundColor: colors.primary },
 }));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { RADIUS, SIZE, themedStyles } from '../utils/theme';
 import type { Ink } from './Copy';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 interface Props {
   icon: IconName;
@@ -17,21 +17,19 @@ interface Props {
 export function IconButton({ icon, label, onPress, color = 'primary', tinted, disabled }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, tinted && styles.tinted, pressed && styles.pressed, disabled && styles.off]}
+      onPress={onPress}
+      style={[styles.button, tinted && styles.tinted, disabled && styles.off]}
     >
       <Icon name={icon} color={color} />
-    </Pressable>
+    </Tappable>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   button: { width: SIZE.target, height: SIZE.target, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md },
   tinted: { backgroundColor: colors.tones.info.tint },
-  pressed: { backgroundColor: colors.pressed },
   off: { opacity: 0.35 },
 }));

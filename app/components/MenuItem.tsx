@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../utils/theme';
 import { Copy, Hint } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
+import { Tappable } from './Tappable';
 
 interface Props {
   icon: IconName;
@@ -16,19 +17,18 @@ interface Props {
 
 /** One action in a sheet that lists several. */
 export function MenuItem({ icon, label, hint, danger, onPress }: Props): ReactElement {
-  const styles = useStyles();
   return (
-    <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => [styles.item, pressed && styles.pressed]}>
+    <Tappable onPress={onPress} style={styles.item}>
       <Icon name={icon} color={danger ? 'danger' : 'muted'} />
       <Stack grow gap="none">
         <Copy color={danger ? 'danger' : 'text'}>{label}</Copy>
         {!!hint && <Hint>{hint}</Hint>}
       </Stack>
-    </Pressable>
+    </Tappable>
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   item: {
     minHeight: SIZE.control,
     flexDirection: 'row',
@@ -38,5 +38,4 @@ const useStyles = themedStyles(colors => ({
     padding: SPACE.sm,
     borderRadius: RADIUS.md,
   },
-  pressed: { backgroundColor: colors.pressed },
-}));
+});

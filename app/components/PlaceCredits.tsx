@@ -1,25 +1,22 @@
 import type { Place } from '@storefront/core/contract/places';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Linking, Pressable, StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
+import { SIZE } from '../utils/theme';
 import { Copy } from './Copy';
+import { Tappable } from './Tappable';
 
 const LICENCES = { openstreetmap: 'https://www.openstreetmap.org/copyright', geonames: 'https://www.geonames.org/about.html' };
 
 /** The credit that a geocoder's data needs wherever it shows, once for each source. */
 export function PlaceCredits({ matches }: { matches: (Partial<Pick<Place, 'source'>> | null | undefined)[] }): ReactElement[] {
   return [...new Set(matches.flatMap(match => match?.source ?? []))].map(source => (
-    <Pressable
-      key={source}
-      role="link"
-      onPress={() => void Linking.openURL(LICENCES[source])}
-      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-    >
+    <Tappable fades key={source} role="link" onPress={() => void Linking.openURL(LICENCES[source])} style={styles.link}>
       <Copy variant="caption" color="muted">
         {t(`delivery.credit.${source}`)}
       </Copy>
-    </Pressable>
+    </Tappable>
   ));
 }
 
-const styles = StyleSheet.create({ link: { minHeight: 44, justifyContent: 'center', alignSelf: 'flex-start' }, pressed: { opacity: 0.6 } });
+const styles = StyleSheet.create({ link: { minHeight: SIZE.target, justifyContent: 'center', alignSelf: 'flex-start' } });

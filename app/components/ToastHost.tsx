@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
@@ -7,13 +7,18 @@ import { handOverToast, headerEnds, hideToast, type ToastNote } from '../service
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { IconSquare } from './IconSquare';
+import { Tappable } from './Tappable';
 
 const ICONS = { success: 'check', info: 'notifications-none', danger: 'error-outline' } as const;
 
-function ToastCard({ note: { title, detail, tone = 'success', onPress, action } }: { note: ToastNote }): ReactElement {
+function ToastCard({ note: { title, detail, tone = 'success', action } }: { note: ToastNote }): ReactElement {
   const styles = useStyles();
-  const content = (
-    <>
+  const act = (): void => {
+    hideToast();
+    action?.onPress();
+  };
+  return (
+    <View style={[styles.card, !action && styles.untouchable]}>
       <IconSquare icon={ICONS[tone]} tone={tone} size={28} />
       <View style={styles.words}>
         <Copy bold variant="small" color="onInverse">
@@ -25,25 +30,12 @@ function ToastCard({ note: { title, detail, tone = 'success', onPress, action } 
           </Copy>
         )}
       </View>
-    </>
-  );
-  const hideAnd = (act: () => void) => (): void => {
-    hideToast();
-    act();
-  };
-  return onPress ? (
-    <Pressable role="button" onPress={hideAnd(onPress)} style={styles.card}>
-      {content}
-    </Pressable>
-  ) : (
-    <View style={[styles.card, !action && styles.untouchable]}>
-      {content}
       {action && (
-        <Pressable role="button" onPress={hideAnd(action.onPress)} style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
+        <Tappable fades onPress={act} style={styles.action}>
           <Copy bold variant="small" color="onInverse" style={styles.link}>
             {action.label}
           </Copy>
-        </Pressable>
+        </Tappable>
       )}
     </View>
   );
@@ -88,5 +80,4 @@ const useStyles = themedStyles(colors => ({
   words: { flex: 1 },
   action: { minHeight: SIZE.target, justifyContent: 'center', marginVertical: -SPACE.xs, marginEnd: -SPACE.sm, paddingHorizontal: 12 },
   link: { textDecorationLine: 'underline' },
-  pressed: { opacity: 0.7 },
 }));

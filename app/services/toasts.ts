@@ -7,8 +7,7 @@ export interface ToastNote {
   detail?: string;
   /** 'success' unless given. */
   tone?: 'success' | 'info' | 'danger';
-  onPress?: () => void;
-  /** The id of a record, by which the toast can be withdrawn once it is no longer true. */
+  /** A record or a request, by which the toast can be withdrawn once it is no longer true. */
   about?: string;
   /** A button on the toast, such as Undo. It stays for 10 seconds. */
   action?: { label: string; onPress: () => void };
@@ -28,7 +27,7 @@ function present(): void {
 }
 
 export function showToast(note: ToastNote): void {
-  showing = { note, until: Date.now() + (note.action ? 10_000 : note.tone === 'danger' || note.onPress ? 6000 : 3000) };
+  showing = { note, until: Date.now() + (note.action ? 10_000 : note.tone === 'danger' ? 6000 : 3000) };
   present();
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility([note.title, note.detail].join(' '));

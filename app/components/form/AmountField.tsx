@@ -2,14 +2,19 @@ import { amountAsText, minorDigits, readAmount } from '@storefront/core/rules/mo
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useShop } from '../../contexts/shop';
 import { NumericField, type NumericProps } from './NumericField';
 
-/** Money. The form holds minor units, or null while the field is blank. */
-export function AmountField<T extends FieldValues>({
-  currency,
-  aboveZero,
-  ...field
-}: NumericProps<T> & { currency: string; aboveZero?: boolean }): ReactElement {
+type Props<T extends FieldValues> = NumericProps<T> & { aboveZero?: boolean };
+
+/** Money in the store's currency. The form holds minor units, or null while the field is blank. */
+export function AmountField<T extends FieldValues>(props: Props<T>): ReactElement {
+  return <CurrencyAmountField {...props} currency={useShop().currency} />;
+}
+
+/** The same before there is a store. */
+export function CurrencyAmountField<T extends FieldValues>(props: Props<T> & { currency: string }): ReactElement {
+  const { currency, aboveZero, ...field } = props;
   const read = (text: string): number | string => {
     const { amount, problem } = readAmount(text, currency);
     if (aboveZero && amount === 0) return t('common.amount.zero');

@@ -2,8 +2,8 @@ import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { ChipChoices } from '../Chip';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import type { FieldProps } from './FieldFrame';
+import { LabelledChips } from './LabelledChips';
 
 interface Props<T extends FieldValues> extends Pick<FieldProps<T>, 'control' | 'name'> {
   held: number;
@@ -28,9 +28,15 @@ function Question<T extends FieldValues>({ control, name, held, count }: Props<T
     return t('catalog.held.sellable', { count: stockFromCount(count, field.value) });
   }
   return (
-    <FieldFrame label={label} hint={outcome()} error={fieldState.error?.message} attempt={formState.submitCount}>
-      <ChipChoices label={label} choices={choices} value={field.value} onChange={field.onChange} />
-    </FieldFrame>
+    <LabelledChips
+      label={label}
+      hint={outcome()}
+      error={fieldState.error?.message}
+      attempt={formState.submitCount}
+      choices={choices}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useShop } from '../../contexts/shop';
 import { rateLabel } from '../../utils/sumWords';
-import { ChipChoices } from '../Chip';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import type { FieldProps } from './FieldFrame';
+import { LabelledChips } from './LabelledChips';
 
 /** Shows only where the store has rates to choose from. The form holds null for the first. */
 export function TaxRateField<T extends FieldValues>({
@@ -19,8 +19,13 @@ export function TaxRateField<T extends FieldValues>({
   const choices = rates.map((rate, index) => ({ value: index === 0 ? null : rate.id, label: rateLabel(rate) }));
   const value: string | null = field.value === rates[0]?.id ? null : (field.value ?? null);
   return (
-    <FieldFrame label={label} error={fieldState.error?.message} attempt={formState.submitCount}>
-      <ChipChoices label={label} choices={choices} value={value} onChange={field.onChange} />
-    </FieldFrame>
+    <LabelledChips
+      label={label}
+      error={fieldState.error?.message}
+      attempt={formState.submitCount}
+      choices={choices}
+      value={value}
+      onChange={field.onChange}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { onEachPhone } from '../../testing/phones';
 import { renderScreen } from '../../testing/renderScreen';
 import { Button } from '../Button';
-import { AmountField } from './AmountField';
+import { CurrencyAmountField } from './AmountField';
 import { ChoiceField } from './ChoiceField';
 import { TextField } from './TextField';
 import { WholeNumberField } from './WholeNumberField';
@@ -20,7 +20,7 @@ async function openForm(values = {}, currency = 'EUR') {
     return (
       <>
         <TextField control={control} name="name" label="Name" />
-        <AmountField control={control} name="price" label="Price" currency={currency} />
+        <CurrencyAmountField control={control} name="price" label="Price" currency={currency} />
         <WholeNumberField control={control} name="stock" label="Stock" unit="g" most={99} optional />
         <ChoiceField control={control} name="size" label="Size" choices={SIZES} />
         <Button label="Save" onPress={handleSubmit(form => saved(form))} />

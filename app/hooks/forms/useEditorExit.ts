@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { showToast } from '../../services/toasts';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -11,15 +10,12 @@ interface EditorExit {
 }
 
 export function useEditorExit(dirty: boolean): EditorExit {
-  const navigation = useNavigation();
-  const { dialog, release } = useLeaveGuard(dirty);
+  const { dialog, leave } = useLeaveGuard(dirty);
   return {
     dialog,
     finish(title) {
       showToast({ title });
-      release();
-      // A slow save may end after the seller has left.
-      if (navigation.isFocused()) navigation.goBack();
+      leave();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { useUnloadWarning } from './useUnloadWarning';
@@ -6,25 +6,29 @@ import { useUnloadWarning } from './useUnloadWarning';
 interface LeaveGuard {
   /** Render it anywhere in the screen. */
   dialog: ReactElement;
-  /** Call it after a save or a delete, before leaving. */
-  release: () => void;
+  /** Goes back, or takes another action, with no question. For after a save or a delete. */
+  leave: (action?: NavigationAction) => void;
 }
 
 /** Asks before a screen with unsaved changes is left. */
 export function useLeaveGuard(dirty: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const released = useRef(false);
-  const [held, setHeld] = useState<NavigationAction>();
+  const isSaved = useRef(false);
+  const [blocked, setBlocked] = useState<NavigationAction>();
 
   useUnloadWarning(dirty);
-  usePreventRemove(dirty, ({ data }) => (released.current ? navigation.dispatch(data.action) : setHeld(data.action)));
+  usePreventRemove(dirty, ({ data }) => (isSaved.current ? navigation.dispatch(data.action) : setBlocked(data.action)));
 
   const discard = (): void => {
-    setHeld(undefined);
-    if (held) navigation.dispatch(held);
+    setBlocked(undefined);
+    if (blocked) navigation.dispatch(blocked);
   };
   return {
-    dialog: <DiscardDialog visible={held !== undefined} onKeep={() => setHeld(undefined)} onDiscard={discard} />,
-    release: () => void (released.current = true),
+    dialog: <DiscardDialog visible={blocked !== undefined} onKeep={() => setBlocked(undefined)} onDiscard={discard} />,
+    leave(action = CommonActions.goBack()) {
+      isSaved.current = true;
+      // A slow save may end after the seller has left.
+      if (navigation.isFocused()) navigation.dispatch(action);
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ShopService } from '@storefront/core/contract/services';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
@@ -21,7 +21,6 @@ import { showFieldErrors } from '../../utils/formErrors';
 import { TimeChooser } from './TimeChooser';
 
 export function NewBookingForm({ services }: { services: ShopService[] }): ReactElement | null {
-  const navigation = useNavigation();
   const { cache } = useServices();
   const { money, dateTime } = useFormats();
   const form = useForm({ defaultValues: { customer: NO_CUSTOMER } });
@@ -33,8 +32,7 @@ export function NewBookingForm({ services }: { services: ShopService[] }): React
     onDone(booking) {
       cache.setQueryData(bookingKey(booking.id), booking);
       showToast({ title: t('bookings.done.confirm'), detail: booking.customerName });
-      guard.release();
-      if (navigation.isFocused()) navigation.dispatch(StackActions.replace('BookingDetail', { bookingId: booking.id }));
+      guard.leave(StackActions.replace('BookingDetail', { bookingId: booking.id }));
     },
     onRefused(refusal) {
       refreshReads(cache, BOOKING_READS);

@@ -1,12 +1,12 @@
 import { addDays, daysBetween, weekFrom } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Copy } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
 import { useFormats } from '../../contexts/shop';
-import { pressOnSpace } from '../../utils/spaceKey';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
 
 interface Props {
@@ -42,15 +42,15 @@ export function WeekStrip({ today, value, isOpen, onChange }: Props): ReactEleme
             const chosen = day === value;
             const closed = !chosen && !isOpen(day);
             return (
-              <Pressable
+              <Tappable
                 key={day}
                 role="radio"
                 aria-label={calendar.date(day)}
                 aria-checked={chosen}
                 disabled={closed}
+                fades={chosen}
                 onPress={() => onChange(day)}
-                {...pressOnSpace(() => onChange(day))}
-                style={({ pressed }) => [styles.day, pressed && styles.pressed, chosen && styles.chosen, closed && styles.closed]}
+                style={[styles.day, chosen && styles.chosen, closed && styles.closed]}
               >
                 <Copy variant="caption" color={chosen ? 'onFill' : 'muted'}>
                   {calendar.weekday(day)}
@@ -58,7 +58,7 @@ export function WeekStrip({ today, value, isOpen, onChange }: Props): ReactEleme
                 <Copy variant="heading" color={chosen ? 'onFill' : 'text'}>
                   {calendar.dayOfMonth(day)}
                 </Copy>
-              </Pressable>
+              </Tappable>
             );
           })}
         </View>
@@ -79,7 +79,6 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.md,
   },
-  pressed: { backgroundColor: colors.pressed },
   chosen: { backgroundColor: colors.primary },
   closed: { opacity: 0.35 },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ShopService } from '@storefront/core/contract/services';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -10,8 +10,9 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ProductThumb } from '../../components/ProductThumb';
 import { StatusPill } from '../../components/StatusPill';
+import { Tappable } from '../../components/Tappable';
 import { useFormats } from '../../contexts/shop';
-import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../../utils/theme';
+import { RADIUS, SIZE, SPACE, usePalette } from '../../utils/theme';
 import type { ListedProduct } from './useCatalog';
 
 interface ProductProps {
@@ -21,24 +22,23 @@ interface ProductProps {
 }
 
 function CountButton({ product, onCount }: Omit<ProductProps, 'isVariant'>): ReactElement {
-  const styles = useStyles();
   const { tones } = usePalette();
   const { stock } = product;
   const isLow = isLowStock(product);
   const tone = !isLow ? 'info' : stock > 0 ? 'warning' : 'danger';
   const label = !isLow ? t('catalog.inStock', { count: stock }) : stock > 0 ? t('catalog.left', { count: stock }) : t('catalog.soldOut');
   return (
-    <Pressable
-      role="button"
+    <Tappable
+      fades
       aria-label={t('catalog.change.open', { stock: label })}
       onPress={() => onCount(product)}
-      style={({ pressed }) => [styles.count, { backgroundColor: tones[tone].tint }, pressed && styles.pressed]}
+      style={[styles.count, { backgroundColor: tones[tone].tint }]}
     >
       <Copy bold variant="small" color={tone} style={styles.label}>
         {label}
       </Copy>
       <Icon name="unfold-more" size={16} color={tone} />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -85,7 +85,7 @@ export function ServiceRow({ service, onPress }: { service: ShopService; onPress
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   count: {
     minHeight: SIZE.target,
     flexDirection: 'row',
@@ -96,5 +96,4 @@ const useStyles = themedStyles(() => ({
     borderRadius: RADIUS.md,
   },
   label: { flexShrink: 1 },
-  pressed: { opacity: 0.7 },
-}));
+});

@@ -23,19 +23,18 @@ interface Props {
 }
 
 export function ListingCard({ control }: Props): ReactElement {
-  const { currency, audience } = useShop();
+  const { audience } = useShop();
   const [price, wholesalePrice] = useWatch({ control, name: ['price', 'wholesalePrice'] });
   const { dirtyFields } = useFormState({ control, name: 'wholesalePrice' });
   return (
     <FormCard>
       <TextField control={control} name="name" label={t('catalog.editor.name')} />
       <TextField control={control} name="description" kind="note" optional label={t('catalog.editor.description')} />
-      <AmountField control={control} name="price" currency={currency} label={t('catalog.editor.price')} />
+      <AmountField control={control} name="price" label={t('catalog.editor.price')} />
       <AmountField
         control={control}
         name="wholesalePrice"
         optional
-        currency={currency}
         label={t('catalog.editor.wholesalePrice')}
         hint={audience === 'consumer' ? t('catalog.editor.wholesaleUnused') : t('catalog.editor.wholesaleHint')}
       />

@@ -9,7 +9,6 @@ import { AmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Sheet } from '../../components/Sheet';
-import { useShop } from '../../contexts/shop';
 import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
 import { showFieldErrors } from '../../utils/formErrors';
@@ -51,7 +50,7 @@ export function VariantSheet({ product, onClose }: { product: ShopProduct; onClo
         />
       )}
       <TextField control={control} name="variant" label={t('catalog.variants.new')} />
-      <AmountField control={control} name="price" currency={useShop().currency} label={t('catalog.editor.price')} />
+      <AmountField control={control} name="price" label={t('catalog.editor.price')} />
       {!product.madeToOrder && <WholeNumberField control={control} name="stock" most={LIMITS.stock} label={t('catalog.editor.stock')} />}
       <TextField control={control} name="sku" kind="code" optional label={t('catalog.editor.sku')} />
       <TextField control={control} name="barcode" kind="code" autoCapitalize="none" optional label={t('catalog.editor.barcode')} />

@@ -3,20 +3,17 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { FormCard } from '../../components/Card';
-import { ChipChoices } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
 import { DateField } from '../../components/form/DateField';
-import { FieldFrame } from '../../components/form/FieldFrame';
+import { LabelledChips } from '../../components/form/LabelledChips';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
-import { useShop } from '../../contexts/shop';
 import type { CouponDraft } from './couponDraft';
 
 const TYPES = ['percent', 'fixed'] as const;
 
 export function CouponFields({ form }: { form: UseFormReturn<CouponDraft> }): ReactElement {
-  const { currency } = useShop();
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
   const types = TYPES.map(value => ({ value, label: t(`coupons.types.${value}`) }));
@@ -25,18 +22,16 @@ export function CouponFields({ form }: { form: UseFormReturn<CouponDraft> }): Re
     <>
       <FormCard>
         <TextField control={control} name="code" kind="code" label={t('coupons.code')} hint={t('coupons.codeHint')} />
-        <FieldFrame label={t('coupons.type')}>
-          <ChipChoices label={t('coupons.type')} choices={types} value={type.value} onChange={type.onChange} />
-        </FieldFrame>
+        <LabelledChips label={t('coupons.type')} choices={types} value={type.value} onChange={type.onChange} />
         {type.value === 'percent' ? (
           <WholeNumberField control={control} name="percent" least={1} most={100} unit="%" label={t('coupons.percent')} />
         ) : (
-          <AmountField control={control} name="amount" aboveZero currency={currency} label={t('coupons.amount')} />
+          <AmountField control={control} name="amount" aboveZero label={t('coupons.amount')} />
         )}
         <SwitchField control={control} name="active" label={t('coupons.active')} />
       </FormCard>
       <FormCard title={t('coupons.limits')}>
-        <AmountField control={control} name="minSubtotal" optional currency={currency} label={t('coupons.minSubtotal')} />
+        <AmountField control={control} name="minSubtotal" optional label={t('coupons.minSubtotal')} />
         <DateField control={control} name="startsAt" label={t('coupons.startsAt')} />
         <DateField
           control={control}

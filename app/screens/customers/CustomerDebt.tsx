@@ -17,7 +17,7 @@ import { showToast } from '../../services/toasts';
 
 function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { customer: ShopCustomer; onClose: () => void }): ReactElement {
   const { cache } = useServices();
-  const { money, currency } = useFormats();
+  const { money } = useFormats();
   const { control, handleSubmit, formState } = useForm<{ amount: number | null }>({ defaultValues: { amount: owes } });
   const [method, setMethod] = useState<PayMethod>('cash');
   const [expectedOwes] = useState(owes);
@@ -58,14 +58,7 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
       footer={<Button kind="pay" label={t('takings.settleConfirm', { amount: money(typed) })} progress={settle} onPress={submit} />}
     >
       <ValueRow strong label={t('takings.owes')} value={money(owes)} />
-      <AmountField
-        control={control}
-        name="amount"
-        currency={currency}
-        label={t('takings.settleAmount')}
-        hint={t('takings.settleHint')}
-        check={problemWith}
-      />
+      <AmountField control={control} name="amount" label={t('takings.settleAmount')} hint={t('takings.settleHint')} check={problemWith} />
       <MethodChoices label={t('takings.paidBy')} value={method} onChange={setMethod} />
       <ValueRow label={t('takings.stillOwed')} value={money(Math.max(0, owes - typed))} />
     </Sheet>

@@ -12,13 +12,11 @@ import { IconButton } from '../../components/IconButton';
 import { MethodChoices } from '../../components/MethodChoices';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
-import { useShop } from '../../contexts/shop';
 import { useWrite } from '../../hooks/data/useWrite';
 import { GiftCardFacts } from './GiftCardFacts';
 
 /** Issues a card, and then shows its code to hand over. */
 export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { currency } = useShop();
   const form = useForm<{ initial: number | null; paidBy?: ShopGiftCard['paidBy'] }>({ defaultValues: { initial: null } });
   // There is no default, since a wrong one would go unnoticed into the takings.
   const paidBy = useController({
@@ -55,7 +53,6 @@ export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
         control={form.control}
         name="initial"
         autoFocus
-        currency={currency}
         label={t('giftCards.amount')}
         check={amount => (amount === 0 ? t('giftCards.aboveZero') : undefined)}
       />

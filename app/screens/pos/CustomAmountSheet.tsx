@@ -6,7 +6,6 @@ import { AmountField } from '../../components/form/AmountField';
 import { TaxRateField } from '../../components/form/TaxRateField';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
-import { useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { cartIdOf } from '../../services/till/counter';
 
@@ -31,14 +30,7 @@ export function CustomAmountSheet({ onClose }: { onClose: () => void }): ReactEl
       onClose={onClose}
       footer={<Button label={t('pos.custom.add')} onPress={add} />}
     >
-      <AmountField
-        autoFocus
-        control={control}
-        name="amount"
-        currency={useShop().currency}
-        label={t('pos.custom.amount')}
-        onSubmitEditing={add}
-      />
+      <AmountField autoFocus control={control} name="amount" label={t('pos.custom.amount')} onSubmitEditing={add} />
       <TextField control={control} name="name" optional label={t('pos.custom.name')} onSubmitEditing={add} />
       <TaxRateField control={control} name="taxRateId" />
     </Sheet>

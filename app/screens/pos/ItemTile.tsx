@@ -1,12 +1,13 @@
 import type { TillItem } from '@storefront/core/contract/pos';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { Copy } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { ProductThumb } from '../../components/ProductThumb';
 import { Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
 import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
@@ -42,11 +43,11 @@ export const ItemTile = memo(function ItemTile({ item, price, stock, qty, family
 
   return (
     <View style={styles.cell}>
-      <Pressable
-        role="button"
+      <Tappable
+        fades
         aria-label={spoken}
         onPress={() => (family ? family.onOpen() : counter.add(item))}
-        style={({ pressed }) => [styles.tile, qty > 0 && styles.chosen, pressed && styles.pressed]}
+        style={[styles.tile, qty > 0 && styles.chosen]}
       >
         <Stack row spread>
           <ProductThumb name={item.name} photo={item.photo} />
@@ -72,7 +73,7 @@ export const ItemTile = memo(function ItemTile({ item, price, stock, qty, family
             {supply}
           </Copy>
         </Stack>
-      </Pressable>
+      </Tappable>
       {!family && (qty > 0 || hasShifted) && (
         <TapShield up={hasShifted} style={styles.less}>
           {qty > 0 && (
@@ -92,7 +93,6 @@ const useStyles = themedStyles(colors => ({
   cell: { flex: 1, padding: SPACE.xs },
   tile: { flex: 1, padding: 12, gap: SPACE.xs, borderRadius: RADIUS.lg, backgroundColor: colors.surface, boxShadow: colors.shadow },
   chosen: { boxShadow: `0 0 0 2px ${colors.primary}` },
-  pressed: { opacity: 0.7 },
   badge: {
     position: 'absolute',
     top: -SPACE.xs,

@@ -13,12 +13,10 @@ import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useShop } from '../../contexts/shop';
 import { SameTimeQuestion } from './SameTimeQuestion';
 import { useServiceEditor } from './useServiceEditor';
 
 export function ServiceForm({ service }: { service?: ShopService }): ReactElement {
-  const { currency } = useShop();
   const { form, leaveDialog, onSameTimeAnswered, save, saving, remove, removing } = useServiceEditor(service);
   const { control } = form;
   const inMinutes = { control, unit: t('services.minutesUnit') };
@@ -28,7 +26,7 @@ export function ServiceForm({ service }: { service?: ShopService }): ReactElemen
       <FormCard>
         <TextField control={control} name="name" label={t('services.name')} />
         <TextField control={control} name="description" label={t('services.description')} kind="note" optional />
-        <AmountField control={control} name="price" label={t('services.price')} currency={currency} />
+        <AmountField control={control} name="price" label={t('services.price')} />
         <TaxRateField control={control} name="taxRateId" />
         <SwitchField control={control} name="active" label={t('services.active')} hint={t('services.activeHint')} />
       </FormCard>

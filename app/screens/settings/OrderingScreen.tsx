@@ -15,7 +15,6 @@ import { TaxRateField } from '../../components/form/TaxRateField';
 import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
@@ -35,7 +34,6 @@ function readKilometres(typed: string): number | string {
 }
 
 export default function OrderingScreen(): ReactElement {
-  const { currency } = useShop();
   const { today } = useStoreDay();
   const { form, changes } = useStoreForm<OrderingValues>(
     ({ ordering, closedDays }) => ({
@@ -77,15 +75,7 @@ export default function OrderingScreen(): ReactElement {
       </Card>
       <FormCard title={t('ordering.deliveryTerms')}>
         {AMOUNTS.map(name => (
-          <AmountField
-            optional
-            key={name}
-            control={control}
-            name={name}
-            currency={currency}
-            label={t(`ordering.${name}`)}
-            hint={t(`ordering.hints.${name}`)}
-          />
+          <AmountField optional key={name} control={control} name={name} label={t(`ordering.${name}`)} hint={t(`ordering.hints.${name}`)} />
         ))}
         <TaxRateField control={control} name="deliveryTaxRateId" label={t('ordering.feeTaxRate')} />
         <NumericField

@@ -2,7 +2,6 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Copy } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
-import { useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { showFieldErrors } from '../../utils/formErrors';
@@ -11,7 +10,6 @@ import { FormSheet } from './FormSheet';
 const RATES = ['base', 'perKm', 'perKg'] as const;
 
 export function RatesSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { currency } = useShop();
   const { form, changes } = useStoreForm(store => store.deliveryRates);
   const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
   return (
@@ -24,7 +22,7 @@ export function RatesSheet({ onClose }: { onClose: () => void }): ReactElement {
     >
       <Copy color="muted">{t('settings.ratesIntro')}</Copy>
       {RATES.map(rate => (
-        <AmountField key={rate} control={form.control} name={rate} label={t(`settings.${rate}`)} currency={currency} selectTextOnFocus />
+        <AmountField key={rate} control={form.control} name={rate} label={t(`settings.${rate}`)} selectTextOnFocus />
       ))}
     </FormSheet>
   );

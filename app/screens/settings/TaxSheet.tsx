@@ -8,9 +8,8 @@ import type { ReactElement } from 'react';
 import { useController, useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { ChipChoices } from '../../components/Chip';
 import { Hint } from '../../components/Copy';
-import { FieldFrame } from '../../components/form/FieldFrame';
+import { LabelledChips } from '../../components/form/LabelledChips';
 import { NumericField } from '../../components/form/NumericField';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
@@ -114,14 +113,13 @@ export function TaxSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   return (
     <FormSheet title={t('tax.title')} form={form} progress={save} onSave={send} onClose={onClose}>
-      <FieldFrame label={t('tax.mode')} error={formState.errors.mode?.message}>
-        <ChipChoices
-          label={t('tax.mode')}
-          choices={MODES.map(value => ({ value, label: t(`tax.modes.${value}`) }))}
-          value={mode.value}
-          onChange={mode.onChange}
-        />
-      </FieldFrame>
+      <LabelledChips
+        label={t('tax.mode')}
+        error={formState.errors.mode?.message}
+        choices={MODES.map(value => ({ value, label: t(`tax.modes.${value}`) }))}
+        value={mode.value}
+        onChange={mode.onChange}
+      />
       <Example control={control} />
       {mode.value !== 'none' && <RateFields control={control} />}
       {!!inUse && <Notice revealed tone="danger" message={inUse} />}

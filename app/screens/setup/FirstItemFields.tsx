@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { ChipChoices } from '../../components/Chip';
-import { AmountField } from '../../components/form/AmountField';
+import { CurrencyAmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import type { SetupValues } from './useStoreSetup';
@@ -22,7 +22,7 @@ export function FirstItemFields(): ReactElement {
         onChange={chosen => setValue('item.kind', chosen)}
       />
       <TextField control={control} name="item.name" label={t('setup.itemName')} />
-      <AmountField control={control} name="item.price" label={t('setup.price')} currency={currency} />
+      <CurrencyAmountField control={control} name="item.price" label={t('setup.price')} currency={currency} />
       {kind === 'product' ? (
         <WholeNumberField key="stock" control={control} name="item.stock" label={t('setup.stock')} most={LIMITS.stock} />
       ) : (

@@ -1,10 +1,11 @@
 import type { PlannedStop } from '@storefront/core/contract/runs';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Copy, Hint } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
+import { Tappable } from '../../../components/Tappable';
 import { useFormats } from '../../../contexts/shop';
 import { clockTime } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
@@ -36,7 +37,7 @@ export function StopRow({ stops, index, onOpen, onReorder, onLeaveOut, children 
 
   return (
     <Stack row gap="none" testID={`stop-${index + 1}`}>
-      <Pressable role="button" onPress={() => onOpen(stop.orderId)} style={({ pressed }) => [styles.body, pressed && styles.pressed]}>
+      <Tappable onPress={() => onOpen(stop.orderId)} style={styles.body}>
         <View style={styles.place}>
           <Copy bold variant="small" color="info">
             {index + 1}
@@ -55,7 +56,7 @@ export function StopRow({ stops, index, onOpen, onReorder, onLeaveOut, children 
           )}
           {children}
         </Stack>
-      </Pressable>
+      </Tappable>
       {onLeaveOut && stops.length > 1 && (
         <View style={styles.leaveOut}>
           <IconButton icon="remove-circle-outline" label={t('runs.leaveOut', { name })} onPress={() => onLeaveOut(stop.orderId)} />
@@ -78,7 +79,6 @@ export function StopRow({ stops, index, onOpen, onReorder, onLeaveOut, children 
 
 const useStyles = themedStyles(colors => ({
   body: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, paddingStart: SPACE.md },
-  pressed: { backgroundColor: colors.pressed },
   place: { minWidth: 24, alignItems: 'center', padding: 2, borderRadius: RADIUS.full, backgroundColor: colors.tones.info.tint },
   leaveOut: { position: 'absolute', start: 6, bottom: 0 },
   arrows: { paddingEnd: SPACE.xs },

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -29,7 +28,6 @@ function draftOf({ parcels }: ShopOrder, lastCarrier: string | null): PostDraft 
 
 /** Posts an order, or replaces the tracking of one that is posted. `ways` is the choice between driver and post. */
 export function PostView({ order, ways }: { order: ShopOrder; ways?: ReactElement }): ReactElement {
-  const navigation = useNavigation();
   const { money } = useFormats();
   const form = useForm({ defaultValues: draftOf(order, useShop().lastCarrier) });
   const guard = useLeaveGuard(form.formState.isDirty);
@@ -38,8 +36,7 @@ export function PostView({ order, ways }: { order: ShopOrder; ways?: ReactElemen
   const paused = useTapPause(order.version, { atFirst: true });
 
   function leave(): void {
-    guard.release();
-    if (navigation.isFocused()) navigation.goBack();
+    guard.leave();
   }
   const announcePosted = useStepDone('post', leave);
   const post = useOrderAction('POST /orders/:id/post', {

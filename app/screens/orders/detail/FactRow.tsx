@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Copy, Hint, type Ink } from '../../../components/Copy';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
-import { RADIUS, SIZE, SPACE, themedStyles } from '../../../utils/theme';
+import { Tappable } from '../../../components/Tappable';
+import { RADIUS, SIZE, SPACE } from '../../../utils/theme';
 
 interface Props {
   icon: IconName;
@@ -17,7 +18,6 @@ interface Props {
 
 /** One fact of an order, such as its time, its address or a payment. Tapping it is how it is changed. */
 export function FactRow({ icon, title, detail, amount, color, change }: Props): ReactElement {
-  const styles = useStyles();
   const content = (
     <>
       <Icon name={icon} size={20} color={color} />
@@ -35,18 +35,17 @@ export function FactRow({ icon, title, detail, amount, color, change }: Props): 
   );
   if (!change) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={[change.label, title, detail, amount].filter(Boolean).join(', ')}
       onPress={() => change.onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: SIZE.target,
     flexDirection: 'row',
@@ -56,6 +55,5 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.md,
   },
-  pressed: { backgroundColor: colors.pressed },
   amount: { fontVariant: ['tabular-nums'] },
-}));
+});

@@ -4,7 +4,7 @@ import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { dialString } from '@storefront/core/rules/text/phones';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { Copy, Hint } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
@@ -12,6 +12,7 @@ import { Notice } from '../../../components/Notice';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { Stack } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
+import { Tappable } from '../../../components/Tappable';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useNow } from '../../../hooks/ui/useNow';
 import { callNumber, textNumber, writeTo } from '../../../services/device/contactLinks';
@@ -31,15 +32,16 @@ function Contact({ order: { customer, customerId } }: { order: ShopOrder }): Rea
   const dialled = dialString(phone);
   return (
     <Stack row wrap>
-      <Pressable
+      <Tappable
+        fades
         role="link"
         disabled={!customerId}
         onPress={() => customerId && navigation.navigate('CustomerDetail', { customerId })}
-        style={({ pressed }) => [styles.person, pressed && styles.pressed]}
+        style={styles.person}
       >
         <Copy variant="heading">{name}</Copy>
         {!!(phone ?? email) && <Hint numberOfLines={phone ? undefined : 1}>{phone ?? email}</Hint>}
-      </Pressable>
+      </Tappable>
       <Stack row gap="xs">
         {!!dialled && <IconButton tinted icon="call" label={t('orders.detail.call', { name })} onPress={() => callNumber(dialled)} />}
         {!!dialled && <IconButton tinted icon="sms" label={t('orders.detail.text', { name })} onPress={() => textNumber(dialled)} />}
@@ -83,5 +85,4 @@ export function OverviewCard({ order, ask }: AboutOrder): ReactElement {
 const styles = StyleSheet.create({
   pills: { flexShrink: 1 },
   person: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: SIZE.target, justifyContent: 'center' },
-  pressed: { opacity: 0.7 },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
@@ -62,7 +61,6 @@ interface Props {
 
 function EditForm({ order: present, products, customer }: Props): ReactElement {
   const formats = useFormats();
-  const navigation = useNavigation();
   const { ask, sheet } = useOrderSheets();
   const [opened] = useState(present);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -80,8 +78,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
   });
   const guard = useLeaveGuard(edit.isChanged);
   const leave = useEffectEvent(() => {
-    guard.release();
-    if (navigation.isFocused()) navigation.goBack();
+    guard.leave();
   });
   const isOver = isLeaving || (isClosed(order) && !sheet);
   useEffect(() => void (isOver && leave()), [isOver]);

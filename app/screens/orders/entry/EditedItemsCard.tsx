@@ -14,7 +14,7 @@ import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
-import { useFormats, useShop } from '../../../contexts/shop';
+import { useFormats } from '../../../contexts/shop';
 import { SPACE } from '../../../utils/theme';
 import { RestockSwitch } from '../sheets/goodsFate';
 import type { EditedLine, OrderEditing } from './useOrderEdit';
@@ -67,7 +67,6 @@ function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLin
 }
 
 function ChargeSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; onClose: () => void }): ReactElement {
-  const { currency } = useShop();
   const { control, formState, handleSubmit } = useForm<{ name: string; price: number | null; taxRateId: string | null }>({
     defaultValues: { name: '', price: null, taxRateId: null },
   });
@@ -89,7 +88,7 @@ function ChargeSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; onC
         label={t('orderChanges.edit.chargeName')}
         hint={t('orderChanges.edit.chargeHint')}
       />
-      <AmountField control={control} name="price" currency={currency} label={t('orderChanges.edit.chargePrice')} onSubmitEditing={add} />
+      <AmountField control={control} name="price" label={t('orderChanges.edit.chargePrice')} onSubmitEditing={add} />
       <TaxRateField control={control} name="taxRateId" />
     </Sheet>
   );

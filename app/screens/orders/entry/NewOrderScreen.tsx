@@ -1,4 +1,4 @@
-import { useNavigation, StackActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
@@ -35,13 +35,11 @@ interface Start {
 
 function NewOrderForm({ preset, leftOut }: Start): ReactElement {
   const { money } = useFormats();
-  const navigation = useNavigation();
   const order = useNewOrder(preset, ({ id }) => {
-    guard.release();
-    if (navigation.isFocused()) navigation.dispatch(StackActions.replace('OrderDetail', { orderId: id }));
+    guard.leave(StackActions.replace('OrderDetail', { orderId: id }));
   });
   const { form, cart, setQty, customerId, recognised } = order;
-  const { ordering, currency } = useShop();
+  const { ordering } = useShop();
   const hasFee = useWatch({ control: form.control, name: 'fulfilment' }) === 'delivery' && ordering.deliveryFee > 0;
   const guard = useLeaveGuard(form.formState.isDirty);
   const label = cart.lines.length > 0 ? t('newOrder.createFor', { amount: money(cart.total) }) : t('newOrder.create');
@@ -62,7 +60,6 @@ function NewOrderForm({ preset, leftOut }: Start): ReactElement {
                 optional
                 control={form.control}
                 name="deliveryFee"
-                currency={currency}
                 label={t('ordering.deliveryFee')}
                 hint={t('newOrder.feeHint')}
               />

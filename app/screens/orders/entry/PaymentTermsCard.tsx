@@ -3,8 +3,8 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Card, Divider } from '../../../components/Card';
-import { ChipChoices } from '../../../components/Chip';
 import { FieldFrame } from '../../../components/form/FieldFrame';
+import { LabelledChips } from '../../../components/form/LabelledChips';
 import { InputBox } from '../../../components/InputBox';
 import { SumRows } from '../../../components/SumRows';
 import { useFormats } from '../../../contexts/shop';
@@ -56,14 +56,13 @@ export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderV
   return (
     <Card title={t('newOrder.payment')} testID="payment-terms">
       {(cart.total > 0 || cart.lines.length === 0) && (
-        <FieldFrame label={t('newOrder.paysBy')} hint={t('newOrder.paysLater')}>
-          <ChipChoices
-            label={t('newOrder.paysBy')}
-            choices={METHODS.map(value => ({ value, label: t(`orders.payment.method.${value}`) }))}
-            value={method.value}
-            onChange={method.onChange}
-          />
-        </FieldFrame>
+        <LabelledChips
+          label={t('newOrder.paysBy')}
+          hint={t('newOrder.paysLater')}
+          choices={METHODS.map(value => ({ value, label: t(`orders.payment.method.${value}`) }))}
+          value={method.value}
+          onChange={method.onChange}
+        />
       )}
       <CodeField
         control={control}

@@ -2,22 +2,22 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Copy } from '../../../components/Copy';
 import { IconSquare } from '../../../components/IconSquare';
 import { ProductThumb } from '../../../components/ProductThumb';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
+import { Tappable } from '../../../components/Tappable';
 import { useFormats } from '../../../contexts/shop';
 import type { PricedLine } from './usePricedCart';
-import { SIZE, SPACE, themedStyles } from '../../../utils/theme';
+import { SIZE, SPACE } from '../../../utils/theme';
 
 /** Below this width, a photo would leave the name no room beside the stepper. */
 const ROOM_FOR_PHOTO = 380;
 
 /** A product with its price and stock. One tap adds it, and from then on it has a stepper. */
 export function WantedRow({ line, onQty }: { line: PricedLine; onQty: (qty: number) => void }): ReactElement {
-  const styles = useStyles();
   const { money } = useFormats();
   const { width, fontScale } = useWindowDimensions();
   const { product, qty, unitPrice, withdrawn } = line;
@@ -48,21 +48,19 @@ export function WantedRow({ line, onQty }: { line: PricedLine; onQty: (qty: numb
       <Stepper typable removesAtZero name={name} value={qty} max={LIMITS.quantity} onChange={onQty} />
     </View>
   ) : (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={[t('newOrder.addProduct', { name }), money(unitPrice), inStock].join(', ')}
       onPress={() => onQty(1)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       {facts}
       <IconSquare icon="add" size={SIZE.target} />
-    </Pressable>
+    </Tappable>
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 12 },
-  pressed: { backgroundColor: colors.pressed },
   photo: { width: 40, height: 40 },
   figures: { columnGap: SPACE.sm },
-}));
+});

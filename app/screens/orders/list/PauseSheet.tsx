@@ -5,10 +5,9 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
-import { ChipChoices } from '../../../components/Chip';
 import { Hint } from '../../../components/Copy';
 import { DateField } from '../../../components/form/DateField';
-import { FieldFrame } from '../../../components/form/FieldFrame';
+import { LabelledChips } from '../../../components/form/LabelledChips';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { useFormats, useShop } from '../../../contexts/shop';
@@ -54,9 +53,13 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
       onClose={onClose}
       footer={form.clash ?? <Button label={running ? t('common.save') : t('pause.start')} progress={edit} onPress={() => void save()} />}
     >
-      <FieldFrame label={t('pause.length')} hint={length === 'untilDay' ? undefined : resumes}>
-        <ChipChoices label={t('pause.length')} choices={choices} value={length} onChange={setLength} />
-      </FieldFrame>
+      <LabelledChips
+        label={t('pause.length')}
+        hint={length === 'untilDay' ? undefined : resumes}
+        choices={choices}
+        value={length}
+        onChange={setLength}
+      />
       {length === 'untilDay' && (
         <DateField
           control={control}

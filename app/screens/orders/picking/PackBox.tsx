@@ -3,14 +3,14 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { needsOf } from '@storefront/core/rules/orders/preparing';
 import type { QueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
 import { useServices } from '../../../contexts/services';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { patchNowAndOnArrival } from '../../../services/api/reads';
 import { keepOrders } from '../../../services/orders/orderCache';
-import { pressOnSpace } from '../../../utils/spaceKey';
-import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../../../utils/theme';
+import { RADIUS, SIZE, SPACE, usePalette } from '../../../utils/theme';
 
 export type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
 
@@ -39,22 +39,13 @@ function keepTicks(cache: QueryClient, order: ShopOrder): void {
 
 /** A row that ticks lines off. It sends no `version`, since a tick is right whatever else has happened to the order. */
 export function PackBox({ orderId, lineIds, packed, label, children }: Props): ReactElement {
-  const styles = useStyles();
   const colors = usePalette();
   const { cache } = useServices();
   const pack = useWrite('POST /orders/:id/pack', { onDone: order => keepTicks(cache, order) });
   const toggle = (): void => (pack.stalled ? pack.retry() : void pack.run({ params: { id: orderId }, body: { lineIds, packed: !packed } }));
   const icon = pack.stalled ? 'refresh' : packed ? 'check-box' : 'check-box-outline-blank';
   return (
-    <Pressable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={packed}
-      aria-busy={pack.busy}
-      onPress={toggle}
-      {...pressOnSpace(toggle)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
+    <Tappable role="checkbox" aria-label={label} aria-checked={packed} aria-busy={pack.busy} onPress={toggle} style={styles.row}>
       <View style={styles.box}>
         {pack.busy && !pack.stalled ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
@@ -63,14 +54,13 @@ export function PackBox({ orderId, lineIds, packed, label, children }: Props): R
         )}
       </View>
       <View style={styles.words}>{children}</View>
-    </Pressable>
+    </Tappable>
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   row: { minHeight: SIZE.target, flexDirection: 'row', gap: SPACE.sm, paddingTop: 5, borderRadius: RADIUS.md },
-  pressed: { backgroundColor: colors.pressed },
   // Level with the first line of the words.
   box: { width: 24, height: 34, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
-}));
+});

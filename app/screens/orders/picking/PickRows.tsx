@@ -3,11 +3,12 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import type { PickNeed } from '@storefront/core/rules/orders/preparing';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Copy, Hint } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
+import { Tappable } from '../../../components/Tappable';
 import { notesOf, stockWords, type PickItem } from '../../../utils/pickWords';
 import { COLUMN, RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from './PackBox';
@@ -23,13 +24,7 @@ export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: 
   const stock = stockWords(item);
   const progress = isDone ? t('packing.packed') : packed > 0 && t('packing.partPacked', { packed, all: item.qty });
   return (
-    <Pressable
-      testID="pick-item"
-      role="button"
-      aria-expanded={isOpen}
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, styles.product, pressed && styles.pressed]}
-    >
+    <Tappable testID="pick-item" aria-expanded={isOpen} onPress={onPress} style={[styles.row, styles.product]}>
       <Copy variant="title" color={isDone ? 'muted' : 'text'} style={styles.qty}>
         {item.qty}
       </Copy>
@@ -55,7 +50,7 @@ export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: 
         {progress || t('packing.orders', { count: item.orders.length })}
       </Copy>
       <Icon name={isOpen ? 'expand-less' : 'expand-more'} size={20} />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -107,6 +102,5 @@ const useStyles = themedStyles(colors => ({
   need: { alignItems: 'flex-start', paddingStart: QTY_WIDTH + 12, paddingEnd: SPACE.xs },
   share: { paddingVertical: 6 },
   note: { marginBottom: SPACE.sm, padding: SPACE.sm, borderRadius: RADIUS.md, backgroundColor: colors.tones.info.tint },
-  pressed: { backgroundColor: colors.pressed },
   qty: { minWidth: QTY_WIDTH, paddingStart: SPACE.sm, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -8,13 +8,13 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
 import { AmountField, partOf } from '../../../components/form/AmountField';
-import { FieldFrame } from '../../../components/form/FieldFrame';
+import { LabelledChips } from '../../../components/form/LabelledChips';
 import { TextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
-import { useFormats, useShop } from '../../../contexts/shop';
+import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { useMailsBuyer } from './useMailsBuyer';
-import type { orders } from '../../../locales/en/orders';
+import { orders } from '../../../locales/en/orders';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { closeAndAnnounce } from './announce';
 import { GoodsQuestion, holdsGoods, RestockSwitch, useGoodsFate, wentWithDriver } from './goodsFate';
@@ -106,7 +106,6 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
 
 export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): ReactElement {
   const { money } = useFormats();
-  const { currency } = useShop();
   const reason = useReason(['asked', order.status === 'ready' ? 'uncollected' : 'stock']);
   const handing = useVia();
   const cancel = useOrderAction('POST /orders/:id/cancel', { onDone: closeAndAnnounce('cancel', onClose) });
@@ -141,21 +140,18 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
     >
       <ReasonField optional reason={reason} hint={t('orders.close.privateReason')} />
       {held > 0 && (
-        <FieldFrame label={t('orderChanges.keep.question', { amount: money(held) })}>
-          <ChipChoices
-            label={t('orderChanges.keep.question', { amount: money(held) })}
-            choices={KEEPS.map(value => ({ value, label: t(`orderChanges.keep.${value}`) }))}
-            value={keeps}
-            onChange={setKeeps}
-          />
-        </FieldFrame>
+        <LabelledChips
+          label={t('orderChanges.keep.question', { amount: money(held) })}
+          choices={KEEPS.map(value => ({ value, label: t(`orderChanges.keep.${value}`) }))}
+          value={keeps}
+          onChange={setKeeps}
+        />
       )}
       {held > 0 && keeps === 'part' && (
         <AmountField
           autoFocus
           control={reason.form.control}
           name="keep"
-          currency={currency}
           label={t('orderChanges.keep.amount')}
           check={partOf(held, money)}
         />

@@ -9,7 +9,7 @@ import { Copy, Hint } from '../../../components/Copy';
 import { AmountField, partOf } from '../../../components/form/AmountField';
 import type { IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
-import { useFormats, useShop } from '../../../contexts/shop';
+import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { useRecordForm } from '../../../hooks/forms/useRecordForm';
@@ -85,7 +85,6 @@ export function FulfilSheet({ order, onClose }: OrderSheetProps): ReactElement {
 }
 
 export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { currency } = useShop();
   const { money } = useFormats();
   const due = money(order.due);
   const { form } = useRecordForm<{ amount: number | null }>({ amount: order.due }, { unasked: ['amount'] });
@@ -110,7 +109,6 @@ export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement 
         selectTextOnFocus
         control={form.control}
         name="amount"
-        currency={currency}
         label={t('orderChanges.amount')}
         hint={t('orderChanges.payment.hint', { due, order: orderName(order) })}
         check={partOf(order.due, money)}

@@ -15,7 +15,7 @@ import { AmountField, partOf } from '../../../components/form/AmountField';
 import { TextField } from '../../../components/form/TextField';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
-import { useFormats, useShop } from '../../../contexts/shop';
+import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { announceRefund } from './announce';
@@ -45,7 +45,6 @@ function Steady({ least = 0, children }: { least?: number; children: ReactNode }
 
 export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy = 'items' }: OrderSheetProps): ReactElement {
   const [by, setBy] = useState(refundBy);
-  const { currency } = useShop();
   const form = useForm<{ amount: number | null; reason: string }>({ defaultValues: { amount: null, reason: '' } });
   const amount = useWatch({ control: form.control, name: 'amount' }) ?? 0;
   const { money } = useFormats();
@@ -146,7 +145,6 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
         autoFocus
         control={form.control}
         name="amount"
-        currency={currency}
         label={t('orderChanges.amount')}
         hint={t(order.status === 'cancelled' ? 'orderChanges.keep.refundHint' : 'orderChanges.refund.amountHint', { most: money(value) })}
         check={partOf(value, money)}

@@ -4,9 +4,8 @@ import { heldQty } from '@storefront/core/rules/orders/orderFacts';
 import { linesToRemove, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
-import { FieldFrame } from '../../../components/form/FieldFrame';
+import { LabelledChips } from '../../../components/form/LabelledChips';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -68,11 +67,7 @@ export function GoodsQuestion({ order, fate }: { order: ShopOrder; fate: GoodsFa
   const words = wentWithDriver(order) ? 'driver' : 'shop';
   const label = t(`orders.goods.${words}.question`);
   const choices = ANSWERS.map(value => ({ value, label: t(`orders.goods.${words}.${value}`) }));
-  return (
-    <FieldFrame label={label}>
-      <ChipChoices label={label} choices={choices} value={fate.answer} onChange={fate.setAnswer} />
-    </FieldFrame>
-  );
+  return <LabelledChips label={label} choices={choices} value={fate.answer} onChange={fate.setAnswer} />;
 }
 
 /** Switched off, it writes all the units off, and a stepper then brings some of them back. */
