@@ -14,8 +14,10 @@ import { statusAfter } from './transitions';
 type Reasoned = { reason?: string | null };
 
 /** A live delivery ends with its order. One that has already ended keeps its status. */
-const deliveryEndedAs = (order: ShopOrder, status: 'delivered' | 'cancelled'): ShopOrder['delivery'] =>
-  order.status === 'out_for_delivery' && order.delivery ? { ...order.delivery, status } : order.delivery;
+function deliveryEndedAs(order: ShopOrder, status: 'delivered' | 'cancelled'): ShopOrder['delivery'] {
+  const isWithDriver = order.status === 'out_for_delivery' && order.parcels.length === 0;
+  return isWithDriver && order.delivery ? { ...order.delivery, status } : order.delivery;
+}
 
 function closed(
   order: ShopOrder,

@@ -24,7 +24,7 @@ export function planUndo({ status: step, channel, lines, timeline, payments, con
     return { step, restocked: lines.map(line => ({ lineId: line.id, qty: heldQty(line) })).filter(({ qty }) => qty > 0) };
   }
   if (step === 'ready') {
-    const cause = timeline.findLast(({ type }) => type === 'ready' || type === 'delivery_requested');
+    const cause = timeline.findLast(({ type }) => type === 'ready' || type === 'delivery_requested' || type === 'posted');
     return cause?.type === 'ready' ? { step, restocked: [] } : null;
   }
   if (step !== 'fulfilled' || channel === 'pos') return null;

@@ -60,6 +60,24 @@ test('a failed delivery can be posted, and the shop remembers its last way and c
   expect(await shop.seller.get(shop.path)).toMatchObject({ lastSentBy: 'driver', lastCarrier: 'Royal Mail' });
 });
 
+test.each(['failed', 'cancelled'])('posting leaves a %s delivery as it ended, and so does the undo', async status => {
+  const { shop } = await openPostingShop();
+  const { order, delivery } = await shop.outForDelivery();
+  await shop.move(delivery, status);
+  expect((await shop.act(order, 'post', { parcels: [UPS] })).delivery).toEqual({ id: delivery.id, status });
+  expect((await shop.act(order, 'undo')).delivery).toEqual({ id: delivery.id, status });
+  expect(await shop.seller.get(`/deliveries/${delivery.id}`)).toMatchObject({ status });
+});
+
+test('undoing a post does not offer to undo a Mark ready that was undone before', async () => {
+  const { shop, order, post } = await openPostingShop();
+  for (const action of ['pickup', 'ready', 'undo']) await shop.act(order, action);
+  await shop.act(order, 'address', { deliveryAddress: 'The red barn' });
+  await post(UPS);
+  await shop.act(order, 'undo');
+  expect((await shop.tryTo(order, 'undo')).status).toBe(409);
+});
+
 test('parcels that make no sense are refused, and change nothing', async () => {
   const { shop, order } = await openPostingShop();
   const links = ['http://a.test/1', 'javascript:alert(1)', 'https://', 'https://ups.com@a.test/', 'https://a.test/1\nPay here', 'a.test/1'];
