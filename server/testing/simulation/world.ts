@@ -3,20 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { testGateway } from '../../gateways/payment/builtIn';
 import { diceFor } from '../dice';
 import { startTestServer } from '../server';
-import { Refused } from './modelOrder';
-
-export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
-
-/** Fails unless `actual` has all that `expected` has. Lists must be equally long. */
-export function expectLike(actual, expected, what: string) {
-  const trimmed = (value, shape) => {
-    if (Array.isArray(value) && Array.isArray(shape)) return value.map((item, index) => trimmed(item, shape[index]));
-    if (!value || !shape || typeof shape !== 'object') return value;
-    return Object.fromEntries(Object.keys(shape).map(key => [key, trimmed(value[key], shape[key])]));
-  };
-  assert.deepEqual({ [what]: trimmed(actual, expected) }, { [what]: expected });
-}
+import { refusalsOf } from './model/basics';
 
 /** A processor that keeps its own books. When `deaf`, it moves the money and its answer is lost. */
 function flakyBank() {
@@ -45,6 +32,7 @@ export async function openWorld(seed: string) {
   const traffic = { requests: 0 };
   const successes = [];
   const outcomes = new Map<string, number>();
+  const count = (outcome: string) => void outcomes.set(outcome, (outcomes.get(outcome) ?? 0) + 1);
 
   async function send(actor, method, url: string, payload?, headers = {}) {
     traffic.requests++;
@@ -63,6 +51,16 @@ export async function openWorld(seed: string) {
     return body;
   }
 
+  async function readAll({ seller, path }, list: string, query = '') {
+    const items = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await must(seller, 'GET', `${path}/${list}?limit=200&cursor=${cursor}${query}`);
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    return items;
+  }
+
   /** One POST as a poor network delivers it: once, again after a lost reply, or twice at once. */
   async function post(actor, url: string, body) {
     const headers = { 'idempotency-key': randomUUID() };
@@ -71,24 +69,24 @@ export async function openWorld(seed: string) {
     const [reply, repeat = reply] = luck === 1 ? [await once(), await once()] : await Promise.all(luck === 2 ? [once(), once()] : [once()]);
     assert.deepEqual(repeat, reply);
     if (reply.status < 300) successes.push({ at: clock.now, once, reply });
+    if (successes.length > 200) successes.shift();
     return reply;
   }
 
-  /** Applies `rule` to the model and sends the request. They must agree on whether it is refused, and why. */
-  async function attempt(actor, url: string, body, rule: () => unknown) {
-    let expected = 'done';
-    try {
-      rule();
-    } catch (error) {
-      if (!(error instanceof Refused)) throw error;
-      expected = error.message;
-    }
-    const reply = await post(actor, url, body);
+  /** Applies `rule` to the model, which must agree with the reply on whether the request is refused, and why. */
+  function judge(request: string, body, reply, rule: () => unknown = () => {}) {
+    const refusals = refusalsOf(rule);
+    const expected = refusals.length > 0 ? refusals : ['done'];
     const outcome = reply.status < 300 ? 'done' : reply.body.code;
-    assert.ok(outcome === expected, `POST ${url} ${JSON.stringify(body)} should be ${expected}, but gave ${JSON.stringify(reply)}`);
-    outcomes.set(outcome, (outcomes.get(outcome) ?? 0) + 1);
+    if (!expected.includes(outcome))
+      assert.fail(`${request} ${JSON.stringify(body)} should be ${expected.join(' or ')}, but gave ${JSON.stringify(reply)}`);
+    count(outcome === 'done' ? `done: ${request.replace(/[^/]{20,}/g, ':id')}` : `refused: ${outcome}`);
     return outcome === 'done' ? reply.body : null;
   }
+
+  const attempt = async (actor, url: string, body, rule?) => judge(`POST ${url}`, body, await post(actor, url, body), rule);
+  const sendOnce = (method: string) => async (actor, url: string, body, rule?) =>
+    judge(`${method} ${url}`, body, await send(actor, method, url, body), rule);
 
   async function signIn(email: string) {
     await must(null, 'POST', '/auth/email', { email });
@@ -100,5 +98,12 @@ export async function openWorld(seed: string) {
     return (await send(null, 'POST', new URL(link).pathname, String(new URLSearchParams(fields)), headers)).status;
   }
 
-  return { dice, clock, bank, server, traffic, successes, outcomes, shops: [], buyers: [], send, must, attempt, signIn, submitForm };
+  return {
+    ...{ dice, clock, bank, server, traffic, successes, outcomes, count, shops: [], buyers: [] },
+    ...{ send, must, readAll, attempt, ask: sendOnce('POST'), patch: sendOnce('PATCH'), signIn, submitForm },
+    /** The order that a seller is busy with. */
+    inHand: undefined,
+    /** The server's money ledger, as it was last read. */
+    ledger: new Map<string, object>(),
+  };
 }
