@@ -59,7 +59,8 @@ async function pressUndo(world: World, run, stop) {
   if (!answer) return;
   // A second tap on Undo does nothing, and need not be refused.
   const expected = undoReport(stop) ? [303] : stop.order.hadReportUndone ? [303, 409] : [409];
-  assert.ok(expected.includes(answer), `The driver's page answered ${answer} to an undo.`);
+  const story = JSON.stringify(stop.order.shown.timeline.slice(-8), null, 1);
+  assert.ok(expected.includes(answer), `The driver's page answered ${answer} to an undo at stop ${stop.id}, after ${story}`);
   if (answer === 409) world.count('drivers: undo refused');
 }
 
