@@ -1,4 +1,6 @@
-// The long form of the browser's random walk: npm run walk -- --moves 5000 --seed 1
+// The long form of the browser's random walk: npm run walk -- --moves 5000 --seed 1 --jobs 4
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { randomWalk, type Tally } from '../e2e/walk/walk';
@@ -7,10 +9,26 @@ import { chromiumPath } from './browser.mjs';
 const ROUND = 250;
 
 const { values } = parseArgs({
-  options: { moves: { type: 'string', default: '1000' }, seed: { type: 'string', default: '1' }, verbose: { type: 'boolean' } },
+  options: {
+    moves: { type: 'string', default: '1000' },
+    seed: { type: 'string', default: '1' },
+    jobs: { type: 'string', default: '1' },
+    verbose: { type: 'boolean' },
+  },
 });
-const [moves, firstSeed] = [Number(values.moves), Number(values.seed)];
-if (!(moves > 0) || !Number.isInteger(firstSeed)) throw new Error('--moves and --seed take whole numbers.');
+const [moves, firstSeed, jobs] = [values.moves, values.seed, values.jobs].map(Number);
+if (![moves, firstSeed, jobs].every(number => Number.isInteger(number) && number > 0))
+  throw new Error('--moves, --seed and --jobs take whole numbers above 0.');
+
+if (jobs > 1) {
+  const share = Math.ceil(moves / ROUND / jobs) * ROUND;
+  const exits = [];
+  for (let given = 0; given < moves; given += share) {
+    const flags = [`--moves=${Math.min(share, moves - given)}`, `--seed=${firstSeed + given / ROUND}`];
+    exits.push(once(fork(process.argv[1], values.verbose ? [...flags, '--verbose'] : flags), 'exit'));
+  }
+  process.exit((await Promise.all(exits)).every(([code]) => code === 0) ? 0 : 1);
+}
 
 const browser = await chromium.launch({ executablePath: chromiumPath, args: ['--disable-gpu'] });
 const totals: Tally = {};

@@ -1,21 +1,22 @@
 // The second half of a seller's action: what is chosen, typed and sent in a sheet or on the Edit screen.
 import assert from 'node:assert/strict';
 import { isFree, named, type Move, type Turn } from './moves';
-import { heldOf, isInShop, linesOf, money, shortagesOf, sum, valueOf } from './oracle';
-import { addProduct, present, send, typed, typeLaterTime } from './sellerMoves';
+import { feeOf, heldOf, isInShop, linesOf, money, shortagesOf, sum, valueOf } from './facts';
+import { addProduct, present, send, typed, typeLaterTime } from './orderTaps';
 
 /** A move that finishes what the phone has open, on the order as it now stands. */
 function answer(title: RegExp, act: (turn: Turn, order) => Promise<unknown>, suits: (order, turn: Turn) => unknown = () => true): Move {
   const orderOf = ({ phone, truth }: Turn) => truth.orders.find(({ number }) => number === phone.about);
   return {
     weight: 14,
+    endsWithWrite: true,
     when: turn => title.test(turn.phone.sight.sheet?.title ?? '') && suits(orderOf(turn), turn),
     play: turn => act(turn, orderOf(turn)),
   };
 }
 
 const SHORT = /^Not enough stock/;
-const COLLECTED = [/^Collected in cash$/, /^Collected on card/, /^Received by transfer$/];
+const COLLECTED = [/^Collected on card/, /^Collected in cash$/, /^Received by transfer$/];
 const offers = (words: string) => (_, turn: Turn) => turn.phone.sight.sheet.text.includes(words);
 const editedOrder = ({ phone, truth }: Turn) => truth.orders.find(({ id }) => phone.sight.path === `orders/${id}/edit`);
 
@@ -30,6 +31,17 @@ export const ANSWERS: Record<string, Move> = {
   }),
   rejects: answer(/^Reject order/, (turn, order) => turn.phone.tap(/^We are closed$/).then(() => send(turn, order, /^Reject (order|and)/))),
   cancels: answer(/^Cancel order/, (turn, order) => send(turn, order, /^Cancel (order|and)/), offers('|Do the items go back')),
+  'cancels what a driver had': answer(
+    /^Cancel order/,
+    (turn, order) => turn.phone.tap(/^Yes, they came back$/).then(() => send(turn, order, /^Cancel (order|and)/)),
+    offers('Did the goods come back?')
+  ),
+  'calls off': answer(/^Call off/, (turn, order) => send(turn, order, /^Call off$/)),
+  'switches to pickup': answer(/^Switch to pickup/, async (turn, order) => {
+    await turn.phone.tap(/^Switch to pickup$/);
+    const after = await present(turn, order);
+    assert.deepEqual([after.fulfilment, feeOf(after)], ['pickup', 0]);
+  }),
   'cancels and keeps money': answer(
     /^Cancel order/,
     async (turn, order) => {
@@ -38,7 +50,7 @@ export const ANSWERS: Record<string, Move> = {
       await turn.phone.type(/^Amount to keep$/, typed(keep));
       return send(turn, order, named(keep < heldOf(order) ? `Cancel and refund ${money(heldOf(order) - keep)}` : 'Cancel order'));
     },
-    order => heldOf(order) > 0 && isInShop(order)
+    (order, turn) => heldOf(order) > 0 && offers('|Do the items go back')(order, turn)
   ),
   fulfils: answer(/^Did you collect/, (turn, order) => send(turn, order, turn.dice.pick([...COLLECTED, /^Pay later$/, /^Pay later$/]))),
   'records a payment': answer(/^How was it paid/, async (turn, order) => {
@@ -79,6 +91,7 @@ export const ANSWERS: Record<string, Move> = {
   ),
   edits: {
     weight: 60,
+    endsWithWrite: true,
     when: turn => isFree(turn) && editedOrder(turn) && (isInShop(editedOrder(turn)) || editedOrder(turn).status === 'fulfilled'),
     async play(turn) {
       const order = editedOrder(turn);

@@ -1,85 +1,29 @@
 // What a screen must say, worked out from the server's records. It imports none of the product's rules.
-import { DateTime } from 'luxon';
+import {
+  dueAt,
+  feeOf,
+  heldOf,
+  isClosed,
+  isForToday,
+  isIn,
+  isInShop,
+  isLate,
+  isUndelivered,
+  linesOf,
+  listsOf,
+  money,
+  numberInDetail,
+  onStoreClock,
+  owedBy,
+  placeOf,
+  rowsOf,
+  shortagesOf,
+  sum,
+  valueOf,
+  withoutCount,
+} from './facts';
 import type { Sight } from './probe';
-import { ZONE, type Phone, type Truth } from './world';
-
-export const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
-const DOLLARS = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
-export const money = (cents: number) => DOLLARS.format(cents / 100);
-const onStoreClock = (instant: string) => DateTime.fromISO(instant, { zone: ZONE, locale: 'en-US' });
-export const isIn = (order, ...statuses: string[]) => statuses.includes(order.status);
-export const isInShop = order => isIn(order, 'new', 'accepted', 'ready');
-export const isClosed = order => isIn(order, 'rejected', 'cancelled', 'refunded');
-const dueAt = order => order.readyBy ?? order.wantedAt ?? order.createdAt;
-const isUndelivered = order => order.fulfilment === 'delivery' && isIn(order, 'ready', 'out_for_delivery');
-const isLate = (order, now: string) =>
-  (isIn(order, 'new', 'accepted') || isUndelivered(order)) && !!(order.readyBy ?? order.wantedAt) && dueAt(order) < now;
-export const isForToday = (order, now: string) => onStoreClock(dueAt(order)) <= onStoreClock(now).endOf('day');
-
-/** A closed order is shown as it was before it was closed, so only its edits count. */
-const refundsOf = order =>
-  order.refunds.filter(({ id }) => !isClosed(order) || order.timeline.some(entry => entry.type === 'edited' && entry.refundId === id));
-export const valueOf = order => order.subtotal - order.discount + order.taxAdded - sum(refundsOf(order).map(refund => refund.amount));
-export const heldOf = order => valueOf(order) - order.due;
-
-/** The goods that are left, in a row for each product at each price, or for whatever else `rowOf` names. */
-export function linesOf(order, rowOf = line => `${line.name} ${line.unitPrice}`) {
-  const gone = refundsOf(order).flatMap(refund => refund.lines);
-  const left = line => line.qty - sum(gone.map(part => (part.lineId === line.id ? part.qty : 0)));
-  const goods = order.lines.filter(line => line.kind === 'product');
-  const rows = [...new Set(goods.map(rowOf))].map(row => goods.filter(line => rowOf(line) === row));
-  return rows
-    .map(lines => ({
-      ...lines[0],
-      qty: sum(lines.map(left)),
-      isPacked: lines.every(line => !left(line) || order.packedLineIds.includes(line.id)),
-    }))
-    .filter(row => row.qty > 0);
-}
-
-export function shortagesOf(order, { products }: Truth) {
-  return products.flatMap(({ id, name, stock, madeToOrder }) => {
-    const need = sum(linesOf(order).map(line => (line.productId === id ? line.qty : 0)));
-    const have = Math.max(0, stock);
-    return order.status === 'new' && !madeToOrder && need > have ? { id, name, need, have } : [];
-  });
-}
-
-export const TABS = ['New', 'In progress', 'Done', 'Cancelled'];
-
-/** Every list, by the name of its tab or chip. */
-export function listsOf({ orders, now }: Truth): Record<string, Truth['orders']> {
-  const oldest = orders.toSorted((a, b) => a.position - b.position);
-  const newest = oldest.toReversed();
-  const by = (time: (order) => string) => oldest.toSorted((a, b) => Date.parse(time(a)) - Date.parse(time(b)));
-  const late = by(dueAt).filter(order => isLate(order, now));
-  const underWay = [...new Set([...late, ...by(dueAt)])].filter(
-    order => order.scheduled || isIn(order, 'accepted', 'ready', 'out_for_delivery')
-  );
-  return {
-    New: oldest.filter(order => order.status === 'new' && (!order.confirmedAt || isForToday(order, now))),
-    'In progress': underWay,
-    Done: by(order => order.fulfilledAt ?? order.createdAt)
-      .filter(order => order.fulfilledAt)
-      .reverse(),
-    Cancelled: newest.filter(order => isClosed(order) && !order.fulfilledAt),
-    'To prepare': underWay.filter(order => order.status === 'accepted' && isForToday(order, now)),
-    Ready: underWay.filter(order => order.status === 'ready' && order.fulfilment === 'pickup'),
-    Delivery: underWay.filter(order => order.fulfilment === 'delivery' && !order.scheduled),
-    Late: late,
-    'Needs attention': newest.filter(order => order.attention.length > 0),
-    Unpaid: newest.filter(order => order.due > 0),
-    'Fulfilled and owed': newest.filter(order => order.due > 0 && order.status === 'fulfilled'),
-    'Not finished': newest.filter(order => order.due > 0 && order.status !== 'fulfilled'),
-  };
-}
-
-export const withoutCount = (label: string) => label.replace(/ \d+$/, '');
-/** The list on show is that of the last tab or chip that is on. */
-export const placeOf = (sight: Sight, truth: Truth) => sight.chosen.map(withoutCount).findLast(name => name in listsOf(truth));
-export const numberInDetail = ({ detail }: Sight) => Number(detail?.text.match(/\|#(\d+) · /)?.[1]);
-export const owedBy = (customerId: string, { orders }: Truth) =>
-  sum(orders.map(order => (order.customerId === customerId && order.status === 'fulfilled' ? order.due : 0)));
+import type { Phone, Truth } from './world';
 
 function agree(what: string, shown: unknown, right: unknown) {
   const [got, wanted] = [JSON.stringify(shown), JSON.stringify(right)];
@@ -96,6 +40,10 @@ function statusWords({ status, refunds }) {
   return `|${status[0].toUpperCase()}${status.slice(1)}|`;
 }
 
+const nameAndNote = ({ name, note }) => (note ? `${name}|“${note}”` : name);
+const AMOUNT = /(?<=\|)[−-]?\$[\d.,]+(?=\||$)/g;
+const amountsIn = (text: string) => (text.match(AMOUNT) ?? []).map(amount => Number(amount.replace('−', '-').replace(/[$.,]/g, '')));
+
 /** What a card and a detail both say. */
 function checkStanding(what: string, text: string, order, truth: Truth) {
   if ((isInShop(order) || isUndelivered(order)) && (order.readyBy ?? order.wantedAt) && !text.includes('|Not collected for')) {
@@ -105,6 +53,12 @@ function checkStanding(what: string, text: string, order, truth: Truth) {
     says(what, text, `${order.readyBy ? 'Ready by' : 'Wanted'} ${day}${due.toFormat('h:mm a')}|`);
   }
   says(what, text, '|Confirmed|', order.status === 'new' && !!order.confirmedAt);
+  says(
+    what,
+    text,
+    '|Driver took too much|',
+    order.attention.some(({ code }) => code === 'driver_overpaid')
+  );
   says(what, text, ' late · ', isLate(order, truth.now));
   if (order.due > 0 && heldOf(order) > 0) says(what, text, `|Part paid · ${money(order.due)} due|`);
   if (!isClosed(order)) says(what, text, '|Paid|', order.due === 0 && order.paymentStatus === 'paid');
@@ -112,13 +66,15 @@ function checkStanding(what: string, text: string, order, truth: Truth) {
 
 function checkCard(text: string, order, truth: Truth) {
   const what = `Card #${order.number}`;
-  says(what, text, `|#${order.number} ${order.customer.name}|${money(valueOf(order))}|`);
+  says(what, text, `|#${order.number} ${order.customer?.name ?? 'Walk-in'}|${money(valueOf(order))}|`);
   checkStanding(what, text, order, truth);
   if (!isInShop(order)) says(what, text, statusWords(order));
   if (order.status !== 'accepted') says(what, text, '|Mark ready|', false);
   if (order.status === 'accepted') says(what, text, '|Mark fulfilled|', false);
   if (order.due > 0 && heldOf(order) === 0) says(what, text, '|Not paid|');
-  for (const { qty, name } of linesOf(order, line => line.name)) says(what, text, `|${qty} × ${name}|`);
+  const lines = linesOf(order, line => `${line.name} ${line.note}`);
+  if (lines.length > 4) says(what, text, `|+${lines.length - 3} more`);
+  else for (const line of lines) says(what, text, `|${line.qty} × ${nameAndNote(line)}|`);
   const shortages = isForToday(order, truth.now) ? shortagesOf(order, truth) : [];
   const [short] = shortages;
   if (shortages.length === 1) says(what, text, `|${short.name}: need ${short.need}, have ${short.have}|`);
@@ -132,8 +88,8 @@ function checkList(sight: Sight, truth: Truth) {
     if (name in lists) agree(`The count of ${name}`, Number(label.slice(name.length)), lists[name].length);
   }
   const { cards, isAtTop, isFull, text } = sight.list;
-  const place = placeOf(sight, truth);
-  const rows = lists[place];
+  const place = sight.list.search ? `for "${sight.list.search}"` : placeOf(sight, truth);
+  const rows = rowsOf(sight, truth);
   const first = isAtTop ? 0 : rows.findIndex(order => order.number === cards[0]?.number);
   const right = rows.slice(first, isFull ? first + cards.length : undefined);
   agree(`The list ${place}`, ...([cards, right].map(some => some.map(({ number }) => number)) as [number[], number[]]));
@@ -144,6 +100,20 @@ function checkList(sight: Sight, truth: Truth) {
   says('The list', sight.text, 'Online orders are paused', truth.store.pausedUntil > truth.now);
 }
 
+function checkSums(what: string, text: string, order) {
+  says(what, text, `|Total|${money(valueOf(order))}|`);
+  const rows = text.match(/\|Subtotal\|.*?\|Total\|/)?.[0] ?? '';
+  if (rows) agree(`${what}, the sum of ${rows}`, sum(amountsIn(rows)), valueOf(order));
+  if (linesOf(order).length > 0) says(what, rows, `|Delivery fee|${feeOf(order) ? money(feeOf(order)) : ''}`, feeOf(order) > 0);
+  for (const { name, percent, tax } of isClosed(order) ? [] : order.taxes.filter(row => row.tax > 0))
+    says(what, text, `|${order.taxMode === 'included' ? 'Includes ' : ''}${name} ${percent}%|${money(tax)}|`);
+
+  says(what, text, '|Invoices|', !!order.invoiceNumber);
+  const invoices = text.match(/\|Invoices\|.*\|Timeline\|/)?.[0];
+  const billed = order.total - sum(order.refunds.map(refund => refund.amount));
+  if (invoices && !invoices.includes('|Show more')) agree(`${what}, its invoices less its credit notes`, sum(amountsIn(invoices)), billed);
+}
+
 function checkDetail(sight: Sight, truth: Truth) {
   const { text, ticks } = sight.detail;
   const order = truth.orders.find(({ number }) => number === numberInDetail(sight));
@@ -152,11 +122,12 @@ function checkDetail(sight: Sight, truth: Truth) {
   if (!sight.list) agree(what, sight.path, `orders/${order.id}`);
   checkStanding(what, text, order, truth);
   if (order.status !== 'new') says(what, text, statusWords(order));
-  says(what, text, `|Total|${money(valueOf(order))}|`);
+  checkSums(what, text, order);
+  for (const { trackingNumber } of order.parcels) says(what, text, trackingNumber ?? 'No tracking number');
   says(what, text, '|To collect ', order.due > 0);
   says(what, text, '|Need ', isForToday(order, truth.now) && shortagesOf(order, truth).length > 0);
   if (order.due > 0) says(what, text, `${money(order.due)} due|`);
-  for (const { qty, name } of linesOf(order)) says(what, text, `|${qty} ×|${name}|`);
+  for (const line of linesOf(order)) says(what, text, `|${line.qty} ×|${nameAndNote(line)}|`);
   const ways = { cash: 'in cash', terminal: 'on your card terminal', transfer: 'by transfer', gateway: 'by card' };
   const payments = [...text.split('|Timeline|')[0].matchAll(/\|Paid ((?:in|on|by) [^|]+)\|[^|]+\|(\$[\d.,]+)/g)].map(match =>
     match.slice(1)
@@ -190,15 +161,19 @@ function checkSheet({ sight, about }: Phone, truth: Truth) {
   if (title === 'How was it paid?') offers(order.due > 0, `|${money(order.due)} is due on #${about} `);
   if (title === 'When will it be ready?') offers(isInShop(order));
   if (title === 'Correct this payment')
-    offers(!isClosed(order) && order.payments.some(({ amount }) => text.includes(`|${money(amount)}|`)));
+    offers(!isIn(order, 'rejected', 'refunded') && order.payments.some(({ amount }) => text.includes(`|${money(amount)}|`)));
+  if (title === 'Switch to pickup?') offers(isInShop(order) && order.fulfilment === 'delivery');
+  if (title === 'Call off this delivery?') offers(order.status === 'out_for_delivery');
   if (title.startsWith('Undo'))
     offers(
-      order.status === { 'Undo Accept': 'accepted', 'Undo Confirm': order.confirmedAt && 'new' }[title] ||
+      order.status === { 'Undo Accept': 'accepted', 'Undo posting': 'fulfilled', 'Undo Confirm': order.confirmedAt && 'new' }[title] ||
         title === `Undo Mark ${order.status}`
     );
   if (title.startsWith('Refund order')) {
     const units = linesOf(order).map(({ name, qty }) => `|${name}|Up to ${qty} · `);
-    offers(!isClosed(order), ...(text.includes('The buyer keeps the items') ? [`|Up to ${money(valueOf(order))}. `] : units));
+    // What a cancel kept can still be refunded.
+    if (isClosed(order)) offers(order.paymentStatus === 'paid');
+    else offers(true, ...(text.includes('The buyer keeps the items') ? [`|Up to ${money(valueOf(order))}. `] : units));
   }
 }
 
@@ -214,10 +189,27 @@ function checkOtherScreens({ path, text }: Sight, truth: Truth) {
     const units = sum(picked.flatMap(order => linesOf(order)).map(line => (line.productId ? line.qty : 0)));
     says('The pick list', text, units > 0 ? `|Today: ${units} item` : '|Today: nothing to pick|');
   }
+  const run = truth.runs.find(({ id }) => path.endsWith(id));
+  if (run) says('The run', text, `|Cash to hand in|${money(sum(run.stops.map(stop => stop.cash)))}|`);
   if (path.startsWith('customers/')) {
-    const owed = owedBy(path.split('/')[1], truth);
+    const owed = owedBy(truth.keptId(path.split('/')[1]), truth);
     says('The customer', text, owed > 0 ? money(owed) : 'Owes', owed > 0);
   }
+}
+
+/** The probe says which orders have been on the screen. What the app remembers of that is never read. */
+function checkAlert({ alert, seen, sheet }: Sight, truth: Truth) {
+  const isAnswered = order => order.timeline.some(({ type }) => type === 'accepted' || type === 'scheduled');
+  const waiting = listsOf(truth).New.flatMap(order => (order.buyerId && !isAnswered(order) ? order.number : []));
+  const unseen = waiting.filter(number => !seen.includes(number));
+  const [, one, many] = alert?.text.match(/^\|(?:New order #(\d+)|(\d+) new orders)\|/) ?? [];
+  const count = one ? 1 : Number(many ?? 0);
+  const shown = alert ? `The alert says ${alert.text}` : 'There is no alert';
+  if (count < unseen.length || (one && unseen.some(number => number !== Number(one))))
+    throw new Error(`${shown}, though #${unseen.join(', #')} has never been in view.`);
+  if (count > waiting.length || (one && !waiting.includes(Number(one))))
+    throw new Error(`${shown}, and only [${waiting}] wait for an answer.`);
+  if (alert?.isCovered && !sheet) throw new Error(`${shown}, but it cannot be tapped.`);
 }
 
 /** Throws at the first thing on the phone's screen that is not so. */
@@ -230,6 +222,7 @@ export function checkScreen(phone: Phone, truth: Truth) {
   agree('The list is there', !!sight.list, sight.path === 'orders');
   if (/^orders\/[^/]{12,}$/.test(sight.path)) agree('The detail is there', !!sight.detail, true);
   if (sight.badge !== undefined) agree('The badge of Orders', sight.badge, Math.min(99, listsOf(truth).New.length));
+  checkAlert(sight, truth);
   if (sight.list) checkList(sight, truth);
   if (sight.detail) checkDetail(sight, truth);
   if (sight.sheet) checkSheet(phone, truth);

@@ -4,12 +4,19 @@ import { DateTime } from 'luxon';
 import { clientFor } from '../../server/testing/client';
 import { diceFor } from '../../server/testing/dice';
 import { startTestServer } from '../../server/testing/server';
-import { openShop } from '../../server/testing/shop';
+import { openShop, signIn } from '../../server/testing/shop';
+import type { Driver } from './driverCash';
+import { installClock } from './pageClock';
+import { installNetwork } from './pageNetwork';
 import { installProbe, type Probe, type Sight } from './probe';
 
 export const ZONE = 'America/Los_Angeles';
 /** The evenings before the store's clocks go back and forward. */
 const STARTS = ['2027-11-06T20:01', '2027-03-13T20:01'];
+/** On the shop's clock. A driver's minute to undo then ends between two moves. */
+const MOVE_MS = 13_000;
+const TAX_MODES = ['none', 'added', 'included'];
+export const BUYERS = { Ada: '+1 503 555 0101', Ben: '+1 503 555 0102' };
 
 const PHONES: Record<string, BrowserContextOptions> = {
   phone: { viewport: { width: 390, height: 844 }, timezoneId: 'Asia/Kathmandu' },
@@ -27,11 +34,15 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 export type World = Awaited<ReturnType<typeof openWorld>>;
 export type Truth = Awaited<ReturnType<World['readTruth']>>;
 
-async function openPhone(browser: Browser, name: string, clockOffset: number) {
+async function openPhone(browser: Browser, name: string, time: number) {
   // Drawing fewer pixels makes a move cheaper, and changes no layout.
   const context = await browser.newContext({ ...PHONES[name], locale: 'en-US', deviceScaleFactor: 0.5 });
   // tsx wraps named functions in a helper that the page lacks.
-  await context.addInitScript(`{ const __name = f => f; localStorage.clockOffset ??= ${clockOffset}; (${installProbe})(); }`);
+  await context.addInitScript(`{
+    const __name = f => f;
+    localStorage.walkTime ??= ${time};
+    (${installProbe})((${installClock})(), (${installNetwork})());
+  }`);
   const page = await context.newPage();
   const errors: Error[] = [];
   page.on('pageerror', error => errors.push(error));
@@ -49,30 +60,46 @@ async function openPhone(browser: Browser, name: string, clockOffset: number) {
     sight: undefined as Sight,
     /** The number of the order that it last acted on, which is the one that an open sheet is about. */
     about: 0,
+    /** The totals of the sales at its till that the server has yet to show. */
+    sales: [] as string[],
     look: remote('look'),
     tap: remote('tap'),
     type: remote('type'),
     scrollList: remote('scrollList'),
     goBack: remote('goBack'),
-    skipWaits: remote('skipWaits'),
+    setLoss: remote('setLoss'),
+    reconnect: remote('reconnect'),
     setClock: remote('setClock'),
   };
 }
 
-/** A shop on a server of its own, its buyers, and two signed-in phones, all on one clock. */
+/** A shop on a server of its own, its buyers, and two signed-in phones, all on one clock. The seed chooses its tax and its fee. */
 export async function openWorld(browser: Browser, seed: number) {
   let time = DateTime.fromISO(STARTS[seed % 2], { zone: ZONE });
-  let offset = time.toMillis() - Date.now();
-  const now = () => new Date(Date.now() + offset).toISOString();
+  // The server's clock moves only with the walk, but no two of its readings are the same.
+  let lastReading = 0;
+  const now = () => new Date((lastReading = Math.max(lastReading + 1, time.toMillis()))).toISOString();
   const server = await startTestServer({ webDir: fileURLToPath(new URL('../../dist/web', import.meta.url)) }, { now });
   const shop = await openShop(server, { timeZone: ZONE });
-  await shop.seller.patch(shop.path, { deliveryRates: { base: 300, perKm: 50, perKg: 100 } });
+  const rates = [
+    { name: 'Sales tax', percent: 8.875 },
+    { name: 'Bread tax', percent: 5 },
+  ];
+  const { tax } = await shop.seller.patch(shop.path, {
+    deliveryRates: { base: 300, perKm: 50, perKg: 100 },
+    ...(seed % 3 > 0 && { tax: { mode: TAX_MODES[seed % 3], rates } }),
+    ...(seed % 4 > 0 && { ordering: { deliveryFee: 450, freeDeliveryFrom: 9000 } }),
+  });
+  for (const name of ['Cleo', 'Dov']) await shop.seller.post(`${shop.path}/customers`, { name });
   await shop.addCoupon({ value: 15 });
-  for (const product of PRODUCTS) await shop.addProduct({ ...product, shippable: true, weightGrams: 400 });
+  for (const product of PRODUCTS) {
+    const taxRateId = product.name === 'Loaf' ? tax.rates[1]?.id : undefined;
+    await shop.addProduct({ ...product, taxRateId, shippable: true, weightGrams: 400 });
+  }
 
   const phones: Phone[] = [];
   for (const name of Object.keys(PHONES)) {
-    const phone = await openPhone(browser, name, offset);
+    const phone = await openPhone(browser, name, time.toMillis());
     const { email } = shop.seller;
     await clientFor(server.url).post('/auth/email', { email });
     await phone.page.goto(`${server.url}/app/sign-in#${new URLSearchParams({ email, code: server.codeFor(email) })}`);
@@ -82,8 +109,12 @@ export async function openWorld(browser: Browser, seed: number) {
   }
 
   let lastEvent = 0;
-  const tokens = { seller: shop.seller.tokens, buyer: shop.buyer.tokens };
-  const as = (who: keyof typeof tokens) => clientFor(server.url, tokens[who].accessToken);
+  const tokens = { seller: shop.seller.tokens };
+  for (const name of Object.keys(BUYERS)) tokens[name] = (await signIn(server, `${name.toLowerCase()}@example.test`)).tokens;
+  const mergedInto = new Map<string, string>();
+  const keptId = (id: string): string => (mergedInto.has(id) ? keptId(mergedInto.get(id)) : id);
+  /** `who` is 'seller', or a buyer's name. */
+  const as = (who: string) => clientFor(server.url, tokens[who].accessToken);
   // The test client's check of each reply against the contract would cost more than the move.
   const read = (path: string) =>
     server.app
@@ -95,15 +126,24 @@ export async function openWorld(browser: Browser, seed: number) {
     shop,
     phones,
     as,
-    /** Where the clock was last put. It runs on from there. */
+    drivers: [] as Driver[],
+    /** By the id of each order that a buyer placed. */
+    buyers: new Map<string, string>(),
+    mergedInto,
+    /** The ids of the orders that were matched with a sale at a till. */
+    tillOrders: new Set<string>(),
     time: () => time,
+    async passMove() {
+      time = time.plus(MOVE_MS);
+      await Promise.all(phones.map(phone => phone.setClock(time.toMillis(), false)));
+    },
+    /** It lands a minute past the next ten, so that no order falls due between two jumps, while the clocks differ by seconds. */
     async passHours(hours: number) {
-      time = time.plus({ hours });
-      offset = time.toMillis() - Date.now();
-      for (const who of ['seller', 'buyer'] as const) {
+      time = time.plus({ hours, minutes: 11 - (time.minute % 10) }).startOf('minute');
+      for (const who of Object.keys(tokens)) {
         tokens[who] = await clientFor(server.url).post('/auth/refresh', { refreshToken: tokens[who].refreshToken });
       }
-      await Promise.all(phones.map(phone => phone.setClock(offset)));
+      await Promise.all(phones.map(phone => phone.setClock(time.toMillis(), true)));
     },
     /** The server's records, once its jobs have run. */
     async readTruth() {
@@ -114,11 +154,21 @@ export async function openWorld(browser: Browser, seed: number) {
         orders.push(...page.items);
         cursor = page.nextCursor ?? null;
       }
-      const [store, products, summary, feed] = await Promise.all(
-        ['', '/products', '/summary', `/events?wait=0&after=${lastEvent}`].map(read)
+      const [store, products, summary, runs, customers, feed] = await Promise.all(
+        ['', '/products', '/summary', '/runs', '/customers', `/events?wait=0&after=${lastEvent}`].map(read)
       );
       lastEvent = Number(feed.cursor);
-      return { now: now(), orders, store, products: products.items, summary, lastEvent };
+      return {
+        now: now(),
+        orders,
+        store,
+        products: products.items,
+        summary,
+        runs: runs.items,
+        customers: customers.items,
+        keptId,
+        lastEvent,
+      };
     },
     async close() {
       for (const phone of phones) await phone.page.context().close();
