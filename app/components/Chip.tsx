@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { pressOnSpace } from '../utils/spaceKey';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 
 interface ChipProps {
@@ -36,13 +37,7 @@ export function Chip(props: ChipProps): ReactElement {
           <Copy variant="small" color={ink} style={styles.label}>
             {label}
           </Copy>
-          {!!count && (
-            <View style={[styles.count, urgent && styles.urgent]}>
-              <Copy bold center variant="caption" color={urgent ? 'onFill' : 'neutral'}>
-                {count}
-              </Copy>
-            </View>
-          )}
+          {!!count && <CountBadge count={count} fill={urgent && 'danger'} />}
         </View>
       )}
     </Pressable>
@@ -95,8 +90,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  count: { minWidth: 20, paddingHorizontal: 5, paddingVertical: 2, borderRadius: RADIUS.full, backgroundColor: colors.tones.neutral.tint },
-  urgent: { backgroundColor: colors.danger },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1, fontWeight: '500' },
 }));

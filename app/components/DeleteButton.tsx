@@ -13,21 +13,12 @@ interface Props {
   onConfirm: () => void;
   icon?: IconName;
   confirmLabel?: string;
-  /** A further question. */
+  /** Shown in the dialog, for a choice that goes with the deletion. */
   children?: ReactNode;
 }
 
 /** A button for what cannot be undone. It asks first. */
-export function DeleteButton({
-  label,
-  question,
-  consequence,
-  progress,
-  onConfirm,
-  icon = 'delete-outline',
-  confirmLabel,
-  children,
-}: Props): ReactElement {
+export function DeleteButton({ label, icon = 'delete-outline', question, consequence, ...dialog }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -36,13 +27,10 @@ export function DeleteButton({
         visible={asking}
         title={question}
         message={consequence}
-        confirmLabel={confirmLabel ?? t('common.delete')}
-        progress={progress}
-        onConfirm={onConfirm}
+        confirmLabel={t('common.delete')}
         onCancel={() => setAsking(false)}
-      >
-        {children}
-      </ConfirmDialog>
+        {...dialog}
+      />
     </>
   );
 }

@@ -1,25 +1,17 @@
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DiscardDialog({
-  visible,
-  onKeep,
-  onDiscard,
-}: {
-  visible: boolean;
-  onKeep: () => void;
-  onDiscard: () => void;
-}): ReactElement {
+type Props = Pick<ComponentProps<typeof ConfirmDialog>, 'visible' | 'onConfirm' | 'onCancel'>;
+
+export function DiscardDialog(props: Props): ReactElement {
   return (
     <ConfirmDialog
-      visible={visible}
+      {...props}
       title={t('common.discardTitle')}
       message={t('common.discardMessage')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
-      onConfirm={onDiscard}
-      onCancel={onKeep}
     />
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
+import { SIZE, SPACE, themedStyles } from '../utils/theme';
 import type { Choice } from './Chip';
 import { Copy } from './Copy';
+import { CountBadge } from './CountBadge';
 import { Tappable } from './Tappable';
 
 interface Props<T> {
@@ -36,13 +37,7 @@ export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>
                 <Copy bold variant="small" color={selected ? 'primary' : 'muted'}>
                   {tab.label}
                 </Copy>
-                {tab.count !== undefined && (
-                  <View style={[styles.count, selected && styles.selectedCount]}>
-                    <Copy bold center variant="caption" color={selected ? 'onFill' : 'neutral'}>
-                      {tab.count}
-                    </Copy>
-                  </View>
-                )}
+                {tab.count !== undefined && <CountBadge count={tab.count} fill={selected && 'primary'} />}
               </Tappable>
             );
           })}
@@ -66,6 +61,4 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 6,
   },
   selected: { boxShadow: `inset 0 -3px 0 ${colors.primary}` },
-  count: { minWidth: 20, paddingHorizontal: 5, paddingVertical: 2, borderRadius: RADIUS.full, backgroundColor: colors.tones.neutral.tint },
-  selectedCount: { backgroundColor: colors.primary },
 }));

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { COLUMN, SPACE, themedStyles } from '../utils/theme';
 import { AlertSlot } from './AlertSlot';
@@ -41,6 +42,15 @@ export function Screen({ children, top, footer, scroll = true }: Props): ReactEl
         )}
       </KeyboardAvoidingView>
     </View>
+  );
+}
+
+/** A screen with no header above it, as before the shop is open. */
+export function HeaderlessScreen(props: Props): ReactElement {
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={useStyles().fill}>
+      <Screen {...props} />
+    </SafeAreaView>
   );
 }
 

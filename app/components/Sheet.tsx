@@ -46,7 +46,7 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
     onClose();
     asking?.resume?.();
   };
-  const question = <DiscardDialog visible={asking !== undefined} onKeep={() => setAsking(undefined)} onDiscard={discard} />;
+  const question = <DiscardDialog visible={asking !== undefined} onCancel={() => setAsking(undefined)} onConfirm={discard} />;
 
   const panel = (
     <Overlay label={title} onClose={close} centered={centered}>

@@ -1,4 +1,6 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigationState, type Theme } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { t } from 'i18next';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,12 +30,7 @@ export function navigationTheme(colors: Palette): Theme {
   };
 }
 
-interface HeaderLook {
-  headerStyle: { backgroundColor: string };
-  headerTintColor: string;
-  headerTitleStyle: { fontSize: number; fontWeight: '600' };
-  headerShadowVisible: boolean;
-}
+type HeaderLook = BottomTabNavigationOptions & NativeStackNavigationOptions;
 
 export const headerLook = (colors: Palette): HeaderLook => ({
   headerStyle: { backgroundColor: colors.header },

@@ -40,5 +40,5 @@ export function hideToast(): void {
 
 export const withdrawToast = (about: string): void => void (showing?.note.about === about && hideToast());
 
-/** A sheet draws its own toasts. When it closes, the screen below takes over the one on show. */
+/** A sheet draws its own toasts. When it closes, this shows the current one again on the screen below. */
 export const handOverToast = present;

@@ -5,11 +5,9 @@ export interface CustomerValues {
   customer: { saved: ShopCustomer | null; name: string; phone: string };
 }
 
-export const NO_CUSTOMER: CustomerValues['customer'] = { saved: null, name: '', phone: '' };
+type EnteredCustomer = CustomerValues['customer'];
 
-export const namedCustomer = ({
-  saved,
-  name,
-  phone,
-}: CustomerValues['customer']): { customerId: string } | { customer: CustomerContact } =>
+export const NO_CUSTOMER: EnteredCustomer = { saved: null, name: '', phone: '' };
+
+export const namedCustomer = ({ saved, name, phone }: EnteredCustomer): { customerId: string } | { customer: CustomerContact } =>
   saved ? { customerId: saved.id } : { customer: { name, phone } };

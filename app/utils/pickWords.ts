@@ -3,14 +3,10 @@ import type { PickNeed } from '@storefront/core/rules/orders/preparing';
 import { t } from 'i18next';
 
 export type PickItem = ReplyOf<'GET /stores/:id/pick-list'>['items'][number];
+type StockNeed = Pick<PickItem, 'qty' | 'inStock' | 'missing' | 'orders'>;
 
 /** "12 needed · 5 in stock · 7 missing". Accepted orders hold their stock, so only a confirmed one raises the question. */
-export function stockWords({
-  qty,
-  inStock,
-  missing,
-  orders,
-}: Pick<PickItem, 'qty' | 'inStock' | 'missing' | 'orders'>): string | undefined {
+export function stockWords({ qty, inStock, missing, orders }: StockNeed): string | undefined {
   if (!orders.some(need => need.confirmed)) return undefined;
   return inStock === null ? t('catalog.madeToOrder') : t(missing > 0 ? 'packing.missing' : 'packing.covered', { qty, inStock, missing });
 }

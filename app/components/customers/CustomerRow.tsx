@@ -2,19 +2,16 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useFormats } from '../../contexts/shop';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
+import { CardRow } from '../CardRow';
 import { StatusPill } from '../StatusPill';
 
 export function CustomerRow({ customer, onPress }: { customer: ShopCustomer; onPress: () => void }): ReactElement {
   const { name, phone, email, isBusiness, owes } = customer;
   const { money } = useFormats();
   return (
-    <Card rows>
-      <ListRow icon={isBusiness ? 'business' : 'person'} title={name} subtitle={phone ?? email ?? undefined} onPress={onPress}>
-        {isBusiness && <StatusPill tone="info" label={t('customers.business')} />}
-        {owes > 0 && <StatusPill tone="warning" label={t('takings.owesAmount', { amount: money(owes) })} />}
-      </ListRow>
-    </Card>
+    <CardRow icon={isBusiness ? 'business' : 'person'} title={name} subtitle={phone ?? email ?? undefined} onPress={onPress}>
+      {isBusiness && <StatusPill tone="info" label={t('customers.business')} />}
+      {owes > 0 && <StatusPill tone="warning" label={t('takings.owesAmount', { amount: money(owes) })} />}
+    </CardRow>
   );
 }

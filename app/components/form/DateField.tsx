@@ -4,8 +4,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { DateInput } from '../DateInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-// A browser reads the year "27" as the year 27.
-const FIRST_PLAUSIBLE_DAY = '1900-01-01';
+// A browser gives '' for half a date, and reads the year "27" as the year 27.
+export const FIRST_PLAUSIBLE_DAY = '1900-01-01';
 
 interface Props<T extends FieldValues> extends FieldProps<T> {
   earliest?: string;

@@ -12,6 +12,7 @@ import type { StoreFormats } from '../../utils/formats';
 import { DateInput } from '../DateInput';
 import { InputBox } from '../InputBox';
 import { Stack } from '../Stack';
+import { FIRST_PLAUSIBLE_DAY } from './DateField';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 /** What the form holds: the day as `DateInput` gives it, and the time as typed. */
@@ -28,8 +29,7 @@ const EXAMPLE_MINUTES = 14 * 60 + 30;
 export function readDayTime({ day, time }: DayTime, formats: StoreFormats): { instant?: string; problem?: string } {
   const now = new Date().toISOString();
   const example = { time: formats.timeOfDay(EXAMPLE_MINUTES) };
-  // A browser gives '' for half a date, and reads the year "27" as the year 27.
-  if (day !== null && day < '1900') return { problem: t('common.field.notDate') };
+  if (day !== null && day < FIRST_PLAUSIBLE_DAY) return { problem: t('common.field.notDate') };
   if (day !== null && isTooFarAhead(day, now)) return { problem: t('due.field.tooFar') };
   if (time.trim() === '') return day === null ? {} : { problem: t('due.field.noTime', example) };
   const clock = readClockTime(time);

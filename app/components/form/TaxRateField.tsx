@@ -6,12 +6,10 @@ import { rateLabel } from '../../utils/sumWords';
 import type { FieldProps } from './FieldFrame';
 import { LabelledChips } from './LabelledChips';
 
+type Props<T extends FieldValues> = Pick<FieldProps<T>, 'control' | 'name'> & { label?: string };
+
 /** Shows only where the store has rates to choose from. The form holds null for the first. */
-export function TaxRateField<T extends FieldValues>({
-  control,
-  name,
-  label = t('tax.rate'),
-}: Pick<FieldProps<T>, 'control' | 'name'> & { label?: string }): ReactElement | null {
+export function TaxRateField<T extends FieldValues>({ control, name, label = t('tax.rate') }: Props<T>): ReactElement | null {
   const { mode, rates } = useShop().tax;
   const { field, fieldState, formState } = useController({ control, name });
   // An error keeps it in view: the chosen rate may just have been removed on another phone.

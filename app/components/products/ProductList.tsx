@@ -6,9 +6,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedRead } from '../../hooks/data/usePagedList';
 import { SPACE } from '../../utils/theme';
-import { Card } from '../Card';
+import { CardRow } from '../CardRow';
 import type { EmptyStateProps } from '../EmptyState';
-import { ListRow } from '../ListRow';
 import { PagedList } from '../PagedList';
 import { ProductThumb } from '../ProductThumb';
 
@@ -28,15 +27,13 @@ function FamilyRow({ family, isOpen, onPress }: { family: Family<Listed>; isOpen
   const counted = variants.filter(variant => !variant.madeToOrder);
   const stock = counted.length > 0 ? t('catalog.inStock', { count: sumOf(counted, variant => variant.stock) }) : t('catalog.madeToOrder');
   return (
-    <Card rows>
-      <ListRow
-        leading={<ProductThumb name={name} photo={variants.flatMap(variant => variant.photos)[0]} />}
-        title={name}
-        subtitle={`${t('catalog.variants.count', { count: variants.length })} · ${stock}`}
-        expanded={isOpen}
-        onPress={onPress}
-      />
-    </Card>
+    <CardRow
+      leading={<ProductThumb name={name} photo={variants.flatMap(variant => variant.photos)[0]} />}
+      title={name}
+      subtitle={`${t('catalog.variants.count', { count: variants.length })} · ${stock}`}
+      expanded={isOpen}
+      onPress={onPress}
+    />
   );
 }
 

@@ -24,7 +24,7 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
     if (blocked) navigation.dispatch(blocked);
   };
   return {
-    dialog: <DiscardDialog visible={blocked !== undefined} onKeep={() => setBlocked(undefined)} onDiscard={discard} />,
+    dialog: <DiscardDialog visible={blocked !== undefined} onCancel={() => setBlocked(undefined)} onConfirm={discard} />,
     leave(action = CommonActions.goBack()) {
       isSaved.current = true;
       // A slow save may end after the seller has left.

@@ -55,7 +55,6 @@ export const catalog = {
     problems_one: '{{count}} problem',
     problems_other: '{{count}} problems',
     row: 'Row {{row}}:',
-    showMore: 'Show more',
     start_one: 'Import {{count}} product',
     start_other: 'Import {{count}} products',
     progress: 'Importing… {{percent}}%',

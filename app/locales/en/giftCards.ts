@@ -13,7 +13,6 @@ export const giftCards = {
   copied: 'Code copied',
 
   amount: 'Amount',
-  aboveZero: 'Enter an amount above zero.',
   customer: 'Customer',
   free: 'No payment',
   chooseWay: 'Choose how the card was paid for.',

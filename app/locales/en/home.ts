@@ -1,6 +1,8 @@
 export const home = {
   salesToday: 'Today’s sales',
   newOrders: 'New orders',
+  toPrepare: 'To prepare',
+  late: 'Late',
   awaitingPickup: 'Awaiting pickup',
   pendingBookings: 'Pending bookings',
   lowStock: 'Low stock',

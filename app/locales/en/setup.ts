@@ -50,7 +50,5 @@ export const setup = {
   itemName: 'Name',
   price: 'Price',
   stock: 'In stock',
-  duration: 'Duration',
-  minutesUnit: 'min',
   hoursHint: 'Bookable Monday to Friday, 9:00 to 17:00, until you change its hours.',
 } as const;

@@ -51,7 +51,6 @@ export const takings = {
   settleTitle: 'Settle with {{name}}',
   settleAmount: 'Amount received',
   settleHint: 'It pays their oldest orders first.',
-  aboveZero: 'Enter an amount above zero.',
   aboveOwed: 'That is more than the {{amount}} owed.',
   paidBy: 'Paid by',
   stillOwed: 'Still owed afterwards',

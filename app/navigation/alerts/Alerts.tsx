@@ -54,11 +54,6 @@ function TabTitle(): null {
   return null;
 }
 
-function ScreenKeptOn(): null {
-  useEffect(() => keepScreenOn(), []);
-  return null;
-}
-
 /** All that calls the seller over besides the banner: the sound, a notification, the tab's title and a screen that stays on. */
 export function Alerts(): ReactElement {
   useCalling();
@@ -66,10 +61,7 @@ export function Alerts(): ReactElement {
   const isAtCounter = useIsAtCounter();
   // A browser lets go of the screen whenever its tab is hidden, so it is asked for again on each return.
   const isInFront = useIsAppInFront();
-  return (
-    <>
-      <TabTitle />
-      {keepsScreenOn && isAtCounter && isInFront && <ScreenKeptOn />}
-    </>
-  );
+  const staysOn = keepsScreenOn && isAtCounter && isInFront;
+  useEffect(() => (staysOn ? keepScreenOn() : undefined), [staysOn]);
+  return <TabTitle />;
 }

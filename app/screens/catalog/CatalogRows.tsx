@@ -4,10 +4,9 @@ import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
-import { Card } from '../../components/Card';
+import { CardRow } from '../../components/CardRow';
 import { Copy } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { ProductThumb } from '../../components/ProductThumb';
 import { StatusPill } from '../../components/StatusPill';
 import { Tappable } from '../../components/Tappable';
@@ -53,17 +52,15 @@ export const ProductRow = memo(function ProductRow({ product, isVariant, onCount
     promised > 0 && t('due.later.promised', { count: promised }),
   ];
   return (
-    <Card rows>
-      <ListRow
-        leading={!isVariant && <ProductThumb name={name} photo={photos[0]} />}
-        title={(isVariant && product.variant) || name}
-        subtitle={notes.filter(Boolean).join(' · ')}
-        action={madeToOrder ? undefined : <CountButton product={product} onCount={onCount} />}
-        onPress={() => navigation.navigate('ProductEditor', { productId: product.id })}
-      >
-        {!active && <StatusPill tone="neutral" label={t('catalog.filters.inactive')} />}
-      </ListRow>
-    </Card>
+    <CardRow
+      leading={!isVariant && <ProductThumb name={name} photo={photos[0]} />}
+      title={(isVariant && product.variant) || name}
+      subtitle={notes.filter(Boolean).join(' · ')}
+      action={madeToOrder ? undefined : <CountButton product={product} onCount={onCount} />}
+      onPress={() => navigation.navigate('ProductEditor', { productId: product.id })}
+    >
+      {!active && <StatusPill tone="neutral" label={t('catalog.filters.inactive')} />}
+    </CardRow>
   );
 });
 
@@ -71,17 +68,15 @@ export function ServiceRow({ service, onPress }: { service: ShopService; onPress
   const { money } = useFormats();
   const { name, price, durationMin, active } = service;
   return (
-    <Card rows>
-      <ListRow
-        icon="event-available"
-        title={name}
-        subtitle={t('common.minutes', { count: durationMin })}
-        trailing={money(price)}
-        onPress={onPress}
-      >
-        {!active && <StatusPill tone="neutral" label={t('catalog.filters.inactive')} />}
-      </ListRow>
-    </Card>
+    <CardRow
+      icon="event-available"
+      title={name}
+      subtitle={t('common.minutes', { count: durationMin })}
+      trailing={money(price)}
+      onPress={onPress}
+    >
+      {!active && <StatusPill tone="neutral" label={t('catalog.filters.inactive')} />}
+    </CardRow>
   );
 }
 

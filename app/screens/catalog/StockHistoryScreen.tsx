@@ -2,7 +2,7 @@ import type { StockMove } from '@storefront/core/contract/products';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
+import { CardRow } from '../../components/CardRow';
 import { Copy } from '../../components/Copy';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -49,18 +49,16 @@ function MoveRow({ move, onOpenOrder }: { move: StockMove; onOpenOrder: (orderId
     </View>
   );
   return (
-    <Card rows>
-      <ListRow
-        icon={ICONS[cause]}
-        tone={change > 0 ? 'success' : 'neutral'}
-        title={t(`catalog.history.causes.${cause}`, { number: orderNumber ?? '' })}
-        subtitle={dateTime(move.at)}
-        trailing={figures}
-        onPress={orderId ? () => onOpenOrder(orderId) : undefined}
-      >
-        {writtenOff > 0 && <StatusPill tone="warning" label={t('catalog.history.writtenOff', { count: writtenOff })} />}
-      </ListRow>
-    </Card>
+    <CardRow
+      icon={ICONS[cause]}
+      tone={change > 0 ? 'success' : 'neutral'}
+      title={t(`catalog.history.causes.${cause}`, { number: orderNumber ?? '' })}
+      subtitle={dateTime(move.at)}
+      trailing={figures}
+      onPress={orderId ? () => onOpenOrder(orderId) : undefined}
+    >
+      {writtenOff > 0 && <StatusPill tone="warning" label={t('catalog.history.writtenOff', { count: writtenOff })} />}
+    </CardRow>
   );
 }
 

@@ -2,14 +2,13 @@ import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import { couponProblem } from '@storefront/core/rules/money/pricing';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
+import { CardRow } from '../../components/CardRow';
 import { Copy } from '../../components/Copy';
-import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../contexts/shop';
 
-function Standing({ coupon, today }: { coupon: ShopCoupon; today: string }): ReactElement {
+function CouponStatus({ coupon, today }: { coupon: ShopCoupon; today: string }): ReactElement {
   const { day } = useFormats();
   const problem = couponProblem({ ...coupon, minSubtotal: 0 }, [], today);
   switch (problem) {
@@ -19,14 +18,9 @@ function Standing({ coupon, today }: { coupon: ShopCoupon; today: string }): Rea
     case 'coupon_expired':
     case 'coupon_used_up':
       return <StatusPill tone="neutral" label={t(`coupons.standing.${problem}`)} />;
-    default:
-      return (
-        <StatusPill
-          tone="success"
-          label={coupon.endsAt ? t('coupons.standing.liveUntil', { day: day(coupon.endsAt) }) : t('coupons.standing.live')}
-        />
-      );
   }
+  const label = coupon.endsAt ? t('coupons.standing.liveUntil', { day: day(coupon.endsAt) }) : t('coupons.standing.live');
+  return <StatusPill tone="success" label={label} />;
 }
 
 export function CouponRow({ coupon, today, onPress }: { coupon: ShopCoupon; today: string; onPress: () => void }): ReactElement {
@@ -34,20 +28,18 @@ export function CouponRow({ coupon, today, onPress }: { coupon: ShopCoupon; toda
   const { code, type, value, minSubtotal, used, maxUses } = coupon;
   const offer = type === 'percent' ? t('coupons.percentOff', { value }) : t('coupons.amountOff', { amount: money(value) });
   return (
-    <Card rows>
-      <ListRow
-        icon="local-offer"
-        title={code}
-        subtitle={minSubtotal > 0 ? t('coupons.from', { offer, amount: money(minSubtotal) }) : offer}
-        onPress={onPress}
-      >
-        <Stack row wrap>
-          <Standing coupon={coupon} today={today} />
-          <Copy variant="caption" color="muted">
-            {maxUses === null ? t('coupons.used', { count: used }) : t('coupons.usedOf', { count: used, most: maxUses })}
-          </Copy>
-        </Stack>
-      </ListRow>
-    </Card>
+    <CardRow
+      icon="local-offer"
+      title={code}
+      subtitle={minSubtotal > 0 ? t('coupons.from', { offer, amount: money(minSubtotal) }) : offer}
+      onPress={onPress}
+    >
+      <Stack row wrap>
+        <CouponStatus coupon={coupon} today={today} />
+        <Copy variant="caption" color="muted">
+          {maxUses === null ? t('coupons.used', { count: used }) : t('coupons.usedOf', { count: used, most: maxUses })}
+        </Copy>
+      </Stack>
+    </CardRow>
   );
 }

@@ -31,10 +31,7 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
       onClose();
     },
   });
-  const problemWith = (amount: number): string | undefined => {
-    if (amount === 0) return t('takings.aboveZero');
-    return amount > owes ? t('takings.aboveOwed', { amount: money(owes) }) : undefined;
-  };
+  const problemWith = (amount: number): string | undefined => (amount > owes ? t('takings.aboveOwed', { amount: money(owes) }) : undefined);
   const submit = handleSubmit(({ amount }) => settle.run({ params, body: { method, amount: amount ?? 0, expectedOwes } }));
   const title = t('takings.settleTitle', { name });
 
@@ -58,7 +55,14 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
       footer={<Button kind="pay" label={t('takings.settleConfirm', { amount: money(typed) })} progress={settle} onPress={submit} />}
     >
       <ValueRow strong label={t('takings.owes')} value={money(owes)} />
-      <AmountField control={control} name="amount" label={t('takings.settleAmount')} hint={t('takings.settleHint')} check={problemWith} />
+      <AmountField
+        control={control}
+        name="amount"
+        aboveZero
+        label={t('takings.settleAmount')}
+        hint={t('takings.settleHint')}
+        check={problemWith}
+      />
       <MethodChoices label={t('takings.paidBy')} value={method} onChange={setMethod} />
       <ValueRow label={t('takings.stillOwed')} value={money(Math.max(0, owes - typed))} />
     </Sheet>

@@ -1,8 +1,11 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
-import { Card } from '../../components/Card';
-import { OrderHistoryRow } from './OrderHistoryRow';
+import { CardRow } from '../../components/CardRow';
+import { OrderStatusPill } from '../../components/OrderStatusPill';
+import { useFormats } from '../../contexts/shop';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
@@ -10,6 +13,20 @@ import { usePagedList } from '../../hooks/data/usePagedList';
 import { useRead } from '../../hooks/data/useRead';
 import type { StackProps } from '../../navigation/routes';
 import { CustomerSummary } from './CustomerSummary';
+
+function OrderHistoryRow({ order, onPress }: { order: ShopOrder; onPress: () => void }): ReactElement {
+  const { money, dateTime } = useFormats();
+  return (
+    <CardRow
+      title={t('orders.title', { number: order.number })}
+      subtitle={[dateTime(order.createdAt), order.due > 0 && t('takings.due', { amount: money(order.due) })].filter(Boolean).join(' · ')}
+      trailing={money(statementOf(order).value)}
+      onPress={onPress}
+    >
+      <OrderStatusPill order={order} />
+    </CardRow>
+  );
+}
 
 export default function CustomerDetailScreen({ navigation, route }: StackProps<'CustomerDetail'>): ReactElement {
   const { customerId } = route.params;
@@ -29,11 +46,7 @@ export default function CustomerDetailScreen({ navigation, route }: StackProps<'
           <PagedList
             list={orders}
             header={<CustomerSummary customer={customer} />}
-            renderRow={order => (
-              <Card rows>
-                <OrderHistoryRow order={order} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
-              </Card>
-            )}
+            renderRow={order => <OrderHistoryRow order={order} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />}
             empty={{ icon: 'receipt-long', title: t('customers.noOrders'), action: newOrder }}
           />
         )}

@@ -49,13 +49,7 @@ export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
       onClose={onClose}
       footer={<Button label={t('giftCards.issue')} progress={issue} onPress={submit} />}
     >
-      <AmountField
-        control={form.control}
-        name="initial"
-        autoFocus
-        label={t('giftCards.amount')}
-        check={amount => (amount === 0 ? t('giftCards.aboveZero') : undefined)}
-      />
+      <AmountField control={form.control} name="initial" autoFocus label={t('giftCards.amount')} aboveZero />
       <MethodChoices
         label={t('takings.paidBy')}
         none={t('giftCards.free')}

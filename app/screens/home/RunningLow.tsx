@@ -23,11 +23,10 @@ export function RunningLow({ count }: { count: number }): ReactElement {
               key={id}
               title={name}
               trailing={
-                stock === 0 ? (
-                  <StatusPill tone="danger" label={t('home.soldOut')} />
-                ) : (
-                  <StatusPill tone="warning" label={t('home.left', { count: stock })} />
-                )
+                <StatusPill
+                  tone={stock === 0 ? 'danger' : 'warning'}
+                  label={t(stock === 0 ? 'home.soldOut' : 'home.left', { count: stock })}
+                />
               }
               onPress={() => navigate('ProductEditor', { productId: id })}
             />

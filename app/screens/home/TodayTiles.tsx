@@ -10,18 +10,17 @@ import { IconSquare } from '../../components/IconSquare';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { useLargeText } from '../../hooks/ui/useLargeText';
-import type { TabProps } from '../../navigation/routes';
+import type { TabProps, TabRoutes } from '../../navigation/routes';
 import type { Tone } from '../../utils/theme';
 
-interface CountProps {
-  label: string;
-  count: number;
+interface Tile {
+  figure: 'newOrders' | 'toPrepare' | 'late' | 'awaitingPickup' | 'pendingBookings' | 'lowStock';
   icon: IconName;
   tone: Tone;
   onPress: () => void;
 }
 
-function CountTile({ label, count, icon, tone, onPress }: CountProps): ReactElement {
+function CountTile({ figure, count, icon, tone, onPress }: Tile & { count: number }): ReactElement {
   return (
     <Card onPress={onPress} style={[styles.count, useLargeText() && styles.wide]}>
       <IconSquare icon={icon} tone={count > 0 ? tone : 'neutral'} size={36} />
@@ -29,7 +28,7 @@ function CountTile({ label, count, icon, tone, onPress }: CountProps): ReactElem
         <Copy variant="figure" color={count > 0 ? 'text' : 'muted'}>
           {count}
         </Copy>
-        <Hint>{label}</Hint>
+        <Hint>{t(`home.${figure}`)}</Hint>
       </Stack>
     </Card>
   );
@@ -39,6 +38,21 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
   const { money } = useFormats();
   const iconFits = !useLargeText();
   const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
+  const orders = (params: TabRoutes['Orders']) => (): void => navigate('Orders', params);
+  const tiles: Tile[] = [
+    { figure: 'newOrders', icon: 'receipt-long', tone: 'info', onPress: orders({ tab: 'new' }) },
+    { figure: 'toPrepare', icon: 'pending-actions', tone: 'info', onPress: orders({ tab: 'in_progress', stage: 'toPrepare' }) },
+    { figure: 'late', icon: 'schedule', tone: 'danger', onPress: orders({ filter: 'late' }) },
+    { figure: 'awaitingPickup', icon: 'shopping-bag', tone: 'success', onPress: orders({ tab: 'in_progress', stage: 'awaitingPickup' }) },
+    { figure: 'pendingBookings', icon: 'event', tone: 'info', onPress: () => navigate('Bookings', { view: 'pending' }) },
+    {
+      figure: 'lowStock',
+      icon: 'inventory-2',
+      tone: 'warning',
+      onPress: () => navigate('Catalog', { segment: 'products', lowStock: true }),
+    },
+  ];
+
   return (
     <Stack style={styles.grid}>
       <Card onPress={() => navigate('Takings')}>
@@ -54,48 +68,9 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
         </Stack>
       </Card>
       <Stack row wrap style={styles.grid}>
-        <CountTile
-          label={t('home.newOrders')}
-          count={summary.newOrders}
-          icon="receipt-long"
-          tone="info"
-          onPress={() => navigate('Orders', { tab: 'new' })}
-        />
-        <CountTile
-          label={t('due.stages.toPrepare')}
-          count={summary.toPrepare}
-          icon="pending-actions"
-          tone="info"
-          onPress={() => navigate('Orders', { tab: 'in_progress', stage: 'toPrepare' })}
-        />
-        <CountTile
-          label={t('due.late')}
-          count={summary.late}
-          icon="schedule"
-          tone="danger"
-          onPress={() => navigate('Orders', { filter: 'late' })}
-        />
-        <CountTile
-          label={t('home.awaitingPickup')}
-          count={summary.awaitingPickup}
-          icon="shopping-bag"
-          tone="success"
-          onPress={() => navigate('Orders', { tab: 'in_progress', stage: 'awaitingPickup' })}
-        />
-        <CountTile
-          label={t('home.pendingBookings')}
-          count={summary.pendingBookings}
-          icon="event"
-          tone="info"
-          onPress={() => navigate('Bookings', { view: 'pending' })}
-        />
-        <CountTile
-          label={t('home.lowStock')}
-          count={summary.lowStock}
-          icon="inventory-2"
-          tone="warning"
-          onPress={() => navigate('Catalog', { segment: 'products', lowStock: true })}
-        />
+        {tiles.map(tile => (
+          <CountTile key={tile.figure} {...tile} count={summary[tile.figure]} />
+        ))}
       </Stack>
     </Stack>
   );

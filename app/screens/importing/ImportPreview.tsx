@@ -34,7 +34,7 @@ function Problems({ problems }: Pick<ImportReport, 'problems'>): ReactElement {
           {` ${message}`}
         </Copy>
       ))}
-      {shown < problems.length && <Button kind="quiet" label={t('catalog.import.showMore')} onPress={() => setShown(2 * shown)} />}
+      {shown < problems.length && <Button kind="quiet" label={t('common.showMore')} onPress={() => setShown(2 * shown)} />}
     </Stack>
   );
 }

@@ -1,13 +1,13 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
-import { ListRow } from '../../components/ListRow';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { FormSheet } from './FormSheet';
+import { SheetRow } from './SheetRow';
 
 function CapacitySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { form, changes } = useStoreForm(({ bookingCapacity }) => ({ bookingCapacity }));
@@ -37,17 +37,7 @@ function CapacitySheet({ onClose }: { onClose: () => void }): ReactElement {
 export function BookingCapacityRow(): ReactElement | null {
   const count = useShop().bookingCapacity;
   const services = useRead('GET /stores/:id/services', { query: { limit: 1 } }).data?.items;
-  const [isOpen, setOpen] = useState(false);
   if (!services?.length) return null;
-  return (
-    <>
-      <ListRow
-        icon="event"
-        title={t('bookings.capacity.title')}
-        subtitle={count ? t('bookings.capacity.most', { count }) : t('bookings.capacity.none')}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <CapacitySheet onClose={() => setOpen(false)} />}
-    </>
-  );
+  const subtitle = count ? t('bookings.capacity.most', { count }) : t('bookings.capacity.none');
+  return <SheetRow icon="event" title={t('bookings.capacity.title')} subtitle={subtitle} opens={CapacitySheet} />;
 }

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Copy } from '../../components/Copy';
 import { TextField } from '../../components/form/TextField';
@@ -9,8 +9,10 @@ import { useWrite } from '../../hooks/data/useWrite';
 import { failureReason } from '../../utils/failureReason';
 import { showFieldErrors } from '../../utils/formErrors';
 import { FormSheet } from './FormSheet';
+import { SheetRow } from './SheetRow';
 
-function PayoutSheet({ holder = '', onClose }: { holder?: string; onClose: () => void }): ReactElement {
+function PayoutSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const holder = useRead('GET /stores/:id/payout').data?.account?.holder ?? '';
   const form = useForm({ defaultValues: { holder, number: '' } });
   const save = useWrite('PUT /stores/:id/payout', { refresh: ['/payout'], onRefused: refusal => showFieldErrors(form, refusal) });
   return (
@@ -24,20 +26,12 @@ function PayoutSheet({ holder = '', onClose }: { holder?: string; onClose: () =>
 
 export function PayoutRow(): ReactElement {
   const { data, error, retry } = useRead('GET /stores/:id/payout');
-  const [editing, setEditing] = useState(false);
   const row = { icon: 'account-balance', tone: 'success', title: t('settings.payout') } as const;
 
   if (!data) return <ListRow {...row} subtitle={error ? failureReason(error) : t('common.loading')} onPress={retry} />;
   if (!data.needed) return <ListRow {...row} subtitle={t('settings.payoutNotNeeded')} />;
   const { account } = data;
   return (
-    <>
-      <ListRow
-        {...row}
-        subtitle={account ? `${account.holder} · ${account.masked}` : t('settings.payoutMissing')}
-        onPress={() => setEditing(true)}
-      />
-      {editing && <PayoutSheet holder={account?.holder} onClose={() => setEditing(false)} />}
-    </>
+    <SheetRow {...row} subtitle={account ? `${account.holder} · ${account.masked}` : t('settings.payoutMissing')} opens={PayoutSheet} />
   );
 }

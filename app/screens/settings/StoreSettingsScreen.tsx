@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -21,38 +21,27 @@ import { BookingCapacityRow } from './BookingCapacityRow';
 import { PayoutRow } from './PayoutRow';
 import { ProfileSheet } from './ProfileSheet';
 import { RatesSheet } from './RatesSheet';
-import { SignInsRow } from './SignInsRow';
+import { SheetRow } from './SheetRow';
+import { SignInsSheet } from './SignInsSheet';
 import { StoreSwitch } from './StoreSwitch';
 import { TaxSheet } from './TaxSheet';
-
-const SHEETS = { profile: ProfileSheet, address: AddressSheet, rates: RatesSheet, tax: TaxSheet };
 
 export default function StoreSettingsScreen({ navigation }: StackProps<'Settings'>): ReactElement {
   const store = useShop();
   const { money } = useFormats();
   const queuedSales = useQueuedSaleCount();
-  const [editing, setEditing] = useState<keyof typeof SHEETS>();
-  const OpenSheet = editing && SHEETS[editing];
   const { base, perKm, perKg } = store.deliveryRates;
   const { tax } = store;
+  const profile = [store.name, store.currency, zoneLabel(store.timeZone)].join(' · ');
+  const rates = t('settings.ratesSummary', { base: money(base), perKm: money(perKm), perKg: money(perKg) });
+  const taxes = [t(`tax.modes.${tax.mode}`), ...(tax.mode === 'none' ? [] : tax.rates.map(rateLabel))].join(' · ');
   const copyId = (): Promise<void> => copyText(store.id, t('settings.idCopied'));
 
   return (
     <Screen>
       <Card rows title={t('settings.store')}>
-        <ListRow
-          icon="storefront"
-          title={t('settings.profile')}
-          subtitle={[store.name, store.currency, zoneLabel(store.timeZone)].join(' · ')}
-          onPress={() => setEditing('profile')}
-        />
-        <ListRow
-          icon="place"
-          tone="danger"
-          title={t('setup.address')}
-          subtitle={store.pickupAddress}
-          onPress={() => setEditing('address')}
-        />
+        <SheetRow icon="storefront" title={t('settings.profile')} subtitle={profile} opens={ProfileSheet} />
+        <SheetRow icon="place" tone="danger" title={t('setup.address')} subtitle={store.pickupAddress} opens={AddressSheet} />
         <ListRow
           icon="schedule"
           tone="success"
@@ -60,19 +49,8 @@ export default function StoreSettingsScreen({ navigation }: StackProps<'Settings
           subtitle={t('ordering.summary')}
           onPress={() => navigation.navigate('Ordering')}
         />
-        <ListRow
-          icon="local-shipping"
-          tone="warning"
-          title={t('settings.rates')}
-          subtitle={t('settings.ratesSummary', { base: money(base), perKm: money(perKm), perKg: money(perKg) })}
-          onPress={() => setEditing('rates')}
-        />
-        <ListRow
-          icon="percent"
-          title={t('tax.title')}
-          subtitle={[t(`tax.modes.${tax.mode}`), ...(tax.mode === 'none' ? [] : tax.rates.map(rateLabel))].join(' · ')}
-          onPress={() => setEditing('tax')}
-        />
+        <SheetRow icon="local-shipping" tone="warning" title={t('settings.rates')} subtitle={rates} opens={RatesSheet} />
+        <SheetRow icon="percent" title={t('tax.title')} subtitle={taxes} opens={TaxSheet} />
         <BookingCapacityRow />
         <PayoutRow />
         <ListRow
@@ -98,9 +76,10 @@ export default function StoreSettingsScreen({ navigation }: StackProps<'Settings
 
       <AlertCards />
 
-      <SignInsRow />
+      <Card rows>
+        <SheetRow icon="devices" title={t('account.signIns.title')} subtitle={t('account.signIns.hint')} opens={SignInsSheet} />
+      </Card>
       <AccountButtons queuedSales={queuedSales} money={money} />
-      {OpenSheet && <OpenSheet onClose={() => setEditing(undefined)} />}
     </Screen>
   );
 }

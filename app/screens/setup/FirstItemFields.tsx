@@ -30,9 +30,9 @@ export function FirstItemFields(): ReactElement {
           key="duration"
           control={control}
           name="item.durationMin"
-          label={t('setup.duration')}
+          label={t('services.duration')}
           hint={t('setup.hoursHint')}
-          unit={t('setup.minutesUnit')}
+          unit={t('services.minutesUnit')}
           least={LIMITS.minDuration}
           most={LIMITS.maxDuration}
         />

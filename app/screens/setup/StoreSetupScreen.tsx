@@ -2,13 +2,12 @@ import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy, Heading } from '../../components/Copy';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressSteps } from '../../components/ProgressSteps';
-import { Screen } from '../../components/Screen';
+import { HeaderlessScreen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { SETUP_STEPS, useStoreSetup } from './useStoreSetup';
@@ -37,13 +36,11 @@ export default function StoreSetupScreen(): ReactElement {
 
   if (account?.mayOpenStore === false && !account.storeId) {
     return (
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-        <Screen>
-          <EmptyState icon="storefront" title={t('setup.closedTitle')} message={t('setup.closed', { email: account.email })} />
-          <Button kind="secondary" label={t('setup.checkAgain')} onPress={retry} />
-          <AccountButtons />
-        </Screen>
-      </SafeAreaView>
+      <HeaderlessScreen>
+        <EmptyState icon="storefront" title={t('setup.closedTitle')} message={t('setup.closed', { email: account.email })} />
+        <Button kind="secondary" label={t('setup.checkAgain')} onPress={retry} />
+        <AccountButtons />
+      </HeaderlessScreen>
     );
   }
 
@@ -57,13 +54,11 @@ export default function StoreSetupScreen(): ReactElement {
       </Stack>
     );
     return (
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-        <Screen footer={buttons}>
-          <Card title={t('catalog.import.action')} style={styles.card}>
-            <ImportPreview importing={importing} currency={form.getValues('currency')} />
-          </Card>
-        </Screen>
-      </SafeAreaView>
+      <HeaderlessScreen footer={buttons}>
+        <Card title={t('catalog.import.action')} style={styles.card}>
+          <ImportPreview importing={importing} currency={form.getValues('currency')} />
+        </Card>
+      </HeaderlessScreen>
     );
   }
 
@@ -77,28 +72,26 @@ export default function StoreSetupScreen(): ReactElement {
   );
 
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-      <Screen footer={footer}>
-        <ProgressSteps done={step + 1} all={SETUP_STEPS.length} label={t('setup.step', { step: step + 1, all: SETUP_STEPS.length })} />
-        <Stack gap="xs">
-          <Heading variant="figure">{t(`setup.${name}Title`)}</Heading>
-          <Copy color="muted">{t(`setup.${name}Intro`)}</Copy>
-        </Stack>
-        <Card style={styles.card}>
-          <FormProvider {...form}>
-            {name === 'profile' && <ProfileFields />}
-            {name === 'address' && <AddressFields locator={locator} />}
-            {name === 'item' && <FirstItemFields />}
-          </FormProvider>
-        </Card>
-        {name === 'profile' && <AccountButtons />}
-        {name === 'item' && (
-          <Button kind="secondary" icon="upload-file" label={t('catalog.import.action')} disabled={progress.busy} onPress={pickFile} />
-        )}
-        {name === 'item' && <Button kind="quiet" label={t('setup.skip')} disabled={progress.busy} onPress={skip} />}
-      </Screen>
-    </SafeAreaView>
+    <HeaderlessScreen footer={footer}>
+      <ProgressSteps done={step + 1} all={SETUP_STEPS.length} label={t('setup.step', { step: step + 1, all: SETUP_STEPS.length })} />
+      <Stack gap="xs">
+        <Heading variant="figure">{t(`setup.${name}Title`)}</Heading>
+        <Copy color="muted">{t(`setup.${name}Intro`)}</Copy>
+      </Stack>
+      <Card style={styles.card}>
+        <FormProvider {...form}>
+          {name === 'profile' && <ProfileFields />}
+          {name === 'address' && <AddressFields locator={locator} />}
+          {name === 'item' && <FirstItemFields />}
+        </FormProvider>
+      </Card>
+      {name === 'profile' && <AccountButtons />}
+      {name === 'item' && (
+        <Button kind="secondary" icon="upload-file" label={t('catalog.import.action')} disabled={progress.busy} onPress={pickFile} />
+      )}
+      {name === 'item' && <Button kind="quiet" label={t('setup.skip')} disabled={progress.busy} onPress={skip} />}
+    </HeaderlessScreen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, card: { gap: SPACE.md } });
+const styles = StyleSheet.create({ card: { gap: SPACE.md } });

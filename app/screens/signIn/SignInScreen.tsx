@@ -1,12 +1,11 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
 import { Copy, Heading } from '../../components/Copy';
 import { IconSquare } from '../../components/IconSquare';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { HeaderlessScreen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useSignIn } from './useSignIn';
 import { SPACE } from '../../utils/theme';
@@ -20,30 +19,27 @@ export default function SignInScreen(): ReactElement {
   const flow = useSignIn();
   const Step = STEPS[flow.step];
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-      <Screen>
-        <Stack gap="lg" style={styles.column}>
-          <Stack style={styles.brand}>
-            <IconSquare icon="storefront" size={72} />
-            <Heading center variant="figure">
-              {t('common.appName')}
-            </Heading>
-            <Copy center color="muted">
-              {t('account.tagline')}
-            </Copy>
-          </Stack>
-          <Card style={styles.card}>
-            {!!flow.notice && <Notice tone="warning" message={flow.notice} />}
-            {flow.link ? <LinkStep key={flow.link.code} flow={flow} link={flow.link} /> : <Step flow={flow} />}
-          </Card>
+    <HeaderlessScreen>
+      <Stack gap="lg" style={styles.column}>
+        <Stack style={styles.brand}>
+          <IconSquare icon="storefront" size={72} />
+          <Heading center variant="figure">
+            {t('common.appName')}
+          </Heading>
+          <Copy center color="muted">
+            {t('account.tagline')}
+          </Copy>
         </Stack>
-      </Screen>
-    </SafeAreaView>
+        <Card style={styles.card}>
+          {!!flow.notice && <Notice tone="warning" message={flow.notice} />}
+          {flow.link ? <LinkStep key={flow.link.code} flow={flow} link={flow.link} /> : <Step flow={flow} />}
+        </Card>
+      </Stack>
+    </HeaderlessScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   column: { width: '100%', maxWidth: 420, alignSelf: 'center', marginVertical: 'auto', paddingBottom: SPACE.xxl },
   brand: { alignItems: 'center' },
   card: { gap: SPACE.md },

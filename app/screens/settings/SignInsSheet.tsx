@@ -1,6 +1,6 @@
 import type { SignIn } from '@storefront/core/contract/accounts';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -36,7 +36,7 @@ function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn)
   );
 }
 
-function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const read = useRead('GET /account/sign-ins', { fresh: true });
   const end = useWrite('POST /auth/sign-out-others', {
     refresh: ['/sign-ins'],
@@ -62,17 +62,5 @@ function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement {
         )}
       </AwaitRead>
     </Sheet>
-  );
-}
-
-export function SignInsRow(): ReactElement {
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <Card rows>
-        <ListRow icon="devices" title={t('account.signIns.title')} subtitle={t('account.signIns.hint')} onPress={() => setOpen(true)} />
-      </Card>
-      {isOpen && <SignInsSheet onClose={() => setOpen(false)} />}
-    </>
   );
 }
