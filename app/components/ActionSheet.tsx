@@ -10,7 +10,7 @@ interface Props extends ComponentProps<typeof Sheet> {
   sending?: boolean;
 }
 
-/** Changes whenever the figures in a sheet do, without the seller's doing. */
+/** A text that changes when another device changes the figures in a sheet, which then ignores taps for a moment. */
 export const ShownFigures = createContext('');
 
 /** A sheet that ignores taps for a moment after it opens or its figures change, since they were aimed at something else. */

@@ -7,7 +7,7 @@ import { Button } from './Button';
 
 interface Props {
   label: string;
-  /** The file's. */
+  /** The name under which the file is saved. */
   name: Parameters<typeof saveFile>[0];
   read: () => Promise<ArrayBuffer | string>;
   compact?: boolean;

@@ -12,7 +12,7 @@ export function FormScroll({ children, ...props }: ScrollViewProps): ReactElemen
   const [reveal] = useState(() => {
     let isRevealing = false;
     return (part: View): void => {
-      // Of several problems at once, the first is the one to see.
+      // When several problems appear at once, scroll only to the first.
       if (isRevealing) return;
       isRevealing = true;
       requestAnimationFrame(() => {

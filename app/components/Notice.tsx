@@ -25,7 +25,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A reason, with its fix in place. */
+/** A tinted box with a message, and perhaps buttons that deal with it. */
 export function Notice({ message, title, tone = 'info', icon = ICONS[tone], revealed = tone === 'danger', children }: Props): ReactElement {
   return (
     <View

@@ -5,7 +5,7 @@ import { ToastHost } from './ToastHost';
 
 const FADE_MS = 400;
 
-/** Draws a panel above the window's own. Null only marks the window as covered, and undefined takes either away. */
+/** Adds a panel above the window's own. Null says that another window covers this one, and undefined removes the layer. */
 type PlaceLayer = (id: string, panel: ReactElement | null | undefined) => void;
 
 export const WindowBelow = createContext<PlaceLayer | null>(null);
@@ -15,10 +15,10 @@ export const useOpenWindows = create(() => 0);
 let oneIsClosing = false;
 
 /** iOS drops a window that is opened while another fades out, so one that replaces another waits for it. */
-function useTurnToOpen(): boolean {
-  const [isDue, setIsDue] = useState(Platform.OS !== 'ios');
+function useMayOpen(): boolean {
+  const [mayOpen, setMayOpen] = useState(Platform.OS !== 'ios');
   useLayoutEffect(() => {
-    const timer = oneIsClosing ? setTimeout(() => setIsDue(true), FADE_MS) : void setIsDue(true);
+    const timer = oneIsClosing ? setTimeout(() => setMayOpen(true), FADE_MS) : void setMayOpen(true);
     useOpenWindows.setState(count => count + 1);
     return () => {
       clearTimeout(timer);
@@ -27,7 +27,7 @@ function useTurnToOpen(): boolean {
       void Promise.resolve().then(() => (oneIsClosing = false));
     };
   }, []);
-  return isDue;
+  return mayOpen;
 }
 
 export function WindowLayer({ place, panel }: { place: PlaceLayer; panel: ReactElement | null }): null {
@@ -44,7 +44,7 @@ export function OverlayWindow({ label, onClose, children }: { label: string; onC
   const panels = [['own', children] as const, ...Object.entries(layers).filter(([, panel]) => panel)];
   return (
     <Modal
-      visible={useTurnToOpen()}
+      visible={useMayOpen()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -27,11 +27,11 @@ interface Props {
   scroll?: boolean;
 }
 
-/** Holds back whatever would take the sheet's screen away, and with it what was typed. */
+/** Stops a navigation that would close the sheet's screen and lose what was typed. */
 function LeaveGuard({ onLeave }: { onLeave: (resume: () => void) => void }): null {
   const navigation = useNavigation();
   useUnloadWarning(true);
-  // A browser's Back means only the sheet, as a phone's does.
+  // A browser's Back closes only the sheet, as a phone's does.
   usePreventRemove(true, ({ data: { action } }) => onLeave(() => BACK.includes(action.type) || navigation.dispatch(action)));
   return null;
 }

@@ -21,7 +21,7 @@ interface Props {
   removesAtZero?: boolean;
 }
 
-/** What the field shows is what counts: blank is 0, and a number past `max` becomes `max`. */
+/** The count follows each key: blank is 0, and a number past `max` becomes `max`. */
 function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onChange }: Props): ReactElement {
   const styles = useStyles();
   const scans = useScanGuard(true);

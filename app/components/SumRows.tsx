@@ -5,7 +5,7 @@ import { useFormats } from '../contexts/shop';
 import { includedLabel, rowLabel } from '../utils/sumWords';
 import { ValueRow } from './ValueRow';
 
-/** What a cart or an order comes to. A total that is just the goods stands alone. */
+/** What a cart or an order comes to. With no discount, charge, tax or gift card, only the total shows. */
 export function SumRows({ sums, giftCardEnding }: { sums: Sums; giftCardEnding?: string | null }): ReactElement {
   const formats = useFormats();
   const { rows, needsRows, giftCard, total, included } = sums;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTapPause } from '../hooks/ui/useTapPause';
 
-/** Takes the taps on its parent. `pointerEvents` would have a browser restyle and repaint every child. */
+/** Covers its parent and swallows every tap. `pointerEvents` would have a browser restyle and repaint every child. */
 export const TapCover = (): ReactElement => <View collapsable={false} style={StyleSheet.absoluteFill} />;
 
 /** Lets no tap through to its children while it is up, and changes nothing in their look. See `useTapPause`. */

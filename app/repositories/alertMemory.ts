@@ -14,7 +14,7 @@ interface Remembered {
 
 export type AlertMemory = StoreApi<Remembered>;
 
-/** What cannot be read is taken as unseen, since an alert too many is better than one missed. */
+/** If the storage cannot be read, every alert shows again, since an alert too many is better than one missed. */
 export async function loadAlertMemory(): Promise<AlertMemory> {
   const saved: Partial<Remembered> = await AsyncStorage.getItem(KEY)
     .then(text => JSON.parse(text ?? '{}'))

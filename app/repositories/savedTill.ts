@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { TillRecords } from '@storefront/core/contract/pos';
 
 export interface TillCopy extends TillRecords {
-  /** Missing on a copy that an earlier release saved, which is sold from until a whole one has come. */
+  /** Missing on a copy that an earlier release saved. The till sells from that until it has fetched a new one. */
   cursor?: number;
   /** The offline ids of this device's sales that the figures include. */
   counted: string[];

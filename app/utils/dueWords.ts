@@ -19,7 +19,7 @@ export function dayAndTime(at: string, formats: StoreFormats, now = Date.now()):
   return t('due.dayAndTime', { day, time: formats.time(at) });
 }
 
-/** When an order that the buyer has yet to get is for, and for how long that has been wrong. Undefined if nobody named a time. */
+/** When an open order is due, or how long it has been late or uncollected. Undefined if nobody named a time. */
 export function dueStanding(order: ShopOrder, formats: StoreFormats, now: number): { label: string; tone: Tone } | undefined {
   const clock = { now: new Date(now).toISOString(), zone: formats.timeZone };
   const since = uncollectedSince(order, clock);

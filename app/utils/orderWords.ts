@@ -78,7 +78,7 @@ export function refundedItems(order: ShopOrder, { lines }: Pick<OrderRefund, 'li
 
 export const tendersUsed = (amounts: Record<Tender, number>): Tender[] => TENDERS.filter(tender => amounts[tender] > 0);
 
-/** The end of a failed card refund whose money the seller returned in another way. */
+/** True where a card refund failed and the seller returned the money in another way. */
 const isReturnByHand = (entry: TimelineEntry): boolean => entry.type === 'refund_done' && !entry.method;
 
 interface Standing {

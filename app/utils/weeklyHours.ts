@@ -37,6 +37,6 @@ export const mergeHours: Merge<Hours[]> = (before, mine, theirs) => {
   if (merged === CLASH) return CLASH;
   // A later opening and an earlier closing must not add up to a night shift.
   const isOvernight = ({ start, end }: WeeklyHours): boolean => end <= start;
-  const isTurned = Object.entries(merged).some(([place, slot]) => isOvernight(slot) !== isOvernight(my[place] ?? slot));
-  return isTurned ? CLASH : hoursOf(Object.values(merged));
+  const crossesMidnightNow = Object.entries(merged).some(([place, slot]) => isOvernight(slot) !== isOvernight(my[place] ?? slot));
+  return crossesMidnightNow ? CLASH : hoursOf(Object.values(merged));
 };

@@ -12,7 +12,7 @@ interface Props<T extends FieldValues> extends Pick<FieldProps<T>, 'control' | '
 }
 
 function Question<T extends FieldValues>({ control, name, held, count }: Props<T>): ReactElement {
-  // An answer about another number of units is no answer.
+  // If the number of held units has changed since the seller answered, they must answer again.
   const isAnswer = (value: unknown): boolean => value === 0 || value === held;
   const validate = (value: unknown): string | undefined => (isAnswer(value) ? undefined : t('common.field.unchosen'));
   const { field, fieldState, formState } = useController({ control, name, shouldUnregister: true, rules: { validate } });

@@ -5,7 +5,7 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../utils/theme';
 import { Chip } from '../Chip';
 
-/** The chosen category, and the chips that choose it. A shop with no category has none, and one that is emptied is chosen no longer. */
+/** The chosen category, and the chips that choose it. If the chosen one loses its last product, the choice goes back to All. */
 export function useCategoryChips(categories: string[]): [category: string | undefined, chips: ReactElement | null] {
   const [chosenKey, setChosenKey] = useState<string>();
   if (categories.length === 0) return [undefined, null];

@@ -22,13 +22,13 @@ export const NO_SALE = 'no sale';
 
 const subjectOf = ({ order, booking }: ShopAlert): string => order?.id ?? booking?.id ?? NO_SALE;
 
-function lessSeen(alerts: ShopAlert[] = [], seen: string[]): ShopAlert[] {
+function withoutSeen(alerts: ShopAlert[] = [], seen: string[]): ShopAlert[] {
   const seenKeys = new Set(seen);
   return alerts.filter(alert => !seenKeys.has(alert.key));
 }
 
 const alertsNow = ({ cache, alertMemory }: AppServices): ShopAlert[] =>
-  lessSeen(cache.getQueryData<{ alerts: ShopAlert[] }>(readKey(ROUTE))?.alerts, alertMemory.getState().seen);
+  withoutSeen(cache.getQueryData<{ alerts: ShopAlert[] }>(readKey(ROUTE))?.alerts, alertMemory.getState().seen);
 
 export function endAlertsAbout(services: AppServices, ids: string[], alerts = alertsNow(services)): void {
   const keys = alerts.flatMap(alert => (ids.includes(subjectOf(alert)) ? alert.key : []));
@@ -46,13 +46,13 @@ export function useAlerts(): ShopAlert[] {
   const { data } = useQuery({
     queryKey: readKey(ROUTE),
     queryFn: ({ signal }) => api.call(ROUTE, { signal, timeoutMs: 2 * RETRY_MS }),
-    // The event that asked for this read does not come again.
+    // No second event will prompt this read, so a failed one is repeated.
     refetchInterval: read => read.state.status === 'error' && RETRY_MS,
     refetchIntervalInBackground: true,
     meta: { transient: true },
   });
   const seen = useStore(alertMemory, memory => memory.seen);
-  return useMemo(() => lessSeen(data?.alerts, seen), [data, seen]);
+  return useMemo(() => withoutSeen(data?.alerts, seen), [data, seen]);
 }
 
 /** Rendered with a record that the seller opened. It ends that record's alerts for as long as it is in front. */
@@ -69,7 +69,7 @@ interface ListWatch {
   listKey: string;
   /** Rows have just come or gone, which can scroll the list with nobody at it. */
   hasShifted: boolean;
-  /** Given when the banner was tapped. The list goes to its first row that has an alert, and then calls this. */
+  /** Set after a tap on the banner. The list goes to its first row that has an alert, and then calls this. */
   onAlertShown?: () => void;
 }
 

@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/services';
 import { cachedOrders, fileOrders, newestById } from '../../services/orders/orderCache';
 import { useRead, type Read } from './useRead';
 
-/** An order, kept up to date. One that a list holds shows at once, and also without a connection. */
+/** An order, kept up to date. If a cached list has it, it shows at once, even with no connection. */
 export function useOrder(orderId: string): Read<ShopOrder> {
   const { cache } = useServices();
   const placeholder = useMemo(() => newestById(cachedOrders(cache)).get(orderId), [cache, orderId]);

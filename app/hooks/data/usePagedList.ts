@@ -45,7 +45,7 @@ export function usePagedList<R extends ListRoute>(
     enabled,
     // The old rows stay on screen while a search loads, but not while another tab or filter loads.
     placeholderData: (previous, from) => (from && unsearched(from.queryKey) === unsearched(queryKey) ? previous : undefined),
-    // A patch keeps the rows that it leaves alone, which matching rows up by their index would copy.
+    // Structural sharing matches rows by index, so it would copy every row that a patch has only moved.
     ...(patchedLive && { staleTime: Infinity, structuralSharing: false }),
     ...(search && { gcTime: 30_000, meta: { transient: true } }),
   });

@@ -23,7 +23,7 @@ export interface WriteProgress {
 type WriteOutcome<T> = { ok: true; reply: T } | { ok: false; error?: Error };
 
 export interface Write<R extends Route> extends WriteProgress {
-  /** For a tap, since `busy` follows only with the next render. */
+  /** Like `busy`, but true at once, without waiting for the next render. */
   isUnderWay: () => boolean;
   /** Never rejects: a failure has been shown by the time it resolves. */
   run: (...request: OptionalIfEmpty<ApiRequest<R>>) => Promise<WriteOutcome<ReplyOf<R>>>;
@@ -34,8 +34,8 @@ interface WriteOptions<R extends Route> {
   refresh?: RoutePart[];
   onDone?: (reply: ReplyOf<R>) => void | Promise<void>;
   /**
-   * The reply was lost, and the write later turns out to have happened. Left out, an action whose button is still there
-   * ends in `onDone`. Otherwise a toast says so, and a form stays as it is.
+   * The reply was lost, and the write later turns out to have happened. Without this, an action whose button is still
+   * on screen calls `onDone`, and any other write only shows a toast.
    */
   onDoneLate?: (reply: ReplyOf<R>) => void;
   /** Return true if the reason is now shown in place. Otherwise it is shown as a toast. */
@@ -54,16 +54,16 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
     return () => void (isMounted.current = false);
   }, []);
 
-  const hear: Sender<ReplyOf<R>>['onLateNews'] = news => {
+  const onLateNews: Sender<ReplyOf<R>>['onLateNews'] = news => {
     if (!news) return showToast({ tone: 'danger', title: t('common.notSavedAfterAll') });
     refreshReads(cache, refresh);
     if (onDoneLate) onDoneLate(news.reply);
     else if (onDone && isAction(route) && isMounted.current) void showDone({ reply: news.reply, isOutdated: false });
     else showToast({ title: t('common.savedAfterAll') });
   };
-  const latestHear = useRef(hear);
-  useLayoutEffect(() => void (latestHear.current = hear));
-  const [sender] = useState<Sender<ReplyOf<R>>>(() => ({ onLateNews: news => latestHear.current(news) }));
+  const lateNewsListener = useRef(onLateNews);
+  useLayoutEffect(() => void (lateNewsListener.current = onLateNews));
+  const [sender] = useState<Sender<ReplyOf<R>>>(() => ({ onLateNews: news => lateNewsListener.current(news) }));
 
   const [busy, setBusy] = useState(false);
   const [stalled, restartCount] = useStalled(busy);

@@ -44,7 +44,7 @@ export function useRecordForm<T extends FieldValues>(record: T, options: RecordO
   const groupOf = (field: Path<T>): Path<T>[] => together.find(group => group.includes(field)) ?? [field];
   const differ = (field: Path<T>, a: T, b: T): boolean => groupOf(field).some(each => !same(a[each], b[each]));
 
-  /** Takes note of the server's values, and puts `shown` in the form. Unlike `resetField`, it reaches hidden fields too. */
+  /** Makes `theirs` the fields' baseline, and puts `shown` in the form. Unlike `resetField`, it reaches hidden fields too. */
   function takeIn(taken: Path<T>[], theirs: T, shown: T): void {
     if (taken.length === 0) return;
     for (const field of taken) {

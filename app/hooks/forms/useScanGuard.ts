@@ -8,18 +8,18 @@ const SHORTEST_CODE = 3;
 export const LOOKS_SCANNED = /^\d{8,}$/;
 
 export interface ScanListener {
-  /** The first of these that is a code to take. */
+  /** Returns the first candidate that the screen accepts as a code. */
   find(candidates: string[]): string | undefined;
   take(code: string): void;
 }
 
-/** Provided by a screen whose fields must keep no scan. */
+/** Provided by a screen that takes scanned codes out of its fields. */
 export const ScanContext = createContext<ScanListener | null>(null);
 
 interface ScanGuard {
-  /** For each change of the text. */
+  /** Call it on each change of the text. */
   noteKey(): void;
-  /** For Enter. If the text ends in a scan, `restore` gets what stood before it, and the screen gets the scan. */
+  /** Call it on Enter. If the text ends in a scan, `restore` gets what stood before it, and the screen gets the scan. */
   passOn(text: string, restore?: (rest: string) => void): boolean;
 }
 

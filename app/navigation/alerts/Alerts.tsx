@@ -22,12 +22,12 @@ function useIsAtCounter(): boolean {
   return useSyncExternalStore(subscribe, () => ['Orders', 'Pos'].includes(root.getCurrentRoute()?.name ?? ''));
 }
 
-function useCalling(): void {
+function useRingAndNotify(): void {
   const alerts = useAlerts();
   const formats = useFormats();
   // A cancel needs no answer, so its banner waits in silence.
-  const isCalling = alerts.some(alert => topicOf(alert) !== 'cancels');
-  useEffect(() => (isCalling ? ring() : undefined), [isCalling]);
+  const isRinging = alerts.some(alert => topicOf(alert) !== 'cancels');
+  useEffect(() => (isRinging ? ring() : undefined), [isRinging]);
 
   const told = useRef(new Set<string>());
   useEffect(() => {
@@ -54,9 +54,9 @@ function TabTitle(): null {
   return null;
 }
 
-/** All that calls the seller over besides the banner: the sound, a notification, the tab's title and a screen that stays on. */
+/** What alerts the seller besides the banner: the sound, a notification, the tab's title and a screen that stays on. */
 export function Alerts(): ReactElement {
-  useCalling();
+  useRingAndNotify();
   const keepsScreenOn = useStore(useServices().alertMemory, memory => memory.keepsScreenOn);
   const isAtCounter = useIsAtCounter();
   // A browser lets go of the screen whenever its tab is hidden, so it is asked for again on each return.

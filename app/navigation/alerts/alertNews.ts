@@ -3,7 +3,7 @@ import { MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
 import { t } from 'i18next';
 import type { StoreFormats } from '../../utils/formats';
 
-/** They are told in this order, each once those before it have been seen. */
+/** The banner shows one topic at a time: the first of these that has an alert. */
 const TOPICS = ['newOrders', 'troubles', 'newBookings', 'cancels'] as const;
 
 export type AlertTopic = (typeof TOPICS)[number];

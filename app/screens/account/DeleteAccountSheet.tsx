@@ -29,18 +29,18 @@ function DownloadInvoices(): ReactElement {
 
 export function DeleteAccountSheet({ queuedSales, money, onClose }: Props): ReactElement {
   const { session } = useServices();
-  const standing = useRead('GET /account/deletion', { fresh: true });
+  const deletion = useRead('GET /account/deletion', { fresh: true });
   const remove = useWrite('DELETE /account', {
-    onRefused: () => void standing.retry(),
+    onRefused: () => void deletion.retry(),
     async onDone() {
       await session.end();
       showToast({ title: t('settings.deleted') });
     },
   });
 
-  const counts = { openOrders: 0, bookingsToCome: 0, unfinishedRefunds: 0, ...standing.data, queuedSales };
+  const counts = { openOrders: 0, bookingsToCome: 0, unfinishedRefunds: 0, ...deletion.data, queuedSales };
   const blockers = BLOCKERS.filter(name => counts[name] > 0).map(name => t(`settings.${name}`, { count: counts[name] }));
-  const isAllowed = standing.data?.blocked === false && queuedSales === 0;
+  const isAllowed = deletion.data?.blocked === false && queuedSales === 0;
 
   return (
     <Sheet
@@ -51,7 +51,7 @@ export function DeleteAccountSheet({ queuedSales, money, onClose }: Props): Reac
       }
     >
       <Copy>{t('settings.deleteWarning')}</Copy>
-      <AwaitRead read={standing}>
+      <AwaitRead read={deletion}>
         {({ giftValueOwed, customersOwe, bookingRequests, invoices }) => (
           <>
             {!isAllowed && <Notice tone="danger" title={t('settings.notYet')} message={blockers.join('\n')} />}

@@ -18,7 +18,7 @@ const STEPS = ['confirm', 'complete', 'charge', 'reschedule', 'decline', 'noShow
 
 type Step = (typeof STEPS)[number];
 
-/** A request is declined, not also cancelled. */
+/** A pending request offers Decline, and so needs no Cancel. */
 export const stepsFor = (booking: ShopBooking): Step[] =>
   STEPS.filter(step => bookingAllows(booking, step) && !(step === 'cancel' && bookingAllows(booking, 'decline')));
 

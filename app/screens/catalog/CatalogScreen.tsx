@@ -15,7 +15,7 @@ import { pickSpreadsheet, type PickedFile } from '../../services/device/pickSpre
 import { CatalogMenu } from './CatalogMenu';
 import { ProductRow, ServiceRow } from './CatalogRows';
 import { StockSheet } from './StockSheet';
-import { useCatalogProducts, useCategories, type ListedProduct } from './useCatalog';
+import { useCatalogProducts, useCategoryNames, type ListedProduct } from './useCatalog';
 
 const SEGMENTS = ['products', 'services'] as const;
 const FILTERS = { products: ['all', 'lowStock', 'active', 'inactive'], services: ['all', 'active', 'inactive'] } as const;
@@ -51,10 +51,10 @@ const emptyWords = (segment: Segment, filter: Filter): Pick<EmptyStateProps, 'ti
 function Products({ navigation, route }: TabProps<'Catalog'>): ReactElement {
   const [q, setQ] = useState('');
   const [chosen, setChosen] = useState<Filter>('all');
-  const [category, chips] = useCategoryChips(useCategories());
+  const [category, chips] = useCategoryChips(useCategoryNames());
   const [counting, setCounting] = useState<ListedProduct | null>(null);
   const [menu, setMenu] = useState<{ file?: PickedFile } | null>(null);
-  // Low stock lives in the address, because Home leads to it. It is for the whole shop, as Home's count is.
+  // The low stock filter is a route param, because Home leads to it. It is for the whole shop, as Home's count is.
   const filter = route.params?.lowStock ? 'lowStock' : chosen;
   const choose = (next: Filter): void => {
     navigation.setParams({ lowStock: next === 'lowStock' || undefined });

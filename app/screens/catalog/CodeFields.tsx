@@ -18,10 +18,10 @@ interface Props {
 function SharedCodeWarning({ form, productId, field }: Props & { field: 'sku' | 'barcode' }): ReactElement | null {
   const code = useSettled(useWatch({ control: form.control, name: field })?.trim() ?? '');
   const { dirtyFields } = useFormState({ control: form.control, name: field });
-  const holders = useRead('GET /stores/:id/products', { query: { [field]: code, limit: 2 }, enabled: code !== '' });
-  const twin = holders.data?.items.find(product => product.id !== productId);
-  return twin ? (
-    <Notice tone="warning" revealed={!!dirtyFields[field]} message={t(`catalog.editor.${field}Taken`, { name: twin.name })} />
+  const withCode = useRead('GET /stores/:id/products', { query: { [field]: code, limit: 2 }, enabled: code !== '' });
+  const other = withCode.data?.items.find(product => product.id !== productId);
+  return other ? (
+    <Notice tone="warning" revealed={!!dirtyFields[field]} message={t(`catalog.editor.${field}Taken`, { name: other.name })} />
   ) : null;
 }
 

@@ -8,7 +8,7 @@ import { FormCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
 import { Stack } from '../../components/Stack';
-import { useCategories } from './useCatalog';
+import { useCategoryNames } from './useCatalog';
 import type { ProductDraft } from './useProductEditor';
 import { VariantSheet } from './VariantSheet';
 
@@ -18,7 +18,7 @@ export function GroupingCard({ form, product }: { form: UseFormReturn<ProductDra
   const { control } = form;
   const [isAdding, setIsAdding] = useState(false);
   const typed = useWatch({ control, name: 'category' }) ?? '';
-  const suggestions = useCategories()
+  const suggestions = useCategoryNames()
     .filter(name => name !== typed && foldText(name).includes(foldText(typed)))
     .slice(0, MOST_SUGGESTIONS);
   return (

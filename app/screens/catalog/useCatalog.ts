@@ -17,7 +17,7 @@ const ROWS_PER_PAGE = 50;
 
 export type ListedProduct = Pick<ShopProduct, (keyof TillItem & keyof ShopProduct) | 'photos' | 'held' | 'promised' | 'active'>;
 
-export function useCategories(): string[] {
+export function useCategoryNames(): string[] {
   const answered = useRead('GET /stores/:id/products/categories').data?.items;
   const isCurrent = useOnline() && answered !== undefined;
   const items = useStore(useTill().catalog.state, ({ copy }) => (isCurrent ? undefined : copy?.items));

@@ -16,7 +16,7 @@ interface Props {
   control: Control<CustomerDraft>;
 }
 
-/** A record has one of each detail, and the other record's only fill gaps. */
+/** The other record's details that a merge loses, because the kept record has its own. */
 const droppedDetails = (kept: CustomerDraft, other: ShopCustomer): string =>
   (['phone', 'email', 'address', 'taxNumber'] as const)
     .flatMap(field => (kept[field] && other[field] && kept[field] !== other[field] ? other[field] : []))

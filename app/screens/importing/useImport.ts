@@ -33,7 +33,7 @@ export interface Importing {
   start(): void;
 }
 
-/** Previews a file and imports it. A second try finishes a first that was cut short, so it needs no key. */
+/** Previews a file and imports it. Importing a file again only finishes the job, so it needs no idempotency key. */
 export function useImport(source: ImportSource | undefined, onDone: () => void): Importing {
   const { api, cache } = useServices();
   const uri = source?.file.uri;

@@ -10,7 +10,7 @@ const LOOK_UP = { timeoutMs: 6000 };
 
 export interface PickupLocator {
   status: 'unasked' | 'locating' | 'exact' | 'approximate' | 'unknown' | 'denied';
-  /** Whose data the address that was found is. */
+  /** The geocoder's source for the address, which must be credited. */
   source?: Place['source'];
   /** Resolves with the address of where the phone is, if there is one. */
   locate: () => Promise<string | undefined>;

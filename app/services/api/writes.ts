@@ -63,7 +63,7 @@ const EDITS: Partial<Record<Route, [Route, string]>> = {
 /** Bytes cannot be compared cheaply, so no two uploads have the same content. */
 export const contentOf = ({ params, query, body, bytes }: LooseRequest): string => JSON.stringify([params, query, body, bytes && uuid()]);
 
-/** A changed try keeps the key while the seller does not know what became of the last. A form that creates keeps it for good. */
+/** Whether to reuse the last try's key. Changed content does so until the seller is told the outcome, and a create always does. */
 function isRetry(doubt: Doubt, route: Route, content: string, sender: Sender): boolean {
   if (doubt.sender === sender) return doubt.content === content || !doubt.isTold || CREATES.test(route);
   return doubt.content === content && !doubt.isTold && Date.now() - doubt.triedAt < DOUBT_MS;

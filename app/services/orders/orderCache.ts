@@ -44,7 +44,7 @@ export const listReads = (cache: QueryClient): QueryKey[] => readsOf(cache, LIST
 export const detailReads = (cache: QueryClient): QueryKey[] => readsOf(cache, DETAIL);
 export const viewOf = (read: QueryKey): OrderView => read[2] as OrderView;
 
-/** Whether a list should hold an order. Only the server knows what a search or a customer's history holds. */
+/** Whether the app can tell which orders belong in a list. Only the server knows what a search or a customer's history holds. */
 export const isFiledByApp = (view: OrderView): boolean => !view.q && !view.customerId;
 
 const clockOf = (cache: QueryClient): StoreClock => ({
@@ -89,8 +89,8 @@ export function cachedOrders(cache: QueryClient): ShopOrder[] {
 export function newestById(orders: readonly ShopOrder[]): Map<string, ShopOrder> {
   const newest = new Map<string, ShopOrder>();
   for (const order of orders) {
-    const held = newest.get(order.id);
-    if (!held || revisionOf(order) > revisionOf(held)) newest.set(order.id, order);
+    const cached = newest.get(order.id);
+    if (!cached || revisionOf(order) > revisionOf(cached)) newest.set(order.id, order);
   }
   return newest;
 }
@@ -103,7 +103,7 @@ export function reviseOrders(cache: QueryClient, revise: (order: ShopOrder) => S
   }
 }
 
-/** Puts orders into their details and moves them between lists. A copy older than the one held is ignored. */
+/** Puts orders into their details and moves them between lists. A copy older than the one cached is ignored. */
 export function fileOrders(cache: QueryClient, orders: readonly ShopOrder[]): void {
   const { kept } = versionsIn(cache);
   const fresh = newestById(orders.filter(order => revisionOf(order) >= (kept.get(order.id) ?? 0)));
@@ -115,7 +115,7 @@ export function fileOrders(cache: QueryClient, orders: readonly ShopOrder[]): vo
     if (!order) continue;
     // A screen may be showing a list's copy while its own read is under way or has failed.
     if (!cache.getQueryData(read)) cache.setQueryData(read, order);
-    patchNowAndOnArrival<ShopOrder>(cache, read, held => (revisionOf(held) > revisionOf(order) ? held : order));
+    patchNowAndOnArrival<ShopOrder>(cache, read, cached => (revisionOf(cached) > revisionOf(order) ? cached : order));
   }
   for (const read of listReads(cache).filter(isPagedRead)) {
     patchNowAndOnArrival<OrderPages>(cache, read, data => refiled(data, viewOf(read), fresh, clockOf(cache)));
@@ -149,10 +149,10 @@ function shiftCounts(cache: QueryClient, moves: [before: ShopOrder, after: ShopO
 export function keepOrders(cache: QueryClient, orders: readonly ShopOrder[]): void {
   const { heard } = versionsIn(cache);
   const ids = new Set(orders.map(order => order.id));
-  const held = newestById(cachedOrders(cache).filter(order => ids.has(order.id)));
+  const cached = newestById(cachedOrders(cache).filter(order => ids.has(order.id)));
   // Where the feed was quicker than the reply, the counts are being read from the server already.
   const moves = orders.flatMap((after): [ShopOrder, ShopOrder][] => {
-    const before = held.get(after.id);
+    const before = cached.get(after.id);
     return before && revisionOf(after) > Math.max(revisionOf(before), heard.get(after.id) ?? 0) ? [[before, after]] : [];
   });
   fileOrders(cache, orders);

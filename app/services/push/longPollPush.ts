@@ -38,20 +38,20 @@ export function longPollPush(api: Api): PushService {
 
   async function follow(onStarted: () => void): Promise<void> {
     let stopped = false;
-    let turn = new AbortController();
+    let poll = new AbortController();
     // After a lost connection the open request may hang without failing, so start another.
-    const restart = (isBack: boolean): void => void (isBack && turn.abort());
+    const restart = (isBack: boolean): void => void (isBack && poll.abort());
     const subscriptions = [onlineManager.subscribe(restart), focusManager.subscribe(restart)];
     stop = () => {
       stopped = true;
-      turn.abort();
+      poll.abort();
       subscriptions.forEach(unsubscribe => unsubscribe());
     };
 
     let after: number | undefined;
     for (let isFirst = true, failures = 0; !stopped; isFirst = false) {
-      turn = new AbortController();
-      const { signal } = turn;
+      poll = new AbortController();
+      const { signal } = poll;
       const timeoutMs = isFirst ? FIRST_TIMEOUT_MS : POLL_TIMEOUT_MS;
       const answer = await api
         .call('GET /stores/:id/events', { query: { after, wait: WAIT_SECONDS }, signal, timeoutMs })
