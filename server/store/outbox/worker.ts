@@ -110,6 +110,7 @@ export function runDueJobs(backend: Backend, handlers: JobHandlers): Promise<voi
 /** Works the outbox until the returned function is called. A job that outlasts the grace is tried again after the next start. */
 export function startOutbox(backend: Backend, handlers: JobHandlers): () => Promise<void> {
   const outbox = openOutbox(backend, handlers);
+  outbox.sweep();
   const timer = setInterval(() => outbox.sweep(), SECOND);
   return () => {
     clearInterval(timer);
