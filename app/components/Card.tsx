@@ -12,14 +12,13 @@ interface Props {
   rows?: boolean;
   /** Makes the whole card one button, so it must hold no other. */
   onPress?: () => void;
-  selected?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function Card({ children, title, rows, onPress, selected, style, testID }: Props): ReactElement {
+export function Card({ children, title, rows, onPress, style, testID }: Props): ReactElement {
   const styles = useStyles();
-  const look = [styles.card, rows ? styles.clipped : styles.padded, selected && styles.selected, style];
+  const look = [styles.card, rows ? styles.clipped : styles.padded, style];
   const content = (
     <>
       {title !== undefined && <Heading style={rows && styles.rowsTitle}>{title}</Heading>}
@@ -61,7 +60,6 @@ const useStyles = themedStyles(colors => ({
   card: { backgroundColor: colors.surface, borderRadius: RADIUS.lg, boxShadow: colors.shadow },
   padded: { padding: SPACE.md, gap: SPACE.sm },
   clipped: { overflow: 'hidden' },
-  selected: { boxShadow: `0 0 0 2px ${colors.primary}` },
   rowsTitle: { padding: SPACE.md, paddingBottom: SPACE.xs },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.divider },
 }));

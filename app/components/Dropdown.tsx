@@ -16,15 +16,14 @@ interface Props {
   value: string;
   onChange: (value: string) => void;
   invalid?: boolean;
-  disabled?: boolean;
 }
 
 /** The platform's own picker. On iOS that is a tall wheel, so there it opens in a sheet. */
-export function Dropdown({ label, choices, value, onChange, invalid, disabled }: Props): ReactElement {
+export function Dropdown({ label, choices, value, onChange, invalid }: Props): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
   const [open, setOpen] = useState(false);
-  const box = { invalid, style: [styles.box, disabled && styles.off] };
+  const box = { invalid, style: styles.box };
   const picker = (
     <Picker
       // On phones the picker drops `aria-label`.
@@ -32,7 +31,6 @@ export function Dropdown({ label, choices, value, onChange, invalid, disabled }:
       prompt={label}
       selectedValue={value}
       onValueChange={chosen => onChange(chosen)}
-      enabled={!disabled}
       dropdownIconColor={colors.muted}
       itemStyle={styles.item}
       style={[styles.picker, Platform.OS !== 'ios' && styles.inBox]}
@@ -48,7 +46,7 @@ export function Dropdown({ label, choices, value, onChange, invalid, disabled }:
   const close = (): void => setOpen(false);
   return (
     <>
-      <Pressable role="button" aria-label={label} aria-valuetext={chosen} disabled={disabled} onPress={() => setOpen(true)}>
+      <Pressable role="button" aria-label={label} aria-valuetext={chosen} onPress={() => setOpen(true)}>
         <FieldBox {...box}>
           <Copy style={styles.chosen}>{chosen}</Copy>
           <Icon name="unfold-more" size={20} />
@@ -65,7 +63,6 @@ export function Dropdown({ label, choices, value, onChange, invalid, disabled }:
 
 const useStyles = themedStyles(colors => ({
   box: { minHeight: SIZE.control, paddingEnd: SPACE.sm },
-  off: { opacity: 0.6 },
   picker: {
     minHeight: SIZE.control - 2,
     paddingHorizontal: SPACE.sm,

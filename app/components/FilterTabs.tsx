@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { SIZE, SPACE, themedStyles } from '../utils/theme';
 import type { Choice } from './Chip';
-import { Copy } from './Copy';
+import { Label } from './Copy';
 import { CountBadge } from './CountBadge';
 import { Tappable } from './Tappable';
 
@@ -34,9 +34,7 @@ export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>
                 onPress={() => onChange(tab.value)}
                 style={[styles.tab, selected && styles.selected]}
               >
-                <Copy bold variant="small" color={selected ? 'primary' : 'muted'}>
-                  {tab.label}
-                </Copy>
+                <Label color={selected ? 'primary' : 'muted'}>{tab.label}</Label>
                 {tab.count !== undefined && <CountBadge count={tab.count} fill={selected && 'primary'} />}
               </Tappable>
             );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, usePalette, type Tone } from '../utils/theme';
-import { Copy } from './Copy';
+import { Copy, Label } from './Copy';
 import { useRevealed } from './FormScroll';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -35,11 +35,7 @@ export function Notice({ message, title, tone = 'info', icon = ICONS[tone], reve
     >
       <Icon name={icon} size={20} color={tone} />
       <Stack grow gap="xs">
-        {!!title && (
-          <Copy bold variant="small" color={tone}>
-            {title}
-          </Copy>
-        )}
+        {!!title && <Label color={tone}>{title}</Label>}
         <Copy variant="small">{message}</Copy>
         {!!children && (
           <Stack row wrap style={styles.fixes}>

@@ -1,9 +1,10 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
+import { Toolbar } from './Screen';
 
 interface Props {
   /** Also the placeholder. */
@@ -46,5 +47,15 @@ export function SearchField({ label, onSearch, onSubmit, delayMs = 200, autoFocu
       autoFocus={autoFocus}
       trailing={text !== '' && <IconButton icon="close" color="muted" label={t('common.clearSearch')} onPress={() => type('')} />}
     />
+  );
+}
+
+/** A search field above a list, with any filters below it. */
+export function SearchBar({ children, ...field }: Props & { children?: ReactNode }): ReactElement {
+  return (
+    <Toolbar>
+      <SearchField {...field} />
+      {children}
+    </Toolbar>
   );
 }

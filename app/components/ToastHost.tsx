@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { handOverToast, headerEnds, hideToast, type ToastNote } from '../services/toasts';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
-import { Copy } from './Copy';
+import { Copy, Label } from './Copy';
 import { IconSquare } from './IconSquare';
 import { Tappable } from './Tappable';
 
@@ -21,9 +21,7 @@ function ToastCard({ note: { title, detail, tone = 'success', action } }: { note
     <View style={[styles.card, !action && styles.untouchable]}>
       <IconSquare icon={ICONS[tone]} tone={tone} size={28} />
       <View style={styles.words}>
-        <Copy bold variant="small" color="onInverse">
-          {title}
-        </Copy>
+        <Label color="onInverse">{title}</Label>
         {!!detail && (
           <Copy variant="caption" color="onInverse" numberOfLines={2}>
             {detail}
@@ -32,9 +30,9 @@ function ToastCard({ note: { title, detail, tone = 'success', action } }: { note
       </View>
       {action && (
         <Tappable fades onPress={act} style={styles.action}>
-          <Copy bold variant="small" color="onInverse" style={styles.link}>
+          <Label color="onInverse" style={styles.link}>
             {action.label}
-          </Copy>
+          </Label>
         </Tappable>
       )}
     </View>

@@ -9,7 +9,7 @@ import { AlertSlot } from '../components/AlertSlot';
 import { Banner } from '../components/Banner';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { useOnline } from '../hooks/data/useOnline';
-import { useOutOfReach } from '../hooks/data/useOutOfReach';
+import { useOutOfReach } from '../hooks/ui/useOutOfReach';
 import { useRead } from '../hooks/data/useRead';
 import { headerEnds } from '../services/toasts';
 import { FONT, PALETTES, type Palette } from '../utils/theme';

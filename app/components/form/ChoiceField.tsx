@@ -7,11 +7,10 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface Props<T extends FieldValues> extends FieldProps<T> {
   choices: readonly Choice<string>[];
-  disabled?: boolean;
 }
 
 /** One of a list. The form holds the choice's value, or '' while there is none. */
-export function ChoiceField<T extends FieldValues>({ control, name, choices, disabled, ...frame }: Props<T>): ReactElement {
+export function ChoiceField<T extends FieldValues>({ control, name, choices, ...frame }: Props<T>): ReactElement {
   const { field, fieldState, formState } = useController({
     control,
     name,
@@ -21,14 +20,7 @@ export function ChoiceField<T extends FieldValues>({ control, name, choices, dis
   const offered = value === '' || frame.optional ? [{ value: '', label: t('common.choose') }, ...choices] : choices;
   return (
     <FieldFrame {...frame} error={fieldState.error?.message} attempt={formState.submitCount}>
-      <Dropdown
-        label={frame.label}
-        choices={offered}
-        value={value}
-        onChange={field.onChange}
-        invalid={fieldState.invalid}
-        disabled={disabled}
-      />
+      <Dropdown label={frame.label} choices={offered} value={value} onChange={field.onChange} invalid={fieldState.invalid} />
     </FieldFrame>
   );
 }

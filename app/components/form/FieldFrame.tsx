@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldError, FieldValues, Path } from 'react-hook-form';
-import { Copy, Hint } from '../Copy';
+import { Copy, Hint, Label } from '../Copy';
 import { useRevealed } from '../FormScroll';
 import { Stack } from '../Stack';
 
@@ -34,9 +34,7 @@ interface Props {
 export function FieldFrame({ label, hint, optional, error, attempt, children }: Props): ReactElement {
   return (
     <Stack ref={useRevealed(error, attempt)} gap="xs">
-      <Copy bold variant="small">
-        {optional ? t('common.optional', { label }) : label}
-      </Copy>
+      <Label>{optional ? t('common.optional', { label }) : label}</Label>
       {children}
       {!!error && (
         <Copy role="alert" variant="small" color="danger">

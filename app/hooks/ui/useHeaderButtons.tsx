@@ -5,7 +5,7 @@ import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { headerEnds } from '../../services/toasts';
 import { SPACE } from '../../utils/theme';
-import { useOutOfReach } from '../data/useOutOfReach';
+import { useOutOfReach } from './useOutOfReach';
 
 interface HeaderButton {
   icon: IconName;

@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { CardRow } from '../../components/CardRow';
-import { Copy } from '../../components/Copy';
+import { Label } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { ProductThumb } from '../../components/ProductThumb';
 import { StatusPill } from '../../components/StatusPill';
@@ -33,9 +33,9 @@ function CountButton({ product, onCount }: Omit<ProductProps, 'isVariant'>): Rea
       onPress={() => onCount(product)}
       style={[styles.count, { backgroundColor: tones[tone].tint }]}
     >
-      <Copy bold variant="small" color={tone} style={styles.label}>
+      <Label color={tone} style={styles.label}>
         {label}
-      </Copy>
+      </Label>
       <Icon name="unfold-more" size={16} color={tone} />
     </Tappable>
   );

@@ -6,8 +6,8 @@ import { FilterTabs } from '../../components/FilterTabs';
 import { PagedList } from '../../components/PagedList';
 import { ProductList } from '../../components/products/ProductList';
 import { useCategoryChips } from '../../components/products/useCategoryChips';
-import { Screen, Toolbar } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { Screen } from '../../components/Screen';
+import { SearchBar } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import type { TabProps } from '../../navigation/routes';
@@ -35,11 +35,10 @@ interface FinderProps {
 function Finder({ segment, filter, onFilter, onSearch, children }: FinderProps): ReactElement {
   const choices = FILTERS[segment].map(value => ({ value, label: t(`catalog.filters.${value}`) }));
   return (
-    <Toolbar>
-      <SearchField label={t(`catalog.${segment}.search`)} onSearch={onSearch} />
+    <SearchBar label={t(`catalog.${segment}.search`)} onSearch={onSearch}>
       <ChipChoices label={t('catalog.show')} choices={choices} value={filter} onChange={onFilter} />
       {children}
-    </Toolbar>
+    </SearchBar>
   );
 }
 

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { PagedList } from '../../components/PagedList';
-import { Screen, Toolbar } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { Screen } from '../../components/Screen';
+import { SearchBar } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
@@ -18,9 +18,7 @@ export default function CouponsScreen({ navigation }: StackProps<'Coupons'>): Re
 
   return (
     <Screen scroll={false}>
-      <Toolbar>
-        <SearchField label={t('coupons.search')} onSearch={setQ} />
-      </Toolbar>
+      <SearchBar label={t('coupons.search')} onSearch={setQ} />
       <PagedList
         list={list}
         renderRow={coupon => (

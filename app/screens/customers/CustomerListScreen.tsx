@@ -2,8 +2,8 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { CustomerRow } from '../../components/customers/CustomerRow';
 import { PagedList } from '../../components/PagedList';
-import { Screen, Toolbar } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { Screen } from '../../components/Screen';
+import { SearchBar } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import type { StackProps } from '../../navigation/routes';
@@ -17,10 +17,9 @@ export default function CustomerListScreen({ navigation }: StackProps<'Customers
 
   return (
     <Screen scroll={false}>
-      <Toolbar>
-        <SearchField label={t('customers.search')} onSearch={setQ} />
+      <SearchBar label={t('customers.search')} onSearch={setQ}>
         <ImportContactButton onPick={contact => navigation.navigate('CustomerEditor', { contact })} />
-      </Toolbar>
+      </SearchBar>
       <PagedList
         list={list}
         renderRow={customer => (

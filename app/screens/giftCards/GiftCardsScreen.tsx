@@ -3,8 +3,8 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
-import { Screen, Toolbar } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { Screen } from '../../components/Screen';
+import { SearchBar } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { GiftCardRow } from './GiftCardRow';
@@ -21,9 +21,7 @@ export default function GiftCardsScreen(): ReactElement {
 
   return (
     <Screen scroll={false}>
-      <Toolbar>
-        <SearchField label={t('giftCards.lookUp')} onSearch={setQ} />
-      </Toolbar>
+      <SearchBar label={t('giftCards.lookUp')} onSearch={setQ} />
       <PagedList
         list={list}
         renderRow={card => (

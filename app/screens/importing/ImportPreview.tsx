@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
-import { Copy, Hint } from '../../components/Copy';
+import { Copy, Hint, Label } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { ProgressSteps } from '../../components/ProgressSteps';
 import { Stack } from '../../components/Stack';
@@ -28,9 +28,7 @@ function Problems({ problems }: Pick<ImportReport, 'problems'>): ReactElement {
       </Copy>
       {problems.slice(0, shown).map(({ row, message }, place) => (
         <Copy key={place} variant="small">
-          <Copy bold variant="small">
-            {t('catalog.import.row', { row })}
-          </Copy>
+          <Label>{t('catalog.import.row', { row })}</Label>
           {` ${message}`}
         </Copy>
       ))}

@@ -5,9 +5,7 @@ import { Notice } from '../../components/Notice';
 import { PinQuestion } from '../../components/PinQuestion';
 import { useShop } from '../../contexts/shop';
 import { usePickupLocator } from '../setup/usePickupLocator';
-import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
-import { showFieldErrors } from '../../utils/formErrors';
 import { AddressFields } from '../setup/AddressFields';
 import { FormSheet } from './FormSheet';
 
@@ -16,9 +14,8 @@ type Values = Pin & Pick<ShopStore, 'pickupAddress'>;
 
 export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
   const store = useShop();
-  const { form, seen } = useStoreForm<Values>(({ pickupAddress, lat, lng }) => ({ pickupAddress, lat, lng }));
+  const { form, seen, save } = useStoreForm<Values>(({ pickupAddress, lat, lng }) => ({ pickupAddress, lat, lng }));
   const locator = usePickupLocator();
-  const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
   const [asksAboutPin, setAsksAboutPin] = useState(false);
 
   function saveAt(point: Pin, { pickupAddress }: Values): Promise<{ ok: boolean }> {

@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
-import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { FormSheet } from './FormSheet';
 import { SheetRow } from './SheetRow';
 
 function CapacitySheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { form, changes } = useStoreForm(({ bookingCapacity }) => ({ bookingCapacity }));
-  const save = useStoreEdit();
+  const { form, changes, save } = useStoreForm(({ bookingCapacity }) => ({ bookingCapacity }));
   return (
     <FormSheet
       title={t('bookings.capacity.title')}

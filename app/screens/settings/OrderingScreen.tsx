@@ -15,11 +15,9 @@ import { TaxRateField } from '../../components/form/TaxRateField';
 import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useEditorExit } from '../../hooks/forms/useEditorExit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
-import { showFieldErrors } from '../../utils/formErrors';
 import { hoursOf, mergeHours, slotsOf, type Hours } from '../../utils/weeklyHours';
 import { allClosedDays, ClosedDaysCard, type ClosedDaysValues } from './ClosedDaysCard';
 
@@ -35,7 +33,7 @@ function readKilometres(typed: string): number | string {
 
 export default function OrderingScreen(): ReactElement {
   const { today } = useStoreDay();
-  const { form, changes } = useStoreForm<OrderingValues>(
+  const { form, changes, save } = useStoreForm<OrderingValues>(
     ({ ordering, closedDays }) => ({
       ...ordering,
       deliveryFee: ordering.deliveryFee || null,
@@ -48,21 +46,20 @@ export default function OrderingScreen(): ReactElement {
   );
   const { control } = form;
   const exit = useEditorExit(form.formState.isDirty);
-  const edit = useStoreEdit(refusal => showFieldErrors(form, refusal));
   const offersNothing = !useWatch({ control, name: ['pickup', 'delivery'] }).includes(true);
 
-  const save = form.handleSubmit(async values => {
+  const submit = form.handleSubmit(async values => {
     const { hours, closedDays, closedFrom, closedUntil, ...terms } = changes();
     const body = {
       ordering: { ...terms, hours: hours && slotsOf(hours) },
       closedDays: closedDays || closedFrom ? allClosedDays(values) : undefined,
     };
-    if ((await edit.run({ body })).ok) exit.finish(t('common.saved'));
+    if ((await save.run({ body })).ok) exit.finish(t('common.saved'));
   });
   const footer = offersNothing ? (
     <Notice tone="danger" message={t('ordering.neither')} />
   ) : (
-    <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={edit} onPress={save} />
+    <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={save} onPress={submit} />
   );
 
   return (

@@ -1,31 +1,23 @@
+import type { ShopStore } from '@storefront/core/contract/stores';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useShop } from '../../contexts/shop';
-import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
-import { failureReason } from '../../utils/failureReason';
-import { showFieldErrors } from '../../utils/formErrors';
 import { ProfileFields } from '../setup/ProfileFields';
 import { FormSheet } from './FormSheet';
 import { TimeZoneField } from './TimeZoneField';
 
+type Profile = Pick<ShopStore, 'name' | 'category' | 'currency' | 'audience' | 'timeZone' | 'legalName' | 'invoiceNote'>;
+
+function profileOf({ name, category, currency, audience, timeZone, legalName, invoiceNote }: ShopStore): Profile {
+  return { name, category, currency, audience, timeZone, legalName: legalName ?? '', invoiceNote: invoiceNote ?? '' };
+}
+
 export function ProfileSheet({ onClose }: { onClose: () => void }): ReactElement {
   const store = useShop();
-  const { form, changes } = useStoreForm(({ name, category, currency, audience, timeZone, legalName, invoiceNote }) => ({
-    name,
-    category,
-    currency,
-    audience,
-    timeZone,
-    legalName: legalName ?? '',
-    invoiceNote: invoiceNote ?? '',
-  }));
-  const save = useStoreEdit(refusal => {
-    if (refusal.code !== 'currency_locked') return showFieldErrors(form, refusal);
-    form.setError('currency', { message: failureReason(refusal) });
-    return true;
-  });
+  const { form, changes, save } = useStoreForm(profileOf, { refusalFields: { currency_locked: 'currency' } });
+  const { control } = form;
 
   return (
     <FormSheet title={t('settings.profile')} form={form} progress={save} onSave={() => save.run({ body: changes() })} onClose={onClose}>
@@ -33,15 +25,8 @@ export function ProfileSheet({ onClose }: { onClose: () => void }): ReactElement
       <TimeZoneField />
       {!!(store.legalName ?? store.invoiceNote) && (
         <>
-          <TextField control={form.control} name="legalName" optional label={t('invoices.legalName')} />
-          <TextField
-            control={form.control}
-            name="invoiceNote"
-            kind="note"
-            optional
-            label={t('invoices.note')}
-            hint={t('invoices.noteHint')}
-          />
+          <TextField control={control} name="legalName" optional label={t('invoices.legalName')} />
+          <TextField control={control} name="invoiceNote" kind="note" optional label={t('invoices.note')} hint={t('invoices.noteHint')} />
         </>
       )}
     </FormSheet>

@@ -2,16 +2,13 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Copy } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
-import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
-import { showFieldErrors } from '../../utils/formErrors';
 import { FormSheet } from './FormSheet';
 
 const RATES = ['base', 'perKm', 'perKg'] as const;
 
 export function RatesSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { form, changes } = useStoreForm(store => store.deliveryRates);
-  const save = useStoreEdit(refusal => showFieldErrors(form, refusal));
+  const { form, changes, save } = useStoreForm(store => store.deliveryRates);
   return (
     <FormSheet
       title={t('settings.rates')}

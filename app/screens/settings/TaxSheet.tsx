@@ -15,9 +15,7 @@ import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
-import { showFieldErrors } from '../../utils/formErrors';
 import { FormSheet } from './FormSheet';
 
 interface TaxValues {
@@ -96,14 +94,9 @@ function Example({ control }: Props): ReactElement {
 }
 
 export function TaxSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { form, changes } = useStoreForm(valuesOf);
+  const { form, changes, save } = useStoreForm(valuesOf, { refusalFields: { rate_in_use: 'root' } });
   const { control, formState } = form;
   const { field: mode } = useController({ control, name: 'mode' });
-  const save = useStoreEdit(refusal => {
-    if (refusal.code !== 'rate_in_use') return showFieldErrors(form, refusal);
-    form.setError('root', { message: refusal.message });
-    return true;
-  });
   function send(): ReturnType<typeof save.run> {
     // With no tax the rates are out of view and unchecked, so they stay as they were.
     const { rates, ...rest } = changes();

@@ -12,8 +12,7 @@ import { FormScroll } from '../../components/FormScroll';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Toolbar } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchBar } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
@@ -36,9 +35,7 @@ function ZoneSheet({ clockIn, onPick, onClose }: Picking & { onClose: () => void
   );
   return (
     <Sheet title={t('settings.timeZone')} scroll={false} onClose={onClose}>
-      <Toolbar>
-        <SearchField autoFocus label={t('settings.findTimeZone')} onSearch={setQ} />
-      </Toolbar>
+      <SearchBar autoFocus label={t('settings.findTimeZone')} onSearch={setQ} />
       <FormScroll>
         {q === '' ? (
           row(phoneTimeZone(), t('settings.phoneZone'))
