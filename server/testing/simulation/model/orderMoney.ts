@@ -91,7 +91,7 @@ export class OrderMoney {
   correct(taken, method: string) {
     allowed((!this.isClosed() || method !== 'none') && taken.purse !== 'gateway' && taken.left === taken.amount);
     if (method === 'none') return this.forget(taken);
-    if (purseOf(method) === taken.purse) return 'unchanged';
+    if (purseOf(method) === taken.purse) return;
     this.shop.books.reverse(taken.row);
     Object.assign(taken, { purse: purseOf(method), row: this.book({ ...taken.row, tender: method }), joinedPurse: this.#joins++ });
   }

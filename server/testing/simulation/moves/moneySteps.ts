@@ -68,7 +68,7 @@ export function attachCustomer(world: World, order: ModelOrder) {
   const named = someCustomer(world, order.shop);
   return act(world, order, 'customer', { customerId: named.id }, () => {
     allowed(order.shown.channel === 'pos');
-    if (order.customer === recordOf(named)) return 'unchanged';
+    if (order.customer === recordOf(named)) return;
     if (!order.isClosed()) reissueInvoice(order);
     order.customer = recordOf(named);
   });
