@@ -18,6 +18,8 @@ export const LIMITS = {
   importBytes: 20 * 2 ** 20,
   importRows: 50_000,
   jsonBytes: 2 ** 20,
+  /** Of the driver's page and the checkout page. It fits the longest note, percent-encoded. */
+  formBytes: 2 ** 15,
   pageSize: 200,
   minDuration: 5,
   maxDuration: 480,

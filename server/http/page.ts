@@ -19,6 +19,7 @@ main, form, section, label { display: grid; gap: 8px; }
 main { max-width: 480px; margin: auto; padding: 16px; gap: 16px; }
 section { padding: 16px; border-radius: 8px; background: var(--card); scroll-margin: 16px; }
 p { margin: 0; }
+h1, strong { unicode-bidi: plaintext; }
 a { display: inline-flex; align-items: center; min-height: 44px; color: var(--primary); }
 .amount { font-size: 30px; font-weight: 700; }
 .links { display: flex; flex-wrap: wrap; align-items: center; column-gap: 24px; }

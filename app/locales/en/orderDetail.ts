@@ -65,7 +65,7 @@ export const orderDetail = {
     refund_overdue: 'The payment service has not confirmed {{amount}}. It is sent again until it answers, so do not return it by hand.',
     delivery_failed: 'Send the order again, switch it to pickup, or cancel it.',
     driver_overpaid:
-      'The driver took {{amount}} that was not due, and their page asks them to give it back. Dismiss this if you return it yourself.',
+      'The driver took {{amount}} that was not due, so the buyer should get it back. If the payment that you recorded was the mistake, put it right instead. Dismiss this once you have seen to it.',
     mail_failed: 'The mail with that subject could not be sent. Tell the buyer some other way.',
     gift_card_void: '{{amount}} went back to a card that is void. Issue a new card if the buyer should have it.',
     stock_missing: 'A count did not find these. Remove or replace them, or get more before you hand the order over.',

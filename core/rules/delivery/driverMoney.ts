@@ -64,9 +64,11 @@ export function cashHeldFrom(order: ShopOrder, deliveryId: string): number {
 
 const flaggedOverpayment = ({ attention }: ShopOrder): number => attention.find(flag => flag.code === 'driver_overpaid')?.amount ?? 0;
 
-/** Nothing, once the seller has dismissed the flag and so taken the matter over. */
-export const toGiveBack = (order: ShopOrder, deliveryId: string): number =>
-  Math.min(overpaidAt(order, deliveryId), flaggedOverpayment(order));
+/** Nothing, once the seller has dismissed the flag, or has taken a payment back so that the buyer owes this money again. */
+export function toGiveBack(order: ShopOrder, deliveryId: string): number {
+  const amount = Math.min(overpaidAt(order, deliveryId), flaggedOverpayment(order));
+  return amount > order.due ? amount : 0;
+}
 
 /** Moves the order's flag by as much as a report changed what the driver holds too much. */
 export function withOverpaymentFlagged(before: ShopOrder, after: ShopOrder, deliveryId: string): ShopOrder {

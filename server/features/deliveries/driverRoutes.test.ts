@@ -166,6 +166,17 @@ test('cash for an order that the shop fulfilled by card is counted and flagged, 
   expect(await run()).toMatchObject({ cashToHandIn: 2000 });
 });
 
+test('a driver is not told to give back cash that the buyer owes again', async () => {
+  const { shop, order, driver, look, run } = await startJob();
+  const press = await look();
+  await shop.act(order, 'fulfil', { collect: 'card' });
+  expect((await press(CASH)).page).toContain('Give it back');
+  await shop.act(order, 'undo');
+  expect((await driver.open()).page).not.toContain('Give it back');
+  await shop.act(order, 'payment', { method: 'cash' });
+  expect(await run()).toMatchObject({ cashToHandIn: 2000 });
+});
+
 test.each([
   ['fulfilled by card and undone', ({ shop, order }) => shop.act(order, 'fulfil', { collect: 'card' }).then(() => shop.act(order, 'undo'))],
   ['fulfilled in cash and undone', ({ shop, order }) => shop.act(order, 'fulfil', { collect: 'cash' }).then(() => shop.act(order, 'undo'))],

@@ -2,6 +2,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyReply } from 'fastify';
 import { driverReport, type DriverReport } from '@storefront/core/contract/deliveries';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
+import { LIMITS } from '@storefront/core/rules/limits';
 import { Refusal } from '@storefront/core/rules/refusal';
 import type { Api } from '../../http/api';
 import { sendPage } from '../../http/page';
@@ -28,13 +29,13 @@ function readReport({ stops }: RunInFull, body: unknown): DriverReport | undefin
 export async function driverRoutes({ app, backend }: Api): Promise<void> {
   await app.register(formBody);
   const { db } = backend.database;
-  const options = { config: { access: 'open' }, schema: { hide: true } } as const;
+  const options = { config: { access: 'open' }, schema: { hide: true }, bodyLimit: LIMITS.formBytes } as const;
 
   async function show(reply: FastifyReply, run: RunInFull | undefined, remark: Remark): Promise<FastifyReply> {
     if (!run) return sendPage(reply.code(404), 'Deliveries', LAPSED_PAGE);
     const store = await loadStore({ db, storeId: run.storeId });
     const isApple = /iPhone|iPad|Macintosh/.test(reply.request.headers['user-agent'] ?? '');
-    return sendPage(reply, `Deliveries for ${store.name}`, runPage(run, { store, now: backend.now(), isApple }, remark));
+    return sendPage(reply, store.name, runPage(run, { store, now: backend.now(), isApple }, remark));
   }
 
   app.get<Link>('/driver/:key', options, async ({ params, query }, reply) =>

@@ -75,7 +75,7 @@ export function sendCheckoutPage(reply: FastifyReply, backend: Backend, state: C
     reply,
     backend,
     html`<section>
-        <h2>${checkout.storeName}${order && ` · Order #${order.number}`}</h2>
+        <h2><bdi>${checkout.storeName}</bdi>${order && ` · Order #${order.number}`}</h2>
         <p class="amount">${priceText(checkout.amount, checkout.currency)}</p>
       </section>
       ${ending ? message(ending) : form ? buttons(form) : waiting(backend, checkout)}`

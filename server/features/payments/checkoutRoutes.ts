@@ -1,5 +1,6 @@
 import formBody from '@fastify/formbody';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
+import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict, found, invalidField, missing, Refusal } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
 import type { PaymentReport } from '../../gateways/payment/gateway';
@@ -72,7 +73,7 @@ async function pageRoutes(app: FastifyInstance, backend: Backend): Promise<void>
   });
 
   const formSummary = 'Form field `outcome=paid` or `failed`, on the own terminal and the test gateway. The first outcome stands';
-  app.post<Link>('/checkout/:ref', open(formSummary), async ({ params, body }, reply) =>
+  app.post<Link>('/checkout/:ref', { ...open(formSummary), bodyLimit: LIMITS.formBytes }, async ({ params, body }, reply) =>
     sendCheckoutPage(reply, backend, await takeFormOutcome(backend, params.ref, body?.outcome))
   );
 

@@ -185,6 +185,14 @@ describe('invalid requests', () => {
     expect((await shop.place([[loaf, 1]])).status).toBe('new');
   });
 
+  test.each(['driver', 'checkout'])('large forms for the %s page are refused unread, and counted', async page => {
+    const send = () =>
+      fetch(`${direct.url}/${page}/unknown`, { method: 'POST', body: new URLSearchParams({ reason: 'x'.repeat(40_000) }) });
+    expect(await burst(60, send)).toEqual({ 413: 60 });
+    expect((await send()).status).toBe(429);
+    direct.advance(MINUTE);
+  });
+
   test("a seller's count too, and their reads go on", async () => {
     const shop = await openTill(direct);
     const statuses = [];
