@@ -143,7 +143,9 @@ test('In progress shows three whole deliveries and one pick list, and its Undo l
 
 test('a note of 2,000 characters leaves Accept in view, and is whole in the order', async ({ page, shop, open }) => {
   const { card, step, openDetail, detail } = orderPages(page);
-  const order = await shop.place([[await shop.addProduct(), 1]], { note: `${'Ring twice. '.repeat(166)}NO NUTS!` });
+  const cakes = await Promise.all([1, 2, 3, 4].map(size => shop.addProduct({ name: `Cake ${size}` })));
+  const lines = cakes.map(cake => ({ productId: cake.id, qty: 1, note: 'Happy birthday '.repeat(13) }));
+  const order = await shop.place([], { lines, note: `${'Ring twice. '.repeat(166)}NO NUTS!` });
   await open('orders');
   await expect(step(order, 'Accept')).toBeInViewport({ ratio: 1 });
   await expect(card(order)).toContainText('read the whole note');

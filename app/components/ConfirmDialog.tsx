@@ -25,7 +25,7 @@ interface Props {
 export function ConfirmDialog({ visible, title, message, kind = 'danger', onCancel, children, ...rest }: Props): ReactElement | null {
   if (!visible) return null;
   return (
-    <Overlay centered label={title} onClose={onCancel}>
+    <Overlay centered isQuestion label={title} onClose={onCancel}>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         <Copy role="heading" variant="title">
           {title}

@@ -12,13 +12,15 @@ interface Props {
   onClose: () => void;
   /** In the middle of the screen, not along its bottom edge. */
   centered: boolean;
+  /** A short question leaves the alert banner where it is, so that its buttons do not move. */
+  isQuestion?: boolean;
   children: ReactNode;
 }
 
 // Even a tab index of -1 would make the scrim the first thing that a browser focuses.
 const NO_TAB_INDEX = null as never;
 
-function Panel({ onClose, centered, children }: Props): ReactElement {
+function Panel({ onClose, centered, isQuestion, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const justOpened = useTapPause(null, { atFirst: true });
@@ -31,7 +33,7 @@ function Panel({ onClose, centered, children }: Props): ReactElement {
           <View style={styles.content}>
             <AboveScroll>{children}</AboveScroll>
           </View>
-          <AlertSlot place="sheet" />
+          {!isQuestion && <AlertSlot place="sheet" />}
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -60,7 +60,8 @@ function NewsBar({ news: { topic, title, detail, alerts }, place }: AlertSlotPro
           {t('alerts.open')}
         </Copy>
       </Pressable>
-      <IconButton icon="close" color={ink} label={t('alerts.dismiss')} onPress={() => markSeen(alertMemory, keys)} />
+      {/* A cross would be taken for the Close of the sheet below it. */}
+      <IconButton icon="notifications-off" color={ink} label={t('alerts.dismiss')} onPress={() => markSeen(alertMemory, keys)} />
     </View>
   );
 }

@@ -39,6 +39,8 @@ interface Props {
 const MOST_LINES = 4;
 /** A longer note is cut, so that it cannot push the card's button off the screen. */
 const WHOLE_NOTE = { characters: 300, lines: 6 };
+/** The items' own notes share this many lines, for the same reason. */
+const ITEM_NOTE_LINES = 4;
 
 /** One to a line. A closed order has nothing left, so it shows what it was. */
 function Items({ order }: { order: ShopOrder }): ReactElement {
@@ -47,6 +49,7 @@ function Items({ order }: { order: ShopOrder }): ReactElement {
   const lines = joinUnits(goods.length > 0 ? goods : shownLines(order));
   // "+1 more" would take the room of the line that it stands for.
   const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
+  const noted = shown.filter(line => line.note).length;
   return (
     <View>
       {shown.map((line, index) => (
@@ -55,7 +58,7 @@ function Items({ order }: { order: ShopOrder }): ReactElement {
             {unitsLabel(line)}
           </Copy>
           {!!line.note && (
-            <Copy variant="small" color="info" numberOfLines={3}>
+            <Copy variant="small" color="info" numberOfLines={Math.floor(ITEM_NOTE_LINES / noted)}>
               {t('newOrder.quoted', { note: line.note })}
             </Copy>
           )}
@@ -152,9 +155,12 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
         <View style={styles.line}>
           <Icon name={WAY_ICONS[way]} size={16} />
           <View style={styles.wayAndTime}>
-            <Copy variant="small" color="muted">
-              {t('orders.wayAndTime', { way: t(`orders.${way}`), when: due ? '' : when })}
-            </Copy>
+            {/* The address below says that it is a delivery, which leaves the line to its time. */}
+            {!(due && way === 'delivery') && (
+              <Copy variant="small" color="muted">
+                {t('orders.wayAndTime', { way: t(`orders.${way}`), when: due ? '' : when })}
+              </Copy>
+            )}
             {due && (
               <Copy bold variant="small" color={due.tone}>
                 {due.label}

@@ -40,8 +40,8 @@ export function SubstituteList({ order, productId, qty, priceOf, onPick }: Props
   const kin = usePagedList('GET /stores/:id/products', { query: { q, active: true, family, limit: LIMITS.pageSize }, enabled: !!family });
   // Rows wait for the family, or it would push them down under the finger.
   const isSettled = family ? kin.data || kin.error : short.data || short.error;
-  const first = new Map(kin.data?.flatMap(product => (product.id === productId ? [] : [[product.id, product]])));
-  const data = isSettled && list.data ? [...first.values(), ...list.data.filter(({ id }) => !first.has(id))] : undefined;
+  const byId = new Map([...(kin.data ?? []), ...(list.data ?? [])].map(product => [product.id, product]));
+  const data = isSettled && list.data ? [...byId.values()].filter(({ id }) => id !== productId) : undefined;
 
   function row(product: ShopProduct): ReactElement {
     const ordered = sumOf(order.lines, line => (line.productId === product.id ? remainingQty(line) : 0));
