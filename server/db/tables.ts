@@ -85,6 +85,7 @@ export interface Tables {
       madeToOrder: number;
       deleted: number;
       barcodeKey: string | null;
+      skuKey: string | null;
       categoryKey: string | null;
       /** When the shelf was last counted. */
       countedAt: string | null;

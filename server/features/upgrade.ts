@@ -1,4 +1,4 @@
-import { barcodeKey, cleanCouponCode } from '@storefront/core/rules/text/codes';
+import { cleanCouponCode } from '@storefront/core/rules/text/codes';
 import type { Db } from '../db/database';
 import type { Listed } from '../db/lists';
 import { listedCoupon } from './coupons/actions';
@@ -16,7 +16,7 @@ async function relist<Row extends Listed & { id: string }>(
 ): Promise<void> {
   for (const row of rows) {
     const today = listed(row);
-    if (today.searchText !== row.searchText || today.sortKey !== row.sortKey)
+    if (Object.entries(today).some(([column, value]) => row[column as keyof Row] !== value))
       await db.updateTable(table).set(today).where('id', '=', row.id).execute();
   }
 }
@@ -33,13 +33,6 @@ async function rekeyCoupons(db: Db): Promise<void> {
   }
 }
 
-async function rekeyBarcodes(db: Db): Promise<void> {
-  for (const product of await db.selectFrom('products').select(['id', 'barcode', 'barcodeKey']).execute()) {
-    const key = product.barcode && barcodeKey(product.barcode);
-    if (key !== product.barcodeKey) await db.updateTable('products').set({ barcodeKey: key }).where('id', '=', product.id).execute();
-  }
-}
-
 /** Derives again, by today's rules, all that stored records are found and counted by. */
 export async function upgradeRecords(db: Db, format: number): Promise<void> {
   await relist(db, 'products', await db.selectFrom('products').selectAll().execute(), listedProduct);
@@ -48,6 +41,5 @@ export async function upgradeRecords(db: Db, format: number): Promise<void> {
   await relist(db, 'coupons', await db.selectFrom('coupons').selectAll().execute(), listedCoupon);
   await relist(db, 'stores', await db.selectFrom('stores').selectAll().execute(), listedStore);
   await rekeyCoupons(db);
-  await rekeyBarcodes(db);
   await upgradeOrders(db, format);
 }

@@ -31,6 +31,8 @@ export function barcodeKey(barcode: string): string {
   return /^\d{12,14}$/.test(digits) ? digits.padStart(14, '0') : code;
 }
 
+export const skuKey = (sku: string): string => plainText(sku).toLowerCase();
+
 export const cleanSignInCode = (typed: string): string => plainText(typed).replace(/[\s\p{Pd}]/gu, '');
 
 /** A sign-in link carries letters in place of the six digits, too many to guess. */

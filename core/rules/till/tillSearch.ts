@@ -1,5 +1,5 @@
 import type { TillItem } from '../../contract/pos';
-import { barcodeKey, plainText } from '../text/codes';
+import { barcodeKey, skuKey } from '../text/codes';
 import { matchesSearch, searchTermsOf } from '../text/search';
 
 const SHORTEST_BARCODE_PART = 4;
@@ -18,6 +18,6 @@ export function searchItems(items: TillItem[], query: string): TillItem[] {
 export function itemsWithCode(items: TillItem[], code: string): TillItem[] {
   const key = barcodeKey(code);
   const byBarcode = items.filter(item => item.barcodeKey === key);
-  const sku = plainText(code).toLowerCase();
-  return byBarcode.length > 0 ? byBarcode : items.filter(item => item.sku && plainText(item.sku).toLowerCase() === sku);
+  const sku = skuKey(code);
+  return byBarcode.length > 0 ? byBarcode : items.filter(item => item.sku && skuKey(item.sku) === sku);
 }

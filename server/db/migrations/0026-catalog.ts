@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { SchemaChange } from '../schema';
 
 export const addFamiliesAndCategories: SchemaChange = async (_table, db, dialect) => {
-  for (const column of ['category', 'categoryKey', 'family', 'variant', 'countedAt']) {
+  for (const column of ['category', 'categoryKey', 'family', 'variant', 'skuKey', 'countedAt']) {
     await sql`alter table products add column ${sql.ref(column)} ${sql.raw(dialect === 'sqlite' ? 'text' : 'text collate "C"')}`.execute(
       db
     );

@@ -1,7 +1,7 @@
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { groupKey, variantName } from '@storefront/core/rules/catalog/families';
-import { barcodeKey } from '@storefront/core/rules/text/codes';
+import { barcodeKey, skuKey } from '@storefront/core/rules/text/codes';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict, found, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs, type Listed } from '../../db/lists';
@@ -14,8 +14,13 @@ import { moveStock } from './stockLedger';
 import type { Tables } from '../../db/tables';
 
 /** A family's variants sort together, in the order in which they were made: S, M, L. */
-export const listedProduct = (product: Pick<ShopProduct, 'id' | 'name' | 'sku' | 'barcode' | 'family'>): Listed =>
-  listedAs(product.id, product.family ?? product.name, [product.sku, product.barcode, product.family], [product.name]);
+export const listedProduct = (
+  product: Pick<ShopProduct, 'id' | 'name' | 'sku' | 'barcode' | 'family'>
+): Listed & Record<'skuKey' | 'barcodeKey', string | null> => ({
+  ...listedAs(product.id, product.family ?? product.name, [product.sku, product.barcode, product.family], [product.name]),
+  skuKey: product.sku && skuKey(product.sku),
+  barcodeKey: product.barcode && barcodeKey(product.barcode),
+});
 
 export const NEW_PRODUCT: ShopProduct = {
   id: '',
@@ -60,7 +65,6 @@ function columnsOf({
     active: Number(product.active),
     madeToOrder: Number(product.madeToOrder),
     categoryKey: product.category && groupKey(product.category),
-    barcodeKey: product.barcode && barcodeKey(product.barcode),
   };
 }
 

@@ -4,7 +4,7 @@ import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { groupKey } from '@storefront/core/rules/catalog/families';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { barcodeKey } from '@storefront/core/rules/text/codes';
+import { barcodeKey, skuKey } from '@storefront/core/rules/text/codes';
 import { INSIDE } from '@storefront/core/rules/text/search';
 import { found } from '@storefront/core/rules/refusal';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
@@ -16,7 +16,7 @@ import type { Tables } from '../../db/tables';
 
 const IS_LOW = sql<boolean>`(active = 1 and "madeToOrder" = 0 and stock <= "lowStockAt")`;
 
-function toProduct({ sortKey, searchText, barcodeKey, categoryKey, countedAt, deleted, ...row }: Tables['products']): ShopProduct {
+function toProduct({ sortKey, searchText, barcodeKey, skuKey, categoryKey, countedAt, deleted, ...row }: Tables['products']): ShopProduct {
   return {
     ...row,
     photos: JSON.parse(row.photos),
@@ -64,8 +64,7 @@ export function listProducts({ db, storeId }: StoreScope, query: QueryOf<'GET /s
   let rows = db.selectFrom('products').selectAll().where('storeId', '=', storeId).where('deleted', '=', 0);
   const { q, sku } = query;
   if (q) rows = rows.where(eb => eb.or([matching(q), eb('barcodeKey', '=', barcodeKey(q))]));
-  // Both databases lower only A to Z in this column.
-  if (sku !== undefined) rows = rows.where(sql<boolean>`lower(sku) = ${sku.replace(/[A-Z]/g, letter => letter.toLowerCase())}`);
+  if (sku !== undefined) rows = rows.where('skuKey', '=', skuKey(sku));
   if (query.barcode !== undefined) rows = rows.where('barcodeKey', '=', barcodeKey(query.barcode));
   if (query.category) rows = rows.where('categoryKey', '=', groupKey(query.category));
   if (query.family) {

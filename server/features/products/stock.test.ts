@@ -118,3 +118,10 @@ test('the catalog finds each spelling of a barcode, and a whole SKU in any case'
     expect((await shop.read(`products?${query}`)).items).toMatchObject([{ id: shop.product.id }]);
   }
 });
+
+test('a SKU is found whatever invisible marks it was saved or asked with', async () => {
+  const shop = await openStockroom({ sku: 'ÖL\u200b-1' });
+  for (const sku of ['öl-1', '\u202aÖL-1\u2060']) {
+    expect((await shop.read(`products?sku=${encodeURIComponent(sku)}`)).items).toMatchObject([{ id: shop.product.id }]);
+  }
+});
