@@ -87,7 +87,7 @@ D,Repair,Regular,,,variable,,N,,,,,`;
     const shop = await openImporter();
     const file = `ID,Type,SKU,Name,Published,Description,Date sale price starts,Date sale price ends,In stock?,Stock,Weight (oz),Sale price,Regular price,Categories,Parent,Attribute 1 value(s)
 2,variation,hat-r,Hat - Red,1,,,,1,4,,8,10,,hat,Red
-1,variable,hat,Hat,1,Warm\\nWool,,,1,,2,,,"Clothes > Hats\\, caps, Sale",,"Red, Blue"
+1.0,variable,hat,Hat,1,Warm\\nWool,,,1,,2,,,"Clothes > Hats\\, caps, Sale",,"Red, Blue"
 3,variation,,Hat,1,,,2001-01-31 23:59:59,1,,,8,10,,id:1,Blue
 4,"simple, virtual",,Song,-1,,1/2/2999,,1,,,1,2,Uncategorized,,Loud
 5,grouped,,Set,1,,,,1,,,,,,,
@@ -295,4 +295,35 @@ test('an import that fails in the middle keeps whole products, and the next one 
   expect(await shop.send(file, '', key)).toMatchObject({ created: 180 - kept, unchanged: kept });
   expect((await shop.table('stock')).flat()).toEqual(Array(180).fill(5));
   expect(await problemsIn(database)).toEqual([]);
+});
+
+test("a Counted column in the shop's own sheet counts its variants, and renames none", async () => {
+  const shop = await openImporter();
+  await shop.send('Name,Variant,SKU,Price,Stock\nShirt,S,,40,3\nShirt,M,M1,40,3');
+  await shop.send('Name,Variant,SKU,Price,Stock,Counted\nShirt,S,,40,3,2\nShirt,M,M1,40,9,', '?stock=replace');
+  expect(await shop.table('name', 'stock')).toEqual([
+    ['Shirt - S', 2],
+    ['Shirt - M', 3],
+  ]);
+});
+
+test('a code of "-" or "N/A" is none, and leads no row to another product', async () => {
+  const shop = await openImporter();
+  for (const name of ['Jam', 'Tea']) await shop.send(`Name,Price,SKU,Barcode,Category\n${name},1,-,N/A,-`);
+  expect(await shop.table('name', 'sku', 'barcode', 'category')).toEqual(['Jam', 'Tea'].map(name => [name, null, null, null]));
+});
+
+test.each([
+  'Item,Size,Colour,Price each,Stock level\nHoney,500 g,,8,1\nWool hat,S,Red,9,2\nWool hat,M,Red,9,3',
+  'Name,Variant,Price incl. VAT,Stock count\nHoney,,8,1\nWool hat - Red / S,Red / S,9,2\nWool hat - Red / M,Red / M,9,3',
+  'Name,Variant,Price,Stock\nHoney,,8,1\n"Wool\nhat",Red / S,9,2\nWool\u00a0hat,Red / M,9,3',
+])('a hand-made sheet names its variants in way %#', async file => {
+  const shop = await openImporter();
+  await shop.send(file);
+  expect(await shop.table('name', 'family', 'price', 'stock')).toEqual([
+    ['Honey', null, 800, 1],
+    ['Wool hat - Red / S', 'Wool hat', 900, 2],
+    ['Wool hat - Red / M', 'Wool hat', 900, 3],
+  ]);
+  expect(await shop.send(file)).toMatchObject({ unchanged: 3 });
 });

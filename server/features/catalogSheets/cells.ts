@@ -69,7 +69,11 @@ export const textCell = (text: string | null): string | null => text && text.rep
 
 export const nameIn = (text: string): string | Unclear => within(text, LIMITS.name);
 
+/** What people write for "none". Taken as a code, it would lead a row to an unrelated product. */
+const NONE = /^([\p{Pd}?]+|#?n\/a|none|null)$/iu;
+
 export function codeIn(cell: string): string | Unclear {
+  if (NONE.test(cell)) return '';
   if (/^\d([.,]\d+)?E\+\d+$/i.test(cell)) return new Unclear('was rounded by a spreadsheet, so format that column as text');
   return within(withoutInnerGuards(cell).replace(/^'\s*|^="(.*)"$/, '$1'), LIMITS.code);
 }
@@ -102,7 +106,7 @@ export const withoutHtml = (text: string): string =>
 /** The last part of a path such as "Clothing > Shirts", without the id that Square puts after it. */
 export function categoryIn(path: string): string {
   const last = path.slice(path.lastIndexOf('>') + 1).replace(/\([A-Z0-9]{24}\)$/, '');
-  return /^\s*uncategori[sz]ed$/i.test(last) ? '' : last.trim();
+  return NONE.test(last) || /^\s*uncategori[sz]ed$/i.test(last) ? '' : last.trim();
 }
 
 const DAY_FORMATS = ['yyyy M d', 'd M yyyy', 'M d yyyy', 'd M yy', 'M d yy', 'd MMM yyyy', 'd MMM yy', 'MMM d yyyy', 'MMMM d yyyy'];

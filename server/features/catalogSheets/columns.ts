@@ -7,14 +7,27 @@ const HEADERS = {
   name: ['Name', 'Title', 'Item Name', 'Product name', 'Product title', 'Product', 'Item', 'Article'],
   family: ['Family'],
   variant: ['Variant', 'Variation Name', 'Variant name', 'Variation'],
+  traits: ['Colour', 'Color', 'Size'],
   description: ['Description', 'Body (HTML)', 'Short description'],
   category: ['Category', 'Reporting Category', 'Product Category', 'Department'],
-  price: ['Price', 'Variant Price', 'Regular price', 'Retail price', 'Selling price', 'Sales price', 'Unit price'],
+  price: ['Price', 'Variant Price', 'Regular price', 'Retail price', 'Selling price', 'Sales price', 'Unit price', 'Price each'],
   salePrice: ['Sale price', 'Online Sale Price'],
   wholesalePrice: ['Wholesale price', 'Wholesale', 'Trade price'],
   sku: ['SKU', 'Variant SKU', 'Item code', 'Product code', 'Code'],
   barcode: ['Barcode', 'Barcodes', 'Variant Barcode', 'Variant Barcodes', 'GTIN', 'EAN', 'UPC', 'ISBN', 'GTIN, UPC, EAN, or ISBN'],
-  stock: ['Stock', 'Variant Inventory Qty', 'Inventory quantity', 'Stock quantity', 'Quantity', 'Qty', 'In stock', 'On hand', 'Inventory'],
+  stock: [
+    'Stock',
+    'Variant Inventory Qty',
+    'Inventory quantity',
+    'Stock quantity',
+    'Stock level',
+    'Stock count',
+    'Quantity',
+    'Qty',
+    'In stock',
+    'On hand',
+    'Inventory',
+  ],
   counted: ['Counted'],
   lowStockAt: ['Low stock at', 'Low stock amount', 'Stock Alert Count *'],
   madeToOrder: ['Made to order'],
@@ -61,8 +74,9 @@ const KNOWN = Object.entries(HEADERS)
 const BY_START = KNOWN.filter(({ header }) => header.endsWith('*'));
 const BY_KEY = new Map(KNOWN.filter(known => !BY_START.includes(known)).map(known => [keyOf(known.header), known]));
 
-/** "Price (EUR)", "Price EUR" and "Weight in kg" are Price and Weight. */
-const withoutRemark = (header: string): string => header.replace(/\(.*|\[.*|\?|(\sin)?[\s_]([A-Z]{3}|k?g|KG?|lbs?|oz)\s*$/g, '');
+/** "Price (EUR)", "Price EUR", "Price incl. VAT" and "Weight in kg" are Price and Weight. */
+const withoutRemark = (header: string): string =>
+  header.replace(/\(.*|\[.*|\?|\s[Ii]ncl?\b.*|(\sin)?[\s_]([A-Z]{3}|k?g|KG?|lbs?|oz)\s*$/g, '');
 
 export function columnsOf(headers: string[]): Columns {
   const found = headers.flatMap((header, place) => {

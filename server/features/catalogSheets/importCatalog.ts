@@ -45,7 +45,7 @@ function editOf(row: SheetProduct, before: ShopProduct, tax: StoreTax, replacesS
   if (!replacesStock || row.count === undefined) return change;
   if (!change.after.madeToOrder)
     return { ...change, after: { ...change.after, stock: stockFromCount(row.count, before.held) }, count: row.count };
-  row.problems.push(`"${before.name}" is made to order, so its count is left out.`);
+  row.problems.push(`"${before.name}" is made to order, so its count is left out. To keep a count, write No under Made to order.`);
   return change;
 }
 

@@ -78,12 +78,17 @@ export class RowReader {
     return cells.flatMap(cell => this.read(field, yesOrNoIn, 'note', cell) ?? []);
   }
 
-  /** Only our own export has Counted. Its cells are exactly what was stored. */
+  /** Our own export, whose cells are exactly what was stored. A shop may add Counted to a sheet of its own too. */
   get isOurs(): boolean {
-    return this.has('counted');
+    return this.has('counted') && (this.has('id') || this.has('family'));
   }
 
-  text(cell: string): string {
+  /** For a name, where a wrapped cell or a pasted space would split a family or a category in two. */
+  line(cell: string): string {
+    return this.isOurs ? this.text(cell) : this.text(cell).replace(/[\t\r\n\u00a0]+/g, ' ');
+  }
+
+  private text(cell: string): string {
     return this.isOurs ? textIn(cell) : withoutHtml(textIn(cell));
   }
 }

@@ -31,17 +31,22 @@ interface Shop {
 const anyYes = (answers: boolean[]): boolean | undefined => (answers.length > 0 ? answers.includes(true) : undefined);
 
 function namesOf(row: RowReader, namesWithVariants: Set<string>): [name: string, family: string, variant: string] {
-  const title = row.text(row.inherited('name'));
-  const options = row.all(row.wooKind === 'variation' ? 'attributes' : 'options').filter(Boolean);
-  const variant = row.text(row.own('variant') || options.join(' / ').replaceAll('\\,', ','));
+  const title = row.line(row.inherited('name'));
+  const hasVariants = namesWithVariants.has(row.inherited('name'));
+  // A size or a colour is a variant only where it tells rows of one name apart.
+  const optionsIn = row.wooKind === 'variation' ? 'attributes' : hasVariants && !row.has('options') ? 'traits' : 'options';
+  const options = row.all(optionsIn).filter(Boolean);
+  const variant = row.line(row.own('variant') || options.join(' / ').replaceAll('\\,', ','));
   if (row.has('family') || row.isOurs) {
-    const family = row.text(row.own('family'));
+    const family = row.line(row.own('family'));
     return [title || row.isOurs || !family || !variant ? title : variantName(family, variant), family, variant];
   }
   // Shopify and Square give a product with no variants one all the same.
   const isPlaceholder = /^(default title|regular)$/i.test(variant) || variant.toLowerCase() === title.toLowerCase();
-  if (!variant || !title || (isPlaceholder && !namesWithVariants.has(row.inherited('name')))) return [title, '', ''];
-  const family = row.parent ? row.text(row.parent.own('name')) : title;
+  if (!variant || !title || (isPlaceholder && !hasVariants)) return [title, '', ''];
+  const ending = variantName('', variant);
+  if (!row.wooKind && !hasVariants && title.endsWith(ending)) return [title, title.slice(0, -ending.length), variant];
+  const family = row.parent ? row.line(row.parent.own('name')) : title;
   // WooCommerce has mostly put the variant in the name already.
   if (row.wooKind && !row.parent) return [title, '', variant];
   return [row.wooKind && title !== family ? title : variantName(family, variant), family, variant];
@@ -58,7 +63,7 @@ function categoryOf(row: RowReader): string | undefined {
   const named = row.inherited('category') || firstListed.replaceAll('\\,', ',');
   const type = row.wooKind ? '' : row.inherited('type');
   // Shopify's Type is the shop's own word, and its category is from Shopify's list.
-  const path = row.text(row.has('handle') ? type || named : named || type);
+  const path = row.line(row.has('handle') ? type || named : named || type);
   return row.read('category', nameIn, 'note', row.isOurs ? path : categoryIn(path));
 }
 
@@ -93,7 +98,7 @@ function weightOf(row: RowReader): number | undefined {
 
 function activeOf(row: RowReader): boolean | undefined {
   // Only Shopify and WooCommerce publish a family as a whole.
-  const family = row.parent !== row && !row.has('variant') ? (row.parent?.all('active') ?? []) : [];
+  const family = row.parent !== row && (row.has('handle') || row.wooKind) ? (row.parent?.all('active') ?? []) : [];
   const answers = [...row.answers('active', [...row.all('active'), ...family]), ...row.answers('archived').map(yes => !yes)];
   return answers.length > 0 ? !answers.includes(false) : undefined;
 }
@@ -128,7 +133,7 @@ function productOf(row: RowReader, namesWithVariants: Set<string>, shop: Shop): 
     id: row.own('id'),
     fields: Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined && value !== '')),
     stock: counted ?? stock,
-    count: row.isOurs ? counted : stock,
+    count: row.has('counted') ? counted : stock,
     isTaxFree,
     isSkipped: row.isSkipped,
     problems: row.problems,
@@ -137,11 +142,11 @@ function productOf(row: RowReader, namesWithVariants: Set<string>, shop: Shop): 
 
 /** How a row's variants name it: by Shopify's handle, by WooCommerce's id or SKU, or by Square's item name. */
 const keysOf = (row: RowReader): string[] =>
-  row.wooKind ? (row.wooKind === 'variable' ? [`id:${row.own('id')}`, row.own('sku')] : []) : [parentKeyOf(row)];
+  row.wooKind ? (row.wooKind === 'variable' ? [`id:${parseInt(row.own('id'))}`, row.own('sku')] : []) : [parentKeyOf(row)];
 
 function parentKeyOf(row: RowReader): string {
   if (row.wooKind) return row.own('parent');
-  return row.own('handle') || (row.has('variant') && !row.has('family') ? row.own('name') : '');
+  return (row.own('handle') || ((row.has('variant') || row.has('traits')) && !row.has('family') ? row.own('name') : '')).normalize();
 }
 
 function isProduct(row: RowReader): boolean {
@@ -158,8 +163,8 @@ export async function productsIn(sheet: Sheet, shop: Shop): Promise<SheetProduct
     for (const key of keysOf(row).filter(Boolean)) {
       const first = parents.get(key) ?? row;
       parents.set(key, first);
-      const differs = (field: Field): boolean => row.own(field) !== '' && row.own(field) !== first.own(field);
-      if (differs('variant') || differs('options')) namesWithVariants.add(first.own('name'));
+      const differs = (field: Field): boolean => row.own(field) !== '' && String(row.all(field)) !== String(first.all(field));
+      if (differs('variant') || differs('options') || differs('traits')) namesWithVariants.add(first.own('name'));
     }
     return row;
   });
