@@ -34,9 +34,7 @@ export function ListRow(props: Props): ReactElement {
     <>
       {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
       <View style={styles.words}>
-        <Copy numberOfLines={isStacked ? 4 : 2} style={styles.title}>
-          {title}
-        </Copy>
+        <Copy style={styles.title}>{title}</Copy>
         {!!subtitle && (
           <Copy variant="small" color="muted">
             {subtitle}

@@ -26,9 +26,7 @@ export function RefundLine({ line, qty, fate, onQty }: Props): ReactElement {
     <Stack gap="none">
       <Stack row>
         <Stack grow gap="none">
-          <Copy bold numberOfLines={2}>
-            {line.name}
-          </Copy>
+          <Copy bold>{line.name}</Copy>
           <Copy variant="small" color="muted">
             {t(line.net < line.unitPrice * line.qty ? 'orders.refund.ofDiscountedUnits' : 'orders.refund.ofUnits', {
               count: left,
