@@ -182,7 +182,10 @@ test('a booking that is cancelled while it is in the cart is not sold, and is li
   await open(`bookings/${booking.id}`);
   await button(page, 'Charge at the POS').click();
   await expect(page.getByText('For a booking')).toBeVisible();
+  await tillOn(page).charge();
+  await expect(button(page, 'Take $45.00 in cash')).toBeVisible();
   await shop.buyer.post(`/buyer/bookings/${booking.id}/cancel`);
+  await button(page, 'Back to the cart').click();
   await expect(page.getByText('This booking can no longer be charged')).toBeVisible();
   await button(page, 'Remove from the cart').click();
   await expect(page.getByText('For a booking')).toBeHidden();
@@ -222,4 +225,21 @@ test('the second service asks whether they can run at the same time, and Setting
   expect((await shop.seller.get(shop.path)).bookingCapacity).toBeNull();
   await addService('Colour');
   await saved();
+});
+
+test('a shop that lets its services run together is not asked again', async ({ page, shop, open }) => {
+  const first = await offerService(shop);
+  async function addService(name) {
+    await open('service');
+    await field(page, 'Name').fill(name);
+    await field(page, 'Price').fill('20');
+    await button(page, 'Save').click();
+  }
+  await addService('Cut');
+  await button(page, 'Yes, they can').click();
+  await expect(page.getByTestId('toast').last()).toContainText('Saved');
+  await shop.seller.delete(first.path);
+  await addService('Colour');
+  await expect(page.getByTestId('toast').last()).toContainText('Saved');
+  expect((await shop.seller.get(shop.path)).bookingCapacity).toBeNull();
 });

@@ -85,6 +85,7 @@ const storeRecord = profile
     ordering,
     closedDays,
     bookingCapacity,
+    bookingCapacitySetAt: timestamp.nullable().describe('Null until `bookingCapacity` is set in an edit, even to null'),
     ...pause,
     legalName: z.string().nullable().describe('The name on invoices. Null means `name`'),
     invoiceNote: z.string().nullable().describe('Printed on invoices, such as bank details and terms'),

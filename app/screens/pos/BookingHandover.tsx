@@ -1,3 +1,4 @@
+import type { ShopBooking } from '@storefront/core/contract/bookings';
 import { bookingAllows } from '@storefront/core/rules/bookings/bookingSteps';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -54,12 +55,18 @@ export function BookingHandover({ bookingId, onEnd }: { bookingId: string; onEnd
   );
 }
 
-/** Speaks up when the booking in the cart is called off before it is charged. */
-export function LapsedBooking(): ReactElement | null {
+/** The booking in the cart, if it was called off before it was charged. */
+export function useLapsedBooking(): ShopBooking | null {
   const { counter } = useTill();
   const bookingId = useStore(counter.state, ({ cart }) => cart.booking?.id ?? '');
   const booking = useRead('GET /stores/:id/bookings/:bookingId', { params: { bookingId }, enabled: bookingId !== '' }).data;
-  if (!booking || bookingAllows({ ...booking, orderId: null }, 'charge')) return null;
+  return booking && !bookingAllows({ ...booking, orderId: null }, 'charge') ? booking : null;
+}
+
+export function LapsedBooking(): ReactElement | null {
+  const { counter } = useTill();
+  const booking = useLapsedBooking();
+  if (!booking) return null;
   const facts = { service: booking.serviceName, customer: booking.customerName, status: t(`bookings.status.${booking.status}`) };
   return (
     <ConfirmDialog

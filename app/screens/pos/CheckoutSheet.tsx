@@ -12,6 +12,7 @@ import type { PricedCart } from './useBill';
 import { useTendering } from './useTendering';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useTapPause } from '../../hooks/ui/useTapPause';
+import { useLapsedBooking } from './BookingHandover';
 import { CardWait, CardWaitButtons } from './CardWait';
 import { PayButton, PayChoice, type PayMethod } from './PayChoice';
 import { PrintReceipt } from './PrintReceipt';
@@ -33,7 +34,8 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
   const [cash, setCash] = useState('');
   const paying = { checkout, cash, method };
   const { bill, busy, failure, isWaiting } = checkout;
-  const isBlocked = bill.lines.length === 0 || bill.problems.some(problem => blocksCharge(problem, online));
+  const hasLapsed = useLapsedBooking() !== null;
+  const isBlocked = hasLapsed || bill.lines.length === 0 || bill.problems.some(problem => blocksCharge(problem, online));
 
   function close(): void {
     if (receipt || !busy) onClose(receipt ? 'items' : undefined);

@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 
-/** Asked when a shop has saved its second service, since one person cannot give two at once. */
+/** Asked once, when a shop has saved a further service, since one person cannot give two at once. */
 export function SameTimeQuestion({ onAnswered }: { onAnswered: () => void }): ReactElement {
   const save = useStoreEdit();
+  const answer = (bookingCapacity: number | null): void =>
+    // No limit is the default, so that answer holds even if it cannot be saved.
+    void save.run({ body: { bookingCapacity } }).then(({ ok }) => (ok || !bookingCapacity) && onAnswered());
   return (
     <ConfirmDialog
       visible
@@ -15,8 +18,8 @@ export function SameTimeQuestion({ onAnswered }: { onAnswered: () => void }): Re
       confirmLabel={t('bookings.capacity.oneAtATime')}
       cancelLabel={t('bookings.capacity.together')}
       progress={save}
-      onConfirm={() => void save.run({ body: { bookingCapacity: 1 } }).then(({ ok }) => ok && onAnswered())}
-      onCancel={onAnswered}
+      onConfirm={() => answer(1)}
+      onCancel={() => answer(null)}
     />
   );
 }

@@ -70,12 +70,11 @@ export function useServiceEditor(service: ShopService | undefined): ServiceEdito
   };
   const refresh: RoutePart[] = ['/services'];
   const finish = (): void => exit.finish(t('common.saved'));
-  const { bookingCapacity } = useShop();
-  const offered = useRead('GET /stores/:id/services', { query: { limit: 3 }, enabled: !service }).data?.items ?? [];
+  const { bookingCapacitySetAt } = useShop();
+  const offered = useRead('GET /stores/:id/services', { query: { limit: 2 }, enabled: !service }).data?.items ?? [];
   const [isAsking, setIsAsking] = useState(false);
   function onAdded({ id }: ShopService): void {
-    const isSecond = offered.filter(other => other.id !== id).length === 1;
-    if (isSecond && !bookingCapacity) setIsAsking(true);
+    if (!bookingCapacitySetAt && offered.some(other => other.id !== id)) setIsAsking(true);
     else finish();
   }
   const add = useWrite('POST /stores/:id/services', { refresh, onRefused, onDone: onAdded });

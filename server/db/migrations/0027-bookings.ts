@@ -1,4 +1,6 @@
 import type { SchemaChange } from '../schema';
 
-export const addBookingCapacity: SchemaChange = (_table, db) =>
-  db.schema.alterTable('stores').addColumn('bookingCapacity', 'integer').execute();
+export const addBookingCapacity: SchemaChange = async (_table, db) => {
+  await db.schema.alterTable('stores').addColumn('bookingCapacity', 'integer').execute();
+  await db.schema.alterTable('stores').addColumn('bookingCapacitySetAt', 'text').execute();
+};

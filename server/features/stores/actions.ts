@@ -38,6 +38,7 @@ const DEFAULTS = {
   },
   closedDays: [],
   bookingCapacity: null,
+  bookingCapacitySetAt: null,
 };
 
 const PRICED_TERMS = ['deliveryFee', 'freeDeliveryFrom', 'deliveryMinimum'] as const;
@@ -101,6 +102,7 @@ export async function editStore(tx: StoreTx, body: BodyOf<'PATCH /stores/:id'>):
   // The old coordinates would send a driver to the old address.
   const hasMoved = body.pickupAddress !== undefined && body.pickupAddress !== before.pickupAddress;
   const kept = { ...before, ...(hasMoved && { lat: null, lng: null }), ...(body.pausedUntil === null && { pauseMessage: null }) };
+  if (body.bookingCapacity !== undefined) kept.bookingCapacitySetAt = tx.now;
   const store = withoutEndedPause(edited(kept, body), tx.now);
   if (store.currency !== before.currency && (await hasPrices(tx))) {
     throw conflict('currency_locked', 'The currency cannot change once something has a price.');
