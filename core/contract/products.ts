@@ -73,6 +73,11 @@ export const productRecord = z
   })
   .meta({ id: 'Product' });
 
+export const buyerProductRecord = productRecord
+  .pick({ id: true, storeId: true, name: true, description: true, photos: true, price: true, shippable: true, madeToOrder: true })
+  .extend(productRecord.pick({ noticeMinutes: true, category: true, family: true, variant: true }).shape)
+  .extend({ inStock: z.boolean() });
+
 const stockMove = z.object({
   id: z.string(),
   at: timestamp,
@@ -193,15 +198,7 @@ export const productEndpoints = {
     summary: "What a store sells, at this buyer's prices",
     access: 'account',
     query: inCategory,
-    response: pageOf(
-      productRecord
-        .pick({ id: true, storeId: true, name: true, description: true, photos: true, price: true, shippable: true, madeToOrder: true })
-        .extend({
-          noticeMinutes: productRecord.shape.noticeMinutes,
-          ...productRecord.pick({ category: true, family: true, variant: true }).shape,
-          inStock: z.boolean(),
-        })
-    ),
+    response: pageOf(buyerProductRecord),
   },
 } satisfies EndpointTable;
 

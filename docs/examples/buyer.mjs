@@ -32,21 +32,27 @@ const products = await call(`/buyer/stores/${store.id}/products`, { token });
 const product = products.items.find(({ inStock, shippable }) => inStock && shippable) ?? products.items[0];
 if (!product) throw new Error(`${store.name} has no product on sale.`);
 
+const qty = Math.max(2, Math.ceil((store.ordering.deliveryMinimum ?? 0) / (product.price || 1)));
+// Notice counts from the moment of placing, so leave time to get there from the quote.
+const notice = Math.max(store.ordering.noticeMinutes, product.noticeMinutes ?? 0);
+const afterNotice = notice > 0 ? new Date(Date.now() + (notice + 10) * 60_000).toISOString() : null;
+
 const body = {
   storeId: store.id,
-  lines: [{ productId: product.id, qty: 2, note: 'A present, so no price tag please' }],
+  lines: [{ productId: product.id, qty, note: 'A present, so no price tag please' }],
   fulfilment: 'delivery',
   deliveryAddress: '9 Elm Street, Portland',
+  wantedAt: [afterNotice, store.pausedUntil].filter(Boolean).sort().at(-1),
   paymentMethod: 'cash',
   customer: { name: 'Sample Buyer' },
 };
 const quote = await call('/buyer/orders/quote', { token, body }).catch(refusal => {
-  // The shop is closed now, or needs notice.
+  // The shop is closed at that time.
   if (!refusal.earliestAt) throw refusal;
   body.wantedAt = refusal.earliestAt;
   return call('/buyer/orders/quote', { token, body });
 });
-console.log(`${store.name} asks ${quote.total} (${store.currency}, in minor units) for 2 × ${product.name}`);
+console.log(`${store.name} asks ${quote.total} (${store.currency}, in minor units) for ${qty} × ${product.name}`);
 
 let order = await call('/buyer/orders', { token, body: { ...body, expectedTotal: quote.total } });
 let shown;

@@ -1,4 +1,4 @@
-import type { BuyerBooking, ShopBooking } from '@storefront/core/contract/bookings';
+import { buyerBookingRecord, type BuyerBooking, type ShopBooking } from '@storefront/core/contract/bookings';
 import type { Api } from '../../http/api';
 import { loadStore, loadPublishedStore } from '../stores/queries';
 import { bookForCustomer, cancelBooking, requestBooking, rescheduleBooking, stepBooking } from './actions';
@@ -7,8 +7,8 @@ import { freeTimes, freeTimesToMove, requireBookingsStillFit } from './schedule'
 import { editService } from '../services/actions';
 import { loadService, loadBookableService } from '../services/queries';
 
-/** Buyers never see the name and contact details that the seller keeps for them. */
-const forBuyer = ({ customerName, customerPhone, customerEmail, taxRateId, mailFailed, ...booking }: ShopBooking): BuyerBooking => booking;
+/** Parsing drops every field that the buyer's schema does not name, such as the seller's name for them. */
+const forBuyer = (booking: ShopBooking): BuyerBooking => buyerBookingRecord.parse(booking);
 
 export function bookingRoutes({ handle, backend }: Api): void {
   handle('GET /stores/:id/bookings', async call =>

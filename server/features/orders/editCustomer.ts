@@ -4,6 +4,7 @@ import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
+import { dialString, readPhone } from '@storefront/core/rules/text/phones';
 import { ordersOfCustomer } from './queries';
 import { saveOrder } from './saveOrder';
 import type { StoreTx } from '../../store/storeWriter';
@@ -14,12 +15,14 @@ type Contact = Partial<NonNullable<ShopOrder['customer']>>;
 
 /**
  * The order with those of the changes that reach it. A finished order takes only the e-mail, since a refund still mails its buyer.
- * A buyer reads their own order and its mail, so it keeps their verified address and never shows the seller's name for them.
+ * A buyer reads their own order and its mail, so it keeps their verified address and never shows the seller's words about them.
  */
 function withContact(order: ShopOrder, changes: Contact): ShopOrder {
   const isOpen = order.fulfilledAt === null && !isClosed(order);
   const reaches = { name: isOpen && !order.buyerId, phone: isOpen, email: !order.buyerId };
-  const taken = Object.entries(changes).filter(([field]) => reaches[field as keyof Contact]);
+  const hasRemark = order.buyerId && changes.phone && !readPhone(changes.phone)?.isAlone;
+  const shown = hasRemark ? { ...changes, phone: dialString(changes.phone) } : changes;
+  const taken = Object.entries(shown).filter(([field]) => reaches[field as keyof Contact]);
   return { ...order, customer: order.customer && { ...order.customer, ...Object.fromEntries(taken) } };
 }
 
@@ -59,7 +62,7 @@ export async function* mergeCustomers(tx: StoreTx, keptId: string, goneId: strin
   const [phone, email] = [kept.phone ?? gone.phone, kept.email ?? gone.email];
   for (const { id } of kept.phone === phone && kept.email === email ? [gone] : [kept, gone]) {
     yield* changeOrders(tx, ordersOfCustomer(tx, id), order =>
-      withContact({ ...order, customerId: kept.id }, { email, phone: order.customer?.phone ?? phone })
+      withContact({ ...order, customerId: kept.id }, order.customer?.phone ? { email } : { email, phone })
     );
   }
   for (const [table, type] of [

@@ -10,7 +10,11 @@ const server = useTestServer();
 
 test("the manual's buyer app goes from the list of stores to a tracked parcel", async () => {
   await openShop(server, { name: 'Another shop' });
-  const shop = await openShop(server, { ordering: { deliveryFee: 450 }, closedDays: [daysAhead(0)] });
+  const shop = await openShop(server, {
+    ordering: { deliveryFee: 450, deliveryMinimum: 2500, noticeMinutes: 60 },
+    closedDays: [daysAhead(2)],
+  });
+  await shop.seller.patch(shop.path, { pausedUntil: `${daysAhead(2)}T09:00:00Z` });
   await shop.addProduct({ shippable: true });
   const run = promisify(execFile)(process.execPath, ['docs/examples/buyer.mjs', server.url, 'buyer@example.com', 'corner pantry'], {
     timeout: 30_000,
@@ -25,6 +29,6 @@ test("the manual's buyer app goes from the list of stores to a tracked parcel", 
   await shop.act(order, 'post', { parcels: [{ carrier: 'USPS', trackingNumber: '9400100000000000000000' }] });
 
   expect((await run).stdout).toMatch(
-    /Corner Pantry asks 2450 .*#1001 is new.*is fulfilled\nSent with USPS: https:\S+9400100000000000000000/s
+    /Corner Pantry asks 3450 .*#1001 is new.*is fulfilled\nSent with USPS: https:\S+9400100000000000000000/s
   );
 });

@@ -1,4 +1,4 @@
-import type { ShopProduct } from '@storefront/core/contract/products';
+import { buyerProductRecord, type ShopProduct } from '@storefront/core/contract/products';
 import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import type { Api } from '../../http/api';
@@ -30,24 +30,9 @@ export function productRoutes({ handle, backend }: Api): void {
     const { audience } = await loadPublishedStore(scope);
     const customer = await findBuyerCustomer(scope, account);
     const page = await listProducts(scope, { ...query, active: true });
-    const items = page.items.map(product => {
-      const { id, storeId, name, description, photos, shippable, madeToOrder, noticeMinutes } = shown(product);
-      const grouping = { category: product.category, family: product.family, variant: product.variant };
-      const price = unitPriceFor(product, audience, customer);
-      return {
-        id,
-        storeId,
-        name,
-        description,
-        photos,
-        shippable,
-        madeToOrder,
-        noticeMinutes,
-        ...grouping,
-        price,
-        inStock: supplyOf(product) > 0,
-      };
-    });
+    const items = page.items.map(product =>
+      buyerProductRecord.parse({ ...shown(product), price: unitPriceFor(product, audience, customer), inStock: supplyOf(product) > 0 })
+    );
     return { ...page, items };
   });
 }
