@@ -24,7 +24,9 @@ test('an order is labelled and posted, the next takes three taps and a scan, and
   await button(page, 'Copy address').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Ann <b>Lee\n8 Alder Lane\nBend, OR 97701');
   await button(page, 'Address label').click();
-  expect(await printed()).toEqual([expect.stringContaining('1 Market Street, Portland Ann <b>Lee 8 Alder Lane Bend, OR 97701')]);
+  expect(await printed()).toEqual([
+    expect.stringContaining('1 Market Street, Portland Order #1001 Ann <b>Lee 8 Alder Lane Bend, OR 97701'),
+  ]);
   await page.getByLabel('Carrier', { exact: true }).selectOption('USPS');
   await numberField(page).fill('9400 1112 0108 0805 4830 16');
   expect(await accessFaults(page)).toEqual([]);
@@ -82,4 +84,25 @@ test('each scan goes to the next selected order, and a number that comes twice i
   expect(await Promise.all(orders.map(order => numbersOf(shop, order)))).toEqual([['1Z0001'], ['1Z0002'], [], ['1Z0004']]);
   await button(page, 'Undo').click();
   await expect(card(orders[3])).toBeVisible();
+});
+
+test('each address fits one label, on a sheet and on label printers', async ({ page, shop, open }) => {
+  const long = 'c/o The Potters and Weavers Cooperative Workshop, Unit 14b, Old Brewery Estate, Fakenham, NR21 0AA, United Kingdom';
+  const addresses = [
+    long,
+    '8 Alder Lane, Bend, OR 97701',
+    'FLAT 2, 14 WOODMANSTERNE MEADOW ROAD, LONDON, EC1R 4TD',
+    '12, rue de la Paix, 75002 Paris',
+  ];
+  for (const deliveryAddress of [...addresses, ...addresses]) await shop.accepted([[await shop.addProduct(), 1]], { deliveryAddress });
+  const printed = await catchPrinting(page);
+  await open('orders?tab=in_progress');
+  for (const name of ['Select orders', 'Select all', 'Send 8 by post', '8 address labels']) await button(page, name).click();
+  for (const format of ['A4', 'Letter']) expect(await printed({ format })).toHaveLength(1);
+  for (const size of ['4in 6in', '6in 4in', '100mm 62mm', '89mm 36mm', '90mm 29mm']) {
+    const [width, height] = size.split(' ');
+    const labels = await printed({ width, height });
+    expect(labels, size).toHaveLength(8);
+    expect(labels[0]).toMatch(/Corner Pantry.*#1001.*United Kingdom/);
+  }
 });

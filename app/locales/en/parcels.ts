@@ -33,7 +33,7 @@ export const parcels = {
 
   labels_one: 'Address label',
   labels_other: '{{count}} address labels',
-  from: 'From',
+  from: 'From {{name}}, {{address}}',
 
   sendMany: 'Send {{count}} by post',
   postMany_one: 'Mark {{count}} order as posted',
