@@ -96,6 +96,17 @@ test('stock can be held now for a later day, and goods that are made to order ar
   await expect.poll(() => shop.stockOf(loaf)).toBe(8);
 });
 
+test("of the selected orders, those for later are confirmed together, and today's stay ticked", async ({ page, shop, open }) => {
+  const loaf = await shop.addProduct();
+  for (const days of [2, 3]) await shop.place([[loaf, 4]], { wantedAt: `${daysAhead(days)}T10:00:00Z` });
+  await shop.place([[loaf, 3]]);
+  await open('orders');
+  for (const name of ['Select orders', 'Select all', 'Confirm 2 for later']) await button(page, name).click();
+  await expect(orderPages(page).toast).toContainText('2 orders confirmed');
+  await button(page, 'Accept 1').click();
+  await expect.poll(() => shop.seller.get(`${shop.path}/products/${loaf.id}`)).toMatchObject({ stock: 7, promised: 8 });
+});
+
 test('a switch to pickup gives the fee back, and a switch to delivery offers it', async ({ page, shop, open }) => {
   const { fromMenu, inDetail, inSheet, preview } = orderPages(page);
   await shop.seller.patch(shop.path, { ordering: { deliveryFee: 300 } });
@@ -112,6 +123,12 @@ test('a switch to pickup gives the fee back, and a switch to delivery offers it'
   await page.getByRole('switch', { name: 'Add the delivery fee of $3.00' }).click();
   await button(page, /^Save.*\$3\.00/).click();
   await expect.poll(() => shop.reload(order)).toMatchObject({ fulfilment: 'delivery', due: 300, refunds: [{ toPayment: 300 }] });
+
+  await shop.act(order, 'pickup');
+  await button(page, 'Change the address, Pickup').click();
+  await page.getByRole('switch', { name: 'Add the delivery fee of $3.00' }).click();
+  await inSheet('Save').click();
+  await expect.poll(() => shop.reload(order)).toMatchObject({ fulfilment: 'delivery', due: 300 });
 });
 
 test("one substitute's stock is not offered twice", async ({ page, shop, open }) => {

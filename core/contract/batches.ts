@@ -6,11 +6,12 @@ import { dueDay } from './orders';
 
 export const batchEndpoints = {
   'POST /stores/:id/orders/batch': {
-    summary: 'Accept several orders, mark them ready or undo their last step, oldest first. One that is held back does not stop the others',
+    summary:
+      'Accept or confirm several orders, mark them ready or undo their last step, oldest first. One that is held back does not stop the others',
     access: 'owner',
     body: z
       .object({
-        action: z.enum(['accept', 'ready', 'undo']),
+        action: z.enum(['accept', 'schedule', 'ready', 'undo']),
         orders: z
           .array(z.object({ id: recordId, version: z.int().optional() }))
           .min(1)
@@ -20,7 +21,10 @@ export const batchEndpoints = {
         day: dueDay,
         cursor: listQuery.shape.cursor,
       })
-      .refine(body => body.action !== 'undo' || body.orders, { path: ['orders'], error: 'Name the orders to undo.' }),
+      .refine(body => body.action === 'accept' || body.action === 'ready' || body.orders, {
+        path: ['orders'],
+        error: 'Name the orders to confirm or undo.',
+      }),
     response: z.object({
       done: z.array(orderRecord),
       heldBack: z.array(z.object({ order: orderRecord, refusal: refusalBody })),

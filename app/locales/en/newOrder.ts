@@ -17,6 +17,7 @@ export const newOrder = {
   addLineNotes: 'Add a note to an item',
   quoted: '“{{note}}”',
   lineNote: 'Note for {{name}}',
+  longNote: 'Shorten the note for {{name}} to {{most}} characters.',
   lineNoteExample: 'A note, such as the words on a cake',
   withdrawn: 'No longer on sale. Remove it.',
 

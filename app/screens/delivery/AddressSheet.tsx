@@ -56,7 +56,7 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
 
   return (
     <Sheet
-      title={t(`delivery.edit.${end}`)}
+      title={t(order.fulfilment === 'pickup' ? 'ordering.toDelivery' : `delivery.edit.${end}`)}
       dirty={formState.isDirty}
       onClose={onClose}
       footer={clash ?? <TapShield up={paused}>{footer}</TapShield>}

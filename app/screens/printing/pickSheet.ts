@@ -23,7 +23,7 @@ export function pickSheet({ items }: ReplyOf<'GET /stores/:id/pick-list'>, day: 
             <p class="typed">${[isolated(name), sku].filter(Boolean).join(' · ')}</p>
             <p>${stockWords({ qty, orders, inStock, missing })}</p>
             <p class="aside">${orders.map(need => t('packing.orderUnits', { number: need.number, qty: need.qty })).join(', ')}</p>
-            ${orders.flatMap(need => notesOf(need).map(note => html`<p class="typed aside">${t('packing.noteOf', { number: need.number, note: isolated(note) })}</p>`))}
+            ${orders.flatMap(need => notesOf(need).map(note => html`<p class="typed">${t('packing.noteOf', { number: need.number, note: isolated(note) })}</p>`))}
           </td>
         </tr>`
   );

@@ -4,13 +4,17 @@ import { conflict } from '../refusal';
 import { changed, type Moment } from './orderChange';
 import { remainingQty } from './orderFacts';
 import { isAfterToday, requireComingTime, type StoreClock } from './orderTimes';
-import { statusAfter } from './transitions';
+import { canTake, statusAfter } from './transitions';
 
 /** Confirmed and still to be accepted, whether or not its day has come. */
 export const isConfirmed = ({ status, confirmedAt }: ShopOrder): boolean => status === 'new' && confirmedAt !== undefined;
 
 /** What `scheduled` should be. */
 export const waitsForItsDay = (order: ShopOrder, clock: StoreClock): boolean => isConfirmed(order) && isAfterToday(order.dueAt, clock);
+
+/** Accepting it would take today's stock for a later day. */
+export const isToConfirm = (order: ShopOrder, clock: StoreClock): boolean =>
+  !!order.needsStock && !!(order.readyBy ?? order.wantedAt) && canTake(order, 'schedule') && isAfterToday(order.dueAt, clock);
 
 export function confirmForLater(order: ShopOrder, choice: { readyBy?: string | null }, zone: string, moment: Moment): ShopOrder {
   const status = statusAfter(order, 'schedule');

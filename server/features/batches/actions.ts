@@ -2,6 +2,7 @@ import type { Page } from '@storefront/core/contract/common';
 import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { confirmForLater } from '@storefront/core/rules/orders/laterDay';
 import { acceptOrder, markReady } from '@storefront/core/rules/orders/orderSteps';
 import { undoStep } from '@storefront/core/rules/orders/undo';
 import { missing, Refusal } from '@storefront/core/rules/refusal';
@@ -11,6 +12,7 @@ import { dueIn, dueSpan } from '../orders/dueOrders';
 import { loadOrder, ordersIn, visibleOrderIds, withShortages } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { stockFor } from '../products/queries';
+import { loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
 
 type Batch = BodyOf<'POST /stores/:id/orders/batch'>;
@@ -44,6 +46,7 @@ export async function* runBatch(tx: StoreTx, batch: Batch, doneEarlier: string[]
     try {
       requireVersion(order, versions.get(order.id));
       if (batch.action === 'undo') return undoStep(order, tx);
+      if (batch.action === 'schedule') return confirmForLater(order, {}, (await loadStore(tx)).timeZone, tx);
       return batch.action === 'accept' ? acceptOrder(order, {}, await stockFor(tx, order.lines), tx) : markReady(order, tx);
     } catch (error) {
       if (error instanceof Refusal) return error;

@@ -1,9 +1,14 @@
+import { writeFileSync } from 'node:fs';
+import { daysAhead } from '../../testing/bookings';
 import { placePaid, sendOutcome } from '../../testing/cards';
+import { until, useScratchPaths } from '../../testing/cluster';
+import { startCommand } from '../../testing/process';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop, signIn } from '../../testing/shop';
-import { MINUTE } from '../../time';
+import { DAY, MINUTE } from '../../time';
 
 const server = useTestServer();
+const scratchPath = useScratchPaths();
 afterEach(async () => expect(await problemsIn(server.backend.database)).toEqual([]));
 
 // In Los Angeles it is 23:30 on Friday 8 March. The clocks go forward on Sunday.
@@ -72,6 +77,20 @@ test('only a new order that is due after today can be confirmed, and once', asyn
   expect(await shop.act(await shop.order(), 'schedule', { readyBy: MONDAY })).toMatchObject({ scheduled: true, dueAt: MONDAY });
 });
 
+test('a batch confirms the orders that it names, and holds back one for today', async () => {
+  const shop = await bakery();
+  const orders = [await shop.order(SATURDAY), await shop.order(), await shop.order(MONDAY)].map(({ id }) => ({ id }));
+  const batch = body => shop.seller.send('POST', `${shop.path}/orders/batch`, body);
+  expect((await batch({ action: 'schedule' })).status).toBe(422);
+  expect((await batch({ action: 'schedule', orders })).body).toMatchObject({
+    done: [orders[0], orders[2]],
+    heldBack: [{ order: orders[1], refusal: { code: 'due_today' } }],
+  });
+  expect(await shop.read(`products/${shop.loaf.id}`)).toMatchObject({ stock: 5, promised: 4 });
+  await shop.skipTo(SATURDAY);
+  expect(await shop.listed('scheduled=true')).toEqual([orders[2].id]);
+});
+
 test.each(['accept', 'time', 'schedule'])('%s refuses a time that is long past or far ahead', async action => {
   const shop = await bakery();
   const order = await shop.order();
@@ -106,6 +125,33 @@ describe('it is back in New', () => {
     expect(await shop.listed('tab=new')).toEqual([]);
     await shop.skipTo('2030-03-11T07:00:00Z');
     expect(await shop.listed('tab=new')).toEqual([monday.id]);
+  });
+
+  test('after the server was killed and stayed off over midnight', async () => {
+    const serve = ['serve', '--port', '0', '--data', scratchPath()];
+    const before = await startCommand(serve);
+    const shop = await openShop(before);
+    const loaf = await shop.addProduct();
+    for (const days of [2, 5]) await shop.act(await shop.place([[loaf, days]], { wantedAt: `${daysAhead(days)}T10:00:00Z` }), 'schedule');
+    await before.stop('SIGKILL');
+
+    const clock = `${scratchPath()}.cjs`;
+    writeFileSync(
+      clock,
+      `Date = class extends Date {
+        static now() { return super.now() + ${2 * DAY}; }
+        constructor(...parts) { super(...(parts.length ? parts : [Date.now()])); }
+      };`
+    );
+    const after = await startCommand(serve, { NODE_OPTIONS: `--require ${JSON.stringify(clock)}` });
+    try {
+      const seller = await signIn(after, shop.seller.email);
+      const back = await until(async () => (await seller.get(`${shop.path}/orders?tab=new`)).items[0]);
+      expect(back).toMatchObject({ number: 1001, scheduled: false, confirmedAt: expect.any(String) });
+      expect(await seller.get(`${shop.path}/products/${loaf.id}`)).toMatchObject({ stock: 10, promised: 5 });
+    } finally {
+      await after.stop();
+    }
   });
 
   test('at once where a new time zone makes its day today, and else at the new midnight', async () => {

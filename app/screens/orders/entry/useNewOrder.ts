@@ -54,9 +54,12 @@ const BLANK: NewOrderValues = {
   note: '',
 };
 
-function checkLines({ length }: WantedLine[]): string | undefined {
-  if (length === 0) return t('newOrder.noItems');
-  return length > LIMITS.orderLines ? t('newOrder.tooManyItems', { most: LIMITS.orderLines }) : undefined;
+function checkLines(lines: WantedLine[]): string | undefined {
+  if (lines.length === 0) return t('newOrder.noItems');
+  // Order again joins a product's notes, which may then be too long.
+  const wordy = lines.find(({ note = '' }) => note.length > LIMITS.lineNote);
+  if (wordy) return t('newOrder.longNote', { name: wordy.product.name, most: LIMITS.lineNote });
+  return lines.length > LIMITS.orderLines ? t('newOrder.tooManyItems', { most: LIMITS.orderLines }) : undefined;
 }
 
 function useRecognised({ saved, ...typed }: CustomerValues['customer']): ShopCustomer | undefined {

@@ -1,6 +1,7 @@
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
+import { isToConfirm } from '@storefront/core/rules/orders/laterDay';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
@@ -13,6 +14,7 @@ import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
 import type { PagedRead } from '../../../hooks/data/usePagedList';
 import { useWrite } from '../../../hooks/data/useWrite';
+import { useStoreClock } from '../../../hooks/ui/useStoreClock';
 import { keepOrders } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
 import { failureReason } from '../../../utils/failureReason';
@@ -43,6 +45,8 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
   const rows = list.data ?? [];
   const chosen = rows.filter(order => selection.ticked?.has(order.id));
   const eligible = chosen.filter(order => canTake(order, action));
+  const clock = useStoreClock();
+  const toConfirm = chosen.filter(order => isToConfirm(order, clock));
   const toSend = chosen.filter(order => canTake(order, 'post'));
   const [isPosting, setPosting] = useState(false);
   const offered = rows.slice(0, LIMITS.bulkOrders);
@@ -75,8 +79,10 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
     void undo.run({ body: { action: 'undo', orders: done.map(({ id, version }) => ({ id, version })) } });
   function showResult({ done, heldBack }: BatchReply): void {
     keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
-    selection.stop();
-    const summary = t(`orders.batch.${action}Done`, { count: done.length });
+    const wereConfirmed = done.some(order => order.scheduled);
+    // Today's orders stay ticked, to be accepted next.
+    if (!wereConfirmed || done.length >= chosen.length) selection.stop();
+    const summary = t(`orders.batch.${wereConfirmed ? 'schedule' : action}Done`, { count: done.length });
     const takeBack = undoOf(done);
     if (heldBack.length === 0) return showToast({ title: summary, action: { label: t('orderChanges.undo.action'), onPress: takeBack } });
     // The sheet would cover a toast, so it has the Undo.
@@ -114,11 +120,20 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
         />
         <IconButton icon="print" label={t('packing.printSlips')} disabled={chosen.length === 0 || printing.busy} onPress={printing.start} />
       </Stack>
+      {toConfirm.length > 0 && (
+        <Button
+          compact
+          label={t('orders.batch.schedule', { count: toConfirm.length })}
+          progress={batch}
+          onPress={() => batch.run({ body: { action: 'schedule', orders: toConfirm.map(asTicked) } })}
+        />
+      )}
       <Stack row>
         {(eligible.length > 0 || toSend.length === 0) && (
           <Button
             grow
             compact
+            kind={toConfirm.length > 0 ? 'secondary' : 'primary'}
             label={t(`orders.batch.${action}`, { count: eligible.length })}
             disabled={eligible.length === 0}
             progress={batch}
