@@ -1,4 +1,4 @@
-import type { OrderStage, ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { OrderStatus, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isConfirmed } from '@storefront/core/rules/orders/laterDay';
 import { awaitsDriver } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
@@ -7,7 +7,7 @@ import { statusWord, unfinishedRefund } from '../utils/orderWords';
 import type { Tone } from '../utils/theme';
 import { StatusPill } from './StatusPill';
 
-const TONES: Record<OrderStage, Tone> = {
+const TONES: Record<OrderStatus, Tone> = {
   new: 'warning',
   accepted: 'info',
   ready: 'success',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { amount, shortLine, timestamp } from './common';
 import { taxMode, taxRow } from './tax';
 
-export const stage = z.enum(['new', 'accepted', 'ready', 'out_for_delivery', 'fulfilled', 'rejected', 'cancelled', 'refunded']);
+export const orderStatus = z.enum(['new', 'accepted', 'ready', 'out_for_delivery', 'fulfilled', 'rejected', 'cancelled', 'refunded']);
 export const orderTab = z.enum(['new', 'in_progress', 'done', 'cancelled']);
 export const paymentMethod = z.enum(['card', 'cash', 'gift_card']);
 export const collectMethod = z.enum(['cash', 'card']);
@@ -123,7 +123,7 @@ const timelineEntry = z.object({
     'note',
   ]),
   at: timestamp,
-  status: stage.describe("The order's status afterwards"),
+  status: orderStatus.describe("The order's status afterwards"),
   amount: amount.optional(),
   method: payMethod.optional(),
   reason: z.string().optional(),
@@ -151,7 +151,7 @@ export const orderRecord = z
     version: z.int(),
     position: z.int().nullable().describe('The order in which orders reached the seller'),
     channel: z.enum(['online', 'pos']),
-    status: stage,
+    status: orderStatus,
     unseen: z.boolean().describe('An online card order that has not been paid, and so has not reached the seller'),
     customerId: z.string().nullable(),
     customer: z.object({ name: z.string(), email: z.string().nullable(), phone: z.string().nullable() }).nullable(),
@@ -203,7 +203,7 @@ export const orderRecord = z
   .meta({ id: 'Order' });
 
 export type ShopOrder = z.output<typeof orderRecord>;
-export type OrderStage = z.output<typeof stage>;
+export type OrderStatus = z.output<typeof orderStatus>;
 export type OrderTab = z.output<typeof orderTab>;
 export type OrderLine = z.output<typeof line>;
 export type LineKind = OrderLine['kind'];

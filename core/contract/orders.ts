@@ -20,7 +20,7 @@ import {
   type EndpointTable,
 } from './common';
 import { contact, namesCustomer } from './customers';
-import { attentionCode, fulfilment, orderRecord, orderTab, paymentMethod, payMethod, stage } from './orderRecord';
+import { attentionCode, fulfilment, orderRecord, orderTab, paymentMethod, payMethod, orderStatus } from './orderRecord';
 import { taxRateId } from './tax';
 
 const lineNote = optionalText(LIMITS.lineNote).describe('Such as the words on a cake');
@@ -142,7 +142,7 @@ export const orderEndpoints = {
       ),
       scheduled: flag.describe('Confirmed orders that wait for their day, soonest first. They are in no tab'),
       withScheduled: flag.describe('Adds those orders to the `tab`'),
-      status: stage.optional(),
+      status: orderStatus.optional(),
       fulfilment: fulfilment.optional(),
       day: dueDay,
       sort: z.literal('due').optional().describe('By `dueAt`, soonest first'),

@@ -86,7 +86,7 @@ export async function restore(file: string, dataDir: string): Promise<void> {
   pendingMigrations(applied);
   await writeWhole(target, async draft => {
     await copyFile(file, draft);
-    // The copy has the backup's mode, and a backup by an earlier release has no mark.
+    // The copy inherits the backup's permissions, and earlier releases did not mark their backups as copies.
     await chmod(draft, 0o600);
     usingFile(draft, markAsBackup);
   });

@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { startTurn } from '../turns';
+import { setImmediate as giveWay } from 'node:timers/promises';
+import { startSlice } from '../timeSlices';
 import type { Db } from './database';
 
 /** PostgreSQL slows down past 64 savepoints in a transaction. */
@@ -51,23 +51,23 @@ export function commitQueue(transact: Transact, { turnMs, onEmpty }: QueueOption
   async function attemptAll(db: Db, run: RunStatement, batch: Write[]): Promise<Answer[]> {
     // A savepoint keeps a copy of each changed page in memory, which for an upgrade is the whole database.
     if (batch.length === 1) return Promise.all(batch.map(write => attempt(db, write)));
-    const isTurnOver = startTurn(turnMs);
+    const isSliceOver = startSlice(turnMs);
     const answers = [];
     for (const write of batch) {
       answers.push(await attemptInSavepoint(db, run, write));
-      if (isTurnOver()) waiting.unshift(...batch.splice(answers.length));
+      if (isSliceOver()) waiting.unshift(...batch.splice(answers.length));
     }
     return answers;
   }
 
   /** Lets in the requests that have arrived, for as long as they bring more writes. A lone write waits for no timer. */
   async function gather(): Promise<void> {
-    const isTurnOver = startTurn();
+    const isSliceOver = startSlice();
     let before;
     do {
       before = waiting.length;
-      await nextTurn();
-    } while (waiting.length > before && !isTurnOver());
+      await giveWay();
+    } while (waiting.length > before && !isSliceOver());
   }
 
   async function drain(): Promise<void> {

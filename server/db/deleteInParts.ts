@@ -1,8 +1,8 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { startTurn } from '../turns';
+import { startSlice } from '../timeSlices';
 import type { Database } from './database';
 
-/** Rows range from a word to a photo, so each turn starts with few and doubles that while it has time. */
+/** A row may be tiny or hold a photo, so each slice first deletes a few, and doubles the number while it has time. */
 const FIRST_ROWS = 8;
 
 /** Overwriting the freed pages at the commit takes several times as long as deleting their rows. */
@@ -13,11 +13,11 @@ export function deleteInParts({ dialect, writeInParts }: Database, table: string
   const statement = sql`delete from ${sql.table(table)} where ${which}`;
   return writeInParts(async db => {
     if (dialect === 'postgres') return statement.execute(db).then(() => true);
-    const isTurnOver = startTurn(DELETING_MS);
+    const isSliceOver = startSlice(DELETING_MS);
     for (let rows = FIRST_ROWS; ; rows *= 2) {
       const { numAffectedRows = 0n } = await sql`${statement} limit ${rows}`.execute(db);
       if (numAffectedRows < rows) return true;
-      if (isTurnOver()) return false;
+      if (isSliceOver()) return false;
     }
   }, `delete from ${table}`);
 }

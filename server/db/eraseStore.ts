@@ -25,7 +25,7 @@ const FOUND_THROUGH: Record<string, [column: string, table: string]> = {
   storeEvents: ['storeNumber', 'storeNumbers'],
 };
 
-/** Naming them all would cost each part of the deletion a pass over every owner. */
+/** The owners go in batches, or each part of the deletion would read all of them again. */
 const OWNERS_AT_ONCE = 200;
 
 async function emptyTable(database: Database, table: string, storeId: string): Promise<void> {

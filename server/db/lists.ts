@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import { invalidField } from '@storefront/core/rules/refusal';
@@ -61,13 +61,13 @@ export async function pageThrough<DB, Table extends keyof DB, Row, Item>(
   return { items: rows.slice(0, limit).map(toItem), nextCursor };
 }
 
-/** Every row, a page at a time, so that other requests get their turn. */
+/** Every row, a page at a time, so that other requests are served in between. */
 export async function allPages<DB, Table extends keyof DB, Row extends Pick<Listed, 'sortKey'>, Item>(
   query: SelectQueryBuilder<DB, Table, Row>,
   toItem: (row: Omit<Row, 'sortKey'>) => Item
 ): Promise<Item[]> {
   const items: Item[] = [];
-  for (let cursor: string | undefined; ; await nextTurn()) {
+  for (let cursor: string | undefined; ; await giveWay()) {
     const page: Page<Item> = await pageThrough(query, ['sortKey', 'asc'], { cursor, limit: ROWS_PER_TURN }, ({ sortKey, ...row }) =>
       toItem(row)
     );

@@ -5,7 +5,7 @@ import { nameOfStatement } from './prepared';
 
 const NO_ROWS = { rows: [] };
 
-/** A prepared statement gives its caller rows and nothing else, so one that has none need not be waited for. */
+/** Callers of a prepared statement use only its rows, so a write that returns no rows need not be waited for. */
 const hasNoRows = (text: string): boolean => /^(insert|update|delete|with|select pg_notify)/.test(text) && !text.includes(' returning ');
 
 function sendingAhead(client: pg.PoolClient): PostgresPoolClient {

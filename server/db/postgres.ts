@@ -10,7 +10,7 @@ import type { Tables } from './tables';
 const CHANNEL = 'store_changes';
 const RECONNECT_MS = 1000;
 /** Longer than on SQLite, since only the store's own writes wait meanwhile. */
-const TURN_MS = 60;
+const SLICE_MS = 60;
 const CONNECTION = { connectionTimeoutMillis: 8000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 // Amounts stay under 2^53, so 64-bit columns and their sums are exact as numbers.
@@ -63,7 +63,7 @@ export function openPostgres(connectionString: string): Database {
     // A process that hangs or is cut off in mid-transaction would otherwise keep its store locked for the others.
     idle_in_transaction_session_timeout: 60_000,
   });
-  // A lost connection fails the query that uses it. Unheard, its error event would end the process too.
+  // A lost connection fails the query that uses it. With no listener, its error event would also end the process.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pipelined(pool) }) });
@@ -73,7 +73,7 @@ export function openPostgres(connectionString: string): Database {
   const queues = new Map<string, QueuedWrite>();
   function write<T>(work: (db: Db) => Promise<T>, queue?: string): Promise<T> {
     if (!queue) return transact(work);
-    const commit = queues.get(queue) ?? commitQueue(transact, { turnMs: TURN_MS, onEmpty: () => queues.delete(queue) });
+    const commit = queues.get(queue) ?? commitQueue(transact, { turnMs: SLICE_MS, onEmpty: () => queues.delete(queue) });
     queues.set(queue, commit);
     return commit(work);
   }

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { existsSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
-import { startTurn } from '../turns';
+import { startSlice } from '../timeSlices';
 import { commitQueue, type Transact } from './commitQueue';
 import type { Database, Db } from './database';
 import type { Tables } from './tables';
@@ -82,8 +82,8 @@ export function openSqlite(file: string): Database {
     return longWrites.get(queue)?.then(again, again) ?? start();
   }
   async function commitParts(part: Parameters<Database['writeInParts']>[0]): Promise<void> {
-    // The empty write lets those that came during a part commit before the next one, and not with it.
-    while (!(await commit(connection => part(connection, startTurn())))) await commit(async () => {});
+    // This empty write lets the writes that queued during a part commit now, without waiting for the next part too.
+    while (!(await commit(connection => part(connection, startSlice())))) await commit(async () => {});
   }
 
   const snapshots = new Set<Promise<unknown>>();
@@ -119,7 +119,7 @@ export function openSqlite(file: string): Database {
     async scrub({ rebuild }) {
       if (sqlite.memory) return;
       if (rebuild) writeFileSync(rebuildMark, '');
-      // Emptying the log waits for every reader, and would keep this process's own from ever ending.
+      // Emptying the log blocks until all readers end, and a reader in this same process could then never end.
       while (snapshots.size > 0) await Promise.allSettled(snapshots);
       await db.connection().execute(async () => {
         if (snapshots.size > 0) return;

@@ -35,7 +35,7 @@ export interface Tables {
     id: string;
     accountId: string;
     signInId: string;
-    /** The pair that this one follows, until this one's first use shows that it arrived. */
+    /** The pair that this one replaces. That pair stays valid until this one is first used, in case the reply was lost. */
     replacesId: string | null;
     accessHash: string;
     accessExpiresAt: string;

@@ -23,7 +23,7 @@ declare module 'fastify' {
   }
 }
 
-/** Closes every route to all but a store's owner, unless it declares wider access. It runs before the body is read. */
+/** Only a store's owner may call a route, unless the route declares wider access. It runs before the body is read. */
 export function guardAccess(app: FastifyInstance, identify: (authorization: string | undefined) => Promise<Caller>): void {
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async request => {

@@ -55,7 +55,7 @@ export async function answerUnderKey(db: Db, accountId: string, key: string): Pr
   return promised && { status: 200, body: JSON.stringify(promised) };
 }
 
-/** Runs in the action's own transaction. If a twin got there first, the primary key undoes this one. */
+/** Runs in the action's own transaction. If a copy of the request was saved first, the primary key fails and undoes this one. */
 export async function saveAnswer(db: Db, keyed: KeyedRequest, answer: Answer, now: string): Promise<void> {
   await insertKeys(db, [{ ...keyed, ...answer, expiresMs: Date.parse(now) + KEY_LIFE }]);
 }

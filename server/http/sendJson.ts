@@ -1,12 +1,12 @@
 import type { FastifyReply } from 'fastify';
 import { isLoopback } from '../loopback';
-import { mapInTurns } from '../turns';
+import { mapInSlices } from '../timeSlices';
 
 const USUAL_PAGE = 50;
 
 const isLongList = (value: unknown): value is unknown[] => Array.isArray(value) && value.length > USUAL_PAGE;
 
-/** As `JSON.stringify`, but a long list is written in turns: 200 orders of 500 lines would hold up every store. */
+/** As `JSON.stringify`, but a long list is written in slices of time: 200 orders of 500 lines would hold up every store. */
 export async function toJson(body: unknown): Promise<string | Buffer> {
   if (!body || Array.isArray(body) || !Object.values(body).some(isLongList)) return JSON.stringify(body);
   const parts: Buffer[] = [];
@@ -15,7 +15,7 @@ export async function toJson(body: unknown): Promise<string | Buffer> {
     const start = `${parts.length > 0 ? ',' : '{'}${JSON.stringify(name)}:`;
     if (isLongList(value)) {
       add(`${start}[${JSON.stringify(value[0])}`);
-      await mapInTurns(value.slice(1), item => add(`,${JSON.stringify(item)}`));
+      await mapInSlices(value.slice(1), item => add(`,${JSON.stringify(item)}`));
       add(']');
     } else if (value !== undefined) add(start + JSON.stringify(value));
   }

@@ -4,14 +4,14 @@ import type { StoreEvent } from '@storefront/core/contract/stores';
 import type { Database, Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { DAY } from '../time';
-import { mapInTurns } from '../turns';
+import { mapInSlices } from '../timeSlices';
 import { numberOfStore } from './storeNumber';
 
 export type Feed = ReplyOf<'GET /stores/:id/events'>;
 
 const KEPT_DAYS = 7;
 const WRITES_AT_ONCE = 200;
-/** An answer ends with the write that takes it past this. */
+/** An answer stops once it has this many events, but never in the middle of one write's. */
 const MOST_EVENTS = 5000;
 
 /** Stands for events that are lost, and has a phone read everything again. */
@@ -48,7 +48,7 @@ export async function eventsAfter({ db, storeId }: { db: Db; storeId: string }, 
   return feed;
 }
 
-/** The last of the old writes becomes a reset, so a cursor from before it skips nothing unawares. */
+/** The newest of the deleted writes becomes a reset event, so a phone with an older cursor learns that it missed some. */
 async function pruneStore(database: Database, storeId: string, firstKeptDay: number): Promise<void> {
   const oldest = database.db
     .selectFrom('storeEvents')
@@ -74,5 +74,5 @@ async function pruneStore(database: Database, storeId: string, firstKeptDay: num
 
 export async function pruneEvents(database: Database, now: string): Promise<void> {
   const stores = await database.db.selectFrom('stores').select('id').execute();
-  await mapInTurns(stores, ({ id }) => pruneStore(database, id, dayOf(now) - KEPT_DAYS));
+  await mapInSlices(stores, ({ id }) => pruneStore(database, id, dayOf(now) - KEPT_DAYS));
 }

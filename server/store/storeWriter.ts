@@ -27,7 +27,7 @@ export interface StoreTx extends StoreScope, Moment {
   /** Has the outbox run a job once this commits, or at `dueAt`. */
   enqueue<Kind extends keyof Jobs>(kind: Kind, payload: Jobs[Kind], dueAt?: string): void;
   /** Has the outbox run a job after `delay` milliseconds, and only once the earlier jobs of the same `queue` are done. */
-  enqueueInTurn<Kind extends keyof Jobs>(queue: string, kind: Kind, payload: Jobs[Kind], delay?: number): void;
+  enqueueInOrder<Kind extends keyof Jobs>(queue: string, kind: Kind, payload: Jobs[Kind], delay?: number): void;
 }
 
 /** What the process's listeners are told once a write is on disk. */
@@ -59,7 +59,7 @@ async function asWriter<T>(
     counters: JSON.parse(counters),
     emit: event => events.push(event),
     enqueue: (kind, payload, dueAt) => addJob(kind, payload, { queue: null, ...(dueAt ? { dueAt, waitingSince: null } : waitOf(now, 0)) }),
-    enqueueInTurn: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
+    enqueueInOrder: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
   };
   const value = await work(tx);
 
@@ -87,7 +87,7 @@ export async function writeStore<T>(backend: Backend, storeId: string, work: (tx
 }
 
 /**
- * For work over many orders. Where `work` yields, what it has done so far may be committed, so that other stores get their turn.
+ * For work over many orders. Where `work` yields, what it has done so far may be committed, so that other stores can write too.
  * It stays the store's only writer throughout. A failure keeps the earlier parts, so it has to refuse before its first yield.
  * `endPart` runs last in each transaction, with what `work` last yielded or returned.
  */
@@ -98,19 +98,19 @@ export async function writeStoreInParts<Progress, T>(
   endPart?: (db: Db, step: IteratorResult<Progress, T>) => Promise<void>
 ): Promise<T> {
   const news = { hasEvents: false, jobs: [] };
-  // `work` holds on to this one object, which each part fills anew.
+  // `work` keeps one `tx` across all parts, so each part copies its own transaction into this object.
   const shared = {} as StoreTx;
   const steps = work(shared);
   let step: IteratorResult<Progress, T> | undefined;
-  async function part(tx: StoreTx, isTurnOver: () => boolean): Promise<boolean> {
+  async function part(tx: StoreTx, isSliceOver: () => boolean): Promise<boolean> {
     Object.assign(shared, tx);
     do step = await steps.next();
-    while (!step.done && !isTurnOver());
+    while (!step.done && !isSliceOver());
     await endPart?.(tx.db, step);
     return step.done === true;
   }
   await backend.database
-    .writeInParts((db, isTurnOver) => asWriter({ backend, db, storeId }, news, tx => part(tx, isTurnOver)), storeId)
+    .writeInParts((db, isSliceOver) => asWriter({ backend, db, storeId }, news, tx => part(tx, isSliceOver)), storeId)
     .finally(() => tell(backend, storeId, news));
   return step?.value as T;
 }

@@ -31,9 +31,9 @@ test('a slot over a clock change is as long as it really lasts', () => {
 });
 
 test('two bookings that never meet take one place, not two', () => {
-  const held = [periodFrom(at(0), 60), periodFrom(at(60), 60)];
-  expect(hasRoom({ capacity: 2, bufferMin: 0 }, held, periodFrom(at(30), 60))).toBe(true);
-  expect(hasRoom({ capacity: 2, bufferMin: 1 }, held, periodFrom(at(30), 60))).toBe(false);
+  const booked = [periodFrom(at(0), 60), periodFrom(at(60), 60)];
+  expect(hasRoom({ capacity: 2, bufferMin: 0 }, booked, periodFrom(at(30), 60))).toBe(true);
+  expect(hasRoom({ capacity: 2, bufferMin: 1 }, booked, periodFrom(at(30), 60))).toBe(false);
 });
 
 test('room agrees with a count of every minute, and what it admits is never overbooked', () => {
@@ -41,15 +41,15 @@ test('room agrees with a count of every minute, and what it admits is never over
   const requests = fc.array(fc.tuple(fc.nat(120), fc.integer({ min: 5, max: 45 })), { maxLength: 20 });
   const property = fc.property(terms, requests, (service, asked) => {
     const taken = Array(200).fill(0);
-    const held = [];
+    const booked = [];
     for (const [start, length] of asked) {
       const booking = periodFrom(at(start), length);
       const end = start + length + service.bufferMin;
       const free = Math.max(...taken.slice(start, end)) < service.capacity;
-      expect(hasRoom(service, held, booking)).toBe(free);
-      expect(firstOverbooking(service, [...held, booking]) === null).toBe(free);
+      expect(hasRoom(service, booked, booking)).toBe(free);
+      expect(firstOverbooking(service, [...booked, booking]) === null).toBe(free);
       if (!free) continue;
-      held.push(booking);
+      booked.push(booking);
       for (let minute = start; minute < end; minute++) taken[minute]++;
     }
   });
@@ -58,7 +58,7 @@ test('room agrees with a count of every minute, and what it admits is never over
 
 test('free starts leave out the past and what is taken, and add the moment that a buffer ends', () => {
   const service = { capacity: 1, bufferMin: 10, durationMin: 30, slots: sundays('00:00', '02:30') };
-  const starts = freeStarts(service, [{ capacity: 1, held: [periodFrom(at(60), 30)] }], { day: '2027-01-10', zone: 'UTC', now: at(1) });
+  const starts = freeStarts(service, [{ capacity: 1, booked: [periodFrom(at(60), 30)] }], { day: '2027-01-10', zone: 'UTC', now: at(1) });
   expect(starts).toEqual([15, 100, 105, 120].map(at));
 });
 

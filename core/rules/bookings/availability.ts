@@ -11,12 +11,12 @@ export interface Period {
 type Terms = Pick<ShopService, 'capacity' | 'bufferMin'>;
 
 /** A confirmed or completed booking. Among those of several services, it names its own buffer. */
-type Held = Period & { bufferMin?: number };
+type Booked = Period & { bufferMin?: number };
 
 /** A number of places, a service's or the whole store's, and the bookings that hold them. */
 export interface Places {
   capacity: number;
-  held: readonly Held[];
+  booked: readonly Booked[];
 }
 
 const MINUTE = 60_000;
@@ -63,15 +63,17 @@ export function firstOverbooking({ capacity, bufferMin }: Terms, bookings: reado
   return at === null ? null : isoOf(at);
 }
 
-/** Whether a place is free at every instant of a booking and its buffer. `held` are the confirmed and completed bookings. */
-export function hasRoom({ capacity, bufferMin }: Terms, held: readonly Held[], booking: Period): boolean {
+/** Whether a place is free at every instant of a booking and its buffer. `booked` are the confirmed and completed bookings. */
+export function hasRoom({ capacity, bufferMin }: Terms, booked: readonly Booked[], booking: Period): boolean {
   const [from, to] = spanOf(booking, bufferMin);
-  const overlapping = held.map(other => spanOf(other, other.bufferMin ?? bufferMin)).filter(([starts, ends]) => starts < to && ends > from);
+  const overlapping = booked
+    .map(other => spanOf(other, other.bufferMin ?? bufferMin))
+    .filter(([starts, ends]) => starts < to && ends > from);
   return firstExcess(overlapping, capacity - 1) === null;
 }
 
 export const hasRoomInAll = (places: readonly Places[], bufferMin: number, booking: Period): boolean =>
-  places.every(({ capacity, held }) => hasRoom({ capacity, bufferMin }, held, booking));
+  places.every(({ capacity, booked }) => hasRoom({ capacity, bufferMin }, booked, booking));
 
 /** The starts to offer on a day: every quarter of an hour from a slot's opening, and the moment that a booking's buffer ends. */
 export function freeStarts(
@@ -80,7 +82,7 @@ export function freeStarts(
   { day, zone, now }: { day: string; zone: string; now: string }
 ): string[] {
   const length = durationMin * MINUTE;
-  const freedAt = places.flatMap(({ held }) => held.map(booking => spanOf(booking, booking.bufferMin ?? bufferMin)[1]));
+  const freedAt = places.flatMap(({ booked }) => booked.map(booking => spanOf(booking, booking.bufferMin ?? bufferMin)[1]));
   const spans = slotSpans(slots, day, zone);
   const starts = new Set(freedAt);
   for (const [opens, closes] of spans) for (let at = opens; at < closes; at += OFFER_EVERY) starts.add(at);

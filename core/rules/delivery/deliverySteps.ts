@@ -26,7 +26,7 @@ export function startDelivery(order: ShopOrder, id: string, moment: Moment): Sho
   return changed(withoutFlag(order, 'delivery_failed'), fields, { type: 'delivery_requested', deliveryId: id }, moment);
 }
 
-/** Applies word about one delivery. Word about one that has ended is refused, even if the order is out again. */
+/** Gives a delivery its next status. That is refused for one that has ended, even if the order is out again. */
 export function moveDelivery(order: ShopOrder, id: string, update: DeliveryUpdate, moment: Moment): ShopOrder {
   const { status } = update;
   if (order.delivery?.id !== id || !isLive(order.delivery.status)) throw conflict('wrong_status', 'This delivery has ended.');

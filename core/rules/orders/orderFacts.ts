@@ -45,7 +45,7 @@ export function filingOf(order: ShopOrder): { tab: OrderPlace | null; attention:
 /** A debt: what is due on an order that the buyer already has. */
 export const owedOn = (order: ShopOrder): number => (order.status === 'fulfilled' ? order.due : 0);
 
-/** Ticks leave `version` alone. This grows with both, and so tells which of two copies is newer. */
+/** Ticking a line as packed does not raise `version`. This grows with both, and so tells which of two copies is newer. */
 export const revisionOf = ({ version, packingVersion }: Pick<ShopOrder, 'version' | 'packingVersion'>): number => version + packingVersion;
 
 /** Sent for delivery, but its goods have not left the shop. */

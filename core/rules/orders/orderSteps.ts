@@ -1,5 +1,5 @@
 import type { NewAddress } from '../../contract/deliveries';
-import type { AttentionCode, OrderStage, PayMethod, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import type { AttentionCode, OrderStatus, PayMethod, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { LIMITS } from '../limits';
 import { conflict, invalidField } from '../refusal';
 import { feeUnits } from './deliveryFee';
@@ -22,7 +22,7 @@ function deliveryEndedAs(order: ShopOrder, status: 'delivered' | 'cancelled'): S
 function closed(
   order: ShopOrder,
   plan: RefundPlan,
-  status: OrderStage,
+  status: OrderStatus,
   entry: Pick<TimelineEntry, 'type' | 'reason'>,
   moment: Moment
 ): ShopOrder {

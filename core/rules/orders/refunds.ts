@@ -1,4 +1,4 @@
-import type { OrderLine, OrderRefund, OrderStage, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import type { OrderLine, OrderRefund, OrderStatus, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { sumOf } from '../money/amounts';
 import { isGoods } from '../money/pricing';
 import { unitsShare } from '../money/shares';
@@ -106,7 +106,7 @@ export function planRefund(order: ShopOrder, choice: RefundChoice = {}): RefundP
 export function withRefund(
   order: ShopOrder,
   { units, linesAfter, takesAll, ...amounts }: RefundPlan,
-  status: OrderStage,
+  status: OrderStatus,
   entry: Omit<TimelineEntry, 'at' | 'status'>,
   moment: Moment
 ): ShopOrder {

@@ -1,12 +1,12 @@
-import type { OrderStage, ShopOrder } from '../../contract/orderRecord';
+import type { OrderStatus, ShopOrder } from '../../contract/orderRecord';
 import { conflict } from '../refusal';
 import { keptTotal } from './orderMoney';
 import { wasDeliveredAnyway } from './orderFacts';
 
 interface Transition {
-  from: readonly OrderStage[];
+  from: readonly OrderStatus[];
   /** Left out where the status stays. */
-  to?: OrderStage;
+  to?: OrderStatus;
   when?: (order: ShopOrder) => boolean;
   /** For a refusal that someone other than the seller reads. */
   refusal?: string;
@@ -62,7 +62,7 @@ export function canTake(order: ShopOrder, step: OrderStep): boolean {
 }
 
 /** The status after a step. Refuses a step that the table does not allow. */
-export function statusAfter(order: ShopOrder, step: OrderStep): OrderStage {
+export function statusAfter(order: ShopOrder, step: OrderStep): OrderStatus {
   if (canTake(order, step)) return TRANSITIONS[step].to ?? order.status;
   const standing = `${order.status.replaceAll('_', ' ')}, ${order.due > 0 ? 'unpaid' : 'with nothing due'}, for ${order.fulfilment}`;
   throw conflict('wrong_status', TRANSITIONS[step].refusal ?? `That step is not possible for this order: it is ${standing}.`);

@@ -1,4 +1,4 @@
-import type { OrderPayment, OrderStage, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
+import type { OrderPayment, OrderStatus, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { conflict } from '../refusal';
 import { changed, type Moment } from './orderChange';
 import { changesValue, heldQty, standingEntries } from './orderFacts';
@@ -6,7 +6,12 @@ import { paymentFields } from './paymentSteps';
 
 export type UndoableStep = NonNullable<TimelineEntry['step']>;
 
-export const STATUS_BEFORE: Record<UndoableStep, OrderStage> = { scheduled: 'new', accepted: 'new', ready: 'accepted', fulfilled: 'ready' };
+export const STATUS_BEFORE: Record<UndoableStep, OrderStatus> = {
+  scheduled: 'new',
+  accepted: 'new',
+  ready: 'accepted',
+  fulfilled: 'ready',
+};
 
 export interface UndoPlan {
   /** The step that is taken back, which is also the order's status now, unless it is a confirmation. */

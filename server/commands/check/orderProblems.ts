@@ -1,4 +1,4 @@
-import type { OrderStage, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
+import type { OrderStatus, ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { heldQty, isClosed, remainingQty, standingEntries, wasLastPosted } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn, keptTotal, remainingValue, TENDERS, withMoney } from '@storefront/core/rules/orders/orderMoney';
@@ -29,7 +29,7 @@ const STEP_OF_ENTRY: Partial<Record<TimelineEntry['type'], OrderStep>> = {
   refunded: 'refundAll',
 };
 
-function statusAfterEntry(before: OrderStage | undefined, { type, step: undone }: TimelineEntry): OrderStage | undefined {
+function statusAfterEntry(before: OrderStatus | undefined, { type, step: undone }: TimelineEntry): OrderStatus | undefined {
   if (!before) return type === 'placed' ? 'new' : type === 'sold' ? 'fulfilled' : undefined;
   if (type === 'undone') return undone && (undone === 'scheduled' ? 'new' : undone) === before ? STATUS_BEFORE[undone] : undefined;
   const step = STEP_OF_ENTRY[type];
@@ -41,7 +41,7 @@ function statusAfterEntry(before: OrderStage | undefined, { type, step: undone }
 function* timelineProblems(order: ShopOrder): Generator<string> {
   const { status, fulfilledAt, parcels } = order;
   const timeline = standingEntries(order);
-  let reached: OrderStage | undefined;
+  let reached: OrderStatus | undefined;
   for (const entry of timeline) {
     if (statusAfterEntry(reached, entry) !== entry.status) yield `its timeline goes from ${reached} to ${entry.status} by "${entry.type}"`;
     reached = entry.status;

@@ -86,7 +86,7 @@ async function issueMail(backend: Backend, email: string, code: string | null): 
 
 /**
  * A stranger may share the owner's network or proxy, and use up its mails. The owner then still gets a link.
- * It leaves after the refusal and on a count of its own, so that no answer shows which addresses own a store.
+ * That mail is sent after the 429 and has its own limit, so that no answer shows which addresses own a store.
  */
 async function mailLinkIfOwner(backend: Backend, email: string): Promise<void> {
   await sleep(randomInt(SECOND), undefined, { ref: false });
@@ -100,7 +100,7 @@ export async function sendSignInCode(backend: Backend, email: string, client: st
   try {
     if (settings.rateLimit) await database.write(db => spend(db, now(), mailsAskedBy(client)));
   } catch (error) {
-    // Nobody waits to hear of a failure, and that of a mail has been printed.
+    // The request has been answered already, and a failed mail has been logged, so the error is dropped.
     if (error instanceof Refusal) mailLinkIfOwner(backend, email).catch(() => undefined);
     throw error;
   }

@@ -71,7 +71,7 @@ export async function requireStillSignedIn(db: Db, { id, signInId }: Caller): Pr
   if ((await pairsOfSignIn(db, id, signInId)).length === 0) throw signedOut();
 }
 
-/** Has the phones that wait for events, in every process, find out now whether they are still signed in. */
+/** Wakes every request that waits for events, in all processes, so that each checks its sign-in again. */
 export async function wakePhones({ database }: Backend, { storeId }: Pick<Caller, 'storeId'>): Promise<void> {
   if (!storeId) return;
   await database.write(db => database.announce(db, storeId));

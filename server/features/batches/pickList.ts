@@ -7,7 +7,7 @@ import { dueIn, dueSpan } from '../orders/dueOrders';
 import { loadOrder, type OrderRows } from '../orders/queries';
 import { productsById } from '../products/queries';
 import type { StoreScope } from '../../store/storeWriter';
-import { mapInTurns } from '../../turns';
+import { mapInSlices } from '../../timeSlices';
 
 type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
 type Item = PickList['items'][number];
@@ -26,7 +26,7 @@ export async function readPickList(scope: StoreScope, day: string | undefined, n
   const needs = new Map<string, PickNeed[]>();
   const neededEarlier = new Map<string, number>();
   let orderCount = 0;
-  await mapInTurns(soonestFirst, async ({ id }) => {
+  await mapInSlices(soonestFirst, async ({ id }) => {
     const order = await loadOrder(scope, id);
     if (order.status !== 'accepted' && !isConfirmed(order)) return;
     const isEarlier = span !== undefined && order.dueAt < span[0];

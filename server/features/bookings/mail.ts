@@ -62,5 +62,5 @@ export async function queueBookingMail(tx: StoreTx, before: ShopBooking | null, 
   const to = (await buyerAddress(tx, booking.id)) ?? booking.customerEmail;
   if (!to || !store.notifications.buyerMail) return;
   const words = wordsFor(news, before, booking, store, await toPayText(tx, booking, store));
-  tx.enqueueInTurn(booking.id, 'bookingMail', { bookingId: booking.id, mail: { to, ...words } });
+  tx.enqueueInOrder(booking.id, 'bookingMail', { bookingId: booking.id, mail: { to, ...words } });
 }

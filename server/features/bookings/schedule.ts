@@ -21,7 +21,7 @@ import { loadStore } from '../stores/queries';
 import type { StoreScope, StoreTx } from '../../store/storeWriter';
 import { loadBooking } from './queries';
 
-/** The places that a booking needs one of, each with the bookings that could overlap one that starts within `margin` of an instant. */
+/** The capacities that limit a booking, its service's and the store's, each with its bookings within `margin` of an instant. */
 async function placesAround(
   { db }: StoreScope,
   store: ShopStore,
@@ -30,7 +30,7 @@ async function placesAround(
 ): Promise<Places[]> {
   const { bookingCapacity } = store;
   const reach = margin + (LIMITS.maxDuration + (bookingCapacity ? LIMITS.bufferMin : service.bufferMin)) * MINUTE;
-  const held = await db
+  const booked = await db
     .selectFrom('bookings')
     .innerJoin('services', 'services.id', 'bookings.serviceId')
     .select(['start', 'end', 'serviceId', 'bufferMin'])
@@ -40,8 +40,8 @@ async function placesAround(
     .where('status', 'in', ['confirmed', 'completed'])
     .where('bookings.id', '!=', exceptId)
     .execute();
-  const own = { capacity: service.capacity, held: held.filter(booking => booking.serviceId === service.id) };
-  return bookingCapacity ? [own, { capacity: bookingCapacity, held }] : [own];
+  const own = { capacity: service.capacity, booked: booked.filter(booking => booking.serviceId === service.id) };
+  return bookingCapacity ? [own, { capacity: bookingCapacity, booked }] : [own];
 }
 
 export async function freeTimes(

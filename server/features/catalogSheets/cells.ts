@@ -6,7 +6,7 @@ import { plainDigits, readAmount, readNumber, type AmountReading } from '@storef
 import { plainText } from '@storefront/core/rules/text/codes';
 import { withoutInnerGuards } from '../../spreadsheet';
 
-/** The end of a sentence that begins with the cell. */
+/** Why a cell cannot be read. The message is shown after the cell's own text. */
 export class Unclear {
   constructor(readonly reason: string) {}
 }
@@ -45,7 +45,7 @@ export function gramsIn(cell: string, beside: string): number | Unclear {
   const [, number = '', unit] = /^([\d.,]+)\s*([a-z]*)\.?$/i.exec(plainDigits(cell)) ?? [];
   const perUnit = GRAMS_IN.find(([name]) => name.test(unit || beside))?.[1];
   if (!perUnit) return new Unclear('needs one of the units g, kg, lb and oz');
-  // 1,250 g and 1,250 kg are both a good kilo.
+  // Before three digits, a comma parts thousands in grams (1,250 g) and decimals in kilos (1,250 kg).
   const isGrouped = perUnit === 1 && /^[1-9]\d?[.,]\d{3}$/.test(number);
   if (isGrouped && number.includes('.')) return new Unclear(NUMBER_PROBLEMS.ambiguous);
   const grams = Math.round(Number(number.replace(',', isGrouped ? '' : '.') || NaN) * perUnit);
@@ -111,7 +111,7 @@ export function categoryIn(path: string): string {
 
 const DAY_FORMATS = ['yyyy M d', 'd M yyyy', 'M d yyyy', 'd M yy', 'M d yy', 'd MMM yyyy', 'd MMM yy', 'MMM d yyyy', 'MMMM d yyyy'];
 
-/** Whether a day passes a test. 1/2/2030 is two days, which is a problem only if they differ in that. */
+/** Whether a day passes a test. 1/2/2030 can mean two days, which is a problem only if just one of them passes. */
 export function isDay(cell: string, test: (day: string) => boolean): boolean | Unclear {
   const parts = plainText(cell).split(/[\s,./-]+|(?<=\d)T/, 3);
   const days = DAY_FORMATS.flatMap(format => DateTime.fromFormat(parts.join(' '), format, { locale: 'en', zone: 'utc' }).toISODate() ?? []);

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { minorDigits } from '@storefront/core/rules/money/amounts';
 import { spreadsheetOf } from '../../spreadsheet';
@@ -36,7 +36,7 @@ const COLUMNS: Record<string, (product: ShopProduct) => Cell> = {
 async function* rowsOf(scope: StoreScope): AsyncGenerator<Cell[]> {
   const cells = Object.values(COLUMNS);
   yield Object.keys(COLUMNS);
-  for await (const page of pagesOfProducts(scope)) yield* await nextTurn(page.map(product => cells.map(cell => cell(product))));
+  for await (const page of pagesOfProducts(scope)) yield* await giveWay(page.map(product => cells.map(cell => cell(product))));
 }
 
 export const catalogCsv = (scope: StoreScope, currency: string): Readable => spreadsheetOf(rowsOf(scope), minorDigits(currency));

@@ -61,7 +61,7 @@ async function saveChanges(tx: StoreTx, changes: Change[]): Promise<void> {
 
 /**
  * Works out what the rows do to the catalog, and does it if it is given a `tx`.
- * Wherever other requests may have a turn, it yields how many rows are done.
+ * Wherever other requests may be served, it yields how many rows are done.
  */
 export async function* importRows(
   scope: StoreScope,

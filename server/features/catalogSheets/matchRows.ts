@@ -26,7 +26,7 @@ const couldBeNew = (row: SheetProduct): boolean => !row.isSkipped && row.fields.
 
 /**
  * Gives each row its product, if it has one, and no product twice.
- * It yields wherever other requests may have a turn.
+ * It yields wherever other requests may be served.
  */
 export function* matchRows(rows: SheetProduct[], products: ShopProduct[]): Generator<0, Map<SheetProduct, ShopProduct>> {
   const matches = new Map<SheetProduct, ShopProduct>();
@@ -47,7 +47,7 @@ export function* matchRows(rows: SheetProduct[], products: ShopProduct[]): Gener
     const named = namesakes.get(name)?.sort((a, b) => (a.id < b.id ? -1 : 1)) ?? [];
     // With too few products, a row that an earlier import skipped would take the product that the next row made.
     if (named.length < sharing.length) sharing.sort((a, b) => Number(couldBeNew(b)) - Number(couldBeNew(a)));
-    sharing.forEach((row, turn) => match(row, named[turn]));
+    sharing.forEach((row, index) => match(row, named[index]));
   }
   return matches;
 }

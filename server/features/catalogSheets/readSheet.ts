@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse, type Info, type Options } from 'csv-parse';
 import { LIMITS } from '@storefront/core/rules/limits';
@@ -37,12 +37,12 @@ export const SAVE_AS_UTF8 = 'Save the sheet as "CSV UTF-8" and import it again.'
 /** What bytes in another encoding become. */
 export const UNDECODED = /[\ufffd\0]/;
 
-async function* inTurns(text: Buffer): AsyncGenerator<Buffer> {
-  for (let at = 0; at < text.length; at += BYTES_PER_TURN) yield await nextTurn(text.subarray(at, at + BYTES_PER_TURN));
+async function* inSlices(text: Buffer): AsyncGenerator<Buffer> {
+  for (let at = 0; at < text.length; at += BYTES_PER_TURN) yield await giveWay(text.subarray(at, at + BYTES_PER_TURN));
 }
 
 const recordsOf = (text: Buffer, options: Options): AsyncIterable<{ record: string[]; info: Info }> =>
-  Readable.from(inTurns(text)).pipe(
+  Readable.from(inSlices(text)).pipe(
     parse({
       info: true,
       ltrim: true,
@@ -89,7 +89,7 @@ async function findHeader(text: Buffer): Promise<Header> {
 export async function readSheet(bytes: Buffer): Promise<Sheet> {
   if (bytes.length === 0) throw invalid('unreadable_sheet', 'That file is empty.');
   if (WORKBOOKS.includes(bytes.toString('hex', 0, 4))) throw invalid('unreadable_sheet', `That is not a CSV file. ${SAVE_AS_UTF8}`);
-  const text = Buffer.from(await nextTurn(legacyHookDecode(bytes)));
+  const text = Buffer.from(await giveWay(legacyHookDecode(bytes)));
   const { headers, columns, delimiter, info: header } = await findHeader(text);
   // Only the known columns are kept.
   const kept = Object.values(columns).flat();

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import type { ImportReport } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { invalid } from '@storefront/core/rules/refusal';
@@ -24,7 +24,7 @@ export function catalogSheetRoutes(api: Api): void {
     const rows = await productsIn(sheet, { currency, today: storeDay(backend.now(), timeZone) });
     const replacesStock = query.stock === 'replace';
     if (query.dryRun) {
-      for (const steps = importRows(call, rows, replacesStock); ; await nextTurn()) {
+      for (const steps = importRows(call, rows, replacesStock); ; await giveWay()) {
         const step = await steps.next();
         if (step.done) return step.value;
       }
@@ -36,7 +36,7 @@ export function catalogSheetRoutes(api: Api): void {
           if (step.done) return step.value;
           progress.set(storeId, { done: step.value, all: rows.length });
           // On PostgreSQL a part never ends, and only this lets other requests in while rows are matched.
-          yield await nextTurn(step.value);
+          yield await giveWay(step.value);
         }
       })
       .finally(() => progress.delete(storeId));

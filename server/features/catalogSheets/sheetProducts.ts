@@ -3,7 +3,7 @@ import type { ShopProduct } from '@storefront/core/contract/products';
 import { variantName } from '@storefront/core/rules/catalog/families';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { mapInTurns } from '../../turns';
+import { mapInSlices } from '../../timeSlices';
 import { categoryIn, codeIn, gramsIn, isDay, nameIn, priceIn, unitsIn } from './cells';
 import type { Field } from './columns';
 import { SAVE_AS_UTF8, UNDECODED, type Sheet } from './readSheet';
@@ -158,7 +158,7 @@ function isProduct(row: RowReader): boolean {
 export async function productsIn(sheet: Sheet, shop: Shop): Promise<SheetProduct[]> {
   const parents = new Map<string, RowReader>();
   const namesWithVariants = new Set<string>();
-  const rows = await mapInTurns(sheet.rows, cells => {
+  const rows = await mapInSlices(sheet.rows, cells => {
     const row = new RowReader(sheet, cells);
     for (const key of keysOf(row).filter(Boolean)) {
       const first = parents.get(key) ?? row;
@@ -170,7 +170,7 @@ export async function productsIn(sheet: Sheet, shop: Shop): Promise<SheetProduct
   });
   const last = rows.at(-1);
   if (last && /^(grand )?totals?:?$/i.test(last.own('name'))) last.skip('It looks like a total, not a product. The row is skipped.');
-  const products = await mapInTurns(rows, row => {
+  const products = await mapInSlices(rows, row => {
     row.parent = parents.get(parentKeyOf(row));
     return isProduct(row) ? [productOf(row, namesWithVariants, shop)] : [];
   });

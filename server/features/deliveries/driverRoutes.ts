@@ -54,7 +54,7 @@ export async function driverRoutes({ app, backend }: Api): Promise<void> {
     });
     if (outcome instanceof Refusal) return show(reply.code(outcome.status), run, { problem: outcome.message });
     const stop = outcome.stops.find(({ deliveryId }) => deliveryId === report.stop);
-    // Giving back follows a Delivered that did not go through, so an open stop still needs that tap.
+    // Money is given back after a Delivered that was not recorded, so the driver must still tap Delivered.
     const isUnfinished =
       stop && (report.status === 'delivered' ? stop.status !== 'delivered' : report.status === 'gave_back' && isLive(stop.status));
     const check = isUnfinished ? `?check=${stop.deliveryId}` : '';

@@ -1,14 +1,14 @@
 import { sql, type Expression } from 'kysely';
 import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf, ReplyOf } from '@storefront/core/contract/endpoints';
-import { orderTab, type OrderStage, type ShopOrder } from '@storefront/core/contract/orderRecord';
+import { orderTab, type OrderStatus, type ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { OrderPlace } from '@storefront/core/rules/orders/orderFacts';
 import { listOrderOf, type ListOrder } from '@storefront/core/rules/orders/orderLists';
 import { searchTermsOf } from '@storefront/core/rules/text/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
 import { readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
-import { mapInTurns } from '../../turns';
+import { mapInSlices } from '../../timeSlices';
 import { keptCustomerId } from '../customers/queries';
 import { dueIn, dueSpan } from './dueOrders';
 import { hasColumn } from './orderColumns';
@@ -18,7 +18,7 @@ import { candidateRuns } from './wordIndex';
 type OrderQuery = QueryOf<'GET /stores/:id/orders'>;
 
 const SORT_COLUMNS = { arrival: 'position', due: 'dueKey', finish: 'finishKey' } as const;
-const TABS_OF: Record<OrderStage, OrderPlace[]> = {
+const TABS_OF: Record<OrderStatus, OrderPlace[]> = {
   new: ['new', 'scheduled'],
   accepted: ['in_progress'],
   ready: ['in_progress'],
@@ -107,7 +107,7 @@ async function pageOf(scope: StoreScope, rows: OrderRows, query: OrderQuery): Pr
     });
   }
   const { items, nextCursor } = await pageThrough(sorted.select('record'), [column, direction], query, row => row);
-  const orders = await mapInTurns(items, async row => {
+  const orders = await mapInSlices(items, async row => {
     const order =
       !fields || fields.includes('shortages') || fields.includes('needsStock') ? await withShortages(scope, toOrder(row)) : toOrder(row);
     return fields ? withOnly(fields, order) : order;

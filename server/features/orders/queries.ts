@@ -115,7 +115,7 @@ export async function owedOnFulfilled({ db, storeId }: StoreScope): Promise<numb
   return owed ?? 0;
 }
 
-/** A customer's orders, for a change that has to reach them. Each is read when its turn comes, in the write that saves it. */
+/** A customer's orders, for a change that has to reach them. Each is read only in the write that saves it. */
 export async function* ordersOfCustomer(scope: StoreScope, customerId: string, tabs?: OrderPlace[]): AsyncGenerator<ShopOrder> {
   const rows = scope.db.selectFrom('orders').select('id').where('storeId', '=', scope.storeId).where('customerId', '=', customerId);
   for (const { id } of await (tabs ? rows.where('tab', 'in', tabs) : rows).execute()) yield found(await findOrder(scope, id), 'order');

@@ -52,6 +52,9 @@ async function flagVoidCredit(tx: StoreTx, before: ShopOrder | null, after: Shop
   });
 }
 
+/** These set the fields of an order that depend on other records, which a pure step cannot read. */
+const COMPLETIONS = [fillAtHandover, followInvoices, withScheduled, flagVoidCredit];
+
 /** Setting a column rewrites its indexes, even to the value that it has. */
 function changedColumns(old: Record<string, unknown>, row: Record<string, unknown>): Partial<Tables['orders']> {
   const changes: Record<string, unknown> = {};
@@ -81,19 +84,16 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
 }
 
 /**
- * The only code that writes an order. Stock, gift value, coupon uses, counts and messages
+ * Every action saves its order here. Stock, gift value, coupon uses, counts and messages
  * all follow from the difference between `before` and `changed`, so no action can forget one.
  */
 export async function saveOrder(tx: StoreTx, before: ShopOrder | null, changed: ShopOrder): Promise<ShopOrder> {
-  const flagged = await flagVoidCredit(
-    tx,
-    before,
-    await withScheduled(tx, await followInvoices(tx, before, await fillAtHandover(tx, before, changed)))
-  );
-  const arrives = reachesSeller(before, flagged);
+  let completed = changed;
+  for (const complete of COMPLETIONS) completed = await complete(tx, before, completed);
+  const arrives = reachesSeller(before, completed);
   const isTick = changed.packingVersion > (before?.packingVersion ?? 0);
   const position = arrives ? ++tx.counters.lastPosition : changed.position;
-  const order = { ...flagged, position, version: (before?.version ?? 0) + Number(!isTick) };
+  const order = { ...completed, position, version: (before?.version ?? 0) + Number(!isTick) };
   await writeRow(tx, before, order, arrives);
   for (const effect of EFFECTS) await effect(tx, before, order);
 

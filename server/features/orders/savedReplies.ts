@@ -1,9 +1,9 @@
-// A saved reply names its orders, and a repeat shows them as they stand. Whole, each reply would store its order once more.
+// A saved reply names its orders, and a repeat shows them as they stand. Otherwise each reply would store its order again.
 import type { BuyerOrder } from '@storefront/core/contract/buyerOrder';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
-import { mapInTurns } from '../../turns';
+import { mapInSlices } from '../../timeSlices';
 import { buyerView } from './buyerView';
 import { findAnyOrder, withShortages } from './queries';
 
@@ -25,7 +25,7 @@ async function withOrders(db: Db, value: unknown): Promise<unknown> {
     const order = found(await findAnyOrder(db, id), 'order');
     return $for === 'buyer' ? buyerView(order, checkoutUrl) : withShortages({ db, storeId: order.storeId }, order);
   }
-  await mapInTurns(Object.entries(value), async ([name, part]) => Reflect.set(value, name, await withOrders(db, part)));
+  await mapInSlices(Object.entries(value), async ([name, part]) => Reflect.set(value, name, await withOrders(db, part)));
   return value;
 }
 

@@ -4,7 +4,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { cancelAsBuyer } from '@storefront/core/rules/orders/orderSteps';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
-import { mapInTurns } from '../../turns';
+import { mapInSlices } from '../../timeSlices';
 import { checkoutUrlOf } from '../payments/actions';
 import { buyerView } from '../orders/buyerView';
 import { requireVersion } from '../orders/changeOrder';
@@ -29,7 +29,7 @@ export function placingRoutes({ handle, backend }: Api): void {
   });
   handle('GET /buyer/orders', async ({ db, account, query }) => {
     const { items, nextCursor } = await listBuyerOrders(db, account.id, query);
-    return { items: await mapInTurns(items, async row => forBuyer(backend, toOrder(row))), nextCursor };
+    return { items: await mapInSlices(items, async row => forBuyer(backend, toOrder(row))), nextCursor };
   });
   handle('GET /buyer/orders/:id', async ({ db, account, params }) => forBuyer(backend, await loadBuyerOrder(db, account.id, params.id)));
   handle('POST /buyer/orders/:id/cancel', async ({ db, writeTo, account, params, body }) => {

@@ -22,7 +22,7 @@ const UNCONFIRMED: ShopOrder['attention'][number] = {
   message: "The till saw this card paid, but the server's record of that was lost in a restore.",
 };
 
-/** All of a cart that decides what it costs. */
+/** The parts of a cart that decide its price, as one text to compare. */
 function fingerprintOf({ lines, couponCode, giftCardCode }: SaleBody): string {
   const units = lines
     .map(({ productId, serviceId, taxRateId, qty, unitPrice }) => `${productId ?? serviceId ?? taxRateId ?? ''} ${qty} ${unitPrice}`)

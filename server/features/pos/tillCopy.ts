@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { TillItem, TillRecords } from '@storefront/core/contract/pos';
@@ -25,7 +25,7 @@ async function changedSince(scope: StoreScope, since: number | undefined, presen
       if (type === 'feed.reset' || ids.size > MOST_RECORDS) return null;
       if (recordId) ids.add(recordId);
     }
-    await nextTurn();
+    await giveWay();
   }
   return [...ids];
 }

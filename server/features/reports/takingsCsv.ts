@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import type { BookedMove, TakingsDays } from '@storefront/core/contract/takings';
 import { minorDigits } from '@storefront/core/rules/money/amounts';
@@ -52,8 +52,8 @@ async function* rowsOf(scope: StoreScope, store: ShopStore, days: TakingsDays): 
     const page = await pageOfMoves(scope, { ...days, cursor, limit: ROWS_AT_ONCE }, 'asc');
     yield* page.items.map(move => columns.map(([, cell]) => cell(move, store)));
     cursor = page.nextCursor ?? undefined;
-    // SQLite answers without giving up the thread, so other requests get their turn here.
-    await nextTurn();
+    // SQLite answers without giving up the thread, so this lets other requests be served.
+    await giveWay();
   } while (cursor);
 }
 

@@ -9,12 +9,12 @@ export async function mayOpenStore(db: Db, { settings, database }: Backend, { id
   const names = ['anyone', email, email.slice(email.indexOf('@'))];
   if (settings.sellers) return settings.sellers.some(seller => names.includes(seller));
   if (!isReachable(settings)) return true;
-  // Two first stores that are opened at once would each find no other.
+  // Without this lock, two people could each open the first store at once.
   if (database.dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext('seller-storefront first store'))`.execute(db);
   return !(await db.selectFrom('stores').select('id').where('ownerId', '!=', id).limit(1).executeTakeFirst());
 }
 
-/** A store sends mail in the server's name, so a stranger may not open one. Someone who has a store passes, and is then told so. */
+/** A store sends mail in the server's name, so a stranger may not open one. An owner passes here, and gets `store_exists` next. */
 export async function requireSeller(db: Db, backend: Backend, account: Account): Promise<void> {
   if (account.storeId || (await mayOpenStore(db, backend, account))) return;
   throw new Refusal(

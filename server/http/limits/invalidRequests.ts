@@ -6,7 +6,7 @@ import { MINUTE, SECOND } from '../../time';
 import { clientOf } from './routeRates';
 
 const MOST_PER_MINUTE = 60;
-/** A refused request counts once more for each of these in its JSON. */
+/** A refused request counts once more for each time that its JSON holds this many bytes. */
 const COSTLY_LENGTH = 2 ** 16;
 const SMALL_BYTES = 2 ** 12;
 

@@ -10,14 +10,14 @@ export interface Allowance {
   who: string;
   most: number;
   per: number;
-  /** Opens the refusal, before the time to wait. */
+  /** The first sentence of the refusal's message. The time to wait follows it. */
   reason?: string;
 }
 
 /** Counts one use, or refuses it. The counts are in the database, so they hold across processes. */
 export async function spend(db: Db, now: string, { who, most, per, reason = 'Too many tries.' }: Allowance): Promise<void> {
   const [id, expiresAt] = [hashOf(who), later(now, per)];
-  // A count that ends later than a new one would was begun before the clock was set back.
+  // A count that ends too far ahead shows that the clock was set back, so it starts again.
   const isOver = sql<boolean>`("rateCounts"."expiresAt" <= ${now} or "rateCounts"."expiresAt" > ${later(expiresAt, MINUTE)})`;
   const counted = await db
     .insertInto('rateCounts')

@@ -6,7 +6,7 @@ import { loadStore } from '../../stores/queries';
 import type { OrderEffect } from './ledgers';
 
 /** Any step may end an order's wait, or move it to another day, so `scheduled` is worked out at each save. */
-export async function withScheduled(tx: StoreTx, order: ShopOrder): Promise<ShopOrder> {
+export async function withScheduled(tx: StoreTx, _before: ShopOrder | null, order: ShopOrder): Promise<ShopOrder> {
   const scheduled = isConfirmed(order) && waitsForItsDay(order, { now: tx.now, zone: (await loadStore(tx)).timeZone });
   return scheduled === order.scheduled ? order : { ...order, scheduled };
 }

@@ -62,7 +62,7 @@ const followTotalSpent: OrderEffect = async (tx, before, after) => {
   }
 };
 
-/** What a customer owes is read from their orders, so only the word of it is needed. */
+/** What a customer owes is read from their orders, so a change needs only an event. */
 const announceDebt: OrderEffect = async (tx, before, after) => {
   if (after.customerId && growth(before, after, owedOn) !== 0) tx.emit({ type: 'customer.changed', recordId: after.customerId });
 };

@@ -17,7 +17,7 @@ async function mailArrival(tx: StoreTx, order: ShopOrder): Promise<void> {
   const buyer = order.customer?.email ?? undefined;
   if (buyer && store.notifications.buyerMail) {
     const words = buyerWords({ topic: 'arrived', order, store, addedLineIds: [], endsCardRefund: false, isGiftCardVoid: false });
-    tx.enqueueInTurn(order.id, 'orderMail', { orderId: order.id, mail: { to: buyer, ...words } });
+    tx.enqueueInOrder(order.id, 'orderMail', { orderId: order.id, mail: { to: buyer, ...words } });
   }
   if (store.notifications.waitingOrdersMail) tx.enqueue('waitingOrders', {}, later(tx.now, UNANSWERED_AFTER));
   if (!store.notifications.newOrderMail) return;
@@ -49,8 +49,8 @@ async function mailBuyer(tx: StoreTx, entries: TimelineEntry[], order: ShopOrder
   const job = { orderId: order.id, mail: { to, ...words } };
   const step = entries.at(-1)?.type;
   if (step === 'scheduled' || step === 'accepted' || step === 'ready' || news.topic === 'posted')
-    tx.enqueueInTurn(order.id, 'orderMail', { ...job, entries }, TIME_TO_UNDO);
-  else tx.enqueueInTurn(order.id, 'orderMail', job);
+    tx.enqueueInOrder(order.id, 'orderMail', { ...job, entries }, TIME_TO_UNDO);
+  else tx.enqueueInOrder(order.id, 'orderMail', job);
 }
 
 export const queueOrderMail: OrderEffect = async (tx, before, after) => {
