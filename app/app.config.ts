@@ -32,7 +32,7 @@ const config: ExpoConfig = {
   name: 'Seller Storefront',
   slug: 'seller-storefront',
   scheme: 'sellerstorefront',
-  version: '0.2.0',
+  version: '0.3.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
