@@ -8,6 +8,7 @@ import { openShop, signIn } from '../../server/testing/shop';
 import type { Driver } from './driverCash';
 import { installClock } from './pageClock';
 import { installNetwork } from './pageNetwork';
+import { installQuiet } from './pageQuiet';
 import { installProbe, type Probe, type Sight } from './probe';
 
 export const ZONE = 'America/Los_Angeles';
@@ -41,6 +42,7 @@ async function openPhone(browser: Browser, name: string, time: number) {
   await context.addInitScript(`{
     const __name = f => f;
     localStorage.walkTime ??= ${time};
+    (${installQuiet})();
     (${installProbe})((${installClock})(), (${installNetwork})());
   }`);
   const page = await context.newPage();
