@@ -1,27 +1,28 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { joinUnits } from '@storefront/core/rules/orders/orderItems';
-import { nextStep } from '@storefront/core/rules/orders/transitions';
 import { shownLines, statementOf } from '@storefront/core/rules/orders/statement';
+import { nextStep } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint, Label } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
 import { useLargeText } from '../../../hooks/ui/useLargeText';
 import { dueStanding } from '../../../utils/dueWords';
-import { clockTime, orderName, paymentStanding, unitsLabel, wayOf, WAY_ICONS } from '../../../utils/orderWords';
+import { clockTime, orderName, paymentStanding, unitsLabel, WAY_ICONS, wayOf } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
+import { DeliveryLine } from '../../delivery/DeliveryLine';
 import { RemindButton } from '../detail/RemindButton';
 import { PackedPill } from '../picking/PackedPill';
-import { DeliveryLine } from '../../delivery/DeliveryLine';
+import { NextStepButton } from '../sheets/NextStepButton';
 import type { Ask } from '../sheets/sheetKinds';
 import { shortProducts, withTodaysShortages } from '../sheets/shortProducts';
-import { NextStepButton } from '../sheets/NextStepButton';
+import { cardLines } from './cardLines';
 
 interface Props {
   order: ShopOrder;
@@ -36,62 +37,51 @@ interface Props {
   checked?: boolean;
 }
 
-const MOST_LINES = 4;
-/** A longer note is cut, so that it cannot push the card's button off the screen. */
-const WHOLE_NOTE = { characters: 300, lines: 6 };
-/** The items' own notes share this many lines, for the same reason. */
-const ITEM_NOTE_LINES = 4;
+const MOST_ITEMS = 4;
+/** A longer name is cut in its pill, so that the pill stays small and still shows its numbers. */
+const PILL_NAME_LENGTH = 60;
 
-/** One to a line. A closed order has nothing left, so it shows what it was. */
-function Items({ order }: { order: ShopOrder }): ReactElement {
+/** The items, one to a line, and the buyer's note. A closed order has nothing left, so it shows what it was. */
+function Goods({ order, note }: { order: ShopOrder; note: string | null }): ReactElement {
+  const styles = useStyles();
   const { goods } = statementOf(order);
   // A sale at the till may be a charge alone.
-  const lines = joinUnits(goods.length > 0 ? goods : shownLines(order));
+  const items = joinUnits(goods.length > 0 ? goods : shownLines(order)).map(line => ({ label: unitsLabel(line), note: line.note }));
   // "+1 more" would take the room of the line that it stands for.
-  const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
-  const noted = shown.filter(line => line.note).length;
+  const shown = items.length > MOST_ITEMS ? items.slice(0, MOST_ITEMS - 1) : items;
+  const more = items.length > shown.length && t('packing.moreItems', { count: items.length - shown.length });
+  const most = cardLines(more ? [...shown, { label: more }] : shown, note);
   return (
-    <View>
-      {shown.map((line, index) => (
-        <View key={index}>
-          <Copy variant="small" numberOfLines={2}>
-            {unitsLabel(line)}
-          </Copy>
-          {!!line.note && (
-            <Copy variant="small" color="info" numberOfLines={Math.floor(ITEM_NOTE_LINES / noted)}>
-              {t('newOrder.quoted', { note: line.note })}
+    <>
+      <View>
+        {shown.map((item, index) => (
+          <View key={index}>
+            <Copy variant="small" numberOfLines={most.label}>
+              {item.label}
             </Copy>
-          )}
+            {!!item.note && (
+              <Hint color="info" numberOfLines={most.itemNote}>
+                {t('newOrder.quoted', { note: item.note })}
+              </Hint>
+            )}
+          </View>
+        ))}
+        {!!more && <Hint>{more}</Hint>}
+      </View>
+      {!!note && (
+        <View style={styles.note}>
+          <View style={styles.noteIcon}>
+            <Icon name="chat-bubble-outline" size={16} color="info" />
+          </View>
+          <View style={styles.fill}>
+            <Copy variant="small" numberOfLines={most.note}>
+              {note}
+            </Copy>
+            {most.isNoteCut && <Label color="info">{t('orders.wholeNote')}</Label>}
+          </View>
         </View>
-      ))}
-      {lines.length > shown.length && (
-        <Copy variant="small" color="muted">
-          {t('packing.moreItems', { count: lines.length - shown.length })}
-        </Copy>
       )}
-    </View>
-  );
-}
-
-function Note({ text }: { text: string }): ReactElement {
-  const styles = useStyles();
-  const isCut = text.length > WHOLE_NOTE.characters || text.split('\n').length > WHOLE_NOTE.lines;
-  return (
-    <View style={styles.note}>
-      <View style={styles.noteIcon}>
-        <Icon name="chat-bubble-outline" size={16} color="info" />
-      </View>
-      <View style={styles.fill}>
-        <Copy variant="small" numberOfLines={isCut ? WHOLE_NOTE.lines - 1 : undefined}>
-          {text}
-        </Copy>
-        {isCut && (
-          <Copy bold variant="small" color="info">
-            {t('orders.wholeNote')}
-          </Copy>
-        )}
-      </View>
-    </View>
+    </>
   );
 }
 
@@ -101,6 +91,8 @@ function Pills({ order, now, showsStatus }: Pick<Props, 'order' | 'now' | 'shows
   // The payment line already says that a refund failed.
   const flags = order.attention.filter(flag => flag.code !== 'refund_failed');
   if (!showsStatus && !short && flags.length === 0 && !(order.status === 'accepted' && order.packedLineIds.length > 0)) return null;
+  const letters = [...(short?.name ?? '')];
+  const name = letters.slice(0, PILL_NAME_LENGTH).join('') + (letters.length > PILL_NAME_LENGTH ? '…' : '');
   return (
     <View style={styles.pills}>
       {showsStatus && <OrderStatusPill order={order} />}
@@ -109,7 +101,9 @@ function Pills({ order, now, showsStatus }: Pick<Props, 'order' | 'now' | 'shows
         <StatusPill
           tone="danger"
           icon="error-outline"
-          label={alsoShort.length > 0 ? t('orders.shortProducts', { count: alsoShort.length + 1 }) : t('orders.shortProduct', { ...short })}
+          label={
+            alsoShort.length > 0 ? t('orders.shortProducts', { count: alsoShort.length + 1 }) : t('orders.shortProduct', { ...short, name })
+          }
         />
       )}
       {flags.map(({ code }) => (
@@ -156,28 +150,19 @@ export const OrderTicket = memo(function OrderTicket({ order, now, ask, onPress,
           <Icon name={WAY_ICONS[way]} size={16} />
           <View style={styles.wayAndTime}>
             {/* The address below says that it is a delivery, which leaves the line to its time. */}
-            {!(due && way === 'delivery') && (
-              <Copy variant="small" color="muted">
-                {t('orders.wayAndTime', { way: t(`orders.${way}`), when: due ? '' : when })}
-              </Copy>
-            )}
-            {due && (
-              <Copy bold variant="small" color={due.tone}>
-                {due.label}
-              </Copy>
-            )}
+            {!(due && way === 'delivery') && <Hint>{t('orders.wayAndTime', { way: t(`orders.${way}`), when: due ? '' : when })}</Hint>}
+            {due && <Label color={due.tone}>{due.label}</Label>}
           </View>
-          <Copy bold variant="small" color={payment.tone} style={styles.payment}>
+          <Label color={payment.tone} style={styles.payment}>
             {payment.label}
-          </Copy>
+          </Label>
         </View>
         {way === 'delivery' && !isOver && <DeliveryLine order={order} />}
         <Pills order={order} now={now} showsStatus={showsStatus || !!order.confirmedAt} />
       </Pressable>
       <View style={!isStacked && styles.beside}>
         <Pressable accessible={false} tabIndex={-1} {...press} style={[styles.goods, !isStacked && styles.fill]}>
-          <Items order={order} />
-          {!!note && <Note text={note} />}
+          <Goods order={order} note={note} />
         </Pressable>
         {hasStep && (
           <View style={[styles.step, !isStacked && styles.narrowStep]}>
