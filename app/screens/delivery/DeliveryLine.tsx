@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Copy, Hint } from '../../components/Copy';
+import { Hint, Label } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
@@ -25,11 +25,7 @@ export function DeliveryLine({ order }: { order: ShopOrder }): ReactElement {
       <Hint numberOfLines={1} style={styles.street}>
         {order.deliveryAddress}
       </Hint>
-      {meters >= SHOWN_FROM_METERS && (
-        <Copy bold variant="small" color="warning">
-          {t('delivery.away', { value: meters / 1000 })}
-        </Copy>
-      )}
+      {meters >= SHOWN_FROM_METERS && <Label color="warning">{t('delivery.away', { value: meters / 1000 })}</Label>}
       {problem && <StatusPill tone="warning" icon="warning-amber" label={t(`delivery.problems.${problem}`)} />}
     </Stack>
   );

@@ -19,17 +19,11 @@ import { DriverLink } from './DriverLink';
 import { ParcelsCard } from './parcels/ParcelsCard';
 import { distanceOf, weightOf } from './tripWords';
 
-/** The order's latest delivery, if it has had one. Its status comes from the order, so it is as live as the order is. */
-function TrackingCard({ order }: { order: ShopOrder }): ReactElement | null {
+/** The order's latest delivery. Its status comes from the order, so it is as live as the order is. */
+function TrackingCard({ order, id, status }: { order: ShopOrder } & NonNullable<ShopOrder['delivery']>): ReactElement {
   const navigation = useNavigation();
   const { money } = useFormats();
-  const {
-    data: record,
-    error,
-    retry,
-  } = useRead('GET /deliveries/:id', { params: { id: order.delivery?.id ?? '' }, enabled: !!order.delivery });
-  if (!order.delivery) return null;
-  const { id, status } = order.delivery;
+  const { data: record, error, retry } = useRead('GET /deliveries/:id', { params: { id } });
 
   return (
     <Card title={t('delivery.title')} testID="delivery-panel">
@@ -83,7 +77,7 @@ export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement {
           />
         </Notice>
       )}
-      <TrackingCard order={order} />
+      {order.delivery && <TrackingCard order={order} {...order.delivery} />}
     </>
   );
 }

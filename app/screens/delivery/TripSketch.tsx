@@ -2,7 +2,7 @@ import type { Trip } from '@storefront/core/contract/deliveries';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Copy } from '../../components/Copy';
+import { Copy, Label } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
 import { EndMarker, MARKER_SIZE } from './EndMarker';
@@ -47,9 +47,7 @@ export function TripSketch({ trip }: { trip: Trip }): ReactElement {
       <EndMarker end="pickup" style={[styles.marker, along(-1)]} />
       <EndMarker end="dropoff" style={[styles.marker, along(1)]} />
       <View style={[styles.distance, x * y < 0 ? styles.right : styles.left]}>
-        <Copy bold variant="small">
-          {distance}
-        </Copy>
+        <Label>{distance}</Label>
       </View>
       <View style={[styles.north, x * y < 0 ? styles.left : styles.right]}>
         <Icon name="navigation" size={14} />

@@ -29,7 +29,7 @@ export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
   const [firstId] = products.keys();
   if (!firstId) return null;
 
-  // A delivery needs a weight. With no rates 0 g will do, and the server asks again once a kg has a price.
+  // A shop with no delivery rates needs no real weights, so 0 g is saved. The server asks again once weight has a price.
   if (!hasRates(store)) {
     const lines = [...products].map(([productId, { weightGrams = 0 }]) => ({ productId, weightGrams }));
     return (

@@ -11,7 +11,7 @@ import { storeDay } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
 import type { Api } from '../../services/api/api';
 import type { StoreFormats } from '../../utils/formats';
-import { isolated, letterhead, onEveryPage, printedPage } from '../printing/printedPage';
+import { column, isolated, letterhead, onEveryPage, printedPage, table } from '../printing/printedPage';
 
 const words = (): InvoiceLanguage['words'] => t('invoices.page', { returnObjects: true });
 
@@ -56,22 +56,13 @@ export async function customerStatement(api: Api, customer: ShopCustomer, store:
           ${[remainingValue(order), keptTotal(order), order.due].map(amount => html`<td class="amount">${money(amount)}</td>`)}
         </tr>`
     );
+  const amounts = [t('invoices.value'), names.paid, balance].map(label => column(label, 'amount'));
   const page = html`${letterhead({ ...store, name: store.legalName ?? store.name }, title, [dayOf(new Date().toISOString())])}
     <section>
       <p>${customer.name}</p>
       <p class="typed">${customer.address}</p>
     </section>
-    <table>
-      <thead>
-        <tr>
-          ${[names.issuedOn, names.order, names.invoice].map(label => html`<th>${label}</th>`)}
-          ${[t('invoices.value'), names.paid, balance].map(label => html`<th class="amount">${label}</th>`)}
-        </tr>
-      </thead>
-      <tbody>
-        ${rows}
-      </tbody>
-    </table>
+    ${table([column(names.issuedOn), column(names.order), column(names.invoice), ...amounts], rows)}
     <section class="due">${balance}: ${money(sumOf(owed, order => order.due))}</section>
     <section><p class="typed">${store.invoiceNote}</p></section>`;
   return printedPage(`${title} · ${customer.name}`, [onEveryPage(`${title} · ${isolated(customer.name)}`, page)]);

@@ -47,7 +47,7 @@ function GiveUpButton({ charge, label, disabled }: { charge: OpenCharge; label: 
   async function giveUp(): Promise<void> {
     setIsAsking(true);
     await checkCharges();
-    counter.letGo(charge);
+    counter.dropCharge(charge);
     setIsAsking(false);
   }
   return <Button kind="quietDanger" label={label} busy={isAsking} disabled={disabled} onPress={() => void giveUp()} />;

@@ -6,17 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Copy, Heading } from '../../components/Copy';
+import { Copy, Heading, Hint, Label } from '../../components/Copy';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScroll } from '../../components/FormScroll';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
-import { TapShield } from '../../components/TapShield';
 import { SumRows } from '../../components/SumRows';
+import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import type { PricedCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { cartIdOf, EMPTY_CART } from '../../services/till/counter';
@@ -24,6 +23,7 @@ import { SIZE, SPACE } from '../../utils/theme';
 import { CartCustomer } from './AppliedRow';
 import { CodeEntry } from './CodeEntry';
 import { TillCustomerSheet } from './TillCustomerSheet';
+import type { PricedCart } from './useBill';
 
 export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => void }): ReactElement {
   const { money } = useFormats();
@@ -61,12 +61,10 @@ export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => vo
               <Stack row={!isStacked} key={id}>
                 <Stack grow={!isStacked} gap="none">
                   <Copy>{name}</Copy>
-                  <Copy variant="small" color="muted">
-                    <Copy bold variant="small">
-                      {money(unitPrice * qty)}
-                    </Copy>
+                  <Hint>
+                    <Label>{money(unitPrice * qty)}</Label>
                     {notes.map(note => note && ` · ${note}`)}
-                  </Copy>
+                  </Hint>
                 </Stack>
                 <Stepper typable removesAtZero name={name} value={qty} max={LIMITS.quantity} onChange={next => counter.setQty(id, next)} />
               </Stack>

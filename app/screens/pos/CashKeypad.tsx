@@ -2,11 +2,12 @@ import { amountAsText, minorDigits } from '@storefront/core/rules/money/amounts'
 import { afterKey, keyedAmount, roundTenders } from '@storefront/core/rules/till/cashKeys';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { ChipChoices } from '../../components/Chip';
 import { Copy, Hint } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
 import { useFormats } from '../../contexts/shop';
 import { deviceLanguage } from '../../services/device/deviceLanguage';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
@@ -71,15 +72,9 @@ export function CashKeypad({ total, keyed, onChange }: Props): ReactElement {
         {rows.map(row => (
           <Stack row key={row[0]}>
             {row.map(key => (
-              <Pressable
-                key={key}
-                role="button"
-                aria-label={spoken[key] ?? key}
-                onPress={() => press(key)}
-                style={({ pressed }) => [styles.key, pressed && styles.pressed]}
-              >
+              <Tappable fades key={key} aria-label={spoken[key] ?? key} onPress={() => press(key)} style={styles.key}>
                 {key === 'erase' ? <Icon name="backspace" color="text" /> : <Copy variant="title">{key === '.' ? mark : key}</Copy>}
-              </Pressable>
+              </Tappable>
             ))}
           </Stack>
         ))}
@@ -99,5 +94,4 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.tones.neutral.tint,
   },
-  pressed: { backgroundColor: colors.divider },
 }));

@@ -31,7 +31,7 @@ export function ChargeBar({ problem, disabled, busy, onCharge, onViewCart, ...pr
   const isStacked = useLargeText();
   const count = sumOf(cart.lines, line => line.qty);
   const online = useOnline();
-  // Out of the cart's sight, Charge leads to what blocks it. What only warns must be seen here.
+  // While the cart is hidden, Charge opens it to show a blocking problem. A warning does not stop Charge, so it shows here.
   const isShown = problem && !(onViewCart && blocksCharge(problem, online));
   const hasShifted = useTapPause(problem && 'id' in problem ? problem.id : problem?.code);
   return (

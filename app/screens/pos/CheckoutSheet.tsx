@@ -8,15 +8,14 @@ import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { useTill } from '../../contexts/till';
-import type { PricedCart } from './useBill';
-import { useTendering } from './useTendering';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { useLapsedBooking } from './BookingHandover';
 import { CardWait, CardWaitButtons } from './CardWait';
-import { PayButton, PayChoice, type PayMethod } from './PayChoice';
-import { PrintReceipt } from './PrintReceipt';
-import { AttachCustomer, ReceiptView } from './ReceiptView';
+import { PayButton, PayChoice, type SaleMethod } from './PayChoice';
+import { AttachCustomer, PrintReceipt, ReceiptView } from './ReceiptView';
+import type { PricedCart } from './useBill';
+import { useTendering } from './useTendering';
 
 interface Props {
   priced: PricedCart;
@@ -30,7 +29,7 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
   const { counter } = useTill();
   const { charge, receipt } = useStore(counter.state);
   const checkout = useTendering(priced);
-  const [method, setMethod] = useState<PayMethod>('cash');
+  const [method, setMethod] = useState<SaleMethod>('cash');
   const [cash, setCash] = useState('');
   const paying = { checkout, cash, method };
   const { bill, busy, failure, isWaiting } = checkout;

@@ -1,9 +1,9 @@
 import type { TillItem } from '@storefront/core/contract/pos';
+import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { isLowStock } from '@storefront/core/rules/orders/shortages';
-import { Copy } from '../../components/Copy';
+import { Copy, Label } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { ProductThumb } from '../../components/ProductThumb';
 import { Stack } from '../../components/Stack';
@@ -62,9 +62,7 @@ export const ItemTile = memo(function ItemTile({ item, price, stock, qty, family
             </Copy>
           )}
         </Stack>
-        <Copy bold variant="small" style={styles.name}>
-          {item.name}
-        </Copy>
+        <Label style={styles.name}>{item.name}</Label>
         <Stack row wrap spread gap="none" style={styles.figures}>
           <Copy bold color="primary">
             {priceWords}

@@ -15,17 +15,17 @@ import { CashKeypad, cashReceived } from './CashKeypad';
 import { CodeEntry } from './CodeEntry';
 import { useTypedCodes } from './useTypedCodes';
 
-export type PayMethod = ShopOrder['paymentMethod'];
+export type SaleMethod = ShopOrder['paymentMethod'];
 
 interface Props {
   checkout: Checkout;
   /** What was keyed in as the cash received. */
   cash: string;
-  method: PayMethod;
+  method: SaleMethod;
 }
 
 interface ChoiceProps extends Props {
-  onMethod: (method: PayMethod) => void;
+  onMethod: (method: SaleMethod) => void;
   onCash: (keyed: string) => void;
 }
 
@@ -44,7 +44,7 @@ export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoicePr
   const showsGiftCard = total === 0 ? giftCardApplied > 0 : method === 'gift_card';
   const codes = useTypedCodes();
   // A code that was typed is applied on leaving its tab, or else its reason is shown there.
-  const choose = (next: PayMethod): void => void codes.apply('giftCardCode').then(isClear => isClear && onMethod(next));
+  const choose = (next: SaleMethod): void => void codes.apply('giftCardCode').then(isClear => isClear && onMethod(next));
   return (
     <TapShield up={checkout.busy}>
       <Stack gap="md">

@@ -22,7 +22,7 @@ export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { queue } = useTill();
   const { entries, unreadable } = useStore(queue.state);
   const [discarding, setDiscarding] = useState<string | null>(null);
-  const listed = [...entries.filter(({ stage }) => stage === 'refused'), ...entries.filter(({ stage }) => stage === 'waiting')];
+  const listed = [...entries.filter(({ status }) => status === 'refused'), ...entries.filter(({ status }) => status === 'waiting')];
   const discardButton = (offlineId: string): ReactElement => (
     <Button compact kind="secondary" label={t('common.discard')} onPress={() => setDiscarding(offlineId)} />
   );
@@ -39,15 +39,15 @@ export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
           {discardButton(offlineId)}
         </Notice>
       ))}
-      {listed.slice(0, MOST_SHOWN).map(({ sale, stage, error }) => (
+      {listed.slice(0, MOST_SHOWN).map(({ sale, status, error }) => (
         <Stack key={sale.offlineId}>
           <Divider />
           <ValueRow label={dateTime(sale.soldAt)} value={<Copy bold>{money(sale.total + sale.giftCardApplied)}</Copy>} />
           <Copy variant="small">{listOfUnits(sale.lines)}</Copy>
           {error !== undefined && (
-            <Notice tone={stage === 'refused' ? 'danger' : 'warning'} message={failureReason(error)}>
+            <Notice tone={status === 'refused' ? 'danger' : 'warning'} message={failureReason(error)}>
               <Button compact kind="secondary" label={t('common.retry')} onPress={() => void queue.retry(sale.offlineId)} />
-              {stage === 'refused' && discardButton(sale.offlineId)}
+              {status === 'refused' && discardButton(sale.offlineId)}
             </Notice>
           )}
         </Stack>

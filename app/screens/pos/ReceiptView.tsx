@@ -15,18 +15,23 @@ import { ValueRow } from '../../components/ValueRow';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
+import { sharePage } from '../../services/device/printing';
 import type { SaleReceipt } from '../../services/till/counter';
 import { showToast } from '../../services/toasts';
+import { giftBalanceRow, receiptOfOrder, receiptOfQueuedSale, receiptPage } from '../printing/receipts';
+import { usePrinting } from '../printing/usePrinting';
 import { TillCustomerSheet } from './TillCustomerSheet';
 
 const customerOn = ({ sale, order }: SaleReceipt): string | undefined => (order?.customer ?? sale.customer ?? sale.laterCustomer)?.name;
+
+const changeOn = ({ sale, order }: SaleReceipt): number => (sale.tendered === null ? 0 : sale.tendered - (order ?? sale).total);
 
 export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {
   const { money, dateTime } = useFormats();
   const { name, tax } = useShop();
   const totals = order ?? priceReceipt(sale, tax);
   const sums = sumsOfCart(totals);
-  const change = sale.tendered === null ? 0 : sale.tendered - totals.total;
+  const change = changeOn({ sale, order });
   const customer = customerOn({ sale, order });
   const paid = t('pos.receipt.paid', { amount: money(totals.total || totals.giftCardApplied) });
 
@@ -62,6 +67,36 @@ export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf
         )}
         {!!customer && <ValueRow label={t('pos.receipt.customer')} value={customer} />}
       </Stack>
+    </>
+  );
+}
+
+/** Only the till knows what cash was handed over, and what a gift card holds after the sales that still wait on it. */
+export function PrintReceipt({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {
+  const printing = usePrinting(t('receipts.title'), (store, formats) => {
+    const { tendered, giftCardCode } = sale;
+    const change = changeOn({ sale, order });
+    const footnotes = [
+      ...(tendered && change > 0
+        ? [
+            { label: t('receipts.tendered'), amount: tendered },
+            { label: t('pos.change'), amount: change },
+          ]
+        : []),
+      ...(giftCardCode ? [giftBalanceRow(shelf.giftBalance(giftCardCode), giftCardCode.slice(-4))] : []),
+    ];
+    return receiptPage({ ...(order ? receiptOfOrder(order) : receiptOfQueuedSale(sale, store)), footnotes }, store, formats);
+  });
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon="print"
+        label={t(sharePage ? 'receipts.printOrShare' : 'receipts.print')}
+        busy={printing.busy}
+        onPress={printing.start}
+      />
+      {printing.sheet}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function TillBanners({ onCheckCharge }: { onCheckCharge?: () => void }): 
   const [listing, setListing] = useState(false);
   const refused = useStore(
     queue.state,
-    ({ entries, unreadable }) => entries.filter(({ stage }) => stage === 'refused').length + unreadable.length
+    ({ entries, unreadable }) => entries.filter(({ status }) => status === 'refused').length + unreadable.length
   );
   const waiting = useQueuedSaleCount() - refused;
   const isUnsaved = useStore(catalog.state, state => state.isUnsaved);

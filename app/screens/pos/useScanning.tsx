@@ -17,7 +17,7 @@ const MOST_CHOICES = 20;
 
 export interface Scanning extends ScanListener {
   openCamera(): void;
-  /** Takes what was entered in the search field, if it is a code and no search. */
+  /** Takes what was entered in the search field, if it is a barcode or a SKU. */
   takeIfCode(text: string): boolean;
   sheets: ReactElement;
 }

@@ -4,12 +4,12 @@ import { unitsLeft } from '@storefront/core/rules/orders/orderItems';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { t } from 'i18next';
 import type { StoreFormats } from '../../utils/formats';
-import { letterhead, onEveryPage, printedPage } from './printedPage';
+import { column, letterhead, onEveryPage, printedPage, table, typedSection } from './printedPage';
 
 /** A page to go in the parcel. The buyer will read it, so it holds nothing from the timeline. */
 function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreFormats): Markup {
   const forDelivery = order.fulfilment === 'delivery';
-  const recipient = [order.customer?.name, forDelivery && order.deliveryAddress, order.customer?.phone].filter(Boolean);
+  const recipient = [order.customer?.name, forDelivery && order.deliveryAddress, order.customer?.phone];
   const rows = unitsLeft(order).map(
     line =>
       html`<tr>
@@ -26,28 +26,9 @@ function slip(order: ShopOrder, store: ShopStore, { money, dateTime }: StoreForm
   ];
 
   return html`${letterhead(store, t('packing.order', { number: order.number }), times)}
-    <section>
-      <h2>${t(forDelivery ? 'packing.delivery' : 'packing.pickup')}</h2>
-      ${recipient.map(line => html`<p class="typed">${line}</p>`)}
-    </section>
-    <table>
-      <thead>
-        <tr>
-          <th class="qty">${t('packing.qty')}</th>
-          <th>${t('packing.item')}</th>
-        </tr>
-      </thead>
-      <tbody>
-        ${rows}
-      </tbody>
-    </table>
-    ${
-      order.note &&
-      html`<section>
-        <h2>${t('packing.note')}</h2>
-        <p class="typed">${order.note}</p>
-      </section>`
-    }
+    ${typedSection(t(forDelivery ? 'packing.delivery' : 'packing.pickup'), recipient)}
+    ${table([column(t('packing.qty'), 'qty'), column(t('packing.item'))], rows)}
+    ${order.note && typedSection(t('packing.note'), [order.note])}
     <section class="due">${order.due > 0 ? t('packing.collect', { amount: money(order.due) }) : t('packing.nothingDue')}</section>`;
 }
 

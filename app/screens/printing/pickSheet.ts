@@ -5,7 +5,7 @@ import { html } from '@storefront/core/rules/text/markup';
 import { t } from 'i18next';
 import type { StoreFormats } from '../../utils/formats';
 import { notesOf, stockWords } from '../../utils/pickWords';
-import { isolated, letterhead, printedPage } from './printedPage';
+import { column, isolated, letterhead, printedPage, table } from './printedPage';
 
 /** A day's pick list, with a box to tick for each product. */
 export function pickSheet({ items }: ReplyOf<'GET /stores/:id/pick-list'>, day: string, store: ShopStore, formats: StoreFormats): string {
@@ -28,17 +28,6 @@ export function pickSheet({ items }: ReplyOf<'GET /stores/:id/pick-list'>, day: 
         </tr>`
   );
   const sheet = html`${letterhead(store, t('orders.pickList'), [formats.day(day), t('packing.printedAt', { time: formats.dateTime(Date.now()) })])}
-    <table>
-      <thead>
-        <tr>
-          <th></th>
-          <th class="qty">${t('packing.qty')}</th>
-          <th>${t('packing.item')}</th>
-        </tr>
-      </thead>
-      <tbody>
-        ${rows}
-      </tbody>
-    </table>`;
+  ${table([column(''), column(t('packing.qty'), 'qty'), column(t('packing.item'))], rows)}`;
   return printedPage(t('due.pickListFor', { day: formats.day(day) }), [sheet]);
 }

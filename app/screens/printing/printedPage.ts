@@ -64,6 +64,27 @@ export const letterhead = (store: ShopStore, title: string, facts: (string | nul
     </div>
   </header>`;
 
+export const column = (heading: string, look?: 'qty' | 'amount'): Markup => html`<th class="${look}">${heading}</th>`;
+
+export const table = (columns: Markup[], rows: Markup[]): Markup =>
+  html`<table>
+    <thead>
+      <tr>
+        ${columns}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows}
+    </tbody>
+  </table>`;
+
+/** Users' words under a heading. Blank lines are left out. */
+export const typedSection = (heading: string, lines: (string | false | null | undefined)[]): Markup =>
+  html`<section>
+    <h2>${heading}</h2>
+    ${lines.map(line => line && html`<p class="typed">${line}</p>`)}
+  </section>`;
+
 /** Users' words within a longer line, kept from swapping places with the rest when they run from right to left. */
 export const isolated = (words: string): string => `\u2068${words}\u2069`;
 

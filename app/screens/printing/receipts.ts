@@ -11,7 +11,7 @@ import type { TillSale } from '../../repositories/queuedSales';
 import type { StoreFormats } from '../../utils/formats';
 import { listOfUnits } from '../../utils/orderWords';
 import { includedLabel, rowLabel } from '../../utils/sumWords';
-import { letterhead, onEveryPage, printedPage } from './printedPage';
+import { column, letterhead, onEveryPage, printedPage, table, typedSection } from './printedPage';
 
 interface Row {
   label: string;
@@ -114,25 +114,8 @@ export function receiptPage(receipt: Receipt, store: ShopStore, { money, day, ti
   const taxNumber = store.tax.number && t('receipts.taxNumber', { number: store.tax.number });
   const orderName = number ? t('packing.order', { number }) : null;
   const page = html`${letterhead(store, t('receipts.title'), [orderName, when(at), taxNumber])}
-    ${
-      customerName &&
-      html`<section>
-        <h2>${t('pos.receipt.customer')}</h2>
-        <p class="typed">${customerName}</p>
-      </section>`
-    }
-    <table>
-      <thead>
-        <tr>
-          <th class="qty">${t('packing.qty')}</th>
-          <th>${t('packing.item')}</th>
-          <th class="amount">${t('receipts.amount')}</th>
-        </tr>
-      </thead>
-      <tbody>
-        ${items}
-      </tbody>
-    </table>
+    ${customerName && typedSection(t('pos.receipt.customer'), [customerName])}
+    ${table([column(t('packing.qty'), 'qty'), column(t('packing.item')), column(t('receipts.amount'), 'amount')], items)}
     <section>
       <table class="sums">
         ${receipt.needsRows && rows.map(sum => row({ label: rowLabel(sum), amount: sum.amount }))}

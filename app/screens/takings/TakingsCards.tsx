@@ -4,6 +4,7 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
+import { CardRow } from '../../components/CardRow';
 import { Copy } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { useFormats } from '../../contexts/shop';
@@ -41,16 +42,14 @@ export function TakingsCards({ takings, days }: { takings: Takings; days: Taking
   return (
     <>
       {bookedLater > 0 && (
-        <Card rows>
-          <ListRow
-            icon="history"
-            tone="warning"
-            title={t('takings.bookedLater')}
-            subtitle={t('takings.changedSince', { day: formats.day(days.to) })}
-            trailing={t('takings.entries', { count: bookedLater })}
-            onPress={opens({ bookedLater: true })}
-          />
-        </Card>
+        <CardRow
+          icon="history"
+          tone="warning"
+          title={t('takings.bookedLater')}
+          subtitle={t('takings.changedSince', { day: formats.day(days.to) })}
+          trailing={t('takings.entries', { count: bookedLater })}
+          onPress={opens({ bookedLater: true })}
+        />
       )}
       <Card rows>
         <ListRow title={t('takings.kinds.sale')} subtitle={daysName(days, formats)} onPress={opens({ kind: 'sale' })}>

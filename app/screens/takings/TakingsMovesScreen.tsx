@@ -1,8 +1,7 @@
 import type { BookedMove, Takings } from '@storefront/core/contract/takings';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { CardRow } from '../../components/CardRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ValueRow } from '../../components/ValueRow';
@@ -49,14 +48,12 @@ function MoveRow({ move, onPress }: { move: BookedMove; onPress: () => void }): 
     : giftCardEnding && t('receipts.giftCard', { ending: giftCardEnding });
   const lines = facts.map(parts => parts.filter(Boolean).join(' · '));
   return (
-    <Card rows>
-      <ListRow
-        title={title ?? t('takings.noSale')}
-        subtitle={lines.join('\n').trim()}
-        trailing={money(amount)}
-        onPress={title ? onPress : undefined}
-      />
-    </Card>
+    <CardRow
+      title={title ?? t('takings.noSale')}
+      subtitle={lines.join('\n').trim()}
+      trailing={money(amount)}
+      onPress={title ? onPress : undefined}
+    />
   );
 }
 

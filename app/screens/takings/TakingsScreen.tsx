@@ -1,15 +1,18 @@
 import type { TakingsDays } from '@storefront/core/contract/takings';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { AwaitRead } from '../../components/AwaitRead';
+import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
 import { DownloadButton } from '../../components/DownloadButton';
+import { DateField } from '../../components/form/DateField';
 import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../contexts/services';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
-import { DaysSheet } from './DaysSheet';
 import { PERIODS, type Period } from './periods';
 import { TakingsCards } from './TakingsCards';
 
@@ -21,6 +24,35 @@ function ExportButton({ days }: { days: TakingsDays }): ReactElement {
   const read = async (): Promise<ArrayBuffer> =>
     (await api.call('GET /stores/:id/takings.csv', { query: days, asFile: true, timeoutMs: EXPORT_TIMEOUT_MS })) as unknown as ArrayBuffer;
   return <DownloadButton label={t('takings.export')} name={`takings-${days.from}-to-${days.to}.csv`} read={read} />;
+}
+
+interface DaysProps {
+  days: TakingsDays;
+  onChoose: (days: TakingsDays) => void;
+  onClose: () => void;
+}
+
+function DaysSheet({ days, onChoose, onClose }: DaysProps): ReactElement {
+  const { today } = useStoreDay();
+  const { control, getValues, handleSubmit } = useForm({ defaultValues: days });
+  // Days to come have no takings, so a period that runs on, such as this year, ends today.
+  const submit = handleSubmit(({ from, to }) => onChoose({ from, to: to > today ? today : to }));
+  return (
+    <Sheet title={t('takings.periods.chosen')} onClose={onClose} footer={<Button label={t('takings.show')} onPress={submit} />}>
+      <DateField
+        control={control}
+        name="from"
+        label={t('takings.from')}
+        check={day => (day > today ? t('takings.afterToday') : undefined)}
+      />
+      <DateField
+        control={control}
+        name="to"
+        label={t('takings.to')}
+        check={day => (day < getValues('from') ? t('takings.beforeFirst') : undefined)}
+      />
+    </Sheet>
+  );
 }
 
 export default function TakingsScreen(): ReactElement {

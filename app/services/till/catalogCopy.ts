@@ -59,7 +59,7 @@ function withChanges(before: TillCopy | null, { changedIds, ...changes }: Change
 /** The queued sales that the copy's figures do not include yet. */
 export function uncountedSales(copy: IndexedCopy, entries: QueueEntry[]): SoldCart[] {
   const counted = new Set(copy.counted);
-  return entries.flatMap(({ stage, sale }) => (stage === 'offered' || counted.has(sale.offlineId) ? [] : sale));
+  return entries.flatMap(({ status, sale }) => (status === 'offered' || counted.has(sale.offlineId) ? [] : sale));
 }
 
 export const shelfAfter = (copy: IndexedCopy, entries: QueueEntry[]): Shelf => shelfOf(copy, copy.itemsById, uncountedSales(copy, entries));
@@ -86,7 +86,7 @@ export function newCatalogCopy({ api, storeId, isOpen }: TillScope, queue: SaleQ
       () => true
     );
     state.setState({ isUnsaved });
-    await queue.release(entries.flatMap(({ stage, sale }) => (stage === 'synced' ? sale : [])));
+    await queue.release(entries.flatMap(({ status, sale }) => (status === 'synced' ? sale : [])));
   }
 
   const catchUp = oneAtATime(async () => {

@@ -16,14 +16,14 @@ export type ChargeCheck = () => Promise<void>;
 
 export function newChargeCheck(
   { api, isOpen }: TillScope,
-  { state, letGo }: Counter,
+  { state, dropCharge }: Counter,
   queue: SaleQueue,
   sellCart: (sale: TillSale) => Promise<void>
 ): ChargeCheck {
   /** With no receipt, since the buyer at the counter is someone else. */
-  async function sellApart(charge: OpenCharge, sale: TillSale): Promise<void> {
+  async function sellEarlier(charge: OpenCharge, sale: TillSale): Promise<void> {
     const order = await queue.sell(sale);
-    letGo(charge);
+    dropCharge(charge);
     showToast({ title: t('pos.card.earlierPaid'), detail: order ? t('pos.unmatched.completed', { number: order.number }) : undefined });
   }
 
@@ -32,15 +32,15 @@ export function newChargeCheck(
     if (!isForCart && !state.getState().earlierCharges.includes(charge)) return;
     if (status === 'failed' || refundStatus) {
       if (isForCart) state.setState({ chargeEnd: refundStatus ? 'refunded' : 'declined' });
-      return letGo(charge);
+      return dropCharge(charge);
     }
     const sale = { ...charge.sale, soldAt: paidAt ?? charge.sale.soldAt };
     try {
-      await (isForCart ? sellCart(sale) : sellApart(charge, sale));
+      await (isForCart ? sellCart(sale) : sellEarlier(charge, sale));
     } catch (error) {
       if (isForCart) state.setState({ chargeEnd: error as Error });
       // Safe to forget: if it is paid later, the server lists it as a payment without a sale.
-      if (error instanceof Refusal) letGo(charge);
+      if (error instanceof Refusal) dropCharge(charge);
       else log.warn('A card sale could not be saved', error);
     }
   }

@@ -49,7 +49,7 @@ export interface Counter {
   add(item: Omit<TillCart['lines'][number], 'qty'>): void;
   setQty(id: string, qty: number): void;
   /** Stops following a card payment. If it is paid after all, the server lists it to complete or refund. */
-  letGo(charge: OpenCharge): void;
+  dropCharge(charge: OpenCharge): void;
   /** Takes a finished sale out of the cart and shows its receipt. */
   finish(receipt: SaleReceipt): void;
 }
@@ -120,7 +120,7 @@ export function newCounter({ storeId, isOpen }: TillScope): Counter {
       // Release 0.1.0 kept a card payment with a cart that had been cleared.
       changeCart(cart => cart);
     },
-    letGo: ended =>
+    dropCharge: ended =>
       void state.setState(({ charge, earlierCharges }) => ({
         charge: charge === ended ? null : charge,
         earlierCharges: earlierCharges.filter(other => other !== ended),

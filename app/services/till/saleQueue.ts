@@ -13,14 +13,14 @@ import type { TillScope } from './scope';
 /** A buyer is waiting, so a connected sale gets this long before it is treated as an offline one. */
 const AT_COUNTER_TIMEOUT_MS = 8000;
 const SYNC_TIMEOUT_MS = 30_000;
-const TRIES_PER_TURN = 3;
+const TRIES_PER_ROUND = 3;
 /** With the longest names, this many lines still fit in one request. */
 const LINES_PER_REQUEST = 1500;
 
 export interface QueueEntry {
   sale: TillSale;
-  /** `offered` is a connected sale that the server may still refuse. Every later stage is a sale that has happened. */
-  stage: 'offered' | 'waiting' | 'refused' | 'synced';
+  /** `offered` is a connected sale that the server may still refuse. Every later status is a sale that has happened. */
+  status: 'offered' | 'waiting' | 'refused' | 'synced';
   failures: number;
   error?: unknown;
 }
@@ -44,7 +44,7 @@ export interface SaleQueue {
   release(sales: TillSale[]): Promise<void>;
 }
 
-export const hasNotArrived = ({ stage }: QueueEntry): boolean => stage === 'waiting' || stage === 'refused';
+export const hasNotArrived = ({ status }: QueueEntry): boolean => status === 'waiting' || status === 'refused';
 
 export function saleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
   const { storeId, offlineId, lines, paymentMethod, paymentRef, couponCode, giftCardCode, bookingId, total: expectedTotal } = sale;
@@ -80,8 +80,8 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
     state.setState(({ entries }) => ({
       entries: entries.map(entry => (offlineIds.includes(entry.sale.offlineId) ? { ...entry, ...fields } : entry)),
     }));
-  const add = (sale: TillSale, stage: QueueEntry['stage']): void =>
-    state.setState(({ entries }) => ({ entries: [...entries, { sale, stage, failures: 0 }] }));
+  const add = (sale: TillSale, status: QueueEntry['status']): void =>
+    state.setState(({ entries }) => ({ entries: [...entries, { sale, status, failures: 0 }] }));
   const drop = (offlineIds: Set<string>): void =>
     state.setState(({ entries, unreadable }) => ({
       entries: entries.filter(({ sale }) => !offlineIds.has(sale.offlineId)),
@@ -99,10 +99,10 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
     });
   }
 
-  async function putAway(sales: TillSale[], orders: ShopOrder[]): Promise<void> {
+  async function markSynced(sales: TillSale[], orders: ShopOrder[]): Promise<void> {
     update(
       sales.map(sale => sale.offlineId),
-      { stage: 'synced', error: undefined }
+      { status: 'synced', error: undefined }
     );
     orders.forEach(onSynced);
     // If either fails, the sale is sent again after a restart, which the server answers with the same order.
@@ -114,14 +114,14 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
   async function send(sale: TillSale, hasHappened: boolean): Promise<ShopOrder> {
     const [body, timeoutMs] = hasHappened ? [pastSaleRequest(sale), SYNC_TIMEOUT_MS] : [saleRequest(sale), AT_COUNTER_TIMEOUT_MS];
     const order = await withLaterCustomer(await api.call('POST /pos/orders', { body, timeoutMs }));
-    await putAway([sale], [order]);
+    await markSynced([sale], [order]);
     return order;
   }
 
   const canSend = (): boolean => isOpen() && onlineManager.isOnline();
-  const isWaiting = ({ offlineId }: TillSale): boolean => entryOf(offlineId)?.stage === 'waiting';
+  const isWaiting = ({ offlineId }: TillSale): boolean => entryOf(offlineId)?.status === 'waiting';
 
-  /** Whatever this leaves waiting is then sent alone, which tells what is wrong with it. */
+  /** A sale that the batch does not record is then sent alone, so that the server says why. */
   async function sendTogether(sales: TillSale[]): Promise<void> {
     const { recorded } = await api.call('POST /pos/orders/batch', {
       body: { sales: sales.map(pastSaleRequest) },
@@ -129,7 +129,7 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
     });
     const orders = await Promise.all(recorded.map(withLaterCustomer));
     const arrived = sales.filter(sale => recorded.some(order => order.offlineId === sale.offlineId));
-    if (arrived.length > 0) await putAway(arrived, orders);
+    if (arrived.length > 0) await markSynced(arrived, orders);
   }
 
   /** Browser tabs share one storage, and the tab that made a sale may be closed before it can send it. */
@@ -143,20 +143,20 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
 
   const sendWaiting = oneAtATime(async () => {
     await takeUpOtherTabsSales().catch(error => log.warn('The saved sales could not be read', error));
-    const turnOf = (entry: QueueEntry): number => Math.floor(entry.failures / TRIES_PER_TURN);
+    const failedRounds = (entry: QueueEntry): number => Math.floor(entry.failures / TRIES_PER_ROUND);
     // Oldest first, but one that keeps getting no answer goes to the back.
-    const waiting = state.getState().entries.filter(({ stage }) => stage === 'waiting');
-    for (const group of groupsOf(waiting.sort((a, b) => turnOf(a) - turnOf(b)).map(entry => entry.sale))) {
+    const waiting = state.getState().entries.filter(({ status }) => status === 'waiting');
+    for (const group of groupsOf(waiting.sort((a, b) => failedRounds(a) - failedRounds(b)).map(entry => entry.sale))) {
       const sales = group.filter(isWaiting);
       if (sales.length > 1 && canSend()) await sendTogether(sales).catch(error => log.warn('Sales were not synced together', error));
       for (const sale of sales) {
         const entry = entryOf(sale.offlineId);
         if (!canSend()) return;
-        if (entry?.stage !== 'waiting') continue;
+        if (entry?.status !== 'waiting') continue;
         try {
           await send(sale, true);
         } catch (error) {
-          update([sale.offlineId], { stage: isFinal(error) ? 'refused' : 'waiting', failures: entry.failures + 1, error });
+          update([sale.offlineId], { status: isFinal(error) ? 'refused' : 'waiting', failures: entry.failures + 1, error });
           if (error instanceof Unreachable) return;
         }
       }
@@ -174,16 +174,16 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
     discard,
     async load() {
       const { queued, synced, unreadable } = await readStoredSales(storeId);
-      const at = (stage: QueueEntry['stage']) => (sale: TillSale) => [sale.offlineId, { sale, stage, failures: 0 }] as const;
+      const at = (status: QueueEntry['status']) => (sale: TillSale) => [sale.offlineId, { sale, status, failures: 0 }] as const;
       const entries = new Map([...synced.map(at('synced')), ...queued.map(at('waiting'))]);
       state.setState({ entries: [...entries.values()].sort((a, b) => Date.parse(a.sale.soldAt) - Date.parse(b.sale.soldAt)), unreadable });
     },
     async sell(sale) {
-      const stage = onlineManager.isOnline() ? 'offered' : 'waiting';
-      await storeQueued(stage === 'offered' ? { ...sale, offeredUntil: Date.now() + SYNC_TIMEOUT_MS } : sale);
+      const status = onlineManager.isOnline() ? 'offered' : 'waiting';
+      await storeQueued(status === 'offered' ? { ...sale, offeredUntil: Date.now() + SYNC_TIMEOUT_MS } : sale);
       drop(new Set([sale.offlineId]));
-      add(sale, stage);
-      if (stage === 'waiting') return null;
+      add(sale, status);
+      if (status === 'waiting') return null;
       try {
         return await send(sale, false);
       } catch (error) {
@@ -191,7 +191,7 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
           await discard(sale.offlineId);
           throw error;
         }
-        update([sale.offlineId], { stage: 'waiting' });
+        update([sale.offlineId], { status: 'waiting' });
         void sendWaiting();
         return null;
       }
@@ -204,7 +204,7 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
       await storeQueued(sale);
     },
     retry(offlineId) {
-      update([offlineId], { stage: 'waiting', failures: 0, error: undefined });
+      update([offlineId], { status: 'waiting', failures: 0, error: undefined });
       return sendWaiting();
     },
     async release(sales) {

@@ -4,6 +4,6 @@ import type { Api } from '../api/api';
 export interface TillScope {
   api: Api;
   storeId: string;
-  /** False once this store is signed out. Nothing more is sent then, and nothing but sales is left on the device. */
+  /** False once this store is signed out. The till then sends nothing, and saves nothing but its sales. */
   isOpen: () => boolean;
 }

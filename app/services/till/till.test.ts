@@ -55,7 +55,7 @@ async function startTill(api, storeId = 'store-1') {
     const { copy } = till.catalog.state.getState();
     return shelfAfter(copy, entries()).stockOf(copy.items[0]);
   };
-  return { ...till, stop, shownStock, stages: () => entries().map(entry => entry.stage) };
+  return { ...till, stop, shownStock, statuses: () => entries().map(entry => entry.status) };
 }
 
 const queuedKeys = async () => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith('queued-sale'));
@@ -94,7 +94,7 @@ test('sells offline from the cart, copy and queue that release 0.1.0 saved, and 
   expect(
     billNow(cart, shelf, { audience: 'both', timeZone: 'UTC', tax: { mode: 'none', rates: [] } }, Date.parse('2027-02-01'))
   ).toMatchObject({ total: 900, problems: [] });
-  expect([till.stages(), till.shownStock()]).toEqual([['waiting'], 3]);
+  expect([till.statuses(), till.shownStock()]).toEqual([['waiting'], 3]);
   // Its card payment was for two teas, which had been cleared from the cart.
   expect([charge, earlierCharges]).toMatchObject([null, [{ sale: { total: 1000 } }]]);
 
@@ -161,7 +161,7 @@ test('sends a long queue in groups, and a sale that spoils its group blocks no o
 
   expect([...server.sold.keys()]).toEqual(ids.filter(id => id !== 'sale-210'));
   expect(await queuedKeys()).toEqual(['queued-sale:store-1:sale-210']);
-  expect(till.stages().filter(stage => stage !== 'synced')).toEqual(['refused']);
+  expect(till.statuses().filter(status => status !== 'synced')).toEqual(['refused']);
   const callsTo = route => server.call.mock.calls.filter(([called]) => called === route).length;
   expect([callsTo('POST /pos/orders/batch'), callsTo('POST /pos/orders')]).toEqual([3, 30]);
 });
@@ -195,9 +195,9 @@ test('subtracts a sale once: while its replies are lost, once the copy includes 
   const till = await startTill(server);
   server.around = (route, answer) => (route === 'POST /pos/orders' ? answer() && noAnswer() : answer());
   await till.sell(saleOf('a'));
-  expect([till.stages(), till.shownStock()]).toEqual([['waiting'], 3]);
+  expect([till.statuses(), till.shownStock()]).toEqual([['waiting'], 3]);
   await till.catalog.refresh();
-  expect([till.stages(), till.shownStock()]).toEqual([['waiting'], 3]);
+  expect([till.statuses(), till.shownStock()]).toEqual([['waiting'], 3]);
 
   till.stop();
   server.around = noAnswer;
@@ -211,7 +211,7 @@ test('still subtracts a synced sale that the copy lacks, and drops figures that 
   await till.sell(saleOf('a'));
   till.stop();
   const restarted = await startTill(server);
-  expect([restarted.stages(), restarted.shownStock()]).toEqual([['synced'], 3]);
+  expect([restarted.statuses(), restarted.shownStock()]).toEqual([['synced'], 3]);
 
   server.around = async (_route, answer) => {
     server.around = (_next, plain) => plain();
@@ -228,7 +228,7 @@ test('after a crash in the middle of a sale, the sale stands and its cart is gon
   server.around = () => new Promise(() => {});
   till.counter.add(HONEY);
   void till.sell(saleOf('a'));
-  await waitFor(() => expect(till.stages()).toEqual(['offered']));
+  await waitFor(() => expect(till.statuses()).toEqual(['offered']));
   till.stop();
 
   server.around = (_route, answer) => answer();

@@ -49,7 +49,7 @@ export function newTill({ api, push, session }: Pick<AppServices, 'api' | 'push'
     // The app was closed between saving a sale and emptying its cart.
     const sold = queue.state.getState().entries.find(({ sale }) => sale.offlineId === counter.state.getState().sellingAs);
     if (sold) counter.finish({ sale: sold.sale, order: null });
-    counter.state.setState({ sellingAs: null, ...(sold?.stage === 'synced' && { receipt: null }) });
+    counter.state.setState({ sellingAs: null, ...(sold?.status === 'synced' && { receipt: null }) });
     await catalog.load();
   }
 

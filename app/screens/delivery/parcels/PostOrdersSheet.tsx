@@ -46,7 +46,7 @@ export function PostOrdersSheet({ orders, onPosted, onClose }: Props): ReactElem
   const current = orders.find(({ id }) => id === chosenId) ?? orders.find(({ id }) => !(id in codes));
   const numberOf = ({ id }: ShopOrder): string => cleanTrackingNumber(choice, codes[id] ?? '');
 
-  function turnTo(order?: ShopOrder): void {
+  function showOrder(order?: ShopOrder): void {
     setChosenId(order?.id);
     setRepeat(undefined);
     form.setValue(FIELD, order ? numberOf(order) : '', { shouldValidate: true });
@@ -58,7 +58,7 @@ export function PostOrdersSheet({ orders, onPosted, onClose }: Props): ReactElem
     const holder =
       number && !mayRepeat && orders.find(order => order !== current && numberOf(order).toUpperCase() === number.toUpperCase());
     if (number.length > LIMITS.code) return (form.setValue(FIELD, code, { shouldValidate: true }), false);
-    turnTo(holder ? current : undefined);
+    showOrder(holder ? current : undefined);
     if (holder) setRepeat({ number, name: orderName(holder) });
     else if (current) setCodes({ ...codes, [current.id]: number });
     return !holder;
@@ -143,7 +143,7 @@ export function PostOrdersSheet({ orders, onPosted, onClose }: Props): ReactElem
               hint={[numberOf(order) || t('parcels.noNumber'), order.due > 0 && t('orders.payment.due', { amount: money(order.due) })]
                 .filter(Boolean)
                 .join(' · ')}
-              onPress={() => turnTo(order)}
+              onPress={() => showOrder(order)}
             />
             <UsedNumberNotice orderId={order.id} number={numberOf(order)} />
           </View>

@@ -47,15 +47,14 @@ function Outcome({ stop: { status, reason, due, cash, overpaid, notCollected } }
 }
 
 function GoodsToReturn({ stops }: { stops: RunStop[] }): ReactElement | null {
-  // A run that release 0.2.0 saved on the phone has no such list.
-  const lines = stops.flatMap(({ number, toReturn = [] }) =>
+  const lines = stops.flatMap(({ number, toReturn }) =>
     toReturn.length > 0 ? t('runs.goodsOf', { number, items: listOfUnits(toReturn.map(units => ({ ...units, kind: 'product' }))) }) : []
   );
   return lines.length > 0 ? <Notice tone="warning" icon="inventory-2" title={t('runs.toReturn')} message={lines.join('\n')} /> : null;
 }
 
 /** A run as it goes, and at its end the cash that the driver must hand in. */
-export default function RunScreen({ navigation, route: { params } }: StackProps<'Run'>): ReactElement {
+export default function RunScreen({ route: { params } }: StackProps<'Run'>): ReactElement {
   const { cache } = useServices();
   const { money } = useFormats();
   const read = useRead('GET /stores/:id/runs/:runId', { params });
@@ -85,7 +84,7 @@ export default function RunScreen({ navigation, route: { params } }: StackProps<
                 key={stop.deliveryId}
                 stops={run.stops}
                 index={index}
-                onOpen={orderId => navigation.navigate('OrderDetail', { orderId })}
+
                 onReorder={isLive(stop.status) ? orderIds => void reorder.run({ params, body: { orderIds } }) : undefined}
               >
                 <Outcome stop={stop} />

@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { CardRow } from '../../../components/CardRow';
 import { Copy } from '../../../components/Copy';
-import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useFormats } from '../../../contexts/shop';
@@ -23,17 +22,15 @@ export default function RunsScreen({ navigation }: StackProps<'Runs'>): ReactEle
         list={list}
         empty={{ icon: 'local-shipping', title: t('runs.emptyTitle'), message: t('runs.emptyMessage') }}
         renderRow={run => (
-          <Card rows>
-            <ListRow
-              icon={run.endedAt ? 'done-all' : 'local-shipping'}
-              tone={run.endedAt ? 'neutral' : 'info'}
-              title={dateTime(run.createdAt)}
-              subtitle={progressOf(run)}
-              onPress={() => navigation.navigate('Run', { runId: run.id })}
-            >
-              {run.cashToHandIn > 0 && <Copy variant="small">{t('runs.tookCash', { amount: money(run.cashToHandIn) })}</Copy>}
-            </ListRow>
-          </Card>
+          <CardRow
+            icon={run.endedAt ? 'done-all' : 'local-shipping'}
+            tone={run.endedAt ? 'neutral' : 'info'}
+            title={dateTime(run.createdAt)}
+            subtitle={progressOf(run)}
+            onPress={() => navigation.navigate('Run', { runId: run.id })}
+          >
+            {run.cashToHandIn > 0 && <Copy variant="small">{t('runs.tookCash', { amount: money(run.cashToHandIn) })}</Copy>}
+          </CardRow>
         )}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import type { ShopRun } from '@storefront/core/contract/runs';
+import type { HeldBackOrder, ShopRun } from '@storefront/core/contract/runs';
 import { isFarMatch } from '@storefront/core/rules/delivery/farMatch';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
@@ -19,17 +19,41 @@ import { useWrite } from '../../../hooks/data/useWrite';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { StackProps } from '../../../navigation/routes';
 import { readKey } from '../../../services/api/reads';
-import { FarAddressNotice } from '../AddressNotice';
-import { HeldBack } from './HeldBack';
+import { FarAddressNotice, LostAddressNotice } from '../AddressNotice';
+import { WeightsForm } from '../WeightsForm';
 import { StopRow } from './StopRow';
 
 const PLAN = 'POST /stores/:id/runs/plan';
+
+/** The orders that cannot go as they stand. What several of them share is asked for once. */
+function HeldBack({ orders, onFixed }: { orders: HeldBackOrder[]; onFixed: () => Promise<void> }): ReactElement | null {
+  if (orders.length === 0) return null;
+  const blockers = orders.flatMap(order => order.blockers ?? []);
+  const pickup = orders.flatMap(({ orderId, blockers: own = [] }) =>
+    own.filter(({ problem }) => problem === 'pickup_not_found').map(blocker => ({ orderId, blocker }))
+  )[0];
+  const nameOf = ({ number, customerName }: HeldBackOrder): string => t('orders.name', { number, customer: customerName });
+  const lineOf = (order: HeldBackOrder): string =>
+    order.blockers ? nameOf(order) : t(order.code === 'quote_too_large' ? 'runs.tooLarge' : 'runs.notWaiting', { name: nameOf(order) });
+
+  return (
+    <>
+      <Notice tone="warning" title={t('runs.heldBack', { count: orders.length })} message={orders.map(lineOf).join(' · ')} />
+      <WeightsForm blockers={blockers} onSaved={onFixed} />
+      {pickup && <LostAddressNotice {...pickup} />}
+      {orders.map(order => {
+        const blocker = order.blockers?.find(({ problem }) => problem === 'dropoff_not_found');
+        return blocker && <LostAddressNotice key={order.orderId} orderId={order.orderId} blocker={blocker} title={nameOf(order)} />;
+      })}
+    </>
+  );
+}
 
 /** A run before it is sent. With no orders named, it is all of today's. */
 export default function SendRunScreen({ navigation, route }: StackProps<'SendRun'>): ReactElement {
   const { api, cache } = useServices();
   const { money } = useFormats();
-  /** The orders that remain once the seller has left some out, and how many those are. */
+  /** The orders that remain once the seller has left some out, and how many were left out. */
   const [trimmed, setTrimmed] = useState<{ orderIds: string[]; count: number }>();
   const orderIds = trimmed?.orderIds ?? route.params?.orders?.split(',');
   const [ownOrder, setOwnOrder] = useState<string[]>();
@@ -49,12 +73,7 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
     },
   });
   // The key starts with the route, so the store's events refresh it as they do any read.
-  const {
-    data: plan,
-    error,
-    refetch,
-    isPlaceholderData,
-  } = useQuery({
+  const read = useQuery({
     queryKey: [PLAN, orderIds],
     queryFn: ({ signal }) => api.call(PLAN, { body: { orderIds }, signal }),
     enabled: !send.busy,
@@ -62,7 +81,8 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
     gcTime: 0,
     meta: { transient: true },
   });
-  const retry = async (): Promise<void> => void (await refetch());
+  const plan = read.data;
+  const retry = async (): Promise<void> => void (await read.refetch());
 
   // A stop that joins after the seller has reordered them goes last.
   const placeOf = (orderId: string): number => (ownOrder?.includes(orderId) ? ownOrder.indexOf(orderId) : Number.MAX_SAFE_INTEGER);
@@ -75,7 +95,7 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
   const leaveOut = (orderId: string): void =>
     setTrimmed({ orderIds: planned.filter(id => id !== orderId), count: (trimmed?.count ?? 0) + 1 });
   // Until the new plan comes, the screen shows the one before.
-  const isShielded = paused || isPlaceholderData;
+  const isShielded = paused || read.isPlaceholderData;
 
   const footer = stops.length > 0 && plan && (
     <>
@@ -95,7 +115,7 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
 
   return (
     <Screen footer={footer}>
-      <AwaitRead read={{ data: plan, error, retry }}>
+      <AwaitRead read={{ data: plan, error: read.error, retry }}>
         {({ heldBack, leftOut, orderedBy }) => (
           <>
             <HeldBack orders={heldBack} onFixed={retry} />
@@ -117,7 +137,7 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
                       key={orderId}
                       stops={stops}
                       index={index}
-                      onOpen={id => navigation.navigate('OrderDetail', { orderId: id })}
+
                       onReorder={setOwnOrder}
                       onLeaveOut={leaveOut}
                     >

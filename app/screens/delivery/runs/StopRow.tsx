@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PlannedStop } from '@storefront/core/contract/runs';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Copy, Hint } from '../../../components/Copy';
+import { Copy, Hint, Label } from '../../../components/Copy';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
@@ -13,7 +14,6 @@ import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 interface Props {
   stops: PlannedStop[];
   index: number;
-  onOpen: (orderId: string) => void;
   /** Gets the orders as they are once this stop has moved. Left out, it cannot be moved. */
   onReorder?: (orderIds: string[]) => void;
   /** Takes the stop off a run that is not sent yet. */
@@ -22,8 +22,9 @@ interface Props {
   children: ReactNode;
 }
 
-export function StopRow({ stops, index, onOpen, onReorder, onLeaveOut, children }: Props): ReactElement | null {
+export function StopRow({ stops, index, onReorder, onLeaveOut, children }: Props): ReactElement | null {
   const styles = useStyles();
+  const navigation = useNavigation();
   const formats = useFormats();
   const stop = stops[index];
   if (!stop) return null;
@@ -37,11 +38,9 @@ export function StopRow({ stops, index, onOpen, onReorder, onLeaveOut, children 
 
   return (
     <Stack row gap="none" testID={`stop-${index + 1}`}>
-      <Tappable onPress={() => onOpen(stop.orderId)} style={styles.body}>
+      <Tappable onPress={() => navigation.navigate('OrderDetail', { orderId: stop.orderId })} style={styles.body}>
         <View style={styles.place}>
-          <Copy bold variant="small" color="info">
-            {index + 1}
-          </Copy>
+          <Label color="info">{index + 1}</Label>
         </View>
         <Stack grow gap="xs">
           <Stack row wrap spread gap="xs">

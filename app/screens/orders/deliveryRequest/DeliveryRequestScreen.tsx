@@ -3,22 +3,47 @@ import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../../components/AwaitRead';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterTabs } from '../../../components/FilterTabs';
 import { Screen } from '../../../components/Screen';
+import { TapShield } from '../../../components/TapShield';
 import { useShop } from '../../../contexts/shop';
 import { useOrder } from '../../../hooks/data/useOrder';
+import { useRead } from '../../../hooks/data/useRead';
 import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
+import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { StackProps } from '../../../navigation/routes';
+import { DeliveryPanel } from '../../delivery/DeliveryPanel';
+import { TripCard } from '../../delivery/TripCard';
 import { PostView } from './PostView';
 import { RequestView } from './RequestView';
-import { TrackingView } from '../../delivery/TrackingView';
 
 const WAYS = ['driver', 'post'] as const;
 
 function whyNotSendable(order: ShopOrder): 'forPickup' | 'acceptFirst' | 'finished' {
   if (order.fulfilment === 'pickup') return 'forPickup';
   return order.status === 'new' ? 'acceptFirst' : 'finished';
+}
+
+/** Shown once the request is confirmed, with the driver's link. */
+function TrackingView({ order, deliveryId, onDone }: { order: ShopOrder; deliveryId: string; onDone: () => void }): ReactElement {
+  const { data: delivery } = useRead('GET /deliveries/:id', { params: { id: deliveryId } });
+  const paused = useTapPause(order.version, { atFirst: true });
+  return (
+    <Screen
+      footer={
+        <TapShield up={paused}>
+          <Button kind="secondary" label={t('common.done')} onPress={onDone} />
+        </TapShield>
+      }
+    >
+      <TapShield up={paused}>
+        <DeliveryPanel order={order} />
+      </TapShield>
+      {delivery && <TripCard trip={delivery} />}
+    </Screen>
+  );
 }
 
 export default function DeliveryRequestScreen({ navigation, route }: StackProps<'DeliveryRequest'>): ReactElement {

@@ -35,14 +35,11 @@ export function PostView({ order, ways }: { order: ShopOrder; ways?: ReactElemen
   // A double tap on the card's button must not post an order that has no number yet.
   const paused = useTapPause(order.version, { atFirst: true });
 
-  function leave(): void {
-    guard.leave();
-  }
-  const announcePosted = useStepDone('post', leave);
+  const announcePosted = useStepDone('post', guard.leave);
   const post = useOrderAction('POST /orders/:id/post', {
     onDone(after) {
       if (!isPosted) return announcePosted(after);
-      leave();
+      guard.leave();
       showToast({ title: t('parcels.saved') });
     },
   });

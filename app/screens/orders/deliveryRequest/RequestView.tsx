@@ -1,26 +1,43 @@
-import type { ShopDelivery } from '@storefront/core/contract/deliveries';
+import type { DeliveryQuote, ShopDelivery } from '@storefront/core/contract/deliveries';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isFarMatch } from '@storefront/core/rules/delivery/farMatch';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
+import { Card, Divider } from '../../../components/Card';
+import { Hint } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { TapShield } from '../../../components/TapShield';
-import { useFormats } from '../../../contexts/shop';
-import { useDeliveryQuote } from '../../delivery/useDeliveryQuote';
-import { useKeepDelivery } from '../../delivery/useKeepDelivery';
+import { ValueRow } from '../../../components/ValueRow';
+import { useFormats, useShop } from '../../../contexts/shop';
 import { useStalled } from '../../../hooks/data/useStalled';
-import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { useWrite } from '../../../hooks/data/useWrite';
-import { useOrderSheets } from '../sheets/useOrderSheets';
+import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { FarAddressNotice, LostAddressNotice } from '../../delivery/AddressNotice';
 import { AddressSheet } from '../../delivery/AddressSheet';
-import { QuoteCard } from '../../delivery/QuoteCard';
 import { TripCard } from '../../delivery/TripCard';
-import type { TripEnd } from '../../delivery/tripWords';
+import { distanceOf, hasRates, weightOf, type TripEnd } from '../../delivery/tripWords';
+import { useDeliveryQuote } from '../../delivery/useDeliveryQuote';
+import { useKeepDelivery } from '../../delivery/useKeepDelivery';
 import { WeightsForm } from '../../delivery/WeightsForm';
+import { useOrderSheets } from '../sheets/useOrderSheets';
+
+function QuoteCard({ quote, due }: { quote: DeliveryQuote; due: number }): ReactElement {
+  const { money } = useFormats();
+  const isPriced = hasRates(useShop());
+  return (
+    <Card>
+      <ValueRow label={t('delivery.distance')} value={distanceOf(quote)} />
+      {isPriced && quote.weightGrams > 0 && <ValueRow label={t('delivery.weight')} value={weightOf(quote)} />}
+      <ValueRow label={t('delivery.toCollect')} value={due > 0 ? money(due) : t('delivery.nothingDue')} />
+      <Divider />
+      {isPriced && <ValueRow strong label={t('delivery.quote')} value={money(quote.quote)} />}
+      <Hint>{t(isPriced ? 'delivery.quoteHint' : 'delivery.ownDriverHint')}</Hint>
+    </Card>
+  );
+}
 
 export function RequestView({ order, ways }: { order: ShopOrder; ways: ReactElement }): ReactElement {
   const { money } = useFormats();

@@ -3,6 +3,7 @@ import { canDismiss } from '@storefront/core/rules/orders/orderSteps';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Copy } from '../../../components/Copy';
 import { MethodChoices } from '../../../components/MethodChoices';
 import { Notice } from '../../../components/Notice';
@@ -10,7 +11,6 @@ import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { showToast, withdrawToast } from '../../../services/toasts';
 import { clockTime } from '../../../utils/orderWords';
-import { ActionSheet } from '../../../components/ActionSheet';
 
 function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
   const amount = useFormats().money(refund.to.gateway);
@@ -32,21 +32,17 @@ function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund
         <Button compact kind="secondary" label={t('orders.refund.byHand')} disabled={retry.busy} onPress={() => setAsking(true)} />
       </Notice>
       {asking && (
-        <ActionSheet
+        <ConfirmSheet
           title={t('orders.refund.byHandTitle', { amount })}
           onClose={() => setAsking(false)}
-          footer={
-            <Button
-              kind="danger"
-              label={t('orders.refund.byHandConfirm')}
-              progress={settle}
-              onPress={() => settle.run(order, { via }, params)}
-            />
-          }
+          kind="danger"
+          label={t('orders.refund.byHandConfirm')}
+          progress={settle}
+          onPress={() => settle.run(order, { via }, params)}
         >
           <Copy color="muted">{t('orders.refund.byHandMessage')}</Copy>
           <MethodChoices label={t('orders.refund.via')} value={via} onChange={setVia} />
-        </ActionSheet>
+        </ConfirmSheet>
       )}
     </>
   );

@@ -35,11 +35,7 @@ export function FactRow({ icon, title, detail, amount, color, change }: Props): 
   );
   if (!change) return <View style={styles.row}>{content}</View>;
   return (
-    <Tappable
-      aria-label={[change.label, title, detail, amount].filter(Boolean).join(', ')}
-      onPress={() => change.onPress()}
-      style={styles.row}
-    >
+    <Tappable aria-label={[change.label, title, detail, amount].filter(Boolean).join(', ')} onPress={change.onPress} style={styles.row}>
       {content}
     </Tappable>
   );

@@ -4,14 +4,14 @@ import { isGoods } from '@storefront/core/rules/money/pricing';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { itemsOf, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { packedQty } from '@storefront/core/rules/orders/preparing';
-import { canTake } from '@storefront/core/rules/orders/transitions';
 import { shownLines, statementOf } from '@storefront/core/rules/orders/statement';
+import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
-import { Copy, Heading, Hint } from '../../../components/Copy';
+import { Copy, Heading, Hint, Label } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { SumRows } from '../../../components/SumRows';
 import { useFormats } from '../../../contexts/shop';
@@ -45,23 +45,11 @@ function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement 
           <Copy color={qty === 0 ? 'muted' : 'text'} style={qty === 0 && styles.gone}>
             {line.name}
           </Copy>
-          {!!line.note && (
-            <Copy variant="small" color="info">
-              {t('newOrder.quoted', { note: line.note })}
-            </Copy>
-          )}
+          {!!line.note && <Hint color="info">{t('newOrder.quoted', { note: line.note })}</Hint>}
           {line.qty > 1 && <Hint>{t('orders.detail.each', { amount: money(line.unitPrice) })}</Hint>}
           {history && <Hint>{history.words}</Hint>}
-          {packed > 0 && packed < qty && (
-            <Copy bold variant="small" color="warning">
-              {t('packing.partPacked', { packed, all: qty })}
-            </Copy>
-          )}
-          {short && (
-            <Copy bold variant="small" color="danger">
-              {t('orders.shortLine', { ...short })}
-            </Copy>
-          )}
+          {packed > 0 && packed < qty && <Label color="warning">{t('packing.partPacked', { packed, all: qty })}</Label>}
+          {short && <Label color="danger">{t('orders.shortLine', { ...short })}</Label>}
         </Stack>
         <Stack gap="none">
           <Copy style={styles.amount}>{money(line.unitPrice * qty)}</Copy>

@@ -16,13 +16,14 @@ import { Tappable } from '../../../components/Tappable';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useNow } from '../../../hooks/ui/useNow';
 import { callNumber, textNumber, writeTo } from '../../../services/device/contactLinks';
-import { paymentStanding, wayOf, WAY_ICONS } from '../../../utils/orderWords';
+import { dayAndTime, dueStanding } from '../../../utils/dueWords';
+import { paymentStanding, WAY_ICONS, wayOf } from '../../../utils/orderWords';
 import { SIZE } from '../../../utils/theme';
 import { timeAgo } from '../../../utils/timeSpan';
 import { AddressButtons } from '../../delivery/parcels/Addressee';
 import { applies, type AboutOrder } from '../sheets/sheetKinds';
-import { DueFact } from './DueFact';
 import { FactRow } from './FactRow';
+import { RemindButton } from './RemindButton';
 
 function Contact({ order: { customer, customerId } }: { order: ShopOrder }): ReactElement {
   const navigation = useNavigation();
@@ -48,6 +49,29 @@ function Contact({ order: { customer, customerId } }: { order: ShopOrder }): Rea
         {!!email && <IconButton tinted icon="mail" label={t('orders.detail.write', { name })} onPress={() => writeTo(email)} />}
       </Stack>
     </Stack>
+  );
+}
+
+/** When the order is for, until the buyer has it. */
+function DueFact({ order, ask, now }: AboutOrder & { now: number }): ReactElement | null {
+  const formats = useFormats();
+  const standing = dueStanding(order, formats, now);
+  const canChange = applies('time', order);
+  if (!standing && !canChange) return null;
+  const { label, tone } = standing ?? { label: t('due.soon'), tone: 'info' };
+  const hasMoved = order.readyBy && order.readyBy !== order.wantedAt;
+  return (
+    <>
+      <FactRow
+        icon="schedule"
+        title={label}
+        color={tone === 'info' ? undefined : tone}
+        detail={hasMoved && order.wantedAt ? t('due.wanted', { time: dayAndTime(order.wantedAt, formats, now) }) : undefined}
+        change={canChange && { label: t('due.change'), onPress: () => ask('time', order) }}
+      />
+      {order.scheduled && <Notice icon="event-available" message={t('due.later.waits')} />}
+      <RemindButton order={order} now={now} />
+    </>
   );
 }
 

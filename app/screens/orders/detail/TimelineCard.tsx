@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Copy, Hint } from '../../../components/Copy';
+import { Copy, Hint, Label } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { clockTime, entryTitle, listOfUnits, refundedItems } from '../../../utils/orderWords';
@@ -50,9 +50,7 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
       </View>
       <Stack grow gap="none" style={!isLast && styles.spaced}>
         <Stack row spread>
-          <Copy bold variant="small" style={styles.words}>
-            {entry.type === 'note' ? t('orders.detail.private') : entryTitle(order, entry)}
-          </Copy>
+          <Label style={styles.words}>{entry.type === 'note' ? t('orders.detail.private') : entryTitle(order, entry)}</Label>
           <Hint>{clockTime(entry.at, formats)}</Hint>
         </Stack>
         {!!detail && <Hint>{detail}</Hint>}

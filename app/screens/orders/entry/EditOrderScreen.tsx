@@ -8,14 +8,11 @@ import { useIsMutating } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { TapShield } from '../../../components/TapShield';
 import { useFormats } from '../../../contexts/shop';
-import { useOrder } from '../../../hooks/data/useOrder';
-import { useRead } from '../../../hooks/data/useRead';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
 import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
@@ -28,6 +25,7 @@ import type { AboutOrder } from '../sheets/sheetKinds';
 import { useOrderSheets } from '../sheets/useOrderSheets';
 import { EditedItemsCard } from './EditedItemsCard';
 import { EntryPanes } from './EntryPanes';
+import { AwaitCustomer, AwaitOrder } from './entryReads';
 import { HandoverCard } from './HandoverCard';
 import { useOrderEdit, type OrderEditing } from './useOrderEdit';
 
@@ -64,7 +62,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
   const { ask, sheet } = useOrderSheets();
   const [opened] = useState(present);
   const [isLeaving, setIsLeaving] = useState(false);
-  // The feed may tell of this edit before its reply comes, and the draft must not be drawn on top of itself.
+  // The feed may bring the edited order before the reply does. Following it then would show the changes twice.
   const [order, setOrder] = useState(present);
   const isSending = useIsMutating() > 0;
   if (order !== present && !isSending && !isLeaving) setOrder(present);
@@ -77,9 +75,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
     else announce('edit', after);
   });
   const guard = useLeaveGuard(edit.isChanged);
-  const leave = useEffectEvent(() => {
-    guard.leave();
-  });
+  const leave = useEffectEvent(() => guard.leave());
   const isOver = isLeaving || (isClosed(order) && !sheet);
   useEffect(() => void (isOver && leave()), [isOver]);
 
@@ -113,7 +109,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
           {plan && !plan.leavesNothing && (
             <Card title={t('orderChanges.edit.result')}>
               <EditPreview
-                {...edit.handing}
+                {...edit.payout}
                 order={order}
                 plan={plan}
                 takesStock={order.status !== 'new'}
@@ -130,22 +126,14 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
   );
 }
 
-/** Waits for the customer too, since a business has its own prices. */
-function WithCustomer(props: Props): ReactElement {
-  const { customerId } = props.order;
-  const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId: customerId ?? '' }, enabled: !!customerId });
-  return customerId ? (
-    <AwaitRead read={read}>{customer => <EditForm {...props} customer={customer} />}</AwaitRead>
-  ) : (
-    <EditForm {...props} />
-  );
-}
-
 export default function EditOrderScreen({ route: { params } }: StackProps<'EditOrder'>): ReactElement {
-  const products = useRead('GET /stores/:id/orders/:orderId/products', { params, fresh: true });
   return (
-    <AwaitRead read={useOrder(params.orderId)}>
-      {order => <AwaitRead read={products}>{({ items }) => <WithCustomer order={order} products={items} />}</AwaitRead>}
-    </AwaitRead>
+    <AwaitOrder id={params.orderId}>
+      {(order, products) => (
+        <AwaitCustomer id={order.customerId}>
+          {customer => <EditForm order={order} products={products} customer={customer} />}
+        </AwaitCustomer>
+      )}
+    </AwaitOrder>
   );
 }

@@ -2,48 +2,22 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import type { DraftLine } from '@storefront/core/rules/money/pricing';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Copy, Hint } from '../../../components/Copy';
 import { AmountField } from '../../../components/form/AmountField';
 import { TaxRateField } from '../../../components/form/TaxRateField';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
-import { Stepper } from '../../../components/Stepper';
 import { useFormats } from '../../../contexts/shop';
 import { SPACE } from '../../../utils/theme';
+import { CountedRow } from '../sheets/CountedRow';
 import { RestockSwitch } from '../sheets/goodsFate';
 import type { EditedLine, OrderEditing } from './useOrderEdit';
 import { WantedRow } from './WantedRow';
-
-function CountedRow({
-  name,
-  facts,
-  stepper,
-  children,
-}: {
-  name: string;
-  facts: string;
-  stepper: ReactNode;
-  children?: ReactNode;
-}): ReactElement {
-  return (
-    <Stack gap="none" style={styles.row}>
-      <Stack row>
-        <Stack grow gap="none">
-          <Copy bold>{name}</Copy>
-          <Hint>{facts}</Hint>
-        </Stack>
-        {stepper}
-      </Stack>
-      {children}
-    </Stack>
-  );
-}
 
 function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLine; edit: OrderEditing }): ReactElement {
   const { money } = useFormats();
@@ -59,7 +33,11 @@ function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLin
     <CountedRow
       name={line.name}
       facts={facts.filter(Boolean).join(' · ')}
-      stepper={<Stepper typable name={line.name} value={count} max={max} onChange={next => edit.setCount(line.id, next)} />}
+      typable
+      value={count}
+      max={max}
+      onChange={next => edit.setCount(line.id, next)}
+      style={styles.row}
     >
       {count < had && <RestockSwitch line={line} qty={had - count} fate={edit.fate} hint={t('orderChanges.edit.restockHint')} />}
     </CountedRow>
@@ -94,7 +72,7 @@ function ChargeSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; onC
   );
 }
 
-/** The order's lines, and below them those that are being added. Plus always means more. */
+/** The order's lines, and below them those that are being added. */
 export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: () => void }): ReactElement {
   const { money } = useFormats();
   const [charging, setCharging] = useState(false);
@@ -116,9 +94,12 @@ export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: (
             key={index}
             name={line.name}
             facts={money(line.unitPrice)}
-            stepper={
-              <Stepper typable removesAtZero name={line.name} value={line.qty} max={LIMITS.quantity} onChange={qty => recount(line, qty)} />
-            }
+            typable
+            removesAtZero
+            value={line.qty}
+            max={LIMITS.quantity}
+            onChange={qty => recount(line, qty)}
+            style={styles.row}
           />
         ))}
         <Stack row wrap style={styles.row}>

@@ -1,5 +1,4 @@
 import { StackActions } from '@react-navigation/native';
-import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { sumOf } from '@storefront/core/rules/money/amounts';
@@ -8,20 +7,18 @@ import { statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { AwaitRead } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { CustomerEntry } from '../../../components/customers/CustomerEntry';
 import { AmountField } from '../../../components/form/AmountField';
 import { DayTimeField } from '../../../components/form/DayTimeField';
 import { Notice } from '../../../components/Notice';
 import { useFormats, useShop } from '../../../contexts/shop';
-import { useOrder } from '../../../hooks/data/useOrder';
-import { useRead } from '../../../hooks/data/useRead';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
 import type { StackProps } from '../../../navigation/routes';
 import { NO_CUSTOMER } from '../../../utils/customerValues';
 import { listOfUnits } from '../../../utils/orderWords';
 import { EntryPanes } from './EntryPanes';
+import { AwaitCustomer, AwaitOrder } from './entryReads';
 import { addressOf, HandoverCard } from './HandoverCard';
 import { PaymentTermsCard } from './PaymentTermsCard';
 import { useNewOrder, type NewOrderValues } from './useNewOrder';
@@ -35,9 +32,7 @@ interface Start {
 
 function NewOrderForm({ preset, leftOut }: Start): ReactElement {
   const { money } = useFormats();
-  const order = useNewOrder(preset, ({ id }) => {
-    guard.leave(StackActions.replace('OrderDetail', { orderId: id }));
-  });
+  const order = useNewOrder(preset, ({ id }): void => guard.leave(StackActions.replace('OrderDetail', { orderId: id })));
   const { form, cart, setQty, customerId, recognised } = order;
   const { ordering } = useShop();
   const hasFee = useWatch({ control: form.control, name: 'fulfilment' }) === 'delivery' && ordering.deliveryFee > 0;
@@ -75,14 +70,14 @@ function NewOrderForm({ preset, leftOut }: Start): ReactElement {
 }
 
 function ForCustomer({ customerId, preset, leftOut }: Start & { customerId: string | null | undefined }): ReactElement {
-  const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId: customerId ?? '' }, enabled: !!customerId });
-  const form = (saved: ShopCustomer | null): ReactElement => (
-    <NewOrderForm preset={{ ...preset, customer: { ...NO_CUSTOMER, saved } }} leftOut={leftOut} />
+  return (
+    <AwaitCustomer id={customerId}>
+      {saved => <NewOrderForm preset={{ ...preset, customer: { ...NO_CUSTOMER, saved: saved ?? null } }} leftOut={leftOut} />}
+    </AwaitCustomer>
   );
-  return customerId ? <AwaitRead read={read}>{form}</AwaitRead> : form(null);
 }
 
-/** The same products, at today's prices. Its codes belonged to that order alone. */
+/** The same products, at today's prices. The coupon and the gift card are not carried over. */
 function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
   const onSale = new Map<string | null | undefined, ShopProduct>(
     products.filter(({ active }) => active).map(product => [product.id, product])
@@ -96,28 +91,16 @@ function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
   });
   const { fulfilment, note, paymentMethod } = order;
   return {
-    preset: {
-      lines,
-      fulfilment,
-      ...addressOf(order),
-      note: note ?? '',
-      paymentMethod: paymentMethod === 'card' ? 'card' : 'cash',
-    },
+    preset: { lines, fulfilment, ...addressOf(order), note: note ?? '', paymentMethod: paymentMethod === 'card' ? 'card' : 'cash' },
     leftOut: listOfUnits(units.filter(({ productId }) => !onSale.has(productId))),
   };
 }
 
-function OrderAgain({ orderId }: { orderId: string }): ReactElement {
-  const products = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId }, fresh: true });
-  return (
-    <AwaitRead read={useOrder(orderId)}>
-      {order => (
-        <AwaitRead read={products}>{({ items }) => <ForCustomer customerId={order.customerId} {...repeatOf(order, items)} />}</AwaitRead>
-      )}
-    </AwaitRead>
-  );
-}
-
 export default function NewOrderScreen({ route: { params } }: StackProps<'NewOrder'>): ReactElement {
-  return params?.again ? <OrderAgain orderId={params.again} /> : <ForCustomer customerId={params?.customerId} />;
+  if (!params?.again) return <ForCustomer customerId={params?.customerId} />;
+  return (
+    <AwaitOrder id={params.again}>
+      {(order, products) => <ForCustomer customerId={order.customerId} {...repeatOf(order, products)} />}
+    </AwaitOrder>
+  );
 }

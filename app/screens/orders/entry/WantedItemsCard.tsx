@@ -5,14 +5,14 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Copy } from '../../../components/Copy';
+import { Hint } from '../../../components/Copy';
 import { InputBox } from '../../../components/InputBox';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { TapShield } from '../../../components/TapShield';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
-import type { NewOrder } from './useNewOrder';
 import { SPACE } from '../../../utils/theme';
+import type { NewOrder } from './useNewOrder';
 import { WantedRow } from './WantedRow';
 
 interface Props {
@@ -54,11 +54,7 @@ export function WantedItemsCard({ order: { cart, setQty, setNote, linesError }, 
             {short && <Notice tone="warning" message={t('newOrder.shortHint')} />}
             {onAdd && <Button kind="secondary" icon="add" label={t('newOrder.addProducts')} onPress={onAdd} />}
             {offersNotes && <Button compact kind="quiet" label={t('newOrder.addLineNotes')} onPress={() => setShowsNotes(true)} />}
-            {!!hint && (
-              <Copy variant="small" color={linesError ? 'danger' : 'muted'}>
-                {hint}
-              </Copy>
-            )}
+            {!!hint && <Hint color={linesError ? 'danger' : 'muted'}>{hint}</Hint>}
           </Stack>
         )}
       </Card>

@@ -3,15 +3,15 @@ import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Copy } from '../../../components/Copy';
+import { Copy, Hint } from '../../../components/Copy';
 import { IconSquare } from '../../../components/IconSquare';
 import { ProductThumb } from '../../../components/ProductThumb';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { Tappable } from '../../../components/Tappable';
 import { useFormats } from '../../../contexts/shop';
-import type { PricedLine } from './usePricedCart';
 import { SIZE, SPACE } from '../../../utils/theme';
+import type { PricedLine } from './usePricedCart';
 
 /** Below this width, a photo would leave the name no room beside the stepper. */
 const ROOM_FOR_PHOTO = 380;
@@ -34,9 +34,9 @@ export function WantedRow({ line, onQty }: { line: PricedLine; onQty: (qty: numb
         <Copy bold>{name}</Copy>
         <Stack row wrap gap="none" style={styles.figures}>
           <Copy variant="small">{money(unitPrice)}</Copy>
-          <Copy variant="small" color={withdrawn ? 'danger' : short || stock === 0 ? 'warning' : 'muted'}>
+          <Hint color={withdrawn ? 'danger' : short || stock === 0 ? 'warning' : 'muted'}>
             {withdrawn ? t('newOrder.withdrawn') : standing}
-          </Copy>
+          </Hint>
         </Stack>
       </Stack>
     </>

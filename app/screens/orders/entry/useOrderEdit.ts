@@ -41,7 +41,7 @@ export interface OrderEditing extends ProductChoice {
   kept: EditedLine[];
   setCount: (lineId: string, count: number) => void;
   fate: GoodsFate;
-  handing: ViaChoice;
+  payout: ViaChoice;
   /** Lines with only a name and a price, such as gift wrapping. */
   charges: DraftLine[];
   setCharges: (lines: DraftLine[]) => void;
@@ -83,7 +83,7 @@ export function useOrderEdit(
   const [counts, setCounts] = useState<Record<string, number | undefined>>({});
   const [wanted, setWanted] = useState<WantedLine[]>([]);
   const [charges, setCharges] = useState<DraftLine[]>([]);
-  const handing = useVia();
+  const payout = useVia();
   const fate = useGoodsFate(order, false);
   const cart = usePricedProducts(wanted, customer);
   const { fee, offer: feeOffer } = useFeeOffer(order, way === 'delivery');
@@ -106,7 +106,7 @@ export function useOrderEdit(
   const gains: DraftLine[] = [
     ...kept.map(({ line, count, priceOfMore: unitPrice = 0 }) => {
       const { productId, name, note, taxPercent } = line;
-      // A charge keeps no rate, so more of it takes the rate that has its percent.
+      // A charge stores its tax percent and no rate id, so its rate is found by that percent.
       const taxRateId = productId ? catalog.get(productId)?.taxRateId : tax.rates.find(rate => rate.percent === taxPercent)?.id;
       return { productId, serviceId: null, name, note, unitPrice, qty: count - remainingQty(line), taxRateId };
     }),
@@ -131,7 +131,7 @@ export function useOrderEdit(
       ...(way === 'delivery' && deliveryAddress !== undefined && dropoffOf(form.getValues())),
       add: add.map(itemToAdd),
       remove,
-      via: handing.via,
+      via: payout.via,
       deliveryFee: fee || undefined,
     });
   }
@@ -145,7 +145,7 @@ export function useOrderEdit(
     kept,
     setCount: (lineId, count) => setCounts(last => ({ ...last, [lineId]: count })),
     fate,
-    handing,
+    payout,
     charges,
     setCharges,
     feeOffer,

@@ -52,7 +52,7 @@ const CountedFilters = memo(function CountedFilters({
     onSearch(text);
   };
 
-  // A phone shows three chips, and trouble must not wait beyond its edge.
+  // A phone shows only three chips, so Needs attention goes first when it has orders.
   const isAttentionFirst = !!summary?.needsAttention;
   // Confirmed orders wait in In progress, so its number takes them in.
   const counts = tally && { ...tally.counts, in_progress: tally.counts.in_progress + (tally.filterCounts.scheduled ?? 0) };

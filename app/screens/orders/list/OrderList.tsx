@@ -23,7 +23,7 @@ import { useSelection } from './useSelection';
 
 interface Props extends OrderPlace {
   onShow: (place: OrderPlace) => void;
-  /** As in `useSeenInList`. */
+  /** Set after a tap on the alert banner. Called once the list has scrolled to its first order with an alert. */
   onAlertShown?: () => void;
   openId?: string;
   onOpen: (order: ShopOrder) => void;

@@ -35,11 +35,7 @@ export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: 
             {item.sku}
           </Copy>
         )}
-        {!!stock && (
-          <Copy variant="small" color={item.inStock !== null && item.missing > 0 ? 'warning' : 'muted'}>
-            {stock}
-          </Copy>
-        )}
+        {!!stock && <Hint color={item.inStock !== null && item.missing > 0 ? 'warning' : 'muted'}>{stock}</Hint>}
       </Stack>
       {notes > 0 && (
         <View role="img" aria-label={t('packing.notes', { count: notes })}>

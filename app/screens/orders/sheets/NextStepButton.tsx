@@ -25,7 +25,8 @@ interface Props {
   compact?: boolean;
 }
 
-type StepProps = Props & { disabled: boolean };
+type StepProps = Props & { step: Step; disabled: boolean };
+type ButtonProps = StepProps & { words?: string; progress?: WriteProgress; onPress: () => void };
 
 /** Longer than a double tap: a seller who is unsure that the first tap took presses again within a second. */
 const SECOND_TAP_MS = 1000;
@@ -38,13 +39,7 @@ const ICONS: Record<Step, IconName> = {
   recordPayment: 'payments',
 };
 
-function StepButton({
-  order,
-  compact,
-  step,
-  words,
-  ...button
-}: StepProps & { step: Step; words?: string; progress?: WriteProgress; onPress: () => void }): ReactElement {
+function StepButton({ order, compact, step, words, ...button }: ButtonProps): ReactElement {
   const { money } = useFormats();
   const sending = useShop().lastSentBy === 'post' ? 'post' : 'requestDelivery';
   const wording = step !== 'requestDelivery' ? step : order.delivery?.status === 'failed' ? 'sendAgain' : sending;
@@ -71,7 +66,7 @@ function AcceptButton(props: StepProps): ReactElement {
   const words = order.scheduled ? t('due.later.acceptNow') : confirmLabel;
   return (
     <>
-      <StepButton {...props} step="accept" words={words} progress={action} onPress={() => action.run(order)} />
+      <StepButton {...props} words={words} progress={action} onPress={() => action.run(order)} />
       {!order.scheduled && (
         <IconButton
           tinted
@@ -93,23 +88,21 @@ function OneTapButton(props: StepProps & { step: 'ready' | 'fulfil' }): ReactEle
 function GuardedStep({ order, ask, compact }: Props): ReactElement | null {
   const navigation = useNavigation();
   const step = nextStep(order);
-  const props = { order, ask, compact, disabled: useTapPause(order.scheduled ? 'waiting' : step, { ms: SECOND_TAP_MS }) };
+  const disabled = useTapPause(order.scheduled ? 'waiting' : step, { ms: SECOND_TAP_MS });
   if (!step) return null;
+  const props = { order, ask, compact, step, disabled };
 
-  function button(next: Step): ReactElement {
-    if (next === 'accept') return <AcceptButton {...props} />;
-    if (next === 'requestDelivery') {
-      return <StepButton {...props} step={next} onPress={() => navigation.navigate('DeliveryRequest', { orderId: order.id })} />;
-    }
-    if (next === 'recordPayment') return <StepButton {...props} step={next} onPress={() => ask('payment', order)} />;
-    if (next === 'fulfil' && order.due > 0) return <StepButton {...props} step={next} onPress={() => ask('fulfil', order)} />;
-    return <OneTapButton {...props} step={next} />;
+  function button(): ReactElement {
+    if (step === 'accept') return <AcceptButton {...props} />;
+    if (step === 'recordPayment') return <StepButton {...props} onPress={() => ask('payment', order)} />;
+    if (step === 'fulfil' && order.due > 0) return <StepButton {...props} onPress={() => ask('fulfil', order)} />;
+    if (step === 'fulfil' || step === 'ready') return <OneTapButton {...props} step={step} />;
+    return <StepButton {...props} onPress={() => navigation.navigate('DeliveryRequest', { orderId: order.id })} />;
   }
-
   // The key keeps a spinner, or the keyboard's focus, from passing to the step after.
   return (
     <Stack row key={step}>
-      {button(step)}
+      {button()}
     </Stack>
   );
 }

@@ -1,12 +1,11 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { TextField } from '../../../components/form/TextField';
 import { useServices } from '../../../contexts/services';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { keepOrders } from '../../../services/orders/orderCache';
-import { ActionSheet } from '../../../components/ActionSheet';
 import { announce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 
@@ -22,16 +21,15 @@ export function NoteSheet({ order, onClose }: OrderSheetProps): ReactElement {
     },
   });
   return (
-    <ActionSheet
+    <ConfirmSheet
       title={t('orders.actions.note')}
       onClose={onClose}
       dirty={form.formState.isDirty}
-      sending={add.busy}
-      footer={
-        <Button label={t('common.save')} progress={add} onPress={form.handleSubmit(body => add.run({ params: { id: order.id }, body }))} />
-      }
+      label={t('common.save')}
+      progress={add}
+      onPress={form.handleSubmit(body => add.run({ params: { id: order.id }, body }))}
     >
       <TextField autoFocus control={form.control} name="text" kind="note" label={t('orders.noteLabel')} hint={t('orders.noteHint')} />
-    </ActionSheet>
+    </ConfirmSheet>
   );
 }

@@ -84,21 +84,18 @@ function InvoicesFollow({ order, addsLines, credited }: { order: ShopOrder; adds
 }
 
 /** What becomes of the units that leave an order. */
-function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement[] {
+export function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement[] {
   return useStockFates(order, plan).map(fate => <Effect key={fate.icon} {...fate} />);
 }
 
-/** How much less these units bring back than they cost, since a refund of an amount has taken it. */
+/** The part of these units' price that an earlier refund by amount has already given back. */
 const takenEarlier = ({ taxMode }: ShopOrder, { units, amount }: RefundPlan): number =>
   sumOf(units, line => line.net) + addedTax(units, taxMode) - amount;
 
+type RefundProps = ViaChoice & { order: ShopOrder; plan: RefundPlan; kept?: number };
+
 /** Says, before an action is sent, how much money goes where and what becomes of the stock. */
-export function RefundPreview({
-  order,
-  plan,
-  kept = 0,
-  ...handing
-}: ViaChoice & { order: ShopOrder; plan: RefundPlan; kept?: number }): ReactElement {
+export function RefundPreview({ order, plan, kept = 0, ...payout }: RefundProps): ReactElement {
   const { money } = useFormats();
   const fullPrice = subtotalOf(plan.units);
   const discount = fullPrice - sumOf(plan.units, line => line.net);
@@ -113,7 +110,7 @@ export function RefundPreview({
       )}
       {earlier > 0 && <Effect icon="history" label={t('orderChanges.refund.earlier', { amount: money(earlier) })} />}
       {kept > 0 && <Effect icon="savings" label={t('orderChanges.keep.kept')} amount={kept} />}
-      <MoneyBack order={order} plan={plan} {...handing} />
+      <MoneyBack order={order} plan={plan} {...payout} />
       {plan.fromDue > 0 && <Effect icon="receipt-long" label={t('orders.refund.fromDue')} amount={plan.fromDue} />}
       {tax > 0 && <Effect icon="percent" label={t('sums.includesTax', { amount: money(tax) })} />}
       {plan.amount === 0 && <Effect icon="money-off" label={t('orders.refund.noMoney')} />}
@@ -130,12 +127,12 @@ interface EditProps extends ViaChoice {
   plan: EditPlan;
   /** False for a new order, which holds no stock until it is accepted. */
   takesStock: boolean;
-  /** Those that are added, at least. */
+  /** Must include each product that the edit adds. */
   products: ShopProduct[];
 }
 
 /** Says, before an edit is sent, what will be due or go back, and what stock moves. */
-export function EditPreview({ order, plan: { added, grown, refund, due }, takesStock, products, ...handing }: EditProps): ReactElement {
+export function EditPreview({ order, plan: { added, grown, refund, due }, takesStock, products, ...payout }: EditProps): ReactElement {
   const counted = new Set<string | null>(products.flatMap(product => (product.madeToOrder ? [] : product.id)));
   const taken = takesStock && listOfUnits(added.filter(line => counted.has(line.productId)));
   const discount = grown.discount - order.discount;
@@ -155,7 +152,7 @@ export function EditPreview({ order, plan: { added, grown, refund, due }, takesS
       )}
       <Effect icon="functions" label={t('orderChanges.edit.newValue')} amount={value} />
       {tax > 0 && <Effect icon="percent" label={t('sums.includesTax', { amount: money(tax) })} />}
-      {refund && <MoneyBack order={order} plan={refund} {...handing} />}
+      {refund && <MoneyBack order={order} plan={refund} {...payout} />}
       {due > 0 && <Effect icon="receipt-long" label={t('orderChanges.edit.due')} amount={due} />}
       {due === 0 && returned === 0 && <Effect icon="money-off" label={t('orderChanges.edit.even')} />}
       <InvoicesFollow order={order} addsLines={added.length > 0} credited={refund?.amount ?? 0} />

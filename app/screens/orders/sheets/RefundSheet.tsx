@@ -7,6 +7,7 @@ import { t } from 'i18next';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
@@ -17,10 +18,9 @@ import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { ActionSheet } from '../../../components/ActionSheet';
 import { announceRefund } from './announce';
-import { GoodsQuestion, useGoodsFate, wentWithDriver } from './goodsFate';
-import { RefundLine } from './RefundLine';
+import { CountedRow } from './CountedRow';
+import { GoodsQuestion, RestockSwitch, useGoodsFate, wentWithDriver, type GoodsFate, type LeavingUnits } from './goodsFate';
 import { RefundPreview, useVia } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
@@ -29,6 +29,20 @@ const WAYS = ['items', 'amount'] as const;
 const LEAST_FOOTER_HEIGHT = 130;
 /** On a shorter screen, or with larger text, a pinned preview would leave the lines no room. */
 const ROOM_TO_PIN_PREVIEW = 700;
+
+/** Past this many units, the number can be typed too. */
+const MOST_STEPS = 9;
+
+function RefundLine({ line, qty, fate, onQty }: LeavingUnits & { fate: GoodsFate; onQty: (qty: number) => void }): ReactElement {
+  const left = remainingQty(line);
+  const words = line.net < line.unitPrice * line.qty ? 'ofDiscountedUnits' : 'ofUnits';
+  const facts = t(`orders.refund.${words}`, { count: left, amount: useFormats().money(line.unitPrice) });
+  return (
+    <CountedRow name={line.name} facts={facts} value={qty} max={left} typable={left > MOST_STEPS} onChange={onQty}>
+      <RestockSwitch line={line} qty={qty} fate={fate} />
+    </CountedRow>
+  );
+}
 
 /** Keeps its greatest height, so that the steppers above it do not move while the preview changes. */
 function Steady({ least = 0, children }: { least?: number; children: ReactNode }): ReactElement {
@@ -53,7 +67,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const mayTakeAll = canTake(order, 'refundAll');
   const [presetToAll, setPresetToAll] = useState(mayTakeAll);
   const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
-  const handing = useVia();
+  const payout = useVia();
   const fate = useGoodsFate(order, wentWithDriver(order), carried);
 
   const refund = useOrderAction('POST /orders/:id/refund', {
@@ -75,7 +89,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const choice = by === 'amount' ? { amount: isChosen ? amount : 0 } : { lines };
   const plan = planRefund(order, choice);
   const send = (): void =>
-    void form.handleSubmit(({ reason }) => refund.run(order, { ...choice, via: handing.via, ...(by === 'amount' && { reason }) }))();
+    void form.handleSubmit(({ reason }) => refund.run(order, { ...choice, via: payout.via, ...(by === 'amount' && { reason }) }))();
   const returned = amountReturned(plan);
   const label =
     returned > 0
@@ -92,7 +106,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const result = leavesCharges ? (
     <Notice tone="warning" message={t('sums.onlyCharges')} />
   ) : (
-    <RefundPreview order={order} plan={plan} {...handing} />
+    <RefundPreview order={order} plan={plan} {...payout} />
   );
   const preview = isChosen && !mustCancel && result;
   const footer = mustCancel ? (

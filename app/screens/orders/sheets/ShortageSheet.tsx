@@ -42,7 +42,7 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
   const [substitutes, setSubstitutes] = useState<Record<string, Substitute | undefined>>({});
   const [replacingId, setReplacingId] = useState(first);
   const substitute = (productId: string, chosen?: Substitute): void => setSubstitutes(last => ({ ...last, [productId]: chosen }));
-  const handing = useVia();
+  const payout = useVia();
   const accept = useOrderAction('POST /orders/:id/accept', {
     onDone: useStepDone('accept', onClose),
     // Stock has moved since the preview was drawn.
@@ -127,7 +127,7 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
         <Button
           label={plan.refund ? acceptLabel : t('orders.actions.accept')}
           progress={accept}
-          onPress={() => accept.run(order, { readyBy, add: add.map(itemToAdd), remove, expectedStock: order.shortages, via: handing.via })}
+          onPress={() => accept.run(order, { readyBy, add: add.map(itemToAdd), remove, expectedStock: order.shortages, via: payout.via })}
         />
       )}
       {plan.refund && (
@@ -153,9 +153,9 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
             <Copy variant="small">{t('orders.short.leftOut', { items: refundedItems(order, { lines: leftOut }, 'qty') })}</Copy>
           )}
           {add.length > 0 ? (
-            <EditPreview takesStock order={order} plan={plan} products={products} {...handing} />
+            <EditPreview takesStock order={order} plan={plan} products={products} {...payout} />
           ) : (
-            <RefundPreview order={order} plan={plan.refund} {...handing} />
+            <RefundPreview order={order} plan={plan.refund} {...payout} />
           )}
         </Stack>
       )}

@@ -7,8 +7,7 @@ import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
+import { CardRow } from '../../../components/CardRow';
 import { PagedList } from '../../../components/PagedList';
 import { ProductThumb } from '../../../components/ProductThumb';
 import { Toolbar } from '../../../components/Screen';
@@ -37,10 +36,13 @@ export function SubstituteList({ order, productId, qty, priceOf, onPick }: Props
   const list = usePagedList('GET /stores/:id/products', { query: { q, active: true } });
   const short = useRead('GET /stores/:id/products/:productId', { params: { productId } });
   const family = short.data?.family ?? undefined;
-  const kin = usePagedList('GET /stores/:id/products', { query: { q, active: true, family, limit: LIMITS.pageSize }, enabled: !!family });
+  const variants = usePagedList('GET /stores/:id/products', {
+    query: { q, active: true, family, limit: LIMITS.pageSize },
+    enabled: !!family,
+  });
   // Rows wait for the family, or it would push them down under the finger.
-  const isSettled = family ? kin.data || kin.error : short.data || short.error;
-  const byId = new Map([...(kin.data ?? []), ...(list.data ?? [])].map(product => [product.id, product]));
+  const isSettled = family ? variants.data || variants.error : short.data || short.error;
+  const byId = new Map([...(variants.data ?? []), ...(list.data ?? [])].map(product => [product.id, product]));
   const data = isSettled && list.data ? [...byId.values()].filter(({ id }) => id !== productId) : undefined;
 
   function row(product: ShopProduct): ReactElement {
@@ -48,15 +50,13 @@ export function SubstituteList({ order, productId, qty, priceOf, onPick }: Props
     const count = Math.max(0, supplyOf(product) - ordered);
     const inStock = product.madeToOrder ? t('catalog.madeToOrder') : t('catalog.inStock', { count });
     return (
-      <Card rows>
-        <ListRow
-          leading={<ProductThumb name={product.name} photo={product.photos[0]} style={styles.photo} />}
-          title={product.name}
-          subtitle={count < qty ? t('orderChanges.replace.tooFew', { count }) : inStock}
-          trailing={money(priceOf(product))}
-          onPress={count < qty ? undefined : () => onPick(product)}
-        />
-      </Card>
+      <CardRow
+        leading={<ProductThumb name={product.name} photo={product.photos[0]} style={styles.photo} />}
+        title={product.name}
+        subtitle={count < qty ? t('orderChanges.replace.tooFew', { count }) : inStock}
+        trailing={money(priceOf(product))}
+        onPress={count < qty ? undefined : () => onPick(product)}
+      />
     );
   }
   return (

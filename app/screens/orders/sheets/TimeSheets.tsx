@@ -10,7 +10,6 @@ import { Copy } from '../../../components/Copy';
 import { DayTimeField, NO_DAY_TIME, readDayTime } from '../../../components/form/DayTimeField';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
-import { useMailsBuyer } from './useMailsBuyer';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { useStoreDay } from '../../../hooks/ui/useStoreDay';
@@ -20,7 +19,9 @@ import { clockTime } from '../../../utils/orderWords';
 import { timeSpan } from '../../../utils/timeSpan';
 import type { OrderSheetProps } from './sheetKinds';
 import { useAccept } from './useAccept';
+import { useAnswers } from './useAnswers';
 import { useConfirm, useConfirmLabel } from './useConfirm';
+import { useMailsBuyer } from './useMailsBuyer';
 
 const MINUTE = 60_000;
 const WAITS = [15, 30, 45, 60, 2 * 60, 4 * 60].map(minutes => minutes * MINUTE);
@@ -41,46 +42,28 @@ function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress,
   const formats = useFormats();
   const { today } = useStoreDay();
   const dueDay = storeDay(dueAt, formats.timeZone);
-  // A new hour for Saturday's cake must not bring it forward to today.
+  // It starts on the order's own day, so that changing only the hour does not move the order to today.
   const form = useForm({ defaultValues: { other: { ...NO_DAY_TIME, day: dueDay > today ? dueDay : null } } });
   const [openedAt] = useState(Date.now);
-  const [chosen, setChosen] = useState<string>();
+  const answer = useAnswers(progress);
 
-  function choose(choice: string, readyBy: string | undefined): void {
-    setChosen(choice);
-    if (readyBy) onChoose(readyBy);
-  }
-  const button = (label: string, readyBy: string, look: { kind?: 'secondary'; style?: object } = {}): ReactElement => (
-    <Button
-      key={label}
-      compact
-      {...look}
-      label={label}
-      progress={label === chosen ? progress : undefined}
-      disabled={progress.busy}
-      onPress={() => choose(label, readyBy)}
-    />
-  );
   const waits = WAITS.map(wait => {
     const readyBy = new Date(Math.ceil((openedAt + wait) / ROUND_UP_TO) * ROUND_UP_TO).toISOString();
-    return button(`${t('orders.readyIn', { span: timeSpan(wait) })}\n${clockTime(readyBy, formats)}`, readyBy, {
-      kind: 'secondary',
-      style: styles.wait,
-    });
+    const label = `${t('orders.readyIn', { span: timeSpan(wait) })}\n${clockTime(readyBy, formats)}`;
+    return <Button key={wait} compact kind="secondary" style={styles.wait} {...answer(label, () => onChoose(readyBy))} />;
   });
-  const confirm = (
-    <Button
-      label={confirmLabel}
-      progress={chosen === 'other' ? progress : undefined}
-      disabled={progress.busy || !form.formState.isDirty}
-      onPress={form.handleSubmit(({ other }) => choose('other', readDayTime(other, formats).instant))}
-    />
-  );
+  const chooseTyped = form.handleSubmit(({ other }) => {
+    const { instant } = readDayTime(other, formats);
+    if (instant) onChoose(instant);
+  });
+  const confirm = <Button {...answer(confirmLabel, () => void chooseTyped())} disabled={progress.busy || !form.formState.isDirty} />;
 
   return (
     <ActionSheet title={t('orders.readyByTitle')} onClose={onClose} dirty={form.formState.isDirty} footer={confirm}>
       <Copy color="muted">{hint}</Copy>
-      {!!wantedAt && Date.parse(wantedAt) > openedAt && button(t('due.asWanted', { time: dayAndTime(wantedAt, formats) }), wantedAt)}
+      {!!wantedAt && Date.parse(wantedAt) > openedAt && (
+        <Button compact {...answer(t('due.asWanted', { time: dayAndTime(wantedAt, formats) }), () => onChoose(wantedAt))} />
+      )}
       <Stack row wrap>
         {waits}
       </Stack>

@@ -1,35 +1,22 @@
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
+import { orders } from '../../../locales/en/orders';
 import { showToast, type ToastNote } from '../../../services/toasts';
 import type { StoreFormats } from '../../../utils/formats';
 
-type Deed =
-  | 'schedule'
-  | 'accept'
-  | 'ready'
-  | 'fulfil'
-  | 'post'
-  | 'reject'
-  | 'cancel'
-  | 'pickup'
-  | 'payment'
-  | 'note'
-  | 'partPayment'
-  | 'remove'
-  | 'discount'
-  | 'edit'
-  | 'correction';
+/** What can be confirmed with the order's number alone. */
+type DoneAction = Exclude<keyof typeof orders.done, 'refund' | 'refundPending'>;
 
 /** A card refund may yet be refused, so a toast about it is not green, and is withdrawn if that happens. */
 const whilePending = (refund: OrderRefund): Partial<ToastNote> => ({ tone: 'info', about: refund.id });
 
 /** Confirms an action, and says so if the card refund that came with it is not done yet. */
-export function announce(deed: Deed, order: ShopOrder, action?: ToastNote['action']): void {
+export function announce(done: DoneAction, order: ShopOrder, action?: ToastNote['action']): void {
   const made = order.refunds.at(-1);
   const isPending = made?.status === 'pending' && made.at === order.timeline.at(-1)?.at;
   showToast({
-    title: t(`orders.done.${deed}`, { number: order.number }),
+    title: t(`orders.done.${done}`, { number: order.number }),
     action,
     ...(isPending && { ...whilePending(made), detail: t('orders.payment.refundPending') }),
   });
@@ -37,10 +24,10 @@ export function announce(deed: Deed, order: ShopOrder, action?: ToastNote['actio
 
 /** The `onDone` of a sheet's action. */
 export const closeAndAnnounce =
-  (deed: Deed, onClose: () => void) =>
+  (done: DoneAction, onClose: () => void) =>
   (order: ShopOrder): void => {
     onClose();
-    announce(deed, order);
+    announce(done, order);
   };
 
 /** Confirms the order's latest refund, with its sum. */

@@ -70,16 +70,12 @@ export function GoodsQuestion({ order, fate }: { order: ShopOrder; fate: GoodsFa
   return <LabelledChips label={label} choices={choices} value={fate.answer} onChange={fate.setAnswer} />;
 }
 
+type RestockProps = LeavingUnits & { fate: GoodsFate; label?: string; hint?: string };
+
 /** Switched off, it writes all the units off, and a stepper then brings some of them back. */
-export function RestockSwitch({
-  fate,
-  label,
-  hint,
-  ...units
-}: LeavingUnits & { fate: GoodsFate; label?: string; hint?: string }): ReactElement | null {
-  const { line, qty } = units;
+export function RestockSwitch({ line, qty, fate, label, hint }: RestockProps): ReactElement | null {
   if (!fate.canRestock(line) || !fate.answer) return null;
-  const lost = fate.writtenOffOf(units);
+  const lost = fate.writtenOffOf({ line, qty });
   return (
     <>
       <SwitchRow

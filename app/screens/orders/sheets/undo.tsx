@@ -2,17 +2,15 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { planUndo, type UndoableStep } from '@storefront/core/rules/orders/undo';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { ActionSheet } from '../../../components/ActionSheet';
-import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { cachedOrders, newestById } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
 import { announce } from './announce';
-import { Effect, EffectList } from './RefundPreview';
+import { Effect, EffectList, StockBack } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
-import { useStockFates } from './stockFates';
 
 /** Names a payment that went with the step, since that money may be in the drawer. */
 function useAnnounceUndone(): (order: ShopOrder) => void {
@@ -33,7 +31,7 @@ export function useStepDone(step: 'schedule' | 'accept' | 'ready' | 'fulfil' | '
   const undo = useOrderAction('POST /orders/:id/undo', { onDone: useAnnounceUndone() });
   return order => {
     function takeBack(): void {
-      // A card refund that has finished since is no reason to refuse. A later step is, or the wrong one would be undone.
+      // The newest version is sent only while the status is the same, so that the server refuses to undo a later step.
       const present = newestById(cachedOrders(cache)).get(order.id);
       void undo.run(present?.status === order.status && present.version > order.version ? present : order);
     }
@@ -54,29 +52,29 @@ export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | n
     },
   });
   const plan = planUndo(order);
-  const lines = plan?.restocked.map(units => ({ ...units, amount: 0, restocked: units.qty, writtenOff: 0 })) ?? [];
-  const fates = useStockFates(order, { lines });
   if (!plan) return null;
+  const lines = plan.restocked.map(units => ({ ...units, amount: 0, restocked: units.qty, writtenOff: 0 }));
   const { step, payment } = plan;
   const staysConfirmed = step === 'accepted' && !!order.confirmedAt;
 
   return (
-    <ActionSheet
+    <ConfirmSheet
       title={undoLabel(order, step)}
       onClose={onClose}
-      footer={<Button icon="undo" label={t('orderChanges.undo.action')} progress={undo} onPress={() => undo.run(order)} />}
+      icon="undo"
+      label={t('orderChanges.undo.action')}
+      progress={undo}
+      onPress={() => undo.run(order)}
     >
       <EffectList>
         <Effect
           icon="undo"
           label={t(staysConfirmed ? 'orderChanges.undo.staysConfirmed' : `orderChanges.undo.result.${step}`, { number: order.number })}
         />
-        {fates.map(fate => (
-          <Effect key={fate.icon} {...fate} />
-        ))}
+        <StockBack order={order} plan={{ lines }} />
         {step === 'accepted' && !staysConfirmed && !!order.readyBy && <Effect icon="schedule" label={t('orderChanges.undo.promise')} />}
         {payment && <Effect icon="payments" label={t('orderChanges.undo.dueAgain')} amount={payment.amount} />}
       </EffectList>
-    </ActionSheet>
+    </ConfirmSheet>
   );
 }

@@ -41,7 +41,7 @@ const SHEETS: Record<SheetKind, ComponentType<OrderSheetProps>> = {
 
 const moneyOf = (order: ShopOrder): string => `${order.due} ${order.total} ${order.refunds.length}`;
 
-/** Keeps a sheet true to its order. Cash changes hands before the tap, so the server's refusal would come too late. */
+/** Updates or closes a sheet when its order changes. Cash is handed over before the tap, so a refusal would come too late. */
 function LiveSheet({ kind, order: opened, ...props }: OrderSheetProps & { kind: SheetKind }): ReactElement {
   const formats = useFormats();
   const [order, setOrder] = useState(opened);

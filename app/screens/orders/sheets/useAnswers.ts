@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import type { WriteProgress } from '../../../hooks/data/useWrite';
+
+export type Answer = (
+  label: string,
+  send: () => void
+) => { label: string; progress?: WriteProgress; disabled: boolean; onPress: () => void };
+
+/** Gives the props of buttons that each send the same write. Only the one that was tapped shows its progress. */
+export function useAnswers(progress: WriteProgress): Answer {
+  const [tapped, setTapped] = useState<string>();
+  return (label, send) => ({
+    label,
+    progress: label === tapped ? progress : undefined,
+    disabled: progress.busy,
+    onPress() {
+      setTapped(label);
+      send();
+    },
+  });
+}
