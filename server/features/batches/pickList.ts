@@ -12,6 +12,8 @@ import { mapInSlices } from '../../timeSlices';
 type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
 type Item = PickList['items'][number];
 
+const PRODUCTS_PER_QUERY = 200;
+
 export async function readPickList(scope: StoreScope, day: string | undefined, now: string): Promise<PickList> {
   const span = await dueSpan(scope, day, now);
   const withStatus = (status: 'new' | 'accepted'): OrderRows =>
@@ -38,8 +40,11 @@ export async function readPickList(scope: StoreScope, day: string | undefined, n
     }
   });
 
-  const products = await productsById(scope, [...needs.keys()]);
-  const items = [...products.values()].map(({ id, name, sku, category, stock, madeToOrder }): Item => {
+  const ids = [...needs.keys()];
+  const batches: string[][] = [];
+  while (ids.length > 0) batches.push(ids.splice(0, PRODUCTS_PER_QUERY));
+  const products = await mapInSlices(batches, async batch => [...(await productsById(scope, batch)).values()]);
+  const items = products.flat().map(({ id, name, sku, category, stock, madeToOrder }): Item => {
     const orders = needs.get(id) ?? [];
     const [qty, toTake] = [sumOf(orders, need => need.qty), sumOf(orders, need => (need.confirmed ? need.qty : 0))];
     const free = madeToOrder ? 0 : Math.max(0, stock - (neededEarlier.get(id) ?? 0));
