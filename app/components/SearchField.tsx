@@ -51,7 +51,7 @@ export function SearchField({ label, onSearch, onSubmit, delayMs = 200, autoFocu
 }
 
 /** A search field above a list, with any filters below it. */
-export function SearchBar({ children, ...field }: Props & { children?: ReactNode }): ReactElement {
+export function SearchStrip({ children, ...field }: Props & { children?: ReactNode }): ReactElement {
   return (
     <Toolbar>
       <SearchField {...field} />

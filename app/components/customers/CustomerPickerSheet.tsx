@@ -7,7 +7,7 @@ import { useWrite } from '../../hooks/data/useWrite';
 import { showFieldErrors } from '../../utils/formErrors';
 import { Button } from '../Button';
 import { PagedList } from '../PagedList';
-import { SearchBar } from '../SearchField';
+import { SearchStrip } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { BLANK_CUSTOMER, CustomerFields, Lookalikes } from './CustomerFields';
 import { CustomerRow } from './CustomerRow';
@@ -56,7 +56,7 @@ export function CustomerPickerSheet({ onPick, onClose, otherThan }: Props): Reac
   const footer = !otherThan && <Button kind="secondary" icon="person-add" label={t('customers.add')} onPress={startAdding} />;
   return (
     <Sheet title={t('customers.pick')} scroll={false} onClose={onClose} footer={footer}>
-      <SearchBar label={t('customers.search')} onSearch={setQ} />
+      <SearchStrip label={t('customers.search')} onSearch={setQ} />
       <PagedList
         list={{ ...list, data: others }}
         renderRow={customer => <CustomerRow customer={customer} onPress={() => onPick(customer)} />}

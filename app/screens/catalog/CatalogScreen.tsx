@@ -7,7 +7,7 @@ import { PagedList } from '../../components/PagedList';
 import { ProductList } from '../../components/products/ProductList';
 import { useCategoryChips } from '../../components/products/useCategoryChips';
 import { Screen } from '../../components/Screen';
-import { SearchBar } from '../../components/SearchField';
+import { SearchStrip } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import type { TabProps } from '../../navigation/routes';
@@ -35,10 +35,10 @@ interface FinderProps {
 function Finder({ segment, filter, onFilter, onSearch, children }: FinderProps): ReactElement {
   const choices = FILTERS[segment].map(value => ({ value, label: t(`catalog.filters.${value}`) }));
   return (
-    <SearchBar label={t(`catalog.${segment}.search`)} onSearch={onSearch}>
+    <SearchStrip label={t(`catalog.${segment}.search`)} onSearch={onSearch}>
       <ChipChoices label={t('catalog.show')} choices={choices} value={filter} onChange={onFilter} />
       {children}
-    </SearchBar>
+    </SearchStrip>
   );
 }
 

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchBar } from '../../components/SearchField';
+import { SearchStrip } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
@@ -18,7 +18,7 @@ export default function CouponsScreen({ navigation }: StackProps<'Coupons'>): Re
 
   return (
     <Screen scroll={false}>
-      <SearchBar label={t('coupons.search')} onSearch={setQ} />
+      <SearchStrip label={t('coupons.search')} onSearch={setQ} />
       <PagedList
         list={list}
         renderRow={coupon => (

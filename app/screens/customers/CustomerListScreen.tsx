@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { CustomerRow } from '../../components/customers/CustomerRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchBar } from '../../components/SearchField';
+import { SearchStrip } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import type { StackProps } from '../../navigation/routes';
@@ -17,9 +17,9 @@ export default function CustomerListScreen({ navigation }: StackProps<'Customers
 
   return (
     <Screen scroll={false}>
-      <SearchBar label={t('customers.search')} onSearch={setQ}>
+      <SearchStrip label={t('customers.search')} onSearch={setQ}>
         <ImportContactButton onPick={contact => navigation.navigate('CustomerEditor', { contact })} />
-      </SearchBar>
+      </SearchStrip>
       <PagedList
         list={list}
         renderRow={customer => (

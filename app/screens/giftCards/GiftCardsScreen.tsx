@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchBar } from '../../components/SearchField';
+import { SearchStrip } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { GiftCardRow } from './GiftCardRow';
@@ -21,7 +21,7 @@ export default function GiftCardsScreen(): ReactElement {
 
   return (
     <Screen scroll={false}>
-      <SearchBar label={t('giftCards.lookUp')} onSearch={setQ} />
+      <SearchStrip label={t('giftCards.lookUp')} onSearch={setQ} />
       <PagedList
         list={list}
         renderRow={card => (

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { IconSquare } from '../../components/IconSquare';
 import { Stack } from '../../components/Stack';
 import { useTill } from '../../contexts/till';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 
 interface Props {
   icon: IconName;
@@ -15,7 +15,7 @@ interface Props {
   onRemove: () => void;
 }
 
-export function CartCustomer({ cart, bill }: PricedCart): ReactElement | null {
+export function CartCustomer({ cart, bill }: BilledCart): ReactElement | null {
   const { counter } = useTill();
   if (!cart.customer) return null;
   const detail = bill.isWholesale ? t('pos.wholesale') : undefined;

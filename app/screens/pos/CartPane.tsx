@@ -23,9 +23,9 @@ import { SIZE, SPACE } from '../../utils/theme';
 import { CartCustomer } from './AppliedRow';
 import { CodeEntry } from './CodeEntry';
 import { TillCustomerSheet } from './TillCustomerSheet';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 
-export function CartPane({ onBack, ...priced }: PricedCart & { onBack?: () => void }): ReactElement {
+export function CartPane({ onBack, ...priced }: BilledCart & { onBack?: () => void }): ReactElement {
   const { money } = useFormats();
   const { counter } = useTill();
   const [asking, setAsking] = useState<'clear' | 'customer' | null>(null);

@@ -9,13 +9,13 @@ import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useTapPause } from '../../hooks/ui/useTapPause';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import { SPACE, themedStyles } from '../../utils/theme';
 import { CartCustomer } from './AppliedRow';
 import { CartProblem } from './CartProblem';
 
-interface Props extends PricedCart {
+interface Props extends BilledCart {
   /** What stops the charge, or else what the seller should know of. */
   problem: BillProblem | undefined;
   disabled: boolean;

@@ -14,11 +14,11 @@ import { useLapsedBooking } from './BookingHandover';
 import { CardWait, CardWaitButtons } from './CardWait';
 import { PayButton, PayChoice, type SaleMethod } from './PayChoice';
 import { AttachCustomer, PrintReceipt, ReceiptView } from './ReceiptView';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 import { useTendering } from './useTendering';
 
 interface Props {
-  priced: PricedCart;
+  priced: BilledCart;
   /** Names what a phone should show next, if that changes. */
   onClose: (next?: 'items' | 'cart') => void;
 }

@@ -9,7 +9,7 @@ import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import type { CodeField } from '../../services/till/counter';
 import { AppliedRow } from './AppliedRow';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 import { useTypedCodes } from './useTypedCodes';
 
 const KINDS = {
@@ -18,7 +18,7 @@ const KINDS = {
 } as const;
 
 /** The field for a coupon or a gift card. A code that does not apply stays in the field, with the reason. */
-export function CodeEntry({ field, cart, shelf, bill, autoFocus }: PricedCart & { field: CodeField; autoFocus?: boolean }): ReactElement {
+export function CodeEntry({ field, cart, shelf, bill, autoFocus }: BilledCart & { field: CodeField; autoFocus?: boolean }): ReactElement {
   const { money } = useFormats();
   const { counter } = useTill();
   const codes = useTypedCodes();

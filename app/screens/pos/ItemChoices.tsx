@@ -7,9 +7,9 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useFormats, useShop } from '../../contexts/shop';
 import { supplyWords } from './ItemTile';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 
-interface Props extends Pick<PricedCart, 'cart' | 'shelf'> {
+interface Props extends Pick<BilledCart, 'cart' | 'shelf'> {
   /** Left out for items that only share a code. */
   family?: string;
   items: TillItem[];

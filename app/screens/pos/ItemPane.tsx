@@ -17,7 +17,7 @@ import { Stack } from '../../components/Stack';
 import { useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import type { Scanning } from './useScanning';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import { SPACE } from '../../utils/theme';
 import { CustomAmountSheet } from './CustomAmountSheet';
@@ -28,7 +28,7 @@ const LEAST_TILE_WIDTH = 180;
 // The list lays out all that it is given, so it gets more only as it is scrolled.
 const TILES_PER_PAGE = 120;
 
-interface Props extends PricedCart {
+interface Props extends BilledCart {
   items: TillItem[];
   scanning: Scanning;
   footer: ReactNode;

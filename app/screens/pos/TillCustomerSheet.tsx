@@ -6,8 +6,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { Toolbar } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchStrip } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
@@ -29,9 +28,7 @@ function SavedCustomerSheet({ onPick, onClose }: Props): ReactElement {
 
   return (
     <Sheet title={t('customers.pick')} scroll={false} onClose={onClose}>
-      <Toolbar>
-        <SearchField label={t('pos.searchByName')} onSearch={setSearch} />
-      </Toolbar>
+      <SearchStrip label={t('pos.searchByName')} onSearch={setSearch} />
       <FlashList
         data={shown}
         keyExtractor={({ id }) => id}

@@ -9,7 +9,7 @@ import { useTill } from '../../contexts/till';
 import { uncountedSales, type IndexedCopy } from '../../services/till/catalogCopy';
 import { useNow } from '../../hooks/ui/useNow';
 
-export interface PricedCart {
+export interface BilledCart {
   cart: TillCart;
   shelf: Shelf;
   bill: Bill;
@@ -18,7 +18,7 @@ export interface PricedCart {
 export const billNow = (cart: TillCart, shelf: Shelf, store: ShopStore, now = Date.now()): Bill =>
   billFor(cart, shelf, store, storeDay(new Date(now).toISOString(), store.timeZone));
 
-export function useBill(copy: IndexedCopy): PricedCart {
+export function useBill(copy: IndexedCopy): BilledCart {
   const { queue, counter } = useTill();
   const store = useShop();
   const now = useNow();

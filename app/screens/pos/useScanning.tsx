@@ -10,7 +10,7 @@ import { useTill } from '../../contexts/till';
 import { LOOKS_SCANNED, type ScanListener } from '../../hooks/forms/useScanGuard';
 import { showToast } from '../../services/toasts';
 import { ItemChoices } from './ItemChoices';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 import { useKeyboardScanner } from './useKeyboardScanner';
 
 const MOST_CHOICES = 20;
@@ -23,7 +23,7 @@ export interface Scanning extends ScanListener {
 }
 
 /** Puts scanned items and gift cards in the cart, whatever the till shows. `onItem` is called first, so that a receipt can make way. */
-export function useScanning(items: TillItem[], { cart, shelf }: PricedCart, onItem: () => void): Scanning {
+export function useScanning(items: TillItem[], { cart, shelf }: BilledCart, onItem: () => void): Scanning {
   const { money } = useFormats();
   const { counter } = useTill();
   const [isCameraOpen, setIsCameraOpen] = useState(false);

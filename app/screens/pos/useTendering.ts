@@ -11,14 +11,14 @@ import type { TillSale } from '../../repositories/queuedSales';
 import { closeCheckoutView, openCheckoutView } from '../../services/device/checkoutView';
 import { saleRequest } from '../../services/till/saleQueue';
 import { failureReason } from '../../utils/failureReason';
-import type { PricedCart } from './useBill';
+import type { BilledCart } from './useBill';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 
 const POLL_MS = 1000;
 const CARD_PATIENCE_MS = 120_000;
 const OPENING_TIMEOUT_MS = 20_000;
 
-export interface Checkout extends PricedCart {
+export interface Checkout extends BilledCart {
   /** Why the last try made no sale. */
   failure: string | null;
   busy: boolean;
@@ -30,7 +30,7 @@ export interface Checkout extends PricedCart {
   stopWaiting(): void;
 }
 
-export function useTendering(live: PricedCart): Checkout {
+export function useTendering(live: BilledCart): Checkout {
   const till = useTill();
   const { server } = useServices();
   const storeId = useShop().id;

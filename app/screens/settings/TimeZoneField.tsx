@@ -12,7 +12,7 @@ import { FormScroll } from '../../components/FormScroll';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { SearchBar } from '../../components/SearchField';
+import { SearchStrip } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
@@ -35,7 +35,7 @@ function ZoneSheet({ clockIn, onPick, onClose }: Picking & { onClose: () => void
   );
   return (
     <Sheet title={t('settings.timeZone')} scroll={false} onClose={onClose}>
-      <SearchBar autoFocus label={t('settings.findTimeZone')} onSearch={setQ} />
+      <SearchStrip autoFocus label={t('settings.findTimeZone')} onSearch={setQ} />
       <FormScroll>
         {q === '' ? (
           row(phoneTimeZone(), t('settings.phoneZone'))

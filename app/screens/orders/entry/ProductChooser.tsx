@@ -5,8 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ProductList } from '../../../components/products/ProductList';
-import { Toolbar } from '../../../components/Screen';
-import { SearchField } from '../../../components/SearchField';
+import { SearchStrip } from '../../../components/SearchField';
 import { usePagedList } from '../../../hooks/data/usePagedList';
 import { themedStyles } from '../../../utils/theme';
 import type { PricedProducts } from './usePricedCart';
@@ -35,9 +34,7 @@ export function ProductChooser({ cart, setQty, onLeave }: Props): ReactElement {
 
   return (
     <View style={styles.ground}>
-      <Toolbar>
-        <SearchField label={t('catalog.products.search')} onSearch={setQ} />
-      </Toolbar>
+      <SearchStrip label={t('catalog.products.search')} onSearch={setQ} />
       <ProductList
         list={list}
         empty={{ icon: 'inventory-2', title: t('newOrder.noProducts'), action: { label: t('catalog.products.add'), onPress: addProduct } }}

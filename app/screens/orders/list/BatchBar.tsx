@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
@@ -19,10 +20,9 @@ import { keepOrders } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
 import { failureReason } from '../../../utils/failureReason';
 import { whatHappened } from '../../../utils/orderWords';
+import { PostOrdersSheet } from '../../delivery/parcels/PostOrdersSheet';
 import { packingSlips } from '../../printing/packingSlips';
 import { usePrinting } from '../../printing/usePrinting';
-import { PostOrdersSheet } from '../../delivery/parcels/PostOrdersSheet';
-import { SendWithDriverButton } from '../../delivery/runs/SendWithDriverButton';
 import { shortProducts } from '../sheets/shortProducts';
 import type { BatchResult } from './BatchResultSheet';
 import type { Selection } from './useSelection';
@@ -37,6 +37,20 @@ interface Props {
   list: PagedRead<ShopOrder>;
   selection: Selection;
   onHeldBack: (result: BatchResult) => void;
+}
+
+/** Starts a run of those of the orders that wait to go out, as many as one run takes. */
+function SendWithDriverButton({ orders, onOpened }: { orders: ShopOrder[]; onOpened: () => void }): ReactElement | null {
+  const navigation = useNavigation();
+  const ids = orders.flatMap(order => (canTake(order, 'requestDelivery') ? order.id : [])).slice(0, LIMITS.runStops);
+  if (ids.length === 0) return null;
+
+  function open(): void {
+    navigation.navigate('SendRun', { orders: ids.join(',') });
+    onOpened();
+  }
+
+  return <Button grow compact label={t('runs.send', { count: ids.length })} onPress={open} />;
 }
 
 export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactElement {

@@ -10,8 +10,7 @@ import { View } from 'react-native';
 import { CardRow } from '../../../components/CardRow';
 import { PagedList } from '../../../components/PagedList';
 import { ProductThumb } from '../../../components/ProductThumb';
-import { Toolbar } from '../../../components/Screen';
-import { SearchField } from '../../../components/SearchField';
+import { SearchStrip } from '../../../components/SearchField';
 import { useFormats } from '../../../contexts/shop';
 import { usePagedList } from '../../../hooks/data/usePagedList';
 import { useRead } from '../../../hooks/data/useRead';
@@ -61,9 +60,7 @@ export function SubstituteList({ order, productId, qty, priceOf, onPick }: Props
   }
   return (
     <View style={styles.ground}>
-      <Toolbar>
-        <SearchField label={t('catalog.products.search')} onSearch={setQ} />
-      </Toolbar>
+      <SearchStrip label={t('catalog.products.search')} onSearch={setQ} />
       <PagedList
         list={{ ...list, data }}
         extraData={order}
