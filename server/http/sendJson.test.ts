@@ -32,7 +32,7 @@ test('a reply of over a megabyte arrives whole, plain and compressed', async () 
   expect(JSON.parse(gunzipSync(zipped.body).toString())).toEqual(plain);
 });
 
-test('a reply that is written in turns reads as one that is written at once', async () => {
+test('a reply that is written in slices reads as one that is written at once', async () => {
   const long = Array.from({ length: 60 }, (_, index) => ({ name: `Zoë "${index}" 🍞`, note: undefined }));
   for (const body of [null, long, { gone: undefined, done: long, heldBack: [], ids: long.map(String), nextCursor: null }]) {
     expect(String(await toJson(body))).toBe(JSON.stringify(body));
