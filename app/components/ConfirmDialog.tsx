@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { WriteProgress } from '../hooks/data/useWrite';
 import { SPACE } from '../utils/theme';
 import { Button, type ButtonKind } from './Button';
-import { Copy } from './Copy';
+import { Copy, Heading } from './Copy';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
 import { OpeningShield } from './TapShield';
@@ -27,9 +27,7 @@ export function ConfirmDialog({ visible, title, message, kind = 'danger', onCanc
   return (
     <Overlay centered isQuestion label={title} onClose={onCancel}>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <Copy role="heading" variant="title">
-          {title}
-        </Copy>
+        <Heading variant="title">{title}</Heading>
         {!!message && <Copy color="muted">{message}</Copy>}
         {children}
         <OpeningShield>

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLargeText } from '../hooks/ui/useLargeText';
-import { SPACE, themedStyles, type Tone } from '../utils/theme';
-import { Copy } from './Copy';
+import { SPACE, type Tone } from '../utils/theme';
+import { Copy, Hint } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { IconSquare } from './IconSquare';
+import { Tappable } from './Tappable';
 
 interface Props {
   title: string;
@@ -27,7 +28,6 @@ interface Props {
 
 export function ListRow(props: Props): ReactElement {
   const { title, subtitle, icon, tone, leading, trailing, action, children, expanded, onPress, testID } = props;
-  const styles = useStyles();
   const isStacked = useLargeText();
   const figure = typeof trailing === 'string' ? <Copy bold>{trailing}</Copy> : trailing;
   const content = (
@@ -35,11 +35,7 @@ export function ListRow(props: Props): ReactElement {
       {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
       <View style={styles.words}>
         <Copy style={styles.title}>{title}</Copy>
-        {!!subtitle && (
-          <Copy variant="small" color="muted">
-            {subtitle}
-          </Copy>
-        )}
+        {!!subtitle && <Hint>{subtitle}</Hint>}
         {children}
         {isStacked && figure}
       </View>
@@ -47,20 +43,14 @@ export function ListRow(props: Props): ReactElement {
     </>
   );
   const row = onPress ? (
-    <Pressable
-      role="button"
-      aria-expanded={expanded}
-      onPress={() => onPress()}
-      testID={testID}
-      style={({ pressed }) => [styles.row, !!action && styles.fill, pressed && styles.pressed]}
-    >
+    <Tappable aria-expanded={expanded} onPress={onPress} testID={testID} style={[styles.row, !!action && styles.fill]}>
       {content}
       {!action && (
         <View style={styles.chevron}>
           <Icon name={expanded === undefined ? 'chevron-right' : expanded ? 'expand-less' : 'expand-more'} size={20} />
         </View>
       )}
-    </Pressable>
+    </Tappable>
   ) : (
     <View testID={testID} style={styles.row}>
       {content}
@@ -75,7 +65,7 @@ export function ListRow(props: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: 56,
     flexDirection: 'row',
@@ -86,7 +76,6 @@ const useStyles = themedStyles(colors => ({
     // The card around a row would clip the keyboard's focus ring.
     outlineOffset: -6,
   },
-  pressed: { backgroundColor: colors.pressed },
   pair: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   action: { maxWidth: '40%', marginEnd: 12 },
@@ -94,4 +83,4 @@ const useStyles = themedStyles(colors => ({
   // A name in Arabic or Hebrew would otherwise sit at the far edge, away from its icon and the rows around it.
   title: { fontWeight: '500', textAlign: 'left' },
   chevron: { marginHorizontal: -SPACE.xs },
-}));
+});

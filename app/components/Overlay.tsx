@@ -27,7 +27,7 @@ function Panel({ onClose, centered, isQuestion, children }: Props): ReactElement
   const belowToasts = { marginTop: insets.top + SIZE.control + SPACE.sm };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <View style={[styles.stage, centered && styles.middle]}>
+      <View style={[styles.area, centered && styles.middle]}>
         <Pressable aria-hidden tabIndex={NO_TAB_INDEX} onPress={() => justOpened || onClose()} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, belowToasts, centered ? styles.dialog : { paddingBottom: insets.bottom }]}>
           <View style={styles.content}>
@@ -58,7 +58,7 @@ export function Overlay(props: Props): ReactElement {
 
 const useStyles = themedStyles(colors => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   middle: { justifyContent: 'center', paddingHorizontal: SPACE.md, paddingBottom: SIZE.control },
   // Reversed, so that the alert banner is at the top and yet does not take the first focus.
   panel: {

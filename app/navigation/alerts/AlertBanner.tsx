@@ -1,12 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { ALERT_PLACES, type AlertSlotProps } from '../../components/AlertSlot';
 import { Copy } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Tappable } from '../../components/Tappable';
 import { TapCover } from '../../components/TapShield';
 import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
@@ -33,7 +34,7 @@ function NewsBar({ news: { topic, title, detail, alerts }, place }: AlertSlotPro
   const ground = { backgroundColor: usePalette()[fill], paddingBottom: place === 'screenFoot' ? inset : 0 };
   const keys = alerts.map(alert => alert.key);
 
-  // This ends no alert, since a half-filled form may keep the seller where they are. The screen that shows the record does.
+  // The screen that shows the record ends the alert, not this tap, since an unsaved form may block the navigation.
   function open(): void {
     // A sheet would hide the list that it lies on, and no one list holds all cancels.
     const single = alerts.length === 1 || place === 'sheet' || topic === 'cancels' ? alerts[0] : undefined;
@@ -46,7 +47,7 @@ function NewsBar({ news: { topic, title, detail, alerts }, place }: AlertSlotPro
 
   return (
     <View style={[styles.bar, ground]}>
-      <Pressable role="button" onPress={open} style={({ pressed }) => [styles.opener, pressed && styles.pressed]}>
+      <Tappable fades onPress={open} style={styles.opener}>
         <Icon name={icon} color={ink} />
         <View style={styles.words}>
           <Copy live bold color={ink} numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -59,7 +60,7 @@ function NewsBar({ news: { topic, title, detail, alerts }, place }: AlertSlotPro
         <Copy bold variant="small" color={ink} maxFontSizeMultiplier={1.3} style={styles.link}>
           {t('alerts.open')}
         </Copy>
-      </Pressable>
+      </Tappable>
       {/* A cross would be taken for the Close of the sheet below it. */}
       <IconButton icon="notifications-off" color={ink} label={t('alerts.dismiss')} onPress={() => markSeen(alertMemory, keys)} />
     </View>
@@ -99,5 +100,4 @@ const styles = StyleSheet.create({
   opener: { flex: 1, minHeight: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 12, paddingStart: SPACE.md },
   words: { flex: 1, paddingVertical: SPACE.xs },
   link: { textDecorationLine: 'underline', marginEnd: SPACE.sm },
-  pressed: { opacity: 0.7 },
 });
