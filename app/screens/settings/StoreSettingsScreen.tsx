@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useQueuedSaleCount } from '../../hooks/data/useQueuedSaleCount';
+import { useRead } from '../../hooks/data/useRead';
 import type { StackProps } from '../../navigation/routes';
 import { copyText } from '../../services/device/clipboard';
 import { rateLabel } from '../../utils/sumWords';
@@ -17,7 +18,7 @@ import { zoneLabel } from '../../utils/timeZones';
 import { AccountButtons } from '../account/AccountButtons';
 import { AddressSheet } from './AddressSheet';
 import { AlertCards } from './AlertCards';
-import { BookingCapacityRow } from './BookingCapacityRow';
+import { CapacitySheet } from './CapacitySheet';
 import { PayoutRow } from './PayoutRow';
 import { ProfileSheet } from './ProfileSheet';
 import { RatesSheet } from './RatesSheet';
@@ -31,10 +32,12 @@ export default function StoreSettingsScreen({ navigation }: StackProps<'Settings
   const { money } = useFormats();
   const queuedSales = useQueuedSaleCount();
   const { base, perKm, perKg } = store.deliveryRates;
-  const { tax } = store;
+  const { tax, bookingCapacity } = store;
+  const hasServices = !!useRead('GET /stores/:id/services', { query: { limit: 1 } }).data?.items.length;
   const profile = [store.name, store.currency, zoneLabel(store.timeZone)].join(' · ');
   const rates = t('settings.ratesSummary', { base: money(base), perKm: money(perKm), perKg: money(perKg) });
   const taxes = [t(`tax.modes.${tax.mode}`), ...(tax.mode === 'none' ? [] : tax.rates.map(rateLabel))].join(' · ');
+  const capacity = bookingCapacity ? t('bookings.capacity.most', { count: bookingCapacity }) : t('bookings.capacity.none');
   const copyId = (): Promise<void> => copyText(store.id, t('settings.idCopied'));
 
   return (
@@ -51,7 +54,7 @@ export default function StoreSettingsScreen({ navigation }: StackProps<'Settings
         />
         <SheetRow icon="local-shipping" tone="warning" title={t('settings.rates')} subtitle={rates} opens={RatesSheet} />
         <SheetRow icon="percent" title={t('tax.title')} subtitle={taxes} opens={TaxSheet} />
-        <BookingCapacityRow />
+        {hasServices && <SheetRow icon="event" title={t('bookings.capacity.title')} subtitle={capacity} opens={CapacitySheet} />}
         <PayoutRow />
         <ListRow
           icon="tag"
