@@ -127,13 +127,16 @@ describe('it is back in New', () => {
     expect(await shop.listed('tab=new')).toEqual([monday.id]);
   });
 
+  let running;
+  afterAll(() => running?.stop());
+
   test('after the server was killed and stayed off over midnight', async () => {
     const serve = ['serve', '--port', '0', '--data', scratchPath()];
-    const before = await startCommand(serve);
-    const shop = await openShop(before);
+    running = await startCommand(serve);
+    const shop = await openShop(running);
     const loaf = await shop.addProduct();
     for (const days of [2, 5]) await shop.act(await shop.place([[loaf, days]], { wantedAt: `${daysAhead(days)}T10:00:00Z` }), 'schedule');
-    await before.stop('SIGKILL');
+    await running.stop('SIGKILL');
 
     const clock = `${scratchPath()}.cjs`;
     writeFileSync(
@@ -143,15 +146,11 @@ describe('it is back in New', () => {
         constructor(...parts) { super(...(parts.length ? parts : [Date.now()])); }
       };`
     );
-    const after = await startCommand(serve, { NODE_OPTIONS: `--require ${JSON.stringify(clock)}` });
-    try {
-      const seller = await signIn(after, shop.seller.email);
-      const back = await until(async () => (await seller.get(`${shop.path}/orders?tab=new`)).items[0]);
-      expect(back).toMatchObject({ number: 1001, scheduled: false, confirmedAt: expect.any(String) });
-      expect(await seller.get(`${shop.path}/products/${loaf.id}`)).toMatchObject({ stock: 10, promised: 5 });
-    } finally {
-      await after.stop();
-    }
+    running = await startCommand(serve, { NODE_OPTIONS: `--require ${JSON.stringify(clock)}` });
+    const seller = await signIn(running, shop.seller.email);
+    const back = await until(async () => (await seller.get(`${shop.path}/orders?tab=new`)).items[0]);
+    expect(back).toMatchObject({ number: 1001, scheduled: false, confirmedAt: expect.any(String) });
+    expect(await seller.get(`${shop.path}/products/${loaf.id}`)).toMatchObject({ stock: 10, promised: 5 });
   });
 
   test('at once where a new time zone makes its day today, and else at the new midnight', async () => {
