@@ -1,6 +1,6 @@
 import type { PayMethod, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
-import { PAY_METHODS, tenderOf } from '@storefront/core/rules/orders/orderMoney';
+import { PAY_METHODS } from '@storefront/core/rules/orders/orderMoney';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
@@ -11,11 +11,13 @@ import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { useRecordForm } from '../../../hooks/forms/useRecordForm';
-import { orderName, TENDER_ICONS } from '../../../utils/orderWords';
+import { orderName } from '../../../utils/orderWords';
 import { announce, closeAndAnnounce } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 import { useStepDone } from './undo';
 import { useAnswers, type Answer } from './useAnswers';
+
+const ICONS = { cash: 'payments', card: 'credit-card', transfer: 'account-balance' } as const;
 
 /** One button for each way to pay. The way that the buyer meant to pay stands out. */
 function collectButtons(order: ShopOrder, answer: Answer, onCollected: (method: PayMethod) => void): ReactElement[] {
@@ -24,7 +26,7 @@ function collectButtons(order: ShopOrder, answer: Answer, onCollected: (method: 
     <Button
       key={method}
       kind={method === planned ? 'pay' : 'secondary'}
-      icon={TENDER_ICONS[tenderOf(method)]}
+      icon={ICONS[method]}
       {...answer(t(`orders.collect.${method}`), () => onCollected(method))}
     />
   ));
@@ -96,7 +98,7 @@ export function CorrectionSheet({ order, paymentId, onClose }: OrderSheetProps):
     <Button
       key={method}
       kind={method === 'none' ? 'quietDanger' : 'secondary'}
-      icon={method === 'none' ? undefined : TENDER_ICONS[tenderOf(method)]}
+      icon={method === 'none' ? undefined : ICONS[method]}
       {...answer(t(`orderChanges.correction.${method}`), () => void correct.run(order, { method }, { paymentId: payment.id }))}
     />
   ));
