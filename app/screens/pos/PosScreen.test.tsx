@@ -13,6 +13,7 @@ jest.mock('../../services/device/openCamera', () => ({
 jest.mock('../../hooks/ui/useTapPause', () => ({ useTapPause: () => false }));
 
 const HONEY = { id: 'honey', name: 'Honey', price: 1000, stock: 5, lowStockAt: 0, barcodeKey: '00036000291452', searchText: ' honey' };
+const TOTALS = { subtotal: 1000, discount: 0, giftCardApplied: 0, total: 1000, taxMode: 'none', taxes: [] };
 
 function RunningTill(props) {
   const till = useTill();
@@ -29,7 +30,7 @@ onEachPhone('the till', os => {
         'POST /stores/:id/till': { items: [HONEY], coupons: [], giftCards: [], customers: [], cursor: 1, changedIds: null, counted: [] },
         'POST /pos/charge': { paymentRef: 'ref', checkoutUrl: 'http://127.0.0.1:8080/checkout/ref' },
         'GET /payments/:ref': () => ({ status }),
-        'POST /pos/orders': ({ body }) => ({ ...body, number: 1001, subtotal: 1000, discount: 0, giftCardApplied: 0, total: 1000 }),
+        'POST /pos/orders': ({ body }) => ({ ...body, number: 1001, ...TOTALS }),
       },
     });
     fireEvent.press(await screen.findByLabelText('Scan a barcode'));
