@@ -327,3 +327,16 @@ test.each([
   ]);
   expect(await shop.send(file)).toMatchObject({ unchanged: 3 });
 });
+
+test('a price in another currency and a subtotal are named and skipped', async () => {
+  const { send, table } = await openImporter({ currency: 'CAD' });
+  const { problems } = await send('Name,Price,SKU\nJam,$4\nTea,£5\nSubtotal,9\nTotal,CA$3,OIL-1');
+  expect(problems).toEqual([
+    { row: 3, message: expect.stringContaining('is not in CAD') },
+    { row: 4, message: expect.stringContaining('a total') },
+  ]);
+  expect(await table('name', 'price')).toEqual([
+    ['Jam', 400],
+    ['Total', 300],
+  ]);
+});

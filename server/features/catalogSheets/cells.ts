@@ -22,8 +22,21 @@ const NUMBER_PROBLEMS = {
 
 const numberOf = ({ amount, problem }: AmountReading): number | Unclear => (problem ? new Unclear(NUMBER_PROBLEMS[problem]) : amount);
 
-export const priceIn = (cell: string, currency: string): number | Unclear =>
-  /^variable$/i.test(cell) ? new Unclear('is no fixed price, so sell this as a custom amount') : numberOf(readAmount(cell, currency));
+const zeroPrices = new Map<string, string>();
+
+function isSignOf(currency: string, sign: string): boolean {
+  const zero = zeroPrices.get(currency) ?? (0).toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' });
+  zeroPrices.set(currency, zero);
+  return zero.includes(sign);
+}
+
+export function priceIn(cell: string, currency: string): number | Unclear {
+  if (/^variable$/i.test(cell)) return new Unclear('is no fixed price, so sell this as a custom amount');
+  const [sign] = /\p{Sc}/u.exec(plainText(cell)) ?? [];
+  return sign && !isSignOf(currency, sign)
+    ? new Unclear(`is not in ${currency}, the shop's currency`)
+    : numberOf(readAmount(cell, currency));
+}
 
 /** A whole number, which may be below zero. */
 export function unitsIn(cell: string): number | Unclear {

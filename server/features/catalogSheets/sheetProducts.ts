@@ -155,6 +155,10 @@ function isProduct(row: RowReader): boolean {
   return !isOnlyAnImage && !row.row.cells.every((cell, place) => cell === row.sheet.headers[place]);
 }
 
+/** A product that is really named Total has a code or an id to show it. */
+const isSumRow = (row: RowReader): boolean =>
+  /^(grand |sub[ -]?)?totals?:?$/i.test(row.own('name')) && !(['id', 'handle', 'sku', 'barcode'] as const).some(field => row.own(field));
+
 export async function productsIn(sheet: Sheet, shop: Shop): Promise<SheetProduct[]> {
   const parents = new Map<string, RowReader>();
   const namesWithVariants = new Set<string>();
@@ -168,9 +172,8 @@ export async function productsIn(sheet: Sheet, shop: Shop): Promise<SheetProduct
     }
     return row;
   });
-  const last = rows.at(-1);
-  if (last && /^(grand )?totals?:?$/i.test(last.own('name'))) last.skip('It looks like a total, not a product. The row is skipped.');
   const products = await mapInSlices(rows, row => {
+    if (isSumRow(row)) row.skip('It looks like a total, not a product. The row is skipped.');
     row.parent = parents.get(parentKeyOf(row));
     return isProduct(row) ? [productOf(row, namesWithVariants, shop)] : [];
   });
