@@ -76,7 +76,7 @@ const deliveryCheck = z.object({
 
 const shown = z.coerce.number().int().min(0).optional();
 
-/** A form on the driver's page. `due`, `units` and `moneyReports` are how the stop stood when the page was loaded. */
+/** A form on the driver's page. `due`, `units` and `turn` are how the stop stood when the page was loaded. */
 export const driverReport = z.object({
   status: z.enum(['picked_up', 'delivered', 'failed', 'gave_back', 'undo']),
   stop: recordId.optional(),
@@ -84,7 +84,8 @@ export const driverReport = z.object({
   reason: text(LIMITS.note).optional(),
   due: shown,
   units: shown,
-  moneyReports: shown,
+  /** How many times money had been reported there. A page may stay open across an upgrade, so these names never change. */
+  turn: shown,
 });
 
 const newAddress = orderAction

@@ -19,7 +19,6 @@ export type ConflictCode =
   | 'outside_hours'
   | 'over_capacity'
   | 'over_payment'
-  | 'debt_changed'
   | 'over_refund'
   | 'payment_mismatch'
   | 'payment_not_paid'

@@ -12,10 +12,10 @@ import { countMoneyReports, giveBackOverpayment, takeAtDoor, wasAskedFor, withOv
 const TIME_TO_UNDO_MS = 60_000;
 
 /** What a stop's forms send back, so that a report is judged by what the driver saw. */
-export const shownAtStop = (order: ShopOrder, deliveryId: string): Record<'due' | 'units' | 'moneyReports', number> => ({
+export const shownAtStop = (order: ShopOrder, deliveryId: string): Record<'due' | 'units' | 'turn', number> => ({
   due: order.due,
   units: sumOf(order.lines, remainingQty),
-  moneyReports: countMoneyReports(order, deliveryId),
+  turn: countMoneyReports(order, deliveryId),
 });
 
 /** The entries of the driver's last report at a stop, while it can be undone. Any other change of the order gives it a new version. */
@@ -45,9 +45,9 @@ function undoReport(order: ShopOrder, id: string, moment: Moment): ShopOrder {
 }
 
 function afterReport(order: ShopOrder, deliveryId: string, report: DriverReport, moment: Moment): ShopOrder {
-  const { status, reason, due = 0, moneyReports = 0 } = report;
+  const { status, reason, due = 0, turn = 0 } = report;
   const shown = shownAtStop(order, deliveryId);
-  const isRepeat = moneyReports !== shown.moneyReports;
+  const isRepeat = turn !== shown.turn;
   const present = order.delivery?.id === deliveryId ? order.delivery.status : 'cancelled';
   if (status === 'gave_back') return isRepeat ? order : giveBackOverpayment(order, deliveryId, moment);
   if (status === 'picked_up' || status === 'failed') {

@@ -8,7 +8,7 @@ export const isLive = ({ status }) => ['requested', 'assigned', 'picked_up'].inc
 export const lookAt = stop => ({
   due: isLive(stop) ? stop.order.due : 0,
   units: sum(stop.order.lines.map(line => line.units.length)),
-  moneyReports: stop.moneyReports,
+  turn: stop.moneyReports,
 });
 
 /** Notes that orders went out together. Each stop is its order's delivery. */
@@ -45,7 +45,7 @@ const REPORTS = {
     const { order, page } = stop;
     const now = lookAt(stop);
     const took = collect === 'none' ? 0 : page.due;
-    if (took > 0 && page.moneyReports !== now.moneyReports) return;
+    if (took > 0 && page.turn !== now.turn) return;
     if (took > 0) takeMoney(stop, collect, took);
     if (!isLive(stop)) order.isWithBuyer ||= order.canGoOut() || (took > 0 && order.isIn('out_for_delivery'));
     else if (page.due === now.due && page.units === now.units) return order.fulfil();
@@ -54,7 +54,7 @@ const REPORTS = {
     if (isLive(stop)) [stop.status, stop.order.status] = ['failed', 'ready'];
   },
   gave_back(stop) {
-    if (stop.tooMuch.length > 0 && stop.page.moneyReports === stop.moneyReports)
+    if (stop.tooMuch.length > 0 && stop.page.turn === stop.moneyReports)
       Object.assign(stop, { tooMuch: [], moneyReports: stop.moneyReports + 1 });
   },
 };
