@@ -123,3 +123,14 @@ test('`fields` cuts each order down, and leaves the rest of the page as it is', 
   expect(await list(shop, { limit: '1', fields: '' })).toEqual(whole);
   await expect(list(shop, { fields: 'number,__proto__' })).rejects.toThrow(/422.*no field ..__proto__/);
 });
+
+test('a list of new and answered orders shows each as its own route does', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct({ name: 'Zoë\'s "rye" 🍞', stock: 2 });
+  await shop.act(await shop.place([[loaf, 1]]), 'accept');
+  await shop.place([[loaf, 5]]);
+  await shop.act(await shop.place([[loaf, 1]]), 'accept');
+  const { items } = await list(shop, {});
+  expect(items.map(order => order.shortages?.length)).toEqual([undefined, 1, undefined]);
+  expect(items).toEqual(await Promise.all(items.map(({ id }) => shop.seller.get(`${shop.path}/orders/${id}`))));
+});

@@ -6,6 +6,7 @@ import type { OrderPlace } from '@storefront/core/rules/orders/orderFacts';
 import { listOrderOf, type ListOrder } from '@storefront/core/rules/orders/orderLists';
 import { searchTermsOf } from '@storefront/core/rules/text/search';
 import { matching, pageThrough, readCursor } from '../../db/lists';
+import { StoredJson } from '../../http/sendJson';
 import { readCounters } from '../../store/counters';
 import type { StoreScope } from '../../store/storeWriter';
 import { mapInSlices } from '../../timeSlices';
@@ -106,8 +107,10 @@ async function pageOf(scope: StoreScope, rows: OrderRows, query: OrderQuery): Pr
       return order;
     });
   }
-  const { items, nextCursor } = await pageThrough(sorted.select('record'), [column, direction], query, row => row);
+  const { items, nextCursor } = await pageThrough(sorted.select(['status', 'record']), [column, direction], query, row => row);
   const orders = await mapInSlices(items, async row => {
+    // Only a new order has more to show than its record holds.
+    if (!fields && row.status !== 'new') return new StoredJson(row.record) as unknown as ShopOrder;
     const order =
       !fields || fields.includes('shortages') || fields.includes('needsStock') ? await withShortages(scope, toOrder(row)) : toOrder(row);
     return fields ? withOnly(fields, order) : order;
