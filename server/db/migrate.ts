@@ -30,6 +30,7 @@ import { addTerms } from './migrations/0028-terms';
 import { keepBuyerCancels } from './migrations/0029-alerts';
 import { spellOutEvents } from './migrations/0030-feed';
 import { addOrderColumns } from './migrations/0031-order-columns';
+import { shortenStockMoves } from './migrations/0032-stock-moves';
 
 /** Run in order of name. One that has been released never changes. */
 const MIGRATIONS: Record<string, SchemaChange> = {
@@ -61,6 +62,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0029-alerts': keepBuyerCancels,
   '0030-feed': spellOutEvents,
   '0031-order-columns': addOrderColumns,
+  '0032-stock-moves': shortenStockMoves,
 };
 
 /** The migrations that came with formats 2, 3 and so on of the stored records. Those that have run tell the data's format. */

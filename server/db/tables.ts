@@ -91,7 +91,7 @@ export interface Tables {
       countedAt: string | null;
     };
   /** The stock ledger. */
-  stockMoves: Omit<StockMove, 'id' | 'orderNumber'> & { storeId: string; productId: string; seq: number };
+  stockMoves: Omit<StockMove, 'id' | 'orderNumber'> & { productId: string; seq: number };
 
   /** The owner's last mail about waiting orders, which told of all those up to `lastPosition`. */
   waitingMails: { storeId: string; sentAt: string; lastPosition: number };

@@ -56,6 +56,7 @@ test.each([
   [`drop index "orders_storeId_offlineId"; update orders set "offlineId" = 'twice'`, /several orders have the offlineId twice/],
   [`update services set capacity = 1; update bookings set status = 'confirmed'`, /Service "Quince class" .* exceed its capacity of 1/],
   ['update bookings set "customerId" = (select min(id) from customers)', /a row of bookings points outside the store/],
+  ['update "stockMoves" set "orderId" = (select min(id) from orders)', /a stock move points outside the store/],
 ])('names the damage of: %s', async (statements, named) => {
   const problems = await problemsAfter(async db => {
     for (const statement of statements.split('; ')) await sql.raw(statement).execute(db);

@@ -74,4 +74,16 @@ async function checkPointers({ db, report }: Audit): Promise<void> {
   }
 }
 
-export const STORE_CHECKS = [checkCounters, checkInvoiceNumbers, checkOfflineIds, checkBookings, checkPointers];
+/** A stock move has no `storeId`. It is in its product's store. */
+async function checkStockMoves({ db, report }: Audit): Promise<void> {
+  const strays = await db
+    .selectFrom('stockMoves')
+    .innerJoin('products', 'products.id', 'productId')
+    .innerJoin('orders', 'orders.id', 'orderId')
+    .select(['products.storeId', 'orderId'])
+    .whereRef('orders.storeId', '!=', 'products.storeId')
+    .execute();
+  for (const { storeId, orderId } of strays) report(`Store ${storeId}`, `a stock move points outside the store, to orderId ${orderId}`);
+}
+
+export const STORE_CHECKS = [checkCounters, checkInvoiceNumbers, checkOfflineIds, checkBookings, checkPointers, checkStockMoves];

@@ -50,7 +50,6 @@ export async function moveStock(tx: StoreTx, changes: StockChange[]): Promise<vo
   );
   const stock = new Map(products.filter(({ storeId }) => storeId === tx.storeId).map(({ id, stock }) => [id, stock]));
   const rows = changes.map(move => ({
-    storeId: tx.storeId,
     seq: tx.nextSeq(),
     at: tx.now,
     stockAfter: found(stock.get(move.productId), 'product'),
