@@ -15,7 +15,7 @@ import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 
 type ServiceBody = InputOf<'POST /stores/:id/services'>;
 
-export interface ServiceValues extends Pick<ShopService, 'name' | 'description' | 'taxRateId' | 'active'> {
+interface ServiceValues extends Pick<ShopService, 'name' | 'description' | 'taxRateId' | 'active'> {
   price: number | null;
   durationMin: number | null;
   bufferMin: number | null;

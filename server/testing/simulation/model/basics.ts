@@ -6,7 +6,7 @@ export const DAY = 24 * 60 * MINUTE;
 export const iso = (at?: number) => (at === undefined ? undefined : new Date(at).toISOString());
 
 /** A request with several faults may be refused for any of them. */
-export class Refused {
+class Refused {
   constructor(readonly codes: string[]) {}
 }
 
