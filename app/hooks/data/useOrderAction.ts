@@ -13,7 +13,9 @@ import { useWrite, type Write } from './useWrite';
 
 type ActionRoute = Extract<Route, `POST /orders/:id/${string}`>;
 
-interface OrderActionOptions {
+export interface OrderActionOptions {
+  /** As in `useWrite`. */
+  busyAfterMs?: number;
   onDone?: (order: ShopOrder) => void;
   /** Someone else changed the order first. The seller has been told what they did. */
   onOvertaken?: (present: ShopOrder) => void;
@@ -46,6 +48,7 @@ export function useOrderAction<R extends ActionRoute>(route: R, options: OrderAc
 
   // Every action route takes the order's id and `version`, and answers with the order, as this one does.
   const { run, ...progress } = useWrite(route as 'POST /orders/:id/ready', {
+    busyAfterMs: options.busyAfterMs,
     onDone,
     onDoneLate: onDone,
     onRefused(refusal) {

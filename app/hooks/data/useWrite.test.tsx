@@ -10,9 +10,9 @@ const never = ({ signal }) => new Promise((_, reject) => signal.addEventListener
 const wait = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const tap = async name => (fireEvent.press(screen.getByRole('button', { name })), wait(1));
 
-async function show(reply, { outcome = () => ({ done: false }), onDone = jest.fn() } = {}) {
+async function show(reply, { outcome = () => ({ done: false }), onDone = jest.fn(), busyAfterMs = undefined } = {}) {
   function Issue() {
-    const issue = useWrite(ROUTE, { onDone });
+    const issue = useWrite(ROUTE, { onDone, busyAfterMs });
     return <Button label="Issue" progress={issue} onPress={() => issue.run({ body: { initial: 500 } })} />;
   }
   const { requestsTo, services } = await renderScreen(Issue, { replies: { [ROUTE]: reply, 'GET /account/writes': outcome } });
@@ -32,6 +32,16 @@ test('a slow write offers Retry after 10 s, which sends the same key', async () 
   expect(keys()).toEqual([expect.any(String), keys()[0]]);
   expect(onDone).toHaveBeenCalledTimes(1);
   expect(screen.queryByText(/No connection/)).toBeNull();
+});
+
+test('a write that puts off its spinner is still sent once, however often it is tapped meanwhile', async () => {
+  const { keys } = await show(never, { busyAfterMs: 150 });
+  await tap('Issue');
+  await tap('Issue');
+  expect(screen.getByRole('button', { name: 'Issue' })).not.toBeBusy();
+  await wait(150);
+  expect(screen.getByRole('button', { name: 'Issue' })).toBeBusy();
+  expect(keys()).toHaveLength(1);
 });
 
 test('a write repeated after a network failure keeps its key, and the next one gets its own', async () => {

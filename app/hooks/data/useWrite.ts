@@ -30,6 +30,8 @@ export interface Write<R extends Route> extends WriteProgress {
 }
 
 interface WriteOptions<R extends Route> {
+  /** Delays `busy` and its spinner. A button that `busy` turns off must then check `isUnderWay` too. */
+  busyAfterMs?: number;
   /** Reads that a success makes out of date. */
   refresh?: RoutePart[];
   onDone?: (reply: ReplyOf<R>) => void | Promise<void>;
@@ -44,7 +46,7 @@ interface WriteOptions<R extends Route> {
 
 /** Sends a write once, however often it is tapped or retried, and shows nothing as done before the server says so. */
 export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {}): Write<R> {
-  const { refresh = [], onDone, onDoneLate, onRefused } = options;
+  const { busyAfterMs = 0, refresh = [], onDone, onDoneLate, onRefused } = options;
   const { cache, crashes, writes } = useServices();
   const attempt = useRef<AbortController>(null);
   const lastDone = useRef({ content: '', at: 0 });
@@ -83,8 +85,10 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
   function send(request: LooseRequest): Promise<Written<ReplyOf<R>>> {
     // As a mutation, so that the rest of the app can tell that a write is under way.
     const mutation = new MutationObserver(cache, { mutationFn: sendUntilAnswered });
-    setBusy(true);
+    setBusy(busyAfterMs === 0);
+    const timer = setTimeout(() => setBusy(true), busyAfterMs);
     return mutation.mutate(request).finally(() => {
+      clearTimeout(timer);
       setBusy(false);
       mutation.reset();
     });

@@ -30,6 +30,8 @@ type ButtonProps = StepProps & { words?: string; progress?: WriteProgress; onPre
 
 /** Longer than a double tap: a seller who is unsure that the first tap took presses again within a second. */
 const SECOND_TAP_MS = 1000;
+/** Most replies come sooner than this, and drawing a spinner first would delay showing them. */
+const BUSY_AFTER_MS = 150;
 
 const ICONS: Record<Step, IconName> = {
   accept: 'check',
@@ -59,7 +61,7 @@ function StepButton({ order, compact, step, words, ...button }: ButtonProps): Re
 
 function AcceptButton(props: StepProps): ReactElement {
   const { order, ask } = props;
-  const accept = useAccept({ ask });
+  const accept = useAccept({ ask, busyAfterMs: BUSY_AFTER_MS });
   const confirm = useConfirm();
   const confirmLabel = useConfirmLabel(order);
   const action = confirmLabel ? confirm : accept;
@@ -81,7 +83,7 @@ function AcceptButton(props: StepProps): ReactElement {
 }
 
 function OneTapButton(props: StepProps & { step: 'ready' | 'fulfil' }): ReactElement {
-  const action = useOrderAction(`POST /orders/:id/${props.step}`, { onDone: useStepDone(props.step) });
+  const action = useOrderAction(`POST /orders/:id/${props.step}`, { busyAfterMs: BUSY_AFTER_MS, onDone: useStepDone(props.step) });
   return <StepButton {...props} progress={action} onPress={() => action.run(props.order)} />;
 }
 
