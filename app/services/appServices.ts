@@ -7,7 +7,7 @@ import { watchConnection } from './api/connection';
 import { crashReports, type CrashReports } from './device/crashReports';
 import { longPollPush } from './push/longPollPush';
 import type { PushService } from './push/pushService';
-import { newReadCache, restoreReads } from './api/reads';
+import { newReadCache, readAhead, restoreReads } from './api/reads';
 import { loadServerAddress, type ServerAddress } from './api/serverAddress';
 import { loadSession, type Session } from './api/session';
 import { httpTransport } from './api/transport';
@@ -36,6 +36,8 @@ export async function startServices(): Promise<AppServices> {
   };
   const [session, alertMemory] = await Promise.all([loadSession(send, wipe), loadAlertMemory(), restoreReads(cache)]);
   const api = signedApi(send, session);
+  // Home is then the first thing drawn, with no spinner before it.
+  if (session.state.getState().tokens?.storeId) await readAhead(cache, api, ['GET /stores/:id', 'GET /stores/:id/summary']);
 
   return {
     alertMemory,

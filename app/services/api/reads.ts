@@ -3,7 +3,7 @@ import { hashKey, notifyManager, QueryClient, type DehydrateOptions, type QueryK
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import debounce from 'lodash.debounce';
 import { savedReads } from '../../repositories/savedReads';
-import type { LooseRequest } from './api';
+import { callLoosely, type Api, type LooseRequest } from './api';
 import { log } from '../../utils/log';
 
 export type ReadRoute = Extract<Route, `GET ${string}`>;
@@ -14,6 +14,7 @@ export type RoutePart = `/${string}`;
 /** Raise it when a reply's shape changes, so that a new release drops what an older one saved. */
 const SAVED_SHAPE = '3';
 const SAVE_DELAY_MS = 500;
+const READ_AHEAD_MS = 400;
 
 /** Every cache key is `[route, params, query]`, and a paged list adds 'pages'. `[route]` alone matches all reads of a route. */
 export const readKey = (route: ReadRoute, { params = {}, query = {} }: Pick<LooseRequest, 'params' | 'query'> = {}): QueryKey => [
@@ -52,6 +53,20 @@ export async function restoreReads(queryClient: QueryClient): Promise<void> {
   // The library's own subscription saves everything at once, in the middle of the tap that began a write or a read.
   const saveSoon = debounce(save, SAVE_DELAY_MS, { maxWait: 2 * SAVE_DELAY_MS });
   queryClient.getQueryCache().subscribe(({ type }) => (type === 'updated' || type === 'removed') && saveSoon());
+}
+
+/**
+ * Fetches the reads that the device has not saved, and waits a moment for them.
+ * They are marked as out of date, since a change may come before the event feed is followed.
+ */
+export async function readAhead(cache: QueryClient, api: Api, routes: ReadRoute[]): Promise<void> {
+  async function read(route: ReadRoute): Promise<void> {
+    const queryKey = readKey(route);
+    if (cache.getQueryData(queryKey)) return;
+    await cache.prefetchQuery({ queryKey, queryFn: ({ signal }) => callLoosely(api, route, { signal }) });
+    refreshRead(cache, queryKey);
+  }
+  await Promise.race([Promise.all(routes.map(read)), new Promise(resolve => setTimeout(resolve, READ_AHEAD_MS))]);
 }
 
 export const isFetching = (cache: QueryClient, queryKey: QueryKey): boolean => cache.getQueryState(queryKey)?.fetchStatus === 'fetching';
