@@ -7,7 +7,7 @@ import { watchConnection } from './api/connection';
 import { crashReports, type CrashReports } from './device/crashReports';
 import { longPollPush } from './push/longPollPush';
 import type { PushService } from './push/pushService';
-import { newReadCache, readAhead, restoreReads } from './api/reads';
+import { newReadCache, readAhead, restoreReads, watchWrites } from './api/reads';
 import { loadServerAddress, type ServerAddress } from './api/serverAddress';
 import { loadSession, type Session } from './api/session';
 import { httpTransport } from './api/transport';
@@ -44,7 +44,7 @@ export async function startServices(): Promise<AppServices> {
     api,
     cache,
     crashes: crashReports(),
-    push: longPollPush(api),
+    push: longPollPush(api, watchWrites(cache)),
     server,
     session,
     writes: newWrites(api),

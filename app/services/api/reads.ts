@@ -14,6 +14,7 @@ export type RoutePart = `/${string}`;
 /** Raise it when a reply's shape changes, so that a new release drops what an older one saved. */
 const SAVED_SHAPE = '3';
 const SAVE_DELAY_MS = 500;
+const DRAWING_MS = 100;
 const READ_AHEAD_MS = 400;
 
 /** Every cache key is `[route, params, query]`, and a paged list adds 'pages'. `[route]` alone matches all reads of a route. */
@@ -67,6 +68,15 @@ export async function readAhead(cache: QueryClient, api: Api, routes: ReadRoute[
     refreshRead(cache, queryKey);
   }
   await Promise.race([Promise.all(routes.map(read)), new Promise(resolve => setTimeout(resolve, READ_AHEAD_MS))]);
+}
+
+/** Returns a test for whether a write is under way, or its reply may still be being drawn. */
+export function watchWrites(cache: QueryClient): () => boolean {
+  let changedAt = 0;
+  cache.getMutationCache().subscribe(({ type }) => {
+    if (type === 'updated') changedAt = Date.now();
+  });
+  return () => cache.isMutating() > 0 || Date.now() - changedAt < DRAWING_MS;
 }
 
 export const isFetching = (cache: QueryClient, queryKey: QueryKey): boolean => cache.getQueryState(queryKey)?.fetchStatus === 'fetching';

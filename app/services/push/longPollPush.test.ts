@@ -4,7 +4,7 @@ import { longPollPush } from './longPollPush';
 const placed = number => ({ type: 'order.placed', number });
 let push;
 
-function follow() {
+function follow(isWriting?) {
   const polls = [];
   const call = (_route, { query, signal }) =>
     new Promise((resolve, reject) => {
@@ -12,7 +12,7 @@ function follow() {
       polls.push({ after: query.after, answer: settle(resolve), fail: settle(reject) });
       signal.addEventListener('abort', reject);
     });
-  push = longPollPush({ call });
+  push = longPollPush({ call }, isWriting);
   const messages = [];
   push.onMessage(events => messages.push(events));
   void push.register();
@@ -32,6 +32,15 @@ test('after a break it asks again from the same cursor, so nothing is missed or 
   await polls[3].answer({ events: [placed(3)], cursor: '10' });
   expect(polls.map(poll => poll.after)).toEqual([undefined, 7, 9, 9, 10]);
   expect(messages).toEqual([[placed(1), placed(2)], [placed(3)]]);
+});
+
+test('events give way to a write for a moment, and no longer however long it takes', async () => {
+  const { polls, messages } = follow(() => true);
+  await polls[0].answer({ events: [], cursor: '7' });
+  await polls[1].answer({ events: [placed(1)], cursor: '8' });
+  expect(messages).toEqual([]);
+  await jest.advanceTimersByTimeAsync(150);
+  expect(messages).toEqual([[placed(1)]]);
 });
 
 test('when the signal returns it drops the open request and asks at once', async () => {

@@ -8,6 +8,8 @@ const WAIT_SECONDS = 25;
 const POLL_TIMEOUT_MS = (WAIT_SECONDS + 10) * 1000;
 // The screens' first reads wait for this answer, so it gets little time.
 const FIRST_TIMEOUT_MS = 2000;
+// The feed tells of a write as its reply arrives. The reads that this sets off must not hold up showing the reply.
+const GIVE_WAY_MS = 150;
 
 const backoffMs = (failures: number): number => Math.min(15_000, 250 * 2 ** failures) * (0.5 + Math.random() / 2);
 
@@ -22,7 +24,7 @@ function pause(milliseconds: number, signal: AbortSignal): Promise<void> {
 }
 
 /** Follows the store's event feed. The cursor moves only with a delivered answer, so a break loses and repeats nothing. */
-export function longPollPush(api: Api): PushService {
+export function longPollPush(api: Api, isWriting = (): boolean => false): PushService {
   const listeners = new Set<(events: StoreEvent[]) => void>();
   let stop: (() => void) | undefined;
 
@@ -57,6 +59,7 @@ export function longPollPush(api: Api): PushService {
         .call('GET /stores/:id/events', { query: { after, wait: WAIT_SECONDS }, signal, timeoutMs })
         .catch(() => undefined);
       onStarted();
+      if (answer?.events.length && isWriting()) await pause(GIVE_WAY_MS, signal);
       if (signal.aborted) continue;
       if (!answer) {
         await pause(backoffMs(++failures), signal);
