@@ -42,16 +42,17 @@ export function planUndo({ status: step, channel, lines, timeline, payments, con
   return { step, restocked: [], payment: isWithDriver ? undefined : payments.find(({ id }) => id === last.paymentId) };
 }
 
-const lastPromise = ({ timeline }: ShopOrder, ...types: TimelineEntry['type'][]): string | null =>
-  timeline.findLast(({ type }) => types.includes(type))?.readyBy ?? null;
+/** The time that was last promised by itself, or that of a later entry which `replacesIt`. */
+const lastPromise = ({ timeline }: ShopOrder, replacesIt: (entry: TimelineEntry) => boolean): string | null =>
+  timeline.findLast(entry => entry.type === 'time_promised' || replacesIt(entry))?.readyBy ?? null;
 
 function fieldsBefore(order: ShopOrder, { step, payment }: UndoPlan): Partial<ShopOrder> {
   if (step === 'scheduled') {
     // A time that was promised by itself stays, unless undoing an accept has cleared it since.
-    return { confirmedAt: undefined, scheduled: false, readyBy: lastPromise(order, 'time_promised', 'accepted') };
+    return { confirmedAt: undefined, scheduled: false, readyBy: lastPromise(order, entry => entry.step === 'accepted') };
   }
   if (step === 'accepted') {
-    const readyBy = order.confirmedAt ? lastPromise(order, 'time_promised', 'scheduled') : null;
+    const readyBy = order.confirmedAt ? lastPromise(order, entry => entry.type === 'scheduled') : null;
     return { readyBy, lines: order.lines.map(line => ({ ...line, takenQty: line.takenQty - heldQty(line) })) };
   }
   if (step === 'ready') return {};

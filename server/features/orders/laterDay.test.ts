@@ -270,3 +270,13 @@ test('the buyer gets one mail with the statement when their order reaches the sh
   await placePaid(shop, [[shop.loaf, 1]]);
   expect(await shop.mailed()).toEqual(mails);
 });
+
+test('undoing a confirmation brings back no time that an earlier undo cleared', async () => {
+  const { order, act } = await bakery();
+  const placed = await order(SATURDAY);
+  await act(placed, 'accept');
+  await act(placed, 'time', { readyBy: MONDAY });
+  expect(await act(placed, 'undo')).toMatchObject({ readyBy: null });
+  await act(placed, 'schedule');
+  expect(await act(placed, 'undo')).toMatchObject({ readyBy: null, dueAt: SATURDAY });
+});
