@@ -4,11 +4,18 @@ import { NO_TERMS } from '../model/terms';
 import type { World } from '../world';
 import { somePercent, someRateId, TAX_MODES } from './choices';
 
+/** Saving a store drops a pause that has ended, so a clock that is then set back does not revive it. */
+const editStore = (world: World, shop: ModelShop, body: object, rule: () => unknown) =>
+  world.patch(shop.seller, shop.path, body, () => {
+    rule();
+    if (shop.pausedUntil <= world.clock.now) shop.pausedUntil = 0;
+  });
+
 const ZONES = ['America/Los_Angeles', 'Asia/Kathmandu', 'Europe/London', 'Pacific/Honolulu', 'Asia/Tokyo'];
 
 async function setTax(world: World, shop: ModelShop, tax) {
   const { mode, rates } = { ...shop.tax, ...tax };
-  const shown = await world.patch(shop.seller, shop.path, { tax }, () => {
+  const shown = await editStore(world, shop, { tax }, () => {
     need(mode === 'none' || rates.length > 0, 'invalid');
     const [first] = shop.tax.rates;
     const stays = (id: string | null) => (id ? rates.some(rate => rate.id === id) : !first || rates[0]?.id === first.id);
@@ -52,13 +59,13 @@ export function changeTerms(world: World, shop: ModelShop) {
   };
   const ordering = Object.assign({}, NO_TERMS, fee, ...limits);
   const closedDays = dice.chance(0.2) ? [shop.day(clock.now + dice.between(0, 2 * DAY))] : [];
-  return world.patch(shop.seller, shop.path, { ordering, closedDays }, () => Object.assign(shop, { ordering, closedDays }));
+  return editStore(world, shop, { ordering, closedDays }, () => Object.assign(shop, { ordering, closedDays }));
 }
 
 export function changeTimeZone(world: World, shop: ModelShop) {
   const timeZone = world.dice.pick(ZONES);
   world.count('books: a new time zone');
-  return world.patch(shop.seller, shop.path, { timeZone }, () => shop.moveTo(timeZone));
+  return editStore(world, shop, { timeZone }, () => shop.moveTo(timeZone));
 }
 
 export function pauseOrResume(world: World, shop: ModelShop) {
