@@ -8,7 +8,7 @@ import { chromiumPath } from './browser.mjs';
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };
 // Orders of the sample shop.
-const [PAID, SHORT, DELIVERY, REFUND_FAILED] = [1018, 1019, 1015, 1009].map(number => ({ number }));
+const [PAID, SHORT, DELIVERY, REFUND_FAILED] = [1021, 1022, 1018, 1010].map(number => ({ number }));
 
 type Scene = (orders: ReturnType<typeof orderPages>, page: Page) => Promise<unknown>;
 
