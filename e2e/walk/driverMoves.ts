@@ -96,7 +96,7 @@ export const DRIVER_MOVES: Record<string, Move> = {
   'a driver undoes': presses(
     5,
     /^Undo$/,
-    ({ driver, form }, { world }) => world.time().toMillis() - driver.reports.get(form.stop).at < 2 * MINUTE
+    ({ driver, form }, { truth }) => Date.parse(truth.now) - driver.reports.get(form.stop).at < 2 * MINUTE
   ),
   'a driver reloads': {
     weight: 0.7,
