@@ -80,10 +80,10 @@ afterAll(() => postfix('stop').finally(() => asRoot('rm', '-rf', folder)));
 
 const log = () => readFileSync(`${folder}/log`, 'utf8');
 
-/** Accepts an order, whose mail `sendVia` then offers to one listener. */
-async function acceptedOrder() {
+/** Places an order, whose mail `sendVia` then offers to one listener. */
+async function placedOrder() {
   const shop = await openShop(server);
-  const order = await shop.act(await shop.place([[await shop.addProduct(), 1]]), 'accept');
+  const order = await shop.place([[await shop.addProduct(), 1]]);
   return {
     async sendVia(listener: keyof typeof LISTENERS) {
       const backend = server.backend;
@@ -107,7 +107,7 @@ test.each([
   ['wantsOwnSender', '553 5.7.1'],
   ['overQuota', '550 5.4.5'],
 ] as const)('a mail outlasts a Postfix that %s, and answers %s', async (listener, answer) => {
-  const order = await acceptedOrder();
+  const order = await placedOrder();
   await order.sendVia(listener);
   expect(server.printed.at(-1)).toContain(`will be tried again. (${answer})`);
   const [job] = await waitingJobs();
@@ -118,14 +118,14 @@ test.each([
 });
 
 test('a mailbox that does not exist is given up at once, and the seller is told', async () => {
-  const order = await acceptedOrder();
+  const order = await placedOrder();
   await order.sendVia('hasNoSuchUser');
   expect(server.printed.at(-1)).toContain('given up (550 5.1.1)');
   expect([await order.flags(), await waitingJobs()]).toEqual([['mail_failed'], []]);
 });
 
 test('a Postfix that takes 9 seconds to answer DATA gets the mail once', async () => {
-  const order = await acceptedOrder();
+  const order = await placedOrder();
   await order.sendVia('slow');
   expect(await waitingJobs()).toEqual([]);
   await until(() => order.taken() === 1);
