@@ -137,3 +137,19 @@ test('no field of the till keeps a scan, and Sell anyway corrects the count @tab
   const history = await shop.seller.get(`${shop.path}/products/${medium.id}/stock-history`);
   expect(history.items.map(move => `${move.cause} ${move.change}`)).toEqual(['sale -1', 'found 1', 'imported 0']);
 });
+
+test('a key that comes in the same moment as the focus replaces the old quantity, and is kept', async ({ page, shop, open }) => {
+  await stock(shop);
+  await open('pos');
+  const till = tillOn(page);
+  const honey = field(page, 'Quantity of Honey');
+  await till.tile('Honey').click();
+  await till.viewCart();
+  await honey.evaluate(async input => {
+    input.focus();
+    document.execCommand('insertText', false, '2');
+    await new Promise(resolve => setTimeout(resolve));
+  });
+  await page.keyboard.type('5');
+  await expect(honey).toHaveValue('25');
+});

@@ -7,6 +7,7 @@ import { FONT, RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { IconButton } from './IconButton';
 import { Stack } from './Stack';
+import { SELECT_ON_FOCUS } from './selectOnFocus';
 
 interface Props {
   /** What is counted. The buttons are called "More of …" and "Less of …". */
@@ -49,7 +50,7 @@ function TypedCount({ name, value, min = 0, max = Infinity, removesAtZero, onCha
     <TextInput
       aria-label={t('common.quantity', { name })}
       inputMode="numeric"
-      selectTextOnFocus
+      {...SELECT_ON_FOCUS}
       maxFontSizeMultiplier={1.2}
       value={text}
       onChangeText={type}

@@ -9,6 +9,7 @@ import { FieldFrame } from './FieldFrame';
 import { NumericField } from './NumericField';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Stack';
+import { SELECT_ON_FOCUS } from '../selectOnFocus';
 import { useFormats } from '../../contexts/shop';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import { SPACE } from '../../utils/theme';
@@ -55,7 +56,7 @@ export function HoursFields({ form: { control, getValues }, index, onRemove }: P
     const length = closes - opens + (closes < opens ? DAY : 0);
     return length < minutes ? t('services.hours.tooShort', { minutes }) : undefined;
   };
-  const timeField = { control, write: clockTimeAt, autoCapitalize: 'none', autoCorrect: false, selectTextOnFocus: true } as const;
+  const timeField = { control, write: clockTimeAt, autoCapitalize: 'none', autoCorrect: false, ...SELECT_ON_FOCUS } as const;
 
   return (
     <Stack role="group" aria-label={t('services.hours.group', { number: index + 1 })} style={styles.group}>

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Copy } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
+import { SELECT_ON_FOCUS } from '../../components/selectOnFocus';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { FormSheet } from './FormSheet';
 
@@ -19,7 +20,7 @@ export function RatesSheet({ onClose }: { onClose: () => void }): ReactElement {
     >
       <Copy color="muted">{t('settings.ratesIntro')}</Copy>
       {RATES.map(rate => (
-        <AmountField key={rate} control={form.control} name={rate} label={t(`settings.${rate}`)} selectTextOnFocus />
+        <AmountField key={rate} control={form.control} name={rate} label={t(`settings.${rate}`)} {...SELECT_ON_FOCUS} />
       ))}
     </FormSheet>
   );

@@ -14,6 +14,7 @@ import { NumericField } from '../../components/form/NumericField';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
+import { SELECT_ON_FOCUS } from '../../components/selectOnFocus';
 import { useFormats } from '../../contexts/shop';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { FormSheet } from './FormSheet';
@@ -61,7 +62,7 @@ function RateFields({ control }: Props): ReactElement {
               </Stack>
               <Stack style={styles.name}>
                 <TextField
-                  selectTextOnFocus
+                  {...SELECT_ON_FOCUS}
                   control={control}
                   name={`rates.${index}.name`}
                   label={t('tax.name')}

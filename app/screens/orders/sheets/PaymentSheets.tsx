@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Copy, Hint } from '../../../components/Copy';
 import { AmountField, partOf } from '../../../components/form/AmountField';
 import { Stack } from '../../../components/Stack';
+import { SELECT_ON_FOCUS } from '../../../components/selectOnFocus';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { useRecordForm } from '../../../hooks/forms/useRecordForm';
@@ -77,7 +78,7 @@ export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement 
   return (
     <ActionSheet title={t('orders.collect.paymentTitle')} onClose={onClose} sending={pay.busy} footer={footer}>
       <AmountField
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS}
         control={form.control}
         name="amount"
         label={t('orderChanges.amount')}
