@@ -102,7 +102,7 @@ export const orderDetail = {
     delivery_cancelled: 'Delivery called off',
     driver_overpaid: 'The driver took more than was due',
     driver_collected: 'The driver confirmed the payment',
-    driver_delivered: 'The driver delivered it after all',
+    driver_delivered: 'The driver reported it delivered',
     driver_undone: 'The driver undid their last report',
     posted: 'Posted',
     parcels_replaced: 'Tracking changed',

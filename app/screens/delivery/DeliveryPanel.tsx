@@ -64,17 +64,13 @@ function TrackingCard({ order, id, status }: { order: ShopOrder } & NonNullable<
 /** How the order went out, by post or with a driver. */
 export function DeliveryPanel({ order }: { order: ShopOrder }): ReactElement {
   const navigation = useNavigation();
+  const send = (): void => navigation.navigate('DeliveryRequest', { orderId: order.id });
   if (order.parcels.length > 0) return <ParcelsCard order={order} />;
   return (
     <>
-      {canTake(order, 'requestDelivery') && wasDeliveredAnyway(order) && (
+      {order.status === 'ready' && wasDeliveredAnyway(order) && (
         <Notice tone="warning" message={t('delivery.deliveredAnyway')}>
-          <Button
-            compact
-            kind="secondary"
-            label={t('orders.actions.sendAgain')}
-            onPress={() => navigation.navigate('DeliveryRequest', { orderId: order.id })}
-          />
+          {canTake(order, 'requestDelivery') && <Button compact kind="secondary" label={t('orders.actions.sendAgain')} onPress={send} />}
         </Notice>
       )}
       {order.delivery && <TrackingCard order={order} {...order.delivery} />}

@@ -4,7 +4,6 @@ import { sumOf } from '../money/amounts';
 import { changed, withoutFlag, type Moment } from '../orders/orderChange';
 import { remainingQty, standingEntries, wasDeliveredAnyway } from '../orders/orderFacts';
 import { paymentFields } from '../orders/paymentSteps';
-import { canTake } from '../orders/transitions';
 import { conflict, invalid } from '../refusal';
 import { canMoveDelivery, isLive, LIVE_STATUSES, moveDelivery } from './deliverySteps';
 import { countMoneyReports, giveBackOverpayment, takeAtDoor, wasAskedFor, withOverpaymentFlagged } from './driverMoney';
@@ -64,8 +63,8 @@ function afterReport(order: ShopOrder, deliveryId: string, report: DriverReport,
     return isAsShown ? moveDelivery(settled, deliveryId, { status: 'delivered' }, moment) : settled;
   }
   // The shop must hear of it, or it would send the goods a second time.
-  const isNews = (canTake(order, 'requestDelivery') || (method && order.status === 'out_for_delivery')) && !wasDeliveredAnyway(order);
-  return isNews ? changed(settled, {}, { type: 'driver_delivered' }, moment) : settled;
+  const isNews = order.status === 'ready' || (method && (order.status === 'out_for_delivery' || order.status === 'fulfilled'));
+  return isNews && !wasDeliveredAnyway(order) ? changed(settled, {}, { type: 'driver_delivered' }, moment) : settled;
 }
 
 /**

@@ -194,6 +194,25 @@ test.each([
   expect(await shop.act(order, 'fulfil')).toMatchObject({ status: 'fulfilled', attention: [] });
 });
 
+test('goods that were delivered after a switch to pickup are not expected back', async () => {
+  const { shop, order, delivery, look, run } = await startJob();
+  const press = await look();
+  await press({ status: 'picked_up' });
+  await shop.move(delivery, 'cancelled');
+  await shop.act(order, 'pickup');
+  await press(CASH);
+  expect(await run()).toMatchObject({ cashToHandIn: 2000, stops: [{ toReturn: [] }] });
+});
+
+test("an order can be fulfilled again when the shop undoes its card payment after the driver's cash", async () => {
+  const { shop, order, look } = await startJob();
+  const press = await look();
+  await shop.act(order, 'fulfil', { collect: 'card' });
+  await press(CASH);
+  await shop.act(order, 'undo');
+  expect(await shop.act(order, 'fulfil', { collect: 'cash' })).toMatchObject({ status: 'fulfilled', payments: [{ method: 'cash' }] });
+});
+
 test("the first driver's cash pays an order that has gone out again, and the second is told", async () => {
   const { shop, order, delivery, look, run, reload } = await startJob();
   const press = await look();

@@ -47,7 +47,7 @@ const REPORTS = {
     const took = collect === 'none' ? 0 : page.due;
     if (took > 0 && page.turn !== now.turn) return;
     if (took > 0) takeMoney(stop, collect, took);
-    if (!isLive(stop)) order.isWithBuyer ||= order.canGoOut() || (took > 0 && order.isIn('out_for_delivery'));
+    if (!isLive(stop)) order.isWithBuyer ||= order.isIn('ready') || (took > 0 && order.isIn('out_for_delivery', 'fulfilled'));
     else if (page.due === now.due && page.units === now.units) return order.fulfil();
   },
   failed(stop) {
