@@ -38,7 +38,7 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       'react-native/no-inline-styles': 'error',
       'react-native/no-color-literals': 'error',
-      'react-native/no-raw-text': ['error', { skip: ['Copy', 'Hint', 'Heading', 'Label'] }],
+      'react-native/no-raw-text': ['error', { skip: ['Copy', 'Hint', 'Caption', 'Heading', 'Label'] }],
       'no-restricted-syntax': ['error', { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Put words in locales/ and use t().' }],
       'no-restricted-imports': ['error', { name: 'react-native', importNames: ['Alert'], message: 'Alert is silent on the web.' }],
     },

@@ -1,9 +1,7 @@
 import { createContext, use, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTapPause } from '../hooks/ui/useTapPause';
 import { Sheet } from './Sheet';
 import { TapShield } from './TapShield';
-import { useTapPause } from '../hooks/ui/useTapPause';
-import { SPACE } from '../utils/theme';
 
 interface Props extends ComponentProps<typeof Sheet> {
   /** Freezes the choices, so that they go on showing what was sent. */
@@ -17,17 +15,15 @@ export const ShownFigures = createContext('');
 export function ActionSheet({ children, footer, sending = false, ...sheet }: Props): ReactElement {
   const paused = useTapPause(use(ShownFigures), { atFirst: true });
   const buttons = (
-    <TapShield up={paused} style={styles.buttons}>
+    <TapShield up={paused} gap="sm">
       {footer}
     </TapShield>
   );
   return (
     <Sheet {...sheet} footer={footer && buttons}>
-      <TapShield up={paused || sending} style={styles.content}>
+      <TapShield up={paused || sending} gap="md">
         {children}
       </TapShield>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: SPACE.md }, buttons: { gap: SPACE.sm } });

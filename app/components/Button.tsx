@@ -74,6 +74,9 @@ export function Button({ label, onPress, kind = 'primary', icon, progress, disab
   );
 }
 
+/** For an action within a card or a notice, which should not compete with the screen's main button. */
+export const SmallButton = (props: Props): ReactElement => <Button compact kind="secondary" {...props} />;
+
 const useStyles = themedStyles(colors => ({
   button: {
     minHeight: SIZE.control,

@@ -7,7 +7,7 @@ import { Button, type ButtonKind } from './Button';
 import { Copy, Heading } from './Copy';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
-import { OpeningShield } from './TapShield';
+import { TapPause } from './TapShield';
 
 interface Props {
   visible: boolean;
@@ -30,12 +30,12 @@ export function ConfirmDialog({ visible, title, message, kind = 'danger', onCanc
         <Heading variant="title">{title}</Heading>
         {!!message && <Copy color="muted">{message}</Copy>}
         {children}
-        <OpeningShield>
+        <TapPause atFirst>
           <Stack row wrap style={styles.buttons}>
             <Button kind="secondary" label={rest.cancelLabel ?? t('common.cancel')} onPress={onCancel} style={styles.button} />
             <Button kind={kind} label={rest.confirmLabel} progress={rest.progress} onPress={rest.onConfirm} style={styles.button} />
           </Stack>
-        </OpeningShield>
+        </TapPause>
       </ScrollView>
     </Overlay>
   );

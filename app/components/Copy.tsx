@@ -39,6 +39,9 @@ export function Copy({ variant = 'body', color = 'text', bold, center, live, sty
 /** Small, quiet words that explain or add to what is beside them. */
 export const Hint = (props: Props): ReactElement => <Copy variant="small" color="muted" {...props} />;
 
+/** The smallest words, such as a SKU or a chart's axis. */
+export const Caption = (props: Props): ReactElement => <Copy variant="caption" color="muted" {...props} />;
+
 /** Small, bold words that name something, such as a field or a tab. */
 export const Label = (props: Props): ReactElement => <Copy bold variant="small" {...props} />;
 

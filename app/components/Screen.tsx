@@ -2,9 +2,11 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
+import { useTapPause } from '../hooks/ui/useTapPause';
 import { COLUMN, SPACE, themedStyles } from '../utils/theme';
 import { AlertSlot } from './AlertSlot';
 import { FormScroll } from './FormScroll';
+import { TapShield } from './TapShield';
 
 interface Props {
   children: ReactNode;
@@ -12,13 +14,29 @@ interface Props {
   top?: ReactNode;
   /** Pinned below the content and above the keyboard, for the main action. */
   footer?: ReactNode;
+  /** What the footer acts on, such as an order's version. The footer then ignores taps for a moment, at first and after each change. */
+  figures?: unknown;
   /** False when the content scrolls by itself, as a list does. It then has no padding and the full width. */
   scroll?: boolean;
 }
 
-export function Screen({ children, top, footer, scroll = true }: Props): ReactElement {
+/** Pinned at the foot of a screen or a pane, below the alert banner. */
+export function FooterBar({ paused = false, children }: { paused?: boolean; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <AlertSlot place="aboveFooter" />
+      <TapShield up={paused} style={[styles.footer, { paddingBottom: useBottomInset() }]}>
+        <View style={styles.actions}>{children}</View>
+      </TapShield>
+    </>
+  );
+}
+
+export function Screen({ children, top, footer, figures, scroll = true }: Props): ReactElement {
   const styles = useStyles();
   const clearOfHomeBar = { paddingBottom: useBottomInset() };
+  const paused = useTapPause(figures, { atFirst: figures !== undefined });
   const frame = useRef<View>(null);
   // The keyboard is measured from the top of the window, and this view starts below a header and perhaps a banner.
   const [offset, setOffset] = useState(0);
@@ -34,12 +52,7 @@ export function Screen({ children, top, footer, scroll = true }: Props): ReactEl
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {!!footer && <AlertSlot place="aboveFooter" />}
-        {!!footer && (
-          <View style={[styles.footer, clearOfHomeBar]}>
-            <View style={styles.actions}>{footer}</View>
-          </View>
-        )}
+        {!!footer && <FooterBar paused={paused}>{footer}</FooterBar>}
       </KeyboardAvoidingView>
     </View>
   );

@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation
 import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTwoPane } from '../hooks/ui/useTwoPane';
 import { useUnloadWarning } from '../hooks/forms/useUnloadWarning';
+import { useTwoPane } from '../hooks/ui/useTwoPane';
 import { SPACE } from '../utils/theme';
 import { Heading } from './Copy';
 import { DiscardDialog } from './DiscardDialog';
@@ -11,7 +11,7 @@ import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
-import { OpeningShield } from './TapShield';
+import { TapPause } from './TapShield';
 
 const BACK = ['GO_BACK', 'POP', 'RESET'];
 
@@ -58,9 +58,9 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
       </Stack>
       {scroll ? <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll> : <View style={styles.tall}>{children}</View>}
       {!!footer && (
-        <OpeningShield>
+        <TapPause atFirst>
           <Stack style={styles.footer}>{footer}</Stack>
-        </OpeningShield>
+        </TapPause>
       )}
       {question}
     </Overlay>

@@ -20,10 +20,12 @@ interface Props<T extends FieldValues> extends FieldProps<T>, Omit<InputBoxProps
   most?: number;
   /** Returns what is wrong with the trimmed text, if anything. */
   check?: (text: string) => string | undefined;
+  /** Shown as an error, though it does not stop the form from being sent. */
+  problem?: string;
 }
 
 export function TextField<T extends FieldValues>(props: Props<T>): ReactElement {
-  const { control, name, label, hint, optional, kind = 'text', most = KINDS[kind].most, check, ...input } = props;
+  const { control, name, label, hint, optional, kind = 'text', most = KINDS[kind].most, check, problem, ...input } = props;
   const validate = (value: string | null | undefined): string | undefined => {
     const text = value?.trim() ?? '';
     if (text === '') return optional ? undefined : t('common.field.required');
@@ -32,21 +34,22 @@ export function TextField<T extends FieldValues>(props: Props<T>): ReactElement 
     return check?.(text);
   };
   const { field, fieldState, formState } = useController({ control, name, rules: { validate } });
+  const error = errorText(fieldState.error) ?? problem;
 
   return (
-    <FieldFrame label={label} hint={hint} optional={optional} error={errorText(fieldState.error)} attempt={formState.submitCount}>
+    <FieldFrame label={label} hint={hint} optional={optional} error={error} attempt={formState.submitCount}>
       <InputBox
         aria-label={label}
+        onBlur={field.onBlur}
         {...KINDS[kind].input}
         {...input}
         ref={field.ref}
         value={field.value ?? ''}
-        invalid={fieldState.invalid}
+        invalid={fieldState.invalid || !!problem}
         onChangeText={text => {
           field.onChange(text);
           input.onChangeText?.(text);
         }}
-        onBlur={field.onBlur}
       />
     </FieldFrame>
   );

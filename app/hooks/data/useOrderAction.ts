@@ -16,6 +16,8 @@ type ActionRoute = Extract<Route, `POST /orders/:id/${string}`>;
 export interface OrderActionOptions {
   /** As in `useWrite`. */
   busyAfterMs?: number;
+  /** For an action that is right whatever else has happened to the order. */
+  anyVersion?: boolean;
   onDone?: (order: ShopOrder) => void;
   /** Someone else changed the order first. The seller has been told what they did. */
   onOvertaken?: (present: ShopOrder) => void;
@@ -63,7 +65,7 @@ export function useOrderAction<R extends ActionRoute>(route: R, options: OrderAc
     ...progress,
     async run(order, body, params) {
       if (!progress.isUnderWay()) sent.current = order;
-      await run({ params: { id: order.id, ...params }, body: { ...body, version: order.version } });
+      await run({ params: { id: order.id, ...params }, body: { ...body, version: options.anyVersion ? undefined : order.version } });
     },
   };
 }

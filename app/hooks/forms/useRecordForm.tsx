@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { OpeningShield } from '../../components/TapShield';
+import { TapPause } from '../../components/TapShield';
 import { changedFields, CLASH, mergeEdits, same, type Merge } from '../../utils/mergeEdits';
 
 export interface RecordOptions<T> {
@@ -104,12 +104,12 @@ export function useRecordForm<T extends FieldValues>(record: T, options: RecordO
     takeIn(clashing, theirs, keepsMine ? form.getValues() : theirs);
   }
   const question = clash && (
-    <OpeningShield>
+    <TapPause atFirst>
       <Notice tone="danger" title={t('common.clash.title')} message={t('common.clash.message')}>
         <Button compact kind="secondary" label={t('common.clash.keepMine')} onPress={() => answer(clash, true)} />
         <Button compact kind="secondary" label={t('common.clash.takeTheirs')} onPress={() => answer(clash, false)} />
       </Notice>
-    </OpeningShield>
+    </TapPause>
   );
 
   return {
