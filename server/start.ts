@@ -1,6 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import { MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import { openBackend, type Backend } from './backend';
 import { finishErasing } from './db/eraseStore';
 import { sweepExpired } from './store/sweep';
@@ -10,7 +11,6 @@ import { startOutbox } from './store/outbox/worker';
 import { buildApp } from './app';
 import { OperatorError } from './operatorError';
 import type { Settings } from './settings';
-import { MINUTE, SECOND } from './time';
 import { RESTORE_NOTICE, settleRestoredData } from './store/afterRestore';
 
 const SHUTDOWN_GRACE = 15 * SECOND;

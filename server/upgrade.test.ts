@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'kysely';
+import { MINUTE } from '@storefront/core/rules/time/durations';
 import { sendOutcome } from './testing/cards';
 import { clientFor } from './testing/client';
 import { useScratchPaths } from './testing/cluster';
@@ -9,7 +10,6 @@ import { driverOf } from './testing/deliveries';
 import { problemsIn, scratchDatabase, startTestServer, type TestServer } from './testing/server';
 import { signIn } from './testing/shop';
 import { loadReleasedData, openAsItIs, RELEASED } from './testing/upgrade/releasedData';
-import { MINUTE } from './time';
 
 async function using<T>(location, work: (database) => Promise<T>) {
   const opened = await openAsItIs(location);

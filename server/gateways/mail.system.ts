@@ -5,10 +5,10 @@ import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { promisify } from 'node:util';
+import { MINUTE } from '@storefront/core/rules/time/durations';
 import { until } from '../testing/cluster';
 import { useTestServer } from '../testing/server';
 import { openShop } from '../testing/shop';
-import { MINUTE } from '../time';
 import { smtpMailer } from './mail';
 
 const asRoot = (...command: string[]) =>

@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
+import { MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import { isLoopback } from '../loopback';
-import { MINUTE, SECOND } from '../time';
 
 export interface Mail {
   to: string;

@@ -1,9 +1,9 @@
 import { finished, PassThrough } from 'node:stream';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
 import { invalid, Refusal } from '@storefront/core/rules/refusal';
+import { SECOND } from '@storefront/core/rules/time/durations';
 import { storageProblem } from '../db/problems';
 import { routeOf } from './requestLog';
-import { SECOND } from '../time';
 
 const MOST_FIELDS = 20;
 const LINGER = 10 * SECOND;

@@ -1,7 +1,7 @@
+import { DAY, later } from '@storefront/core/rules/time/durations';
 import { sweepExpired } from '../store/sweep';
 import { useTestServer } from '../testing/server';
 import { openShop } from '../testing/shop';
-import { DAY, later } from '../time';
 
 const server = useTestServer();
 const KEY = { 'idempotency-key': 'one' };

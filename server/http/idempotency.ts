@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import { invalid } from '@storefront/core/rules/refusal';
+import { DAY } from '@storefront/core/rules/time/durations';
 import type { Db } from '../db/database';
 import { prepared, preparedInsert } from '../db/prepared';
 import { hashOf } from '../secrets';
-import { DAY } from '../time';
 
 const KEY_LIFE = 2 * DAY;
 /** The status of a request that is written in parts and has not ended. Its body is how far it has come. */

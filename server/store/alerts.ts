@@ -1,7 +1,7 @@
 // The parts of alerts that both orders and bookings write.
 import type { ShopAlert } from '@storefront/core/contract/alerts';
 import { MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
-import { DAY, later, MINUTE } from '../time';
+import { DAY, later, MINUTE } from '@storefront/core/rules/time/durations';
 import type { StoreScope, StoreTx } from './storeWriter';
 
 /** After this long with no answer, the owner is mailed. */

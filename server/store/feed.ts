@@ -1,9 +1,9 @@
 // A store's events. Each write that has any keeps them in one row, under its number, which is the feed's cursor.
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { StoreEvent } from '@storefront/core/contract/stores';
+import { DAY } from '@storefront/core/rules/time/durations';
 import type { Database, Db } from '../db/database';
 import { prepared } from '../db/prepared';
-import { DAY } from '../time';
 import { mapInSlices } from '../timeSlices';
 import { numberOfStore } from './storeNumber';
 

@@ -1,5 +1,6 @@
 import type { ShopService, WeeklyHours } from '../../contract/services';
 import { storeDay } from '../time/calendar';
+import { later, MINUTE } from '../time/durations';
 import { slotSpans, type Span } from '../time/weeklySlots';
 
 /** From `start` up to, but not including, `end`. */
@@ -19,13 +20,12 @@ export interface Places {
   booked: readonly Booked[];
 }
 
-const MINUTE = 60_000;
 const OFFER_EVERY = 15 * MINUTE;
 
 const isoOf = (milliseconds: number): string => new Date(milliseconds).toISOString();
 const spanOf = ({ start, end }: Period, bufferMin = 0): Span => [Date.parse(start), Date.parse(end) + bufferMin * MINUTE];
 
-export const periodFrom = (start: string, minutes: number): Period => ({ start, end: isoOf(Date.parse(start) + minutes * MINUTE) });
+export const periodFrom = (start: string, minutes: number): Period => ({ start, end: later(start, minutes * MINUTE) });
 export const minutesOf = ({ start, end }: Period): number => (Date.parse(end) - Date.parse(start)) / MINUTE;
 
 /** Slots that touch or overlap are one stretch of open time. */
@@ -40,7 +40,7 @@ export function fitsSlot(slots: readonly WeeklyHours[], booking: Period, zone: s
 
 /** Whether any part of a booking, its buffer aside, falls on one of these days. */
 export const touchesDays = (days: readonly string[], { start, end }: Period, zone: string): boolean =>
-  days.length > 0 && [start, isoOf(Date.parse(end) - 1)].some(at => days.includes(storeDay(at, zone)));
+  days.length > 0 && [start, later(end, -1)].some(at => days.includes(storeDay(at, zone)));
 
 function firstExcess(spans: Span[], most: number): number | null {
   const edges = spans.flatMap(([from, to]) => [

@@ -1,4 +1,5 @@
 import type { Point } from '../../contract/common';
+import { HOUR } from '../time/durations';
 import { metersBetween } from './distance';
 
 /** Up to this many stops, every order is tried. */
@@ -7,7 +8,7 @@ const LONGEST_MOVE = 3;
 const STARTS = 10;
 const SHOP = 0;
 /** Stops that are promised this close together may come in either order. */
-const SAME_TIME_MS = 60 * 60_000;
+const SAME_TIME_MS = HOUR;
 
 export interface Visit extends Point {
   promisedAt: string | null;

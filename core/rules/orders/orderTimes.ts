@@ -2,8 +2,8 @@
 import type { ShopOrder } from '../../contract/orderRecord';
 import { invalidField } from '../refusal';
 import { storeDay } from '../time/calendar';
+import { HOUR, MINUTE } from '../time/durations';
 
-const MINUTE = 60_000;
 const GRACE_MS = 15 * MINUTE;
 
 /** The present, and the store's time zone. */
@@ -53,7 +53,7 @@ export function uncollectedSince(order: ShopOrder, { now, zone }: StoreClock): s
   return storeDay(since, zone) < storeDay(now, zone) ? since : null;
 }
 
-const REMINDER_GAP_MS = 12 * 60 * MINUTE;
+const REMINDER_GAP_MS = 12 * HOUR;
 
 /** The time of a reminder that is too fresh to be followed by another. */
 export function recentReminder({ timeline }: ShopOrder, now: string): string | undefined {

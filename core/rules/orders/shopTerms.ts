@@ -6,11 +6,11 @@ import { conflict } from '../refusal';
 import { storeDay } from '../time/calendar';
 import { dayBounds } from '../time/dayBounds';
 import { addDays } from '../time/days';
+import { MINUTE } from '../time/durations';
 import { slotSpans, weekdayOf } from '../time/weeklySlots';
 import { isTooFarAhead } from './orderTimes';
 import { isPausedAt } from './pause';
 
-const MINUTE = 60_000;
 const DAYS_AHEAD = 367;
 
 type Terms = Pick<ShopStore, 'ordering' | 'closedDays' | 'timeZone' | 'pausedUntil' | 'pauseMessage'>;

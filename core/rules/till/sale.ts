@@ -6,10 +6,11 @@ import { paymentOf } from '../orders/orderMoney';
 import { couponProblem, discountOn, type DraftLine, type Receipt } from '../money/pricing';
 import { conflict } from '../refusal';
 import { coveredUnits, withUnitsTaken, type StockLevels } from '../orders/shortages';
+import { DAY } from '../time/durations';
 
 type Flag = ShopOrder['attention'][number];
 
-const LONGEST_LIKELY_WAIT_MS = 90 * 24 * 60 * 60 * 1000;
+const LONGEST_LIKELY_WAIT_MS = 90 * DAY;
 
 export interface SaleFacts {
   soldAt: string;

@@ -1,4 +1,5 @@
 // The app uses this file too, so it leaves luxon and its weight to the server.
+import { DAY } from './durations';
 
 /** Zones that were named after Android 7 came out, each with an older name for the same clock. `Etc/GMT+3` is 3 hours behind UTC. */
 const OLDER_NAMES: Record<string, string> = {
@@ -55,8 +56,6 @@ export function storeTime(instant: string, zone: string): string {
   return format.format(new Date(instant));
 }
 
-const DAY_MS = 86_400_000;
-
 /** When a store's clock shows a day and an HH:MM. It is the first of two where clocks go back, and null where they skip that time. */
 export function storeInstant(day: string, time: string, zone: string): string | null {
   const shownAt = (ms: number): number => {
@@ -65,6 +64,6 @@ export function storeInstant(day: string, time: string, zone: string): string | 
   };
   const wanted = Date.parse(`${day}T${time}Z`);
   // The zone's offset is the one of the day before, or else of the day after.
-  const found = [wanted - DAY_MS, wanted + DAY_MS].map(near => wanted - (shownAt(near) - near)).find(ms => shownAt(ms) === wanted);
+  const found = [wanted - DAY, wanted + DAY].map(near => wanted - (shownAt(near) - near)).find(ms => shownAt(ms) === wanted);
   return found === undefined ? null : new Date(found).toISOString();
 }

@@ -1,4 +1,4 @@
-const DAY = 86_400_000;
+import { DAY } from './durations';
 
 /** Dates here are YYYY-MM-DD, with no time zone. */
 export const addDays = (day: string, count: number): string => new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { later, MINUTE } from '../../time';
+import { later, MINUTE } from '@storefront/core/rules/time/durations';
 import type { SchemaChange } from '../schema';
 
 export const addAlertsAndTakings: SchemaChange = async (table, db) => {

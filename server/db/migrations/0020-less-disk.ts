@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DAY } from '../../time';
+import { DAY } from '@storefront/core/rules/time/durations';
 import type { SchemaChange } from '../schema';
 
 const indexFewerOrders: SchemaChange = async (_table, db) => {

@@ -1,7 +1,7 @@
+import { HOUR, MINUTE } from '@storefront/core/rules/time/durations';
 import { clientFor } from '../../testing/client';
 import { useTestServer } from '../../testing/server';
 import { signIn } from '../../testing/shop';
-import { HOUR, MINUTE } from '../../time';
 
 const server = useTestServer();
 

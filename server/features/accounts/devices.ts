@@ -1,8 +1,8 @@
 import type { SignIn } from '@storefront/core/contract/accounts';
 import type { Page } from '@storefront/core/contract/common';
+import { later } from '@storefront/core/rules/time/durations';
 import type { Db } from '../../db/database';
 import type { Caller } from '../../http/api';
-import { later } from '../../time';
 import { ACCESS_LIFE, lockAccount } from './tokens';
 
 // The first match wins. React Native's requests say "okhttp" on Android and "CFNetwork" on iOS.

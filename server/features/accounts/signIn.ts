@@ -6,12 +6,12 @@ import type { SignInTokens } from '@storefront/core/contract/accounts';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import { invalid, Refusal } from '@storefront/core/rules/refusal';
 import { isLinkSecret, LINK_SECRET_LENGTH } from '@storefront/core/rules/text/codes';
+import { HOUR, later, MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
 import type { Db } from '../../db/database';
 import { failureCodeOf, isRefusedForGood } from '../../gateways/mail';
 import { giveBack, spend, spentOn, type Allowance } from '../../http/limits/rateLimits';
 import { hashOf } from '../../secrets';
-import { HOUR, later, MINUTE, SECOND } from '../../time';
 import { issueTokens } from './tokens';
 
 // A stranger can replace a code, use up its tries, or use up an address's mails. None of that touches a link, and

@@ -1,11 +1,11 @@
 import { v7 as newId } from 'uuid';
 import type { SignInTokens } from '@storefront/core/contract/accounts';
 import { Refusal } from '@storefront/core/rules/refusal';
+import { DAY, HOUR, later } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { hashOf, newSecret } from '../../secrets';
-import { DAY, HOUR, later } from '../../time';
 import type { Tables } from '../../db/tables';
 import type { Caller } from '../../http/api';
 

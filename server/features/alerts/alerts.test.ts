@@ -1,8 +1,8 @@
+import { DAY, MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import { daysAhead, offerService } from '../../testing/bookings';
 import { placePaid, sendOutcome } from '../../testing/cards';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop, signIn } from '../../testing/shop';
-import { DAY, MINUTE, SECOND } from '../../time';
 
 const server = useTestServer();
 afterEach(async () => {

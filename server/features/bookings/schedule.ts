@@ -14,8 +14,8 @@ import {
 } from '@storefront/core/rules/bookings/availability';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict } from '@storefront/core/rules/refusal';
+import { DAY, later, MINUTE } from '@storefront/core/rules/time/durations';
 import type { Db } from '../../db/database';
-import { DAY, later, MINUTE } from '../../time';
 import { loadServiceEvenIfDeleted } from '../services/queries';
 import { loadStore } from '../stores/queries';
 import type { StoreScope, StoreTx } from '../../store/storeWriter';

@@ -1,6 +1,6 @@
+import { HOUR, SECOND } from '@storefront/core/rules/time/durations';
 import { driverOf, openDeliveringShop } from '../../testing/deliveries';
 import { problemsIn, useTestServer } from '../../testing/server';
-import { HOUR, SECOND } from '../../time';
 
 const server = useTestServer();
 afterEach(async () => expect(await problemsIn(server.backend.database)).toEqual([]));

@@ -1,6 +1,6 @@
+import { MINUTE } from '@storefront/core/rules/time/durations';
 import { openDeliveringShop } from '../../testing/deliveries';
 import { useTestServer } from '../../testing/server';
-import { MINUTE } from '../../time';
 
 const server = useTestServer();
 const refusal = (code: string, status = 409) => ({ status, body: { code } });

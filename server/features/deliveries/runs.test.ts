@@ -1,6 +1,6 @@
+import { HOUR, later } from '@storefront/core/rules/time/durations';
 import { driverOf, openDeliveringShop } from '../../testing/deliveries';
 import { problemsIn, useTestServer } from '../../testing/server';
-import { HOUR, later } from '../../time';
 
 const server = useTestServer();
 const refusal = (code: string, status = 409) => ({ status, body: { code } });

@@ -1,5 +1,5 @@
+import { DAY, later } from '@storefront/core/rules/time/durations';
 import { pruneEvents } from '../../store/feed';
-import { DAY, later } from '../../time';
 import { useTestServer } from '../../testing/server';
 import { openShop, type Shop } from '../../testing/shop';
 

@@ -1,6 +1,6 @@
+import { SECOND } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
 import type { Api, Caller } from '../../http/api';
-import { SECOND } from '../../time';
 import { presentSeq } from '../../store/counters';
 import { eventsAfter, RESET, type Feed } from '../../store/feed';
 import type { StoreScope } from '../../store/storeWriter';

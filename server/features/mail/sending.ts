@@ -1,9 +1,9 @@
 import { Refusal } from '@storefront/core/rules/refusal';
+import { DAY, later } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
 import { failureCodeOf, isRefusedForGood, type Mail } from '../../gateways/mail';
 import { spentOn, type Allowance } from '../../http/limits/rateLimits';
 import { TryLater, type JobHandler, type JobOrigin } from '../../store/outbox/jobs';
-import { DAY, later } from '../../time';
 
 /** Long enough for a daily quota to start again, or for an operator to mend a login. */
 const GIVE_UP_AFTER = 2 * DAY;

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { DAY, MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import { smtpMailer } from '../../gateways/mail';
 import { placePaid, sendOutcome } from '../../testing/cards';
 import { driverOf, withDeliveries } from '../../testing/deliveries';
 import { useTestServer } from '../../testing/server';
 import { findOrder } from '../orders/queries';
 import { openShop } from '../../testing/shop';
-import { DAY, MINUTE, SECOND } from '../../time';
 
 const server = useTestServer();
 const inbox = [];

@@ -1,8 +1,8 @@
 import { belongsIn, inListOrder, listOrderOf } from '@storefront/core/rules/orders/orderLists';
+import { DAY, MINUTE } from '@storefront/core/rules/time/durations';
 import { sendOutcome } from '../../testing/cards';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop, signIn } from '../../testing/shop';
-import { DAY, MINUTE } from '../../time';
 
 const server = useTestServer();
 const zone = 'America/Los_Angeles';

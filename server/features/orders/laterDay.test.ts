@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
+import { DAY, MINUTE } from '@storefront/core/rules/time/durations';
 import { daysAhead } from '../../testing/bookings';
 import { placePaid, sendOutcome } from '../../testing/cards';
 import { until, useScratchPaths } from '../../testing/cluster';
 import { startCommand } from '../../testing/process';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop, signIn } from '../../testing/shop';
-import { DAY, MINUTE } from '../../time';
 
 const server = useTestServer();
 const scratchPath = useScratchPaths();

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { orderTab } from '@storefront/core/contract/orderRecord';
 import { belongsIn, countedViews, inListOrder, listOrderOf } from '@storefront/core/rules/orders/orderLists';
 import { storeDay } from '@storefront/core/rules/time/calendar';
+import { later, MINUTE } from '@storefront/core/rules/time/durations';
 import { diceFor } from '../../testing/dice';
 import { useTestServer } from '../../testing/server';
 import { openShop } from '../../testing/shop';
-import { later, MINUTE } from '../../time';
 
 const server = useTestServer();
 const zone = 'Asia/Kathmandu';

@@ -1,7 +1,7 @@
+import { MINUTE } from '@storefront/core/rules/time/durations';
 import { sendOutcome } from '../../testing/cards';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop } from '../../testing/shop';
-import { MINUTE } from '../../time';
 
 const server = useTestServer();
 afterEach(async () => expect(await problemsIn(server.backend.database)).toEqual([]));

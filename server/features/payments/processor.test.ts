@@ -1,8 +1,8 @@
+import { MINUTE } from '@storefront/core/rules/time/durations';
 import { gatewayFrom } from '../../gateways/payment/operatorModule';
 import { sendOutcome } from '../../testing/cards';
 import { problemsIn, useTestServer } from '../../testing/server';
 import { openShop } from '../../testing/shop';
-import { MINUTE } from '../../time';
 
 const server = useTestServer();
 let processor;

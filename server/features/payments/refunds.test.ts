@@ -1,12 +1,12 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { MINUTE } from '@storefront/core/rules/time/durations';
 import { OWN_TERMINAL } from '../../gateways/payment/builtIn';
 import { placePaid, sendOutcome } from '../../testing/cards';
 import { clientFor } from '../../testing/client';
 import { problemsIn, scratchDatabase, startTestServer, useTestServer } from '../../testing/server';
 import { openShop } from '../../testing/shop';
-import { MINUTE } from '../../time';
 import { sendCardRefund } from './refundJob';
 
 const server = useTestServer();

@@ -1,7 +1,7 @@
+import { MINUTE } from '@storefront/core/rules/time/durations';
 import { sendOutcome } from '../../testing/cards';
 import { useTestServer } from '../../testing/server';
 import { openTill } from '../../testing/till';
-import { MINUTE } from '../../time';
 
 const server = useTestServer();
 const ownTerminal = useTestServer({ testPayments: false });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { photoIdIn, photoPath } from '@storefront/core/rules/text/photoPaths';
 import { invalidField } from '@storefront/core/rules/refusal';
-import { DAY, later } from '../../time';
+import { DAY, later } from '@storefront/core/rules/time/durations';
 import type { JobHandler } from '../../store/outbox/jobs';
 import { writeStore, type StoreTx } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';

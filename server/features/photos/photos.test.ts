@@ -1,9 +1,9 @@
 import { request } from 'node:http';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
+import { DAY } from '@storefront/core/rules/time/durations';
 import { useTestServer } from '../../testing/server';
 import { openShop, signIn } from '../../testing/shop';
-import { DAY } from '../../time';
 
 const server = useTestServer();
 

@@ -1,6 +1,6 @@
+import { later, MINUTE } from '@storefront/core/rules/time/durations';
 import { useTestServer } from '../../testing/server';
 import { openTill } from '../../testing/till';
-import { later, MINUTE } from '../../time';
 
 const server = useTestServer();
 const inMinutes = minutes => later(server.backend.now(), minutes * MINUTE);

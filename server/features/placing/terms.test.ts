@@ -1,10 +1,10 @@
 import fc from 'fast-check';
+import { later, MINUTE } from '@storefront/core/rules/time/durations';
 import { daysAhead, offerService } from '../../testing/bookings';
 import { placePaid } from '../../testing/cards';
 import { rowReader } from '../../testing/sampleRequests';
 import { problemsIn, startTestServer, useTestServer } from '../../testing/server';
 import { openShop, signIn } from '../../testing/shop';
-import { later, MINUTE } from '../../time';
 
 const server = useTestServer();
 afterEach(async () => expect(await problemsIn(server.backend.database)).toEqual([]));

@@ -1,10 +1,10 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { SalesChart, Takings, TakingsDays } from '@storefront/core/contract/takings';
 import { sumOf } from '@storefront/core/rules/money/amounts';
+import { daysBetween } from '@storefront/core/rules/time/days';
 import type { Tables } from '../../db/tables';
 import { numberOfStore } from '../../store/storeNumber';
 import type { StoreScope } from '../../store/storeWriter';
-import { DAY } from '../../time';
 import { owedOnFulfilled } from '../orders/queries';
 
 const MOST_DAY_BARS = 62;
@@ -45,7 +45,7 @@ export async function readTakings(scope: StoreScope, days: TakingsDays): Promise
 }
 
 export async function readSalesChart(scope: StoreScope, days: TakingsDays): Promise<SalesChart> {
-  const dayCount = (Date.parse(days.to) - Date.parse(days.from)) / DAY + 1;
+  const dayCount = daysBetween(days.from, days.to) + 1;
   const unit = dayCount === 1 ? 'hour' : dayCount <= MOST_DAY_BARS ? 'day' : 'month';
   const bar = { hour: sql<string>`substr(time, 1, 2)`, day: sql<string>`day`, month: sql<string>`substr(day, 1, 7)` }[unit].as('bar');
   const ofDay = scope.db.selectFrom('moneyLedger').where('storeNumber', '=', numberOfStore(scope.storeId)).where('day', '=', days.from);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { latitude, longitude, type Point } from '@storefront/core/contract/common';
 import type { Place } from '@storefront/core/contract/places';
-import { SECOND } from '../../time';
+import { SECOND } from '@storefront/core/rules/time/durations';
 import type { Geocoder } from './geocoder';
 
 // A quote may look up both ends, and the app offers Retry after ten seconds.

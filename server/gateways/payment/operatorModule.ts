@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
+import { SECOND } from '@storefront/core/rules/time/durations';
 import { OperatorError } from '../../operatorError';
-import { SECOND } from '../../time';
 import type { PaymentGateway } from './gateway';
 
 type Hook = (request: object) => unknown;

@@ -1,8 +1,8 @@
 // Parsing a large body holds up every store. The counts are in memory, so a valid request costs no query.
 import type { FastifyRequest } from 'fastify';
 import { tooOften, type Refusal } from '@storefront/core/rules/refusal';
+import { MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
-import { MINUTE, SECOND } from '../../time';
 import { clientOf } from './routeRates';
 
 const MOST_PER_MINUTE = 60;

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { tooOften } from '@storefront/core/rules/refusal';
+import { later, MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
 import type { Db } from '../../db/database';
 import { hashOf } from '../../secrets';
-import { later, MINUTE, SECOND } from '../../time';
 
 /** One counter: at most `most` uses by `who` in `per` milliseconds. */
 export interface Allowance {

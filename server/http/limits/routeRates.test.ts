@@ -1,10 +1,10 @@
+import { HOUR, MINUTE } from '@storefront/core/rules/time/durations';
 import { daysAhead, offerService } from '../../testing/bookings';
 import { clientFor } from '../../testing/client';
 import { startRequest } from '../../testing/rawRequest';
 import { useTestServer } from '../../testing/server';
 import { signIn } from '../../testing/shop';
 import { openTill } from '../../testing/till';
-import { HOUR, MINUTE } from '../../time';
 
 const direct = useTestServer({ rateLimit: true, testPayments: false });
 const proxied = useTestServer({ rateLimit: true, testPayments: false, trustProxy: ['loopback'] });

@@ -4,9 +4,9 @@ import type { Route } from '@storefront/core/contract/endpoints';
 import type { RefusalCode } from '@storefront/core/contract/refusalCodes';
 import { isLinkSecret } from '@storefront/core/rules/text/codes';
 import { Refusal } from '@storefront/core/rules/refusal';
+import { HOUR, MINUTE } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
 import { routeOf } from '../requestLog';
-import { HOUR, MINUTE } from '../../time';
 import { giveBack, spend, type Allowance } from './rateLimits';
 
 interface Rate extends Omit<Allowance, 'who'> {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
+import { later, SECOND } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
 import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
-import { later, SECOND } from '../../time';
 
 export type Job = Tables['outbox'];
 export type Lane = Pick<Job, 'kind' | 'storeId'>;

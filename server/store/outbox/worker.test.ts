@@ -1,8 +1,8 @@
+import { HOUR, SECOND } from '@storefront/core/rules/time/durations';
 import { JOB_HANDLERS } from '../../features/jobs';
 import { until } from '../../testing/cluster';
 import { useTestServer } from '../../testing/server';
 import { openShop } from '../../testing/shop';
-import { HOUR, SECOND } from '../../time';
 import { writeStore } from '../storeWriter';
 import { TryLater } from './jobs';
 import { runDueJobs, startOutbox } from './worker';

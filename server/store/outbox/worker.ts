@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
 import { storageProblem } from '../../db/problems';
-import { MINUTE, SECOND } from '../../time';
 import { TryLater, type JobHandler, type JobHandlers, type Jobs } from './jobs';
 import { claimJobs, deleteJob, dueLanes, followClockBack, LEASE, postponeJob, type Job, type Lane } from './queries';
 

@@ -1,8 +1,8 @@
 import { refundAttempt } from '@storefront/core/rules/orders/cardSteps';
+import { later, MINUTE } from '@storefront/core/rules/time/durations';
 import type { OrderEffect } from './ledgers';
 import type { CardRefundJob } from '../../../store/outbox/jobs';
 import type { StoreTx } from '../../../store/storeWriter';
-import { later, MINUTE } from '../../../time';
 
 const OVERDUE_AFTER = 10 * MINUTE;
 

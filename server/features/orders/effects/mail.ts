@@ -1,12 +1,12 @@
 import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import { reachesSeller } from '@storefront/core/rules/orders/orderFacts';
+import { later, SECOND } from '@storefront/core/rules/time/durations';
 import { loadGiftCard } from '../../giftCards/queries';
 import type { OrderEffect } from './ledgers';
 import { loadStore, ownerAddress } from '../../stores/queries';
 import { UNANSWERED_AFTER } from '../../../store/alerts';
 import type { Jobs } from '../../../store/outbox/jobs';
 import type { StoreTx } from '../../../store/storeWriter';
-import { later, SECOND } from '../../../time';
 import { newsIn } from '../../orderMail/news';
 import { buyerWords, ownerWords } from '../../orderMail/texts';
 
