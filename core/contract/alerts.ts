@@ -24,7 +24,6 @@ export const alertEndpoints = {
   'GET /stores/:id/alerts': {
     summary:
       'What calls the seller, up to 100 of each: waiting orders and bookings, refunds and deliveries that went wrong, and a week of buyers’ cancels',
-    access: 'owner',
     response: z.object({ alerts: z.array(shopAlert) }),
   },
 } satisfies EndpointTable;

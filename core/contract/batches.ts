@@ -8,7 +8,6 @@ export const batchEndpoints = {
   'POST /stores/:id/orders/batch': {
     summary:
       'Accept or confirm several orders, mark them ready or undo their last step, oldest first. One that is held back does not stop the others',
-    access: 'owner',
     body: z
       .object({
         action: z.enum(['accept', 'schedule', 'ready', 'undo']),
@@ -33,7 +32,6 @@ export const batchEndpoints = {
   },
   'GET /stores/:id/pick-list': {
     summary: "How many of each product the accepted orders need, by category. A day's list also has the orders confirmed for it",
-    access: 'owner',
     query: z.object({ day: dueDay }),
     response: z.object({
       orderCount: z.int(),

@@ -34,7 +34,7 @@ const bookingRecord = buyerBookingRecord
   })
   .meta({ id: 'Booking' });
 
-const onBooking = { access: 'owner', response: bookingRecord } as const;
+const onBooking = { response: bookingRecord };
 
 export const bookingEndpoints = {
   'POST /buyer/bookings': {
@@ -58,17 +58,16 @@ export const bookingEndpoints = {
   },
 
   'GET /stores/:id/bookings': {
-    ...onBooking,
     summary:
       "List bookings by start time. `upcoming` begins with the store's today, less the declined and cancelled ones, which `cancelled` lists. That, `past` and all of one customer's come latest first",
     query: listQuery.extend({ view: z.enum(['upcoming', 'pending', 'past', 'cancelled']).optional(), customerId: recordId.optional() }),
     response: pageOf(bookingRecord),
   },
   'POST /stores/:id/bookings': {
-    ...onBooking,
     summary: 'Book for a customer. The booking is confirmed at once',
     body: z.object({ serviceId: recordId, start, customer: contact.optional(), customerId: recordId.nullish() }).check(namesCustomer),
     status: 201,
+    response: bookingRecord,
   },
   'GET /stores/:id/bookings/:bookingId': { ...onBooking, summary: 'A booking' },
 

@@ -1,12 +1,7 @@
 // All that a buyer may see of their order. A new field or timeline type stays the seller's until it is listed here.
 import { z } from 'zod';
-import { amount } from './common';
+import { amount, only } from './common';
 import { orderRecord } from './orderRecord';
-
-const only = <Shape extends z.ZodRawShape, const Key extends keyof Shape>(
-  { shape }: z.ZodObject<Shape>,
-  ...keys: Key[][]
-): Pick<Shape, Key> => Object.fromEntries(keys.flat().map(key => [key, shape[key]])) as Pick<Shape, Key>;
 
 const { customer, delivery, lines, payments, refunds, timeline } = orderRecord.shape;
 

@@ -6,8 +6,8 @@ import type { RefusalCode } from './refusalCodes';
 /** One route of the API. Its key in an endpoint table is the method and the path, such as `POST /orders/:id/accept`. */
 export interface Endpoint {
   summary: string;
-  /** `account` needs a token; `owner` also needs that account to have a store. */
-  access: 'open' | 'account' | 'owner';
+  /** `owner` unless given. `account` needs a token, and `owner` also needs that account to have a store. */
+  access?: 'open' | 'account' | 'owner';
   query?: z.ZodType;
   body?: z.ZodType;
   /** A null field counts as left out, except these, where leaving it out would do more than was meant. */
@@ -43,6 +43,12 @@ export const optionalText = (most: number): z.ZodOptional<z.ZodType<string | nul
 export const pageOf = <T extends z.ZodType>(item: T): z.ZodObject<{ items: z.ZodArray<T>; nextCursor: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
+/** Those fields of a record, to build another from. */
+export const only = <Shape extends z.ZodRawShape, const Key extends keyof Shape>(
+  { shape }: z.ZodObject<Shape>,
+  ...keys: Key[][]
+): Pick<Shape, Key> => Object.fromEntries(keys.flat().map(key => [key, shape[key]])) as Pick<Shape, Key>;
+
 export const recordId = requiredText(LIMITS.code);
 export const name = requiredText(LIMITS.name);
 export const amount = z.int().min(0).max(LIMITS.amount);
@@ -51,6 +57,7 @@ export const email = text(LIMITS.email).overwrite(cleanEmail).refine(isEmail, 'T
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 export const point = z.object({ lat: latitude, lng: longitude });
+export const dropoff = { deliveryAddress: optionalText(LIMITS.address), deliveryLat: latitude.nullish(), deliveryLng: longitude.nullish() };
 export const wholeDropoffPoint = z.refine<{ deliveryLat?: number | null; deliveryLng?: number | null }>(
   body => (typeof body.deliveryLat === 'number') === (typeof body.deliveryLng === 'number'),
   { path: ['deliveryLng'], error: 'Give both coordinates or neither.' }

@@ -24,7 +24,7 @@ const fields = contact.extend({
   taxNumber: optionalText(LIMITS.code),
 });
 
-const customerRecord = z
+export const customerRecord = z
   .object({
     id: z.string(),
     storeId: z.string(),
@@ -43,10 +43,9 @@ const customerRecord = z
   .meta({ id: 'Customer' });
 
 export const customerEndpoints = {
-  'GET /stores/:id/customers': { summary: 'List customers by name', access: 'owner', query: listQuery, response: pageOf(customerRecord) },
+  'GET /stores/:id/customers': { summary: 'List customers by name', query: listQuery, response: pageOf(customerRecord) },
   'POST /stores/:id/customers': {
     summary: 'Add a customer. If one has this name, phone and e-mail, that one is answered, with 200',
-    access: 'owner',
     body: fields,
     status: 201,
     response: customerRecord,
@@ -54,7 +53,6 @@ export const customerEndpoints = {
   },
   'GET /stores/:id/customers-like': {
     summary: 'A few customers who share a phone, an e-mail or a name with these',
-    access: 'owner',
     query: z.object({
       name: text(LIMITS.name).default(''),
       phone: text(LIMITS.phone).optional(),
@@ -68,20 +66,13 @@ export const customerEndpoints = {
   },
   'POST /stores/:id/customers/:customerId/merge': {
     summary: 'Give this customer the orders, bookings, gift cards and invoices of the one in the body, whose id then means this one',
-    access: 'owner',
     body: z.object({ customerId: recordId }),
     response: customerRecord,
   },
-  'GET /stores/:id/customers/:customerId': { summary: 'A customer', access: 'owner', response: customerRecord },
-  'PATCH /stores/:id/customers/:customerId': {
-    summary: 'Edit a customer',
-    access: 'owner',
-    body: fields.partial(),
-    response: customerRecord,
-  },
+  'GET /stores/:id/customers/:customerId': { summary: 'A customer', response: customerRecord },
+  'PATCH /stores/:id/customers/:customerId': { summary: 'Edit a customer', body: fields.partial(), response: customerRecord },
   'POST /stores/:id/customers/:customerId/settle': {
     summary: "Record a payment against the customer's fulfilled orders, oldest first",
-    access: 'owner',
     body: z.object({
       method: payMethod,
       amount: amount.min(1),

@@ -4,9 +4,8 @@ import { LIMITS } from '../rules/limits';
 import {
   amount,
   deliveryBlocker,
-  latitude,
+  dropoff,
   listQuery,
-  longitude,
   name,
   optionalText,
   pageOf,
@@ -88,9 +87,7 @@ export const driverReport = z.object({
   turn: shown,
 });
 
-const newAddress = orderAction
-  .extend({ deliveryAddress: requiredText(LIMITS.address), deliveryLat: latitude.nullish(), deliveryLng: longitude.nullish() })
-  .check(wholeDropoffPoint);
+const newAddress = orderAction.extend({ ...dropoff, deliveryAddress: requiredText(LIMITS.address) }).check(wholeDropoffPoint);
 
 const newParcel = z.object({
   carrier: name,
@@ -103,26 +100,23 @@ const newParcel = z.object({
 export const deliveryEndpoints = {
   'POST /deliveries': {
     summary: 'Without `quoteId`, answers 200 with a quote. With one, confirms it and answers 201 with the delivery',
-    access: 'owner',
     body: orderAction.extend({ orderId: recordId, quoteId: recordId.nullish() }),
     status: 201,
     response: deliveryRecord,
     responseWith200: deliveryQuote,
   },
-  'GET /deliveries/:id': { summary: 'A delivery', access: 'owner', response: deliveryRecord },
+  'GET /deliveries/:id': { summary: 'A delivery', response: deliveryRecord },
   'POST /deliveries/:id/status': {
     summary: "Move a delivery forward. `collect` records what is due as paid, and `version` is the order's",
-    access: 'owner',
     body: orderAction.extend(deliveryUpdate.shape),
     response: deliveryRecord,
   },
   'GET /stores/:id/deliveries': {
     summary: 'List deliveries, newest first',
-    access: 'owner',
     query: listQuery.extend({ orderId: recordId.optional(), status: deliveryStatus.optional() }),
     response: pageOf(deliveryRecord),
   },
-  'GET /stores/:id/deliveries/:deliveryId': { summary: 'A delivery', access: 'owner', response: deliveryRecord },
+  'GET /stores/:id/deliveries/:deliveryId': { summary: 'A delivery', response: deliveryRecord },
   'POST /orders/:id/post': {
     ...onOrder,
     summary: 'Hand a delivery order to a postal carrier, which fulfils it. Posting again replaces its parcels',
@@ -135,12 +129,10 @@ export const deliveryEndpoints = {
   },
   'GET /stores/:id/orders/:orderId/delivery-check': {
     summary: 'What would stand in the way of delivering an order, also before it is accepted',
-    access: 'owner',
     response: deliveryCheck,
   },
   'POST /stores/:id/shipping-weights': {
     summary: 'Mark products shippable and give each its weight, all or none',
-    access: 'owner',
     body: z.object({
       lines: z
         .array(z.object({ productId: recordId, weightGrams: z.int().min(0).max(LIMITS.weightGrams) }))

@@ -12,13 +12,11 @@ import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { posEndpoints } from './pos';
-import { preparingEndpoints } from './preparing';
 import { productEndpoints } from './products';
 import { runEndpoints } from './runs';
 import { serviceEndpoints } from './services';
 import { storeEndpoints } from './stores';
 import { takingsEndpoints } from './takings';
-import { uploadEndpoints } from './uploads';
 
 /** The whole API. The server validates and documents from it, and the app's client takes its types from it. */
 export const ENDPOINTS = {
@@ -35,13 +33,11 @@ export const ENDPOINTS = {
   ...paymentEndpoints,
   ...placeEndpoints,
   ...posEndpoints,
-  ...preparingEndpoints,
   ...productEndpoints,
   ...runEndpoints,
   ...serviceEndpoints,
   ...storeEndpoints,
   ...takingsEndpoints,
-  ...uploadEndpoints,
 };
 
 export type Route = keyof typeof ENDPOINTS;
@@ -54,7 +50,7 @@ type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
 
 type SchemaOf<R extends Route, Part extends string> = (typeof ENDPOINTS)[R] extends Record<Part, infer Schema> ? Schema : z.ZodUndefined;
 
-export type AccessOf<R extends Route> = (typeof ENDPOINTS)[R]['access'];
+export type AccessOf<R extends Route> = (typeof ENDPOINTS)[R] extends { access: infer Wider extends 'open' | 'account' } ? Wider : 'owner';
 export type ParamsOf<R extends Route> = Record<ParamNames<R>, string>;
 /** A body as a client sends it. */
 export type InputOf<R extends Route> = z.input<SchemaOf<R, 'body'>>;

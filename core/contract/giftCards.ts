@@ -25,21 +25,18 @@ const giftCardRecord = z
 export const giftCardEndpoints = {
   'GET /stores/:id/gift-cards': {
     summary: 'List gift cards, newest first',
-    access: 'owner',
     query: listQuery.extend({ code: text(LIMITS.code).optional(), customerId: recordId.optional() }),
     response: pageOf(giftCardRecord),
   },
   'POST /stores/:id/gift-cards': {
     summary: 'Issue a gift card',
-    access: 'owner',
     body: z.object({ initial: amount.min(1), customerId: recordId.nullish(), paidBy: paidBy.optional() }),
     status: 201,
     response: giftCardRecord,
   },
-  'GET /stores/:id/gift-cards/:giftCardId': { summary: 'A gift card', access: 'owner', response: giftCardRecord },
+  'GET /stores/:id/gift-cards/:giftCardId': { summary: 'A gift card', response: giftCardRecord },
   'PATCH /stores/:id/gift-cards/:giftCardId': {
     summary: 'Void a gift card, change its customer, or correct how it was paid for',
-    access: 'owner',
     body: z
       .object({
         status: status.optional().describe('It can only change to `void`'),

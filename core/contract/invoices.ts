@@ -33,24 +33,24 @@ const invoiceRecord = z
   })
   .meta({ id: 'Invoice' });
 
-const onInvoice = { access: 'owner', response: invoiceRecord } as const;
-
 export const invoiceEndpoints = {
   'POST /orders/:id/invoice': {
-    ...onInvoice,
     summary: 'Invoice the order as it stands. If it has an invoice, its first is answered, with 200',
     body: orderAction.extend({ reissue: z.boolean().optional().describe('Credits everything, and issues a new first invoice') }),
     status: 201,
+    response: invoiceRecord,
     responseWith200: invoiceRecord,
   },
   'GET /stores/:id/invoices': {
-    ...onInvoice,
     summary: 'List invoices and credit notes, newest first',
     query: listQuery.extend({ orderId: recordId.optional(), customerId: recordId.optional() }),
     response: pageOf(invoiceRecord),
   },
-  'GET /stores/:id/invoices/:invoiceId': { ...onInvoice, summary: 'An invoice or a credit note. It never changes' },
-  'POST /stores/:id/invoices/:invoiceId/mail': { ...onInvoice, summary: 'Mail it to its customer. 409 `no_email` if they have no address' },
+  'GET /stores/:id/invoices/:invoiceId': { summary: 'An invoice or a credit note. It never changes', response: invoiceRecord },
+  'POST /stores/:id/invoices/:invoiceId/mail': {
+    summary: 'Mail it to its customer. 409 `no_email` if they have no address',
+    response: invoiceRecord,
+  },
 } satisfies EndpointTable;
 
 export type ShopInvoice = z.output<typeof invoiceRecord>;

@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { buyerOrderRecord, orderQuote } from './buyerOrder';
 import {
-  day,
   amount,
+  day,
+  dropoff,
   flag,
   instant,
-  latitude,
   listQuery,
-  longitude,
   name,
   optionalText,
   pageOf,
@@ -33,9 +32,7 @@ const cart = z
       .max(LIMITS.orderLines),
     fulfilment,
     paymentMethod,
-    deliveryAddress: optionalText(LIMITS.address),
-    deliveryLat: latitude.nullish(),
-    deliveryLng: longitude.nullish(),
+    ...dropoff,
     couponCode: optionalText(LIMITS.code),
     giftCardCode: optionalText(LIMITS.code),
     note: optionalText(LIMITS.note),
@@ -84,7 +81,7 @@ export const via = payMethod
   .describe("How the seller handed back what is not the gateway's or the gift card's. Left out, as it came");
 /** The body of an action that can give money back. */
 export const refundingAction = orderAction.extend({ via });
-export const onOrder = { access: 'owner', body: orderAction, response: orderRecord } as const;
+export const onOrder = { body: orderAction, response: orderRecord } as const;
 
 const orderFields = text(LIMITS.note)
   .transform(names => names.split(/[\s,]+/).filter(Boolean))
@@ -121,16 +118,9 @@ export const orderEndpoints = {
     response: buyerOrderRecord,
   },
 
-  'POST /stores/:id/orders': {
-    summary: 'Enter an order taken by phone',
-    access: 'owner',
-    body: takenOrder,
-    status: 201,
-    response: orderRecord,
-  },
+  'POST /stores/:id/orders': { summary: 'Enter an order taken by phone', body: takenOrder, status: 201, response: orderRecord },
   'GET /stores/:id/orders': {
     summary: 'List orders. New and In progress come oldest first, Done by when they were fulfilled, the rest newest first',
-    access: 'owner',
     query: listQuery.extend({
       tab: orderTab.optional(),
       customerId: recordId.optional(),
@@ -155,7 +145,7 @@ export const orderEndpoints = {
       filterCounts: z.object({ attention: z.int(), unpaid: z.int(), owed: z.int(), scheduled: z.int() }),
     }),
   },
-  'GET /stores/:id/orders/:orderId': { summary: 'An order', access: 'owner', response: orderRecord },
+  'GET /stores/:id/orders/:orderId': { summary: 'An order', response: orderRecord },
 
   'POST /orders/:id/accept': {
     ...onOrder,
@@ -175,6 +165,22 @@ export const orderEndpoints = {
     ...onOrder,
     summary: 'Reject a new order',
     body: refundingAction.extend({ reason: requiredText(LIMITS.note) }),
+  },
+  'POST /orders/:id/schedule': {
+    ...onOrder,
+    summary: 'Confirm a new order for a later day, with no stock taken. 409 `due_today` unless it is due after today',
+    body: orderAction.extend({ readyBy: instant.nullish() }),
+  },
+  'POST /orders/:id/time': {
+    ...onOrder,
+    summary: 'Promise or move the time of a new, accepted or ready order, and tell the buyer',
+    body: orderAction.extend({ readyBy: instant }),
+  },
+  'POST /orders/:id/remind': { ...onOrder, summary: 'Remind the buyer of an order that awaits pickup, at most once in 12 hours' },
+  'POST /orders/:id/pack': {
+    ...onOrder,
+    summary: 'Tick lines off as packed, or untick them. `version` stays as it is, and `packingVersion` grows',
+    body: orderAction.extend({ lineIds: z.array(recordId).min(1).max(LIMITS.orderLines), packed: z.boolean().default(true) }),
   },
   'POST /orders/:id/ready': { ...onOrder, summary: 'Mark ready for pickup' },
   'POST /orders/:id/pickup': {
@@ -198,9 +204,7 @@ export const orderEndpoints = {
         note: optionalText(LIMITS.note).describe("The order's own note. An empty text clears it"),
         deliveryFee: amount.optional().describe('Adds a fee to an order that is, or becomes, a delivery'),
         fulfilment: fulfilment.optional(),
-        deliveryAddress: optionalText(LIMITS.address),
-        deliveryLat: latitude.nullish(),
-        deliveryLng: longitude.nullish(),
+        ...dropoff,
       })
       .refine(
         body =>

@@ -1,25 +1,23 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { plainText } from '../rules/text/codes';
-import { amount, listQuery, name, pageOf, text, timestamp, type EndpointTable } from './common';
+import { amount, listQuery, name, only, pageOf, text, timestamp, type EndpointTable } from './common';
 import { orderRecord } from './orderRecord';
 import { onOrder, refundingAction, via } from './orders';
 
-const chargedCart = orderRecord
-  .pick({ subtotal: true, discount: true, giftCardApplied: true, total: true, customerId: true, customer: true })
-  .extend({
-    ...orderRecord.pick({ couponId: true, couponCode: true, giftCardId: true, giftCardEnding: true }).shape,
-    couponPercent: orderRecord.shape.couponPercent.optional(),
-    taxMode: orderRecord.shape.taxMode.optional(),
-    lines: z.array(
-      orderRecord.shape.lines.element
-        .pick({ kind: true, productId: true, serviceId: true, name: true, unitPrice: true, qty: true, taxPercent: true })
-        .partial({ kind: true, taxPercent: true })
-    ),
-    offlineId: z.string(),
-    bookingId: z.string().nullable(),
-    fingerprint: z.string().describe('All of the cart that decides what it costs'),
-  });
+const chargedLine = z
+  .object(only(orderRecord.shape.lines.element, ['kind', 'productId', 'serviceId', 'name', 'unitPrice', 'qty', 'taxPercent']))
+  .partial({ kind: true, taxPercent: true });
+
+const chargedCart = z.object({
+  ...only(orderRecord, ['subtotal', 'discount', 'giftCardApplied', 'total', 'customerId', 'customer']),
+  ...only(orderRecord, ['couponId', 'couponCode', 'giftCardId', 'giftCardEnding']),
+  ...only(orderRecord.partial(), ['couponPercent', 'taxMode']),
+  lines: z.array(chargedLine),
+  offlineId: z.string(),
+  bookingId: z.string().nullable(),
+  fingerprint: z.string().describe('All of the cart that decides what it costs'),
+});
 
 const paymentRecord = z
   .object({
@@ -50,8 +48,6 @@ const accountNumber = text(LIMITS.code)
   )
   .pipe(z.string().regex(/^[A-Z\d]{6,34}$/, 'Enter the IBAN or account number: 6 to 34 letters and digits.'));
 
-const onPayment = { access: 'owner', response: paymentRecord } as const;
-
 export const paymentEndpoints = {
   'POST /orders/:id/refunds/:refundId/retry': { ...onOrder, summary: 'Send a failed card refund again' },
   'POST /orders/:id/refunds/:refundId/settle': {
@@ -60,28 +56,26 @@ export const paymentEndpoints = {
     body: refundingAction,
   },
 
-  'GET /payments/:ref': { ...onPayment, summary: 'A card payment' },
+  'GET /payments/:ref': { summary: 'A card payment', response: paymentRecord },
   'POST /payments/:ref/refund': {
-    ...onPayment,
     summary: 'Refund a card payment that has no sale, or try a failed refund of it again',
     body: z.object({ via }),
+    response: paymentRecord,
   },
   'POST /payments/:ref/settle': {
-    ...onPayment,
     summary: 'Mark the failed refund of a payment with no sale as returned by hand',
     body: z.object({ via }),
+    response: paymentRecord,
   },
   'GET /stores/:id/payments': {
     summary: 'List paid card payments that have no sale and have not gone back, oldest first',
-    access: 'owner',
     query: listQuery,
     response: pageOf(paymentRecord),
   },
 
-  'GET /stores/:id/payout': { summary: 'The payout account, masked', access: 'owner', response: payout },
+  'GET /stores/:id/payout': { summary: 'The payout account, masked', response: payout },
   'PUT /stores/:id/payout': {
     summary: 'Hand a payout account to the gateway. 409 `payout_not_needed` with the own terminal',
-    access: 'owner',
     body: z.object({ holder: name, number: accountNumber }),
     response: payout,
   },

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { amount, instant, optionalText, quantity, recordId, refusalBody, type EndpointTable } from './common';
+import { amount, instant, only, optionalText, quantity, recordId, refusalBody, type EndpointTable } from './common';
 import { couponRecord } from './coupons';
+import { customerRecord } from './customers';
 import { orderRecord, paymentMethod } from './orderRecord';
 import { onOrder, orderAction } from './orders';
+import { productRecord } from './products';
 import { taxMode, taxPercent, taxRateId } from './tax';
 
 const MOST_QUEUED_SALES = 20_000;
@@ -41,19 +43,10 @@ const sale = z.object({
 });
 
 const tillItem = z.object({
-  id: z.string(),
-  name: z.string(),
-  price: amount,
-  wholesalePrice: amount.nullable(),
-  taxRateId,
+  ...only(productRecord, ['id', 'name', 'price', 'wholesalePrice', 'taxRateId', 'madeToOrder', 'lowStockAt']),
+  ...only(productRecord, ['category', 'family', 'variant', 'sku']),
   stock: z.int().nullable().describe('Null for a service'),
-  madeToOrder: z.boolean(),
-  lowStockAt: z.int(),
-  category: z.string().nullable(),
-  family: z.string().nullable(),
-  variant: z.string().nullable(),
   barcodeKey: z.string().nullable(),
-  sku: z.string().nullable(),
   photo: z.string().nullable(),
   searchText: z.string(),
 });
@@ -64,10 +57,7 @@ const tillRecords = z.object({
   giftCards: z.array(z.object({ id: z.string(), code: z.string(), balance: amount })).describe('Cards that can be spent'),
   customers: z.array(
     z.object({
-      id: z.string(),
-      name: z.string(),
-      isBusiness: z.boolean(),
-      taxExempt: z.boolean(),
+      ...only(customerRecord, ['id', 'name', 'isBusiness', 'taxExempt']),
       mergedIds: z.array(z.string()).optional().describe('The ids of the records that were merged into this one'),
     })
   ),
@@ -76,7 +66,6 @@ const tillRecords = z.object({
 export const posEndpoints = {
   'POST /pos/orders': {
     summary: 'Record a sale. A known `offlineId` answers 200 with its order, whatever the rest says',
-    access: 'owner',
     body: sale,
     status: 201,
     response: orderRecord,
@@ -84,7 +73,6 @@ export const posEndpoints = {
   },
   'POST /pos/orders/batch': {
     summary: 'Record several sales in the order given, each as `POST /pos/orders` does. One that is refused does not stop the others',
-    access: 'owner',
     body: z.object({ sales: z.array(sale).min(1).max(LIMITS.bulkSales) }),
     response: z.object({
       recorded: z.array(orderRecord),
@@ -93,16 +81,11 @@ export const posEndpoints = {
   },
   'POST /pos/charge': {
     summary: 'Check a cart as a connected sale, and open a card payment for it',
-    access: 'owner',
     body: sale,
     status: 201,
     response: z.object({ paymentRef: z.string(), checkoutUrl: z.string() }),
   },
-  'POST /payments/:ref/complete': {
-    summary: 'Record the sale of a paid card payment that has none',
-    access: 'owner',
-    response: orderRecord,
-  },
+  'POST /payments/:ref/complete': { summary: 'Record the sale of a paid card payment that has none', response: orderRecord },
   'POST /orders/:id/customer': {
     ...onOrder,
     summary: 'Attach a customer to a sale, without repricing it',
@@ -110,7 +93,6 @@ export const posEndpoints = {
   },
   'POST /stores/:id/till': {
     summary: 'Read what a till needs to sell offline: all of it, or what changed after `since`. It changes nothing',
-    access: 'owner',
     body: z.object({ since: z.int().min(0).optional(), offlineIds: z.array(recordId).max(MOST_QUEUED_SALES).default([]) }),
     response: tillRecords.extend({
       cursor: z.int().describe('The next `since`'),

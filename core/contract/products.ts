@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { amount, flag, listQuery, name, optionalText, pageOf, requiredText, text, timestamp, type EndpointTable } from './common';
+import { amount, flag, listQuery, name, only, optionalText, pageOf, requiredText, text, timestamp, type EndpointTable } from './common';
 import { taxRateId } from './tax';
 import { noticeMinutes } from './terms';
 
@@ -73,10 +73,11 @@ export const productRecord = z
   })
   .meta({ id: 'Product' });
 
-export const buyerProductRecord = productRecord
-  .pick({ id: true, storeId: true, name: true, description: true, photos: true, price: true, shippable: true, madeToOrder: true })
-  .extend(productRecord.pick({ noticeMinutes: true, category: true, family: true, variant: true }).shape)
-  .extend({ inStock: z.boolean() });
+export const buyerProductRecord = z.object({
+  ...only(productRecord, ['id', 'storeId', 'name', 'description', 'photos', 'price', 'shippable', 'madeToOrder', 'noticeMinutes']),
+  ...only(productRecord, ['category', 'family', 'variant']),
+  inStock: z.boolean(),
+});
 
 const stockMove = z.object({
   id: z.string(),
@@ -131,7 +132,6 @@ const inCategory = listQuery.extend({ category: text(LIMITS.name).optional() });
 export const productEndpoints = {
   'GET /stores/:id/products': {
     summary: "List products by name. A family's variants stand together under its name, oldest first",
-    access: 'owner',
     query: inCategory.extend({
       barcode: text(LIMITS.code).optional(),
       sku: text(LIMITS.code).optional(),
@@ -143,19 +143,16 @@ export const productEndpoints = {
   },
   'GET /stores/:id/products/categories': {
     summary: 'The categories that products have. Those that differ only in case are one',
-    access: 'owner',
     response: z.object({ items: z.array(z.string()) }),
   },
   'GET /stores/:id/orders/:orderId/products': {
     summary: "An order's products as the catalog has them now. Deleted ones are left out",
-    access: 'owner',
     response: z.object({ items: z.array(productRecord) }),
   },
-  'POST /stores/:id/products': { summary: 'Add a product', access: 'owner', body: addition, status: 201, response: productRecord },
+  'POST /stores/:id/products': { summary: 'Add a product', body: addition, status: 201, response: productRecord },
   'POST /stores/:id/products/import': {
     summary:
       'Add and change products from a CSV file, sent as the body: ours, a hand-made one, or an export of Shopify, Square or WooCommerce',
-    access: 'owner',
     query: z.object({
       dryRun: flag.describe('Change nothing'),
       stock: z
@@ -167,32 +164,33 @@ export const productEndpoints = {
   },
   'GET /stores/:id/import-progress': {
     summary: "How many of an import's rows are done. Both are 0 unless the process that answers is running one",
-    access: 'owner',
     response: z.object({ done: z.int(), all: z.int() }),
   },
-  'GET /stores/:id/products.csv': { summary: 'The catalog as a spreadsheet. Importing it changes nothing', access: 'owner' },
+  'GET /stores/:id/products.csv': { summary: 'The catalog as a spreadsheet. Importing it changes nothing' },
   'POST /stores/:id/products/:productId/variants': {
     summary: 'Add a copy of a product to its family, but for its stock and codes. A product with no family starts one',
-    access: 'owner',
     body: variant,
     status: 201,
     response: productRecord,
   },
-  'GET /stores/:id/products/:productId': { summary: 'A product', access: 'owner', response: productRecord },
-  'PATCH /stores/:id/products/:productId': { summary: 'Edit a product', access: 'owner', body: edit, response: productRecord },
-  'DELETE /stores/:id/products/:productId': { summary: 'Hide a product. Its orders keep working', access: 'owner', status: 204 },
+  'GET /stores/:id/products/:productId': { summary: 'A product', response: productRecord },
+  'PATCH /stores/:id/products/:productId': { summary: 'Edit a product', body: edit, response: productRecord },
+  'DELETE /stores/:id/products/:productId': { summary: 'Hide a product. Its orders keep working', status: 204 },
   'POST /stores/:id/products/:productId/stock': {
     summary:
       'Add goods that were received or found at the till, or subtract wasted ones. 409 `short_stock` for more waste than there is stock',
-    access: 'owner',
     body: z.object({ cause: z.enum(['received', 'found', 'wasted']), qty: count.min(1) }),
     response: productRecord,
   },
   'GET /stores/:id/products/:productId/stock-history': {
     summary: "Every change of a product's stock, newest first",
-    access: 'owner',
     query: listQuery,
     response: pageOf(stockMove),
+  },
+  'POST /uploads': {
+    summary: 'Store a JPEG, PNG, WebP or GIF photo, sent as the body or as the one file of a form. A product must name it within a day',
+    status: 201,
+    response: z.object({ url: z.string().describe('Open to anyone who has it. Add `?size=small` for a thumbnail') }),
   },
   'GET /buyer/stores/:id/products': {
     summary: "What a store sells, at this buyer's prices",

@@ -58,13 +58,11 @@ const runRecord = z
 export const runEndpoints = {
   'POST /stores/:id/runs/plan': {
     summary: 'What a run of these orders would be. It changes nothing',
-    access: 'owner',
     body: z.object({ orderIds: orderIds.optional().describe('Left out, it means those that wait to go out and are due today or earlier') }),
     response: runPlan,
   },
   'POST /stores/:id/runs': {
     summary: 'Send orders out with one driver and one link. One that is held back does not stop the others',
-    access: 'owner',
     body: z.object({
       orderIds,
       keepOrder: z.boolean().optional().describe('Visit the stops in the order given'),
@@ -73,16 +71,10 @@ export const runEndpoints = {
     status: 201,
     response: runRecord.extend({ heldBack }),
   },
-  'GET /stores/:id/runs': {
-    summary: 'List runs, newest first',
-    access: 'owner',
-    query: listQuery.omit({ q: true }),
-    response: pageOf(runRecord),
-  },
-  'GET /stores/:id/runs/:runId': { summary: 'A run', access: 'owner', response: runRecord },
+  'GET /stores/:id/runs': { summary: 'List runs, newest first', query: listQuery.omit({ q: true }), response: pageOf(runRecord) },
+  'GET /stores/:id/runs/:runId': { summary: 'A run', response: runRecord },
   'PATCH /stores/:id/runs/:runId': {
     summary: "Reorder a run's stops. `orderIds` names each of them once",
-    access: 'owner',
     body: z.object({ orderIds }),
     response: runRecord,
   },

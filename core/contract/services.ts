@@ -31,14 +31,7 @@ const serviceRecord = z
   .object({
     id: z.string(),
     storeId: z.string(),
-    name: z.string(),
-    description: z.string(),
-    price: amount,
-    taxRateId,
-    durationMin: z.int(),
-    bufferMin: z.int(),
-    capacity: z.int(),
-    active: z.boolean(),
+    ...fields.required().shape,
     slots: z.array(weeklyHours.extend({ id: z.string(), serviceId: z.string() })),
   })
   .meta({ id: 'Service' });
@@ -48,22 +41,19 @@ const freeTimes = z.object({ starts: z.array(timestamp) });
 export const serviceEndpoints = {
   'GET /stores/:id/services': {
     summary: 'List services by name',
-    access: 'owner',
     query: listQuery.extend({ active: flag }),
     response: pageOf(serviceRecord),
   },
-  'POST /stores/:id/services': { summary: 'Add a service', access: 'owner', body: fields, status: 201, response: serviceRecord },
-  'GET /stores/:id/services/:serviceId': { summary: 'A service', access: 'owner', response: serviceRecord },
+  'POST /stores/:id/services': { summary: 'Add a service', body: fields, status: 201, response: serviceRecord },
+  'GET /stores/:id/services/:serviceId': { summary: 'A service', response: serviceRecord },
   'PATCH /stores/:id/services/:serviceId': {
     summary: 'Edit a service. 409 `over_capacity` if its confirmed bookings would no longer fit',
-    access: 'owner',
     body: fields.partial(),
     response: serviceRecord,
   },
-  'DELETE /stores/:id/services/:serviceId': { summary: 'Hide a service. Its bookings keep working', access: 'owner', status: 204 },
+  'DELETE /stores/:id/services/:serviceId': { summary: 'Hide a service. Its bookings keep working', status: 204 },
   'GET /stores/:id/services/:serviceId/free-times': {
     summary: "The start times that are free on one of the store's days",
-    access: 'owner',
     query: z.object({ day, bookingId: recordId.optional().describe('A booking to move, whose own place counts as free') }),
     response: freeTimes,
   },

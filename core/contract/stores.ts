@@ -9,6 +9,7 @@ import {
   listQuery,
   longitude,
   name,
+  only,
   optionalText,
   pageOf,
   requiredText,
@@ -63,13 +64,6 @@ const settings = z
   })
   .partial();
 
-const pause = {
-  pausedUntil: timestamp
-    .nullable()
-    .describe("While it is set, a buyer's order is 409 `store_paused` unless its `wantedAt` is at this time or later"),
-  pauseMessage: z.string().nullable().describe('For buyers. It goes when the pause ends'),
-};
-
 const storeRecord = profile
   .extend({
     id: z.string(),
@@ -86,7 +80,10 @@ const storeRecord = profile
     closedDays,
     bookingCapacity,
     bookingCapacitySetAt: timestamp.nullable().describe('Null until `bookingCapacity` is set in an edit, even to null'),
-    ...pause,
+    pausedUntil: timestamp
+      .nullable()
+      .describe("While it is set, a buyer's order is 409 `store_paused` unless its `wantedAt` is at this time or later"),
+    pauseMessage: z.string().nullable().describe('For buyers. It goes when the pause ends'),
     legalName: z.string().nullable().describe('The name on invoices. Null means `name`'),
     invoiceNote: z.string().nullable().describe('Printed on invoices, such as bank details and terms'),
     createdAt: timestamp,
@@ -95,14 +92,9 @@ const storeRecord = profile
 
 export const buyerStoreRecord = profile
   .extend({
-    id: z.string(),
-    lat: latitude.nullable(),
-    lng: longitude.nullable(),
+    ...only(storeRecord, ['id', 'lat', 'lng', 'ordering', 'closedDays', 'pausedUntil', 'pauseMessage']),
     takesCardsOnline: z.boolean(),
     taxMode,
-    ordering,
-    closedDays,
-    ...pause,
   })
   .meta({ id: 'BuyerStore' });
 
@@ -156,17 +148,11 @@ export const storeEndpoints = {
     status: 201,
     response: storeRecord,
   },
-  'GET /stores/:id': { summary: 'The store', access: 'owner', response: storeRecord },
-  'PATCH /stores/:id': {
-    summary: 'Edit the store',
-    access: 'owner',
-    body: profile.partial().extend(settings.shape),
-    response: storeRecord,
-  },
-  'GET /stores/:id/summary': { summary: "Today's figures", access: 'owner', response: summary },
+  'GET /stores/:id': { summary: 'The store', response: storeRecord },
+  'PATCH /stores/:id': { summary: 'Edit the store', body: profile.partial().extend(settings.shape), response: storeRecord },
+  'GET /stores/:id/summary': { summary: "Today's figures", response: summary },
   'GET /stores/:id/events': {
     summary: 'Wait for events after a cursor. `feed.reset` means that the cursor is unknown, so read everything again',
-    access: 'owner',
     query: z.object({ after: z.coerce.number().int().min(0).optional(), wait: z.coerce.number().min(0).default(0) }),
     response: z.object({ events: z.array(storeEvent), cursor: z.string() }),
   },

@@ -50,19 +50,16 @@ const bookedMove = z.object({
 export const takingsEndpoints = {
   'GET /stores/:id/takings': {
     summary: "Sales, and the money that came in and went back, on the store's days `from` and `to` and between them",
-    access: 'owner',
     query: days,
     response: takings,
   },
   'GET /stores/:id/takings/chart': {
     summary: 'Sales by hour for one day, by day for up to 62, and by month beyond',
-    access: 'owner',
     query: days,
     response: salesChart,
   },
   'GET /stores/:id/takings/moves': {
     summary: 'The moves of money behind the takings, newest first',
-    access: 'owner',
     query: days.safeExtend({
       ...listQuery.omit({ q: true }).shape,
       kind: kind.optional().describe('`received` includes gift cards sold'),
@@ -73,7 +70,6 @@ export const takingsEndpoints = {
   },
   'GET /stores/:id/takings.csv': {
     summary: "The moves of money as a spreadsheet, oldest first, in major units and the store's times",
-    access: 'owner',
     query: days,
   },
 } satisfies EndpointTable;

@@ -34,7 +34,7 @@ interface Exchange extends Served {
   written?: { reply: unknown };
 }
 
-function schemaOf(url: string, { summary, access, query, body, status, response, responseWith200 }: Endpoint): FastifySchema {
+function schemaOf(url: string, { summary, access = 'owner', query, body, status, response, responseWith200 }: Endpoint): FastifySchema {
   return {
     summary,
     tags: [url.startsWith('/buyer/') ? 'buyer' : access === 'owner' ? 'seller' : 'account'],
