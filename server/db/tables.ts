@@ -13,6 +13,10 @@ import type { BookedMove } from '@storefront/core/contract/takings';
 import type { Listed } from './lists';
 import type { OrderPlace } from '@storefront/core/rules/orders/orderFacts';
 
+/** A record as a row: a boolean is 0 or 1, and a list or an object is JSON. */
+export type Stored<Fields> = { [Name in keyof Fields]: Column<Fields[Name]> };
+type Column<Value> = Value extends boolean ? number : Value extends object ? string : Value;
+
 /** The rows of every table. */
 export interface Tables {
   /** One row: where PostgreSQL held this data when a server last started on it. */
@@ -46,15 +50,7 @@ export interface Tables {
   idempotencyKeys: { accountId: string; key: string; fingerprint: string; status: number; body: string; expiresMs: number };
   rateCounts: { id: string; count: number; expiresAt: string };
 
-  stores: Omit<ShopStore, 'published' | 'deliveryRates' | 'notifications' | 'tax' | 'ordering' | 'closedDays'> &
-    Listed & {
-      published: number;
-      deliveryRates: string;
-      notifications: string;
-      tax: string;
-      ordering: string;
-      closedDays: string;
-    };
+  stores: Stored<ShopStore> & Listed;
   /** `writes` is bumped first in each transaction, which makes it the store's only writer. `counters` is JSON. */
   storeCounters: { storeId: string; writes: number; counters: string };
   /** Tables of many small rows name their store by this number, since its id would be most of each row. */
@@ -77,12 +73,8 @@ export interface Tables {
   };
 
   /** `photos` is a JSON list of paths. The routes put the server's address before them. */
-  products: Omit<ShopProduct, 'photos' | 'shippable' | 'active' | 'madeToOrder'> &
+  products: Stored<ShopProduct> &
     Listed & {
-      photos: string;
-      shippable: number;
-      active: number;
-      madeToOrder: number;
       deleted: number;
       barcodeKey: string | null;
       skuKey: string | null;
@@ -101,18 +93,16 @@ export interface Tables {
   /** Both sizes are JPEG. They are rows, not files, so that every process and every backup has them. */
   photos: { id: string; storeId: string; small: Buffer; large: Buffer };
 
-  /** `slots` is JSON. */
-  services: Omit<ShopService, 'slots' | 'active'> & Listed & { slots: string; active: number; deleted: number };
+  services: Stored<ShopService> & Listed & { deleted: number };
 
-  customers: Omit<ShopCustomer, 'isBusiness' | 'taxExempt' | 'owes'> & Listed & { isBusiness: number; taxExempt: number };
+  customers: Stored<Omit<ShopCustomer, 'owes'>> & Listed;
   /** `id` is that of a customer who was merged into `customerId`. */
   mergedCustomers: { id: string; storeId: string; customerId: string };
 
   /** `liveCode` is the code without case, and null once the coupon is deleted, which frees the code. */
-  coupons: Omit<ShopCoupon, 'active'> & Listed & { active: number; liveCode: string | null };
+  coupons: Stored<ShopCoupon> & Listed & { liveCode: string | null };
 
-  /** `refund` is JSON. */
-  giftCards: Omit<ShopGiftCard, 'status' | 'customerName' | 'refund'> & Listed & { voided: number; refund: string | null };
+  giftCards: Stored<Omit<ShopGiftCard, 'status' | 'customerName'>> & Listed & { voided: number };
   /** The gift card ledger. The row that issues a card has no order. */
   giftCardMoves: { storeId: string; giftCardId: string; seq: number; at: string; change: number; orderId: string | null };
 

@@ -10,7 +10,9 @@ export interface Caller extends Account {
 }
 
 interface OpenCall<R extends Route> {
+  backend: Backend;
   db: Db;
+  now: string;
   params: ParamsOf<R>;
   query: QueryOf<R>;
   body: BodyOf<R>;

@@ -89,7 +89,9 @@ async function keepReply<T>(exchange: Exchange, db: Db, reply: T): Promise<T> {
 function callOf(exchange: Exchange): OwnerCall<Route> {
   const { backend, request } = exchange;
   const call = {
+    backend,
     db: backend.database.db,
+    now: backend.now(),
     request,
     params: request.params,
     query: request.query,

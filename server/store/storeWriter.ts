@@ -16,9 +16,21 @@ export interface StoreScope {
   storeId: string;
 }
 
-/** One transaction, during which nothing else writes to the store. */
-export interface StoreTx extends StoreScope, Moment {
+/** A store at one instant, as a request or a transaction sees it. */
+export interface StoreReader extends StoreScope {
   backend: Backend;
+  now: string;
+}
+
+export const readerOf = (backend: Backend, storeId: string): StoreReader => ({
+  backend,
+  db: backend.database.db,
+  storeId,
+  now: backend.now(),
+});
+
+/** One transaction, during which nothing else writes to the store. */
+export interface StoreTx extends StoreReader, Moment {
   /** The store's next ledger row number. */
   nextSeq(): number;
   /** Changes to these are saved with the transaction. */

@@ -2,71 +2,39 @@ import { sql } from 'kysely';
 import type { Account, AccountDeletion } from '@storefront/core/contract/accounts';
 import { conflict } from '@storefront/core/rules/refusal';
 import type { Backend } from '../../backend';
-import type { Db } from '../../db/database';
 import { deleteInParts } from '../../db/deleteInParts';
 import { eraseStore } from '../../db/eraseStore';
 import type { Api } from '../../http/api';
 import { lockStore } from '../../store/counters';
 import type { Job } from '../../store/outbox/queries';
-import { writeStoreInParts, type StoreScope, type StoreTx } from '../../store/storeWriter';
+import { changeRecord, countOf, rowsOf, totalOf } from '../../store/records';
+import { writeStoreInParts, type StoreReader, type StoreTx } from '../../store/storeWriter';
 import { stepBooking } from '../bookings/actions';
-import { countBookingsToCome } from '../bookings/queries';
+import { pendingRequests } from '../bookings/queries';
 import { trySending } from '../mail/sending';
 import { countUnfinished, ordersOfCustomer, owedOnFulfilled } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { countUnmatchedPayments } from '../payments/queries';
 
-const NO_STORE = {
-  blocked: false,
-  openOrders: 0,
-  bookingsToCome: 0,
-  unfinishedRefunds: 0,
-  bookingRequests: 0,
-  invoices: 0,
-  giftValueOwed: 0,
-  customersOwe: 0,
-};
-
-const pendingRequests = ({ db, storeId }: StoreScope, now: string): Promise<{ id: string }[]> =>
-  db
-    .selectFrom('bookings')
-    .select('id')
-    .where('storeId', '=', storeId)
-    .where('status', '=', 'pending')
-    .where('expiresAt', '>', now)
-    .execute();
-
 /** What stands between an account and its deletion. */
-async function deletionOutlook(db: Db, storeId: string | null, now: string): Promise<AccountDeletion> {
-  if (!storeId) return NO_STORE;
-  const { orders: openOrders, refunds } = await countUnfinished({ db, storeId });
-  const unfinishedRefunds = refunds + (await countUnmatchedPayments({ db, storeId }));
-  const { owed } = await db
-    .selectFrom('giftCards')
-    .select(eb => eb.fn.sum<number | null>('balance').as('owed'))
-    .where('storeId', '=', storeId)
-    .where('voided', '=', 0)
-    .executeTakeFirstOrThrow();
-  const { invoices } = await db
-    .selectFrom('invoices')
-    .select(eb => eb.fn.countAll<number>().as('invoices'))
-    .where('storeId', '=', storeId)
-    .executeTakeFirstOrThrow();
-  const bookingsToCome = await countBookingsToCome({ db, storeId }, now);
+async function deletionOutlook(reader: StoreReader): Promise<AccountDeletion> {
+  const { orders: openOrders, refunds } = await countUnfinished(reader);
+  const unfinishedRefunds = refunds + (await countUnmatchedPayments(reader));
+  const bookingsToCome = await countOf(rowsOf(reader, 'bookings', { status: 'confirmed' }).where('end', '>', reader.now));
   return {
     blocked: openOrders + bookingsToCome + unfinishedRefunds > 0,
     openOrders,
     bookingsToCome,
     unfinishedRefunds,
-    bookingRequests: (await pendingRequests({ db, storeId }, now)).length,
-    invoices,
-    giftValueOwed: owed ?? 0,
-    customersOwe: await owedOnFulfilled({ db, storeId }),
+    bookingRequests: await countOf(pendingRequests(reader)),
+    invoices: await countOf(rowsOf(reader, 'invoices')),
+    giftValueOwed: await totalOf(rowsOf(reader, 'giftCards', { voided: 0 }), 'balance'),
+    customersOwe: await owedOnFulfilled(reader),
   };
 }
 
-async function requireUnblocked({ db, storeId }: StoreScope, now: string): Promise<void> {
-  const { blocked, openOrders, bookingsToCome, unfinishedRefunds } = await deletionOutlook(db, storeId, now);
+async function requireUnblocked(reader: StoreReader): Promise<void> {
+  const { blocked, openOrders, bookingsToCome, unfinishedRefunds } = await deletionOutlook(reader);
   if (!blocked) return;
   throw conflict(
     'account_in_use',
@@ -75,11 +43,11 @@ async function requireUnblocked({ db, storeId }: StoreScope, now: string): Promi
 }
 
 async function* turnBuyersAway(tx: StoreTx): AsyncGenerator<null, void> {
-  await requireUnblocked(tx, tx.now);
+  await requireUnblocked(tx);
   await tx.db.updateTable('stores').set({ published: 0 }).where('id', '=', tx.storeId).execute();
   // One instant for them all, so that none expires between two parts and is refused.
   const { now } = tx;
-  for (const { id } of await pendingRequests(tx, now)) {
+  for (const { id } of await pendingRequests(tx).select('id').execute()) {
     await stepBooking({ ...tx, now }, id, 'decline');
     yield null;
   }
@@ -100,7 +68,7 @@ async function closeStore(backend: Backend, storeId: string): Promise<void> {
   if (isOpen) await writeStoreInParts(backend, storeId, turnBuyersAway);
   const unsent = await backend.database.write(async db => {
     await lockStore(db, storeId);
-    await requireUnblocked({ db, storeId }, backend.now());
+    await requireUnblocked({ backend, db, storeId, now: backend.now() });
     await db.deleteFrom('storeCounters').where('storeId', '=', storeId).execute();
     const mails = db.deleteFrom('outbox').where('storeId', '=', storeId).where('kind', 'in', ['bookingMail', 'orderMail']);
     return mails.where('attempts', '=', 0).returningAll().execute();
@@ -117,8 +85,7 @@ async function* untieBuyer(tx: StoreTx, customerId: string, buyerId: string): As
   }
   const { db, storeId } = tx;
   await db.updateTable('bookings').set({ buyerId: null }).where('storeId', '=', storeId).where('buyerId', '=', buyerId).execute();
-  await db.updateTable('customers').set({ buyerUserId: null }).where('id', '=', customerId).execute();
-  tx.emit({ type: 'customer.changed', recordId: customerId });
+  await changeRecord(tx, 'customers', customerId, { buyerUserId: null });
 }
 
 /** The only step that can refuse comes first, and the account goes last, so that a deletion that was cut short can be asked for again. */
@@ -140,6 +107,7 @@ async function deleteAccount(backend: Backend, { id, email, storeId }: Account):
 }
 
 export function accountDeletionRoutes({ handle, backend }: Api): void {
-  handle('GET /account/deletion', ({ db, account }) => deletionOutlook(db, account.storeId, backend.now()));
+  // An account with no store has no rows to count.
+  handle('GET /account/deletion', call => deletionOutlook({ ...call, storeId: call.account.storeId ?? '' }));
   handle('DELETE /account', ({ account }) => deleteAccount(backend, account));
 }

@@ -2,7 +2,7 @@ import type { ShopAlert } from '@storefront/core/contract/alerts';
 import { alertsOf, bookingAlert, MOST_ALERTS } from '@storefront/core/rules/orders/alerts';
 import type { Api } from '../../http/api';
 import { cancelAlerts } from '../../store/alerts';
-import type { StoreScope } from '../../store/storeWriter';
+import type { StoreReader } from '../../store/storeWriter';
 import { waitingRequests } from '../bookings/queries';
 import { buyersWaiting, flaggedOrders, toOrder, type OrderRows } from '../orders/queries';
 import { stuckUnmatchedRefunds } from '../payments/queries';
@@ -12,12 +12,12 @@ async function newestAlerts(rows: OrderRows): Promise<ShopAlert[]> {
   return (await rows.orderBy('position', 'desc').limit(MOST_ALERTS).execute()).map(toOrder).flatMap(alertsOf);
 }
 
-async function listAlerts(scope: StoreScope, now: string): Promise<ShopAlert[]> {
-  const { notifications } = await loadStore(scope);
-  const waiting = notifications.newOrderAlert ? await newestAlerts(buyersWaiting(scope)) : [];
-  const flagged = await newestAlerts(flaggedOrders(scope));
-  const stuck = await stuckUnmatchedRefunds(scope, MOST_ALERTS);
-  const requests = notifications.newBookingAlert ? await waitingRequests(scope, now) : [];
+async function listAlerts(reader: StoreReader): Promise<ShopAlert[]> {
+  const { notifications } = await loadStore(reader);
+  const waiting = notifications.newOrderAlert ? await newestAlerts(buyersWaiting(reader)) : [];
+  const flagged = await newestAlerts(flaggedOrders(reader));
+  const stuck = await stuckUnmatchedRefunds(reader, MOST_ALERTS);
+  const requests = notifications.newBookingAlert ? await waitingRequests(reader) : [];
   return [
     ...waiting.filter(alert => alert.kind === 'new_order'),
     ...flagged.filter(alert => alert.kind !== 'new_order'),
@@ -26,10 +26,10 @@ async function listAlerts(scope: StoreScope, now: string): Promise<ShopAlert[]> 
       return { kind, key: `${kind} ${id} ${refundAttempt}`, order: null };
     }),
     ...requests.map(booking => bookingAlert(booking, 'new_booking')),
-    ...(await cancelAlerts(scope, now)),
+    ...(await cancelAlerts(reader)),
   ];
 }
 
-export function alertRoutes({ handle, backend }: Api): void {
-  handle('GET /stores/:id/alerts', async call => ({ alerts: await listAlerts(call, backend.now()) }));
+export function alertRoutes({ handle }: Api): void {
+  handle('GET /stores/:id/alerts', async call => ({ alerts: await listAlerts(call) }));
 }

@@ -8,7 +8,8 @@ import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
 import { UNANSWERED_AFTER } from '../../store/alerts';
 import type { JobHandler } from '../../store/outbox/jobs';
-import { writeStore, type StoreScope } from '../../store/storeWriter';
+import { rowsOf } from '../../store/records';
+import { readerOf, writeStore, type StoreReader, type StoreScope } from '../../store/storeWriter';
 import { startText } from '../bookings/mail';
 import { waitingRequests } from '../bookings/queries';
 import { buyersWaiting, toOrder } from '../orders/queries';
@@ -26,14 +27,14 @@ async function waitingAfter(scope: StoreScope, position: number): Promise<ShopOr
 }
 
 /** When the next mail may leave, if an order or a booking request that no mail has named has waited too long. */
-async function mailDueAt(scope: StoreScope, now: string): Promise<string | undefined> {
-  const last = await scope.db.selectFrom('waitingMails').selectAll().where('storeId', '=', scope.storeId).executeTakeFirst();
-  const [oldest] = await waitingAfter(scope, last?.lastPosition ?? 0);
-  const unnamed = (await waitingRequests(scope, now)).filter(({ createdAt }) => createdAt >= (last?.sentAt ?? ''));
+async function mailDueAt(reader: StoreReader): Promise<string | undefined> {
+  const last = await rowsOf(reader, 'waitingMails').selectAll().executeTakeFirst();
+  const [oldest] = await waitingAfter(reader, last?.lastPosition ?? 0);
+  const unnamed = (await waitingRequests(reader)).filter(({ createdAt }) => createdAt >= (last?.sentAt ?? ''));
   const arrivals = [...(oldest ? [arrivalOf(oldest)] : []), ...unnamed.map(request => request.createdAt)];
-  if (!arrivals.some(at => later(at, UNANSWERED_AFTER) <= now)) return undefined;
-  if (!(await loadStore(scope)).notifications.waitingOrdersMail) return undefined;
-  return last ? later(last.sentAt, QUIET_TIME) : now;
+  if (!arrivals.some(at => later(at, UNANSWERED_AFTER) <= reader.now)) return undefined;
+  if (!(await loadStore(reader)).notifications.waitingOrdersMail) return undefined;
+  return last ? later(last.sentAt, QUIET_TIME) : reader.now;
 }
 
 /** The waiting records of one kind. */
@@ -80,16 +81,16 @@ function wordsFor(kinds: Waiting[], store: ShopStore): Pick<Mail, 'subject' | 't
 
 /** Each order and booking request sets this timer. The first to go off tells of all that wait, which leaves the others nothing to do. */
 export const mailWaitingOrders: JobHandler<'waitingOrders'> = async (backend, storeId) => {
-  if (!backend.mailer || !(await mailDueAt({ db: backend.database.db, storeId }, backend.now()))) return;
+  if (!backend.mailer || !(await mailDueAt(readerOf(backend, storeId)))) return;
   await writeStore(backend, storeId, async tx => {
-    const dueAt = await mailDueAt(tx, tx.now);
+    const dueAt = await mailDueAt(tx);
     if (!dueAt) return;
     if (dueAt > tx.now) return tx.enqueue('waitingOrders', {}, dueAt);
 
     const store = await loadStore(tx);
     const orders = await waitingAfter(tx, 0);
     const count = orders.length < MOST_ALERTS ? orders.length : tx.counters.new;
-    const requests = await waitingRequests(tx, tx.now);
+    const requests = await waitingRequests(tx);
     const kinds = [aboutOrders(orders, count, store, backend.publicUrl), aboutRequests(requests, store, backend.publicUrl)];
     tx.enqueue('mail', { to: await ownerAddress(tx, store), ...wordsFor(kinds, store) });
     const sent = { sentAt: tx.now, lastPosition: tx.counters.lastPosition };

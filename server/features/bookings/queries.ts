@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { buyerBookingRecord, type BuyerBooking, type ShopBooking } from '@storefront/core/contract/bookings';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
@@ -9,8 +9,10 @@ import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { matching, pageThrough, type Listed } from '../../db/lists';
 import type { Tables } from '../../db/tables';
-import type { StoreScope } from '../../store/storeWriter';
+import { rowsOf, type Rows } from '../../store/records';
+import type { StoreReader, StoreScope } from '../../store/storeWriter';
 import { keptCustomerId } from '../customers/queries';
+import { storeZone } from '../stores/queries';
 
 type NamedRow = Omit<ShopBooking, 'mailFailed'> & Tables['bookings'] & Pick<Listed, 'searchText'>;
 
@@ -33,12 +35,17 @@ function namedBookings({ db, storeId }: StoreScope): SelectQueryBuilder<Tables &
   return db.selectFrom(joined.as('named')).selectAll();
 }
 
+/** A request that nobody has answered, and that has not lapsed. */
+const isPending = ({ now }: StoreReader): RawBuilder<boolean> => sql`(status = 'pending' and "expiresAt" > ${now})`;
+
+export const pendingRequests = (reader: StoreReader): Rows<'bookings', object> => rowsOf(reader, 'bookings').where(isPending(reader));
+
 function toBooking({ startKey, buyerId, searchText, ...row }: NamedRow, now: string): ShopBooking {
   return { ...row, status: bookingStatusAt(row, now), mailFailed: row.mailFailed === 1 };
 }
 
-export async function loadBooking(scope: StoreScope, id: string, now: string): Promise<ShopBooking> {
-  return toBooking(found(await namedBookings(scope).where('id', '=', id).executeTakeFirst(), 'booking'), now);
+export async function loadBooking(reader: StoreReader, id: string): Promise<ShopBooking> {
+  return toBooking(found(await namedBookings(reader).where('id', '=', id).executeTakeFirst(), 'booking'), reader.now);
 }
 
 /** The store of a booking that this buyer made. */
@@ -47,15 +54,12 @@ export async function storeOfBuyerBooking(db: Db, buyerId: string, id: string): 
   return found(row, 'booking').storeId;
 }
 
-export function listBookings(
-  scope: StoreScope,
-  query: QueryOf<'GET /stores/:id/bookings'>,
-  { now, zone }: { now: string; zone: string }
-): Promise<Page<ShopBooking>> {
-  const today = new Date(dayBounds(now, zone)[0]).toISOString();
-  let rows = namedBookings(scope).where(matching(query.q));
+export async function listBookings(reader: StoreReader, query: QueryOf<'GET /stores/:id/bookings'>): Promise<Page<ShopBooking>> {
+  const { now } = reader;
+  const today = new Date(dayBounds(now, await storeZone(reader))[0]).toISOString();
+  let rows = namedBookings(reader).where(matching(query.q));
   if (query.customerId) rows = rows.where('customerId', '=', keptCustomerId(query.customerId));
-  if (query.view === 'pending') rows = rows.where('status', '=', 'pending').where('expiresAt', '>', now);
+  if (query.view === 'pending') rows = rows.where(isPending(reader));
   const isCalledOff = sql<boolean>`(status in ('declined', 'cancelled') or (status = 'pending' and "expiresAt" <= ${now}))`;
   if (query.view === 'upcoming') rows = rows.where('startKey', '>=', today).where(eb => eb.not(isCalledOff));
   if (query.view === 'past') rows = rows.where('startKey', '<', today);
@@ -78,29 +82,7 @@ export function listBuyerBookings(db: Db, buyerId: string, query: ListQuery, now
 }
 
 /** The newest requests that nobody has answered. */
-export async function waitingRequests(scope: StoreScope, now: string): Promise<ShopBooking[]> {
-  const waiting = namedBookings(scope).where('status', '=', 'pending').where('expiresAt', '>', now);
-  return (await waiting.orderBy('createdAt', 'desc').limit(MOST_ALERTS).execute()).map(row => toBooking(row, now));
-}
-
-export async function countBookings({ db, storeId }: StoreScope, now: string): Promise<{ all: number; pending: number }> {
-  const counted = db
-    .selectFrom('bookings')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('storeId', '=', storeId);
-  const all = await counted.executeTakeFirstOrThrow();
-  const pending = await counted.where('status', '=', 'pending').where('expiresAt', '>', now).executeTakeFirstOrThrow();
-  return { all: all.count, pending: pending.count };
-}
-
-/** Confirmed bookings that have not ended. */
-export async function countBookingsToCome({ db, storeId }: StoreScope, now: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('bookings')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('storeId', '=', storeId)
-    .where('status', '=', 'confirmed')
-    .where('end', '>', now)
-    .executeTakeFirstOrThrow();
-  return count;
+export async function waitingRequests(reader: StoreReader): Promise<ShopBooking[]> {
+  const newest = namedBookings(reader).where(isPending(reader)).orderBy('createdAt', 'desc').limit(MOST_ALERTS);
+  return (await newest.execute()).map(row => toBooking(row, reader.now));
 }

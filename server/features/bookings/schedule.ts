@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopService } from '@storefront/core/contract/services';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import {
@@ -16,9 +17,10 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict } from '@storefront/core/rules/refusal';
 import { DAY, later, MINUTE } from '@storefront/core/rules/time/durations';
 import type { Db } from '../../db/database';
-import { loadServiceEvenIfDeleted } from '../services/queries';
-import { loadStore } from '../stores/queries';
-import type { StoreScope, StoreTx } from '../../store/storeWriter';
+import { saveService } from '../services/actions';
+import { loadService, loadServiceEvenIfDeleted } from '../services/queries';
+import { loadStore, storeZone } from '../stores/queries';
+import type { StoreReader, StoreScope, StoreTx } from '../../store/storeWriter';
 import { loadBooking } from './queries';
 
 /** The capacities that limit a booking, its service's and the store's, each with its bookings within `margin` of an instant. */
@@ -44,31 +46,18 @@ async function placesAround(
   return bookingCapacity ? [own, { capacity: bookingCapacity, booked }] : [own];
 }
 
-export async function freeTimes(
-  scope: StoreScope,
-  service: ShopService,
-  day: string,
-  now: string,
-  movingId?: string
-): Promise<{ starts: string[] }> {
-  const store = await loadStore(scope);
+export async function freeTimes(reader: StoreReader, service: ShopService, day: string, movingId?: string): Promise<string[]> {
+  const store = await loadStore(reader);
   // In any zone, the store's day lies within two days of that date's midnight in UTC.
-  const places = await placesAround(scope, store, service, { instant: day, margin: 2 * DAY, exceptId: movingId });
+  const places = await placesAround(reader, store, service, { instant: day, margin: 2 * DAY, exceptId: movingId });
   const isOpen = (start: string): boolean => !touchesDays(store.closedDays, periodFrom(start, service.durationMin), store.timeZone);
-  return { starts: freeStarts(service, places, { day, zone: store.timeZone, now }).filter(isOpen) };
+  return freeStarts(service, places, { day, zone: store.timeZone, now: reader.now }).filter(isOpen);
 }
 
 /** A booking that moves keeps its length, frees its own place, and outlives its service. */
-export async function freeTimesToMove(
-  scope: StoreScope,
-  serviceId: string,
-  bookingId: string,
-  day: string,
-  now: string
-): Promise<{ starts: string[] }> {
-  const service = await loadServiceEvenIfDeleted(scope, serviceId);
-  const durationMin = minutesOf(await loadBooking(scope, bookingId, now));
-  return freeTimes(scope, { ...service, durationMin }, day, now, bookingId);
+export async function freeTimesToMove(reader: StoreReader, serviceId: string, day: string, bookingId: string): Promise<string[]> {
+  const service = await loadServiceEvenIfDeleted(reader, serviceId);
+  return freeTimes(reader, { ...service, durationMin: minutesOf(await loadBooking(reader, bookingId)) }, day, bookingId);
 }
 
 export function requireFuture(tx: StoreTx, { start }: Period): void {
@@ -89,18 +78,16 @@ export async function requireSlotAndRoom(tx: StoreTx, service: ShopService, book
 
 /** The first instant at which a service's confirmed bookings exceed its capacity, or null. */
 export async function overbookedAt(db: Db, service: Pick<ShopService, 'id' | 'capacity' | 'bufferMin'>): Promise<string | null> {
-  const confirmed = db
-    .selectFrom('bookings')
-    .select(['start', 'end'])
-    .where('serviceId', '=', service.id)
-    .where('status', '=', 'confirmed');
-  return firstOverbooking(service, await confirmed.execute());
+  const confirmed = db.selectFrom('bookings').where('serviceId', '=', service.id).where('status', '=', 'confirmed');
+  return firstOverbooking(service, await confirmed.select(['start', 'end']).execute());
 }
 
 /** Refuses a capacity or buffer that the confirmed bookings do not fit. Completed ones are history, and never block an edit. */
-export async function requireBookingsStillFit(tx: StoreTx, service: ShopService): Promise<void> {
-  const at = await overbookedAt(tx.db, service);
-  if (at === null) return;
-  const day = DateTime.fromISO(at, { zone: (await loadStore(tx)).timeZone, locale: 'en-US' }).toFormat('cccc d LLLL');
+export async function editService(tx: StoreTx, id: string, body: BodyOf<'PATCH /stores/:id/services/:serviceId'>): Promise<ShopService> {
+  const before = await loadService(tx, id);
+  const service = { ...before, ...body };
+  const at = service.capacity < before.capacity || service.bufferMin > before.bufferMin ? await overbookedAt(tx.db, service) : null;
+  if (at === null) return saveService(tx, service);
+  const day = DateTime.fromISO(at, { zone: await storeZone(tx), locale: 'en-US' }).toFormat('cccc d LLLL');
   throw conflict('over_capacity', `The confirmed bookings on ${day} would not fit. Reschedule or complete them first.`);
 }

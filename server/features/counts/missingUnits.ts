@@ -1,12 +1,13 @@
 import { loseHeldUnits } from '@storefront/core/rules/orders/missingUnits';
 import { unitsOnHold } from '@storefront/core/rules/till/stockCounts';
+import { rowsOf } from '../../store/records';
 import type { StoreTx } from '../../store/storeWriter';
 import { loadOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 
 /** Takes the held units that a count did not find, by product, from the orders that are due last. */
 export async function writeOffMissing(tx: StoreTx, missing: [productId: string, units: number][]): Promise<void> {
-  const open = tx.db.selectFrom('orders').select('id').where('storeId', '=', tx.storeId).where('tab', '=', 'in_progress');
+  const open = rowsOf(tx, 'orders', { tab: 'in_progress' }).select('id');
   for (const [productId, units] of missing) {
     let left = units;
     for (const { id } of await open.where('record', 'like', `%${productId}%`).orderBy('dueKey', 'desc').execute()) {

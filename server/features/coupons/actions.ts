@@ -4,6 +4,7 @@ import { storeDay } from '@storefront/core/rules/time/calendar';
 import { cleanCouponCode } from '@storefront/core/rules/text/codes';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs, type Listed } from '../../db/lists';
+import { asStored, changeRecord, saveRecord } from '../../store/records';
 import { loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
 import { findCoupon, loadCoupon } from './queries';
@@ -25,13 +26,7 @@ async function saveCoupon(tx: StoreTx, coupon: ShopCoupon): Promise<ShopCoupon> 
     const message = 'Another coupon has that code.';
     throw conflict('code_taken', message, { fields: { code: message } });
   }
-  const row = { ...coupon, active: Number(coupon.active), liveCode: cleanCouponCode(code), ...listedCoupon(coupon) };
-  await tx.db
-    .insertInto('coupons')
-    .values(row)
-    .onConflict(clash => clash.column('id').doUpdateSet(row))
-    .execute();
-  tx.emit({ type: 'coupon.changed', recordId: id });
+  await saveRecord(tx, 'coupons', { ...asStored(coupon), ...listedCoupon(coupon), liveCode: cleanCouponCode(code) });
   return coupon;
 }
 
@@ -57,15 +52,8 @@ export async function editCoupon(tx: StoreTx, id: string, body: BodyOf<'PATCH /s
 
 export async function deleteCoupon(tx: StoreTx, id: string): Promise<void> {
   await loadCoupon(tx, id);
-  await tx.db.updateTable('coupons').set({ liveCode: null }).where('id', '=', id).execute();
-  tx.emit({ type: 'coupon.changed', recordId: id });
+  await changeRecord(tx, 'coupons', id, { liveCode: null });
 }
 
-export async function countCouponUse(tx: StoreTx, id: string, change: number): Promise<void> {
-  await tx.db
-    .updateTable('coupons')
-    .set(eb => ({ used: eb('used', '+', change) }))
-    .where('id', '=', id)
-    .execute();
-  tx.emit({ type: 'coupon.changed', recordId: id });
-}
+export const countCouponUse = (tx: StoreTx, id: string, change: number): Promise<void> =>
+  changeRecord(tx, 'coupons', id, { used: eb => eb('used', '+', change) });

@@ -3,15 +3,14 @@ import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import { cleanCouponCode } from '@storefront/core/rules/text/codes';
 import { found } from '@storefront/core/rules/refusal';
-import type { SelectQueryBuilder } from 'kysely';
 import { matching, pageThrough } from '../../db/lists';
 import type { Tables } from '../../db/tables';
+import { rowsOf, type Rows } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 
 const toCoupon = ({ sortKey, searchText, liveCode, ...row }: Tables['coupons']): ShopCoupon => ({ ...row, active: row.active === 1 });
 
-const liveCoupons = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'coupons', Tables['coupons']> =>
-  db.selectFrom('coupons').selectAll().where('storeId', '=', storeId).where('liveCode', 'is not', null);
+const liveCoupons = (scope: StoreScope): Rows<'coupons'> => rowsOf(scope, 'coupons').selectAll().where('liveCode', 'is not', null);
 
 export const loadCoupon = async (scope: StoreScope, id: string): Promise<ShopCoupon> =>
   toCoupon(found(await liveCoupons(scope).where('id', '=', id).executeTakeFirst(), 'coupon'));

@@ -4,6 +4,7 @@ import { invalidField } from '@storefront/core/rules/refusal';
 import { readPhone } from '@storefront/core/rules/text/phones';
 import { listedAs, type Listed } from '../../db/lists';
 import { prepared } from '../../db/prepared';
+import { asStored, saveRecord } from '../../store/records';
 import type { StoreTx } from '../../store/storeWriter';
 import { findTypedCustomer, sameNameAndPhone } from './lookalikes';
 import { findBuyerCustomer, loadCustomer } from './queries';
@@ -13,26 +14,10 @@ export const listedCustomer = ({ id, name, email, phone }: Pick<ShopCustomer, 'i
 
 type CustomerFields = Partial<Omit<ShopCustomer, 'id' | 'storeId' | 'totalSpent' | 'owes' | 'createdAt'>>;
 
+/** `customer` must have been read in this same write, since its `totalSpent` is saved too. */
 export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise<ShopCustomer> {
   const { owes, ...stored } = customer;
-  const { id, name, email, phone, address, taxNumber, buyerUserId } = stored;
-  const editable = {
-    name,
-    email,
-    phone,
-    address,
-    taxNumber,
-    buyerUserId,
-    isBusiness: Number(customer.isBusiness),
-    taxExempt: Number(customer.taxExempt),
-    ...listedCustomer(customer),
-  };
-  await tx.db
-    .insertInto('customers')
-    .values({ ...stored, ...editable })
-    .onConflict(clash => clash.column('id').doUpdateSet(editable))
-    .execute();
-  tx.emit({ type: 'customer.changed', recordId: id });
+  await saveRecord(tx, 'customers', { ...asStored(stored), ...listedCustomer(customer) });
   return customer;
 }
 

@@ -1,10 +1,11 @@
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Account } from '@storefront/core/contract/accounts';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import { found } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
+import { rowsOf, type Rows } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -12,10 +13,9 @@ type CustomerRow = Tables['customers'] & Pick<ShopCustomer, 'owes'>;
 
 // The literal 0 lets both databases use the index that holds only orders with a debt.
 const OWES = sql<number>`(
-  select coalesce(sum(owed), 0) from orders where "storeId" = customers."storeId" and "customerId" = customers.id and owed > 0)`;
+  select coalesce(sum(owed), 0) from orders where "storeId" = customers."storeId" and "customerId" = customers.id and owed > 0)`.as('owes');
 
-export const customersOf = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'customers', CustomerRow> =>
-  db.selectFrom('customers').selectAll().select(OWES.as('owes')).where('storeId', '=', storeId);
+export const customersOf = (scope: StoreScope): Rows<'customers', CustomerRow> => rowsOf(scope, 'customers').selectAll().select(OWES);
 
 export const toCustomer = ({ sortKey, searchText, ...row }: CustomerRow): ShopCustomer => ({
   ...row,

@@ -51,7 +51,7 @@ export async function confirmDelivery(tx: StoreTx, orderId: string, quoteId: str
   const order = await loadOrder(tx, orderId);
   requireVersion(order, version);
   const { deliveryIds } = await dispatch(tx, [await loadValidQuote(tx, order, quoteId)]);
-  return loadDelivery(tx, deliveryIds[0] ?? '', tx.backend.publicUrl);
+  return loadDelivery(tx, deliveryIds[0] ?? '');
 }
 
 /** The draft was made outside the transaction, so each of its orders is checked again. */
@@ -84,11 +84,11 @@ export async function startRun(
     throw conflict('not_deliverable', message, { blockers: heldBack.flatMap(held => held.blockers ?? []) });
   }
   if (keepOrder) going.sort((a, b) => orderIds.indexOf(a.order.id) - orderIds.indexOf(b.order.id));
-  return { ...toRun(await loadRun(tx, (await dispatch(tx, going)).runId, tx.backend)), heldBack };
+  return { ...toRun(await loadRun(tx, (await dispatch(tx, going)).runId)), heldBack };
 }
 
 export async function reorderRun(tx: StoreTx, runId: string, orderIds: string[]): Promise<ShopRun> {
-  const { stops } = await loadRun(tx, runId, tx.backend);
+  const { stops } = await loadRun(tx, runId);
   if (orderIds.length !== stops.length || stops.some(({ order }) => !orderIds.includes(order.id))) {
     throw invalidField('orderIds', 'Name each stop of the run once.');
   }
@@ -97,23 +97,23 @@ export async function reorderRun(tx: StoreTx, runId: string, orderIds: string[])
     if (place !== was) await tx.db.updateTable('deliveries').set({ place }).where('id', '=', delivery.id).execute();
   }
   tx.emit({ type: 'run.changed', recordId: runId });
-  return toRun(await loadRun(tx, runId, tx.backend));
+  return toRun(await loadRun(tx, runId));
 }
 
 export async function updateDelivery(tx: StoreTx, id: string, update: DeliveryUpdate, version?: number): Promise<ShopDelivery> {
-  const { orderId } = await loadDelivery(tx, id, tx.backend.publicUrl);
+  const { orderId } = await loadDelivery(tx, id);
   await changeOrder(tx, orderId, version, order => moveDelivery(order, id, update, tx));
-  return loadDelivery(tx, id, tx.backend.publicUrl);
+  return loadDelivery(tx, id);
 }
 
 /** Applies a report to the stop that it names. Picked up, and the undoing of it, name none and are for the whole run. */
 export async function reportOnRun(tx: StoreTx, runId: string, report: DriverReport): Promise<ShopRun> {
-  const { stops } = await loadRun(tx, runId, tx.backend);
+  const { stops } = await loadRun(tx, runId);
   const isMeant = (stop: Stop): boolean =>
     report.stop ? report.stop === stop.delivery.id : report.status !== 'undo' || canUndoPickup(stop, tx.now);
   for (const { delivery, order } of stops.filter(isMeant)) {
     const next = applyReport(order, delivery.id, report, tx);
     if (next !== order) await saveOrder(tx, order, next);
   }
-  return toRun(await loadRun(tx, runId, tx.backend));
+  return toRun(await loadRun(tx, runId));
 }

@@ -6,7 +6,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { Refusal } from '@storefront/core/rules/refusal';
 import type { Api } from '../../http/api';
 import { sendPage } from '../../http/page';
-import { writeStore } from '../../store/storeWriter';
+import { readerOf, writeStore } from '../../store/storeWriter';
 import { loadStore } from '../stores/queries';
 import { reportOnRun } from './actions';
 import { LAPSED_PAGE, runPage, type Remark } from './driverPage';
@@ -28,22 +28,21 @@ function readReport({ stops }: RunInFull, body: unknown): DriverReport | undefin
 
 export async function driverRoutes({ app, backend }: Api): Promise<void> {
   await app.register(formBody);
-  const { db } = backend.database;
   const options = { config: { access: 'open' }, schema: { hide: true }, bodyLimit: LIMITS.formBytes } as const;
 
   async function show(reply: FastifyReply, run: RunInFull | undefined, remark: Remark): Promise<FastifyReply> {
     if (!run) return sendPage(reply.code(404), 'Deliveries', LAPSED_PAGE);
-    const store = await loadStore({ db, storeId: run.storeId });
+    const store = await loadStore(readerOf(backend, run.storeId));
     const isApple = /iPhone|iPad|Macintosh/.test(reply.request.headers['user-agent'] ?? '');
     return sendPage(reply, store.name, runPage(run, { store, now: backend.now(), isApple }, remark));
   }
 
   app.get<Link>('/driver/:key', options, async ({ params, query }, reply) =>
-    show(reply, await findByDriverKey(db, params.key, backend), { check: query.check })
+    show(reply, await findByDriverKey(backend, params.key), { check: query.check })
   );
 
   app.post<Link>('/driver/:key', options, async ({ params: { key }, body }, reply) => {
-    const run = await findByDriverKey(db, key, backend);
+    const run = await findByDriverKey(backend, key);
     const report = run && readReport(run, body);
     if (!run || !report) return show(reply.code(422), run, { problem: 'That could not be read. Try again.' });
     if (report.status === 'failed' && !report.reason) return show(reply.code(422), run, { problem: 'Say what went wrong, and try again.' });

@@ -5,10 +5,10 @@ import { checkTrip, planTrip, requireShippable } from '@storefront/core/rules/de
 import { conflict, type Refusal } from '@storefront/core/rules/refusal';
 import { statusAfter } from '@storefront/core/rules/orders/transitions';
 import { later, MINUTE } from '@storefront/core/rules/time/durations';
-import type { Backend } from '../../backend';
+import { asStored, insertRow, rowsOf } from '../../store/records';
 import { productsById } from '../products/queries';
 import { loadStore } from '../stores/queries';
-import type { StoreScope, StoreTx } from '../../store/storeWriter';
+import type { StoreReader, StoreScope, StoreTx } from '../../store/storeWriter';
 import { locatorFor } from './locating';
 import { readTrip } from './queries';
 
@@ -28,13 +28,13 @@ export const productsOn = (scope: StoreScope, orders: ShopOrder[]): ReturnType<t
 
 /** Returns a function that prices any of these orders. It may wait on other servers, so it runs before the transaction. */
 export async function pricerFor(
-  { geocoder, courier }: Backend,
-  scope: StoreScope,
+  reader: StoreReader,
   store: ShopStore,
   orders: ShopOrder[]
 ): Promise<(order: ShopOrder) => Promise<QuotedOrder>> {
+  const { geocoder, courier } = reader.backend;
   const locate = await locatorFor(geocoder, store);
-  const catalog = await productsOn(scope, orders);
+  const catalog = await productsOn(reader, orders);
   return async order => {
     statusAfter(order, 'requestDelivery');
     const trip = planTrip(order, catalog, store.deliveryRates, await locate(order));
@@ -42,11 +42,11 @@ export async function pricerFor(
   };
 }
 
-export async function checkDelivery({ geocoder }: Backend, scope: StoreScope, order: ShopOrder): Promise<DeliveryCheck> {
+export async function checkDelivery(reader: StoreReader, order: ShopOrder): Promise<DeliveryCheck> {
   if (order.fulfilment !== 'delivery') throw conflict('wrong_status', 'This order is for pickup.');
-  const store = await loadStore(scope);
-  const locate = await locatorFor(geocoder, store);
-  return checkTrip(order, await productsOn(scope, [order]), store.deliveryRates, await locate(order));
+  const store = await loadStore(reader);
+  const locate = await locatorFor(reader.backend.geocoder, store);
+  return checkTrip(order, await productsOn(reader, [order]), store.deliveryRates, await locate(order));
 }
 
 export async function saveQuote(tx: StoreTx, { order, trip, quote }: QuotedOrder): Promise<DeliveryQuote> {
@@ -54,23 +54,14 @@ export async function saveQuote(tx: StoreTx, { order, trip, quote }: QuotedOrder
   const id = tx.newId();
   const expiresAt = later(now, QUOTE_LIFE);
   await db.deleteFrom('deliveryQuotes').where('storeId', '=', storeId).where('expiresAt', '<=', now).execute();
-  await db
-    .insertInto('deliveryQuotes')
-    .values({ id, storeId, orderId: order.id, orderVersion: order.version, quote, trip: JSON.stringify(trip), expiresAt })
-    .execute();
+  await insertRow(tx, 'deliveryQuotes', asStored({ id, orderId: order.id, orderVersion: order.version, quote, trip, expiresAt }));
   return { quoteId: id, quote, expiresAt, ...trip };
 }
 
 /** A quote that still holds: in time, for this order as it stands, and from where the store still is. */
 export async function loadValidQuote(tx: StoreTx, order: ShopOrder, quoteId: string): Promise<QuotedOrder> {
-  const row = await tx.db
-    .selectFrom('deliveryQuotes')
-    .select(['quote', 'trip'])
-    .where('id', '=', quoteId)
-    .where('orderId', '=', order.id)
-    .where('orderVersion', '=', order.version)
-    .where('expiresAt', '>', tx.now)
-    .executeTakeFirst();
+  const quotes = rowsOf(tx, 'deliveryQuotes', { id: quoteId, orderId: order.id, orderVersion: order.version });
+  const row = await quotes.select(['quote', 'trip']).where('expiresAt', '>', tx.now).executeTakeFirst();
   const trip = row && readTrip(row.trip);
   const { pickupAddress, deliveryRates } = await loadStore(tx);
   if (!row || trip?.pickupAddress !== pickupAddress) throw quoteExpired();

@@ -6,11 +6,11 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { missing, Refusal } from '@storefront/core/rules/refusal';
 import { storeDay } from '@storefront/core/rules/time/calendar';
-import type { Backend } from '../../backend';
-import type { StoreScope } from '../../store/storeWriter';
+import { countOf } from '../../store/records';
+import type { StoreReader, StoreScope } from '../../store/storeWriter';
 import { dueIn, dueSpan } from '../orders/dueOrders';
 import { awaitingDriver, ordersById, toOrder } from '../orders/queries';
-import { loadStore } from '../stores/queries';
+import { loadStore, storeZone } from '../stores/queries';
 import { pricerFor, type QuotedOrder } from './quotes';
 import { orderNamed, plannedStop } from './runQueries';
 
@@ -40,20 +40,16 @@ export async function loadOrders(scope: StoreScope, ids: string[]): Promise<Shop
 }
 
 /** The soonest of the orders that wait to go out and are due today or earlier. */
-async function dueToGoOut(scope: StoreScope, now: string): Promise<{ orders: ShopOrder[]; leftOut: number }> {
-  const today = storeDay(now, (await loadStore(scope)).timeZone);
-  const due = dueIn(awaitingDriver(scope), await dueSpan(scope, today, now));
+async function dueToGoOut(reader: StoreReader): Promise<{ orders: ShopOrder[]; leftOut: number }> {
+  const today = storeDay(reader.now, await storeZone(reader));
+  const due = dueIn(awaitingDriver(reader), await dueSpan(reader, today, reader.now));
   const rows = await due.orderBy('dueKey').limit(LIMITS.runStops).execute();
-  const { count } = await due
-    .clearSelect()
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return { orders: rows.map(toOrder), leftOut: Math.max(0, count - rows.length) };
+  return { orders: rows.map(toOrder), leftOut: Math.max(0, (await countOf(due)) - rows.length) };
 }
 
-export async function draftRun(backend: Backend, scope: StoreScope, orders: ShopOrder[]): Promise<Draft> {
-  const store = await loadStore(scope);
-  const price = await pricerFor(backend, scope, store, orders);
+export async function draftRun(reader: StoreReader, orders: ShopOrder[]): Promise<Draft> {
+  const store = await loadStore(reader);
+  const price = await pricerFor(reader, store, orders);
   const outcomes = await Promise.all(orders.map(order => price(order).catch(error => heldBackBy(order, error))));
   const heldBack = outcomes.filter(outcome => 'code' in outcome);
   const byTime = outcomes.filter(outcome => 'trip' in outcome).sort((a, b) => a.order.dueAt.localeCompare(b.order.dueAt));
@@ -71,8 +67,8 @@ export async function draftRun(backend: Backend, scope: StoreScope, orders: Shop
   return { store, quotedOrders, orderedBy: 'distance', heldBack };
 }
 
-export async function planRun(backend: Backend, scope: StoreScope, orderIds: string[] | undefined): Promise<RunPlan> {
-  const { orders, leftOut } = orderIds ? { orders: await loadOrders(scope, orderIds), leftOut: 0 } : await dueToGoOut(scope, backend.now());
-  const { quotedOrders, orderedBy, heldBack } = await draftRun(backend, scope, orders);
+export async function planRun(reader: StoreReader, orderIds: string[] | undefined): Promise<RunPlan> {
+  const { orders, leftOut } = orderIds ? { orders: await loadOrders(reader, orderIds), leftOut: 0 } : await dueToGoOut(reader);
+  const { quotedOrders, orderedBy, heldBack } = await draftRun(reader, orders);
   return { stops: quotedOrders.map(plannedStop), orderedBy, ...totalsOf(quotedOrders), heldBack, leftOut };
 }

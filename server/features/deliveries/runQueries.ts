@@ -10,12 +10,12 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import { found } from '@storefront/core/rules/refusal';
 import { HOUR, later } from '@storefront/core/rules/time/durations';
 import type { Backend } from '../../backend';
-import type { Db } from '../../db/database';
 import { pageThrough } from '../../db/lists';
 import type { Tables } from '../../db/tables';
-import type { StoreScope } from '../../store/storeWriter';
+import { rowsOf } from '../../store/records';
+import { readerOf, type StoreReader } from '../../store/storeWriter';
 import { ordersById } from '../orders/queries';
-import { deliveriesOf, driverUrlOf, toDelivery } from './queries';
+import { driverUrlOf, toDelivery, withDriverKeys } from './queries';
 import type { QuotedOrder } from './quotes';
 
 const LINK_OUTLIVES_RUN = 24 * HOUR;
@@ -34,11 +34,12 @@ export interface RunInFull extends Pick<ShopRun, 'id' | 'driverUrl' | 'createdAt
   stops: Stop[];
 }
 
-async function inFull(scope: StoreScope, rows: Tables['runs'][], { publicUrl, now }: Backend): Promise<RunInFull[]> {
+async function inFull(reader: StoreReader, rows: Tables['runs'][]): Promise<RunInFull[]> {
   if (rows.length === 0) return [];
+  const { publicUrl } = reader.backend;
   const ids = rows.map(row => row.id);
-  const deliveries = await deliveriesOf(scope.db).where('runId', 'in', ids).orderBy('place').execute();
-  const orders = new Map((await ordersById(scope, [...new Set(deliveries.map(row => row.orderId))])).map(order => [order.id, order]));
+  const deliveries = await withDriverKeys(reader.db.selectFrom('deliveries')).where('runId', 'in', ids).orderBy('place').execute();
+  const orders = new Map((await ordersById(reader, [...new Set(deliveries.map(row => row.orderId))])).map(order => [order.id, order]));
   const stopsOf = new Map<string, Stop[]>(ids.map(id => [id, []]));
   for (const row of deliveries) {
     stopsOf.get(row.runId)?.push({ delivery: toDelivery(row, publicUrl), order: found(orders.get(row.orderId), 'order') });
@@ -47,20 +48,21 @@ async function inFull(scope: StoreScope, rows: Tables['runs'][], { publicUrl, no
     const stops = stopsOf.get(id) ?? [];
     const changes = stops.map(stop => stop.delivery.updatedAt).sort();
     const endedAt = stops.some(stop => isLive(stop.delivery.status)) ? null : (changes.at(-1) ?? createdAt);
-    const hasLapsed = endedAt !== null && later(endedAt, LINK_OUTLIVES_RUN) <= now();
+    const hasLapsed = endedAt !== null && later(endedAt, LINK_OUTLIVES_RUN) <= reader.now;
     return { id, storeId, createdAt, endedAt, stops, driverUrl: hasLapsed ? null : driverUrlOf(driverKey, publicUrl) };
   });
 }
 
-export async function loadRun(scope: StoreScope, id: string, backend: Backend): Promise<RunInFull> {
-  const rows = await scope.db.selectFrom('runs').selectAll().where('id', '=', id).where('storeId', '=', scope.storeId).execute();
-  return found((await inFull(scope, rows, backend))[0], 'run');
+export async function loadRun(reader: StoreReader, id: string): Promise<RunInFull> {
+  const rows = await rowsOf(reader, 'runs', { id }).selectAll().execute();
+  return found((await inFull(reader, rows))[0], 'run');
 }
 
 /** The run that a driver's link opens, while the link works. */
-export async function findByDriverKey(db: Db, key: string, backend: Backend): Promise<RunInFull | undefined> {
+export async function findByDriverKey(backend: Backend, key: string): Promise<RunInFull | undefined> {
+  const { db } = backend.database;
   const row = /^[\w-]+$/.test(key) && (await db.selectFrom('runs').selectAll().where('driverKey', '=', key).executeTakeFirst());
-  return row ? (await inFull({ db, storeId: row.storeId }, [row], backend)).find(run => run.driverUrl) : undefined;
+  return row ? (await inFull(readerOf(backend, row.storeId), [row])).find(run => run.driverUrl) : undefined;
 }
 
 export const orderNamed = ({ id, number, customer }: ShopOrder): Pick<PlannedStop, 'orderId' | 'number' | 'customerName'> => ({
@@ -97,8 +99,7 @@ export function toRun({ storeId, ...run }: RunInFull): ShopRun {
   return { ...run, stops, quote: all('quote'), toCollect: all('due'), cashToHandIn: all('cash'), notCollected: all('notCollected') };
 }
 
-export async function listRuns(scope: StoreScope, query: ListQuery, backend: Backend): Promise<Page<ShopRun>> {
-  const rows = scope.db.selectFrom('runs').selectAll().where('storeId', '=', scope.storeId);
-  const { items, nextCursor } = await pageThrough(rows, ['sortKey', 'desc'], query, row => row);
-  return { items: (await inFull(scope, items, backend)).map(toRun), nextCursor };
+export async function listRuns(reader: StoreReader, query: ListQuery): Promise<Page<ShopRun>> {
+  const { items, nextCursor } = await pageThrough(rowsOf(reader, 'runs').selectAll(), ['sortKey', 'desc'], query, row => row);
+  return { items: (await inFull(reader, items)).map(toRun), nextCursor };
 }

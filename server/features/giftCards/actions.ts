@@ -4,6 +4,7 @@ import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
 import { giftCardMovesOf } from '@storefront/core/rules/orders/moneyMoves';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs } from '../../db/lists';
+import { asStored, changeRecord, insertRow } from '../../store/records';
 import { bookChange } from '../books/ledger';
 import { loadCustomer } from '../customers/queries';
 import type { StoreTx } from '../../store/storeWriter';
@@ -16,16 +17,8 @@ const newCode = (): string => Array.from({ length: 16 }, () => CODE_LETTERS[rand
 
 /** The only code that writes a balance. Each change becomes a ledger row. */
 export async function moveGiftValue(tx: StoreTx, giftCardId: string, change: number, orderId: string | null): Promise<void> {
-  await tx.db
-    .updateTable('giftCards')
-    .set(eb => ({ balance: eb('balance', '+', change) }))
-    .where('id', '=', giftCardId)
-    .execute();
-  await tx.db
-    .insertInto('giftCardMoves')
-    .values({ storeId: tx.storeId, giftCardId, seq: tx.nextSeq(), at: tx.now, change, orderId })
-    .execute();
-  tx.emit({ type: 'gift_card.changed', recordId: giftCardId });
+  await changeRecord(tx, 'giftCards', giftCardId, { balance: eb => eb('balance', '+', change) });
+  await insertRow(tx, 'giftCardMoves', { giftCardId, seq: tx.nextSeq(), at: tx.now, change, orderId });
 }
 
 export async function issueGiftCard(
@@ -37,10 +30,7 @@ export async function issueGiftCard(
   const code = newCode();
   // In groups of four, so that a card is found by its last four too.
   const listed = listedAs(id, tx.now, [code.replace(/.{4}(?!$)/g, '$&-')]);
-  await tx.db
-    .insertInto('giftCards')
-    .values({ id, storeId: tx.storeId, code, initial, balance: 0, customerId, paidBy, voided: 0, issuedAt: tx.now, ...listed })
-    .execute();
+  await insertRow(tx, 'giftCards', { id, code, initial, balance: 0, customerId, paidBy, voided: 0, issuedAt: tx.now, ...listed });
   await moveGiftValue(tx, id, initial, null);
   const card = await loadGiftCard(tx, id);
   await bookChange(tx, { giftCardId: id }, [], giftCardMovesOf(card));
@@ -69,17 +59,8 @@ export async function editGiftCard(tx: StoreTx, id: string, body: CardEdit): Pro
   if (body.customerId) card.customerId = (await loadCustomer(tx, body.customerId)).id;
   if (card.status !== before.status && card.status !== 'void') throw invalidField('status', 'The status can only change to void.');
   const refund = refundAfter(card, body, tx.now);
-  await tx.db
-    .updateTable('giftCards')
-    .set({
-      customerId: card.customerId,
-      paidBy: card.paidBy,
-      voided: Number(card.status === 'void'),
-      refund: refund && JSON.stringify(refund),
-    })
-    .where('id', '=', id)
-    .execute();
+  const { customerId, paidBy, status } = card;
+  await changeRecord(tx, 'giftCards', id, asStored({ customerId, paidBy, voided: status === 'void', refund }));
   await bookChange(tx, { giftCardId: id }, giftCardMovesOf(before), giftCardMovesOf({ ...card, refund }));
-  tx.emit({ type: 'gift_card.changed', recordId: id });
   return loadGiftCard(tx, id);
 }

@@ -1,4 +1,3 @@
-import type { SelectQueryBuilder } from 'kysely';
 import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
@@ -6,6 +5,7 @@ import { cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { found } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
 import type { Tables } from '../../db/tables';
+import { rowsOf, type Rows } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 import { keptCustomerId } from '../customers/queries';
 
@@ -15,12 +15,10 @@ function toGiftCard({ sortKey, searchText, voided, refund, ...row }: CardRow): S
   return { ...row, refund: JSON.parse(refund ?? 'null'), status: voided ? 'void' : row.balance === 0 ? 'depleted' : 'active' };
 }
 
-const storeCards = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'giftCards', CardRow> =>
-  db
-    .selectFrom('giftCards')
+const storeCards = (scope: StoreScope): Rows<'giftCards', CardRow> =>
+  rowsOf(scope, 'giftCards')
     .selectAll()
-    .select(eb => eb.selectFrom('customers').select('name').whereRef('customers.id', '=', 'giftCards.customerId').as('customerName'))
-    .where('storeId', '=', storeId);
+    .select(eb => eb.selectFrom('customers').select('name').whereRef('customers.id', '=', 'giftCards.customerId').as('customerName'));
 
 export const loadGiftCard = async (scope: StoreScope, id: string): Promise<ShopGiftCard> =>
   toGiftCard(found(await storeCards(scope).where('id', '=', id).executeTakeFirst(), 'gift card'));
@@ -31,7 +29,7 @@ export async function findGiftCard(scope: StoreScope, code: string): Promise<Sho
 }
 
 export function listGiftCards(scope: StoreScope, query: QueryOf<'GET /stores/:id/gift-cards'>): Promise<Page<ShopGiftCard>> {
-  const holders = scope.db.selectFrom('customers').select('id').where('storeId', '=', scope.storeId).where(matching(query.q));
+  const holders = rowsOf(scope, 'customers').select('id').where(matching(query.q));
   let rows = storeCards(scope);
   if (query.q) rows = rows.where(eb => eb.or([matching(query.q), eb('customerId', 'in', holders)]));
   if (query.customerId) rows = rows.where('customerId', '=', keptCustomerId(query.customerId));

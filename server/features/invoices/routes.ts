@@ -1,9 +1,9 @@
-import type { SelectQueryBuilder } from 'kysely';
 import type { ShopInvoice } from '@storefront/core/contract/invoices';
 import { found } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
 import type { Tables } from '../../db/tables';
 import type { Api } from '../../http/api';
+import { rowsOf } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 import { keptCustomerId } from '../customers/queries';
 import { requireVersion } from '../orders/changeOrder';
@@ -16,11 +16,8 @@ type Row = Tables['invoices'];
 
 const toInvoice = (row: Row): ShopInvoice => JSON.parse(row.record);
 
-const invoicesOf = ({ db, storeId }: StoreScope): SelectQueryBuilder<Tables, 'invoices', Row> =>
-  db.selectFrom('invoices').selectAll().where('storeId', '=', storeId);
-
 const loadRow = async (scope: StoreScope, id: string): Promise<Row> =>
-  found(await invoicesOf(scope).where('id', '=', id).executeTakeFirst(), 'invoice');
+  found(await rowsOf(scope, 'invoices', { id }).selectAll().executeTakeFirst(), 'invoice');
 
 export function invoiceRoutes({ handle }: Api): void {
   handle('POST /orders/:id/invoice', ({ write, params, body, answerWith }) =>
@@ -38,8 +35,7 @@ export function invoiceRoutes({ handle }: Api): void {
   );
   handle('GET /stores/:id/invoices', call => {
     const { orderId, customerId, q } = call.query;
-    let rows = invoicesOf(call).where(matching(q));
-    if (orderId) rows = rows.where('orderId', '=', orderId);
+    let rows = rowsOf(call, 'invoices', { orderId }).selectAll().where(matching(q));
     if (customerId) rows = rows.where('customerId', '=', keptCustomerId(customerId));
     return pageThrough(rows, ['number', 'desc'], call.query, toInvoice);
   });

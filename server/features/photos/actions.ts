@@ -3,6 +3,7 @@ import { photoIdIn, photoPath } from '@storefront/core/rules/text/photoPaths';
 import { invalidField } from '@storefront/core/rules/refusal';
 import { DAY, later } from '@storefront/core/rules/time/durations';
 import type { JobHandler } from '../../store/outbox/jobs';
+import { insertRow, rowsOf } from '../../store/records';
 import { writeStore, type StoreTx } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -15,20 +16,17 @@ export function releasePhotos(tx: StoreTx, paths: string[]): void {
 export async function storePhoto(tx: StoreTx, sizes: Pick<Tables['photos'], 'small' | 'large'>): Promise<string> {
   // Random, unlike other ids, because anyone who knows it can fetch the photo.
   const id = randomUUID();
-  await tx.db
-    .insertInto('photos')
-    .values({ id, storeId: tx.storeId, ...sizes })
-    .execute();
+  await insertRow(tx, 'photos', { id, ...sizes });
   releasePhotos(tx, [photoPath(id)]);
   return photoPath(id);
 }
 
 /** The paths of photos named by their addresses. Each must be one of this store's uploads. */
-export async function ownPhotoPaths({ db, storeId }: StoreTx, urls: string[]): Promise<string[]> {
+export async function ownPhotoPaths(tx: StoreTx, urls: string[]): Promise<string[]> {
   const paths = [];
   for (const url of urls) {
     const id = photoIdIn(url);
-    const photo = id && (await db.selectFrom('photos').select('id').where('id', '=', id).where('storeId', '=', storeId).executeTakeFirst());
+    const photo = id && (await rowsOf(tx, 'photos', { id }).select('id').executeTakeFirst());
     if (!photo) throw invalidField('photos', 'A photo is not one of this store’s uploads. Remove it and upload it again.');
     paths.push(photoPath(photo.id));
   }
@@ -36,17 +34,8 @@ export async function ownPhotoPaths({ db, storeId }: StoreTx, urls: string[]): P
 }
 
 export const removeUnusedPhoto: JobHandler<'unusedPhoto'> = (backend, storeId, { path }) =>
-  writeStore(backend, storeId, async ({ db }) => {
-    const user = await db
-      .selectFrom('products')
-      .select('id')
-      .where('storeId', '=', storeId)
-      .where('deleted', '=', 0)
-      .where('photos', 'like', `%${path}%`)
-      .executeTakeFirst();
-    if (!user)
-      await db
-        .deleteFrom('photos')
-        .where('id', '=', photoIdIn(path) ?? '')
-        .execute();
+  writeStore(backend, storeId, async tx => {
+    const id = photoIdIn(path) ?? '';
+    const user = await rowsOf(tx, 'products', { deleted: 0 }).select('id').where('photos', 'like', `%${path}%`).executeTakeFirst();
+    if (!user) await tx.db.deleteFrom('photos').where('id', '=', id).execute();
   });

@@ -36,7 +36,7 @@ export async function listSale(tx: StoreTx, store: ShopStore, body: NamedSale, i
     if (isOffline && error instanceof Refusal && error.code === 'not_found') return null;
     throw error;
   };
-  const booking = body.bookingId ? await loadBooking(tx, body.bookingId, tx.now).catch(forgive) : null;
+  const booking = body.bookingId ? await loadBooking(tx, body.bookingId).catch(forgive) : null;
   const customer = body.customerId ? await loadCustomer(tx, body.customerId).catch(forgive) : null;
   const idsOf = (field: 'productId' | 'serviceId'): string[] => body.lines.flatMap(line => line[field] ?? []);
   const products = await productsById(tx, idsOf('productId'));
@@ -81,7 +81,7 @@ export async function checkedCart(tx: StoreTx, store: ShopStore, sale: ListedSal
   const wanted = sale.lines.map((line, index) => ({ ...line, id: String(index), refundedQty: 0 }));
   const short = shortLines(wanted, await stockFor(tx, wanted));
   if (short.length > 0) throw conflict('short_stock', 'There is not enough stock for this sale.', { lines: short });
-  if (body.bookingId) requireChargeable(await loadBooking(tx, body.bookingId, tx.now));
+  if (body.bookingId) requireChargeable(await loadBooking(tx, body.bookingId));
   return { ...sale.names, ...price };
 }
 

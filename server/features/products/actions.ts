@@ -6,6 +6,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { conflict, found, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs, type Listed } from '../../db/lists';
 import { prepared, preparedInsert } from '../../db/prepared';
+import { asStored, changeRecord } from '../../store/records';
 import { ownPhotoPaths, releasePhotos } from '../photos/actions';
 import type { StoreTx } from '../../store/storeWriter';
 import { requireStoreRate } from '../stores/queries';
@@ -49,29 +50,15 @@ export const NEW_PRODUCT: ShopProduct = {
 };
 
 /** Every column but the id and the counts, which only the ledger writes. */
-function columnsOf({
-  id,
-  storeId,
-  stock,
-  held,
-  promised,
-  ...product
-}: ShopProduct): Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'held' | 'promised' | 'deleted' | 'countedAt'> {
-  return {
-    ...product,
-    ...listedProduct({ id, ...product }),
-    photos: JSON.stringify(product.photos),
-    shippable: Number(product.shippable),
-    active: Number(product.active),
-    madeToOrder: Number(product.madeToOrder),
-    categoryKey: product.category && groupKey(product.category),
-  };
+type Columns = Omit<Tables['products'], 'id' | 'storeId' | 'stock' | 'held' | 'promised' | 'deleted' | 'countedAt'>;
+
+function columnsOf(product: ShopProduct): Columns {
+  const { id, storeId, stock, held, promised, ...fields } = product;
+  return { ...asStored(fields), ...listedProduct(product), categoryKey: product.category && groupKey(product.category) };
 }
 
 const insertRows = preparedInsert('products');
-const updateRow = prepared((db, id: string, columns: ReturnType<typeof columnsOf>) =>
-  db.updateTable('products').set(columns).where('id', '=', id)
-);
+const updateRow = prepared((db, id: string, columns: Columns) => db.updateTable('products').set(columns).where('id', '=', id));
 
 /** Gives each its id, and its stock a first row in the ledger. */
 export async function insertProducts(tx: StoreTx, drafts: ShopProduct[], cause: 'opening' | 'imported'): Promise<ShopProduct[]> {
@@ -154,6 +141,5 @@ export async function adjustStock(
 
 export async function hideProduct(tx: StoreTx, id: string): Promise<void> {
   releasePhotos(tx, (await loadProduct(tx, id)).photos);
-  await tx.db.updateTable('products').set({ deleted: 1, updatedAt: tx.now }).where('id', '=', id).execute();
-  tx.emit({ type: 'product.changed', recordId: id });
+  await changeRecord(tx, 'products', id, { deleted: 1, updatedAt: tx.now });
 }

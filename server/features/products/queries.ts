@@ -11,6 +11,7 @@ import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shorta
 import type { Backend } from '../../backend';
 import { listedAs, matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
+import { rowsOf, type Rows } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -31,16 +32,10 @@ export const withPhotoUrls = ({ publicUrl }: Backend, product: ShopProduct): Sho
   photos: product.photos.map(path => publicUrl + path),
 });
 
-export async function loadProduct({ db, storeId }: StoreScope, id: string): Promise<ShopProduct> {
-  const row = await db
-    .selectFrom('products')
-    .selectAll()
-    .where('storeId', '=', storeId)
-    .where('id', '=', id)
-    .where('deleted', '=', 0)
-    .executeTakeFirst();
-  return toProduct(found(row, 'product'));
-}
+const liveProducts = (scope: StoreScope): Rows<'products', object> => rowsOf(scope, 'products', { deleted: 0 });
+
+export const loadProduct = async (scope: StoreScope, id: string): Promise<ShopProduct> =>
+  toProduct(found(await liveProducts(scope).selectAll().where('id', '=', id).executeTakeFirst(), 'product'));
 
 const productRows = prepared((db, ids: string[]) => db.selectFrom('products').selectAll().where('id', 'in', ids));
 const stockRows = prepared((db, ids: string[]) => db.selectFrom('products').select(['id', 'stock', 'madeToOrder']).where('id', 'in', ids));
@@ -60,8 +55,8 @@ export async function stockFor({ db }: StoreScope, lines: readonly { productId: 
   return new Map(rows.map(row => [row.id, supplyOf({ stock: row.stock, madeToOrder: row.madeToOrder === 1 })]));
 }
 
-export function listProducts({ db, storeId }: StoreScope, query: QueryOf<'GET /stores/:id/products'>): Promise<Page<ShopProduct>> {
-  let rows = db.selectFrom('products').selectAll().where('storeId', '=', storeId).where('deleted', '=', 0);
+export function listProducts(scope: StoreScope, query: QueryOf<'GET /stores/:id/products'>): Promise<Page<ShopProduct>> {
+  let rows = liveProducts(scope).selectAll();
   const { q, sku } = query;
   if (q) rows = rows.where(eb => eb.or([matching(q), eb('barcodeKey', '=', barcodeKey(q))]));
   if (sku !== undefined) rows = rows.where('skuKey', '=', skuKey(sku));
@@ -84,38 +79,21 @@ export async function* pagesOfProducts(scope: StoreScope): AsyncGenerator<ShopPr
   }
 }
 
-export async function listCategories({ db, storeId }: StoreScope): Promise<string[]> {
-  const rows = await db
-    .selectFrom('products')
-    .select(eb => eb.fn.min<string>('category').as('name'))
-    .where('storeId', '=', storeId)
-    .where('categoryKey', 'is not', null)
-    .where('deleted', '=', 0)
-    .groupBy('categoryKey')
-    .orderBy('categoryKey')
-    .execute();
-  return rows.map(row => row.name);
+export async function listCategories(scope: StoreScope): Promise<string[]> {
+  const groups = liveProducts(scope).where('categoryKey', 'is not', null).groupBy('categoryKey').orderBy('categoryKey');
+  return (await groups.select(eb => eb.fn.min<string>('category').as('name')).execute()).map(row => row.name);
 }
 
-export function countProducts({ db, storeId }: StoreScope): Promise<{ all: number; low: number }> {
-  return db
-    .selectFrom('products')
+export const countProducts = (scope: StoreScope): Promise<{ all: number; low: number }> =>
+  liveProducts(scope)
     .select(eb => [eb.fn.countAll<number>().as('all'), eb.fn.countAll<number>().filterWhere(IS_LOW).as('low')])
-    .where('storeId', '=', storeId)
-    .where('deleted', '=', 0)
     .executeTakeFirstOrThrow();
-}
 
 const MOST_HOLDING = 1000;
 
 /** The words of product names, deleted ones too, that hold these letters after their start. */
-export async function productWordsHolding({ db, storeId }: StoreScope, letters: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('products')
-    .select('searchText')
-    .where('storeId', '=', storeId)
-    .where('searchText', 'like', `%${INSIDE}_%${letters}%`)
-    .execute();
+export async function productWordsHolding(scope: StoreScope, letters: string): Promise<string[]> {
+  const rows = await rowsOf(scope, 'products').select('searchText').where('searchText', 'like', `%${INSIDE}_%${letters}%`).execute();
   const words = new Set(rows.flatMap(row => row.searchText.split(INSIDE).slice(1)));
   return [...words].filter(word => word.indexOf(letters) > 0).slice(0, MOST_HOLDING);
 }

@@ -22,8 +22,8 @@ async function listStockMoves(scope: StoreScope, productId: string, query: ListQ
 }
 
 export function reportRoutes(api: Api): void {
-  const { handle, backend } = api;
-  handle('GET /stores/:id/summary', call => readSummary(call, backend.now()));
+  const { handle } = api;
+  handle('GET /stores/:id/summary', readSummary);
   handle('GET /stores/:id/takings', call => readTakings(call, call.query));
   handle('GET /stores/:id/takings/chart', call => readSalesChart(call, call.query));
   handle('GET /stores/:id/takings/moves', call => pageOfMoves(call, call.query, 'desc'));

@@ -1,32 +1,31 @@
 import type { StoreSummary } from '@storefront/core/contract/stores';
 import { storeDay } from '@storefront/core/rules/time/calendar';
-import { countBookings } from '../bookings/queries';
+import { countOf, rowsOf } from '../../store/records';
+import { pendingRequests } from '../bookings/queries';
 import { countDue } from '../orders/dueOrders';
 import { countUnmatchedPayments } from '../payments/queries';
 import { countProducts } from '../products/queries';
-import { countServices } from '../services/queries';
 import { readCounters } from '../../store/counters';
-import type { StoreScope } from '../../store/storeWriter';
-import { loadStore } from '../stores/queries';
+import type { StoreReader } from '../../store/storeWriter';
+import { storeZone } from '../stores/queries';
 import { salesOn } from './takings';
 
-export async function readSummary(scope: StoreScope, now: string): Promise<StoreSummary> {
-  const { db, storeId } = scope;
-  const zone = (await loadStore(scope)).timeZone;
+export async function readSummary(reader: StoreReader): Promise<StoreSummary> {
+  const { db, storeId, now } = reader;
+  const zone = await storeZone(reader);
   const counters = await readCounters(db, storeId);
-  const products = await countProducts(scope);
-  const bookings = await countBookings(scope, now);
+  const products = await countProducts(reader);
   return {
-    salesToday: await salesOn(scope, storeDay(now, zone)),
+    salesToday: await salesOn(reader, storeDay(now, zone)),
     newOrders: counters.new,
-    ...(await countDue(scope, { now, zone })),
+    ...(await countDue(reader, { now, zone })),
     awaitingPickup: counters.awaitingPickup,
     forDelivery: counters.forDelivery,
-    pendingBookings: bookings.pending,
+    pendingBookings: await countOf(pendingRequests(reader)),
     lowStock: products.low,
-    needsAttention: counters.attention + (await countUnmatchedPayments(scope)),
+    needsAttention: counters.attention + (await countUnmatchedPayments(reader)),
     totalOrders: counters.lastPosition,
-    totalBookings: bookings.all,
-    catalogSize: products.all + (await countServices(scope)),
+    totalBookings: await countOf(rowsOf(reader, 'bookings')),
+    catalogSize: products.all + (await countOf(rowsOf(reader, 'services', { deleted: 0 }))),
   };
 }

@@ -3,6 +3,7 @@ import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { ShopService } from '@storefront/core/contract/services';
 import { found, missing } from '@storefront/core/rules/refusal';
 import { matching, pageThrough } from '../../db/lists';
+import { rowsOf } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -11,9 +12,9 @@ function toService({ sortKey, searchText, deleted, ...row }: Tables['services'])
 }
 
 /** Deleted services are among them, because their bookings and sales can still be processed. */
-export async function servicesById({ db, storeId }: StoreScope, ids: string[]): Promise<Map<string, ShopService & { deleted: boolean }>> {
+export async function servicesById(scope: StoreScope, ids: string[]): Promise<Map<string, ShopService & { deleted: boolean }>> {
   if (ids.length === 0) return new Map();
-  const rows = await db.selectFrom('services').selectAll().where('storeId', '=', storeId).where('id', 'in', ids).execute();
+  const rows = await rowsOf(scope, 'services').selectAll().where('id', 'in', ids).execute();
   return new Map(rows.map(row => [row.id, { ...toService(row), deleted: row.deleted === 1 }]));
 }
 
@@ -33,18 +34,8 @@ export async function loadBookableService(scope: StoreScope, id: string): Promis
   return service;
 }
 
-export function listServices({ db, storeId }: StoreScope, query: QueryOf<'GET /stores/:id/services'>): Promise<Page<ShopService>> {
-  let rows = db.selectFrom('services').selectAll().where('storeId', '=', storeId).where('deleted', '=', 0).where(matching(query.q));
+export function listServices(scope: StoreScope, query: QueryOf<'GET /stores/:id/services'>): Promise<Page<ShopService>> {
+  let rows = rowsOf(scope, 'services', { deleted: 0 }).selectAll().where(matching(query.q));
   if (query.active !== undefined) rows = rows.where('active', '=', Number(query.active));
   return pageThrough(rows, ['sortKey', 'asc'], query, toService);
-}
-
-export async function countServices({ db, storeId }: StoreScope): Promise<number> {
-  const { all } = await db
-    .selectFrom('services')
-    .select(eb => eb.fn.countAll<number>().as('all'))
-    .where('storeId', '=', storeId)
-    .where('deleted', '=', 0)
-    .executeTakeFirstOrThrow();
-  return all;
 }

@@ -7,6 +7,7 @@ import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { listedAs, type Listed } from '../../db/lists';
 import { FIRST_COUNTERS } from '../../store/counters';
+import { asStored, insertRow, rowsOf } from '../../store/records';
 import { loadStore, withoutEndedPause } from './queries';
 import { editedTax, requireRatesKept } from './tax';
 import type { StoreTx } from '../../store/storeWriter';
@@ -47,16 +48,7 @@ const PRICED_TABLES = ['products', 'services', 'coupons', 'giftCards', 'orders']
 export const listedStore = (store: Pick<ShopStore, 'id' | 'name' | 'category' | 'pickupAddress'>): Listed =>
   listedAs(store.id, store.name, [store.name, store.category, store.pickupAddress]);
 
-const toRow = (store: ShopStore): Tables['stores'] => ({
-  ...store,
-  ...listedStore(store),
-  published: Number(store.published),
-  deliveryRates: JSON.stringify(store.deliveryRates),
-  notifications: JSON.stringify(store.notifications),
-  tax: JSON.stringify(store.tax),
-  ordering: JSON.stringify(store.ordering),
-  closedDays: JSON.stringify(store.closedDays),
-});
+const toRow = (store: ShopStore): Tables['stores'] => ({ ...asStored(store), ...listedStore(store) });
 
 function editedTerms(before: OrderingTerms, edit: Partial<OrderingTerms> | undefined): OrderingTerms {
   const terms = { ...before, ...edit };
@@ -83,17 +75,12 @@ export async function openStore(db: Db, ownerId: string, body: BodyOf<'POST /sto
     .executeTakeFirst();
   if (!inserted.numInsertedOrUpdatedRows) throw conflict('store_exists', 'This account already has a store.');
   await db.insertInto('storeNumbers').values({ storeId: store.id }).execute();
-  await db
-    .insertInto('storeCounters')
-    .values({ storeId: store.id, writes: 0, counters: JSON.stringify(FIRST_COUNTERS) })
-    .execute();
+  await insertRow({ db, storeId: store.id }, 'storeCounters', asStored({ writes: 0, counters: FIRST_COUNTERS }));
   return store;
 }
 
-async function hasPrices({ db, storeId }: StoreTx): Promise<boolean> {
-  for (const table of PRICED_TABLES) {
-    if (await db.selectFrom(table).select('id').where('storeId', '=', storeId).limit(1).executeTakeFirst()) return true;
-  }
+async function hasPrices(tx: StoreTx): Promise<boolean> {
+  for (const table of PRICED_TABLES) if (await rowsOf(tx, table).select('id').limit(1).executeTakeFirst()) return true;
   return false;
 }
 

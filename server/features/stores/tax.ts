@@ -2,6 +2,7 @@ import { v7 as newId } from 'uuid';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import type { StoreTax, StoreTaxEdit } from '@storefront/core/contract/tax';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
+import { rowsOf } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 
 export function editedTax(before: StoreTax, edit: StoreTaxEdit = {}): StoreTax {
@@ -16,14 +17,10 @@ export function editedTax(before: StoreTax, edit: StoreTaxEdit = {}): StoreTax {
 }
 
 /** The name of something that has this `taxRateId`, if anything does. */
-async function takerOf({ db, storeId }: StoreScope, { ordering }: ShopStore, taxRateId: string | null): Promise<string | undefined> {
+async function takerOf(scope: StoreScope, { ordering }: ShopStore, taxRateId: string | null): Promise<string | undefined> {
   if (ordering.deliveryTaxRateId === taxRateId && (taxRateId || ordering.deliveryFee > 0)) return 'The delivery fee';
   for (const table of ['products', 'services'] as const) {
-    const listed = db.selectFrom(table).select('name').where('storeId', '=', storeId).where('deleted', '=', 0);
-    const row = await listed
-      .where('taxRateId', taxRateId ? '=' : 'is', taxRateId)
-      .limit(1)
-      .executeTakeFirst();
+    const row = await rowsOf(scope, table, { deleted: 0, taxRateId }).select('name').limit(1).executeTakeFirst();
     if (row) return row.name;
   }
   return undefined;
