@@ -1,6 +1,6 @@
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { watchNetwork } from '../device/network';
 import { httpTransport } from './transport';
 
 const ASK_AGAIN_MS = { online: 60_000, offline: 2000 };
@@ -13,7 +13,6 @@ const PATIENCE_MS = 10_000;
 export function watchConnection(serverUrl: () => string): (reached: boolean) => void {
   const send = httpTransport(serverUrl, () => {});
   let hasNetwork = true;
-  let network: string | undefined;
   let latest = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -31,14 +30,9 @@ export function watchConnection(serverUrl: () => string): (reached: boolean) => 
     timer = setTimeout(() => void askServer(), ASK_AGAIN_MS[answers ? 'online' : 'offline']);
   }
 
-  // On Android `isInternetReachable` is the system's verdict on the internet, which a server in the shop does not need.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(() =>
-    NetInfo.addEventListener(({ isConnected, type }) => {
-      // NetInfo tells of the same network several times at start.
-      if (network === `${type} ${isConnected}`) return;
-      network = `${type} ${isConnected}`;
-      hasNetwork = isConnected !== false;
+    watchNetwork(isConnected => {
+      hasNetwork = isConnected;
       void askServer();
     })
   );
