@@ -5,7 +5,8 @@ import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: the whole browser spends a second on its own window in each test.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export const chromiumPath = process.env.CHROMIUM_PATH ?? NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
 
