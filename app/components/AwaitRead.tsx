@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Read } from '../hooks/data/useRead';
 import { useStalled } from '../hooks/data/useStalled';
 import { failureReason } from '../utils/failureReason';
-import { SPACE, usePalette } from '../utils/theme';
+import { CENTRED, SPACE, usePalette } from '../utils/theme';
 import { Button } from './Button';
 import { Copy } from './Copy';
 import { EmptyState } from './EmptyState';
@@ -43,5 +43,5 @@ export function AwaitRead<T>({ read, children }: { read: Read<T>; children: (dat
 }
 
 const styles = StyleSheet.create({
-  box: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, padding: SPACE.lg },
+  box: { ...CENTRED, flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WriteProgress } from '../hooks/data/useWrite';
-import { SPACE, usePalette, type Tone } from '../utils/theme';
+import { ROW, SPACE, usePalette, type Tone } from '../utils/theme';
 import { Button } from './Button';
 import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
@@ -28,6 +28,6 @@ export function Banner({ message, icon, tone = 'warning', action }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
+  banner: { ...ROW, gap: SPACE.sm, paddingHorizontal: SPACE.md },
   message: { flex: 1, paddingVertical: SPACE.xs, fontWeight: '500' },
 });

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import type { WriteProgress } from '../hooks/data/useWrite';
-import { RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
+import { RADIUS, ROW, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Copy, inkColor, type Ink } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -79,10 +79,9 @@ export const SmallButton = (props: Props): ReactElement => <Button compact kind=
 
 const useStyles = themedStyles(colors => ({
   button: {
+    ...ROW,
     minHeight: SIZE.control,
     minWidth: SIZE.target,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { pressOnSpace } from '../utils/spaceKey';
-import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
+import { View } from 'react-native';
+import { RADIUS, ROW, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 interface ChipProps {
   label: string;
@@ -22,25 +22,17 @@ export function Chip(props: ChipProps): ReactElement {
   const { label, onPress, selected, icon, count, urgent, role = selected === undefined ? 'button' : 'checkbox' } = props;
   const styles = useStyles();
   const ink = selected ? 'onFill' : 'text';
+  const spoken = count ? `${label} ${count}` : label;
   return (
-    <Pressable
-      role={role}
-      aria-label={count ? `${label} ${count}` : label}
-      aria-checked={selected}
-      onPress={() => onPress()}
-      {...(role !== 'button' && pressOnSpace(onPress))}
-      style={styles.target}
-    >
-      {({ pressed }) => (
-        <View style={[styles.chip, selected && styles.selected, pressed && styles.pressed]}>
-          {icon && <Icon name={icon} size={18} color={ink} />}
-          <Copy variant="small" color={ink} style={styles.label}>
-            {label}
-          </Copy>
-          {!!count && <CountBadge count={count} fill={urgent && 'danger'} />}
-        </View>
-      )}
-    </Pressable>
+    <Tappable fades role={role} aria-label={spoken} aria-checked={selected} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} color={ink} />}
+        <Copy variant="small" color={ink} style={styles.label}>
+          {label}
+        </Copy>
+        {!!count && <CountBadge count={count} fill={urgent && 'danger'} />}
+      </View>
+    </Tappable>
   );
 }
 
@@ -78,9 +70,8 @@ const useStyles = themedStyles(colors => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   target: { minHeight: SIZE.target, minWidth: SIZE.target, maxWidth: '100%', justifyContent: 'center' },
   chip: {
+    ...ROW,
     minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
     paddingHorizontal: 14,
@@ -90,6 +81,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  pressed: { opacity: 0.7 },
   label: { flexShrink: 1, fontWeight: '500' },
 }));

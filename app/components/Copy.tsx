@@ -14,6 +14,8 @@ interface Props extends TextProps {
   color?: Ink;
   bold?: boolean;
   center?: boolean;
+  /** Takes the free space of its row. */
+  grow?: boolean;
   /** Has a screen reader say the text when it changes. */
   live?: boolean;
 }
@@ -30,10 +32,10 @@ function LiveText(props: TextProps): ReactElement {
 }
 
 /** All text in the app. */
-export function Copy({ variant = 'body', color = 'text', bold, center, live, style, ...rest }: Props): ReactElement {
-  const ink = useInks()[color];
+export function Copy({ variant = 'body', color = 'text', bold, center, grow, live, style, ...rest }: Props): ReactElement {
+  const look = [styles[variant], useInks()[color], bold && styles.bold, center && styles.center, grow && styles.grow, style];
   const Words = live ? LiveText : Text;
-  return <Words maxFontSizeMultiplier={2} {...rest} style={[styles[variant], ink, bold && styles.bold, center && styles.center, style]} />;
+  return <Words maxFontSizeMultiplier={2} {...rest} style={look} />;
 }
 
 /** Small, quiet words that explain or add to what is beside them. */
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
   display: { fontSize: FONT.display, lineHeight: 36, fontWeight: '700', fontVariant: ['tabular-nums'] },
   bold: { fontWeight: '600' },
   center: { textAlign: 'center' },
+  grow: { flex: 1 },
 });

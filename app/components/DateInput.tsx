@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useFormats } from '../contexts/shop';
-import { SIZE, SPACE, usePalette } from '../utils/theme';
+import { ROW, SIZE, SPACE, usePalette } from '../utils/theme';
 import { Button } from './Button';
 import { Copy } from './Copy';
 import { FieldBox } from './FieldBox';
@@ -76,6 +76,6 @@ export function DateInput({ label, value, onChange, earliest, clearable, invalid
 }
 
 const styles = StyleSheet.create({
-  day: { flex: 1, minHeight: SIZE.control - 2, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: 12 },
+  day: { ...ROW, flex: 1, minHeight: SIZE.control - 2, gap: SPACE.sm, paddingHorizontal: 12 },
   calendar: { alignSelf: 'center' },
 });

@@ -1,13 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { Platform } from 'react-native';
 import { FONT, RADIUS, SIZE, SPACE, themedStyles, usePalette } from '../utils/theme';
 import { Button } from './Button';
 import type { Choice } from './Chip';
-import { Copy } from './Copy';
-import { FieldBox } from './FieldBox';
-import { Icon } from './Icon';
+import { FieldBox, PickerBox } from './FieldBox';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -22,8 +20,7 @@ interface Props {
 export function Dropdown({ label, choices, value, onChange, invalid }: Props): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
-  const [open, setOpen] = useState(false);
-  const box = { invalid, style: styles.box };
+  const [isOpen, setOpen] = useState(false);
   const picker = (
     <Picker
       // On phones the picker drops `aria-label`.
@@ -40,19 +37,16 @@ export function Dropdown({ label, choices, value, onChange, invalid }: Props): R
       ))}
     </Picker>
   );
+  const box = { invalid, style: styles.box };
   if (Platform.OS !== 'ios') return <FieldBox {...box}>{picker}</FieldBox>;
 
   const chosen = choices.find(choice => choice.value === value)?.label;
+  const open = (): void => setOpen(true);
   const close = (): void => setOpen(false);
   return (
     <>
-      <Pressable role="button" aria-label={label} aria-valuetext={chosen} onPress={() => setOpen(true)}>
-        <FieldBox {...box}>
-          <Copy style={styles.chosen}>{chosen}</Copy>
-          <Icon name="unfold-more" size={20} />
-        </FieldBox>
-      </Pressable>
-      {open && (
+      <PickerBox aria-label={label} aria-valuetext={chosen} text={chosen} icon="unfold-more" invalid={invalid} onPress={open} />
+      {isOpen && (
         <Sheet title={label} onClose={close} footer={<Button label={t('common.done')} onPress={close} />}>
           {picker}
         </Sheet>
@@ -75,5 +69,4 @@ const useStyles = themedStyles(colors => ({
   },
   item: { color: colors.text },
   inBox: { flex: 1, minWidth: 0 },
-  chosen: { flex: 1, paddingStart: 12 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, type Tone } from '../utils/theme';
+import { CENTRED, SPACE, type Tone } from '../utils/theme';
 import { Button } from './Button';
 import { Copy } from './Copy';
 import type { IconName } from './Icon';
@@ -34,7 +34,7 @@ export function EmptyState({ icon, title, message, tone, action, otherAction }: 
 }
 
 const styles = StyleSheet.create({
-  box: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.lg, paddingVertical: SPACE.xxl },
+  box: { ...CENTRED, flexGrow: 1, gap: SPACE.sm, padding: SPACE.lg, paddingVertical: SPACE.xxl },
   words: { width: '100%', maxWidth: 340 },
   spaced: { marginTop: SPACE.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import { SIZE, SPACE, themedStyles } from '../utils/theme';
+import { ROW, SIZE, SPACE, themedStyles } from '../utils/theme';
 import type { Choice } from './Chip';
 import { Label } from './Copy';
 import { CountBadge } from './CountBadge';
@@ -49,14 +49,6 @@ const useStyles = themedStyles(colors => ({
   bar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.divider },
   content: { flexGrow: 1 },
   tabs: { flexGrow: 1, flexDirection: 'row' },
-  tab: {
-    flexGrow: 1,
-    minHeight: SIZE.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: 6,
-  },
+  tab: { ...ROW, flexGrow: 1, minHeight: SIZE.control, justifyContent: 'center', gap: SPACE.xs, paddingHorizontal: 6 },
   selected: { boxShadow: `inset 0 -3px 0 ${colors.primary}` },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RADIUS, SIZE, themedStyles } from '../utils/theme';
+import { CENTRED, RADIUS, SIZE, themedStyles } from '../utils/theme';
 import type { Ink } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -28,8 +28,11 @@ export function IconButton({ icon, label, onPress, color = 'primary', tinted, di
   );
 }
 
+/** A quiet cross, which closes, clears or removes what is beside it. */
+export const CloseButton = (props: Omit<Props, 'icon'>): ReactElement => <IconButton icon="close" color="muted" {...props} />;
+
 const useStyles = themedStyles(colors => ({
-  button: { width: SIZE.target, height: SIZE.target, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md },
+  button: { ...CENTRED, width: SIZE.target, height: SIZE.target, borderRadius: RADIUS.md },
   tinted: { backgroundColor: colors.tones.info.tint },
   off: { opacity: 0.35 },
 }));

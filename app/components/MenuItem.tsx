@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS, SIZE, SPACE } from '../utils/theme';
+import { RADIUS, ROW, SIZE, SPACE } from '../utils/theme';
 import { Copy, Hint } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -29,13 +29,5 @@ export function MenuItem({ icon, label, hint, danger, onPress }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  item: {
-    minHeight: SIZE.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: -SPACE.sm,
-    padding: SPACE.sm,
-    borderRadius: RADIUS.md,
-  },
+  item: { ...ROW, minHeight: SIZE.control, gap: SPACE.md, marginHorizontal: -SPACE.sm, padding: SPACE.sm, borderRadius: RADIUS.md },
 });

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../contexts/services';
-import { RADIUS, SIZE, themedStyles } from '../utils/theme';
+import { CENTRED, RADIUS, SIZE, themedStyles } from '../utils/theme';
 import { Copy } from './Copy';
 
 interface Props {
@@ -33,12 +33,6 @@ export function ProductThumb({ name, photo, style }: Props): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.tones.info.tint,
-  },
+  frame: { ...CENTRED, overflow: 'hidden', borderRadius: RADIUS.md, backgroundColor: colors.tones.info.tint },
   square: { width: SIZE.control, height: SIZE.control },
 }));

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, Linking, Platform, StyleSheet, View } from 'react-native';
 import { openCamera, type CameraAccess } from '../services/device/openCamera';
-import { RADIUS, themedStyles, usePalette } from '../utils/theme';
+import { CENTRED, RADIUS, themedStyles, usePalette } from '../utils/theme';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
@@ -75,13 +75,7 @@ export function ScannerWindow({ onCode, ignores, onUnavailable, height = 240 }: 
 }
 
 const useStyles = themedStyles(colors => ({
-  window: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.lg,
-    backgroundColor: colors.tones.neutral.tint,
-  },
+  window: { ...CENTRED, overflow: 'hidden', borderRadius: RADIUS.lg, backgroundColor: colors.tones.neutral.tint },
   aim: {
     width: '75%',
     height: '50%',

@@ -2,11 +2,10 @@ import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation
 import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUnloadWarning } from '../hooks/forms/useUnloadWarning';
+import { DiscardDialog, useUnloadWarning } from '../hooks/forms/useLeaveGuard';
 import { useTwoPane } from '../hooks/ui/useTwoPane';
 import { SPACE } from '../utils/theme';
 import { Heading } from './Copy';
-import { DiscardDialog } from './DiscardDialog';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -51,7 +50,7 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
   const panel = (
     <Overlay label={title} onClose={close} centered={centered}>
       <Stack row style={styles.header}>
-        <Heading variant="title" style={styles.title}>
+        <Heading grow variant="title">
           {title}
         </Heading>
         <IconButton icon="close" color="muted" label={t('common.close')} onPress={close} />
@@ -75,7 +74,6 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
 
 const styles = StyleSheet.create({
   header: { paddingStart: SPACE.md, padding: SPACE.sm },
-  title: { flex: 1 },
   content: { padding: SPACE.md, paddingTop: SPACE.xs, gap: SPACE.md },
   tall: { height: 560, flexShrink: 1 },
   footer: { padding: SPACE.md, paddingTop: SPACE.sm },

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SPACE } from '../utils/theme';
+import { ROW, SPACE } from '../utils/theme';
 
 interface Props extends ViewProps {
   ref?: Ref<View>;
@@ -21,7 +21,7 @@ export function Stack({ gap = 'sm', row, wrap, spread, grow, style, ...rest }: P
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: ROW,
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   grow: { flex: 1 },

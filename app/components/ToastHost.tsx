@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { handOverToast, headerEnds, hideToast, type ToastNote } from '../services/toasts';
-import { RADIUS, SIZE, SPACE, themedStyles } from '../utils/theme';
+import { RADIUS, ROW, SIZE, SPACE, themedStyles } from '../utils/theme';
 import { Copy, Label } from './Copy';
 import { IconSquare } from './IconSquare';
 import { Tappable } from './Tappable';
@@ -64,9 +64,8 @@ export function ToastHost(): ReactElement {
 const useStyles = themedStyles(colors => ({
   region: { width: '100%', pointerEvents: 'box-none' },
   card: {
+    ...ROW,
     minHeight: SIZE.control,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACE.sm,
     paddingHorizontal: 10,
     paddingVertical: 6,

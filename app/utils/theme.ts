@@ -2,10 +2,13 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
-export const RADIUS = { sm: 4, md: 8, lg: 16, full: 999 } as const;
+export const RADIUS = { md: 8, lg: 16, full: 999 } as const;
 export const FONT = { caption: 12, small: 14, body: 16, heading: 18, title: 20, figure: 24, display: 30 } as const;
 export const SIZE = { target: 44, control: 48, dialog: 520, column: 720, twoPane: 768 } as const;
 
+/** Side by side, and centred on one line. */
+export const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
+export const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
 /** Centres content in a readable column on a tablet. */
 export const COLUMN = { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' } as const;
 

@@ -9,6 +9,9 @@ export interface Hours {
   end: number | null;
 }
 
+/** What a new service starts with. */
+export const OFFICE_HOURS: Hours[] = [{ weekdays: [1, 2, 3, 4, 5], start: 9 * 60, end: 17 * 60 }];
+
 export function hoursOf(slots: WeeklyHours[]): Hours[] {
   const hours = new Map<string, Hours>();
   for (const { weekday, start, end } of slots) {

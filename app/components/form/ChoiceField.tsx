@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { Choice } from '../Chip';
 import { Dropdown } from '../Dropdown';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldFrame, useField, type FieldProps } from './FieldFrame';
 
 interface Props<T extends FieldValues> extends FieldProps<T> {
   choices: readonly Choice<string>[];
@@ -11,16 +11,11 @@ interface Props<T extends FieldValues> extends FieldProps<T> {
 
 /** One of a list. The form holds the choice's value, or '' while there is none. */
 export function ChoiceField<T extends FieldValues>({ control, name, choices, ...frame }: Props<T>): ReactElement {
-  const { field, fieldState, formState } = useController({
-    control,
-    name,
-    rules: { required: !frame.optional && t('common.field.unchosen') },
-  });
-  const value: string = field.value ?? '';
-  const offered = value === '' || frame.optional ? [{ value: '', label: t('common.choose') }, ...choices] : choices;
+  const { value, onChange, ...problem } = useField({ control, name, rules: { required: !frame.optional && t('common.field.unchosen') } });
+  const offered = !value || frame.optional ? [{ value: '', label: t('common.choose') }, ...choices] : choices;
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message} attempt={formState.submitCount}>
-      <Dropdown label={frame.label} choices={offered} value={value} onChange={field.onChange} invalid={fieldState.invalid} />
+    <FieldFrame {...frame} {...problem}>
+      <Dropdown label={frame.label} choices={offered} value={value ?? ''} onChange={onChange} invalid={!!problem.error} />
     </FieldFrame>
   );
 }

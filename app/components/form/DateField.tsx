@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { DateInput } from '../DateInput';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldFrame, useField, type FieldProps } from './FieldFrame';
 
 // A browser gives '' for half a date, and reads the year "27" as the year 27.
 export const FIRST_PLAUSIBLE_DAY = '1900-01-01';
@@ -19,17 +19,10 @@ export function DateField<T extends FieldValues>({ control, name, earliest, chec
     if (day === null) return frame.optional ? undefined : t('common.field.required');
     return day < FIRST_PLAUSIBLE_DAY ? t('common.field.notDate') : check?.(day);
   };
-  const { field, fieldState, formState } = useController({ control, name, rules: { validate } });
+  const { error, attempt, ...field } = useField({ control, name, rules: { validate } });
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message} attempt={formState.submitCount}>
-      <DateInput
-        label={frame.label}
-        value={field.value}
-        onChange={field.onChange}
-        earliest={earliest}
-        clearable={frame.optional}
-        invalid={fieldState.invalid}
-      />
+    <FieldFrame {...frame} error={error} attempt={attempt}>
+      <DateInput label={frame.label} {...field} earliest={earliest} clearable={frame.optional} invalid={!!error} />
     </FieldFrame>
   );
 }

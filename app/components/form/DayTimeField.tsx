@@ -53,15 +53,10 @@ export function DayTimeField<T extends FieldValues>({ control, name, label, opti
 
   const reading = instant && dayAndTime(instant, formats);
   const isElsewhere = Intl.DateTimeFormat().resolvedOptions().timeZone !== formats.timeZone;
-  const hint = reading && isElsewhere ? t('due.field.elsewhere', { time: reading }) : reading;
+  const understood = reading && isElsewhere ? t('due.field.elsewhere', { time: reading }) : reading;
+  const hint = understood ?? (value.day === null ? t('due.field.hint') : undefined);
   return (
-    <FieldFrame
-      label={label}
-      optional={optional}
-      hint={hint ?? (value.day === null ? t('due.field.hint') : undefined)}
-      error={fieldState.error?.message}
-      attempt={formState.submitCount}
-    >
+    <FieldFrame label={label} optional={optional} hint={hint} error={fieldState.error?.message} attempt={formState.submitCount}>
       <Stack row wrap>
         <View style={styles.day}>
           <DateInput

@@ -1,6 +1,15 @@
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import type { Control, FieldError, FieldValues, Path } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+  type FieldError,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  type UseControllerProps,
+} from 'react-hook-form';
 import { Copy, Hint, Label } from '../Copy';
 import { useRevealed } from '../FormScroll';
 import { Stack } from '../Stack';
@@ -18,6 +27,14 @@ export interface FieldProps<T extends FieldValues> {
 export function errorText(error: FieldError | undefined, write: (value: string) => string = String): string | undefined {
   const theirs = error?.types?.theirs;
   return theirs ? t('common.clash.fieldTo', { value: write(String(theirs)) }) : error?.message;
+}
+
+type BoundField<Value> = Pick<Props, 'error' | 'attempt'> & { value: Value; onChange: ControllerRenderProps['onChange'] };
+
+/** A form's field, as the props of a control and of its frame. */
+export function useField<T extends FieldValues, Name extends Path<T>>(named: UseControllerProps<T, Name>): BoundField<PathValue<T, Name>> {
+  const { field, fieldState, formState } = useController(named);
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message, attempt: formState.submitCount };
 }
 
 interface Props {

@@ -1,8 +1,8 @@
 import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import type { FieldProps } from './FieldFrame';
+import type { FieldValues } from 'react-hook-form';
+import { useField, type FieldProps } from './FieldFrame';
 import { LabelledChips } from './LabelledChips';
 
 interface Props<T extends FieldValues> extends Pick<FieldProps<T>, 'control' | 'name'> {
@@ -15,8 +15,7 @@ function Question<T extends FieldValues>({ control, name, held, count }: Props<T
   // If the number of held units has changed since the seller answered, they must answer again.
   const isAnswer = (value: unknown): boolean => value === 0 || value === held;
   const validate = (value: unknown): string | undefined => (isAnswer(value) ? undefined : t('common.field.unchosen'));
-  const { field, fieldState, formState } = useController({ control, name, shouldUnregister: true, rules: { validate } });
-  const label = t('catalog.held.question', { count: held });
+  const field = useField({ control, name, shouldUnregister: true, rules: { validate } });
   const choices = [
     { value: held, label: t('catalog.held.included') },
     { value: 0, label: t('catalog.held.apart') },
@@ -27,17 +26,7 @@ function Question<T extends FieldValues>({ control, name, held, count }: Props<T
     if (count < field.value) return t('catalog.held.tooFew', { count: field.value - count });
     return t('catalog.held.sellable', { count: stockFromCount(count, field.value) });
   }
-  return (
-    <LabelledChips
-      label={label}
-      hint={outcome()}
-      error={fieldState.error?.message}
-      attempt={formState.submitCount}
-      choices={choices}
-      value={field.value}
-      onChange={field.onChange}
-    />
-  );
+  return <LabelledChips<number> {...field} label={t('catalog.held.question', { count: held })} hint={outcome()} choices={choices} />;
 }
 
 /**

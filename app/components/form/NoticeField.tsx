@@ -6,14 +6,8 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 const HOUR = 60;
 const DAY = 24 * HOUR;
-const NOTICES = [
-  0,
-  15,
-  30,
-  45,
-  ...[1, 2, 3, 4, 6, 12].map(hours => hours * HOUR),
-  ...[1, 2, 3, 4, 5, 7, 10, 14, 21, 28].map(days => days * DAY),
-];
+const HOURS = [0, 0.25, 0.5, 0.75, 1, 2, 3, 4, 6, 12].map(hours => hours * HOUR);
+const DAYS = [1, 2, 3, 4, 5, 7, 10, 14, 21, 28].map(days => days * DAY);
 
 function noticeLabel(minutes: number): string {
   if (minutes === 0) return t('ordering.noNotice');
@@ -25,7 +19,7 @@ function noticeLabel(minutes: number): string {
 export function NoticeField<T extends FieldValues>({ control, name, hint }: Omit<FieldProps<T>, 'label'>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const chosen: number = field.value ?? 0;
-  const choices = [...new Set([...NOTICES, chosen])]
+  const choices = [...new Set([...HOURS, ...DAYS, chosen])]
     .sort((a, b) => a - b)
     .map(minutes => ({ value: String(minutes), label: noticeLabel(minutes) }));
   return (

@@ -1,7 +1,9 @@
+import { LIMITS } from '@storefront/core/rules/limits';
 import { plainDigits } from '@storefront/core/rules/money/amounts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { FieldProps } from './FieldFrame';
 import { NumericField, type NumericProps } from './NumericField';
 
 type Props<T extends FieldValues> = NumericProps<T> & { least?: number; most: number };
@@ -20,4 +22,10 @@ export function WholeNumberField<T extends FieldValues>({ least = 0, most, ...fi
     return value > most ? t('common.field.tooLarge', { most }) : value;
   };
   return <NumericField inputMode="numeric" {...field} read={read} write={String} />;
+}
+
+/** How long a service takes, in minutes. */
+export function DurationField<T extends FieldValues>(field: Omit<FieldProps<T>, 'label'>): ReactElement {
+  const range = { least: LIMITS.minDuration, most: LIMITS.maxDuration };
+  return <WholeNumberField label={t('services.duration')} unit={t('services.minutesUnit')} {...range} {...field} />;
 }

@@ -35,7 +35,7 @@ export const coupons = {
   maxUsesHint: 'Leave it blank for no limit.',
   active: 'Active',
   delete: 'Delete coupon',
-  deleteTitle: 'Delete {{code}}?',
+  deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'The code stops working. Orders that used it keep their discount.',
   deleted: 'Coupon deleted',
 } as const;

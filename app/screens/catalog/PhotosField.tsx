@@ -10,11 +10,11 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ProductThumb } from '../../components/ProductThumb';
 import { Stack } from '../../components/Stack';
-import { TapShield } from '../../components/TapShield';
-import { useTapPause } from '../../hooks/ui/useTapPause';
+import { TapPause } from '../../components/TapShield';
+import type { PhotoSource } from '../../services/device/pickPhotos';
 import { RADIUS, SPACE, themedStyles, usePalette } from '../../utils/theme';
+import type { ProductDraft } from './productDraft';
 import { usePhotoUploads } from './usePhotoUploads';
-import type { ProductDraft } from './useProductEditor';
 
 const TILE = 100;
 
@@ -32,15 +32,18 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
   const { add, waiting, progress, problem } = usePhotoUploads(url => change([...latest.current, url]));
   useEffect(() => onBusy(waiting > 0), [onBusy, waiting]);
 
-  // Removing a photo moves the next one's button under the finger.
-  const hasShifted = useTapPause(field.value.length);
   const room = LIMITS.photos - field.value.length;
   const error = fieldState.error?.message ?? problem;
+  const adds = (source: PhotoSource): { disabled: boolean; onPress: () => void } => ({
+    disabled: waiting > 0,
+    onPress: () => void add(source, room),
+  });
   return (
     <Card title={t('catalog.photos.label')}>
       <Hint>{t('catalog.photos.hint', { most: LIMITS.photos })}</Hint>
       {field.value.length + waiting > 0 && (
-        <TapShield up={hasShifted}>
+        // Removing a photo moves the next one's button under the finger.
+        <TapPause after={field.value.length}>
           <Stack row wrap>
             {field.value.map((photo, index) => (
               <View key={photo}>
@@ -65,7 +68,7 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
               />
             ))}
           </Stack>
-        </TapShield>
+        </TapPause>
       )}
       {!!error && <Notice tone="danger" message={error} />}
       {room > 0 && (
@@ -76,18 +79,10 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
             icon="add-photo-alternate"
             label={t('catalog.photos.add')}
             progress={progress}
-            disabled={waiting > 0}
-            onPress={() => void add('library', room)}
+            {...adds('library')}
           />
           {Platform.OS !== 'web' && (
-            <Button
-              compact
-              kind="secondary"
-              icon="photo-camera"
-              label={t('catalog.photos.take')}
-              disabled={waiting > 0}
-              onPress={() => void add('camera', room)}
-            />
+            <Button compact kind="secondary" icon="photo-camera" label={t('catalog.photos.take')} {...adds('camera')} />
           )}
         </Stack>
       )}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
-import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
@@ -8,33 +7,21 @@ import { SaveButton } from '../../components/form/SaveButton';
 import { FormCard } from '../../components/Card';
 import { BLANK_CUSTOMER, CustomerFields, Lookalikes, type CustomerDraft } from '../../components/customers/CustomerFields';
 import { Screen } from '../../components/Screen';
-import { useEditorExit } from '../../hooks/forms/useEditorExit';
+import { filledIn, useEditor } from '../../hooks/forms/useEditor';
 import { useLatest, useRead } from '../../hooks/data/useRead';
-import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
 import { useWrite } from '../../hooks/data/useWrite';
 import type { StackProps } from '../../navigation/routes';
-import { showFieldErrors } from '../../utils/formErrors';
 import { MergeCustomer } from './MergeCustomer';
 
-const draftOf = ({ name, phone, email, address, taxNumber, isBusiness, taxExempt }: ShopCustomer): CustomerDraft => ({
-  name,
-  phone: phone ?? '',
-  email: email ?? '',
-  address: address ?? '',
-  taxNumber: taxNumber ?? '',
-  isBusiness,
-  taxExempt,
-});
+const draftOf = (customer: ShopCustomer): CustomerDraft => filledIn(BLANK_CUSTOMER, customer);
 
 function CustomerForm({ customerId, record }: { customerId?: string; record: CustomerDraft }): ReactElement {
   const navigation = useNavigation();
   const latest = useLatest('GET /stores/:id/customers/:customerId', customerId ? { params: { customerId } } : undefined, draftOf);
-  const { form, changes } = useRecordForm(record, { latest });
-  const exit = useEditorExit(form.formState.isDirty);
-  const outcome = { onDone: () => exit.finish(t('common.saved')), onRefused: (refusal: Refusal) => showFieldErrors(form, refusal) };
-  const add = useWrite('POST /stores/:id/customers', { refresh: ['/customers'], ...outcome });
-  const edit = useWrite('PATCH /stores/:id/customers/:customerId', { refresh: ['/customers'], ...outcome });
+  const { form, changes, guard, outcome } = useEditor(record, { refresh: ['/customers'], latest });
+  const add = useWrite('POST /stores/:id/customers', outcome);
+  const edit = useWrite('PATCH /stores/:id/customers/:customerId', outcome);
   const save = form.handleSubmit(body => (customerId ? edit.run({ params: { customerId }, body: changes() }) : add.run({ body })));
 
   return (
@@ -51,7 +38,7 @@ function CustomerForm({ customerId, record }: { customerId?: string; record: Cus
           onPick={({ id }) => navigation.navigate('CustomerDetail', { customerId: id })}
         />
       )}
-      {exit.dialog}
+      {guard.dialog}
     </Screen>
   );
 }

@@ -35,8 +35,8 @@ function VoidButton({ card, onDone }: { card: ShopGiftCard; onDone: () => void }
     <DeleteButton
       icon="block"
       label={t('giftCards.void')}
-      question={t('giftCards.voidTitle', { ending: card.code.slice(-4) })}
-      consequence={t('giftCards.voidMessage', { amount })}
+      title={t('giftCards.voidTitle', { ending: card.code.slice(-4) })}
+      message={t('giftCards.voidMessage', { amount })}
       confirmLabel={t('giftCards.voidConfirm')}
       progress={voiding}
       onConfirm={confirm}

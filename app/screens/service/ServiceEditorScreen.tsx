@@ -1,32 +1,111 @@
+import type { InputOf } from '@storefront/core/contract/endpoints';
 import type { ShopService } from '@storefront/core/contract/services';
 import { LIMITS } from '@storefront/core/rules/limits';
+import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
 import { FormCard } from '../../components/Card';
-import { DeleteButton } from '../../components/DeleteButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteButton, deleteWords } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
 import { SaveButton } from '../../components/form/SaveButton';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TaxRateField } from '../../components/form/TaxRateField';
 import { TextField } from '../../components/form/TextField';
 import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
-import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { DurationField, WholeNumberField } from '../../components/form/WholeNumberField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useRead } from '../../hooks/data/useRead';
+import { useShop } from '../../contexts/shop';
+import { useLatest, useRead } from '../../hooks/data/useRead';
+import { useStoreEdit } from '../../hooks/data/useStoreEdit';
+import { useWrite } from '../../hooks/data/useWrite';
+import { filledIn, useEditor } from '../../hooks/forms/useEditor';
 import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
 import type { StackProps } from '../../navigation/routes';
-import { SameTimeQuestion } from './SameTimeQuestion';
-import { useServiceEditor } from './useServiceEditor';
+import { failureReason } from '../../utils/failureReason';
+import { hoursOf, mergeHours, OFFICE_HOURS, slotsOf, type Hours } from '../../utils/weeklyHours';
+
+type ServiceBody = InputOf<'POST /stores/:id/services'>;
+
+interface ServiceValues extends Pick<ShopService, 'name' | 'description' | 'taxRateId' | 'active'> {
+  price: number | null;
+  durationMin: number | null;
+  bufferMin: number | null;
+  capacity: number | null;
+  hours: Hours[];
+}
+
+const NEW_SERVICE: ServiceValues = {
+  name: '',
+  description: '',
+  price: null,
+  taxRateId: null,
+  durationMin: 60,
+  bufferMin: 0,
+  capacity: 1,
+  active: true,
+  hours: OFFICE_HOURS,
+};
+
+const valuesOf = (service: ShopService): ServiceValues => filledIn(NEW_SERVICE, { ...service, hours: hoursOf(service.slots) });
+
+/** For a form that has passed validation, so only the buffer can be blank. */
+function bodyOf({ hours, bufferMin, ...rest }: Partial<ServiceValues>): ServiceBody {
+  return { ...rest, ...(hours && { slots: slotsOf(hours) }), ...(bufferMin !== undefined && { bufferMin: bufferMin ?? 0 }) } as ServiceBody;
+}
+
+/** Asked once, when a shop has saved a further service, since one person cannot give two at once. */
+function SameTimeQuestion({ onAnswered }: { onAnswered: () => void }): ReactElement {
+  const save = useStoreEdit();
+  const answer = (bookingCapacity: number | null): void =>
+    // No limit is the default, so that answer holds even if it cannot be saved.
+    void save.run({ body: { bookingCapacity } }).then(({ ok }) => (ok || !bookingCapacity) && onAnswered());
+  return (
+    <ConfirmDialog
+      visible
+      kind="primary"
+      title={t('bookings.capacity.question')}
+      message={t('bookings.capacity.explanation')}
+      confirmLabel={t('bookings.capacity.oneAtATime')}
+      cancelLabel={t('bookings.capacity.together')}
+      progress={save}
+      onConfirm={() => answer(1)}
+      onCancel={() => answer(null)}
+    />
+  );
+}
 
 function ServiceForm({ service }: { service?: ShopService }): ReactElement {
-  const { form, leaveDialog, onSameTimeAnswered, save, saving, remove, removing } = useServiceEditor(service);
+  const params = { serviceId: service?.id ?? '' };
+  const { form, changes, guard, outcome } = useEditor(service ? valuesOf(service) : NEW_SERVICE, {
+    refresh: ['/services'],
+    latest: useLatest('GET /stores/:id/services/:serviceId', service && { params }, valuesOf),
+    merge: { hours: mergeHours },
+  });
   const { control } = form;
-  const inMinutes = { control, unit: t('services.minutesUnit') };
+  const { bookingCapacitySetAt } = useShop();
+  const offered = useRead('GET /stores/:id/services', { query: { limit: 2 }, enabled: !service }).data?.items ?? [];
+  const [isAsking, setIsAsking] = useState(false);
+
+  function onAdded({ id }: ShopService): void {
+    if (!bookingCapacitySetAt && offered.some(other => other.id !== id)) setIsAsking(true);
+    else outcome.onDone();
+  }
+  function onRefused(refusal: Refusal): boolean {
+    if (refusal.code !== 'over_capacity') return outcome.onRefused(refusal);
+    const lowered = Number(form.getValues('capacity')) < Number(service?.capacity);
+    form.setError(lowered ? 'capacity' : 'bufferMin', { message: failureReason(refusal) }, { shouldFocus: true });
+    return true;
+  }
+  const add = useWrite('POST /stores/:id/services', { ...outcome, onRefused, onDone: onAdded });
+  const edit = useWrite('PATCH /stores/:id/services/:serviceId', { ...outcome, onRefused });
+  const remove = useWrite('DELETE /stores/:id/services/:serviceId', { ...outcome, onDone: () => guard.finish(t('services.deleted')) });
+  const save = form.handleSubmit(values => (service ? edit.run({ params, body: bodyOf(changes()) }) : add.run({ body: bodyOf(values) })));
 
   return (
-    <Screen footer={<SaveButton form={form} progress={saving} onPress={save} />}>
+    <Screen footer={<SaveButton form={form} progress={service ? edit : add} onPress={save} />}>
       <FormCard>
         <TextField control={control} name="name" label={t('services.name')} />
         <TextField control={control} name="description" label={t('services.description')} kind="note" optional />
@@ -35,16 +114,11 @@ function ServiceForm({ service }: { service?: ShopService }): ReactElement {
         <SwitchField control={control} name="active" label={t('services.active')} hint={t('services.activeHint')} />
       </FormCard>
       <FormCard>
+        <DurationField control={control} name="durationMin" />
         <WholeNumberField
-          {...inMinutes}
-          name="durationMin"
-          label={t('services.duration')}
-          least={LIMITS.minDuration}
-          most={LIMITS.maxDuration}
-        />
-        <WholeNumberField
-          {...inMinutes}
+          control={control}
           name="bufferMin"
+          unit={t('services.minutesUnit')}
           label={t('services.buffer')}
           hint={t('services.bufferHint')}
           most={LIMITS.bufferMin}
@@ -64,17 +138,9 @@ function ServiceForm({ service }: { service?: ShopService }): ReactElement {
         title={t('services.hours.title')}
         whenEmpty={<Notice tone="warning" message={t('services.hours.none')} />}
       />
-      {service && (
-        <DeleteButton
-          label={t('services.delete')}
-          question={t('services.deleteTitle', { name: service.name })}
-          consequence={t('services.deleteMessage')}
-          progress={removing}
-          onConfirm={remove}
-        />
-      )}
-      {onSameTimeAnswered && <SameTimeQuestion onAnswered={onSameTimeAnswered} />}
-      {leaveDialog}
+      {service && <DeleteButton {...deleteWords('services', service.name)} progress={remove} onConfirm={() => remove.run({ params })} />}
+      {isAsking && <SameTimeQuestion onAnswered={outcome.onDone} />}
+      {guard.dialog}
     </Screen>
   );
 }

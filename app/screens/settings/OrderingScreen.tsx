@@ -4,18 +4,18 @@ import { plainDigits } from '@storefront/core/rules/money/amounts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { Button } from '../../components/Button';
 import { Card, FormCard } from '../../components/Card';
 import { Copy, Hint } from '../../components/Copy';
 import { AmountField } from '../../components/form/AmountField';
 import { NoticeField } from '../../components/form/NoticeField';
 import { NumericField } from '../../components/form/NumericField';
+import { SaveButton } from '../../components/form/SaveButton';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TaxRateField } from '../../components/form/TaxRateField';
 import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useEditorExit } from '../../hooks/forms/useEditorExit';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { hoursOf, mergeHours, slotsOf, type Hours } from '../../utils/weeklyHours';
@@ -45,7 +45,7 @@ export default function OrderingScreen(): ReactElement {
     { merge: { hours: mergeHours }, together: [['pickup', 'delivery']] }
   );
   const { control } = form;
-  const exit = useEditorExit(form.formState.isDirty);
+  const guard = useLeaveGuard(form.formState.isDirty);
   const offersNothing = !useWatch({ control, name: ['pickup', 'delivery'] }).includes(true);
 
   const submit = form.handleSubmit(async values => {
@@ -54,16 +54,12 @@ export default function OrderingScreen(): ReactElement {
       ordering: { ...terms, hours: hours && slotsOf(hours) },
       closedDays: closedDays || closedFrom ? allClosedDays(values) : undefined,
     };
-    if ((await save.run({ body })).ok) exit.finish(t('common.saved'));
+    if ((await save.run({ body })).ok) guard.finish(t('common.saved'));
   });
-  const footer = offersNothing ? (
-    <Notice tone="danger" message={t('ordering.neither')} />
-  ) : (
-    <Button label={t('common.save')} busy={form.formState.isSubmitting} progress={save} onPress={submit} />
-  );
+  const blocker = offersNothing && <Notice tone="danger" message={t('ordering.neither')} />;
 
   return (
-    <Screen footer={form.clash ?? footer}>
+    <Screen footer={<SaveButton form={form} blocker={blocker} progress={save} onPress={submit} />}>
       <Card>
         <Hint>{t('ordering.intro')}</Hint>
         <SwitchField control={control} name="pickup" label={t('ordering.pickup')} />
@@ -91,7 +87,7 @@ export default function OrderingScreen(): ReactElement {
       <FormProvider {...form}>
         <ClosedDaysCard />
       </FormProvider>
-      {exit.dialog}
+      {guard.dialog}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { ChipChoices } from '../../components/Chip';
 import { CurrencyAmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
-import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { DurationField, WholeNumberField } from '../../components/form/WholeNumberField';
 import type { SetupValues } from './useStoreSetup';
 
 const KINDS = ['product', 'service'] as const;
@@ -24,18 +24,9 @@ export function FirstItemFields(): ReactElement {
       <TextField control={control} name="item.name" label={t('setup.itemName')} />
       <CurrencyAmountField control={control} name="item.price" label={t('setup.price')} currency={currency} />
       {kind === 'product' ? (
-        <WholeNumberField key="stock" control={control} name="item.stock" label={t('setup.stock')} most={LIMITS.stock} />
+        <WholeNumberField control={control} name="item.stock" label={t('setup.stock')} most={LIMITS.stock} />
       ) : (
-        <WholeNumberField
-          key="duration"
-          control={control}
-          name="item.durationMin"
-          label={t('services.duration')}
-          hint={t('setup.hoursHint')}
-          unit={t('services.minutesUnit')}
-          least={LIMITS.minDuration}
-          most={LIMITS.maxDuration}
-        />
+        <DurationField control={control} name="item.durationMin" hint={t('setup.hoursHint')} />
       )}
     </>
   );

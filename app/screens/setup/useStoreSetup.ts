@@ -12,6 +12,7 @@ import { pickSpreadsheet } from '../../services/device/pickSpreadsheet';
 import { showToast } from '../../services/toasts';
 import { showFieldErrors } from '../../utils/formErrors';
 import { phoneTimeZone } from '../../utils/timeZones';
+import { OFFICE_HOURS, slotsOf } from '../../utils/weeklyHours';
 import { useImport, type Importing, type ImportSource } from '../importing/useImport';
 import { usePickupLocator, type PickupLocator } from './usePickupLocator';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
@@ -21,8 +22,6 @@ export interface SetupValues extends Pick<ShopStore, 'name' | 'category' | 'curr
 }
 
 export const SETUP_STEPS = ['profile', 'address', 'item'] as const;
-
-const OFFICE_HOURS = [1, 2, 3, 4, 5].map(weekday => ({ weekday, start: '09:00', end: '17:00' }));
 
 interface StoreSetup {
   form: UseFormReturn<SetupValues>;
@@ -106,7 +105,7 @@ export function useStoreSetup(): StoreSetup {
     const [params, basics] = [{ id }, { name, price: Number(price) }];
     const saved = await (kind === 'product'
       ? addProduct.run({ params, body: { ...basics, stock: Number(stock) } })
-      : addService.run({ params, body: { ...basics, durationMin: Number(durationMin), capacity: 1, slots: OFFICE_HOURS } }));
+      : addService.run({ params, body: { ...basics, durationMin: Number(durationMin), capacity: 1, slots: slotsOf(OFFICE_HOURS) } }));
     return saved.ok;
   }
 
