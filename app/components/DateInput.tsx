@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Copy } from './Copy';
 import { FieldBox } from './FieldBox';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { CloseButton } from './IconButton';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 
@@ -56,9 +56,7 @@ export function DateInput({ label, value, onChange, earliest, clearable, invalid
         <Icon name="event" size={20} />
         <Copy color={value ? 'text' : 'muted'}>{text}</Copy>
       </Tappable>
-      {clearable && !!value && (
-        <IconButton icon="close" color="muted" label={t('common.clear', { label })} onPress={() => onChange(null)} />
-      )}
+      {clearable && !!value && <CloseButton label={t('common.clear', { label })} onPress={() => onChange(null)} />}
       {shown && (
         <Sheet title={label} onClose={close} footer={<Button label={t('common.done')} onPress={() => choose(shown)} />}>
           <DateTimePicker

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Button } from './Button';
+import { Button, SmallButton } from './Button';
 import { Notice } from './Notice';
 
 /** Only the seller knows whether an address's new words mean a new place, or just "Apt 4". */
@@ -8,7 +8,7 @@ export function PinQuestion({ onKeep, onDrop }: { onKeep: () => unknown; onDrop:
   return (
     <Notice icon="place" title={t('delivery.pin.title')} message={t('delivery.pin.message')}>
       <Button compact label={t('delivery.pin.keep')} onPress={() => void onKeep()} />
-      <Button compact kind="secondary" label={t('delivery.pin.drop')} onPress={() => void onDrop()} />
+      <SmallButton label={t('delivery.pin.drop')} onPress={() => void onDrop()} />
     </Notice>
   );
 }

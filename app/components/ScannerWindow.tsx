@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type Reac
 import { ActivityIndicator, Linking, Platform, StyleSheet, View } from 'react-native';
 import { openCamera, type CameraAccess } from '../services/device/openCamera';
 import { CENTRED, RADIUS, themedStyles, usePalette } from '../utils/theme';
-import { Button } from './Button';
+import { SmallButton } from './Button';
 import { Notice } from './Notice';
 
 // No QR codes: on a package they hold a web address, and would be read in place of the barcode beside them.
@@ -49,7 +49,7 @@ export function ScannerWindow({ onCode, ignores, onUnavailable, height = 240 }: 
     return (
       <Notice tone="warning" icon="no-photography" message={t(`catalog.scanner.${camera.problem}`)}>
         {camera.problem === 'denied' && Platform.OS !== 'web' && (
-          <Button compact kind="secondary" label={t('catalog.openSettings')} onPress={() => void Linking.openSettings()} />
+          <SmallButton label={t('catalog.openSettings')} onPress={() => void Linking.openSettings()} />
         )}
       </Notice>
     );

@@ -2,7 +2,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { IconButton } from './IconButton';
+import { CloseButton } from './IconButton';
 import { InputBox } from './InputBox';
 import { Toolbar } from './Screen';
 
@@ -45,7 +45,7 @@ export function SearchField({ label, onSearch, onSubmit, delayMs = 200, autoFocu
       autoCapitalize="none"
       autoCorrect={false}
       autoFocus={autoFocus}
-      trailing={text !== '' && <IconButton icon="close" color="muted" label={t('common.clearSearch')} onPress={() => type('')} />}
+      trailing={text !== '' && <CloseButton label={t('common.clearSearch')} onPress={() => type('')} />}
     />
   );
 }

@@ -7,7 +7,7 @@ import { useTwoPane } from '../hooks/ui/useTwoPane';
 import { SPACE } from '../utils/theme';
 import { Heading } from './Copy';
 import { FormScroll } from './FormScroll';
-import { IconButton } from './IconButton';
+import { CloseButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
 import { TapPause } from './TapShield';
@@ -53,7 +53,7 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
         <Heading grow variant="title">
           {title}
         </Heading>
-        <IconButton icon="close" color="muted" label={t('common.close')} onPress={close} />
+        <CloseButton label={t('common.close')} onPress={close} />
       </Stack>
       {scroll ? <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll> : <View style={styles.tall}>{children}</View>}
       {!!footer && (

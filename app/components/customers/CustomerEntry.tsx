@@ -8,7 +8,7 @@ import { NO_CUSTOMER, type CustomerValues } from '../../utils/customerValues';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { TextField } from '../form/TextField';
-import { IconButton } from '../IconButton';
+import { CloseButton, IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Stack } from '../Stack';
 import { StatusPill } from '../StatusPill';
@@ -51,7 +51,7 @@ export function CustomerEntry(): ReactElement {
   };
 
   if (saved) {
-    const clear = <IconButton icon="close" color="muted" label={t('newOrder.otherCustomer')} onPress={() => pick(null)} />;
+    const clear = <CloseButton label={t('newOrder.otherCustomer')} onPress={() => pick(null)} />;
     return (
       <Card rows title={t('newOrder.customer')}>
         <ListRow icon={saved.isBusiness ? 'business' : 'person'} title={saved.name} subtitle={reachedBy(saved)} trailing={clear}>

@@ -1,35 +1,18 @@
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useSettled } from '../../hooks/forms/useSettled';
-import { Button } from '../Button';
+import { SmallButton } from '../Button';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { Notice } from '../Notice';
 
-export interface CustomerDraft {
-  name: string;
-  phone: string | null;
-  email: string | null;
-  address: string;
-  taxNumber: string;
-  isBusiness: boolean;
-  taxExempt: boolean;
-}
-
-export const BLANK_CUSTOMER: CustomerDraft = {
-  name: '',
-  phone: '',
-  email: '',
-  address: '',
-  taxNumber: '',
-  isBusiness: false,
-  taxExempt: false,
-};
+export const BLANK_CUSTOMER = { name: '', phone: '', email: '', address: '', taxNumber: '', isBusiness: false, taxExempt: false };
+export type CustomerDraft = typeof BLANK_CUSTOMER;
 
 export function CustomerFields({ control }: { control: Control<CustomerDraft> }): ReactElement {
   const { audience, tax, legalName } = useShop();
@@ -65,7 +48,7 @@ interface LookalikesProps {
 }
 
 /** Offers the saved customers who may be the one in the form. */
-export function Lookalikes({ control, except, action, onPick }: LookalikesProps): ReactElement {
+export function Lookalikes({ control, except, action, onPick }: LookalikesProps): ReactNode {
   const typed = useWatch({ control });
   const [name, phone, email] = [useSettled(typed.name ?? ''), useSettled(typed.phone ?? ''), useSettled(typed.email ?? '')];
   const { data } = useRead('GET /stores/:id/customers-like', {
@@ -73,18 +56,10 @@ export function Lookalikes({ control, except, action, onPick }: LookalikesProps)
     enabled: name + phone + email !== '',
     fresh: true,
   });
-  return (
-    <>
-      {data?.items.map(customer => (
-        <Notice
-          key={customer.id}
-          icon="person"
-          title={t(except ? 'customers.samePerson' : 'customers.lookalike')}
-          message={contactLine(customer)}
-        >
-          <Button compact kind="secondary" label={action} onPress={() => onPick(customer)} />
-        </Notice>
-      ))}
-    </>
-  );
+  const title = t(except ? 'customers.samePerson' : 'customers.lookalike');
+  return data?.items.map(customer => (
+    <Notice key={customer.id} icon="person" title={title} message={contactLine(customer)}>
+      <SmallButton label={action} onPress={() => onPick(customer)} />
+    </Notice>
+  ));
 }

@@ -11,6 +11,7 @@ const KINDS = {
   note: { most: LIMITS.note, input: { multiline: true } },
   code: { most: LIMITS.code, input: { autoCapitalize: 'characters', autoCorrect: false } },
   phone: { most: LIMITS.phone, input: { inputMode: 'tel' } },
+  link: { most: LIMITS.link, input: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } },
   email: { most: LIMITS.email, input: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } },
 } satisfies Record<string, { most: number; input: InputBoxProps }>;
 

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import { Button } from '../../components/Button';
+import { SmallButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TapPause } from '../../components/TapShield';
 import { changedFields, CLASH, mergeEdits, same, type Merge } from '../../utils/mergeEdits';
@@ -106,8 +106,8 @@ export function useRecordForm<T extends FieldValues>(record: T, options: RecordO
   const question = clash && (
     <TapPause atFirst>
       <Notice tone="danger" title={t('common.clash.title')} message={t('common.clash.message')}>
-        <Button compact kind="secondary" label={t('common.clash.keepMine')} onPress={() => answer(clash, true)} />
-        <Button compact kind="secondary" label={t('common.clash.takeTheirs')} onPress={() => answer(clash, false)} />
+        <SmallButton label={t('common.clash.keepMine')} onPress={() => answer(clash, true)} />
+        <SmallButton label={t('common.clash.takeTheirs')} onPress={() => answer(clash, false)} />
       </Notice>
     </TapPause>
   );

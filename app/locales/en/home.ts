@@ -23,7 +23,7 @@ export const home = {
     done: 'Done',
     publish: 'Publish your store',
     published: 'Your store is published',
-    publishedHint: 'Buyers can find it in the buyer app.',
+    publishHint: 'Buyers can find it in the buyer app.',
     catalog: 'Add a product or service',
     catalogHint: 'It shows to buyers and at the POS straight away.',
     sale: 'Make your first sale',

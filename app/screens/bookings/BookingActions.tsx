@@ -5,12 +5,11 @@ import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, SmallButton } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Stack } from '../../components/Stack';
-import { TapShield } from '../../components/TapShield';
+import { TapPause } from '../../components/TapShield';
 import { useBookingStep } from './useBookingStep';
-import { useTapPause } from '../../hooks/ui/useTapPause';
 import { SPACE } from '../../utils/theme';
 
 /** The first one that a booking allows is its main action. */
@@ -31,7 +30,6 @@ interface Props {
 export function BookingActions({ booking, onReschedule, onBlocked }: Props): ReactElement {
   const { navigate } = useNavigation();
   const [asking, setAsking] = useState<'decline' | 'complete' | 'noShow' | 'cancel'>();
-  const paused = useTapPause(booking.status);
   const writes = {
     confirm: useBookingStep(booking, 'confirm', { onBlocked }),
     decline: useBookingStep(booking, 'decline'),
@@ -56,11 +54,11 @@ export function BookingActions({ booking, onReschedule, onBlocked }: Props): Rea
   const [main, ...others] = stepsFor(booking);
 
   return (
-    <TapShield up={paused} style={styles.actions}>
+    <TapPause after={booking.status} gap="sm">
       {others.length > 0 && (
         <Stack row wrap>
           {others.map(step => (
-            <Button key={step} compact kind="secondary" label={t(`bookings.steps.${step}`)} style={styles.other} {...buttons[step]} />
+            <SmallButton key={step} label={t(`bookings.steps.${step}`)} style={styles.other} {...buttons[step]} />
           ))}
         </Stack>
       )}
@@ -79,11 +77,8 @@ export function BookingActions({ booking, onReschedule, onBlocked }: Props): Rea
           onCancel={() => setAsking(undefined)}
         />
       )}
-    </TapShield>
+    </TapPause>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { gap: SPACE.sm },
-  other: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.sm },
-});
+const styles = StyleSheet.create({ other: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.sm } });

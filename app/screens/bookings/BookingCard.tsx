@@ -8,11 +8,25 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy, Hint } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
+import { StatusPill } from '../../components/StatusPill';
 import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
-import { bookingKey, useBookingStep } from './useBookingStep';
 import { useLargeText } from '../../hooks/ui/useLargeText';
-import { BookingStatusPill } from './BookingStatusPill';
+import type { Tone } from '../../utils/theme';
+import { bookingKey, useBookingStep } from './useBookingStep';
+
+const TONES: Record<ShopBooking['status'], Tone> = {
+  pending: 'warning',
+  confirmed: 'info',
+  completed: 'success',
+  no_show: 'danger',
+  declined: 'neutral',
+  cancelled: 'neutral',
+};
+
+export function BookingStatusPill({ status }: Pick<ShopBooking, 'status'>): ReactElement {
+  return <StatusPill label={t(`bookings.status.${status}`)} tone={TONES[status]} />;
+}
 
 export function BookingCard({ booking }: { booking: ShopBooking }): ReactElement {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
-import { Button } from '../../components/Button';
+import { SmallButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy, Heading } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
@@ -18,7 +18,7 @@ import { useLargeText } from '../../hooks/ui/useLargeText';
 import type { StackProps } from '../../navigation/routes';
 import { failureReason } from '../../utils/failureReason';
 import { BookingActions, stepsFor } from './BookingActions';
-import { BookingStatusPill } from './BookingStatusPill';
+import { BookingStatusPill } from './BookingCard';
 import { RescheduleSheet } from './RescheduleSheet';
 
 function BookingView({ booking }: { booking: ShopBooking }): ReactElement {
@@ -42,7 +42,7 @@ function BookingView({ booking }: { booking: ShopBooking }): ReactElement {
       <SeenWhileOpen id={booking.id} />
       {status === 'pending' && blocked?.start === start && (
         <Notice tone="danger" title={t('bookings.blocked')} message={blocked.reason}>
-          <Button compact kind="secondary" label={t('bookings.findTime')} onPress={() => setMoving(true)} />
+          <SmallButton label={t('bookings.findTime')} onPress={() => setMoving(true)} />
         </Notice>
       )}
       <Card testID="booking-summary">

@@ -2,7 +2,7 @@ import { daysBetween } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Copy } from '../../components/Copy';
+import { Hint } from '../../components/Copy';
 import { FilterTabs } from '../../components/FilterTabs';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -55,9 +55,9 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
             return (
               <>
                 {(!before || dayOf(before.start) !== day) && (
-                  <Copy bold role="heading" variant="small" color="muted" style={styles.day}>
+                  <Hint bold role="heading" style={styles.day}>
                     {heading(day)}
-                  </Copy>
+                  </Hint>
                 )}
                 <BookingCard key={booking.id} booking={booking} />
               </>

@@ -49,6 +49,7 @@ function NewBookingForm({ services }: { services: ShopService[] }): ReactElement
   if (!service) return null;
   const serviceId = service.id;
   const start = chosen.serviceId === serviceId ? chosen.start : undefined;
+  const choose = (time?: string): void => setChosen({ serviceId, start: time });
   const footer = (
     <Button
       label={start ? t('bookings.book', { when: dateTime(start) }) : t('bookings.chooseTime')}
@@ -73,13 +74,7 @@ function NewBookingForm({ services }: { services: ShopService[] }): ReactElement
         <Hint>{t('bookings.serviceTerms', { minutes: service.durationMin, price: money(service.price) })}</Hint>
       </Card>
       <Card>
-        <TimeChooser
-          key={serviceId}
-          serviceId={serviceId}
-          slots={service.slots}
-          value={start}
-          onChange={time => setChosen({ serviceId, start: time })}
-        />
+        <TimeChooser key={serviceId} serviceId={serviceId} slots={service.slots} value={start} onChange={choose} />
       </Card>
       {guard.dialog}
     </Screen>

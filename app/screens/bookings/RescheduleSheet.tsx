@@ -6,35 +6,21 @@ import { Sheet } from '../../components/Sheet';
 import { useFormats } from '../../contexts/shop';
 import { useBookingStep } from './useBookingStep';
 import { useRead } from '../../hooks/data/useRead';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import { TimeChooser } from './TimeChooser';
 
 export function RescheduleSheet({ booking, onClose }: { booking: ShopBooking; onClose: () => void }): ReactElement {
   const { dateTime } = useFormats();
-  const { dayOf } = useStoreDay();
   const [start, setStart] = useState<string>();
   const { serviceId } = booking;
   // A deleted service cannot be read, and then no day is marked as closed.
   const service = useRead('GET /stores/:id/services/:serviceId', { params: { serviceId } }).data;
   const move = useBookingStep(booking, 'reschedule', { onDone: onClose });
 
-  const footer = (
-    <Button
-      label={start ? t('bookings.moveTo', { when: dateTime(start) }) : t('bookings.chooseTime')}
-      disabled={!start}
-      progress={move}
-      onPress={() => start && move.run({ start })}
-    />
-  );
+  const label = start ? t('bookings.moveTo', { when: dateTime(start) }) : t('bookings.chooseTime');
+  const footer = <Button label={label} disabled={!start} progress={move} onPress={() => start && move.run({ start })} />;
   return (
     <Sheet title={t('bookings.steps.reschedule')} onClose={onClose} footer={footer}>
-      <TimeChooser
-        serviceId={serviceId}
-        slots={service?.slots}
-        moving={{ bookingId: booking.id, day: dayOf(booking.start) }}
-        value={start}
-        onChange={setStart}
-      />
+      <TimeChooser serviceId={serviceId} slots={service?.slots} moving={booking} value={start} onChange={setStart} />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { ActivityIndicator, Platform, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { SmallButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Hint } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
@@ -73,17 +73,8 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
       {!!error && <Notice tone="danger" message={error} />}
       {room > 0 && (
         <Stack row wrap>
-          <Button
-            compact
-            kind="secondary"
-            icon="add-photo-alternate"
-            label={t('catalog.photos.add')}
-            progress={progress}
-            {...adds('library')}
-          />
-          {Platform.OS !== 'web' && (
-            <Button compact kind="secondary" icon="photo-camera" label={t('catalog.photos.take')} {...adds('camera')} />
-          )}
+          <SmallButton icon="add-photo-alternate" label={t('catalog.photos.add')} progress={progress} {...adds('library')} />
+          {Platform.OS !== 'web' && <SmallButton icon="photo-camera" label={t('catalog.photos.take')} {...adds('camera')} />}
         </Stack>
       )}
     </Card>

@@ -5,7 +5,7 @@ import { foldText } from '@storefront/core/rules/text/search';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
-import { Button, SmallButton } from '../../components/Button';
+import { SmallButton } from '../../components/Button';
 import { FormCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
@@ -154,9 +154,7 @@ export function GroupingCard({ form, product }: Props): ReactElement {
       </Stack>
       <TextField control={control} name="family" optional label={t('catalog.variants.family')} hint={t('catalog.variants.familyHint')} />
       <TextField control={control} name="variant" optional label={t('catalog.variants.variant')} hint={t('catalog.variants.variantHint')} />
-      {product && (
-        <Button compact kind="secondary" icon="library-add" label={t('catalog.variants.add')} onPress={() => setIsAdding(true)} />
-      )}
+      {product && <SmallButton icon="library-add" label={t('catalog.variants.add')} onPress={() => setIsAdding(true)} />}
       {product && isAdding && <VariantSheet product={product} onClose={() => setIsAdding(false)} />}
     </FormCard>
   );

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardRow } from '../../components/CardRow';
-import { Copy } from '../../components/Copy';
+import { Caption, Copy } from '../../components/Copy';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -43,9 +43,7 @@ function MoveRow({ move, onOpenOrder }: { move: StockMove; onOpenOrder: (orderId
       <Copy variant="heading" color={change > 0 ? 'success' : 'text'}>
         {signed(change)}
       </Copy>
-      <Copy variant="caption" color="muted">
-        {t('catalog.inStock', { count: stockAfter })}
-      </Copy>
+      <Caption>{t('catalog.inStock', { count: stockAfter })}</Caption>
     </View>
   );
   return (

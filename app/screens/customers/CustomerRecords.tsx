@@ -6,9 +6,9 @@ import { ListRow } from '../../components/ListRow';
 import { SHORT_PAGE, ShortList } from '../../components/ShortList';
 import { useFormats } from '../../contexts/shop';
 import { usePagedList } from '../../hooks/data/usePagedList';
-import { BookingStatusPill } from '../bookings/BookingStatusPill';
-import { GiftCardRow } from '../giftCards/GiftCardRow';
-import { GiftCardSheet } from '../giftCards/GiftCardSheet';
+import { BookingStatusPill } from '../bookings/BookingCard';
+import { GiftCardSheet } from '../giftCards/GiftCardSheets';
+import { GiftCardRow } from '../giftCards/GiftCardViews';
 import { InvoicesCard } from '../invoices/InvoicesCard';
 
 /** A customer's bookings, gift cards and invoices, where they have any. */

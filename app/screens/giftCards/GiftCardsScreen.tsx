@@ -7,9 +7,8 @@ import { Screen } from '../../components/Screen';
 import { SearchStrip } from '../../components/SearchField';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
 import { usePagedList } from '../../hooks/data/usePagedList';
-import { GiftCardRow } from './GiftCardRow';
-import { GiftCardSheet } from './GiftCardSheet';
-import { IssueSheet } from './IssueSheet';
+import { GiftCardSheet, IssueSheet } from './GiftCardSheets';
+import { GiftCardRow } from './GiftCardViews';
 
 export default function GiftCardsScreen(): ReactElement {
   const [q, setQ] = useState('');

@@ -17,29 +17,12 @@ export function Checklist({ summary }: { summary: StoreSummary }): ReactElement 
   const { published } = useShop();
   const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
   const steps = [
-    {
-      icon: 'storefront',
-      done: published,
-      title: t(published ? 'home.checklist.published' : 'home.checklist.publish'),
-      hint: t('home.checklist.publishedHint'),
-      open: () => navigate('Settings'),
-    },
-    {
-      icon: 'inventory-2',
-      done: summary.catalogSize > 0,
-      title: t('home.checklist.catalog'),
-      hint: t('home.checklist.catalogHint'),
-      open: () => navigate('Catalog'),
-    },
-    {
-      icon: 'point-of-sale',
-      done: false,
-      title: t('home.checklist.sale'),
-      hint: t('home.checklist.saleHint'),
-      open: () => navigate('Pos'),
-    },
+    { name: 'publish', icon: 'storefront', done: published, opens: 'Settings' },
+    { name: 'catalog', icon: 'inventory-2', done: summary.catalogSize > 0, opens: 'Catalog' },
+    { name: 'sale', icon: 'point-of-sale', done: false, opens: 'Pos' },
   ] as const;
   const count = { done: steps.filter(step => step.done).length, all: steps.length };
+  const donePill = <StatusPill tone="success" label={t('home.checklist.done')} />;
 
   return (
     <Card rows>
@@ -47,19 +30,11 @@ export function Checklist({ summary }: { summary: StoreSummary }): ReactElement 
         <Heading>{t('home.checklist.title')}</Heading>
         <ProgressSteps {...count} label={t('home.checklist.progress', count)} />
       </Stack>
-      {steps.map(({ icon, done, title, hint, open }) =>
-        done ? (
-          <ListRow
-            key={icon}
-            icon="check"
-            tone="success"
-            title={title}
-            trailing={<StatusPill tone="success" label={t('home.checklist.done')} />}
-          />
-        ) : (
-          <ListRow key={icon} icon={icon} title={title} subtitle={hint} onPress={open} />
-        )
-      )}
+      {steps.map(({ name, icon, done, opens }) => {
+        const title = t(`home.checklist.${name === 'publish' && done ? 'published' : name}`);
+        if (done) return <ListRow key={name} icon="check" tone="success" title={title} trailing={donePill} />;
+        return <ListRow key={name} icon={icon} title={title} subtitle={t(`home.checklist.${name}Hint`)} onPress={() => navigate(opens)} />;
+      })}
     </Card>
   );
 }

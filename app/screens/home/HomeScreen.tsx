@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
-import { Button } from '../../components/Button';
+import { Button, SmallButton } from '../../components/Button';
 import { Copy, Heading } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
 import { PauseBanner } from '../../components/PauseBanner';
@@ -29,12 +29,7 @@ const Figures = memo(function Figures({ figures }: { figures: StoreSummary }): R
     <>
       {figures.needsAttention > 0 && (
         <Notice tone="warning" message={t('home.attention', { count: figures.needsAttention })}>
-          <Button
-            compact
-            kind="secondary"
-            label={t('home.review')}
-            onPress={() => navigation.navigate('Orders', { filter: 'attention' })}
-          />
+          <SmallButton label={t('home.review')} onPress={() => navigation.navigate('Orders', { filter: 'attention' })} />
         </Notice>
       )}
       <Stack row wrap gap="md" style={styles.columns}>

@@ -10,6 +10,7 @@ import { useRead } from '../../hooks/data/useRead';
 import type { TabProps } from '../../navigation/routes';
 
 const SHOWN = 5;
+export const LOW_STOCK = { segment: 'products', lowStock: true } as const;
 
 export function RunningLow({ count }: { count: number }): ReactElement {
   const { navigate } = useNavigation<TabProps<'Home'>['navigation']>();
@@ -18,26 +19,13 @@ export function RunningLow({ count }: { count: number }): ReactElement {
     <AwaitRead read={products}>
       {({ items }) => (
         <Card rows title={t('home.runningLow')} testID="running-low">
-          {items.map(({ id, name, stock }) => (
-            <ListRow
-              key={id}
-              title={name}
-              trailing={
-                <StatusPill
-                  tone={stock === 0 ? 'danger' : 'warning'}
-                  label={t(stock === 0 ? 'home.soldOut' : 'home.left', { count: stock })}
-                />
-              }
-              onPress={() => navigate('ProductEditor', { productId: id })}
-            />
-          ))}
-          {count > SHOWN && (
-            <Button
-              kind="quiet"
-              label={t('home.seeAll', { count })}
-              onPress={() => navigate('Catalog', { segment: 'products', lowStock: true })}
-            />
-          )}
+          {items.map(({ id, name, stock }) => {
+            const pill = (
+              <StatusPill tone={stock ? 'warning' : 'danger'} label={t(stock ? 'home.left' : 'home.soldOut', { count: stock })} />
+            );
+            return <ListRow key={id} title={name} trailing={pill} onPress={() => navigate('ProductEditor', { productId: id })} />;
+          })}
+          {count > SHOWN && <Button kind="quiet" label={t('home.seeAll', { count })} onPress={() => navigate('Catalog', LOW_STOCK)} />}
         </Card>
       )}
     </AwaitRead>

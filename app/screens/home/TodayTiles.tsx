@@ -12,6 +12,7 @@ import { useFormats } from '../../contexts/shop';
 import { useLargeText } from '../../hooks/ui/useLargeText';
 import type { TabProps, TabRoutes } from '../../navigation/routes';
 import type { Tone } from '../../utils/theme';
+import { LOW_STOCK } from './RunningLow';
 
 interface Tile {
   figure: 'newOrders' | 'toPrepare' | 'late' | 'awaitingPickup' | 'pendingBookings' | 'lowStock';
@@ -45,12 +46,7 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
     { figure: 'late', icon: 'schedule', tone: 'danger', onPress: orders({ filter: 'late' }) },
     { figure: 'awaitingPickup', icon: 'shopping-bag', tone: 'success', onPress: orders({ tab: 'in_progress', stage: 'awaitingPickup' }) },
     { figure: 'pendingBookings', icon: 'event', tone: 'info', onPress: () => navigate('Bookings', { view: 'pending' }) },
-    {
-      figure: 'lowStock',
-      icon: 'inventory-2',
-      tone: 'warning',
-      onPress: () => navigate('Catalog', { segment: 'products', lowStock: true }),
-    },
+    { figure: 'lowStock', icon: 'inventory-2', tone: 'warning', onPress: () => navigate('Catalog', LOW_STOCK) },
   ];
 
   return (

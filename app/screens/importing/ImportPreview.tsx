@@ -3,7 +3,7 @@ import { amountFormatter } from '@storefront/core/rules/money/amounts';
 import { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { Button, SmallButton } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { Copy, Hint, Label } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
@@ -61,9 +61,7 @@ export function ImportPreview({ importing, currency }: { importing: Importing; c
       <Copy color="muted">{preview || error ? fileName : t('catalog.import.reading', { name: fileName })}</Copy>
       {error && (
         <Notice tone="danger" message={isTooLarge ? t('catalog.import.tooLarge') : failureReason(error)}>
-          {!preview && !(error instanceof Refusal) && (
-            <Button compact kind="secondary" label={t('common.retry')} onPress={importing.retry} />
-          )}
+          {!preview && !(error instanceof Refusal) && <SmallButton label={t('common.retry')} onPress={importing.retry} />}
         </Notice>
       )}
       {preview && (

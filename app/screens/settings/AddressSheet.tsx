@@ -4,15 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { PinQuestion } from '../../components/PinQuestion';
 import { useShop } from '../../contexts/shop';
+import { AddressFields } from '../setup/SetupFields';
 import { usePickupLocator } from '../setup/usePickupLocator';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
-import { AddressFields } from '../setup/AddressFields';
-import { FormSheet } from './FormSheet';
+import { FormSheet, type Question, type SettingProps } from './FormSheet';
 
 type Pin = Pick<ShopStore, 'lat' | 'lng'>;
 type Values = Pin & Pick<ShopStore, 'pickupAddress'>;
 
-export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function AddressSheet(sheet: SettingProps): ReactElement {
   const store = useShop();
   const { form, seen, save } = useStoreForm<Values>(({ pickupAddress, lat, lng }) => ({ pickupAddress, lat, lng }));
   const locator = usePickupLocator();
@@ -38,15 +38,9 @@ export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement
     return { ok: false };
   }
 
+  const aboutPin: Question<Values> = saveBy => <PinQuestion onKeep={saveBy(keepPin)} onDrop={saveBy(lookUp)} />;
   return (
-    <FormSheet<Values>
-      title={t('setup.address')}
-      form={form}
-      progress={save}
-      onSave={onSave}
-      question={asksAboutPin && (saveBy => <PinQuestion onKeep={saveBy(keepPin)} onDrop={saveBy(lookUp)} />)}
-      onClose={onClose}
-    >
+    <FormSheet<Values> {...sheet} form={form} progress={save} onSave={onSave} question={asksAboutPin && aboutPin}>
       <AddressFields locator={locator} />
       {store.lat === null && locator.status === 'unasked' && <Notice tone="neutral" message={t('settings.notOnMap')} />}
     </FormSheet>

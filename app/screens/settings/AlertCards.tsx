@@ -2,7 +2,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
+import { SmallButton } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { Hint } from '../../components/Copy';
 import { Notice } from '../../components/Notice';
@@ -31,13 +31,7 @@ function BrowserPermission({ tab }: { tab: BrowserTab }): ReactElement {
     <>
       <Hint>{t(`alerts.permission.${permission}`)}</Hint>
       {permission === 'default' && (
-        <Button
-          compact
-          kind="secondary"
-          icon="notifications"
-          label={t('alerts.allow')}
-          onPress={() => tab.askToNotify().then(setPermission)}
-        />
+        <SmallButton icon="notifications" label={t('alerts.allow')} onPress={() => tab.askToNotify().then(setPermission)} />
       )}
     </>
   );
@@ -59,7 +53,7 @@ export function AlertCards(): ReactElement {
         />
         <Divider />
         <Hint>{t('alerts.volumeHint')}</Hint>
-        <Button compact kind="secondary" icon="volume-up" label={t('alerts.testVolume')} onPress={chime} />
+        <SmallButton icon="volume-up" label={t('alerts.testVolume')} onPress={chime} />
         {browserTab && <BrowserPermission tab={browserTab} />}
       </Card>
       <Card title={t('alerts.mail')}>

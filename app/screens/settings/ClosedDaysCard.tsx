@@ -44,10 +44,9 @@ export function ClosedDaysCard(): ReactElement {
   function checkLastDay(last: string): string | undefined {
     const first = getValues('closedFrom');
     if (!first || last < first) return t('ordering.beforeFirstDay');
-    return field.value.length + daysBetween(first, last) >= LIMITS.closedDays
-      ? t('ordering.tooManyDays', { most: LIMITS.closedDays })
-      : undefined;
+    if (field.value.length + daysBetween(first, last) >= LIMITS.closedDays) return t('ordering.tooManyDays', { most: LIMITS.closedDays });
   }
+  const checkFirstDay = (first: string): string | undefined => (first < today ? t('ordering.dayPassed') : checkLastDay(first));
   async function add(): Promise<void> {
     if (!(await trigger(['closedFrom', 'closedUntil']))) return;
     if (!getValues('closedFrom')) return setError('closedFrom', { message: t('common.field.required') });
@@ -63,21 +62,12 @@ export function ClosedDaysCard(): ReactElement {
         const reopen = (): void => field.onChange(field.value.filter(day => day < first || day > last));
         return (
           <Stack row key={first}>
-            <Stack grow>
-              <Copy>{days}</Copy>
-            </Stack>
+            <Copy grow>{days}</Copy>
             <IconButton icon="delete-outline" color="muted" label={t('ordering.reopen', { days })} onPress={reopen} />
           </Stack>
         );
       })}
-      <DateField
-        optional
-        control={control}
-        name="closedFrom"
-        label={t('ordering.closedFrom')}
-        earliest={today}
-        check={day => (day < today ? t('ordering.dayPassed') : checkLastDay(day))}
-      />
+      <DateField optional control={control} name="closedFrom" label={t('ordering.closedFrom')} earliest={today} check={checkFirstDay} />
       <DateField optional control={control} name="closedUntil" label={t('ordering.closedUntil')} earliest={today} check={checkLastDay} />
       <Button kind="quiet" icon="add" label={t('ordering.addClosed')} onPress={() => void add()} />
     </Card>

@@ -8,15 +8,14 @@ import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
 import { failureReason } from '../../utils/failureReason';
 import { showFieldErrors } from '../../utils/formErrors';
-import { FormSheet } from './FormSheet';
-import { SheetRow } from './SheetRow';
+import { FormSheet, SheetRow, type SettingProps } from './FormSheet';
 
-function PayoutSheet({ onClose }: { onClose: () => void }): ReactElement {
+function PayoutSheet(sheet: SettingProps): ReactElement {
   const holder = useRead('GET /stores/:id/payout').data?.account?.holder ?? '';
   const form = useForm({ defaultValues: { holder, number: '' } });
   const save = useWrite('PUT /stores/:id/payout', { refresh: ['/payout'], onRefused: refusal => showFieldErrors(form, refusal) });
   return (
-    <FormSheet title={t('settings.payout')} form={form} progress={save} onSave={body => save.run({ body })} onClose={onClose}>
+    <FormSheet {...sheet} form={form} progress={save} onSave={body => save.run({ body })}>
       <Copy color="muted">{t('settings.payoutIntro')}</Copy>
       <TextField control={form.control} name="holder" label={t('settings.holder')} autoCapitalize="words" />
       <TextField control={form.control} name="number" kind="code" label={t('settings.number')} autoComplete="off" />

@@ -12,9 +12,11 @@ import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
+import type { SettingProps } from './FormSheet';
 
 function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn): ReactElement {
   const { dateTime } = useFormats();
+  const name = system && t(browser ? 'account.signIns.browser' : 'account.signIns.app', { browser: browser ?? '', system });
   const times = [
     t('account.signIns.since', { when: dateTime(signedInAt) }),
     !current && t('account.signIns.lastUsed', { when: dateTime(lastUsedAt) }),
@@ -24,11 +26,7 @@ function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn)
       testID="sign-in"
       icon={browser ? 'language' : 'smartphone'}
       tone={current ? 'success' : 'neutral'}
-      title={
-        system
-          ? t(browser ? 'account.signIns.browser' : 'account.signIns.app', { browser: browser ?? '', system })
-          : t('account.signIns.unknown')
-      }
+      title={name || t('account.signIns.unknown')}
       subtitle={times.filter(Boolean).join('\n')}
     >
       {current && <StatusPill tone="success" label={t('account.signIns.current')} />}
@@ -36,7 +34,7 @@ function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn)
   );
 }
 
-export function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function SignInsSheet(sheet: SettingProps): ReactElement {
   const read = useRead('GET /account/sign-ins', { fresh: true });
   const end = useWrite('POST /auth/sign-out-others', {
     refresh: ['/sign-ins'],
@@ -45,8 +43,8 @@ export function SignInsSheet({ onClose }: { onClose: () => void }): ReactElement
   const count = read.data?.items.filter(({ current }) => !current).length ?? 0;
   return (
     <Sheet
-      title={t('account.signIns.title')}
-      onClose={onClose}
+      {...sheet}
+
       footer={count > 0 && <Button kind="danger" label={t('account.signIns.end', { count })} progress={end} onPress={() => end.run()} />}
     >
       <AwaitRead read={read}>

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
+import { Caption } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -18,12 +18,10 @@ import { zoneLabel } from '../../utils/timeZones';
 import { AccountButtons } from '../account/AccountButtons';
 import { AddressSheet } from './AddressSheet';
 import { AlertCards } from './AlertCards';
-import { CapacitySheet } from './CapacitySheet';
+import { SheetRow } from './FormSheet';
 import { PayoutRow } from './PayoutRow';
-import { ProfileSheet } from './ProfileSheet';
-import { RatesSheet } from './RatesSheet';
-import { SheetRow } from './SheetRow';
 import { SignInsSheet } from './SignInsSheet';
+import { CapacitySheet, ProfileSheet, RatesSheet } from './StoreSheets';
 import { StoreSwitch } from './StoreSwitch';
 import { TaxSheet } from './TaxSheet';
 
@@ -63,9 +61,7 @@ export default function StoreSettingsScreen({ navigation }: StackProps<'Settings
           subtitle={t('settings.storeIdHint')}
           trailing={<IconButton icon="content-copy" label={t('settings.copyId')} onPress={copyId} />}
         >
-          <Copy selectable variant="caption" color="muted">
-            {store.id}
-          </Copy>
+          <Caption selectable>{store.id}</Caption>
         </ListRow>
         <Stack style={styles.switch}>
           <StoreSwitch

@@ -1,15 +1,12 @@
 import type { InputOf } from '@storefront/core/contract/endpoints';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import type { ComponentProps, ReactElement } from 'react';
+import { SmallButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 
-interface Props {
-  label: string;
-  hint: string;
-  value: boolean;
+interface Props extends Pick<ComponentProps<typeof SwitchRow>, 'label' | 'hint' | 'value'> {
   edit: (value: boolean) => InputOf<'PATCH /stores/:id'>;
 }
 
@@ -21,7 +18,7 @@ export function StoreSwitch({ edit, ...row }: Props): ReactElement {
       <SwitchRow {...row} busy={save.busy} onChange={value => save.run({ body: edit(value) })} />
       {save.stalled && (
         <Notice tone="warning" message={t('common.slow')}>
-          <Button compact kind="secondary" label={t('common.retry')} onPress={save.retry} />
+          <SmallButton label={t('common.retry')} onPress={save.retry} />
         </Notice>
       )}
     </>

@@ -5,10 +5,11 @@ import { minorDigits } from '@storefront/core/rules/money/amounts';
 import { addedTax, readPercent, taxOn } from '@storefront/core/rules/money/tax';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useController, useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, SmallButton } from '../../components/Button';
 import { Hint } from '../../components/Copy';
+import { useField } from '../../components/form/FieldFrame';
 import { LabelledChips } from '../../components/form/LabelledChips';
 import { NumericField } from '../../components/form/NumericField';
 import { TextField } from '../../components/form/TextField';
@@ -17,7 +18,7 @@ import { Stack } from '../../components/Stack';
 import { SELECT_ON_FOCUS } from '../../components/selectOnFocus';
 import { useFormats } from '../../contexts/shop';
 import { useStoreForm } from '../../hooks/forms/useStoreForm';
-import { FormSheet } from './FormSheet';
+import { FormSheet, type SettingProps } from './FormSheet';
 
 interface TaxValues {
   mode: TaxMode;
@@ -77,7 +78,7 @@ function RateFields({ control }: Props): ReactElement {
         );
       })}
       {fields.length < LIMITS.taxRates && (
-        <Button compact kind="secondary" icon="add" label={t('tax.add')} onPress={() => append(blankRate(), { shouldFocus: false })} />
+        <SmallButton icon="add" label={t('tax.add')} onPress={() => append(blankRate(), { shouldFocus: false })} />
       )}
       <Hint>{t('tax.firstRate')}</Hint>
     </>
@@ -94,10 +95,10 @@ function Example({ control }: Props): ReactElement {
   );
 }
 
-export function TaxSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function TaxSheet(sheet: SettingProps): ReactElement {
   const { form, changes, save } = useStoreForm(valuesOf, { refusalFields: { rate_in_use: 'root' } });
   const { control, formState } = form;
-  const { field: mode } = useController({ control, name: 'mode' });
+  const mode = useField({ control, name: 'mode' });
   function send(): ReturnType<typeof save.run> {
     // With no tax the rates are out of view and unchecked, so they stay as they were.
     const { rates, ...rest } = changes();
@@ -106,14 +107,8 @@ export function TaxSheet({ onClose }: { onClose: () => void }): ReactElement {
   const inUse = formState.errors.root?.message;
 
   return (
-    <FormSheet title={t('tax.title')} form={form} progress={save} onSave={send} onClose={onClose}>
-      <LabelledChips
-        label={t('tax.mode')}
-        error={formState.errors.mode?.message}
-        choices={MODES.map(value => ({ value, label: t(`tax.modes.${value}`) }))}
-        value={mode.value}
-        onChange={mode.onChange}
-      />
+    <FormSheet {...sheet} form={form} progress={save} onSave={send}>
+      <LabelledChips {...mode} label={t('tax.mode')} choices={MODES.map(value => ({ value, label: t(`tax.modes.${value}`) }))} />
       <Example control={control} />
       {mode.value !== 'none' && <RateFields control={control} />}
       {!!inUse && <Notice revealed tone="danger" message={inUse} />}

@@ -2,14 +2,11 @@ import { nameOnDevice, zonedFormat } from '@storefront/core/rules/time/calendar'
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Pressable, StyleSheet } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
-import { Copy } from '../../components/Copy';
 import { EmptyState } from '../../components/EmptyState';
-import { FieldBox } from '../../components/FieldBox';
+import { PickerBox } from '../../components/FieldBox';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { FormScroll } from '../../components/FormScroll';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SearchStrip } from '../../components/SearchField';
@@ -18,7 +15,6 @@ import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useNow } from '../../hooks/ui/useNow';
 import { deviceLanguage } from '../../services/device/deviceLanguage';
-import { SIZE } from '../../utils/theme';
 import { phoneTimeZone, zoneLabel } from '../../utils/timeZones';
 
 interface Picking {
@@ -64,6 +60,7 @@ export function TimeZoneField(): ReactElement {
   const clockIn = (timeZone: string): string => zonedFormat(deviceLanguage(), { timeZone, hour: 'numeric', minute: '2-digit' }).format(now);
   const [before, after] = [clockIn(useShop().timeZone), clockIn(field.value)];
   const zone = zoneLabel(field.value);
+  const open = (): void => setIsChoosing(true);
   const pick = (picked: string): void => {
     field.onChange(picked);
     setIsChoosing(false);
@@ -72,14 +69,7 @@ export function TimeZoneField(): ReactElement {
   return (
     <>
       <FieldFrame label={t('settings.timeZone')} hint={t('settings.timeZoneHint')} error={fieldState.error?.message}>
-        <Pressable role="button" aria-label={t('settings.timeZoneIs', { zone })} onPress={() => setIsChoosing(true)}>
-          {({ pressed }) => (
-            <FieldBox focused={pressed} invalid={fieldState.invalid} style={styles.box}>
-              <Copy style={styles.zone}>{zone}</Copy>
-              <Icon name="search" size={20} />
-            </FieldBox>
-          )}
-        </Pressable>
+        <PickerBox aria-label={t('settings.timeZoneIs', { zone })} text={zone} icon="search" invalid={fieldState.invalid} onPress={open} />
       </FieldFrame>
       {!nameOnDevice(field.value) && <Notice tone="warning" message={t('settings.unknownZone')} />}
       {before !== after && (
@@ -95,5 +85,3 @@ export function TimeZoneField(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ box: { minHeight: SIZE.control, paddingHorizontal: 12 }, zone: { flex: 1 } });

@@ -9,22 +9,18 @@ import { EmptyState } from '../../components/EmptyState';
 import { ProgressSteps } from '../../components/ProgressSteps';
 import { HeaderlessScreen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { TapShield } from '../../components/TapShield';
+import { TapPause } from '../../components/TapShield';
 import { useUnloadWarning } from '../../hooks/forms/useLeaveGuard';
+import { AddressFields, FirstItemFields, ProfileFields } from './SetupFields';
 import { SETUP_STEPS, useStoreSetup } from './useStoreSetup';
 import { useRead } from '../../hooks/data/useRead';
-import { useTapPause } from '../../hooks/ui/useTapPause';
 import { SPACE } from '../../utils/theme';
 import { AccountButtons } from '../account/AccountButtons';
 import { ImportButton, ImportPreview } from '../importing/ImportPreview';
-import { AddressFields } from './AddressFields';
-import { FirstItemFields } from './FirstItemFields';
-import { ProfileFields } from './ProfileFields';
 
 export default function StoreSetupScreen(): ReactElement {
   const { form, step, locator, progress, back, next, skip, importing, pickFile } = useStoreSetup();
   const { data: account, retry } = useRead('GET /account');
-  const paused = useTapPause(step);
   const name = SETUP_STEPS[step] ?? 'profile';
 
   useUnloadWarning(form.formState.isDirty);
@@ -63,12 +59,12 @@ export default function StoreSetupScreen(): ReactElement {
   }
 
   const footer = (
-    <TapShield up={paused}>
+    <TapPause after={step}>
       <Stack row>
         {step > 0 && <Button kind="secondary" label={t('common.back')} disabled={progress.busy} onPress={back} />}
         <Button grow label={t(name === 'item' ? 'setup.finish' : 'common.next')} progress={progress} onPress={next} />
       </Stack>
-    </TapShield>
+    </TapPause>
   );
 
   return (

@@ -1,17 +1,15 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
+import { FormCard } from '../../components/Card';
 import { Copy, Heading } from '../../components/Copy';
 import { IconSquare } from '../../components/IconSquare';
 import { Notice } from '../../components/Notice';
 import { HeaderlessScreen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { CodeStep, EmailStep, LinkStep } from './SignInSteps';
 import { useSignIn } from './useSignIn';
 import { SPACE } from '../../utils/theme';
-import { CodeStep } from './CodeStep';
-import { EmailStep } from './EmailStep';
-import { LinkStep } from './LinkStep';
 
 const STEPS = { email: EmailStep, code: CodeStep };
 
@@ -30,10 +28,10 @@ export default function SignInScreen(): ReactElement {
             {t('account.tagline')}
           </Copy>
         </Stack>
-        <Card style={styles.card}>
+        <FormCard>
           {!!flow.notice && <Notice tone="warning" message={flow.notice} />}
           {flow.link ? <LinkStep key={flow.link.code} flow={flow} link={flow.link} /> : <Step flow={flow} />}
-        </Card>
+        </FormCard>
       </Stack>
     </HeaderlessScreen>
   );
@@ -42,5 +40,4 @@ export default function SignInScreen(): ReactElement {
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 420, alignSelf: 'center', marginVertical: 'auto', paddingBottom: SPACE.xxl },
   brand: { alignItems: 'center' },
-  card: { gap: SPACE.md },
 });

@@ -10,7 +10,7 @@ import { usePagedList } from '../../hooks/data/usePagedList';
 import { useRead } from '../../hooks/data/useRead';
 import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
 import type { StackProps } from '../../navigation/routes';
-import { GiftCardSheet } from '../giftCards/GiftCardSheet';
+import { GiftCardSheet } from '../giftCards/GiftCardSheets';
 import { daysName } from './periods';
 
 function SoldCard({ giftCardId, onClose }: { giftCardId: string; onClose: () => void }): ReactElement | null {

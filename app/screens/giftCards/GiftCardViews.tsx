@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
+import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
@@ -13,8 +14,22 @@ import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
 
 const TONES = { active: 'success', depleted: 'neutral', void: 'danger' } as const;
 
-export function GiftCardStatus({ card }: { card: ShopGiftCard }): ReactElement {
+function GiftCardStatus({ card }: { card: ShopGiftCard }): ReactElement {
   return <StatusPill tone={TONES[card.status]} label={t(`giftCards.status.${card.status}`)} />;
+}
+
+export function GiftCardRow({ card, onPress }: { card: ShopGiftCard; onPress: () => void }): ReactElement {
+  return (
+    <ListRow
+      icon="card-giftcard"
+      title={t('giftCards.ending', { ending: card.code.slice(-4) })}
+      subtitle={card.customerName ?? undefined}
+      trailing={useFormats().money(card.balance)}
+      onPress={onPress}
+    >
+      <GiftCardStatus card={card} />
+    </ListRow>
+  );
 }
 
 export function GiftCardFacts({ card }: { card: ShopGiftCard }): ReactElement {
