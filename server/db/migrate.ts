@@ -28,7 +28,7 @@ import { addFamiliesAndCategories } from './migrations/0026-catalog';
 import { addBookingCapacity } from './migrations/0027-bookings';
 import { addTerms } from './migrations/0028-terms';
 import { keepBuyerCancels } from './migrations/0029-alerts';
-import { spellOutEvents } from './migrations/0030-feed';
+import { appendSavedReplies } from './migrations/0030-saved-replies';
 import { addOrderColumns } from './migrations/0031-order-columns';
 import { shortenStockMoves } from './migrations/0032-stock-moves';
 
@@ -60,7 +60,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0027-bookings': addBookingCapacity,
   '0028-terms': addTerms,
   '0029-alerts': keepBuyerCancels,
-  '0030-feed': spellOutEvents,
+  '0030-saved-replies': appendSavedReplies,
   '0031-order-columns': addOrderColumns,
   '0032-stock-moves': shortenStockMoves,
 };

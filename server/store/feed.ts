@@ -19,6 +19,33 @@ export const RESET: StoreEvent = { type: 'feed.reset' };
 
 const dayOf = (instant: string): number => Math.floor(Date.parse(instant) / DAY);
 
+/**
+ * The events that every order makes are stored as lists: the place of their form here, and then their values.
+ * Stored rows depend on this table, so it may only grow at its end.
+ */
+const SHORT_FORMS: [type: StoreEvent['type'], ...fields: (keyof StoreEvent)[]][] = [
+  ['product.changed', 'recordId'],
+  ['customer.changed', 'recordId'],
+  ['order.changed', 'orderId', 'version', 'packingVersion', 'number'],
+  ['order.placed', 'orderId', 'version', 'packingVersion', 'number', 'customerName', 'bySeller'],
+];
+
+type StoredEvent = StoreEvent | [form: number, ...values: unknown[]];
+
+function pack(event: StoreEvent): StoredEvent {
+  const form = SHORT_FORMS.findIndex(([type]) => type === event.type);
+  const values = (SHORT_FORMS[form] ?? []).slice(1).map(field => event[field as keyof StoreEvent]);
+  const fits = form >= 0 && Object.keys(event).length === values.length + 1 && !values.includes(undefined);
+  return fits ? [form, ...values] : event;
+}
+
+function unpack(stored: StoredEvent): StoreEvent {
+  if (!Array.isArray(stored)) return stored;
+  const [form, ...values] = stored;
+  const [type, ...fields] = SHORT_FORMS[form] ?? [RESET.type];
+  return { type, ...Object.fromEntries(fields.map((field, place) => [field, values[place]])) };
+}
+
 const insertEvents = prepared((db, storeId: string, row: { seq: number; day: number; events: string }) =>
   db.insertInto('storeEvents').values({ storeNumber: numberOfStore(storeId), ...row })
 );
@@ -34,15 +61,15 @@ const writesAfter = prepared((db, storeId: string, after: number) =>
 
 /** An event that a write emitted twice is kept once. */
 export async function saveEvents(db: Db, storeId: string, seq: number, events: StoreEvent[], now: string): Promise<void> {
-  const distinct = new Set(events.map(event => JSON.stringify(event)));
+  const distinct = new Set(events.map(event => JSON.stringify(pack(event))));
   await insertEvents(db, storeId, { seq, day: dayOf(now), events: `[${[...distinct].join(',')}]` });
 }
 
 export async function eventsAfter({ db, storeId }: { db: Db; storeId: string }, after: number): Promise<Feed> {
   let feed: Feed = { events: [], cursor: String(after) };
   for (const { seq, events } of await writesAfter(db, storeId, after)) {
-    const stored: StoreEvent[] = JSON.parse(events);
-    feed = { events: feed.events.concat(stored), cursor: String(seq) };
+    const stored: StoredEvent[] = JSON.parse(events);
+    feed = { events: feed.events.concat(stored.map(unpack)), cursor: String(seq) };
     if (feed.events.length > MOST_EVENTS) break;
   }
   return feed;
