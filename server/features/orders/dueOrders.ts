@@ -33,7 +33,7 @@ export async function countDue(
   const count = orders.select(eb => eb.fn.countAll<number>().as('count'));
   const { toPrepare, late, nextLate } = await db
     .selectNoFrom([
-      count.where('status', '=', 'accepted').where('dueKey', '<', midnight).as('toPrepare'),
+      count.where('tab', '=', 'in_progress').where('status', '=', 'accepted').where('dueKey', '<', midnight).as('toPrepare'),
       count.where('lateKey', '<', clock.now).as('late'),
       orders.select('lateKey').where('lateKey', '>=', clock.now).orderBy('lateKey').limit(1).as('nextLate'),
     ])

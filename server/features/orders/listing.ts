@@ -12,7 +12,7 @@ import type { StoreScope } from '../../store/storeWriter';
 import { mapInSlices } from '../../timeSlices';
 import { keptCustomerId } from '../customers/queries';
 import { dueIn, dueSpan } from './dueOrders';
-import { hasColumn } from './orderColumns';
+import { hasColumn, jsonOfColumns } from './orderColumns';
 import { toOrder, withShortages, type OrderRows } from './queries';
 import { candidateRuns } from './wordIndex';
 
@@ -34,10 +34,8 @@ const TABS_OF: Record<OrderStatus, OrderPlace[]> = {
 function tabsFor({ tab, status, day, sort, late, scheduled, withScheduled }: OrderQuery): OrderPlace[] | undefined {
   if (tab) return withScheduled ? [tab, 'scheduled'] : [tab];
   if (late || scheduled) return undefined;
-  const isByDue = Boolean(day ?? sort);
-  if (!status) return isByDue ? [...orderTab.options, 'scheduled'] : undefined;
-  // By due time, a status has an index of its own.
-  return isByDue ? undefined : TABS_OF[status];
+  if (status) return TABS_OF[status];
+  return (day ?? sort) ? [...orderTab.options, 'scheduled'] : undefined;
 }
 
 function filtered(rows: OrderRows, query: OrderQuery, now: string): OrderRows {
@@ -88,32 +86,21 @@ async function orderNamedIn(rows: OrderRows, q = ''): Promise<OrderRows | undefi
   return (await named?.executeTakeFirst()) && named;
 }
 
-/** The contract's type is that of the whole order, which is what a caller gets who names no fields. */
-function withOnly(fields: string[], order: Record<string, unknown>): ShopOrder {
-  const chosen: Record<string, unknown> = {};
-  for (const field of fields) chosen[field] = order[field];
-  return chosen as ShopOrder;
-}
-
-async function pageOf(scope: StoreScope, rows: OrderRows, query: OrderQuery): Promise<Page<ShopOrder>> {
+async function pageOf(scope: StoreScope, rows: OrderRows, query: OrderQuery): Promise<Page<Partial<ShopOrder> | StoredJson>> {
   const { by, direction } = listOrderOf(query);
   const column = query.late ? 'lateKey' : SORT_COLUMNS[by];
   const sorted = rows.clearSelect().select(column).where(column, 'is not', null);
   const fields = query.fields?.length ? [...new Set(['id', ...query.fields])] : undefined;
   if (fields?.every(hasColumn)) {
-    return pageThrough(sorted.select(fields), [column, direction], query, row => {
-      const order = withOnly(fields, row);
-      order.customer &&= JSON.parse(row.customer);
-      return order;
-    });
+    return pageThrough(sorted.select(jsonOfColumns(fields).as('json')), [column, direction], query, row => new StoredJson(row.json));
   }
   const { items, nextCursor } = await pageThrough(sorted.select(['status', 'record']), [column, direction], query, row => row);
+  const showsStock = !fields || fields.includes('shortages') || fields.includes('needsStock');
   const orders = await mapInSlices(items, async row => {
     // Only a new order has more to show than its record holds.
-    if (!fields && row.status !== 'new') return new StoredJson(row.record) as unknown as ShopOrder;
-    const order =
-      !fields || fields.includes('shortages') || fields.includes('needsStock') ? await withShortages(scope, toOrder(row)) : toOrder(row);
-    return fields ? withOnly(fields, order) : order;
+    if (!fields && row.status !== 'new') return new StoredJson(row.record);
+    const order = showsStock ? await withShortages(scope, toOrder(row)) : toOrder(row);
+    return fields ? Object.fromEntries(fields.map(field => [field, order[field as keyof ShopOrder]])) : order;
   });
   return { items: orders, nextCursor };
 }
@@ -140,7 +127,8 @@ export async function listOrders(scope: StoreScope, query: OrderQuery, now: stri
   const { items, nextCursor } = await pageOf(scope, rows, query);
   const counts = { new: counters.new, in_progress: counters.in_progress, done: counters.done, cancelled: counters.cancelled };
   return {
-    items,
+    // The contract's type is that of the whole order, which is what a caller gets who names no fields.
+    items: items as ShopOrder[],
     nextCursor,
     counts,
     filterCounts: { attention: counters.attention, unpaid: counters.unpaid, owed: counters.owed, scheduled: counters.scheduled },

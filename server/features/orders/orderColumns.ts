@@ -1,4 +1,5 @@
 // All that is derived from an order to find and count it. Saving, upgrading and `check` share it, so a new column or count goes here alone.
+import { sql, type RawBuilder } from 'kysely';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { filingOf, owedOn } from '@storefront/core/rules/orders/orderFacts';
 import { COUNTER_VIEWS, passesFixedFilters, sortKeyOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
@@ -36,10 +37,19 @@ export function columnsOf(order: ShopOrder): OrderColumns {
   };
 }
 
-const FIELD_COLUMNS = ['id', 'number', 'status', 'createdAt', 'total', 'fulfilment', 'customerId', 'customer'] as const;
+/** These hold ids, times and fixed words, so none needs escaping in JSON. */
+const TEXT_FIELDS = ['id', 'status', 'createdAt', 'fulfilment', 'customerId'];
+const JSON_FIELDS = ['number', 'total', 'customer'];
 
 /** Whether a field of an order can be read without its record. */
-export const hasColumn = (field: string): field is (typeof FIELD_COLUMNS)[number] => FIELD_COLUMNS.some(column => column === field);
+export const hasColumn = (field: string): boolean => TEXT_FIELDS.includes(field) || JSON_FIELDS.includes(field);
+
+/** Has the database write such fields as one JSON object, since each value that it hands over costs more than finding it. */
+export function jsonOfColumns(fields: string[]): RawBuilder<string> {
+  const valueOf = (field: string): string => (TEXT_FIELDS.includes(field) ? `coalesce('"' || "${field}" || '"', 'null')` : `"${field}"`);
+  const members = fields.filter(hasColumn).map((field, index) => `'${index > 0 ? ',' : '{'}"${field}":' || ${valueOf(field)}`);
+  return sql.raw(`${members.join(' || ')} || '}'`);
+}
 
 /** The store's counters of orders, each with the list that it counts. */
 export const ORDER_COUNTS = Object.entries(COUNTER_VIEWS) as [keyof typeof COUNTER_VIEWS, OrderView][];
