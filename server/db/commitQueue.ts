@@ -18,18 +18,33 @@ type RunStatement = (statement: string) => Promise<unknown>;
 export type Transact = <T>(work: (db: Db, run: RunStatement) => Promise<T>) => Promise<T>;
 export type QueuedWrite = <T>(work: (db: Db) => Promise<T>) => Promise<T>;
 
+/** What a write leaves for the later ones of its commit. It is saved once, after the last of them. */
+export interface CommitNote {
+  save(): Promise<void>;
+}
+
+const notes = new WeakMap<Db, Map<string, CommitNote | undefined>>();
+
+export const noteOfCommit = (db: Db, name: string): CommitNote | undefined => notes.get(db)?.get(name);
+
+/** Replaces the note of that name. If the write then fails, the earlier note holds again. */
+export const leaveNote = (db: Db, name: string, note: CommitNote | undefined): void =>
+  void notes.set(db, new Map(notes.get(db)).set(name, note));
+
 async function attempt(db: Db, { work, resolve }: Write): Promise<Answer> {
   const result = await work(db);
   return () => resolve(result);
 }
 
 async function attemptInSavepoint(db: Db, run: RunStatement, write: Write): Promise<Answer> {
+  const earlierNotes = notes.get(db);
   await run('savepoint write');
   try {
     const answer = await attempt(db, write);
     await run('release write');
     return answer;
   } catch (error) {
+    notes.set(db, new Map(earlierNotes));
     // A full disk or a lost connection undoes the whole transaction, and with it the earlier writes.
     await run('rollback to write').catch(() => Promise.reject(error));
     await run('release write');
@@ -75,7 +90,11 @@ export function commitQueue(transact: Transact, { turnMs, onEmpty }: QueueOption
     while (waiting.length > 0) {
       await gather();
       const batch = waiting.splice(0, MOST_WRITES_PER_COMMIT);
-      await transact((db, run) => attemptAll(db, run, batch)).then(
+      await transact(async (db, run) => {
+        const answers = await attemptAll(db, run, batch);
+        for (const note of notes.get(db)?.values() ?? []) await note?.save();
+        return answers;
+      }).then(
         answers => answers.forEach(answer => answer()),
         (error: unknown) => batch.forEach(write => write.reject(error))
       );

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { Db } from '../db/database';
 import { lockStore, saveCounters, type Counters } from './counters';
-import { RESET, saveEvents } from './feed';
+import { feedRowOf, RESET, saveFeed } from './feed';
 
 const SKIPPED_NUMBERS = 10_000;
 
@@ -16,9 +16,9 @@ async function leapAhead(db: Db, storeId: string): Promise<void> {
   counters.lastInvoice = (counters.lastInvoice ?? 0) + skipped;
   counters.skippedInvoices = (counters.skippedInvoices ?? 0) + skipped;
   // A store writes less than once a millisecond, so the clock is past every cursor that was handed out.
-  const seq = Math.max(locked.writes, Date.now());
+  const seq = Math.max(locked.writes + 1, Date.now());
   await saveCounters(db, storeId, { writes: seq, counters: JSON.stringify(counters) });
-  await saveEvents(db, storeId, seq, [RESET], counters.restoredAt);
+  await saveFeed(db, storeId, [feedRowOf(seq, [RESET], counters.restoredAt)]);
 }
 
 /** Restored data knows nothing of what came after its backup: which sign-ins ended, and which cursors and numbers were given out. */

@@ -43,28 +43,23 @@ export async function presentSeq(db: Db, storeId: string): Promise<number> {
   return found(row, 'store').writes;
 }
 
-const countWrite = prepared((db, storeId: string) =>
+const lockRow = prepared((db, storeId: string) =>
   db
     .updateTable('storeCounters')
-    .set(eb => ({ writes: eb('writes', '+', 1) }))
+    .set(eb => ({ writes: eb.ref('writes') }))
     .where('storeId', '=', storeId)
     .returning(['writes', 'counters'])
 );
 
-interface Tally {
-  /** The number of a write. */
+export interface Tally {
+  /** The number of the latest write. */
   writes: number;
   counters: string;
 }
 
-/** Makes this transaction the store's only writer, and numbers the write. Finds nothing if the store is gone. */
-export async function lockStore(db: Db, storeId: string): Promise<Tally | undefined> {
-  return (await countWrite(db, storeId))[0];
-}
+/** Makes this transaction the store's only writer. Finds nothing if the store is gone. */
+export const lockStore = async (db: Db, storeId: string): Promise<Tally | undefined> => (await lockRow(db, storeId))[0];
 
-const setTally = prepared((db, storeId: string, tally: Tally) => db.updateTable('storeCounters').set(tally).where('storeId', '=', storeId));
-
-/** Ends what `lockStore` began. */
-export async function saveCounters(db: Db, storeId: string, tally: Tally): Promise<void> {
-  await setTally(db, storeId, tally);
-}
+export const saveCounters = prepared((db, storeId: string, tally: Tally) =>
+  db.updateTable('storeCounters').set(tally).where('storeId', '=', storeId)
+);

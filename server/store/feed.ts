@@ -4,6 +4,7 @@ import type { StoreEvent } from '@storefront/core/contract/stores';
 import { DAY } from '@storefront/core/rules/time/durations';
 import type { Database, Db } from '../db/database';
 import { prepared } from '../db/prepared';
+import type { Tables } from '../db/tables';
 import { mapInSlices } from '../timeSlices';
 import { numberOfStore } from './storeNumber';
 
@@ -46,8 +47,16 @@ function unpack(stored: StoredEvent): StoreEvent {
   return { type, ...Object.fromEntries(fields.map((field, place) => [field, values[place]])) };
 }
 
-const insertEvents = prepared((db, storeId: string, row: { seq: number; day: number; events: string }) =>
-  db.insertInto('storeEvents').values({ storeNumber: numberOfStore(storeId), ...row })
+export type FeedRow = Omit<Tables['storeEvents'], 'storeNumber'>;
+
+/** An event that a write emitted twice is kept once. */
+export function feedRowOf(seq: number, events: StoreEvent[], now: string): FeedRow {
+  const distinct = new Set(events.map(event => JSON.stringify(pack(event))));
+  return { seq, day: dayOf(now), events: `[${[...distinct].join(',')}]` };
+}
+
+export const saveFeed = prepared((db, storeId: string, rows: FeedRow[]) =>
+  db.insertInto('storeEvents').values(rows.map(row => ({ ...row, storeNumber: numberOfStore(storeId) })))
 );
 const writesAfter = prepared((db, storeId: string, after: number) =>
   db
@@ -58,12 +67,6 @@ const writesAfter = prepared((db, storeId: string, after: number) =>
     .orderBy('seq')
     .limit(WRITES_AT_ONCE)
 );
-
-/** An event that a write emitted twice is kept once. */
-export async function saveEvents(db: Db, storeId: string, seq: number, events: StoreEvent[], now: string): Promise<void> {
-  const distinct = new Set(events.map(event => JSON.stringify(pack(event))));
-  await insertEvents(db, storeId, { seq, day: dayOf(now), events: `[${[...distinct].join(',')}]` });
-}
 
 export async function eventsAfter({ db, storeId }: { db: Db; storeId: string }, after: number): Promise<Feed> {
   let feed: Feed = { events: [], cursor: String(after) };

@@ -1,19 +1,22 @@
 import { v7 as newId } from 'uuid';
-import type { StoreEvent } from '@storefront/core/contract/stores';
+import type { ShopStore, StoreEvent } from '@storefront/core/contract/stores';
 import type { Moment } from '@storefront/core/rules/orders/orderChange';
 import { found } from '@storefront/core/rules/refusal';
 import type { Backend } from '../backend';
+import { leaveNote, noteOfCommit, type CommitNote } from '../db/commitQueue';
 import type { Db } from '../db/database';
 import { preparedInsert } from '../db/prepared';
 import type { Jobs } from './outbox/jobs';
 import { waitOf, type Job } from './outbox/queries';
-import { lockStore, saveCounters, type Counters } from './counters';
-import { saveEvents } from './feed';
+import { lockStore, saveCounters, type Counters, type Tally } from './counters';
+import { feedRowOf, saveFeed, type FeedRow } from './feed';
 
 /** Where a query looks: one store's rows. */
 export interface StoreScope {
   db: Db;
   storeId: string;
+  /** What the store's writer has read. Nobody else can change it before the commit. */
+  known?: { store?: ShopStore };
 }
 
 /** A store at one instant, as a request or a transaction sees it. */
@@ -48,14 +51,33 @@ interface News {
   jobs: Job[];
 }
 
+/** A store's writes that share a commit lock it once, hand this on, and save it once. */
+interface Turn extends Tally, Pick<StoreScope, 'known'> {
+  feed?: FeedRow[];
+}
+
 const insertJobs = preparedInsert('outbox');
+
+async function endTurn({ backend, db, storeId }: StoreTx, { writes, counters, feed = [] }: Turn): Promise<void> {
+  await saveCounters(db, storeId, { writes, counters });
+  if (feed.length === 0) return;
+  await saveFeed(db, storeId, feed);
+  await backend.database.announce(db, storeId);
+}
+
+/** A store without counters takes no further write, not even in this commit. */
+export async function endWrites(db: Db, storeId: string): Promise<void> {
+  await db.deleteFrom('storeCounters').where('storeId', '=', storeId).execute();
+  leaveNote(db, storeId, undefined);
+}
 
 async function asWriter<T>(
   { backend, db, storeId }: Pick<StoreTx, 'backend' | 'db' | 'storeId'>,
   news: News,
   work: (tx: StoreTx) => Promise<T>
 ): Promise<T> {
-  const { writes: seq, counters } = found(await lockStore(db, storeId), 'store');
+  const turn: Turn = (noteOfCommit(db, storeId) as (CommitNote & Turn) | undefined) ?? found(await lockStore(db, storeId), 'store');
+  const seq = turn.writes + 1;
   const now = backend.now();
   const events: StoreEvent[] = [];
   const jobs: Job[] = [];
@@ -68,19 +90,18 @@ async function asWriter<T>(
     nextSeq: () => ++tx.counters.lastMove,
     now,
     newId,
-    counters: JSON.parse(counters),
+    known: { ...turn.known },
+    counters: JSON.parse(turn.counters),
     emit: event => events.push(event),
     enqueue: (kind, payload, dueAt) => addJob(kind, payload, { queue: null, ...(dueAt ? { dueAt, waitingSince: null } : waitOf(now, 0)) }),
     enqueueInOrder: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
   };
   const value = await work(tx);
 
-  await saveCounters(db, storeId, { writes: seq, counters: JSON.stringify(tx.counters) });
   if (jobs.length > 0) await insertJobs(db, jobs);
-  if (events.length > 0) {
-    await saveEvents(db, storeId, seq, events, now);
-    await backend.database.announce(db, storeId);
-  }
+  const feed = events.length > 0 ? [...(turn.feed ?? []), feedRowOf(seq, events, now)] : turn.feed;
+  const next = { writes: seq, counters: JSON.stringify(tx.counters), known: tx.known, feed };
+  leaveNote(db, storeId, { ...next, save: () => endTurn(tx, next) });
   news.hasEvents ||= events.length > 0;
   news.jobs.push(...jobs);
   return value;

@@ -5,16 +5,16 @@ import type { Backend } from '../../backend';
 import { deleteInParts } from '../../db/deleteInParts';
 import { eraseStore } from '../../db/eraseStore';
 import type { Api } from '../../http/api';
-import { lockStore } from '../../store/counters';
 import type { Job } from '../../store/outbox/queries';
 import { changeRecord, countOf, rowsOf, totalOf } from '../../store/records';
-import { writeStoreInParts, type StoreReader, type StoreTx } from '../../store/storeWriter';
+import { endWrites, writeStoreInParts, type StoreReader, type StoreTx } from '../../store/storeWriter';
 import { stepBooking } from '../bookings/actions';
 import { pendingRequests } from '../bookings/queries';
 import { trySending } from '../mail/sending';
 import { countUnfinished, ordersOfCustomer, owedOnFulfilled } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { countUnmatchedPayments } from '../payments/queries';
+import { changeStore } from '../stores/queries';
 
 /** What stands between an account and its deletion. */
 async function deletionOutlook(reader: StoreReader): Promise<AccountDeletion> {
@@ -44,7 +44,7 @@ async function requireUnblocked(reader: StoreReader): Promise<void> {
 
 async function* turnBuyersAway(tx: StoreTx): AsyncGenerator<null, void> {
   await requireUnblocked(tx);
-  await tx.db.updateTable('stores').set({ published: 0 }).where('id', '=', tx.storeId).execute();
+  await changeStore(tx, { published: 0 });
   // One instant for them all, so that none expires between two parts and is refused.
   const { now } = tx;
   for (const { id } of await pendingRequests(tx).select('id').execute()) {
@@ -67,9 +67,9 @@ async function closeStore(backend: Backend, storeId: string): Promise<void> {
   const isOpen = await backend.database.db.selectFrom('storeCounters').select('storeId').where('storeId', '=', storeId).executeTakeFirst();
   if (isOpen) await writeStoreInParts(backend, storeId, turnBuyersAway);
   const unsent = await backend.database.write(async db => {
-    await lockStore(db, storeId);
+    // First, so that no other write comes between the check and the commit.
+    await endWrites(db, storeId);
     await requireUnblocked({ backend, db, storeId, now: backend.now() });
-    await db.deleteFrom('storeCounters').where('storeId', '=', storeId).execute();
     const mails = db.deleteFrom('outbox').where('storeId', '=', storeId).where('kind', 'in', ['bookingMail', 'orderMail']);
     return mails.where('attempts', '=', 0).returningAll().execute();
   }, storeId);

@@ -12,7 +12,7 @@ import type { StoreTx } from '../../store/storeWriter';
 import { changeOrder, requireVersion } from '../orders/changeOrder';
 import { loadOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
-import { loadStore } from '../stores/queries';
+import { changeStore, loadStore } from '../stores/queries';
 import { loadDelivery } from './queries';
 import { loadValidQuote, productsOn, quoteExpired, type QuotedOrder } from './quotes';
 import { heldBackBy, loadOrders, totalsOf, type Draft } from './runPlans';
@@ -23,7 +23,7 @@ export async function rememberSending(tx: StoreTx, lastSentBy: ShopStore['lastSe
   const store = await loadStore(tx);
   const lastCarrier = carrier ?? store.lastCarrier;
   if (store.lastSentBy === lastSentBy && store.lastCarrier === lastCarrier) return;
-  await tx.db.updateTable('stores').set({ lastSentBy, lastCarrier }).where('id', '=', store.id).execute();
+  await changeStore(tx, { lastSentBy, lastCarrier });
   tx.emit({ type: 'store.changed' });
 }
 

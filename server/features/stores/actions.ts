@@ -8,7 +8,7 @@ import type { Db } from '../../db/database';
 import { listedAs, type Listed } from '../../db/lists';
 import { FIRST_COUNTERS } from '../../store/counters';
 import { asStored, insertRow, rowsOf } from '../../store/records';
-import { loadStore, withoutEndedPause } from './queries';
+import { changeStore, loadStore, withoutEndedPause } from './queries';
 import { editedTax, requireRatesKept } from './tax';
 import type { StoreTx } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
@@ -104,7 +104,7 @@ export async function editStore(tx: StoreTx, body: BodyOf<'PATCH /stores/:id'>):
   await requireRatesKept(tx, before.tax, store);
   requireRate(store.tax, store.ordering.deliveryTaxRateId, 'ordering.deliveryTaxRateId');
   const { id, ownerId, ...row } = toRow(store);
-  await tx.db.updateTable('stores').set(row).where('id', '=', id).execute();
+  await changeStore(tx, row);
   // Days start at other instants now, and a confirmed order's may have come.
   if (store.timeZone !== before.timeZone) tx.enqueue('dayStart', {});
   tx.emit({ type: 'store.changed' });

@@ -7,7 +7,7 @@ import type { Db } from '../../db/database';
 import { matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
-import type { StoreScope } from '../../store/storeWriter';
+import type { StoreScope, StoreTx } from '../../store/storeWriter';
 
 const storeRow = prepared((db, id: string) => db.selectFrom('stores').selectAll().where('id', '=', id));
 
@@ -23,12 +23,16 @@ function toStore({ sortKey, searchText, ...row }: Tables['stores']): ShopStore {
   };
 }
 
-export const loadStore = async ({ db, storeId }: StoreScope): Promise<ShopStore> =>
-  toStore(found((await storeRow(db, storeId))[0], 'store'));
+export const loadStore = async ({ db, storeId, known = {} }: StoreScope): Promise<ShopStore> =>
+  (known.store ??= toStore(found((await storeRow(db, storeId))[0], 'store')));
 
-const zoneRow = prepared((db, id: string) => db.selectFrom('stores').select('timeZone').where('id', '=', id));
+export const storeZone = async (scope: StoreScope): Promise<string> => (await loadStore(scope)).timeZone;
 
-export const storeZone = async ({ db, storeId }: StoreScope): Promise<string> => found((await zoneRow(db, storeId))[0], 'store').timeZone;
+/** The only way to change a store's row, since its writer keeps a copy. */
+export async function changeStore({ db, storeId, known = {} }: StoreTx, fields: Partial<Tables['stores']>): Promise<void> {
+  await db.updateTable('stores').set(fields).where('id', '=', storeId).execute();
+  known.store = undefined;
+}
 
 export async function requireStoreRate(scope: StoreScope, taxRateId: string | null | undefined): Promise<void> {
   if (taxRateId) requireRate((await loadStore(scope)).tax, taxRateId);
