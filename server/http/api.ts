@@ -46,6 +46,8 @@ interface UncheckedCall extends StoreScope {
 }
 
 export interface RouteOptions<R extends Route> {
+  /** The handler does nothing but its `write`. A repeat fails there on its Idempotency-Key, so the key is not looked up first. */
+  onlyWrites?: boolean;
   /** For a body that carries its own id: finds what an earlier try made. That is answered with 200, whatever the rest says. */
   findEarlier?: (call: UncheckedCall) => Promise<ReplyOf<R> | undefined>;
 }

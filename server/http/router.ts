@@ -133,9 +133,9 @@ async function answer(served: Served, request: FastifyRequest): Promise<Outcome>
   // No id holds a NUL, and PostgreSQL fails on one.
   if (Object.values(request.params as Record<string, string>).some(value => value.includes('\0'))) throw missing('record');
   // An invalid body may be nested too deeply to take a fingerprint of.
-  const exchange = { request, keyed: caller && !validationError ? keyOf(request, caller.id) : null, ...served };
+  const exchange = { ...served, request, keyed: caller && !validationError ? keyOf(request, caller.id) : null };
   const call = callOf(exchange);
-  const earlier = await earlierOutcome(exchange, call);
+  const earlier = !served.onlyWrites && (await earlierOutcome(exchange, call));
   if (earlier) return earlier;
   if (validationError) throw validationRefusal(validationError);
   return runHandler(exchange, call);

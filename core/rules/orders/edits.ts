@@ -89,7 +89,7 @@ export function planEdit(order: ShopOrder, { add = [], remove = [], tax = NO_TAX
   const taxAdded = order.taxAdded + addedTax(added, terms.mode);
   const totals = { subtotal, discount, taxAdded, total: subtotal - discount + taxAdded - order.giftCardApplied };
   if (passesAmountLimit(totals)) throw invalidField('add', `An order cannot come to more than ${LIMITS.amount} minor units.`);
-  const grown = withMoney({ ...order, ...totals, lines: [...order.lines, ...added], taxes: sumTaxes([...order.taxes, ...priced.taxes]) });
+  const grown = withMoney(order, { ...totals, lines: [...order.lines, ...added], taxes: sumTaxes([...order.taxes, ...priced.taxes]) });
   const refund = remove.length > 0 ? planRefund(grown, { lines: remove }) : null;
   const leavesNothing = refund !== null && (refund.takesAll || lacksGoods(order, refund.linesAfter));
   return { added, grown, refund, due: grown.due - (refund?.fromDue ?? 0), leavesNothing };

@@ -1,7 +1,7 @@
 import type { OrderLine, ShopOrder } from '../../contract/orderRecord';
 import type { Moment } from './orderChange';
 import { byTender, withMoney } from './orderMoney';
-import { withDueAt } from './orderTimes';
+import { dueAtOf } from './orderTimes';
 import type { CartPrice, PricedLine } from '../money/pricing';
 
 export type OrderDraft = Pick<ShopOrder, 'storeId' | 'number' | 'paymentMethod'> & Partial<Omit<ShopOrder, 'lines'>> & CartPrice;
@@ -18,7 +18,7 @@ export const openLine = (line: PricedLine, id: string): OrderLine => ({
 
 /** A priced draft as a new order: gift value paid, the total due, and no stock taken. */
 export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder {
-  const order = withDueAt({
+  const order = withMoney({
     id: newId(),
     version: 1,
     position: null,
@@ -53,6 +53,7 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     rejectReason: null,
     offlineId: null,
     createdAt: now,
+    dueAt: now,
     fulfilledAt: null,
     refunds: [],
     attention: [],
@@ -61,5 +62,6 @@ export function openOrder(draft: OrderDraft, { now, newId }: Moment): ShopOrder 
     paymentMethod: draft.total === 0 && draft.giftCardApplied > 0 ? 'gift_card' : draft.paymentMethod,
     lines: draft.lines.map(line => openLine(line, newId())),
   });
-  return withMoney(order);
+  order.dueAt = dueAtOf(order);
+  return order;
 }

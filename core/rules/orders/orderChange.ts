@@ -1,7 +1,7 @@
 import type { AttentionCode, ShopOrder, TimelineEntry } from '../../contract/orderRecord';
 import { missingQty } from './orderFacts';
 import { withMoney } from './orderMoney';
-import { withDueAt } from './orderTimes';
+import { dueAtOf } from './orderTimes';
 
 /** The clock and the id maker, which the rules are handed because they do no I/O. */
 export interface Moment {
@@ -25,8 +25,9 @@ export function changed(
   entry: Omit<TimelineEntry, 'at' | 'status'>,
   { now }: Moment
 ): ShopOrder {
-  const next = withDueAt(withMoney({ ...order, ...fields }));
+  const next = withMoney(order, fields);
   const forDriver = next.status === 'out_for_delivery' && { due: next.due };
+  next.dueAt = dueAtOf(next);
   next.attention = flagsAfter(next);
   next.timeline = [...order.timeline, { ...entry, ...forDriver, at: now, status: next.status }];
   return next;

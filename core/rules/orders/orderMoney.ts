@@ -8,8 +8,11 @@ export const TENDERS: readonly Tender[] = ['cash', 'terminal', 'transfer', 'gate
 
 export const PAY_METHODS: readonly PayMethod[] = ['cash', 'card', 'transfer'];
 
-export const byTender = (amountOf: (tender: Tender) => number): Record<Tender, number> =>
-  Object.fromEntries(TENDERS.map(tender => [tender, amountOf(tender)])) as Record<Tender, number>;
+export function byTender(amountOf: (tender: Tender) => number): Record<Tender, number> {
+  const amounts = {} as Record<Tender, number>;
+  for (const tender of TENDERS) amounts[tender] = amountOf(tender);
+  return amounts;
+}
 
 export const methodOf = (tender: PaymentTender): PayMethod => (tender === 'terminal' || tender === 'gateway' ? 'card' : tender);
 
@@ -58,10 +61,11 @@ function paymentStatusOf(order: ShopOrder): ShopOrder['paymentStatus'] {
   return order.refunds.findLast(refund => refund.lines.length > 0)?.fromDue && order.payments.length === 0 ? 'unpaid' : 'refunded';
 }
 
-/** The order with `paid`, `due` and `paymentStatus` worked out. No step sets them. */
-export function withMoney(order: ShopOrder): ShopOrder {
-  const paidIn = (tender: Tender): number => sumOf(order.payments, payment => (payment.tender === tender ? payment.amount : 0));
-  const next = { ...order, paid: { ...byTender(paidIn), giftCard: order.paid.giftCard } };
+/** The order with these fields, and with `paid`, `due` and `paymentStatus` worked out. No step sets them. */
+export function withMoney(order: ShopOrder, fields?: Partial<ShopOrder>): ShopOrder {
+  const next = { ...order, ...fields };
+  const paidIn = (tender: Tender): number => sumOf(next.payments, payment => (payment.tender === tender ? payment.amount : 0));
+  next.paid = { ...byTender(paidIn), giftCard: order.paid.giftCard };
   next.due = remainingValue(next) - keptTotal(next);
   next.paymentStatus = paymentStatusOf(next);
   return next;

@@ -1,10 +1,13 @@
 import { orderOf } from '../../testing/orders';
-import { isLate, uncollectedSince, withDueAt, workDayOf } from './orderTimes';
+import { isLate, uncollectedSince, dueAtOf, workDayOf } from './orderTimes';
 
 // 7 AM on 6 January in the store, which is still 5 January in UTC.
 const clock = { now: '2027-01-05T18:00:00.000Z', zone: 'Pacific/Auckland' };
 const [YESTERDAY, DAWN, LATER] = ['2027-01-05T10:00:00.000Z', '2027-01-05T17:00:00.000Z', '2027-01-08T20:00:00.000Z'];
-const order = fields => withDueAt({ ...orderOf([[1, 1000]]), createdAt: '2027-01-01T00:00:00.000Z', ...fields });
+function order(fields) {
+  const timed = { ...orderOf([[1, 1000]]), createdAt: '2027-01-01T00:00:00.000Z', ...fields };
+  return { ...timed, dueAt: dueAtOf(timed) };
+}
 
 test.each([
   [{ status: 'accepted' }, false, '2027-01-06'],

@@ -12,10 +12,7 @@ export interface StoreClock {
   zone: string;
 }
 
-export const withDueAt = (order: Omit<ShopOrder, 'dueAt'>): ShopOrder => ({
-  ...order,
-  dueAt: order.readyBy ?? order.wantedAt ?? order.createdAt,
-});
+export const dueAtOf = ({ readyBy, wantedAt, createdAt }: ShopOrder): string => readyBy ?? wantedAt ?? createdAt;
 
 export function isTooFarAhead(instant: string, now: string): boolean {
   const limit = new Date(now);

@@ -89,11 +89,12 @@ export async function bookChange(tx: StoreTx, subject: Subject, before: MoneyMov
   if (moves.length === 0) return;
   const timeZone = await storeZone(tx);
   const earlier = reversals.length > 0 || subject.giftCardId ? await bookedTimes(tx, subject) : undefined;
-  const localNow = `${storeDay(tx.now, timeZone)} ${storeTime(tx.now, timeZone)}`;
+  const bookedMs = Date.parse(tx.now);
   const rows = moves.map((move, index) => {
     const row = { ...toRow(move, subject, tx.nextSeq(), timeZone), ...earlier?.get(Date.parse(move.at)) };
-    const bookedLocal = localNow === `${row.day} ${row.time}` ? null : localNow;
-    return { ...row, bookedMs: Date.parse(tx.now), bookedLocal, isReversal: Number(index < reversals.length) };
+    const local = `${row.day} ${row.time}`;
+    const localNow = !earlier && row.atMs === bookedMs ? local : `${storeDay(tx.now, timeZone)} ${storeTime(tx.now, timeZone)}`;
+    return { ...row, bookedMs, bookedLocal: localNow === local ? null : localNow, isReversal: Number(index < reversals.length) };
   });
   await addRows(tx, rows);
 }

@@ -18,5 +18,5 @@ export function handleOrderAction<R extends ActionRoute>({ handle }: Api, route:
         withVia(order, await step(order, call.body as BodyOf<R>, tx, call as Call<R>), call.body.via)
       )
     );
-  handle(route as Plain, run);
+  handle(route as Plain, run, { onlyWrites: true });
 }

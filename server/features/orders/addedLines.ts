@@ -2,10 +2,10 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { AddedItem } from '@storefront/core/contract/orders';
 import { deliveryLine, productLine, unitPriceFor, type DraftLine } from '@storefront/core/rules/money/pricing';
 import { NO_TAX, requireRate, taxTermsFor, type TaxTerms } from '@storefront/core/rules/money/tax';
-import { missing } from '@storefront/core/rules/refusal';
+import { found } from '@storefront/core/rules/refusal';
 import type { StoreScope } from '../../store/storeWriter';
 import { loadCustomer } from '../customers/queries';
-import { productsById } from '../products/queries';
+import { offersFor } from '../products/queries';
 import { loadStore } from '../stores/queries';
 
 /** The lines that an edit adds, and the tax rates for them. A product with no price named is at this customer's price today. */
@@ -18,17 +18,13 @@ export async function addedLines(
   if (items.length + deliveryFee === 0) return { add: [], tax: NO_TAX };
   const { audience, tax, ordering } = await loadStore(scope);
   const customer = order.customerId ? await loadCustomer(scope, order.customerId) : null;
-  const products = await productsById(
-    scope,
-    items.flatMap(item => item.productId ?? [])
-  );
+  const products = await offersFor(scope, items);
   const add = items.map(({ productId = null, name = '', qty, unitPrice, taxRateId, note }, index): DraftLine => {
     if (productId === null) {
       requireRate(tax, taxRateId, `add.${index}.taxRateId`);
       return { productId, serviceId: null, name, unitPrice: unitPrice ?? 0, qty, taxRateId, note: note ?? undefined };
     }
-    const product = products.get(productId);
-    if (!product?.active || product.deleted) throw missing('product');
+    const product = found(products.get(productId), 'product');
     return { ...productLine(product, qty, unitPrice ?? unitPriceFor(product, audience, customer)), note: note ?? undefined };
   });
   if (deliveryFee > 0) add.push(deliveryLine(deliveryFee, ordering.deliveryTaxRateId));

@@ -9,7 +9,6 @@ import { followBooking } from './effects/booking';
 import { followDueDay, withScheduled } from './effects/dayTimer';
 import { followDelivery } from './effects/delivery';
 import { followInvoices } from './effects/invoices';
-import { followHeldStock } from './effects/heldStock';
 import { prepared, preparedInsert } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { stockFor } from '../products/queries';
@@ -19,20 +18,10 @@ import { queueCardRefunds } from './effects/cardRefunds';
 import { keepCancelAlert } from '../../store/alerts';
 import type { StoreTx } from '../../store/storeWriter';
 import { giftValueReturned, LEDGER_EFFECTS, type OrderEffect } from './effects/ledgers';
-import { followMoney } from './effects/money';
 import { columnsOf, countOrder, searchedTexts } from './orderColumns';
 import { indexWords } from './wordIndex';
 
-const EFFECTS: OrderEffect[] = [
-  ...LEDGER_EFFECTS,
-  followHeldStock,
-  followDueDay,
-  followMoney,
-  followDelivery,
-  followBooking,
-  queueCardRefunds,
-  queueOrderMail,
-];
+const EFFECTS: OrderEffect[] = [...LEDGER_EFFECTS, followDueDay, followDelivery, followBooking, queueCardRefunds, queueOrderMail];
 
 async function fillAtHandover(tx: StoreTx, before: ShopOrder | null, after: ShopOrder): Promise<ShopOrder> {
   const isHandedOver = before?.fulfilledAt === null && after.fulfilledAt !== null;

@@ -3,7 +3,6 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { OrderCart } from '@storefront/core/contract/orders';
-import type { ShopProduct } from '@storefront/core/contract/products';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { deliveryFeeOf } from '@storefront/core/rules/orders/deliveryFee';
 import { openOrder } from '@storefront/core/rules/orders/newOrder';
@@ -12,14 +11,14 @@ import { requireWithinTerms } from '@storefront/core/rules/orders/shopTerms';
 import { requireComingTime } from '@storefront/core/rules/orders/orderTimes';
 import { goodsSubtotal, productLine, unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { taxTermsFor } from '@storefront/core/rules/money/tax';
-import { conflict, missing, tooOften } from '@storefront/core/rules/refusal';
+import { conflict, found, tooOften } from '@storefront/core/rules/refusal';
 import { takesCardsOnline } from '../../gateways/payment/gateway';
 import { customerForBuyer, customerForSeller } from '../customers/actions';
 import { findBuyerCustomer } from '../customers/queries';
 import { priceText } from '../../priceText';
 import { newPaymentRef, openPayment } from '../payments/actions';
 import { payBy } from '../payments/outcomes';
-import { productsById } from '../products/queries';
+import { offersFor, type Offer } from '../products/queries';
 import { loadPublishedStore, loadStore } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
 import { checkedPrice } from '../orders/checkedPrice';
@@ -40,14 +39,10 @@ async function draftOrder(
   store: ShopStore,
   customer: ShopCustomer | undefined,
   cart: OrderCart & { deliveryFee?: number }
-): Promise<{ order: ShopOrder; products: ShopProduct[] }> {
-  const products = await productsById(
-    reader,
-    cart.lines.map(line => line.productId)
-  );
+): Promise<{ order: ShopOrder; products: Offer[] }> {
+  const products = await offersFor(reader, cart.lines);
   const lines = cart.lines.map(({ productId, qty, note }) => {
-    const product = products.get(productId);
-    if (!product?.active || product.deleted) throw missing('product');
+    const product = found(products.get(productId), 'product');
     return { ...productLine(product, qty, unitPriceFor(product, store.audience, customer)), note: note ?? undefined };
   });
   const { fulfilment, paymentMethod, deliveryAddress = null, deliveryLat = null, deliveryLng = null, note = null, wantedAt = null } = cart;

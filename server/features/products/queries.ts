@@ -48,6 +48,20 @@ export async function productsById({ db, storeId }: StoreScope, ids: string[]): 
   return new Map(rows.filter(row => row.storeId === storeId).map(row => [row.id, { deleted: row.deleted === 1, ...toProduct(row) }]));
 }
 
+const OFFER = ['id', 'storeId', 'name', 'price', 'wholesalePrice', 'taxRateId', 'noticeMinutes'] as const;
+export type Offer = Pick<ShopProduct, (typeof OFFER)[number]>;
+
+const offerRows = prepared((db, ids: string[]) =>
+  db.selectFrom('products').select(OFFER).where('id', 'in', ids).where('active', '=', 1).where('deleted', '=', 0)
+);
+
+/** What new order lines need to know of their products. Those that are not on sale are left out. */
+export async function offersFor({ db, storeId }: StoreScope, lines: readonly { productId?: string | null }[]): Promise<Map<string, Offer>> {
+  const ids = lines.flatMap(line => line.productId ?? []);
+  const rows = ids.length === 0 ? [] : await offerRows(db, ids);
+  return new Map(rows.filter(row => row.storeId === storeId).map(row => [row.id, row]));
+}
+
 /** The stock of the products on a store's own order lines. */
 export async function stockFor({ db }: StoreScope, lines: readonly { productId: string | null }[]): Promise<StockLevels> {
   const ids = [...new Set(lines.flatMap(line => line.productId ?? []))];

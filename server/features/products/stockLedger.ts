@@ -1,68 +1,47 @@
-import { sql, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
+import { sql } from 'kysely';
 import type { ShopProduct, StockMove } from '@storefront/core/contract/products';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { found } from '@storefront/core/rules/refusal';
 import { stockFromCount } from '@storefront/core/rules/till/stockCounts';
-import type { Db } from '../../db/database';
-import { prepared, preparedInsert } from '../../db/prepared';
-import type { Tables } from '../../db/tables';
+import { prepared } from '../../db/prepared';
 import type { StoreTx } from '../../store/storeWriter';
 
 export interface StockChange extends Pick<StockMove, 'cause' | 'change' | 'writtenOff' | 'orderId'> {
   productId: string;
 }
 
-type Change = Pick<StockChange, 'productId' | 'change'>;
 type Changes = [productId: string, change: number][];
+type Units = ReadonlyMap<string, number>;
 
-/** An update that adds to several products at once, each of which may be named once. */
-const changing = (
-  db: Db,
-  changes: Changes
-): UpdateQueryBuilder<Tables & { changes: Change }, 'products', 'products' | 'changes', UpdateResult> =>
-  db
-    .with(
-      'changes(productId, change)',
-      () => sql<Change>`(values ${sql.join(changes.map(([id, change]) => sql`(${id}, cast(${change} as bigint))`))})`
-    )
+const addToCounts = prepared((db, changes: [productId: string, at: string | null, ...counts: number[]][]) => {
+  const rows = changes.map(([id, at, ...counts]) => sql`(${id}, ${at}, ${sql.join(counts.map(count => sql`cast(${count} as bigint)`))})`);
+  return db
     .updateTable('products')
-    .from('changes')
-    .whereRef('products.id', '=', 'changes.productId');
+    .from(sql`(values ${sql.join(rows)})`.as('changes'))
+    .where('id', '=', sql<string>`column1`)
+    .set({ updatedAt: sql`coalesce(column2, "updatedAt")` })
+    .set({ stock: sql`stock + column3`, held: sql`held + column4`, promised: sql`promised + column5` });
+});
+const insertMoves = prepared((db, storeId: string, moves: (StockChange & { seq: number; at: string })[]) => {
+  const stock = db.selectFrom('products').select('stock').where('storeId', '=', storeId);
+  return db.insertInto('stockMoves').values(moves.map(move => ({ ...move, stockAfter: stock.where('id', '=', move.productId) })));
+});
 
-const addToStock = prepared((db, changes: Changes, now: string) =>
-  changing(db, changes)
-    .set({ stock: sql`stock + change`, updatedAt: now })
-    .returning(['id', 'storeId', 'stock'])
-);
-const ADD_TO = {
-  held: prepared((db, changes: Changes) => changing(db, changes).set({ held: sql`held + change` })),
-  promised: prepared((db, changes: Changes) => changing(db, changes).set({ promised: sql`promised + change` })),
-};
-const insertMoves = preparedInsert('stockMoves');
-
-/** The only code that writes stock. Each change becomes a ledger row, so stock always equals the sum of its rows. */
-export async function moveStock(tx: StoreTx, changes: StockChange[]): Promise<void> {
-  if (changes.length === 0) return;
-  const products = await addToStock(
-    tx.db,
-    changes.map(move => [move.productId, move.change]),
-    tx.now
+/**
+ * The only code that writes stock, and the counts that are kept beside it. A product may have one move.
+ * Each move becomes a ledger row, so stock always equals the sum of its rows.
+ */
+export async function moveStock(tx: StoreTx, moves: StockChange[], held: Units = new Map(), promised: Units = new Map()): Promise<void> {
+  const { db, storeId, now } = tx;
+  const stock = new Map(moves.map(move => [move.productId, move.change]));
+  const ids = [...new Set([...stock.keys(), ...held.keys(), ...promised.keys()])];
+  if (ids.length === 0) return;
+  await addToCounts(
+    db,
+    ids.map(id => [id, stock.has(id) ? now : null, stock.get(id) ?? 0, held.get(id) ?? 0, promised.get(id) ?? 0])
   );
-  const stock = new Map(products.filter(({ storeId }) => storeId === tx.storeId).map(({ id, stock }) => [id, stock]));
-  const rows = changes.map(move => ({
-    seq: tx.nextSeq(),
-    at: tx.now,
-    stockAfter: found(stock.get(move.productId), 'product'),
-    ...move,
-  }));
-  await insertMoves(tx.db, rows);
-  for (const { productId } of changes) tx.emit({ type: 'product.changed', recordId: productId });
-}
-
-/** Changes a count that is kept beside the stock. */
-export async function changeCount(tx: StoreTx, count: keyof typeof ADD_TO, changes: Changes): Promise<void> {
-  if (changes.length > 0) await ADD_TO[count](tx.db, changes);
-  for (const [productId] of changes) tx.emit({ type: 'product.changed', recordId: productId });
+  const rows = moves.map(move => ({ ...move, seq: tx.nextSeq(), at: now }));
+  if (rows.length > 0) await insertMoves(db, storeId, rows);
+  for (const id of ids) tx.emit({ type: 'product.changed', recordId: id });
 }
 
 interface Count {

@@ -1,7 +1,11 @@
 import type { ShopOrder, TimelineEntry } from '@storefront/core/contract/orderRecord';
 import type { StockMove } from '@storefront/core/contract/products';
+import { unitsPromised } from '@storefront/core/rules/orders/laterDay';
+import { moneyMovesOf } from '@storefront/core/rules/orders/moneyMoves';
 import { hasReachedSeller, holdsCouponUse, owedOn } from '@storefront/core/rules/orders/orderFacts';
 import { keptIn, keptTotal } from '@storefront/core/rules/orders/orderMoney';
+import { unitsOnHold } from '@storefront/core/rules/till/stockCounts';
+import { bookChange } from '../../books/ledger';
 import { countCouponUse } from '../../coupons/actions';
 import { addToTotalSpent } from '../../customers/actions';
 import { moveGiftValue } from '../../giftCards/actions';
@@ -24,6 +28,13 @@ const STOCK_CAUSES: Partial<Record<TimelineEntry['type'], StockMove['cause']>> =
   cancelled: 'cancel',
 };
 
+/** By product, how a count of an order's units has changed. */
+function unitGrowth(before: ShopOrder | null, after: ShopOrder, unitsOf: typeof unitsOnHold): Map<string, number> {
+  const changes = unitsOf(after);
+  for (const [id, units] of unitsOf(before)) changes.set(id, (changes.get(id) ?? 0) - units);
+  return new Map([...changes].filter(([, change]) => change !== 0));
+}
+
 const followStock: OrderEffect = (tx, before, after) => {
   const cause = STOCK_CAUSES[after.timeline.at(-1)?.type ?? 'refunded'] ?? 'refund';
   const linesBefore = new Map(before?.lines.map(line => [line.id, line]));
@@ -32,14 +43,12 @@ const followStock: OrderEffect = (tx, before, after) => {
     const earlier = linesBefore.get(id) ?? { takenQty: 0, restockedQty: 0, writtenOffQty: 0 };
     const change = restockedQty - earlier.restockedQty - (takenQty - earlier.takenQty);
     const writtenOff = writtenOffQty - earlier.writtenOffQty;
-    if (!productId) return;
+    if (!productId || (change === 0 && writtenOff === 0)) return;
     const sum = changes.get(productId) ?? { productId, orderId: after.id, cause, change: 0, writtenOff: 0 };
     changes.set(productId, { ...sum, change: sum.change + change, writtenOff: sum.writtenOff + writtenOff });
   });
-  return moveStock(
-    tx,
-    [...changes.values()].filter(({ change, writtenOff }) => change !== 0 || writtenOff !== 0)
-  );
+  const moves = [...changes.values()].filter(({ change, writtenOff }) => change !== 0 || writtenOff !== 0);
+  return moveStock(tx, moves, unitGrowth(before, after, unitsOnHold), unitGrowth(before, after, unitsPromised));
 };
 
 export const giftValueReturned = (before: ShopOrder | null, after: ShopOrder): number =>
@@ -67,4 +76,7 @@ const announceDebt: OrderEffect = async (tx, before, after) => {
   if (after.customerId && growth(before, after, owedOn) !== 0) tx.emit({ type: 'customer.changed', recordId: after.customerId });
 };
 
-export const LEDGER_EFFECTS = [followStock, followGiftCard, followCoupon, followTotalSpent, announceDebt];
+const followMoney: OrderEffect = (tx, before, after) =>
+  bookChange(tx, { orderNumber: after.number }, before ? moneyMovesOf(before) : [], moneyMovesOf(after));
+
+export const LEDGER_EFFECTS = [followStock, followMoney, followGiftCard, followCoupon, followTotalSpent, announceDebt];
