@@ -14,6 +14,7 @@ export const addOrderColumns: SchemaChange = async (_table, db, dialect) => {
     sql`drop index "orders_storeId_tab_fulfilment_dueKey"`,
     sql`drop index "orders_storeId_status_dueKey"`,
     sql`create index "orders_due" on orders ("storeId", tab, "dueKey", status, fulfilment) where "dueKey" is not null`,
+    sql`update "orderWords" set block = position / 512`,
     sql`drop index "outbox_queue_turn"`,
     sql`create index "outbox_queue_turn" on outbox (queue, turn) where queue is not null`,
     sql`drop index "outbox_waitingSince"`,

@@ -12,7 +12,7 @@ import type { StoreScope } from '../../store/storeWriter';
 import { mapInSlices } from '../../timeSlices';
 import { keptCustomerId } from '../customers/queries';
 import { dueIn, dueSpan } from './dueOrders';
-import { hasColumn, jsonOfColumns } from './orderColumns';
+import { jsonOfColumns } from './orderColumns';
 import { toOrder, withShortages, type OrderRows } from './queries';
 import { candidateRuns } from './wordIndex';
 
@@ -91,9 +91,8 @@ async function pageOf(scope: StoreScope, rows: OrderRows, query: OrderQuery): Pr
   const column = query.late ? 'lateKey' : SORT_COLUMNS[by];
   const sorted = rows.clearSelect().select(column).where(column, 'is not', null);
   const fields = query.fields?.length ? [...new Set(['id', ...query.fields])] : undefined;
-  if (fields?.every(hasColumn)) {
-    return pageThrough(sorted.select(jsonOfColumns(fields).as('json')), [column, direction], query, row => new StoredJson(row.json));
-  }
+  const json = fields && jsonOfColumns(fields);
+  if (json) return pageThrough(sorted.select(json.as('json')), [column, direction], query, row => new StoredJson(row.json));
   const { items, nextCursor } = await pageThrough(sorted.select(['status', 'record']), [column, direction], query, row => row);
   const showsStock = !fields || fields.includes('shortages') || fields.includes('needsStock');
   const orders = await mapInSlices(items, async row => {

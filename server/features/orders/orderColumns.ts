@@ -37,18 +37,23 @@ export function columnsOf(order: ShopOrder): OrderColumns {
   };
 }
 
-/** These hold ids, times and fixed words, so none needs escaping in JSON. */
-const TEXT_FIELDS = ['id', 'status', 'createdAt', 'fulfilment', 'customerId'];
-const JSON_FIELDS = ['number', 'total', 'customer'];
+/** The fields that have a column, each as the SQL pieces of its JSON. Ids, times and fixed words need no escaping. */
+const FIELD_PIECES: Record<string, string> = {
+  id: `'"', id, '"'`,
+  number: 'number',
+  status: `'"', status, '"'`,
+  createdAt: `'"', "createdAt", '"'`,
+  total: 'total',
+  fulfilment: `'"', fulfilment, '"'`,
+  customerId: `coalesce('"' || "customerId" || '"', 'null')`,
+  customer: 'customer',
+};
 
-/** Whether a field of an order can be read without its record. */
-export const hasColumn = (field: string): boolean => TEXT_FIELDS.includes(field) || JSON_FIELDS.includes(field);
-
-/** Has the database write such fields as one JSON object, since each value that it hands over costs more than finding it. */
-export function jsonOfColumns(fields: string[]): RawBuilder<string> {
-  const valueOf = (field: string): string => (TEXT_FIELDS.includes(field) ? `coalesce('"' || "${field}" || '"', 'null')` : `"${field}"`);
-  const members = fields.filter(hasColumn).map((field, index) => `'${index > 0 ? ',' : '{'}"${field}":' || ${valueOf(field)}`);
-  return sql.raw(`${members.join(' || ')} || '}'`);
+/** Has the database write these fields as one JSON object, if all have a column. Handing over a value costs more than finding it. */
+export function jsonOfColumns(fields: string[]): RawBuilder<string> | undefined {
+  if (!fields.every(field => Object.hasOwn(FIELD_PIECES, field))) return undefined;
+  const members = fields.map((field, index) => `'${index > 0 ? ',' : '{'}"${field}":', ${FIELD_PIECES[field]}`);
+  return sql.raw(`concat(${members.join(', ')}, '}')`);
 }
 
 /** The store's counters of orders, each with the list that it counts. */

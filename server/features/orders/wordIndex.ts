@@ -7,7 +7,8 @@ import { numberOfStore } from '../../store/storeNumber';
 import type { StoreScope } from '../../store/storeWriter';
 import { productWordsHolding } from '../products/queries';
 
-const BLOCK_SIZE = 4096;
+/** A new order's words are scattered over its block, so a small block means few pages to write. */
+const BLOCK_SIZE = 512;
 const WORDS_PER_STATEMENT = 100;
 /** A term that is this many times commoner than the rarest is cheaper to check on the orders than to look up. */
 const COMMON_RATIO = 8;
