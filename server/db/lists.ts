@@ -1,4 +1,3 @@
-import { setImmediate as giveWay } from 'node:timers/promises';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ListQuery, Page } from '@storefront/core/contract/common';
 import { invalidField } from '@storefront/core/rules/refusal';
@@ -6,7 +5,6 @@ import { foldText, INSIDE, looksInside, searchTermsOf, searchTextOf } from '@sto
 
 // Folding can make a name many times longer, and its key must fit in a cursor.
 const SORTED_LETTERS = 120;
-const ROWS_PER_TURN = 500;
 
 /** The columns that let a table be searched and paged. */
 export interface Listed {
@@ -61,18 +59,19 @@ export async function pageThrough<DB, Table extends keyof DB, Row, Item>(
   return { items: rows.slice(0, limit).map(toItem), nextCursor };
 }
 
-/** Every row, a page at a time, so that other requests are served in between. */
-export async function allPages<DB, Table extends keyof DB, Row extends Pick<Listed, 'sortKey'>, Item>(
+/** Every row, `size` at a time, in order of a key that is unique among them. */
+export async function* pagesOf<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
-  toItem: (row: Omit<Row, 'sortKey'>) => Item
-): Promise<Item[]> {
-  const items: Item[] = [];
-  for (let cursor: string | undefined; ; await giveWay()) {
-    const page: Page<Item> = await pageThrough(query, ['sortKey', 'asc'], { cursor, limit: ROWS_PER_TURN }, ({ sortKey, ...row }) =>
-      toItem(row)
-    );
-    items.push(...page.items);
-    if (!page.nextCursor) return items;
-    cursor = page.nextCursor;
+  key: (keyof Row & string)[],
+  size: number
+): AsyncGenerator<Row[]> {
+  const columns = sql.join(key.map(sql.ref));
+  const first = query.orderBy(columns).limit(size);
+  for (let page = first; ;) {
+    const rows = (await page.execute()) as Row[];
+    if (rows.length > 0) yield rows;
+    const last = rows[size - 1];
+    if (!last) return;
+    page = first.where(sql`(${columns})`, '>', sql`(${sql.join(key.map(column => last[column]))})`);
   }
 }

@@ -1,4 +1,5 @@
 // Categories and families are only words on a product. Those that differ only in case are one.
+import { groupBy } from '../groupBy';
 
 export const groupKey = (words: string): string => words.toLowerCase();
 
@@ -20,11 +21,7 @@ export interface Family<Item> {
 
 /** The items, with each family as one entry where its first variant stood. A variant that is alone stays as it is. */
 export function byFamily<Item extends Grouped>(items: readonly Item[]): (Item | Family<Item>)[] {
-  const families = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = item.family && groupKey(item.family);
-    if (key && !families.get(key)?.push(item)) families.set(key, [item]);
-  }
+  const families = groupBy(items, item => item.family && groupKey(item.family));
   return items.flatMap((item): (Item | Family<Item>)[] => {
     const variants = item.family ? families.get(groupKey(item.family)) : undefined;
     if (!item.family || !variants || variants.length === 1) return [item];

@@ -2,7 +2,7 @@
 import type { ShopOrder } from '../../contract/orderRecord';
 import { conflict } from '../refusal';
 import { changed, type Moment } from './orderChange';
-import { remainingQty } from './orderFacts';
+import { remainingQty, unitsByProduct } from './orderFacts';
 import { isAfterToday, requireComingTime, type StoreClock } from './orderTimes';
 import { canTake, statusAfter } from './transitions';
 
@@ -32,9 +32,5 @@ export function confirmForLater(order: ShopOrder, choice: { readyBy?: string | n
 }
 
 /** By product, the units that an order will need on its day. */
-export function unitsPromised(order: ShopOrder | null): Map<string, number> {
-  const units = new Map<string, number>();
-  if (!order?.scheduled) return units;
-  for (const line of order.lines) if (line.productId) units.set(line.productId, (units.get(line.productId) ?? 0) + remainingQty(line));
-  return units;
-}
+export const unitsPromised = (order: ShopOrder | null): Map<string, number> =>
+  unitsByProduct(order?.scheduled ? order.lines : [], remainingQty);

@@ -11,6 +11,16 @@ export const heldQty = (line: OrderLine): number => line.takenQty - line.restock
 /** On an accepted order: units that the line needs, and that a count of the shelf did not find. */
 export const missingQty = (line: OrderLine): number => (line.productId && !line.madeToOrder ? remainingQty(line) - heldQty(line) : 0);
 
+/** A count of each line's units, added up by product. */
+export function unitsByProduct<Line extends Pick<OrderLine, 'productId'>>(
+  lines: readonly Line[],
+  qtyOf: (line: Line) => number
+): Map<string, number> {
+  const units = new Map<string, number>();
+  for (const line of lines) if (line.productId) units.set(line.productId, (units.get(line.productId) ?? 0) + qtyOf(line));
+  return units;
+}
+
 export const changesValue = ({ type }: TimelineEntry): boolean =>
   type === 'edited' || type === 'amount_refunded' || type === 'items_refunded' || type === 'refunded';
 

@@ -1,5 +1,6 @@
 // The record gives added units a line of their own. A person reads one row for each thing.
 import type { OrderLine, OrderRefund, ShopOrder } from '../../contract/orderRecord';
+import { groupBy } from '../groupBy';
 import { sumOf } from '../money/amounts';
 import { isGoods } from '../money/pricing';
 import type { Taxable } from '../money/tax';
@@ -17,15 +18,7 @@ const thingOf = ({ productId, serviceId, name, note = '' }: Units): string => `$
 const thingAndPriceOf = (line: Units & Taxable & { unitPrice: number }): string =>
   `${line.unitPrice} ${line.taxRateId ?? ''} ${thingOf(line)}`;
 
-function grouped<Line>(lines: readonly Line[], keyOf: (line: Line) => string): [Line, ...Line[]][] {
-  const groups = new Map<string, [Line, ...Line[]]>();
-  for (const line of lines) {
-    const group = groups.get(keyOf(line));
-    if (group) group.push(line);
-    else groups.set(keyOf(line), [line]);
-  }
-  return [...groups.values()];
-}
+const grouped = <Line>(lines: readonly Line[], keyOf: (line: Line) => string): [Line, ...Line[]][] => [...groupBy(lines, keyOf).values()];
 
 const withAllUnits = <Line extends Units>(group: [Line, ...Line[]]): Line => ({ ...group[0], qty: sumOf(group, line => line.qty) });
 

@@ -2,7 +2,7 @@ import type { ShortLine } from '../../contract/common';
 import type { OrderLine } from '../../contract/orderRecord';
 import type { ShopProduct } from '../../contract/products';
 import { conflict } from '../refusal';
-import { remainingQty } from './orderFacts';
+import { remainingQty, unitsByProduct } from './orderFacts';
 
 type Wanted = Pick<OrderLine, 'id' | 'productId' | 'qty' | 'refundedQty'>;
 /** Each product's `supplyOf`, by id. */
@@ -23,8 +23,7 @@ export function withUnitsTaken({ madeToOrder, ...line }: OrderLine, qty: number,
 
 /** Every line of each product that stock cannot cover. `needed` is the product's total over its lines. */
 export function shortLines(lines: readonly Wanted[], stock: StockLevels): ShortLine[] {
-  const needs = new Map<string | null, number>();
-  for (const line of lines) needs.set(line.productId, (needs.get(line.productId) ?? 0) + remainingQty(line));
+  const needs = unitsByProduct(lines, remainingQty);
   return lines.flatMap(line => {
     if (line.productId === null || remainingQty(line) === 0) return [];
     const needed = needs.get(line.productId) ?? 0;

@@ -21,10 +21,8 @@ export interface SaleFacts {
   giftBalance: number;
 }
 
-const namesOf = (lines: readonly { name: string }[]): string => [...new Set(lines.map(line => line.name))].join(', ');
-
 function flagLines(code: Flag['code'], lead: string, lines: readonly { name: string }[]): Flag[] {
-  const detail = namesOf(lines);
+  const detail = [...new Set(lines.map(line => line.name))].join(', ');
   return lines.length === 0 ? [] : [{ code, detail, message: `${lead}: ${detail}.` }];
 }
 

@@ -1,12 +1,10 @@
 import type { ShopOrder } from '../../contract/orderRecord';
-import { awaitsDriver, heldQty } from '../orders/orderFacts';
+import { awaitsDriver, heldQty, unitsByProduct } from '../orders/orderFacts';
 
 /** By product, the units that an order has taken from stock and that are still in the shop. */
 export function unitsOnHold(order: ShopOrder | null): Map<string, number> {
-  const units = new Map<string, number>();
-  if (!order || !(order.status === 'accepted' || order.status === 'ready' || awaitsDriver(order))) return units;
-  for (const line of order.lines) if (line.productId) units.set(line.productId, (units.get(line.productId) ?? 0) + heldQty(line));
-  return units;
+  const isInShop = order && (order.status === 'accepted' || order.status === 'ready' || awaitsDriver(order));
+  return unitsByProduct(isInShop ? order.lines : [], heldQty);
 }
 
 /** The stock that a count of the shelf gives. Held units were taken from stock already, and would be sellable twice. */

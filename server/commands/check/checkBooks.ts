@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { groupBy } from '@storefront/core/rules/groupBy';
 import {
   giftCardMovesOf,
   moneyMovesOf,
@@ -9,6 +9,7 @@ import {
   type MoneyMove,
 } from '@storefront/core/rules/orders/moneyMoves';
 import type { Db } from '../../db/database';
+import { pagesOf } from '../../db/lists';
 import { toMove, totalsOf, type LedgerRow } from '../../features/books/ledger';
 import type { Audit } from './ledgerChecks';
 import { Tally } from './tally';
@@ -32,8 +33,7 @@ function* ledgerProblems(rows: LedgerRow[], expected: MoneyMove[]): Generator<st
 }
 
 /** Reads the ledger's rows for a page of orders, and returns a check for each of those orders. */
-export async function moneyCheckFor(db: Db, orders: { id: string }[]): Promise<(order: ShopOrder) => Generator<string>> {
-  const ids = orders.map(({ id }) => id);
+export async function moneyCheckFor(db: Db, ids: string[]): Promise<(order: ShopOrder) => Generator<string>> {
   const rows = await db
     .selectFrom('orders')
     .innerJoin('storeNumbers', 'storeNumbers.storeId', 'orders.storeId')
@@ -42,11 +42,8 @@ export async function moneyCheckFor(db: Db, orders: { id: string }[]): Promise<(
     .select('orders.id')
     .where('orders.id', 'in', ids)
     .execute();
-  return order =>
-    ledgerProblems(
-      rows.filter(({ id }) => id === order.id),
-      moneyMovesOf(order)
-    );
+  const byOrder = groupBy(rows, row => row.id);
+  return order => ledgerProblems(byOrder.get(order.id) ?? [], moneyMovesOf(order));
 }
 
 /** Reads the whole ledger once. Orders' own rows are held to them in `moneyCheckFor`. */
@@ -58,12 +55,8 @@ export async function checkBooks({ db, report }: Audit): Promise<void> {
     .leftJoin('orders', join => join.onRef('orders.storeId', '=', 'storeNumbers.storeId').onRef('number', '=', 'orderNumber'))
     .leftJoin('giftCards', join => join.onRef('giftCards.storeId', '=', 'storeNumbers.storeId').onRef('giftCards.id', '=', 'giftCardId'))
     .selectAll('moneyLedger')
-    .select(['storeNumbers.storeId', 'number', 'giftCards.id as cardId'])
-    .orderBy(sql`"storeNumber", day, "atMs", seq`)
-    .limit(PAGE);
-  const after = ({ storeNumber, day, atMs, seq }: LedgerRow & { storeNumber: number }): typeof all =>
-    all.where(sql`("storeNumber", day, "atMs", seq)`, '>', sql`(${storeNumber}, ${day}, ${atMs}, ${seq})`);
-  for (let rows = await all.execute(), last; (last = rows.at(-1)); rows = await after(last).execute()) {
+    .select(['storeNumbers.storeId', 'number', 'giftCards.id as cardId']);
+  for await (const rows of pagesOf(all, ['storeNumber', 'day', 'atMs', 'seq'], PAGE)) {
     for (const { storeId, number, cardId, ...row } of rows) {
       for (const { day, figure, part, amount } of totalsOf([row])) totals.add(`${storeId}: ${day} ${figure} ${part}`.trim(), amount);
       if (cardId) ofCards.set(cardId, [...(ofCards.get(cardId) ?? []), row]);
@@ -76,10 +69,7 @@ export async function checkBooks({ db, report }: Audit): Promise<void> {
 
   for (const [storeId, kept] of withNoSale)
     if (kept !== 0) report(`Store ${storeId}`, `the money ledger keeps ${kept} of payments with no sale`);
-  for (const { id, refund, ...card } of await db
-    .selectFrom('giftCards')
-    .select(['id', 'initial', 'paidBy', 'issuedAt', 'refund'])
-    .execute()) {
+  for (const { id, refund, ...card } of await db.selectFrom('giftCards').selectAll().execute()) {
     const expected = giftCardMovesOf({ ...card, refund: JSON.parse(refund ?? 'null') });
     for (const problem of ledgerProblems(ofCards.get(id) ?? [], expected)) report(`Gift card ${id}`, problem);
   }

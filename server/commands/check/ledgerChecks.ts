@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import type { OrderTotals } from './tally';
 
@@ -8,19 +9,14 @@ export interface Audit {
   report(subject: string, problem: string): void;
 }
 
+const LEDGER_SUM = sql<number>`coalesce(sum(change), 0)`.as('ledger');
+const SUM_BY_ORDERS = sql<number>`coalesce(sum(change) filter (where "orderId" is not null), 0)`.as('byOrders');
+
 async function checkStock({ db, totals, report }: Audit): Promise<void> {
   const products = await db
     .selectFrom('products')
     .leftJoin('stockMoves', 'productId', 'products.id')
-    .select(eb => [
-      'id',
-      'name',
-      'stock',
-      'held',
-      'promised',
-      eb.fn.coalesce(eb.fn.sum<number>('change'), eb.lit(0)).as('ledger'),
-      eb.fn.coalesce(eb.fn.sum<number>('change').filterWhere('orderId', 'is not', null), eb.lit(0)).as('byOrders'),
-    ])
+    .select(['id', 'name', 'stock', 'held', 'promised', LEDGER_SUM, SUM_BY_ORDERS])
     .groupBy('id')
     .execute();
   for (const { id, name, stock, held, promised, ledger, byOrders } of products) {
@@ -39,7 +35,7 @@ async function checkGiftCards({ db, totals, report }: Audit): Promise<void> {
   const cards = await db
     .selectFrom('giftCards')
     .leftJoin('giftCardMoves', 'giftCardId', 'giftCards.id')
-    .select(eb => ['id', 'initial', 'balance', eb.fn.coalesce(eb.fn.sum<number>('change'), eb.lit(0)).as('ledger')])
+    .select(['id', 'initial', 'balance', LEDGER_SUM])
     .groupBy('id')
     .execute();
   for (const { id, initial, balance, ledger } of cards) {

@@ -98,13 +98,8 @@ function* taxProblems(order: ShopOrder): Generator<string> {
     if (sumOf(part.taxes, grossOf) !== part.amount) yield `its bases and taxes do not add up to ${part.amount}`;
     if (part.taxes.some(({ base, tax }) => base < 0 || tax < 0)) yield 'it has a base or a tax below 0';
   }
-  if (
-    lessTaxes(
-      taxesOfLines(order, lines),
-      parts.flatMap(part => part.taxes)
-    ).length > 0
-  )
-    yield 'the tax that it kept and gave back is not that of its lines';
+  const accountedFor = parts.flatMap(part => part.taxes);
+  if (lessTaxes(taxesOfLines(order, lines), accountedFor).length > 0) yield 'the tax that it kept and gave back is not that of its lines';
 }
 
 /** What is wrong with one order's record, taken alone. */

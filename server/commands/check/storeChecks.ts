@@ -2,40 +2,35 @@ import { sql } from 'kysely';
 import { overbookedAt } from '../../features/bookings/schedule';
 import { ORDER_COUNTS } from '../../features/orders/orderColumns';
 import type { Counters } from '../../store/counters';
-import { checkInvoiceNumbers } from './invoiceChecks';
+import { countOf, rowsOf } from '../../store/records';
+import { numberOfStore } from '../../store/storeNumber';
+import type { StoreScope } from '../../store/storeWriter';
 import type { Audit } from './ledgerChecks';
 
 const COUNTED = [...ORDER_COUNTS.map(([name]) => name), 'lastPosition'] as const;
 
+async function highestNumber(scope: StoreScope, table: 'orders' | 'invoices'): Promise<number> {
+  return (await rowsOf(scope, table).select('number').orderBy('number', 'desc').limit(1).executeTakeFirst())?.number ?? 0;
+}
+
 async function checkCounters({ db, totals, report }: Audit): Promise<void> {
-  const stores = await db
-    .selectFrom('storeCounters')
-    .select(eb => [
-      'storeId',
-      'counters',
-      eb
-        .selectFrom('orders')
-        .select(eb.fn.max(sql.ref<number>('number')).as('n'))
-        .whereRef('storeId', '=', 'storeCounters.storeId')
-        .as('highest'),
-      eb
-        .selectFrom('orderWords')
-        .innerJoin('storeNumbers', 'storeNumbers.id', 'storeNumber')
-        .select(eb.fn.countAll<number>().as('n'))
-        .whereRef('storeNumbers.storeId', '=', 'storeCounters.storeId')
-        .as('words'),
-    ])
-    .execute();
-  for (const { storeId, highest, words, ...row } of stores) {
-    const subject = `Store ${storeId}`;
-    const counters: Counters = JSON.parse(row.counters);
+  for (const { storeId, ...row } of await db.selectFrom('storeCounters').selectAll().execute()) {
+    const [scope, subject] = [{ db, storeId }, `Store ${storeId}`];
+    const { lastNumber, lastInvoice = 0, skippedInvoices = 0, ...counters }: Counters = JSON.parse(row.counters);
     const counted = (name: string): number => totals.counts.of(`${storeId} ${name}`);
     for (const name of COUNTED) {
       if (counters[name] !== counted(name))
         report(subject, `its "${name}" counter is ${counters[name]}, but its orders give ${counted(name)}`);
     }
-    if (highest && highest > counters.lastNumber) report(subject, `its next order number, ${counters.lastNumber + 1}, is taken`);
+    if ((await highestNumber(scope, 'orders')) > lastNumber) report(subject, `its next order number, ${lastNumber + 1}, is taken`);
+    const words = await countOf(db.selectFrom('orderWords').where('storeNumber', '=', numberOfStore(storeId)));
     if (words !== counted('words')) report(subject, `its search index has ${words} words, but its orders have ${counted('words')}`);
+
+    // An index keeps numbers from repeating, so they have no gap if there are as many as the counter gave out.
+    const [given, count] = [lastInvoice - skippedInvoices, await countOf(rowsOf(scope, 'invoices').where('number', '>', 0))];
+    if (count !== given) report(subject, `it gave out ${given} invoice numbers, but has ${count} invoices and credit notes`);
+    const highest = await highestNumber(scope, 'invoices');
+    if (highest > lastInvoice) report(subject, `it has invoice ${highest}, but its numbers end at ${lastInvoice}`);
   }
 }
 
@@ -86,4 +81,4 @@ async function checkStockMoves({ db, report }: Audit): Promise<void> {
   for (const { storeId, orderId } of strays) report(`Store ${storeId}`, `a stock move points outside the store, to orderId ${orderId}`);
 }
 
-export const STORE_CHECKS = [checkCounters, checkInvoiceNumbers, checkOfflineIds, checkBookings, checkPointers, checkStockMoves];
+export const STORE_CHECKS = [checkCounters, checkOfflineIds, checkBookings, checkPointers, checkStockMoves];

@@ -8,18 +8,18 @@ import type { Tables } from '../../db/tables';
 import { rowsOf, type Rows } from '../../store/records';
 import type { StoreReader } from '../../store/storeWriter';
 
-type Row = Tables['deliveries'] & Pick<Tables['runs'], 'driverKey'>;
+export type DeliveryRow = Tables['deliveries'] & Pick<Tables['runs'], 'driverKey'>;
 
 export const driverUrlOf = (key: string | null, publicUrl: string): string | null => key && `${publicUrl}/driver/${key}`;
 
 /** Trips that release 0.1.0 saved do not say what their addresses matched. */
 export const readTrip = (json: string): Trip => ({ pickupMatch: null, dropoffMatch: null, ...JSON.parse(json) });
 
-export function toDelivery({ trip, driverKey, place, sortKey, searchText, ...row }: Row, publicUrl: string): ShopDelivery {
+export function toDelivery({ trip, driverKey, place, sortKey, searchText, ...row }: DeliveryRow, publicUrl: string): ShopDelivery {
   return { ...row, ...readTrip(trip), driverUrl: isLive(row.status) ? driverUrlOf(driverKey, publicUrl) : null };
 }
 
-export const withDriverKeys = (rows: Rows<'deliveries', object>): Rows<'deliveries', Row> =>
+export const withDriverKeys = (rows: Rows<'deliveries', object>): Rows<'deliveries', DeliveryRow> =>
   rows.selectAll().select(eb => eb.selectFrom('runs').select('driverKey').whereRef('runs.id', '=', 'deliveries.runId').as('driverKey'));
 
 export async function loadDelivery(reader: StoreReader, id: string): Promise<ShopDelivery> {

@@ -6,6 +6,7 @@ import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { cashHeldFrom, overpaidAt } from '@storefront/core/rules/delivery/driverMoney';
 import { undoableReport } from '@storefront/core/rules/delivery/driverReports';
 import { goodsToReturn, notCollectedAt } from '@storefront/core/rules/delivery/stopOutcome';
+import { groupBy } from '@storefront/core/rules/groupBy';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { found } from '@storefront/core/rules/refusal';
 import { HOUR, later } from '@storefront/core/rules/time/durations';
@@ -15,7 +16,7 @@ import type { Tables } from '../../db/tables';
 import { rowsOf } from '../../store/records';
 import { readerOf, type StoreReader } from '../../store/storeWriter';
 import { ordersById } from '../orders/queries';
-import { driverUrlOf, toDelivery, withDriverKeys } from './queries';
+import { driverUrlOf, toDelivery, withDriverKeys, type DeliveryRow } from './queries';
 import type { QuotedOrder } from './quotes';
 
 const LINK_OUTLIVES_RUN = 24 * HOUR;
@@ -40,12 +41,10 @@ async function inFull(reader: StoreReader, rows: Tables['runs'][]): Promise<RunI
   const ids = rows.map(row => row.id);
   const deliveries = await withDriverKeys(reader.db.selectFrom('deliveries')).where('runId', 'in', ids).orderBy('place').execute();
   const orders = new Map((await ordersById(reader, [...new Set(deliveries.map(row => row.orderId))])).map(order => [order.id, order]));
-  const stopsOf = new Map<string, Stop[]>(ids.map(id => [id, []]));
-  for (const row of deliveries) {
-    stopsOf.get(row.runId)?.push({ delivery: toDelivery(row, publicUrl), order: found(orders.get(row.orderId), 'order') });
-  }
+  const stopOf = (row: DeliveryRow): Stop => ({ delivery: toDelivery(row, publicUrl), order: found(orders.get(row.orderId), 'order') });
+  const byRun = groupBy(deliveries, row => row.runId);
   return rows.map(({ id, storeId, driverKey, createdAt }) => {
-    const stops = stopsOf.get(id) ?? [];
+    const stops = byRun.get(id)?.map(stopOf) ?? [];
     const changes = stops.map(stop => stop.delivery.updatedAt).sort();
     const endedAt = stops.some(stop => isLive(stop.delivery.status)) ? null : (changes.at(-1) ?? createdAt);
     const hasLapsed = endedAt !== null && later(endedAt, LINK_OUTLIVES_RUN) <= reader.now;

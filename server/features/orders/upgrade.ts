@@ -5,8 +5,10 @@ import { moneyMovesOf } from '@storefront/core/rules/orders/moneyMoves';
 import { withMoney } from '@storefront/core/rules/orders/orderMoney';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Db } from '../../db/database';
+import { pagesOf } from '../../db/lists';
 import { FIRST_COUNTERS, readCounters, type Counters } from '../../store/counters';
 import type { Jobs } from '../../store/outbox/jobs';
+import { rowsOf } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 import { addRows, toRow } from '../books/ledger';
 import { loadStore } from '../stores/queries';
@@ -21,13 +23,6 @@ type Row = Tables['orders'];
 const PAGE = 200;
 /** SQLite keeps a prepared statement for each length of insert, so there must be few lengths. */
 const MOVES_PER_INSERT = 100;
-
-async function* pagesOfOrders({ db, storeId }: StoreScope): AsyncGenerator<Row[]> {
-  const all = db.selectFrom('orders').selectAll().where('storeId', '=', storeId).orderBy('number').limit(PAGE);
-  for (let rows = await all.execute(); rows.length > 0; rows = await all.where('number', '>', rows.at(-1)?.number ?? 0).execute()) {
-    yield rows;
-  }
-}
 
 async function rewritePage(scope: StoreScope, old: Row[], orders: ShopOrder[]): Promise<void> {
   const rows = orders.map(order => ({
@@ -63,7 +58,7 @@ async function upgradeStore(scope: StoreScope, format: number): Promise<void> {
   const counters = { ...FIRST_COUNTERS, ...(await readCounters(db, storeId)) };
   for (const [name] of ORDER_COUNTS) counters[name] = 0;
 
-  for await (const rows of pagesOfOrders(scope)) {
+  for await (const rows of pagesOf(rowsOf(scope, 'orders').selectAll(), ['number'], PAGE)) {
     const page = rows.map(old => {
       const stored = toOrder(old);
       return withMoney(upgradeOrder(stored, format, { position: old.position, coupon: coupons.get(stored.couponId ?? '') }));
@@ -95,8 +90,8 @@ async function packSavedReplies(db: Db): Promise<void> {
 }
 
 async function upgradeChargedCarts(db: Db, format: number): Promise<void> {
-  const all = db.selectFrom('payments').select(['id', 'sale']).where('sale', 'is not', null).orderBy('id').limit(PAGE);
-  for (let rows = await all.execute(); rows.length > 0; rows = await all.where('id', '>', rows.at(-1)?.id ?? '').execute()) {
+  const all = db.selectFrom('payments').select(['id', 'sale']).where('sale', 'is not', null);
+  for await (const rows of pagesOf(all, ['id'], PAGE)) {
     for (const { id, sale } of rows) {
       const cart = upgradeChargedCart(JSON.parse(sale ?? ''), format);
       await db.updateTable('payments').set('sale', JSON.stringify(cart)).where('id', '=', id).execute();

@@ -2,11 +2,14 @@ import { setImmediate as giveWay } from 'node:timers/promises';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { BodyOf, ReplyOf } from '@storefront/core/contract/endpoints';
 import type { TillItem, TillRecords } from '@storefront/core/contract/pos';
+import { groupBy } from '@storefront/core/rules/groupBy';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Database } from '../../db/database';
-import { allPages } from '../../db/lists';
+import { pagesOf } from '../../db/lists';
+import type { Stored, Tables } from '../../db/tables';
 import { eventsAfter } from '../../store/feed';
 import { presentSeq } from '../../store/counters';
+import { rowsOf, type Rows } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 import { recordedSales } from '../orders/queries';
 
@@ -15,6 +18,7 @@ type TillRoute = 'POST /stores/:id/till';
 /** Past either limit, sending a whole copy costs about as much as sending the changes. */
 const MOST_WRITES = 5000;
 const MOST_RECORDS = 2000;
+const ROWS_PER_TURN = 500;
 
 /** The records that the feed names after `since`, or null if only a whole copy will do. */
 async function changedSince(scope: StoreScope, since: number | undefined, present: number): Promise<string[] | null> {
@@ -30,10 +34,20 @@ async function changedSince(scope: StoreScope, since: number | undefined, presen
   return [...ids];
 }
 
-const toItem = ({
-  photos,
-  ...item
-}: Omit<TillItem, 'madeToOrder' | 'photo' | 'searchText'> & { madeToOrder: number; photos: string }): TillItem => ({
+/** Reads a page at a time, so that other requests are served in between. */
+async function allPages<T extends keyof Tables, Row, Item>(
+  rows: Rows<T, Row & { sortKey: string }>,
+  toItem: (row: Omit<Row, 'sortKey'>) => Item
+): Promise<Item[]> {
+  const items: Item[] = [];
+  for await (const page of pagesOf(rows, ['sortKey'], ROWS_PER_TURN)) {
+    items.push(...page.map(({ sortKey, ...row }) => toItem(row)));
+    await giveWay();
+  }
+  return items;
+}
+
+const toItem = ({ photos, ...item }: Stored<Omit<TillItem, 'photo' | 'searchText'>> & { photos: string }): TillItem => ({
   ...item,
   madeToOrder: item.madeToOrder === 1,
   photo: (JSON.parse(photos) as string[])[0] ?? null,
@@ -42,25 +56,13 @@ const toItem = ({
 
 async function sellableItems({ db }: StoreScope, wanted: Expression<SqlBool>): Promise<TillItem[]> {
   const onSale = sql<SqlBool>`${wanted} and active = 1 and deleted = 0`;
+  const shared = ['sortKey', 'id', 'name', 'price', 'taxRateId'] as const;
   const products = db
     .selectFrom('products')
-    .select([
-      'sortKey',
-      'id',
-      'name',
-      'price',
-      'wholesalePrice',
-      'taxRateId',
-      'stock',
-      'madeToOrder',
-      'lowStockAt',
-      'barcodeKey',
-      'sku',
-      'photos',
-    ])
+    .select([...shared, 'wholesalePrice', 'stock', 'madeToOrder', 'lowStockAt', 'barcodeKey', 'sku', 'photos'])
     .select(['category', 'family', 'variant'])
     .where(onSale);
-  const services = db.selectFrom('services').select(['sortKey', 'id', 'name', 'price', 'taxRateId']).where(onSale);
+  const services = db.selectFrom('services').select(shared).where(onSale);
   const ungrouped = { category: null, family: null, variant: null };
   const notStocked = { wholesalePrice: null, stock: null, madeToOrder: 0, lowStockAt: 0, barcodeKey: null, sku: null, photos: '[]' };
   return [
@@ -80,10 +82,7 @@ async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<Til
     .where(wanted)
     .where('liveCode', 'is not', null);
   const customers = db.selectFrom('customers').select(['sortKey', 'id', 'name', 'isBusiness', 'taxExempt']).where(wanted);
-  const mergedInto = new Map<string, string[]>();
-  for (const { id, customerId } of await db.selectFrom('mergedCustomers').selectAll().where('storeId', '=', storeId).execute()) {
-    mergedInto.set(customerId, [...(mergedInto.get(customerId) ?? []), id]);
-  }
+  const mergedInto = groupBy(await rowsOf(scope, 'mergedCustomers').selectAll().execute(), merged => merged.customerId);
   const cards = db.selectFrom('giftCards').select(['sortKey', 'id', 'code', 'balance']).where(wanted);
   return {
     items: await sellableItems(scope, wanted),
@@ -93,7 +92,7 @@ async function tillRecords(scope: StoreScope, ids: string[] | null): Promise<Til
       ...customer,
       isBusiness: customer.isBusiness === 1,
       taxExempt: customer.taxExempt === 1,
-      mergedIds: mergedInto.get(customer.id),
+      mergedIds: mergedInto.get(customer.id)?.map(merged => merged.id),
     })),
   };
 }
