@@ -1,6 +1,5 @@
 import type { ChargedCart } from '@storefront/core/contract/payments';
 import type { SaleBody } from '@storefront/core/contract/pos';
-import type { ShopStore } from '@storefront/core/contract/stores';
 import { requireChargeable } from '@storefront/core/rules/bookings/bookingSteps';
 import { priceReceipt, unitPriceFor, type CartPrice } from '@storefront/core/rules/money/pricing';
 import { requireRate, taxTermsFor, type TaxTerms } from '@storefront/core/rules/money/tax';
@@ -15,6 +14,7 @@ import { checkedPrice, codesOf, requireAmountLimit } from '../orders/checkedPric
 import { productsById, stockFor } from '../products/queries';
 import { servicesById } from '../services/queries';
 import type { StoreTx } from '../../store/storeWriter';
+import { loadStore } from '../stores/queries';
 
 /** A cart with its amounts settled. */
 export type SaleCart = Omit<ChargedCart, 'fingerprint' | 'lines'> & CartPrice;
@@ -25,13 +25,15 @@ export interface ListedSale {
   tax: TaxTerms;
 }
 
-type NamedSale = Pick<SaleBody, 'offlineId' | 'bookingId' | 'customerId' | 'lines'>;
+export type NamedSale = Pick<SaleBody, 'offlineId' | 'bookingId' | 'customerId' | 'lines'>;
+export type OfflineSale = SaleBody & { offline: object };
 
 /**
  * Looks up what a sale names. Deleted and inactive items are found too, with no list price.
  * The cash of an offline sale has been taken, so it goes on without what is unknown, as after a restore.
  */
-export async function listSale(tx: StoreTx, store: ShopStore, body: NamedSale, isOffline = false): Promise<ListedSale> {
+export async function listSale(tx: StoreTx, body: NamedSale, isOffline = false): Promise<ListedSale> {
+  const store = await loadStore(tx);
   const forgive = (error: unknown): null => {
     if (isOffline && error instanceof Refusal && error.code === 'not_found') return null;
     throw error;
@@ -66,7 +68,8 @@ export async function listSale(tx: StoreTx, store: ShopStore, body: NamedSale, i
 }
 
 /** Prices a sale that has not happened yet, and refuses it unless all of it holds. */
-export async function checkedCart(tx: StoreTx, store: ShopStore, sale: ListedSale, body: SaleBody): Promise<SaleCart> {
+export async function checkedCart(tx: StoreTx, body: SaleBody): Promise<SaleCart> {
+  const [store, sale] = [await loadStore(tx), await listSale(tx, body)];
   const lines = sale.lines.map((line, index) => {
     if (line.listPrice === null) throw missing(line.productId ? 'product' : 'service');
     requireRate(store.tax, body.lines[index]?.taxRateId, `lines.${index}.taxRateId`);
@@ -86,12 +89,8 @@ export async function checkedCart(tx: StoreTx, store: ShopStore, sale: ListedSal
 }
 
 /** Takes the amounts of an offline sale from its receipt. Only a receipt that does not add up is refused. */
-export async function receiptCart(
-  tx: StoreTx,
-  sale: ListedSale,
-  { couponCode = null, giftCardCode, lines: sold }: SaleBody,
-  offline: NonNullable<SaleBody['offline']>
-): Promise<SaleCart> {
+export async function receiptCart(tx: StoreTx, sale: ListedSale, body: OfflineSale): Promise<SaleCart> {
+  const { offline, couponCode = null, giftCardCode, lines: sold } = body;
   const lines = sale.lines.map((line, index) => ({ ...line, taxPercent: offline.taxMode && sold[index]?.taxPercent }));
   const price = priceReceipt({ ...offline, lines }, sale.tax);
   requireAmountLimit(price);
