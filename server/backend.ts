@@ -3,7 +3,7 @@ import type { Database } from './db/database';
 import type { RecordUpgrade } from './db/migrate';
 import { openDatabase } from './db/open';
 import { ownDriver, type Courier } from './gateways/courier';
-import { chooseGeocoder } from './gateways/geocoder/chooseGeocoder';
+import { chooseGeocoder } from './gateways/geocoder/nominatim';
 import type { Geocoder } from './gateways/geocoder/geocoder';
 import { smtpMailer, type Mailer } from './gateways/mail';
 import type { PaymentGateway } from './gateways/payment/gateway';

@@ -42,29 +42,23 @@ program
   .addOption(host)
   .action(async (options: ServeOptions) => (await import('./commands/serve')).demo(options, WEB_DIR));
 
-program
-  .command('check')
-  .description('check that stock, money and counts add up, also while the server runs')
-  .addOption(data)
-  .action(async (options: DataOption) => (await import('./commands/check/checkData')).check(options.data));
+const dataCommand = (name: string, description: string): Command => program.command(name).description(description).addOption(data);
 
-program
-  .command('backup <file>')
-  .description('copy the data to one file, also while the server runs')
-  .addOption(data)
-  .action(async (file: string, options: DataOption) => (await import('./commands/backup')).backup(file, options.data));
+dataCommand('check', 'check that stock, money and counts add up, also while the server runs').action(async (options: DataOption) =>
+  (await import('./commands/check/checkData')).check(options.data)
+);
 
-program
-  .command('restore <file>')
-  .description('put a backup into a folder that holds no data')
-  .addOption(data)
-  .action(async (file: string, options: DataOption) => (await import('./commands/backup')).restore(file, options.data));
+dataCommand('backup <file>', 'copy the data to one file, also while the server runs').action(async (file: string, options: DataOption) =>
+  (await import('./commands/backup')).backup(file, options.data)
+);
 
-program
-  .command('restored')
-  .description('make the data safe to serve after a disk snapshot or a point-in-time recovery')
-  .addOption(data)
-  .action(async (options: DataOption) => (await import('./commands/backup')).restored(options.data));
+dataCommand('restore <file>', 'put a backup into a folder that holds no data').action(async (file: string, options: DataOption) =>
+  (await import('./commands/backup')).restore(file, options.data)
+);
+
+dataCommand('restored', 'make the data safe to serve after a disk snapshot or a point-in-time recovery').action(
+  async (options: DataOption) => (await import('./commands/backup')).restored(options.data)
+);
 
 // A log on a full disk, or a closed pipe, must not stop the shop.
 for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});

@@ -1,3 +1,5 @@
+import type { CouponProblem } from '../rules/money/pricing';
+
 /** 409: refused in this state. */
 export type ConflictCode =
   | 'account_in_use'
@@ -43,12 +45,7 @@ export type ConflictCode =
 
 /** 422: refused in any state. */
 export type InvalidCode =
-  | 'coupon_expired'
-  | 'coupon_inactive'
-  | 'coupon_minimum'
-  | 'coupon_not_started'
-  | 'coupon_unknown'
-  | 'coupon_used_up'
+  | CouponProblem
   | 'gift_card_unusable'
   | 'invalid'
   | 'key_reused'

@@ -27,6 +27,12 @@ export const tooOften = (message: string, retryAfter: number): Refusal => new Re
 export const invalidField = (field: string, message: string): Refusal =>
   invalid('invalid', `${field}: ${message}`, { fields: { [field]: message } });
 
+/** For a `catch` that makes a refusal its result. Any other error goes on. */
+export function onlyRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
+
 export function found<T>(record: T | null | undefined, what: string): T {
   if (record === null || record === undefined) throw missing(what);
   return record;

@@ -2,7 +2,7 @@ import type { SignIn } from '@storefront/core/contract/accounts';
 import type { Page } from '@storefront/core/contract/common';
 import { later } from '@storefront/core/rules/time/durations';
 import type { Db } from '../../db/database';
-import type { Caller } from '../../http/api';
+import type { Call, Caller } from '../../http/api';
 import { ACCESS_LIFE, lockAccount } from './tokens';
 
 // The first match wins. React Native's requests say "okhttp" on Android and "CFNetwork" on iOS.
@@ -46,11 +46,14 @@ export async function listSignIns(db: Db, caller: Caller, now: string): Promise<
   };
 }
 
-export async function endSignIns(db: Db, { id, signInId }: Caller, which: 'this' | 'others'): Promise<void> {
-  await lockAccount(db, id);
-  await db
-    .deleteFrom('tokens')
-    .where('accountId', '=', id)
-    .where('signInId', which === 'this' ? '=' : '!=', signInId)
-    .execute();
+/** Also wakes every request that waits for events, in all processes, so that each checks its sign-in again. */
+export async function endSignIns({ backend, account, writeAccount }: Call<'POST /auth/sign-out'>, which: 'this' | 'others'): Promise<void> {
+  const { id, signInId, storeId } = account;
+  await writeAccount(async db => {
+    await lockAccount(db, id);
+    const own = db.deleteFrom('tokens').where('accountId', '=', id);
+    await own.where('signInId', which === 'this' ? '=' : '!=', signInId).execute();
+    if (storeId) await backend.database.announce(db, storeId);
+  });
+  if (storeId) backend.database.changes.emit(storeId);
 }

@@ -4,7 +4,7 @@ import { clientOf } from '../../http/limits/routeRates';
 import { mayOpenStore } from '../stores/sellers';
 import { endSignIns, listSignIns } from './devices';
 import { sendSignInCode, verifyCode } from './signIn';
-import { rotateTokens, wakePhones } from './tokens';
+import { rotateTokens } from './tokens';
 
 export function accountRoutes({ handle, backend, records }: Api): void {
   handle('GET /health', async ({ db }) => {
@@ -18,15 +18,8 @@ export function accountRoutes({ handle, backend, records }: Api): void {
     const saved = await answerUnderKey(db, account.id, query.key);
     return { done: saved !== undefined, reply: saved && (await records.unpackReply(db, saved.body)) };
   });
-  for (const [route, which] of [
-    ['POST /auth/sign-out', 'this'],
-    ['POST /auth/sign-out-others', 'others'],
-  ] as const) {
-    handle(route, async ({ writeAccount, account }) => {
-      await writeAccount(db => endSignIns(db, account, which));
-      await wakePhones(backend, account);
-    });
-  }
+  handle('POST /auth/sign-out', call => endSignIns(call, 'this'));
+  handle('POST /auth/sign-out-others', call => endSignIns(call, 'others'));
   handle('GET /account/sign-ins', ({ db, account }) => listSignIns(db, account, backend.now()));
   handle('GET /account', async ({ db, account }) => {
     const { id, email, storeId } = account;

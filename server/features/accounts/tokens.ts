@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { SignInTokens } from '@storefront/core/contract/accounts';
 import { Refusal } from '@storefront/core/rules/refusal';
@@ -45,11 +46,7 @@ async function retireReplaced(db: Db, { id, replacesId }: Pick<Pair, 'id' | 'rep
 
 /** Without this, a refresh that runs beside the end of its sign-in would leave a new pair behind. */
 export async function lockAccount(db: Db, id: string): Promise<void> {
-  await db
-    .updateTable('accounts')
-    .set(eb => ({ createdAt: eb.ref('createdAt') }))
-    .where('id', '=', id)
-    .execute();
+  await db.updateTable('accounts').set('createdAt', sql.ref<string>('createdAt')).where('id', '=', id).execute();
 }
 
 export async function rotateTokens(db: Db, refreshToken: string, now: string): Promise<SignInTokens> {
@@ -69,13 +66,6 @@ const pairsOfSignIn = prepared((db, accountId: string, signInId: string) =>
 /** For a request that has waited, whose sign-in may have ended meanwhile. */
 export async function requireStillSignedIn(db: Db, { id, signInId }: Caller): Promise<void> {
   if ((await pairsOfSignIn(db, id, signInId)).length === 0) throw signedOut();
-}
-
-/** Wakes every request that waits for events, in all processes, so that each checks its sign-in again. */
-export async function wakePhones({ database }: Backend, { storeId }: Pick<Caller, 'storeId'>): Promise<void> {
-  if (!storeId) return;
-  await database.write(db => database.announce(db, storeId));
-  database.changes.emit(storeId);
 }
 
 const pairWithOwner = prepared((db, accessHash: string) =>

@@ -5,7 +5,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { confirmForLater } from '@storefront/core/rules/orders/laterDay';
 import { acceptOrder, markReady } from '@storefront/core/rules/orders/orderSteps';
 import { undoStep } from '@storefront/core/rules/orders/undo';
-import { missing, Refusal } from '@storefront/core/rules/refusal';
+import { missing, onlyRefusal, Refusal } from '@storefront/core/rules/refusal';
 import { pageThrough } from '../../db/lists';
 import { requireVersion } from '../orders/changeOrder';
 import { dueIn, dueSpan } from '../orders/dueOrders';
@@ -21,12 +21,8 @@ type Outcome = ReplyOf<'POST /stores/:id/orders/batch'>;
 async function oldestFirst(tx: StoreTx, { action, orders, day, cursor }: Batch): Promise<Page<string>> {
   if (!orders) {
     const waiting = dueIn(ordersIn(tx, action === 'accept' ? 'new' : 'accepted'), await dueSpan(tx, day, tx.now));
-    return pageThrough(
-      waiting.clearSelect().select(['id', 'position']),
-      ['position', 'asc'],
-      { cursor, limit: LIMITS.bulkOrders },
-      row => row.id
-    );
+    const rows = waiting.clearSelect().select(['id', 'position']);
+    return pageThrough(rows, ['position', 'asc'], { cursor, limit: LIMITS.bulkOrders }, row => row.id);
   }
   const ids = [...new Set(orders.map(order => order.id))];
   const items = await visibleOrderIds(tx, ids);
@@ -42,21 +38,16 @@ export async function* runBatch(tx: StoreTx, batch: Batch, doneEarlier: string[]
   const doneIds = new Set(doneEarlier);
 
   // The rules refuse before anything is written, so a held-back order leaves nothing to undo.
-  async function decide(order: ShopOrder): Promise<ShopOrder | Refusal> {
-    try {
-      requireVersion(order, versions.get(order.id));
-      if (batch.action === 'undo') return undoStep(order, tx);
-      if (batch.action === 'schedule') return confirmForLater(order, {}, (await loadStore(tx)).timeZone, tx);
-      return batch.action === 'accept' ? acceptOrder(order, {}, await stockFor(tx, order.lines), tx) : markReady(order, tx);
-    } catch (error) {
-      if (error instanceof Refusal) return error;
-      throw error;
-    }
+  async function decide(order: ShopOrder): Promise<ShopOrder> {
+    requireVersion(order, versions.get(order.id));
+    if (batch.action === 'undo') return undoStep(order, tx);
+    if (batch.action === 'schedule') return confirmForLater(order, {}, (await loadStore(tx)).timeZone, tx);
+    return batch.action === 'accept' ? acceptOrder(order, {}, await stockFor(tx, order.lines), tx) : markReady(order, tx);
   }
 
   for (const id of new Set([...doneEarlier, ...items])) {
     const order = await loadOrder(tx, id);
-    const decision = doneIds.has(id) ? order : await decide(order);
+    const decision = doneIds.has(id) ? order : await decide(order).catch(onlyRefusal);
     if (decision instanceof Refusal) outcome.heldBack.push({ order, refusal: decision.body });
     else {
       outcome.done.push(doneIds.has(id) ? order : await saveOrder(tx, order, decision));

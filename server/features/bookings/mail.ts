@@ -25,13 +25,8 @@ async function toPayText(tx: StoreTx, booking: ShopBooking, { tax, currency }: S
   return `To pay: ${priceText(total, currency)}${taxAdded > 0 ? `, with ${priceText(taxAdded, currency)} of tax` : ''}`;
 }
 
-function wordsFor(
-  news: string,
-  before: ShopBooking | null,
-  booking: ShopBooking,
-  store: ShopStore,
-  toPay: string
-): Pick<Mail, 'subject' | 'text'> {
+async function wordsFor(tx: StoreTx, news: string, before: ShopBooking | null, booking: ShopBooking): Promise<Omit<Mail, 'to'>> {
+  const store = await loadStore(tx);
   const { status, start, expiresAt, serviceName, orderId } = booking;
   const when = (instant: string): string => startText(instant, store);
   const subject = `Your booking at ${store.name} has been ${news}`;
@@ -42,7 +37,7 @@ function wordsFor(
     news === 'moved' && before && `It was for ${when(before.start)}.`,
     status === 'pending' && 'The shop has yet to confirm it.',
     status === 'declined' && expiresAt && 'The shop did not answer in time.',
-    status === 'confirmed' && `At ${store.pickupAddress}${orderId ? '' : `\n${toPay}`}`,
+    status === 'confirmed' && `At ${store.pickupAddress}${orderId ? '' : `\n${await toPayText(tx, booking, store)}`}`,
     store.name,
   ];
   return { subject, text: `${paragraphs.filter(Boolean).join('\n\n')}\n` };
@@ -58,9 +53,8 @@ async function buyerAddress({ db }: StoreTx, bookingId: string): Promise<string 
 export async function queueBookingMail(tx: StoreTx, before: ShopBooking | null, booking: ShopBooking): Promise<void> {
   const news = newsOf(before, booking);
   if (!news || !tx.backend.mailer) return;
-  const store = await loadStore(tx);
   const to = (await buyerAddress(tx, booking.id)) ?? booking.customerEmail;
-  if (!to || !store.notifications.buyerMail) return;
-  const words = wordsFor(news, before, booking, store, await toPayText(tx, booking, store));
+  if (!to || !(await loadStore(tx)).notifications.buyerMail) return;
+  const words = await wordsFor(tx, news, before, booking);
   tx.enqueueInOrder(booking.id, 'bookingMail', { bookingId: booking.id, mail: { to, ...words } });
 }

@@ -25,18 +25,17 @@ import { loadBooking } from './queries';
 
 /** The capacities that limit a booking, its service's and the store's, each with its bookings within `margin` of an instant. */
 async function placesAround(
-  { db }: StoreScope,
-  store: ShopStore,
+  scope: StoreScope,
   service: ShopService,
   { instant, margin = 0, exceptId = '' }: { instant: string; margin?: number; exceptId?: string }
 ): Promise<Places[]> {
-  const { bookingCapacity } = store;
+  const { bookingCapacity } = await loadStore(scope);
   const reach = margin + (LIMITS.maxDuration + (bookingCapacity ? LIMITS.bufferMin : service.bufferMin)) * MINUTE;
-  const booked = await db
+  const booked = await scope.db
     .selectFrom('bookings')
     .innerJoin('services', 'services.id', 'bookings.serviceId')
     .select(['start', 'end', 'serviceId', 'bufferMin'])
-    .where('bookings.storeId', '=', store.id)
+    .where('bookings.storeId', '=', scope.storeId)
     .where('startKey', '>', later(instant, -reach))
     .where('startKey', '<', later(instant, reach))
     .where('status', 'in', ['confirmed', 'completed'])
@@ -49,7 +48,7 @@ async function placesAround(
 export async function freeTimes(reader: StoreReader, service: ShopService, day: string, movingId?: string): Promise<string[]> {
   const store = await loadStore(reader);
   // In any zone, the store's day lies within two days of that date's midnight in UTC.
-  const places = await placesAround(reader, store, service, { instant: day, margin: 2 * DAY, exceptId: movingId });
+  const places = await placesAround(reader, service, { instant: day, margin: 2 * DAY, exceptId: movingId });
   const isOpen = (start: string): boolean => !touchesDays(store.closedDays, periodFrom(start, service.durationMin), store.timeZone);
   return freeStarts(service, places, { day, zone: store.timeZone, now: reader.now }).filter(isOpen);
 }
@@ -70,9 +69,8 @@ export function requireSlot({ timeZone, closedDays }: ShopStore, service: ShopSe
 }
 
 export async function requireSlotAndRoom(tx: StoreTx, service: ShopService, booking: Period & { id?: string }): Promise<void> {
-  const store = await loadStore(tx);
-  requireSlot(store, service, booking);
-  const places = await placesAround(tx, store, service, { instant: booking.start, exceptId: booking.id });
+  requireSlot(await loadStore(tx), service, booking);
+  const places = await placesAround(tx, service, { instant: booking.start, exceptId: booking.id });
   if (!hasRoomInAll(places, service.bufferMin, booking)) throw conflict('slot_full', 'That time is fully booked.');
 }
 

@@ -1,7 +1,6 @@
 import type { ShopRun } from '@storefront/core/contract/runs';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
-import { priceText } from '../../priceText';
 import { itemsText, mapLink, stopSection, type PageContext } from './driverStop';
 import { canUndoPickup, toRun, type RunInFull } from './runQueries';
 
@@ -49,7 +48,7 @@ const looseEnds = ({ stops }: ShopRun, price: (amount: number) => string): Marku
 export function runPage(run: RunInFull, context: PageContext, { problem, check }: Remark): Markup {
   const summary = toRun(run);
   const { stops, toCollect, cashToHandIn, endedAt } = summary;
-  const price = (amount: number): string => priceText(amount, context.store.currency);
+  const { price } = context;
   const left = stops.filter(stop => isLive(stop.status));
   const progress = html`<p><strong>${left.length} of ${stops.length} ${stops.length === 1 ? 'stop' : 'stops'} to go</strong></p>
     <p class="soft">${price(toCollect)} to collect · ${price(cashToHandIn)} cash in hand</p>

@@ -3,9 +3,10 @@ import type { FastifyReply } from 'fastify';
 import { driverReport, type DriverReport } from '@storefront/core/contract/deliveries';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { LIMITS } from '@storefront/core/rules/limits';
-import { Refusal } from '@storefront/core/rules/refusal';
+import { onlyRefusal, Refusal } from '@storefront/core/rules/refusal';
 import type { Api } from '../../http/api';
 import { sendPage } from '../../http/page';
+import { priceText } from '../../priceText';
 import { readerOf, writeStore } from '../../store/storeWriter';
 import { loadStore } from '../stores/queries';
 import { reportOnRun } from './actions';
@@ -34,7 +35,8 @@ export async function driverRoutes({ app, backend }: Api): Promise<void> {
     if (!run) return sendPage(reply.code(404), 'Deliveries', LAPSED_PAGE);
     const store = await loadStore(readerOf(backend, run.storeId));
     const isApple = /iPhone|iPad|Macintosh/.test(reply.request.headers['user-agent'] ?? '');
-    return sendPage(reply, store.name, runPage(run, { store, now: backend.now(), isApple }, remark));
+    const price = (amount: number): string => priceText(amount, store.currency);
+    return sendPage(reply, store.name, runPage(run, { store, now: backend.now(), price, isApple }, remark));
   }
 
   app.get<Link>('/driver/:key', options, async ({ params, query }, reply) =>
@@ -47,10 +49,7 @@ export async function driverRoutes({ app, backend }: Api): Promise<void> {
     if (!run || !report) return show(reply.code(422), run, { problem: 'That could not be read. Try again.' });
     if (report.status === 'failed' && !report.reason) return show(reply.code(422), run, { problem: 'Say what went wrong, and try again.' });
 
-    const outcome = await writeStore(backend, run.storeId, tx => reportOnRun(tx, run.id, report)).catch((error: unknown) => {
-      if (error instanceof Refusal) return error;
-      throw error;
-    });
+    const outcome = await writeStore(backend, run.storeId, tx => reportOnRun(tx, run.id, report)).catch(onlyRefusal);
     if (outcome instanceof Refusal) return show(reply.code(outcome.status), run, { problem: outcome.message });
     const stop = outcome.stops.find(({ deliveryId }) => deliveryId === report.stop);
     // Money is given back after a Delivered that was not recorded, so the driver must still tap Delivered.

@@ -11,12 +11,12 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import { unitsLeft } from '@storefront/core/rules/orders/orderItems';
 import { html, type Markup } from '@storefront/core/rules/text/markup';
 import { dialString } from '@storefront/core/rules/text/phones';
-import { priceText } from '../../priceText';
 import { canUndoPickup, type Stop } from './runQueries';
 
 export interface PageContext {
   store: ShopStore;
   now: string;
+  price: (amount: number) => string;
   /** Apple's devices do not open `geo:` links. */
   isApple: boolean;
 }
@@ -67,12 +67,10 @@ function outcomeButtons(stop: Stop, due: string): Markup {
   const collected = html`<button name="collect" value="cash" class="pay">Collected in cash</button>
     <button name="collect" value="card" class="plain">Collected by card</button>
     <button name="collect" value="none" class="plain">Not collected</button>`;
-  const handover =
-    order.due > 0
-      ? html`<h3>Order #${order.number}: did you collect this?</h3>
-          <p class="amount">${due}</p>
-          ${report(stop, 'delivered', collected)}`
-      : undefined;
+  const handover = html`<h3>Order #${order.number}: did you collect this?</h3>
+    <p class="amount">${due}</p>
+    ${report(stop, 'delivered', collected)}`;
+  const delivered = report(stop, 'delivered', html`<button class="pay">Delivered</button>`);
   const usual = html`${USUAL_REASONS.map(reason => html`<button name="reason" value="${reason}" class="plain">${reason}</button>`)}`;
   const typed = html`<label>Another reason <input name="reason" required maxlength="${LIMITS.note}" autocomplete="off" /></label>
     <button class="danger">Report as failed</button>`;
@@ -80,11 +78,7 @@ function outcomeButtons(stop: Stop, due: string): Markup {
     ${report(stop, 'failed', usual)}${report(stop, 'failed', typed)}`;
   return html`<div class="pair">
     ${question(`failed-${delivery.id}`, 'Failed', 'danger', why)}
-    ${
-      handover
-        ? question(`delivered-${delivery.id}`, 'Delivered', 'pay', handover)
-        : report(stop, 'delivered', html`<button class="pay">Delivered</button>`)
-    }
+    ${order.due > 0 ? question(`delivered-${delivery.id}`, 'Delivered', 'pay', handover) : delivered}
   </div>`;
 }
 
@@ -94,7 +88,7 @@ function liveDetails(stop: Stop, context: PageContext): Markup {
   const dial = dialString(phone);
   const time = order.readyBy ?? order.wantedAt;
   const takenOff = goodsToReturn(order, delivery);
-  const due = priceText(order.due, context.store.currency);
+  const due = context.price(order.due);
   return html`<p><strong>${name}</strong><br />${delivery.dropoffAddress}</p>
     ${!delivery.dropoffMatch && !delivery.dropoffApproximate && html`<p class="soft">Exact spot: ${degreesOf(delivery.dropoff).join(', ')}</p>`}
     ${time && html`<p>${order.readyBy ? 'Promised' : 'Wanted'} by <strong>${timeText(time, context)}</strong></p>`}
@@ -127,7 +121,7 @@ function giveBackNotice(stop: Stop, price: (amount: number) => string): Markup |
 /** A stop that has ended shows its outcome and none of the buyer's details. `onward` is a link to the stop that comes next. */
 export function stopSection(stop: Stop, place: number, context: PageContext, mustCheck: boolean, onward?: Markup): Markup {
   const { delivery, order } = stop;
-  const price = (amount: number): string => priceText(amount, context.store.currency);
+  const { price } = context;
   const cash = cashHeldFrom(order, delivery.id);
   const owed = notCollectedAt(order, delivery);
   const isOpen = isLive(delivery.status);

@@ -4,7 +4,7 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { inVisitingOrder } from '@storefront/core/rules/delivery/stopOrder';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { missing, Refusal } from '@storefront/core/rules/refusal';
+import { missing, onlyRefusal } from '@storefront/core/rules/refusal';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { countOf } from '../../store/records';
 import type { StoreReader, StoreScope } from '../../store/storeWriter';
@@ -22,10 +22,7 @@ export interface Draft {
   heldBack: HeldBackOrder[];
 }
 
-export function heldBackBy(order: ShopOrder, error: unknown): HeldBackOrder {
-  if (!(error instanceof Refusal)) throw error;
-  return { ...orderNamed(order), ...error.body };
-}
+export const heldBackBy = (order: ShopOrder, error: unknown): HeldBackOrder => ({ ...orderNamed(order), ...onlyRefusal(error).body });
 
 export const totalsOf = (quotedOrders: QuotedOrder[]): Pick<RunPlan, 'quote' | 'toCollect'> => ({
   quote: sumOf(quotedOrders, quoted => quoted.quote),

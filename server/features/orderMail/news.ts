@@ -3,27 +3,31 @@ import { isLatePayment } from '@storefront/core/rules/orders/cardSteps';
 import { wasLastPosted } from '@storefront/core/rules/orders/orderFacts';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 
-export type Topic =
-  | 'arrived'
-  | 'confirmed'
-  | 'notConfirmed'
-  | 'accepted'
-  | 'notAccepted'
-  | 'changed'
-  | 'ready'
-  | 'notReady'
-  | 'awaitsDriver'
-  | 'onItsWay'
-  | 'delayed'
-  | 'posted'
-  | 'notPosted'
-  | 'newTracking'
-  | 'retimed'
-  | 'waiting'
-  | 'rejected'
-  | 'cancelled'
-  | 'paidLate'
-  | 'refunded';
+/** What a mail can be about, with the words that end its subject. */
+export const HEADLINES = {
+  arrived: 'has reached the shop',
+  confirmed: 'is confirmed',
+  notConfirmed: 'is not confirmed yet',
+  accepted: 'has been accepted',
+  notAccepted: 'has not been accepted yet',
+  changed: 'has changed',
+  ready: 'is ready for pickup',
+  notReady: 'is not ready yet',
+  awaitsDriver: 'is waiting for its driver',
+  onItsWay: 'is on its way',
+  delayed: 'is delayed',
+  posted: 'has been posted',
+  notPosted: 'has not been posted yet',
+  newTracking: 'has new tracking details',
+  retimed: 'has a new time',
+  waiting: 'is still waiting for you',
+  rejected: 'has been rejected',
+  cancelled: 'has been cancelled',
+  paidLate: 'was paid too late',
+  refunded: 'has been refunded',
+};
+
+type Topic = keyof typeof HEADLINES;
 
 /** What one action gives the buyer to read. */
 export interface News {

@@ -8,7 +8,7 @@ import { byTender, keptTotal, remainingValue } from '@storefront/core/rules/orde
 import { partsOf } from '@storefront/core/rules/orders/statement';
 import type { Mail } from '../../gateways/mail';
 import { priceText } from '../../priceText';
-import type { News, Topic } from './news';
+import { HEADLINES, type News } from './news';
 import { statementText, unitsText } from './statementText';
 
 type Paragraph = string | false | null | undefined;
@@ -19,29 +19,6 @@ interface Story extends News {
   store: ShopStore;
   isGiftCardVoid: boolean;
 }
-
-const HEADLINES: Record<Topic, string> = {
-  arrived: 'has reached the shop',
-  confirmed: 'is confirmed',
-  notConfirmed: 'is not confirmed yet',
-  accepted: 'has been accepted',
-  notAccepted: 'has not been accepted yet',
-  changed: 'has changed',
-  ready: 'is ready for pickup',
-  notReady: 'is not ready yet',
-  awaitsDriver: 'is waiting for its driver',
-  onItsWay: 'is on its way',
-  delayed: 'is delayed',
-  posted: 'has been posted',
-  notPosted: 'has not been posted yet',
-  newTracking: 'has new tracking details',
-  retimed: 'has a new time',
-  waiting: 'is still waiting for you',
-  rejected: 'has been rejected',
-  cancelled: 'has been cancelled',
-  paidLate: 'was paid too late',
-  refunded: 'has been refunded',
-};
 
 const lines = (...parts: Paragraph[]): string => parts.filter(Boolean).join('\n');
 const paragraphs = (...parts: Paragraph[]): string => `${parts.filter(Boolean).join('\n\n')}\n`;

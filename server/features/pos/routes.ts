@@ -3,7 +3,7 @@ import { recordId } from '@storefront/core/contract/common';
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { SaleBody } from '@storefront/core/contract/pos';
-import { missing, Refusal } from '@storefront/core/rules/refusal';
+import { missing, onlyRefusal } from '@storefront/core/rules/refusal';
 import { attachCustomer } from '@storefront/core/rules/till/sale';
 import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
@@ -31,8 +31,7 @@ async function recordEach(backend: Backend, storeId: string, sales: SaleBody[]):
   const outcome: ReplyOf<'POST /pos/orders/batch'> = { recorded: [], refused: [] };
   const attempt = (sale: SaleBody): Promise<ShopOrder | never[]> =>
     writeStore(backend, storeId, async tx => (await findSale(tx, sale.offlineId)) ?? record(tx, sale)).catch((error: unknown) => {
-      if (!(error instanceof Refusal)) throw error;
-      outcome.refused.push({ offlineId: sale.offlineId, refusal: error.body });
+      outcome.refused.push({ offlineId: sale.offlineId, refusal: onlyRefusal(error).body });
       return [];
     });
   for (let first = 0; first < sales.length; first += SALES_AT_ONCE) {

@@ -26,13 +26,9 @@ export async function pageOfMoves(
   if (bookedLater !== undefined) moves = moves.where(sql`coalesce(substr("bookedLocal", 1, 10), day)`, bookedLater ? '>' : '<=', days.to);
   // The totals tell which days have such moves, so that looking for a rare one does not read a year's rows.
   const totals = totalsIn(scope, days).select('day');
+  const ofKind = totals.where(eb => eb.and({ figure: kind, part: kind === 'giftCardSold' ? '' : tender }));
   if (bookedLater) moves = moves.where('day', 'in', totals.where('figure', '=', 'bookedOn').where('part', '>', days.to));
-  else if (kind || tender)
-    moves = moves.where(
-      'day',
-      'in',
-      totals.where(eb => eb.and({ figure: kind, part: kind === 'giftCardSold' ? '' : tender }))
-    );
+  else if (kind || tender) moves = moves.where('day', 'in', ofKind);
 
   const rows = await moves
     .leftJoin('orders', join => join.on('orders.storeId', '=', scope.storeId).onRef('number', '=', 'orderNumber'))

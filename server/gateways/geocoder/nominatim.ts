@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { latitude, longitude, type Point } from '@storefront/core/contract/common';
 import type { Place } from '@storefront/core/contract/places';
 import { SECOND } from '@storefront/core/rules/time/durations';
+import { gazetteer } from './gazetteer';
 import type { Geocoder } from './geocoder';
 
 // A quote may look up both ends, and the app offers Retry after ten seconds.
@@ -41,5 +42,20 @@ export function nominatim(baseUrl: string, timeout = TIMEOUT): Geocoder {
     search: async (q, { near }) =>
       z.array(match).parse(await ask('/search', { q, limit: '1', ...(near && { viewbox: boxAround(near) }) }))[0] ?? null,
     reverse: async ({ lat, lng }) => z.union([match, noMatch]).parse(await ask('/reverse', { lat: String(lat), lon: String(lng) })),
+  };
+}
+
+/** The operator's Nominatim if there is one. While it is down the gazetteer answers, so that no order has to wait. */
+export function chooseGeocoder(nominatimUrl: string | undefined, warn: (line: string) => void): Geocoder {
+  if (!nominatimUrl) return gazetteer;
+  const exact = nominatim(nominatimUrl);
+  const standIn = (error: Error): Geocoder => {
+    // The message may quote the URL, which holds a buyer's address.
+    warn(`Nominatim did not answer (${error.name}), so the gazetteer did.`);
+    return gazetteer;
+  };
+  return {
+    search: (address, vicinity) => exact.search(address, vicinity).catch(error => standIn(error).search(address, vicinity)),
+    reverse: point => exact.reverse(point).catch(error => standIn(error).reverse(point)),
   };
 }
