@@ -5,6 +5,7 @@ import { handleOrderAction } from '../orders/actionRoute';
 import { requireVersion } from '../orders/changeOrder';
 import { loadOrder } from '../orders/queries';
 import { editProduct } from '../products/actions';
+import { withPhotoUrls } from '../products/queries';
 import { loadStore } from '../stores/queries';
 import { confirmDelivery, rememberSending, reorderRun, startRun, updateDelivery } from './actions';
 import { listDeliveries, loadDelivery } from './queries';
@@ -41,7 +42,7 @@ export function deliveryRoutes(api: Api): void {
       const items = [];
       for (const { productId, weightGrams } of call.body.lines)
         items.push(await editProduct(tx, productId, { shippable: true, weightGrams }));
-      return { items };
+      return { items: items.map(product => withPhotoUrls(tx.backend, product)) };
     })
   );
 

@@ -6,7 +6,7 @@ import { correctPayment, recordPayment } from '@storefront/core/rules/orders/pay
 import { undoStep } from '@storefront/core/rules/orders/undo';
 import type { Api } from '../../http/api';
 import type { Promised } from '../../http/idempotency';
-import { productsById, stockFor } from '../products/queries';
+import { productsById, stockFor, withPhotoUrls } from '../products/queries';
 import { loadStore } from '../stores/queries';
 import { handleOrderAction } from './actionRoute';
 import { addedLines } from './addedLines';
@@ -20,11 +20,9 @@ export function orderRoutes(api: Api): void {
   api.handle('GET /stores/:id/orders/:orderId', async call => withShortages(call, await loadOrder(call, call.params.orderId)));
   api.handle('GET /stores/:id/orders/:orderId/products', async call => {
     const { lines } = await loadOrder(call, call.params.orderId);
-    const products = await productsById(
-      call,
-      lines.flatMap(line => line.productId ?? [])
-    );
-    return { items: [...products.values()].flatMap(({ deleted, ...product }) => (deleted ? [] : product)) };
+    const ids = lines.flatMap(line => line.productId ?? []);
+    const products = [...(await productsById(call, ids)).values()];
+    return { items: products.flatMap(({ deleted, ...product }) => (deleted ? [] : withPhotoUrls(call.backend, product))) };
   });
   // Served here because they reach the customer's orders.
   api.handle('PATCH /stores/:id/customers/:customerId', call =>

@@ -1,7 +1,7 @@
 import { request } from 'node:http';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
-import { DAY } from '@storefront/core/rules/time/durations';
+import { DAY, MINUTE } from '@storefront/core/rules/time/durations';
 import { useTestServer } from '../../testing/server';
 import { openShop, signIn } from '../../testing/shop';
 
@@ -115,6 +115,17 @@ test('a product names only its own store’s photos, five at most, and buyers se
   const underOldAddress = url.replace(server.url, 'https://old.example.test');
   expect((await shop.addProduct({ photos: [underOldAddress] })).photos).toEqual([url]);
   expect((await shop.buyer.get(`/buyer${shop.path}/products`)).items[0].photos).toEqual([url]);
+});
+
+test('an order’s products and weighed products name their photos by address too', async () => {
+  const shop = await openShop(server);
+  const loaf = await shop.addProduct({ photos: [await uploaded(shop)] });
+  const order = await shop.place([[loaf, 1]]);
+  expect((await shop.seller.get(`${shop.path}/orders/${order.id}/products`)).items).toEqual([loaf]);
+
+  server.advance(MINUTE);
+  const { items } = await shop.seller.post(`${shop.path}/shipping-weights`, { lines: [{ productId: loaf.id, weightGrams: 500 }] });
+  expect(items).toEqual([await shop.seller.get(`${shop.path}/products/${loaf.id}`)]);
 });
 
 test('a photo that no product names is gone a day later', async () => {

@@ -117,7 +117,7 @@ export async function editProduct(
   if (stock !== undefined && expectedStock !== before.stock) {
     throw conflict('stock_changed', `The stock has changed meanwhile. It is now ${before.stock}.`);
   }
-  const product = { ...before, ...body, photos };
+  const product = { ...before, ...body, photos, updatedAt: tx.now };
   const dropped = before.photos.filter(path => !photos.includes(path));
   releasePhotos(tx, dropped);
   await saveProduct(tx, product);
