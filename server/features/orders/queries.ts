@@ -9,6 +9,7 @@ import type { Db } from '../../db/database';
 import { matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
+import { countOf, rowsOf, totalOf } from '../../store/records';
 import { stockFor } from '../products/queries';
 import type { StoreScope } from '../../store/storeWriter';
 
@@ -45,35 +46,26 @@ export function listBuyerOrders(db: Db, buyerId: string, query: ListQuery): Prom
   return pageThrough(db.selectFrom(own.as('own')).selectAll(), ['madeKey', 'desc'], query, row => row);
 }
 
-export const ordersIn = ({ db, storeId }: StoreScope, status: 'new' | 'accepted'): OrderRows =>
-  db
-    .selectFrom('orders')
-    .select(['position', 'record'])
-    .where('storeId', '=', storeId)
-    .where('tab', '=', status === 'new' ? 'new' : 'in_progress')
-    .where('status', '=', status);
+const ordersWith = (scope: StoreScope, values?: Partial<Tables['orders']>): OrderRows =>
+  rowsOf(scope, 'orders', values).select(['position', 'record']);
+
+export const ordersIn = (scope: StoreScope, status: 'new' | 'accepted'): OrderRows =>
+  ordersWith(scope, { tab: status === 'new' ? 'new' : 'in_progress', status });
 
 /** The new orders that buyers placed, less those that the seller has confirmed. In a user's text the quotes would be escaped. */
 export const buyersWaiting = (scope: StoreScope): OrderRows =>
   ordersIn(scope, 'new').where('buyerId', 'is not', null).where('record', 'not like', '%"confirmedAt":%');
 
-export async function soonestScheduled({ db, storeId }: StoreScope): Promise<ShopOrder | undefined> {
-  const waiting = db.selectFrom('orders').select('record').where('storeId', '=', storeId).where('tab', '=', 'scheduled');
+export async function soonestScheduled(scope: StoreScope): Promise<ShopOrder | undefined> {
+  const waiting = ordersWith(scope, { tab: 'scheduled' });
   return (await waiting.where('dueKey', 'is not', null).orderBy('dueKey').limit(1).execute()).map(toOrder)[0];
 }
 
-export const flaggedOrders = ({ db, storeId }: StoreScope): OrderRows =>
-  db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', storeId).where('flagged', '=', sql.lit(1));
+export const flaggedOrders = (scope: StoreScope): OrderRows => ordersWith(scope).where('flagged', '=', sql.lit(1));
 
 /** Delivery orders that can be sent. */
-export const awaitingDriver = ({ db, storeId }: StoreScope): OrderRows =>
-  db
-    .selectFrom('orders')
-    .select(['position', 'record'])
-    .where('storeId', '=', storeId)
-    .where('tab', '=', 'in_progress')
-    .where('status', 'in', TRANSITIONS.requestDelivery.from)
-    .where('fulfilment', '=', 'delivery');
+export const awaitingDriver = (scope: StoreScope): OrderRows =>
+  ordersWith(scope, { tab: 'in_progress', fulfilment: 'delivery' }).where('status', 'in', TRANSITIONS.requestDelivery.from);
 
 const saleRecord = prepared((db, storeId: string, offlineId: string) =>
   db.selectFrom('orders').select('record').where('storeId', '=', storeId).where('offlineId', '=', offlineId)
@@ -83,14 +75,9 @@ export const findSale = async ({ db, storeId }: StoreScope, offlineId: string): 
   (await saleRecord(db, storeId, offlineId)).map(toOrder)[0];
 
 /** Which of these till sales have an order. */
-export async function recordedSales({ db, storeId }: StoreScope, offlineIds: string[]): Promise<string[]> {
+export async function recordedSales(scope: StoreScope, offlineIds: string[]): Promise<string[]> {
   if (offlineIds.length === 0) return [];
-  const rows = await db
-    .selectFrom('orders')
-    .select('offlineId')
-    .where('storeId', '=', storeId)
-    .where('offlineId', 'in', offlineIds)
-    .execute();
+  const rows = await rowsOf(scope, 'orders').select('offlineId').where('offlineId', 'in', offlineIds).execute();
   return rows.flatMap(row => row.offlineId ?? []);
 }
 
@@ -105,49 +92,24 @@ export async function ordersById(scope: StoreScope, ids: string[]): Promise<Shop
 }
 
 /** What is due on all of a store's fulfilled orders. */
-export async function owedOnFulfilled({ db, storeId }: StoreScope): Promise<number> {
-  const { owed } = await db
-    .selectFrom('orders')
-    .select(eb => eb.fn.sum<number | null>('owed').as('owed'))
-    .where('storeId', '=', storeId)
-    .where('owed', '>', sql.lit(0))
-    .executeTakeFirstOrThrow();
-  return owed ?? 0;
-}
+export const owedOnFulfilled = (scope: StoreScope): Promise<number> => totalOf(ordersWith(scope).where('owed', '>', sql.lit(0)), 'owed');
 
 /** A customer's orders, for a change that has to reach them. Each is read only in the write that saves it. */
 export async function* ordersOfCustomer(scope: StoreScope, customerId: string, tabs?: OrderPlace[]): AsyncGenerator<ShopOrder> {
-  const rows = scope.db.selectFrom('orders').select('id').where('storeId', '=', scope.storeId).where('customerId', '=', customerId);
+  const rows = rowsOf(scope, 'orders', { customerId }).select('id');
   for (const { id } of await (tabs ? rows.where('tab', 'in', tabs) : rows).execute()) yield found(await findOrder(scope, id), 'order');
 }
 
 /** A buyer's new orders that have something due, or that still wait for their card. */
-export async function countUnansweredUnpaid({ db, storeId }: StoreScope, customerId: string, buyerId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('orders')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('storeId', '=', storeId)
-    .where('customerId', '=', customerId)
-    .where('buyerId', '=', buyerId)
-    .where('status', '=', 'new')
-    .where(eb => eb('unpaid', '=', 1).or('tab', 'is', null))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countUnansweredUnpaid = (scope: StoreScope, customerId: string, buyerId: string): Promise<number> =>
+  countOf(ordersWith(scope, { customerId, buyerId, status: 'new' }).where(eb => eb('unpaid', '=', 1).or('tab', 'is', null)));
 
 /** Counts orders that still wait for a card too. */
-export async function countUnfinished({ db, storeId }: StoreScope): Promise<{ orders: number; refunds: number }> {
-  const inStore = db.selectFrom('orders').where('storeId', '=', storeId);
-  const { orders } = await inStore
-    .select(eb => eb.fn.countAll<number>().as('orders'))
+export async function countUnfinished(scope: StoreScope): Promise<{ orders: number; refunds: number }> {
+  const open = ordersWith(scope)
     .where(eb => eb.or([eb('tab', '=', 'new'), eb('tab', '=', 'scheduled'), eb('tab', '=', 'in_progress'), eb('tab', 'is', null)]))
-    .where('status', 'in', TRANSITIONS.cancel.from)
-    .executeTakeFirstOrThrow();
-  const { refunds } = await inStore
-    .select(eb => eb.fn.sum<number | null>('openRefunds').as('refunds'))
-    .where('openRefunds', '>', sql.lit(0))
-    .executeTakeFirstOrThrow();
-  return { orders, refunds: refunds ?? 0 };
+    .where('status', 'in', TRANSITIONS.cancel.from);
+  return { orders: await countOf(open), refunds: await totalOf(ordersWith(scope).where('openRefunds', '>', sql.lit(0)), 'openRefunds') };
 }
 
 /** Adds to a new order what accepting it now would ask of stock. */

@@ -4,6 +4,7 @@ import { found } from '@storefront/core/rules/refusal';
 import type { Db } from '../../db/database';
 import { pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
+import { countOf, rowsOf, type Rows } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Tables } from '../../db/tables';
 
@@ -39,32 +40,15 @@ export async function findCheckout(db: Db, ref: string): Promise<Checkout | unde
   return (await checkoutRow(db, ref))[0];
 }
 
-export function listUnmatchedPayments({ db, storeId }: StoreScope, query: ListQuery): Promise<Page<CardPayment>> {
-  const rows = db.selectFrom('payments').selectAll().where('storeId', '=', storeId).where('unmatchedKey', '>', '');
-  return pageThrough(rows, ['unmatchedKey', 'asc'], query, row => forSeller(toPayment(row)));
-}
+const unmatchedPayments = (scope: StoreScope): Rows<'payments'> => rowsOf(scope, 'payments').selectAll().where('unmatchedKey', '>', '');
+
+export const listUnmatchedPayments = (scope: StoreScope, query: ListQuery): Promise<Page<CardPayment>> =>
+  pageThrough(unmatchedPayments(scope), ['unmatchedKey', 'asc'], query, row => forSeller(toPayment(row)));
 
 /** Refunds of payments with no sale that were refused or have had no answer. */
-export function stuckUnmatchedRefunds(
-  { db, storeId }: StoreScope,
-  limit: number
-): Promise<Pick<Payment, 'id' | 'refundStatus' | 'refundAttempt'>[]> {
-  return db
-    .selectFrom('payments')
-    .select(['id', 'refundStatus', 'refundAttempt'])
-    .where('storeId', '=', storeId)
-    .where('unmatchedKey', '>', '')
-    .where(eb => eb('refundStatus', '=', 'failed').or('refundOverdueAt', 'is not', null))
-    .limit(limit)
-    .execute();
+export function stuckUnmatchedRefunds(scope: StoreScope, limit: number): Promise<PaymentRow[]> {
+  const stuck = unmatchedPayments(scope).where(eb => eb('refundStatus', '=', 'failed').or('refundOverdueAt', 'is not', null));
+  return stuck.limit(limit).execute();
 }
 
-export async function countUnmatchedPayments({ db, storeId }: StoreScope): Promise<number> {
-  const { count } = await db
-    .selectFrom('payments')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('storeId', '=', storeId)
-    .where('unmatchedKey', '>', '')
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countUnmatchedPayments = (scope: StoreScope): Promise<number> => countOf(unmatchedPayments(scope));

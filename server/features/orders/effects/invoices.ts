@@ -4,6 +4,7 @@ import { canInvoice, sumsOfChange, sumsOfOrder, type InvoiceSums } from '@storef
 import { conflict } from '@storefront/core/rules/refusal';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { listedAs } from '../../../db/lists';
+import { rowsOf } from '../../../store/records';
 import type { StoreScope, StoreTx } from '../../../store/storeWriter';
 import { loadCustomer } from '../../customers/queries';
 import { loadStore } from '../../stores/queries';
@@ -40,13 +41,8 @@ async function issue(
   return number;
 }
 
-export async function invoiceNumbered({ db, storeId }: StoreScope, number: number): Promise<{ invoice: ShopInvoice; customerId: string }> {
-  const row = await db
-    .selectFrom('invoices')
-    .selectAll()
-    .where('storeId', '=', storeId)
-    .where('number', '=', number)
-    .executeTakeFirstOrThrow();
+export async function invoiceNumbered(scope: StoreScope, number: number): Promise<{ invoice: ShopInvoice; customerId: string }> {
+  const row = await rowsOf(scope, 'invoices', { number }).selectAll().executeTakeFirstOrThrow();
   return { invoice: JSON.parse(row.record), customerId: row.customerId };
 }
 
