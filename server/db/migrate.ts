@@ -20,14 +20,7 @@ import { createRuns } from './migrations/0017-runs';
 import { addStockAndPause } from './migrations/0018-stock-and-pause';
 import { useLessDisk } from './migrations/0020-less-disk';
 import { keepBooks } from './migrations/0021-books';
-import { addTax } from './migrations/0022-tax';
-import { rememberMergedCustomers } from './migrations/0023-customers';
-import { createInvoices } from './migrations/0024-invoices';
-import { addLastSending } from './migrations/0025-deliveries';
-import { addFamiliesAndCategories } from './migrations/0026-catalog';
-import { addBookingCapacity } from './migrations/0027-bookings';
-import { addTerms } from './migrations/0028-terms';
-import { keepBuyerCancels } from './migrations/0029-alerts';
+import { addShopFeatures } from './migrations/0022-shop-features';
 import { appendSavedReplies } from './migrations/0030-saved-replies';
 import { addOrderColumns } from './migrations/0031-order-columns';
 import { shortenStockMoves } from './migrations/0032-stock-moves';
@@ -52,14 +45,7 @@ const MIGRATIONS: Record<string, SchemaChange> = {
   '0018-stock-and-pause': addStockAndPause,
   '0020-less-disk': useLessDisk,
   '0021-books': keepBooks,
-  '0022-tax': addTax,
-  '0023-customers': rememberMergedCustomers,
-  '0024-invoices': createInvoices,
-  '0025-deliveries': addLastSending,
-  '0026-catalog': addFamiliesAndCategories,
-  '0027-bookings': addBookingCapacity,
-  '0028-terms': addTerms,
-  '0029-alerts': keepBuyerCancels,
+  '0022-shop-features': addShopFeatures,
   '0030-saved-replies': appendSavedReplies,
   '0031-order-columns': addOrderColumns,
   '0032-stock-moves': shortenStockMoves,

@@ -20,7 +20,7 @@ type MakeTable = (name: string, columns: Record<string, ColumnKind>, options?: T
 export type SchemaChange = (table: MakeTable, db: Db, dialect: Dialect) => Promise<void>;
 
 // The C collation makes PostgreSQL compare text byte by byte, as SQLite does.
-const TYPES = {
+export const TYPES = {
   sqlite: { text: 'text', int: 'integer', real: 'real', bytes: 'blob', serial: 'integer' },
   postgres: { text: 'text collate "C"', int: 'bigint', real: 'double precision', bytes: 'bytea', serial: 'bigserial' },
 };
