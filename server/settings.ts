@@ -1,9 +1,7 @@
 import type { DataLocation } from './db/open';
 import { isLoopback } from './loopback';
 
-export interface Settings extends DataLocation {
-  host: string;
-  port: number;
+export interface EnvironmentSettings extends Pick<DataLocation, 'databaseUrl'> {
   /** Where links point. Left out, it is the address served. */
   publicUrl?: string;
   smtpUrl?: string;
@@ -16,6 +14,11 @@ export interface Settings extends DataLocation {
   trustProxy?: string[];
   /** Who may open a store: addresses, `@domain`s or `anyone`. */
   sellers?: string[];
+}
+
+export interface Settings extends EnvironmentSettings, DataLocation {
+  host: string;
+  port: number;
   /** The web build's folder. Left out, only the API is served. */
   webDir?: string;
   demo: boolean;

@@ -4,13 +4,9 @@ import { z } from 'zod';
 import { cleanEmail, isEmail } from '@storefront/core/rules/text/email';
 import { isLoopback } from '../loopback';
 import { OperatorError } from '../operatorError';
-import { isLocalOnly, type Settings } from '../settings';
+import { isLocalOnly, type EnvironmentSettings, type Settings } from '../settings';
 
 type Variables = Record<string, string | undefined>;
-type EnvironmentSettings = Pick<
-  Settings,
-  'databaseUrl' | 'publicUrl' | 'smtpUrl' | 'mailFrom' | 'nominatimUrl' | 'paymentGateway' | 'trustProxy' | 'sellers'
->;
 
 const PROXY = z.union([z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 

@@ -49,6 +49,11 @@ function longNumberIn(text: string): string | null {
   return phone?.isAlone && phone.number.replace('+', '').length >= LOCAL_DIGITS ? phone.number : null;
 }
 
+const nationalPart = (number: string): string =>
+  withoutCallingCode(number)
+    .slice(-NATIONAL_DIGITS)
+    .replace(/^0+(?=.)/, '');
+
 /** A phone number is typed with or without its country and area codes, or by its last digits. */
 function numberKeys(number: string): string[] {
   const digits = number.replace('+', '');
@@ -83,15 +88,7 @@ export function searchTermsOf(query: string): SearchTerm[] {
   // Signs alone, such as "%" or an emoji, start no word. No key holds a dash, so this finds nothing rather than everything.
   if (words.length === 0 && plainText(query) !== '') return [term('-', ['-'])];
   const number = longNumberIn(query);
-  if (number)
-    return [
-      term(
-        withoutCallingCode(number)
-          .slice(-NATIONAL_DIGITS)
-          .replace(/^0+(?=.)/, ''),
-        words.flat()
-      ),
-    ];
+  if (number) return [term(nationalPart(number), words.flat())];
   // A tracking number is printed in groups, and stored whole.
   const isSpacedCode = words.every(parts => parts.length === 1) && query.replace(/\D/g, '').length >= LOCAL_DIGITS;
   if (isSpacedCode) return [term(words.flat().join(''), words.flat())];

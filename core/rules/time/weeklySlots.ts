@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import type { WeeklyHours } from '../../contract/services';
+import { instantsOf } from './dayBounds';
 import { addDays } from './days';
 
 /** In epoch milliseconds, without its end. */
@@ -12,10 +13,7 @@ export const weekdayOf = (day: string): number => new Date(day).getUTCDay();
  * Where the clocks go back and a time comes twice, a slot takes in both.
  */
 export function slotSpans(slots: readonly WeeklyHours[], day: string, zone: string): Span[] {
-  const instantsAt = (date: string, time: string): number[] =>
-    DateTime.fromISO(`${date}T${time}`, { zone })
-      .getPossibleOffsets()
-      .map(reading => reading.toMillis());
+  const instantsAt = (date: string, time: string): number[] => instantsOf(DateTime.fromISO(`${date}T${time}`, { zone }));
   const spansOn = (date: string): Span[] =>
     slots
       .filter(slot => slot.weekday === weekdayOf(date))

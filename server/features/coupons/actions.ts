@@ -1,17 +1,14 @@
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { BodyOf } from '@storefront/core/contract/endpoints';
-import { storeDay } from '@storefront/core/rules/time/calendar';
 import { cleanCouponCode } from '@storefront/core/rules/text/codes';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { listedAs, type Listed } from '../../db/lists';
 import { asStored, changeRecord, saveRecord } from '../../store/records';
-import { loadStore } from '../stores/queries';
+import { storeToday } from '../stores/queries';
 import type { StoreTx } from '../../store/storeWriter';
 import { findCoupon, loadCoupon } from './queries';
 
 export const listedCoupon = ({ id, code }: Pick<ShopCoupon, 'id' | 'code'>): Listed => listedAs(id, code, [code]);
-
-const todayIn = async (tx: StoreTx): Promise<string> => storeDay(tx.now, (await loadStore(tx)).timeZone);
 
 function requireDatesInOrder({ startsAt, endsAt }: ShopCoupon): void {
   if (endsAt !== null && endsAt < startsAt) throw invalidField('endsAt', 'The last day comes before the first.');
@@ -31,7 +28,7 @@ async function saveCoupon(tx: StoreTx, coupon: ShopCoupon): Promise<ShopCoupon> 
 }
 
 export async function addCoupon(tx: StoreTx, body: BodyOf<'POST /stores/:id/coupons'>): Promise<ShopCoupon> {
-  const defaults = { minSubtotal: 0, startsAt: await todayIn(tx), endsAt: null, maxUses: null, active: true };
+  const defaults = { minSubtotal: 0, startsAt: await storeToday(tx), endsAt: null, maxUses: null, active: true };
   const coupon = { id: tx.newId(), storeId: tx.storeId, ...defaults, ...body, used: 0 };
   if (body.startsAt) requireDatesInOrder(coupon);
   return saveCoupon(tx, coupon);
@@ -45,7 +42,7 @@ export async function editCoupon(tx: StoreTx, id: string, body: BodyOf<'PATCH /s
   }
   const coupon = { ...before, ...body };
   // A coupon that starts today can be ended at once, by a last day in the past.
-  const movesEnd = coupon.endsAt !== before.endsAt && coupon.startsAt !== (await todayIn(tx));
+  const movesEnd = coupon.endsAt !== before.endsAt && coupon.startsAt !== (await storeToday(tx));
   if (movesEnd || coupon.startsAt !== before.startsAt) requireDatesInOrder(coupon);
   return saveCoupon(tx, coupon);
 }

@@ -5,12 +5,11 @@ import { inVisitingOrder } from '@storefront/core/rules/delivery/stopOrder';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { missing, onlyRefusal } from '@storefront/core/rules/refusal';
-import { storeDay } from '@storefront/core/rules/time/calendar';
 import { countOf } from '../../store/records';
 import type { StoreReader, StoreScope } from '../../store/storeWriter';
 import { dueIn, dueSpan } from '../orders/dueOrders';
 import { awaitingDriver, ordersById, toOrder } from '../orders/queries';
-import { loadStore, storeZone } from '../stores/queries';
+import { loadStore, storeToday } from '../stores/queries';
 import { pricerFor, type QuotedOrder } from './quotes';
 import { orderNamed, plannedStop } from './runQueries';
 
@@ -38,8 +37,7 @@ export async function loadOrders(scope: StoreScope, ids: string[]): Promise<Shop
 
 /** The soonest of the orders that wait to go out and are due today or earlier. */
 async function dueToGoOut(reader: StoreReader): Promise<{ orders: ShopOrder[]; leftOut: number }> {
-  const today = storeDay(reader.now, await storeZone(reader));
-  const due = dueIn(awaitingDriver(reader), await dueSpan(reader, today, reader.now));
+  const due = dueIn(awaitingDriver(reader), await dueSpan(reader, await storeToday(reader), reader.now));
   const rows = await due.orderBy('dueKey').limit(LIMITS.runStops).execute();
   return { orders: rows.map(toOrder), leftOut: Math.max(0, (await countOf(due)) - rows.length) };
 }

@@ -3,11 +3,12 @@ import type { ShopStore } from '@storefront/core/contract/stores';
 import { requireRate } from '@storefront/core/rules/money/tax';
 import { isPausedAt } from '@storefront/core/rules/orders/pause';
 import { found, missing } from '@storefront/core/rules/refusal';
+import { storeDay } from '@storefront/core/rules/time/calendar';
 import type { Db } from '../../db/database';
 import { matching, pageThrough } from '../../db/lists';
 import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
-import type { StoreScope, StoreTx } from '../../store/storeWriter';
+import type { StoreReader, StoreScope, StoreTx } from '../../store/storeWriter';
 
 const storeRow = prepared((db, id: string) => db.selectFrom('stores').selectAll().where('id', '=', id));
 
@@ -27,6 +28,8 @@ export const loadStore = async ({ db, storeId, known = {} }: StoreScope): Promis
   (known.store ??= toStore(found((await storeRow(db, storeId))[0], 'store')));
 
 export const storeZone = async (scope: StoreScope): Promise<string> => (await loadStore(scope)).timeZone;
+
+export const storeToday = async (reader: StoreReader): Promise<string> => storeDay(reader.now, await storeZone(reader));
 
 /** The only way to change a store's row, since its writer keeps a copy. */
 export async function changeStore({ db, storeId, known = {} }: StoreTx, fields: Partial<Tables['stores']>): Promise<void> {
