@@ -2,7 +2,7 @@ import type { OrderRefund, ShopOrder, Tender, TimelineEntry } from '@storefront/
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { isGoods } from '@storefront/core/rules/money/pricing';
 import { isClosed, owedOn } from '@storefront/core/rules/orders/orderFacts';
-import { itemsOf, joinUnits, type Units, unitsByLine } from '@storefront/core/rules/orders/orderItems';
+import { itemsOf, joinUnits, unitsByLine, type Units } from '@storefront/core/rules/orders/orderItems';
 import { keptTotal, TENDERS } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { refundsLeftOut } from '@storefront/core/rules/orders/statement';
@@ -16,13 +16,8 @@ const BETWEEN_ITEMS = ' · ';
 
 export const WAY_ICONS = { pickup: 'shopping-bag', delivery: 'local-shipping', inStore: 'storefront' } as const;
 
-export const TENDER_ICONS = {
-  cash: 'payments',
-  terminal: 'point-of-sale',
-  transfer: 'account-balance',
-  gateway: 'credit-card',
-  giftCard: 'card-giftcard',
-} as const;
+export const METHOD_ICONS = { cash: 'payments', card: 'credit-card', transfer: 'account-balance', giftCard: 'card-giftcard' } as const;
+export const TENDER_ICONS = { ...METHOD_ICONS, terminal: 'point-of-sale', gateway: METHOD_ICONS.card } as const;
 
 /** How the goods reach the buyer. */
 export const wayOf = (order: ShopOrder): keyof typeof WAY_ICONS => (order.channel === 'pos' ? 'inStore' : order.fulfilment);

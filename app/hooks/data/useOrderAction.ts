@@ -11,7 +11,7 @@ import { orderName, whatHappened } from '../../utils/orderWords';
 import { useOrderReload } from './useOrder';
 import { useWrite, type Write } from './useWrite';
 
-type ActionRoute = Extract<Route, `POST /orders/:id/${string}`>;
+export type ActionRoute = Extract<Route, `POST /orders/:id/${string}`>;
 
 export interface OrderActionOptions {
   /** As in `useWrite`. */

@@ -2,7 +2,7 @@ import type { DeliveryBlocker } from '@storefront/core/contract/common';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { Button, SmallButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useOrder } from '../../hooks/data/useOrder';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
@@ -38,13 +38,7 @@ function AddressFixes({ order, end, name, inTown, title, message }: FixProps): R
             onPress={() => addTown.run(order, { deliveryAddress: inTown.address })}
           />
         )}
-        <Button
-          compact
-          kind="secondary"
-          label={t('delivery.fixAddress')}
-          spokenLabel={t('delivery.fixAddressOf', { name })}
-          onPress={() => setEditing(true)}
-        />
+        <SmallButton label={t('delivery.fixAddress')} spokenLabel={t('delivery.fixAddressOf', { name })} onPress={() => setEditing(true)} />
       </Notice>
       {isEditing && <AddressSheet order={order} end={end} onClose={() => setEditing(false)} />}
     </>

@@ -6,13 +6,12 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { PinQuestion } from '../../components/PinQuestion';
 import { Sheet } from '../../components/Sheet';
-import { TapShield } from '../../components/TapShield';
+import { TapPause } from '../../components/TapShield';
 import { useShop } from '../../contexts/shop';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
-import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useFeeOffer } from '../../hooks/forms/useFeeOffer';
-import { useTapPause } from '../../hooks/ui/useTapPause';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { readPoint } from './coordinates';
 import type { TripEnd } from './tripWords';
 
@@ -52,14 +51,13 @@ export function AddressSheet({ order, end, onClose }: { order: ShopOrder; end: T
   ) : (
     <Button label={t('common.save')} progress={isPickup ? savePickup : fee > 0 ? saveWithFee : saveDropoff} onPress={save} />
   );
-  const paused = useTapPause(asksAboutPin);
 
   return (
     <Sheet
       title={t(order.fulfilment === 'pickup' ? 'ordering.toDelivery' : `delivery.edit.${end}`)}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={clash ?? <TapShield up={paused}>{footer}</TapShield>}
+      footer={clash ?? <TapPause after={asksAboutPin}>{footer}</TapPause>}
     >
       <TextField
         control={control}

@@ -3,43 +3,25 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canMoveDelivery } from '@storefront/core/rules/delivery/deliverySteps';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { Button } from '../../components/Button';
-import { ChipChoices } from '../../components/Chip';
+import { useForm } from 'react-hook-form';
+import { Button, SmallButton } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Copy } from '../../components/Copy';
-import { TextField } from '../../components/form/TextField';
 import { Stack } from '../../components/Stack';
 import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
+import { useReasonField } from '../../hooks/forms/useReasonField';
 import { useKeepDelivery } from './useKeepDelivery';
 
-interface FailureProps {
-  progress: WriteProgress;
-  onFail: (reason: string) => void;
-  onClose: () => void;
-}
+type FailureProps = { progress: WriteProgress; onFail: (reason: string) => void; onClose: () => void };
 
-function FailureSheet({ progress, onFail, onClose }: FailureProps): ReactElement {
-  const { control, handleSubmit, setValue } = useForm({ defaultValues: { reason: '' } });
-  const reason = useWatch({ control, name: 'reason' });
-  const usual: string[] = (['nobody', 'lost', 'refused'] as const).map(key => t(`delivery.reasons.${key}`));
+function FailureSheet({ onFail, ...sheet }: FailureProps): ReactElement {
+  const form = useForm({ defaultValues: { reason: '' } });
+  const usual = Object.values(t('delivery.reasons', { returnObjects: true }));
+  const { isTyped, field } = useReasonField(form, usual, { multiline: true, hint: t('delivery.failHint') });
+  const fail = form.handleSubmit(({ reason }) => onFail(reason));
   return (
-    <ConfirmSheet
-      title={t('delivery.failTitle')}
-      dirty={reason !== '' && !usual.includes(reason)}
-      onClose={onClose}
-      kind="danger"
-      label={t('delivery.markFailed')}
-      progress={progress}
-      onPress={handleSubmit(form => onFail(form.reason))}
-    >
-      <ChipChoices
-        label={t('orders.close.commonReasons')}
-        choices={usual.map(label => ({ label, value: label }))}
-        value={reason}
-        onChange={value => setValue('reason', value, { shouldValidate: true })}
-      />
-      <TextField control={control} name="reason" kind="note" label={t('delivery.reason')} hint={t('delivery.failHint')} />
+    <ConfirmSheet {...sheet} title={t('delivery.failTitle')} dirty={isTyped} kind="danger" label={t('delivery.markFailed')} onPress={fail}>
+      {field}
     </ConfirmSheet>
   );
 }
@@ -55,9 +37,7 @@ export function DeliveryActions({ order, id, status }: { order: ShopOrder; id: s
   return (
     <Stack row wrap>
       {canMoveDelivery(status, 'picked_up') && (
-        <Button
-          compact
-          kind="secondary"
+        <SmallButton
           label={t('delivery.markPickedUp')}
           progress={asking ? undefined : move}
           onPress={() => report({ status: 'picked_up' })}

@@ -3,14 +3,14 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Copy, Hint } from '../../components/Copy';
+import { Caption, Copy, Hint } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { PlaceCredits } from '../../components/PlaceCredits';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { SPACE } from '../../utils/theme';
-import { EndMarker } from './EndMarker';
 import { TripMap } from './TripMap';
+import { EndMarker } from './TripSketch';
 import { TRIP_ENDS, type TripEnd } from './tripWords';
 
 export function TripCard({ trip, onEdit }: { trip: Trip; onEdit?: (end: TripEnd) => void }): ReactElement {
@@ -22,9 +22,7 @@ export function TripCard({ trip, onEdit }: { trip: Trip; onEdit?: (end: TripEnd)
           <Stack key={end} row gap="md" style={styles.end}>
             <EndMarker end={end} />
             <Stack grow gap="none">
-              <Copy variant="caption" color="muted">
-                {t(`delivery.${end}`)}
-              </Copy>
+              <Caption>{t(`delivery.${end}`)}</Caption>
               <Stack gap="xs">
                 <Copy>{trip[`${end}Address`]}</Copy>
                 {trip[`${end}Match`] && <Hint>{t('delivery.matched', { name: trip[`${end}Match`]?.name ?? '' })}</Hint>}

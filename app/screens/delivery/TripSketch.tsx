@@ -1,14 +1,14 @@
 import type { Trip } from '@storefront/core/contract/deliveries';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Copy, Label } from '../../components/Copy';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Caption, Label } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
 import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
-import { EndMarker, MARKER_SIZE } from './EndMarker';
-import { distanceOf } from './tripWords';
+import { distanceOf, type TripEnd } from './tripWords';
 
 export const MAP_HEIGHT = 200;
+const MARKER_SIZE = 36;
 
 /** How far a marker may stand from the centre. It keeps both clear of the edges on the narrowest phone. */
 const REACH = { x: 96, y: 56 };
@@ -23,6 +23,16 @@ function offsetOf({ pickup, dropoff }: Trip): { x: number; y: number } {
   const south = pickup.lat - dropoff.lat;
   const scale = Math.max(Math.abs(east) / REACH.x, Math.abs(south) / REACH.y);
   return scale > 1e-9 ? { x: east / scale, y: south / scale } : { x: MARKER_SIZE, y: 0 };
+}
+
+/** Stands for one end of a trip, on the sketch and beside its address. */
+export function EndMarker({ end, style }: { end: TripEnd; style?: StyleProp<ViewStyle> }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.marker, styles[end], style]}>
+      <Icon name={end === 'pickup' ? 'storefront' : 'home'} size={20} color="onFill" />
+    </View>
+  );
 }
 
 /** The two ends of a trip where there is no map. */
@@ -44,16 +54,14 @@ export function TripSketch({ trip }: { trip: Trip }): ReactElement {
       {Array.from({ length: steps }, (_, step) => (
         <View key={step} style={[styles.dot, along((2 * step) / steps - 1)]} />
       ))}
-      <EndMarker end="pickup" style={[styles.marker, along(-1)]} />
-      <EndMarker end="dropoff" style={[styles.marker, along(1)]} />
+      <EndMarker end="pickup" style={[styles.placed, along(-1)]} />
+      <EndMarker end="dropoff" style={[styles.placed, along(1)]} />
       <View style={[styles.distance, x * y < 0 ? styles.right : styles.left]}>
         <Label>{distance}</Label>
       </View>
       <View style={[styles.north, x * y < 0 ? styles.left : styles.right]}>
         <Icon name="navigation" size={14} />
-        <Copy bold variant="caption" color="muted">
-          {t('delivery.north')}
-        </Copy>
+        <Caption bold>{t('delivery.north')}</Caption>
       </View>
     </View>
   );
@@ -72,7 +80,10 @@ const useStyles = themedStyles(colors => ({
   upright: { top: 0, bottom: 0, width: StyleSheet.hairlineWidth },
   level: { left: 0, right: 0, height: StyleSheet.hairlineWidth },
   dot: { position: 'absolute', width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADIUS.full, backgroundColor: colors.primary },
-  marker: { position: 'absolute', boxShadow: `0 0 0 3px ${colors.surface}` },
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: RADIUS.full, alignItems: 'center', justifyContent: 'center' },
+  pickup: { backgroundColor: colors.primary },
+  dropoff: { backgroundColor: colors.pay },
+  placed: { position: 'absolute', boxShadow: `0 0 0 3px ${colors.surface}` },
   distance: {
     position: 'absolute',
     bottom: 12,

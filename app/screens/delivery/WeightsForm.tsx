@@ -19,33 +19,30 @@ interface Props {
 
 /** One row for each product that holds a delivery back, however many orders or reasons name it. */
 export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
-  const products = new Map(blockers.flatMap(blocker => (blocker.productId ? [[blocker.productId, blocker] as const] : [])));
+  const byId = new Map(blockers.map(blocker => [blocker.productId, blocker]));
+  const products = [...byId].flatMap(([productId, { name, weightGrams }]) => (productId ? { productId, name, weightGrams } : []));
   const { control, handleSubmit, setError } = useForm<Record<string, number | null>>({
-    values: Object.fromEntries([...products].map(([id, { weightGrams }]) => [id, weightGrams ?? null])),
+    values: Object.fromEntries(products.map(({ productId, weightGrams }) => [productId, weightGrams ?? null])),
     resetOptions: { keepDirtyValues: true },
   });
   const saving = useWrite('POST /stores/:id/shipping-weights', { refresh: ['/products', '/delivery-check'], onDone: onSaved });
   const store = useShop();
-  const [firstId] = products.keys();
+  const firstId = products[0]?.productId;
   if (!firstId) return null;
 
   // A shop with no delivery rates needs no real weights, so 0 g is saved. The server asks again once weight has a price.
   if (!hasRates(store)) {
-    const lines = [...products].map(([productId, { weightGrams = 0 }]) => ({ productId, weightGrams }));
+    const lines = products.map(({ productId, weightGrams = 0 }) => ({ productId, weightGrams }));
+    const allow = (): void => void saving.run({ body: { lines } });
     return (
-      <Notice tone="warning" title={t('delivery.notDeliverable')} message={[...products.values()].map(({ name }) => name).join('\n')}>
-        <Button
-          compact
-          label={t('delivery.allow', { count: lines.length })}
-          progress={saving}
-          onPress={() => saving.run({ body: { lines } })}
-        />
+      <Notice tone="warning" title={t('delivery.notDeliverable')} message={products.map(({ name }) => name).join('\n')}>
+        <Button compact label={t('delivery.allow', { count: lines.length })} progress={saving} onPress={allow} />
       </Notice>
     );
   }
 
   const save = handleSubmit(async weights => {
-    const lines = [...products.keys()].flatMap(productId => {
+    const lines = products.flatMap(({ productId }) => {
       const weightGrams = weights[productId];
       return typeof weightGrams === 'number' ? { productId, weightGrams } : [];
     });
@@ -56,11 +53,11 @@ export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
   return (
     <Card title={t('delivery.weights.title')}>
       <Hint>{t('delivery.weights.hint')}</Hint>
-      {[...products].map(([id, { name, weightGrams }]) => (
+      {products.map(({ productId, name, weightGrams }) => (
         <WholeNumberField
-          key={id}
+          key={productId}
           control={control}
-          name={id}
+          name={productId}
           optional
           least={store.deliveryRates.perKg > 0 ? 1 : 0}
           most={LIMITS.weightGrams}

@@ -1,5 +1,7 @@
 import type { Trip } from '@storefront/core/contract/deliveries';
+import type { ShopRun } from '@storefront/core/contract/runs';
 import type { ShopStore } from '@storefront/core/contract/stores';
+import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { t } from 'i18next';
 
 export type TripEnd = 'pickup' | 'dropoff';
@@ -17,3 +19,11 @@ export function distanceOf({ distanceMeters, pickupApproximate, dropoffApproxima
 
 export const weightOf = ({ weightGrams }: Trip): string =>
   weightGrams < 1000 ? t('delivery.grams', { value: weightGrams }) : t('delivery.kg', { value: weightGrams / 1000 });
+
+/** "4 delivered · 1 failed · 1 to go" */
+export function progressOf({ stops }: ShopRun): string {
+  return (['delivered', 'failed', 'cancelled', 'toGo'] as const)
+    .map(kind => ({ kind, count: stops.filter(({ status }) => (isLive(status) ? 'toGo' : status) === kind).length }))
+    .flatMap(({ kind, count }) => (count > 0 ? t(`runs.progress.${kind}`, { count }) : []))
+    .join(' · ');
+}

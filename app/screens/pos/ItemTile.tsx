@@ -3,7 +3,7 @@ import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Copy, Label } from '../../components/Copy';
+import { Caption, Copy, Label } from '../../components/Copy';
 import { IconButton } from '../../components/IconButton';
 import { ProductThumb } from '../../components/ProductThumb';
 import { Stack } from '../../components/Stack';
@@ -51,11 +51,7 @@ export const ItemTile = memo(function ItemTile({ item, price, stock, qty, family
       >
         <Stack row spread>
           <ProductThumb name={item.name} photo={item.photo} />
-          {!!size && (
-            <Copy variant="caption" color="muted">
-              {size}
-            </Copy>
-          )}
+          {!!size && <Caption>{size}</Caption>}
           {qty > 0 && (
             <Copy bold center color="onFill" style={styles.badge}>
               {qty}

@@ -3,7 +3,7 @@ import { addDays, daysBetween } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Copy, Hint } from '../../components/Copy';
+import { Caption, Copy, Hint } from '../../components/Copy';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
@@ -65,9 +65,7 @@ export function SalesBars({ days }: { days: TakingsDays }): ReactElement {
       </View>
       <Stack row spread>
         {[bars[0], bars.at(-1)].map((bar, index) => (
-          <Copy key={index} variant="caption" color="muted">
-            {bar?.label ?? ' '}
-          </Copy>
+          <Caption key={index}>{bar?.label ?? ' '}</Caption>
         ))}
       </Stack>
     </Stack>

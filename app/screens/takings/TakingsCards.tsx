@@ -9,11 +9,11 @@ import { Copy } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
 import { useFormats } from '../../contexts/shop';
 import type { StackRoutes } from '../../navigation/routes';
+import { METHOD_ICONS } from '../../utils/orderWords';
 import { daysName } from './periods';
 import { SalesBars } from './SalesBars';
 
-const TENDER_ICONS = { cash: 'payments', card: 'credit-card', transfer: 'account-balance', giftCard: 'card-giftcard' } as const;
-const TENDERS = Object.keys(TENDER_ICONS) as (keyof Takings['received'])[];
+const TENDERS = Object.keys(METHOD_ICONS) as (keyof Takings['received'])[];
 
 export function TakingsCards({ takings, days }: { takings: Takings; days: TakingsDays }): ReactElement {
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export function TakingsCards({ takings, days }: { takings: Takings; days: Taking
   const tenderRow = (kind: 'received' | 'returned', tender: (typeof TENDERS)[number]): ReactElement => (
     <ListRow
       key={tender}
-      icon={TENDER_ICONS[tender]}
+      icon={METHOD_ICONS[tender]}
       tone={kind === 'received' ? 'success' : 'neutral'}
       title={t(`takings.tenders.${tender}`)}
       subtitle={

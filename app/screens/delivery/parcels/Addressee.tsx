@@ -1,7 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
+import { SmallButton } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { copyText } from '../../../services/device/clipboard';
@@ -24,15 +24,13 @@ export function AddressButtons({ order, orders = order ? [order] : [] }: { order
   return (
     <Stack row wrap>
       {order && (
-        <Button
-          compact
-          kind="secondary"
+        <SmallButton
           icon="content-copy"
           label={t('parcels.copyAddress')}
           onPress={() => copyText(addressLines(order).join('\n'), t('parcels.addressCopied'))}
         />
       )}
-      <Button compact kind="secondary" icon="print" label={title} busy={printing.busy} onPress={printing.start} />
+      <SmallButton icon="print" label={title} busy={printing.busy} onPress={printing.start} />
       {printing.sheet}
     </Stack>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
@@ -11,43 +10,28 @@ import { Stack } from '../../../components/Stack';
 import { copyText } from '../../../services/device/clipboard';
 import { openLink } from '../../../services/device/contactLinks';
 
-export function ParcelsCard({ order }: { order: ShopOrder }): ReactElement {
-  const navigation = useNavigation();
+function ParcelRow({ carrier, trackingNumber: number, trackingUrl: url }: ShopOrder['parcels'][number]): ReactElement {
+  const copy = (): Promise<void> => copyText(number ?? '', t('parcels.numberCopied'));
+  const parcel = number ?? carrier;
+  return (
+    <Stack row gap="xs">
+      <Stack grow gap="none">
+        <Copy>{carrier}</Copy>
+        <Hint selectable>{number ?? t('parcels.noNumber')}</Hint>
+      </Stack>
+      {!!number && <IconButton tinted icon="content-copy" label={t('parcels.copyNumber', { number })} onPress={copy} />}
+      {!!url && <IconButton tinted icon="open-in-new" label={t('parcels.track', { parcel })} onPress={() => openLink(url)} />}
+    </Stack>
+  );
+}
+
+export function ParcelsCard({ order, onChange }: { order: ShopOrder; onChange: () => void }): ReactElement {
   return (
     <Card title={t('parcels.title')} testID="parcels">
-      {order.parcels.map(({ carrier, trackingNumber: number, trackingUrl }, index) => (
-        <Stack key={index} row gap="xs">
-          <Stack grow gap="none">
-            <Copy>{carrier}</Copy>
-            <Hint selectable>{number ?? t('parcels.noNumber')}</Hint>
-          </Stack>
-          {!!number && (
-            <IconButton
-              tinted
-              icon="content-copy"
-              label={t('parcels.copyNumber', { number })}
-              onPress={() => copyText(number, t('parcels.numberCopied'))}
-            />
-          )}
-          {!!trackingUrl && (
-            <IconButton
-              tinted
-              icon="open-in-new"
-              label={t('parcels.track', { parcel: number ?? carrier })}
-              onPress={() => openLink(trackingUrl)}
-            />
-          )}
-        </Stack>
+      {order.parcels.map((parcel, index) => (
+        <ParcelRow key={index} {...parcel} />
       ))}
-      {canTake(order, 'replaceParcels') && (
-        <Button
-          compact
-          kind="quiet"
-          icon="edit"
-          label={t('parcels.change')}
-          onPress={() => navigation.navigate('DeliveryRequest', { orderId: order.id })}
-        />
-      )}
+      {canTake(order, 'replaceParcels') && <Button compact kind="quiet" icon="edit" label={t('parcels.change')} onPress={onChange} />}
     </Card>
   );
 }

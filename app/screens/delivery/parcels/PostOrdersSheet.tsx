@@ -6,7 +6,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { Button } from '../../../components/Button';
+import { Button, SmallButton } from '../../../components/Button';
 import { Hint } from '../../../components/Copy';
 import { TextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
@@ -18,8 +18,7 @@ import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { orderName } from '../../../utils/orderWords';
 import { AddressButtons, Addressee } from './Addressee';
-import { CarrierFields, carrierIn, carrierValues, type PostDraft } from './CarrierFields';
-import { BLANK_PARCEL } from './ParcelFields';
+import { CarrierFields, parcelsIn, postDraftOf } from './postForm';
 import { UsedNumberNotice } from './UsedNumberNotice';
 
 const FIELD = 'parcels.0.trackingNumber';
@@ -34,7 +33,7 @@ interface Props {
 /** Each scanned or typed number goes to the next order. Nothing is sent, and no buyer mailed, until the seller has seen them all. */
 export function PostOrdersSheet({ orders, onPosted, onClose }: Props): ReactElement {
   const { money } = useFormats();
-  const form = useForm<PostDraft>({ defaultValues: { ...carrierValues(useShop().lastCarrier), parcels: [BLANK_PARCEL] } });
+  const form = useForm({ defaultValues: postDraftOf(useShop()) });
   const [choice, typed] = useWatch({ control: form.control, name: ['choice', FIELD] });
   /** By order id. An order that was passed over has ''. */
   const [codes, setCodes] = useState<Record<string, string>>({});
@@ -68,7 +67,7 @@ export function PostOrdersSheet({ orders, onPosted, onClose }: Props): ReactElem
     if (typed.trim() && !take(typed)) return;
     for (const order of orders) {
       const trackingNumber = order === current ? typed : numberOf(order);
-      await post.run(order, { parcels: [{ carrier: carrierIn(draft), trackingNumber }] });
+      await post.run(order, { parcels: parcelsIn({ ...draft, parcels: [{ trackingNumber }] }) });
       // The failure has been shown. The orders that are left keep their numbers.
       if (posted.current.at(-1)?.id !== order.id) return;
     }
@@ -113,7 +112,7 @@ export function PostOrdersSheet({ orders, onPosted, onClose }: Props): ReactElem
           <Addressee order={current} />
           {repeat && (
             <Notice revealed tone="warning" message={t('parcels.alreadyOn', repeat)}>
-              <Button compact kind="secondary" label={t('parcels.useAnyway')} onPress={() => take(repeat.number, true)} />
+              <SmallButton label={t('parcels.useAnyway')} onPress={() => take(repeat.number, true)} />
             </Notice>
           )}
           {isScanning && <ScannerWindow height={150} onCode={take} ignores={isPostcodeBarcode} />}

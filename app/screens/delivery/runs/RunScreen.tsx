@@ -21,7 +21,7 @@ import { readKey } from '../../../services/api/reads';
 import { listOfUnits } from '../../../utils/orderWords';
 import type { Tone } from '../../../utils/theme';
 import { DriverLink } from '../DriverLink';
-import { progressOf } from './runWords';
+import { progressOf } from '../tripWords';
 import { StopRow } from './StopRow';
 
 const TONES: Record<DeliveryStatus, Tone> = {
@@ -61,6 +61,7 @@ export default function RunScreen({ route: { params } }: StackProps<'Run'>): Rea
   const reorder = useWrite('PATCH /stores/:id/runs/:runId', {
     onDone: run => void cache.setQueryData(readKey('GET /stores/:id/runs/:runId', { params }), run),
   });
+  const saveOrder = (orderIds: string[]): void => void reorder.run({ params, body: { orderIds } });
 
   return (
     <AwaitRead read={read}>
@@ -80,13 +81,7 @@ export default function RunScreen({ route: { params } }: StackProps<'Run'>): Rea
           </Card>
           <Card rows>
             {run.stops.map((stop, index) => (
-              <StopRow
-                key={stop.deliveryId}
-                stops={run.stops}
-                index={index}
-
-                onReorder={isLive(stop.status) ? orderIds => void reorder.run({ params, body: { orderIds } }) : undefined}
-              >
+              <StopRow key={stop.deliveryId} stops={run.stops} index={index} onReorder={isLive(stop.status) ? saveOrder : undefined}>
                 <Outcome stop={stop} />
               </StopRow>
             ))}

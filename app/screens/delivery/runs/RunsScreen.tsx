@@ -8,7 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { useFormats } from '../../../contexts/shop';
 import { usePagedList } from '../../../hooks/data/usePagedList';
 import type { StackProps } from '../../../navigation/routes';
-import { progressOf } from './runWords';
+import { progressOf } from '../tripWords';
 
 export default function RunsScreen({ navigation }: StackProps<'Runs'>): ReactElement {
   const { money, dateTime } = useFormats();

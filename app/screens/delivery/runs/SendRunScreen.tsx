@@ -1,10 +1,10 @@
-import type { HeldBackOrder, ShopRun } from '@storefront/core/contract/runs';
+import type { HeldBackOrder, PlannedStop, ShopRun } from '@storefront/core/contract/runs';
 import { isFarMatch } from '@storefront/core/rules/delivery/farMatch';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { AwaitRead } from '../../../components/AwaitRead';
-import { Button } from '../../../components/Button';
+import { Button, SmallButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { EmptyState } from '../../../components/EmptyState';
@@ -47,6 +47,12 @@ function HeldBack({ orders, onFixed }: { orders: HeldBackOrder[]; onFixed: () =>
       })}
     </>
   );
+}
+
+function Costs({ stop: { due, quote } }: { stop: PlannedStop }): ReactElement {
+  const { money } = useFormats();
+  const toCollect = due > 0 ? t('runs.collect', { amount: money(due) }) : t('orders.payment.paid');
+  return <Copy variant="small">{[toCollect, quote > 0 && t('runs.quote', { amount: money(quote) })].filter(Boolean).join(' · ')}</Copy>;
 }
 
 /** A run before it is sent. With no orders named, it is all of today's. */
@@ -132,23 +138,9 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
             {stops.length > 0 && (
               <TapShield up={isShielded}>
                 <Card rows title={t(`runs.orderedBy.${ownOrder ? 'seller' : orderedBy}`)}>
-                  {stops.map(({ orderId, due, quote }, index) => (
-                    <StopRow
-                      key={orderId}
-                      stops={stops}
-                      index={index}
-
-                      onReorder={setOwnOrder}
-                      onLeaveOut={leaveOut}
-                    >
-                      <Copy variant="small">
-                        {[
-                          due > 0 ? t('runs.collect', { amount: money(due) }) : t('runs.paid'),
-                          quote > 0 && t('runs.quote', { amount: money(quote) }),
-                        ]
-                          .filter(Boolean)
-                          .join(' · ')}
-                      </Copy>
+                  {stops.map((stop, index) => (
+                    <StopRow key={stop.orderId} stops={stops} index={index} onReorder={setOwnOrder} onLeaveOut={leaveOut}>
+                      <Costs stop={stop} />
                     </StopRow>
                   ))}
                 </Card>
@@ -156,7 +148,7 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
             )}
             {trimmed && (
               <Notice message={t('runs.keptForLater', { count: trimmed.count })}>
-                <Button compact kind="secondary" label={t('runs.putBack')} onPress={() => setTrimmed(undefined)} />
+                <SmallButton label={t('runs.putBack')} onPress={() => setTrimmed(undefined)} />
               </Notice>
             )}
             <PlaceCredits matches={stops.map(stop => stop.match)} />

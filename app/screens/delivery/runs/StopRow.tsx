@@ -3,7 +3,8 @@ import type { PlannedStop } from '@storefront/core/contract/runs';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Copy, Hint, Label } from '../../../components/Copy';
+import { Caption, Copy, Hint, Label } from '../../../components/Copy';
+import type { IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
@@ -35,6 +36,9 @@ export function StopRow({ stops, index, onReorder, onLeaveOut, children }: Props
     ids.splice(place, 0, ...ids.splice(index, 1));
     onReorder?.(ids);
   }
+  const arrow = (icon: IconName, label: string, place: number): ReactElement => (
+    <IconButton icon={icon} label={label} disabled={!stops[place]} onPress={() => moveTo(place)} />
+  );
 
   return (
     <Stack row gap="none" testID={`stop-${index + 1}`}>
@@ -48,11 +52,7 @@ export function StopRow({ stops, index, onReorder, onLeaveOut, children }: Props
             {stop.promisedAt && <Copy variant="small">{t('runs.by', { time: clockTime(stop.promisedAt, formats) })}</Copy>}
           </Stack>
           <Hint>{stop.address}</Hint>
-          {stop.match && (
-            <Copy variant="caption" color="muted" numberOfLines={2}>
-              {t('delivery.matched', { name: stop.match.name })}
-            </Copy>
-          )}
+          {stop.match && <Caption numberOfLines={2}>{t('delivery.matched', { name: stop.match.name })}</Caption>}
           {children}
         </Stack>
       </Tappable>
@@ -63,13 +63,8 @@ export function StopRow({ stops, index, onReorder, onLeaveOut, children }: Props
       )}
       {onReorder && stops.length > 1 && (
         <View style={styles.arrows}>
-          <IconButton icon="arrow-upward" label={t('runs.earlier', { name })} disabled={index === 0} onPress={() => moveTo(index - 1)} />
-          <IconButton
-            icon="arrow-downward"
-            label={t('runs.later', { name })}
-            disabled={index === stops.length - 1}
-            onPress={() => moveTo(index + 1)}
-          />
+          {arrow('arrow-upward', t('runs.earlier', { name }), index - 1)}
+          {arrow('arrow-downward', t('runs.later', { name }), index + 1)}
         </View>
       )}
     </Stack>

@@ -7,12 +7,11 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterTabs } from '../../../components/FilterTabs';
 import { Screen } from '../../../components/Screen';
-import { TapShield } from '../../../components/TapShield';
+import { TapPause } from '../../../components/TapShield';
 import { useShop } from '../../../contexts/shop';
 import { useOrder } from '../../../hooks/data/useOrder';
 import { useRead } from '../../../hooks/data/useRead';
 import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
-import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { StackProps } from '../../../navigation/routes';
 import { DeliveryPanel } from '../../delivery/DeliveryPanel';
 import { TripCard } from '../../delivery/TripCard';
@@ -29,18 +28,11 @@ function whyNotSendable(order: ShopOrder): 'forPickup' | 'acceptFirst' | 'finish
 /** Shown once the request is confirmed, with the driver's link. */
 function TrackingView({ order, deliveryId, onDone }: { order: ShopOrder; deliveryId: string; onDone: () => void }): ReactElement {
   const { data: delivery } = useRead('GET /deliveries/:id', { params: { id: deliveryId } });
-  const paused = useTapPause(order.version, { atFirst: true });
   return (
-    <Screen
-      footer={
-        <TapShield up={paused}>
-          <Button kind="secondary" label={t('common.done')} onPress={onDone} />
-        </TapShield>
-      }
-    >
-      <TapShield up={paused}>
+    <Screen figures={order.version} footer={<Button kind="secondary" label={t('common.done')} onPress={onDone} />}>
+      <TapPause atFirst after={order.version}>
         <DeliveryPanel order={order} />
-      </TapShield>
+      </TapPause>
       {delivery && <TripCard trip={delivery} />}
     </Screen>
   );

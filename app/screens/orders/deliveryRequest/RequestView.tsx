@@ -9,12 +9,10 @@ import { Card, Divider } from '../../../components/Card';
 import { Hint } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { TapShield } from '../../../components/TapShield';
 import { ValueRow } from '../../../components/ValueRow';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useStalled } from '../../../hooks/data/useStalled';
 import { useWrite } from '../../../hooks/data/useWrite';
-import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { FarAddressNotice, LostAddressNotice } from '../../delivery/AddressNotice';
 import { AddressSheet } from '../../delivery/AddressSheet';
 import { TripCard } from '../../delivery/TripCard';
@@ -48,8 +46,6 @@ export function RequestView({ order, ways }: { order: ShopOrder; ways: ReactElem
   const [renewed, setRenewed] = useState(false);
   const [slow, restartCount] = useStalled(answer.asking);
   const quote = answer.data?.quote;
-  // A double tap on Request delivery must not confirm a price that nobody has read.
-  const paused = useTapPause(quote?.quote, { atFirst: true });
   const failure = order.attention.find(flag => flag.code === 'delivery_failed');
 
   const confirm = useWrite('POST /deliveries', {
@@ -66,20 +62,19 @@ export function RequestView({ order, ways }: { order: ShopOrder; ways: ReactElem
   const footer = (
     <>
       {renewed && quote && !answer.asking && <Notice tone="warning" message={t('delivery.renewed')} />}
-      <TapShield up={paused}>
-        <Button
-          icon="local-shipping"
-          label={quote?.quote ? t('delivery.confirmAt', { amount: money(quote.quote) }) : t('delivery.confirm')}
-          disabled={!quote}
-          progress={quote && answer.asking && !confirm.busy ? renewing : confirm}
-          onPress={() => confirm.run({ body: { orderId: order.id, quoteId: quote?.quoteId, version: order.version } })}
-        />
-      </TapShield>
+      <Button
+        icon="local-shipping"
+        label={quote?.quote ? t('delivery.confirmAt', { amount: money(quote.quote) }) : t('delivery.confirm')}
+        disabled={!quote}
+        progress={quote && answer.asking && !confirm.busy ? renewing : confirm}
+        onPress={() => confirm.run({ body: { orderId: order.id, quoteId: quote?.quoteId, version: order.version } })}
+      />
     </>
   );
 
   return (
-    <Screen top={ways} footer={footer}>
+    // A double tap on Request delivery must not confirm a price that nobody has read.
+    <Screen top={ways} figures={quote?.quote ?? null} footer={footer}>
       {failure && <Notice tone="warning" title={t('delivery.lastFailed')} message={failure.detail ?? t('delivery.noReason')} />}
       <AwaitRead read={answer}>
         {data =>

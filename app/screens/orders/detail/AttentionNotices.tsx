@@ -2,7 +2,7 @@ import type { OrderRefund, PayMethod, ShopOrder } from '@storefront/core/contrac
 import { canDismiss } from '@storefront/core/rules/orders/orderSteps';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
+import { Button, SmallButton } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Copy } from '../../../components/Copy';
 import { MethodChoices } from '../../../components/MethodChoices';
@@ -29,7 +29,7 @@ function FailedRefund({ order, refund }: { order: ShopOrder; refund: OrderRefund
     <>
       <Notice tone="danger" title={t('orders.flags.refund_failed')} message={t('orders.refund.failed', { amount })}>
         <Button compact icon="refresh" label={t('orders.refund.retry')} progress={retry} onPress={() => retry.run(order, {}, params)} />
-        <Button compact kind="secondary" label={t('orders.refund.byHand')} disabled={retry.busy} onPress={() => setAsking(true)} />
+        <SmallButton label={t('orders.refund.byHand')} disabled={retry.busy} onPress={() => setAsking(true)} />
       </Notice>
       {asking && (
         <ConfirmSheet
@@ -54,7 +54,7 @@ function Flag({ order, flag: { code, amount, detail } }: { order: ShopOrder; fla
   const advice = t(`orders.advice.${code}`, { amount: money(amount ?? 0) });
   return (
     <Notice tone="warning" icon="flag" title={t(`orders.flags.${code}`)} message={[detail, advice].filter(Boolean).join('\n')}>
-      <Button compact kind="secondary" label={t('orders.dismiss')} progress={dismiss} onPress={() => dismiss.run(order, { code })} />
+      <SmallButton label={t('orders.dismiss')} progress={dismiss} onPress={() => dismiss.run(order, { code })} />
     </Notice>
   );
 }

@@ -1,4 +1,5 @@
 import type { ShortLine } from '@storefront/core/contract/common';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { isGoods } from '@storefront/core/rules/money/pricing';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
@@ -9,7 +10,7 @@ import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { SmallButton } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Copy, Heading, Hint, Label } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
@@ -60,12 +61,31 @@ function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement 
   );
 }
 
-export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
-  const styles = useStyles();
+function Goods({ order }: { order: ShopOrder }): ReactElement[] {
   const counts = new Map(shownLines(order).map(line => [line.id, line.qty]));
   const histories = itemHistories(order);
+  const goods = itemsOf(order).filter(isGoods);
+  return goods.map(item => {
+    const lineIds = item.parts.map(line => line.id);
+    const left = remainingQty(item);
+    const isPackable = canTake(order, 'pack') && left > 0;
+    const packed = isPackable ? packedQty(item, order) : 0;
+    const short = order.shortages?.find(({ lineId }) => lineIds.includes(lineId));
+    const qty = sumOf(lineIds, id => counts.get(id) ?? 0);
+    const row = <ItemRow key={item.id} line={item} short={short} qty={qty} history={histories.get(item.id)} packed={packed} />;
+    if (!isPackable) return row;
+    const label = t('orders.units', { qty: left, name: item.name });
+    return (
+      <PackBox key={item.id} orderId={order.id} lineIds={lineIds} packed={packed === left} label={label}>
+        {row}
+      </PackBox>
+    );
+  });
+}
+
+export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
+  const styles = useStyles();
   const today = withTodaysShortages(order, useNow(), useFormats());
-  const shortages = new Map(today.shortages?.map(short => [short.lineId, short]));
 
   return (
     <Card>
@@ -74,36 +94,11 @@ export function ItemsCard({ order, ask }: AboutOrder): ReactElement {
         <PackedPill order={order} />
       </Stack>
       <Stack gap="xs">
-        {itemsOf(order)
-          .filter(isGoods)
-          .map(item => {
-            const left = remainingQty(item);
-            const isPackable = canTake(order, 'pack') && left > 0;
-            const packed = isPackable ? packedQty(item, order) : 0;
-            const row = (
-              <ItemRow
-                key={item.id}
-                line={item}
-                short={item.parts.map(line => shortages.get(line.id)).find(Boolean)}
-                qty={sumOf(item.parts, line => counts.get(line.id) ?? 0)}
-                history={histories.get(item.id)}
-                packed={packed}
-              />
-            );
-            if (!isPackable) return row;
-            const label = t('orders.units', { qty: left, name: item.name });
-            return (
-              <PackBox key={item.id} orderId={order.id} lineIds={item.parts.map(line => line.id)} packed={packed === left} label={label}>
-                {row}
-              </PackBox>
-            );
-          })}
+        <Goods order={today} />
       </Stack>
       {shortProducts(today).map(({ productId, name }, _, { length }) => (
-        <Button
+        <SmallButton
           key={productId}
-          compact
-          kind="secondary"
           icon="swap-horiz"
           label={length > 1 ? t('orderChanges.replace.named', { name }) : t('orderChanges.replace.action')}
           onPress={() => ask('shortage', order, { replacing: productId })}

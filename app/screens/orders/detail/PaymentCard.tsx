@@ -7,7 +7,7 @@ import { partsOf } from '@storefront/core/rules/orders/statement';
 import { canTake, nextStep } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
+import { SmallButton } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Copy, Hint } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
@@ -15,16 +15,13 @@ import { StatusPill } from '../../../components/StatusPill';
 import { ValueRow } from '../../../components/ValueRow';
 import { useFormats } from '../../../contexts/shop';
 import { clockTime, isPartOfEdit, refundedItems, TENDER_ICONS } from '../../../utils/orderWords';
+import { useStockFates } from '../sheets/goodsFate';
 import type { AboutOrder } from '../sheets/sheetKinds';
-import { useStockFates } from '../sheets/stockFates';
 import { FactRow } from './FactRow';
 
 const REFUND_TONES = { pending: 'info', done: 'success', failed: 'danger' } as const;
 
-/** An edit that sent no money back shows in the items alone. */
-const isWorthShowing = (order: ShopOrder, refund: OrderRefund): boolean => amountReturned(refund) > 0 || !isPartOfEdit(order, refund);
-
-function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement {
+function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund }): ReactElement | null {
   const formats = useFormats();
   const less = (amount: number): string => t('orders.minus', { amount: formats.money(amount) });
   const returnsMoney = amountReturned(refund) > 0;
@@ -32,16 +29,16 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
     refund.lines.some(line => line.qty > line.restocked + line.writtenOff) && refundedItems(order, refund, 'qty'),
     ...useStockFates(order, refund).map(fate => fate.label),
   ];
+  const isEdit = isPartOfEdit(order, refund);
+  // An edit that sent no money back shows in the items alone.
+  if (isEdit && !returnsMoney) return null;
+  const title = returnsMoney ? 'orders.refund.record' : refund.lines.length > 0 ? 'orders.refund.removal' : 'orderChanges.refund.lowered';
 
   return (
     <Stack testID="refund-record" gap="xs">
       <Divider />
       <Stack row spread wrap>
-        <Copy bold>
-          {t(returnsMoney ? 'orders.refund.record' : refund.lines.length > 0 ? 'orders.refund.removal' : 'orderChanges.refund.lowered', {
-            time: clockTime(refund.at, formats),
-          })}
-        </Copy>
+        <Copy bold>{t(title, { time: clockTime(refund.at, formats) })}</Copy>
         {returnsMoney && <StatusPill label={t(`orders.refund.status.${refund.status}`)} tone={REFUND_TONES[refund.status]} />}
       </Stack>
       {partsOf(order, refund).map(({ way, amount }) => (
@@ -51,7 +48,7 @@ function RefundRecord({ order, refund }: { order: ShopOrder; refund: OrderRefund
           value={less(amount)}
         />
       ))}
-      {refund.fromDue > 0 && !isPartOfEdit(order, refund) && <ValueRow label={t('orders.refund.fromDue')} value={less(refund.fromDue)} />}
+      {refund.fromDue > 0 && !isEdit && <ValueRow label={t('orders.refund.fromDue')} value={less(refund.fromDue)} />}
       <Hint>{facts.filter(Boolean).join('\n')}</Hint>
     </Stack>
   );
@@ -85,13 +82,11 @@ export function PaymentCard({ order, ask }: AboutOrder): ReactElement {
         <FactRow icon="hourglass-empty" title={t(`orders.payment.toCollect.${order.paymentMethod}`)} amount={money(order.due)} />
       )}
       {canTake(order, 'recordPayment') && nextStep(order) !== 'recordPayment' && (
-        <Button compact kind="secondary" icon="payments" label={t('orders.actions.payment')} onPress={() => ask('payment', order)} />
+        <SmallButton icon="payments" label={t('orders.actions.payment')} onPress={() => ask('payment', order)} />
       )}
-      {order.refunds
-        .filter(refund => isWorthShowing(order, refund))
-        .map(refund => (
-          <RefundRecord key={refund.id} order={order} refund={refund} />
-        ))}
+      {order.refunds.map(refund => (
+        <RefundRecord key={refund.id} order={order} refund={refund} />
+      ))}
       {isClosed(order) && keptTotal(order) > 0 && (
         <>
           <Divider />

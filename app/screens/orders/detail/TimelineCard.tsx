@@ -8,14 +8,13 @@ import { Card } from '../../../components/Card';
 import { Copy, Hint, Label } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
+import type { StoreFormats } from '../../../utils/formats';
 import { clockTime, entryTitle, listOfUnits, refundedItems } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import type { AboutOrder } from '../sheets/sheetKinds';
 
-function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): ReactElement {
-  const styles = useStyles();
-  const formats = useFormats();
-  const isLast = entry === order.timeline.at(-1);
+/** The items and the money that an entry moved, and why. */
+function detailOf(order: ShopOrder, entry: TimelineEntry, formats: StoreFormats): string {
   // The first entry that names a refund is the one that made it.
   const made = order.refunds.find(({ id }) => id === entry.refundId && entry === order.timeline.find(({ refundId }) => refundId === id));
   const amounts = made
@@ -34,13 +33,15 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
   ];
   const removed = entry.type === 'edited' && made && refundedItems(order, made, 'qty');
   const added = entry.type === 'edited' && listOfUnits(order.lines.filter(line => entry.lineIds?.includes(line.id)));
-  const detail = [
-    removed && t('orderChanges.edit.removed', { items: removed }),
-    added && t('orderChanges.edit.added', { items: added }),
-    facts.filter(Boolean).join(' · '),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  const items = [removed && t('orderChanges.edit.removed', { items: removed }), added && t('orderChanges.edit.added', { items: added })];
+  return [...items, facts.filter(Boolean).join(' · ')].filter(Boolean).join('\n');
+}
+
+function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): ReactElement {
+  const styles = useStyles();
+  const formats = useFormats();
+  const isLast = entry === order.timeline.at(-1);
+  const detail = detailOf(order, entry, formats);
 
   return (
     <View role="listitem" style={styles.entry}>

@@ -4,7 +4,7 @@ import type { PickNeed } from '@storefront/core/rules/orders/preparing';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Copy, Hint } from '../../../components/Copy';
+import { Caption, Copy, Hint } from '../../../components/Copy';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
@@ -30,11 +30,7 @@ export function ProductRow({ item, isOpen, onPress }: { item: PickItem; isOpen: 
       </Copy>
       <Stack grow gap="none">
         <Copy color={isDone ? 'muted' : 'text'}>{item.name}</Copy>
-        {!!item.sku && (
-          <Copy variant="caption" color="muted">
-            {item.sku}
-          </Copy>
-        )}
+        {!!item.sku && <Caption>{item.sku}</Caption>}
         {!!stock && <Hint color={item.inStock !== null && item.missing > 0 ? 'warning' : 'muted'}>{stock}</Hint>}
       </Stack>
       {notes > 0 && (

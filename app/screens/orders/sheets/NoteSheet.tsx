@@ -3,23 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { TextField } from '../../../components/form/TextField';
-import { useServices } from '../../../contexts/services';
-import { useWrite } from '../../../hooks/data/useWrite';
-import { keepOrders } from '../../../services/orders/orderCache';
-import { announce } from './announce';
+import { announce, useSheetAction } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 
-/** A note is valid whatever else has happened to the order, so it is sent without a version. */
 export function NoteSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { cache } = useServices();
   const form = useForm({ defaultValues: { text: '' } });
-  const add = useWrite('POST /orders/:id/notes', {
-    onDone(noted) {
-      keepOrders(cache, [noted]);
-      onClose();
-      announce('note', noted);
-    },
-  });
+  const add = useSheetAction('POST /orders/:id/notes', onClose, after => announce('note', after), { anyVersion: true });
   return (
     <ConfirmSheet
       title={t('orders.actions.note')}
@@ -27,7 +16,7 @@ export function NoteSheet({ order, onClose }: OrderSheetProps): ReactElement {
       dirty={form.formState.isDirty}
       label={t('common.save')}
       progress={add}
-      onPress={form.handleSubmit(body => add.run({ params: { id: order.id }, body }))}
+      onPress={form.handleSubmit(body => add.run(order, body))}
     >
       <TextField autoFocus control={form.control} name="text" kind="note" label={t('orders.noteLabel')} hint={t('orders.noteHint')} />
     </ConfirmSheet>

@@ -7,18 +7,16 @@ import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { Copy, Hint } from '../../../components/Copy';
 import { AmountField, partOf } from '../../../components/form/AmountField';
-import { Stack } from '../../../components/Stack';
 import { SELECT_ON_FOCUS } from '../../../components/selectOnFocus';
+import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { useRecordForm } from '../../../hooks/forms/useRecordForm';
-import { orderName } from '../../../utils/orderWords';
-import { announce, closeAndAnnounce } from './announce';
+import { METHOD_ICONS, orderName } from '../../../utils/orderWords';
+import { announce, useSheetAction } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 import { useStepDone } from './undo';
 import { useAnswers, type Answer } from './useAnswers';
-
-const ICONS = { cash: 'payments', card: 'credit-card', transfer: 'account-balance' } as const;
 
 /** One button for each way to pay. The way that the buyer meant to pay stands out. */
 function collectButtons(order: ShopOrder, answer: Answer, onCollected: (method: PayMethod) => void): ReactElement[] {
@@ -27,7 +25,7 @@ function collectButtons(order: ShopOrder, answer: Answer, onCollected: (method: 
     <Button
       key={method}
       kind={method === planned ? 'pay' : 'secondary'}
-      icon={ICONS[method]}
+      icon={METHOD_ICONS[method]}
       {...answer(t(`orders.collect.${method}`), () => onCollected(method))}
     />
   ));
@@ -67,12 +65,7 @@ export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement 
   const { money } = useFormats();
   const due = money(order.due);
   const { form } = useRecordForm<{ amount: number | null }>({ amount: order.due }, { unasked: ['amount'] });
-  const pay = useOrderAction('POST /orders/:id/payment', {
-    onDone(after) {
-      onClose();
-      announce(after.due > 0 ? 'partPayment' : 'payment', after);
-    },
-  });
+  const pay = useSheetAction('POST /orders/:id/payment', onClose, after => announce(after.due > 0 ? 'partPayment' : 'payment', after));
   const send = (method: PayMethod): void => void form.handleSubmit(({ amount }) => pay.run(order, { method, amount: amount ?? 0 }))();
   const footer = collectButtons(order, useAnswers(pay), send);
   return (
@@ -90,7 +83,7 @@ export function PaymentSheet({ order, onClose }: OrderSheetProps): ReactElement 
 }
 
 export function CorrectionSheet({ order, paymentId, onClose }: OrderSheetProps): ReactElement | null {
-  const correct = useOrderAction('POST /orders/:id/payments/:paymentId/correct', { onDone: closeAndAnnounce('correction', onClose) });
+  const correct = useSheetAction('POST /orders/:id/payments/:paymentId/correct', onClose, after => announce('correction', after));
   const answer = useAnswers(correct);
   const payment = order.payments.find(({ id }) => id === paymentId);
   if (!payment) return null;
@@ -99,7 +92,7 @@ export function CorrectionSheet({ order, paymentId, onClose }: OrderSheetProps):
     <Button
       key={method}
       kind={method === 'none' ? 'quietDanger' : 'secondary'}
-      icon={method === 'none' ? undefined : ICONS[method]}
+      icon={method === 'none' ? undefined : METHOD_ICONS[method]}
       {...answer(t(`orderChanges.correction.${method}`), () => void correct.run(order, { method }, { paymentId: payment.id }))}
     />
   ));

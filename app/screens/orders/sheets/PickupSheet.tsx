@@ -4,13 +4,12 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Copy } from '../../../components/Copy';
-import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { closeAndAnnounce } from './announce';
+import { announce, useSheetAction } from './announce';
 import { RefundPreview, useVia } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
 export function PickupSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const pickup = useOrderAction('POST /orders/:id/pickup', { onDone: closeAndAnnounce('pickup', onClose) });
+  const pickup = useSheetAction('POST /orders/:id/pickup', onClose, after => announce('pickup', after));
   const payout = useVia();
   const fee = feeUnits(order);
   return (

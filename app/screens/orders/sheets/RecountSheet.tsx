@@ -2,7 +2,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { HeldUnitsField } from '../../../components/form/HeldUnitsField';
 import { WholeNumberField } from '../../../components/form/WholeNumberField';
 import { Notice } from '../../../components/Notice';
@@ -10,16 +10,15 @@ import { useOrderReload } from '../../../hooks/data/useOrder';
 import { useRead } from '../../../hooks/data/useRead';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { showToast } from '../../../services/toasts';
-import { ActionSheet } from '../../../components/ActionSheet';
 import type { OrderSheetProps } from './sheetKinds';
-import { shortProducts } from './shortProducts';
+import { shortProducts, type ShortProduct } from './shortProducts';
 import { useAccept } from './useAccept';
 
 type Counts = Record<string, { count?: number | null; heldInCount?: number }>;
 
 interface CountProps {
   control: Control<Counts>;
-  short: ReturnType<typeof shortProducts>[number];
+  short: ShortProduct;
   autoFocus: boolean;
   onSubmit: () => void;
 }
@@ -76,30 +75,25 @@ export function RecountSheet(props: OrderSheetProps): ReactElement {
         body: { stock: count ?? available, heldInCount, expectedStock: replaced.current.get(productId) ?? available },
       });
       replaced.current.delete(productId);
-      if (outcome.ok) continue;
-      return outcome.error && reload(order.id);
+      if (!outcome.ok) return outcome.error && reload(order.id);
     }
     return accept.run(order, readyBy);
   }
-  const submit = (): void => void form.handleSubmit(saveCounts)();
+  const submit = form.handleSubmit(saveCounts);
 
   return (
-    <ActionSheet
+    <ConfirmSheet
       title={t('orders.short.countTitle')}
       onClose={onClose}
-      sending={form.formState.isSubmitting}
-      footer={
-        <Button
-          label={t(products.length > 0 ? 'orders.short.saveAndAccept' : 'orders.actions.accept')}
-          progress={save.busy ? save : accept}
-          onPress={submit}
-        />
-      }
+      label={t(products.length > 0 ? 'orders.short.saveAndAccept' : 'orders.actions.accept')}
+      busy={form.formState.isSubmitting}
+      progress={save.busy ? save : accept}
+      onPress={submit}
     >
       {products.length === 0 && <Notice tone="success" message={t('orders.short.covered')} />}
       {products.map((short, index) => (
         <CountFields key={short.productId} control={form.control} short={short} autoFocus={index === 0} onSubmit={submit} />
       ))}
-    </ActionSheet>
+    </ConfirmSheet>
   );
 }

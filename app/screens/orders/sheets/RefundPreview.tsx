@@ -17,7 +17,7 @@ import { useFormats } from '../../../contexts/shop';
 import { useRead } from '../../../hooks/data/useRead';
 import { listOfUnits, TENDER_ICONS, tendersUsed } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
-import { useStockFates } from './stockFates';
+import { useStockFates } from './goodsFate';
 
 export function Effect({ icon, label, amount }: { icon: IconName; label: string; amount?: number }): ReactElement {
   const { money } = useFormats();
@@ -73,16 +73,6 @@ function MoneyBack({ order, plan, via, onVia }: ViaChoice & { order: ShopOrder; 
   );
 }
 
-function InvoicesFollow({ order, addsLines, credited }: { order: ShopOrder; addsLines?: boolean; credited: number }): ReactElement | null {
-  if (!order.invoiceNumber) return null;
-  return (
-    <>
-      {addsLines && <Effect icon="request-quote" label={t('invoices.invoiceFollows')} />}
-      {credited > 0 && <Effect icon="request-quote" label={t('invoices.creditNoteFollows')} />}
-    </>
-  );
-}
-
 /** What becomes of the units that leave an order. */
 export function StockBack({ order, plan }: { order: ShopOrder; plan: Pick<RefundPlan, 'lines'> }): ReactElement[] {
   return useStockFates(order, plan).map(fate => <Effect key={fate.icon} {...fate} />);
@@ -114,7 +104,7 @@ export function RefundPreview({ order, plan, kept = 0, ...payout }: RefundProps)
       {plan.fromDue > 0 && <Effect icon="receipt-long" label={t('orders.refund.fromDue')} amount={plan.fromDue} />}
       {tax > 0 && <Effect icon="percent" label={t('sums.includesTax', { amount: money(tax) })} />}
       {plan.amount === 0 && <Effect icon="money-off" label={t('orders.refund.noMoney')} />}
-      <InvoicesFollow order={order} credited={plan.amount} />
+      {!!order.invoiceNumber && plan.amount > 0 && <Effect icon="request-quote" label={t('invoices.creditNoteFollows')} />}
       <StockBack order={order} plan={plan} />
       {!movesStock && (plan.takesAll || order.status !== 'new') && <Effect icon="inventory-2" label={t('orders.refund.stockUnchanged')} />}
       {plan.takesAll && order.status === 'out_for_delivery' && <Effect icon="local-shipping" label={t('orders.refund.endsDelivery')} />}
@@ -155,7 +145,8 @@ export function EditPreview({ order, plan: { added, grown, refund, due }, takesS
       {refund && <MoneyBack order={order} plan={refund} {...payout} />}
       {due > 0 && <Effect icon="receipt-long" label={t('orderChanges.edit.due')} amount={due} />}
       {due === 0 && returned === 0 && <Effect icon="money-off" label={t('orderChanges.edit.even')} />}
-      <InvoicesFollow order={order} addsLines={added.length > 0} credited={refund?.amount ?? 0} />
+      {!!order.invoiceNumber && added.length > 0 && <Effect icon="request-quote" label={t('invoices.invoiceFollows')} />}
+      {!!order.invoiceNumber && !!refund?.amount && <Effect icon="request-quote" label={t('invoices.creditNoteFollows')} />}
       {refund && <StockBack order={order} plan={refund} />}
       {!!taken && <Effect icon="outbox" label={t('orderChanges.edit.taken', { items: taken })} />}
     </EffectList>

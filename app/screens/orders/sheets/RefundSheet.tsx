@@ -1,5 +1,4 @@
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
-import { itemsOf } from '@storefront/core/rules/orders/orderItems';
 import { remainingValue } from '@storefront/core/rules/orders/orderMoney';
 import { amountReturned, lacksGoods, planRefund } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
@@ -17,14 +16,16 @@ import { TextField } from '../../../components/form/TextField';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
-import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { announceRefund } from './announce';
+import { announceRefund, useSheetAction } from './announce';
 import { CountedRow } from './CountedRow';
-import { GoodsQuestion, RestockSwitch, useGoodsFate, wentWithDriver, type GoodsFate, type LeavingUnits } from './goodsFate';
+import { GoodsQuestion, RestockSwitch, unitsStillOn, useGoodsFate, wentWithDriver, type GoodsFate, type LeavingUnits } from './goodsFate';
 import { RefundPreview, useVia } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
 const WAYS = ['items', 'amount'] as const;
+
+/** `counts` holds what the seller has set, by item id. The other items are taken in full or not at all. */
+type ChosenUnits = { restInFull: boolean; counts?: Record<string, number> };
 
 const LEAST_FOOTER_HEIGHT = 130;
 /** On a shorter screen, or with larger text, a pinned preview would leave the lines no room. */
@@ -65,41 +66,29 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   const { height, fontScale } = useWindowDimensions();
   const isPinned = height / fontScale >= ROOM_TO_PIN_PREVIEW;
   const mayTakeAll = canTake(order, 'refundAll');
-  const [presetToAll, setPresetToAll] = useState(mayTakeAll);
-  const [quantities, setQuantities] = useState<Record<string, number | undefined>>({});
+  const [chosen, setChosen] = useState<ChosenUnits>({ restInFull: mayTakeAll });
   const payout = useVia();
   const fate = useGoodsFate(order, wentWithDriver(order), carried);
 
-  const refund = useOrderAction('POST /orders/:id/refund', {
-    onDone(after) {
-      onClose();
-      announceRefund(after, money);
-    },
-  });
+  const refund = useSheetAction('POST /orders/:id/refund', onClose, after => announceRefund(after, money));
 
-  const picks = itemsOf(order)
-    .filter(line => remainingQty(line) > 0)
-    .map(line => ({
-      line,
-      qty: Math.min(quantities[line.id] ?? (presetToAll ? Infinity : 0), remainingQty(line)),
-    }));
+  const countOf = (id: string): number => chosen.counts?.[id] ?? (chosen.restInFull ? Infinity : 0);
+  const picks = unitsStillOn(order).map(({ line, qty }) => ({ line, qty: Math.min(countOf(line.id), qty) }));
   const lines = fate.split(picks);
   const value = remainingValue(order);
   const isChosen = by === 'items' ? lines.length > 0 && !!fate.answer : amount > 0 && amount <= value;
   const choice = by === 'amount' ? { amount: isChosen ? amount : 0 } : { lines };
   const plan = planRefund(order, choice);
-  const send = (): void =>
-    void form.handleSubmit(({ reason }) => refund.run(order, { ...choice, via: payout.via, ...(by === 'amount' && { reason }) }))();
-  const returned = amountReturned(plan);
-  const label =
-    returned > 0
-      ? t('orders.refund.confirm', { amount: money(returned) })
-      : t('orders.refund.confirmRemove', { amount: money(plan.amount) });
+  const send = form.handleSubmit(({ reason }) => refund.run(order, { ...choice, via: payout.via, ...(by === 'amount' && { reason }) }));
 
-  const preset = (toAll: boolean): void => {
-    setPresetToAll(toAll);
-    setQuantities({});
-  };
+  function label(): string {
+    if (by === 'items' && lines.length === 0) return t('orders.refund.choose');
+    if (by === 'amount' && !isChosen) return t('orders.actions.refund');
+    const returned = amountReturned(plan);
+    return t(returned > 0 ? 'orders.refund.confirm' : 'orders.refund.confirmRemove', { amount: money(returned || plan.amount) });
+  }
+
+  const setCount = (id: string, qty: number): void => setChosen(last => ({ ...last, counts: { ...last.counts, [id]: qty } }));
   const writtenOff = Object.fromEntries(picks.map(units => [units.line.id, fate.writtenOffOf(units)]));
   const leavesCharges = by === 'items' && !plan.takesAll && lacksGoods(order, plan.linesAfter);
   const mustCancel = (plan.takesAll || leavesCharges) && !mayTakeAll;
@@ -117,15 +106,7 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
   ) : (
     <>
       {isPinned && preview}
-      <Button
-        kind="danger"
-        label={
-          isChosen || (by === 'items' && lines.length > 0) ? label : t(by === 'items' ? 'orders.refund.choose' : 'orders.actions.refund')
-        }
-        disabled={leavesCharges || (by === 'items' && !isChosen)}
-        progress={refund}
-        onPress={send}
-      />
+      <Button kind="danger" label={label()} disabled={leavesCharges || (by === 'items' && !isChosen)} progress={refund} onPress={send} />
     </>
   );
 
@@ -140,14 +121,14 @@ export function RefundSheet({ order, ask, onClose, writtenOff: carried, refundBy
               compact
               kind="quiet"
               label={t(plan.takesAll ? 'orders.batch.none' : 'orders.batch.all')}
-              onPress={() => preset(!plan.takesAll)}
+              onPress={() => setChosen({ restInFull: !plan.takesAll })}
             />
           </Stack>
         )}
         {picks.map(({ line, qty }, index) => (
           <Fragment key={line.id}>
             {index > 0 && <Divider />}
-            <RefundLine line={line} qty={qty} fate={fate} onQty={next => setQuantities(last => ({ ...last, [line.id]: next }))} />
+            <RefundLine line={line} qty={qty} fate={fate} onQty={next => setCount(line.id, next)} />
           </Fragment>
         ))}
       </Stack>

@@ -7,11 +7,10 @@ import { unitsBeyondStock } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { Button } from '../../../components/Button';
+import { Button, SmallButton } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderReload } from '../../../hooks/data/useOrder';
@@ -21,8 +20,8 @@ import { refundedItems } from '../../../utils/orderWords';
 import { itemToAdd } from './addedItems';
 import { EditPreview, RefundPreview, useVia } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
-import { shortProducts } from './shortProducts';
-import { SubstituteList } from './SubstituteList';
+import { shortProducts, type ShortProduct } from './shortProducts';
+import { SubstituteSheet } from './SubstituteSheet';
 import { useStepDone } from './undo';
 
 interface Substitute {
@@ -64,36 +63,21 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
 
   const replacing = shorts.find(short => short.productId === replacingId);
   if (replacing) {
-    const qty = replacing.needed - replacing.available;
+    const close = (): void => setReplacingId(undefined);
     const pick = (product: ShopProduct): void => {
       substitute(replacing.productId, { product, atOwnPrice: false });
-      setReplacingId(undefined);
+      close();
     };
-    return (
-      <Sheet
-        title={t('orderChanges.replace.title', { qty, name: replacing.name })}
-        scroll={false}
-        onClose={() => setReplacingId(undefined)}
-      >
-        <SubstituteList order={plan.grown} productId={replacing.productId} qty={qty} priceOf={priceOf} onPick={pick} />
-      </Sheet>
-    );
+    return <SubstituteSheet order={plan.grown} short={replacing} priceOf={priceOf} onPick={pick} onClose={close} />;
   }
 
-  function shortProduct({ productId, lineId, name, needed, available }: (typeof shorts)[number]): ReactElement {
+  function shortProduct({ productId, lineId, name, needed, available }: ShortProduct): ReactElement {
     const chosen = substitutes[productId];
     if (!chosen) {
       const label = t('orderChanges.replace.action');
       return (
         <Notice key={productId} tone="danger" title={name} message={t('orders.shortLine', { needed, available })}>
-          <Button
-            compact
-            kind="secondary"
-            icon="swap-horiz"
-            label={label}
-            spokenLabel={`${label} ${name}`}
-            onPress={() => setReplacingId(productId)}
-          />
+          <SmallButton icon="swap-horiz" label={label} spokenLabel={`${label} ${name}`} onPress={() => setReplacingId(productId)} />
         </Notice>
       );
     }

@@ -1,5 +1,3 @@
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { storeDay } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,13 +8,13 @@ import { Copy } from '../../../components/Copy';
 import { DayTimeField, NO_DAY_TIME, readDayTime } from '../../../components/form/DayTimeField';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
-import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { useStoreDay } from '../../../hooks/ui/useStoreDay';
 import { showToast } from '../../../services/toasts';
 import { dayAndTime } from '../../../utils/dueWords';
 import { clockTime } from '../../../utils/orderWords';
 import { timeSpan } from '../../../utils/timeSpan';
+import { useSheetAction } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
 import { useAccept } from './useAccept';
 import { useAnswers } from './useAnswers';
@@ -28,20 +26,18 @@ const WAITS = [15, 30, 45, 60, 2 * 60, 4 * 60].map(minutes => minutes * MINUTE);
 /** A promise of 10:35 reads better than one of 10:32, and is never earlier. */
 const ROUND_UP_TO = 5 * MINUTE;
 
-interface Props {
-  order: ShopOrder;
+interface Props extends OrderSheetProps {
   hint: string;
   confirmLabel: string;
   progress: WriteProgress;
   onChoose: (readyBy: string) => void;
-  onClose: () => void;
 }
 
 /** The time that the buyer wanted and the next few hours in one tap, or any day and time. */
 function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress, onChoose, onClose }: Props): ReactElement {
   const formats = useFormats();
-  const { today } = useStoreDay();
-  const dueDay = storeDay(dueAt, formats.timeZone);
+  const { today, dayOf } = useStoreDay();
+  const dueDay = dayOf(dueAt);
   // It starts on the order's own day, so that changing only the hour does not move the order to today.
   const form = useForm({ defaultValues: { other: { ...NO_DAY_TIME, day: dueDay > today ? dueDay : null } } });
   const [openedAt] = useState(Date.now);
@@ -80,34 +76,24 @@ export function AcceptWithTimeSheet(props: OrderSheetProps): ReactElement {
   const { today, dayOf } = useStoreDay();
   return (
     <TimeChoices
-      order={order}
+      {...props}
       hint={t(confirms ? 'due.later.timeHint' : 'orders.readyByHint', { number: order.number })}
       confirmLabel={t(confirms ? 'due.later.confirmWithTime' : 'due.acceptFor')}
       progress={confirm.busy ? confirm : accept}
       onChoose={readyBy => void (confirms && dayOf(readyBy) > today ? confirm.run(order, { readyBy }) : accept.run(order, readyBy))}
-      onClose={onClose}
     />
   );
 }
 
-export function PromiseSheet({ order, onClose }: OrderSheetProps): ReactElement {
+export function PromiseSheet(props: OrderSheetProps): ReactElement {
+  const { order, onClose } = props;
   const formats = useFormats();
-  const promise = useOrderAction('POST /orders/:id/time', {
-    onDone({ number, dueAt }) {
-      onClose();
-      showToast({ title: t('due.promised', { number }), detail: dayAndTime(dueAt, formats) });
-    },
-  });
-  return (
-    <TimeChoices
-      order={order}
-      hint={t(useMailsBuyer(order) ? 'due.moveHint' : 'due.moveUnsentHint')}
-      confirmLabel={t('due.promise')}
-      progress={promise}
-      onChoose={readyBy => void promise.run(order, { readyBy })}
-      onClose={onClose}
-    />
+  const promise = useSheetAction('POST /orders/:id/time', onClose, ({ number, dueAt }) =>
+    showToast({ title: t('due.promised', { number }), detail: dayAndTime(dueAt, formats) })
   );
+  const hint = t(useMailsBuyer(order) ? 'due.moveHint' : 'due.moveUnsentHint');
+  const choose = (readyBy: string): void => void promise.run(order, { readyBy });
+  return <TimeChoices {...props} hint={hint} confirmLabel={t('due.promise')} progress={promise} onChoose={choose} />;
 }
 
 const styles = StyleSheet.create({ wait: { flexGrow: 1, flexBasis: '30%', alignSelf: 'stretch', paddingHorizontal: 4 } });

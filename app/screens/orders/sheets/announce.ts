@@ -1,6 +1,7 @@
 import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
+import { useOrderAction, type ActionRoute, type OrderAction, type OrderActionOptions } from '../../../hooks/data/useOrderAction';
 import { orders } from '../../../locales/en/orders';
 import { showToast, type ToastNote } from '../../../services/toasts';
 import type { StoreFormats } from '../../../utils/formats';
@@ -22,13 +23,16 @@ export function announce(done: DoneAction, order: ShopOrder, action?: ToastNote[
   });
 }
 
-/** The `onDone` of a sheet's action. */
-export const closeAndAnnounce =
-  (done: DoneAction, onClose: () => void) =>
-  (order: ShopOrder): void => {
-    onClose();
-    announce(done, order);
-  };
+type Tell = (after: ShopOrder) => void;
+
+/** The action of a sheet. Once it is done, the sheet closes and `tell` confirms it. */
+export function useSheetAction<R extends ActionRoute>(route: R, close: () => void, tell: Tell, more?: OrderActionOptions): OrderAction<R> {
+  function onDone(after: ShopOrder): void {
+    close();
+    tell(after);
+  }
+  return useOrderAction(route, { ...more, onDone });
+}
 
 /** Confirms the order's latest refund, with its sum. */
 export function announceRefund(order: ShopOrder, money: StoreFormats['money']): void {

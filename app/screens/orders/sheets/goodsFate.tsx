@@ -1,15 +1,17 @@
 // What becomes of the units that leave an order: back in stock, or written off.
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { heldQty } from '@storefront/core/rules/orders/orderFacts';
-import { linesToRemove, type OrderItem } from '@storefront/core/rules/orders/orderItems';
+import type { OrderRefund, ShopOrder } from '@storefront/core/contract/orderRecord';
+import { heldQty, remainingQty } from '@storefront/core/rules/orders/orderFacts';
+import { itemsOf, linesToRemove, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Copy } from '../../../components/Copy';
 import { LabelledChips } from '../../../components/form/LabelledChips';
+import type { IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useDeletedLines } from './stockFates';
+import { useRead } from '../../../hooks/data/useRead';
+import { refundedItems } from '../../../utils/orderWords';
 
 const ANSWERS = ['back', 'gone', 'some'] as const;
 type Answer = (typeof ANSWERS)[number];
@@ -34,11 +36,36 @@ export interface GoodsFate {
   split: (leaving: LeavingUnits[]) => { lineId: string; qty: number; restock: boolean }[];
 }
 
+/** All that could still leave the order, item by item. */
+export const unitsStillOn = (order: ShopOrder): LeavingUnits[] =>
+  itemsOf(order).flatMap(line => (remainingQty(line) > 0 ? { line, qty: remainingQty(line) } : []));
+
 export const holdsGoods = (order: ShopOrder): boolean => order.lines.some(line => heldQty(line) > 0);
 
 /** A driver has had the goods, or may have had them, and did not hand them over. */
 export const wentWithDriver = (order: ShopOrder): boolean =>
   !order.fulfilledAt && holdsGoods(order) && order.timeline.some(({ type }) => type === 'delivery_picked_up' || type === 'delivery_failed');
+
+/** The ids of the order's lines whose product has been deleted, and so has no stock to go back to. */
+function useDeletedLines(order: ShopOrder, enabled: boolean): Set<string> {
+  const catalog = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId: order.id }, enabled }).data;
+  const listed = new Set(catalog?.items.map(product => product.id));
+  return new Set(order.lines.flatMap(({ id, productId }) => (catalog && productId && !listed.has(productId) ? id : [])));
+}
+
+/** What becomes of the units that a refund takes, in words that serve before and after it is made. */
+export function useStockFates(order: ShopOrder, { lines }: Pick<OrderRefund, 'lines'>): { icon: IconName; label: string }[] {
+  const restocks = lines.some(line => line.restocked > 0);
+  const deleted = useDeletedLines(order, restocks);
+  const returning = (isDeleted: boolean): string =>
+    refundedItems(order, { lines: lines.filter(line => deleted.has(line.lineId) === isDeleted) }, 'restocked');
+  const fates = [
+    ['inventory-2', 'restocked', returning(false)],
+    ['remove-shopping-cart', 'deleted', returning(true)],
+    ['delete-outline', 'writtenOff', refundedItems(order, { lines }, 'writtenOff')],
+  ] as const;
+  return fates.flatMap(([icon, fate, items]) => (items ? { icon, label: t(`orders.refund.${fate}`, { items }) } : []));
+}
 
 /** `carried` is what the seller chose in the sheet or screen before this one. */
 export function useGoodsFate(order: ShopOrder, inDoubt: boolean, carried: WrittenOff = {}): GoodsFate {

@@ -3,8 +3,10 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isAfterToday } from '@storefront/core/rules/orders/orderTimes';
 import type { StoreFormats } from '../../../utils/formats';
 
+export type ShortProduct = ShortLine & { name: string };
+
 /** An order's shortages, once for each product and with its name. */
-export function shortProducts({ lines, shortages = [] }: ShopOrder): (ShortLine & { name: string })[] {
+export function shortProducts({ lines, shortages = [] }: ShopOrder): ShortProduct[] {
   const byProduct = new Map(shortages.map(short => [short.productId, short]));
   return [...byProduct.values()].map(short => ({ ...short, name: lines.find(line => line.id === short.lineId)?.name ?? '' }));
 }

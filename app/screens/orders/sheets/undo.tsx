@@ -8,7 +8,7 @@ import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { cachedOrders, newestById } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
-import { announce } from './announce';
+import { announce, useSheetAction } from './announce';
 import { Effect, EffectList, StockBack } from './RefundPreview';
 import type { OrderSheetProps } from './sheetKinds';
 
@@ -44,13 +44,7 @@ export const undoLabel = ({ parcels }: ShopOrder, step: UndoableStep): string =>
   parcels.length > 0 ? t('parcels.undo') : t(`orderChanges.undo.step.${step}`);
 
 export function UndoSheet({ order, onClose }: OrderSheetProps): ReactElement | null {
-  const announceUndone = useAnnounceUndone();
-  const undo = useOrderAction('POST /orders/:id/undo', {
-    onDone(after) {
-      onClose();
-      announceUndone(after);
-    },
-  });
+  const undo = useSheetAction('POST /orders/:id/undo', onClose, useAnnounceUndone());
   const plan = planUndo(order);
   if (!plan) return null;
   const lines = plan.restocked.map(units => ({ ...units, amount: 0, restocked: units.qty, writtenOff: 0 }));

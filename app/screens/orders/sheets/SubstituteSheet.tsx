@@ -11,24 +11,25 @@ import { CardRow } from '../../../components/CardRow';
 import { PagedList } from '../../../components/PagedList';
 import { ProductThumb } from '../../../components/ProductThumb';
 import { SearchStrip } from '../../../components/SearchField';
+import { Sheet } from '../../../components/Sheet';
 import { useFormats } from '../../../contexts/shop';
 import { usePagedList } from '../../../hooks/data/usePagedList';
 import { useRead } from '../../../hooks/data/useRead';
 import { themedStyles } from '../../../utils/theme';
+import type { ShortProduct } from './shortProducts';
 
 interface Props {
   /** With the substitutes that are chosen so far, since they need stock too. */
   order: ShopOrder;
-  /** The product that is short. */
-  productId: string;
-  /** How many units are missing. */
-  qty: number;
+  short: ShortProduct;
   priceOf: (product: ShopProduct) => number;
   onPick: (product: ShopProduct) => void;
+  onClose: () => void;
 }
 
 /** The products that could stand in for missing units, their own family first. One without enough stock cannot be picked. */
-export function SubstituteList({ order, productId, qty, priceOf, onPick }: Props): ReactElement {
+export function SubstituteSheet({ order, short: { productId, name, needed, available }, priceOf, onPick, onClose }: Props): ReactElement {
+  const qty = needed - available;
   const styles = useStyles();
   const { money } = useFormats();
   const [q, setQ] = useState('');
@@ -59,15 +60,12 @@ export function SubstituteList({ order, productId, qty, priceOf, onPick }: Props
     );
   }
   return (
-    <View style={styles.ground}>
-      <SearchStrip label={t('catalog.products.search')} onSearch={setQ} />
-      <PagedList
-        list={{ ...list, data }}
-        extraData={order}
-        renderRow={row}
-        empty={{ icon: 'inventory-2', title: t('newOrder.noProducts') }}
-      />
-    </View>
+    <Sheet title={t('orderChanges.replace.title', { qty, name })} scroll={false} onClose={onClose}>
+      <View style={styles.ground}>
+        <SearchStrip label={t('catalog.products.search')} onSearch={setQ} />
+        <PagedList list={{ ...list, data }} renderRow={row} empty={{ icon: 'inventory-2', title: t('newOrder.noProducts') }} />
+      </View>
+    </Sheet>
   );
 }
 

@@ -1,16 +1,57 @@
-import { cleanTrackingNumber, isPostcodeBarcode, isTrackingLink } from '@storefront/core/rules/delivery/carriers';
+// The form that posts an order: its carrier, and the tracking of each parcel.
+import type { InputOf } from '@storefront/core/contract/endpoints';
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopStore } from '@storefront/core/contract/stores';
+import { carrierNamed, CARRIERS, cleanTrackingNumber, isPostcodeBarcode, isTrackingLink } from '@storefront/core/rules/delivery/carriers';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import { Fragment, useState, type ReactElement } from 'react';
-import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFieldArray, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { ScannerSheet } from '../../../components/ScannerSheet';
-import { OTHER_CARRIER, type PostDraft } from './CarrierFields';
 import { UsedNumberNotice } from './UsedNumberNotice';
 
-export const BLANK_PARCEL = { trackingNumber: '', trackingUrl: '' };
+const OTHER_CARRIER = 'other';
+const BLANK_PARCEL = { trackingNumber: '', trackingUrl: '' };
+
+export interface PostDraft {
+  /** A common carrier's name, `OTHER_CARRIER`, or '' while none is chosen. */
+  choice: string;
+  otherName: string;
+  parcels: { trackingNumber: string; trackingUrl?: string }[];
+}
+
+/** Starts from the parcels that an order was posted in, or else from the carrier that the shop used last. */
+export function postDraftOf({ lastCarrier }: ShopStore, posted: ShopOrder['parcels'] = []): PostDraft {
+  const carrier = posted[0]?.carrier ?? lastCarrier ?? '';
+  const choice = carrierNamed(carrier)?.name ?? (carrier && OTHER_CARRIER);
+  const isOther = choice === OTHER_CARRIER;
+  const parcels = posted.map(sent => ({ trackingNumber: sent.trackingNumber ?? '', trackingUrl: (isOther && sent.trackingUrl) || '' }));
+  return { choice, otherName: isOther ? carrier : '', parcels: parcels.length > 0 ? parcels : [BLANK_PARCEL] };
+}
+
+/** The parcels as a request takes them. The server makes a common carrier's links itself. */
+export const parcelsIn = ({ choice, otherName, parcels }: PostDraft): InputOf<'POST /orders/:id/post'>['parcels'] =>
+  parcels.map(({ trackingNumber, trackingUrl }) =>
+    choice === OTHER_CARRIER ? { carrier: otherName, trackingNumber, trackingUrl } : { carrier: choice, trackingNumber }
+  );
+
+export function CarrierFields({ control }: { control: Control<PostDraft> }): ReactElement {
+  const choices = [
+    ...CARRIERS.map(({ name }) => ({ value: name, label: name })),
+    { value: OTHER_CARRIER, label: t('parcels.otherCarrier') },
+  ];
+  const isOther = useWatch({ control, name: 'choice' }) === OTHER_CARRIER;
+  return (
+    <>
+      <ChoiceField control={control} name="choice" label={t('parcels.carrier')} choices={choices} />
+      {isOther && <TextField control={control} name="otherName" label={t('parcels.carrierName')} />}
+    </>
+  );
+}
 
 /** The tracking of each parcel of one order. */
 export function ParcelFields({ form, orderId }: { form: UseFormReturn<PostDraft>; orderId: string }): ReactElement {
