@@ -93,6 +93,5 @@ export const delivery = {
   callOffMessage: 'The order goes back to Ready. The driver’s page shows it when it next loads, so tell the driver too.',
   failTitle: 'Why did it fail?',
   failHint: 'The order goes back to Ready, and you can send it again.',
-  reason: 'Reason',
   reasons: { nobody: 'Nobody home', lost: 'Address not found', refused: 'Buyer refused it' },
 } as const;

@@ -5,7 +5,6 @@ export const newOrder = {
   isKnown: 'This is your saved customer {{name}}, so their prices apply.',
   otherCustomer: 'Choose someone else',
 
-  items: 'Items',
   addProducts: 'Add products',
   addProduct: 'Add {{name}}',
   tapToAdd: 'Tap a product in the list to add it.',
@@ -29,12 +28,10 @@ export const newOrder = {
   feeHint: 'Leave it blank for your usual fee, or type 0 for none.',
   addFee: 'Add the delivery fee of {{amount}}',
   leftOut: 'Left out, since they are not on sale as products: {{items}}',
-  payment: 'Payment',
   paysBy: 'Pays by',
   paysLater: 'The total stays due until you record the payment.',
   coupon: 'Coupon code',
   giftCard: 'Gift card code',
-  giftCardBalance: 'Balance {{amount}}',
   giftCardProblems: {
     unknown: 'There is no gift card with that code.',
     depleted: 'That gift card is used up.',

@@ -12,11 +12,6 @@ export const orderChanges = {
     had: 'was {{had}}',
     moreAt: 'more at today’s {{amount}}',
     restockHint: 'Switch off if it is damaged or cannot be found.',
-    addCharge: 'Add a charge',
-    chargeName: 'What for',
-    chargeHint: 'Such as delivery or gift wrapping. It moves no stock.',
-    chargePrice: 'Price',
-    addToOrder: 'Add to the order',
     result: 'After this change',
     addedDiscount: 'Discount on what is added',
     newValue: 'The order comes to',
@@ -29,6 +24,14 @@ export const orderChanges = {
     save: { nothing: 'Save changes', due: 'Save · {{amount}} due', refund: 'Save and refund {{amount}}' },
     added: 'Added {{items}}',
     removed: 'Removed {{items}}',
+  },
+
+  charge: {
+    title: 'Add a charge',
+    name: 'What for',
+    hint: 'Such as delivery or gift wrapping. It moves no stock.',
+    amount: 'Price',
+    add: 'Add to the order',
   },
 
   replace: {

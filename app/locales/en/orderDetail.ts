@@ -3,7 +3,6 @@ export const orderDetail = {
     age: '#{{number}} · {{when}}',
     times: '{{qty}} ×',
     items: 'Items',
-    each: '{{amount}} each',
     units: {
       ordered: '{{qty}} ordered',
       added: '{{qty}} added',

@@ -50,7 +50,6 @@ export const orderSheets = {
     },
     reject: 'Reject order',
     rejectAndRefund: 'Reject and refund {{amount}}',
-    cancel: 'Cancel order',
     cancelAndRefund: 'Cancel and refund {{amount}}',
   },
   goods: {

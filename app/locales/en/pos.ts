@@ -1,6 +1,5 @@
 export const pos = {
   search: 'Search or scan',
-  scan: 'Scan a barcode',
   emptyTitle: 'Nothing to sell yet',
   emptyMessage: 'Products and services that are active show up here.',
   addProduct: 'Add a product',
@@ -25,14 +24,11 @@ export const pos = {
   emptyCartHint: 'Tap an item or scan its barcode.',
   clear: 'Clear',
   clearTitle: 'Clear the cart?',
-  each: '{{price}} each',
   remove: 'Remove',
   removeNamed: 'Remove {{name}}',
   apply: 'Apply',
   applyNamed: 'Apply {{name}}',
   coupon: 'Coupon',
-  couponNamed: 'Coupon {{code}}',
-  giftCard: 'Gift card',
   giftCardNamed: 'Gift card ••{{ending}}',
   balance: 'Balance {{amount}}',
   addCustomer: 'Add customer',
@@ -99,14 +95,11 @@ export const pos = {
   },
 
   receipt: {
-    title: 'Receipt',
     paid: 'Paid {{amount}}',
     changeDue: 'Change {{amount}}',
-    order: 'Order #{{number}}',
     waits: 'Saved on this device. It will sync when there is a connection.',
     line: '{{qty}} × {{name}}',
     giftCardLeft: 'Left on gift card ••{{ending}}',
-    customer: 'Customer',
     attach: 'Attach customer',
     next: 'New sale',
   },
@@ -127,7 +120,6 @@ export const pos = {
   unmatched: {
     title: 'Card payment of {{amount}} with no sale',
     completed: 'Recorded as order #{{number}}',
-    refund: 'Refund',
     refundTitle: 'Refund {{amount}}?',
     onTerminal: 'Return {{amount}} on your card terminal first, then confirm here.',
     byGateway: '{{amount}} goes back to the card. No sale is recorded.',
@@ -135,7 +127,6 @@ export const pos = {
     pending: 'The refund is on its way.',
     overdue: 'The payment service has not confirmed the refund. It is sent again until it answers, so do not return it by hand.',
     failed: 'The refund was refused.',
-    byHand: 'Returned by hand',
     byHandMessage: 'Confirm only if the buyer has had {{amount}} back some other way.',
   },
 } as const;

@@ -9,6 +9,7 @@ export const sums = {
   included: 'Includes {{tax}}',
   giftCard: 'Gift card',
   giftCardEnding: 'Gift card ··{{ending}}',
+  each: '{{amount}} each',
   total: 'Total',
   withTax: 'with {{amount}} of tax',
   includesTax: 'That includes {{amount}} of tax',

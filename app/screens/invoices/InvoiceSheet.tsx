@@ -1,10 +1,10 @@
 import type { ShopInvoice } from '@storefront/core/contract/invoices';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import { isReplaced } from '@storefront/core/rules/invoices/invoicePage';
+import { isReplaced, totalLabel } from '@storefront/core/rules/invoices/invoicePage';
 import { canInvoice } from '@storefront/core/rules/invoices/invoiceSums';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { AwaitRead } from '../../components/AwaitRead';
+import { ReadPending } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { Copy } from '../../components/Copy';
@@ -23,7 +23,7 @@ import { showToast } from '../../services/toasts';
 import { rateLabel } from '../../utils/sumWords';
 import { usePrinting } from '../printing/usePrinting';
 import { InvoiceDetailsSheet } from './InvoiceDetailsSheet';
-import { invoiceName, printedInvoices } from './invoicePages';
+import { invoiceName, invoiceWords, printedInvoices } from './invoicePages';
 
 function WaysToSend({ invoice, order }: { invoice: ShopInvoice; order: ShopOrder }): ReactElement {
   const { today } = useStoreDay();
@@ -49,12 +49,13 @@ export function InvoiceSheet({ opened, onClose }: { opened: ShopInvoice; onClose
   const { money, day } = useFormats();
   const [{ invoice, isCorrecting }, setShown] = useState({ invoice: opened, isCorrecting: false });
   const show = (next: ShopInvoice): void => setShown({ invoice: next, isCorrecting: false });
-  const read = useOrder(invoice.orderId);
+  const correct = (): void => setShown({ invoice, isCorrecting: true });
+  const { data: order, ...read } = useOrder(invoice.orderId);
   const { buyer } = invoice;
 
-  if (isCorrecting && read.data) return <InvoiceDetailsSheet reissue order={read.data} onIssued={show} onClose={() => show(invoice)} />;
+  if (isCorrecting && order) return <InvoiceDetailsSheet reissue order={order} onIssued={show} onClose={() => show(invoice)} />;
   return (
-    <Sheet title={invoiceName(invoice)} onClose={onClose} footer={read.data && <WaysToSend invoice={invoice} order={read.data} />}>
+    <Sheet title={invoiceName(invoice)} onClose={onClose} footer={order && <WaysToSend invoice={invoice} order={order} />}>
       <Stack gap="xs">
         <Copy bold>{buyer.name}</Copy>
         {!!(buyer.address ?? buyer.taxNumber) && <Copy color="muted">{[buyer.address, buyer.taxNumber].filter(Boolean).join('\n')}</Copy>}
@@ -65,24 +66,13 @@ export function InvoiceSheet({ opened, onClose }: { opened: ShopInvoice; onClose
         {invoice.taxes.map(row => (
           <ValueRow key={row.percent} label={rateLabel(row)} value={money(row.tax)} />
         ))}
-        <ValueRow strong label={t(`invoices.page.${invoice.kind === 'invoice' ? 'total' : 'credited'}`)} value={money(invoice.total)} />
+        <ValueRow strong label={totalLabel(invoice, invoiceWords())} value={money(invoice.total)} />
       </Stack>
-      <AwaitRead read={read}>
-        {order => (
-          <>
-            {isReplaced(invoice, order) && <Notice message={`${t('invoices.page.replacedBy')} ${order.invoiceNumber}`} />}
-            {invoice.number === order.invoiceNumber && canInvoice(order) && (
-              <Button
-                compact
-                kind="quiet"
-                icon="edit"
-                label={t('invoices.correct')}
-                onPress={() => setShown({ invoice, isCorrecting: true })}
-              />
-            )}
-          </>
-        )}
-      </AwaitRead>
+      {!order && <ReadPending {...read} />}
+      {order && isReplaced(invoice, order) && <Notice message={`${t('invoices.page.replacedBy')} ${order.invoiceNumber}`} />}
+      {order?.invoiceNumber === invoice.number && canInvoice(order) && (
+        <Button compact kind="quiet" icon="edit" label={t('invoices.correct')} onPress={correct} />
+      )}
     </Sheet>
   );
 }

@@ -11,14 +11,14 @@ import { storeDay } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
 import type { Api } from '../../services/api/api';
 import type { StoreFormats } from '../../utils/formats';
-import { column, isolated, letterhead, onEveryPage, printedPage, table } from '../printing/printedPage';
+import { isolated, letterhead, onEveryPage, printedPage, table } from '../printing/printedPage';
 
-const words = (): InvoiceLanguage['words'] => t('invoices.page', { returnObjects: true });
+export const invoiceWords = (): InvoiceLanguage['words'] => t('invoices.page', { returnObjects: true });
 
-export const invoiceName = (invoice: ShopInvoice): string => invoiceTitle(invoice, words());
+export const invoiceName = (invoice: ShopInvoice): string => invoiceTitle(invoice, invoiceWords());
 
 export function printedInvoices(title: string, invoices: ShopInvoice[], formats: StoreFormats, today?: InvoiceToday): string {
-  const language = { ...formats, words: words() };
+  const language = { ...formats, words: invoiceWords() };
   const pages = invoices.map(invoice => onEveryPage(invoiceTitle(invoice, language.words), invoicePage(invoice, language, today)));
   return printedPage(title, pages);
 }
@@ -44,25 +44,22 @@ export async function everyInvoice(api: Api, formats: StoreFormats): Promise<str
 export async function customerStatement(api: Api, customer: ShopCustomer, store: ShopStore, { money, day }: StoreFormats): Promise<string> {
   const owed = await wholeList(page => api.call('GET /stores/:id/orders', { query: { ...page, customerId: customer.id, owed: true } }));
   const dayOf = (at: string): string => day(storeDay(at, store.timeZone));
-  const [title, balance, names] = [t('invoices.statement'), t('invoices.balance'), words()];
-  const rows = owed
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
-    .map(
-      order =>
-        html`<tr>
-          <td>${dayOf(order.createdAt)}</td>
-          <td>#${order.number}</td>
-          <td>${order.invoiceNumber}</td>
-          ${[remainingValue(order), keptTotal(order), order.due].map(amount => html`<td class="amount">${money(amount)}</td>`)}
-        </tr>`
-    );
-  const amounts = [t('invoices.value'), names.paid, balance].map(label => column(label, 'amount'));
+  const [title, balance, names] = [t('invoices.statement'), t('invoices.balance'), invoiceWords()];
+  owed.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  const debts = table(owed, [
+    { heading: names.issuedOn, cell: order => dayOf(order.createdAt) },
+    { heading: names.order, cell: order => `#${order.number}` },
+    { heading: names.invoice, cell: order => order.invoiceNumber },
+    { heading: t('invoices.value'), look: 'amount', cell: order => money(remainingValue(order)) },
+    { heading: names.paid, look: 'amount', cell: order => money(keptTotal(order)) },
+    { heading: balance, look: 'amount', cell: order => money(order.due) },
+  ]);
   const page = html`${letterhead({ ...store, name: store.legalName ?? store.name }, title, [dayOf(new Date().toISOString())])}
     <section>
       <p>${customer.name}</p>
       <p class="typed">${customer.address}</p>
     </section>
-    ${table([column(names.issuedOn), column(names.order), column(names.invoice), ...amounts], rows)}
+    ${debts}
     <section class="due">${balance}: ${money(sumOf(owed, order => order.due))}</section>
     <section><p class="typed">${store.invoiceNote}</p></section>`;
   return printedPage(`${title} · ${customer.name}`, [onEveryPage(`${title} · ${isolated(customer.name)}`, page)]);

@@ -11,14 +11,14 @@ import type { BilledCart } from './useBill';
 interface Props {
   icon: IconName;
   title: string;
-  detail?: string;
+  detail: string | false;
   onRemove: () => void;
 }
 
 export function CartCustomer({ cart, bill }: BilledCart): ReactElement | null {
   const { counter } = useTill();
   if (!cart.customer) return null;
-  const detail = bill.isWholesale ? t('pos.wholesale') : undefined;
+  const detail = bill.isWholesale && t('pos.wholesale');
   return <AppliedRow icon="person" title={cart.customer.name} detail={detail} onRemove={() => counter.edit({ customer: null })} />;
 }
 

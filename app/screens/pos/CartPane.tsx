@@ -2,7 +2,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { sumsOfCart } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -13,11 +13,10 @@ import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
 import { SumRows } from '../../components/SumRows';
-import { TapShield } from '../../components/TapShield';
+import { TapPause } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useLargeText } from '../../hooks/ui/useLargeText';
-import { useTapPause } from '../../hooks/ui/useTapPause';
 import { cartIdOf, EMPTY_CART } from '../../services/till/counter';
 import { SIZE, SPACE } from '../../utils/theme';
 import { CartCustomer } from './AppliedRow';
@@ -32,7 +31,7 @@ export function CartPane({ onBack, ...priced }: BilledCart & { onBack?: () => vo
   const { cart, bill } = priced;
   const isStacked = useLargeText();
   // Removing a row moves the next one's button under the finger.
-  const hasShifted = useTapPause([cart.lines.length, cart.customer?.id, cart.couponCode, cart.giftCardCode].join());
+  const rows = [cart.lines.length, cart.customer?.id, cart.couponCode, cart.giftCardCode].join();
 
   const clear = (): void => {
     counter.edit(EMPTY_CART);
@@ -49,14 +48,14 @@ export function CartPane({ onBack, ...priced }: BilledCart & { onBack?: () => vo
       </Stack>
       <Divider />
       <FormScroll contentContainerStyle={styles.grow}>
-        <TapShield up={hasShifted} style={styles.content}>
+        <TapPause after={rows} style={styles.content}>
           {cart.lines.length === 0 && (
             <EmptyState icon="shopping-cart" tone="neutral" title={t('pos.emptyCart')} message={t('pos.emptyCartHint')} />
           )}
           {bill.lines.map(line => {
             const { name, unitPrice, qty } = line;
             const id = cartIdOf(line);
-            const notes = [qty > 1 && t('pos.each', { price: money(unitPrice) }), id === cart.booking?.serviceId && t('pos.forBooking')];
+            const notes = [qty > 1 && t('sums.each', { amount: money(unitPrice) }), id === cart.booking?.serviceId && t('pos.forBooking')];
             return (
               <Stack row={!isStacked} key={id}>
                 <Stack grow={!isStacked} gap="none">
@@ -80,14 +79,12 @@ export function CartPane({ onBack, ...priced }: BilledCart & { onBack?: () => vo
             <>
               <CodeEntry field="couponCode" {...priced} />
               <CodeEntry field="giftCardCode" {...priced} />
-              <View style={styles.totals}>
-                <Stack gap="xs" testID="sale-totals">
-                  <SumRows sums={sumsOfCart(bill)} />
-                </Stack>
-              </View>
+              <Stack gap="xs" testID="sale-totals" style={styles.totals}>
+                <SumRows sums={sumsOfCart(bill)} />
+              </Stack>
             </>
           )}
-        </TapShield>
+        </TapPause>
       </FormScroll>
       <ConfirmDialog
         visible={asking === 'clear'}

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { blocksCharge, type BillProblem, type TillCart } from '@storefront/core/rules/till/tillBill';
 import { t } from 'i18next';
 import { useTransition, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { Button, SmallButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useWrite } from '../../hooks/data/useWrite';
+import { codeRefusal } from '../../utils/sumWords';
 
 /** The goods are in the seller's hand, so the count was wrong by at least `qty`. */
 function SellAnyway({ productId, qty }: { productId: string; qty: number }): ReactElement {
@@ -15,15 +16,8 @@ function SellAnyway({ productId, qty }: { productId: string; qty: number }): Rea
   // Until the till has the new count, a second tap would add the units again.
   const [isCatchingUp, catchUp] = useTransition();
   const correct = useWrite('POST /stores/:id/products/:productId/stock', { onDone: () => catchUp(() => catalog.refresh()) });
-  return (
-    <Button
-      compact
-      label={t('pos.problem.sellAnyway')}
-      progress={correct}
-      busy={isCatchingUp}
-      onPress={() => correct.run({ params: { productId }, body: { cause: 'found', qty } })}
-    />
-  );
+  const addFound = (): void => void correct.run({ params: { productId }, body: { cause: 'found', qty } });
+  return <Button compact label={t('pos.problem.sellAnyway')} progress={correct} busy={isCatchingUp} onPress={addFound} />;
 }
 
 /** What stands in the way of charging, with its fix. */
@@ -32,7 +26,7 @@ export function CartProblem({ problem, cart }: { problem: BillProblem; cart: Til
   const { money } = useFormats();
   const navigation = useNavigation();
   const blocks = blocksCharge(problem, useOnline());
-  const fix = (label: string, onPress: () => void): ReactElement => <Button compact kind="secondary" label={label} onPress={onPress} />;
+  const fix = (label: string, onPress: () => void): ReactElement => <SmallButton label={label} onPress={onPress} />;
 
   if (problem.code === 'too_large') return <Notice tone="danger" message={t('pos.problem.too_large')} />;
   if (problem.code === 'item_gone') {
@@ -55,14 +49,9 @@ export function CartProblem({ problem, cart }: { problem: BillProblem; cart: Til
     );
   }
   const isGiftCard = problem.code === 'gift_card_unusable';
+  const title = isGiftCard ? undefined : t('sums.coupon', { code: cart.couponCode ?? '' });
   return (
-    <Notice
-      tone="danger"
-      title={isGiftCard ? undefined : t('pos.couponNamed', { code: cart.couponCode ?? '' })}
-      message={
-        problem.code === 'coupon_minimum' ? t('pos.problem.minimum', { amount: money(problem.missing) }) : t(`refusals.${problem.code}`)
-      }
-    >
+    <Notice tone="danger" title={title} message={codeRefusal(problem, money)}>
       {fix(t('pos.remove'), () => counter.edit(isGiftCard ? { giftCardCode: null } : { couponCode: null }))}
     </Notice>
   );

@@ -2,7 +2,6 @@ import { amountAsText, minorDigits } from '@storefront/core/rules/money/amounts'
 import { afterKey, keyedAmount, roundTenders } from '@storefront/core/rules/till/cashKeys';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ChipChoices } from '../../components/Chip';
 import { Copy, Hint } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
@@ -10,7 +9,7 @@ import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { useFormats } from '../../contexts/shop';
 import { deviceLanguage } from '../../services/device/deviceLanguage';
-import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
+import { RADIUS, SIZE, themedStyles } from '../../utils/theme';
 
 interface Props {
   total: number;
@@ -34,6 +33,7 @@ export function CashKeypad({ total, keyed, onChange }: Props): ReactElement {
   const received = cashReceived(keyed, total, currency);
   const isShort = received < total;
   const rounded = roundTenders(total, 10 ** digits).map(value => ({ value, label: money(value) }));
+  const quickAmounts = [{ value: total, label: t('pos.exact') }, ...rounded];
   const rows = [[...'123'], [...'456'], [...'789'], [digits > 0 ? '.' : '000', '0', 'erase']];
   const spoken: Record<string, string> = { '.': t('pos.keypad.decimal'), erase: t('pos.keypad.erase') };
 
@@ -62,13 +62,8 @@ export function CashKeypad({ total, keyed, onChange }: Props): ReactElement {
           </Copy>
         </Stack>
       </Stack>
-      <ChipChoices
-        label={t('pos.quickAmounts')}
-        choices={[{ value: total, label: t('pos.exact') }, ...rounded]}
-        value={received}
-        onChange={pick}
-      />
-      <View role="group" aria-label={t('pos.keypad.label')} style={styles.keys}>
+      <ChipChoices label={t('pos.quickAmounts')} choices={quickAmounts} value={received} onChange={pick} />
+      <Stack role="group" aria-label={t('pos.keypad.label')}>
         {rows.map(row => (
           <Stack row key={row[0]}>
             {row.map(key => (
@@ -78,14 +73,13 @@ export function CashKeypad({ total, keyed, onChange }: Props): ReactElement {
             ))}
           </Stack>
         ))}
-      </View>
+      </Stack>
     </Stack>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   outcome: { flexGrow: 1, alignItems: 'flex-end' },
-  keys: { gap: SPACE.sm },
   key: {
     flex: 1,
     minHeight: SIZE.control,

@@ -2,18 +2,17 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import { blocksCharge, type BillProblem } from '@storefront/core/rules/till/tillBill';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { AlertSlot } from '../../components/AlertSlot';
 import { Button } from '../../components/Button';
+import { FooterBar } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useOnline } from '../../hooks/data/useOnline';
-import { useTapPause } from '../../hooks/ui/useTapPause';
-import type { BilledCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
-import { SPACE, themedStyles } from '../../utils/theme';
+import { useTapPause } from '../../hooks/ui/useTapPause';
 import { CartCustomer } from './AppliedRow';
 import { CartProblem } from './CartProblem';
+import type { BilledCart } from './useBill';
 
 interface Props extends BilledCart {
   /** What stops the charge, or else what the seller should know of. */
@@ -35,45 +34,32 @@ export function ChargeBar({ problem, disabled, busy, onCharge, onViewCart, ...pr
   const isShown = problem && !(onViewCart && blocksCharge(problem, online));
   const hasShifted = useTapPause(problem && 'id' in problem ? problem.id : problem?.code);
   return (
-    <>
-      <AlertSlot place="aboveFooter" />
-      <Stack style={useStyles().bar}>
-        {isShown && (
-          <TapShield up={hasShifted}>
-            <CartProblem problem={problem} cart={cart} />
-          </TapShield>
-        )}
-        {onViewCart && <CartCustomer {...priced} />}
-        <Stack row={!isStacked}>
-          {onViewCart && (
-            <Button
-              kind="secondary"
-              icon={problem ? 'warning-amber' : 'shopping-cart'}
-              label={count === 0 ? t('pos.cart') : t('pos.items', { count })}
-              spokenLabel={t('pos.viewCart', { items: t('pos.items', { count }) })}
-              onPress={onViewCart}
-            />
-          )}
+    <FooterBar>
+      {isShown && (
+        <TapShield up={hasShifted}>
+          <CartProblem problem={problem} cart={cart} />
+        </TapShield>
+      )}
+      {onViewCart && <CartCustomer {...priced} />}
+      <Stack row={!isStacked}>
+        {onViewCart && (
           <Button
-            grow={!isStacked}
-            kind="pay"
-            label={count === 0 ? t('pos.charge') : t('pos.chargeAmount', { amount: money(bill.total) })}
-            disabled={count === 0 || disabled}
-            busy={busy}
-            onPress={onCharge}
+            kind="secondary"
+            icon={problem ? 'warning-amber' : 'shopping-cart'}
+            label={count === 0 ? t('pos.cart') : t('pos.items', { count })}
+            spokenLabel={t('pos.viewCart', { items: t('pos.items', { count }) })}
+            onPress={onViewCart}
           />
-        </Stack>
+        )}
+        <Button
+          grow={!isStacked}
+          kind="pay"
+          label={count === 0 ? t('pos.charge') : t('pos.chargeAmount', { amount: money(bill.total) })}
+          disabled={count === 0 || disabled}
+          busy={busy}
+          onPress={onCharge}
+        />
       </Stack>
-    </>
+    </FooterBar>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  bar: {
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 12,
-    backgroundColor: colors.surface,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-}));

@@ -1,19 +1,17 @@
 import { blocksCharge } from '@storefront/core/rules/till/tillBill';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { Stack } from '../../components/Stack';
-import { TapShield } from '../../components/TapShield';
+import { TapPause } from '../../components/TapShield';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
-import { useTapPause } from '../../hooks/ui/useTapPause';
 import { useLapsedBooking } from './BookingHandover';
 import { CardWait, CardWaitButtons } from './CardWait';
 import { PayButton, PayChoice, type SaleMethod } from './PayChoice';
-import { AttachCustomer, PrintReceipt, ReceiptView } from './ReceiptView';
+import { ReceiptButtons, ReceiptView } from './ReceiptView';
 import type { BilledCart } from './useBill';
 import { useTendering } from './useTendering';
 
@@ -39,53 +37,33 @@ export function CheckoutSheet({ priced, onClose }: Props): ReactElement {
   function close(): void {
     if (receipt || !busy) onClose(receipt ? 'items' : undefined);
   }
-  function currentStep(): { name: string; title: string; body: ReactElement | null; buttons: ReactElement } {
-    if (receipt) {
-      const buttons = (
-        <>
-          <AttachCustomer {...receipt} />
-          <PrintReceipt {...receipt} shelf={priced.shelf} />
-          <Button label={t('pos.receipt.next')} onPress={close} />
-        </>
-      );
-      return { name: 'receipt', title: t('pos.receipt.title'), body: <ReceiptView {...receipt} shelf={priced.shelf} />, buttons };
-    }
-    if (charge) {
-      const props = { charge, checkout };
-      return {
-        name: `card ${isWaiting}`,
-        title: t('pos.card.title'),
-        body: <CardWait {...props} />,
-        buttons: <CardWaitButtons {...props} />,
-      };
-    }
-    if (isBlocked) {
-      const body = failure ? null : <Notice tone="warning" message={t('pos.problem.checkCart')} />;
-      return {
-        name: 'blocked',
-        title: t('pos.charge'),
-        body,
-        buttons: <Button label={t('pos.problem.backToCart')} onPress={() => onClose('cart')} />,
-      };
-    }
-    return {
-      name: `pay ${bill.total}`,
-      title: t('pos.charge'),
-      body: <PayChoice {...paying} onMethod={setMethod} onCash={setCash} />,
-      buttons: <PayButton {...paying} />,
-    };
+  /** The buttons ignore taps for a moment after `name` changes. */
+  function step(name: string, title: string, body: ReactNode, buttons: ReactNode): ReactElement {
+    const footer = (
+      <TapPause after={name} gap="sm">
+        {buttons}
+      </TapPause>
+    );
+    return (
+      <Sheet title={title} onClose={close} footer={footer}>
+        {!!failure && !receipt && <Notice tone="danger" message={failure} />}
+        {body}
+      </Sheet>
+    );
   }
-  const { name, title, body, buttons } = currentStep();
-  const footer = (
-    <TapShield up={useTapPause(name)}>
-      <Stack>{buttons}</Stack>
-    </TapShield>
-  );
 
-  return (
-    <Sheet title={title} onClose={close} footer={footer}>
-      {!!failure && !receipt && <Notice tone="danger" message={failure} />}
-      {body}
-    </Sheet>
-  );
+  if (receipt) {
+    const sold = { ...receipt, shelf: priced.shelf };
+    return step('receipt', t('receipts.title'), <ReceiptView {...sold} />, <ReceiptButtons {...sold} onNext={close} />);
+  }
+  if (charge) {
+    const props = { charge, checkout };
+    return step(`card ${isWaiting}`, t('pos.card.title'), <CardWait {...props} />, <CardWaitButtons {...props} />);
+  }
+  if (isBlocked) {
+    const body = !failure && <Notice tone="warning" message={t('pos.problem.checkCart')} />;
+    return step('blocked', t('pos.charge'), body, <Button label={t('pos.problem.backToCart')} onPress={() => onClose('cart')} />);
+  }
+  const choice = <PayChoice {...paying} onMethod={setMethod} onCash={setCash} />;
+  return step(`pay ${bill.total}`, t('pos.charge'), choice, <PayButton {...paying} />);
 }

@@ -14,7 +14,7 @@ import { useTypedCodes } from './useTypedCodes';
 
 const KINDS = {
   couponCode: { label: 'pos.coupon', icon: 'local-offer' },
-  giftCardCode: { label: 'pos.giftCard', icon: 'card-giftcard' },
+  giftCardCode: { label: 'sums.giftCard', icon: 'card-giftcard' },
 } as const;
 
 /** The field for a coupon or a gift card. A code that does not apply stays in the field, with the reason. */
@@ -27,15 +27,13 @@ export function CodeEntry({ field, cart, shelf, bill, autoFocus }: BilledCart & 
   const applied = cart[field];
   const apply = (): void => void codes.apply(field);
 
+  const row = { icon, onRemove: () => counter.edit({ [field]: null }) };
+  if (applied !== null && field === 'couponCode') {
+    return <AppliedRow {...row} title={t('sums.coupon', { code: applied })} detail={bill.discount > 0 && money(-bill.discount)} />;
+  }
   if (applied !== null) {
-    const words =
-      field === 'couponCode'
-        ? { title: t('pos.couponNamed', { code: applied }), detail: bill.discount > 0 ? money(-bill.discount) : undefined }
-        : {
-            title: t('pos.giftCardNamed', { ending: applied.slice(-4) }),
-            detail: t('pos.balance', { amount: money(shelf.giftBalance(applied)) }),
-          };
-    return <AppliedRow icon={icon} {...words} onRemove={() => counter.edit({ [field]: null })} />;
+    const balance = t('pos.balance', { amount: money(shelf.giftBalance(applied)) });
+    return <AppliedRow {...row} title={t('pos.giftCardNamed', { ending: applied.slice(-4) })} detail={balance} />;
   }
   const spokenLabel = t('pos.applyNamed', { name: t(label) });
   return (

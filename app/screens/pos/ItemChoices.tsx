@@ -1,15 +1,14 @@
 import type { TillItem } from '@storefront/core/contract/pos';
-import { unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { useFormats, useShop } from '../../contexts/shop';
+import { useFormats } from '../../contexts/shop';
 import { supplyWords } from './ItemTile';
 import type { BilledCart } from './useBill';
 
-interface Props extends Pick<BilledCart, 'cart' | 'shelf'> {
+interface Props extends BilledCart {
   /** Left out for items that only share a code. */
   family?: string;
   items: TillItem[];
@@ -18,29 +17,21 @@ interface Props extends Pick<BilledCart, 'cart' | 'shelf'> {
 }
 
 /** Asks which of several items is meant. */
-export function ItemChoices({ family, items, cart, shelf, onPick, onClose }: Props): ReactElement {
+export function ItemChoices({ family, items, shelf, priceOf, qtyOf, onPick, onClose }: Props): ReactElement {
   const { money } = useFormats();
-  const { audience } = useShop();
-  const customer = cart.customer && shelf.customer(cart.customer.id);
+  function row(item: TillItem): ReactElement {
+    const count = qtyOf(item);
+    const facts = [supplyWords(item, shelf.stockOf(item)), count && t('pos.inCart', { count })].filter(Boolean).join(' · ');
+    const title = (family && item.variant) || item.name;
+    const pick = (): void => {
+      onPick(item);
+      onClose();
+    };
+    return <ListRow key={item.id} title={title} subtitle={facts} trailing={money(priceOf(item))} onPress={pick} />;
+  }
   return (
     <Sheet title={family ?? t('pos.whichOne')} onClose={onClose}>
-      <Card rows>
-        {items.map(item => {
-          const count = cart.lines.find(line => line.id === item.id)?.qty;
-          return (
-            <ListRow
-              key={item.id}
-              title={(family && item.variant) || item.name}
-              subtitle={[supplyWords(item, shelf.stockOf(item)), count && t('pos.inCart', { count })].filter(Boolean).join(' · ')}
-              trailing={money(unitPriceFor(item, audience, customer))}
-              onPress={() => {
-                onPick(item);
-                onClose();
-              }}
-            />
-          );
-        })}
-      </Card>
+      <Card rows>{items.map(row)}</Card>
     </Sheet>
   );
 }

@@ -3,26 +3,26 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { TillItem } from '@storefront/core/contract/pos';
 import { byFamily, categoriesOf, inCategory, type Family } from '@storefront/core/rules/catalog/families';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { unitPriceFor } from '@storefront/core/rules/money/pricing';
+import type { DraftLine } from '@storefront/core/rules/money/pricing';
 import { searchItems } from '@storefront/core/rules/till/tillSearch';
 import { t } from 'i18next';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { ChargeSheet } from '../../components/ChargeSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useCategoryChips } from '../../components/products/useCategoryChips';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
-import { useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import type { Scanning } from './useScanning';
-import type { BilledCart } from './useBill';
 import { useLargeText } from '../../hooks/ui/useLargeText';
+import { cartIdOf } from '../../services/till/counter';
 import { SPACE } from '../../utils/theme';
-import { CustomAmountSheet } from './CustomAmountSheet';
 import { ItemChoices } from './ItemChoices';
 import { ItemTile } from './ItemTile';
+import type { BilledCart } from './useBill';
+import type { Scanning } from './useScanning';
 
 const LEAST_TILE_WIDTH = 180;
 // The list lays out all that it is given, so it gets more only as it is scrolled.
@@ -34,8 +34,8 @@ interface Props extends BilledCart {
   footer: ReactNode;
 }
 
-export function ItemPane({ items, cart, shelf, scanning, footer }: Props): ReactElement {
-  const { audience } = useShop();
+export function ItemPane({ items, scanning, footer, ...priced }: Props): ReactElement {
+  const { shelf, priceOf, qtyOf } = priced;
   const { counter } = useTill();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
@@ -57,13 +57,14 @@ export function ItemPane({ items, cart, shelf, scanning, footer }: Props): React
   const open = openId && found.find(entry => entry.id === openId);
   const shown = useMemo(() => found.slice(0, pages * TILES_PER_PAGE), [found, pages]);
   const columns = Math.max(useLargeText() ? 1 : 2, Math.floor(width / (LEAST_TILE_WIDTH * fontScale)));
-  const inCart = new Map(cart.lines.map(line => [line.id, line.qty]));
-  const customer = cart.customer && shelf.customer(cart.customer.id);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [search, category]);
 
-  const priceOf = (item: TillItem): number => unitPriceFor(item, audience, customer);
-  const qtyOf = (item: TillItem): number => inCart.get(item.id) ?? 0;
-  function familyTile({ id, name, variants }: Family<TillItem>): ReactElement {
+  function addCustom(line: DraftLine): void {
+    counter.add({ id: cartIdOf(line), name: line.name, charge: { unitPrice: line.unitPrice, taxRateId: line.taxRateId } });
+  }
+  function tile({ item }: { item: TillItem | Family<TillItem> }): ReactElement {
+    if (!('variants' in item)) return <ItemTile item={item} price={priceOf(item)} stock={shelf.stockOf(item)} qty={qtyOf(item)} />;
+    const { id, name, variants } = item;
     const cover = variants.reduce((first, other) => (first.photo || !other.photo ? first : other));
     const prices = new Set(variants.map(priceOf));
     const counts = variants.map(variant => shelf.stockOf(variant));
@@ -101,7 +102,7 @@ export function ItemPane({ items, cart, shelf, scanning, footer }: Props): React
             onSubmit={scanning.takeIfCode}
           />
         </View>
-        <IconButton tinted icon="qr-code-scanner" label={t('pos.scan')} onPress={scanning.openCamera} />
+        <IconButton tinted icon="qr-code-scanner" label={t('catalog.scanner.title')} onPress={scanning.openCamera} />
         <IconButton tinted icon="dialpad" label={t('pos.custom.title')} onPress={() => setIsCustomOpen(true)} />
       </Stack>
       {chips && <View style={styles.chips}>{chips}</View>}
@@ -111,13 +112,7 @@ export function ItemPane({ items, cart, shelf, scanning, footer }: Props): React
         data={shown}
         numColumns={columns}
         keyExtractor={item => item.id}
-        renderItem={({ item }) =>
-          'variants' in item ? (
-            familyTile(item)
-          ) : (
-            <ItemTile item={item} price={priceOf(item)} stock={shelf.stockOf(item)} qty={qtyOf(item)} />
-          )
-        }
+        renderItem={tile}
         ListEmptyComponent={empty}
         onEndReached={() => shown.length < found.length && setView({ search, pages: pages + 1 })}
         onEndReachedThreshold={2}
@@ -127,16 +122,11 @@ export function ItemPane({ items, cart, shelf, scanning, footer }: Props): React
       />
       {footer}
       {!!open && 'variants' in open && (
-        <ItemChoices
-          family={open.name}
-          items={open.variants}
-          cart={cart}
-          shelf={shelf}
-          onPick={counter.add}
-          onClose={() => setOpenId(undefined)}
-        />
+        <ItemChoices family={open.name} items={open.variants} {...priced} onPick={counter.add} onClose={() => setOpenId(undefined)} />
       )}
-      {isCustomOpen && <CustomAmountSheet onClose={() => setIsCustomOpen(false)} />}
+      {isCustomOpen && (
+        <ChargeSheet words="pos.custom" unnamed={t('pos.custom.title')} onAdd={addCustom} onClose={() => setIsCustomOpen(false)} />
+      )}
     </View>
   );
 }

@@ -8,11 +8,11 @@ import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
-import type { Checkout } from './useTendering';
 import { useOnline } from '../../hooks/data/useOnline';
 import { CartProblem } from './CartProblem';
 import { CashKeypad, cashReceived } from './CashKeypad';
 import { CodeEntry } from './CodeEntry';
+import type { Checkout } from './useTendering';
 import { useTypedCodes } from './useTypedCodes';
 
 export type SaleMethod = ShopOrder['paymentMethod'];
@@ -46,34 +46,32 @@ export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoicePr
   // A code that was typed is applied on leaving its tab, or else its reason is shown there.
   const choose = (next: SaleMethod): void => void codes.apply('giftCardCode').then(isClear => isClear && onMethod(next));
   return (
-    <TapShield up={checkout.busy}>
-      <Stack gap="md">
-        <Stack gap="none">
-          <Hint center>{t('pos.toPay')}</Hint>
-          <Copy center variant="display">
-            {money(total)}
-          </Copy>
-          {notes.length > 0 && <Hint center>{notes.join(' · ')}</Hint>}
-        </Stack>
-        {checkout.bill.problems.map(problem => (
-          <CartProblem key={'id' in problem ? problem.id : problem.code} problem={problem} cart={checkout.cart} />
-        ))}
-        {total > 0 && (
-          <FilterTabs tabs={METHODS.map(value => ({ value, label: t(`pos.method.${value}`) }))} value={method} onChange={choose} />
-        )}
-        {total > 0 && method === 'cash' && <CashKeypad total={total} keyed={cash} onChange={onCash} />}
-        {total > 0 && method === 'card' && (
-          <Notice
-            tone={online ? 'info' : 'danger'}
-            icon={online ? 'credit-card' : 'cloud-off'}
-            message={t(online ? 'pos.card.hint' : 'pos.card.offline')}
-          />
-        )}
-        {showsGiftCard && <CodeEntry autoFocus field="giftCardCode" {...checkout} />}
-        {showsGiftCard && total > 0 && giftCardApplied > 0 && (
-          <Notice message={t('pos.giftPart', { part: money(giftCardApplied), rest: money(total) })} />
-        )}
+    <TapShield up={checkout.busy} gap="md">
+      <Stack gap="none">
+        <Hint center>{t('pos.toPay')}</Hint>
+        <Copy center variant="display">
+          {money(total)}
+        </Copy>
+        {notes.length > 0 && <Hint center>{notes.join(' · ')}</Hint>}
       </Stack>
+      {checkout.bill.problems.map(problem => (
+        <CartProblem key={'id' in problem ? problem.id : problem.code} problem={problem} cart={checkout.cart} />
+      ))}
+      {total > 0 && (
+        <FilterTabs tabs={METHODS.map(value => ({ value, label: t(`pos.method.${value}`) }))} value={method} onChange={choose} />
+      )}
+      {total > 0 && method === 'cash' && <CashKeypad total={total} keyed={cash} onChange={onCash} />}
+      {total > 0 && method === 'card' && (
+        <Notice
+          tone={online ? 'info' : 'danger'}
+          icon={online ? 'credit-card' : 'cloud-off'}
+          message={t(online ? 'pos.card.hint' : 'pos.card.offline')}
+        />
+      )}
+      {showsGiftCard && <CodeEntry autoFocus field="giftCardCode" {...checkout} />}
+      {showsGiftCard && total > 0 && giftCardApplied > 0 && (
+        <Notice message={t('pos.giftPart', { part: money(giftCardApplied), rest: money(total) })} />
+      )}
     </TapShield>
   );
 }
@@ -81,37 +79,20 @@ export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoicePr
 export function PayButton({ checkout, cash, method }: Props): ReactElement {
   const { money, currency } = useFormats();
   const online = useOnline();
-  const { bill, busy, take } = checkout;
+  const { bill, busy, take, chargeCard, cardProgress } = checkout;
   const amount = money(bill.total);
 
   if (bill.total === 0) {
     const byGiftCard = bill.giftCardApplied > 0;
     const label = byGiftCard ? t('pos.takeGiftCard', { amount: money(bill.giftCardApplied) }) : t('pos.complete');
-    return <Button kind="pay" label={label} busy={busy} onPress={() => void take(byGiftCard ? 'gift_card' : 'cash', null)} />;
-  }
-  if (method === 'card') {
-    const label = t('pos.card.start', { amount });
-    return (
-      <Button
-        kind="pay"
-        icon="credit-card"
-        label={label}
-        disabled={!online}
-        progress={checkout.cardProgress}
-        onPress={checkout.chargeCard}
-      />
-    );
+    return <Button kind="pay" label={label} busy={busy} onPress={() => take(byGiftCard ? 'gift_card' : 'cash', null)} />;
   }
   if (method === 'gift_card') return <Button kind="pay" disabled label={t('pos.complete')} onPress={() => undefined} />;
-  const tendered = cashReceived(cash, bill.total, currency);
-  return (
-    <Button
-      kind="pay"
-      icon="payments"
-      label={t('pos.takeCash', { amount })}
-      busy={busy}
-      disabled={tendered < bill.total}
-      onPress={() => void take('cash', tendered)}
-    />
-  );
+  const label = t(method === 'card' ? 'pos.card.start' : 'pos.takeCash', { amount });
+  if (method === 'card') {
+    return <Button kind="pay" icon="credit-card" label={label} disabled={!online} progress={cardProgress} onPress={chargeCard} />;
+  }
+  const received = cashReceived(cash, bill.total, currency);
+  const isShort = received < bill.total;
+  return <Button kind="pay" icon="payments" label={label} busy={busy} disabled={isShort} onPress={() => take('cash', received)} />;
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
+import { SmallButton } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Copy, Hint } from '../../components/Copy';
@@ -24,7 +24,7 @@ export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [discarding, setDiscarding] = useState<string | null>(null);
   const listed = [...entries.filter(({ status }) => status === 'refused'), ...entries.filter(({ status }) => status === 'waiting')];
   const discardButton = (offlineId: string): ReactElement => (
-    <Button compact kind="secondary" label={t('common.discard')} onPress={() => setDiscarding(offlineId)} />
+    <SmallButton label={t('common.discard')} onPress={() => setDiscarding(offlineId)} />
   );
 
   return (
@@ -46,7 +46,7 @@ export function QueueSheet({ onClose }: { onClose: () => void }): ReactElement {
           <Copy variant="small">{listOfUnits(sale.lines)}</Copy>
           {error !== undefined && (
             <Notice tone={status === 'refused' ? 'danger' : 'warning'} message={failureReason(error)}>
-              <Button compact kind="secondary" label={t('common.retry')} onPress={() => void queue.retry(sale.offlineId)} />
+              <SmallButton label={t('common.retry')} onPress={() => void queue.retry(sale.offlineId)} />
               {status === 'refused' && discardButton(sale.offlineId)}
             </Notice>
           )}

@@ -1,3 +1,4 @@
+import type { ShopStore } from '@storefront/core/contract/stores';
 import { priceReceipt } from '@storefront/core/rules/money/pricing';
 import { sumsOfCart } from '@storefront/core/rules/orders/statement';
 import type { Shelf } from '@storefront/core/rules/till/tillBill';
@@ -18,21 +19,24 @@ import { useOrderAction } from '../../hooks/data/useOrderAction';
 import { sharePage } from '../../services/device/printing';
 import type { SaleReceipt } from '../../services/till/counter';
 import { showToast } from '../../services/toasts';
-import { giftBalanceRow, receiptOfOrder, receiptOfQueuedSale, receiptPage } from '../printing/receipts';
+import { giftBalanceRow, receiptOfOrder, receiptOfQueuedSale, receiptPage, type Receipt } from '../printing/receipts';
 import { usePrinting } from '../printing/usePrinting';
 import { TillCustomerSheet } from './TillCustomerSheet';
+
+type Sold = SaleReceipt & { shelf: Shelf };
 
 const customerOn = ({ sale, order }: SaleReceipt): string | undefined => (order?.customer ?? sale.customer ?? sale.laterCustomer)?.name;
 
 const changeOn = ({ sale, order }: SaleReceipt): number => (sale.tendered === null ? 0 : sale.tendered - (order ?? sale).total);
 
-export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {
+export function ReceiptView({ sale, order, shelf }: Sold): ReactElement {
   const { money, dateTime } = useFormats();
   const { name, tax } = useShop();
   const totals = order ?? priceReceipt(sale, tax);
   const sums = sumsOfCart(totals);
   const change = changeOn({ sale, order });
   const customer = customerOn({ sale, order });
+  const code = sale.giftCardCode;
   const paid = t('pos.receipt.paid', { amount: money(totals.total || totals.giftCardApplied) });
 
   return (
@@ -43,7 +47,7 @@ export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf
           {change > 0 ? t('pos.receipt.changeDue', { amount: money(change) }) : paid}
         </Copy>
         <Hint center>
-          {[name, order && t('pos.receipt.order', { number: order.number }), dateTime(sale.soldAt)].filter(Boolean).join(' · ')}
+          {[name, order && t('orders.title', { number: order.number }), dateTime(sale.soldAt)].filter(Boolean).join(' · ')}
         </Hint>
       </Stack>
       {!order && <Notice icon="cloud-upload" message={t('pos.receipt.waits')} />}
@@ -59,49 +63,25 @@ export function ReceiptView({ sale, order, shelf }: SaleReceipt & { shelf: Shelf
         </Stack>
         {totals.total > 0 && <ValueRow label={t(`pos.method.${sale.paymentMethod}`)} value={money(sale.tendered ?? totals.total)} />}
         {change > 0 && <ValueRow label={t('pos.change')} value={money(change)} />}
-        {!!sale.giftCardCode && (
-          <ValueRow
-            label={t('pos.receipt.giftCardLeft', { ending: sale.giftCardCode.slice(-4) })}
-            value={money(shelf.giftBalance(sale.giftCardCode))}
-          />
-        )}
-        {!!customer && <ValueRow label={t('pos.receipt.customer')} value={customer} />}
+        {!!code && <ValueRow label={t('pos.receipt.giftCardLeft', { ending: code.slice(-4) })} value={money(shelf.giftBalance(code))} />}
+        {!!customer && <ValueRow label={t('newOrder.customer')} value={customer} />}
       </Stack>
     </>
   );
 }
 
 /** Only the till knows what cash was handed over, and what a gift card holds after the sales that still wait on it. */
-export function PrintReceipt({ sale, order, shelf }: SaleReceipt & { shelf: Shelf }): ReactElement {
-  const printing = usePrinting(t('receipts.title'), (store, formats) => {
-    const { tendered, giftCardCode } = sale;
-    const change = changeOn({ sale, order });
-    const footnotes = [
-      ...(tendered && change > 0
-        ? [
-            { label: t('receipts.tendered'), amount: tendered },
-            { label: t('pos.change'), amount: change },
-          ]
-        : []),
-      ...(giftCardCode ? [giftBalanceRow(shelf.giftBalance(giftCardCode), giftCardCode.slice(-4))] : []),
-    ];
-    return receiptPage({ ...(order ? receiptOfOrder(order) : receiptOfQueuedSale(sale, store)), footnotes }, store, formats);
-  });
-  return (
-    <>
-      <Button
-        kind="secondary"
-        icon="print"
-        label={t(sharePage ? 'receipts.printOrShare' : 'receipts.print')}
-        busy={printing.busy}
-        onPress={printing.start}
-      />
-      {printing.sheet}
-    </>
-  );
+function printedReceipt({ sale, order, shelf }: Sold, store: ShopStore): Receipt {
+  const { tendered, giftCardCode } = sale;
+  const change = changeOn({ sale, order });
+  const footnotes: Receipt['footnotes'] = [];
+  if (tendered && change > 0) footnotes.push({ label: t('receipts.tendered'), amount: tendered });
+  if (change > 0) footnotes.push({ label: t('pos.change'), amount: change });
+  if (giftCardCode) footnotes.push(giftBalanceRow(shelf.giftBalance(giftCardCode), giftCardCode.slice(-4)));
+  return { ...(order ? receiptOfOrder(order) : receiptOfQueuedSale(sale, store)), footnotes };
 }
 
-export function AttachCustomer(receipt: SaleReceipt): ReactElement | null {
+function AttachCustomer(receipt: SaleReceipt): ReactElement | null {
   const { counter, queue } = useTill();
   const [picking, setPicking] = useState(false);
   const amend = (fields: Partial<SaleReceipt>): void =>
@@ -124,6 +104,19 @@ export function AttachCustomer(receipt: SaleReceipt): ReactElement | null {
     <>
       <Button kind="secondary" icon="person-add" label={t('pos.receipt.attach')} progress={attach} onPress={() => setPicking(true)} />
       {picking && <TillCustomerSheet onPick={pick} onClose={() => setPicking(false)} />}
+    </>
+  );
+}
+
+export function ReceiptButtons({ onNext, ...sold }: Sold & { onNext: () => void }): ReactElement {
+  const printing = usePrinting(t('receipts.title'), (store, formats) => receiptPage(printedReceipt(sold, store), store, formats));
+  const label = t(sharePage ? 'receipts.printOrShare' : 'receipts.print');
+  return (
+    <>
+      <AttachCustomer {...sold} />
+      <Button kind="secondary" icon="print" label={label} busy={printing.busy} onPress={printing.start} />
+      <Button label={t('pos.receipt.next')} onPress={onNext} />
+      {printing.sheet}
     </>
   );
 }

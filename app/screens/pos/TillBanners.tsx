@@ -23,26 +23,17 @@ export function TillBanners({ onCheckCharge }: { onCheckCharge?: () => void }): 
   const earlierCharges = useStore(counter.state, state => state.earlierCharges);
   const [checking, setChecking] = useState<OpenCharge | null>(null);
   const view = { label: t('pos.queue.view'), onPress: () => setListing(true) };
+  function chargeBanner(words: 'unsettled' | 'earlier', { sale }: OpenCharge, onPress: () => void): ReactElement {
+    const message = t(`pos.card.${words}`, { amount: money(sale.total) });
+    return <Banner key={sale.paymentRef} icon="credit-card" message={message} action={{ label: t('pos.card.check'), onPress }} />;
+  }
 
   return (
     <>
       {refused > 0 && <Banner tone="danger" icon="sync-problem" message={t('pos.queue.refused', { count: refused })} action={view} />}
       {waiting > 0 && <Banner tone="info" icon="cloud-upload" message={t('pos.queue.waiting', { count: waiting })} action={view} />}
-      {charge && onCheckCharge && (
-        <Banner
-          icon="credit-card"
-          message={t('pos.card.unsettled', { amount: money(charge.sale.total) })}
-          action={{ label: t('pos.card.check'), onPress: onCheckCharge }}
-        />
-      )}
-      {earlierCharges.map(earlier => (
-        <Banner
-          key={earlier.sale.paymentRef}
-          icon="credit-card"
-          message={t('pos.card.earlier', { amount: money(earlier.sale.total) })}
-          action={{ label: t('pos.card.check'), onPress: () => setChecking(earlier) }}
-        />
-      ))}
+      {charge && onCheckCharge && chargeBanner('unsettled', charge, onCheckCharge)}
+      {earlierCharges.map(earlier => chargeBanner('earlier', earlier, () => setChecking(earlier)))}
       {checking && earlierCharges.includes(checking) && <EarlierChargeSheet charge={checking} onClose={() => setChecking(null)} />}
       {isUnsaved && <Banner icon="sd-storage" message={t('pos.unsavedCopy')} />}
       {listing && <QueueSheet onClose={() => setListing(false)} />}

@@ -2,7 +2,7 @@ import type { PayMethod } from '@storefront/core/contract/orderRecord';
 import type { CardPayment } from '@storefront/core/contract/payments';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { Button, SmallButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Hint } from '../../components/Copy';
@@ -43,19 +43,13 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
         (refundOverdueAt ? <Notice tone="danger" message={t('pos.unmatched.overdue')} /> : <Notice message={t('pos.unmatched.pending')} />)}
       {refundStatus === 'failed' && (
         <Notice tone="danger" message={t('pos.unmatched.failed')}>
-          <Button
-            compact
-            kind="secondary"
-            label={t('common.retry')}
-            progress={refund}
-            onPress={() => void refund.run({ ...request, body: {} })}
-          />
-          <Button compact kind="secondary" label={t('pos.unmatched.byHand')} onPress={() => setAsking('byHand')} />
+          <SmallButton label={t('common.retry')} progress={refund} onPress={() => void refund.run({ ...request, body: {} })} />
+          <SmallButton label={t('orders.refund.byHand')} onPress={() => setAsking('byHand')} />
         </Notice>
       )}
       {refundStatus === null && (
         <Stack row>
-          <Button compact kind="secondary" label={t('pos.unmatched.refund')} onPress={() => setAsking('refund')} />
+          <SmallButton label={t('orders.actions.refund')} onPress={() => setAsking('refund')} />
           <Button compact grow label={t('pos.complete')} progress={complete} onPress={() => void complete.run(request)} />
         </Stack>
       )}
@@ -63,7 +57,7 @@ function PaymentCard({ payment }: { payment: CardPayment }): ReactElement {
         visible={asking !== null}
         title={t('pos.unmatched.refundTitle', { amount })}
         message={t(`pos.unmatched.${isByHand ? 'byHandMessage' : onTerminal ? 'onTerminal' : 'byGateway'}`, { amount })}
-        confirmLabel={t(isByHand || onTerminal ? 'pos.unmatched.returned' : 'pos.unmatched.refund')}
+        confirmLabel={t(isByHand || onTerminal ? 'pos.unmatched.returned' : 'orders.actions.refund')}
         progress={isByHand ? settle : refund}
         onConfirm={() => void (isByHand ? settle : refund).run({ ...request, body: { via } })}
         onCancel={stopAsking}

@@ -23,7 +23,8 @@ export interface Scanning extends ScanListener {
 }
 
 /** Puts scanned items and gift cards in the cart, whatever the till shows. `onItem` is called first, so that a receipt can make way. */
-export function useScanning(items: TillItem[], { cart, shelf }: BilledCart, onItem: () => void): Scanning {
+export function useScanning(items: TillItem[], priced: BilledCart, onItem: () => void): Scanning {
+  const { cart, shelf } = priced;
   const { money } = useFormats();
   const { counter } = useTill();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -62,7 +63,7 @@ export function useScanning(items: TillItem[], { cart, shelf }: BilledCart, onIt
     sheets: (
       <>
         {isCameraOpen && <ScannerSheet onCode={addByCode} onClose={() => setIsCameraOpen(false)} />}
-        {choices && <ItemChoices items={choices} cart={cart} shelf={shelf} onPick={add} onClose={() => setChoices(null)} />}
+        {choices && <ItemChoices items={choices} {...priced} onPick={add} onClose={() => setChoices(null)} />}
       </>
     ),
   };

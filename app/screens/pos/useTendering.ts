@@ -7,12 +7,12 @@ import { useStore } from 'zustand';
 import { useServices } from '../../contexts/services';
 import { useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
+import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 import type { TillSale } from '../../repositories/queuedSales';
 import { closeCheckoutView, openCheckoutView } from '../../services/device/checkoutView';
 import { saleRequest } from '../../services/till/saleQueue';
 import { failureReason } from '../../utils/failureReason';
 import type { BilledCart } from './useBill';
-import { useWrite, type WriteProgress } from '../../hooks/data/useWrite';
 
 const POLL_MS = 1000;
 const CARD_PATIENCE_MS = 120_000;
@@ -34,9 +34,8 @@ export function useTendering(live: BilledCart): Checkout {
   const till = useTill();
   const { server } = useServices();
   const storeId = useShop().id;
-  const isSelling = useStore(till.counter.state, state => state.sellingAs !== null);
-  const hasCharge = useStore(till.counter.state, state => state.charge !== null);
-  const chargeEnd = useStore(till.counter.state, state => state.chargeEnd);
+  const { sellingAs, charge, chargeEnd } = useStore(till.counter.state);
+  const [isSelling, hasCharge] = [sellingAs !== null, charge !== null];
   const [error, setError] = useState<unknown>(null);
   const [isWaiting, setIsWaiting] = useState(false);
   // The seller has told the buyer this total, so only a change of the cart may move it.

@@ -1,11 +1,11 @@
 import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
-import { t } from 'i18next';
 import { useState } from 'react';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
 import { shelfAfter } from '../../services/till/catalogCopy';
 import type { CodeField } from '../../services/till/counter';
+import { codeRefusal } from '../../utils/sumWords';
 import { billNow } from './useBill';
 
 const CLEANERS = { couponCode: cleanCouponCode, giftCardCode: cleanGiftCardCode };
@@ -33,8 +33,7 @@ export function useTypedCodes(): TypedCodes {
     if (!copy) return;
     const tried = { ...counter.state.getState().cart, couponCode: null, giftCardCode: null, [field]: code };
     for (const problem of billNow(tried, shelfAfter(copy, queue.state.getState().entries), store).problems) {
-      if (problem.code === 'coupon_minimum') return t('pos.problem.minimum', { amount: money(problem.missing) });
-      if (!('id' in problem) && problem.code !== 'too_large') return t(`refusals.${problem.code}`);
+      if (!('id' in problem) && problem.code !== 'too_large') return codeRefusal(problem, money);
     }
   }
 

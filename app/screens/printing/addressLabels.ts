@@ -45,7 +45,7 @@ function label(order: ShopOrder, store: ShopStore): Markup {
   return html`<div class="label" style="--letters: ${letters}; --lines: ${sumOf(lines, line => Math.ceil(widthOf(line) / letters))}">
     <div class="from">
       <p>${t('parcels.from', { name: isolated(store.name), address: isolated(store.pickupAddress) })}</p>
-      <p>${t('packing.order', { number: order.number })}</p>
+      <p>${t('orders.title', { number: order.number })}</p>
     </div>
     <div class="to">${lines.map(line => html`<p>${line}</p>`)}</div>
   </div>`;

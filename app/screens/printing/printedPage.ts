@@ -22,7 +22,7 @@ th, td { padding: 6pt 0; border-bottom: 0.5pt solid #bbb; text-align: start; ver
 tr, section { break-inside: avoid; }
 .qty { width: 52pt; font-weight: 700; }
 .box { width: 22pt; }
-.box::before { content: ''; display: block; width: 10pt; height: 10pt; margin-top: 2pt; border: 1pt solid; }
+td.box::before { content: ''; display: block; width: 10pt; height: 10pt; margin-top: 2pt; border: 1pt solid; }
 .amount { padding-inline-start: 12pt; text-align: end; white-space: nowrap; font-variant-numeric: tabular-nums; }
 .halves { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 8pt 32pt; }
 .halves > * { flex: 1 1 190pt; }
@@ -52,7 +52,7 @@ tr, section { break-inside: avoid; }
 };
 
 /** The shop on one side, and a title with its facts on the other. */
-export const letterhead = (store: ShopStore, title: string, facts: (string | null | false)[]): Markup =>
+export const letterhead = (store: ShopStore, title: string, facts: Line[]): Markup =>
   html`<header>
     <div>
       <p class="shop">${store.name}</p>
@@ -64,25 +64,40 @@ export const letterhead = (store: ShopStore, title: string, facts: (string | nul
     </div>
   </header>`;
 
-export const column = (heading: string, look?: 'qty' | 'amount'): Markup => html`<th class="${look}">${heading}</th>`;
+type Line = string | false | null | undefined;
 
-export const table = (columns: Markup[], rows: Markup[]): Markup =>
-  html`<table>
+/** Users' words, one to a line. Blank lines are left out. */
+export const typed = (...lines: Line[]): Markup => html`${lines.map(line => line && html`<p class="typed">${line}</p>`)}`;
+
+export const aside = (line: Line): Markup => html`${line && html`<p class="aside">${line}</p>`}`;
+
+export interface Column<Row> {
+  heading: string;
+  look?: 'box' | 'qty' | 'amount';
+  cell?: (row: Row) => Parameters<typeof html>[1];
+}
+
+/** `above` may put a row of its own above the row at a place. */
+export function table<Row>(rows: readonly Row[], columns: Column<Row>[], above?: (row: Row, place: number) => Markup | false): Markup {
+  const cells = (row: Row): Markup[] => columns.map(({ look, cell }) => html`<td class="${look}">${cell?.(row)}</td>`);
+  const line = (content: Markup[]): Markup =>
+    html`<tr>
+      ${content}
+    </tr>`;
+  return html`<table>
     <thead>
-      <tr>
-        ${columns}
-      </tr>
+      ${line(columns.map(({ heading, look }) => html`<th class="${look}">${heading}</th>`))}
     </thead>
     <tbody>
-      ${rows}
+      ${rows.map((row, place) => [above?.(row, place), line(cells(row))])}
     </tbody>
   </table>`;
+}
 
-/** Users' words under a heading. Blank lines are left out. */
-export const typedSection = (heading: string, lines: (string | false | null | undefined)[]): Markup =>
+export const typedSection = (heading: string, lines: Line[]): Markup =>
   html`<section>
     <h2>${heading}</h2>
-    ${lines.map(line => line && html`<p class="typed">${line}</p>`)}
+    ${typed(...lines)}
   </section>`;
 
 /** Users' words within a longer line, kept from swapping places with the rest when they run from right to left. */

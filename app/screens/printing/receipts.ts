@@ -11,14 +11,14 @@ import type { TillSale } from '../../repositories/queuedSales';
 import type { StoreFormats } from '../../utils/formats';
 import { listOfUnits } from '../../utils/orderWords';
 import { includedLabel, rowLabel } from '../../utils/sumWords';
-import { column, letterhead, onEveryPage, printedPage, table, typedSection } from './printedPage';
+import { aside, letterhead, onEveryPage, printedPage, table, typed, typedSection } from './printedPage';
 
 interface Row {
   label: string;
   amount?: number;
   /** An instant, shown after the label. */
   at?: string;
-  aside?: string;
+  note?: string;
 }
 
 /** What a receipt says, whether of an order or of a sale that still waits on the device. */
@@ -46,7 +46,7 @@ function returnRows({ at, units, parts }: Return): Row[] {
     at,
     amount: -amount,
   }));
-  return [{ ...first, aside: listOfUnits(units) }, ...rest];
+  return [{ ...first, note: listOfUnits(units) }, ...rest];
 }
 
 export function receiptOfOrder(order: ShopOrder): Receipt {
@@ -81,12 +81,12 @@ export function receiptOfQueuedSale(sale: TillSale, { tax }: ShopStore): Receipt
 }
 
 export function receiptPage(receipt: Receipt, store: ShopStore, { money, day, time }: StoreFormats): string {
-  const when = (at: string): string => t('receipts.when', { day: day(storeDay(at, store.timeZone)), time: time(at) });
-  const row = ({ label, amount, at, aside }: Row, look = ''): Markup =>
+  const when = (at: string): string => t('due.dayAndTime', { day: day(storeDay(at, store.timeZone)), time: time(at) });
+  const row = ({ label, amount, at, note }: Row, look = ''): Markup =>
     html`<tr class="${look}">
       <td colspan="2">
         <p>${at ? t('receipts.dated', { label, when: when(at) }) : label}</p>
-        ${aside && html`<p class="aside">${aside}</p>`}
+        ${aside(note)}
       </td>
       <td class="amount">${amount !== undefined && money(amount)}</td>
     </tr>`;
@@ -98,24 +98,18 @@ export function receiptPage(receipt: Receipt, store: ShopStore, { money, day, ti
         ${rows.map(one => row(one))}
       </table>
     </section>`;
-  const items = receipt.goods.map(
-    ({ qty, name, unitPrice, amount }) =>
-      html`<tr>
-        <td class="qty">${qty}</td>
-        <td>
-          <p class="typed">${name}</p>
-          ${qty > 1 && html`<p class="aside">${t('receipts.each', { amount: money(unitPrice) })}</p>`}
-        </td>
-        <td class="amount">${money(amount)}</td>
-      </tr>`
-  );
+  const each = ({ qty, unitPrice }: Receipt['goods'][number]): Markup => aside(qty > 1 && t('sums.each', { amount: money(unitPrice) }));
+  const items = table(receipt.goods, [
+    { heading: t('invoices.page.qty'), look: 'qty', cell: line => line.qty },
+    { heading: t('invoices.page.item'), cell: line => [typed(line.name), each(line)] },
+    { heading: t('invoices.page.amount'), look: 'amount', cell: line => money(line.amount) },
+  ]);
 
   const { number, at, customerName, standing, rows, included, due } = receipt;
   const taxNumber = store.tax.number && t('receipts.taxNumber', { number: store.tax.number });
-  const orderName = number ? t('packing.order', { number }) : null;
+  const orderName = number ? t('orders.title', { number }) : null;
   const page = html`${letterhead(store, t('receipts.title'), [orderName, when(at), taxNumber])}
-    ${customerName && typedSection(t('pos.receipt.customer'), [customerName])}
-    ${table([column(t('packing.qty'), 'qty'), column(t('packing.item')), column(t('receipts.amount'), 'amount')], items)}
+    ${customerName && typedSection(t('newOrder.customer'), [customerName])} ${items}
     <section>
       <table class="sums">
         ${receipt.needsRows && rows.map(sum => row({ label: rowLabel(sum), amount: sum.amount }))}

@@ -6,11 +6,13 @@ import { Copy } from '../../components/Copy';
 import { Sheet } from '../../components/Sheet';
 import { useFormats, useShop } from '../../contexts/shop';
 import { printPage, sharePage } from '../../services/device/printing';
-import { log } from '../../utils/log';
 import { showToast } from '../../services/toasts';
 import type { StoreFormats } from '../../utils/formats';
+import { log } from '../../utils/log';
 
 type Way = 'print' | 'printOneSide' | 'printBothSides' | 'share';
+
+export type PageMaker = (store: ShopStore, formats: StoreFormats, isTwoSided: boolean) => string | Promise<string>;
 
 interface Printing {
   start: () => void;
@@ -21,13 +23,8 @@ interface Printing {
   buttons: ReactElement;
 }
 
-export function usePrinting(
-  title: string,
-  makePage: (store: ShopStore, formats: StoreFormats, isTwoSided: boolean) => string | Promise<string>,
-  onDone?: () => void,
-  /** For a batch. A page cannot tell whether the printer uses both sides, and needs blank backs only if it does. */
-  asksSides = false
-): Printing {
+/** `asksSides` is for a batch. A page cannot tell whether the printer uses both sides, and needs blank backs only if it does. */
+export function usePrinting(title: string, makePage: PageMaker, onDone?: () => void, asksSides = false): Printing {
   const store = useShop();
   const formats = useFormats();
   const [choosing, setChoosing] = useState(false);
@@ -61,15 +58,11 @@ export function usePrinting(
   );
 
   if (!sharePage && !asksSides) return { start: () => void send('print'), busy: running !== undefined, sheet: null, buttons };
-  return {
-    start: () => setChoosing(true),
-    busy: false,
-    buttons,
-    sheet: choosing ? (
-      <Sheet title={title} onClose={() => setChoosing(false)}>
-        {asksSides && <Copy color="muted">{t('packing.sidesHint')}</Copy>}
-        {buttons}
-      </Sheet>
-    ) : null,
-  };
+  const sheet = (
+    <Sheet title={title} onClose={() => setChoosing(false)}>
+      {asksSides && <Copy color="muted">{t('packing.sidesHint')}</Copy>}
+      {buttons}
+    </Sheet>
+  );
+  return { start: () => setChoosing(true), busy: false, sheet: choosing ? sheet : null, buttons };
 }

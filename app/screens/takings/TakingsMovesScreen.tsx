@@ -66,19 +66,15 @@ export default function TakingsMovesScreen({ navigation, route: { params } }: St
   const kindName = bookedLater ? t('takings.bookedLater') : kind && t(`takings.kinds.${kind}`);
   useScreenTitle(kindName && tender ? t('takings.kindByTender', { kind: kindName, tender: t(`takings.tenders.${tender}`) }) : kindName);
 
-  const rowOf = (move: BookedMove): ReactElement => (
-    <MoveRow
-      move={move}
-      onPress={() => (move.orderId ? navigation.navigate('OrderDetail', { orderId: move.orderId }) : setOpenCardId(move.giftCardId))}
-    />
-  );
+  const open = ({ orderId, giftCardId }: BookedMove): void =>
+    orderId ? navigation.navigate('OrderDetail', { orderId }) : setOpenCardId(giftCardId);
 
   return (
     <Screen scroll={false}>
       <PagedList
         list={list}
         header={list.data && <Sum {...params} />}
-        renderRow={rowOf}
+        renderRow={move => <MoveRow move={move} onPress={() => open(move)} />}
         empty={{
           icon: 'payments',
           title: t('takings.noMoves'),

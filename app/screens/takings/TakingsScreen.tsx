@@ -35,22 +35,14 @@ interface DaysProps {
 function DaysSheet({ days, onChoose, onClose }: DaysProps): ReactElement {
   const { today } = useStoreDay();
   const { control, getValues, handleSubmit } = useForm({ defaultValues: days });
+  const checkFirst = (day: string): string | undefined => (day > today ? t('takings.afterToday') : undefined);
+  const checkLast = (day: string): string | undefined => (day < getValues('from') ? t('takings.beforeFirst') : undefined);
   // Days to come have no takings, so a period that runs on, such as this year, ends today.
   const submit = handleSubmit(({ from, to }) => onChoose({ from, to: to > today ? today : to }));
   return (
     <Sheet title={t('takings.periods.chosen')} onClose={onClose} footer={<Button label={t('takings.show')} onPress={submit} />}>
-      <DateField
-        control={control}
-        name="from"
-        label={t('takings.from')}
-        check={day => (day > today ? t('takings.afterToday') : undefined)}
-      />
-      <DateField
-        control={control}
-        name="to"
-        label={t('takings.to')}
-        check={day => (day < getValues('from') ? t('takings.beforeFirst') : undefined)}
-      />
+      <DateField control={control} name="from" label={t('takings.from')} check={checkFirst} />
+      <DateField control={control} name="to" label={t('takings.to')} check={checkLast} />
     </Sheet>
   );
 }

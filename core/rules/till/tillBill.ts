@@ -34,7 +34,8 @@ export type BillProblem =
   | { code: 'item_gone'; id: string; name: string }
   | { code: 'short_stock'; id: string; name: string; available: number }
   | { code: 'coupon_minimum'; missing: number }
-  | { code: Exclude<CouponProblem, 'coupon_minimum'> | 'gift_card_unusable' | 'too_large' };
+  | { code: Exclude<CouponProblem, 'coupon_minimum'> | 'gift_card_unusable' }
+  | { code: 'too_large' };
 
 export interface Bill extends CartPrice, Pick<TillCart, 'couponCode' | 'giftCardCode'> {
   isWholesale: boolean;

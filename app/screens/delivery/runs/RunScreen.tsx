@@ -35,7 +35,7 @@ const TONES: Record<DeliveryStatus, Tone> = {
 
 function Outcome({ stop: { status, reason, due, cash, overpaid, notCollected } }: { stop: RunStop }): ReactElement {
   const { money } = useFormats();
-  const facts = [reason, due > 0 && t('runs.collect', { amount: money(due) }), cash > 0 && t('runs.tookCash', { amount: money(cash) })];
+  const facts = [reason, due > 0 && t('packing.collect', { amount: money(due) }), cash > 0 && t('runs.tookCash', { amount: money(cash) })];
   return (
     <Stack row wrap>
       <StatusPill tone={TONES[status]} label={t(`delivery.statuses.${status}`)} />

@@ -51,7 +51,7 @@ function HeldBack({ orders, onFixed }: { orders: HeldBackOrder[]; onFixed: () =>
 
 function Costs({ stop: { due, quote } }: { stop: PlannedStop }): ReactElement {
   const { money } = useFormats();
-  const toCollect = due > 0 ? t('runs.collect', { amount: money(due) }) : t('orders.payment.paid');
+  const toCollect = due > 0 ? t('packing.collect', { amount: money(due) }) : t('orders.payment.paid');
   return <Copy variant="small">{[toCollect, quote > 0 && t('runs.quote', { amount: money(quote) })].filter(Boolean).join(' · ')}</Copy>;
 }
 

@@ -47,7 +47,7 @@ function ItemRow({ line, qty, history, packed, short }: RowProps): ReactElement 
             {line.name}
           </Copy>
           {!!line.note && <Hint color="info">{t('newOrder.quoted', { note: line.note })}</Hint>}
-          {line.qty > 1 && <Hint>{t('orders.detail.each', { amount: money(line.unitPrice) })}</Hint>}
+          {line.qty > 1 && <Hint>{t('sums.each', { amount: money(line.unitPrice) })}</Hint>}
           {history && <Hint>{history.words}</Hint>}
           {packed > 0 && packed < qty && <Label color="warning">{t('packing.partPacked', { packed, all: qty })}</Label>}
           {short && <Label color="danger">{t('orders.shortLine', { ...short })}</Label>}

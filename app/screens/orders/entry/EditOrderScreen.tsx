@@ -1,6 +1,3 @@
-import type { ShopCustomer } from '@storefront/core/contract/customers';
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
-import type { ShopProduct } from '@storefront/core/contract/products';
 import { isClosed } from '@storefront/core/rules/orders/orderFacts';
 import { amountReturned } from '@storefront/core/rules/orders/refunds';
 import { canTake } from '@storefront/core/rules/orders/transitions';
@@ -8,14 +5,13 @@ import { useIsMutating } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Button } from '../../../components/Button';
+import { Button, SmallButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
-import { TapShield } from '../../../components/TapShield';
+import { TapPause } from '../../../components/TapShield';
 import { useFormats } from '../../../contexts/shop';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
 import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
-import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { StackProps } from '../../../navigation/routes';
 import { failureReason } from '../../../utils/failureReason';
 import { whatHappened } from '../../../utils/orderWords';
@@ -25,7 +21,7 @@ import type { AboutOrder } from '../sheets/sheetKinds';
 import { useOrderSheets } from '../sheets/useOrderSheets';
 import { EditedItemsCard } from './EditedItemsCard';
 import { EntryPanes } from './EntryPanes';
-import { AwaitCustomer, AwaitOrder } from './entryReads';
+import { AwaitOrder, type OrderRecords } from './entryReads';
 import { HandoverCard } from './HandoverCard';
 import { useOrderEdit, type OrderEditing } from './useOrderEdit';
 
@@ -37,12 +33,7 @@ function Blocker({ order, ask, edit: { plan, refusal, fate } }: AboutOrder & { e
     const way = order.status === 'new' ? 'reject' : order.status === 'fulfilled' ? 'refund' : 'cancel';
     return (
       <Notice tone="warning" message={t('orderChanges.edit.nothingLeft')}>
-        <Button
-          compact
-          kind="secondary"
-          label={t(`orders.actions.${way}`)}
-          onPress={() => ask(way, order, { writtenOff: fate.writtenOff })}
-        />
+        <SmallButton label={t(`orders.actions.${way}`)} onPress={() => ask(way, order, { writtenOff: fate.writtenOff })} />
       </Notice>
     );
   }
@@ -51,13 +42,7 @@ function Blocker({ order, ask, edit: { plan, refusal, fate } }: AboutOrder & { e
   return <Notice tone="danger" message={[...short].join('\n') || (refusal.details.fields?.add ?? failureReason(refusal))} />;
 }
 
-interface Props {
-  order: ShopOrder;
-  products: ShopProduct[];
-  customer?: ShopCustomer;
-}
-
-function EditForm({ order: present, products, customer }: Props): ReactElement {
+function EditForm({ order: present, products, customer }: OrderRecords): ReactElement {
   const formats = useFormats();
   const { ask, sheet } = useOrderSheets();
   const [opened] = useState(present);
@@ -67,7 +52,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
   const isSending = useIsMutating() > 0;
   if (order !== present && !isSending && !isLeaving) setOrder(present);
 
-  const edit = useOrderEdit(order, products, customer, after => {
+  const edit = useOrderEdit({ order, products, customer }, after => {
     setIsLeaving(true);
     const made = after.refunds[order.refunds.length];
     // The toast repeats the sum, which the seller may still have to count out.
@@ -82,7 +67,6 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
   const isExchange = order.status === 'fulfilled';
   useScreenTitle(t(isExchange ? 'orderChanges.edit.exchangeTitle' : 'orderChanges.edit.title', { number: order.number }));
   const news = whatHappened(opened, order, formats);
-  const paused = useTapPause(order.version);
 
   const { plan, refusal } = edit;
   const returned = plan?.refund ? amountReturned(plan.refund) : 0;
@@ -90,14 +74,14 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
   const footer = (
     <>
       <Blocker order={order} ask={ask} edit={edit} />
-      <TapShield up={paused}>
+      <TapPause after={order.version}>
         <Button
           label={t(`orderChanges.edit.save.${refusal ? 'nothing' : moved}`, { amount: formats.money(returned || (plan?.due ?? 0)) })}
           disabled={!edit.isChanged || refusal !== null || edit.cart.lines.some(line => line.withdrawn)}
           progress={edit.progress}
           onPress={edit.save}
         />
-      </TapShield>
+      </TapPause>
     </>
   );
   return (
@@ -108,13 +92,7 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
           <EditedItemsCard edit={edit} onAdd={showProducts} />
           {plan && !plan.leavesNothing && (
             <Card title={t('orderChanges.edit.result')}>
-              <EditPreview
-                {...edit.payout}
-                order={order}
-                plan={plan}
-                takesStock={order.status !== 'new'}
-                products={[...products, ...edit.cart.lines.map(line => line.product)]}
-              />
+              <EditPreview {...edit.payout} order={order} plan={plan} takesStock={order.status !== 'new'} products={edit.products} />
             </Card>
           )}
           {!isExchange && <HandoverCard customerId={order.customerId}>{edit.feeOffer}</HandoverCard>}
@@ -127,13 +105,5 @@ function EditForm({ order: present, products, customer }: Props): ReactElement {
 }
 
 export default function EditOrderScreen({ route: { params } }: StackProps<'EditOrder'>): ReactElement {
-  return (
-    <AwaitOrder id={params.orderId}>
-      {(order, products) => (
-        <AwaitCustomer id={order.customerId}>
-          {customer => <EditForm order={order} products={products} customer={customer} />}
-        </AwaitCustomer>
-      )}
-    </AwaitOrder>
-  );
+  return <AwaitOrder id={params.orderId}>{records => <EditForm {...records} />}</AwaitOrder>;
 }

@@ -3,14 +3,10 @@ import type { DraftLine } from '@storefront/core/rules/money/pricing';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
+import { SmallButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { AmountField } from '../../../components/form/AmountField';
-import { TaxRateField } from '../../../components/form/TaxRateField';
-import { TextField } from '../../../components/form/TextField';
-import { Sheet } from '../../../components/Sheet';
+import { ChargeSheet } from '../../../components/ChargeSheet';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { SPACE } from '../../../utils/theme';
@@ -24,7 +20,7 @@ function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLin
   const had = remainingQty(line);
   const facts = [
     line.note && t('newOrder.quoted', { note: line.note }),
-    t('orders.detail.each', { amount: money(line.unitPrice) }),
+    t('sums.each', { amount: money(line.unitPrice) }),
     count !== had && t('orderChanges.edit.had', { had }),
     count > had && priceOfMore !== line.unitPrice && t('orderChanges.edit.moreAt', { amount: money(priceOfMore ?? 0) }),
   ];
@@ -44,45 +40,18 @@ function KeptRow({ kept: { line, count, priceOfMore }, edit }: { kept: EditedLin
   );
 }
 
-function ChargeSheet({ onAdd, onClose }: { onAdd: (line: DraftLine) => void; onClose: () => void }): ReactElement {
-  const { control, formState, handleSubmit } = useForm<{ name: string; price: number | null; taxRateId: string | null }>({
-    defaultValues: { name: '', price: null, taxRateId: null },
-  });
-  const add = handleSubmit(({ name, price, taxRateId }) => {
-    onAdd({ productId: null, serviceId: null, name: name.trim(), unitPrice: price ?? 0, qty: 1, taxRateId });
-    onClose();
-  });
-  return (
-    <Sheet
-      title={t('orderChanges.edit.addCharge')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={<Button label={t('orderChanges.edit.addToOrder')} onPress={add} />}
-    >
-      <TextField
-        autoFocus
-        control={control}
-        name="name"
-        label={t('orderChanges.edit.chargeName')}
-        hint={t('orderChanges.edit.chargeHint')}
-      />
-      <AmountField control={control} name="price" label={t('orderChanges.edit.chargePrice')} onSubmitEditing={add} />
-      <TaxRateField control={control} name="taxRateId" />
-    </Sheet>
-  );
-}
-
 /** The order's lines, and below them those that are being added. */
 export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: () => void }): ReactElement {
   const { money } = useFormats();
   const [charging, setCharging] = useState(false);
   const { charges, setCharges } = edit;
+  const addCharge = (line: DraftLine): void => setCharges([...charges, line]);
   const recount = (line: DraftLine, qty: number): void =>
     setCharges(charges.map(other => (other === line ? { ...line, qty } : other)).filter(other => other.qty > 0));
 
   return (
     <>
-      <Card rows title={t('newOrder.items')} testID="edited-items">
+      <Card rows title={t('orders.detail.items')} testID="edited-items">
         {edit.kept.map(kept => (
           <KeptRow key={kept.line.id} kept={kept} edit={edit} />
         ))}
@@ -103,18 +72,11 @@ export function EditedItemsCard({ edit, onAdd }: { edit: OrderEditing; onAdd?: (
           />
         ))}
         <Stack row wrap style={styles.row}>
-          {onAdd && <Button compact kind="secondary" icon="add" label={t('newOrder.addProducts')} style={styles.adder} onPress={onAdd} />}
-          <Button
-            compact
-            kind="secondary"
-            icon="add"
-            label={t('orderChanges.edit.addCharge')}
-            style={styles.adder}
-            onPress={() => setCharging(true)}
-          />
+          {onAdd && <SmallButton icon="add" label={t('newOrder.addProducts')} style={styles.adder} onPress={onAdd} />}
+          <SmallButton icon="add" label={t('orderChanges.charge.title')} style={styles.adder} onPress={() => setCharging(true)} />
         </Stack>
       </Card>
-      {charging && <ChargeSheet onAdd={line => setCharges([...charges, line])} onClose={() => setCharging(false)} />}
+      {charging && <ChargeSheet words="orderChanges.charge" onAdd={addCharge} onClose={() => setCharging(false)} />}
     </>
   );
 }

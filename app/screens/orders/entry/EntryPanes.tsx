@@ -1,14 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
 import { subtotalOf } from '@storefront/core/rules/money/pricing';
 import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ProductList } from '../../../components/products/ProductList';
 import { Screen } from '../../../components/Screen';
+import { SearchStrip } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { useFormats } from '../../../contexts/shop';
+import { usePagedList } from '../../../hooks/data/usePagedList';
 import { useTwoPane } from '../../../hooks/ui/useTwoPane';
 import { themedStyles } from '../../../utils/theme';
-import { ProductChooser, type ProductChoice } from './ProductChooser';
+import type { ProductChoice } from './usePricedCart';
+import { WantedRow } from './WantedRow';
+
+/** `onLeave` is called before another screen opens. */
+function ProductChooser({ cart, setQty, onLeave }: ProductChoice & { onLeave?: () => void }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [q, setQ] = useState('');
+  const list = usePagedList('GET /stores/:id/products', { query: { q, active: true } });
+  const addProduct = (): void => {
+    onLeave?.();
+    navigation.navigate('ProductEditor');
+  };
+
+  return (
+    <View style={styles.ground}>
+      <SearchStrip label={t('catalog.products.search')} onSearch={setQ} />
+      <ProductList
+        list={list}
+        empty={{ icon: 'inventory-2', title: t('newOrder.noProducts'), action: { label: t('catalog.products.add'), onPress: addProduct } }}
+        renderProduct={product => {
+          const qty = cart.lines.find(line => line.product.id === product.id)?.qty ?? 0;
+          const line = { product, qty, unitPrice: cart.priceOf(product), withdrawn: false };
+          return (
+            <Card rows>
+              <WantedRow key={product.id} line={line} onQty={count => setQty(product, count)} />
+            </Card>
+          );
+        }}
+      />
+    </View>
+  );
+}
 
 interface Props extends ProductChoice {
   footer: ReactNode;
@@ -49,6 +86,7 @@ export function EntryPanes({ footer, children, ...choice }: Props): ReactElement
 }
 
 const useStyles = themedStyles(colors => ({
+  ground: { flex: 1, backgroundColor: colors.background },
   panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   products: { flex: 1, borderEndWidth: 1, borderEndColor: colors.divider },
 }));

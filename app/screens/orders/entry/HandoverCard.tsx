@@ -17,23 +17,18 @@ export interface HandoverValues extends Record<'deliveryAddress' | 'note', strin
   pin: { address: string; deliveryLat: number; deliveryLng: number; isKept: boolean } | null;
 }
 
-export function addressOf({ deliveryAddress, deliveryLat, deliveryLng }: ShopOrder): Pick<HandoverValues, 'deliveryAddress' | 'pin'> {
+type Address = Pick<HandoverValues, 'deliveryAddress' | 'pin'>;
+
+export function addressOf({ deliveryAddress, deliveryLat, deliveryLng }: ShopOrder): Address {
   const address = deliveryAddress ?? '';
-  return {
-    deliveryAddress: address,
-    pin: deliveryLat === null || deliveryLng === null ? null : { address, deliveryLat, deliveryLng, isKept: false },
-  };
+  const pin = deliveryLat === null || deliveryLng === null ? null : { address, deliveryLat, deliveryLng, isKept: false };
+  return { deliveryAddress: address, pin };
 }
 
 /** The address as a request takes it. */
-export const dropoffOf = ({
-  deliveryAddress,
-  pin,
-}: Pick<HandoverValues, 'deliveryAddress' | 'pin'>): { deliveryAddress: string; deliveryLat?: number; deliveryLng?: number } => ({
-  deliveryAddress,
-  deliveryLat: pin?.deliveryLat,
-  deliveryLng: pin?.deliveryLng,
-});
+export function dropoffOf({ deliveryAddress, pin }: Address): { deliveryAddress: string; deliveryLat?: number; deliveryLng?: number } {
+  return { deliveryAddress, deliveryLat: pin?.deliveryLat, deliveryLng: pin?.deliveryLng };
+}
 
 const isPinInDoubt = (pin: HandoverValues['pin'], typed: string): boolean => !!pin && !pin.isKept && typed.trim() !== pin.address;
 
@@ -68,16 +63,11 @@ function LastAddress({ customerId }: { customerId: string }): ReactElement | nul
   const latest = usePagedList('GET /stores/:id/orders', { query: { customerId, fulfilment: 'delivery', limit: 1 } }).data?.[0];
   const address = latest?.deliveryAddress;
   if (!address || typed !== '') return null;
-  return (
-    <Chip
-      icon="history"
-      label={t('newOrder.lastAddress', { address })}
-      onPress={() => {
-        setValue('pin', addressOf(latest).pin);
-        setValue('deliveryAddress', address, { shouldDirty: true, shouldValidate: true });
-      }}
-    />
-  );
+  const fill = (): void => {
+    setValue('pin', addressOf(latest).pin);
+    setValue('deliveryAddress', address, { shouldDirty: true, shouldValidate: true });
+  };
+  return <Chip icon="history" label={t('newOrder.lastAddress', { address })} onPress={fill} />;
 }
 
 /** It needs a `FormProvider` whose values hold `HandoverValues`. */

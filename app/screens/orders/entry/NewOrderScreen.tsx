@@ -1,8 +1,8 @@
 import { StackActions } from '@react-navigation/native';
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { sumOf } from '@storefront/core/rules/money/amounts';
-import { joinUnits } from '@storefront/core/rules/orders/orderItems';
+import { joinUnits, type Units } from '@storefront/core/rules/orders/orderItems';
 import { statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -18,24 +18,27 @@ import type { StackProps } from '../../../navigation/routes';
 import { NO_CUSTOMER } from '../../../utils/customerValues';
 import { listOfUnits } from '../../../utils/orderWords';
 import { EntryPanes } from './EntryPanes';
-import { AwaitCustomer, AwaitOrder } from './entryReads';
+import { AwaitCustomer, AwaitOrder, type OrderRecords } from './entryReads';
 import { addressOf, HandoverCard } from './HandoverCard';
 import { PaymentTermsCard } from './PaymentTermsCard';
 import { useNewOrder, type NewOrderValues } from './useNewOrder';
 import { WantedItemsCard } from './WantedItemsCard';
 
 interface Start {
+  customer?: ShopCustomer;
   preset?: Partial<NewOrderValues>;
   /** What an earlier order had that cannot be ordered again. */
   leftOut?: string;
 }
 
-function NewOrderForm({ preset, leftOut }: Start): ReactElement {
+function NewOrderForm({ customer, preset, leftOut }: Start): ReactElement {
   const { money } = useFormats();
-  const order = useNewOrder(preset, ({ id }): void => guard.leave(StackActions.replace('OrderDetail', { orderId: id })));
-  const { form, cart, setQty, customerId, recognised } = order;
+  const start = { ...preset, customer: { ...NO_CUSTOMER, saved: customer ?? null } };
+  const order = useNewOrder(start, ({ id }): void => guard.leave(StackActions.replace('OrderDetail', { orderId: id })));
+  const { form, cart, setQty, customer: named } = order;
+  const { control } = form;
   const { ordering } = useShop();
-  const hasFee = useWatch({ control: form.control, name: 'fulfilment' }) === 'delivery' && ordering.deliveryFee > 0;
+  const hasFee = useWatch({ control, name: 'fulfilment' }) === 'delivery' && ordering.deliveryFee > 0;
   const guard = useLeaveGuard(form.formState.isDirty);
   const label = cart.lines.length > 0 ? t('newOrder.createFor', { amount: money(cart.total) }) : t('newOrder.create');
 
@@ -45,23 +48,17 @@ function NewOrderForm({ preset, leftOut }: Start): ReactElement {
         <FormProvider {...form}>
           {!!leftOut && <Notice tone="warning" message={t('newOrder.leftOut', { items: leftOut })} />}
           <CustomerEntry />
-          {(recognised?.isBusiness || recognised?.taxExempt) && (
-            <Notice icon="business" message={t('newOrder.isKnown', { name: recognised.name })} />
+          {order.isRecognised && (named?.isBusiness || named?.taxExempt) && (
+            <Notice icon="business" message={t('newOrder.isKnown', { name: named.name })} />
           )}
           <WantedItemsCard order={order} onAdd={showProducts} />
-          <HandoverCard customerId={customerId}>
+          <HandoverCard customerId={named?.id}>
             {hasFee && (
-              <AmountField
-                optional
-                control={form.control}
-                name="deliveryFee"
-                label={t('ordering.deliveryFee')}
-                hint={t('newOrder.feeHint')}
-              />
+              <AmountField optional control={control} name="deliveryFee" label={t('ordering.deliveryFee')} hint={t('newOrder.feeHint')} />
             )}
-            <DayTimeField control={form.control} name="wanted" label={t('due.wantedFor')} optional />
+            <DayTimeField control={control} name="wanted" label={t('due.wantedFor')} optional />
           </HandoverCard>
-          <PaymentTermsCard control={form.control} cart={cart} />
+          <PaymentTermsCard control={control} cart={cart} />
           {guard.dialog}
         </FormProvider>
       )}
@@ -69,21 +66,11 @@ function NewOrderForm({ preset, leftOut }: Start): ReactElement {
   );
 }
 
-function ForCustomer({ customerId, preset, leftOut }: Start & { customerId: string | null | undefined }): ReactElement {
-  return (
-    <AwaitCustomer id={customerId}>
-      {saved => <NewOrderForm preset={{ ...preset, customer: { ...NO_CUSTOMER, saved: saved ?? null } }} leftOut={leftOut} />}
-    </AwaitCustomer>
-  );
-}
-
 /** The same products, at today's prices. The coupon and the gift card are not carried over. */
-function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
-  const onSale = new Map<string | null | undefined, ShopProduct>(
-    products.filter(({ active }) => active).map(product => [product.id, product])
-  );
+function repeatOf({ order, products, customer }: OrderRecords): Start {
+  const onSale = ({ productId }: Units): ShopProduct | undefined => products.find(({ id, active }) => active && id === productId);
   const units = joinUnits(statementOf(order).goods);
-  const lines = [...new Set(units.map(({ productId }) => onSale.get(productId)))].flatMap(product => {
+  const lines = [...new Set(units.map(onSale))].flatMap(product => {
     // The form has one line for each product, so several notes become one.
     const own = units.filter(({ productId }) => productId === product?.id);
     const notes = own.flatMap(({ qty, note }) => (!note ? [] : own.length > 1 ? t('orders.units', { qty, name: note }) : note));
@@ -91,16 +78,13 @@ function repeatOf(order: ShopOrder, products: ShopProduct[]): Start {
   });
   const { fulfilment, note, paymentMethod } = order;
   return {
+    customer,
     preset: { lines, fulfilment, ...addressOf(order), note: note ?? '', paymentMethod: paymentMethod === 'card' ? 'card' : 'cash' },
-    leftOut: listOfUnits(units.filter(({ productId }) => !onSale.has(productId))),
+    leftOut: listOfUnits(units.filter(line => !onSale(line))),
   };
 }
 
 export default function NewOrderScreen({ route: { params } }: StackProps<'NewOrder'>): ReactElement {
-  if (!params?.again) return <ForCustomer customerId={params?.customerId} />;
-  return (
-    <AwaitOrder id={params.again}>
-      {(order, products) => <ForCustomer customerId={order.customerId} {...repeatOf(order, products)} />}
-    </AwaitOrder>
-  );
+  if (params?.again) return <AwaitOrder id={params.again}>{records => <NewOrderForm {...repeatOf(records)} />}</AwaitOrder>;
+  return <AwaitCustomer id={params?.customerId}>{customer => <NewOrderForm customer={customer} />}</AwaitCustomer>;
 }

@@ -3,48 +3,22 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Card, Divider } from '../../../components/Card';
-import { FieldFrame } from '../../../components/form/FieldFrame';
+import type { FieldProps } from '../../../components/form/FieldFrame';
 import { LabelledChips } from '../../../components/form/LabelledChips';
-import { InputBox } from '../../../components/InputBox';
+import { TextField } from '../../../components/form/TextField';
 import { SumRows } from '../../../components/SumRows';
 import { useFormats } from '../../../contexts/shop';
+import { codeRefusal } from '../../../utils/sumWords';
 import type { NewOrderValues } from './useNewOrder';
 import type { PricedCart } from './usePricedCart';
 
 const METHODS = ['cash', 'card'] as const;
 
-interface CodeProps {
-  control: Control<NewOrderValues>;
-  name: 'couponCode' | 'giftCardCode';
-  label: string;
-  hint?: string;
-  problem?: string;
-  /** A code that matches nothing may be half typed, so that is said only once the seller moves on. */
-  unknown: boolean;
-}
-
-function CodeField({ control, name, label, hint, problem, unknown }: CodeProps): ReactElement {
-  const { field, formState } = useController({ control, name });
+/** An `unknown` code may be half typed, so that is said only once the seller moves on. */
+function CodeField({ problem, unknown, ...field }: FieldProps<NewOrderValues> & { problem?: string; unknown: boolean }): ReactElement {
   const [typing, setTyping] = useState(false);
-  const error = unknown && typing ? undefined : problem;
-  return (
-    <FieldFrame optional label={label} hint={hint} error={error} attempt={formState.submitCount}>
-      <InputBox
-        ref={field.ref}
-        aria-label={label}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={LIMITS.code}
-        value={field.value}
-        invalid={error !== undefined}
-        onChangeText={text => {
-          setTyping(true);
-          field.onChange(text);
-        }}
-        onBlur={() => setTyping(false)}
-      />
-    </FieldFrame>
-  );
+  const watch = { onChangeText: () => setTyping(true), onBlur: () => setTyping(false) };
+  return <TextField {...field} {...watch} optional kind="code" maxLength={LIMITS.code} problem={unknown && typing ? undefined : problem} />;
 }
 
 export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderValues>; cart: PricedCart }): ReactElement {
@@ -54,7 +28,7 @@ export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderV
   const giftStanding = giftCard === null ? 'unknown' : giftCard?.status;
 
   return (
-    <Card title={t('newOrder.payment')} testID="payment-terms">
+    <Card title={t('orders.payment.title')} testID="payment-terms">
       {(cart.total > 0 || cart.lines.length === 0) && (
         <LabelledChips
           label={t('newOrder.paysBy')}
@@ -68,20 +42,14 @@ export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderV
         control={control}
         name="couponCode"
         label={t('newOrder.coupon')}
-        problem={
-          couponProblem === 'coupon_minimum'
-            ? t('pos.problem.minimum', { amount: money(cart.couponShortfall) })
-            : couponProblem
-              ? t(`refusals.${couponProblem}`)
-              : undefined
-        }
-        unknown={couponProblem === 'coupon_unknown'}
+        problem={couponProblem ? codeRefusal(couponProblem, money) : undefined}
+        unknown={couponProblem?.code === 'coupon_unknown'}
       />
       <CodeField
         control={control}
         name="giftCardCode"
         label={t('newOrder.giftCard')}
-        hint={giftCard ? t('newOrder.giftCardBalance', { amount: money(giftCard.balance) }) : undefined}
+        hint={giftCard ? t('pos.balance', { amount: money(giftCard.balance) }) : undefined}
         problem={giftStanding && giftStanding !== 'active' ? t(`newOrder.giftCardProblems.${giftStanding}`) : undefined}
         unknown={giftStanding === 'unknown'}
       />

@@ -9,8 +9,7 @@ import { Hint } from '../../../components/Copy';
 import { InputBox } from '../../../components/InputBox';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
-import { TapShield } from '../../../components/TapShield';
-import { useTapPause } from '../../../hooks/ui/useTapPause';
+import { TapPause } from '../../../components/TapShield';
 import { SPACE } from '../../../utils/theme';
 import type { NewOrder } from './useNewOrder';
 import { WantedRow } from './WantedRow';
@@ -27,12 +26,10 @@ export function WantedItemsCard({ order: { cart, setQty, setNote, linesError }, 
   const [showsNotes, setShowsNotes] = useState(cart.lines.some(line => line.note));
   const offersNotes = !showsNotes && cart.lines.length > 0;
 
-  // Removing a row moves the next one's minus under the finger.
-  const hasShifted = useTapPause(cart.lines.length);
-
   return (
-    <TapShield up={hasShifted}>
-      <Card rows title={t('newOrder.items')} testID="wanted-items">
+    // Removing a row moves the next one's minus under the finger.
+    <TapPause after={cart.lines.length}>
+      <Card rows title={t('orders.detail.items')} testID="wanted-items">
         {cart.lines.map(line => (
           <Fragment key={line.product.id}>
             <WantedRow line={line} onQty={qty => setQty(line.product, qty)} />
@@ -58,7 +55,7 @@ export function WantedItemsCard({ order: { cart, setQty, setNote, linesError }, 
           </Stack>
         )}
       </Card>
-    </TapShield>
+    </TapPause>
   );
 }
 

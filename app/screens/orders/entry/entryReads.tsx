@@ -2,7 +2,7 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import type { ReactNode } from 'react';
-import { AwaitRead } from '../../../components/AwaitRead';
+import { AwaitRead, ReadPending } from '../../../components/AwaitRead';
 import { useOrder } from '../../../hooks/data/useOrder';
 import { useRead } from '../../../hooks/data/useRead';
 
@@ -12,16 +12,17 @@ export function AwaitCustomer({ id, children }: { id?: string | null; children: 
   return id ? <AwaitRead read={read}>{children}</AwaitRead> : children();
 }
 
-/** Waits for an order, and for its products as the catalog has them now. */
-export function AwaitOrder({
-  id,
-  children,
-}: {
-  id: string;
-  children: (order: ShopOrder, products: ShopProduct[]) => ReactNode;
-}): ReactNode {
-  const products = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId: id }, fresh: true });
-  return (
-    <AwaitRead read={useOrder(id)}>{order => <AwaitRead read={products}>{({ items }) => children(order, items)}</AwaitRead>}</AwaitRead>
-  );
+export interface OrderRecords {
+  order: ShopOrder;
+  /** The order's own, as the catalog has them now. */
+  products: ShopProduct[];
+  customer?: ShopCustomer;
+}
+
+export function AwaitOrder({ id, children }: { id: string; children: (records: OrderRecords) => ReactNode }): ReactNode {
+  const read = useOrder(id);
+  const catalog = useRead('GET /stores/:id/orders/:orderId/products', { params: { orderId: id }, fresh: true });
+  const [order, products] = [read.data, catalog.data?.items];
+  if (!order || !products) return <ReadPending {...(order ? catalog : read)} />;
+  return <AwaitCustomer id={order.customerId}>{customer => children({ order, products, customer })}</AwaitCustomer>;
 }

@@ -8,17 +8,17 @@ import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook
 import { NO_DAY_TIME, readDayTime, type DayTime } from '../../../components/form/DayTimeField';
 import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
-import { keepOrders } from '../../../services/orders/orderCache';
+import { useOrderAction } from '../../../hooks/data/useOrderAction';
+import { useRead } from '../../../hooks/data/useRead';
+import { useWrite, type WriteProgress } from '../../../hooks/data/useWrite';
+import { useSettled } from '../../../hooks/forms/useSettled';
 import { readKey, refreshRead, refreshReads } from '../../../services/api/reads';
+import { keepOrders } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
 import { namedCustomer, NO_CUSTOMER, type CustomerValues } from '../../../utils/customerValues';
 import { showFieldErrors } from '../../../utils/formErrors';
 import { dropoffOf, type HandoverValues } from './HandoverCard';
-import { usePricedCart, withQty, type PriceChoices, type PricedCart, type WantedLine } from './usePricedCart';
-import { useWrite, type WriteProgress } from '../../../hooks/data/useWrite';
-import { useOrderAction } from '../../../hooks/data/useOrderAction';
-import { useRead } from '../../../hooks/data/useRead';
-import { useSettled } from '../../../hooks/forms/useSettled';
+import { usePricedCart, withQty, type PriceChoices, type PricedCart, type ProductChoice, type WantedLine } from './usePricedCart';
 
 export interface NewOrderValues extends CustomerValues, HandoverValues, PriceChoices {
   lines: WantedLine[];
@@ -26,14 +26,15 @@ export interface NewOrderValues extends CustomerValues, HandoverValues, PriceCho
   paymentMethod: CollectMethod;
 }
 
-export interface NewOrder {
+interface NamedCustomer {
+  customer: ShopCustomer | undefined;
+  /** The seller picked nobody, but the typed name and phone mean this saved customer. */
+  isRecognised: boolean;
+}
+
+export interface NewOrder extends ProductChoice, NamedCustomer {
   form: UseFormReturn<NewOrderValues>;
   cart: PricedCart;
-  customerId: string | undefined;
-  /** The saved customer whom the typed name and phone mean. */
-  recognised: ShopCustomer | undefined;
-  /** 0 removes the product. */
-  setQty: (product: ShopProduct, qty: number) => void;
   setNote: (product: ShopProduct, note: string) => void;
   linesError: string | undefined;
   submit: () => void;
@@ -62,14 +63,17 @@ function checkLines(lines: WantedLine[]): string | undefined {
   return lines.length > LIMITS.orderLines ? t('newOrder.tooManyItems', { most: LIMITS.orderLines }) : undefined;
 }
 
-function useRecognised({ saved, ...typed }: CustomerValues['customer']): ShopCustomer | undefined {
+function useNamedCustomer({ saved, ...typed }: CustomerValues['customer']): NamedCustomer {
   const query = { name: useSettled(typed.name.trim()).slice(0, LIMITS.name), phone: useSettled(typed.phone.trim()).slice(0, LIMITS.phone) };
   const enabled = !saved && query.name !== '';
-  const { data } = useRead('GET /stores/:id/customers-like', { query, enabled, fresh: true });
-  return (enabled && data?.same) || undefined;
+  const alike = useRead('GET /stores/:id/customers-like', { query, enabled, fresh: true }).data;
+  const params = { customerId: saved?.id ?? '' };
+  // A picked customer may become a business while the form is open.
+  const picked = useRead('GET /stores/:id/customers/:customerId', { params, enabled: !!saved, fresh: true }).data;
+  return { customer: picked ?? saved ?? ((enabled && alike?.same) || undefined), isRecognised: !saved };
 }
 
-export function useNewOrder(preset: Partial<NewOrderValues> | undefined, onCreated: (order: ShopOrder) => void): NewOrder {
+export function useNewOrder(preset: Partial<NewOrderValues>, onCreated: (order: ShopOrder) => void): NewOrder {
   const { cache } = useServices();
   const formats = useFormats();
   const form = useForm({ defaultValues: { ...BLANK, ...preset } });
@@ -79,14 +83,7 @@ export function useNewOrder(preset: Partial<NewOrderValues> | undefined, onCreat
     control,
     name: ['customer', 'couponCode', 'giftCardCode', 'fulfilment', 'deliveryFee'],
   });
-  const recognised = useRecognised(named);
-  // A picked customer may become a business while the form is open.
-  const picked = useRead('GET /stores/:id/customers/:customerId', {
-    params: { customerId: named.saved?.id ?? '' },
-    enabled: !!named.saved,
-    fresh: true,
-  });
-  const customer = picked.data ?? named.saved ?? recognised ?? null;
+  const { customer, isRecognised } = useNamedCustomer(named);
   const cart = usePricedCart(field.value, customer, { couponCode, giftCardCode, fulfilment, deliveryFee });
 
   const accept = useOrderAction('POST /orders/:id/accept', {
@@ -136,15 +133,6 @@ export function useNewOrder(preset: Partial<NewOrderValues> | undefined, onCreat
     ({ lines }) => lines?.message && showToast({ tone: 'danger', title: lines.message })
   );
 
-  return {
-    form,
-    cart,
-    customerId: customer?.id,
-    recognised,
-    setQty,
-    setNote,
-    linesError: fieldState.error?.message,
-    submit,
-    progress: accept.busy ? accept : create,
-  };
+  const progress = accept.busy ? accept : create;
+  return { form, cart, customer, isRecognised, setQty, setNote, linesError: fieldState.error?.message, submit, progress };
 }

@@ -1,4 +1,3 @@
-import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
@@ -6,7 +5,7 @@ import { deliveryLine, productLine, type DraftLine } from '@storefront/core/rule
 import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import { planEdit, type EditPlan, type LineChanges } from '@storefront/core/rules/orders/edits';
 import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
-import { itemsOf, joinPriced, type OrderItem } from '@storefront/core/rules/orders/orderItems';
+import { joinPriced, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { editOrder } from '@storefront/core/rules/orders/orderSteps';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
 import { Refusal } from '@storefront/core/rules/refusal';
@@ -21,12 +20,12 @@ import { useFeeOffer } from '../../../hooks/forms/useFeeOffer';
 import { useRecordForm, type RecordForm } from '../../../hooks/forms/useRecordForm';
 import { refreshReads } from '../../../services/api/reads';
 import { showFieldErrors } from '../../../utils/formErrors';
-import { useGoodsFate, type GoodsFate } from '../sheets/goodsFate';
 import { itemToAdd } from '../sheets/addedItems';
+import { unitsStillOn, useGoodsFate, type GoodsFate } from '../sheets/goodsFate';
 import { useVia, type ViaChoice } from '../sheets/RefundPreview';
+import type { OrderRecords } from './entryReads';
 import { addressOf, dropoffOf, type HandoverValues } from './HandoverCard';
-import type { ProductChoice } from './ProductChooser';
-import { usePricedProducts, withQty, type WantedLine } from './usePricedCart';
+import { usePricedProducts, withQty, type ProductChoice, type WantedLine } from './usePricedCart';
 
 /** An item that the order already has, with the count that the seller wants. */
 export interface EditedLine {
@@ -38,6 +37,8 @@ export interface EditedLine {
 
 export interface OrderEditing extends ProductChoice {
   form: RecordForm<HandoverValues>['form'];
+  /** The order's own and those that are being added. */
+  products: ShopProduct[];
   kept: EditedLine[];
   setCount: (lineId: string, count: number) => void;
   fate: GoodsFate;
@@ -68,13 +69,7 @@ function rehearse(order: ShopOrder, changes: LineChanges, stock: StockLevels): P
   }
 }
 
-/** `products` are the order's own, as the catalog has them now. */
-export function useOrderEdit(
-  order: ShopOrder,
-  products: ShopProduct[],
-  customer: ShopCustomer | undefined,
-  onSaved: (after: ShopOrder) => void
-): OrderEditing {
+export function useOrderEdit({ order, products: own, customer }: OrderRecords, onSaved: (after: ShopOrder) => void): OrderEditing {
   const { cache } = useServices();
   const { tax, ordering } = useShop();
   const handover = { fulfilment: order.fulfilment, ...addressOf(order), note: order.note ?? '' };
@@ -88,19 +83,18 @@ export function useOrderEdit(
   const cart = usePricedProducts(wanted, customer);
   const { fee, offer: feeOffer } = useFeeOffer(order, way === 'delivery');
 
-  const catalog = new Map<string | null, ShopProduct>([...products, ...cart.lines.map(line => line.product)].map(one => [one.id, one]));
+  const products = [...own, ...cart.lines.map(line => line.product)];
+  const catalog = new Map<string | null, ShopProduct>(products.map(product => [product.id, product]));
   function priceOfMore({ kind, productId, unitPrice }: OrderItem): number | undefined {
     const product = catalog.get(productId);
     if (product?.active) return cart.priceOf(product);
     return kind === 'charge' ? unitPrice : undefined;
   }
-  const kept = itemsOf(order)
-    .filter(line => remainingQty(line) > 0)
-    .map(line => {
-      const price = priceOfMore(line);
-      const most = line.kind === 'delivery' && way === 'pickup' ? 0 : price === undefined ? remainingQty(line) : LIMITS.quantity;
-      return { line, count: Math.min(counts[line.id] ?? remainingQty(line), most), priceOfMore: price };
-    });
+  const kept = unitsStillOn(order).map(({ line, qty: had }) => {
+    const price = priceOfMore(line);
+    const most = line.kind === 'delivery' && way === 'pickup' ? 0 : price === undefined ? had : LIMITS.quantity;
+    return { line, count: Math.min(counts[line.id] ?? had, most), priceOfMore: price };
+  });
 
   const remove = fate.split(kept.map(({ line, count }) => ({ line, qty: Math.max(0, remainingQty(line) - count) })));
   const gains: DraftLine[] = [
@@ -114,7 +108,7 @@ export function useOrderEdit(
     ...charges,
   ];
   const add = joinPriced(gains.filter(({ qty }) => qty > 0));
-  const stock = new Map([...catalog.values()].map(product => [product.id, supplyOf(product)]));
+  const stock = new Map(products.map(product => [product.id, supplyOf(product)]));
 
   const edit = useOrderAction('POST /orders/:id/edit', {
     onDone: onSaved,
@@ -126,14 +120,8 @@ export function useOrderEdit(
   });
   function send(): Promise<void> {
     const { deliveryAddress, pin, ...rest } = handoverChanges();
-    return edit.run(order, {
-      ...rest,
-      ...(way === 'delivery' && deliveryAddress !== undefined && dropoffOf(form.getValues())),
-      add: add.map(itemToAdd),
-      remove,
-      via: payout.via,
-      deliveryFee: fee || undefined,
-    });
+    const dropoff = way === 'delivery' && deliveryAddress !== undefined && dropoffOf(form.getValues());
+    return edit.run(order, { ...rest, ...dropoff, add: add.map(itemToAdd), remove, via: payout.via, deliveryFee: fee || undefined });
   }
 
   const { dirtyFields } = form.formState;
@@ -142,6 +130,7 @@ export function useOrderEdit(
     form,
     cart,
     setQty: (product, qty) => setWanted(last => withQty(last, product, qty)),
+    products,
     kept,
     setCount: (lineId, count) => setCounts(last => ({ ...last, [lineId]: count })),
     fate,

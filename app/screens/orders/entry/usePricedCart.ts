@@ -1,30 +1,23 @@
-import type { Page } from '@storefront/core/contract/common';
 import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
 import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import type { ShopProduct } from '@storefront/core/contract/products';
-import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
 import { LIMITS } from '@storefront/core/rules/limits';
-import {
-  couponProblem,
-  goodsSubtotal,
-  priceCart,
-  productLine,
-  unitPriceFor,
-  type CouponProblem,
-} from '@storefront/core/rules/money/pricing';
+import { couponProblem, goodsSubtotal, priceCart, productLine, unitPriceFor } from '@storefront/core/rules/money/pricing';
 import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import { deliveryFeeOf } from '@storefront/core/rules/orders/deliveryFee';
 import { sumsOfCart, type Sums } from '@storefront/core/rules/orders/statement';
 import { Refusal } from '@storefront/core/rules/refusal';
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { cleanCouponCode, cleanGiftCardCode } from '@storefront/core/rules/text/codes';
+import { useQueries } from '@tanstack/react-query';
 import { useServices } from '../../../contexts/services';
 import { useShop } from '../../../contexts/shop';
-import { callLoosely } from '../../../services/api/api';
-import { readKey } from '../../../services/api/reads';
+import { useRead } from '../../../hooks/data/useRead';
 import { useSettled } from '../../../hooks/forms/useSettled';
 import { useStoreDay } from '../../../hooks/ui/useStoreDay';
+import { readKey } from '../../../services/api/reads';
+import type { CodeProblem } from '../../../utils/sumWords';
 
 export interface WantedLine {
   product: ShopProduct;
@@ -43,12 +36,16 @@ export interface PricedProducts {
   priceOf: (product: ShopProduct) => number;
 }
 
+export interface ProductChoice {
+  cart: PricedProducts;
+  /** 0 removes the product. */
+  setQty: (product: ShopProduct, qty: number) => void;
+}
+
 export interface PricedCart extends PricedProducts {
   sums: Sums;
   total: number;
-  couponProblem: CouponProblem | null;
-  /** How much more the goods must come to for the coupon to apply. */
-  couponShortfall: number;
+  couponProblem: CodeProblem | null;
   /** Null if there is no such card, and undefined while no code has been looked up. */
   giftCard: ShopGiftCard | null | undefined;
 }
@@ -59,24 +56,13 @@ export interface PriceChoices extends Pick<ShopOrder, 'fulfilment'>, Record<'cou
   deliveryFee: number | null;
 }
 
-interface Coded {
-  'GET /stores/:id/coupons': ShopCoupon;
-  'GET /stores/:id/gift-cards': ShopGiftCard;
-}
+type Coded = { 'GET /stores/:id/coupons': ShopCoupon; 'GET /stores/:id/gift-cards': ShopGiftCard };
 
-/** The record with a code: null if there is none, and undefined until that is known. Half-typed codes are not saved. */
+/** The record with a code: null if there is none, and undefined until that is known. */
 function useByCode<R extends keyof Coded>(route: R, typed: string): Coded[R] | null | undefined {
-  const { api } = useServices();
   const code = useSettled(typed);
-  const request = { query: { code: code.slice(0, LIMITS.code) } };
-  const { data } = useQuery({
-    queryKey: readKey(route, request),
-    queryFn: async ({ signal }) => (await callLoosely(api, route, { ...request, signal })) as Page<Coded[R]>,
-    enabled: code !== '',
-    gcTime: 0,
-    meta: { transient: true },
-  });
-  return data && code === typed ? (data.items[0] ?? null) : undefined;
+  const { data } = useRead<keyof Coded>(route, { query: { code: code.slice(0, LIMITS.code) }, enabled: code !== '', fresh: true });
+  return data && code === typed ? ((data.items as Coded[R][])[0] ?? null) : undefined;
 }
 
 /** The lines with a product's count changed. 0 removes it. */
@@ -86,7 +72,7 @@ export function withQty(lines: WantedLine[], product: ShopProduct, qty: number):
 }
 
 /** Products at a customer's prices. It follows prices and stock that change while the form is open. */
-export function usePricedProducts(wanted: WantedLine[], customer: ShopCustomer | null | undefined): PricedProducts {
+export function usePricedProducts(wanted: WantedLine[], customer: ShopCustomer | undefined): PricedProducts {
   const { api } = useServices();
   const { audience } = useShop();
   const products = useQueries({
@@ -111,11 +97,8 @@ export function usePricedProducts(wanted: WantedLine[], customer: ShopCustomer |
 }
 
 /** What the server will charge for a new order, by the rules that it runs. */
-export function usePricedCart(
-  wanted: WantedLine[],
-  customer: ShopCustomer | null,
-  { couponCode, giftCardCode, fulfilment, deliveryFee }: PriceChoices
-): PricedCart {
+export function usePricedCart(wanted: WantedLine[], customer: ShopCustomer | undefined, choices: PriceChoices): PricedCart {
+  const { couponCode, giftCardCode, fulfilment, deliveryFee } = choices;
   const { tax, ordering } = useShop();
   const { today } = useStoreDay();
   const coupon = useByCode('GET /stores/:id/coupons', cleanCouponCode(couponCode));
@@ -126,6 +109,6 @@ export function usePricedCart(
   const giftBalance = giftCard?.status === 'active' ? giftCard.balance : 0;
   const delivery = deliveryFeeOf(ordering, { fulfilment, deliveryFee: deliveryFee ?? undefined });
   const price = priceCart({ lines: drafts, tax: taxTermsFor(tax, customer), coupon: problem ? null : coupon, giftBalance, delivery });
-  const couponShortfall = (coupon?.minSubtotal ?? 0) - goodsSubtotal(drafts);
-  return { sums: sumsOfCart(price), total: price.total, lines, priceOf, couponProblem: problem, couponShortfall, giftCard };
+  const missing = (coupon?.minSubtotal ?? 0) - goodsSubtotal(drafts);
+  return { sums: sumsOfCart(price), total: price.total, lines, priceOf, couponProblem: problem && { code: problem, missing }, giftCard };
 }

@@ -64,6 +64,16 @@ function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; d
     ...(item.productId === openId ? item.orders.map(need => ({ item, need })) : []),
   ]);
   const units = t('packing.units', { count: sumOf(items, item => item.qty) });
+  function renderItem({ item: { item, need, isFirst } }: { item: (typeof rows)[number] }): ReactElement {
+    if (need) return <NeedRow key={item.productId + need.id} item={item} need={need} />;
+    const isOpen = item.productId === openId;
+    return (
+      <>
+        {isFirst && <Heading style={styles.summary}>{item.category ?? t('catalog.noCategory')}</Heading>}
+        <ProductRow item={item} isOpen={isOpen} onPress={() => setOpenId(isOpen ? undefined : item.productId)} />
+      </>
+    );
+  }
   return (
     <FlashList
       data={rows}
@@ -76,20 +86,7 @@ function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; d
           {t('packing.summary', { day: dayLabel, count: orderCount, units })}
         </Hint>
       }
-      renderItem={({ item: { item, need, isFirst } }) =>
-        need ? (
-          <NeedRow key={item.productId + need.id} item={item} need={need} />
-        ) : (
-          <>
-            {isFirst && <Heading style={styles.summary}>{item.category ?? t('catalog.noCategory')}</Heading>}
-            <ProductRow
-              item={item}
-              isOpen={item.productId === openId}
-              onPress={() => setOpenId(item.productId === openId ? undefined : item.productId)}
-            />
-          </>
-        )
-      }
+      renderItem={renderItem}
     />
   );
 }
@@ -101,9 +98,7 @@ export default function PickListScreen({ navigation, route }: StackProps<'PickLi
   const day = isDay(asked) && asked > today ? asked : today;
   const dayLabel = dayName(day, today, useFormats());
   const read = useRead('GET /stores/:id/pick-list', { query: { day } });
-  const printing = usePrinting(t('orders.pickList'), (store, formats) =>
-    pickSheet(read.data ?? { items: [], orderCount: 0 }, day, store, formats)
-  );
+  const printing = usePrinting(t('orders.pickList'), (store, formats) => pickSheet(read.data?.items ?? [], day, store, formats));
   useHeaderButtons(read.data?.items.length ? [{ icon: 'print', label: t('packing.printList'), onPress: printing.start }] : []);
   const seeNewOrders = (): void => navigation.navigate('Tabs', { screen: 'Orders', params: { tab: 'new' } }, { pop: true });
 

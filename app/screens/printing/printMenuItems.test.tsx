@@ -3,7 +3,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { onEachPhone } from '../../testing/phones';
 import { renderScreen } from '../../testing/renderScreen';
-import { PackingSlipItem } from './PackingSlipItem';
+import { PackingSlipItem } from './printMenuItems';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn(async () => ({ uri: 'file:///slip.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
