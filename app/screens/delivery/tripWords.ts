@@ -1,5 +1,5 @@
 import type { Trip } from '@storefront/core/contract/deliveries';
-import type { ShopRun } from '@storefront/core/contract/runs';
+import type { HeldBackOrder, PlannedStop, ShopRun } from '@storefront/core/contract/runs';
 import type { ShopStore } from '@storefront/core/contract/stores';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { t } from 'i18next';
@@ -19,6 +19,9 @@ export function distanceOf({ distanceMeters, pickupApproximate, dropoffApproxima
 
 export const weightOf = ({ weightGrams }: Trip): string =>
   weightGrams < 1000 ? t('delivery.grams', { value: weightGrams }) : t('delivery.kg', { value: weightGrams / 1000 });
+
+export const stopName = ({ number, customerName }: PlannedStop | HeldBackOrder): string =>
+  t('orders.name', { number, customer: customerName });
 
 /** "4 delivered · 1 failed · 1 to go" */
 export function progressOf({ stops }: ShopRun): string {

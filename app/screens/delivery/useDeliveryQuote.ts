@@ -11,7 +11,7 @@ import { useStoreEvents } from '../../hooks/data/useStoreEvents';
 /** A minute short of a quote's life. It is counted here, because the phone's clock may not agree with the server's. */
 const RENEW_MS = 14 * 60_000;
 
-export type QuoteAnswer = { quote: DeliveryQuote; blockers?: undefined } | { quote?: undefined; blockers: DeliveryBlocker[] };
+type QuoteAnswer = { quote?: DeliveryQuote; blockers?: DeliveryBlocker[] };
 
 /** A quote for the order as it stands, or what stands in its way. It is asked for again whenever either may have changed. */
 export function useDeliveryQuote(order: ShopOrder): Read<QuoteAnswer> & { asking: boolean } {

@@ -4,7 +4,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
 import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentProps, type ReactElement } from 'react';
 import { ReadPending } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
@@ -25,6 +25,12 @@ interface Props {
   onIssued: (invoice: ShopInvoice) => void;
   onClose: () => void;
 }
+
+const PendingSheet = ({ onClose, ...read }: ComponentProps<typeof ReadPending> & Pick<Props, 'onClose'>): ReactElement => (
+  <Sheet title={t('invoices.page.invoice')} onClose={onClose}>
+    <ReadPending {...read} />
+  </Sheet>
+);
 
 function DetailsForm({ order, customer, reissue = false, onIssued, onClose }: Props & { customer: ShopCustomer }): ReactElement {
   const store = useShop();
@@ -63,13 +69,7 @@ function DetailsForm({ order, customer, reissue = false, onIssued, onClose }: Pr
   const issueAtOnce = useEffectEvent(() => lacksNothing && send().then(({ ok }) => ok || onClose()));
   useEffect(() => void issueAtOnce(), []);
 
-  if (lacksNothing) {
-    return (
-      <Sheet title={t('invoices.page.invoice')} onClose={onClose}>
-        <ReadPending retry={issue.retry} />
-      </Sheet>
-    );
-  }
+  if (lacksNothing) return <PendingSheet retry={issue.retry} onClose={onClose} />;
   const progress = [editCustomer, editStore].find(write => write.busy) ?? issue;
   const button = (
     <Button label={t(reissue ? 'invoices.reissue' : 'invoices.issue')} busy={formState.isSubmitting} progress={progress} onPress={submit} />
@@ -98,10 +98,5 @@ function DetailsForm({ order, customer, reissue = false, onIssued, onClose }: Pr
 /** Asks for what an order's invoice still lacks, if anything, and issues it. An order that has its invoice gives that one. */
 export function InvoiceDetailsSheet(props: Props): ReactElement {
   const read = useRead('GET /stores/:id/customers/:customerId', { params: { customerId: props.order.customerId ?? '' }, fresh: true });
-  if (read.data) return <DetailsForm {...props} customer={read.data} />;
-  return (
-    <Sheet title={t('invoices.page.invoice')} onClose={props.onClose}>
-      <ReadPending {...read} />
-    </Sheet>
-  );
+  return read.data ? <DetailsForm {...props} customer={read.data} /> : <PendingSheet {...read} onClose={props.onClose} />;
 }

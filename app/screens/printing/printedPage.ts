@@ -51,6 +51,8 @@ td.box::before { content: ''; display: block; width: 10pt; height: 10pt; margin-
 </style>`,
 };
 
+type Line = string | false | null | undefined;
+
 /** The shop on one side, and a title with its facts on the other. */
 export const letterhead = (store: ShopStore, title: string, facts: Line[]): Markup =>
   html`<header>
@@ -63,8 +65,6 @@ export const letterhead = (store: ShopStore, title: string, facts: Line[]): Mark
       ${facts.map(fact => fact && html`<p>${fact}</p>`)}
     </div>
   </header>`;
-
-type Line = string | false | null | undefined;
 
 /** Users' words, one to a line. Blank lines are left out. */
 export const typed = (...lines: Line[]): Markup => html`${lines.map(line => line && html`<p class="typed">${line}</p>`)}`;

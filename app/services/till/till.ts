@@ -3,8 +3,8 @@ import { Refusal } from '@storefront/core/rules/refusal';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import type { TillSale } from '../../repositories/queuedSales';
-import type { AppServices } from '../appServices';
 import { log } from '../../utils/log';
+import type { AppServices } from '../appServices';
 import { newCatalogCopy, type CatalogCopy } from './catalogCopy';
 import { newChargeCheck, type ChargeCheck } from './chargeCheck';
 import { newCounter, type Counter } from './counter';
@@ -54,20 +54,15 @@ export function newTill({ api, push, session }: Pick<AppServices, 'api' | 'push'
   }
 
   function keepInStep(): () => void {
-    const catchUp = (isBack = true): void => {
-      if (!isBack) return;
+    function catchUp(needsCopy = true): void {
       void queue.sendWaiting();
-      void catalog.refresh();
+      if (needsCopy) void catalog.refresh();
       void checkCharges();
-    };
-    const timer = setInterval(() => {
-      void queue.sendWaiting();
-      void checkCharges();
-      if (catalog.state.getState().error && onlineManager.isOnline()) void catalog.refresh();
-    }, RETRY_MS);
+    }
+    const timer = setInterval(() => catchUp(catalog.state.getState().error !== null && onlineManager.isOnline()), RETRY_MS);
     const subscriptions = [
-      onlineManager.subscribe(catchUp),
-      focusManager.subscribe(catchUp),
+      onlineManager.subscribe(isOnline => isOnline && catchUp()),
+      focusManager.subscribe(isInFront => isInFront && catchUp()),
       push.onMessage(events => {
         if (events.some(({ type }) => type === 'payment.changed')) void checkCharges();
         if (events.some(({ type }) => type === 'feed.reset')) void catalog.refresh(true);

@@ -3,7 +3,7 @@ import type { RunStop } from '@storefront/core/contract/runs';
 import { isLive } from '@storefront/core/rules/delivery/deliverySteps';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { AwaitRead } from '../../../components/AwaitRead';
+import { ReadPending } from '../../../components/AwaitRead';
 import { Card, Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
@@ -57,38 +57,35 @@ function GoodsToReturn({ stops }: { stops: RunStop[] }): ReactElement | null {
 export default function RunScreen({ route: { params } }: StackProps<'Run'>): ReactElement {
   const { cache } = useServices();
   const { money } = useFormats();
-  const read = useRead('GET /stores/:id/runs/:runId', { params });
+  const { data: run, ...read } = useRead('GET /stores/:id/runs/:runId', { params });
   const reorder = useWrite('PATCH /stores/:id/runs/:runId', {
-    onDone: run => void cache.setQueryData(readKey('GET /stores/:id/runs/:runId', { params }), run),
+    onDone: saved => void cache.setQueryData(readKey('GET /stores/:id/runs/:runId', { params }), saved),
   });
   const saveOrder = (orderIds: string[]): void => void reorder.run({ params, body: { orderIds } });
 
+  if (!run) return <ReadPending {...read} />;
   return (
-    <AwaitRead read={read}>
-      {run => (
-        <Screen>
-          {!run.endedAt && run.driverUrl && <DriverLink url={run.driverUrl} />}
-          <Card title={t(run.endedAt ? 'runs.finished' : 'runs.underWay')} testID="run-summary">
-            <Copy live color="muted">
-              {progressOf(run)}
-            </Copy>
-            <Divider />
-            {run.quote > 0 && <ValueRow label={t('runs.quotes')} value={money(run.quote)} />}
-            {!run.endedAt && <ValueRow label={t('runs.stillToCollect')} value={money(run.toCollect)} />}
-            {run.notCollected > 0 && <ValueRow label={t('runs.notCollected')} value={money(run.notCollected)} />}
-            <ValueRow strong label={t('runs.cashToHandIn')} value={money(run.cashToHandIn)} />
-            <GoodsToReturn stops={run.stops} />
-          </Card>
-          <Card rows>
-            {run.stops.map((stop, index) => (
-              <StopRow key={stop.deliveryId} stops={run.stops} index={index} onReorder={isLive(stop.status) ? saveOrder : undefined}>
-                <Outcome stop={stop} />
-              </StopRow>
-            ))}
-          </Card>
-          <PlaceCredits matches={run.stops.map(stop => stop.match)} />
-        </Screen>
-      )}
-    </AwaitRead>
+    <Screen>
+      {!run.endedAt && run.driverUrl && <DriverLink url={run.driverUrl} />}
+      <Card title={t(run.endedAt ? 'runs.finished' : 'runs.underWay')} testID="run-summary">
+        <Copy live color="muted">
+          {progressOf(run)}
+        </Copy>
+        <Divider />
+        {run.quote > 0 && <ValueRow label={t('runs.quotes')} value={money(run.quote)} />}
+        {!run.endedAt && <ValueRow label={t('runs.stillToCollect')} value={money(run.toCollect)} />}
+        {run.notCollected > 0 && <ValueRow label={t('runs.notCollected')} value={money(run.notCollected)} />}
+        <ValueRow strong label={t('runs.cashToHandIn')} value={money(run.cashToHandIn)} />
+        <GoodsToReturn stops={run.stops} />
+      </Card>
+      <Card rows>
+        {run.stops.map((stop, index) => (
+          <StopRow key={stop.deliveryId} stops={run.stops} index={index} onReorder={isLive(stop.status) ? saveOrder : undefined}>
+            <Outcome stop={stop} />
+          </StopRow>
+        ))}
+      </Card>
+      <PlaceCredits matches={run.stops.map(stop => stop.match)} />
+    </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { isFarMatch } from '@storefront/core/rules/delivery/farMatch';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { AwaitRead } from '../../../components/AwaitRead';
+import { ReadPending } from '../../../components/AwaitRead';
 import { Button, SmallButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
@@ -20,6 +20,7 @@ import { useTapPause } from '../../../hooks/ui/useTapPause';
 import type { StackProps } from '../../../navigation/routes';
 import { readKey } from '../../../services/api/reads';
 import { FarAddressNotice, LostAddressNotice } from '../AddressNotice';
+import { stopName } from '../tripWords';
 import { WeightsForm } from '../WeightsForm';
 import { StopRow } from './StopRow';
 
@@ -32,9 +33,8 @@ function HeldBack({ orders, onFixed }: { orders: HeldBackOrder[]; onFixed: () =>
   const pickup = orders.flatMap(({ orderId, blockers: own = [] }) =>
     own.filter(({ problem }) => problem === 'pickup_not_found').map(blocker => ({ orderId, blocker }))
   )[0];
-  const nameOf = ({ number, customerName }: HeldBackOrder): string => t('orders.name', { number, customer: customerName });
   const lineOf = (order: HeldBackOrder): string =>
-    order.blockers ? nameOf(order) : t(order.code === 'quote_too_large' ? 'runs.tooLarge' : 'runs.notWaiting', { name: nameOf(order) });
+    order.blockers ? stopName(order) : t(order.code === 'quote_too_large' ? 'runs.tooLarge' : 'runs.notWaiting', { name: stopName(order) });
 
   return (
     <>
@@ -43,7 +43,7 @@ function HeldBack({ orders, onFixed }: { orders: HeldBackOrder[]; onFixed: () =>
       {pickup && <LostAddressNotice {...pickup} />}
       {orders.map(order => {
         const blocker = order.blockers?.find(({ problem }) => problem === 'dropoff_not_found');
-        return blocker && <LostAddressNotice key={order.orderId} orderId={order.orderId} blocker={blocker} title={nameOf(order)} />;
+        return blocker && <LostAddressNotice key={order.orderId} orderId={order.orderId} blocker={blocker} title={stopName(order)} />;
       })}
     </>
   );
@@ -93,11 +93,13 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
   // A stop that joins after the seller has reordered them goes last.
   const placeOf = (orderId: string): number => (ownOrder?.includes(orderId) ? ownOrder.indexOf(orderId) : Number.MAX_SAFE_INTEGER);
   const stops = [...(plan?.stops ?? [])].sort((a, b) => placeOf(a.orderId) - placeOf(b.orderId));
+  const farStops = stops.filter(stop => isFarMatch(stop.match, stop.distanceMeters));
   const expected = plan && { quote: plan.quote, toCollect: plan.toCollect };
   // A double tap on Send with driver must not confirm stops that nobody has read.
   const paused = useTapPause(JSON.stringify([stops.length, expected]), { atFirst: true });
 
-  const planned = [...stops, ...(plan?.heldBack ?? [])].map(order => order.orderId);
+  const { heldBack = [], leftOut = 0 } = plan ?? {};
+  const planned = [...stops, ...heldBack].map(order => order.orderId);
   const leaveOut = (orderId: string): void =>
     setTrimmed({ orderIds: planned.filter(id => id !== orderId), count: (trimmed?.count ?? 0) + 1 });
   // Until the new plan comes, the screen shows the one before.
@@ -121,40 +123,32 @@ export default function SendRunScreen({ navigation, route }: StackProps<'SendRun
 
   return (
     <Screen footer={footer}>
-      <AwaitRead read={{ data: plan, error: read.error, retry }}>
-        {({ heldBack, leftOut, orderedBy }) => (
-          <>
-            <HeldBack orders={heldBack} onFixed={retry} />
-            {stops.map(
-              ({ orderId, number, customerName, match, distanceMeters }) =>
-                isFarMatch(match, distanceMeters) && (
-                  <FarAddressNotice key={orderId} orderId={orderId} title={t('orders.name', { number, customer: customerName })} />
-                )
-            )}
-            {leftOut > 0 && <Notice message={t('runs.leftOut', { count: leftOut })} />}
-            {stops.length + heldBack.length === 0 && (
-              <EmptyState icon="local-shipping" title={t('runs.nothingToSend')} message={t('runs.nothingToSendHint')} />
-            )}
-            {stops.length > 0 && (
-              <TapShield up={isShielded}>
-                <Card rows title={t(`runs.orderedBy.${ownOrder ? 'seller' : orderedBy}`)}>
-                  {stops.map((stop, index) => (
-                    <StopRow key={stop.orderId} stops={stops} index={index} onReorder={setOwnOrder} onLeaveOut={leaveOut}>
-                      <Costs stop={stop} />
-                    </StopRow>
-                  ))}
-                </Card>
-              </TapShield>
-            )}
-            {trimmed && (
-              <Notice message={t('runs.keptForLater', { count: trimmed.count })}>
-                <SmallButton label={t('runs.putBack')} onPress={() => setTrimmed(undefined)} />
-              </Notice>
-            )}
-            <PlaceCredits matches={stops.map(stop => stop.match)} />
-          </>
-        )}
-      </AwaitRead>
+      {!plan && <ReadPending error={read.error} retry={retry} />}
+      <HeldBack orders={heldBack} onFixed={retry} />
+      {farStops.map(stop => (
+        <FarAddressNotice key={stop.orderId} orderId={stop.orderId} title={stopName(stop)} />
+      ))}
+      {leftOut > 0 && <Notice message={t('runs.leftOut', { count: leftOut })} />}
+      {plan && planned.length === 0 && (
+        <EmptyState icon="local-shipping" title={t('runs.nothingToSend')} message={t('runs.nothingToSendHint')} />
+      )}
+      {plan && stops.length > 0 && (
+        <TapShield up={isShielded}>
+          <Card rows title={t(`runs.orderedBy.${ownOrder ? 'seller' : plan.orderedBy}`)}>
+            {stops.map((stop, index) => (
+              <StopRow key={stop.orderId} stops={stops} index={index} onReorder={setOwnOrder} onLeaveOut={leaveOut}>
+                <Costs stop={stop} />
+              </StopRow>
+            ))}
+          </Card>
+        </TapShield>
+      )}
+      {trimmed && (
+        <Notice message={t('runs.keptForLater', { count: trimmed.count })}>
+          <SmallButton label={t('runs.putBack')} onPress={() => setTrimmed(undefined)} />
+        </Notice>
+      )}
+      <PlaceCredits matches={stops.map(stop => stop.match)} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { Tappable } from '../../../components/Tappable';
 import { useFormats } from '../../../contexts/shop';
 import { clockTime } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
+import { stopName } from '../tripWords';
 
 interface Props {
   stops: PlannedStop[];
@@ -29,7 +30,7 @@ export function StopRow({ stops, index, onReorder, onLeaveOut, children }: Props
   const formats = useFormats();
   const stop = stops[index];
   if (!stop) return null;
-  const name = t('orders.name', { number: stop.number, customer: stop.customerName });
+  const name = stopName(stop);
 
   function moveTo(place: number): void {
     const ids = stops.map(({ orderId }) => orderId);

@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { canTake } from '@storefront/core/rules/orders/transitions';
 import { t } from 'i18next';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { AwaitRead } from '../../../components/AwaitRead';
+import { ReadPending } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterTabs } from '../../../components/FilterTabs';
@@ -40,15 +40,14 @@ function TrackingView({ order, deliveryId, onDone }: { order: ShopOrder; deliver
 
 export default function DeliveryRequestScreen({ navigation, route }: StackProps<'DeliveryRequest'>): ReactElement {
   const { orderId } = route.params;
-  const read = useOrder(orderId);
-  const number = read.data?.number;
+  const { data: order, ...read } = useOrder(orderId);
   const openOrder = (): void => navigation.popTo('OrderDetail', { orderId });
   const wasForDelivery = useRef(false);
-  const fulfilment = read.data?.fulfilment;
+  const fulfilment = order?.fulfilment;
   const [way, setWay] = useState<(typeof WAYS)[number]>(useShop().lastSentBy === 'post' ? 'post' : 'driver');
   const ways = <FilterTabs tabs={WAYS.map(value => ({ value, label: t(`parcels.ways.${value}`) }))} value={way} onChange={setWay} />;
 
-  useScreenTitle(number ? t('delivery.titleFor', { number }) : undefined);
+  useScreenTitle(order && t('delivery.titleFor', { number: order.number }));
 
   // After a switch to pickup there is no delivery left to request.
   useEffect(() => {
@@ -56,26 +55,21 @@ export default function DeliveryRequestScreen({ navigation, route }: StackProps<
     wasForDelivery.current = fulfilment === 'delivery';
   }, [navigation, fulfilment]);
 
+  if (!order) return <ReadPending {...read} />;
+  // The key starts the form again when another phone posts the order, so that its tracking is not replaced unseen.
+  if (canTake(order, 'replaceParcels')) return <PostView key={JSON.stringify(order.parcels)} order={order} />;
+  if (way === 'post' && canTake(order, 'post')) return <PostView order={order} ways={ways} />;
+  if (canTake(order, 'requestDelivery')) return <RequestView order={order} ways={ways} />;
+  if (order.delivery && order.fulfilment === 'delivery')
+    return <TrackingView order={order} deliveryId={order.delivery.id} onDone={navigation.goBack} />;
   return (
-    <AwaitRead read={read}>
-      {order => {
-        // The key starts the form again when another phone posts the order, so that its tracking is not replaced unseen.
-        if (canTake(order, 'replaceParcels')) return <PostView key={JSON.stringify(order.parcels)} order={order} />;
-        if (way === 'post' && canTake(order, 'post')) return <PostView order={order} ways={ways} />;
-        if (canTake(order, 'requestDelivery')) return <RequestView order={order} ways={ways} />;
-        if (order.delivery && order.fulfilment === 'delivery')
-          return <TrackingView order={order} deliveryId={order.delivery.id} onDone={navigation.goBack} />;
-        return (
-          <Screen>
-            <EmptyState
-              icon="local-shipping"
-              title={t('delivery.notNow')}
-              message={t(`delivery.${whyNotSendable(order)}`)}
-              action={{ label: t('delivery.openOrder'), icon: 'receipt-long', onPress: openOrder }}
-            />
-          </Screen>
-        );
-      }}
-    </AwaitRead>
+    <Screen>
+      <EmptyState
+        icon="local-shipping"
+        title={t('delivery.notNow')}
+        message={t(`delivery.${whyNotSendable(order)}`)}
+        action={{ label: t('delivery.openOrder'), icon: 'receipt-long', onPress: openOrder }}
+      />
+    </Screen>
   );
 }

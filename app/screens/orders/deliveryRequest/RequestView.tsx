@@ -3,7 +3,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { isFarMatch } from '@storefront/core/rules/delivery/farMatch';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { AwaitRead } from '../../../components/AwaitRead';
+import { ReadPending } from '../../../components/AwaitRead';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Hint } from '../../../components/Copy';
@@ -45,7 +45,7 @@ export function RequestView({ order, ways }: { order: ShopOrder; ways: ReactElem
   const { ask, sheet } = useOrderSheets();
   const [renewed, setRenewed] = useState(false);
   const [slow, restartCount] = useStalled(answer.asking);
-  const quote = answer.data?.quote;
+  const { quote, blockers } = answer.data ?? {};
   const failure = order.attention.find(flag => flag.code === 'delivery_failed');
 
   const confirm = useWrite('POST /deliveries', {
@@ -76,24 +76,12 @@ export function RequestView({ order, ways }: { order: ShopOrder; ways: ReactElem
     // A double tap on Request delivery must not confirm a price that nobody has read.
     <Screen top={ways} figures={quote?.quote ?? null} footer={footer}>
       {failure && <Notice tone="warning" title={t('delivery.lastFailed')} message={failure.detail ?? t('delivery.noReason')} />}
-      <AwaitRead read={answer}>
-        {data =>
-          data.quote ? (
-            <>
-              {isFarMatch(data.quote.dropoffMatch, data.quote.distanceMeters) && <FarAddressNotice orderId={order.id} />}
-              <TripCard trip={data.quote} onEdit={setEditing} />
-              <QuoteCard quote={data.quote} due={order.due} />
-            </>
-          ) : (
-            <>
-              <WeightsForm blockers={data.blockers} onSaved={answer.retry} />
-              {data.blockers.map(
-                blocker => !blocker.productId && <LostAddressNotice key={blocker.problem} orderId={order.id} blocker={blocker} />
-              )}
-            </>
-          )
-        }
-      </AwaitRead>
+      {!answer.data && <ReadPending {...answer} />}
+      {quote && isFarMatch(quote.dropoffMatch, quote.distanceMeters) && <FarAddressNotice orderId={order.id} />}
+      {quote && <TripCard trip={quote} onEdit={setEditing} />}
+      {quote && <QuoteCard quote={quote} due={order.due} />}
+      {blockers && <WeightsForm blockers={blockers} onSaved={answer.retry} />}
+      {blockers?.map(blocker => !blocker.productId && <LostAddressNotice key={blocker.problem} orderId={order.id} blocker={blocker} />)}
       <Button kind="quiet" icon="storefront" label={t('orders.actions.pickup')} onPress={() => ask('pickup', order)} />
       {editing && <AddressSheet order={order} end={editing} onClose={() => setEditing(null)} />}
       {sheet}

@@ -4,7 +4,6 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { deliveryLine, productLine, type DraftLine } from '@storefront/core/rules/money/pricing';
 import { taxTermsFor } from '@storefront/core/rules/money/tax';
 import { planEdit, type EditPlan, type LineChanges } from '@storefront/core/rules/orders/edits';
-import { remainingQty } from '@storefront/core/rules/orders/orderFacts';
 import { joinPriced, type OrderItem } from '@storefront/core/rules/orders/orderItems';
 import { editOrder } from '@storefront/core/rules/orders/orderSteps';
 import { supplyOf, type StockLevels } from '@storefront/core/rules/orders/shortages';
@@ -30,9 +29,12 @@ import { usePricedProducts, withQty, type ProductChoice, type WantedLine } from 
 /** An item that the order already has, with the count that the seller wants. */
 export interface EditedLine {
   line: OrderItem;
+  had: number;
   count: number;
+  max: number;
   /** What each unit beyond the ordered ones costs. Undefined where no more can be had. */
   priceOfMore: number | undefined;
+  setCount: (count: number) => void;
 }
 
 export interface OrderEditing extends ProductChoice {
@@ -40,7 +42,6 @@ export interface OrderEditing extends ProductChoice {
   /** The order's own and those that are being added. */
   products: ShopProduct[];
   kept: EditedLine[];
-  setCount: (lineId: string, count: number) => void;
   fate: GoodsFate;
   payout: ViaChoice;
   /** Lines with only a name and a price, such as gift wrapping. */
@@ -90,19 +91,20 @@ export function useOrderEdit({ order, products: own, customer }: OrderRecords, o
     if (product?.active) return cart.priceOf(product);
     return kind === 'charge' ? unitPrice : undefined;
   }
-  const kept = unitsStillOn(order).map(({ line, qty: had }) => {
+  const kept = unitsStillOn(order).map(({ line, qty: had }): EditedLine => {
     const price = priceOfMore(line);
-    const most = line.kind === 'delivery' && way === 'pickup' ? 0 : price === undefined ? had : LIMITS.quantity;
-    return { line, count: Math.min(counts[line.id] ?? had, most), priceOfMore: price };
+    const max = price === undefined ? had : LIMITS.quantity;
+    const count = line.kind === 'delivery' && way === 'pickup' ? 0 : Math.min(counts[line.id] ?? had, max);
+    return { line, had, count, max, priceOfMore: price, setCount: next => setCounts(last => ({ ...last, [line.id]: next })) };
   });
 
-  const remove = fate.split(kept.map(({ line, count }) => ({ line, qty: Math.max(0, remainingQty(line) - count) })));
+  const remove = fate.split(kept.map(({ line, had, count }) => ({ line, qty: Math.max(0, had - count) })));
   const gains: DraftLine[] = [
-    ...kept.map(({ line, count, priceOfMore: unitPrice = 0 }) => {
+    ...kept.map(({ line, had, count, priceOfMore: unitPrice = 0 }) => {
       const { productId, name, note, taxPercent } = line;
       // A charge stores its tax percent and no rate id, so its rate is found by that percent.
       const taxRateId = productId ? catalog.get(productId)?.taxRateId : tax.rates.find(rate => rate.percent === taxPercent)?.id;
-      return { productId, serviceId: null, name, note, unitPrice, qty: count - remainingQty(line), taxRateId };
+      return { productId, serviceId: null, name, note, unitPrice, qty: count - had, taxRateId };
     }),
     ...cart.lines.map(({ product, qty, unitPrice }) => productLine(product, qty, unitPrice)),
     ...charges,
@@ -132,7 +134,6 @@ export function useOrderEdit({ order, products: own, customer }: OrderRecords, o
     setQty: (product, qty) => setWanted(last => withQty(last, product, qty)),
     products,
     kept,
-    setCount: (lineId, count) => setCounts(last => ({ ...last, [lineId]: count })),
     fate,
     payout,
     charges,

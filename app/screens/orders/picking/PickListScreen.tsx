@@ -6,7 +6,7 @@ import { addDays } from '@storefront/core/rules/time/days';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AwaitRead } from '../../../components/AwaitRead';
+import { ReadPending } from '../../../components/AwaitRead';
 import { Heading, Hint } from '../../../components/Copy';
 import { DateInput } from '../../../components/DateInput';
 import { EmptyState } from '../../../components/EmptyState';
@@ -97,27 +97,25 @@ export default function PickListScreen({ navigation, route }: StackProps<'PickLi
   const asked = route.params?.day ?? '';
   const day = isDay(asked) && asked > today ? asked : today;
   const dayLabel = dayName(day, today, useFormats());
-  const read = useRead('GET /stores/:id/pick-list', { query: { day } });
-  const printing = usePrinting(t('orders.pickList'), (store, formats) => pickSheet(read.data?.items ?? [], day, store, formats));
-  useHeaderButtons(read.data?.items.length ? [{ icon: 'print', label: t('packing.printList'), onPress: printing.start }] : []);
+  const { data: list, ...read } = useRead('GET /stores/:id/pick-list', { query: { day } });
+  const printing = usePrinting(t('orders.pickList'), (store, formats) => pickSheet(list?.items ?? [], day, store, formats));
+  useHeaderButtons(list?.items.length ? [{ icon: 'print', label: t('packing.printList'), onPress: printing.start }] : []);
   const seeNewOrders = (): void => navigation.navigate('Tabs', { screen: 'Orders', params: { tab: 'new' } }, { pop: true });
 
   return (
     <Screen scroll={false} top={<DayBar day={day} today={today} onChange={next => navigation.setParams({ day: next })} />}>
-      <AwaitRead read={read}>
-        {list =>
-          list.items.length === 0 ? (
-            <EmptyState
-              icon="checklist"
-              title={t('packing.nothingToPick', { day: dayLabel })}
-              message={t('packing.nothingToPickHint')}
-              action={{ label: t('packing.seeNewOrders'), icon: 'receipt-long', onPress: seeNewOrders }}
-            />
-          ) : (
-            <Products key={day} list={list} dayLabel={dayLabel} />
-          )
-        }
-      </AwaitRead>
+      {!list ? (
+        <ReadPending {...read} />
+      ) : list.items.length === 0 ? (
+        <EmptyState
+          icon="checklist"
+          title={t('packing.nothingToPick', { day: dayLabel })}
+          message={t('packing.nothingToPickHint')}
+          action={{ label: t('packing.seeNewOrders'), icon: 'receipt-long', onPress: seeNewOrders }}
+        />
+      ) : (
+        <Products key={day} list={list} dayLabel={dayLabel} />
+      )}
       {printing.sheet}
     </Screen>
   );

@@ -11,7 +11,7 @@ import type { IconName } from '../../../components/Icon';
 import { MenuItem } from '../../../components/MenuItem';
 import { orderName } from '../../../utils/orderWords';
 import { PackingSlipItem, ReceiptMenuItem } from '../../printing/printMenuItems';
-import { applies, type OrderSheetProps, type SheetKind } from './sheetKinds';
+import { applies, type Carried, type OrderSheetProps, type SheetKind } from './sheetKinds';
 import { undoLabel } from './undo';
 import { useAccept } from './useAccept';
 import { useConfirmLabel } from './useConfirm';
@@ -26,6 +26,7 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
   const isPaidFor = keptTotal(order) > 0;
   // Units that nothing was paid for are taken off in Edit, where there is one.
   const refundsItems = isAnswered && canTake(order, 'refundSome') && (isPaidFor || !canTake(order, 'edit') || order.status === 'fulfilled');
+  const lowerLabel = t(isPaidFor ? 'orderChanges.refund.amount' : 'orderChanges.refund.discount');
   const leaves = (icon: IconName, label: string, go: () => void): ReactElement => (
     <MenuItem
       icon={icon}
@@ -36,8 +37,8 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
       }}
     />
   );
-  const opens = (kind: SheetKind, icon: IconName, label: string, danger = false): ReactElement | false =>
-    applies(kind, order) && <MenuItem icon={icon} label={label} danger={danger} onPress={() => ask(kind, order)} />;
+  const opens = (kind: SheetKind, icon: IconName, label: string, carried?: Carried): ReactElement | false =>
+    applies(kind, order) && <MenuItem icon={icon} label={label} danger={kind === 'cancel'} onPress={() => ask(kind, order, carried)} />;
 
   return (
     <ActionSheet title={orderName(order)} onClose={onClose}>
@@ -58,14 +59,8 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
         {opens('note', 'edit-note', t('orders.actions.note'))}
         {leaves('replay', t('orderChanges.again'), () => navigation.navigate('NewOrder', { again: order.id }))}
         {refundsItems && opens('refund', 'currency-exchange', t('orders.actions.refund'))}
-        {isAnswered && applies('refund', order) && remainingValue(order) > 0 && (
-          <MenuItem
-            icon="price-change"
-            label={t(isPaidFor ? 'orderChanges.refund.amount' : 'orderChanges.refund.discount')}
-            onPress={() => ask('refund', order, { refundBy: 'amount' })}
-          />
-        )}
-        {isAnswered && opens('cancel', 'block', t('orders.actions.cancel'), true)}
+        {isAnswered && remainingValue(order) > 0 && opens('refund', 'price-change', lowerLabel, { refundBy: 'amount' })}
+        {isAnswered && opens('cancel', 'block', t('orders.actions.cancel'))}
       </View>
     </ActionSheet>
   );

@@ -1,3 +1,4 @@
+import { MINUTE } from '@storefront/core/rules/time/durations';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -21,7 +22,6 @@ import { useAnswers } from './useAnswers';
 import { useConfirm, useConfirmLabel } from './useConfirm';
 import { useMailsBuyer } from './useMailsBuyer';
 
-const MINUTE = 60_000;
 const WAITS = [15, 30, 45, 60, 2 * 60, 4 * 60].map(minutes => minutes * MINUTE);
 /** A promise of 10:35 reads better than one of 10:32, and is never earlier. */
 const ROUND_UP_TO = 5 * MINUTE;

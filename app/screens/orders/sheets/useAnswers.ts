@@ -1,10 +1,8 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
+import { Button } from '../../../components/Button';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 
-export type Answer = (
-  label: string,
-  send: () => void
-) => { label: string; progress?: WriteProgress; disabled: boolean; onPress: () => void };
+export type Answer = (label: string, send: () => void) => ComponentProps<typeof Button>;
 
 /** Gives the props of buttons that each send the same write. Only the one that was tapped shows its progress. */
 export function useAnswers(progress: WriteProgress): Answer {
