@@ -83,21 +83,26 @@ export function useRecordForm<T extends FieldValues>(record: T, options: RecordO
   const content = JSON.stringify(record);
   useEffect(() => followRecord(), [content]);
 
-  const handleSubmit: typeof form.handleSubmit = (save, onInvalid) =>
-    form.handleSubmit(async () => {
-      if (isReading.current) return;
-      isReading.current = true;
-      // If the read fails, so will the save, which then says why.
-      const theirs = (await latest?.().catch(() => undefined)) ?? live.current;
-      isReading.current = false;
+  async function joinAndSave(save: (values: T) => unknown): Promise<unknown> {
+    if (isReading.current) return;
+    isReading.current = true;
+    // If the read fails, so will the save, which then says why.
+    const theirs = (await latest?.().catch(() => undefined)) ?? live.current;
+    isReading.current = false;
 
-      const clashing = join(theirs);
-      if (clashing.length === 0) return (await form.trigger()) ? save(form.getValues()) : undefined;
-      for (const field of clashing) {
-        form.setError(field, { message: t('common.clash.field'), types: { theirs: String(theirs[field] ?? '') } });
-      }
-      setClash({ fields: clashing, theirs });
-    }, onInvalid) as never;
+    const clashing = join(theirs);
+    if (clashing.length === 0) return (await form.trigger()) ? save(form.getValues()) : undefined;
+    for (const field of clashing) {
+      form.setError(field, { message: t('common.clash.field'), types: { theirs: String(theirs[field] ?? '') } });
+    }
+    setClash({ fields: clashing, theirs });
+  }
+
+  const handleSubmit: typeof form.handleSubmit = (save, onInvalid) => async () => {
+    // Within the tap, React would draw the whole form for each stage of the check. After it, they are drawn as one.
+    await new Promise(resolve => setTimeout(resolve));
+    return form.handleSubmit(() => joinAndSave(save), onInvalid)() as never;
+  };
 
   function answer({ fields: clashing, theirs }: Clash<T>, keepsMine: boolean): void {
     setClash(undefined);
