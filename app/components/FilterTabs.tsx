@@ -14,7 +14,7 @@ interface Props<T> {
 }
 
 /** React Native gives `tab` no trait on iOS, so VoiceOver would not say that it can be tapped. */
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Underlined tabs across the top of a list. They scroll sideways when they do not fit. */
 export function FilterTabs<T extends string>({ tabs, value, onChange }: Props<T>): ReactElement {

@@ -5,7 +5,7 @@ import { matchesSearch, searchTermsOf } from '../text/search';
 const SHORTEST_BARCODE_PART = 4;
 
 export function searchItems(items: TillItem[], query: string): TillItem[] {
-  const terms = searchTermsOf(query);
+  const terms = query ? searchTermsOf(query) : [];
   if (terms.length === 0) return items;
   const code = query.length >= SHORTEST_BARCODE_PART ? barcodeKey(query) : null;
   const hits = items.filter(item => matchesSearch(item.searchText, terms, 0) || (code !== null && item.barcodeKey?.includes(code)));
