@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { t } from 'i18next';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useOnline } from '../hooks/data/useOnline';
 import type { PagedRead } from '../hooks/data/usePagedList';
@@ -10,10 +10,7 @@ import { ReadPending } from './AwaitRead';
 import { Banner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
-type PassedOn = 'extraData' | 'getItemType' | 'keyExtractor' | 'testID' | 'onScroll' | 'onViewableItemsChanged' | 'viewabilityConfig';
-
-interface Props<Item> extends Pick<FlashListProps<Item>, PassedOn> {
-  ref?: Ref<FlashListRef<Item>>;
+export interface ListProps<Item> {
   list: PagedRead<Item>;
   /** Rows are recycled, so give a row that holds state a `key`. */
   renderRow: (item: Item, index: number) => ReactElement;
@@ -21,8 +18,15 @@ interface Props<Item> extends Pick<FlashListProps<Item>, PassedOn> {
   empty: EmptyStateProps;
   /** Scrolls with the rows. */
   header?: ReactElement;
-  /** Lets no tap through to the rows, which still scroll. See `useTapPause`. */
-  isShielded?: boolean;
+  testID?: string;
+}
+
+type PassedOn = 'maxItemsInRecyclePool' | 'onScroll' | 'onViewableItemsChanged' | 'viewabilityConfig';
+
+interface Props<Item> extends ListProps<Item>, Pick<FlashListProps<Item>, PassedOn> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** Rows have just come or gone. They still scroll but take no tap, and the row that has come near the screen is drawn later. */
+  isShifting?: boolean;
 }
 
 /** As on a phone. The web's default draws twice as far beyond the screen. */
@@ -30,7 +34,7 @@ const DRAW_DISTANCE = 250;
 /** A screenful at once. By default rows come two at a time, with a layout after each pair. */
 const FIRST_ROWS = 16;
 
-export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, isShielded, ...rest }: Props<Item>): ReactElement {
+export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, isShifting, ...rest }: Props<Item>): ReactElement {
   const online = useOnline();
   const padding = { paddingTop: SPACE.sm, paddingBottom: SPACE.md + useBottomInset() };
   const [pulled, setPulled] = useState(false);
@@ -66,25 +70,22 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
           list.loadMore();
         }}
         onEndReachedThreshold={1.5}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isShifting ? DRAW_DISTANCE / 2 : DRAW_DISTANCE}
         overrideProps={{ initialDrawBatchSize: FIRST_ROWS }}
         refreshing={pulled}
         onRefresh={pull}
         // Otherwise a row that arrives at the top would land out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[padding, isShielded && styles.shielded]}
+        contentContainerStyle={[padding, isShifting && styles.shielded]}
         {...rest}
       />
     </View>
   );
 }
 
-/** A browser then moves a row without painting it again. */
-const PAINTED_APART: object | undefined = Platform.select({ web: { contain: 'content' } });
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   shielded: { pointerEvents: 'none' },
-  row: { ...COLUMN, ...PAINTED_APART, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  row: { ...COLUMN, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });

@@ -5,7 +5,10 @@ import { ToastHost } from './ToastHost';
 
 const METRICS = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 0, left: 0, right: 0, bottom: 0 } };
 
-test('a toast that comes just as the one before runs out stays for its own time', () => {
+test.each([
+  [{ title: 'Not saved', tone: 'danger' as const }, 6000],
+  [{ title: 'Order #1001 accepted', action: { label: 'Undo', onPress() {} } }, 10_000],
+])('a toast that comes just as the one before runs out stays for its own time: %j', (note, ms) => {
   jest.useFakeTimers();
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
@@ -15,12 +18,14 @@ test('a toast that comes just as the one before runs out stays for its own time'
   act(() => showToast({ title: 'Saved' }));
   act(() => {
     jest.advanceTimersByTime(2999);
-    showToast({ title: 'Order #1001 accepted', action: { label: 'Undo', onPress() {} } });
+    showToast(note);
     jest.advanceTimersByTime(1);
   });
 
-  act(() => jest.advanceTimersByTime(9000));
-  expect(screen.getByText('Undo')).toBeTruthy();
+  // React draws only at the end of each `act`.
+  for (let passed = 0; passed < 100; passed++) act(() => jest.advanceTimersByTime(1));
+  act(() => jest.advanceTimersByTime(ms - 1100));
+  expect(screen.getByText(note.title)).toBeTruthy();
   act(() => jest.advanceTimersByTime(1000));
-  expect(screen.queryByText('Undo')).toBeNull();
+  expect(screen.queryByText(note.title)).toBeNull();
 });

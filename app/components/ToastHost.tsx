@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -40,9 +40,7 @@ function ToastCard({ note: { title, detail, tone = 'success', action } }: { note
 }
 
 // The live region is always there and the words come and go, which is what makes a screen reader speak.
-function ToastRegion({ latest }: { latest?: ToastNote }): ReactElement {
-  // It slides in from out of sight, so the change that it tells of is drawn first.
-  const note = useDeferredValue(latest);
+function ToastRegion({ note }: { note?: ToastNote }): ReactElement {
   const { start, end } = useStore(headerEnds);
   const { left, right } = useSafeAreaInsets();
   const between = { paddingStart: left + SPACE.sm + start * SIZE.target, paddingEnd: right + SPACE.sm + end * SIZE.target };
@@ -53,7 +51,7 @@ function ToastRegion({ latest }: { latest?: ToastNote }): ReactElement {
   );
 }
 
-const CONFIG: ToastConfig = { note: ({ isVisible, props }) => <ToastRegion latest={isVisible ? props : undefined} /> };
+const CONFIG: ToastConfig = { note: ({ isVisible, props }) => <ToastRegion note={isVisible ? props : undefined} /> };
 
 /** Draws toasts over the header's title, clear of its buttons and of the screen's own controls. */
 export function ToastHost(): ReactElement {

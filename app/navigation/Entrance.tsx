@@ -48,17 +48,10 @@ function LoadedShop(): ReactElement {
   );
 }
 
-/** Home's figures and the Orders badge are asked for with the store, not after it. */
-function EarlySummary(): null {
-  useRead('GET /stores/:id/summary');
-  return null;
-}
-
 function LiveShop(): ReactElement {
   // Saved data shows at once. Fetching waits for the feed's cursor, or a change between the two would be missed.
   return (
     <IsRestoringProvider value={!useLiveReads()}>
-      <EarlySummary />
       <LoadedShop />
     </IsRestoringProvider>
   );

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { createStore } from 'zustand/vanilla';
+import { afterDrawing } from '../utils/afterDrawing';
 
 export interface ToastNote {
   title: string;
@@ -28,7 +29,9 @@ function present(): void {
 
 export function showToast(note: ToastNote): void {
   showing = { note, until: Date.now() + (note.action ? 10_000 : note.tone === 'danger' ? 6000 : 3000) };
-  present();
+  // The step that a toast offers to undo is drawn first.
+  if (note.action) afterDrawing(present);
+  else present();
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility([note.title, note.detail].join(' '));
 }

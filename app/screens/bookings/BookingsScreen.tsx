@@ -4,16 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Hint } from '../../components/Copy';
 import { FilterTabs } from '../../components/FilterTabs';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { TapShield } from '../../components/TapShield';
+import { WorkList } from '../../components/WorkList';
 import { useFormats } from '../../contexts/shop';
 import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
-import { useSeenInList } from '../../hooks/data/useAlerts';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useRead } from '../../hooks/data/useRead';
 import { useStoreDay } from '../../hooks/ui/useStoreDay';
-import { useTapPause } from '../../hooks/ui/useTapPause';
 import type { StackProps } from '../../navigation/routes';
 import { SPACE } from '../../utils/theme';
 import { BookingCard } from './BookingCard';
@@ -26,10 +23,6 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
   const view = VIEWS.find(known => known === route.params?.view) ?? 'upcoming';
   const list = usePagedList('GET /stores/:id/bookings', { query: { view } });
   const pending = useRead('GET /stores/:id/summary').data?.pendingBookings;
-  // Guards against a double tap: a confirmed request leaves the list, and the next one's button moves under the finger.
-  const paused = useTapPause(list.data?.filter(booking => booking.status === 'pending').length);
-  const onAlertShown = route.params?.show && ((): void => navigation.setParams({ show: undefined }));
-  const seeing = useSeenInList(list, { listKey: view, hasShifted: paused, onAlertShown });
   const create = { label: t('bookings.create'), onPress: () => navigation.navigate('NewBooking') };
   useHeaderButtons([{ icon: 'add', ...create }]);
 
@@ -42,31 +35,28 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
 
   return (
     <Screen scroll={false} top={<FilterTabs tabs={tabs} value={view} onChange={chosen => navigation.setParams({ view: chosen })} />}>
-      <TapShield up={paused} style={styles.fill}>
-        <PagedList
-          key={view}
-          list={list}
-          {...seeing}
-          extraData={today}
-          empty={{ icon: 'event', title: t(`bookings.empty.${view}.title`), message: t(`bookings.empty.${view}.message`), action: create }}
-          renderRow={(booking, index) => {
-            const day = dayOf(booking.start);
-            const before = list.data?.[index - 1];
-            return (
-              <>
-                {(!before || dayOf(before.start) !== day) && (
-                  <Hint bold role="heading" style={styles.day}>
-                    {heading(day)}
-                  </Hint>
-                )}
-                <BookingCard key={booking.id} booking={booking} />
-              </>
-            );
-          }}
-        />
-      </TapShield>
+      <WorkList
+        key={view}
+        list={list}
+        onAlertShown={route.params?.show && (() => navigation.setParams({ show: undefined }))}
+        empty={{ icon: 'event', title: t(`bookings.empty.${view}.title`), message: t(`bookings.empty.${view}.message`), action: create }}
+        renderRow={(booking, index) => {
+          const day = dayOf(booking.start);
+          const before = list.data?.[index - 1];
+          return (
+            <>
+              {(!before || dayOf(before.start) !== day) && (
+                <Hint bold role="heading" style={styles.day}>
+                  {heading(day)}
+                </Hint>
+              )}
+              <BookingCard key={booking.id} booking={booking} />
+            </>
+          );
+        }}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, day: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({ day: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs } });

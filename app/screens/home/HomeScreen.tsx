@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StoreSummary } from '@storefront/core/contract/stores';
 import { t } from 'i18next';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AwaitRead } from '../../components/AwaitRead';
 import { Button, SmallButton } from '../../components/Button';
@@ -22,7 +22,7 @@ import { RunningLow } from './RunningLow';
 import { TodayTiles } from './TodayTiles';
 import { UpNext } from './UpNext';
 
-const Figures = memo(function Figures({ figures }: { figures: StoreSummary }): ReactElement {
+function Figures({ figures }: { figures: StoreSummary }): ReactElement {
   const navigation = useNavigation<TabProps<'Home'>['navigation']>();
   const isWide = useTwoPane();
   return (
@@ -45,18 +45,12 @@ const Figures = memo(function Figures({ figures }: { figures: StoreSummary }): R
       </Stack>
     </>
   );
-});
-
-/** Home stays behind the other tabs, so its new figures are drawn after whatever the seller tapped there. */
-function Today(): ReactElement {
-  const summary = useSummary();
-  const data = useDeferredValue(summary.data);
-  return <AwaitRead read={{ ...summary, data }}>{figures => <Figures figures={figures} />}</AwaitRead>;
 }
 
 export default function HomeScreen(): ReactElement {
   const store = useShop();
   const date = useFormats().date(useNow());
+  const summary = useSummary();
   const publish = useStoreEdit();
 
   return (
@@ -73,7 +67,7 @@ export default function HomeScreen(): ReactElement {
             <Button compact label={t('home.publish')} progress={publish} onPress={() => publish.run({ body: { published: true } })} />
           </Notice>
         )}
-        <Today />
+        <AwaitRead read={summary}>{figures => <Figures figures={figures} />}</AwaitRead>
       </ScrollView>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { Route } from '@storefront/core/contract/endpoints';
-import { hashKey, notifyManager, QueryClient, type DehydrateOptions, type QueryKey } from '@tanstack/react-query';
+import { hashKey, QueryClient, type DehydrateOptions, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import debounce from 'lodash.debounce';
 import { savedReads } from '../../repositories/savedReads';
@@ -24,16 +24,7 @@ export const readKey = (route: ReadRoute, { params = {}, query = {} }: Pick<Loos
   query,
 ];
 
-/** Left alone, each change to the cache gets a timer and a render of its own, and one reply changes several reads. */
-function renderChangesTogether(): void {
-  const waiting: (() => void)[] = [];
-  notifyManager.setScheduler(notify => {
-    if (waiting.push(notify) === 1) setTimeout(() => waiting.splice(0).forEach(run => run()));
-  });
-}
-
 export function newReadCache(): QueryClient {
-  renderChangesTogether();
   return new QueryClient({
     defaultOptions: {
       // The event feed says when data is out of date, so age alone matters little.

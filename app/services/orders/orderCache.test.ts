@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { numbered, pageOf, revised } from '../../testing/orderReplies';
+import { afterDrawing } from '../../utils/afterDrawing';
 import { COUNTS_QUERY, fileOrders, keepOrders } from './orderCache';
 import { followOrderEvents } from './orderFeed';
 import { readKey } from '../api/reads';
@@ -27,13 +28,14 @@ function cacheWith(...pages) {
   };
 }
 
-test('a reply moves the order between lists and counts, once however often it comes', () => {
+test('a reply moves the order between lists and counts, once however often it comes', async () => {
   const [one, two] = [numbered(1), numbered(2)];
   const { cache, rows, counts } = cacheWith([one, two]);
   const accepted = revised(one, { status: 'accepted' });
   keepOrders(cache, [accepted]);
   keepOrders(cache, [accepted]);
   expect([rows(NEW), rows(IN_PROGRESS)]).toEqual([[two], [accepted]]);
+  await new Promise(afterDrawing);
   expect(counts()).toMatchObject({ new: 1, in_progress: 1 });
 });
 
@@ -76,14 +78,16 @@ test('patching a list that is out of date leaves it marked so', async () => {
   expect(cache.getQueryState(NEW).isInvalidated).toBe(true);
 });
 
-test('counts are left to the server when the feed tells of an action before its reply', () => {
+test.each(['before', 'just after'])('counts are left to the server when the feed tells of an action %s its reply', async when => {
   const order = numbered(1);
   const { cache, call, hear, counts } = cacheWith([order]);
   const accepted = revised(order, { status: 'accepted' });
   call.mockResolvedValue(accepted);
+  if (when === 'just after') keepOrders(cache, [accepted]);
   hear([changed(accepted)]);
   cache.setQueryData(countsKey, pageOf([accepted]));
-  keepOrders(cache, [accepted]);
+  if (when === 'before') keepOrders(cache, [accepted]);
+  await new Promise(afterDrawing);
   expect(counts()).toMatchObject({ new: 0, in_progress: 1 });
 });
 

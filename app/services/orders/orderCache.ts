@@ -7,6 +7,7 @@ import { belongsIn, countedViews, listOrderOf, type CountName, type OrderView } 
 import type { StoreClock } from '@storefront/core/rules/orders/orderTimes';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { afterDrawing } from '../../utils/afterDrawing';
 import { isPagedRead, patchNowAndOnArrival, patchRead, readKey } from '../api/reads';
 
 type OrderPage = ReplyOf<'GET /stores/:id/orders'>;
@@ -150,11 +151,13 @@ export function keepOrders(cache: QueryClient, orders: readonly ShopOrder[]): vo
   const { heard } = versionsIn(cache);
   const ids = new Set(orders.map(order => order.id));
   const cached = newestById(cachedOrders(cache).filter(order => ids.has(order.id)));
-  // Where the feed was quicker than the reply, the counts are being read from the server already.
-  const moves = orders.flatMap((after): [ShopOrder, ShopOrder][] => {
-    const before = cached.get(after.id);
-    return before && revisionOf(after) > Math.max(revisionOf(before), heard.get(after.id) ?? 0) ? [[before, after]] : [];
-  });
   fileOrders(cache, orders);
-  if (moves.length > 0) shiftCounts(cache, moves);
+  afterDrawing(() => {
+    // Where the feed was quicker, the counts are being read from the server already.
+    const moves = orders.flatMap((after): [ShopOrder, ShopOrder][] => {
+      const before = cached.get(after.id);
+      return before && revisionOf(after) > Math.max(revisionOf(before), heard.get(after.id) ?? 0) ? [[before, after]] : [];
+    });
+    if (moves.length > 0) shiftCounts(cache, moves);
+  });
 }

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReplyOf } from '@storefront/core/contract/endpoints';
-import type { StoreSummary } from '@storefront/core/contract/stores';
 import { t } from 'i18next';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -25,21 +23,10 @@ interface Props {
   onSelect?: () => void;
 }
 
-interface Counts {
-  tally?: ReplyOf<'GET /stores/:id/orders'>;
-  summary?: StoreSummary;
-}
-
-const CountedFilters = memo(function CountedFilters({
-  place,
-  onShow,
-  search,
-  onSearch,
-  onSelect,
-  tally,
-  summary,
-}: Props & Counts): ReactElement {
+export const OrderFilters = memo(function OrderFilters({ place, onShow, search, onSearch, onSelect }: Props): ReactElement {
   const navigation = useNavigation();
+  const tally = useRead('GET /stores/:id/orders', { query: COUNTS_QUERY }).data;
+  const summary = useSummary().data;
   const { filter, stage } = place;
   const tab = filter || search ? null : place.tab;
   const show = (next: Partial<OrderPlace>): void => onShow({ tab: place.tab, filter: undefined, stage: undefined, ...next });
@@ -120,13 +107,6 @@ const CountedFilters = memo(function CountedFilters({
     </View>
   );
 });
-
-/** New counts are drawn after the rows that a tap has changed. For that, the props must keep their identity until they change. */
-export function OrderFilters(props: Props): ReactElement {
-  const tally = useDeferredValue(useRead('GET /stores/:id/orders', { query: COUNTS_QUERY }).data);
-  const summary = useDeferredValue(useSummary().data);
-  return <CountedFilters {...props} tally={tally} summary={summary} />;
-}
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -SPACE.md },

@@ -5,12 +5,11 @@ import { storeDay } from '@storefront/core/rules/time/calendar';
 import { t } from 'i18next';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AlertSlot } from '../../../components/AlertSlot';
-import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
-import { NO_SALE, SeenWhileOpen, useSeenInList } from '../../../hooks/data/useAlerts';
+import { WorkList } from '../../../components/WorkList';
+import { NO_SALE, SeenWhileOpen } from '../../../hooks/data/useAlerts';
 import { useStoreClock } from '../../../hooks/ui/useStoreClock';
 import { useOrderList } from './useOrderList';
-import { useTapPause } from '../../../hooks/ui/useTapPause';
 import { useOrderSheets } from '../sheets/useOrderSheets';
 import { UnmatchedPayments } from '../../pos/UnmatchedPayments';
 import { BatchBar, type BatchAction } from './BatchBar';
@@ -63,7 +62,6 @@ export function OrderList({ tab, filter, stage, onShow, onAlertShown, openId, on
   const shown = useMemo(() => ({ tab, filter, stage }), [tab, filter, stage]);
   const view = useMemo(() => viewAt(shown, search, today), [shown, search, today]);
   const list = useOrderList(view, clock, ticked ? LIMITS.bulkOrders : undefined);
-  const paused = useTapPause(list.shifts);
 
   const place = filter ?? stage ?? tab;
   const { follow, stop } = selection;
@@ -71,9 +69,7 @@ export function OrderList({ tab, filter, stage, onShow, onAlertShown, openId, on
   useEffect(() => stop, [stop, place, search]);
   useEffect(() => setSearch(''), [place]);
 
-  const listKey = `${place} ${search}`;
   if (onAlertShown && search) setSearch('');
-  const seeing = useSeenInList(list, { listKey, hasShifted: paused, onAlertShown });
 
   const [offeredAt, setOfferedAt] = useState<string>();
   const first = list.data?.[0];
@@ -119,12 +115,11 @@ export function OrderList({ tab, filter, stage, onShow, onAlertShown, openId, on
       }
       footer={ticked && <BatchBar action={action} list={list} selection={selection} onHeldBack={setResult} />}
     >
-      <PagedList
-        key={listKey}
-        {...seeing}
+      <WorkList
+        key={`${place} ${search}`}
         testID="order-list"
         list={list}
-        isShielded={paused}
+        onAlertShown={onAlertShown}
         header={filter === 'attention' ? <UnmatchedPayments /> : undefined}
         empty={{
           icon: EMPTY_ICONS[place],

@@ -1,7 +1,7 @@
 import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { belongsIn, inListOrder, listOrderOf, type OrderView } from '@storefront/core/rules/orders/orderLists';
 import { isLate, type StoreClock } from '@storefront/core/rules/orders/orderTimes';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useServices } from '../../../contexts/services';
 import { usePagedList, type PagedRead } from '../../../hooks/data/usePagedList';
 import { useRead } from '../../../hooks/data/useRead';
@@ -10,17 +10,6 @@ import { listReads, newestById, viewOf } from '../../../services/orders/orderCac
 
 /** Rows leave as they are dealt with, so a list that has run this low reads on without being scrolled. */
 const LEAST_ROWS = 20;
-
-interface OrderList extends PagedRead<ShopOrder> {
-  /** Grows each time a row is replaced by another, or its next step changes. */
-  shifts: number;
-}
-
-const hasShifted = (before: readonly ShopOrder[], after: readonly ShopOrder[]): boolean =>
-  before.some(({ id, status, due }, index) => {
-    const now = after[index];
-    return now?.id !== id || now.status !== status || now.due !== due;
-  });
 
 /** The late orders, which head a list by due time even if they lie beyond its loaded pages. */
 function useLateOrders(isWanted: boolean): ShopOrder[] | undefined {
@@ -34,7 +23,7 @@ function useLateOrders(isWanted: boolean): ShopOrder[] | undefined {
 }
 
 /** `view` and `clock` must keep their identity until they change. */
-export function useOrderList(view: OrderView, clock: StoreClock, leastRows = LEAST_ROWS): OrderList {
+export function useOrderList(view: OrderView, clock: StoreClock, leastRows = LEAST_ROWS): PagedRead<ShopOrder> {
   const list = usePagedList('GET /stores/:id/orders', { query: view, patchedLive: true });
   const late = useLateOrders(view.sort === 'due' && list.hasMore);
   const rows = useMemo(() => {
@@ -46,16 +35,10 @@ export function useOrderList(view: OrderView, clock: StoreClock, leastRows = LEA
     return sorted.sort((a, b) => Number(comesFirst(b)) - Number(comesFirst(a)));
   }, [list.data, late, view, clock]);
 
-  const [seen, setSeen] = useState({ view, rows, shifts: 0 });
-  if (seen.rows !== rows) {
-    const shifted = seen.view === view && hasShifted(seen.rows ?? [], rows ?? []);
-    setSeen({ view, rows, shifts: seen.shifts + Number(shifted) });
-  }
-
   const isLow = list.hasMore && !list.error && (rows?.length ?? 0) < leastRows;
   useEffect(() => {
     if (isLow) list.loadMore();
   });
 
-  return { ...list, data: list.hasMore && rows?.length === 0 ? undefined : rows, shifts: seen.shifts };
+  return { ...list, data: list.hasMore && rows?.length === 0 ? undefined : rows };
 }
