@@ -30,8 +30,8 @@ export const orderSheets = {
   },
 
   close: {
-    rejectTitle: 'Reject order #{{number}}',
-    cancelTitle: 'Cancel order #{{number}}',
+    reject: { title: 'Reject order #{{number}}', alone: 'Reject order', andRefund: 'Reject and refund {{amount}}' },
+    cancel: { title: 'Cancel order #{{number}}', alone: 'Cancel order', andRefund: 'Cancel and refund {{amount}}' },
     reason: 'Reason',
     told: {
       byMail: 'The buyer is mailed this reason.',
@@ -48,9 +48,6 @@ export const orderSheets = {
       asked: 'Buyer asked to cancel',
       uncollected: 'Never collected',
     },
-    reject: 'Reject order',
-    rejectAndRefund: 'Reject and refund {{amount}}',
-    cancelAndRefund: 'Cancel and refund {{amount}}',
   },
   goods: {
     shop: { question: 'Do the items go back in stock?', back: 'Yes, all', gone: 'No, write them off', some: 'Only some' },

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Caption, Label } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
-import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
+import { CENTRED, RADIUS, SPACE, themedStyles } from '../../utils/theme';
 import { distanceOf, type TripEnd } from './tripWords';
 
 export const MAP_HEIGHT = 200;
@@ -68,19 +68,12 @@ export function TripSketch({ trip }: { trip: Trip }): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
-  ground: {
-    height: MAP_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    direction: 'ltr',
-    backgroundColor: colors.tones.info.tint,
-  },
+  ground: { ...CENTRED, height: MAP_HEIGHT, overflow: 'hidden', direction: 'ltr', backgroundColor: colors.tones.info.tint },
   line: { position: 'absolute', backgroundColor: colors.primary, opacity: 0.12 },
   upright: { top: 0, bottom: 0, width: StyleSheet.hairlineWidth },
   level: { left: 0, right: 0, height: StyleSheet.hairlineWidth },
   dot: { position: 'absolute', width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADIUS.full, backgroundColor: colors.primary },
-  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: RADIUS.full, alignItems: 'center', justifyContent: 'center' },
+  marker: { ...CENTRED, width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: RADIUS.full },
   pickup: { backgroundColor: colors.primary },
   dropoff: { backgroundColor: colors.pay },
   placed: { position: 'absolute', boxShadow: `0 0 0 3px ${colors.surface}` },

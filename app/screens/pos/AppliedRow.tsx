@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Copy, Hint } from '../../components/Copy';
 import type { IconName } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
+import { CloseButton } from '../../components/IconButton';
 import { IconSquare } from '../../components/IconSquare';
 import { Stack } from '../../components/Stack';
 import { useTill } from '../../contexts/till';
@@ -31,7 +31,7 @@ export function AppliedRow({ icon, title, detail, onRemove }: Props): ReactEleme
         <Copy numberOfLines={2}>{title}</Copy>
         {!!detail && <Hint>{detail}</Hint>}
       </Stack>
-      <IconButton icon="close" color="muted" label={t('pos.removeNamed', { name: title })} onPress={onRemove} />
+      <CloseButton label={t('pos.removeNamed', { name: title })} onPress={onRemove} />
     </Stack>
   );
 }

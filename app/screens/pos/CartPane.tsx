@@ -20,8 +20,8 @@ import { useLargeText } from '../../hooks/ui/useLargeText';
 import { cartIdOf, EMPTY_CART } from '../../services/till/counter';
 import { SIZE, SPACE } from '../../utils/theme';
 import { CartCustomer } from './AppliedRow';
-import { CodeEntry } from './CodeEntry';
 import { TillCustomerSheet } from './TillCustomerSheet';
+import { CodeEntry } from './typedCodes';
 import type { BilledCart } from './useBill';
 
 export function CartPane({ onBack, ...priced }: BilledCart & { onBack?: () => void }): ReactElement {
@@ -43,7 +43,7 @@ export function CartPane({ onBack, ...priced }: BilledCart & { onBack?: () => vo
     <>
       <Stack row gap="xs" style={[styles.header, !onBack && styles.inset]}>
         {onBack && <IconButton icon="arrow-back" label={t('pos.backToItems')} onPress={onBack} />}
-        <Heading style={styles.fill}>{t('pos.cart')}</Heading>
+        <Heading grow>{t('pos.cart')}</Heading>
         {cart.lines.length > 0 && <Button compact kind="quietDanger" label={t('pos.clear')} onPress={() => setAsking('clear')} />}
       </Stack>
       <Divider />
@@ -102,7 +102,6 @@ const styles = StyleSheet.create({
   header: { minHeight: SIZE.control + SPACE.xs, paddingHorizontal: SPACE.sm },
   inset: { paddingStart: SPACE.md },
   totals: { marginTop: 'auto' },
-  fill: { flex: 1 },
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, padding: SPACE.md, gap: 12 },
 });

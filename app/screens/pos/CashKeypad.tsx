@@ -9,7 +9,7 @@ import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { useFormats } from '../../contexts/shop';
 import { deviceLanguage } from '../../services/device/deviceLanguage';
-import { RADIUS, SIZE, themedStyles } from '../../utils/theme';
+import { CENTRED, RADIUS, SIZE, themedStyles } from '../../utils/theme';
 
 interface Props {
   total: number;
@@ -80,12 +80,5 @@ export function CashKeypad({ total, keyed, onChange }: Props): ReactElement {
 
 const useStyles = themedStyles(colors => ({
   outcome: { flexGrow: 1, alignItems: 'flex-end' },
-  key: {
-    flex: 1,
-    minHeight: SIZE.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.tones.neutral.tint,
-  },
+  key: { ...CENTRED, flex: 1, minHeight: SIZE.control, borderRadius: RADIUS.md, backgroundColor: colors.tones.neutral.tint },
 }));

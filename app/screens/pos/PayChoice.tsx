@@ -11,9 +11,8 @@ import { useFormats } from '../../contexts/shop';
 import { useOnline } from '../../hooks/data/useOnline';
 import { CartProblem } from './CartProblem';
 import { CashKeypad, cashReceived } from './CashKeypad';
-import { CodeEntry } from './CodeEntry';
+import { CodeEntry, useTypedCodes } from './typedCodes';
 import type { Checkout } from './useTendering';
-import { useTypedCodes } from './useTypedCodes';
 
 export type SaleMethod = ShopOrder['paymentMethod'];
 

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { ReadPending } from '../../components/AwaitRead';
 import { Screen } from '../../components/Screen';
 import { useTill } from '../../contexts/till';
-import { useBill } from './useBill';
 import { useOnline } from '../../hooks/data/useOnline';
 import { ScanContext } from '../../hooks/forms/useScanGuard';
 import { useTwoPane } from '../../hooks/ui/useTwoPane';
@@ -19,8 +18,9 @@ import { ChargeBar } from './ChargeBar';
 import { CheckoutSheet } from './CheckoutSheet';
 import { ItemPane } from './ItemPane';
 import { TillBanners } from './TillBanners';
+import { useTypedCodes } from './typedCodes';
+import { useBill } from './useBill';
 import { useScanning } from './useScanning';
-import { useTypedCodes } from './useTypedCodes';
 
 function OpenTill({ copy, navigation, route }: TabProps<'Pos'> & { copy: IndexedCopy }): ReactElement {
   const styles = useStyles();

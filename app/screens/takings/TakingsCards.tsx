@@ -22,21 +22,13 @@ export function TakingsCards({ takings, days }: { takings: Takings; days: Taking
   const { received, returned, taxes, bookedLater } = takings;
   const opens = (figure: Omit<StackRoutes['TakingsMoves'], keyof TakingsDays>) => (): void =>
     navigation.navigate('TakingsMoves', { ...days, ...figure });
-  const tenderRow = (kind: 'received' | 'returned', tender: (typeof TENDERS)[number]): ReactElement => (
-    <ListRow
-      key={tender}
-      icon={METHOD_ICONS[tender]}
-      tone={kind === 'received' ? 'success' : 'neutral'}
-      title={t(`takings.tenders.${tender}`)}
-      subtitle={
-        kind === 'received' && returned[tender] > 0
-          ? t('takings.afterRefunds', { amount: money(received[tender] - returned[tender]) })
-          : undefined
-      }
-      trailing={money(takings[kind][tender])}
-      onPress={opens({ kind, tender })}
-    />
-  );
+  function tenderRow(kind: 'received' | 'returned', tender: (typeof TENDERS)[number]): ReactElement {
+    const isIn = kind === 'received';
+    const look = { icon: METHOD_ICONS[tender], tone: isIn ? 'success' : 'neutral', title: t(`takings.tenders.${tender}`) } as const;
+    const net = isIn && returned[tender] > 0 ? t('takings.afterRefunds', { amount: money(received[tender] - returned[tender]) }) : '';
+    return <ListRow key={tender} {...look} subtitle={net} trailing={money(takings[kind][tender])} onPress={opens({ kind, tender })} />;
+  }
+  const taken = TENDERS.filter(tender => tender === 'cash' || tender === 'card' || received[tender] > 0);
   const refunded = TENDERS.filter(tender => returned[tender] > 0);
 
   return (
@@ -73,9 +65,7 @@ export function TakingsCards({ takings, days }: { takings: Takings; days: Taking
         </Card>
       )}
       <Card rows title={t('takings.kinds.received')} testID="received">
-        {TENDERS.filter(tender => tender === 'cash' || tender === 'card' || received[tender] > 0).map(tender =>
-          tenderRow('received', tender)
-        )}
+        {taken.map(tender => tenderRow('received', tender))}
       </Card>
       {refunded.length > 0 && (
         <Card rows title={t('takings.kinds.returned')} testID="returned">

@@ -44,6 +44,8 @@ export interface SaleQueue {
   release(sales: TillSale[]): Promise<void>;
 }
 
+const idsOf = (sales: TillSale[]): string[] => sales.map(sale => sale.offlineId);
+
 export const hasNotArrived = ({ status }: QueueEntry): boolean => status === 'waiting' || status === 'refused';
 
 export function saleRequest(sale: TillSale): InputOf<'POST /pos/orders'> {
@@ -100,10 +102,7 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
   }
 
   async function markSynced(sales: TillSale[], orders: ShopOrder[]): Promise<void> {
-    update(
-      sales.map(sale => sale.offlineId),
-      { status: 'synced', error: undefined }
-    );
+    update(idsOf(sales), { status: 'synced', error: undefined });
     orders.forEach(onSynced);
     // If either fails, the sale is sent again after a restart, which the server answers with the same order.
     await Promise.all([isOpen() && storeSynced(sales), eraseQueued(sales)]).catch(error =>
@@ -209,7 +208,7 @@ export function newSaleQueue({ api, storeId, isOpen }: TillScope, onSynced: (ord
     },
     async release(sales) {
       if (sales.length === 0) return;
-      drop(new Set(sales.map(sale => sale.offlineId)));
+      drop(new Set(idsOf(sales)));
       await eraseSynced(sales);
     },
   };

@@ -18,8 +18,7 @@ import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { orderName } from '../../../utils/orderWords';
 import { AddressButtons, Addressee } from './Addressee';
-import { CarrierFields, parcelsIn, postDraftOf } from './postForm';
-import { UsedNumberNotice } from './UsedNumberNotice';
+import { CarrierFields, parcelsIn, postDraftOf, UsedNumberNotice } from './postForm';
 
 const FIELD = 'parcels.0.trackingNumber';
 

@@ -10,10 +10,14 @@ import { useFieldArray, useWatch, type Control, type UseFormReturn } from 'react
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
-import { IconButton } from '../../../components/IconButton';
+import { CloseButton, IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
 import { ScannerSheet } from '../../../components/ScannerSheet';
-import { UsedNumberNotice } from './UsedNumberNotice';
+import { useRead } from '../../../hooks/data/useRead';
+import { useSettled } from '../../../hooks/forms/useSettled';
+import { orderName } from '../../../utils/orderWords';
 
+const SHORTEST_NUMBER = 6;
 const OTHER_CARRIER = 'other';
 const BLANK_PARCEL = { trackingNumber: '', trackingUrl: '' };
 
@@ -53,6 +57,16 @@ export function CarrierFields({ control }: { control: Control<PostDraft> }): Rea
   );
 }
 
+/** Questions a tracking number that another order was posted with. Two orders may share a box, so it is allowed. */
+export function UsedNumberNotice({ orderId, number: typed }: { orderId: string; number: string }): ReactElement | null {
+  const number = useSettled(typed).toUpperCase();
+  const { data } = useRead('GET /stores/:id/orders', { query: { q: number, limit: 5 }, enabled: number.length >= SHORTEST_NUMBER });
+  const holder = data?.items.find(
+    ({ id, parcels }) => id !== orderId && parcels.some(parcel => parcel.trackingNumber?.toUpperCase() === number)
+  );
+  return holder ? <Notice revealed tone="warning" message={t('parcels.alreadyOn', { number, name: orderName(holder) })} /> : null;
+}
+
 /** The tracking of each parcel of one order. */
 export function ParcelFields({ form, orderId }: { form: UseFormReturn<PostDraft>; orderId: string }): ReactElement {
   const { control } = form;
@@ -79,7 +93,7 @@ export function ParcelFields({ form, orderId }: { form: UseFormReturn<PostDraft>
         const buttons = (
           <>
             <IconButton icon="qr-code-scanner" label={t('parcels.scanNumber', { field: label })} onPress={() => setScanningFor(index)} />
-            {!isOnly && <IconButton icon="close" color="muted" label={t('parcels.remove', { place })} onPress={() => remove(index)} />}
+            {!isOnly && <CloseButton label={t('parcels.remove', { place })} onPress={() => remove(index)} />}
           </>
         );
         return (

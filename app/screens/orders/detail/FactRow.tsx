@@ -4,7 +4,7 @@ import { Copy, Hint, type Ink } from '../../../components/Copy';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
-import { RADIUS, SIZE, SPACE } from '../../../utils/theme';
+import { RADIUS, ROW, SIZE, SPACE } from '../../../utils/theme';
 
 interface Props {
   icon: IconName;
@@ -42,14 +42,6 @@ export function FactRow({ icon, title, detail, amount, color, change }: Props): 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZE.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginHorizontal: -SPACE.sm,
-    paddingHorizontal: SPACE.sm,
-    borderRadius: RADIUS.md,
-  },
+  row: { ...ROW, minHeight: SIZE.target, gap: 12, marginHorizontal: -SPACE.sm, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md },
   amount: { fontVariant: ['tabular-nums'] },
 });

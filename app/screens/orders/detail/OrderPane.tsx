@@ -24,7 +24,7 @@ import { PaymentCard } from './PaymentCard';
 import { TimelineCard } from './TimelineCard';
 
 /** The next step, the likeliest other action beside it, and the menu for the rest. */
-export function OrderActions({ order, ask }: AboutOrder): ReactElement {
+function OrderActions({ order, ask }: AboutOrder): ReactElement {
   const hasStep = nextStep(order) !== null;
   const navigation = useNavigation();
 

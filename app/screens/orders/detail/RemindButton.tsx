@@ -3,14 +3,14 @@ import { recentReminder, uncollectedSince } from '@storefront/core/rules/orders/
 import { dialString } from '@storefront/core/rules/text/phones';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
+import { SmallButton } from '../../../components/Button';
 import { Hint } from '../../../components/Copy';
 import { useFormats } from '../../../contexts/shop';
-import { useMailsBuyer } from '../sheets/useMailsBuyer';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import { textNumber, writeTo } from '../../../services/device/contactLinks';
 import { showToast } from '../../../services/toasts';
 import { clockTime } from '../../../utils/orderWords';
+import { useMailsBuyer } from '../sheets/useMailsBuyer';
 
 /** Mails the buyer. One whom mail cannot reach is written to from the seller's own phone. */
 function Remind({ order }: { order: ShopOrder }): ReactElement | null {
@@ -21,23 +21,13 @@ function Remind({ order }: { order: ShopOrder }): ReactElement | null {
   const phone = dialString(order.customer?.phone ?? null);
   const email = order.customer?.email;
   const ways = [
-    byMail && { label: t('due.remind'), act: () => remind.run(order) },
-    phone && { label: t('due.remindByText'), act: () => textNumber(phone) },
-    email && { label: t('due.remindByOwnMail'), act: () => writeTo(email) },
+    byMail && { label: t('due.remind'), onPress: () => remind.run(order) },
+    phone && { label: t('due.remindByText'), onPress: () => textNumber(phone) },
+    email && { label: t('due.remindByOwnMail'), onPress: () => writeTo(email) },
   ];
   const way = ways.find(Boolean);
   if (!way) return null;
-  const { label, act } = way;
-  return (
-    <Button
-      compact
-      kind="secondary"
-      label={label}
-      spokenLabel={t('orders.onOrder', { action: label, number: order.number })}
-      progress={remind}
-      onPress={act}
-    />
-  );
+  return <SmallButton {...way} spokenLabel={t('orders.onOrder', { action: way.label, number: order.number })} progress={remind} />;
 }
 
 /** Shows only on an order that nobody has collected. */

@@ -51,7 +51,7 @@ function Entry({ order, entry }: { order: ShopOrder; entry: TimelineEntry }): Re
       </View>
       <Stack grow gap="none" style={!isLast && styles.spaced}>
         <Stack row spread>
-          <Label style={styles.words}>{entry.type === 'note' ? t('orders.detail.private') : entryTitle(order, entry)}</Label>
+          <Label grow>{entry.type === 'note' ? t('orders.detail.private') : entryTitle(order, entry)}</Label>
           <Hint>{clockTime(entry.at, formats)}</Hint>
         </Stack>
         {!!detail && <Hint>{detail}</Hint>}
@@ -85,5 +85,4 @@ const useStyles = themedStyles(colors => ({
   latest: { backgroundColor: colors.primary },
   thread: { flex: 1, width: 2, backgroundColor: colors.divider },
   spaced: { paddingBottom: 12 },
-  words: { flex: 1 },
 }));

@@ -2,9 +2,10 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { Card } from '../../../components/Card';
 import { Chip, ChipChoices } from '../../../components/Chip';
+import { useField } from '../../../components/form/FieldFrame';
 import { TextField } from '../../../components/form/TextField';
 import { PinQuestion } from '../../../components/PinQuestion';
 import { usePagedList } from '../../../hooks/data/usePagedList';
@@ -73,17 +74,12 @@ function LastAddress({ customerId }: { customerId: string }): ReactElement | nul
 /** It needs a `FormProvider` whose values hold `HandoverValues`. */
 export function HandoverCard({ customerId, children }: { customerId: string | null | undefined; children?: ReactNode }): ReactElement {
   const { control } = useFormContext<HandoverValues>();
-  const { field } = useController({ control, name: 'fulfilment' });
+  const way = useField({ control, name: 'fulfilment' });
   return (
     <Card title={t('newOrder.handover')}>
-      <ChipChoices
-        label={t('newOrder.handover')}
-        choices={WAYS.map(value => ({ value, label: t(`orders.${value}`) }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      {field.value === 'delivery' && <AddressField />}
-      {field.value === 'delivery' && !!customerId && <LastAddress customerId={customerId} />}
+      <ChipChoices {...way} label={t('newOrder.handover')} choices={WAYS.map(value => ({ value, label: t(`orders.${value}`) }))} />
+      {way.value === 'delivery' && <AddressField />}
+      {way.value === 'delivery' && !!customerId && <LastAddress customerId={customerId} />}
       {children}
       <TextField control={control} name="note" label={t('newOrder.note')} hint={t('newOrder.noteHint')} kind="note" optional />
     </Card>

@@ -1,9 +1,9 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { Card, Divider } from '../../../components/Card';
-import type { FieldProps } from '../../../components/form/FieldFrame';
+import { useField, type FieldProps } from '../../../components/form/FieldFrame';
 import { LabelledChips } from '../../../components/form/LabelledChips';
 import { TextField } from '../../../components/form/TextField';
 import { SumRows } from '../../../components/SumRows';
@@ -23,20 +23,15 @@ function CodeField({ problem, unknown, ...field }: FieldProps<NewOrderValues> & 
 
 export function PaymentTermsCard({ control, cart }: { control: Control<NewOrderValues>; cart: PricedCart }): ReactElement {
   const { money } = useFormats();
-  const { field: method } = useController({ control, name: 'paymentMethod' });
+  const method = useField({ control, name: 'paymentMethod' });
+  const methods = METHODS.map(value => ({ value, label: t(`orders.payment.method.${value}`) }));
   const { couponProblem, giftCard } = cart;
   const giftStanding = giftCard === null ? 'unknown' : giftCard?.status;
 
   return (
     <Card title={t('orders.payment.title')} testID="payment-terms">
       {(cart.total > 0 || cart.lines.length === 0) && (
-        <LabelledChips
-          label={t('newOrder.paysBy')}
-          hint={t('newOrder.paysLater')}
-          choices={METHODS.map(value => ({ value, label: t(`orders.payment.method.${value}`) }))}
-          value={method.value}
-          onChange={method.onChange}
-        />
+        <LabelledChips {...method} label={t('newOrder.paysBy')} hint={t('newOrder.paysLater')} choices={methods} />
       )}
       <CodeField
         control={control}

@@ -10,7 +10,7 @@ import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { Tappable } from '../../../components/Tappable';
 import { useFormats } from '../../../contexts/shop';
-import { SIZE, SPACE } from '../../../utils/theme';
+import { ROW, SIZE, SPACE } from '../../../utils/theme';
 import type { PricedLine } from './usePricedCart';
 
 /** Below this width, a photo would leave the name no room beside the stepper. */
@@ -60,7 +60,7 @@ export function WantedRow({ line, onQty }: { line: PricedLine; onQty: (qty: numb
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 12 },
+  row: { ...ROW, gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 12 },
   photo: { width: 40, height: 40 },
   figures: { columnGap: SPACE.sm },
 });

@@ -4,8 +4,9 @@ import type { ShopProduct } from '@storefront/core/contract/products';
 import { LIMITS } from '@storefront/core/rules/limits';
 import { isAfterToday } from '@storefront/core/rules/orders/orderTimes';
 import { t } from 'i18next';
-import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { NO_DAY_TIME, readDayTime, type DayTime } from '../../../components/form/DayTimeField';
+import { useField } from '../../../components/form/FieldFrame';
 import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
@@ -78,7 +79,7 @@ export function useNewOrder(preset: Partial<NewOrderValues>, onCreated: (order: 
   const formats = useFormats();
   const form = useForm({ defaultValues: { ...BLANK, ...preset } });
   const { control } = form;
-  const { field, fieldState } = useController({ control, name: 'lines', rules: { validate: checkLines } });
+  const field = useField({ control, name: 'lines', rules: { validate: checkLines } });
   const [named, couponCode, giftCardCode, fulfilment, deliveryFee] = useWatch({
     control,
     name: ['customer', 'couponCode', 'giftCardCode', 'fulfilment', 'deliveryFee'],
@@ -134,5 +135,5 @@ export function useNewOrder(preset: Partial<NewOrderValues>, onCreated: (order: 
   );
 
   const progress = accept.busy ? accept : create;
-  return { form, cart, customer, isRecognised, setQty, setNote, linesError: fieldState.error?.message, submit, progress };
+  return { form, cart, customer, isRecognised, setQty, setNote, linesError: field.error, submit, progress };
 }

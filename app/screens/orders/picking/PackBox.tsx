@@ -5,12 +5,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { useServices } from '../../../contexts/services';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { patchNowAndOnArrival } from '../../../services/api/reads';
 import { keepOrders } from '../../../services/orders/orderCache';
-import { RADIUS, SIZE, SPACE, usePalette } from '../../../utils/theme';
+import { CENTRED, RADIUS, SIZE, SPACE, usePalette } from '../../../utils/theme';
 
 export type PickList = ReplyOf<'GET /stores/:id/pick-list'>;
 
@@ -53,7 +54,7 @@ export function PackBox({ orderId, lineIds, packed, label, children }: Props): R
           <Icon name={icon} color={packed ? 'success' : 'muted'} />
         )}
       </View>
-      <View style={styles.words}>{children}</View>
+      <Stack grow>{children}</Stack>
     </Tappable>
   );
 }
@@ -61,6 +62,5 @@ export function PackBox({ orderId, lineIds, packed, label, children }: Props): R
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.target, flexDirection: 'row', gap: SPACE.sm, paddingTop: 5, borderRadius: RADIUS.md },
   // Level with the first line of the words.
-  box: { width: 24, height: 34, alignItems: 'center', justifyContent: 'center' },
-  words: { flex: 1 },
+  box: { ...CENTRED, width: 24, height: 34 },
 });

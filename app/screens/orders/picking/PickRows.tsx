@@ -10,7 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { notesOf, stockWords, type PickItem } from '../../../utils/pickWords';
-import { COLUMN, RADIUS, SPACE, themedStyles } from '../../../utils/theme';
+import { COLUMN, RADIUS, ROW, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from './PackBox';
 
 const QTY_WIDTH = 44;
@@ -89,7 +89,7 @@ export function NeedRow({ item, need }: { item: PickItem; need: PickNeed }): Rea
 }
 
 const useStyles = themedStyles(colors => ({
-  row: { ...COLUMN, flexDirection: 'row', alignItems: 'center', gap: 12, backgroundColor: colors.surface },
+  row: { ...ROW, ...COLUMN, gap: 12, backgroundColor: colors.surface },
   product: { minHeight: 48, paddingVertical: SPACE.xs, paddingEnd: SPACE.md, borderTopWidth: 1, borderTopColor: colors.divider },
   need: { alignItems: 'flex-start', paddingStart: QTY_WIDTH + 12, paddingEnd: SPACE.xs },
   share: { paddingVertical: 6 },

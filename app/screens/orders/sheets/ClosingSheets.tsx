@@ -1,7 +1,8 @@
+import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { keptTotal } from '@storefront/core/rules/orders/orderMoney';
-import { amountReturned, planRefund } from '@storefront/core/rules/orders/refunds';
+import { amountReturned, planRefund, type RefundPlan } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { AmountField, partOf } from '../../../components/form/AmountField';
@@ -20,8 +21,20 @@ const KEEPS = ['nothing', 'part', 'all'] as const;
 
 const reasons = (keys: (keyof typeof orders.close.reasons)[]): string[] => keys.map(key => t(`orders.close.reasons.${key}`));
 
+type Props = Omit<ComponentProps<typeof ConfirmSheet>, 'title' | 'label'> & {
+  way: 'reject' | 'cancel';
+  order: ShopOrder;
+  plan: RefundPlan;
+};
+
+/** Its button names the money that goes back. */
+function ClosingSheet({ way, order: { number }, plan, ...sheet }: Props): ReactElement {
+  const returned = amountReturned(plan);
+  const label = t(`orders.close.${way}.${returned > 0 ? 'andRefund' : 'alone'}`, { amount: useFormats().money(returned) });
+  return <ConfirmSheet {...sheet} kind="danger" title={t(`orders.close.${way}.title`, { number })} label={label} />;
+}
+
 export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const { money } = useFormats();
   const form = useForm({ defaultValues: { reason: order.shortages?.length ? t('orders.close.reasons.stock') : '' } });
   const usual = reasons(['stock', 'busy', 'closed', 'asked', ...(order.fulfilment === 'delivery' ? (['far'] as const) : [])]);
   const told = useMailsBuyer(order) ? 'byMail' : order.buyerId ? 'inApp' : 'never';
@@ -29,21 +42,13 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const payout = useVia();
   const reject = useSheetAction('POST /orders/:id/reject', onClose, after => announce('reject', after));
   const plan = planRefund(order);
-  const returned = amountReturned(plan);
+  const send = form.handleSubmit(() => reject.run(order, { reason: reason.text, via: payout.via }));
 
   return (
-    <ConfirmSheet
-      title={t('orders.close.rejectTitle', { number: order.number })}
-      onClose={onClose}
-      dirty={reason.isTyped}
-      kind="danger"
-      label={returned > 0 ? t('orders.close.rejectAndRefund', { amount: money(returned) }) : t('orders.close.reject')}
-      progress={reject}
-      onPress={form.handleSubmit(() => reject.run(order, { reason: reason.text, via: payout.via }))}
-    >
+    <ClosingSheet way="reject" order={order} plan={plan} dirty={reason.isTyped} progress={reject} onPress={send} onClose={onClose}>
       {reason.field}
       <RefundPreview order={order} plan={plan} {...payout} />
-    </ConfirmSheet>
+    </ClosingSheet>
   );
 }
 
@@ -63,19 +68,11 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
   const typed = useWatch({ control: form.control, name: 'keep' }) ?? 0;
   const keep = { nothing: 0, part: typed > 0 && typed <= paid ? typed : 0, all: paid }[keeps];
   const plan = planRefund(order, { lines, keep });
-  const returned = amountReturned(plan);
+  const send = form.handleSubmit(() => cancel.run(order, { reason: reason.text, lines, keep, via: payout.via }));
 
+  const sheet = { order, plan, dirty: reason.isTyped, onClose };
   return (
-    <ConfirmSheet
-      title={t('orders.close.cancelTitle', { number: order.number })}
-      onClose={onClose}
-      dirty={reason.isTyped}
-      kind="danger"
-      label={returned > 0 ? t('orders.close.cancelAndRefund', { amount: money(returned) }) : t('orders.actions.cancel')}
-      disabled={!fate.answer}
-      progress={cancel}
-      onPress={form.handleSubmit(() => cancel.run(order, { reason: reason.text, lines, keep, via: payout.via }))}
-    >
+    <ClosingSheet {...sheet} way="cancel" disabled={!fate.answer} progress={cancel} onPress={send}>
       {reason.field}
       {paid > 0 && (
         <LabelledChips
@@ -97,6 +94,6 @@ export function CancelSheet({ order, writtenOff, onClose }: OrderSheetProps): Re
         </Stack>
       )}
       {fate.answer && <RefundPreview order={order} plan={plan} kept={keep} {...payout} />}
-    </ConfirmSheet>
+    </ClosingSheet>
   );
 }

@@ -11,10 +11,9 @@ import { useFormats, useShop } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { useTapPause } from '../../../hooks/ui/useTapPause';
+import { useAccept, useConfirm, useConfirmLabel } from './accepting';
 import type { Ask } from './sheetKinds';
 import { useStepDone } from './undo';
-import { useAccept } from './useAccept';
-import { useConfirm, useConfirmLabel } from './useConfirm';
 
 type Step = NonNullable<ReturnType<typeof nextStep>>;
 

@@ -11,10 +11,9 @@ import type { IconName } from '../../../components/Icon';
 import { MenuItem } from '../../../components/MenuItem';
 import { orderName } from '../../../utils/orderWords';
 import { PackingSlipItem, ReceiptMenuItem } from '../../printing/printMenuItems';
+import { useAccept, useConfirmLabel } from './accepting';
 import { applies, type Carried, type OrderSheetProps, type SheetKind } from './sheetKinds';
 import { undoLabel } from './undo';
-import { useAccept } from './useAccept';
-import { useConfirmLabel } from './useConfirm';
 
 /** All that can be done with an order besides its next step. A new order is rejected, so it offers no Cancel or Refund. */
 export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElement {

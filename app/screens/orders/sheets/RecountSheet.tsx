@@ -10,9 +10,9 @@ import { useOrderReload } from '../../../hooks/data/useOrder';
 import { useRead } from '../../../hooks/data/useRead';
 import { useWrite } from '../../../hooks/data/useWrite';
 import { showToast } from '../../../services/toasts';
+import { useAccept } from './accepting';
 import type { OrderSheetProps } from './sheetKinds';
 import { shortProducts, type ShortProduct } from './shortProducts';
-import { useAccept } from './useAccept';
 
 type Counts = Record<string, { count?: number | null; heldInCount?: number }>;
 

@@ -7,7 +7,7 @@ import { unitsBeyondStock } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { Button, SmallButton } from '../../../components/Button';
+import { Button, SmallButton, type ButtonKind } from '../../../components/Button';
 import { ChipChoices } from '../../../components/Chip';
 import { Copy } from '../../../components/Copy';
 import { Notice } from '../../../components/Notice';
@@ -19,7 +19,7 @@ import { useRead } from '../../../hooks/data/useRead';
 import { refundedItems } from '../../../utils/orderWords';
 import { itemToAdd } from './addedItems';
 import { EditPreview, RefundPreview, useVia } from './RefundPreview';
-import type { OrderSheetProps } from './sheetKinds';
+import type { OrderSheetProps, SheetKind } from './sheetKinds';
 import { shortProducts, type ShortProduct } from './shortProducts';
 import { SubstituteSheet } from './SubstituteSheet';
 import { useStepDone } from './undo';
@@ -105,24 +105,21 @@ export function ShortageSheet({ order, readyBy, replacing: first, ask, onClose }
   const returned = plan.refund ? amountReturned(plan.refund) : 0;
   const words = add.length > 0 ? 'orderChanges.replace' : 'orders.short';
   const acceptLabel = returned > 0 ? t(`${words}.acceptAndRefund`, { amount: money(returned) }) : t(`${words}.acceptRest`);
+  const request = { readyBy, add: add.map(itemToAdd), remove, expectedStock: order.shortages, via: payout.via };
+  const otherWay = (sheet: SheetKind, kind: ButtonKind, label: string): ReactElement => (
+    <Button kind={kind} label={label} disabled={accept.busy} onPress={() => ask(sheet, order, { readyBy })} />
+  );
   const choices = (
     <>
       {!plan.leavesNothing && (
         <Button
           label={plan.refund ? acceptLabel : t('orders.actions.accept')}
           progress={accept}
-          onPress={() => accept.run(order, { readyBy, add: add.map(itemToAdd), remove, expectedStock: order.shortages, via: payout.via })}
+          onPress={() => accept.run(order, request)}
         />
       )}
-      {plan.refund && (
-        <Button
-          kind="secondary"
-          label={t('orders.short.recount')}
-          disabled={accept.busy}
-          onPress={() => ask('recount', order, { readyBy })}
-        />
-      )}
-      <Button kind="quietDanger" label={t('orders.close.reject')} disabled={accept.busy} onPress={() => ask('reject', order)} />
+      {plan.refund && otherWay('recount', 'secondary', t('orders.short.recount'))}
+      {otherWay('reject', 'quietDanger', t('orders.close.reject.alone'))}
     </>
   );
   const title = t(plan.refund ? 'orders.short.title' : 'orders.short.coveredTitle', { number: order.number });

@@ -15,11 +15,10 @@ import { showToast } from '../../../services/toasts';
 import { dayAndTime } from '../../../utils/dueWords';
 import { clockTime } from '../../../utils/orderWords';
 import { timeSpan } from '../../../utils/timeSpan';
+import { useAccept, useConfirm, useConfirmLabel } from './accepting';
 import { useSheetAction } from './announce';
 import type { OrderSheetProps } from './sheetKinds';
-import { useAccept } from './useAccept';
 import { useAnswers } from './useAnswers';
-import { useConfirm, useConfirmLabel } from './useConfirm';
 import { useMailsBuyer } from './useMailsBuyer';
 
 const WAITS = [15, 30, 45, 60, 2 * 60, 4 * 60].map(minutes => minutes * MINUTE);
