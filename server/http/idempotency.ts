@@ -57,7 +57,7 @@ export async function answerUnderKey(db: Db, accountId: string, key: string): Pr
 
 /** Runs in the action's own transaction. If a copy of the request was saved first, the primary key fails and undoes this one. */
 export async function saveAnswer(db: Db, keyed: KeyedRequest, answer: Answer, now: string): Promise<void> {
-  await insertKeys(db, [{ ...keyed, ...answer, expiresMs: Date.parse(now) + KEY_LIFE }]);
+  await insertKeys(db, [{ expiresMs: Date.parse(now) + KEY_LIFE, ...keyed, ...answer }]);
 }
 
 export const saveProgress = (db: Db, keyed: KeyedRequest, progress: unknown, now: string): Promise<void> =>

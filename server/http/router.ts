@@ -133,7 +133,7 @@ async function answer(served: Served, request: FastifyRequest): Promise<Outcome>
   // No id holds a NUL, and PostgreSQL fails on one.
   if (Object.values(request.params as Record<string, string>).some(value => value.includes('\0'))) throw missing('record');
   // An invalid body may be nested too deeply to take a fingerprint of.
-  const exchange = { ...served, request, keyed: caller && !validationError ? keyOf(request, caller.id) : null };
+  const exchange = { request, keyed: caller && !validationError ? keyOf(request, caller.id) : null, ...served };
   const call = callOf(exchange);
   const earlier = !served.onlyWrites && (await earlierOutcome(exchange, call));
   if (earlier) return earlier;

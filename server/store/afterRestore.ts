@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { Db } from '../db/database';
-import { lockStore, saveCounters, type Counters } from './counters';
+import { lockStore, saveTally } from './counters';
 import { feedRowOf, RESET, saveFeed } from './feed';
 
 const SKIPPED_NUMBERS = 10_000;
@@ -8,7 +8,7 @@ const SKIPPED_NUMBERS = 10_000;
 async function leapAhead(db: Db, storeId: string): Promise<void> {
   const locked = await lockStore(db, storeId);
   if (!locked) return;
-  const counters = JSON.parse(locked.counters) as Counters;
+  const { counters } = locked;
   counters.restoredAt = new Date().toISOString();
   // Nobody knows how many orders were lost. The random part keeps two restores of one backup apart.
   counters.lastNumber += counters.lastPosition + SKIPPED_NUMBERS + randomInt(SKIPPED_NUMBERS);
@@ -17,7 +17,7 @@ async function leapAhead(db: Db, storeId: string): Promise<void> {
   counters.skippedInvoices = (counters.skippedInvoices ?? 0) + skipped;
   // A store writes less than once a millisecond, so the clock is past every cursor that was handed out.
   const seq = Math.max(locked.writes + 1, Date.now());
-  await saveCounters(db, storeId, { writes: seq, counters: JSON.stringify(counters) });
+  await saveTally(db, storeId, { writes: seq, counters });
   await saveFeed(db, storeId, [feedRowOf(seq, [RESET], counters.restoredAt)]);
 }
 

@@ -8,7 +8,7 @@ import type { Db } from '../db/database';
 import { preparedInsert } from '../db/prepared';
 import type { Jobs } from './outbox/jobs';
 import { waitOf, type Job } from './outbox/queries';
-import { lockStore, saveCounters, type Counters, type Tally } from './counters';
+import { lockStore, saveTally, type Counters, type Tally } from './counters';
 import { feedRowOf, saveFeed, type FeedRow } from './feed';
 
 /** Where a query looks: one store's rows. */
@@ -59,7 +59,7 @@ interface Turn extends Tally, Pick<StoreScope, 'known'> {
 const insertJobs = preparedInsert('outbox');
 
 async function endTurn({ backend, db, storeId }: StoreTx, { writes, counters, feed = [] }: Turn): Promise<void> {
-  await saveCounters(db, storeId, { writes, counters });
+  await saveTally(db, storeId, { writes, counters });
   if (feed.length === 0) return;
   await saveFeed(db, storeId, feed);
   await backend.database.announce(db, storeId);
@@ -91,7 +91,7 @@ async function asWriter<T>(
     now,
     newId,
     known: { ...turn.known },
-    counters: JSON.parse(turn.counters),
+    counters: { ...turn.counters },
     emit: event => events.push(event),
     enqueue: (kind, payload, dueAt) => addJob(kind, payload, { queue: null, ...(dueAt ? { dueAt, waitingSince: null } : waitOf(now, 0)) }),
     enqueueInOrder: (queue, kind, payload, delay = 0) => addJob(kind, payload, { queue, ...waitOf(now, delay) }),
@@ -100,8 +100,8 @@ async function asWriter<T>(
 
   if (jobs.length > 0) await insertJobs(db, jobs);
   const feed = events.length > 0 ? [...(turn.feed ?? []), feedRowOf(seq, events, now)] : turn.feed;
-  const next = { writes: seq, counters: JSON.stringify(tx.counters), known: tx.known, feed };
-  leaveNote(db, storeId, { ...next, save: () => endTurn(tx, next) });
+  const next = { writes: seq, counters: tx.counters, known: tx.known, feed };
+  leaveNote(db, storeId, { save: () => endTurn(tx, next), ...next });
   news.hasEvents ||= events.length > 0;
   news.jobs.push(...jobs);
   return value;

@@ -22,14 +22,14 @@ const flagsAfter = ({ attention, due, lines, status }: ShopOrder): ShopOrder['at
 export function changed(
   order: ShopOrder,
   fields: Partial<Omit<ShopOrder, 'paid' | 'due' | 'paymentStatus'>>,
-  entry: Omit<TimelineEntry, 'at' | 'status'>,
+  { type, ...details }: Omit<TimelineEntry, 'at' | 'status'>,
   { now }: Moment
 ): ShopOrder {
   const next = withMoney(order, fields);
   const forDriver = next.status === 'out_for_delivery' && { due: next.due };
   next.dueAt = dueAtOf(next);
   next.attention = flagsAfter(next);
-  next.timeline = [...order.timeline, { ...entry, ...forDriver, at: now, status: next.status }];
+  next.timeline = [...order.timeline, { type, ...details, ...forDriver, at: now, status: next.status }];
   return next;
 }
 

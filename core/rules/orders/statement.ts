@@ -46,7 +46,7 @@ function sumsOf(
   giftCard: number,
   couponCode?: string | null
 ): Sums {
-  const items = joinPriced(lines).map(line => ({ ...line, amount: subtotalOf([line]) }));
+  const items = joinPriced(lines).map(line => ({ amount: subtotalOf([line]), ...line }));
   const goods = items.filter(isGoods);
   const net = sumOf(lines, line => line.net);
   const nonZero = (row: StatementRow): StatementRow[] => (row.amount === 0 ? [] : [row]);
@@ -125,10 +125,10 @@ export function statementOf(order: ShopOrder): Statement {
   const value = closed ? sumOf(lines, line => line.net) + addedTax(taxes, taxMode) : remainingValue(order);
   const giftCard = closed ? Math.min(value, paid.giftCard) : keptIn(order, 'giftCard');
   return {
-    ...sumsOf({ lines, taxMode, taxes }, value, giftCard, couponCode),
     paid: [...(paid.giftCard > 0 ? [{ tender: 'giftCard', amount: paid.giftCard } as const] : []), ...payments],
     returns: returnsOf(order),
     due,
     kept: closed ? remainingValue(order) : 0,
+    ...sumsOf({ lines, taxMode, taxes }, value, giftCard, couponCode),
   };
 }

@@ -8,5 +8,5 @@ const SHOWN_TYPES = new Set<string>(buyerEntryType.options);
 /** Parsing drops every field that the buyer's schema does not name. */
 export function buyerView(order: ShopOrder, checkoutUrl: string | undefined): BuyerOrder {
   const timeline = order.timeline.filter(entry => SHOWN_TYPES.has(entry.type));
-  return buyerOrderRecord.parse({ ...order, timeline, statement: statementOf(order), ...(awaitsCard(order) && { checkoutUrl }) });
+  return buyerOrderRecord.parse({ statement: statementOf(order), ...order, timeline, ...(awaitsCard(order) && { checkoutUrl }) });
 }

@@ -47,10 +47,10 @@ export async function checkedPrice(
   const card = giftCardCode ? await findGiftCard(tx, giftCardCode) : undefined;
   if (giftCardCode && card?.status !== 'active') throw invalid('gift_card_unusable', 'That gift card is unknown, empty or void.');
 
-  const price = priceCart({ ...cart, coupon, giftBalance: card?.balance });
+  const price = priceCart({ coupon, giftBalance: card?.balance, ...cart });
   requireAmountLimit(price);
   if (paymentMethod === 'gift_card' && price.total > 0) {
     throw invalid('gift_card_unusable', 'A gift card does not cover the total. Choose cash or card for the rest.');
   }
-  return { ...price, ...codesOf(coupon, card), couponPercent: percentBehind(price, coupon) };
+  return { couponPercent: percentBehind(price, coupon), ...price, ...codesOf(coupon, card) };
 }

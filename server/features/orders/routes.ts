@@ -35,9 +35,9 @@ export function orderRoutes(api: Api): void {
     call.writeInParts<Promised<ShopCustomer>>((tx, begun) => settleDebt(tx, call.params.customerId, call.body, begun))
   );
 
-  handleOrderAction(api, 'POST /orders/:id/accept', async (order, body, tx) => {
-    const { add, tax } = await addedLines(tx, order, body.add);
-    return steps.acceptOrder(order, { ...body, add, tax }, await stockFor(tx, [...order.lines, ...add]), tx);
+  handleOrderAction(api, 'POST /orders/:id/accept', async (order, { add: items, ...choice }, tx) => {
+    const { add, tax } = await addedLines(tx, order, items);
+    return steps.acceptOrder(order, { add, tax, ...choice }, await stockFor(tx, [...order.lines, ...add]), tx);
   });
   handleOrderAction(api, 'POST /orders/:id/edit', async (order, body, tx) => {
     const { add, tax } = await addedLines(tx, order, body.add, body.deliveryFee);

@@ -43,7 +43,7 @@ async function draftOrder(
   const products = await offersFor(reader, cart.lines);
   const lines = cart.lines.map(({ productId, qty, note }) => {
     const product = found(products.get(productId), 'product');
-    return { ...productLine(product, qty, unitPriceFor(product, store.audience, customer)), note: note ?? undefined };
+    return { note: note ?? undefined, ...productLine(product, qty, unitPriceFor(product, store.audience, customer)) };
   });
   const { fulfilment, paymentMethod, deliveryAddress = null, deliveryLat = null, deliveryLng = null, note = null, wantedAt = null } = cart;
   requireComingTime('wantedAt', wantedAt, reader.now);
@@ -54,7 +54,7 @@ async function draftOrder(
     cart
   );
   const address = fulfilment === 'delivery' && { deliveryAddress, deliveryLat, deliveryLng };
-  const order = openOrder({ ...price, ...address, storeId: store.id, number: 0, fulfilment, paymentMethod, note, wantedAt }, reader);
+  const order = openOrder({ storeId: store.id, number: 0, fulfilment, paymentMethod, note, wantedAt, ...price, ...address }, reader);
   return { order, products: [...products.values()] };
 }
 
@@ -95,7 +95,8 @@ async function draftForBuyer(
   cart: BuyerCart
 ): Promise<ShopOrder> {
   const { order, products } = await draftOrder(reader, store, customer, cart);
-  const wish = { ...order, products, goodsPrice: goodsSubtotal(order.lines), meters: cart.meters };
+  const { fulfilment, wantedAt, lines } = order;
+  const wish = { fulfilment, wantedAt, products, goodsPrice: goodsSubtotal(lines), meters: cart.meters };
   requireWithinTerms(store, wish, reader.now, amount => priceText(amount, store.currency));
   requireExpectedTotal(order, cart, store);
   if (customer && order.due > 0) await requireFewUnpaid(reader, customer.id, buyer.id);

@@ -19,11 +19,11 @@ const forBuyer = (backend: Backend, order: ShopOrder): BuyerOrder =>
 export function placingRoutes({ handle, backend }: Api): void {
   handle('POST /stores/:id/orders', call => call.write(async tx => withShortages(tx, await enterOrder(tx, call.body))));
   handle('POST /buyer/orders', async ({ writeTo, account, body }) => {
-    const cart = { ...body, meters: await metersToDoor(backend, body) };
+    const cart = { meters: await metersToDoor(backend, body), ...body };
     return writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, cart)));
   });
   handle('POST /buyer/orders/quote', async ({ db, account, body }) => {
-    const cart = { ...body, meters: await metersToDoor(backend, body) };
+    const cart = { meters: await metersToDoor(backend, body), ...body };
     const reader = { backend, db, storeId: body.storeId, now: backend.now(), newId: randomUUID };
     return orderQuote.parse(forBuyer(backend, await quoteOrder(reader, account, cart)));
   });

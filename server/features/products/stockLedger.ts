@@ -22,7 +22,8 @@ const addToCounts = prepared((db, changes: [productId: string, at: string | null
     .set({ stock: sql`stock + column3`, held: sql`held + column4`, promised: sql`promised + column5` });
 });
 const insertMoves = prepared((db, storeId: string, moves: (StockChange & { seq: number; at: string })[]) => {
-  const stock = db.selectFrom('products').select('stock').where('storeId', '=', storeId);
+  // Another store's product gives null, which is refused. As a condition, the store's index could be chosen over the id's.
+  const stock = db.selectFrom('products').select(sql<number>`case when "storeId" = ${storeId} then stock end`.as('stock'));
   return db.insertInto('stockMoves').values(moves.map(move => ({ ...move, stockAfter: stock.where('id', '=', move.productId) })));
 });
 
@@ -39,7 +40,7 @@ export async function moveStock(tx: StoreTx, moves: StockChange[], held: Units =
     db,
     ids.map(id => [id, stock.has(id) ? now : null, stock.get(id) ?? 0, held.get(id) ?? 0, promised.get(id) ?? 0])
   );
-  const rows = moves.map(move => ({ ...move, seq: tx.nextSeq(), at: now }));
+  const rows = moves.map(move => ({ seq: tx.nextSeq(), at: now, ...move }));
   if (rows.length > 0) await insertMoves(db, storeId, rows);
   for (const id of ids) tx.emit({ type: 'product.changed', recordId: id });
 }
