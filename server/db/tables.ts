@@ -51,11 +51,11 @@ export interface Tables {
   rateCounts: { id: string; count: number; expiresAt: string };
 
   stores: Stored<ShopStore> & Listed;
-  /** `writes` is bumped first in each transaction, which makes it the store's only writer. `counters` is JSON. */
+  /** Each transaction first locks this row, which makes it the store's only writer. `counters` is JSON. */
   storeCounters: { storeId: string; writes: number; counters: string };
   /** Tables of many small rows name their store by this number, since its id would be most of each row. */
   storeNumbers: { id: Generated<number>; storeId: string };
-  /** The events of one transaction, as JSON, under its `writes` number. `day` counts days from 1970. */
+  /** The events of one write, as JSON, under its `writes` number. `day` counts days from 1970. */
   storeEvents: { storeNumber: number; seq: number; day: number; events: string };
   outbox: {
     id: string;

@@ -56,7 +56,7 @@ export interface RouteOptions<R extends Route> {
 export interface Records {
   /** A reply as it is saved under its Idempotency-Key. */
   packReply(reply: unknown): string;
-  unpackReply(db: Db, packed: string): Promise<unknown>;
+  unpackReply(backend: Backend, packed: string): Promise<unknown>;
 }
 
 export interface Api {

@@ -112,7 +112,7 @@ async function earlierOutcome({ keyed, records, findEarlier }: Exchange, call: O
   // The key is read last, so that a try that commits between the two reads is still answered with its own status.
   const made = await findEarlier?.(call);
   const byKey = keyed && (await earlierAnswer(call.db, keyed));
-  if (byKey) return { status: byKey.status, body: await records.unpackReply(call.db, byKey.body) };
+  if (byKey) return { status: byKey.status, body: await records.unpackReply(call.backend, byKey.body) };
   return made === undefined ? undefined : { status: 200, body: made };
 }
 

@@ -6,7 +6,7 @@ import type { Database, Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { mapInSlices } from '../timeSlices';
-import { numberOfStore } from './storeNumber';
+import { isOfStore, numberOfStore } from './storeNumber';
 
 export type Feed = ReplyOf<'GET /stores/:id/events'>;
 
@@ -62,7 +62,7 @@ const writesAfter = prepared((db, storeId: string, after: number) =>
   db
     .selectFrom('storeEvents')
     .select(['seq', 'events'])
-    .where('storeNumber', '=', numberOfStore(storeId))
+    .where(isOfStore(storeId))
     .where('seq', '>', after)
     .orderBy('seq')
     .limit(WRITES_AT_ONCE)
@@ -80,22 +80,18 @@ export async function eventsAfter({ db, storeId }: { db: Db; storeId: string }, 
 
 /** The newest of the deleted writes becomes a reset event, so a phone with an older cursor learns that it missed some. */
 async function pruneStore(database: Database, storeId: string, firstKeptDay: number): Promise<void> {
-  const oldest = database.db
-    .selectFrom('storeEvents')
-    .select(['seq', 'day'])
-    .where('storeNumber', '=', numberOfStore(storeId))
-    .orderBy('seq');
+  const oldest = database.db.selectFrom('storeEvents').select(['seq', 'day']).where(isOfStore(storeId)).orderBy('seq');
   for (;;) {
     const rows = await oldest.limit(WRITES_AT_ONCE).execute();
     const firstKept = rows.findIndex(row => row.day >= firstKeptDay);
     const last = rows.slice(1, firstKept < 0 ? undefined : firstKept).at(-1);
     if (!last) return;
     await database.write(async db => {
-      await db.deleteFrom('storeEvents').where('storeNumber', '=', numberOfStore(storeId)).where('seq', '<', last.seq).execute();
+      await db.deleteFrom('storeEvents').where(isOfStore(storeId)).where('seq', '<', last.seq).execute();
       await db
         .updateTable('storeEvents')
         .set({ events: JSON.stringify([RESET]) })
-        .where('storeNumber', '=', numberOfStore(storeId))
+        .where(isOfStore(storeId))
         .where('seq', '=', last.seq)
         .execute();
     }, storeId);

@@ -16,7 +16,7 @@ export function accountRoutes({ handle, backend, records }: Api): void {
   handle('POST /auth/refresh', ({ body }) => backend.database.write(db => rotateTokens(db, body.refreshToken, backend.now())));
   handle('GET /account/writes', async ({ db, account, query }) => {
     const saved = await answerUnderKey(db, account.id, query.key);
-    return { done: saved !== undefined, reply: saved && (await records.unpackReply(db, saved.body)) };
+    return { done: saved !== undefined, reply: saved && (await records.unpackReply(backend, saved.body)) };
   });
   handle('POST /auth/sign-out', call => endSignIns(call, 'this'));
   handle('POST /auth/sign-out-others', call => endSignIns(call, 'others'));

@@ -65,8 +65,7 @@ async function writeRow(tx: StoreTx, before: ShopOrder | null, order: ShopOrder,
   const texts = searchedTexts(order);
   const isReworded = before ? arrives || !isDeepStrictEqual(texts, searchedTexts(before)) : hasReachedSeller(order);
   const searchText = isReworded ? searchTextOf(...texts) : undefined;
-  if (searchText)
-    await indexWords(tx, [{ position: order.position, was: before?.position ? await storedSearchText(tx, order) : '', is: searchText }]);
+  if (searchText) await indexWords(tx, order.position, before?.position ? await storedSearchText(tx, order) : '', searchText);
   const row = Object.assign(columnsOf(order), { record: JSON.stringify(order), searchText });
   if (before) await updateOrder(tx.db, order.id, changedColumns(columnsOf(before), row));
   else await insertOrders(tx.db, [{ ...row, searchText: searchText ?? '' }]);

@@ -6,7 +6,7 @@ import { withMoney } from '@storefront/core/rules/orders/orderMoney';
 import { searchTextOf } from '@storefront/core/rules/text/search';
 import type { Db } from '../../db/database';
 import { pagesOf } from '../../db/lists';
-import { FIRST_COUNTERS, readCounters, type Counters } from '../../store/counters';
+import { FIRST_COUNTERS, presentSeq, readCounters, saveTally, type Counters } from '../../store/counters';
 import type { Jobs } from '../../store/outbox/jobs';
 import { rowsOf } from '../../store/records';
 import type { StoreScope } from '../../store/storeWriter';
@@ -30,10 +30,7 @@ async function rewritePage(scope: StoreScope, old: Row[], orders: ShopOrder[]): 
     searchText: searchTextOf(...searchedTexts(order)),
     record: JSON.stringify(order),
   }));
-  await indexWords(
-    scope,
-    rows.map(({ position, searchText }, index) => ({ position, was: old[index]?.searchText ?? '', is: searchText }))
-  );
+  for (const [index, row] of rows.entries()) await indexWords(scope, row.position, old[index]?.searchText ?? '', row.searchText);
   // Every row exists, so this updates the whole page in one statement.
   const newValues = Object.keys(rows[0] ?? {}).flatMap(column => (column === 'id' ? [] : [[column, sql.ref(`excluded.${column}`)]]));
   await scope.db
@@ -68,11 +65,7 @@ async function upgradeStore(scope: StoreScope, format: number): Promise<void> {
     // Format 1 had no money ledger. One that exists is never derived again.
     if (format === 1) await openLedger(scope, page, counters);
   }
-  await db
-    .updateTable('storeCounters')
-    .set({ counters: JSON.stringify(counters) })
-    .where('storeId', '=', storeId)
-    .execute();
+  await saveTally(db, storeId, { writes: await presentSeq(db, storeId), counters });
 }
 
 /** Format 1 saved whole orders in its replies. Since then a reply only names them, and so follows their upgrades. */

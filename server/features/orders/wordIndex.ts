@@ -3,7 +3,7 @@
 import { sql, type Expression } from 'kysely';
 import { INSIDE, looksInside, UNSPACED, type SearchTerm } from '@storefront/core/rules/text/search';
 import { prepared } from '../../db/prepared';
-import { numberOfStore } from '../../store/storeNumber';
+import { isOfStore, numberOfStore } from '../../store/storeNumber';
 import type { StoreScope } from '../../store/storeWriter';
 import { productWordsHolding } from '../products/queries';
 
@@ -32,36 +32,22 @@ export function indexedWordsOf(searchText: string): string[] {
   return [...new Set([...keys.split(' ').filter(Boolean), ...tails])];
 }
 
-interface TextChange {
-  position: number | null;
-  /** The search text that the order is indexed by so far. */
-  was: string;
-  is: string;
-}
-
 const insertWords = prepared((db, storeId: string, block: number, position: number, words: string[]) =>
   db.insertInto('orderWords').columns(['storeNumber', 'block', 'word', 'position']).expression(sql`
     select ${numberOfStore(storeId)}, cast(${block} as bigint), column1, cast(${position} as bigint)
     from (values ${sql.join(words.map(word => sql`(${word})`))}) as words`)
 );
 
-/** Writes only the words that come or go. */
-export async function indexWords({ db, storeId }: StoreScope, changes: TextChange[]): Promise<void> {
-  for (const { position, was, is } of changes) {
-    if (!position) continue;
-    const block = blockOf(position);
-    const old = new Set(indexedWordsOf(was));
-    const added = indexedWordsOf(is).filter(word => !old.delete(word));
-    while (added.length > 0) await insertWords(db, storeId, block, position, added.splice(0, WORDS_PER_STATEMENT));
-    for (const gone = [...old]; gone.length > 0;) {
-      await db
-        .deleteFrom('orderWords')
-        .where('storeNumber', '=', numberOfStore(storeId))
-        .where('block', '=', block)
-        .where('word', 'in', gone.splice(0, WORDS_PER_STATEMENT))
-        .where('position', '=', position)
-        .execute();
-    }
+/** Takes an order from one search text to the next. It writes only the words that come or go. */
+export async function indexWords({ db, storeId }: StoreScope, position: number | null, was: string, is: string): Promise<void> {
+  if (!position) return;
+  const block = blockOf(position);
+  const old = new Set(indexedWordsOf(was));
+  const added = indexedWordsOf(is).filter(word => !old.delete(word));
+  while (added.length > 0) await insertWords(db, storeId, block, position, added.splice(0, WORDS_PER_STATEMENT));
+  for (const gone = [...old]; gone.length > 0;) {
+    const own = db.deleteFrom('orderWords').where(eb => eb.and({ storeNumber: numberOfStore(storeId), block, position }));
+    await own.where('word', 'in', gone.splice(0, WORDS_PER_STATEMENT)).execute();
   }
 }
 
@@ -79,8 +65,7 @@ function candidates({ storeId }: StoreScope, blocks: number[], { prefixes, words
   const tests = prefixes.map(prefix => sql`word >= ${prefix} and word < ${`${prefix}\u{10FFFF}`}`);
   if (words.length > 0) tests.push(sql`word in (${sql.join(words)})`);
   const lookups = tests.map(
-    test =>
-      sql`select position from "orderWords" where "storeNumber" = ${numberOfStore(storeId)} and block in (${sql.join(blocks)}) and ${test}`
+    test => sql`select position from "orderWords" where ${isOfStore(storeId)} and block in (${sql.join(blocks)}) and ${test}`
   );
   return sql`select position from (${sql.join(lookups, sql` union all `)}) as hits`;
 }

@@ -3,6 +3,7 @@ import type { ChargedCart } from '@storefront/core/contract/payments';
 import type { Backend } from '../../backend';
 import { preparedInsert } from '../../db/prepared';
 import type { StoreTx } from '../../store/storeWriter';
+import { checkoutUrlOf } from '../orders/buyerView';
 import type { PaymentRow } from './queries';
 import { Refusal } from '@storefront/core/rules/refusal';
 
@@ -18,8 +19,6 @@ type Purpose = { amount: number; paymentRef?: string } & ({ sale: ChargedCart } 
 
 export const newPaymentRef = (): string => randomUUID();
 
-export const checkoutUrlOf = ({ publicUrl }: Backend, paymentRef: string): string => `${publicUrl}/checkout/${paymentRef}`;
-
 const insertPayments = preparedInsert('payments');
 
 /** Saves the intent to take an amount. The gateway is not asked until someone opens the link. */
@@ -27,19 +26,8 @@ export async function openPayment(tx: StoreTx, purpose: Purpose): Promise<{ paym
   const { amount, paymentRef = newPaymentRef() } = purpose;
   const { name: gateway, tender } = tx.backend.gateway;
   const paysFor = 'sale' in purpose ? { sale: JSON.stringify(purpose.sale) } : { orderId: purpose.orderId };
-  await insertPayments(tx.db, [
-    {
-      id: paymentRef,
-      storeId: tx.storeId,
-      gateway,
-      tender,
-      amount,
-      status: 'pending',
-      refundAttempt: 0,
-      createdAt: tx.now,
-      ...paysFor,
-    },
-  ]);
+  const payment = { id: paymentRef, storeId: tx.storeId, gateway, tender, amount, createdAt: tx.now, ...paysFor };
+  await insertPayments(tx.db, [{ status: 'pending', refundAttempt: 0, ...payment }]);
   return { paymentRef, checkoutUrl: checkoutUrlOf(tx.backend, paymentRef) };
 }
 

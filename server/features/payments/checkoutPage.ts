@@ -7,7 +7,7 @@ import type { Backend } from '../../backend';
 import type { CheckoutForm } from '../../gateways/payment/gateway';
 import { sendPage } from '../../http/page';
 import { priceText } from '../../priceText';
-import { checkoutUrlOf } from './actions';
+import { checkoutUrlOf } from '../orders/buyerView';
 import { payBy } from './outcomes';
 import type { Checkout } from './queries';
 

@@ -5,8 +5,9 @@ import { conflict, found, invalidField, missing, Refusal } from '@storefront/cor
 import type { Backend } from '../../backend';
 import type { PaymentReport } from '../../gateways/payment/gateway';
 import type { Api } from '../../http/api';
+import { checkoutUrlOf } from '../orders/buyerView';
 import { findOrder } from '../orders/queries';
-import { checkoutUrlOf, answerOf } from './actions';
+import { answerOf } from './actions';
 import { endingOf, sendCheckoutPage, sendProblemPage, type CheckoutState } from './checkoutPage';
 import { recordOutcome } from './outcomes';
 import { findCheckout, type Checkout } from './queries';

@@ -28,12 +28,7 @@ const cancelUnpaid = async (tx: StoreTx, order: ShopOrder, reason: string): Prom
 const expire = (tx: StoreTx, order: ShopOrder): Promise<ShopOrder> => cancelUnpaid(tx, order, 'The card payment did not arrive in time.');
 
 const dropExpiryJob = prepared((db, storeId: string, dueAt: string, payload: string) =>
-  db
-    .deleteFrom('outbox')
-    .where('storeId', '=', storeId)
-    .where('kind', '=', 'cardExpiry')
-    .where('dueAt', '=', dueAt)
-    .where('payload', '=', payload)
+  db.deleteFrom('outbox').where(eb => eb.and({ storeId, kind: 'cardExpiry', dueAt, payload }))
 );
 
 async function applyToOrder(tx: StoreTx, orderId: string, status: Outcome['status']): Promise<ShopOrder> {

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { orderQuote, type BuyerOrder } from '@storefront/core/contract/buyerOrder';
-import type { ShopOrder } from '@storefront/core/contract/orderRecord';
+import { orderQuote } from '@storefront/core/contract/buyerOrder';
 import { cancelAsBuyer } from '@storefront/core/rules/orders/orderSteps';
-import type { Backend } from '../../backend';
 import type { Api } from '../../http/api';
 import { mapInSlices } from '../../timeSlices';
-import { checkoutUrlOf } from '../payments/actions';
 import { buyerView } from '../orders/buyerView';
 import { requireVersion } from '../orders/changeOrder';
 import { enterOrder, placeBuyerOrder, quoteOrder } from './actions';
@@ -13,31 +10,28 @@ import { metersToDoor } from './distance';
 import { listBuyerOrders, loadBuyerOrder, toOrder, withShortages } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 
-const forBuyer = (backend: Backend, order: ShopOrder): BuyerOrder =>
-  buyerView(order, order.paymentRef ? checkoutUrlOf(backend, order.paymentRef) : undefined);
-
 export function placingRoutes({ handle, backend }: Api): void {
   handle('POST /stores/:id/orders', call => call.write(async tx => withShortages(tx, await enterOrder(tx, call.body))));
   handle('POST /buyer/orders', async ({ writeTo, account, body }) => {
     const cart = { meters: await metersToDoor(backend, body), ...body };
-    return writeTo(body.storeId, async tx => forBuyer(backend, await placeBuyerOrder(tx, account, cart)));
+    return writeTo(body.storeId, async tx => buyerView(backend, await placeBuyerOrder(tx, account, cart)));
   });
   handle('POST /buyer/orders/quote', async ({ db, account, body }) => {
     const cart = { meters: await metersToDoor(backend, body), ...body };
     const reader = { backend, db, storeId: body.storeId, now: backend.now(), newId: randomUUID };
-    return orderQuote.parse(forBuyer(backend, await quoteOrder(reader, account, cart)));
+    return orderQuote.parse(buyerView(backend, await quoteOrder(reader, account, cart)));
   });
   handle('GET /buyer/orders', async ({ db, account, query }) => {
     const { items, nextCursor } = await listBuyerOrders(db, account.id, query);
-    return { items: await mapInSlices(items, async row => forBuyer(backend, toOrder(row))), nextCursor };
+    return { items: await mapInSlices(items, async row => buyerView(backend, toOrder(row))), nextCursor };
   });
-  handle('GET /buyer/orders/:id', async ({ db, account, params }) => forBuyer(backend, await loadBuyerOrder(db, account.id, params.id)));
+  handle('GET /buyer/orders/:id', async ({ db, account, params }) => buyerView(backend, await loadBuyerOrder(db, account.id, params.id)));
   handle('POST /buyer/orders/:id/cancel', async ({ db, writeTo, account, params, body }) => {
     const { storeId } = await loadBuyerOrder(db, account.id, params.id);
     return writeTo(storeId, async tx => {
       const order = await loadBuyerOrder(tx.db, account.id, params.id);
       requireVersion(order, body.version);
-      return forBuyer(backend, await saveOrder(tx, order, cancelAsBuyer(order, tx)));
+      return buyerView(backend, await saveOrder(tx, order, cancelAsBuyer(order, tx)));
     });
   });
 }
