@@ -3,7 +3,7 @@ import { overbookedAt } from '../../features/bookings/schedule';
 import { ORDER_COUNTS } from '../../features/orders/orderColumns';
 import type { Counters } from '../../store/counters';
 import { countOf, rowsOf } from '../../store/records';
-import { numberOfStore } from '../../store/storeNumber';
+import { isOfStore } from '../../store/storeNumber';
 import type { StoreScope } from '../../store/storeWriter';
 import type { Audit } from './ledgerChecks';
 
@@ -23,7 +23,7 @@ async function checkCounters({ db, totals, report }: Audit): Promise<void> {
         report(subject, `its "${name}" counter is ${counters[name]}, but its orders give ${counted(name)}`);
     }
     if ((await highestNumber(scope, 'orders')) > lastNumber) report(subject, `its next order number, ${lastNumber + 1}, is taken`);
-    const words = await countOf(db.selectFrom('orderWords').where('storeNumber', '=', numberOfStore(storeId)));
+    const words = await countOf(db.selectFrom('orderWords').where(isOfStore(storeId)));
     if (words !== counted('words')) report(subject, `its search index has ${words} words, but its orders have ${counted('words')}`);
 
     // An index keeps numbers from repeating, so they have no gap if there are as many as the counter gave out.

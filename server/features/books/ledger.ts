@@ -4,7 +4,7 @@ import { movesNotIn, reversalOf, type MoneyMove } from '@storefront/core/rules/o
 import { storeDay, storeTime } from '@storefront/core/rules/time/calendar';
 import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
-import { numberOfStore } from '../../store/storeNumber';
+import { isOfStore, numberOfStore } from '../../store/storeNumber';
 import type { StoreScope, StoreTx } from '../../store/storeWriter';
 import { storeZone } from '../stores/queries';
 
@@ -75,7 +75,7 @@ async function bookedTimes(
   { db, storeId }: StoreScope,
   { orderNumber, giftCardId = '' }: Subject
 ): Promise<Map<number, Partial<LedgerRow>>> {
-  const all = db.selectFrom('moneyLedger').select(['atMs', 'day', 'time']).where('storeNumber', '=', numberOfStore(storeId)).orderBy('seq');
+  const all = db.selectFrom('moneyLedger').select(['atMs', 'day', 'time']).where(isOfStore(storeId)).orderBy('seq');
   const own = orderNumber
     ? all.where('orderNumber', '=', orderNumber)
     : all.where('orderNumber', 'is', null).where('giftCardId', '=', giftCardId);

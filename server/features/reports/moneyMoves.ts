@@ -3,7 +3,7 @@ import type { Page } from '@storefront/core/contract/common';
 import type { QueryOf } from '@storefront/core/contract/endpoints';
 import type { BookedMove } from '@storefront/core/contract/takings';
 import { readCursor, writeCursor } from '../../db/lists';
-import { numberOfStore } from '../../store/storeNumber';
+import { isOfStore } from '../../store/storeNumber';
 import type { StoreScope } from '../../store/storeWriter';
 import { toMove } from '../books/ledger';
 import { totalsIn } from './takings';
@@ -16,7 +16,7 @@ export async function pageOfMoves(
 ): Promise<Page<BookedMove>> {
   const [, day, atMs, seq] = (cursor && /^(\S*) (-?\d{1,15}) (\d{1,15})$/.exec(String(readCursor(cursor, 'moveKey')))) || [];
   const [key, last] = [sql`(day, "atMs", seq)`, sql`(${day}, ${Number(atMs)}, ${Number(seq)})`];
-  let moves = scope.db.selectFrom('moneyLedger').where('storeNumber', '=', numberOfStore(scope.storeId));
+  let moves = scope.db.selectFrom('moneyLedger').where(isOfStore(scope.storeId));
   // The cursor takes the place of one end of the days, so that no page reads the ones before it.
   moves = day && direction === 'asc' ? moves.where(key, '>', last) : moves.where('day', '>=', days.from);
   moves = day && direction === 'desc' && day <= days.to ? moves.where(key, '<', last) : moves.where('day', '<=', days.to);

@@ -3,7 +3,7 @@ import type { SalesChart, Takings, TakingsDays } from '@storefront/core/contract
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import { daysBetween } from '@storefront/core/rules/time/days';
 import type { Tables } from '../../db/tables';
-import { numberOfStore } from '../../store/storeNumber';
+import { isOfStore } from '../../store/storeNumber';
 import type { StoreScope } from '../../store/storeWriter';
 import { owedOnFulfilled } from '../orders/queries';
 
@@ -11,7 +11,7 @@ const MOST_DAY_BARS = 62;
 const SUM = sql<number>`sum(amount)`.as('amount');
 
 export const totalsIn = ({ db, storeId }: StoreScope, { from, to }: TakingsDays): SelectQueryBuilder<Tables, 'dayTotals', object> =>
-  db.selectFrom('dayTotals').where('storeNumber', '=', numberOfStore(storeId)).where('day', '>=', from).where('day', '<=', to);
+  db.selectFrom('dayTotals').where(isOfStore(storeId)).where('day', '>=', from).where('day', '<=', to);
 
 /** The percents that some days have rows at, highest first. */
 export async function percentsIn(scope: StoreScope, days: TakingsDays): Promise<number[]> {
@@ -48,7 +48,7 @@ export async function readSalesChart(scope: StoreScope, days: TakingsDays): Prom
   const dayCount = daysBetween(days.from, days.to) + 1;
   const unit = dayCount === 1 ? 'hour' : dayCount <= MOST_DAY_BARS ? 'day' : 'month';
   const bar = { hour: sql<string>`substr(time, 1, 2)`, day: sql<string>`day`, month: sql<string>`substr(day, 1, 7)` }[unit].as('bar');
-  const ofDay = scope.db.selectFrom('moneyLedger').where('storeNumber', '=', numberOfStore(scope.storeId)).where('day', '=', days.from);
+  const ofDay = scope.db.selectFrom('moneyLedger').where(isOfStore(scope.storeId)).where('day', '=', days.from);
   const bars = await (unit === 'hour'
     ? ofDay.where('kind', '=', 'sale').select([bar, SUM]).groupBy('bar').execute()
     : totalsIn(scope, days).where('figure', '=', 'sale').select([bar, SUM]).groupBy('bar').execute());
