@@ -39,12 +39,9 @@ export const isLate = (order: ShopOrder, now: string): boolean => canRunLate(ord
 /** The day whose work an order belongs to. What is left from earlier days is today's. */
 export const workDayOf = ({ dueAt }: ShopOrder, { now, zone }: StoreClock): string => storeDay(dueAt > now ? dueAt : now, zone);
 
-const awaitsPickup = ({ status, fulfilment }: Pick<ShopOrder, 'status' | 'fulfilment'>): boolean =>
-  status === 'ready' && fulfilment === 'pickup';
-
 /** Since when a buyer could have come, once that day is over. One that was made ready early waits for its own day. */
 export function uncollectedSince(order: ShopOrder, { now, zone }: StoreClock): string | null {
-  if (!awaitsPickup(order)) return null;
+  if (order.status !== 'ready' || order.fulfilment !== 'pickup') return null;
   const readyAt = order.timeline.findLast(({ type }) => type === 'ready' || type === 'switched_to_pickup')?.at ?? order.dueAt;
   const since = readyAt > order.dueAt ? readyAt : order.dueAt;
   return storeDay(since, zone) < storeDay(now, zone) ? since : null;

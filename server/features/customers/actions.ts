@@ -4,7 +4,7 @@ import { invalidField } from '@storefront/core/rules/refusal';
 import { readPhone } from '@storefront/core/rules/text/phones';
 import { listedAs, type Listed } from '../../db/lists';
 import { prepared } from '../../db/prepared';
-import { asStored, saveRecord } from '../../store/records';
+import { asStored, changeRecord, saveRecord } from '../../store/records';
 import type { StoreTx } from '../../store/storeWriter';
 import { findTypedCustomer, sameNameAndPhone } from './lookalikes';
 import { findBuyerCustomer, loadCustomer } from './queries';
@@ -14,16 +14,18 @@ export const listedCustomer = ({ id, name, email, phone }: Pick<ShopCustomer, 'i
 
 type CustomerFields = Partial<Omit<ShopCustomer, 'id' | 'storeId' | 'totalSpent' | 'owes' | 'createdAt'>>;
 
-/** `customer` must have been read in this same write, since its `totalSpent` is saved too. */
+/** Saves all but the sums, which follow their orders. */
 export async function saveCustomer(tx: StoreTx, customer: ShopCustomer): Promise<ShopCustomer> {
-  const { owes, ...stored } = customer;
-  await saveRecord(tx, 'customers', { ...asStored(stored), ...listedCustomer(customer) });
+  const { id, storeId, totalSpent, owes, ...editable } = customer;
+  await changeRecord(tx, 'customers', id, { ...asStored(editable), ...listedCustomer(customer) });
   return customer;
 }
 
-function addCustomer(tx: StoreTx, fields: CustomerFields & { name: string }): Promise<ShopCustomer> {
+async function addCustomer(tx: StoreTx, fields: CustomerFields & { name: string }): Promise<ShopCustomer> {
   const blank = { email: null, phone: null, address: null, taxNumber: null, isBusiness: false, taxExempt: false, buyerUserId: null };
-  return saveCustomer(tx, { id: tx.newId(), storeId: tx.storeId, ...blank, ...fields, totalSpent: 0, owes: 0, createdAt: tx.now });
+  const customer = { id: tx.newId(), storeId: tx.storeId, ...blank, ...fields, totalSpent: 0, createdAt: tx.now };
+  await saveRecord(tx, 'customers', { ...asStored(customer), ...listedCustomer(customer) });
+  return { ...customer, owes: 0 };
 }
 
 export function requirePhoneNumber(phone: string | null | undefined, field = 'phone'): void {

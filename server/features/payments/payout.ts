@@ -3,17 +3,14 @@ import type { Payout } from '@storefront/core/contract/payments';
 import { conflict, invalidField } from '@storefront/core/rules/refusal';
 import { isSoundIban, looksLikeIban } from '@storefront/core/rules/text/iban';
 import type { Backend } from '../../backend';
+import { rowsOf } from '../../store/records';
 import { loadStore } from '../stores/queries';
 import { writeStore } from '../../store/storeWriter';
 import { answerOf } from './actions';
 
 export async function readPayout({ database, gateway }: Backend, storeId: string): Promise<Payout> {
-  const account = await database.db
-    .selectFrom('payoutAccounts')
-    .select(['holder', 'masked'])
-    .where('storeId', '=', storeId)
-    .where('gateway', '=', gateway.name)
-    .executeTakeFirst();
+  const accounts = rowsOf({ db: database.db, storeId }, 'payoutAccounts', { gateway: gateway.name });
+  const account = await accounts.select(['holder', 'masked']).executeTakeFirst();
   return { needed: gateway.setPayoutAccount !== undefined, account: account ?? null };
 }
 
