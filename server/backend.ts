@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Database } from './db/database';
+import type { RecordUpgrade } from './db/migrate';
 import { openDatabase } from './db/open';
-import { upgradeRecords } from './features/upgrade';
 import { ownDriver, type Courier } from './gateways/courier';
 import { chooseGeocoder } from './gateways/geocoder/nominatim';
 import type { Geocoder } from './gateways/geocoder/geocoder';
@@ -37,7 +37,11 @@ export interface Backend {
   stopping: AbortController;
 }
 
-export async function openBackend(settings: Settings, replacements: Partial<Backend> = {}): Promise<Backend> {
+export async function openBackend(
+  settings: Settings,
+  upgradeRecords: RecordUpgrade,
+  replacements: Partial<Backend> = {}
+): Promise<Backend> {
   const { print = line => void process.stdout.write(`${line}\n`) } = replacements;
   return {
     settings,

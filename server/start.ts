@@ -5,6 +5,7 @@ import { MINUTE, SECOND } from '@storefront/core/rules/time/durations';
 import { openBackend, type Backend } from './backend';
 import { finishErasing } from './db/eraseStore';
 import { sweepExpired } from './store/sweep';
+import { upgradeRecords } from './features/upgrade';
 import { JOB_HANDLERS } from './features/jobs';
 import { startOutbox } from './store/outbox/worker';
 import { buildApp } from './app';
@@ -69,7 +70,7 @@ export async function startServer(
   replacements?: Partial<Backend>,
   { background = true, prepare }: StartOptions = {}
 ): Promise<RunningServer> {
-  const backend = await openBackend(settings, replacements);
+  const backend = await openBackend(settings, upgradeRecords, replacements);
   await noticeRestore(backend);
   await finishErasing(backend.database).catch(({ code }: NodeJS.ErrnoException) => {
     backend.print(`Traces of a deleted store may remain in the data (${code}).`);

@@ -53,7 +53,7 @@ async function deliveryCheckFor(db: Db, ids: string[]): Promise<(order: ShopOrde
 }
 
 /** Reads the invoices of a page of orders, and returns a check for each of those orders. */
-export async function invoiceCheckFor(db: Db, ids: string[]): Promise<(order: ShopOrder) => Generator<string>> {
+async function invoiceCheckFor(db: Db, ids: string[]): Promise<(order: ShopOrder) => Generator<string>> {
   const rows = await db.selectFrom('invoices').select(['orderId', 'record']).where('orderId', 'in', ids).orderBy('number').execute();
   return function* (order) {
     const all = rows.flatMap(({ orderId, record }): ShopInvoice[] => (orderId === order.id ? [JSON.parse(record)] : []));
