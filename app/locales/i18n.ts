@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { deviceLanguage } from '../services/device/deviceLanguage';
-import { english } from './english';
+import * as english from './english';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

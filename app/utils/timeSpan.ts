@@ -1,13 +1,11 @@
+import { DAY, HOUR, MINUTE } from '@storefront/core/rules/time/durations';
 import { t } from 'i18next';
-
-const MINUTE = 60_000;
 
 /** A length of time in its largest whole unit: "5 min", "3 h", "2 days". */
 export function timeSpan(milliseconds: number): string {
-  const minutes = Math.floor(Math.abs(milliseconds) / MINUTE);
-  if (minutes < 60) return t('common.minutes', { count: minutes });
-  if (minutes < 24 * 60) return t('common.hours', { count: Math.floor(minutes / 60) });
-  return t('common.days', { count: Math.floor(minutes / (24 * 60)) });
+  const span = Math.abs(milliseconds);
+  if (span < HOUR) return t('common.minutes', { count: Math.floor(span / MINUTE) });
+  return span < DAY ? t('common.hours', { count: Math.floor(span / HOUR) }) : t('common.days', { count: Math.floor(span / DAY) });
 }
 
 /** "just now" or "5 min ago". A phone whose clock runs behind the server's also gets "just now". */

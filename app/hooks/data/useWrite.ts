@@ -34,6 +34,8 @@ interface WriteOptions<R extends Route> {
   busyAfterMs?: number;
   /** Reads that a success makes out of date. */
   refresh?: RoutePart[];
+  /** Confirms a success, as a toast. */
+  says?: string;
   onDone?: (reply: ReplyOf<R>) => void | Promise<void>;
   /**
    * The reply was lost, and the write later turns out to have happened. Without this, an action whose button is still
@@ -46,7 +48,7 @@ interface WriteOptions<R extends Route> {
 
 /** Sends a write once, however often it is tapped or retried, and shows nothing as done before the server says so. */
 export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {}): Write<R> {
-  const { busyAfterMs = 0, refresh = [], onDone, onDoneLate, onRefused } = options;
+  const { busyAfterMs = 0, refresh = [], says, onDone, onDoneLate, onRefused } = options;
   const { cache, crashes, writes } = useServices();
   const attempt = useRef<AbortController>(null);
   const lastDone = useRef({ content: '', at: 0 });
@@ -60,7 +62,7 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
     if (!news) return showToast({ tone: 'danger', title: t('common.notSavedAfterAll') });
     refreshReads(cache, refresh);
     if (onDoneLate) onDoneLate(news.reply);
-    else if (onDone && isAction(route) && isMounted.current) void showDone({ reply: news.reply, isOutdated: false });
+    else if ((onDone ?? says) && isAction(route) && isMounted.current) void showDone({ reply: news.reply, isOutdated: false });
     else showToast({ title: t('common.savedAfterAll') });
   };
   const lateNewsListener = useRef(onLateNews);
@@ -97,6 +99,7 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
   async function showDone({ reply, isOutdated }: Written<ReplyOf<R>>): Promise<WriteOutcome<ReplyOf<R>>> {
     try {
       refreshReads(cache, refresh);
+      if (says) showToast({ title: says });
       await onDone?.(reply);
     } catch (error) {
       // The write has happened, so a fault in showing it must not invite a second one.

@@ -1,7 +1,7 @@
 import { LIMITS } from '@storefront/core/rules/limits';
 import { t } from 'i18next';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { SmallButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,18 +18,15 @@ import { usePhotoUploads } from './usePhotoUploads';
 
 const TILE = 100;
 
-export function PhotosField({ control, onBusy }: { control: Control<ProductDraft>; onBusy: (busy: boolean) => void }): ReactElement {
+export function PhotosField({ form, onBusy }: { form: UseFormReturn<ProductDraft>; onBusy: (busy: boolean) => void }): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
   // Photos added here and on another device can be too many together.
   const validate = (photos: string[]): string | undefined =>
     photos.length > LIMITS.photos ? t('catalog.photos.removeSome', { most: LIMITS.photos }) : undefined;
-  const { field, fieldState } = useController({ control, name: 'photos', rules: { validate } });
+  const { field, fieldState } = useController({ control: form.control, name: 'photos', rules: { validate } });
   // An upload ends long after it began, and the list may have changed meanwhile.
-  const latest = useRef(field.value);
-  useEffect(() => void (latest.current = field.value), [field.value]);
-  const change = (photos: string[]): void => field.onChange((latest.current = photos));
-  const { add, waiting, progress, problem } = usePhotoUploads(url => change([...latest.current, url]));
+  const { add, waiting, progress, problem } = usePhotoUploads(url => field.onChange([...form.getValues('photos'), url]));
   useEffect(() => onBusy(waiting > 0), [onBusy, waiting]);
 
   const room = LIMITS.photos - field.value.length;
@@ -54,7 +51,7 @@ export function PhotosField({ control, onBusy }: { control: Control<ProductDraft
                     icon="close"
                     color="onInverse"
                     label={t('catalog.photos.remove', { number: index + 1 })}
-                    onPress={() => change(field.value.filter(other => other !== photo))}
+                    onPress={() => field.onChange(field.value.filter(other => other !== photo))}
                   />
                 </View>
               </View>

@@ -64,7 +64,7 @@ function ProductForm({ product, reread }: { product?: ShopProduct; reread: () =>
       <ListingCard form={form} />
       <InventoryCard form={form} product={product} isRecounted={typedStock !== null} />
       <GroupingCard form={form} product={product} />
-      <PhotosField control={control} onBusy={setUploading} />
+      <PhotosField form={form} onBusy={setUploading} />
       <SellingCard form={form} />
       {product && (
         <DeleteButton {...deleteWords('catalog.editor', product.name)} progress={remove} onConfirm={() => remove.run({ params })} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { StockMove } from '@storefront/core/contract/products';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -35,7 +36,8 @@ const ICONS: Record<StockMove['cause'], IconName> = {
 
 const signed = (change: number): string => (change > 0 ? `+${change}` : String(change).replace('-', '−'));
 
-function MoveRow({ move, onOpenOrder }: { move: StockMove; onOpenOrder: (orderId: string) => void }): ReactElement {
+function MoveRow({ move }: { move: StockMove }): ReactElement {
+  const { navigate } = useNavigation();
   const { dateTime } = useFormats();
   const { cause, change, writtenOff, stockAfter, orderId, orderNumber } = move;
   const figures = (
@@ -53,14 +55,14 @@ function MoveRow({ move, onOpenOrder }: { move: StockMove; onOpenOrder: (orderId
       title={t(`catalog.history.causes.${cause}`, { number: orderNumber ?? '' })}
       subtitle={dateTime(move.at)}
       trailing={figures}
-      onPress={orderId ? () => onOpenOrder(orderId) : undefined}
+      onPress={orderId ? () => navigate('OrderDetail', { orderId }) : undefined}
     >
       {writtenOff > 0 && <StatusPill tone="warning" label={t('catalog.history.writtenOff', { count: writtenOff })} />}
     </CardRow>
   );
 }
 
-export default function StockHistoryScreen({ navigation, route }: StackProps<'StockHistory'>): ReactElement {
+export default function StockHistoryScreen({ route }: StackProps<'StockHistory'>): ReactElement {
   const params = { productId: route.params.productId };
   const product = useRead('GET /stores/:id/products/:productId', { params }).data;
   const moves = usePagedList('GET /stores/:id/products/:productId/stock-history', { params });
@@ -71,14 +73,10 @@ export default function StockHistoryScreen({ navigation, route }: StackProps<'St
       subtitle={product.madeToOrder ? t('catalog.madeToOrder') : t('catalog.inStock', { count: product.stock })}
     />
   );
+  const empty = { icon: 'history', title: t('catalog.history.empty') } as const;
   return (
     <Screen scroll={false}>
-      <PagedList
-        list={moves}
-        header={header}
-        renderRow={move => <MoveRow move={move} onOpenOrder={orderId => navigation.navigate('OrderDetail', { orderId })} />}
-        empty={{ icon: 'history', title: t('catalog.history.empty') }}
-      />
+      <PagedList list={moves} header={header} renderRow={move => <MoveRow move={move} />} empty={empty} />
     </Screen>
   );
 }

@@ -13,7 +13,6 @@ import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
 import { useWrite } from '../../hooks/data/useWrite';
 import { readKey, refreshReads } from '../../services/api/reads';
-import { showToast } from '../../services/toasts';
 
 function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { customer: ShopCustomer; onClose: () => void }): ReactElement {
   const { cache } = useServices();
@@ -25,13 +24,13 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
   const params = { customerId };
   const settle = useWrite('POST /stores/:id/customers/:customerId/settle', {
     onRefused: () => refreshReads(cache, ['/customers', '/orders']),
+    says: t('takings.settled', { amount: money(typed), name }),
     onDone(settled) {
       cache.setQueryData(readKey('GET /stores/:id/customers/:customerId', { params }), settled);
-      showToast({ title: t('takings.settled', { amount: money(typed), name }) });
       onClose();
     },
   });
-  const problemWith = (amount: number): string | undefined => (amount > owes ? t('takings.aboveOwed', { amount: money(owes) }) : undefined);
+  const check = (amount: number): string | undefined => (amount > owes ? t('takings.aboveOwed', { amount: money(owes) }) : undefined);
   const submit = handleSubmit(({ amount }) => settle.run({ params, body: { method, amount: amount ?? 0, expectedOwes } }));
   const title = t('takings.settleTitle', { name });
 
@@ -61,7 +60,7 @@ function SettleSheet({ customer: { id: customerId, name, owes }, onClose }: { cu
         aboveZero
         label={t('takings.settleAmount')}
         hint={t('takings.settleHint')}
-        check={problemWith}
+        check={check}
       />
       <MethodChoices label={t('takings.paidBy')} value={method} onChange={setMethod} />
       <ValueRow label={t('takings.stillOwed')} value={money(Math.max(0, owes - typed))} />

@@ -8,7 +8,6 @@ import { Lookalikes, type CustomerDraft } from '../../components/customers/Custo
 import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
 import { Notice } from '../../components/Notice';
 import { useWrite } from '../../hooks/data/useWrite';
-import { showToast } from '../../services/toasts';
 
 interface Props {
   customerId: string;
@@ -28,10 +27,8 @@ export function MergeCustomer({ customerId, saved, control }: Props): ReactEleme
   const close = (): void => setOther(undefined);
   const merge = useWrite('POST /stores/:id/customers/:customerId/merge', {
     refresh: ['/customers', '/orders', '/bookings', '/gift-cards'],
-    onDone() {
-      close();
-      showToast({ title: t('customers.merged') });
-    },
+    says: t('customers.merged'),
+    onDone: close,
   });
   const details = typeof other === 'object' && droppedDetails(saved, other);
   return (

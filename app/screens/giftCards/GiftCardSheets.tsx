@@ -17,8 +17,10 @@ import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
-import { showToast } from '../../services/toasts';
+import type { RoutePart } from '../../services/api/reads';
 import { GiftCardFacts } from './GiftCardViews';
+
+const refresh: RoutePart[] = ['/gift-cards'];
 
 /** Issues a card, and then shows its code to hand over. */
 export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -30,7 +32,7 @@ export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [customer, setCustomer] = useState<ShopCustomer>();
   const [picking, setPicking] = useState(false);
   const [issued, setIssued] = useState<ShopGiftCard>();
-  const issue = useWrite('POST /stores/:id/gift-cards', { refresh: ['/gift-cards'], onDone: setIssued });
+  const issue = useWrite('POST /stores/:id/gift-cards', { refresh, onDone: setIssued });
   const submit = form.handleSubmit(values => issue.run({ body: { ...values, initial: values.initial ?? 0, customerId: customer?.id } }));
   const pick = (picked: ShopCustomer): void => {
     setCustomer(picked);
@@ -75,13 +77,7 @@ function VoidButton({ card, onDone }: { card: ShopGiftCard; onDone: () => void }
   const { control, handleSubmit } = useForm<{ via?: PayMethod | null }>();
   const validate = (way: unknown): string | undefined => (holdsMoney && way === undefined ? t('giftCards.chooseBack') : undefined);
   const wayBack = useField({ control, name: 'via', rules: { validate } });
-  const voiding = useWrite('PATCH /stores/:id/gift-cards/:giftCardId', {
-    refresh: ['/gift-cards'],
-    onDone() {
-      showToast({ title: t('giftCards.voided') });
-      onDone();
-    },
-  });
+  const voiding = useWrite('PATCH /stores/:id/gift-cards/:giftCardId', { refresh, says: t('giftCards.voided'), onDone });
   const confirm = handleSubmit(({ via }) =>
     voiding.run({ params: { giftCardId: card.id }, body: { status: 'void', ...(holdsMoney && via && { via, amount: card.balance }) } })
   );
@@ -103,10 +99,7 @@ function VoidButton({ card, onDone }: { card: ShopGiftCard; onDone: () => void }
 export function GiftCardSheet({ listed, onClose }: { listed: ShopGiftCard; onClose: () => void }): ReactElement {
   const params = { giftCardId: listed.id };
   const card = useRead('GET /stores/:id/gift-cards/:giftCardId', { params }).data ?? listed;
-  const correcting = useWrite('PATCH /stores/:id/gift-cards/:giftCardId', {
-    refresh: ['/gift-cards'],
-    onDone: () => showToast({ title: t('giftCards.corrected') }),
-  });
+  const correcting = useWrite('PATCH /stores/:id/gift-cards/:giftCardId', { refresh, says: t('giftCards.corrected') });
 
   return (
     <Sheet title={t('giftCards.title')} onClose={onClose}>

@@ -29,13 +29,9 @@ import { hoursOf, mergeHours, OFFICE_HOURS, slotsOf, type Hours } from '../../ut
 
 type ServiceBody = InputOf<'POST /stores/:id/services'>;
 
-interface ServiceValues extends Pick<ShopService, 'name' | 'description' | 'taxRateId' | 'active'> {
-  price: number | null;
-  durationMin: number | null;
-  bufferMin: number | null;
-  capacity: number | null;
-  hours: Hours[];
-}
+/** A number is null while its field is blank. */
+type ServiceValues = Pick<ShopService, 'name' | 'description' | 'taxRateId' | 'active'> &
+  Record<'price' | 'durationMin' | 'bufferMin' | 'capacity', number | null> & { hours: Hours[] };
 
 const NEW_SERVICE: ServiceValues = {
   name: '',

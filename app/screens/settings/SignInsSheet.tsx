@@ -11,7 +11,6 @@ import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
-import { showToast } from '../../services/toasts';
 import type { SettingProps } from './FormSheet';
 
 function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn): ReactElement {
@@ -36,10 +35,7 @@ function DeviceRow({ system, browser, current, signedInAt, lastUsedAt }: SignIn)
 
 export function SignInsSheet(sheet: SettingProps): ReactElement {
   const read = useRead('GET /account/sign-ins', { fresh: true });
-  const end = useWrite('POST /auth/sign-out-others', {
-    refresh: ['/sign-ins'],
-    onDone: () => showToast({ title: t('account.signIns.ended') }),
-  });
+  const end = useWrite('POST /auth/sign-out-others', { refresh: ['/sign-ins'], says: t('account.signIns.ended') });
   const count = read.data?.items.filter(({ current }) => !current).length ?? 0;
   return (
     <Sheet
