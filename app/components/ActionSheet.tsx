@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentProps, type ReactElement } from 'react';
 import { useTapPause } from '../hooks/ui/useTapPause';
+import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TapShield } from './TapShield';
 
@@ -25,5 +26,17 @@ export function ActionSheet({ children, footer, sending = false, ...sheet }: Pro
         {children}
       </TapShield>
     </Sheet>
+  );
+}
+
+type ConfirmProps = Pick<Props, 'title' | 'onClose' | 'dirty' | 'children'> & ComponentProps<typeof Button>;
+
+/** A sheet with one button, which takes the other props. Its choices are frozen while the button's write is under way. */
+export function ConfirmSheet({ title, onClose, dirty, children, ...button }: ConfirmProps): ReactElement {
+  const sending = button.busy || button.progress?.busy;
+  return (
+    <ActionSheet title={title} onClose={onClose} dirty={dirty} sending={sending} footer={<Button {...button} />}>
+      {children}
+    </ActionSheet>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../utils/theme';
 import { Heading } from './Copy';
 import { Stack } from './Stack';
-import { Tappable } from './Tappable';
+import { MaybeTappable } from './Tappable';
 
 interface Props {
   children: ReactNode;
@@ -18,9 +18,8 @@ interface Props {
 
 export function Card({ children, title, rows, onPress, style, testID }: Props): ReactElement {
   const styles = useStyles();
-  const look = [styles.card, rows ? styles.clipped : styles.padded, style];
-  const content = (
-    <>
+  return (
+    <MaybeTappable fades onPress={onPress} testID={testID} style={[styles.card, rows ? styles.clipped : styles.padded, style]}>
       {title !== undefined && <Heading style={rows && styles.rowsTitle}>{title}</Heading>}
       {rows
         ? Children.toArray(children).map((row, index) => (
@@ -30,16 +29,7 @@ export function Card({ children, title, rows, onPress, style, testID }: Props): 
             </Fragment>
           ))
         : children}
-    </>
-  );
-  return onPress ? (
-    <Tappable fades onPress={onPress} testID={testID} style={look}>
-      {content}
-    </Tappable>
-  ) : (
-    <View testID={testID} style={look}>
-      {content}
-    </View>
+    </MaybeTappable>
   );
 }
 

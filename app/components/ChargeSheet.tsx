@@ -3,8 +3,8 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from './Button';
-import { AmountField } from './form/AmountField';
-import { TaxRateField } from './form/TaxRateField';
+import { TaxRateField } from './form/ChoiceFields';
+import { AmountField } from './form/NumberFields';
 import { TextField } from './form/TextField';
 import { Sheet } from './Sheet';
 

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText } from '../hooks/ui/useLargeText';
-import { SPACE, type Tone } from '../utils/theme';
+import { useLargeText } from '../hooks/ui/useLayout';
+import { ROW, SPACE, type Tone } from '../utils/theme';
+import { Card } from './Card';
 import { Copy, Hint } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { IconSquare } from './IconSquare';
-import { Tappable } from './Tappable';
+import { MaybeTappable } from './Tappable';
 
 interface Props {
   title: string;
@@ -30,8 +31,8 @@ export function ListRow(props: Props): ReactElement {
   const { title, subtitle, icon, tone, leading, trailing, action, children, expanded, onPress, testID } = props;
   const isStacked = useLargeText();
   const figure = typeof trailing === 'string' ? <Copy bold>{trailing}</Copy> : trailing;
-  const content = (
-    <>
+  const row = (
+    <MaybeTappable aria-expanded={expanded} onPress={onPress} testID={testID} style={[styles.row, !!action && styles.fill]}>
       {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
       <View style={styles.words}>
         <Copy style={styles.title}>{title}</Copy>
@@ -40,43 +41,34 @@ export function ListRow(props: Props): ReactElement {
         {isStacked && figure}
       </View>
       {!isStacked && figure}
-    </>
-  );
-  const row = onPress ? (
-    <Tappable aria-expanded={expanded} onPress={onPress} testID={testID} style={[styles.row, !!action && styles.fill]}>
-      {content}
-      {!action && (
+      {onPress && !action && (
         <View style={styles.chevron}>
           <Icon name={expanded === undefined ? 'chevron-right' : expanded ? 'expand-less' : 'expand-more'} size={20} />
         </View>
       )}
-    </Tappable>
-  ) : (
-    <View testID={testID} style={styles.row}>
-      {content}
-    </View>
+    </MaybeTappable>
   );
   if (!action) return row;
   return (
-    <View role="group" aria-label={title} style={styles.pair}>
+    <View role="group" aria-label={title} style={ROW}>
       {row}
       <View style={styles.action}>{action}</View>
     </View>
   );
 }
 
+/** A row of a long list, on a card of its own. */
+export function CardRow(props: Props): ReactElement {
+  return (
+    <Card rows>
+      <ListRow {...props} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 12,
-    // The card around a row would clip the keyboard's focus ring.
-    outlineOffset: -6,
-  },
-  pair: { flexDirection: 'row', alignItems: 'center' },
+  // The card around a row would clip the keyboard's focus ring, so it is drawn inside.
+  row: { ...ROW, minHeight: 56, gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 12, outlineOffset: -6 },
   fill: { flex: 1 },
   action: { maxWidth: '40%', marginEnd: 12 },
   words: { flex: 1, gap: 2 },

@@ -2,9 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem 
 import { t } from 'i18next';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useOnline } from '../hooks/data/useOnline';
 import type { PagedRead } from '../hooks/data/usePagedList';
+import { useBottomInset } from '../hooks/ui/useLayout';
 import { COLUMN, SPACE } from '../utils/theme';
 import { ReadPending } from './AwaitRead';
 import { Banner } from './Banner';

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useFormats, useShop } from '../contexts/shop';
 import { useStoreEdit } from '../hooks/data/useStoreEdit';
-import { useStoreClock } from '../hooks/ui/useStoreClock';
+import { useStoreClock } from '../hooks/ui/useClock';
 import { showToast } from '../services/toasts';
 import { clockTime } from '../utils/orderWords';
 import { Banner } from './Banner';

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useBottomInset } from '../hooks/ui/useBottomInset';
+import { useBottomInset } from '../hooks/ui/useLayout';
 import { useTapPause } from '../hooks/ui/useTapPause';
 import { COLUMN, SPACE, themedStyles } from '../utils/theme';
 import { AlertSlot } from './AlertSlot';

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DiscardDialog, useUnloadWarning } from '../hooks/forms/useLeaveGuard';
-import { useTwoPane } from '../hooks/ui/useTwoPane';
+import { useTwoPane } from '../hooks/ui/useLayout';
 import { SPACE } from '../utils/theme';
 import { Heading } from './Copy';
 import { FormScroll } from './FormScroll';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, usePalette, type Tone } from '../utils/theme';
+import { RADIUS, ROW, SPACE, usePalette, type Tone } from '../utils/theme';
 import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
 
@@ -21,15 +21,7 @@ export function StatusPill({ label, tone, icon }: { label: string; tone: Tone; i
 const styles = StyleSheet.create({
   // Keeps the pill as wide as its words in a column, and centred in a row.
   holder: { flexDirection: 'row', maxWidth: '100%' },
-  pill: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.full,
-  },
+  pill: { ...ROW, flexShrink: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs, borderRadius: RADIUS.full },
   dot: { width: 6, height: 6, borderRadius: RADIUS.full },
   label: { flexShrink: 1 },
 });

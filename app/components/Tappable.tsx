@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { pressOnSpace } from '../utils/spaceKey';
 import { themedStyles } from '../utils/theme';
 
@@ -22,6 +22,12 @@ export function Tappable({ role = 'button', onPress, fades, style, ...rest }: Pr
       style={({ pressed }) => [style, pressed && (fades ? styles.faded : styles.shaded)]}
     />
   );
+}
+
+/** A `Tappable` where there is something to do, and otherwise a plain view. */
+export function MaybeTappable({ onPress, ...rest }: Partial<Props> & { children: ReactNode }): ReactElement {
+  const { style, testID, children } = rest;
+  return onPress ? <Tappable {...rest} onPress={onPress} /> : <View {...{ style, testID, children }} />;
 }
 
 const useStyles = themedStyles(colors => ({ faded: { opacity: 0.7 }, shaded: { backgroundColor: colors.pressed } }));

@@ -7,7 +7,7 @@ import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
 import { useSettled } from '../../hooks/forms/useSettled';
 import { SmallButton } from '../Button';
-import { SwitchField } from '../form/SwitchField';
+import { SwitchField } from '../form/ChoiceFields';
 import { TextField } from '../form/TextField';
 import { Notice } from '../Notice';
 

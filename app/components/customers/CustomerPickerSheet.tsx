@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useWrite } from '../../hooks/data/useWrite';
-import { showFieldErrors } from '../../utils/formErrors';
+import { showFieldErrors } from '../../utils/failureReason';
 import { Button } from '../Button';
 import { PagedList } from '../PagedList';
 import { SearchStrip } from '../SearchField';

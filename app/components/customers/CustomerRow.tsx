@@ -2,7 +2,7 @@ import type { ShopCustomer } from '@storefront/core/contract/customers';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useFormats } from '../../contexts/shop';
-import { CardRow } from '../CardRow';
+import { CardRow } from '../ListRow';
 import { StatusPill } from '../StatusPill';
 
 export function CustomerRow({ customer, onPress }: { customer: ShopCustomer; onPress: () => void }): ReactElement {

@@ -6,7 +6,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useController, useFieldArray, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFormats, useShop } from '../../contexts/shop';
-import { useLargeText } from '../../hooks/ui/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLayout';
 import { SPACE } from '../../utils/theme';
 import { zoneLabel } from '../../utils/timeZones';
 import type { Hours } from '../../utils/weeklyHours';
@@ -19,7 +19,7 @@ import { Notice } from '../Notice';
 import { SELECT_ON_FOCUS } from '../selectOnFocus';
 import { Stack } from '../Stack';
 import { FieldFrame } from './FieldFrame';
-import { NumericField } from './NumericField';
+import { NumericField } from './NumberFields';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 const DAY = 24 * 60;

@@ -3,10 +3,9 @@ import { useForm } from 'react-hook-form';
 import { onEachPhone } from '../../testing/phones';
 import { renderScreen } from '../../testing/renderScreen';
 import { Button } from '../Button';
-import { CurrencyAmountField } from './AmountField';
-import { ChoiceField } from './ChoiceField';
+import { ChoiceField } from './ChoiceFields';
+import { CurrencyAmountField, WholeNumberField } from './NumberFields';
 import { TextField } from './TextField';
-import { WholeNumberField } from './WholeNumberField';
 
 const SIZES = [
   { value: 's', label: 'Small' },

@@ -6,8 +6,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedRead } from '../../hooks/data/usePagedList';
 import { SPACE } from '../../utils/theme';
-import { CardRow } from '../CardRow';
 import type { EmptyStateProps } from '../EmptyState';
+import { CardRow } from '../ListRow';
 import { PagedList } from '../PagedList';
 import { ProductThumb } from '../ProductThumb';
 

@@ -2,7 +2,7 @@ import type { StoreSummary } from '@storefront/core/contract/stores';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../contexts/services';
 import { refreshReads } from '../../services/api/reads';
-import { useNow } from '../ui/useNow';
+import { useNow } from '../ui/useClock';
 import { useRead, type Read } from './useRead';
 
 /** Today's figures. No event marks midnight or an order becoming late, so they are read again when that time has come. */

@@ -2,7 +2,7 @@ import type { Refusal } from '@storefront/core/rules/refusal';
 import { t } from 'i18next';
 import type { FieldValues } from 'react-hook-form';
 import type { RoutePart } from '../../services/api/reads';
-import { showFieldErrors } from '../../utils/formErrors';
+import { showFieldErrors } from '../../utils/failureReason';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 import { useRecordForm, type RecordForm, type RecordOptions } from './useRecordForm';
 

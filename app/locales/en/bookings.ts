@@ -1,5 +1,4 @@
 export const bookings = {
-  create: 'New booking',
   today: 'Today · {{date}}',
   tomorrow: 'Tomorrow · {{date}}',
   span: '{{start}} – {{end}}',

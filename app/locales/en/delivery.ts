@@ -60,7 +60,6 @@ export const delivery = {
     keep: 'Keep the pin',
     drop: 'It is another place',
   },
-  gramsUnit: 'g',
   address: 'Address',
   addressHint: { pickup: 'Include the town. This changes your store’s address.', dropoff: 'Include the town.' },
   point: 'Coordinates',

@@ -3,7 +3,6 @@ export const giftCards = {
   lookUp: 'Look up a code or a customer',
   emptyTitle: 'No gift cards yet',
   emptyMessage: 'Issue a card and hand over its code. It can be spent online and at the POS.',
-  title: 'Gift card',
   ending: 'Card ending {{ending}}',
   status: { active: 'Active', depleted: 'Depleted', void: 'Void' },
   balance: 'Balance',
@@ -12,8 +11,6 @@ export const giftCards = {
   copy: 'Copy code',
   copied: 'Code copied',
 
-  amount: 'Amount',
-  customer: 'Customer',
   free: 'No payment',
   chooseWay: 'Choose how the card was paid for.',
   issueHint: 'What was paid goes into today’s takings. It counts as a sale when the card is spent.',

@@ -11,8 +11,6 @@ export const home = {
   review: 'Review',
   upNext: 'Up next',
   runningLow: 'Running low',
-  left: '{{count}} left',
-  soldOut: 'Sold out',
   seeAll: 'See all {{count}}',
   hidden: 'Buyers cannot see your store or order from it.',
   publish: 'Publish',

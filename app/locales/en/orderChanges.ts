@@ -5,7 +5,6 @@ export const orderChanges = {
 
   edit: {
     action: 'Edit',
-    menu: 'Edit order',
     exchange: 'Exchange items',
     title: 'Edit order #{{number}}',
     exchangeTitle: 'Exchange on #{{number}}',

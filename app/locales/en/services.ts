@@ -1,15 +1,11 @@
 export const services = {
   newTitle: 'New service',
-  name: 'Name',
-  description: 'Description',
-  price: 'Price',
   duration: 'Duration',
   buffer: 'Buffer',
   bufferHint: 'The buffer is kept free after each booking.',
   minutesUnit: 'min',
   capacity: 'Capacity per slot',
   capacityHint: 'How many bookings you can take at the same time.',
-  active: 'Active',
   activeHint: 'Buyers can book it, and it shows at the POS.',
 
   hours: {

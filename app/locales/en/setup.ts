@@ -36,7 +36,6 @@ export const setup = {
   },
 
   address: 'Pickup address',
-  addressHint: 'Street, number and town.',
   useLocation: 'Use my location',
   located: {
     denied: 'Location is off for this app, so type the address instead.',
@@ -47,8 +46,6 @@ export const setup = {
   kind: 'What is it?',
   product: 'Product',
   service: 'Service',
-  itemName: 'Name',
-  price: 'Price',
   stock: 'In stock',
   hoursHint: 'Bookable Monday to Friday, 9:00 to 17:00, until you change its hours.',
 } as const;

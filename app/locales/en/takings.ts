@@ -25,7 +25,6 @@ export const takings = {
   owedHint: 'On fulfilled orders, as of now.',
   chart: { hour: 'Sales by hour', day: 'Sales by day', month: 'Sales by month' },
   best: 'Best: {{when}}, {{amount}}',
-  tax: 'Tax',
   taxAt: 'Tax at {{percent}}%',
   taxBase: 'On {{amount}} before tax',
   allTax: 'All tax',
@@ -46,7 +45,6 @@ export const takings = {
 
   owes: 'Owes',
   owesAmount: 'Owes {{amount}}',
-  due: '{{amount}} due',
   settle: 'Settle',
   settleTitle: 'Settle with {{name}}',
   settleAmount: 'Amount received',

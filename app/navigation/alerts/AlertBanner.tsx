@@ -12,7 +12,7 @@ import { TapCover } from '../../components/TapShield';
 import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
 import { useAlerts } from '../../hooks/data/useAlerts';
-import { useBottomInset } from '../../hooks/ui/useBottomInset';
+import { useBottomInset } from '../../hooks/ui/useLayout';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { markSeen } from '../../repositories/alertMemory';
 import { SPACE, usePalette } from '../../utils/theme';

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { StatusPill } from '../../components/StatusPill';
 import { useServices } from '../../contexts/services';
 import { useFormats } from '../../contexts/shop';
-import { useLargeText } from '../../hooks/ui/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLayout';
 import type { Tone } from '../../utils/theme';
 import { bookingKey, useBookingStep } from './useBookingStep';
 

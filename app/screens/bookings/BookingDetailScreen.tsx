@@ -14,7 +14,7 @@ import { Screen } from '../../components/Screen';
 import { useFormats } from '../../contexts/shop';
 import { SeenWhileOpen } from '../../hooks/data/useAlerts';
 import { useRead } from '../../hooks/data/useRead';
-import { useLargeText } from '../../hooks/ui/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLayout';
 import type { StackProps } from '../../navigation/routes';
 import { failureReason } from '../../utils/failureReason';
 import { BookingActions, stepsFor } from './BookingActions';

@@ -7,10 +7,10 @@ import { FilterTabs } from '../../components/FilterTabs';
 import { Screen } from '../../components/Screen';
 import { WorkList } from '../../components/WorkList';
 import { useFormats } from '../../contexts/shop';
-import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { useStoreDay } from '../../hooks/ui/useClock';
+import { useHeaderButtons } from '../../hooks/ui/useHeader';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useRead } from '../../hooks/data/useRead';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
 import type { StackProps } from '../../navigation/routes';
 import { SPACE } from '../../utils/theme';
 import { BookingCard } from './BookingCard';
@@ -23,7 +23,7 @@ export default function BookingsScreen({ navigation, route }: StackProps<'Bookin
   const view = VIEWS.find(known => known === route.params?.view) ?? 'upcoming';
   const list = usePagedList('GET /stores/:id/bookings', { query: { view } });
   const pending = useRead('GET /stores/:id/summary').data?.pendingBookings;
-  const create = { label: t('bookings.create'), onPress: () => navigation.navigate('NewBooking') };
+  const create = { label: t('titles.NewBooking'), onPress: () => navigation.navigate('NewBooking') };
   useHeaderButtons([{ icon: 'add', ...create }]);
 
   function heading(day: string): string {

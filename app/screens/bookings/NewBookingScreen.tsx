@@ -21,7 +21,7 @@ import type { StackProps } from '../../navigation/routes';
 import { refreshReads } from '../../services/api/reads';
 import { showToast } from '../../services/toasts';
 import { namedCustomer, NO_CUSTOMER } from '../../utils/customerValues';
-import { showFieldErrors } from '../../utils/formErrors';
+import { showFieldErrors } from '../../utils/failureReason';
 import { TimeChooser } from './TimeChooser';
 import { BOOKING_READS, bookingKey } from './useBookingStep';
 

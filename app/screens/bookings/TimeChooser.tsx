@@ -13,7 +13,7 @@ import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { useFormats } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { useStoreDay } from '../../hooks/ui/useClock';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../../utils/theme';
 
 const NARROWEST_COLUMN = 104;

@@ -4,14 +4,14 @@ import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
-import { CardRow } from '../../components/CardRow';
 import { Label } from '../../components/Copy';
 import { Icon } from '../../components/Icon';
+import { CardRow } from '../../components/ListRow';
 import { ProductThumb } from '../../components/ProductThumb';
 import { StatusPill } from '../../components/StatusPill';
 import { Tappable } from '../../components/Tappable';
 import { useFormats } from '../../contexts/shop';
-import { RADIUS, SIZE, SPACE, usePalette } from '../../utils/theme';
+import { RADIUS, ROW, SIZE, SPACE, usePalette } from '../../utils/theme';
 import type { ListedProduct } from './useCatalog';
 
 interface ProductProps {
@@ -81,14 +81,6 @@ export function ServiceRow({ service, onPress }: { service: ShopService; onPress
 }
 
 const styles = StyleSheet.create({
-  count: {
-    minHeight: SIZE.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingStart: 12,
-    paddingEnd: SPACE.sm,
-    borderRadius: RADIUS.md,
-  },
+  count: { ...ROW, minHeight: SIZE.target, gap: 2, paddingStart: 12, paddingEnd: SPACE.sm, borderRadius: RADIUS.md },
   label: { flexShrink: 1 },
 });

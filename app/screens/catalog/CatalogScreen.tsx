@@ -8,7 +8,7 @@ import { ProductList } from '../../components/products/ProductList';
 import { useCategoryChips } from '../../components/products/useCategoryChips';
 import { Screen } from '../../components/Screen';
 import { SearchStrip } from '../../components/SearchField';
-import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { useHeaderButtons } from '../../hooks/ui/useHeader';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import type { TabProps } from '../../navigation/routes';
 import { pickSpreadsheet, type PickedFile } from '../../services/device/pickSpreadsheet';

@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { useLatest, useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
 import { useEditor } from '../../hooks/forms/useEditor';
-import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
+import { useScreenTitle } from '../../hooks/ui/useHeader';
 import type { StackProps } from '../../navigation/routes';
 import { GroupingCard, InventoryCard, ListingCard, SellingCard } from './ProductCards';
 import { PhotosField } from './PhotosField';

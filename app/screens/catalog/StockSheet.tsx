@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { FilterTabs } from '../../components/FilterTabs';
 import { HeldUnitsField } from '../../components/form/HeldUnitsField';
-import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { WholeNumberField } from '../../components/form/NumberFields';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useRead } from '../../hooks/data/useRead';

@@ -5,13 +5,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
-import { AmountField } from '../../components/form/AmountField';
+import { AmountField, WholeNumberField } from '../../components/form/NumberFields';
 import { TextField } from '../../components/form/TextField';
-import { WholeNumberField } from '../../components/form/WholeNumberField';
 import { Sheet } from '../../components/Sheet';
 import { useWrite } from '../../hooks/data/useWrite';
 import { showToast } from '../../services/toasts';
-import { showFieldErrors } from '../../utils/formErrors';
+import { showFieldErrors } from '../../utils/failureReason';
 
 type Differences = Record<'variant' | 'originalVariant' | 'sku' | 'barcode', string> & Record<'price' | 'stock', number | null>;
 

@@ -2,8 +2,8 @@ import type { ShopCoupon } from '@storefront/core/contract/coupons';
 import { couponProblem } from '@storefront/core/rules/money/pricing';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { CardRow } from '../../components/CardRow';
 import { Caption } from '../../components/Copy';
+import { CardRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchStrip } from '../../components/SearchField';
@@ -11,8 +11,8 @@ import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../contexts/shop';
 import { usePagedList } from '../../hooks/data/usePagedList';
-import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { useStoreDay } from '../../hooks/ui/useClock';
+import { useHeaderButtons } from '../../hooks/ui/useHeader';
 import type { StackProps } from '../../navigation/routes';
 
 function CouponStatus({ coupon, today }: { coupon: ShopCoupon; today: string }): ReactElement {

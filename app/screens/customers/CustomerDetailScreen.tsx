@@ -3,12 +3,12 @@ import { statementOf } from '@storefront/core/rules/orders/statement';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { AwaitRead } from '../../components/AwaitRead';
-import { CardRow } from '../../components/CardRow';
+import { CardRow } from '../../components/ListRow';
 import { OrderStatusPill } from '../../components/OrderStatusPill';
 import { useFormats } from '../../contexts/shop';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { useHeaderButtons } from '../../hooks/ui/useHeader';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useRead } from '../../hooks/data/useRead';
 import type { StackProps } from '../../navigation/routes';
@@ -19,7 +19,9 @@ function OrderHistoryRow({ order, onPress }: { order: ShopOrder; onPress: () => 
   return (
     <CardRow
       title={t('orders.title', { number: order.number })}
-      subtitle={[dateTime(order.createdAt), order.due > 0 && t('takings.due', { amount: money(order.due) })].filter(Boolean).join(' · ')}
+      subtitle={[dateTime(order.createdAt), order.due > 0 && t('orders.payment.due', { amount: money(order.due) })]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={money(statementOf(order).value)}
       onPress={onPress}
     >

@@ -9,7 +9,7 @@ import { BLANK_CUSTOMER, CustomerFields, Lookalikes, type CustomerDraft } from '
 import { Screen } from '../../components/Screen';
 import { filledIn, useEditor } from '../../hooks/forms/useEditor';
 import { useLatest, useRead } from '../../hooks/data/useRead';
-import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
+import { useScreenTitle } from '../../hooks/ui/useHeader';
 import { useWrite } from '../../hooks/data/useWrite';
 import type { StackProps } from '../../navigation/routes';
 import { MergeCustomer } from './MergeCustomer';

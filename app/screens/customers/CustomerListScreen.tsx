@@ -4,7 +4,7 @@ import { CustomerRow } from '../../components/customers/CustomerRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchStrip } from '../../components/SearchField';
-import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { useHeaderButtons } from '../../hooks/ui/useHeader';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import type { StackProps } from '../../navigation/routes';
 import { ImportContactButton } from './ImportContactButton';

@@ -1,22 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ShopCustomer } from '@storefront/core/contract/customers';
+import type { ShopGiftCard } from '@storefront/core/contract/giftCards';
 import { dialString } from '@storefront/core/rules/text/phones';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { Heading, Hint } from '../../components/Copy';
 import { ListRow } from '../../components/ListRow';
+import { SHORT_PAGE, ShortList } from '../../components/ShortList';
 import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
 import { useServices } from '../../contexts/services';
 import { useFormats, useShop } from '../../contexts/shop';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { usePagedList } from '../../hooks/data/usePagedList';
+import { useStoreDay } from '../../hooks/ui/useClock';
 import { callNumber, writeTo } from '../../services/device/contactLinks';
+import { BookingStatusPill } from '../bookings/BookingCard';
+import { GiftCardSheet } from '../giftCards/GiftCardSheets';
+import { GiftCardRow } from '../giftCards/GiftCardViews';
 import { customerStatement } from '../invoices/invoicePages';
+import { InvoicesCard } from '../invoices/InvoicesCard';
 import { usePrinting } from '../printing/usePrinting';
 import { CustomerDebt } from './CustomerDebt';
-import { CustomerRecords } from './CustomerRecords';
+
+/** A customer's bookings, gift cards and invoices, where they have any. */
+function CustomerRecords({ customerId }: { customerId: string }): ReactElement {
+  const navigation = useNavigation();
+  const { dateTime } = useFormats();
+  const query = { customerId, limit: SHORT_PAGE };
+  const bookings = usePagedList('GET /stores/:id/bookings', { query });
+  const giftCards = usePagedList('GET /stores/:id/gift-cards', { query });
+  const [opened, setOpened] = useState<ShopGiftCard>();
+  return (
+    <>
+      <ShortList
+        title={t('titles.Bookings')}
+        list={bookings}
+        renderRow={({ id, serviceName, start, status }) => (
+          <ListRow
+            key={id}
+            title={serviceName}
+            subtitle={dateTime(start)}
+            onPress={() => navigation.navigate('BookingDetail', { bookingId: id })}
+          >
+            <BookingStatusPill status={status} />
+          </ListRow>
+        )}
+      />
+      <ShortList
+        title={t('titles.GiftCards')}
+        list={giftCards}
+        renderRow={card => <GiftCardRow key={card.id} card={{ ...card, customerName: null }} onPress={() => setOpened(card)} />}
+      />
+      <InvoicesCard customerId={customerId} />
+      {opened && <GiftCardSheet listed={opened} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}
 
 export function CustomerSummary({ customer }: { customer: ShopCustomer }): ReactElement {
   const { money, day } = useFormats();

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Hint } from '../../components/Copy';
-import { WholeNumberField } from '../../components/form/WholeNumberField';
+import { WholeNumberField } from '../../components/form/NumberFields';
 import { Notice } from '../../components/Notice';
 import { useShop } from '../../contexts/shop';
 import { useWrite } from '../../hooks/data/useWrite';
@@ -61,7 +61,7 @@ export function WeightsForm({ blockers, onSaved }: Props): ReactElement | null {
           optional
           least={store.deliveryRates.perKg > 0 ? 1 : 0}
           most={LIMITS.weightGrams}
-          unit={t('delivery.gramsUnit')}
+          unit={t('catalog.editor.grams')}
           label={name}
           hint={weightGrams === undefined ? undefined : t('delivery.weights.notShippable')}
           onSubmitEditing={save}

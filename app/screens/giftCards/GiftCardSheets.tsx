@@ -8,10 +8,10 @@ import { Button } from '../../components/Button';
 import { Copy } from '../../components/Copy';
 import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
 import { DeleteButton } from '../../components/DeleteButton';
-import { AmountField } from '../../components/form/AmountField';
 import { FieldFrame, useField } from '../../components/form/FieldFrame';
+import { MethodChoices } from '../../components/form/LabelledChips';
+import { AmountField } from '../../components/form/NumberFields';
 import { CloseButton } from '../../components/IconButton';
-import { MethodChoices } from '../../components/MethodChoices';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
@@ -53,13 +53,13 @@ export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
       onClose={onClose}
       footer={<Button label={t('giftCards.issue')} progress={issue} onPress={submit} />}
     >
-      <AmountField control={control} name="initial" autoFocus label={t('giftCards.amount')} aboveZero />
+      <AmountField control={control} name="initial" autoFocus label={t('orderChanges.amount')} aboveZero />
       <MethodChoices {...paidBy} label={t('takings.paidBy')} none={t('giftCards.free')} hint={t('giftCards.issueHint')} />
-      <FieldFrame optional label={t('giftCards.customer')}>
+      <FieldFrame optional label={t('newOrder.customer')}>
         {customer ? (
           <Stack row>
             <Copy grow>{customer.name}</Copy>
-            <CloseButton label={t('common.clear', { label: t('giftCards.customer') })} onPress={() => setCustomer(undefined)} />
+            <CloseButton label={t('common.clear', { label: t('newOrder.customer') })} onPress={() => setCustomer(undefined)} />
           </Stack>
         ) : (
           <Button kind="secondary" icon="person-search" label={t('customers.pick')} onPress={() => setPicking(true)} />
@@ -102,7 +102,7 @@ export function GiftCardSheet({ listed, onClose }: { listed: ShopGiftCard; onClo
   const correcting = useWrite('PATCH /stores/:id/gift-cards/:giftCardId', { refresh, says: t('giftCards.corrected') });
 
   return (
-    <Sheet title={t('giftCards.title')} onClose={onClose}>
+    <Sheet title={t('sums.giftCard')} onClose={onClose}>
       <GiftCardFacts card={card} />
       <MethodChoices
         label={t('takings.paidBy')}

@@ -8,7 +8,7 @@ import { Stack } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { useStoreDay } from '../../hooks/ui/useClock';
 import { copyText } from '../../services/device/clipboard';
 import { RADIUS, SPACE, themedStyles } from '../../utils/theme';
 
@@ -55,7 +55,7 @@ export function GiftCardFacts({ card }: { card: ShopGiftCard }): ReactElement {
         <ValueRow label={t('giftCards.initial')} value={money(card.initial)} />
         <ValueRow label={t('giftCards.issuedAt')} value={day(dayOf(card.issuedAt))} />
         {card.refund && <ValueRow label={t(`giftCards.refunded.${card.refund.via}`)} value={money(card.refund.amount)} />}
-        {!!card.customerName && <ValueRow label={t('giftCards.customer')} value={card.customerName} />}
+        {!!card.customerName && <ValueRow label={t('newOrder.customer')} value={card.customerName} />}
       </Stack>
       {card.status === 'active' && <Button kind="secondary" icon="content-copy" label={t('giftCards.copy')} onPress={() => void copy()} />}
     </>

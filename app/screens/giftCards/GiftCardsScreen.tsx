@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchStrip } from '../../components/SearchField';
-import { useHeaderButtons } from '../../hooks/ui/useHeaderButtons';
+import { useHeaderButtons } from '../../hooks/ui/useHeader';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { GiftCardSheet, IssueSheet } from './GiftCardSheets';
 import { GiftCardRow } from './GiftCardViews';

@@ -13,14 +13,13 @@ import { Stack } from '../../components/Stack';
 import { useFormats, useShop } from '../../contexts/shop';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useSummary } from '../../hooks/data/useSummary';
-import { useNow } from '../../hooks/ui/useNow';
-import { useTwoPane } from '../../hooks/ui/useTwoPane';
+import { useNow } from '../../hooks/ui/useClock';
+import { useTwoPane } from '../../hooks/ui/useLayout';
 import type { TabProps } from '../../navigation/routes';
 import { SPACE } from '../../utils/theme';
 import { Checklist } from './Checklist';
-import { RunningLow } from './RunningLow';
+import { RunningLow, UpNext } from './HomeLists';
 import { TodayTiles } from './TodayTiles';
-import { UpNext } from './UpNext';
 
 function Figures({ figures }: { figures: StoreSummary }): ReactElement {
   const navigation = useNavigation<TabProps<'Home'>['navigation']>();

@@ -9,10 +9,10 @@ import { Icon, type IconName } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { useLargeText } from '../../hooks/ui/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLayout';
 import type { TabProps, TabRoutes } from '../../navigation/routes';
 import type { Tone } from '../../utils/theme';
-import { LOW_STOCK } from './RunningLow';
+import { LOW_STOCK, TO_PREPARE } from './HomeLists';
 
 interface Tile {
   figure: 'newOrders' | 'toPrepare' | 'late' | 'awaitingPickup' | 'pendingBookings' | 'lowStock';
@@ -42,7 +42,7 @@ export function TodayTiles({ summary }: { summary: StoreSummary }): ReactElement
   const orders = (params: TabRoutes['Orders']) => (): void => navigate('Orders', params);
   const tiles: Tile[] = [
     { figure: 'newOrders', icon: 'receipt-long', tone: 'info', onPress: orders({ tab: 'new' }) },
-    { figure: 'toPrepare', icon: 'pending-actions', tone: 'info', onPress: orders({ tab: 'in_progress', stage: 'toPrepare' }) },
+    { figure: 'toPrepare', icon: 'pending-actions', tone: 'info', onPress: orders(TO_PREPARE) },
     { figure: 'late', icon: 'schedule', tone: 'danger', onPress: orders({ filter: 'late' }) },
     { figure: 'awaitingPickup', icon: 'shopping-bag', tone: 'success', onPress: orders({ tab: 'in_progress', stage: 'awaitingPickup' }) },
     { figure: 'pendingBookings', icon: 'event', tone: 'info', onPress: () => navigate('Bookings', { view: 'pending' }) },

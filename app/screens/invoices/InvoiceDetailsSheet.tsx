@@ -16,7 +16,7 @@ import { useRead } from '../../hooks/data/useRead';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useWrite } from '../../hooks/data/useWrite';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
-import { showFieldErrors } from '../../utils/formErrors';
+import { showFieldErrors } from '../../utils/failureReason';
 
 interface Props {
   order: ShopOrder;

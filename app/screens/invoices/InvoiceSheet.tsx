@@ -18,8 +18,7 @@ import { useOrder } from '../../hooks/data/useOrder';
 import { useOrderAction } from '../../hooks/data/useOrderAction';
 import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
-import { showToast } from '../../services/toasts';
+import { useStoreDay } from '../../hooks/ui/useClock';
 import { rateLabel } from '../../utils/sumWords';
 import { usePrinting } from '../printing/usePrinting';
 import { InvoiceDetailsSheet } from './InvoiceDetailsSheet';
@@ -32,9 +31,7 @@ function WaysToSend({ invoice, order }: { invoice: ShopInvoice; order: ShopOrder
     printedInvoices(title, [invoice], formats, { order, today, note: store.invoiceNote })
   );
   const sendsMail = useRead('GET /health').data?.mail;
-  const mail = useWrite('POST /stores/:id/invoices/:invoiceId/mail', {
-    onDone: () => showToast({ title: t('invoices.mailed', { title }) }),
-  });
+  const mail = useWrite('POST /stores/:id/invoices/:invoiceId/mail', { says: t('invoices.mailed', { title }) });
   const send = (): void => void mail.run({ params: { invoiceId: invoice.id } });
   return (
     <>

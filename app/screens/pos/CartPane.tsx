@@ -16,7 +16,7 @@ import { SumRows } from '../../components/SumRows';
 import { TapPause } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { useLargeText } from '../../hooks/ui/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLayout';
 import { cartIdOf, EMPTY_CART } from '../../services/till/counter';
 import { SIZE, SPACE } from '../../utils/theme';
 import { CartCustomer } from './AppliedRow';
@@ -73,7 +73,7 @@ export function CartPane({ onBack, ...priced }: BilledCart & { onBack?: () => vo
           {cart.customer ? (
             <CartCustomer {...priced} />
           ) : (
-            <Button kind="secondary" icon="person-add" label={t('pos.addCustomer')} onPress={() => setAsking('customer')} />
+            <Button kind="secondary" icon="person-add" label={t('customers.add')} onPress={() => setAsking('customer')} />
           )}
           {cart.lines.length > 0 && (
             <>

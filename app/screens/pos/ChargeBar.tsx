@@ -8,7 +8,7 @@ import { Stack } from '../../components/Stack';
 import { TapShield } from '../../components/TapShield';
 import { useFormats } from '../../contexts/shop';
 import { useOnline } from '../../hooks/data/useOnline';
-import { useLargeText } from '../../hooks/ui/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLayout';
 import { useTapPause } from '../../hooks/ui/useTapPause';
 import { CartCustomer } from './AppliedRow';
 import { CartProblem } from './CartProblem';
@@ -46,8 +46,8 @@ export function ChargeBar({ problem, disabled, busy, onCharge, onViewCart, ...pr
           <Button
             kind="secondary"
             icon={problem ? 'warning-amber' : 'shopping-cart'}
-            label={count === 0 ? t('pos.cart') : t('pos.items', { count })}
-            spokenLabel={t('pos.viewCart', { items: t('pos.items', { count }) })}
+            label={count === 0 ? t('pos.cart') : t('packing.units', { count })}
+            spokenLabel={t('pos.viewCart', { items: t('packing.units', { count }) })}
             onPress={onViewCart}
           />
         )}

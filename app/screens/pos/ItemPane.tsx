@@ -16,7 +16,7 @@ import { useCategoryChips } from '../../components/products/useCategoryChips';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
 import { useTill } from '../../contexts/till';
-import { useLargeText } from '../../hooks/ui/useLargeText';
+import { useLargeText } from '../../hooks/ui/useLayout';
 import { cartIdOf } from '../../services/till/counter';
 import { SPACE } from '../../utils/theme';
 import { ItemChoices } from './ItemChoices';

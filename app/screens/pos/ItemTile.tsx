@@ -26,7 +26,7 @@ interface Props {
 
 export function supplyWords({ madeToOrder }: TillItem, stock: number | null): string {
   if (stock === null) return madeToOrder ? t('catalog.madeToOrder') : t('pos.service');
-  return stock === 0 ? t('pos.soldOut') : t('pos.left', { count: stock });
+  return stock === 0 ? t('pos.soldOut') : t('catalog.left', { count: stock });
 }
 
 export const ItemTile = memo(function ItemTile({ item, price, stock, qty, family }: Props): ReactElement {

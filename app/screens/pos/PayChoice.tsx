@@ -36,7 +36,7 @@ export function PayChoice({ checkout, cash, method, onMethod, onCash }: ChoicePr
   const { total, discount, taxAdded, giftCardApplied } = checkout.bill;
   const notes = [
     checkout.cart.customer?.name,
-    discount > 0 && t('pos.afterDiscount', { amount: money(discount) }),
+    discount > 0 && t('coupons.amountOff', { amount: money(discount) }),
     taxAdded > 0 && t('sums.withTax', { amount: money(taxAdded) }),
     giftCardApplied > 0 && t('pos.afterGiftCard', { amount: money(giftCardApplied) }),
   ].filter(Boolean);

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
 import { ScanContext } from '../../hooks/forms/useScanGuard';
-import { useTwoPane } from '../../hooks/ui/useTwoPane';
+import { useTwoPane } from '../../hooks/ui/useLayout';
 import type { TabProps } from '../../navigation/routes';
 import type { IndexedCopy } from '../../services/till/catalogCopy';
 import { themedStyles } from '../../utils/theme';

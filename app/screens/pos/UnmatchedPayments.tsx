@@ -6,7 +6,7 @@ import { Button, SmallButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Hint } from '../../components/Copy';
-import { MethodChoices } from '../../components/MethodChoices';
+import { MethodChoices } from '../../components/form/LabelledChips';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';

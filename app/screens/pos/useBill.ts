@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useShop } from '../../contexts/shop';
 import { useTill } from '../../contexts/till';
-import { useNow } from '../../hooks/ui/useNow';
+import { useNow } from '../../hooks/ui/useClock';
 import { uncountedSales, type IndexedCopy } from '../../services/till/catalogCopy';
 
 export interface BilledCart {

@@ -8,13 +8,11 @@ import { AwaitRead } from '../../components/AwaitRead';
 import { FormCard } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DeleteButton, deleteWords } from '../../components/DeleteButton';
-import { AmountField } from '../../components/form/AmountField';
+import { SwitchField, TaxRateField } from '../../components/form/ChoiceFields';
+import { AmountField, DurationField, WholeNumberField } from '../../components/form/NumberFields';
 import { SaveButton } from '../../components/form/SaveButton';
-import { SwitchField } from '../../components/form/SwitchField';
-import { TaxRateField } from '../../components/form/TaxRateField';
 import { TextField } from '../../components/form/TextField';
 import { WeeklyHoursCard } from '../../components/form/WeeklyHoursCard';
-import { DurationField, WholeNumberField } from '../../components/form/WholeNumberField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useShop } from '../../contexts/shop';
@@ -22,7 +20,7 @@ import { useLatest, useRead } from '../../hooks/data/useRead';
 import { useStoreEdit } from '../../hooks/data/useStoreEdit';
 import { useWrite } from '../../hooks/data/useWrite';
 import { filledIn, useEditor } from '../../hooks/forms/useEditor';
-import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
+import { useScreenTitle } from '../../hooks/ui/useHeader';
 import type { StackProps } from '../../navigation/routes';
 import { failureReason } from '../../utils/failureReason';
 import { hoursOf, mergeHours, OFFICE_HOURS, slotsOf, type Hours } from '../../utils/weeklyHours';
@@ -103,11 +101,11 @@ function ServiceForm({ service }: { service?: ShopService }): ReactElement {
   return (
     <Screen footer={<SaveButton form={form} progress={service ? edit : add} onPress={save} />}>
       <FormCard>
-        <TextField control={control} name="name" label={t('services.name')} />
-        <TextField control={control} name="description" label={t('services.description')} kind="note" optional />
-        <AmountField control={control} name="price" label={t('services.price')} />
+        <TextField control={control} name="name" label={t('catalog.editor.name')} />
+        <TextField control={control} name="description" label={t('catalog.editor.description')} kind="note" optional />
+        <AmountField control={control} name="price" label={t('catalog.editor.price')} />
         <TaxRateField control={control} name="taxRateId" />
-        <SwitchField control={control} name="active" label={t('services.active')} hint={t('services.activeHint')} />
+        <SwitchField control={control} name="active" label={t('catalog.editor.active')} hint={t('services.activeHint')} />
       </FormCard>
       <FormCard>
         <DurationField control={control} name="durationMin" />

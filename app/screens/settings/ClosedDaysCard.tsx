@@ -6,11 +6,11 @@ import { useController, useFormContext } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Copy, Hint } from '../../components/Copy';
-import { DateField } from '../../components/form/DateField';
+import { DateField } from '../../components/form/DateFields';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { useFormats } from '../../contexts/shop';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { useStoreDay } from '../../hooks/ui/useClock';
 
 export interface ClosedDaysValues extends Record<'closedFrom' | 'closedUntil', string | null> {
   closedDays: string[];

@@ -6,8 +6,7 @@ import { TextField } from '../../components/form/TextField';
 import { ListRow } from '../../components/ListRow';
 import { useRead } from '../../hooks/data/useRead';
 import { useWrite } from '../../hooks/data/useWrite';
-import { failureReason } from '../../utils/failureReason';
-import { showFieldErrors } from '../../utils/formErrors';
+import { failureReason, showFieldErrors } from '../../utils/failureReason';
 import { FormSheet, SheetRow, type SettingProps } from './FormSheet';
 
 function PayoutSheet(sheet: SettingProps): ReactElement {

@@ -11,7 +11,7 @@ import { Button, SmallButton } from '../../components/Button';
 import { Hint } from '../../components/Copy';
 import { useField } from '../../components/form/FieldFrame';
 import { LabelledChips } from '../../components/form/LabelledChips';
-import { NumericField } from '../../components/form/NumericField';
+import { NumericField } from '../../components/form/NumberFields';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';

@@ -13,7 +13,7 @@ import { SearchStrip } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
-import { useNow } from '../../hooks/ui/useNow';
+import { useNow } from '../../hooks/ui/useClock';
 import { deviceLanguage } from '../../services/device/deviceLanguage';
 import { phoneTimeZone, zoneLabel } from '../../utils/timeZones';
 

@@ -5,10 +5,9 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
-import { CurrencyAmountField } from '../../components/form/AmountField';
-import { ChoiceField } from '../../components/form/ChoiceField';
+import { ChoiceField } from '../../components/form/ChoiceFields';
+import { CurrencyAmountField, DurationField, WholeNumberField } from '../../components/form/NumberFields';
 import { TextField } from '../../components/form/TextField';
-import { DurationField, WholeNumberField } from '../../components/form/WholeNumberField';
 import { Notice } from '../../components/Notice';
 import { PlaceCredits } from '../../components/PlaceCredits';
 import type { PickupLocator } from './usePickupLocator';
@@ -58,7 +57,7 @@ export function AddressFields({ locator: { status, source, locate } }: { locator
         kind="note"
         most={LIMITS.address}
         label={t('setup.address')}
-        hint={t('setup.addressHint')}
+        hint={t('newOrder.addressHint')}
         autoComplete="street-address"
       />
       <PlaceCredits matches={[{ source }]} />
@@ -81,8 +80,8 @@ export function FirstItemFields(): ReactElement {
         value={kind}
         onChange={chosen => setValue('item.kind', chosen)}
       />
-      <TextField control={control} name="item.name" label={t('setup.itemName')} />
-      <CurrencyAmountField control={control} name="item.price" label={t('setup.price')} currency={currency} />
+      <TextField control={control} name="item.name" label={t('catalog.editor.name')} />
+      <CurrencyAmountField control={control} name="item.price" label={t('catalog.editor.price')} currency={currency} />
       {kind === 'product' ? (
         <WholeNumberField control={control} name="item.stock" label={t('setup.stock')} most={LIMITS.stock} />
       ) : (

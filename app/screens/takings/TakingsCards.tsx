@@ -4,9 +4,8 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { CardRow } from '../../components/CardRow';
 import { Copy } from '../../components/Copy';
-import { ListRow } from '../../components/ListRow';
+import { CardRow, ListRow } from '../../components/ListRow';
 import { useFormats } from '../../contexts/shop';
 import type { StackRoutes } from '../../navigation/routes';
 import { METHOD_ICONS } from '../../utils/orderWords';
@@ -52,7 +51,7 @@ export function TakingsCards({ takings, days }: { takings: Takings; days: Taking
         <SalesBars days={days} />
       </Card>
       {taxes.length > 0 && (
-        <Card rows title={t('takings.tax')} testID="taxes">
+        <Card rows title={t('tax.title')} testID="taxes">
           {taxes.map(({ percent, base, tax }) => (
             <ListRow
               key={percent}

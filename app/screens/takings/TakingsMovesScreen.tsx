@@ -1,14 +1,14 @@
 import type { BookedMove, Takings } from '@storefront/core/contract/takings';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { CardRow } from '../../components/CardRow';
+import { CardRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormats } from '../../contexts/shop';
 import { usePagedList } from '../../hooks/data/usePagedList';
 import { useRead } from '../../hooks/data/useRead';
-import { useScreenTitle } from '../../hooks/ui/useScreenTitle';
+import { useScreenTitle } from '../../hooks/ui/useHeader';
 import type { StackProps } from '../../navigation/routes';
 import { GiftCardSheet } from '../giftCards/GiftCardSheets';
 import { daysName } from './periods';

@@ -6,13 +6,13 @@ import { AwaitRead } from '../../components/AwaitRead';
 import { Button } from '../../components/Button';
 import { ChipChoices } from '../../components/Chip';
 import { DownloadButton } from '../../components/DownloadButton';
-import { DateField } from '../../components/form/DateField';
+import { DateField } from '../../components/form/DateFields';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../contexts/services';
 import { useShop } from '../../contexts/shop';
 import { useRead } from '../../hooks/data/useRead';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { useStoreDay } from '../../hooks/ui/useClock';
 import { PERIODS, type Period } from './periods';
 import { TakingsCards } from './TakingsCards';
 

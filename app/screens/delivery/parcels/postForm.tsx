@@ -8,7 +8,7 @@ import { t } from 'i18next';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../../components/Button';
-import { ChoiceField } from '../../../components/form/ChoiceField';
+import { ChoiceField } from '../../../components/form/ChoiceFields';
 import { TextField } from '../../../components/form/TextField';
 import { CloseButton, IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';

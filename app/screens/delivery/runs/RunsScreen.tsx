@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { CardRow } from '../../../components/CardRow';
 import { Copy } from '../../../components/Copy';
+import { CardRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useFormats } from '../../../contexts/shop';

@@ -11,7 +11,7 @@ import { TapPause } from '../../../components/TapShield';
 import { useShop } from '../../../contexts/shop';
 import { useOrder } from '../../../hooks/data/useOrder';
 import { useRead } from '../../../hooks/data/useRead';
-import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
+import { useScreenTitle } from '../../../hooks/ui/useHeader';
 import type { StackProps } from '../../../navigation/routes';
 import { DeliveryPanel } from '../../delivery/DeliveryPanel';
 import { TripCard } from '../../delivery/TripCard';

@@ -2,10 +2,10 @@ import type { OrderRefund, PayMethod, ShopOrder } from '@storefront/core/contrac
 import { canDismiss } from '@storefront/core/rules/orders/orderSteps';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
+import { ConfirmSheet } from '../../../components/ActionSheet';
 import { Button, SmallButton } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Copy } from '../../../components/Copy';
-import { MethodChoices } from '../../../components/MethodChoices';
+import { MethodChoices } from '../../../components/form/LabelledChips';
 import { Notice } from '../../../components/Notice';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Copy, Hint, type Ink } from '../../../components/Copy';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
-import { Tappable } from '../../../components/Tappable';
+import { MaybeTappable } from '../../../components/Tappable';
 import { RADIUS, ROW, SIZE, SPACE } from '../../../utils/theme';
 
 interface Props {
@@ -18,8 +18,9 @@ interface Props {
 
 /** One fact of an order, such as its time, its address or a payment. Tapping it is how it is changed. */
 export function FactRow({ icon, title, detail, amount, color, change }: Props): ReactElement {
-  const content = (
-    <>
+  const tap = change && { onPress: change.onPress, 'aria-label': [change.label, title, detail, amount].filter(Boolean).join(', ') };
+  return (
+    <MaybeTappable {...tap} style={styles.row}>
       <Icon name={icon} size={20} color={color} />
       <Stack grow gap="none">
         <Copy color={color}>{title}</Copy>
@@ -31,13 +32,7 @@ export function FactRow({ icon, title, detail, amount, color, change }: Props): 
           {amount}
         </Copy>
       )}
-    </>
-  );
-  if (!change) return <View style={styles.row}>{content}</View>;
-  return (
-    <Tappable aria-label={[change.label, title, detail, amount].filter(Boolean).join(', ')} onPress={change.onPress} style={styles.row}>
-      {content}
-    </Tappable>
+    </MaybeTappable>
   );
 }
 

@@ -16,7 +16,7 @@ import { Copy, Heading, Hint, Label } from '../../../components/Copy';
 import { Stack } from '../../../components/Stack';
 import { SumRows } from '../../../components/SumRows';
 import { useFormats } from '../../../contexts/shop';
-import { useNow } from '../../../hooks/ui/useNow';
+import { useNow } from '../../../hooks/ui/useClock';
 import { itemHistories } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';
 import { PackBox } from '../picking/PackBox';

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { SeenWhileOpen } from '../../../hooks/data/useAlerts';
 import { useOrder } from '../../../hooks/data/useOrder';
-import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
+import { useScreenTitle } from '../../../hooks/ui/useHeader';
 import type { StackProps } from '../../../navigation/routes';
 import { OrderPane } from './OrderPane';
 

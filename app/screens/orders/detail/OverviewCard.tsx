@@ -14,7 +14,7 @@ import { Stack } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
 import { Tappable } from '../../../components/Tappable';
 import { useFormats, useShop } from '../../../contexts/shop';
-import { useNow } from '../../../hooks/ui/useNow';
+import { useNow } from '../../../hooks/ui/useClock';
 import { callNumber, textNumber, writeTo } from '../../../services/device/contactLinks';
 import { dayAndTime, dueStanding } from '../../../utils/dueWords';
 import { paymentStanding, WAY_ICONS, wayOf } from '../../../utils/orderWords';

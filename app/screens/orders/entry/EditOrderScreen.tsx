@@ -11,7 +11,7 @@ import { Notice } from '../../../components/Notice';
 import { TapPause } from '../../../components/TapShield';
 import { useFormats } from '../../../contexts/shop';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
-import { useScreenTitle } from '../../../hooks/ui/useScreenTitle';
+import { useScreenTitle } from '../../../hooks/ui/useHeader';
 import type { StackProps } from '../../../navigation/routes';
 import { failureReason } from '../../../utils/failureReason';
 import { whatHappened } from '../../../utils/orderWords';

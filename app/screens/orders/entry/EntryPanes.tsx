@@ -11,7 +11,7 @@ import { SearchStrip } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { useFormats } from '../../../contexts/shop';
 import { usePagedList } from '../../../hooks/data/usePagedList';
-import { useTwoPane } from '../../../hooks/ui/useTwoPane';
+import { useTwoPane } from '../../../hooks/ui/useLayout';
 import { themedStyles } from '../../../utils/theme';
 import type { ProductChoice } from './usePricedCart';
 import { WantedRow } from './WantedRow';

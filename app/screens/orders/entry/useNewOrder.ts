@@ -5,7 +5,7 @@ import { LIMITS } from '@storefront/core/rules/limits';
 import { isAfterToday } from '@storefront/core/rules/orders/orderTimes';
 import { t } from 'i18next';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { NO_DAY_TIME, readDayTime, type DayTime } from '../../../components/form/DayTimeField';
+import { NO_DAY_TIME, readDayTime, type DayTime } from '../../../components/form/DateFields';
 import { useField } from '../../../components/form/FieldFrame';
 import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
@@ -17,7 +17,7 @@ import { readKey, refreshRead, refreshReads } from '../../../services/api/reads'
 import { keepOrders } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
 import { namedCustomer, NO_CUSTOMER, type CustomerValues } from '../../../utils/customerValues';
-import { showFieldErrors } from '../../../utils/formErrors';
+import { showFieldErrors } from '../../../utils/failureReason';
 import { dropoffOf, type HandoverValues } from './HandoverCard';
 import { usePricedCart, withQty, type PriceChoices, type PricedCart, type ProductChoice, type WantedLine } from './usePricedCart';
 

@@ -18,7 +18,7 @@ import type { WriteProgress } from '../../../hooks/data/useWrite';
 import { useFeeOffer } from '../../../hooks/forms/useFeeOffer';
 import { useRecordForm, type RecordForm } from '../../../hooks/forms/useRecordForm';
 import { refreshReads } from '../../../services/api/reads';
-import { showFieldErrors } from '../../../utils/formErrors';
+import { showFieldErrors } from '../../../utils/failureReason';
 import { itemToAdd } from '../sheets/addedItems';
 import { unitsStillOn, useGoodsFate, type GoodsFate } from '../sheets/goodsFate';
 import { useVia, type ViaChoice } from '../sheets/RefundPreview';

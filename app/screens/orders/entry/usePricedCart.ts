@@ -15,7 +15,7 @@ import { useServices } from '../../../contexts/services';
 import { useShop } from '../../../contexts/shop';
 import { useRead } from '../../../hooks/data/useRead';
 import { useSettled } from '../../../hooks/forms/useSettled';
-import { useStoreDay } from '../../../hooks/ui/useStoreDay';
+import { useStoreDay } from '../../../hooks/ui/useClock';
 import { readKey } from '../../../services/api/reads';
 import type { CodeProblem } from '../../../utils/sumWords';
 

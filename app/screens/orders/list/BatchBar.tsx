@@ -15,7 +15,7 @@ import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
 import type { PagedRead } from '../../../hooks/data/usePagedList';
 import { useWrite } from '../../../hooks/data/useWrite';
-import { useStoreClock } from '../../../hooks/ui/useStoreClock';
+import { useStoreClock } from '../../../hooks/ui/useClock';
 import { keepOrders } from '../../../services/orders/orderCache';
 import { showToast } from '../../../services/toasts';
 import { failureReason } from '../../../utils/failureReason';

@@ -8,7 +8,7 @@ import { AlertSlot } from '../../../components/AlertSlot';
 import { Screen } from '../../../components/Screen';
 import { WorkList } from '../../../components/WorkList';
 import { NO_SALE, SeenWhileOpen } from '../../../hooks/data/useAlerts';
-import { useStoreClock } from '../../../hooks/ui/useStoreClock';
+import { useStoreClock } from '../../../hooks/ui/useClock';
 import { useOrderList } from './useOrderList';
 import { useOrderSheets } from '../sheets/useOrderSheets';
 import { UnmatchedPayments } from '../../pos/UnmatchedPayments';

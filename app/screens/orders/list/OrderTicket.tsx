@@ -11,7 +11,7 @@ import { Icon } from '../../../components/Icon';
 import { OrderStatusPill } from '../../../components/OrderStatusPill';
 import { StatusPill } from '../../../components/StatusPill';
 import { useFormats } from '../../../contexts/shop';
-import { useLargeText } from '../../../hooks/ui/useLargeText';
+import { useLargeText } from '../../../hooks/ui/useLayout';
 import { dueStanding } from '../../../utils/dueWords';
 import { clockTime, orderName, paymentStanding, unitsLabel, WAY_ICONS, wayOf } from '../../../utils/orderWords';
 import { RADIUS, SPACE, themedStyles } from '../../../utils/theme';

@@ -6,14 +6,14 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Hint } from '../../../components/Copy';
-import { DateField } from '../../../components/form/DateField';
+import { DateField } from '../../../components/form/DateFields';
 import { LabelledChips } from '../../../components/form/LabelledChips';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { useFormats, useShop } from '../../../contexts/shop';
 import { useStoreEdit } from '../../../hooks/data/useStoreEdit';
 import { useStoreForm } from '../../../hooks/forms/useStoreForm';
-import { useStoreDay } from '../../../hooks/ui/useStoreDay';
+import { useStoreDay } from '../../../hooks/ui/useClock';
 import { dayAndTime } from '../../../utils/dueWords';
 
 const MINUTES = { halfHour: 30, hour: 60 };

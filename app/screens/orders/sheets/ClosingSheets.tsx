@@ -4,9 +4,9 @@ import { amountReturned, planRefund, type RefundPlan } from '@storefront/core/ru
 import { t } from 'i18next';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { AmountField, partOf } from '../../../components/form/AmountField';
+import { ConfirmSheet } from '../../../components/ActionSheet';
 import { LabelledChips } from '../../../components/form/LabelledChips';
+import { AmountField, partOf } from '../../../components/form/NumberFields';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import { useReasonField } from '../../../hooks/forms/useReasonField';

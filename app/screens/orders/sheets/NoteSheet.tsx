@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../../components/ActionSheet';
 import { TextField } from '../../../components/form/TextField';
 import { announce, useSheetAction } from './announce';
 import type { OrderSheetProps } from './sheetKinds';

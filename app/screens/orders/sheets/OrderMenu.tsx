@@ -47,7 +47,7 @@ export function OrderMenu({ order, ask, onClose }: OrderSheetProps): ReactElemen
       <View>
         {undoable && opens('undo', 'undo', undoLabel(order, undoable))}
         {canTake(order, 'edit') &&
-          leaves('edit', t(order.status === 'fulfilled' ? 'orderChanges.edit.exchange' : 'orderChanges.edit.menu'), () =>
+          leaves('edit', t(order.status === 'fulfilled' ? 'orderChanges.edit.exchange' : 'titles.EditOrder'), () =>
             navigation.navigate('EditOrder', { orderId: order.id })
           )}
         {opens('payment', 'payments', t('orders.actions.payment'))}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { Copy, Hint } from '../../../components/Copy';
-import { AmountField, partOf } from '../../../components/form/AmountField';
+import { AmountField, partOf } from '../../../components/form/NumberFields';
 import { SELECT_ON_FOCUS } from '../../../components/selectOnFocus';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';

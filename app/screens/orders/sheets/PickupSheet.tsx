@@ -2,7 +2,7 @@ import { feeUnits } from '@storefront/core/rules/orders/deliveryFee';
 import { planRefund } from '@storefront/core/rules/orders/refunds';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../../components/ActionSheet';
 import { Copy } from '../../../components/Copy';
 import { announce, useSheetAction } from './announce';
 import { RefundPreview, useVia } from './RefundPreview';

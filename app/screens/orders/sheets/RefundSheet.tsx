@@ -11,7 +11,7 @@ import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { Copy } from '../../../components/Copy';
 import { FilterTabs } from '../../../components/FilterTabs';
-import { AmountField, partOf } from '../../../components/form/AmountField';
+import { AmountField, partOf } from '../../../components/form/NumberFields';
 import { TextField } from '../../../components/form/TextField';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';

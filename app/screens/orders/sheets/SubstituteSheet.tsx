@@ -7,7 +7,7 @@ import { supplyOf } from '@storefront/core/rules/orders/shortages';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CardRow } from '../../../components/CardRow';
+import { CardRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
 import { ProductThumb } from '../../../components/ProductThumb';
 import { SearchStrip } from '../../../components/SearchField';

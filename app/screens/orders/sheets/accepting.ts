@@ -8,7 +8,7 @@ import { useRef } from 'react';
 import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction, type OrderAction, type OrderActionOptions } from '../../../hooks/data/useOrderAction';
-import { useStoreClock } from '../../../hooks/ui/useStoreClock';
+import { useStoreClock } from '../../../hooks/ui/useClock';
 import { fileOrders } from '../../../services/orders/orderCache';
 import type { OrderSheetProps } from './sheetKinds';
 import { useStepDone } from './undo';

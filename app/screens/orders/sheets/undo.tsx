@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { planUndo, type UndoableStep } from '@storefront/core/rules/orders/undo';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../../components/ActionSheet';
 import { useServices } from '../../../contexts/services';
 import { useFormats } from '../../../contexts/shop';
 import { useOrderAction } from '../../../hooks/data/useOrderAction';

@@ -7,6 +7,14 @@ import { headerEnds } from '../../services/toasts';
 import { SPACE } from '../../utils/theme';
 import { useOutOfReach } from './useOutOfReach';
 
+/** Replaces the screen's usual title, once there is another. */
+export function useScreenTitle(title: string | undefined): void {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+}
+
 interface HeaderButton {
   icon: IconName;
   label: string;

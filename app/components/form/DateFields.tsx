@@ -6,14 +6,36 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../contexts/shop';
-import { useStoreDay } from '../../hooks/ui/useStoreDay';
+import { useStoreDay } from '../../hooks/ui/useClock';
 import { dayAndTime } from '../../utils/dueWords';
 import type { StoreFormats } from '../../utils/formats';
 import { DateInput } from '../DateInput';
 import { InputBox } from '../InputBox';
 import { Stack } from '../Stack';
-import { FIRST_PLAUSIBLE_DAY } from './DateField';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldFrame, useField, type FieldProps } from './FieldFrame';
+
+// A browser gives '' for half a date, and reads the year "27" as the year 27.
+const FIRST_PLAUSIBLE_DAY = '1900-01-01';
+
+interface Props<T extends FieldValues> extends FieldProps<T> {
+  earliest?: string;
+  /** Returns what is wrong with the day, if anything. */
+  check?: (day: string) => string | undefined;
+}
+
+/** The form holds YYYY-MM-DD, or null while the field is blank. */
+export function DateField<T extends FieldValues>({ control, name, earliest, check, ...frame }: Props<T>): ReactElement {
+  const validate = (day: string | null): string | undefined => {
+    if (day === null) return frame.optional ? undefined : t('common.field.required');
+    return day < FIRST_PLAUSIBLE_DAY ? t('common.field.notDate') : check?.(day);
+  };
+  const { error, attempt, ...field } = useField({ control, name, rules: { validate } });
+  return (
+    <FieldFrame {...frame} error={error} attempt={attempt}>
+      <DateInput label={frame.label} {...field} earliest={earliest} clearable={frame.optional} invalid={!!error} />
+    </FieldFrame>
+  );
+}
 
 /** What the form holds: the day as `DateInput` gives it, and the time as typed. */
 export interface DayTime {
