@@ -1,4 +1,4 @@
-import { INVOICE_WORDS } from '@storefront/core/rules/invoices/invoicePage';
+import { INVOICE_WORDS } from '@storefront/core/rules/invoices/invoiceWords';
 
 export const invoices = {
   page: INVOICE_WORDS,

@@ -6,34 +6,7 @@ import { subtotalOf } from '../money/pricing';
 import { taxOn } from '../money/tax';
 import { keptTotal, remainingValue } from '../orders/orderMoney';
 import { html, type Markup } from '../text/markup';
-
-export const INVOICE_WORDS = {
-  invoice: 'Invoice',
-  credit_note: 'Credit note',
-  issuedOn: 'Date',
-  suppliedOn: 'Supplied on',
-  order: 'Order',
-  corrects: 'Corrects invoice',
-  buyer: 'Billed to',
-  taxNumber: 'Tax number',
-  qty: 'Qty',
-  item: 'Item',
-  unitPrice: 'Unit price',
-  beforeTax: 'Before tax',
-  rate: 'Tax rate',
-  amount: 'Amount',
-  subtotal: 'Subtotal',
-  discount: 'Discount',
-  tax: 'Tax',
-  taxIncluded: 'Of which tax',
-  total: 'Total',
-  credited: 'Total credited',
-  asOf: 'The order as of',
-  value: 'Invoiced, less credits',
-  paid: 'Paid',
-  due: 'Due',
-  replacedBy: 'The order is now billed on invoice',
-};
+import { INVOICE_WORDS } from './invoiceWords';
 
 export interface InvoiceLanguage {
   words: typeof INVOICE_WORDS;

@@ -1,6 +1,5 @@
 import type { ShopInvoice } from '@storefront/core/contract/invoices';
 import {
-  INVOICE_WORDS,
   invoicePage,
   invoiceTitle,
   isReplaced,
@@ -8,6 +7,7 @@ import {
   type InvoiceLanguage,
   type InvoiceToday,
 } from '@storefront/core/rules/invoices/invoicePage';
+import { INVOICE_WORDS } from '@storefront/core/rules/invoices/invoiceWords';
 import { conflict, Refusal } from '@storefront/core/rules/refusal';
 import { storeDay } from '@storefront/core/rules/time/calendar';
 import { priceText } from '../../priceText';
