@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { t } from 'i18next';
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../hooks/data/useOnline';
 import type { PagedRead } from '../hooks/data/usePagedList';
@@ -9,6 +9,7 @@ import { COLUMN, SPACE } from '../utils/theme';
 import { ReadPending } from './AwaitRead';
 import { Banner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { DRAW_DISTANCE, LongList, type LongListProps } from './LongList';
 
 export interface ListProps<Item> {
   list: PagedRead<Item>;
@@ -21,18 +22,12 @@ export interface ListProps<Item> {
   testID?: string;
 }
 
-type PassedOn = 'maxItemsInRecyclePool' | 'onScroll' | 'onViewableItemsChanged' | 'viewabilityConfig';
+type PassedOn = 'ref' | 'maxItemsInRecyclePool' | 'onScroll' | 'onViewableItemsChanged' | 'viewabilityConfig';
 
-interface Props<Item> extends ListProps<Item>, Pick<FlashListProps<Item>, PassedOn> {
-  ref?: Ref<FlashListRef<Item>>;
+interface Props<Item> extends ListProps<Item>, Pick<LongListProps<Item>, PassedOn> {
   /** Rows have just come or gone. They still scroll but take no tap, and the row that has come near the screen is drawn later. */
   isShifting?: boolean;
 }
-
-/** As on a phone. The web's default draws twice as far beyond the screen. */
-const DRAW_DISTANCE = 250;
-/** A screenful at once. By default rows come two at a time, with a layout after each pair. */
-const FIRST_ROWS = 16;
 
 export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, isShifting, ...rest }: Props<Item>): ReactElement {
   const online = useOnline();
@@ -58,9 +53,8 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
       {data && error && online && (
         <Banner icon="sync-problem" message={t('common.notRefreshed')} action={{ label: t('common.retry'), onPress: list.retry }} />
       )}
-      <FlashList
+      <LongList
         data={data}
-        keyExtractor={item => item.id}
         renderItem={renderItem}
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
         ListEmptyComponent={data ? <EmptyState {...empty} {...(search && noMatches)} /> : <ReadPending error={error} retry={list.retry} />}
@@ -71,12 +65,8 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
         }}
         onEndReachedThreshold={1.5}
         drawDistance={isShifting ? DRAW_DISTANCE / 2 : DRAW_DISTANCE}
-        overrideProps={{ initialDrawBatchSize: FIRST_ROWS }}
         refreshing={pulled}
         onRefresh={pull}
-        // Otherwise a row that arrives at the top would land out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[padding, isShifting && styles.shielded]}
         {...rest}
       />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { TillItem } from '@storefront/core/contract/pos';
 import { byFamily, categoriesOf, inCategory, type Family } from '@storefront/core/rules/catalog/families';
 import { sumOf } from '@storefront/core/rules/money/amounts';
@@ -12,6 +12,7 @@ import { useStore } from 'zustand';
 import { ChargeSheet } from '../../components/ChargeSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { LongList } from '../../components/LongList';
 import { useCategoryChips } from '../../components/products/useCategoryChips';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
@@ -106,18 +107,15 @@ export function ItemPane({ items, scanning, footer, ...priced }: Props): ReactEl
         <IconButton tinted icon="dialpad" label={t('pos.custom.title')} onPress={() => setIsCustomOpen(true)} />
       </Stack>
       {chips && <View style={styles.chips}>{chips}</View>}
-      <FlashList
+      <LongList
         ref={grid}
         key={columns}
         data={shown}
         numColumns={columns}
-        keyExtractor={item => item.id}
         renderItem={tile}
         ListEmptyComponent={empty}
         onEndReached={() => shown.length < found.length && setView({ search, pages: pages + 1 })}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grid}
       />
       {footer}

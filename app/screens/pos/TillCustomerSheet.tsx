@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { matchesSearch, searchTermsOf, searchTextOf } from '@storefront/core/rules/text/search';
 import type { TillCart } from '@storefront/core/rules/till/tillBill';
 import { t } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { CustomerPickerSheet } from '../../components/customers/CustomerPickerSheet';
 import { EmptyState } from '../../components/EmptyState';
+import { LongList } from '../../components/LongList';
 import { ListRow } from '../../components/ListRow';
 import { SearchStrip } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
@@ -29,11 +29,8 @@ function SavedCustomerSheet({ onPick, onClose }: Props): ReactElement {
   return (
     <Sheet title={t('customers.pick')} scroll={false} onClose={onClose}>
       <SearchStrip label={t('pos.searchByName')} onSearch={setSearch} />
-      <FlashList
+      <LongList
         data={shown}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <ListRow icon={item.isBusiness ? 'business' : 'person'} title={item.name} onPress={() => onPick(item)} />}
         ListEmptyComponent={<EmptyState icon="people" title={search ? t('common.noMatches', { search }) : t('customers.emptyTitle')} />}
       />

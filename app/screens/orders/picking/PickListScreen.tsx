@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { startsCategory } from '@storefront/core/rules/catalog/families';
 import { sumOf } from '@storefront/core/rules/money/amounts';
 import type { PickNeed } from '@storefront/core/rules/orders/preparing';
@@ -11,6 +10,7 @@ import { Heading, Hint } from '../../../components/Copy';
 import { DateInput } from '../../../components/DateInput';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { LongList } from '../../../components/LongList';
 import { Screen, Toolbar } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
@@ -59,13 +59,13 @@ function DayBar({ day, today, onChange }: { day: string; today: string; onChange
 function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; dayLabel: string }): ReactElement {
   const [openId, setOpenId] = useState<string>();
   const padding = { paddingBottom: SPACE.md + useBottomInset() };
-  const rows = items.flatMap((item, place): { item: PickItem; need?: PickNeed; isFirst?: boolean }[] => [
-    { item, isFirst: startsCategory(items, place) },
-    ...(item.productId === openId ? item.orders.map(need => ({ item, need })) : []),
+  const rows = items.flatMap((item, place): { id: string; item: PickItem; need?: PickNeed; isFirst?: boolean }[] => [
+    { id: item.productId, item, isFirst: startsCategory(items, place) },
+    ...(item.productId === openId ? item.orders.map(need => ({ id: item.productId + need.id, item, need })) : []),
   ]);
   const units = t('packing.units', { count: sumOf(items, item => item.qty) });
-  function renderItem({ item: { item, need, isFirst } }: { item: (typeof rows)[number] }): ReactElement {
-    if (need) return <NeedRow key={item.productId + need.id} item={item} need={need} />;
+  function renderItem({ item: { id, item, need, isFirst } }: { item: (typeof rows)[number] }): ReactElement {
+    if (need) return <NeedRow key={id} item={item} need={need} />;
     const isOpen = item.productId === openId;
     return (
       <>
@@ -75,12 +75,10 @@ function Products({ list: { items, orderCount }, dayLabel }: { list: PickList; d
     );
   }
   return (
-    <FlashList
+    <LongList
       data={rows}
-      keyExtractor={({ item, need }) => item.productId + (need?.id ?? '')}
       getItemType={({ need }) => (need ? 'need' : 'product')}
       contentContainerStyle={padding}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Hint bold style={styles.summary}>
           {t('packing.summary', { day: dayLabel, count: orderCount, units })}
