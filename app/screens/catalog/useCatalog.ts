@@ -5,7 +5,7 @@ import type { ShopProduct } from '@storefront/core/contract/products';
 import { categoriesOf, inCategory } from '@storefront/core/rules/catalog/families';
 import { isLowStock } from '@storefront/core/rules/orders/shortages';
 import { searchItems } from '@storefront/core/rules/till/tillSearch';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useTill } from '../../contexts/till';
 import { useOnline } from '../../hooks/data/useOnline';
@@ -17,8 +17,11 @@ const ROWS_PER_PAGE = 50;
 
 export type ListedProduct = Pick<ShopProduct, (keyof TillItem & keyof ShopProduct) | 'photos' | 'held' | 'promised' | 'active'>;
 
+/** What the device holds is drawn before the server is asked. */
+const useIsDrawn = (): boolean => useDeferredValue(true, false);
+
 export function useCategoryNames(): string[] {
-  const answered = useRead('GET /stores/:id/products/categories').data?.items;
+  const answered = useRead('GET /stores/:id/products/categories', { enabled: useIsDrawn() }).data?.items;
   const isCurrent = useOnline() && answered !== undefined;
   const items = useStore(useTill().catalog.state, ({ copy }) => (isCurrent ? undefined : copy?.items));
   return useMemo(() => (items ? categoriesOf(items) : (answered ?? [])), [answered, items]);
@@ -28,7 +31,7 @@ export function useCatalogProducts(query: Partial<QueryOf<'GET /stores/:id/produ
   const { q = '', category, lowStock, active } = query;
   const { catalog, queue } = useTill();
   const online = useOnline();
-  const list = usePagedList('GET /stores/:id/products', { query });
+  const list = usePagedList('GET /stores/:id/products', { query, enabled: useIsDrawn() });
   const usesCopy = active !== false && (!online || !list.data);
   const copy = useStore(catalog.state, state => (usesCopy ? state.copy : null));
   const entries = useStore(queue.state, state => (usesCopy ? state.entries : null));
