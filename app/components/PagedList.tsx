@@ -1,7 +1,7 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { t } from 'i18next';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useOnline } from '../hooks/data/useOnline';
 import type { PagedRead } from '../hooks/data/usePagedList';
 import { useBottomInset } from '../hooks/ui/useLayout';
@@ -10,6 +10,7 @@ import { ReadPending } from './AwaitRead';
 import { Banner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { DRAW_DISTANCE, LongList, type LongListProps } from './LongList';
+import { TapCover } from './TapShield';
 
 export interface ListProps<Item> {
   list: PagedRead<Item>;
@@ -36,7 +37,7 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
   const { data, error, search } = list;
   // The spinner below the rows waits until it is near, since it costs every frame even out of sight.
   const [readToEnd, setReadToEnd] = useState<Item[]>();
-  const awaitsMore = list.hasMore && !error && readToEnd === data;
+  const spinner = list.hasMore && !error && readToEnd === data ? <ReadPending retry={() => list.retry().then(list.loadMore)} /> : null;
 
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>,
@@ -58,7 +59,9 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
         renderItem={renderItem}
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
         ListEmptyComponent={data ? <EmptyState {...empty} {...(search && noMatches)} /> : <ReadPending error={error} retry={list.retry} />}
-        ListFooterComponent={awaitsMore ? <ReadPending retry={() => list.retry().then(list.loadMore)} /> : null}
+        // The cover lies inside what scrolls, so that a swipe still moves the rows.
+        ListFooterComponent={isShifting ? <TapCover /> : spinner}
+        ListFooterComponentStyle={isShifting && StyleSheet.absoluteFill}
         onEndReached={() => {
           if (list.hasMore) setReadToEnd(data);
           list.loadMore();
@@ -67,15 +70,17 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
         drawDistance={isShifting ? DRAW_DISTANCE / 2 : DRAW_DISTANCE}
         refreshing={pulled}
         onRefresh={pull}
-        contentContainerStyle={[padding, isShifting && styles.shielded]}
+        contentContainerStyle={padding}
         {...rest}
       />
     </View>
   );
 }
 
+/** A browser then moves a row without painting it again. */
+const PAINTED_APART: object | undefined = Platform.select({ web: { contain: 'content' } });
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  shielded: { pointerEvents: 'none' },
-  row: { ...COLUMN, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  row: { ...COLUMN, ...PAINTED_APART, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });
