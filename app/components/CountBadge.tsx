@@ -4,7 +4,7 @@ import { RADIUS, usePalette } from '../utils/theme';
 import { Copy } from './Copy';
 
 /** A number beside a chip's or a tab's label. It is grey unless it has a `fill`. */
-export function CountBadge({ count, fill }: { count: number; fill?: 'primary' | 'danger' | false }): ReactElement {
+export function CountBadge({ count, fill }: { count: number | string; fill?: 'primary' | 'danger' | false }): ReactElement {
   const colors = usePalette();
   return (
     <View style={[styles.badge, { backgroundColor: fill ? colors[fill] : colors.tones.neutral.tint }]}>

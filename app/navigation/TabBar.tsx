@@ -3,12 +3,13 @@ import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Copy } from '../components/Copy';
+import { CountBadge } from '../components/CountBadge';
 import { TAB_ROLE } from '../components/FilterTabs';
 import { Icon, type IconName } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { useQueuedSaleCount } from '../hooks/data/useQueuedSaleCount';
 import { useRead } from '../hooks/data/useRead';
-import { RADIUS, SPACE, themedStyles } from '../utils/theme';
+import { SPACE, themedStyles } from '../utils/theme';
 import type { TabRoutes } from './routes';
 
 const MOST_COUNTED = 99;
@@ -46,9 +47,9 @@ const Tab = memo(function Tab({ navigation, name, selected, count = 0 }: TabProp
     >
       <Icon name={ICONS[name]} color={ink} />
       {!!badge && (
-        <Copy bold center variant="caption" color="onFill" allowFontScaling={false} style={styles.badge}>
-          {badge}
-        </Copy>
+        <View style={styles.badge}>
+          <CountBadge count={badge} fill="danger" />
+        </View>
       )}
       <Copy variant="caption" color={ink} numberOfLines={1} allowFontScaling={false}>
         {title}
@@ -74,16 +75,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = themedStyles(colors => ({
   bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.divider },
   tab: { flex: 1, height: 57, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  badge: {
-    position: 'absolute',
-    top: SPACE.xs,
-    start: '50%',
-    marginStart: SPACE.xs,
-    minWidth: 18,
-    lineHeight: 18,
-    paddingHorizontal: SPACE.xs,
-    borderRadius: RADIUS.full,
-    overflow: 'hidden',
-    backgroundColor: colors.danger,
-  },
+  badge: { position: 'absolute', top: 2, start: '50%', marginStart: SPACE.xs },
 }));

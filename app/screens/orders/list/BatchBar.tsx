@@ -89,19 +89,21 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
   }
   const undo = useWrite('POST /stores/:id/orders/batch', { onDone: showUndone, onDoneLate: showUndone });
 
-  const undoOf = (done: ShopOrder[]) => (): void =>
+  function takeBack(done: ShopOrder[]): void {
     void undo.run({ body: { action: 'undo', orders: done.map(({ id, version }) => ({ id, version })) } });
+  }
+  const offerUndo = (title: string, done: ShopOrder[]): void =>
+    showToast({ title, action: { label: t('orderChanges.undo.action'), onPress: () => takeBack(done) } });
   function showResult({ done, heldBack }: BatchReply): void {
     keepOrders(cache, [...done, ...heldBack.map(held => held.order)]);
     const wereConfirmed = done.some(order => order.scheduled);
     // Today's orders stay ticked, to be accepted next.
     if (!wereConfirmed || done.length >= chosen.length) selection.stop();
     const summary = t(`orders.batch.${wereConfirmed ? 'schedule' : action}Done`, { count: done.length });
-    const takeBack = undoOf(done);
-    if (heldBack.length === 0) return showToast({ title: summary, action: { label: t('orderChanges.undo.action'), onPress: takeBack } });
+    if (heldBack.length === 0) return offerUndo(summary, done);
     // The sheet would cover a toast, so it has the Undo.
     onHeldBack({
-      summary: done.length > 0 ? { text: summary, undo: takeBack } : undefined,
+      summary: done.length > 0 ? { text: summary, undo: () => takeBack(done) } : undefined,
       heldBack: heldBack.map(held => ({ ...held, reason: reasonFor(held) })),
     });
   }
@@ -109,10 +111,7 @@ export function BatchBar({ action, list, selection, onHeldBack }: Props): ReactE
 
   function onPosted(done: ShopOrder[]): void {
     selection.stop();
-    showToast({
-      title: t('parcels.posted', { count: done.length }),
-      action: { label: t('orderChanges.undo.action'), onPress: undoOf(done) },
-    });
+    offerUndo(t('parcels.posted', { count: done.length }), done);
   }
 
   const allLabel = isCapped ? t('orders.batch.oldest', { count: offered.length }) : t('orders.batch.all');

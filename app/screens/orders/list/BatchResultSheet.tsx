@@ -2,7 +2,7 @@ import type { ShopOrder } from '@storefront/core/contract/orderRecord';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button, SmallButton } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { orderName } from '../../../utils/orderWords';
@@ -30,9 +30,7 @@ export function BatchResultSheet({ result: { summary, heldBack }, onOpen, onClos
     >
       {summary && (
         <Notice tone="success" message={summary.text}>
-          <Button
-            compact
-            kind="secondary"
+          <SmallButton
             label={t('orderChanges.undo.action')}
             onPress={() => {
               onClose();

@@ -27,7 +27,7 @@ interface Props extends OrderPlace {
   openId?: string;
   onOpen: (order: ShopOrder) => void;
   /** Called with the first order when a tab or a filter has been opened. */
-  onFirst?: (order: ShopOrder | undefined) => void;
+  onFirst?: (orderId: string | undefined) => void;
 }
 
 const BATCH_ACTIONS: Partial<Record<OrderTab, BatchAction>> = { new: 'accept', in_progress: 'ready' };
@@ -72,7 +72,7 @@ export function OrderList({ tab, filter, stage, onShow, onAlertShown, openId, on
   if (onAlertShown && search) setSearch('');
 
   const [offeredAt, setOfferedAt] = useState<string>();
-  const first = list.data?.[0];
+  const first = list.data?.[0]?.id;
   const isLoaded = list.data !== undefined;
   useEffect(() => {
     if (!onFirst || !isLoaded || (offeredAt === place && (openId || !first))) return;

@@ -24,17 +24,16 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
     { icon: 'add', label: t('orders.create'), onPress: () => navigation.navigate('NewOrder') },
   ]);
 
-  const showBeside = useCallback((order: ShopOrder | undefined) => setOpenId(order?.id), []);
-  // The first order opens beside the list by itself, so only one that was tapped has been seen.
   const services = useServices();
-  const openBeside = useCallback(
-    (order: ShopOrder) => {
-      setOpenId(order.id);
-      endAlertsAbout(services, [order.id]);
+  const open = useCallback(
+    ({ id }: ShopOrder) => {
+      if (!twoPane) return navigation.navigate('OrderDetail', { orderId: id });
+      setOpenId(id);
+      // The first order opens beside the list by itself, so only one that was tapped has been seen.
+      endAlertsAbout(services, [id]);
     },
-    [services]
+    [navigation, services, twoPane]
   );
-  const showAbove = useCallback((order: ShopOrder) => navigation.navigate('OrderDetail', { orderId: order.id }), [navigation]);
 
   return (
     <View style={styles.panes}>
@@ -45,8 +44,8 @@ export default function OrdersScreen({ navigation, route: { params } }: TabProps
           onShow={navigation.setParams}
           onAlertShown={params?.show && (() => navigation.setParams({ show: undefined }))}
           openId={twoPane ? openId : undefined}
-          onOpen={twoPane ? openBeside : showAbove}
-          onFirst={twoPane ? showBeside : undefined}
+          onOpen={open}
+          onFirst={twoPane ? setOpenId : undefined}
         />
       </View>
       {twoPane && (
