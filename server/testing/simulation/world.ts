@@ -31,15 +31,19 @@ export async function openWorld(seed: string) {
   const server = await startTestServer({}, { gateway, now: () => new Date(clock.now).toISOString() });
   const traffic = { requests: 0 };
   const successes = [];
+  const refreshes = new Map<string, Promise<object>>();
   const outcomes = new Map<string, number>();
   const count = (outcome: string) => void outcomes.set(outcome, (outcomes.get(outcome) ?? 0) + 1);
 
   async function send(actor, method, url: string, payload?, headers = {}) {
     traffic.requests++;
-    const authorization = `Bearer ${actor?.accessToken}`;
+    const { accessToken, refreshToken } = actor ?? {};
+    const authorization = `Bearer ${accessToken}`;
     const reply = await server.app.inject({ method, url, payload, headers: { ...headers, ...(actor && { authorization }) } });
     if (reply.statusCode === 401 && actor) {
-      Object.assign(actor, await must(null, 'POST', '/auth/refresh', { refreshToken: actor.refreshToken }));
+      // As in the app, requests share one refresh. A second would be refused once the first one's tokens had been used.
+      if (!refreshes.has(refreshToken)) refreshes.set(refreshToken, must(null, 'POST', '/auth/refresh', { refreshToken }));
+      Object.assign(actor, await refreshes.get(refreshToken));
       return send(actor, method, url, payload, headers);
     }
     return { status: reply.statusCode, body: String(reply.headers['content-type']).includes('json') ? reply.json() : reply.body };
