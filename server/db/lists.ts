@@ -52,7 +52,8 @@ export async function pageThrough<DB, Table extends keyof DB, Row, Item>(
   const rest = cursor ? query.where(sql.ref(column), direction === 'asc' ? '>' : '<', readCursor(cursor, column)) : query;
   const rows = (await rest
     .orderBy(sql.ref(column), direction)
-    .limit(limit + 1)
+    // SQLite would plan the query anew each time for a limit that is a parameter.
+    .limit(sql.lit(limit + 1))
     .execute()) as Row[];
   const last = rows.length > limit ? rows[limit - 1]?.[column] : undefined;
   const nextCursor = last === undefined ? null : writeCursor(column, last);

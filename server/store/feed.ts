@@ -1,4 +1,5 @@
 // A store's events. Each write that has any keeps them in one row, under its number, which is the feed's cursor.
+import { sql } from 'kysely';
 import type { ReplyOf } from '@storefront/core/contract/endpoints';
 import type { StoreEvent } from '@storefront/core/contract/stores';
 import { DAY } from '@storefront/core/rules/time/durations';
@@ -65,7 +66,7 @@ const writesAfter = prepared((db, storeId: string, after: number) =>
     .where(isOfStore(storeId))
     .where('seq', '>', after)
     .orderBy('seq')
-    .limit(WRITES_AT_ONCE)
+    .limit(sql.lit(WRITES_AT_ONCE))
 );
 
 export async function eventsAfter({ db, storeId }: { db: Db; storeId: string }, after: number): Promise<Feed> {
