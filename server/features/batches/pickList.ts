@@ -4,7 +4,7 @@ import { sumOf } from '@storefront/core/rules/money/amounts';
 import { isConfirmed } from '@storefront/core/rules/orders/laterDay';
 import { needsOf, type PickNeed } from '@storefront/core/rules/orders/preparing';
 import { dueIn, dueSpan } from '../orders/dueOrders';
-import { loadOrder, type OrderRows } from '../orders/queries';
+import { loadOrder, ordersIn, ordersWith } from '../orders/queries';
 import { productsById } from '../products/queries';
 import type { StoreScope } from '../../store/storeWriter';
 import { mapInSlices } from '../../timeSlices';
@@ -16,10 +16,9 @@ const PRODUCTS_PER_QUERY = 200;
 
 export async function readPickList(scope: StoreScope, day: string | undefined, now: string): Promise<PickList> {
   const span = await dueSpan(scope, day, now);
-  const withStatus = (status: 'new' | 'accepted'): OrderRows =>
-    scope.db.selectFrom('orders').select(['position', 'record']).where('storeId', '=', scope.storeId).where('status', '=', status);
   // Orders confirmed for earlier days are read too, since they will take their stock first.
-  const sources = [dueIn(withStatus('accepted'), span), ...(span ? [dueIn(withStatus('new'), ['', span[1]])] : [])];
+  const waiting = span ? (['new', 'scheduled'] as const).map(tab => dueIn(ordersWith(scope, { tab }), ['', span[1]])) : [];
+  const sources = [dueIn(ordersIn(scope, 'accepted'), span), ...waiting];
   const rows = await Promise.all(
     sources.map(source => source.clearSelect().select(['id', 'dueKey']).where('dueKey', 'is not', null).execute())
   );

@@ -46,7 +46,7 @@ export function listBuyerOrders(db: Db, buyerId: string, query: ListQuery): Prom
   return pageThrough(db.selectFrom(own.as('own')).selectAll(), ['madeKey', 'desc'], query, row => row);
 }
 
-const ordersWith = (scope: StoreScope, values?: Partial<Tables['orders']>): OrderRows =>
+export const ordersWith = (scope: StoreScope, values?: Partial<Tables['orders']>): OrderRows =>
   rowsOf(scope, 'orders', values).select(['position', 'record']);
 
 export const ordersIn = (scope: StoreScope, status: 'new' | 'accepted'): OrderRows =>
