@@ -9,7 +9,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { useQueuedSaleCount } from '../hooks/data/useQueuedSaleCount';
 import { useRead } from '../hooks/data/useRead';
-import { SPACE, themedStyles } from '../utils/theme';
+import { CENTRED, SPACE, themedStyles } from '../utils/theme';
 import type { TabRoutes } from './routes';
 
 const MOST_COUNTED = 99;
@@ -48,7 +48,7 @@ const Tab = memo(function Tab({ navigation, name, selected, count = 0 }: TabProp
       <Icon name={ICONS[name]} color={ink} />
       {!!badge && (
         <View style={styles.badge}>
-          <CountBadge count={badge} fill="danger" />
+          <CountBadge count={badge} fill="danger" allowFontScaling={false} />
         </View>
       )}
       <Copy variant="caption" color={ink} numberOfLines={1} allowFontScaling={false}>
@@ -74,6 +74,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = themedStyles(colors => ({
   bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.divider },
-  tab: { flex: 1, height: 57, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: { ...CENTRED, flex: 1, height: 57, gap: 2 },
   badge: { position: 'absolute', top: 2, start: '50%', marginStart: SPACE.xs },
 }));
