@@ -14,7 +14,10 @@ interface Props {
   top?: ReactNode;
   /** Pinned below the content and above the keyboard, for the main action. */
   footer?: ReactNode;
-  /** What the footer acts on, such as an order's version. The footer then ignores taps for a moment, at first and after each change. */
+  /**
+   * What the footer acts on, such as an order's version. The footer then ignores taps for a moment, at first and after each change,
+   * so that a double tap on the button that opened the screen takes no step here.
+   */
   figures?: unknown;
   /** False when the content scrolls by itself, as a list does. It then has no padding and the full width. */
   scroll?: boolean;

@@ -40,7 +40,6 @@ export function SignInsSheet(sheet: SettingProps): ReactElement {
   return (
     <Sheet
       {...sheet}
-
       footer={count > 0 && <Button kind="danger" label={t('account.signIns.end', { count })} progress={end} onPress={() => end.run()} />}
     >
       <AwaitRead read={read}>

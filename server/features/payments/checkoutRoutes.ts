@@ -5,6 +5,7 @@ import { conflict, found, invalidField, missing, Refusal } from '@storefront/cor
 import type { Backend } from '../../backend';
 import type { PaymentReport } from '../../gateways/payment/gateway';
 import type { Api } from '../../http/api';
+import { readerOf } from '../../store/storeWriter';
 import { checkoutUrlOf } from '../orders/buyerView';
 import { findOrder } from '../orders/queries';
 import { answerOf } from './actions';
@@ -28,7 +29,7 @@ const loadCheckout = async ({ database }: Backend, ref: string): Promise<Checkou
 async function readState(backend: Backend, ref: string): Promise<CheckoutState> {
   const checkout = await loadCheckout(backend, ref);
   const { storeId, orderId } = checkout;
-  const order = orderId ? await findOrder({ db: backend.database.db, storeId }, orderId) : undefined;
+  const order = orderId ? await findOrder(readerOf(backend, storeId), orderId) : undefined;
   return { checkout, order: order?.channel === 'online' ? order : undefined };
 }
 

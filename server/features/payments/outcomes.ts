@@ -8,7 +8,7 @@ import { prepared } from '../../db/prepared';
 import { findOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import type { JobHandler } from '../../store/outbox/jobs';
-import { writeStore, type StoreTx } from '../../store/storeWriter';
+import { readerOf, writeStore, type StoreTx } from '../../store/storeWriter';
 import type { Checkout, PaymentRow } from './queries';
 
 const TIME_TO_PAY = 30 * MINUTE;
@@ -63,6 +63,6 @@ export function recordOutcome(
 
 export const expireUnpaidOrder: JobHandler<'cardExpiry'> = async (backend, storeId, { orderId }) => {
   // An order that was cancelled meanwhile needs no write.
-  const seen = await findOrder({ db: backend.database.db, storeId }, orderId);
+  const seen = await findOrder(readerOf(backend, storeId), orderId);
   if (seen && awaitsCard(seen)) await writeStore(backend, storeId, async tx => expire(tx, found(await findOrder(tx, orderId), 'order')));
 };

@@ -5,21 +5,22 @@ import { isSoundIban, looksLikeIban } from '@storefront/core/rules/text/iban';
 import type { Backend } from '../../backend';
 import { rowsOf } from '../../store/records';
 import { loadStore } from '../stores/queries';
-import { writeStore } from '../../store/storeWriter';
+import { readerOf, writeStore, type StoreReader } from '../../store/storeWriter';
 import { answerOf } from './actions';
 
-export async function readPayout({ database, gateway }: Backend, storeId: string): Promise<Payout> {
-  const accounts = rowsOf({ db: database.db, storeId }, 'payoutAccounts', { gateway: gateway.name });
+export async function readPayout(reader: StoreReader): Promise<Payout> {
+  const { gateway } = reader.backend;
+  const accounts = rowsOf(reader, 'payoutAccounts', { gateway: gateway.name });
   const account = await accounts.select(['holder', 'masked']).executeTakeFirst();
   return { needed: gateway.setPayoutAccount !== undefined, account: account ?? null };
 }
 
 /** The number goes to the gateway, and only its last four characters are kept. */
 export async function setPayout(backend: Backend, storeId: string, { holder, number }: BodyOf<'PUT /stores/:id/payout'>): Promise<Payout> {
-  const { database, gateway } = backend;
+  const { gateway } = backend;
   if (!gateway.setPayoutAccount) throw conflict('payout_not_needed', 'Your own card terminal pays you directly, so no payout is needed.');
   if (looksLikeIban(number) && !isSoundIban(number)) throw invalidField('number', 'That IBAN has a mistake in it. Check each character.');
-  const { currency } = await loadStore({ db: database.db, storeId });
+  const { currency } = await loadStore(readerOf(backend, storeId));
   const verdict = await answerOf(backend, gateway.setPayoutAccount({ storeId, currency, holder, number }));
   if (verdict !== 'done') throw invalidField('number', 'The payment service did not accept this account.');
 

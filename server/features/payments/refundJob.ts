@@ -4,7 +4,7 @@ import type { Backend } from '../../backend';
 import { findOrder } from '../orders/queries';
 import { saveOrder } from '../orders/saveOrder';
 import { TryLater, type CardRefundJob, type JobHandler } from '../../store/outbox/jobs';
-import { writeStore, type StoreScope, type StoreTx } from '../../store/storeWriter';
+import { readerOf, writeStore, type StoreScope, type StoreTx } from '../../store/storeWriter';
 import { changePayment } from './actions';
 import { findCheckout, type Checkout } from './queries';
 
@@ -54,14 +54,14 @@ async function askGateway({ gateway }: Backend, job: CardRefundJob, { payment, a
 }
 
 export const sendCardRefund: JobHandler<'cardRefund'> = async (backend, storeId, job) => {
-  const owed = await stillOwed({ db: backend.database.db, storeId }, job);
+  const owed = await stillOwed(readerOf(backend, storeId), job);
   if (!owed) return;
   const isDone = await askGateway(backend, job, owed);
   await writeStore(backend, storeId, async tx => (await stillOwed(tx, job))?.record(tx, isDone));
 };
 
 export const flagOverdueRefund: JobHandler<'overdueRefund'> = async (backend, storeId, job) => {
-  if (!(await stillOwed({ db: backend.database.db, storeId }, job))) return;
+  if (!(await stillOwed(readerOf(backend, storeId), job))) return;
   await writeStore(backend, storeId, async tx => {
     const owed = await stillOwed(tx, job);
     if (!owed) return;

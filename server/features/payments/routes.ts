@@ -56,6 +56,6 @@ export function paymentRoutes(api: Api): void {
   );
   handle('GET /stores/:id/payments', call => listUnmatchedPayments(call, call.query));
 
-  handle('GET /stores/:id/payout', call => readPayout(backend, call.storeId));
+  handle('GET /stores/:id/payout', readPayout);
   handle('PUT /stores/:id/payout', call => setPayout(backend, call.storeId, call.body));
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { orderQuote } from '@storefront/core/contract/buyerOrder';
 import { cancelAsBuyer } from '@storefront/core/rules/orders/orderSteps';
 import type { Api } from '../../http/api';
+import { readerOf } from '../../store/storeWriter';
 import { mapInSlices } from '../../timeSlices';
 import { buyerView } from '../orders/buyerView';
 import { requireVersion } from '../orders/changeOrder';
@@ -16,9 +17,9 @@ export function placingRoutes({ handle, backend }: Api): void {
     const cart = { meters: await metersToDoor(backend, body), ...body };
     return writeTo(body.storeId, async tx => buyerView(backend, await placeBuyerOrder(tx, account, cart)));
   });
-  handle('POST /buyer/orders/quote', async ({ db, account, body }) => {
+  handle('POST /buyer/orders/quote', async ({ account, body }) => {
     const cart = { meters: await metersToDoor(backend, body), ...body };
-    const reader = { backend, db, storeId: body.storeId, now: backend.now(), newId: randomUUID };
+    const reader = { newId: randomUUID, ...readerOf(backend, body.storeId) };
     return orderQuote.parse(buyerView(backend, await quoteOrder(reader, account, cart)));
   });
   handle('GET /buyer/orders', async ({ db, account, query }) => {

@@ -112,11 +112,8 @@ export function ParcelFields({ form, orderId }: { form: UseFormReturn<PostDraft>
               <TextField
                 control={control}
                 name={`parcels.${index}.trackingUrl`}
+                kind="link"
                 optional
-                most={LIMITS.link}
-                inputMode="url"
-                autoCapitalize="none"
-                autoCorrect={false}
                 label={t(isOnly ? 'parcels.link' : 'parcels.linkOf', { place })}
                 check={link => (isTrackingLink(link) ? undefined : t('parcels.notALink'))}
               />

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { Button } from '../../../components/Button';
+import { Button, SmallButton } from '../../../components/Button';
 import { Copy } from '../../../components/Copy';
 import { DayTimeField, NO_DAY_TIME, readDayTime } from '../../../components/form/DateFields';
 import { Stack } from '../../../components/Stack';
@@ -45,7 +45,7 @@ function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress,
   const waits = WAITS.map(wait => {
     const readyBy = new Date(Math.ceil((openedAt + wait) / ROUND_UP_TO) * ROUND_UP_TO).toISOString();
     const label = `${t('orders.readyIn', { span: timeSpan(wait) })}\n${clockTime(readyBy, formats)}`;
-    return <Button key={wait} compact kind="secondary" style={styles.wait} {...answer(label, () => onChoose(readyBy))} />;
+    return <SmallButton key={wait} style={styles.wait} {...answer(label, () => onChoose(readyBy))} />;
   });
   const chooseTyped = form.handleSubmit(({ other }) => {
     const { instant } = readDayTime(other, formats);
