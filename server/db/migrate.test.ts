@@ -82,3 +82,19 @@ test.each(readdirSync(RELEASES))('the data of release %s opens whole, and work g
     await server.stop();
   }
 });
+
+test("orders of release 0.2.0 are still found where today's word index has them in another block", async () => {
+  const dataDir = folderWith(`${readFileSync(`${RELEASES}/0.2.0.sql`, 'utf8')}
+    update orders set position = position + 600, record = json_set(record, '$.position', position + 600);
+    update "orderWords" set position = position + 600;
+    update "storeCounters" set counters = json_set(counters, '$.lastPosition', 605);`);
+  const server = await startTestServer({ dataDir, databaseUrl: undefined });
+  try {
+    const owners = sql<{ email: string }>`select email from accounts join stores on "ownerId" = accounts.id`;
+    const seller = await signIn(server, (await owners.execute(server.backend.database.db)).rows[0].email);
+    const { items } = await seller.get(`/stores/${seller.tokens.storeId}/orders?tab=new&q=jam`);
+    expect(items[0].position).toBeGreaterThan(600);
+  } finally {
+    await server.stop();
+  }
+});
