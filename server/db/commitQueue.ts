@@ -4,8 +4,6 @@ import type { Db } from './database';
 
 /** PostgreSQL slows down past 64 savepoints in a transaction. */
 const MOST_WRITES_PER_COMMIT = 60;
-/** A commit of their own would cost latecomers more than this wait costs the others. */
-const LATECOMER_MS = 1;
 
 interface Write {
   work: (db: Db) => Promise<unknown>;
@@ -64,7 +62,6 @@ interface QueueOptions {
 export function commitQueue(transact: Transact, { turnMs, onEmpty }: QueueOptions = {}): QueuedWrite {
   const waiting: Write[] = [];
   let isDraining = false;
-  let lastSize = 0;
 
   async function attemptAll(db: Db, run: RunStatement, batch: Write[]): Promise<Answer[]> {
     // A savepoint keeps a copy of each changed page in memory, which for an upgrade is the whole database.
@@ -78,15 +75,13 @@ export function commitQueue(transact: Transact, { turnMs, onEmpty }: QueueOption
     return answers;
   }
 
-  /** Lets in the requests that have arrived, for as long as they bring more writes. It waits only while there are fewer than last time. */
+  /** Lets in the requests that have arrived, for as long as they bring more writes. A lone write waits for no timer. */
   async function gather(): Promise<void> {
     const isSliceOver = startSlice();
     let before;
     do {
       before = waiting.length;
-      const isTooLate = startSlice(LATECOMER_MS);
-      do await giveWay();
-      while (waiting.length === before && before < lastSize && !isTooLate());
+      await giveWay();
     } while (waiting.length > before && !isSliceOver());
   }
 
@@ -95,7 +90,6 @@ export function commitQueue(transact: Transact, { turnMs, onEmpty }: QueueOption
     while (waiting.length > 0) {
       await gather();
       const batch = waiting.splice(0, MOST_WRITES_PER_COMMIT);
-      lastSize = batch.length;
       await transact(async (db, run) => {
         const answers = await attemptAll(db, run, batch);
         for (const note of notes.get(db)?.values() ?? []) await note?.save();
