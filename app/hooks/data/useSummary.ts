@@ -1,5 +1,5 @@
 import type { StoreSummary } from '@storefront/core/contract/stores';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useServices } from '../../contexts/services';
 import { refreshReads } from '../../services/api/reads';
 import { useNow } from '../ui/useClock';
@@ -10,9 +10,9 @@ export function useSummary(): Read<StoreSummary> {
   const { cache } = useServices();
   const summary = useRead('GET /stores/:id/summary');
   const now = useNow();
-  const renew = useEffectEvent((time: number) => {
-    if (summary.data && Date.parse(summary.data.changesAt) <= time) refreshReads(cache, ['/summary']);
-  });
-  useEffect(() => renew(now), [now]);
+  const changesAt = summary.data?.changesAt;
+  useEffect(() => {
+    if (changesAt && Date.parse(changesAt) <= now) refreshReads(cache, ['/summary']);
+  }, [cache, changesAt, now]);
   return summary;
 }
