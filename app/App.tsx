@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { t } from 'i18next';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CrashBoundary } from './components/CrashBoundary';
 import { ToastHost } from './components/ToastHost';
@@ -19,17 +19,20 @@ function tellOfEarlierWrite(news: object | null): void {
 }
 
 function Backdrop(): ReactElement {
+  // Toasts need the animation library, which the first screen should not wait for.
+  const isDrawn = useDeferredValue(true, false);
   const { writes } = useServices();
   useEffect(() => {
-    writes.resume({ onLateNews: tellOfEarlierWrite }).catch(error => log.warn('Unanswered writes were not read', error));
-  }, [writes]);
+    // Any sooner, there would be nowhere to show the outcome.
+    if (isDrawn) writes.resume({ onLateNews: tellOfEarlierWrite }).catch(error => log.warn('Unanswered writes were not read', error));
+  }, [isDrawn, writes]);
   return (
     <View style={useStyles().backdrop}>
       <StatusBar style="auto" />
       <CrashBoundary>
         <Entrance />
       </CrashBoundary>
-      <ToastHost />
+      {isDrawn && <ToastHost />}
     </View>
   );
 }
