@@ -1,16 +1,20 @@
+import { offerService } from '../server/testing/bookings';
 import { accessFaults, button, field } from './controls';
 import { expect, test } from './fixtures';
-import { tillOn } from './till';
+import { ordersOf, tillOn } from './till';
 
 /** Taps, and taps the same spot again in the frame that shows `next`. It runs in the page, so load cannot stretch the gap. */
 async function doubleTap(control, next: { text: string; shown: boolean }) {
   await control.click({ trial: true });
-  await control.evaluate(async (element, { text, shown }) => {
+  const reached = await control.evaluate(async (element, { text, shown }) => {
     const { x, y, width, height } = element.getBoundingClientRect();
     element.click();
     while (document.body.innerText.includes(text) !== shown) await new Promise(requestAnimationFrame);
-    (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+    const under = document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement;
+    under.click();
+    return under.closest('button')?.innerText;
   }, next);
+  expect(reached).toBeUndefined();
 }
 
 test('a double tap neither closes the sheet that it opened nor lands on what was under it @tablet', async ({ page, shop, open }) => {
@@ -23,6 +27,37 @@ test('a double tap neither closes the sheet that it opened nor lands on what was
   await doubleTap(till.button('New sale'), { text: 'Receipt', shown: false });
   await expect(page.getByTestId('tab-Pos')).toHaveAttribute('aria-selected', 'true');
   await expect(till.button('Charge')).toBeDisabled();
+});
+
+test('a double tap on Order again, or on Done in its products, creates no order', async ({ page, shop, open }) => {
+  const order = await shop.place([[await shop.addProduct(), 1]]);
+  await shop.act(order, 'reject', { reason: 'Closed' });
+  await open(`orders/${order.id}`);
+  await doubleTap(button(page, 'Order again'), { text: 'Create order', shown: true });
+  await button(page, 'Add products').click();
+  await doubleTap(button(page, 'Done · $10.00'), { text: 'Done · ', shown: false });
+  await expect(button(page, 'Create order · $10.00')).toBeEnabled();
+  expect(await ordersOf(shop)).toHaveLength(1);
+});
+
+test('a double tap in a sheet reaches neither the sheet that follows it nor the one below', async ({ page, open }) => {
+  await open('gift-cards');
+  await button(page, 'Issue gift card').last().click();
+  await button(page, 'Choose a customer').click();
+  await doubleTap(button(page, 'Add customer'), { text: 'New customer', shown: true });
+  await field(page, 'Name').fill('Zed');
+  await doubleTap(button(page, 'Save'), { text: 'New customer', shown: false });
+  await expect(page.getByRole('dialog', { name: 'Issue gift card' })).toContainText('Zed');
+});
+
+test('a double tap on Book takes no step on the new booking', async ({ page, shop, open }) => {
+  await offerService(shop);
+  await open('bookings/new');
+  await field(page, 'Name').fill('Zed');
+  await button(page, 'Later week').click();
+  await page.getByRole('radio', { name: '10:00 AM' }).click();
+  await doubleTap(button(page, /^Book /), { text: 'Mark completed', shown: true });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a question above a sheet takes the focus, passes axe, and gives the sheet back', async ({ page, open }) => {

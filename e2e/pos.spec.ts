@@ -45,6 +45,7 @@ test('5. Percent coupon @tablet', async ({ page, shop, open }) => {
   await till.button('More of Hamper').click();
   await till.button('Apply Coupon').click();
   await expect(till.totals).toHaveText('Subtotal$60.00Discount−$6.00Total$54.00');
+  await expect(page.getByText('−$6.00', { exact: true })).toHaveCount(2);
 
   await till.button('Less of Hamper').last().click();
   await expect(page.getByText('minimum not met')).toBeVisible();

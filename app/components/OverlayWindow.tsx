@@ -1,6 +1,7 @@
 import { createContext, useCallback, useId, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+import { ReturnShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 const FADE_MS = 400;
@@ -61,6 +62,7 @@ export function OverlayWindow({ label, onClose, children }: { label: string; onC
           </View>
         ))}
       </WindowBelow>
+      <ReturnShield isInFront={Object.values(layers).every(layer => layer === undefined)} />
       <ToastHost />
     </Modal>
   );

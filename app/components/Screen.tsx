@@ -2,11 +2,10 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/ui/useLayout';
-import { useTapPause } from '../hooks/ui/useTapPause';
 import { COLUMN, SPACE, themedStyles } from '../utils/theme';
 import { AlertSlot } from './AlertSlot';
 import { FormScroll } from './FormScroll';
-import { TapShield } from './TapShield';
+import { TapPause } from './TapShield';
 
 interface Props {
   children: ReactNode;
@@ -24,14 +23,14 @@ interface Props {
 }
 
 /** Pinned at the foot of a screen or a pane, below the alert banner. */
-export function FooterBar({ paused = false, children }: { paused?: boolean; children: ReactNode }): ReactElement {
+export function FooterBar({ figures, children }: Pick<Props, 'figures' | 'children'>): ReactElement {
   const styles = useStyles();
   return (
     <>
       <AlertSlot place="aboveFooter" />
-      <TapShield up={paused} style={[styles.footer, { paddingBottom: useBottomInset() }]}>
+      <TapPause atFirst after={figures} style={[styles.footer, { paddingBottom: useBottomInset() }]}>
         <View style={styles.actions}>{children}</View>
-      </TapShield>
+      </TapPause>
     </>
   );
 }
@@ -39,7 +38,6 @@ export function FooterBar({ paused = false, children }: { paused?: boolean; chil
 export function Screen({ children, top, footer, figures, scroll = true }: Props): ReactElement {
   const styles = useStyles();
   const clearOfHomeBar = { paddingBottom: useBottomInset() };
-  const paused = useTapPause(figures, { atFirst: figures !== undefined });
   const frame = useRef<View>(null);
   // The keyboard is measured from the top of the window, and this view starts below a header and perhaps a banner.
   const [offset, setOffset] = useState(0);
@@ -55,7 +53,7 @@ export function Screen({ children, top, footer, figures, scroll = true }: Props)
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {!!footer && <FooterBar paused={paused}>{footer}</FooterBar>}
+        {!!footer && <FooterBar figures={figures}>{footer}</FooterBar>}
       </KeyboardAvoidingView>
     </View>
   );

@@ -57,7 +57,7 @@ export function Sheet({ title, onClose, children, footer, dirty, scroll = true }
       </Stack>
       {scroll ? <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll> : <View style={styles.tall}>{children}</View>}
       {!!footer && (
-        <TapPause atFirst>
+        <TapPause atFirst after={title}>
           <Stack style={styles.footer}>{footer}</Stack>
         </TapPause>
       )}

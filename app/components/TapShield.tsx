@@ -12,6 +12,9 @@ interface Props {
 /** Covers its parent and swallows every tap. `pointerEvents` would have a browser restyle and repaint every child. */
 export const TapCover = (): ReactElement => <View collapsable={false} style={StyleSheet.absoluteFill} />;
 
+/** Covers its parent for a moment when that comes back to the front, so that a double tap on what closed does not act here too. */
+export const ReturnShield = ({ isInFront }: { isInFront: boolean }): ReactNode => useTapPause(isInFront) && isInFront && <TapCover />;
+
 /** Lets no tap through to its children while it is up, and changes nothing in their look. See `useTapPause`. */
 export function TapShield({ up, gap, style, children }: Props & { up: boolean }): ReactElement {
   return (

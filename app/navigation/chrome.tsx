@@ -8,6 +8,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertSlot } from '../components/AlertSlot';
 import { Banner } from '../components/Banner';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { useOpenWindows } from '../components/OverlayWindow';
+import { ReturnShield } from '../components/TapShield';
 import { useOnline } from '../hooks/data/useOnline';
 import { useOutOfReach } from '../hooks/ui/useOutOfReach';
 import { useRead } from '../hooks/data/useRead';
@@ -43,6 +45,12 @@ function DemoMark(): ReactNode {
   return useRead('GET /health').data?.demo && <Banner icon="science" tone="info" message={t('account.demoMark')} />;
 }
 
+/** For when a sheet or another screen has closed above this one. The tabs share one, which covers their bar too. */
+export function ScreenShield(): ReactElement {
+  const isCovered = useOpenWindows(count => count > 0);
+  return <ReturnShield isInFront={useIsFocused() && !isCovered} />;
+}
+
 /** What every screen has around its content. */
 export function ScreenChrome({ children }: { children: ReactNode }): ReactElement {
   const online = useOnline();
@@ -55,6 +63,7 @@ export function ScreenChrome({ children }: { children: ReactNode }): ReactElemen
       {focused && !online && <Banner icon="cloud-off" message={t('common.offline')} />}
       <CrashBoundary>{children}</CrashBoundary>
       <AlertSlot place="screenFoot" />
+      {hasBack && <ScreenShield />}
     </SafeAreaView>
   );
 }

@@ -80,7 +80,8 @@ export function CodeEntry({ field, cart, shelf, bill, autoFocus }: BilledCart & 
 
   const row = { icon, onRemove: () => counter.edit({ [field]: null }) };
   if (applied !== null && field === 'couponCode') {
-    return <AppliedRow {...row} title={t('sums.coupon', { code: applied })} detail={bill.discount > 0 && money(-bill.discount)} />;
+    const discount = bill.discount > 0 && t('orders.minus', { amount: money(bill.discount) });
+    return <AppliedRow {...row} title={t('sums.coupon', { code: applied })} detail={discount} />;
   }
   if (applied !== null) {
     const balance = t('pos.balance', { amount: money(shelf.giftBalance(applied)) });

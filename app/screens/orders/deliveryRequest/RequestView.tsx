@@ -74,7 +74,7 @@ export function RequestView({ order, ways }: { order: ShopOrder; ways: ReactElem
 
   return (
     // A double tap on Request delivery must not confirm a price that nobody has read.
-    <Screen top={ways} figures={quote?.quote ?? null} footer={footer}>
+    <Screen top={ways} figures={quote?.quote} footer={footer}>
       {failure && <Notice tone="warning" title={t('delivery.lastFailed')} message={failure.detail ?? t('delivery.noReason')} />}
       {!answer.data && <ReadPending {...answer} />}
       {quote && isFarMatch(quote.dropoffMatch, quote.distanceMeters) && <FarAddressNotice orderId={order.id} />}
