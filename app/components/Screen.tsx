@@ -13,16 +13,13 @@ interface Props {
   top?: ReactNode;
   /** Pinned below the content and above the keyboard, for the main action. */
   footer?: ReactNode;
-  /**
-   * What the footer acts on, such as an order's version. The footer then ignores taps for a moment, at first and after each change,
-   * so that a double tap on the button that opened the screen takes no step here.
-   */
+  /** What the footer acts on, such as an order's version. The footer ignores taps for a moment after each change. */
   figures?: unknown;
   /** False when the content scrolls by itself, as a list does. It then has no padding and the full width. */
   scroll?: boolean;
 }
 
-/** Pinned at the foot of a screen or a pane, below the alert banner. */
+/** Pinned at the foot of a screen or a pane. It pauses at first, so that a double tap on what opened it takes no step here. */
 export function FooterBar({ figures, children }: Pick<Props, 'figures' | 'children'>): ReactElement {
   const styles = useStyles();
   return (
