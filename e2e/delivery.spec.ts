@@ -174,7 +174,9 @@ test('a quote that another phone has outdated is renewed, and offline nothing is
   const order = await shop.accepted();
   await open(`orders/${order.id}/delivery`);
   await expect(button(page, 'Confirm delivery · $9.50')).toBeVisible();
-  await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
+  const { due } = await shop.act(order, 'refund', { lines: [{ lineId: order.lines[0].id, qty: 1 }] });
+  // The quote is renewed for the restocked product, and once more when the changed order arrives.
+  await expect(page.getByText('Driver collects').locator('..')).toContainText(`$${(due / 100).toFixed(2)}`);
   await expect(button(page, 'Confirm delivery · $8.75')).toBeEnabled();
 
   await context.setOffline(true);
