@@ -8,5 +8,6 @@ export const onNode = name => ({
 
 export default {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [onNode('core'), onNode('server'), '<rootDir>/app', '<rootDir>/app/jest.android.config.js'],
 };
