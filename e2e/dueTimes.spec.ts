@@ -114,3 +114,18 @@ test('an order that is out for delivery still shows its time, and that it is lat
   await expect(orderPages(page).detail).toContainText('min late · Wanted');
   await expect(button(page, /^Change the time/)).toHaveCount(0);
 });
+
+test('a sheet that is left open offers times from now, and no wanted time that has passed', async ({ page, shop, open }) => {
+  const order = await walk(shop, shop.place([[await shop.addProduct(), 1]], inMinutes(60)), 'accept');
+  await page.clock.install();
+  await open(`orders/${order.id}`);
+  await button(page, /^Change the time/).click();
+  await expect(button(page, /^As wanted/)).toBeVisible();
+
+  await page.clock.fastForward(2 * 3_600_000);
+  await expect(button(page, /^As wanted/)).toBeHidden();
+  await button(page, /^In 30 min/).click();
+  await expect(button(page, /^In 30 min/)).toBeHidden();
+  const { readyBy, createdAt } = await shop.reload(order);
+  expect(Date.parse(readyBy) - Date.parse(createdAt)).toBeGreaterThanOrEqual(150 * 60_000);
+});

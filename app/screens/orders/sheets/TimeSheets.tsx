@@ -1,6 +1,6 @@
 import { MINUTE } from '@storefront/core/rules/time/durations';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
@@ -10,7 +10,7 @@ import { DayTimeField, NO_DAY_TIME, readDayTime } from '../../../components/form
 import { Stack } from '../../../components/Stack';
 import { useFormats } from '../../../contexts/shop';
 import type { WriteProgress } from '../../../hooks/data/useWrite';
-import { useStoreDay } from '../../../hooks/ui/useClock';
+import { useNow, useStoreDay } from '../../../hooks/ui/useClock';
 import { showToast } from '../../../services/toasts';
 import { dayAndTime } from '../../../utils/dueWords';
 import { clockTime } from '../../../utils/orderWords';
@@ -39,11 +39,11 @@ function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress,
   const dueDay = dayOf(dueAt);
   // It starts on the order's own day, so that changing only the hour does not move the order to today.
   const form = useForm({ defaultValues: { other: { ...NO_DAY_TIME, day: dueDay > today ? dueDay : null } } });
-  const [openedAt] = useState(Date.now);
+  const now = useNow();
   const answer = useAnswers(progress);
 
   const waits = WAITS.map(wait => {
-    const readyBy = new Date(Math.ceil((openedAt + wait) / ROUND_UP_TO) * ROUND_UP_TO).toISOString();
+    const readyBy = new Date(Math.ceil((now + wait) / ROUND_UP_TO) * ROUND_UP_TO).toISOString();
     const label = `${t('orders.readyIn', { span: timeSpan(wait) })}\n${clockTime(readyBy, formats)}`;
     return <SmallButton key={wait} style={styles.wait} {...answer(label, () => onChoose(readyBy))} />;
   });
@@ -56,7 +56,7 @@ function TimeChoices({ order: { wantedAt, dueAt }, hint, confirmLabel, progress,
   return (
     <ActionSheet title={t('orders.readyByTitle')} onClose={onClose} dirty={form.formState.isDirty} footer={confirm}>
       <Copy color="muted">{hint}</Copy>
-      {!!wantedAt && Date.parse(wantedAt) > openedAt && (
+      {!!wantedAt && Date.parse(wantedAt) > now && (
         <Button compact {...answer(t('due.asWanted', { time: dayAndTime(wantedAt, formats) }), () => onChoose(wantedAt))} />
       )}
       <Stack row wrap>
